@@ -1,0 +1,138 @@
+import expoConfig from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescriptEslint from 'typescript-eslint';
+
+// A directory imports only those listed before it.
+const APP_LAYERS = ['lib', 'components', 'screens', 'app', 'bootstrap'];
+const APP_FEATURES = [
+  'auth',
+  'settings',
+  'profile',
+  'location',
+  'map-data',
+  'products',
+  'words',
+  'trips',
+  'photos',
+  'waypoints',
+  'recording',
+  'tracks',
+  'conditions',
+  'pois',
+  'reviews',
+  'search',
+  'offline',
+  'map',
+  'layers',
+  'routing',
+  'following',
+  'gpx',
+  'sync',
+  'sharing',
+  'moderation',
+  'account',
+];
+const SERVER_FEATURES = [
+  'osm',
+  'auth',
+  'map-data',
+  'raster',
+  'terrain',
+  'tiles',
+  'products',
+  'billing',
+  'words',
+  'trips',
+  'photos',
+  'tracks',
+  'conditions',
+  'pois',
+  'reviews',
+  'search',
+  'routing',
+  'offline',
+  'sync',
+  'sharing',
+  'moderation',
+  'account',
+  'map-import',
+];
+const TEST_FILES = ['**/*.test.{ts,tsx}', '**/testing/**', 'test/**'];
+
+function createOrderZones(roots, names) {
+  const toPaths = (name) => roots.map((root) => `${root}/${name}`);
+  return names.slice(0, -1).map((name, index) => ({
+    target: toPaths(name),
+    from: names.slice(index + 1).flatMap(toPaths),
+    message: `"${name}" may import only what precedes it in eslint.config.js.`,
+  }));
+}
+
+const importZones = [
+  ...createOrderZones(['mobile'], APP_LAYERS),
+  ...createOrderZones(['mobile/lib', 'mobile/components'], APP_FEATURES),
+  ...createOrderZones(['server/src'], SERVER_FEATURES),
+  { target: APP_LAYERS.map((layer) => `mobile/${layer}`), from: 'mobile/platform' },
+  {
+    target: 'mobile/platform',
+    from: 'mobile',
+    except: ['platform', 'lib/services', 'lib/theme', 'node_modules'],
+  },
+];
+
+function forbidImports(files, group) {
+  return {
+    files,
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-imports': ['error', { patterns: [{ group }] }] },
+  };
+}
+
+export default defineConfig(
+  globalIgnores([
+    '**/dist',
+    '**/.expo',
+    '.data',
+    'test-results',
+    'screenshots',
+    '{mobile,dev}/{ios,android}',
+  ]),
+  expoConfig,
+  {
+    settings: { react: { version: '19.2' } },
+    // TypeScript checks these, and they parse every imported package.
+    rules: Object.fromEntries(
+      [
+        'namespace',
+        'named',
+        'default',
+        'export',
+        'no-unresolved',
+        'no-named-as-default',
+        'no-named-as-default-member',
+      ].map((rule) => [`import/${rule}`, 'off']),
+    ),
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      ...Object.assign({}, ...typescriptEslint.configs.recommended.map((config) => config.rules)),
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      'no-empty': 'error',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      'import/no-restricted-paths': ['error', { zones: importZones }],
+    },
+  },
+  { files: ['**/*.config.{js,cjs}'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  // Playwright fixtures call a function named `use`, which is not React's.
+  { files: ['test/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  forbidImports(['core/**'], ['node:*', 'react', 'react-native', 'expo*', '@saltbush/*']),
+  forbidImports(['server/**'], ['@saltbush/mobile', '@saltbush/dev', '**/dev/**']),
+  forbidImports(['mobile/**'], ['node:*', '@saltbush/server', '@saltbush/dev', '**/dev/**']),
+);
