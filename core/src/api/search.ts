@@ -1,0 +1,7 @@
+// SKELETON
+export interface SearchResult {
+  id: string;
+  name: string;
+  lat: number;
+  lon: number;
+}

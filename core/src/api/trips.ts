@@ -1,0 +1,37 @@
+import { z } from 'zod';
+import { idSchema, textSchema, timestampSchema } from './common';
+import { LIMITS } from './limits';
+
+/** The fields that every synced record carries. */
+export const syncedRecordSchema = z.object({
+  id: idSchema,
+  updatedAt: timestampSchema,
+  deleted: z.boolean(),
+});
+
+export const recordNameSchema = textSchema
+  .trim()
+  .min(1, 'Enter a name')
+  .max(LIMITS.nameLength, `Use ${LIMITS.nameLength} characters or fewer`);
+
+export const tripSchema = syncedRecordSchema.extend({
+  name: recordNameSchema,
+  notes: textSchema.max(LIMITS.tripNotesLength, 'Notes are limited to 100,000 characters'),
+  state: z.enum(['planned', 'recording', 'paused', 'completed']),
+  createdAt: timestampSchema,
+});
+export type Trip = z.infer<typeof tripSchema>;
+
+/** One sample of a recording segment. `seq` counts from 0 within its segment, without gaps. */
+export interface TrackPoint {
+  seq: number;
+  lat: number;
+  lon: number;
+  /** Height above sea level. */
+  altM: number | null;
+  /** Null for imported points. */
+  accuracyM: number | null;
+  speedMps: number | null;
+  /** Epoch milliseconds; null for imported points without a time. */
+  t: number | null;
+}

@@ -1,0 +1,35 @@
+import { format } from 'date-fns/format';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { parseISO } from 'date-fns/parseISO';
+
+export const DAY_MS = 86_400_000;
+
+/** Epoch milliseconds, an ISO 8601 timestamp, or an ISO 8601 date (read in the device's time zone). */
+type DateInput = string | number | Date;
+
+function toDate(input: DateInput): Date {
+  return typeof input === 'string' ? parseISO(input) : new Date(input);
+}
+
+/** "7 Jan 2027", in the device's time zone. */
+export function formatDate(input: DateInput): string {
+  return format(toDate(input), 'd MMM yyyy');
+}
+
+/** "7 Jan 2027, 23:45", in the device's time zone. */
+export function formatDateTime(input: DateInput): string {
+  return format(toDate(input), 'd MMM yyyy, HH:mm');
+}
+
+/** "2027-01-07", in the device's time zone. */
+export function formatIsoDate(input: DateInput): string {
+  return format(toDate(input), 'yyyy-MM-dd');
+}
+
+/** "just now" under 10 s, then "3 minutes ago". */
+export function formatAge(input: DateInput, nowMs: number): string {
+  const date = toDate(input);
+  return nowMs - date.getTime() < 10_000
+    ? 'just now'
+    : formatDistanceStrict(date, nowMs, { addSuffix: true });
+}

@@ -1,0 +1,24 @@
+import type { PoiCategory } from '../api/enums';
+
+export const POI_CATEGORY_COLORS: Record<PoiCategory, string> = {
+  campsite: '#0F766E',
+  caravan_park: '#2563EB',
+  water: '#0284C7',
+  fuel: '#EA580C',
+  dump_point: '#A16207',
+  lookout: '#A855F7',
+  national_park: '#15803D',
+  other: '#64748B',
+};
+
+/** Colours of what the app draws over any base map. */
+export const OVERLAY_COLORS = {
+  route: '#00A7FF',
+  routeCasing: '#06456B',
+  unrouted: '#6B7280',
+  recording: '#C4552A',
+  selection: '#AD5A33',
+  position: '#2563EB',
+  ring: '#FFFFFF',
+  label: '#111412',
+} as const;

@@ -1,0 +1,83 @@
+import { createHash, randomBytes } from 'node:crypto';
+import type { User } from '@saltbush/core/api/account';
+import { DAY_MS } from '@saltbush/core/format/dates';
+import type { FastifyRequest } from 'fastify';
+import type { StorageContext } from '../context';
+import { HttpError } from '../http/errors';
+import { toUser } from './users';
+
+const SESSION_LIFETIME_MS = 180 * DAY_MS;
+/** lastUsedAt is rewritten at most this often, so that most requests only read. */
+const RENEWAL_INTERVAL_MS = 60_000;
+
+type RequestHeaders = Pick<FastifyRequest, 'headers'>;
+
+function hashToken(token: string): string {
+  return createHash('sha256').update(token).digest('hex');
+}
+
+function readTokenHash({ headers }: RequestHeaders): string | null {
+  return headers.authorization ? hashToken(headers.authorization.replace(/^Bearer +/i, '')) : null;
+}
+
+function getExpiryCutoff(now: Date): string {
+  return new Date(now.getTime() - SESSION_LIFETIME_MS).toISOString();
+}
+
+/** Returns the new session's token. Only its hash is stored. */
+export async function createSession({ database, getTime }: StorageContext, userId: string): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await database
+    .insertInto('sessions')
+    .values({ tokenHash: hashToken(token), userId, lastUsedAt: getTime().toISOString() })
+    .execute();
+  return token;
+}
+
+/** Returns null for a request without an Authorization header, and throws 401 for an invalid or expired token. */
+export async function findRequestUser(
+  { database, getTime }: StorageContext,
+  request: RequestHeaders,
+): Promise<User | null> {
+  const tokenHash = readTokenHash(request);
+  if (!tokenHash) return null;
+  const now = getTime();
+  const row = await database
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .selectAll('users')
+    .select('lastUsedAt')
+    .where('tokenHash', '=', tokenHash)
+    .where('lastUsedAt', '>', getExpiryCutoff(now))
+    .executeTakeFirst();
+  if (!row) throw new HttpError(401, 'session_expired', 'Your session has ended. Sign in again.');
+  if (now.getTime() - Date.parse(row.lastUsedAt) > RENEWAL_INTERVAL_MS) {
+    await database
+      .updateTable('sessions')
+      .set({ lastUsedAt: now.toISOString() })
+      .where('tokenHash', '=', tokenHash)
+      .execute();
+  }
+  return toUser(row);
+}
+
+export async function requireUser(context: StorageContext, request: RequestHeaders): Promise<User> {
+  const user = await findRequestUser(context, request);
+  if (!user) throw new HttpError(401, 'sign_in_required', 'Sign in to do this.');
+  return user;
+}
+
+export async function requireModerator(context: StorageContext, request: RequestHeaders): Promise<User> {
+  const user = await requireUser(context, request);
+  if (user.role !== 'moderator')
+    throw new HttpError(403, 'moderator_required', 'Only moderators can do this.');
+  return user;
+}
+
+export async function revokeSession({ database }: StorageContext, request: RequestHeaders): Promise<void> {
+  await database.deleteFrom('sessions').where('tokenHash', '=', readTokenHash(request)).execute();
+}
+
+export async function purgeExpiredSessions({ database, getTime }: StorageContext): Promise<void> {
+  await database.deleteFrom('sessions').where('lastUsedAt', '<=', getExpiryCutoff(getTime())).execute();
+}

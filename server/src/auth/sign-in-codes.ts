@@ -1,0 +1,67 @@
+import { randomBytes, randomInt, scrypt } from 'node:crypto';
+import { promisify } from 'node:util';
+import type { StorageContext } from '../context';
+import { HttpError } from '../http/errors';
+
+export const CODE_LIFETIME_MINUTES = 10;
+const MAX_ATTEMPTS = 5;
+
+/** A code has only a million values, so it takes a slow hash. */
+async function hashCode(code: string, salt: string): Promise<string> {
+  return ((await promisify(scrypt)(code, salt, 32)) as Buffer).toString('hex');
+}
+
+/** Stores a new code for `email`, replacing any earlier one, and returns it. */
+export async function issueSignInCode({ database, getTime }: StorageContext, email: string): Promise<string> {
+  const code = String(randomInt(1_000_000)).padStart(6, '0');
+  const salt = randomBytes(16).toString('hex');
+  const values = {
+    codeHash: await hashCode(code, salt),
+    salt,
+    attemptCount: 0,
+    expiresAt: new Date(getTime().getTime() + CODE_LIFETIME_MINUTES * 60_000).toISOString(),
+  };
+  await database
+    .insertInto('signInCodes')
+    .values({ email, ...values })
+    .onConflict((conflict) => conflict.column('email').doUpdateSet(values))
+    .execute();
+  return code;
+}
+
+/** Deletes the code of `email` if it equals `code`; otherwise throws 400. */
+export async function consumeSignInCode(
+  { database, getTime }: StorageContext,
+  email: string,
+  code: string,
+): Promise<void> {
+  // The attempt is counted by one conditional UPDATE before comparing, so concurrent requests cannot exceed MAX_ATTEMPTS.
+  const attempt = await database
+    .updateTable('signInCodes')
+    .set((builder) => ({ attemptCount: builder('attemptCount', '+', 1) }))
+    .where('email', '=', email)
+    .where('attemptCount', '<', MAX_ATTEMPTS)
+    .where('expiresAt', '>', getTime().toISOString())
+    .returning(['salt', 'attemptCount'])
+    .executeTakeFirst();
+  if (attempt) {
+    const { numDeletedRows } = await database
+      .deleteFrom('signInCodes')
+      .where('email', '=', email)
+      .where('codeHash', '=', await hashCode(code, attempt.salt))
+      .executeTakeFirstOrThrow();
+    if (numDeletedRows > 0) return;
+    if (attempt.attemptCount < MAX_ATTEMPTS) {
+      throw new HttpError(
+        400,
+        'code_incorrect',
+        'That code is not right. Check the newest email and try again.',
+      );
+    }
+  }
+  throw new HttpError(400, 'code_expired', 'That code has expired or had too many tries. Ask for a new one.');
+}
+
+export async function purgeExpiredSignInCodes({ database, getTime }: StorageContext): Promise<void> {
+  await database.deleteFrom('signInCodes').where('expiresAt', '<=', getTime().toISOString()).execute();
+}

@@ -1,0 +1,14 @@
+import { Command } from 'commander';
+import { registerAuthCommands } from './auth/commands';
+import { loadEnvironmentFile } from './config';
+import { registerMapImportCommands } from './map-import/commands';
+import { runCommand } from './operator-error';
+import { registerProductCommands } from './products/commands';
+
+loadEnvironmentFile();
+const program = new Command('saltbush').description('Administer the data in DATABASE_URL and DATA_DIR');
+registerMapImportCommands(program);
+registerAuthCommands(program);
+registerProductCommands(program);
+
+await runCommand(() => program.parseAsync());

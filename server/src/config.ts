@@ -1,0 +1,82 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { z } from 'zod';
+import { OperatorError } from './operator-error';
+
+export type Environment = Record<string, string | undefined>;
+
+const environmentSchema = z.object({
+  DATABASE_URL: z.url({
+    protocol: /^postgres(ql)?$/,
+    error: 'expected postgres://USER:PASSWORD@HOST:PORT/DATABASE',
+  }),
+  DATA_DIR: z.string({ error: 'expected the path of a writable directory' }),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'expected an origin such as https://maps.example.com' }),
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    error: 'expected smtp://HOST:PORT or smtps://USER:PASSWORD@HOST:PORT',
+  }),
+  MAIL_FROM: z.string({ error: 'expected a sender address' }).includes('@', 'expected a sender address'),
+  RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(600),
+  TRUSTED_PROXIES: z.string().optional(),
+});
+
+export interface StorageConfig {
+  databaseUrl: string;
+  dataDirectory: string;
+}
+
+export interface Config extends StorageConfig {
+  host: string;
+  port: number;
+  /** An origin, without a trailing slash. */
+  publicUrl: string;
+  smtpUrl: string;
+  mailFrom: string;
+  rateLimitPerMinute: number;
+  /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header identifies the client. */
+  trustedProxies: string | undefined;
+}
+
+/** Parses variables with `schema`, treating an empty value as unset. The error names each invalid variable. */
+export function parseEnvironment<Output>(schema: z.ZodType<Output>, environment: Environment): Output {
+  const result = schema.safeParse(
+    Object.fromEntries(Object.entries(environment).filter(([, value]) => value)),
+  );
+  if (result.success) return result.data;
+  const lines = result.error.issues.map(({ path: [name], message }) => {
+    return `${String(name)} is ${environment[String(name)] ? 'invalid' : 'not set'}: ${message}`;
+  });
+  throw new OperatorError(lines.join('\n'));
+}
+
+export function readStorageConfig(environment: Environment): StorageConfig {
+  const values = parseEnvironment(
+    environmentSchema.pick({ DATABASE_URL: true, DATA_DIR: true }),
+    environment,
+  );
+  return { databaseUrl: values.DATABASE_URL, dataDirectory: path.resolve(values.DATA_DIR) };
+}
+
+export function readConfig(environment: Environment): Config {
+  const values = parseEnvironment(environmentSchema, environment);
+  return {
+    ...readStorageConfig(environment),
+    host: values.HOST,
+    port: values.PORT,
+    publicUrl: new URL(values.PUBLIC_URL).origin,
+    smtpUrl: values.SMTP_URL,
+    mailFrom: values.MAIL_FROM,
+    rateLimitPerMinute: values.RATE_LIMIT_PER_MINUTE,
+    trustedProxies: values.TRUSTED_PROXIES,
+  };
+}
+
+export const ENVIRONMENT_FILE = '.env';
+
+/** Adds the variables of ENVIRONMENT_FILE, if it exists. A variable that is already set keeps its value. */
+export function loadEnvironmentFile(): void {
+  if (existsSync(ENVIRONMENT_FILE)) process.loadEnvFile(ENVIRONMENT_FILE);
+}

@@ -1,0 +1,28 @@
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { ServerContext } from '../context';
+import type { App } from './server';
+
+export function registerHealthRoutes(app: App, { database }: ServerContext): void {
+  const options = { config: { rateLimit: false }, logLevel: 'warn' } as const;
+  app.get(
+    '/health',
+    {
+      ...options,
+      schema: {
+        summary: 'Check the server and its database',
+        response: { 200: z.object({ status: z.literal('ok') }) },
+      },
+    },
+    async () => {
+      await sql`SELECT 1`.execute(database);
+      return { status: 'ok' as const };
+    },
+  );
+  // A captive portal answers 200 or redirects, so the app accepts only this 204 as a connection.
+  app.get(
+    '/reachability',
+    { ...options, schema: { summary: 'Connectivity probe; answers 204' } },
+    (_request, reply) => reply.status(204).header('cache-control', 'no-store').send(),
+  );
+}

@@ -1,0 +1,4 @@
+import type { Command } from 'commander';
+
+// SKELETON
+export function registerMapImportCommands(_program: Command): void {}

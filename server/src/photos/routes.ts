@@ -1,0 +1,5 @@
+import type { ServerContext } from '../context';
+import type { App } from '../http/server';
+
+// SKELETON
+export async function registerPhotoRoutes(_app: App, _context: ServerContext): Promise<void> {}

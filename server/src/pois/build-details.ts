@@ -1,0 +1,5 @@
+import type { StorageContext } from '../context';
+import type { MapVersion } from '../map-data/versions';
+
+// SKELETON: the importer calls this once the tables of schema.sql are filled and indexed, before the version is current.
+export async function buildPoiDetails(_context: StorageContext, _map: MapVersion): Promise<void> {}

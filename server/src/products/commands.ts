@@ -1,0 +1,4 @@
+import type { Command } from 'commander';
+
+// SKELETON
+export function registerProductCommands(_program: Command): void {}
