@@ -1,0 +1,4 @@
+// SKELETON
+export default function Route(): null {
+  return null;
+}

@@ -1,0 +1,81 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { signInVerifyRequestSchema } from '@saltbush/core/api/account';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { useRequestSignInCode, useVerifySignInCode } from '../../lib/auth/use-sign-in';
+import { describeError } from '../../lib/feedback/errors';
+import { useRuntime } from '../../lib/runtime/context';
+import { FONT_FAMILIES, SIZES, TYPOGRAPHY } from '../../lib/theme/tokens';
+import { Button } from '../ui/Button';
+import { FormField } from '../ui/FormField';
+import { Column, Row } from '../ui/Layout';
+
+interface Props {
+  email: string;
+  onChangeEmail: () => void;
+  onSignedIn: () => void;
+}
+
+export function CodeForm({ email, onChangeEmail, onSignedIn }: Props): ReactElement {
+  const { feedback } = useRuntime();
+  const { control, handleSubmit, setError, reset } = useForm({
+    resolver: zodResolver(signInVerifyRequestSchema),
+    defaultValues: { email, code: '' },
+  });
+  const verification = useVerifySignInCode();
+  const codeRequest = useRequestSignInCode();
+  const onError = (error: Error): void => setError('code', { message: describeError(error) });
+  const submitForm = handleSubmit((values) =>
+    verification.mutate(values, { onSuccess: onSignedIn, onError }),
+  );
+
+  function requestNewCode(): void {
+    codeRequest.mutate(
+      { email },
+      {
+        onError,
+        onSuccess() {
+          reset();
+          feedback.showToast({ message: 'New code sent', tone: 'success' });
+        },
+      },
+    );
+  }
+
+  return (
+    <Column gap="lg">
+      <FormField
+        control={control}
+        name="code"
+        label="6-digit code"
+        hint="It expires in 10 minutes."
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        onSubmitEditing={() => void submitForm()}
+        style={styles.code}
+      />
+      <Button label="Sign in" variant="filled" isBusy={verification.isPending} onPress={submitForm} />
+      <Row justify="space-between" wrap>
+        <Button
+          label="Send a new code"
+          variant="text"
+          isBusy={codeRequest.isPending}
+          onPress={requestNewCode}
+        />
+        <Button label="Change email" variant="text" onPress={onChangeEmail} />
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: {
+    minHeight: SIZES.drivingTarget,
+    fontFamily: FONT_FAMILIES.condensedBold,
+    fontSize: TYPOGRAPHY.title.fontSize,
+    letterSpacing: 8,
+    textAlign: 'center',
+  },
+});

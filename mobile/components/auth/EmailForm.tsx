@@ -1,0 +1,47 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { signInCodeRequestSchema } from '@saltbush/core/api/account';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useRequestSignInCode } from '../../lib/auth/use-sign-in';
+import { describeError } from '../../lib/feedback/errors';
+import { Button } from '../ui/Button';
+import { FormField } from '../ui/FormField';
+import { Column } from '../ui/Layout';
+
+export function EmailForm({
+  initialEmail,
+  onCodeSent,
+}: {
+  initialEmail: string;
+  onCodeSent: (email: string) => void;
+}): ReactElement {
+  const { control, handleSubmit, setError } = useForm({
+    resolver: zodResolver(signInCodeRequestSchema),
+    defaultValues: { email: initialEmail },
+  });
+  const codeRequest = useRequestSignInCode();
+  const submitForm = handleSubmit((values) =>
+    codeRequest.mutate(values, {
+      onSuccess: () => onCodeSent(values.email),
+      onError: (error) => setError('email', { message: describeError(error) }),
+    }),
+  );
+  return (
+    <Column gap="lg">
+      <FormField
+        control={control}
+        name="email"
+        label="Email"
+        placeholder="name@example.com"
+        hint="We’ll email you a 6-digit code. New here? This creates your account."
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="send"
+        onSubmitEditing={() => void submitForm()}
+      />
+      <Button label="Email me a code" variant="filled" isBusy={codeRequest.isPending} onPress={submitForm} />
+    </Column>
+  );
+}

@@ -1,0 +1,24 @@
+import { type ReactElement, useState } from 'react';
+import { useMapContent, useOnlineMapContent } from '../../lib/layers/use-map-content';
+import type { Viewport } from '../../lib/services/map-renderer';
+import { MapCanvas, type MapProps } from '../map/MapCanvas';
+
+/** The map with the traveller's chosen layers, drawn from downloaded data wherever there is some. */
+export function TravelMap({ onViewportChange, ...props }: MapProps): ReactElement {
+  const [viewport, setViewport] = useState<Viewport | null>(null);
+  return (
+    <MapCanvas
+      {...props}
+      content={useMapContent(viewport)}
+      onViewportChange={(nextViewport) => {
+        setViewport(nextViewport);
+        onViewportChange?.(nextViewport);
+      }}
+    />
+  );
+}
+
+/** The touring map from the server alone. It does not open the device database. */
+export function OnlineMap(props: MapProps): ReactElement {
+  return <MapCanvas {...props} content={useOnlineMapContent()} />;
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { RADII, SIZES, SPACING } from '../../lib/theme/tokens';
+import { Icon } from '../ui/Icon';
+import { useFloatingStyles } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+export function SearchPill({ isOnline, onPress }: { isOnline: boolean; onPress: () => void }): ReactElement {
+  return (
+    <Touchable aria-label="Search" onPress={onPress} style={[useFloatingStyles().surface, styles.pill]}>
+      <Icon name="search-outline" color="onAccent" />
+      <Text color="onMapControlSecondary" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.label}>
+        {isOnline ? 'Search the map' : 'Search offline'}
+      </Text>
+      {!isOnline && <Icon name="cloud-offline-outline" size={20} color="onMapControlSecondary" />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flex: 1,
+    height: SIZES.drivingTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADII.round,
+  },
+  label: { flex: 1 },
+});

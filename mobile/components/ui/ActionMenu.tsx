@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { RowGroup } from './Card';
+import { Dialog } from './Dialog';
+import { ListRow, type ListRowProps } from './ListRow';
+
+export type MenuAction = Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'tone' | 'disabled'> & {
+  onPress: () => void;
+};
+
+/** A dialog of actions. Choosing one closes it. */
+export function ActionMenu({
+  title,
+  actions,
+  onClose,
+}: {
+  title: string;
+  actions: MenuAction[];
+  onClose: () => void;
+}): ReactElement {
+  return (
+    <Dialog title={title} onClose={onClose}>
+      <RowGroup>
+        {actions.map(({ onPress, ...action }) => (
+          <ListRow
+            key={action.title}
+            {...action}
+            trailing={null}
+            onPress={() => {
+              onClose();
+              onPress();
+            }}
+          />
+        ))}
+      </RowGroup>
+    </Dialog>
+  );
+}

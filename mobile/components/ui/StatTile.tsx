@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles } from '../../lib/theme/theme';
+import { RADII, SPACING } from '../../lib/theme/tokens';
+import { Text } from './Text';
+
+interface Props {
+  label: string;
+  value: string;
+  unit?: string;
+  variant?: 'heading' | 'title' | 'display' | 'hero';
+}
+
+/** A labelled figure, named "<label>: <value> <unit>" for screen readers. Tiles in a Row share its width. */
+export function StatTile({ label, value, unit, variant = 'title' }: Props): ReactElement {
+  return (
+    <View
+      role="group"
+      accessible
+      aria-label={`${label}: ${value}${unit ? ` ${unit}` : ''}`}
+      style={useStyles().tile}
+    >
+      <Text variant={variant} numberOfLines={1} adjustsFontSizeToFit>
+        {value}
+        {unit ? (
+          <Text
+            variant="heading"
+            color="textSecondary"
+            style={variant !== 'hero' && { fontSize: 18 }}
+          >{` ${unit}`}</Text>
+        ) : null}
+      </Text>
+      <Text variant="captionStrong" color="textSecondary" numberOfLines={1}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  tile: {
+    flex: 1,
+    alignSelf: 'stretch',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    justifyContent: 'center',
+    borderRadius: RADII.button,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+}));

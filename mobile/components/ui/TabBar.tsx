@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { playHaptic } from '../../lib/feedback/haptics';
+import { createThemedStyles } from '../../lib/theme/theme';
+import { RADII, SIZES, SPACING } from '../../lib/theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** Below this window height, as on a phone in landscape, each label sits beside its icon. */
+const COMPACT_WINDOW_HEIGHT = 480;
+
+export interface TabDefinition {
+  name: string;
+  label: string;
+  icon: IconName;
+}
+
+interface Props {
+  tabs: readonly TabDefinition[];
+  activeName: string | undefined;
+  onSelect: (name: string) => void;
+}
+
+export function TabBar({ tabs, activeName, onSelect }: Props): ReactElement {
+  const styles = useStyles();
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  return (
+    <View style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {tabs.map(({ name, label, icon }) => {
+          const isActive = name === activeName;
+          const color = isActive ? 'accentText' : 'textSecondary';
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-label={label}
+              aria-selected={isActive}
+              onPress={() => {
+                playHaptic('selection');
+                onSelect(name);
+              }}
+              style={[styles.tab, isCompact && styles.compactTab]}
+            >
+              <Icon name={icon} size={24} color={color} />
+              <Text variant="captionStrong" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+                {label}
+              </Text>
+              {isActive && <View style={styles.underline} />}
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: { backgroundColor: colors.card, borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.border },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: SIZES.content, alignSelf: 'center' },
+  tab: {
+    flex: 1,
+    minHeight: SIZES.tabBar,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 1,
+    paddingBottom: SPACING.xs,
+  },
+  compactTab: { minHeight: SIZES.target, flexDirection: 'row', gap: 6 },
+  underline: {
+    position: 'absolute',
+    bottom: 4,
+    left: '50%',
+    marginLeft: -9,
+    width: 18,
+    height: 3,
+    borderRadius: RADII.round,
+    backgroundColor: colors.accent,
+  },
+}));

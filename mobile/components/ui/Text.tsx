@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
+import type { ColorName } from '../../lib/theme/colors';
+import { useTheme } from '../../lib/theme/theme';
+import { TYPOGRAPHY } from '../../lib/theme/tokens';
+
+interface Props extends TextProps {
+  variant?: keyof typeof TYPOGRAPHY;
+  color?: ColorName;
+  align?: TextStyle['textAlign'];
+}
+
+export function Text({ variant = 'body', color = 'text', align, style, ...props }: Props): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={TYPOGRAPHY[variant].fontSize >= 24 ? 1.3 : 1.8}
+      {...props}
+      style={[styles.base, styles[variant], { color: colors[color], textAlign: align }, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ ...TYPOGRAPHY, base: { fontVariant: ['tabular-nums'], flexShrink: 1 } });

@@ -1,0 +1,40 @@
+const ES_MODULE_PACKAGES = [
+  '@rnmapbox',
+  '@shopify/flash-list',
+  '@mapbox',
+  '@turf',
+  'p-limit',
+  'p-retry',
+  'is-network-error',
+  'yocto-queue',
+  'flatbush',
+  'flatqueue',
+  'pbf',
+  'uuid',
+  'fflate',
+];
+
+function createProject(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [allowlist, ...otherPatterns] = preset.transformIgnorePatterns;
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    rootDir: __dirname,
+    // Vitest runs the *.test.ts files, which import nothing native.
+    testMatch: ['<rootDir>/**/*.test.tsx'],
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
+      ],
+    },
+    transformIgnorePatterns: [
+      allowlist.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
+      ...otherPatterns,
+    ],
+    setupFilesAfterEnv: ['@rnmapbox/maps/setup-jest', '<rootDir>/testing/jest-setup.ts'],
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000 };

@@ -1,0 +1,30 @@
+import { UserFacingError } from '../feedback/errors';
+
+/** The server answered with `{code, message, ...details}`. */
+export class ApiError extends UserFacingError {
+  readonly status: number;
+  readonly code: string;
+  readonly details: Record<string, unknown>;
+
+  constructor(status: number, { code, message, ...details }: { code: string; message: string }) {
+    super(message);
+    this.status = status;
+    this.code = code;
+    this.details = details;
+  }
+}
+
+/** No answer came from the server: no network, a timeout, or a response from a proxy or captive portal. */
+export class NetworkError extends UserFacingError {
+  constructor(cause?: unknown) {
+    super('Can’t reach Saltbush. Check your connection and try again.', { cause });
+  }
+}
+
+/** True when the same request may succeed later. */
+export function isTransientError(error: unknown): boolean {
+  return (
+    error instanceof NetworkError ||
+    (error instanceof ApiError && (error.status >= 500 || error.status === 429))
+  );
+}

@@ -1,0 +1,18 @@
+import { UserFacingError } from '../feedback/errors';
+import type { SqlConnection } from '../services/sql-connection';
+import { INITIAL_SCHEMA } from './migrations/001-initial';
+
+/** Append only: `PRAGMA user_version` is the number of scripts applied. */
+const MIGRATIONS = [INITIAL_SCHEMA];
+
+/** Must run inside a transaction, so that a failed migration leaves the data as it was. */
+export async function applyMigrations(connection: SqlConnection): Promise<void> {
+  const [row] = await connection.selectRows<{ user_version: number }>('PRAGMA user_version', []);
+  const appliedCount = row?.user_version ?? 0;
+  if (appliedCount > MIGRATIONS.length) {
+    throw new UserFacingError('Your trips were saved by a newer Saltbush. Update the app to open them.');
+  }
+  if (appliedCount === MIGRATIONS.length) return;
+  for (const script of MIGRATIONS.slice(appliedCount)) await connection.executeScript(script);
+  await connection.executeScript(`PRAGMA user_version = ${MIGRATIONS.length}`);
+}

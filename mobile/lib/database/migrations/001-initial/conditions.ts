@@ -1,0 +1,2 @@
+// SKELETON
+export const CONDITIONS_SCHEMA = '';

@@ -1,0 +1,2 @@
+// SKELETON
+export const OFFLINE_SCHEMA = '';

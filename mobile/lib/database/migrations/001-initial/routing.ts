@@ -1,0 +1,2 @@
+// SKELETON
+export const ROUTING_SCHEMA = '';

@@ -1,0 +1,2 @@
+// SKELETON
+export const TRIPS_SCHEMA = '';

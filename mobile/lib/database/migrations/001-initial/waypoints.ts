@@ -1,0 +1,2 @@
+// SKELETON
+export const WAYPOINTS_SCHEMA = '';

@@ -1,0 +1,18 @@
+import { useRuntime } from '../runtime/context';
+
+/** Wraps `onClose` so that it asks first while `hasChanges`. */
+export function useDiscardGuard(hasChanges: boolean, onClose: () => void): () => void {
+  const { feedback } = useRuntime();
+  return () => {
+    if (!hasChanges) return onClose();
+    void feedback
+      .requestConfirmation({
+        title: 'Discard changes?',
+        message: 'What you typed has not been saved.',
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        isDestructive: true,
+      })
+      .then((isConfirmed) => isConfirmed && onClose());
+  };
+}

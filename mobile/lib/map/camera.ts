@@ -1,0 +1,73 @@
+import type { Bbox, LatLon } from '@saltbush/core/api/common';
+import { RADIANS_PER_DEGREE } from '@saltbush/core/geo/distance';
+import {
+  projectToWorld,
+  unprojectFromWorld,
+  WORLD_SIZE_PX,
+  type WorldPoint,
+} from '@saltbush/core/geo/mercator';
+import { type Camera, type EdgeInsets, MAP_ZOOM_RANGE } from '../services/map-renderer';
+
+const FIT_MARGIN_PX = 36;
+const MIN_FIT_SIZE_PX = 60;
+const DEFAULT_MAX_FIT_ZOOM = 15;
+export const DEFAULT_ZOOM = 11;
+
+/**
+ * What to show. A point target keeps the current zoom and bearing unless it gives its own. `isTracking`
+ * marks one of a series of positions: the first zooms in from an overview, and the rest keep the zoom.
+ */
+export type CameraTarget =
+  | { center: LatLon; zoom?: number; bearingDeg?: number; isTracking?: boolean }
+  | { bbox: Bbox; maxZoom?: number };
+
+export interface MapSize {
+  width: number;
+  height: number;
+}
+
+function fitBbox(
+  [west, south, east, north]: Bbox,
+  { width, height }: MapSize,
+  insets: EdgeInsets,
+): { focus: WorldPoint; zoom: number } {
+  const topLeft = projectToWorld({ lat: north, lon: west });
+  const bottomRight = projectToWorld({ lat: south, lon: east });
+  const scale = Math.min(
+    Math.max(MIN_FIT_SIZE_PX, width - insets.left - insets.right - 2 * FIT_MARGIN_PX) /
+      (bottomRight.x - topLeft.x),
+    Math.max(MIN_FIT_SIZE_PX, height - insets.top - insets.bottom - 2 * FIT_MARGIN_PX) /
+      (bottomRight.y - topLeft.y),
+  );
+  return {
+    focus: { x: (topLeft.x + bottomRight.x) / 2, y: (topLeft.y + bottomRight.y) / 2 },
+    zoom: Math.log2(scale / WORLD_SIZE_PX),
+  };
+}
+
+/** Returns the camera that centres `target` in the part of the map that `insets` leave uncovered. */
+export function resolveCamera(
+  target: CameraTarget,
+  size: MapSize,
+  insets: EdgeInsets,
+  current: Camera | null,
+): Camera {
+  const isBbox = 'bbox' in target;
+  const { focus, zoom: requestedZoom } = isBbox
+    ? fitBbox(target.bbox, size, insets)
+    : { focus: projectToWorld(target.center), zoom: target.zoom ?? current?.zoom ?? DEFAULT_ZOOM };
+  const maxZoom = isBbox ? (target.maxZoom ?? DEFAULT_MAX_FIT_ZOOM) : MAP_ZOOM_RANGE.max;
+  const zoom = Math.max(MAP_ZOOM_RANGE.min, Math.min(maxZoom, requestedZoom));
+  const bearingDeg = isBbox ? 0 : (target.bearingDeg ?? current?.bearingDeg ?? 0);
+
+  const worldSizePx = WORLD_SIZE_PX * 2 ** zoom;
+  const offsetX = (insets.right - insets.left) / 2 / worldSizePx;
+  const offsetY = (insets.bottom - insets.top) / 2 / worldSizePx;
+  const sine = Math.sin(bearingDeg * RADIANS_PER_DEGREE);
+  const cosine = Math.cos(bearingDeg * RADIANS_PER_DEGREE);
+  const center = unprojectFromWorld({
+    x: focus.x + offsetX * cosine - offsetY * sine,
+    y: focus.y + offsetX * sine + offsetY * cosine,
+  });
+  return { center, zoom, bearingDeg };
+}

@@ -1,0 +1,44 @@
+import type { LatLon } from '@saltbush/core/api/common';
+import type { SearchResult } from '@saltbush/core/api/search';
+import { createStore } from 'zustand/vanilla';
+import { defineSingleton } from '../runtime/runtime';
+import type { MapPress } from '../services/map-renderer';
+import type { CameraTarget } from './camera';
+
+/** In order of precedence when one tap covers several features. */
+const FEATURE_KINDS = ['waypoint', 'poi', 'track'] as const;
+
+/** What the Map tab's sheet shows. */
+export type MapSelection =
+  | { kind: (typeof FEATURE_KINDS)[number]; id: string; point: LatLon }
+  | { kind: 'point'; point: LatLon }
+  | { kind: 'searchResult'; result: SearchResult }
+  | { kind: 'layers' };
+
+export interface MainMapState {
+  selection: MapSelection | null;
+  /** The latest place that the app asked the map to show. */
+  cameraTarget: CameraTarget | null;
+  isFollowingPosition: boolean;
+  isGuideBannerDismissed: boolean;
+}
+
+export const getMainMapStore = defineSingleton(() =>
+  createStore<MainMapState>(() => ({
+    selection: null,
+    cameraTarget: null,
+    isFollowingPosition: true,
+    isGuideBannerDismissed: false,
+  })),
+);
+
+/** Tile and overlay features are selectable through a `waypointId`, `poiId` or `trackId` property. */
+export function findPressedFeature({ point, features }: MapPress): MapSelection | null {
+  for (const kind of FEATURE_KINDS) {
+    const id = features
+      .map((properties) => properties[`${kind}Id`])
+      .find((value) => typeof value === 'string');
+    if (id) return { kind, id, point };
+  }
+  return null;
+}

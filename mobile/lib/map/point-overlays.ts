@@ -1,0 +1,93 @@
+import type { LatLon } from '@saltbush/core/api/common';
+import { toPosition } from '@saltbush/core/geo/distance';
+import { getMetresPerPixel } from '@saltbush/core/geo/mercator';
+import { OVERLAY_COLORS } from '@saltbush/core/map-style/marker-colors';
+import type { MapOverlay, OverlayLayer } from '@saltbush/core/map-style/types';
+
+const REFERENCE_ZOOM = 20;
+
+const POSITION_LAYERS: OverlayLayer[] = [
+  {
+    id: 'position-accuracy',
+    type: 'circle',
+    paint: {
+      // Doubling at each zoom level keeps the radius constant on the ground.
+      'circle-radius': [
+        'interpolate',
+        ['exponential', 2],
+        ['zoom'],
+        0,
+        0,
+        REFERENCE_ZOOM,
+        ['get', 'referenceRadiusPx'],
+      ],
+      'circle-color': ['get', 'color'],
+      'circle-opacity': 0.14,
+      'circle-stroke-color': ['get', 'color'],
+      'circle-stroke-opacity': 0.4,
+      'circle-stroke-width': 1,
+    },
+  },
+  {
+    id: 'position-heading',
+    type: 'symbol',
+    filter: ['has', 'headingDeg'],
+    layout: {
+      'icon-image': 'heading-cone',
+      'icon-rotate': ['get', 'headingDeg'],
+      'icon-rotation-alignment': 'map',
+      'icon-allow-overlap': true,
+      'icon-ignore-placement': true,
+    },
+  },
+  {
+    id: 'position-dot',
+    type: 'circle',
+    paint: {
+      'circle-radius': 8,
+      'circle-color': ['get', 'color'],
+      'circle-stroke-color': OVERLAY_COLORS.ring,
+      'circle-stroke-width': 3,
+    },
+  },
+];
+
+function createPointOverlay(
+  id: string,
+  layers: OverlayLayer[],
+  point: LatLon | null,
+  properties: object = {},
+): MapOverlay {
+  return {
+    id,
+    layers,
+    data: {
+      type: 'FeatureCollection',
+      features: point
+        ? [{ type: 'Feature', properties, geometry: { type: 'Point', coordinates: toPosition(point) } }]
+        : [],
+    },
+  };
+}
+
+/** The position dot with its accuracy circle and heading cone. A stale fix is grey and has no cone. */
+export function createPositionOverlay(
+  fix: (LatLon & { accuracyM: number; headingDeg: number | null }) | null,
+  isStale: boolean,
+): MapOverlay {
+  return createPointOverlay('position', POSITION_LAYERS, fix, {
+    color: isStale ? OVERLAY_COLORS.unrouted : OVERLAY_COLORS.position,
+    referenceRadiusPx: fix ? fix.accuracyM / getMetresPerPixel(fix.lat, REFERENCE_ZOOM) : 0,
+    ...(fix && fix.headingDeg !== null && !isStale && { headingDeg: fix.headingDeg }),
+  });
+}
+
+export function createPinOverlay(id: string, point: LatLon | null): MapOverlay {
+  const layout = {
+    'icon-image': 'pin',
+    'icon-anchor': 'bottom',
+    'icon-allow-overlap': true,
+    'icon-ignore-placement': true,
+  } as const;
+  return createPointOverlay(id, [{ id, type: 'symbol', layout }], point);
+}

@@ -1,0 +1,9 @@
+import type { MapOverlay } from '@saltbush/core/map-style/types';
+import { useMemo } from 'react';
+import { useCurrentLocation } from '../location/use-current-location';
+import { createPositionOverlay } from './point-overlays';
+
+export function usePositionOverlay(): MapOverlay {
+  const { fix, hasNoSignal } = useCurrentLocation();
+  return useMemo(() => createPositionOverlay(fix, hasNoSignal), [fix, hasNoSignal]);
+}

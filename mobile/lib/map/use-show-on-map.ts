@@ -1,0 +1,23 @@
+import { useCallback } from 'react';
+import { useOpenTab } from '../navigation/use-open-tab';
+import { useRuntime } from '../runtime/context';
+import type { CameraTarget } from './camera';
+import { getMainMapStore, type MapSelection } from './main-map-store';
+
+/** Opens the Map tab on `cameraTarget`, or following the traveller when it is 'position'. */
+export function useShowOnMap(): (cameraTarget: CameraTarget | 'position', selection?: MapSelection) => void {
+  const store = getMainMapStore(useRuntime());
+  const openTab = useOpenTab();
+  return useCallback(
+    (cameraTarget, selection) => {
+      const isFollowingPosition = cameraTarget === 'position';
+      store.setState({
+        selection: selection ?? null,
+        cameraTarget: isFollowingPosition ? null : cameraTarget,
+        isFollowingPosition,
+      });
+      openTab('/');
+    },
+    [store, openTab],
+  );
+}

@@ -1,0 +1,7 @@
+import type { Runtime } from '../runtime/runtime';
+import type { Unsubscribe } from '../services/device-status';
+
+// SKELETON
+export function startReviewOutbox(_runtime: Runtime): Unsubscribe {
+  return () => undefined;
+}

@@ -1,0 +1,2 @@
+// SKELETON
+export type FileTransfer = object;

@@ -1,0 +1,4 @@
+import type { ComponentType } from 'react';
+
+// SKELETON
+export type PhotoViewer = ComponentType;

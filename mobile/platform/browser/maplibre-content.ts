@@ -1,0 +1,38 @@
+import type { MapOverlay, MapStyle } from '@saltbush/core/map-style/types';
+import type { GeoJSONSource, Map as MapLibreMap, StyleSpecification } from 'maplibre-gl';
+
+export interface MapContent {
+  mapStyle: MapStyle;
+  overlays: readonly MapOverlay[];
+}
+
+export function composeStyle({ mapStyle, overlays }: MapContent): StyleSpecification {
+  return {
+    ...mapStyle,
+    sources: {
+      ...mapStyle.sources,
+      ...Object.fromEntries(overlays.map(({ id, data }) => [id, { type: 'geojson', data }])),
+    },
+    layers: [
+      ...mapStyle.layers,
+      ...overlays.flatMap(({ id, layers }) => layers.map((layer) => ({ ...layer, source: id }))),
+    ],
+  } as StyleSpecification;
+}
+
+/** Updates `map` from `previous` to `next`. A change to overlay data alone skips the style diff. */
+export function applyContent(map: MapLibreMap, previous: MapContent, next: MapContent): void {
+  const hasSameLayers =
+    previous.mapStyle === next.mapStyle &&
+    previous.overlays.length === next.overlays.length &&
+    next.overlays.every(
+      ({ id, layers }, index) => previous.overlays[index]?.layers === layers && map.getSource(id),
+    );
+  if (!hasSameLayers) {
+    map.setStyle(composeStyle(next));
+    return;
+  }
+  next.overlays.forEach(({ id, data }, index) => {
+    if (previous.overlays[index]?.data !== data) map.getSource<GeoJSONSource>(id)?.setData(data);
+  });
+}

@@ -1,0 +1,2 @@
+// SKELETON
+export function registerServiceWorker(): void {}

@@ -1,0 +1,6 @@
+import type { Billing } from '../../lib/services/billing';
+
+// SKELETON
+export function createBilling(): Billing {
+  return {};
+}

@@ -1,0 +1,6 @@
+import type { PhotoSource } from '../../lib/services/photo-source';
+
+// SKELETON
+export function createPhotoSource(): PhotoSource {
+  return {};
+}

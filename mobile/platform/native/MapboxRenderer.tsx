@@ -1,0 +1,159 @@
+import Mapbox, { Camera as MapboxCamera, type MapState, MapView } from '@rnmapbox/maps';
+import type { Position } from '@saltbush/core/api/common';
+import { computeBbox } from '@saltbush/core/geo/bbox';
+import { toLatLon, toPosition } from '@saltbush/core/geo/distance';
+import { type ReactElement, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  type Camera,
+  MAP_TOUCH_RADIUS,
+  MAP_ZOOM_RANGE,
+  type MapRendererProps,
+  type Viewport,
+} from '../../lib/services/map-renderer';
+import { initializeMapbox } from './mapbox-setup';
+import { MapboxOverlay } from './MapboxOverlay';
+
+// Mapbox stacks layers in the order they mount, so each overlay is inserted below an anchor of its own.
+const ANCHOR_LAYERS = Array.from({ length: 32 }, (_value, index) => ({
+  id: `overlay-anchor-${index}`,
+  type: 'background',
+  layout: { visibility: 'none' },
+}));
+
+function toCameraStop({ center, zoom, bearingDeg }: Camera): {
+  centerCoordinate: Position;
+  zoomLevel: number;
+  heading: number;
+} {
+  return { centerCoordinate: toPosition(center), zoomLevel: zoom, heading: bearingDeg };
+}
+
+function toViewport({ properties: { center, bounds, zoom, heading } }: MapState): Viewport {
+  return {
+    center: toLatLon(center as Position),
+    zoom,
+    bearingDeg: heading,
+    bbox: computeBbox([bounds.sw, bounds.ne] as Position[]) ?? [0, 0, 0, 0],
+  };
+}
+
+function useMapboxInitialization(): boolean {
+  const [outcome, setOutcome] = useState<{ error?: unknown } | null>(null);
+  useEffect(
+    () =>
+      void initializeMapbox().then(
+        () => setOutcome({}),
+        (error: unknown) => setOutcome({ error }),
+      ),
+    [],
+  );
+  if (outcome?.error) throw outcome.error;
+  return outcome !== null;
+}
+
+function useAuthorizationHeader(authorization: MapRendererProps['authorization']): void {
+  useEffect(() => {
+    if (!authorization) return Mapbox.removeCustomHeader('Authorization');
+    // Without urlRegexp the header goes to every host. Android matches it against the whole URL.
+    const urlRegexp = `^${authorization.urlPrefix.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}.*$`;
+    Mapbox.addCustomHeader('Authorization', `Bearer ${authorization.token}`, { urlRegexp });
+  }, [authorization]);
+}
+
+export function MapboxRenderer({
+  ref,
+  mapStyle,
+  overlays,
+  insets,
+  isInteractive,
+  ...props
+}: MapRendererProps): ReactElement | null {
+  const isInitialized = useMapboxInitialization();
+  useAuthorizationHeader(props.authorization);
+  const mapViewRef = useRef<MapView>(null);
+  const cameraRef = useRef<MapboxCamera>(null);
+  const [restoredCamera, setRestoredCamera] = useState(props.initialCamera);
+  const styleJson = useMemo(
+    () => JSON.stringify({ ...mapStyle, layers: [...mapStyle.layers, ...ANCHOR_LAYERS] }),
+    [mapStyle],
+  );
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      setCamera(camera, durationMs) {
+        setRestoredCamera(camera);
+        cameraRef.current?.setCamera({
+          ...toCameraStop(camera),
+          animationMode: durationMs > 0 ? 'easeTo' : 'moveTo',
+          animationDuration: durationMs,
+        });
+      },
+    }),
+    [],
+  );
+
+  if (!isInitialized) return null;
+  return (
+    <MapView
+      // iOS mishandles a style reload in @rnmapbox/maps 10.3.5, so a new style remounts the view.
+      key={styleJson}
+      ref={mapViewRef}
+      style={StyleSheet.absoluteFill}
+      styleJSON={styleJson}
+      accessibilityLabel={props.accessibilityLabel}
+      projection="mercator"
+      scrollEnabled={isInteractive}
+      zoomEnabled={isInteractive}
+      rotateEnabled={props.isRotatable}
+      pitchEnabled={false}
+      scaleBarEnabled={false}
+      compassEnabled={false}
+      // Mapbox's terms require both; the attribution button holds the telemetry setting.
+      logoPosition={{ left: insets.left + 8, bottom: insets.bottom + 28 }}
+      attributionPosition={{ right: insets.right + 4, bottom: insets.bottom + 28 }}
+      onCameraChanged={(state) => {
+        if (state.gestures.isGestureActive)
+          props.onGesture(Math.abs(state.properties.zoom - restoredCamera.zoom) > 0.01 ? 'zoom' : 'pan');
+        props.onViewportChange(toViewport(state));
+      }}
+      onMapIdle={(state) => {
+        const viewport = toViewport(state);
+        setRestoredCamera(viewport);
+        props.onViewportChange(viewport);
+      }}
+      onLongPress={({ geometry }) => props.onLongPress(toLatLon(geometry.coordinates as Position))}
+      onPress={async ({ geometry, properties: { screenPointX, screenPointY } }) => {
+        const collection = await mapViewRef.current?.queryRenderedFeaturesInRect(
+          [
+            screenPointY - MAP_TOUCH_RADIUS,
+            screenPointX - MAP_TOUCH_RADIUS,
+            screenPointY + MAP_TOUCH_RADIUS,
+            screenPointX + MAP_TOUCH_RADIUS,
+          ],
+          [],
+          [],
+        );
+        props.onPress({
+          point: toLatLon(geometry.coordinates as Position),
+          features: collection?.features.map((feature) => feature.properties ?? {}) ?? [],
+        });
+      }}
+    >
+      <MapboxCamera
+        ref={cameraRef}
+        defaultSettings={toCameraStop(restoredCamera)}
+        minZoomLevel={MAP_ZOOM_RANGE.min}
+        maxZoomLevel={MAP_ZOOM_RANGE.max}
+      />
+      {overlays.map((overlay, index) => (
+        <MapboxOverlay
+          key={`${overlay.id}:${index}`}
+          {...overlay}
+          anchorLayerId={`overlay-anchor-${Math.min(index, ANCHOR_LAYERS.length - 1)}`}
+        />
+      ))}
+    </MapView>
+  );
+}

@@ -1,0 +1,4 @@
+// SKELETON
+export function PhotoViewer(): null {
+  return null;
+}

@@ -1,0 +1,6 @@
+import type { ChunkStorage } from '../../lib/services/chunk-storage';
+
+// SKELETON
+export function createChunkStorage(): ChunkStorage {
+  return {};
+}

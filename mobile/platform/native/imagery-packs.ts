@@ -1,0 +1,6 @@
+import type { ImageryPacks } from '../../lib/services/imagery-packs';
+
+// SKELETON
+export function createImageryPacks(): ImageryPacks {
+  return {};
+}

@@ -1,0 +1,69 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { TravelMap } from '../../components/layers/TravelMap';
+import type { MapHandle } from '../../components/map/MapCanvas';
+import { SheetHost } from '../../components/ui/SheetHost';
+import { playHaptic } from '../../lib/feedback/haptics';
+import { findPressedFeature, getMainMapStore, type MapSelection } from '../../lib/map/main-map-store';
+import { useMainCamera } from '../../lib/map/use-main-camera';
+import { useRuntime } from '../../lib/runtime/context';
+import type { Viewport } from '../../lib/services/map-renderer';
+import { SIZES, SPACING } from '../../lib/theme/tokens';
+import { MapControls } from './MapControls';
+import { SelectionSheet } from './SelectionSheet';
+import { useMapFeatures } from './use-map-features';
+
+export function MapScreen(): ReactElement {
+  const store = getMainMapStore(useRuntime());
+  const selection = useStore(store, (state) => state.selection);
+  const { top, left, right } = useSafeAreaInsets();
+  const mapRef = useRef<MapHandle>(null);
+  const [viewport, setViewport] = useState<Viewport | null>(null);
+  const { isLoaded, cameraTarget, saveViewport } = useMainCamera();
+  const { overlays, notice } = useMapFeatures({ viewport, selection });
+
+  function setSelection(nextSelection: MapSelection | null): void {
+    if (nextSelection && 'point' in nextSelection) {
+      playHaptic('selection');
+      // Centring the point keeps it clear of the sheet that opens.
+      store.setState({
+        selection: nextSelection,
+        cameraTarget: { center: nextSelection.point },
+        isFollowingPosition: false,
+      });
+    } else {
+      store.setState({ selection: nextSelection, cameraTarget: null });
+    }
+  }
+
+  return (
+    <SheetHost isTab>
+      {isLoaded && (
+        <TravelMap
+          ref={mapRef}
+          accessibilityLabel="Map"
+          cameraTarget={cameraTarget}
+          overlays={overlays}
+          insets={{ top: top + SPACING.md + SIZES.drivingTarget, left, right }}
+          isRotatable
+          onViewportChange={(nextViewport) => {
+            setViewport(nextViewport);
+            saveViewport(nextViewport);
+          }}
+          onUserPan={() => store.setState({ isFollowingPosition: false, cameraTarget: null })}
+          onPress={(press) => setSelection(findPressedFeature(press))}
+          onLongPress={(point) => setSelection({ kind: 'point', point })}
+        />
+      )}
+      <MapControls
+        mapBearingDeg={viewport?.bearingDeg ?? 0}
+        notice={notice}
+        updateCamera={(computeChanges) => mapRef.current?.updateCamera(computeChanges)}
+      />
+      {selection && (
+        <SelectionSheet selection={selection} viewport={viewport} onClose={() => setSelection(null)} />
+      )}
+    </SheetHost>
+  );
+}

@@ -1,0 +1,4 @@
+// SKELETON
+export function RecordControl(): null {
+  return null;
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import type { MapSelection } from '../../lib/map/main-map-store';
+import type { Viewport } from '../../lib/services/map-renderer';
+import { DroppedPinSheet } from './DroppedPinSheet';
+import { LayerSheet } from './LayerSheet';
+import { PoiSheet } from './PoiSheet';
+import { SearchResultSheet } from './SearchResultSheet';
+import { TrackSheet } from './TrackSheet';
+import { WaypointSheet } from './WaypointSheet';
+
+const FEATURE_SHEETS = { poi: PoiSheet, track: TrackSheet, waypoint: WaypointSheet };
+
+interface Props {
+  selection: MapSelection;
+  viewport: Viewport | null;
+  onClose: () => void;
+}
+
+export function SelectionSheet({ selection, viewport, onClose }: Props): ReactElement {
+  switch (selection.kind) {
+    case 'layers':
+      return <LayerSheet viewport={viewport} onClose={onClose} />;
+    case 'point':
+      return <DroppedPinSheet point={selection.point} onClose={onClose} />;
+    case 'searchResult':
+      return <SearchResultSheet key={selection.result.id} result={selection.result} onClose={onClose} />;
+    default: {
+      const FeatureSheet = FEATURE_SHEETS[selection.kind];
+      return <FeatureSheet key={selection.id} id={selection.id} point={selection.point} onClose={onClose} />;
+    }
+  }
+}

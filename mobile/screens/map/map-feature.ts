@@ -1,0 +1,16 @@
+import type { MapOverlay } from '@saltbush/core/map-style/types';
+import type { NoticeProps } from '../../components/ui/Notice';
+import type { MapSelection } from '../../lib/map/main-map-store';
+import type { Viewport } from '../../lib/services/map-renderer';
+
+export interface MapFeatureInput {
+  viewport: Viewport | null;
+  selection: MapSelection | null;
+}
+
+/** What one feature adds to the Map tab. */
+export interface MapFeature {
+  overlays?: readonly MapOverlay[];
+  /** The Map tab shows one notice at a time. */
+  notice?: NoticeProps | null;
+}

@@ -1,0 +1,6 @@
+import type { MapFeature, MapFeatureInput } from './map-feature';
+
+// SKELETON
+export function useFollowingFeature(_input: MapFeatureInput): MapFeature {
+  return {};
+}

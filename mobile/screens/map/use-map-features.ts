@@ -1,0 +1,39 @@
+import type { MapOverlay } from '@saltbush/core/map-style/types';
+import { useMemo } from 'react';
+import type { NoticeProps } from '../../components/ui/Notice';
+import { createPinOverlay } from '../../lib/map/point-overlays';
+import { usePositionOverlay } from '../../lib/map/use-position-overlay';
+import type { MapFeatureInput } from './map-feature';
+import { useConditionsFeature } from './use-conditions-feature';
+import { useFollowingFeature } from './use-following-feature';
+import { useGuideBanner } from './use-guide-banner';
+import { useLayersFeature } from './use-layers-feature';
+import { useOfflineFeature } from './use-offline-feature';
+import { useRecordingFeature } from './use-recording-feature';
+import { useSearchFeature } from './use-search-feature';
+import { useWaypointsFeature } from './use-waypoints-feature';
+
+/** Collects every feature's overlays in drawing order, and picks the most urgent notice. */
+export function useMapFeatures(input: MapFeatureInput): {
+  overlays: MapOverlay[];
+  notice: NoticeProps | null;
+} {
+  const recording = useRecordingFeature(input);
+  const following = useFollowingFeature(input);
+  const offline = useOfflineFeature(input);
+  const layers = useLayersFeature(input);
+  const conditions = useConditionsFeature(input);
+  const waypoints = useWaypointsFeature(input);
+  const search = useSearchFeature(input);
+  const droppedPoint = input.selection?.kind === 'point' ? input.selection.point : null;
+  const pinOverlay = useMemo(() => createPinOverlay('dropped-pin', droppedPoint), [droppedPoint]);
+  const positionOverlay = usePositionOverlay();
+
+  const urgentNotice =
+    recording.notice ?? following.notice ?? offline.notice ?? layers.notice ?? conditions.notice;
+  const guideBanner = useGuideBanner(!urgentNotice);
+  const featureOverlays = [offline, layers, search, following, conditions, recording, waypoints].flatMap(
+    (feature) => feature.overlays ?? [],
+  );
+  return { overlays: [...featureOverlays, pinOverlay, positionOverlay], notice: urgentNotice ?? guideBanner };
+}

@@ -1,0 +1,44 @@
+import { useIsFocused } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+import { TabBar, type TabDefinition } from '../../components/ui/TabBar';
+import { useTheme } from '../../lib/theme/theme';
+
+const TABS: TabDefinition[] = [
+  { name: 'index', label: 'Map', icon: 'map-outline' },
+  { name: 'plan', label: 'Plan', icon: 'trail-sign-outline' },
+  { name: 'trips', label: 'Trips', icon: 'albums-outline' },
+  { name: 'offline', label: 'Offline', icon: 'cloud-download-outline' },
+  { name: 'account', label: 'Account', icon: 'person-outline' },
+];
+
+/** In the browser an inactive tab stays behind the active one, where the keyboard could still reach its controls. */
+function TabScene({ children }: { children: ReactNode }): ReactElement {
+  const isHidden = !useIsFocused() && Platform.OS === 'web';
+  return <View style={{ flex: 1, display: isHidden ? 'none' : 'flex' }}>{children}</View>;
+}
+
+export function TabsLayout(): ReactElement {
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        title: 'Saltbush',
+        sceneStyle: { backgroundColor: useTheme().colors.background },
+      }}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      tabBar={({ state, navigation }) => (
+        <TabBar
+          tabs={TABS}
+          activeName={state.routes[state.index]?.name}
+          onSelect={(name) => navigation.navigate(name)}
+        />
+      )}
+    >
+      {TABS.map(({ name }) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,3 @@
+import { buildWebApp } from './web-app';
+
+console.log(`Built the browser app in ${await buildWebApp('mobile')}`);

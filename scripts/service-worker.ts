@@ -1,0 +1,2 @@
+// SKELETON
+export async function generateServiceWorker(_webDirectory: string): Promise<void> {}
