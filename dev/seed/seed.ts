@@ -1,0 +1,15 @@
+import type { StorageContext } from '@saltbush/server/context';
+import { seedCommunity } from './community/seed-community';
+import { seedConditions } from './conditions/seed-conditions';
+import { seedLogins } from './logins';
+import { seedMap } from './map/seed-map';
+import { seedProducts } from './products/seed-products';
+
+/** Imports the sample map and adds the sample content. Every step can be repeated. */
+export async function seedSampleData(context: StorageContext): Promise<void> {
+  await seedLogins(context);
+  await seedProducts(context);
+  await seedMap(context);
+  await seedCommunity(context);
+  await seedConditions(context);
+}

@@ -1,0 +1,3 @@
+import { prepareMapFixture } from '../support/map-fixture';
+
+export const setup = () => prepareMapFixture('real');

@@ -1,0 +1,65 @@
+import { expect } from '@playwright/test';
+
+/** Returns a handle to the visible MapLibre map, found through the React ref that holds it. */
+async function getMapHandle(page) {
+  return page
+    .locator('.maplibregl-map')
+    .filter({ visible: true })
+    .first()
+    .evaluateHandle((element) => {
+      const fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber$'))];
+      for (let hook = fiber.return.memoizedState; hook; hook = hook.next) {
+        if (hook.memoizedState?.current?.queryRenderedFeatures) return hook.memoizedState.current;
+      }
+      throw new Error('No hook of the map container holds a MapLibre map');
+    });
+}
+
+export async function evaluateOnMap(page, pageFunction, argument) {
+  return (await getMapHandle(page)).evaluate(pageFunction, argument);
+}
+
+export async function waitForMapIdle(page) {
+  await evaluateOnMap(page, async (map) => {
+    map.triggerRepaint();
+    await Promise.race([map.once('idle'), new Promise((resolve) => setTimeout(resolve, 20_000))]);
+  });
+}
+
+/** Moves the map as a drag does, which also stops it following the position. */
+export async function panMapTo(page, { lat, lon }, zoom) {
+  await evaluateOnMap(page, (map) => void map.fire('dragstart'));
+  await evaluateOnMap(page, (map, camera) => void map.jumpTo(camera), { center: [lon, lat], zoom });
+  await waitForMapIdle(page);
+}
+
+/** Lists `{ layerId, ...properties }` of everything drawn. */
+export function listRenderedFeatures(page) {
+  return evaluateOnMap(page, (map) =>
+    map.queryRenderedFeatures().map(({ layer, properties }) => ({ layerId: layer.id, ...properties })),
+  );
+}
+
+export async function expectRenderedFeature(page, properties) {
+  const isMatch = (feature) => Object.entries(properties).every(([name, value]) => feature[name] === value);
+  await expect
+    .poll(async () => (await listRenderedFeatures(page)).some(isMatch), {
+      message: `rendered feature ${JSON.stringify(properties)}`,
+    })
+    .toBe(true);
+}
+
+/** `{ button: 'right' }` is the browser's long press. */
+export async function clickMapAt(page, { lat, lon }, options) {
+  await waitForMapIdle(page);
+  const { x, y } = await evaluateOnMap(
+    page,
+    (map, position) => {
+      const point = map.project(position);
+      const { left, top } = map.getContainer().getBoundingClientRect();
+      return { x: point.x + left, y: point.y + top };
+    },
+    [lon, lat],
+  );
+  await page.mouse.click(x, y, options);
+}

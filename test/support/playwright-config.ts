@@ -1,0 +1,49 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+function findChromium() {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    ['chromium', 'chromium-browser', 'google-chrome']
+      .map((name) => which.sync(name, { nothrow: true }))
+      .find(Boolean);
+  if (!executablePath)
+    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
+  return executablePath;
+}
+
+export function getLaunchOptions() {
+  return { executablePath: findChromium(), args: ['--disable-quic', '--enable-unsafe-swiftshader'] };
+}
+
+export const DEVICE_OPTIONS = {
+  viewport: { width: 390, height: 844 },
+  locale: 'en-AU',
+  timezoneId: 'Australia/Adelaide',
+  permissions: ['geolocation', 'clipboard-read', 'clipboard-write'],
+  // Hawker, in the sample map's detailed area.
+  geolocation: { latitude: -31.8886, longitude: 138.4206, accuracy: 5 },
+};
+
+/** `mapData` is 'seed' or 'real'. */
+export function createPlaywrightConfig({ mapData, ...overrides }) {
+  return defineConfig({
+    globalSetup: fileURLToPath(new URL('global-setup.ts', import.meta.url)),
+    outputDir: fileURLToPath(new URL('../../test-results/artifacts', import.meta.url)),
+    metadata: { mapData },
+    testMatch: '*.spec.ts',
+    timeout: 180_000,
+    expect: { timeout: 30_000 },
+    fullyParallel: true,
+    workers: 2,
+    reporter: 'list',
+    use: {
+      ...DEVICE_OPTIONS,
+      launchOptions: getLaunchOptions(),
+      actionTimeout: 30_000,
+      screenshot: 'only-on-failure',
+    },
+    ...overrides,
+  });
+}

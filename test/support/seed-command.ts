@@ -1,0 +1,4 @@
+import { runWithContext } from '@saltbush/server/command-context';
+import { seedSampleData } from '../../dev/seed/seed';
+
+await runWithContext(seedSampleData);
