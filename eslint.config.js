@@ -43,6 +43,7 @@ const SERVER_FEATURES = [
   'billing',
   'words',
   'trips',
+  'submissions',
   'photos',
   'tracks',
   'conditions',

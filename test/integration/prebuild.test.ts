@@ -1,0 +1,81 @@
+import { execFile } from 'node:child_process';
+import { cp, mkdtemp, readFile, rm, symlink } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { EXPO_CLI_PATH, EXPO_ENVIRONMENT, getProjectPath } from '../../scripts/expo-export';
+
+let projectDirectory;
+const readGeneratedFile = async (relativePath) =>
+  (await readFile(path.join(projectDirectory, relativePath), 'utf8')).replace(/>\s+</g, '><');
+
+beforeAll(async () => {
+  projectDirectory = await mkdtemp(path.join(tmpdir(), 'saltbush-prebuild-'));
+  for (const name of ['package.json', 'app.config.js', 'assets']) {
+    await cp(getProjectPath(`mobile/${name}`), path.join(projectDirectory, name), { recursive: true });
+  }
+  await symlink(getProjectPath('node_modules'), path.join(projectDirectory, 'node_modules'));
+  await promisify(execFile)(process.execPath, [EXPO_CLI_PATH, 'prebuild', '--no-install'], {
+    cwd: projectDirectory,
+    env: { ...process.env, ...EXPO_ENVIRONMENT, CI: '1', EXPO_PUBLIC_API_URL: 'https://maps.example.com' },
+  });
+});
+afterAll(() => rm(projectDirectory, { recursive: true, force: true }));
+
+test('the Android manifest requests exactly the permissions that the app uses', async () => {
+  const manifest = await readGeneratedFile('android/app/src/main/AndroidManifest.xml');
+  const permissions = [
+    ...manifest.matchAll(/<uses-permission android:name="android\.permission\.(\w+)"([^>]*)>/g),
+  ]
+    .filter(([, , attributes]) => !attributes.includes('tools:node="remove"'))
+    .map(([, name]) => name);
+  expect(permissions.sort()).toEqual([
+    'ACCESS_BACKGROUND_LOCATION',
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
+    'FOREGROUND_SERVICE',
+    'FOREGROUND_SERVICE_LOCATION',
+    'INTERNET',
+    // expo-image-picker needs the two storage permissions on Android 12 and earlier.
+    'READ_EXTERNAL_STORAGE',
+    'RECEIVE_BOOT_COMPLETED',
+    'VIBRATE',
+    'WRITE_EXTERNAL_STORAGE',
+  ]);
+});
+
+test('the Android manifest handles the app scheme and verified share links', async () => {
+  const manifest = await readGeneratedFile('android/app/src/main/AndroidManifest.xml');
+  expect(manifest).toContain('<data android:scheme="saltbush"/>');
+  expect(manifest).toMatch(
+    /android:autoVerify="true".*android:host="maps\.example\.com" android:pathPrefix="\/app\/shared\/"/,
+  );
+});
+
+test('Info.plist enables background location and explains exactly the permissions that the app uses', async () => {
+  const infoPlist = await readGeneratedFile('ios/Saltbush/Info.plist');
+  const descriptions = Object.fromEntries(
+    [...infoPlist.matchAll(/<key>NS(\w+)UsageDescription<\/key><string>(.*?)</g)].map(([, name, text]) => [
+      name,
+      text,
+    ]),
+  );
+  const ownText = expect.stringMatching(/^Saltbush /);
+  expect(descriptions).toEqual({
+    Camera: ownText,
+    LocationAlwaysAndWhenInUse: ownText,
+    LocationWhenInUse: ownText,
+    PhotoLibrary: ownText,
+  });
+  expect(infoPlist).toMatch(/<key>UIBackgroundModes<\/key><array>(<string>\w+<\/string>)*<string>location</);
+});
+
+test('the iOS project handles the app scheme and universal links', async () => {
+  expect(await readGeneratedFile('ios/Saltbush/Info.plist')).toContain(
+    '<key>CFBundleURLSchemes</key><array><string>saltbush</string>',
+  );
+  expect(await readGeneratedFile('ios/Saltbush/Saltbush.entitlements')).toContain(
+    'applinks:maps.example.com',
+  );
+});
