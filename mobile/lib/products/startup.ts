@@ -1,7 +1,14 @@
+import { startOnlineTask } from '../api/online-task';
 import type { Runtime } from '../runtime/runtime';
 import type { Unsubscribe } from '../services/device-status';
+import { refreshCatalogue } from './refresh';
 
-// SKELETON
-export function startEntitlementMonitor(_runtime: Runtime): Unsubscribe {
-  return () => undefined;
+const REFRESH_INTERVAL_MS = 3_600_000;
+
+export function startEntitlementMonitor(runtime: Runtime): Unsubscribe {
+  return startOnlineTask(runtime, {
+    requiresSession: false,
+    intervalMs: REFRESH_INTERVAL_MS,
+    run: () => refreshCatalogue(runtime),
+  });
 }

@@ -1,2 +1,13 @@
-// SKELETON
-export const PRODUCTS_SCHEMA = '';
+export const PRODUCTS_SCHEMA = `
+  CREATE TABLE products (id TEXT PRIMARY KEY, productJson TEXT NOT NULL);
+
+  -- Each account's latest entitlement to a product, as the server reported it at checkedAt (server time).
+  CREATE TABLE entitlements (
+    ownerId TEXT NOT NULL,
+    productId TEXT NOT NULL,
+    state TEXT NOT NULL,
+    expiresAt TEXT NOT NULL,
+    checkedAt TEXT NOT NULL,
+    clockLeadMs INTEGER NOT NULL,
+    PRIMARY KEY (ownerId, productId)
+  );`;

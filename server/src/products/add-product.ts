@@ -1,0 +1,77 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { createReadStream } from 'node:fs';
+import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import type { Readable } from 'node:stream';
+import { INCLUDED_PRODUCTS, type MapProduct } from '@saltbush/core/api/products';
+import type { StorageContext } from '../context';
+import { OperatorError } from '../operator-error';
+import { openRasterArchive } from '../raster/archive';
+import { renderPreview } from '../raster/preview';
+import {
+  findPaidProduct,
+  getProductFilePath,
+  listPaidProducts,
+  type PaidProduct,
+  requirePaidProduct,
+} from './repository';
+
+/** An omitted field keeps the value of the product being replaced. */
+export interface ProductDetails extends Pick<MapProduct, 'id' | 'name'> {
+  description?: string;
+  appleProductId?: string;
+  googleProductId?: string;
+}
+
+async function checkIdsAreFree(context: StorageContext, details: ProductDetails): Promise<void> {
+  if (INCLUDED_PRODUCTS.some(({ id }) => id === details.id))
+    throw new OperatorError(`The id "${details.id}" belongs to an included map. Choose another.`);
+  for (const { id, storeProductIds } of await listPaidProducts(context)) {
+    const isAppleIdTaken = details.appleProductId && details.appleProductId === storeProductIds.apple;
+    const isGoogleIdTaken = details.googleProductId && details.googleProductId === storeProductIds.google;
+    if (id !== details.id && (isAppleIdTaken || isGoogleIdTaken))
+      throw new OperatorError(
+        `Product "${id}" already has that ${isAppleIdTaken ? 'Apple' : 'Google'} product id.`,
+      );
+  }
+}
+
+async function hashFile(filePath: string): Promise<string> {
+  const hash = createHash('sha256');
+  for await (const bytes of createReadStream(filePath)) hash.update(bytes);
+  return hash.digest('hex').slice(0, 16);
+}
+
+async function writeFileAtomically(filePath: string, content: Buffer | Readable): Promise<void> {
+  const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
+  await mkdir(path.dirname(filePath), { recursive: true });
+  await writeFile(temporaryPath, content);
+  await rename(temporaryPath, filePath);
+}
+
+/** Copies the archive into DATA_DIR and registers it. An existing id gets the new edition and keeps its entitlements. */
+export async function addProduct(
+  context: StorageContext,
+  archivePath: string,
+  details: ProductDetails,
+): Promise<PaidProduct> {
+  await checkIdsAreFree(context, details);
+  const archive = await openRasterArchive(archivePath);
+  const { contentType, ...header } = archive.header;
+  const edition = { id: details.id, raster: { ...header, version: await hashFile(archivePath) } };
+  await writeFileAtomically(getProductFilePath(context, edition, 'jpg'), await renderPreview(archive));
+  await writeFileAtomically(getProductFilePath(context, edition, 'pmtiles'), createReadStream(archivePath));
+
+  const previous = await findPaidProduct(context, details.id);
+  const columns = { ...details, raster: JSON.stringify(edition.raster) };
+  await context.database
+    .insertInto('products')
+    .values({ ...columns, description: details.description ?? '' })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(columns))
+    .execute();
+  if (previous && previous.raster.version !== edition.raster.version) {
+    for (const extension of ['pmtiles', 'jpg'] as const)
+      await rm(getProductFilePath(context, previous, extension), { force: true });
+  }
+  return requirePaidProduct(context, details.id);
+}

@@ -1,0 +1,55 @@
+import path from 'node:path';
+import type { MapProduct, ProductRaster } from '@saltbush/core/api/products';
+import type { Selectable } from 'kysely';
+import type { StorageContext } from '../context';
+import type { Tables } from '../database/tables';
+import { HttpError } from '../http/errors';
+
+/** A product that is sold, as opposed to an included one. */
+export interface PaidProduct extends MapProduct {
+  raster: ProductRaster;
+}
+
+function toProduct({ appleProductId, googleProductId, ...row }: Selectable<Tables['products']>): PaidProduct {
+  return {
+    ...row,
+    kind: 'raster',
+    offlineCapable: true,
+    included: false,
+    storeProductIds: {
+      ...(appleProductId && { apple: appleProductId }),
+      ...(googleProductId && { google: googleProductId }),
+    },
+  };
+}
+
+export async function listPaidProducts({ database }: StorageContext): Promise<PaidProduct[]> {
+  return (await database.selectFrom('products').selectAll().orderBy('name').execute()).map(toProduct);
+}
+
+export async function findPaidProduct(
+  { database }: StorageContext,
+  productId: string,
+): Promise<PaidProduct | null> {
+  const row = await database
+    .selectFrom('products')
+    .selectAll()
+    .where('id', '=', productId)
+    .executeTakeFirst();
+  return row ? toProduct(row) : null;
+}
+
+export async function requirePaidProduct(context: StorageContext, productId: string): Promise<PaidProduct> {
+  const product = await findPaidProduct(context, productId);
+  if (!product) throw new HttpError(404, 'product_not_found', 'That map is not on sale.');
+  return product;
+}
+
+/** Files are named by content hash, so a path's content never changes. */
+export function getProductFilePath(
+  { config }: StorageContext,
+  { id, raster }: Pick<PaidProduct, 'id' | 'raster'>,
+  extension: 'pmtiles' | 'jpg',
+): string {
+  return path.join(config.dataDirectory, 'products', id, `${raster.version}.${extension}`);
+}
