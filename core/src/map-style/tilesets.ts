@@ -1,0 +1,37 @@
+export interface ZoomRange {
+  minZoom: number;
+  maxZoom: number;
+}
+
+/**
+ * The tilesets that the server renders. Renderers overzoom past `maxZoom`, which keeps the number of
+ * files on a phone low. `imagery` and `product-<id>` take their zoom range from their archive.
+ */
+export const RENDERED_TILESETS = {
+  base: { minZoom: 0, maxZoom: 12, contentType: 'application/x-protobuf' },
+  contours: { minZoom: 9, maxZoom: 12, contentType: 'application/x-protobuf' },
+  hillshade: { minZoom: 5, maxZoom: 11, contentType: 'image/webp' },
+  tint: { minZoom: 5, maxZoom: 10, contentType: 'image/webp' },
+} as const satisfies Record<string, ZoomRange & { contentType: string }>;
+
+export type RenderedTilesetId = keyof typeof RENDERED_TILESETS;
+/** The tilesets of a map data version. */
+export type MapTilesetId = RenderedTilesetId | 'imagery';
+export type TilesetId = MapTilesetId | `product-${string}`;
+
+/** The optional terrain layer of a download. They have tiles only inside `MapMetadata.terrainBbox`. */
+export const TERRAIN_TILESET_IDS = ['hillshade', 'contours'] as const;
+
+export function getProductTilesetId(productId: string): TilesetId {
+  return `product-${productId}`;
+}
+
+/**
+ * The tilesets that a base map cannot be drawn without; terrain is optional. Every map needs `base`, for
+ * its POIs. Where imagery comes from Mapbox, an offline pack takes the place of `imagery`.
+ */
+export function getRequiredTilesetIds(productId: string): TilesetId[] {
+  if (productId === 'touring' || productId === 'explorer') return ['base'];
+  if (productId === 'satellite' || productId === 'hybrid') return ['base', 'imagery'];
+  return ['base', getProductTilesetId(productId)];
+}

@@ -1,0 +1,59 @@
+import type { RoadAccess } from '../api/enums';
+import { hasTag, type OsmTags } from './tags';
+
+/** Most specific first: the first key present decides. */
+export const ACCESS_KEYS = ['motorcar', 'motor_vehicle', 'vehicle', 'access'] as const;
+
+const PRIVATE_VALUES = ['no', 'private', 'forestry', 'agricultural', 'military', 'emergency', 'delivery'];
+const DESTINATION_VALUES = ['customers', 'destination'];
+/** Barriers that no car passes unless an access tag for vehicles says so. */
+const FIXED_BARRIERS = [
+  'bollard',
+  'block',
+  'jersey_barrier',
+  'log',
+  'debris',
+  'cycle_barrier',
+  'motorcycle_barrier',
+  'kissing_gate',
+  'stile',
+  'horse_stile',
+  'turnstile',
+  'bus_trap',
+];
+
+/** Classifies an access value, which may be a list such as `agricultural;forestry`. Null when `unknown`. */
+export function parseAccessValue(value: string): RoadAccess | null {
+  const items = value.split(';').map((item) => item.trim().toLowerCase());
+  if (items.every((item) => PRIVATE_VALUES.includes(item))) return 'private';
+  if (items.includes('permit')) return 'permit';
+  if (items.some((item) => DESTINATION_VALUES.includes(item))) return 'destination';
+  return items.includes('unknown') ? null : 'public';
+}
+
+function findTaggedAccess(tags: OsmTags, keys: readonly string[] = ACCESS_KEYS): RoadAccess | null {
+  const value = keys.map((key) => tags[key]).find(Boolean);
+  return value ? parseAccessValue(value) : null;
+}
+
+export function classifyAccess(tags: OsmTags): RoadAccess {
+  if (tags.smoothness === 'impassable') return 'private';
+  return findTaggedAccess(tags) ?? (tags.highway === 'track' ? 'unconfirmed' : 'public');
+}
+
+/** True when a node with these tags stops a car. */
+export function isBlockingBarrier(tags: OsmTags): boolean {
+  if (!tags.barrier) return false;
+  if (tags.locked === 'yes' || findTaggedAccess(tags) === 'private') return true;
+  // On a bollard, a plain `access=yes` describes pedestrians.
+  return hasTag(tags, 'barrier', FIXED_BARRIERS) && !findTaggedAccess(tags, ACCESS_KEYS.slice(0, -1));
+}
+
+/** True for a node or a way. */
+export function isFord(tags: OsmTags): boolean {
+  return (tags.ford !== undefined && tags.ford !== 'no') || tags.highway === 'ford';
+}
+
+export function isFloodProne(tags: OsmTags): boolean {
+  return tags.flood_prone !== undefined && tags.flood_prone !== 'no';
+}

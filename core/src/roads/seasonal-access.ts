@@ -1,0 +1,83 @@
+import { ACCESS_KEYS, parseAccessValue } from './access';
+import type { OsmTags } from './tags';
+
+/** A range that recurs every year. Both ends are inclusive `MM-DD`; `start > end` spans the new year. */
+export interface AnnualRange {
+  start: string;
+  end: string;
+}
+
+export interface SeasonalAccess {
+  closures: AnnualRange[];
+  /** Restrictions that name no recurring dates, as tagged: `no @ wet`. */
+  unparsedConditions: string[];
+  /** The way has a `seasonal` or `dry_weather_only` tag, which gives no dates. */
+  isSeasonal: boolean;
+}
+
+const MONTH_NAMES = [
+  'January',
+  'February',
+  'March',
+  'April',
+  'May',
+  'June',
+  'July',
+  'August',
+  'September',
+  'October',
+  'November',
+  'December',
+];
+const MONTH_LENGTHS = [31, 29, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
+const MONTH_DAY = /^(?:(\d{1,2})\s*)?([a-z]{3,9})(?:\s*(\d{1,2}))?$/;
+/** A semicolon outside parentheses. */
+const RULE_SEPARATOR = /;(?![^(]*\))/;
+
+function parseMonthDay(text: string, boundary: 'start' | 'end'): string | null {
+  const [, leadingDay, month, trailingDay] = MONTH_DAY.exec(text.trim().toLowerCase()) ?? [];
+  const monthIndex = MONTH_NAMES.findIndex((name) => month && name.toLowerCase().startsWith(month));
+  const monthLength = MONTH_LENGTHS[monthIndex];
+  if (!monthLength) return null;
+  const day = Number(trailingDay ?? leadingDay ?? (boundary === 'start' ? 1 : monthLength));
+  if (day < 1 || day > monthLength) return null;
+  return [monthIndex + 1, day].map((part) => String(part).padStart(2, '0')).join('-');
+}
+
+function parseAnnualRange(text: string): AnnualRange | null {
+  const [startText = '', endText = startText, ...rest] = text.split(/[-–]/);
+  const start = parseMonthDay(startText, 'start');
+  const end = parseMonthDay(endText, 'end');
+  return start && end && rest.length === 0 ? { start, end } : null;
+}
+
+/** Reads `*:conditional` access tags, such as `no @ (Dec 01-Mar 15)`, and `seasonal`. */
+export function parseSeasonalAccess(tags: OsmTags): SeasonalAccess {
+  const closures: AnnualRange[] = [];
+  const unparsedConditions: string[] = [];
+  const rules = ACCESS_KEYS.flatMap((key) => tags[`${key}:conditional`]?.split(RULE_SEPARATOR) ?? []);
+  for (const rule of new Set(rules.map((text) => text.trim()).filter(Boolean))) {
+    const [value = '', condition = ''] = rule.split('@');
+    const isClosure = parseAccessValue(value) === 'private';
+    const ranges = condition.replace(/[()]/g, '').split(/[,;]/).map(parseAnnualRange);
+    if (isClosure) closures.push(...ranges.filter((range) => range !== null));
+    if (!isClosure || ranges.includes(null)) unparsedConditions.push(rule);
+  }
+  const isSeasonal = (tags.seasonal ?? 'no') !== 'no' || tags.dry_weather_only === 'yes';
+  return { closures, unparsedConditions, isSeasonal };
+}
+
+/** Returns the closure that contains `date` (`YYYY-MM-DD`). */
+export function findClosureOnDate(closures: readonly AnnualRange[], date: string): AnnualRange | undefined {
+  const monthDay = date.slice(5, 10);
+  return closures.find(({ start, end }) =>
+    start <= end ? monthDay >= start && monthDay <= end : monthDay >= start || monthDay <= end,
+  );
+}
+
+/** `1 December to 15 March` */
+export function formatAnnualRange({ start, end }: AnnualRange): string {
+  return [...new Set([start, end])]
+    .map((monthDay) => `${Number(monthDay.slice(3))} ${MONTH_NAMES[Number(monthDay.slice(0, 2)) - 1]}`)
+    .join(' to ');
+}
