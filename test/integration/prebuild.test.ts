@@ -64,10 +64,14 @@ test('Info.plist enables background location and explains exactly the permission
   const ownText = expect.stringMatching(/^Saltbush /);
   expect(descriptions).toEqual({
     Camera: ownText,
+    LocalNetwork: expect.stringContaining('Expo Dev Launcher'),
     LocationAlwaysAndWhenInUse: ownText,
     LocationWhenInUse: ownText,
     PhotoLibrary: ownText,
   });
+  expect(await readGeneratedFile('ios/Saltbush.xcodeproj/project.pbxproj')).toContain(
+    'Strip Local Network Keys for Release',
+  );
   expect(infoPlist).toMatch(/<key>UIBackgroundModes<\/key><array>(<string>\w+<\/string>)*<string>location</);
 });
 
