@@ -35,3 +35,23 @@ export interface TrackPoint {
   /** Epoch milliseconds; null for imported points without a time. */
   t: number | null;
 }
+
+/** A point that has no `seq` yet. */
+export type TrackSample = Omit<TrackPoint, 'seq'>;
+
+/** Totals within segments. A null figure is unknown, because the points have no times or no heights. */
+export const trackStatisticsSchema = z.object({
+  pointCount: z.int(),
+  distanceM: z.number(),
+  durationS: z.number().nullable(),
+  movingDurationS: z.number(),
+  /** The distance covered during `movingDurationS`. */
+  movingDistanceM: z.number(),
+  ascentM: z.number().nullable(),
+  startTimeMs: z.number().nullable(),
+  endTimeMs: z.number().nullable(),
+});
+export type TrackStatistics = z.infer<typeof trackStatisticsSchema>;
+
+export const elevationSampleSchema = z.object({ distanceM: z.number(), elevationM: z.number() });
+export type ElevationSample = z.infer<typeof elevationSampleSchema>;

@@ -1,0 +1,44 @@
+import type { Position } from '@saltbush/core/api/common';
+import { OVERLAY_COLORS } from '@saltbush/core/map-style/marker-colors';
+import type { MapOverlay, OverlayLayer } from '@saltbush/core/map-style/types';
+
+const LINE_LAYOUT = { 'line-cap': 'round', 'line-join': 'round' } as const;
+/** Renderers compare layers by identity, so each overlay id keeps one array. */
+const layersByOverlayId = new Map<string, OverlayLayer[]>();
+
+function getTrackLayers(id: string): OverlayLayer[] {
+  const layers = layersByOverlayId.get(id) ?? [
+    {
+      id: `${id}-casing`,
+      type: 'line',
+      layout: { 'line-join': 'round' },
+      paint: { 'line-color': OVERLAY_COLORS.ring, 'line-width': 8, 'line-opacity': 0.9 },
+    },
+    {
+      id: `${id}-line`,
+      type: 'line',
+      layout: LINE_LAYOUT,
+      paint: { 'line-color': OVERLAY_COLORS.recording, 'line-width': 4.5 },
+    },
+  ];
+  layersByOverlayId.set(id, layers);
+  return layers;
+}
+
+/** Recorded lines, in layers `<id>-casing` and `<id>-line`. */
+export function createTrackOverlay(id: string, lines: Position[][]): MapOverlay {
+  return {
+    id,
+    layers: getTrackLayers(id),
+    data: {
+      type: 'FeatureCollection',
+      features: lines
+        .filter((line) => line.length > 1)
+        .map((coordinates) => ({
+          type: 'Feature',
+          properties: {},
+          geometry: { type: 'LineString', coordinates },
+        })),
+    },
+  };
+}
