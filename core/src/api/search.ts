@@ -1,7 +1,83 @@
-// SKELETON
-export interface SearchResult {
-  id: string;
-  name: string;
-  lat: number;
-  lon: number;
-}
+import { z } from 'zod';
+import { bboxSchema, latLonSchema, textSchema } from './common';
+import { poiCategorySchema } from './enums';
+import { LIMITS } from './limits';
+
+export const SEARCH_GROUPS = ['towns', 'tracks', 'pois', 'places'] as const;
+export type SearchGroup = (typeof SEARCH_GROUPS)[number];
+
+export const searchResultSchema = latLonSchema.extend({
+  /** The POI id in `pois`, and the longest part's track id for a track or street. */
+  id: z.string(),
+  name: z.string(),
+  group: z.enum(SEARCH_GROUPS),
+  /** A town's, POI's or place's kind, a track's surface, or `street`, `address`, `coordinates`, `words` or `waypoint`. */
+  kind: z.string(),
+  category: poiCategorySchema.optional(),
+  town: z.string().optional(),
+  state: z.string().optional(),
+  /** The extent, length and parts of a track or street. */
+  bbox: bboxSchema.optional(),
+  lengthM: z.number().optional(),
+  trackIds: z.array(z.string()).optional(),
+  /** The house number is not mapped, so the position is an estimate on the street. */
+  isApproximate: z.boolean().optional(),
+  /** Higher is better. Comparable between the groups of one response. */
+  score: z.number().optional(),
+});
+export type SearchResult = z.infer<typeof searchResultSchema>;
+
+/** One row of the search index, on the server and in offline chunks. */
+export const searchRowSchema = searchResultSchema.omit({ isApproximate: true, score: true }).extend({
+  /** A row ranks level with one of half its prominence at half its distance. A street has 1. */
+  prominence: z.number(),
+  /** Other names, brands and postcodes. */
+  aliases: z.array(z.string()).optional(),
+  /** One point of a road in each town or suburb that it crosses, when there are several. */
+  sections: z.array(latLonSchema.extend({ town: z.string() })).optional(),
+  /** Mapped house numbers separated by spaces, and their positions as an encoded polyline. */
+  houses: z.object({ numbers: z.string(), polyline: z.string() }).optional(),
+});
+export type SearchRow = z.infer<typeof searchRowSchema>;
+
+const searchTextSchema = textSchema.max(
+  LIMITS.searchTextLength,
+  `Search text is limited to ${LIMITS.searchTextLength} characters`,
+);
+
+export const searchRequestSchema = z.object({
+  q: searchTextSchema,
+  near: searchTextSchema
+    .optional()
+    .describe('A town name, which filters results, or "lat,lon", which ranks them'),
+  origin: searchTextSchema
+    .optional()
+    .describe('"lat,lon" of the caller; chooses between towns that share the name in `near`'),
+});
+export type SearchRequest = z.infer<typeof searchRequestSchema>;
+
+const searchNoticeSchema = z.object({
+  code: z.enum([
+    'unknown_town',
+    'invalid_coordinates',
+    'outside_australia',
+    'invalid_words',
+    'possible_words',
+    'street_not_found',
+  ]),
+  message: z.string(),
+  /** Search text that the caller may have meant. */
+  suggestion: z.string().optional(),
+});
+export type SearchNotice = z.infer<typeof searchNoticeSchema>;
+
+export const searchResponseSchema = z.object({
+  tracks: z.array(searchResultSchema),
+  places: z.array(searchResultSchema),
+  pois: z.array(searchResultSchema),
+  towns: z.array(searchResultSchema),
+  /** The town or place that `near` or the text named. */
+  near: searchResultSchema.nullable(),
+  notice: searchNoticeSchema.nullable(),
+});
+export type SearchResponse = z.infer<typeof searchResponseSchema>;

@@ -1,2 +1,7 @@
-// SKELETON
-export const WORDS_SCHEMA = '';
+export const WORDS_SCHEMA = `
+  CREATE TABLE wordAddresses (
+    coordinates TEXT NOT NULL UNIQUE,
+    lat REAL NOT NULL,
+    lon REAL NOT NULL,
+    threeWords TEXT NOT NULL
+  );`;

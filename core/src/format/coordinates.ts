@@ -1,0 +1,24 @@
+import type { LatLon } from '../api/common';
+import { formatDecimalCoordinates } from './units';
+
+export const WORDS_LABEL = 'Saltbush words';
+
+function formatAngle(angleDeg: number, hemisphere: string): string {
+  // Rounding before the split keeps 59.96 seconds from printing as 60.0.
+  const tenthsOfSecond = Math.round(Math.abs(angleDeg) * 36_000);
+  const degrees = Math.floor(tenthsOfSecond / 36_000);
+  const minutes = String(Math.floor(tenthsOfSecond / 600) % 60).padStart(2, '0');
+  const seconds = ((tenthsOfSecond % 600) / 10).toFixed(1).padStart(4, '0');
+  return `${degrees}° ${minutes}' ${seconds}" ${hemisphere}`;
+}
+
+/** Latitude and longitude in degrees, minutes and seconds: `31° 53' 19.0" S`. */
+export function formatDmsCoordinates({ lat, lon }: LatLon): [string, string] {
+  return [formatAngle(lat, lat < 0 ? 'S' : 'N'), formatAngle(lon, lon < 0 ? 'W' : 'E')];
+}
+
+/** Text for copying and sharing. It always has coordinates, because only Saltbush can decode the words. */
+export function formatLocationText(title: string, point: LatLon, threeWords: string | null): string {
+  const lines = [title, formatDecimalCoordinates(point), formatDmsCoordinates(point).join(', ')];
+  return (threeWords ? [...lines, `${WORDS_LABEL}: ${threeWords}`] : lines).join('\n');
+}

@@ -1,0 +1,34 @@
+import type { SearchResult } from '../api/search';
+import { WORDS_LABEL } from '../format/coordinates';
+import { formatDistance } from '../format/units';
+
+const KIND_LABELS: Record<string, string> = {
+  sealed: 'Sealed road',
+  unsealed: 'Unsealed road',
+  '4wd': '4WD track',
+  village: 'Town',
+  hamlet: 'Settlement',
+  words: WORDS_LABEL,
+};
+
+/** "Caravan park" for the kind `caravan_park`. */
+export function getKindLabel({ kind }: Pick<SearchResult, 'kind'>): string {
+  return KIND_LABELS[kind] ?? kind.charAt(0).toUpperCase() + kind.slice(1).replace(/_/g, ' ');
+}
+
+/** "Hawker, SA" */
+export function formatNameWithState({ name, state }: Pick<SearchResult, 'name' | 'state'>): string {
+  return state ? `${name}, ${state}` : name;
+}
+
+/** "Campsite · Hawker, SA": what tells same-named results apart. */
+export function describeResult(result: SearchResult): string {
+  const { group, lengthM, town, state, isApproximate } = result;
+  const kindLabel = isApproximate ? 'Approximate address' : getKindLabel(result);
+  return [
+    group === 'tracks' && lengthM ? `${kindLabel}, ${formatDistance(lengthM)}` : kindLabel,
+    [town, state].filter(Boolean).join(', '),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}

@@ -1,0 +1,107 @@
+import type { SearchRow } from '@saltbush/core/api/search';
+import { computeIndexKeys } from '@saltbush/core/search/index-keys';
+import type { CandidateQuery, SearchIndex, TokenRange } from '@saltbush/core/search/search-index';
+import type { SqlExecutor } from '../database/database';
+
+const INSERT_BATCH_SIZE = 2_000;
+const RANGES_SQL = `ranges AS MATERIALIZED (SELECT key AS position, value ->> 0 AS low, value ->> 1 AS high FROM json_each(?))`;
+
+/** Removes the rows of `chunkId` that no other chunk holds. */
+export async function removeSearchRows(executor: SqlExecutor, chunkId: string): Promise<void> {
+  await executor.runTransaction(async (transaction) => {
+    await transaction.runStatement(
+      `DELETE FROM searchRows WHERE sourceId IN (
+         SELECT sourceId FROM searchChunkRows own WHERE chunkId = ? AND NOT EXISTS (
+           SELECT 1 FROM searchChunkRows other WHERE other.sourceId = own.sourceId AND other.chunkId <> own.chunkId))`,
+      [chunkId],
+    );
+    await transaction.runStatement('DELETE FROM searchChunkRows WHERE chunkId = ?', [chunkId]);
+  });
+}
+
+async function insertBatch(
+  transaction: SqlExecutor,
+  chunkId: string,
+  rows: readonly SearchRow[],
+): Promise<void> {
+  // One OSM node can be both a town and a POI, so the id alone is not unique.
+  const records = Object.fromEntries(
+    rows.map((row) => [`${row.group}:${row.id}`, { ...computeIndexKeys(row), row }]),
+  );
+  const sourceIds = JSON.stringify(Object.keys(records));
+  await transaction.runStatement(
+    'DELETE FROM searchRows WHERE sourceId IN (SELECT value FROM json_each(?))',
+    [sourceIds],
+  );
+  await transaction.runStatement(
+    `INSERT INTO searchRows (sourceId, cell, tokensJson, rowJson)
+     SELECT key, value ->> 'cell', value -> 'tokens', value -> 'row' FROM json_each(?)`,
+    [JSON.stringify(records)],
+  );
+  await transaction.runStatement('INSERT OR IGNORE INTO searchChunkRows SELECT ?, value FROM json_each(?)', [
+    chunkId,
+    sourceIds,
+  ]);
+}
+
+/** Replaces the rows of `chunkId`. */
+export async function installSearchRows(
+  executor: SqlExecutor,
+  chunkId: string,
+  rows: readonly SearchRow[],
+): Promise<void> {
+  await executor.runTransaction(async (transaction) => {
+    await removeSearchRows(transaction, chunkId);
+    for (let start = 0; start < rows.length; start += INSERT_BATCH_SIZE) {
+      await insertBatch(transaction, chunkId, rows.slice(start, start + INSERT_BATCH_SIZE));
+    }
+  });
+}
+
+async function countTokens(executor: SqlExecutor, ranges: TokenRange[], limit: number): Promise<number[]> {
+  const rows = await executor.selectRows<{ tokenCount: number }>(
+    `WITH ${RANGES_SQL}
+     SELECT (SELECT count(*) FROM (SELECT 1 FROM searchTokens WHERE token >= low AND token < high LIMIT ?)) AS tokenCount
+     FROM ranges ORDER BY position`,
+    [JSON.stringify(ranges), limit],
+  );
+  return rows.map((row) => row.tokenCount);
+}
+
+async function findRows(
+  executor: SqlExecutor,
+  { ranges, cells, filters, order, scanLimit, rowLimit }: CandidateQuery,
+): Promise<SearchRow[]> {
+  const conditions = filters.map(
+    (substrings) => `(${substrings.map(() => 'instr(tokensJson, ?)').join(' OR ')})`,
+  );
+  // CROSS JOIN fixes the join order, so each range is one index seek.
+  const rows = await executor.selectRows<{ rowJson: string }>(
+    `WITH ${RANGES_SQL}
+     SELECT rowJson FROM (
+       SELECT rowKey, (north * north + east * east + 1) / (weight * weight) AS cost FROM (
+         SELECT rowKey, (lat - ?) * ? AS north, (lon - ?) * ? AS east,
+           ${order.isWeighted ? 'prominence * (1 + (token = low))' : '1'} AS weight
+         FROM ranges ${cells ? 'CROSS JOIN json_each(?) cells' : ''} CROSS JOIN searchTokens
+         WHERE token >= low AND token < high ${cells ? 'AND cell = cells.value' : ''})
+       ORDER BY cost LIMIT ?) candidates
+     CROSS JOIN searchRows USING (rowKey)
+     WHERE ${conditions.join(' AND ') || 'TRUE'} ORDER BY cost LIMIT ?`,
+    [
+      JSON.stringify(ranges),
+      ...[order.lat, order.latScale, order.lon, order.lonScale],
+      ...(cells ? [JSON.stringify(cells)] : []),
+      scanLimit,
+      ...filters.flat(),
+      rowLimit,
+    ],
+  );
+  return rows.map((row) => JSON.parse(row.rowJson) as SearchRow);
+}
+
+export function createOfflineIndex(executor: SqlExecutor): SearchIndex {
+  return {
+    countTokens: (ranges, limit) => countTokens(executor, ranges, limit),
+    findRows: (query) => findRows(executor, query),
+  };
+}

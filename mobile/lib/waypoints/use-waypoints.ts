@@ -1,0 +1,43 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useLocalQuery } from '../database/use-local-query';
+import { useRuntime } from '../runtime/context';
+import { getTimestamp } from '../runtime/runtime';
+import { listWaypoints, readWaypoint, type SavedWaypoint, updateWaypoint } from './repository';
+
+const TABLE_NAMES = ['waypoints', 'trips'];
+
+/** Every waypoint, or those of `tripId`. */
+export function useWaypoints(tripId?: string): UseQueryResult<SavedWaypoint[]> {
+  return useLocalQuery({
+    queryKey: ['waypoints', tripId],
+    tableNames: TABLE_NAMES,
+    read: (database) => listWaypoints(database, tripId),
+  });
+}
+
+export function useWaypoint(id: string): UseQueryResult<SavedWaypoint | null> {
+  return useLocalQuery({
+    queryKey: ['waypoint', id],
+    tableNames: TABLE_NAMES,
+    read: (database) => readWaypoint(database, id),
+  });
+}
+
+/** Returns a function that asks for confirmation and then deletes. */
+export function useDeleteWaypoint(): (waypoint: SavedWaypoint) => void {
+  const runtime = useRuntime();
+  const { database, feedback } = runtime;
+
+  async function deleteWaypoint({ id, name }: SavedWaypoint): Promise<void> {
+    const isConfirmed = await feedback.requestConfirmation({
+      title: 'Delete waypoint?',
+      message: `“${name}” will be removed from all your devices.`,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await updateWaypoint(database, id, { deleted: true }, getTimestamp(runtime));
+    feedback.showToast({ message: 'Waypoint deleted' });
+  }
+  return (waypoint) => void deleteWaypoint(waypoint).catch(feedback.showError);
+}
