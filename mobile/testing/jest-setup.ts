@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import { eraseDevice } from './device-directory';
 
 process.env.EXPO_PUBLIC_API_URL = 'https://api.saltbush.test';
 process.env.EXPO_PUBLIC_MAPBOX_TOKEN = 'pk.test';
@@ -14,8 +15,13 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: jest.requireActual('node:crypto').randomUUID,
+  digest: (algorithm, bytes) => jest.requireActual('node:crypto').webcrypto.subtle.digest(algorithm, bytes),
 }));
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('expo-sqlite', () => jest.requireActual('./expo-sqlite'));
+jest.mock('expo-file-system', () => jest.requireActual('./expo-file-system'));
+
+afterAll(eraseDevice);

@@ -1,2 +1,14 @@
-// SKELETON
-export type ChunkStorage = object;
+import type { ChunkFile } from '@saltbush/core/offline/chunk-format';
+
+/** The downloaded tiles, glyphs and sprites, stored by relative path where the map renderer can read them. */
+export interface ChunkStorage {
+  /** The URL under which the renderer finds the files. A new `revision` must make it drop cached tiles. */
+  getRootUrl: (revision: number) => string;
+  /** Replaces each file whole: a reader never sees a partly written one. */
+  writeFiles: (files: readonly ChunkFile[]) => Promise<void>;
+  readFile: (path: string) => Promise<Uint8Array | null>;
+  /** Ignores paths that do not exist. */
+  deleteFiles: (paths: readonly string[]) => Promise<void>;
+  getFreeBytes: () => Promise<number>;
+  computeSha256: (bytes: Uint8Array) => Promise<Uint8Array>;
+}
