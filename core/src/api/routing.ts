@@ -1,0 +1,163 @@
+import { z } from 'zod';
+import { dateSchema, idSchema, latLonSchema, lineStringSchema, osmIdSchema, textSchema } from './common';
+import { poiCategorySchema, surfaceSchema } from './enums';
+import { LIMITS } from './limits';
+import { syncedRecordSchema } from './trips';
+
+export const STOP_LABEL_LENGTH = 200;
+export const STOP_LIMIT_MESSAGE = `A route is limited to ${LIMITS.routeStopCount} stops`;
+
+const quantitySchema = z.int32().nonnegative();
+const stopLabelSchema = textSchema.max(STOP_LABEL_LENGTH);
+/** The ids of closed tracks that the traveller chose to plan through. */
+const allowedClosureIdsSchema = z.array(osmIdSchema).max(1000);
+
+function createStopsSchema<Stop extends z.ZodType>(stopSchema: Stop): z.ZodArray<Stop> {
+  return z
+    .array(stopSchema)
+    .min(2, 'A route needs at least 2 stops')
+    .max(LIMITS.routeStopCount, STOP_LIMIT_MESSAGE);
+}
+
+export const routeProfileSchema = z.enum(['onroad', 'offroad']);
+export type RouteProfile = z.infer<typeof routeProfileSchema>;
+
+export const routeStopSchema = latLonSchema.extend({
+  kind: z.enum(['home', 'location', 'poi', 'address', 'town', 'place', 'waypoint', 'point']),
+  refId: textSchema.max(100).optional(),
+  label: stopLabelSchema,
+});
+export type RouteStop = z.infer<typeof routeStopSchema>;
+
+export const routeRequestSchema = z.object({
+  stops: createStopsSchema(latLonSchema.extend({ label: stopLabelSchema.nullish() })),
+  profile: routeProfileSchema,
+  /** Defaults to today. */
+  departureDate: dateSchema.nullish(),
+  allowedClosureIds: allowedClosureIdsSchema.optional(),
+});
+export type RouteRequest = z.infer<typeof routeRequestSchema>;
+
+/** From one stop to the next. The gaps are the straight distances between each stop and the road. */
+const routeLegSchema = z.object({
+  distanceM: quantitySchema,
+  durationS: quantitySchema,
+  unsealedM: quantitySchema,
+  startGapM: quantitySchema,
+  endGapM: quantitySchema,
+  /** Inclusive indexes into `geometry.coordinates`. */
+  startIndex: quantitySchema,
+  endIndex: quantitySchema,
+});
+export type RouteLeg = z.infer<typeof routeLegSchema>;
+
+/** A stretch of one road with one surface, within one leg. A ferry crossing counts as sealed. */
+const routeSegmentSchema = z.object({
+  legIndex: quantitySchema,
+  name: textSchema.nullable(),
+  trackId: osmIdSchema.nullable(),
+  surface: surfaceSchema,
+  isSurfaceInferred: z.boolean(),
+  isFerry: z.boolean(),
+  distanceM: quantitySchema,
+  durationS: quantitySchema,
+  startIndex: quantitySchema,
+  endIndex: quantitySchema,
+});
+export type RouteSegment = z.infer<typeof routeSegmentSchema>;
+
+const routeWarningSchema = z.object({
+  /** Listed, and returned, most serious first. */
+  code: z.enum([
+    'closure_ignored',
+    'closure_avoided',
+    'stop_outside_road_network',
+    'caution',
+    'seasonal_closure',
+    'permit_required',
+    'four_wheel_drive',
+    'access_unconfirmed',
+    'water_crossing',
+    'ferry',
+  ]),
+  title: textSchema,
+  message: textSchema,
+  trackId: osmIdSchema.optional(),
+  stopIndex: quantitySchema.optional(),
+  distanceM: quantitySchema.optional(),
+});
+export type RouteWarning = z.infer<typeof routeWarningSchema>;
+
+export const serviceCategorySchema = poiCategorySchema.extract([
+  'fuel',
+  'water',
+  'dump_point',
+  'campsite',
+  'caravan_park',
+]);
+
+/** A POI near the route. It appears once each time the route passes it. */
+const routeServiceSchema = latLonSchema.extend({
+  poiId: osmIdSchema,
+  name: textSchema,
+  town: textSchema.nullable(),
+  category: serviceCategorySchema,
+  /** Road distance from the start of the route. */
+  routeDistanceM: quantitySchema,
+  /** Straight distance from the route. */
+  offsetM: quantitySchema,
+});
+export type RouteService = z.infer<typeof routeServiceSchema>;
+
+const routeDetailsSchema = z.object({
+  legs: z.array(routeLegSchema),
+  segments: z.array(routeSegmentSchema),
+  warnings: z.array(routeWarningSchema),
+  services: z.array(routeServiceSchema),
+  /** Evenly spaced; `elevationM` is null outside the elevation data, and the list is empty without any. */
+  elevationProfile: z.array(z.object({ distanceM: quantitySchema, elevationM: z.number().nullable() })),
+  /** Unsealed distance that had no condition report from the last 30 days when the route was planned. */
+  unreportedM: quantitySchema,
+});
+
+export const routeSchema = routeDetailsSchema.extend({
+  distanceM: quantitySchema,
+  durationS: quantitySchema,
+  /** Includes 4WD tracks. */
+  unsealedM: quantitySchema,
+  geometry: lineStringSchema,
+});
+export type Route = z.infer<typeof routeSchema>;
+
+/** The server also lists each segment's OpenStreetMap ways, which the app does not store. */
+export const routeResponseSchema = routeSchema.extend({
+  segments: z.array(routeSegmentSchema.extend({ wayIds: z.array(z.int()) })),
+});
+export type RouteResponse = z.infer<typeof routeResponseSchema>;
+
+/** The fields of a 422 from POST /route, beside `code` and `message`. */
+export const routeRefusalSchema = z.object({
+  stopIndex: quantitySchema.optional(),
+  /** With code `route_closed`: the values to add to `allowedClosureIds` to plan through. */
+  closedTrackIds: z.array(osmIdSchema).optional(),
+});
+
+/**
+ * A trip's saved plan; `id` equals `tripId`. Its fields describe one another, so sync merges it whole.
+ * A plan of straight legs has null `details`, `durationS` and `unsealedM`. Read it with `decodePlan`.
+ */
+export const routePlanSchema = syncedRecordSchema.extend({
+  tripId: idSchema,
+  stops: createStopsSchema(routeStopSchema),
+  profile: routeProfileSchema,
+  departureDate: dateSchema.nullable(),
+  allowedClosureIds: allowedClosureIdsSchema,
+  /** Road distance plus the straight length of any unrouted legs. */
+  distanceM: quantitySchema,
+  durationS: quantitySchema.nullable(),
+  unsealedM: quantitySchema.nullable(),
+  /** The road geometry as an encoded polyline of precision 5; empty without `details`. */
+  encodedGeometry: z.string().regex(/^[?-~]*$/),
+  details: routeDetailsSchema.nullable(),
+});
+export type RoutePlan = z.infer<typeof routePlanSchema>;

@@ -1,0 +1,106 @@
+import polyline from '@mapbox/polyline';
+import type { LatLon, Position } from '../api/common';
+import { type Route, type RoutePlan, type RouteStop, STOP_LABEL_LENGTH } from '../api/routing';
+import { formatDecimalCoordinates } from '../format/units';
+import { measureBearingDeg, measureDistanceM } from '../geo/distance';
+
+/** Two stops closer than this are the same place. */
+const SAME_PLACE_M = 50;
+const DEFAULT_LABELS: Partial<Record<RouteStop['kind'], string>> = {
+  home: 'Home',
+  location: 'Current location',
+};
+
+/** What the traveller chooses. A null `departureDate` means today. */
+export type PlanOptions = Pick<RoutePlan, 'stops' | 'profile' | 'departureDate' | 'allowedClosureIds'>;
+
+/** `route` covers the first `route.legs.length` legs. Any later legs, or all without it, are unrouted. */
+export interface Plan extends PlanOptions {
+  route: Route | null;
+}
+
+type PlanFields = Omit<RoutePlan, 'id' | 'tripId' | 'updatedAt' | 'deleted'>;
+
+export interface UnroutedLeg {
+  legIndex: number;
+  from: RouteStop;
+  to: RouteStop;
+  distanceM: number;
+  bearingDeg: number;
+}
+
+/** Without a `label`, a stop is named after its kind or its coordinates. */
+export function createStop(
+  kind: RouteStop['kind'],
+  point: LatLon,
+  label?: string | null,
+  refId?: string,
+): RouteStop {
+  // Truncation must not leave half of a surrogate pair.
+  const shortLabel = label?.slice(0, STOP_LABEL_LENGTH).replace(/[\uD800-\uDBFF]$/, '');
+  return {
+    kind,
+    lat: point.lat,
+    lon: point.lon,
+    label: shortLabel || DEFAULT_LABELS[kind] || formatDecimalCoordinates(point),
+    ...(refId && { refId }),
+  };
+}
+
+export function createPlanOptions(stops: RouteStop[]): PlanOptions {
+  return { stops, profile: 'onroad', departureDate: null, allowedClosureIds: [] };
+}
+
+export function isSamePlace(first: LatLon | undefined, second: LatLon | undefined): boolean {
+  return first !== undefined && second !== undefined && measureDistanceM(first, second) < SAME_PLACE_M;
+}
+
+export function getUnroutedLegs({ stops, route }: Pick<Plan, 'stops' | 'route'>): UnroutedLeg[] {
+  return stops.flatMap((from, legIndex) => {
+    const to = stops[legIndex + 1];
+    if (!to || legIndex < (route?.legs.length ?? 0)) return [];
+    return {
+      legIndex,
+      from,
+      to,
+      distanceM: measureDistanceM(from, to),
+      bearingDeg: measureBearingDeg(from, to),
+    };
+  });
+}
+
+/** Road distance plus the straight length of any unrouted legs. */
+export function getPlanDistanceM(plan: Pick<Plan, 'stops' | 'route'>): number {
+  return Math.round(
+    getUnroutedLegs(plan).reduce((sum, leg) => sum + leg.distanceM, plan.route?.distanceM ?? 0),
+  );
+}
+
+export function encodePlan(plan: Plan): PlanFields {
+  const { stops, profile, departureDate, allowedClosureIds, route } = plan;
+  const fields = { stops, profile, departureDate, allowedClosureIds, distanceM: getPlanDistanceM(plan) };
+  if (!route) return { ...fields, durationS: null, unsealedM: null, encodedGeometry: '', details: null };
+  const { distanceM, durationS, unsealedM, geometry, ...details } = route;
+  return { ...fields, durationS, unsealedM, encodedGeometry: polyline.fromGeoJSON(geometry), details };
+}
+
+export function decodePlan({
+  stops,
+  profile,
+  departureDate,
+  allowedClosureIds,
+  details,
+  ...fields
+}: PlanFields): Plan {
+  const route: Route | null = details && {
+    ...details,
+    distanceM: details.legs.reduce((sum, leg) => sum + leg.distanceM, 0),
+    durationS: fields.durationS ?? 0,
+    unsealedM: fields.unsealedM ?? 0,
+    geometry: {
+      type: 'LineString',
+      coordinates: polyline.toGeoJSON(fields.encodedGeometry).coordinates as Position[],
+    },
+  };
+  return { stops, profile, departureDate, allowedClosureIds, route };
+}

@@ -1,0 +1,126 @@
+import type { LatLon } from '@saltbush/core/api/common';
+import { toPosition } from '@saltbush/core/geo/distance';
+import { OVERLAY_COLORS } from '@saltbush/core/map-style/marker-colors';
+import { MAP_FONTS, type MapOverlay, type OverlayLayer } from '@saltbush/core/map-style/types';
+import { isSamePlace, type Plan } from '@saltbush/core/routing/plan';
+import { getPlanParts, type PlanPart } from '@saltbush/core/routing/plan-lines';
+import type { Feature, LineString, Point } from 'geojson';
+
+const ROUTE_WIDTH = 5;
+const ROUND_LINE = { 'line-cap': 'round', 'line-join': 'round' } as const;
+
+const LINE_LAYERS: OverlayLayer[] = [
+  {
+    id: 'route-unrouted-casing',
+    type: 'line',
+    filter: ['==', ['get', 'kind'], 'unrouted'],
+    layout: ROUND_LINE,
+    paint: { 'line-color': OVERLAY_COLORS.ring, 'line-width': ROUTE_WIDTH + 3, 'line-opacity': 0.75 },
+  },
+  {
+    id: 'route-unrouted',
+    type: 'line',
+    filter: ['==', ['get', 'kind'], 'unrouted'],
+    layout: ROUND_LINE,
+    paint: {
+      'line-color': OVERLAY_COLORS.unrouted,
+      'line-width': ROUTE_WIDTH,
+      'line-dasharray': [0.01, 1.7],
+    },
+  },
+  {
+    id: 'route-casing',
+    type: 'line',
+    filter: ['!=', ['get', 'kind'], 'unrouted'],
+    layout: ROUND_LINE,
+    paint: { 'line-color': OVERLAY_COLORS.routeCasing, 'line-width': ROUTE_WIDTH + 3 },
+  },
+  {
+    id: 'route-sealed',
+    type: 'line',
+    filter: ['==', ['get', 'kind'], 'sealed'],
+    layout: ROUND_LINE,
+    paint: { 'line-color': OVERLAY_COLORS.route, 'line-width': ROUTE_WIDTH },
+  },
+  {
+    id: 'route-unsealed',
+    type: 'line',
+    filter: ['==', ['get', 'kind'], 'unsealed'],
+    layout: { 'line-join': 'round' },
+    paint: { 'line-color': OVERLAY_COLORS.route, 'line-width': ROUTE_WIDTH, 'line-dasharray': [1.8, 0.9] },
+  },
+];
+
+const STOP_LAYERS: OverlayLayer[] = [
+  {
+    id: 'route-stop',
+    type: 'circle',
+    paint: {
+      'circle-radius': 12,
+      'circle-color': ['case', ['get', 'isLast'], OVERLAY_COLORS.selection, OVERLAY_COLORS.routeCasing],
+      'circle-stroke-color': OVERLAY_COLORS.ring,
+      'circle-stroke-width': 2.5,
+    },
+  },
+  {
+    id: 'route-stop-number',
+    type: 'symbol',
+    layout: {
+      'text-field': ['get', 'number'],
+      'text-font': [MAP_FONTS.bold],
+      'text-size': 13,
+      'text-padding': 0,
+    },
+    paint: { 'text-color': OVERLAY_COLORS.ring },
+  },
+];
+
+function getLineKind({ segment }: PlanPart): string {
+  if (!segment) return 'unrouted';
+  return segment.surface === 'sealed' ? 'sealed' : 'unsealed';
+}
+
+/** Adjoining parts of one kind are joined: renderers drop short features at low zooms, which would leave gaps. */
+function createLineFeatures(parts: PlanPart[]): Feature[] {
+  const features: Feature<LineString, { kind: string }>[] = [];
+  for (const part of parts) {
+    const kind = getLineKind(part);
+    const previous = features.at(-1);
+    if (previous?.properties.kind === kind) {
+      for (const position of part.positions.slice(1)) previous.geometry.coordinates.push(position);
+    } else {
+      features.push({
+        type: 'Feature',
+        properties: { kind },
+        geometry: { type: 'LineString', coordinates: part.positions },
+      });
+    }
+  }
+  return features;
+}
+
+/** A place that is visited again keeps the pin of its first visit. */
+function createStopFeatures(stops: readonly (LatLon | null)[]): Feature[] {
+  return stops.flatMap((stop, stopIndex): Feature<Point>[] => {
+    if (!stop || stops.slice(0, stopIndex).some((earlier) => earlier && isSamePlace(earlier, stop)))
+      return [];
+    const properties = { stopIndex, number: String(stopIndex + 1), isLast: stopIndex === stops.length - 1 };
+    return [{ type: 'Feature', properties, geometry: { type: 'Point', coordinates: toPosition(stop) } }];
+  });
+}
+
+/** The plan's line and its numbered stops. Memoise the result. */
+export function createRouteOverlays(
+  plan: Pick<Plan, 'stops' | 'route'> | null,
+  stops: readonly (LatLon | null)[] = plan?.stops ?? [],
+): MapOverlay[] {
+  const lineFeatures = plan ? createLineFeatures(getPlanParts(plan)) : [];
+  return [
+    { id: 'route', layers: LINE_LAYERS, data: { type: 'FeatureCollection', features: lineFeatures } },
+    {
+      id: 'route-stops',
+      layers: STOP_LAYERS,
+      data: { type: 'FeatureCollection', features: createStopFeatures(stops) },
+    },
+  ];
+}

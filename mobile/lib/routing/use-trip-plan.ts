@@ -1,0 +1,12 @@
+import type { Plan } from '@saltbush/core/routing/plan';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useLocalQuery } from '../database/use-local-query';
+import { readTripPlan } from './plan-repository';
+
+export function useTripPlan(tripId: string | null): UseQueryResult<Plan | null> {
+  return useLocalQuery({
+    queryKey: ['tripPlan', tripId],
+    tableNames: ['routePlans'],
+    read: async (database) => (tripId ? readTripPlan(database, tripId) : null),
+  });
+}
