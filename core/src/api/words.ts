@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { latitudeSchema, longitudeSchema } from './common';
+import { latitudeSchema, type LatLon, longitudeSchema } from './common';
 
 // z.coerce would read an empty parameter as 0.
 const numberTextSchema = z.string().trim().min(1).transform(Number);
@@ -10,3 +10,6 @@ export const wordsRequestSchema = z.object({
 });
 
 export const wordsResponseSchema = z.object({ threeWords: z.string() });
+
+/** `refusal` tells the traveller why the words give no position. */
+export type DecodedWords = { point: LatLon } | { refusal: string };

@@ -1,12 +1,12 @@
 import { type Waypoint, waypointSchema } from '@saltbush/core/api/waypoints';
 import type { SqlExecutor } from '../database/database';
 import { ACTIVE_OWNER_SQL } from '../database/ownership';
-import { insertSyncedRow, updateSyncedRow } from '../database/synced-rows';
+import { insertSyncedRow, MARK_EDITED_SQL, updateSyncedRow } from '../database/synced-rows';
 
 export type SavedWaypoint = Omit<Waypoint, 'deleted'>;
 export type NewWaypoint = Pick<Waypoint, 'id' | 'name' | 'lat' | 'lon'> &
   Partial<Pick<Waypoint, 'tripId' | 'note' | 'threeWords' | 'createdAt'>>;
-type WaypointChanges = Partial<Pick<Waypoint, 'name' | 'note' | 'tripId' | 'threeWords' | 'deleted'>>;
+type WaypointChanges = Partial<Pick<Waypoint, 'name' | 'note' | 'tripId' | 'deleted'>>;
 
 const waypointChangesSchema = waypointSchema.partial();
 
@@ -56,4 +56,28 @@ export function listWaypoints(executor: SqlExecutor, tripId?: string): Promise<S
   return tripId === undefined
     ? executor.selectRows(`${SELECT_VISIBLE_SQL} ORDER BY createdAt DESC, rowid DESC`)
     : executor.selectRows(`${SELECT_VISIBLE_SQL} AND tripId = ? ORDER BY createdAt, rowid`, [tripId]);
+}
+
+export function listWaypointsWithoutWords(
+  executor: SqlExecutor,
+  excludedIds: readonly string[],
+  maxCount: number,
+): Promise<SavedWaypoint[]> {
+  return executor.selectRows(
+    `${SELECT_VISIBLE_SQL} AND threeWords IS NULL AND id NOT IN (SELECT value FROM json_each(?))
+     ORDER BY rowid DESC LIMIT ?`,
+    [JSON.stringify(excludedIds), maxCount],
+  );
+}
+
+/** Leaves `updatedAt` alone, so that this write cannot win a conflict against an edit on another device. */
+export async function saveWaypointWords(
+  executor: SqlExecutor,
+  id: string,
+  threeWords: string,
+): Promise<void> {
+  await executor.runStatement(
+    `UPDATE waypoints SET threeWords = ?, ${MARK_EDITED_SQL} WHERE id = ? AND threeWords IS NULL AND NOT deleted`,
+    [threeWords, id],
+  );
 }

@@ -1,7 +1,39 @@
+import { ApiError } from '../api/errors';
+import { startOnlineTask } from '../api/online-task';
 import type { Runtime } from '../runtime/runtime';
 import type { Unsubscribe } from '../services/device-status';
+import { lookUpWords } from '../words/word-cache';
+import { listWaypointsWithoutWords, saveWaypointWords } from './repository';
 
-// SKELETON
-export function startWaypointWordLookup(_runtime: Runtime): Unsubscribe {
-  return () => undefined;
+// An imported file can hold thousands of waypoints. Pacing them leaves the API's rate limit for other requests.
+const LOOKUPS_PER_INTERVAL = 30;
+const INTERVAL_MS = 60_000;
+
+/** Gives waypoints saved offline or imported their three-word addresses. */
+export function startWaypointWordLookup(runtime: Runtime): Unsubscribe {
+  const { database, services } = runtime;
+  const outsideCoverageIds: string[] = [];
+  let interval = { startMs: -Infinity, lookupCount: 0 };
+
+  async function fillMissingWords(): Promise<void> {
+    const nowMs = services.getTimeMs();
+    if (Math.abs(nowMs - interval.startMs) >= INTERVAL_MS) interval = { startMs: nowMs, lookupCount: 0 };
+    const maxCount = LOOKUPS_PER_INTERVAL - interval.lookupCount;
+    for (const waypoint of await listWaypointsWithoutWords(database, outsideCoverageIds, maxCount)) {
+      try {
+        await saveWaypointWords(database, waypoint.id, await lookUpWords(runtime, waypoint));
+      } catch (error) {
+        if (!(error instanceof ApiError && error.code === 'outside_australia')) throw error;
+        outsideCoverageIds.push(waypoint.id);
+      }
+      interval.lookupCount++;
+    }
+  }
+
+  return startOnlineTask(runtime, {
+    run: fillMissingWords,
+    requiresSession: false,
+    tableNames: ['waypoints'],
+    intervalMs: INTERVAL_MS,
+  });
 }

@@ -1,8 +1,15 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { useLocalQuery } from '../database/use-local-query';
 import { useRuntime } from '../runtime/context';
 import { getTimestamp } from '../runtime/runtime';
-import { listWaypoints, readWaypoint, type SavedWaypoint, updateWaypoint } from './repository';
+import {
+  createWaypoint,
+  listWaypoints,
+  type NewWaypoint,
+  readWaypoint,
+  type SavedWaypoint,
+  updateWaypoint,
+} from './repository';
 
 const TABLE_NAMES = ['waypoints', 'trips'];
 
@@ -40,4 +47,20 @@ export function useDeleteWaypoint(): (waypoint: SavedWaypoint) => void {
     feedback.showToast({ message: 'Waypoint deleted' });
   }
   return (waypoint) => void deleteWaypoint(waypoint).catch(feedback.showError);
+}
+
+export type WaypointDraft = Omit<NewWaypoint, 'id'> & { id?: string };
+
+/** Creates a waypoint, or with an `id` edits its name, note and trip. Resolves to the id. */
+export function useSaveWaypoint(): UseMutationResult<string, Error, WaypointDraft> {
+  const runtime = useRuntime();
+  return useMutation({
+    async mutationFn(draft) {
+      const { id = runtime.services.createId(), name, note, tripId } = draft;
+      if (draft.id) await updateWaypoint(runtime.database, id, { name, note, tripId }, getTimestamp(runtime));
+      else await createWaypoint(runtime.database, { ...draft, id }, getTimestamp(runtime));
+      return id;
+    },
+    onSuccess: () => runtime.feedback.showToast({ message: 'Waypoint saved', tone: 'success' }),
+  });
 }

@@ -1,0 +1,99 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { LatLon } from '@saltbush/core/api/common';
+import { waypointSchema } from '@saltbush/core/api/waypoints';
+import { formatDateTime } from '@saltbush/core/format/dates';
+import { formatDecimalCoordinates } from '@saltbush/core/format/units';
+import { fitRecordName, truncateText } from '@saltbush/core/trips/names';
+import { type ReactElement, useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { playHaptic } from '../../lib/feedback/haptics';
+import { useRuntime } from '../../lib/runtime/context';
+import { useTrips } from '../../lib/trips/use-trips';
+import { useSaveWaypoint, type WaypointDraft } from '../../lib/waypoints/use-waypoints';
+import { Chip, HorizontalList } from '../ui/Chip';
+import { FormDialog } from '../ui/FormDialog';
+import { FormField } from '../ui/FormField';
+import { Column } from '../ui/Layout';
+import { Text } from '../ui/Text';
+
+const TRIP_LABEL_LENGTH = 28;
+const waypointFormSchema = waypointSchema.pick({ name: true, note: true, tripId: true });
+
+interface Props {
+  /** A position with optional initial values, or a saved waypoint to edit. It is read once, when the dialog opens. */
+  waypoint: LatLon & Partial<WaypointDraft>;
+  onSaved?: (id: string) => void;
+  onClose: () => void;
+}
+
+export function WaypointDialog({ waypoint: initialWaypoint, onSaved, onClose }: Props): ReactElement {
+  const { getTimeMs } = useRuntime().services;
+  const [waypoint] = useState(() => ({
+    ...initialWaypoint,
+    name: fitRecordName(initialWaypoint.name ?? `Waypoint ${formatDateTime(getTimeMs())}`),
+  }));
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(waypointFormSchema),
+    defaultValues: { name: waypoint.name, note: waypoint.note ?? '', tripId: waypoint.tripId ?? null },
+  });
+  const { field: tripField } = useController({ control, name: 'tripId' });
+  const trips = [...(useTrips().data ?? [])].sort(
+    (first, second) => Number(second.id === waypoint.tripId) - Number(first.id === waypoint.tripId),
+  );
+  const { mutate: saveWaypoint, isPending } = useSaveWaypoint();
+
+  function handleSaved(id: string): void {
+    playHaptic('success');
+    onClose();
+    onSaved?.(id);
+  }
+  function submitForm(): void {
+    if (!isPending)
+      void handleSubmit((values) => saveWaypoint({ ...waypoint, ...values }, { onSuccess: handleSaved }))();
+  }
+
+  return (
+    <FormDialog
+      title={waypoint.id ? 'Edit waypoint' : 'New waypoint'}
+      subtitle={formatDecimalCoordinates(waypoint)}
+      hasChanges={formState.isDirty}
+      isSubmitting={isPending}
+      onSubmit={submitForm}
+      onClose={onClose}
+    >
+      <FormField
+        control={control}
+        name="name"
+        label="Name"
+        autoFocus={!waypoint.id}
+        selectTextOnFocus={!waypoint.id}
+        returnKeyType="done"
+        onSubmitEditing={submitForm}
+      />
+      <FormField
+        control={control}
+        name="note"
+        label="Note"
+        placeholder="Flat, shady, room for three vehicles"
+        multiline
+      />
+      {trips.length > 0 && (
+        <Column>
+          <Text variant="smallStrong" color="textSecondary">
+            Trip
+          </Text>
+          <HorizontalList>
+            {[{ id: null, name: 'No trip' }, ...trips].map(({ id, name }) => (
+              <Chip
+                key={id ?? 'none'}
+                label={truncateText(name, TRIP_LABEL_LENGTH)}
+                isSelected={tripField.value === id}
+                onPress={() => tripField.onChange(id)}
+              />
+            ))}
+          </HorizontalList>
+        </Column>
+      )}
+    </FormDialog>
+  );
+}
