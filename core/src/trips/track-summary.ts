@@ -1,5 +1,6 @@
 import type { Position } from '../api/common';
 import type { ElevationSample, TrackSample, TrackStatistics } from '../api/trips';
+import { roundToPlaces } from './precision';
 import { downsampleProfile, limitVertexCount, simplifyLine } from './simplify';
 import {
   addPointToStatistics,
@@ -38,10 +39,6 @@ export function createSegmentSummary(): SegmentSummary {
   return { statistics: createSegmentStatistics(), blocks: [] };
 }
 
-function roundCoordinate(degrees: number): number {
-  return Math.round(degrees * 1e6) / 1e6;
-}
-
 function appendEmptyBlock(blocks: DisplayBlock[]): DisplayBlock {
   const block = { positions: [], profile: [] };
   blocks.push(block);
@@ -56,7 +53,7 @@ export function extendSegmentSummary(summary: SegmentSummary, points: Iterable<T
     const isRepeated = point.lat === statistics.lastPoint?.lat && point.lon === statistics.lastPoint.lon;
     addPointToStatistics(statistics, point);
     if (isRepeated) continue;
-    block.positions.push([roundCoordinate(point.lon), roundCoordinate(point.lat)]);
+    block.positions.push([roundToPlaces(point.lon, 6), roundToPlaces(point.lat, 6)]);
     if (point.altM !== null) {
       block.profile.push({ distanceM: Math.round(statistics.distanceM), elevationM: Math.round(point.altM) });
     }

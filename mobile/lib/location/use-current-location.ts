@@ -1,23 +1,22 @@
-import type { LatLon } from '@saltbush/core/api/common';
+import { useCallback, useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useRuntime } from '../runtime/context';
+import type { LocationAccess } from '../services/location-provider';
+import { getLocationTracker, type LocationState } from './location-tracker';
+import { requestLocationAccess } from './request-access';
 
-// SKELETON: add fields freely. The hook watches while mounted and never prompts by itself.
-export interface CurrentLocation {
-  permission: 'undetermined' | 'denied' | 'whileUsing' | 'always';
-  fix:
-    | (LatLon & {
-        accuracyM: number;
-        altM: number | null;
-        speedMps: number | null;
-        headingDeg: number | null;
-        t: number;
-      })
-    | null;
-  /** No fix has arrived for 60 s. */
-  hasNoSignal: boolean;
+export interface CurrentLocation extends LocationState {
+  permission: LocationAccess['permission'];
   /** Prompts if needed; when denied, shows the settings prompt and resolves to false. */
   requestAccess: () => Promise<boolean>;
 }
 
+/** Watches the position while mounted. It never prompts by itself. */
 export function useCurrentLocation(): CurrentLocation {
-  return { permission: 'undetermined', fix: null, hasNoSignal: false, requestAccess: async () => false };
+  const runtime = useRuntime();
+  const { store, addObserver } = getLocationTracker(runtime);
+  useEffect(() => addObserver(), [addObserver]);
+  const state = useStore(store);
+  const requestAccess = useCallback(() => requestLocationAccess(runtime, 'display'), [runtime]);
+  return { ...state, permission: state.access?.permission ?? 'undetermined', requestAccess };
 }

@@ -1,2 +1,19 @@
-// SKELETON
-export type FileTransfer = object;
+export interface PickedFile {
+  name: string;
+  sizeBytes: number;
+  readBytes: () => Promise<Uint8Array>;
+}
+
+export interface ExportedFile {
+  name: string;
+  mimeType: string;
+  /** Written as UTF-8 in order, so that a large file is never one string. */
+  chunks: AsyncIterable<string>;
+}
+
+export interface FileTransfer {
+  /** Resolves to null when the traveller cancels. */
+  pickFile: () => Promise<PickedFile | null>;
+  /** Opens the share sheet on the phone, and downloads in the browser. */
+  exportFile: (file: ExportedFile) => Promise<void>;
+}

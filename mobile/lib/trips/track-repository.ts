@@ -1,4 +1,5 @@
 import type { TrackPoint, TrackSample, TrackStatistics } from '@saltbush/core/api/trips';
+import { roundSample } from '@saltbush/core/trips/precision';
 import { sumStatistics } from '@saltbush/core/trips/statistics';
 import {
   createSegmentSummary,
@@ -82,7 +83,7 @@ export function appendTrackPoints(
 ): Promise<void> {
   return executor.runTransaction(async (transaction) => {
     for (let start = 0; start < points.length; start += PAGE_SIZE) {
-      await appendPage(transaction, segment, points.slice(start, start + PAGE_SIZE));
+      await appendPage(transaction, segment, points.slice(start, start + PAGE_SIZE).map(roundSample));
     }
   });
 }

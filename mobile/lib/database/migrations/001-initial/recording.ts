@@ -7,5 +7,7 @@ export const RECORDING_SCHEMA = `
     id INTEGER PRIMARY KEY CHECK (id = 1),
     ownerId TEXT NOT NULL,
     tripId TEXT NOT NULL,
-    recordingJson TEXT NOT NULL
+    segmentId TEXT NOT NULL,
+    status TEXT NOT NULL,
+    samplerJson TEXT NOT NULL
   );`;

@@ -18,7 +18,6 @@ export const TRIPS_SCHEMA = `
     ownerId TEXT NOT NULL,
     createdAt TEXT NOT NULL,
     pointCount INTEGER NOT NULL,
-    syncedPointCount INTEGER NOT NULL DEFAULT 0,
     statisticsJson TEXT NOT NULL
   );
   CREATE INDEX recordingSegmentsByTrip ON recordingSegments (tripId, createdAt, id);

@@ -1,0 +1,130 @@
+import type { TrackSample } from '../api/trips';
+import { measureDistanceM } from '../geo/distance';
+import type { LocationFix } from './fix';
+import {
+  advanceMotion,
+  createFinalSample,
+  getRestRadiusM,
+  type MotionState,
+  startMotion,
+} from './motion-filter';
+
+const MAX_ACCURACY_M = 50;
+const MAX_SPEED_MPS = 60;
+const JUMP_ALLOWANCE_M = 40;
+const MAX_JUMP_INTERVAL_S = 5;
+/** Beyond either of these the path between two fixes is unknown, and a new segment starts. */
+const MAX_GAP_S = 600;
+const MAX_UNEXPLAINED_DISTANCE_M = 5_000;
+/** This many batches of advancing, pre-start fixes mean that the device clock is ahead of GPS time. */
+const CLOCK_SKEW_BATCH_COUNT = 3;
+const MAX_FINAL_SAMPLE_DELAY_MS = 30_000;
+
+/** JSON-serialisable, so that a background task can continue where its previous run ended. */
+export interface SamplerState {
+  /** Earlier fixes are cached or duplicate ones. */
+  minTimeMs: number;
+  preStartBatches: { count: number; latestTimeMs: number };
+  /** A jump that is held until the next fix confirms or contradicts it. */
+  unconfirmedFix: LocationFix | null;
+  /** Null until a segment has its first fix. */
+  motion: MotionState | null;
+}
+
+/** Samples by segment: the first run continues the current segment, and each later run starts a new one. */
+export type SampleRuns = TrackSample[][];
+
+export interface SamplerResult {
+  state: SamplerState;
+  runs: SampleRuns;
+}
+
+export function createSamplerState(startTimeMs: number): SamplerState {
+  return {
+    minTimeMs: startTimeMs,
+    preStartBatches: { count: 0, latestTimeMs: 0 },
+    unconfirmedFix: null,
+    motion: null,
+  };
+}
+
+function isJump({ lastFix, rest }: MotionState, fix: LocationFix): boolean {
+  const intervalS = Math.min(MAX_JUMP_INTERVAL_S, (fix.t - lastFix.t) / 1000);
+  const limitM = rest ? getRestRadiusM(fix) : JUMP_ALLOWANCE_M + MAX_SPEED_MPS * intervalS;
+  return measureDistanceM(lastFix, fix) > limitM;
+}
+
+function isDiscontinuity({ lastFix }: MotionState, fix: LocationFix): boolean {
+  const intervalS = (fix.t - lastFix.t) / 1000;
+  return (
+    intervalS > MAX_GAP_S ||
+    measureDistanceM(lastFix, fix) > MAX_UNEXPLAINED_DISTANCE_M + MAX_SPEED_MPS * intervalS
+  );
+}
+
+function closeSegment({ state, runs }: SamplerResult, endTimeMs = 0): void {
+  if (!state.motion) return;
+  const { t } = state.motion.lastFix;
+  const sample = createFinalSample(
+    state.motion,
+    Math.max(t, Math.min(endTimeMs, t + MAX_FINAL_SAMPLE_DELAY_MS)),
+  );
+  if (sample) runs.at(-1)?.push(sample);
+  runs.push([]);
+  state.motion = null;
+}
+
+function acceptFix(result: SamplerResult, fix: LocationFix): void {
+  const { state, runs } = result;
+  if (state.motion && isDiscontinuity(state.motion, fix)) closeSegment(result);
+  const { motion, sample } = state.motion ? advanceMotion(state.motion, fix) : startMotion(fix);
+  state.motion = motion;
+  if (sample) runs.at(-1)?.push(sample);
+}
+
+function filterOutliers(result: SamplerResult, fix: LocationFix): void {
+  const { state } = result;
+  const { motion, unconfirmedFix } = state;
+  // A real jump is followed by a fix nearer to where it landed than to where it left.
+  if (
+    motion &&
+    unconfirmedFix &&
+    measureDistanceM(unconfirmedFix, fix) < measureDistanceM(motion.lastFix, fix)
+  ) {
+    acceptFix(result, unconfirmedFix);
+  }
+  state.unconfirmedFix = state.motion && isJump(state.motion, fix) ? fix : null;
+  if (!state.unconfirmedFix) acceptFix(result, fix);
+}
+
+function correctClockSkew(state: SamplerState, latestTimeMs: number): void {
+  if (state.motion || latestTimeMs >= state.minTimeMs || latestTimeMs <= state.preStartBatches.latestTimeMs)
+    return;
+  state.preStartBatches = { count: state.preStartBatches.count + 1, latestTimeMs };
+  if (state.preStartBatches.count >= CLOCK_SKEW_BATCH_COUNT) state.minTimeMs = latestTimeMs;
+}
+
+/** Turns a batch of fixes, in any order, into the samples to store. */
+export function sampleFixes(previousState: SamplerState, fixes: readonly LocationFix[]): SamplerResult {
+  const state = { ...previousState };
+  const result: SamplerResult = { state, runs: [[]] };
+  const accurateFixes = fixes
+    .filter((fix) => fix.accuracyM <= MAX_ACCURACY_M)
+    .sort((first, second) => first.t - second.t);
+  correctClockSkew(state, accurateFixes.at(-1)?.t ?? 0);
+  for (const fix of accurateFixes) {
+    if (fix.t < state.minTimeMs) continue;
+    state.minTimeMs = fix.t + 1;
+    filterOutliers(result, fix);
+  }
+  return result;
+}
+
+/** Ends the current segment at its latest fix. `endTimeMs` defaults to the time of that fix. */
+export function finishSegment(previousState: SamplerState, endTimeMs?: number): SamplerResult {
+  const { motion, unconfirmedFix } = previousState;
+  const result: SamplerResult = { state: { ...previousState, unconfirmedFix: null }, runs: [[]] };
+  if (motion && unconfirmedFix && !isDiscontinuity(motion, unconfirmedFix)) acceptFix(result, unconfirmedFix);
+  closeSegment(result, endTimeMs);
+  return result;
+}

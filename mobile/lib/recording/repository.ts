@@ -1,0 +1,137 @@
+import { LIMITS } from '@saltbush/core/api/limits';
+import { formatDate } from '@saltbush/core/format/dates';
+import type { SampleRuns, SamplerState } from '@saltbush/core/recording/sampler';
+import { fitRecordName } from '@saltbush/core/trips/names';
+import type { SqlExecutor } from '../database/database';
+import { ACTIVE_OWNER_SQL } from '../database/ownership';
+import { UserFacingError } from '../feedback/errors';
+import { getTimestamp, type Runtime } from '../runtime/runtime';
+import { createTrip, readTrip, updateTrip } from '../trips/repository';
+import { appendTrackPoints } from '../trips/track-repository';
+
+export type RecordingStatus = 'recording' | 'paused';
+
+interface ActiveRecording {
+  tripId: string;
+  /** The segment that the next sample joins. Its row exists once it has a point. */
+  segmentId: string;
+  status: RecordingStatus;
+  sampler: SamplerState;
+}
+
+export interface RecordingProgress {
+  status: RecordingStatus | 'completed';
+  sampler: SamplerState;
+  unsavedRuns: SampleRuns;
+  /** Includes the unsaved samples; null while the trip's statistics are not loaded. */
+  tripPointCount: number | null;
+}
+
+export async function readActiveRecording(executor: SqlExecutor): Promise<ActiveRecording | null> {
+  const row = await executor.selectRow<Omit<ActiveRecording, 'sampler'> & { samplerJson: string }>(
+    'SELECT tripId, segmentId, status, samplerJson FROM activeRecording',
+  );
+  if (!row) return null;
+  const { samplerJson, ...recording } = row;
+  return { ...recording, sampler: JSON.parse(samplerJson) };
+}
+
+/** Does nothing unless `fromTripId` is being recorded. */
+export async function moveActiveRecording(
+  executor: SqlExecutor,
+  fromTripId: string,
+  toTripId: string,
+): Promise<void> {
+  await executor.runStatement(
+    `UPDATE activeRecording SET tripId = ?, ownerId = coalesce((SELECT ownerId FROM trips WHERE trips.id = ?), ownerId)
+     WHERE tripId = ?`,
+    [toTripId, toTripId, fromTripId],
+  );
+}
+
+/** Records into `existingTripId`, or into a new trip. Resolves to the trip's id. */
+export function insertActiveRecording(
+  runtime: Runtime,
+  sampler: SamplerState,
+  existingTripId?: string,
+): Promise<string> {
+  const timestamp = getTimestamp(runtime);
+  const tripId = existingTripId ?? runtime.services.createId();
+  return runtime.database.runTransaction(async (transaction) => {
+    if (!existingTripId) {
+      const name = `Trip on ${formatDate(timestamp)}`;
+      await createTrip(transaction, { id: tripId, name, state: 'recording' }, timestamp);
+    } else if (await readTrip(transaction, tripId)) {
+      await updateTrip(transaction, tripId, { state: 'recording' }, timestamp);
+    } else {
+      throw new UserFacingError('This trip has been deleted.');
+    }
+    await transaction.runStatement(
+      `INSERT INTO activeRecording (id, ownerId, tripId, segmentId, status, samplerJson)
+       VALUES (1, ${ACTIVE_OWNER_SQL}, ?, ?, 'recording', ?)`,
+      [tripId, runtime.services.createId(), JSON.stringify(sampler)],
+    );
+    return tripId;
+  });
+}
+
+/** Where the next sample goes. A trip that is full, or that another device deleted, is continued in a new one. */
+async function resolveTarget(
+  runtime: Runtime,
+  transaction: SqlExecutor,
+  isTripFull: boolean,
+): Promise<Omit<ActiveRecording, 'sampler'> | null> {
+  const row = await transaction.selectRow<
+    Omit<ActiveRecording, 'sampler'> & {
+      name: string | null;
+      deleted: number | null;
+      segmentTripId: string | null;
+    }
+  >(
+    `SELECT activeRecording.tripId, segmentId, status, name, deleted, recordingSegments.tripId AS segmentTripId
+     FROM activeRecording
+     LEFT JOIN trips ON trips.id = activeRecording.tripId
+     LEFT JOIN recordingSegments ON recordingSegments.id = segmentId`,
+  );
+  if (!row) return null;
+  let { tripId } = row;
+  if (row.deleted !== 0 || isTripFull) {
+    tripId = runtime.services.createId();
+    const name = fitRecordName(row.name ?? 'Trip', ' (continued)');
+    await createTrip(transaction, { id: tripId, name, state: row.status }, getTimestamp(runtime));
+    await moveActiveRecording(transaction, row.tripId, tripId);
+  }
+  const isSegmentInTrip = row.segmentTripId === tripId;
+  return {
+    tripId,
+    status: row.status,
+    segmentId: isSegmentInTrip ? row.segmentId : runtime.services.createId(),
+  };
+}
+
+/** Commits `progress` atomically. Resolves to the trip's id, or null when the recording's account was deleted. */
+export function saveProgress(runtime: Runtime, progress: RecordingProgress): Promise<string | null> {
+  const { status, sampler, unsavedRuns, tripPointCount } = progress;
+  return runtime.database.runTransaction(async (transaction) => {
+    const target = await resolveTarget(runtime, transaction, (tripPointCount ?? 0) > LIMITS.tripPointCount);
+    if (!target) return null;
+    const { tripId } = target;
+    let { segmentId } = target;
+    for (const [runIndex, samples] of unsavedRuns.entries()) {
+      if (runIndex > 0) segmentId = runtime.services.createId();
+      const createdAt = new Date(samples[0]?.t ?? runtime.services.getTimeMs()).toISOString();
+      await appendTrackPoints(transaction, { id: segmentId, tripId, createdAt }, samples);
+    }
+    if (status !== target.status)
+      await updateTrip(transaction, tripId, { state: status }, getTimestamp(runtime));
+    if (status === 'completed') {
+      await transaction.runStatement('DELETE FROM activeRecording');
+    } else {
+      await transaction.runStatement(
+        'UPDATE activeRecording SET segmentId = ?, status = ?, samplerJson = ?',
+        [segmentId, status, JSON.stringify(sampler)],
+      );
+    }
+    return tripId;
+  });
+}
