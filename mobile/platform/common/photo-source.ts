@@ -1,6 +1,41 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+} from 'expo-image-picker';
 import type { PhotoSource } from '../../lib/services/photo-source';
 
-// SKELETON
+const JPEG_QUALITY = 0.82;
+
 export function createPhotoSource(): PhotoSource {
-  return {};
+  return {
+    requestCameraAccess: async () => (await requestCameraPermissionsAsync()).granted,
+    async pickImages(origin) {
+      const { assets } = await (origin === 'camera'
+        ? launchCameraAsync({ mediaTypes: ['images'] })
+        : launchImageLibraryAsync({
+            mediaTypes: ['images'],
+            allowsMultipleSelection: true,
+            exif: true,
+            preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+          }));
+      return assets ?? [];
+    },
+    async recoverImages() {
+      const result = await getPendingResultAsync();
+      return result && 'assets' in result ? (result.assets ?? []) : [];
+    },
+    async convertToJpeg(uri, size) {
+      const context = ImageManipulator.manipulate(uri);
+      const image = await (size ? context.resize(size) : context).renderAsync();
+      const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+      // Each holds a decoded bitmap, and a selection can have hundreds of photos.
+      context.release();
+      image.release();
+      return result.uri;
+    },
+  };
 }

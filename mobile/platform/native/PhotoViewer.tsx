@@ -1,4 +1,22 @@
-// SKELETON
-export function PhotoViewer(): null {
-  return null;
+import type { ReactElement } from 'react';
+import ImageViewing from 'react-native-image-viewing';
+import type { PhotoViewerProps } from '../../lib/services/photo-viewer';
+
+export function PhotoViewer({
+  sources,
+  initialIndex,
+  renderHeader,
+  renderFooter,
+  onClose,
+}: PhotoViewerProps): ReactElement {
+  return (
+    <ImageViewing
+      visible
+      images={sources}
+      imageIndex={initialIndex}
+      onRequestClose={onClose}
+      HeaderComponent={({ imageIndex }) => renderHeader(imageIndex)}
+      FooterComponent={({ imageIndex }) => renderFooter(imageIndex)}
+    />
+  );
 }

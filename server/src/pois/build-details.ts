@@ -1,5 +1,108 @@
+import type { LatLon } from '@saltbush/core/api/common';
+import type { PoiCategory } from '@saltbush/core/api/enums';
+import type { AccessRoad, PoiDetails } from '@saltbush/core/api/pois';
+import { composePoiDescription, composePoiTitle } from '@saltbush/core/pois/description';
+import { getPoiKindLabel } from '@saltbush/core/pois/labels';
+import { parsePoiTags } from '@saltbush/core/pois/tags';
+import { sql } from 'kysely';
 import type { StorageContext } from '../context';
-import type { MapVersion } from '../map-data/versions';
+import type { Database } from '../database/connection';
+import { getMapTable, type MapStorage } from '../map-data/versions';
+import { encodeWords } from '../words/codec';
+import { createNearestFinder, type NamedPoint, type NearestFinder } from './nearest';
 
-// SKELETON: the importer calls this once the tables of schema.sql are filled and indexed, before the version is current.
-export async function buildPoiDetails(_context: StorageContext, _map: MapVersion): Promise<void> {}
+const INSERT_BATCH_SIZE = 2000;
+/** About 20 km. Beyond it the map has too few roads to say anything about access. */
+const ROAD_SEARCH_RADIUS_DEG = 0.2;
+
+interface SourceRow extends LatLon {
+  id: string;
+  name: string | null;
+  category: PoiCategory;
+  kind: string;
+  state: string | null;
+  tags: Partial<Record<string, string>>;
+  accessRoad: AccessRoad | null;
+}
+
+// A national park's point is the middle of its area, which says nothing about its entrances.
+async function readSourceRows(database: Database, map: MapStorage): Promise<SourceRow[]> {
+  const { rows } = await sql<SourceRow>`
+    SELECT id, name, category, kind, state, tags, ST_Y(geom) AS lat, ST_X(geom) AS lon, (
+      SELECT to_json(candidates) FROM (
+        SELECT COALESCE(roads.name, roads.ref) AS name, surface, is_surface_inferred AS "isSurfaceInferred", access,
+          round(ST_Distance(roads.geom::geography, pois.geom::geography, false)) AS "distanceM"
+        FROM ${getMapTable(map, 'roads')} AS roads
+        WHERE pois.category <> 'national_park' AND access <> 'private' AND highway <> 'ferry'
+          AND roads.geom && ST_Expand(pois.geom, ${sql.lit(ROAD_SEARCH_RADIUS_DEG)})
+        ORDER BY roads.geom <-> pois.geom LIMIT 3
+      ) AS candidates ORDER BY "distanceM", surface, name LIMIT 1
+    ) AS access_road
+    FROM ${getMapTable(map, 'pois')} AS pois ORDER BY geom, id`.execute(database);
+  return rows;
+}
+
+async function readTowns(database: Database, map: MapStorage): Promise<NamedPoint[]> {
+  const { rows } = await sql<NamedPoint>`
+    SELECT id, name, ST_Y(geom) AS lat, ST_X(geom) AS lon FROM ${getMapTable(map, 'towns')}
+    WHERE kind IN ('city', 'town', 'village', 'hamlet') ORDER BY id`.execute(database);
+  return rows;
+}
+
+function createDetails({ name, kind, tags, ...row }: SourceRow, findTown: NearestFinder): PoiDetails {
+  const town = findTown(row);
+  const facts = {
+    ...row,
+    ...parsePoiTags(tags),
+    kindLabel: getPoiKindLabel(row.category, kind),
+    nearby: { town },
+  };
+  return {
+    ...facts,
+    name: name ?? tags.brand ?? composePoiTitle(facts.kindLabel, town),
+    description: tags.description ?? composePoiDescription(facts),
+    threeWords: encodeWords(row) ?? '',
+    town: town?.name ?? '',
+  };
+}
+
+/** A private POI is never offered as the nearest source of anything. */
+function addNearbyServices(pois: PoiDetails[]): void {
+  const publicPois = pois.filter(({ restriction }) => restriction !== 'private');
+  for (const [kind, facility] of [
+    ['fuel'],
+    ['water', 'drinkingWater'],
+    ['dump_point', 'dumpPoint'],
+  ] as const) {
+    const findNearest = createNearestFinder(
+      publicPois.filter(
+        ({ category, facilities }) => category === kind || (facility && facilities[facility]),
+      ),
+    );
+    for (const poi of pois) poi.nearby[kind] = findNearest(poi);
+  }
+}
+
+/** Precomputes `poi_details`, so that opening a POI reads one row. The tables of schema.sql must be indexed. */
+export async function buildPoiDetails({ database }: StorageContext, map: MapStorage): Promise<void> {
+  const findTown = createNearestFinder(await readTowns(database, map));
+  const pois = (await readSourceRows(database, map)).map((row) => createDetails(row, findTown));
+  addNearbyServices(pois);
+
+  const table = getMapTable(map, 'poi_details');
+  await sql`
+    CREATE TABLE ${table} (
+      id text PRIMARY KEY,
+      is_nationwide boolean NOT NULL,
+      details json NOT NULL,
+      geom geometry(Point, 4326) NOT NULL
+    )`.execute(database);
+  for (let offset = 0; offset < pois.length; offset += INSERT_BATCH_SIZE) {
+    await sql`
+      INSERT INTO ${table}
+      SELECT id, kind IN ('fuel', 'hospital'), details, geom
+      FROM json_array_elements(${JSON.stringify(pois.slice(offset, offset + INSERT_BATCH_SIZE))}) AS details
+      JOIN ${getMapTable(map, 'pois')} ON id = details ->> 'id'`.execute(database);
+  }
+  await sql`CREATE INDEX ON ${table} USING gist (geom); ANALYZE ${table}`.execute(database);
+}

@@ -1,2 +1,8 @@
-// SKELETON
-export const POIS_SCHEMA = '';
+export const POIS_SCHEMA = `
+  CREATE TABLE offlinePois (
+    id TEXT NOT NULL,
+    chunkId TEXT NOT NULL,
+    detailsJson TEXT NOT NULL,
+    PRIMARY KEY (id, chunkId)
+  );
+  CREATE INDEX offlinePoisByChunk ON offlinePois (chunkId);`;

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { idSchema, textSchema, timestampSchema } from './common';
+
+export const submissionKindSchema = z.enum(['review', 'photo', 'condition']);
+export type SubmissionKind = z.infer<typeof submissionKindSchema>;
+
+export const queueItemSchema = z.object({
+  /** The id of the submitted record. */
+  id: idSchema,
+  kind: submissionKindSchema,
+  revision: z.int(),
+  submittedAt: timestampSchema,
+  authorName: z.string(),
+  subject: z.object({ kind: z.enum(['poi', 'trip', 'track']), id: z.string(), name: z.string() }).nullable(),
+  content: z.object({
+    text: z.string().optional(),
+    rating: z.int().optional(),
+    remoteKey: z.string().optional(),
+    condition: z.enum(['open', 'caution', 'closed']).optional(),
+    observedOn: z.string().optional(),
+  }),
+  /** Not empty when travellers reported the item after its approval. */
+  reportReasons: z.array(z.string()),
+});
+export type QueueItem = z.infer<typeof queueItemSchema>;
+
+export const queueCountsSchema = z.record(submissionKindSchema, z.int());
+export type QueueCounts = z.infer<typeof queueCountsSchema>;
+
+const reasonSchema = textSchema.trim().max(500, 'Use 500 characters or fewer');
+
+export const reasonInputSchema = z.object({ reason: reasonSchema.min(1, 'Choose or type a reason') });
+
+export const decisionRequestSchema = z.object({
+  decision: z.enum(['approve', 'reject']),
+  reason: reasonSchema.nullish(),
+  revision: z.int().nonnegative(),
+});
+export type DecisionRequest = z.infer<typeof decisionRequestSchema>;

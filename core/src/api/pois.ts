@@ -1,0 +1,97 @@
+import { z } from 'zod';
+import { latLonSchema, osmIdSchema } from './common';
+import { poiCategorySchema, roadAccessSchema, surfaceSchema } from './enums';
+
+export const facilitySchema = z.enum([
+  'toilets',
+  'drinkingWater',
+  'showers',
+  'power',
+  'campfires',
+  'dogs',
+  'tents',
+  'caravans',
+  'dumpPoint',
+  'barbecue',
+  'picnicTables',
+  'wheelchair',
+]);
+export type Facility = z.infer<typeof facilitySchema>;
+
+export const fuelTypeSchema = z.enum([
+  'diesel',
+  'unleaded91',
+  'premium95',
+  'premium98',
+  'e10',
+  'lpg',
+  'adblue',
+]);
+export type FuelType = z.infer<typeof fuelTypeSchema>;
+
+/** `distanceM` and `bearingDeg` are measured in a straight line from the POI. */
+const nearbyPlaceSchema = latLonSchema.extend({
+  id: osmIdSchema,
+  name: z.string(),
+  distanceM: z.number(),
+  bearingDeg: z.number(),
+});
+export type NearbyPlace = z.infer<typeof nearbyPlaceSchema>;
+
+export const nearbyKindSchema = z.enum(['town', 'fuel', 'water', 'dump_point']);
+export type NearbyKind = z.infer<typeof nearbyKindSchema>;
+
+const accessRoadSchema = z.object({
+  name: z.string().nullable(),
+  surface: surfaceSchema,
+  isSurfaceInferred: z.boolean(),
+  access: roadAccessSchema,
+  distanceM: z.number(),
+});
+export type AccessRoad = z.infer<typeof accessRoadSchema>;
+
+/** The part of a POI that is immutable within one map data version. */
+export const poiDetailsSchema = latLonSchema.extend({
+  id: osmIdSchema,
+  name: z.string(),
+  category: poiCategorySchema,
+  /** The category's label, or a more specific one such as "Rest area". */
+  kindLabel: z.string(),
+  /** Empty outside the three-word grid. */
+  threeWords: z.string(),
+  description: z.string(),
+  /** Empty when the map has no towns. */
+  town: z.string(),
+  state: z.string().nullable(),
+  /** An absent key means unknown, here and in `fuelTypes`. */
+  facilities: z.partialRecord(facilitySchema, z.boolean()),
+  fuelTypes: z.partialRecord(fuelTypeSchema, z.boolean()),
+  hasFee: z.boolean().nullable(),
+  charge: z.string().nullable(),
+  openingHours: z.string().nullable(),
+  phone: z.string().nullable(),
+  /** Always an http or https URL. */
+  website: z.string().nullable(),
+  operator: z.string().nullable(),
+  /** Set when the source limits who may enter the POI itself. */
+  restriction: z.enum(['private', 'permit', 'customers']).nullable(),
+  /** The nearest road that is not private; null when none is mapped nearby. */
+  accessRoad: accessRoadSchema.nullable(),
+  nearby: z.partialRecord(nearbyKindSchema, nearbyPlaceSchema),
+});
+export type PoiDetails = z.infer<typeof poiDetailsSchema>;
+
+export const poiReputationSchema = z.object({
+  verified: z.boolean(),
+  /** 0 when `ratingCount` is 0. */
+  ratingAvg: z.number(),
+  ratingCount: z.int(),
+  /** Approved review counts; index 0 is one star. */
+  ratingDistribution: z.array(z.int()).length(5),
+});
+export type PoiReputation = z.infer<typeof poiReputationSchema>;
+
+export const poiSchema = poiDetailsSchema.extend({ ...poiReputationSchema.shape, photoCount: z.int() });
+export type Poi = z.infer<typeof poiSchema>;
+
+export const poiParamsSchema = z.object({ id: z.string().regex(/^[\w-]{1,64}$/) });

@@ -1,0 +1,95 @@
+import { formatDate } from '@saltbush/core/format/dates';
+import { type ReactElement, useState } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSession } from '../../lib/auth/use-session';
+import { type GalleryPhoto, getImageRequest, toImageSource } from '../../lib/photos/gallery-photo';
+import { useDeletePhoto } from '../../lib/photos/use-delete-photo';
+import { useRuntime } from '../../lib/runtime/context';
+import { useTheme } from '../../lib/theme/theme';
+import { SPACING } from '../../lib/theme/tokens';
+import { StatusBadge } from '../submissions/StatusBadge';
+import { IconButton } from '../ui/IconButton';
+import { Column, Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { describePhotoProblem, getNotableStatus } from './photo-status';
+
+export interface GalleryProps {
+  photos: readonly GalleryPhoto[];
+  /** Hides moderation statuses, for a trip that is not shared. */
+  isPrivate?: boolean;
+  onReport?: (photoId: string) => void;
+}
+
+interface Props extends GalleryProps {
+  initialIndex: number;
+  onClose: () => void;
+}
+
+export function PhotoGallery({ isPrivate, onReport, initialIndex, onClose, ...props }: Props): ReactElement {
+  const { PhotoViewer, apiUrl } = useRuntime().services;
+  const { token } = useSession();
+  const insets = useSafeAreaInsets();
+  const backgroundColor = useTheme().colors.photoScrim;
+  const deletePhoto = useDeletePhoto();
+  // A snapshot, so that a refetch cannot put another photo under the Delete button.
+  const [photos] = useState(props.photos);
+  const [sources] = useState(() =>
+    photos.map((photo) => toImageSource(getImageRequest(photo, 'full', apiUrl, token))),
+  );
+
+  function renderHeader(index: number): ReactElement {
+    return (
+      <Row
+        justify="space-between"
+        padding="md"
+        style={{ paddingTop: insets.top + SPACING.md, paddingLeft: SPACING.lg, backgroundColor }}
+      >
+        <Text variant="heading" color="onAccent">{`${index + 1} of ${photos.length}`}</Text>
+        <IconButton icon="close" label="Close" variant="floating" onPress={onClose} />
+      </Row>
+    );
+  }
+
+  function renderFooter(index: number): ReactElement | null {
+    const photo = photos[index];
+    if (!photo) return null;
+    const status = getNotableStatus(photo, isPrivate);
+    const runAction = photo.isOwn ? deletePhoto : onReport;
+    return (
+      <Row gap="md" padding="lg" style={{ paddingBottom: insets.bottom + SPACING.lg, backgroundColor }}>
+        <Column fill>
+          <Row gap="sm">
+            <Text variant="bodyStrong" color="onAccent" numberOfLines={1}>
+              {photo.isOwn ? 'Your photo' : photo.authorName}
+            </Text>
+            {status && <StatusBadge status={status} />}
+          </Row>
+          <Text variant="small" color="onMapControlSecondary">
+            {[formatDate(photo.takenAt), status && describePhotoProblem(photo)].filter(Boolean).join(' · ')}
+          </Text>
+        </Column>
+        {runAction && (
+          <IconButton
+            icon={photo.isOwn ? 'trash-outline' : 'flag-outline'}
+            label={photo.isOwn ? 'Delete photo' : 'Report photo'}
+            variant="floating"
+            onPress={() => {
+              onClose();
+              runAction(photo.id);
+            }}
+          />
+        )}
+      </Row>
+    );
+  }
+
+  return (
+    <PhotoViewer
+      sources={sources}
+      initialIndex={initialIndex}
+      renderHeader={renderHeader}
+      renderFooter={renderFooter}
+      onClose={onClose}
+    />
+  );
+}

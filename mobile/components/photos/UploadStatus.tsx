@@ -1,0 +1,55 @@
+import { formatCount } from '@saltbush/core/format/units';
+import { useMutation } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { useConnectivity } from '../../lib/api/use-connectivity';
+import { useSession } from '../../lib/auth/use-session';
+import type { GalleryPhoto } from '../../lib/photos/gallery-photo';
+import { setUploadError } from '../../lib/photos/repository';
+import { uploadQueuedPhotos } from '../../lib/photos/upload-queue';
+import { useRuntime } from '../../lib/runtime/context';
+import { Column } from '../ui/Layout';
+import { Notice } from '../ui/Notice';
+import { ProgressBar } from '../ui/ProgressBar';
+
+/** The upload progress of those `photos` that the server does not have yet, with a retry action. */
+export function UploadStatus({ photos }: { photos: readonly GalleryPhoto[] }): ReactElement | null {
+  const runtime = useRuntime();
+  const { token } = useSession();
+  const { isOnline } = useConnectivity();
+  const failedPhotos = photos.filter(({ uploadError }) => uploadError);
+  const { mutate: retryUploads } = useMutation({
+    async mutationFn() {
+      for (const { id } of failedPhotos) await setUploadError(runtime.database, id, null);
+      await uploadQueuedPhotos(runtime);
+    },
+  });
+  const queuedCount = photos.filter(({ remoteKey }) => !remoteKey).length;
+  const [batchSize, setBatchSize] = useState(queuedCount);
+  if (queuedCount > batchSize || (queuedCount === 0 && batchSize > 0)) setBatchSize(queuedCount);
+
+  if (!token || queuedCount === 0) return null;
+  if (!isOnline) {
+    return (
+      <Notice
+        icon="cloud-upload-outline"
+        message={`${formatCount(queuedCount, 'photo')} will upload when you have a connection.`}
+      />
+    );
+  }
+  const action = { label: 'Retry', onPress: retryUploads };
+  if (failedPhotos[0]?.uploadError) {
+    const title = `${formatCount(failedPhotos.length, 'photo')} didn’t upload`;
+    return <Notice tone="error" title={title} message={failedPhotos[0].uploadError} action={action} />;
+  }
+  const uploadedCount = batchSize - queuedCount;
+  return (
+    <Column gap="xs">
+      <Notice
+        icon="cloud-upload-outline"
+        message={`Uploading ${uploadedCount + 1} of ${batchSize}`}
+        action={action}
+      />
+      <ProgressBar label="Photo upload" progress={uploadedCount / batchSize} />
+    </Column>
+  );
+}

@@ -1,0 +1,37 @@
+import type { PhotoSize } from '@saltbush/core/api/photos';
+import type { ImageSource } from '../services/photo-viewer';
+import type { StoredPhoto } from './repository';
+
+/** A photo from the device or from the server, as the gallery shows it. */
+export interface GalleryPhoto extends Partial<Omit<StoredPhoto, 'fileName' | 'deleted'>> {
+  id: string;
+  takenAt: string;
+  remoteKey: string | null;
+  localUri?: string | null;
+  authorName?: string;
+  /** The device has its row, so the traveller can delete it. */
+  isOwn?: boolean;
+}
+
+export interface ImageRequest {
+  uri: string;
+  token: string | null;
+}
+
+/** Prefers the device's file. The session token is sent only for a photo that may not be public. */
+export function getImageRequest(
+  { localUri, remoteKey, status, tripId }: GalleryPhoto,
+  size: PhotoSize,
+  apiUrl: string,
+  token: string | null,
+): ImageRequest {
+  if (localUri) return { uri: localUri, token: null };
+  return {
+    uri: `${apiUrl}/photos/${remoteKey}?size=${size}`,
+    token: status === 'approved' && !tripId ? null : token,
+  };
+}
+
+export function toImageSource({ uri, token }: ImageRequest): ImageSource {
+  return token ? { uri, headers: { authorization: `Bearer ${token}` } } : { uri };
+}

@@ -1,0 +1,125 @@
+import type { Page } from '@saltbush/core/api/common';
+import type { Photo } from '@saltbush/core/api/photos';
+import { type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
+import type { Database } from '../database/connection';
+import type { Tables } from '../database/tables';
+import { AUTHOR_NAME } from '../submissions/author';
+import { createPage, type PageQuery } from '../submissions/pagination';
+
+type PhotoQuery = SelectQueryBuilder<Tables, 'photos' | 'users', Photo>;
+
+/** False for a photo that only its owner may see whatever its status: one of a trip that is not shared. */
+export const IS_PUBLISHABLE = sql<SqlBool>`(NOT photos.deleted AND (photos.trip_id IS NULL OR EXISTS (
+  SELECT FROM trips WHERE trips.id = photos.trip_id AND trips.share_token IS NOT NULL AND NOT trips.deleted)))`;
+
+const IS_PUBLIC = sql<SqlBool>`(photos.status = 'approved' AND ${IS_PUBLISHABLE})`;
+
+function selectPhotos(database: Database): PhotoQuery {
+  return database
+    .selectFrom('photos')
+    .innerJoin('users', 'users.id', 'photos.ownerId')
+    .selectAll('photos')
+    .select(AUTHOR_NAME.as('authorName'));
+}
+
+async function readNewestPage(query: PhotoQuery, { cursor, limit }: PageQuery): Promise<Page<Photo>> {
+  const rows = await query
+    .where(sql<SqlBool>`NOT photos.deleted`)
+    .where(
+      cursor ? sql<SqlBool>`(photos.created_at, photos.id) < (${cursor[1]}, ${cursor[2]})` : sql.lit(true),
+    )
+    .orderBy('photos.createdAt', 'desc')
+    .orderBy('photos.id', 'desc')
+    .limit(limit + 1)
+    .execute();
+  return createPage(rows, limit, ({ createdAt, id }) => [0, createdAt, id]);
+}
+
+export function findPhoto(database: Database, id: string): Promise<Photo | undefined> {
+  return selectPhotos(database).where('photos.id', '=', id).executeTakeFirst();
+}
+
+export function findPhotoVisibility(
+  database: Database,
+  remoteKey: string,
+): Promise<(Pick<Photo, 'ownerId' | 'status'> & { isPublishable: SqlBool }) | undefined> {
+  return database
+    .selectFrom('photos')
+    .select(['ownerId', 'status', IS_PUBLISHABLE.as('isPublishable')])
+    .where('remoteKey', '=', remoteKey)
+    .where('deleted', '=', false)
+    .executeTakeFirst();
+}
+
+/** The owner's photos and tombstones above `afterRevision`, in revision order. */
+export function listPhotoChanges(
+  database: Database,
+  ownerId: string,
+  afterRevision: number,
+  limit: number,
+): Promise<Photo[]> {
+  return selectPhotos(database)
+    .where('photos.ownerId', '=', ownerId)
+    .where('photos.revision', '>', afterRevision)
+    .orderBy('photos.revision')
+    .limit(limit)
+    .execute();
+}
+
+export function listApprovedTripPhotos(database: Database, tripId: string): Promise<Photo[]> {
+  return selectPhotos(database)
+    .where('photos.tripId', '=', tripId)
+    .where(IS_PUBLIC)
+    .orderBy('takenAt')
+    .execute();
+}
+
+/** Public photos plus the viewer's own. The position and trip of a photo are shown only to its owner. */
+export async function listPoiPhotos(
+  database: Database,
+  poiId: string,
+  viewerId: string | null,
+  pageQuery: PageQuery,
+): Promise<Page<Photo>> {
+  const { items, nextCursor } = await readNewestPage(
+    selectPhotos(database)
+      .where('poiId', '=', poiId)
+      .where(sql<SqlBool>`(${IS_PUBLIC} OR photos.owner_id = ${viewerId})`),
+    pageQuery,
+  );
+  return {
+    items: items.map((photo) =>
+      photo.ownerId === viewerId ? photo : { ...photo, lat: null, lon: null, tripId: null },
+    ),
+    nextCursor,
+  };
+}
+
+export function listOwnPoiPhotos(
+  database: Database,
+  ownerId: string,
+  pageQuery: PageQuery,
+): Promise<Page<Photo>> {
+  return readNewestPage(
+    selectPhotos(database).where('photos.ownerId', '=', ownerId).where('poiId', 'is not', null),
+    pageQuery,
+  );
+}
+
+export async function countPublicPoiPhotos(database: Database, poiId: string): Promise<number> {
+  const { photoCount } = await database
+    .selectFrom('photos')
+    .select(({ fn }) => fn.countAll<number>().as('photoCount'))
+    .where('poiId', '=', poiId)
+    .where(IS_PUBLIC)
+    .executeTakeFirstOrThrow();
+  return photoCount;
+}
+
+/** Deletes the rows; `purgeOrphanedPhotoFiles` then removes their files. */
+export async function deleteTripPhotos(database: Database, tripIds: readonly string[]): Promise<void> {
+  await database
+    .deleteFrom('photos')
+    .where(sql<SqlBool>`trip_id = ANY(${tripIds})`)
+    .execute();
+}

@@ -1,0 +1,12 @@
+import type { ModerationStatus } from '@saltbush/core/api/enums';
+import type { Photo } from '@saltbush/core/api/photos';
+import type { Generated } from 'kysely';
+
+declare module '../database/tables' {
+  interface Tables {
+    photos: Omit<Photo, 'authorName' | 'status' | 'deleted'> & {
+      status: Generated<ModerationStatus>;
+      deleted: Generated<boolean>;
+    };
+  }
+}

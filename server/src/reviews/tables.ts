@@ -1,0 +1,13 @@
+import type { ModerationStatus } from '@saltbush/core/api/enums';
+import type { Review } from '@saltbush/core/api/reviews';
+import type { Generated } from 'kysely';
+
+declare module '../database/tables' {
+  interface Tables {
+    reviews: Omit<Review, 'id' | 'authorName' | 'authorVehicle' | 'status' | 'revision'> & {
+      id: Generated<string>;
+      status: Generated<ModerationStatus>;
+      revision: Generated<number>;
+    };
+  }
+}

@@ -1,0 +1,25 @@
+import type { SubmissionKind } from '@saltbush/core/api/moderation';
+import type { RawBuilder } from 'kysely';
+import type { Database } from '../database/connection';
+
+export interface StatusChange {
+  id: string;
+  authorId: string;
+  /** The revision that the moderator saw. */
+  revision: number;
+  status: 'approved' | 'rejected';
+  rejectionReason: string | null;
+  decidedAt: string;
+}
+
+/** One kind of moderated content. The queue, abuse reports and the decision log are built on this. */
+export interface ModerationSource {
+  kind: SubmissionKind;
+  /**
+   * A SELECT of every record that moderators may act on, whatever its status, with the columns `id`,
+   * `author_id`, `status`, `revision`, `submitted_at`, and the jsonb `subject` and `content` of `QueueItem`.
+   */
+  submissionsQuery: RawBuilder<unknown>;
+  /** Sets the status and increases the revision. Resolves to false when the row is not at `change.revision`. */
+  updateStatus: (transaction: Database, change: StatusChange) => Promise<boolean>;
+}
