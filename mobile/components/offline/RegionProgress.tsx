@@ -1,0 +1,30 @@
+import { isRegionActive, type OfflineRegion } from '@saltbush/core/offline/region';
+import type { ReactElement } from 'react';
+import { useConnectivity } from '../../lib/api/use-connectivity';
+import { useKeepAwake } from '../../lib/location/use-keep-awake';
+import { TONE_COLORS } from '../../lib/theme/colors';
+import { Column } from '../ui/Layout';
+import { ProgressBar } from '../ui/ProgressBar';
+import { Text } from '../ui/Text';
+import { getRegionStatus } from './region-status';
+
+/** A region's state in words, with its progress bar or the reason it failed. */
+export function RegionProgress({ region }: { region: OfflineRegion }): ReactElement {
+  const { isOnline } = useConnectivity();
+  const { label, tone } = getRegionStatus(region, isOnline);
+  // A locked phone suspends the app, and the download with it.
+  useKeepAwake(region.state === 'downloading' && isOnline);
+  return (
+    <Column gap="xs">
+      <Text variant="smallStrong" color={TONE_COLORS[tone].foreground}>
+        {label}
+      </Text>
+      {isRegionActive(region) && <ProgressBar label={`${region.name} download`} progress={region.progress} />}
+      {region.state === 'failed' && (
+        <Text variant="small" color="textSecondary">
+          {region.errorMessage}
+        </Text>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,132 @@
+import type { Position } from '@saltbush/core/api/common';
+import { formatBytes, formatInteger } from '@saltbush/core/format/units';
+import { TERRAIN_TILESET_IDS } from '@saltbush/core/map-style/tilesets';
+import { type CellId, CORRIDOR_RADIUS_M } from '@saltbush/core/offline/cells';
+import { describeStorageShortfall } from '@saltbush/core/offline/download-plan';
+import type { OfflineRegion } from '@saltbush/core/offline/region';
+import { splitRegion } from '@saltbush/core/offline/split-region';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useConnectivity } from '../../lib/api/use-connectivity';
+import { fetchManifest } from '../../lib/offline/download-planner';
+import { addRegion, queueRegion } from '../../lib/offline/region-actions';
+import { useDownloadEstimate } from '../../lib/offline/use-download-estimate';
+import { useFreeStorage } from '../../lib/offline/use-free-storage';
+import { useRegions } from '../../lib/offline/use-regions';
+import { useRouteCoverage } from '../../lib/offline/use-route-coverage';
+import { useRuntime } from '../../lib/runtime/context';
+import { Badge } from '../ui/Badge';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { IconTile } from '../ui/IconTile';
+import { Column, Row } from '../ui/Layout';
+import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
+import { RegionProgress } from './RegionProgress';
+
+const CORRIDOR_TILESET_IDS = ['base', ...TERRAIN_TILESET_IDS];
+const COMPLETE_APPEARANCE = { tone: 'success', icon: 'checkmark-circle-outline' } as const;
+const INCOMPLETE_APPEARANCE = { tone: 'warning', icon: 'cloud-download-outline' } as const;
+
+interface Props {
+  /** Memoise these: the corridor is computed again whenever they change identity. */
+  lines: readonly (readonly Position[])[];
+}
+
+function describeCoverage(percentage: number): string {
+  if (percentage === 0) return 'Maps not downloaded';
+  return percentage === 100 ? 'Maps on this device' : `${percentage}% of maps on this device`;
+}
+
+export function RouteCoverageBadge({ lines }: Props): ReactElement | null {
+  const coverage = useRouteCoverage(lines);
+  if (!coverage) return null;
+  const appearance = coverage.percentage === 100 ? COMPLETE_APPEARANCE : INCOMPLETE_APPEARANCE;
+  return <Badge label={describeCoverage(coverage.percentage)} {...appearance} />;
+}
+
+function CorridorDownloadButton({ name, cells }: { name: string; cells: CellId[] }): ReactElement {
+  const runtime = useRuntime();
+  const { isOnline } = useConnectivity();
+  const scope = { tilesetIds: CORRIDOR_TILESET_IDS, cells };
+  const estimate = useDownloadEstimate(scope).data;
+  const shortfall = describeStorageShortfall(estimate?.missingBytes ?? 0, useFreeStorage() ?? Infinity);
+  const download = useMutation({
+    async mutationFn() {
+      const manifest = estimate?.manifest ?? (await fetchManifest(runtime, scope));
+      for (const part of splitRegion({ ...scope, name, productId: 'touring' }, manifest))
+        await addRegion(runtime, part, part.sizeBytes);
+    },
+  });
+  const sizeCaption = estimate
+    ? `About ${formatBytes(estimate.missingBytes)} to download`
+    : 'Touring map with terrain';
+  return (
+    <Column gap="xs">
+      {shortfall && <Notice tone="warning" message={shortfall} />}
+      <Button
+        variant="outlined"
+        icon="cloud-download-outline"
+        label="Download maps for this route"
+        isBusy={download.isPending}
+        disabled={!isOnline || shortfall !== null}
+        onPress={() => download.mutate()}
+      />
+      <Text variant="caption" color="textSecondary" align="center">
+        {isOnline ? sizeCaption : 'Downloading needs a connection'}
+      </Text>
+    </Column>
+  );
+}
+
+function CorridorProgress({ region }: { region: OfflineRegion }): ReactElement {
+  const runtime = useRuntime();
+  const retry = useMutation({ mutationFn: () => queueRegion(runtime, region.id) });
+  return (
+    <>
+      <RegionProgress region={region} />
+      {region.state === 'failed' && (
+        <Button
+          variant="outlined"
+          icon="refresh-outline"
+          label="Retry download"
+          onPress={() => retry.mutate()}
+        />
+      )}
+    </>
+  );
+}
+
+/** How much of a route's corridor is on this device, with one tap to download the rest under `name`. */
+export function RouteCoverageCard({ name, lines }: Props & { name: string }): ReactElement | null {
+  const coverage = useRouteCoverage(lines);
+  const regions = useRegions().data;
+  if (!coverage || !regions) return null;
+  const { cells, missingCells, percentage } = coverage;
+  const corridor = new Set(cells);
+  const unfinishedRegions = regions.filter(
+    (region) => !region.downloadedAt && region.cells.some((cell) => corridor.has(cell)),
+  );
+  const pendingCells = new Set(unfinishedRegions.flatMap((region) => region.cells));
+  const pendingRegion = missingCells.every((cell) => pendingCells.has(cell))
+    ? unfinishedRegions.at(-1)
+    : undefined;
+  return (
+    <Card padding="lg" gap="md">
+      <Row gap="md">
+        <IconTile {...(percentage === 100 ? COMPLETE_APPEARANCE : INCOMPLETE_APPEARANCE)} />
+        <Column fill>
+          <Text variant="bodyStrong">{describeCoverage(percentage)}</Text>
+          <Text variant="small" color="textSecondary">
+            {formatInteger(CORRIDOR_RADIUS_M / 1000)} km each side of the route
+          </Text>
+        </Column>
+      </Row>
+      {pendingRegion ? (
+        <CorridorProgress region={pendingRegion} />
+      ) : (
+        percentage < 100 && <CorridorDownloadButton name={name} cells={cells} />
+      )}
+    </Card>
+  );
+}

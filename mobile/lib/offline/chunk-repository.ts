@@ -1,0 +1,55 @@
+import type { ManifestEntry } from '@saltbush/core/api/offline';
+import type { SqlExecutor } from '../database/database';
+
+export function listInstalledChunks(executor: SqlExecutor): Promise<ManifestEntry[]> {
+  return executor.selectRows('SELECT * FROM offlineChunks WHERE fingerprint IS NOT NULL');
+}
+
+/** Every chunk that may have files or rows, unfinished ones included. */
+export function listRecordedChunks(
+  executor: SqlExecutor,
+): Promise<{ id: string; fingerprint: string | null }[]> {
+  return executor.selectRows('SELECT id, fingerprint FROM offlineChunks');
+}
+
+export async function listChunkPaths(executor: SqlExecutor, chunkId: string): Promise<string[]> {
+  const row = await executor.selectRow<{ pathsJson: string }>(
+    'SELECT pathsJson FROM offlineChunkFiles WHERE chunkId = ?',
+    [chunkId],
+  );
+  return row ? JSON.parse(row.pathsJson) : [];
+}
+
+export async function saveChunkPaths(
+  executor: SqlExecutor,
+  chunkId: string,
+  paths: readonly string[],
+): Promise<void> {
+  await executor.runTransaction(async (transaction) => {
+    await transaction.runStatement('INSERT OR IGNORE INTO offlineChunks (id) VALUES (?)', [chunkId]);
+    await transaction.runStatement('INSERT OR REPLACE INTO offlineChunkFiles VALUES (?, ?)', [
+      chunkId,
+      JSON.stringify(paths),
+    ]);
+  });
+}
+
+export async function markChunksInstalled(
+  executor: SqlExecutor,
+  chunks: readonly ManifestEntry[],
+): Promise<void> {
+  await executor.runStatement(
+    `INSERT INTO offlineChunks (id, fingerprint, sizeBytes)
+     SELECT value ->> 'id', value ->> 'fingerprint', value ->> 'sizeBytes' FROM json_each(?) WHERE true
+     ON CONFLICT DO UPDATE SET fingerprint = excluded.fingerprint, sizeBytes = excluded.sizeBytes`,
+    [JSON.stringify(chunks)],
+  );
+}
+
+export async function markChunkUninstalled(executor: SqlExecutor, chunkId: string): Promise<void> {
+  await executor.runStatement('UPDATE offlineChunks SET fingerprint = NULL WHERE id = ?', [chunkId]);
+}
+
+export async function deleteChunkRecord(executor: SqlExecutor, chunkId: string): Promise<void> {
+  await executor.runStatement('DELETE FROM offlineChunks WHERE id = ?', [chunkId]);
+}

@@ -1,0 +1,43 @@
+import { planDownload } from '@saltbush/core/offline/download-plan';
+import { listDeletableProductIds } from '../products/repository';
+import type { Runtime } from '../runtime/runtime';
+import { listInstalledChunks } from './chunk-repository';
+import { refreshCommunityData } from './community-data';
+import { fetchManifest, findStorageShortfall } from './download-planner';
+import { deleteRegion, queueRegion } from './region-actions';
+import { listRegions, updateRegion } from './region-repository';
+
+/** Deletes the regions of products whose retention period has ended by server time. */
+export async function deleteExpiredRegions(runtime: Runtime): Promise<void> {
+  const productIds = await listDeletableProductIds(runtime.database);
+  for (const { id, productId } of await listRegions(runtime.database)) {
+    if (productIds.includes(productId)) await deleteRegion(runtime, id);
+  }
+}
+
+export async function resumeAfterStorageShortfall(runtime: Runtime): Promise<void> {
+  for (const { id, needsStorage, sizeBytes, progress } of await listRegions(runtime.database)) {
+    const remainingBytes = Math.max(1, sizeBytes * (1 - progress));
+    if (needsStorage && !(await findStorageShortfall(runtime, remainingBytes)))
+      await queueRegion(runtime, id);
+  }
+}
+
+/** Refreshes conditions and reviews in every downloaded region, then compares each with the server's map. */
+export async function refreshRegions(runtime: Runtime): Promise<void> {
+  const { database } = runtime;
+  const regions = (await listRegions(database)).filter(({ downloadedAt }) => downloadedAt);
+  await refreshCommunityData(runtime, [...new Set(regions.flatMap(({ cells }) => cells))]);
+  for (const region of regions) {
+    const plan = planDownload(
+      region,
+      await fetchManifest(runtime, region),
+      await listInstalledChunks(database),
+    );
+    const isOutdated = plan.missingChunks.length + plan.emptyChunkIds.length > 0;
+    await updateRegion(database, region.id, { state: isOutdated ? 'outdated' : 'ready' }, [
+      'ready',
+      'outdated',
+    ]);
+  }
+}
