@@ -7,6 +7,7 @@ const CELL_COLUMN_COUNT = 360 * CELLS_PER_DEGREE;
 /** Rows of at least NATIONWIDE_PROMINENCE share one cell, which every query reads. */
 const NATIONWIDE_CELL = -1;
 const NATIONWIDE_PROMINENCE = 20;
+const SETTLEMENT_KINDS = ['city', 'town', 'village', 'hamlet'];
 
 /** What both databases index a row by. */
 export interface IndexKeys {
@@ -49,6 +50,7 @@ export function computeIndexKeys(row: SearchRow): IndexKeys {
   const names = listNames(row);
   const tokens = new Set(names.flatMap(tokenizeName));
   if (row.group === 'pois') tokens.add(getKindToken(row.kind));
+  if (row.group === 'towns' && SETTLEMENT_KINDS.includes(row.kind)) tokens.add(getKindToken('town'));
   if (row.group === 'towns') for (const name of names) tokens.add(getTownToken(splitWords(name)));
   return {
     tokens: [...tokens],

@@ -1,0 +1,46 @@
+import { type Bbox, type LatLon, latLonSchema } from '../api/common';
+import type { SearchResult } from '../api/search';
+import { formatDecimalCoordinates } from '../format/units';
+import { AUSTRALIA_BBOX, containsPoint } from '../geo/bbox';
+import type { Findings } from './findings';
+
+/** The mainland; Lord Howe and Norfolk islands; Christmas and Cocos islands. */
+const AUSTRALIAN_AREAS: Bbox[] = [AUSTRALIA_BBOX, [158, -32, 169, -28], [96, -13, 106, -10]];
+
+function isInAustralia(point: LatLon): boolean {
+  return AUSTRALIAN_AREAS.some((bbox) => containsPoint(bbox, point));
+}
+
+export function createPointResult(
+  kind: 'coordinates' | 'words',
+  name: string,
+  { lat, lon }: LatLon,
+): SearchResult {
+  return { id: `${kind}:${name}`, name, group: 'places', kind, lat, lon };
+}
+
+/** A pair that lies in Australia only once swapped or negated yields a suggestion and no result. */
+export function searchCoordinates(point: LatLon): Findings {
+  if (isInAustralia(point))
+    return { results: [createPointResult('coordinates', formatDecimalCoordinates(point), point)] };
+  const [first, second] = [Math.abs(point.lat), Math.abs(point.lon)];
+  const correction = [
+    { lat: -first, lon: second },
+    { lat: -second, lon: first },
+  ].find(isInAustralia);
+  if (correction || latLonSchema.safeParse(point).success) {
+    const message =
+      'Those coordinates are outside Australia. Latitude comes first, with a minus sign or an S.';
+    return {
+      results: [],
+      notice: {
+        code: 'outside_australia',
+        message,
+        suggestion: correction && formatDecimalCoordinates(correction),
+      },
+    };
+  }
+  const message =
+    'Those coordinates aren’t valid. Latitude goes up to 90 N or S, longitude to 180 E or W, and minutes and seconds stay under 60.';
+  return { results: [], notice: { code: 'invalid_coordinates', message } };
+}

@@ -1,0 +1,138 @@
+import type { SearchResult } from '../api/search';
+import { findCategoryKinds, guessCategoryKinds, splitCategory } from './categories';
+import { type Match, toResult } from './findings';
+import { getKindToken } from './index-keys';
+import { splitQualifiers } from './parse-query';
+import type { Scope } from './ranking';
+import { findByKinds, findByName, type NameQuery } from './retrieval';
+import { createExactRange, type SearchIndex } from './search-index';
+import { findTownsNamed, guessTowns, splitTrailingTown, type TownSplit } from './towns';
+
+export const NEAR_RADIUS_M = 100_000;
+const TOWN_SCOPE = { radiusM: 25_000, plateauM: 1_000 };
+const CITY_SCOPE = { radiusM: 60_000, plateauM: 3_000 };
+/** How much a town's own rank counts when same-named towns each hold a match. */
+const TOWN_SCORE_WEIGHT = 0.5;
+/** With fewer matches than this and none exact, the query may be misspelt. */
+const SUFFICIENT_MATCH_COUNT = 10;
+const MIN_TYPO_QUERY_LENGTH = 4;
+const MAX_RESPACED_WORD_COUNT = 4;
+const RESPACING_PENALTY = 1;
+/** An exact category outranks every name; the others compete with names. */
+const CATEGORY_SCORES = { exact: 20, besideTown: 5, guessed: 2 };
+
+const hasExactMatch = (matches: readonly Match[]): boolean => matches.some((match) => match.isExact);
+
+/** Matches `words` in and around each of `towns`. */
+export async function findInTowns(
+  index: SearchIndex,
+  { words, towns }: TownSplit,
+  allowsTypos: boolean,
+): Promise<(Match & { town: SearchResult })[]> {
+  const matchLists = await Promise.all(
+    towns.map(async (town) => {
+      const scope = { origin: town, ...(town.kind === 'city' ? CITY_SCOPE : TOWN_SCOPE) };
+      const townPenalty = ((towns[0]?.score ?? 0) - (town.score ?? 0)) * TOWN_SCORE_WEIGHT;
+      const matches = await findByName(index, { words, scope, allowsTypos });
+      return matches.map((match) => ({ ...match, town, score: match.score - townPenalty }));
+    }),
+  );
+  return matchLists.flat();
+}
+
+/** Retries with one space removed ("birds ville") or added ("cooberpedy"), where that gives indexed words. */
+async function findRespaced(index: SearchIndex, { words, scope }: NameQuery): Promise<Match[]> {
+  if (words.length > MAX_RESPACED_WORD_COUNT) return [];
+  const edits = words.flatMap((word, start) => [
+    ...(start + 1 < words.length ? [{ start, end: start + 2, parts: [word + words[start + 1]] }] : []),
+    ...[...word]
+      .slice(3)
+      .map((_letter, offset) => ({
+        start,
+        end: start + 1,
+        parts: [word.slice(0, offset + 1), word.slice(offset + 1)],
+      })),
+  ]);
+  const counts = await index.countTokens(
+    edits.flatMap(({ parts }) => parts.map(createExactRange)),
+    1,
+  );
+  const indexedEdits = edits.filter(({ parts }) => counts.splice(0, parts.length).every(Boolean));
+  const matchLists = await Promise.all(
+    indexedEdits
+      .slice(0, 2)
+      .map(({ start, end, parts }) =>
+        findByName(index, { words: [...words.slice(0, start), ...parts, ...words.slice(end)], scope }),
+      ),
+  );
+  return matchLists.flat().map((match) => ({ ...match, score: match.score - RESPACING_PENALTY }));
+}
+
+/** Reads the words as a whole name; failing an exact match, as a name with a state, a category or a town. */
+async function findReadings(index: SearchIndex, query: NameQuery): Promise<Match[]> {
+  const matches = await findByName(index, query);
+  if (hasExactMatch(matches)) return matches;
+  const { allowsTypos = false } = query;
+  const { words, state } = splitQualifiers(query.words);
+  const scope = { ...query.scope, state };
+  if (words.length < query.words.length)
+    matches.push(...(await findByName(index, { words, scope, allowsTypos })));
+  if (hasExactMatch(matches)) return matches;
+
+  const category = splitCategory(words);
+  if (category) {
+    const requiredTokens = category.kinds.map(getKindToken);
+    matches.push(
+      ...(await findByName(index, { words: category.otherWords, scope, allowsTypos, requiredTokens })),
+    );
+  }
+  for (const split of await splitTrailingTown(index, words, scope))
+    matches.push(...(await findInTowns(index, split, allowsTypos)));
+  return matches;
+}
+
+/** "cooma fuel" and "fuel in cooma". */
+async function findCategoryInTown(index: SearchIndex, query: NameQuery): Promise<SearchResult[]> {
+  const { words, state } = splitQualifiers(query.words);
+  const category = splitCategory(words);
+  if (!category) return [];
+  const scope = { ...query.scope, state };
+  const [town] = query.allowsTypos
+    ? await guessTowns(index, category.otherWords, scope)
+    : (await findTownsNamed(index, [category.otherWords], scope)).flat();
+  return town
+    ? findByKinds(index, category.kinds, { origin: town, radiusM: NEAR_RADIUS_M }, CATEGORY_SCORES.besideTown)
+    : [];
+}
+
+/** Searches names and categories. Spelling is corrected only when the words as typed find little. */
+export async function searchNames(
+  index: SearchIndex,
+  words: readonly string[],
+  scope: Scope,
+): Promise<SearchResult[]> {
+  const query = { words, scope };
+  const kinds = findCategoryKinds(words);
+  if (kinds) {
+    const otherMatches = (await findByName(index, query)).filter(({ row }) => row.group !== 'pois');
+    return [
+      ...(await findByKinds(index, kinds, scope, CATEGORY_SCORES.exact)),
+      ...otherMatches.map(toResult),
+    ];
+  }
+
+  const matches = await findReadings(index, query);
+  const townResults = await findCategoryInTown(index, query);
+  const results = [...matches.map(toResult), ...townResults];
+  const guessedKinds = guessCategoryKinds(words);
+  if (guessedKinds) results.push(...(await findByKinds(index, guessedKinds, scope, CATEGORY_SCORES.guessed)));
+  const isSufficient =
+    hasExactMatch(matches) || townResults.length > 0 || matches.length >= SUFFICIENT_MATCH_COUNT;
+  if (isSufficient || words.join('').length < MIN_TYPO_QUERY_LENGTH) return results;
+
+  const typoQuery = { ...query, allowsTypos: true };
+  if (results.length === 0) results.push(...(await findCategoryInTown(index, typoQuery)));
+  return results.concat(
+    [...(await findReadings(index, typoQuery)), ...(await findRespaced(index, query))].map(toResult),
+  );
+}

@@ -1,0 +1,146 @@
+import type { SearchResult, SearchRow } from '../api/search';
+import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '../geo/distance';
+import { type Match, MAX_GROUP_SIZE, toResult } from './findings';
+import { getKindToken, listCellsAround } from './index-keys';
+import { getPlateauM, rankRows, type Scope, scoreLocation } from './ranking';
+import { type CandidateQuery, createExactRange, type SearchIndex } from './search-index';
+import {
+  addTypoPatterns,
+  createTerms,
+  listDisjointPatterns,
+  listTypoProbes,
+  type Pattern,
+  type Term,
+  toTokenRange,
+} from './terms';
+
+/** A word with this many index entries is common: it is read near the origin first, and not nationwide. */
+const SCAN_LIMIT = 3_000;
+const ROW_LIMIT = 80;
+const CELL_RING_COUNTS = [1, 5];
+const SUFFICIENT_ROW_COUNT = 5;
+const MAX_TERM_COUNT = 12;
+const MAX_TYPO_TERM_COUNT = 3;
+const CORRECTABLE_WORD = /^[a-z][a-z0-9]{2,24}$/;
+
+export interface NameQuery {
+  words: readonly string[];
+  scope: Scope;
+  allowsTypos?: boolean;
+  /** A row must also have a token that starts with one of these. */
+  requiredTokens?: string[];
+}
+
+function createOrder(scope: Scope, isWeighted: boolean): CandidateQuery['order'] {
+  const { lat = 0, lon = 0 } = scope.origin ?? {};
+  const latScale = scope.origin ? METRES_PER_DEGREE / getPlateauM(scope) : 0;
+  return { lat, lon, latScale, lonScale: latScale * Math.cos(lat * RADIANS_PER_DEGREE), isWeighted };
+}
+
+/** Counts the tokens of several pattern lists in one round trip. */
+async function countPatterns(index: SearchIndex, lists: Pattern[][], limit: number): Promise<number[][]> {
+  const counts = await index.countTokens(lists.flat().map(toTokenRange), limit);
+  return lists.map((patterns) => counts.splice(0, patterns.length));
+}
+
+async function countTerms(index: SearchIndex, terms: Term[]): Promise<{ term: Term; tokenCount: number }[]> {
+  const counts = await countPatterns(index, terms.map(listDisjointPatterns), SCAN_LIMIT);
+  return terms.map((term, termIndex) => ({
+    term,
+    tokenCount: Math.min(
+      SCAN_LIMIT,
+      (counts[termIndex] ?? []).reduce((sum, count) => sum + count, 0),
+    ),
+  }));
+}
+
+/** Adds the indexed words that are one edit from the unknown words, or else from the rarest ones. */
+async function addTypos(index: SearchIndex, terms: Term[]): Promise<Term[]> {
+  const countedTerms = (await countTerms(index, terms)).sort(
+    (first, second) => first.tokenCount - second.tokenCount,
+  );
+  const maxTokenCount = countedTerms[0]?.tokenCount === 0 ? 0 : SCAN_LIMIT - 1;
+  const suspects = countedTerms
+    .filter(({ term, tokenCount }) => tokenCount <= maxTokenCount && CORRECTABLE_WORD.test(term.word))
+    .slice(0, MAX_TYPO_TERM_COUNT)
+    .map(({ term }) => term);
+  const probes = terms.map((term) =>
+    suspects.includes(term) ? listTypoProbes(term.word, term === terms.at(-1)) : [],
+  );
+  const counts = await countPatterns(index, probes, 1);
+  return terms.map((term, termIndex) =>
+    addTypoPatterns(
+      term,
+      (probes[termIndex] ?? []).filter((_probe, probeIndex) => counts[termIndex]?.[probeIndex]),
+    ),
+  );
+}
+
+async function findCommonRows(index: SearchIndex, query: CandidateQuery): Promise<SearchRow[]> {
+  let rows: SearchRow[] = [];
+  for (const ringCount of CELL_RING_COUNTS) {
+    rows = await index.findRows({ ...query, cells: listCellsAround(query.order, ringCount) });
+    if (rows.length >= SUFFICIENT_ROW_COUNT) break;
+  }
+  return rows.length > 0 ? rows : index.findRows(query);
+}
+
+/** Scans the index entries of the rarest word, and tests the other words on each entry's row. */
+export async function findByName(
+  index: SearchIndex,
+  { words, scope, allowsTypos, requiredTokens }: NameQuery,
+): Promise<Match[]> {
+  if (words.length === 0 || words.length > MAX_TERM_COUNT) return [];
+  const terms = allowsTypos ? await addTypos(index, createTerms(words)) : createTerms(words);
+  const [rarest, ...others] = (await countTerms(index, terms)).sort(
+    (first, second) =>
+      first.tokenCount - second.tokenCount || second.term.word.length - first.term.word.length,
+  );
+  if (!rarest?.tokenCount) return [];
+  const filters = others.map(({ term }) =>
+    listDisjointPatterns(term).map(({ text, isPrefix }) => (isPrefix ? `"${text}` : `"${text}"`)),
+  );
+  const query = {
+    ranges: listDisjointPatterns(rarest.term).map(toTokenRange),
+    cells: null,
+    filters: requiredTokens ? [...filters, requiredTokens.map((token) => `"${token}`)] : filters,
+    order: createOrder(scope, true),
+    scanLimit: filters.length > 0 || requiredTokens ? SCAN_LIMIT : ROW_LIMIT,
+    rowLimit: ROW_LIMIT,
+  };
+  const rows =
+    rarest.tokenCount < SCAN_LIMIT ? await index.findRows(query) : await findCommonRows(index, query);
+  return rankRows(rows, terms, scope);
+}
+
+/** The rows that have one of `tokens`, nearest first, ignoring `scope.radiusM`. */
+export function findByTokens(
+  index: SearchIndex,
+  tokens: string[],
+  scope: Scope,
+  rowLimit = ROW_LIMIT,
+): Promise<SearchRow[]> {
+  const order = createOrder(scope, !scope.origin);
+  return index.findRows({
+    ranges: tokens.map(createExactRange),
+    cells: null,
+    filters: [],
+    order,
+    scanLimit: rowLimit,
+    rowLimit,
+  });
+}
+
+/** The nearest rows of `kinds`. With none in range it returns the nearest few, since outback fuel can be 300 km away. */
+export async function findByKinds(
+  index: SearchIndex,
+  kinds: string[],
+  scope: Scope,
+  baseScore: number,
+): Promise<SearchResult[]> {
+  const rows = await findByTokens(index, kinds.map(getKindToken), scope, MAX_GROUP_SIZE);
+  const rowsInRange = rows.filter((row) => scoreLocation(row, scope) !== null);
+  return (rowsInRange.length > 0 ? rowsInRange : rows.slice(0, SUFFICIENT_ROW_COUNT)).map((row) =>
+    toResult({ row, score: baseScore + (scoreLocation(row, { origin: scope.origin }) ?? 0) }),
+  );
+}

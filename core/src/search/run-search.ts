@@ -1,0 +1,100 @@
+import { type LatLon, latLonSchema } from '../api/common';
+import type { SearchRequest, SearchResponse } from '../api/search';
+import type { DecodedWords } from '../api/words';
+import { searchAddress } from './address-search';
+import { createPointResult, searchCoordinates } from './coordinate-search';
+import { createResponse, type Findings, toResult } from './findings';
+import { NEAR_RADIUS_M, searchNames } from './name-search';
+import { splitWords } from './normalize';
+import { parseCoordinates } from './parse-coordinates';
+import { parseHouseNumber, parseThreeWords, splitNearClause } from './parse-query';
+import type { Scope } from './ranking';
+import { findByName } from './retrieval';
+import type { SearchIndex } from './search-index';
+import { resolveNearPlace } from './towns';
+
+export interface SearchSource {
+  index: SearchIndex;
+  decodeWords: (words: string[]) => DecodedWords | Promise<DecodedWords>;
+}
+
+function parsePoint(text: string): LatLon | null {
+  return latLonSchema.safeParse(parseCoordinates(text)).data ?? null;
+}
+
+async function searchThreeWords(
+  { index, decodeWords }: SearchSource,
+  words: string[],
+  scope: Scope,
+): Promise<Findings> {
+  const decoded = await decodeWords(words);
+  if ('point' in decoded) return { results: [createPointResult('words', words.join('.'), decoded.point)] };
+  // Only a name typed with full stops is accepted in its place. Anything looser would be a guess.
+  const results = (await findByName(index, { words: splitWords(words.join(' ')), scope }))
+    .filter((match) => match.isExact)
+    .map(toResult);
+  return results.length > 0
+    ? { results }
+    : { results, notice: { code: 'invalid_words', message: decoded.refusal } };
+}
+
+async function searchSubject(source: SearchSource, text: string, scope: Scope): Promise<Findings> {
+  const words = splitWords(text);
+  const address = parseHouseNumber(text);
+  if (address) {
+    // A name can start with a number too, as 80 Mile Beach does.
+    const names = (await findByName(source.index, { words, scope })).map(toResult);
+    const findings = await searchAddress(source.index, address.houseNumber, address.streetText, scope);
+    if (findings.results.length > 0)
+      return names.length > 0 ? { results: [...findings.results, ...names] } : findings;
+  }
+  const results = await searchNames(source.index, words, scope);
+  if (results.length > 0) return { results };
+
+  if (words.length === 3 && 'point' in (await source.decodeWords(words))) {
+    const message = 'No place has that name. Saltbush words are written with full stops.';
+    return { results, notice: { code: 'possible_words', message, suggestion: words.join('.') } };
+  }
+  // Pasted text often follows the name with a region or a postal address.
+  const firstPart = text.split(/[,(|]| [-–] /)[0] ?? '';
+  return firstPart.length < text.length ? searchSubject(source, firstPart, scope) : { results };
+}
+
+async function collectFindings(
+  source: SearchSource,
+  { q, near = '', origin = '' }: SearchRequest,
+): Promise<Findings> {
+  const text = q
+    .replace(/[\u200B-\u200F\u202A-\u202E\u2066-\u2069]/g, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+  const nearPoint = parsePoint(near);
+  const scope = { origin: nearPoint ?? parsePoint(origin) };
+  const threeWords = parseThreeWords(text);
+  if (threeWords) return searchThreeWords(source, threeWords, scope);
+  const coordinates = parseCoordinates(text);
+  if (coordinates) return searchCoordinates(coordinates);
+
+  const { subjectText, townText } = splitNearClause(text);
+  const placeName = townText || (nearPoint ? '' : near.trim());
+  if (!placeName) return searchSubject(source, subjectText, scope);
+  // A name can contain the word, as in "Bush camp near Blinman".
+  const names = townText
+    ? (await findByName(source.index, { words: splitWords(text), scope }))
+        .filter((match) => match.isExact)
+        .map(toResult)
+    : [];
+  const place = await resolveNearPlace(source.index, splitWords(placeName), scope);
+  if (!place) {
+    const message = `No town called “${placeName}” was found. Check the spelling or try a larger town.`;
+    return names.length > 0 ? { results: names } : { results: [], notice: { code: 'unknown_town', message } };
+  }
+  if (!subjectText) return { results: [place], near: place };
+  const findings = await searchSubject(source, subjectText, { origin: place, radiusM: NEAR_RADIUS_M });
+  return { ...findings, results: [...findings.results, ...names], near: place };
+}
+
+/** The whole search, identical on the server and on the device apart from `source`. */
+export async function runSearch(source: SearchSource, request: SearchRequest): Promise<SearchResponse> {
+  return createResponse(await collectFindings(source, request));
+}
