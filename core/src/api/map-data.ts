@@ -9,7 +9,13 @@ export const mapMetadataSchema = z.object({
   /** The extent of the elevation data, or null when none was imported. */
   terrainBbox: bboxSchema.nullable(),
   imagery: z
-    .object({ minZoom: z.int(), maxZoom: z.int(), bbox: bboxSchema, attribution: z.string() })
+    .object({
+      minZoom: z.int(),
+      maxZoom: z.int(),
+      bbox: bboxSchema,
+      tileSizePx: z.int(),
+      attribution: z.string(),
+    })
     .nullable(),
 });
 export type MapMetadata = z.infer<typeof mapMetadataSchema>;

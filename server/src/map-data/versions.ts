@@ -39,3 +39,7 @@ export async function requireMapVersion(context: StorageContext): Promise<MapVer
   if (!version) throw new HttpError(404, 'no_map_data', 'This server has no map data yet.');
   return version;
 }
+
+export function getImageryPath(map: MapStorage): string {
+  return path.join(map.directory, 'imagery.pmtiles');
+}

@@ -107,3 +107,19 @@ CREATE TABLE states (
   name text NOT NULL,
   geom geometry(MultiPolygon, 4326) NOT NULL
 );
+
+-- Everything that `base` tiles are drawn from. A feature has one generalised row per band of zooms.
+CREATE TABLE tile_features (
+  layer text NOT NULL,
+  min_zoom smallint NOT NULL,
+  max_zoom smallint NOT NULL,
+  properties jsonb NOT NULL,
+  geom geometry(Geometry, 3857) NOT NULL
+);
+
+-- One row per imported SRTM tile; the heights are files in the version's directory.
+CREATE TABLE elevation_tiles (
+  name text PRIMARY KEY,
+  checksum text NOT NULL,
+  geom geometry(Polygon, 4326) NOT NULL
+);

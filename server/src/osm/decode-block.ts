@@ -32,10 +32,15 @@ interface BlockHeader {
 
 const NANODEGREES_PER_UNIT = 1e9 / UNITS_PER_DEGREE;
 
+/** PostgreSQL cannot store U+0000. */
+function readText(pbf: PbfReader): string {
+  return pbf.readString().replaceAll('\0', '');
+}
+
 function decodeHeader(content: Uint8Array): BlockHeader {
   const header: BlockHeader = { strings: [], groups: [], granularity: 100, latOffset: 0, lonOffset: 0 };
   return new PbfReader(content).readFields((field, _header, pbf) => {
-    if (field === 1) pbf.readMessage(() => void header.strings.push(pbf.readString()), null);
+    if (field === 1) pbf.readMessage(() => void header.strings.push(readText(pbf)), null);
     else if (field === 2) header.groups.push(pbf.readBytes());
     else if (field === 17) header.granularity = pbf.readVarint();
     else if (field === 19) header.latOffset = pbf.readVarint(true);

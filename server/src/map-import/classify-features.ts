@@ -1,0 +1,153 @@
+import { isBlockingBarrier, isFord } from '@saltbush/core/roads/access';
+import { hasTag, type OsmTags } from '@saltbush/core/roads/tags';
+
+export type FeatureShape = 'point' | 'line' | 'area';
+
+/** One use of an OSM entity other than as a road. A named lake, for example, is an `area` and a `place`. */
+export interface FeatureClass {
+  role: 'town' | 'poi' | 'place' | 'address' | 'road_node' | 'area' | 'line' | 'state';
+  kind: string;
+  /** Parsed tag values, which the SQL steps read by name. */
+  attributes?: Record<string, number | boolean | null>;
+}
+
+/** The first matching rule decides. Without a `kind`, the tag's value is the kind. */
+type KindRule = readonly [key: string, values: readonly string[], kind?: string];
+
+const TOWN_RULES: KindRule[] = [
+  ['place', ['city', 'town', 'village', 'hamlet', 'suburb', 'locality']],
+  ['place', ['isolated_dwelling', 'farm'], 'locality'],
+];
+
+const POI_RULES: KindRule[] = [
+  ['tourism', ['camp_site'], 'campsite'],
+  ['tourism', ['caravan_site'], 'caravan_park'],
+  ['amenity', ['sanitary_dump_station'], 'dump_point'],
+  ['tourism', ['viewpoint'], 'lookout'],
+  ['amenity', ['fuel']],
+  ['amenity', ['drinking_water', 'water_point'], 'water'],
+  ['highway', ['rest_area']],
+  ['amenity', ['toilets', 'hospital']],
+  ['tourism', ['picnic_site']],
+  ['tourism', ['wilderness_hut', 'alpine_hut'], 'hut'],
+  ['shelter_type', ['basic_hut'], 'hut'],
+];
+
+const PLACE_RULES: KindRule[] = [
+  ['natural', ['peak', 'volcano', 'hill'], 'peak'],
+  ['natural', ['water'], 'lake'],
+  ['natural', ['spring', 'hot_spring'], 'spring'],
+  ['natural', ['cave_entrance'], 'cave'],
+  ['natural', ['rock', 'stone', 'bare_rock'], 'rock'],
+  ['natural', ['saddle', 'gorge', 'valley', 'ridge', 'cliff', 'dune', 'desert', 'mountain_range']],
+  ['natural', ['beach', 'bay', 'cape', 'peninsula', 'wetland']],
+  ['waterway', ['waterfall', 'river']],
+  ['waterway', ['stream'], 'creek'],
+  ['place', ['island', 'islet'], 'island'],
+  ['place', ['sea', 'ocean'], 'sea'],
+  ['landuse', ['forest']],
+];
+
+const RESERVE_RULES: KindRule[] = [
+  ['boundary', ['protected_area'], 'reserve'],
+  ['leisure', ['nature_reserve'], 'reserve'],
+];
+
+const COVER_RULES: KindRule[] = [
+  ['natural', ['water']],
+  ['landuse', ['reservoir'], 'water'],
+  ['waterway', ['riverbank'], 'water'],
+  ['natural', ['wetland']],
+  ['natural', ['wood'], 'forest'],
+  ['landuse', ['forest']],
+  ['natural', ['sand', 'beach', 'dune', 'desert'], 'sand'],
+  ['landuse', ['residential', 'commercial', 'industrial', 'retail'], 'urban'],
+  ['leisure', ['park', 'golf_course'], 'park'],
+];
+
+const LINE_RULES: KindRule[] = [
+  ['natural', ['coastline']],
+  ['waterway', ['river', 'stream', 'canal']],
+  ['railway', ['rail', 'narrow_gauge'], 'railway'],
+  ['aeroway', ['runway']],
+  ['highway', ['path', 'bridleway'], 'path'],
+];
+
+const METRES_PER_FOOT = 0.3048;
+
+function findKind(tags: OsmTags, rules: KindRule[]): string | undefined {
+  const rule = rules.find(([key, values]) => hasTag(tags, key, values));
+  return rule && (rule[2] ?? tags[rule[0]]);
+}
+
+function isNationalPark(tags: OsmTags): boolean {
+  return (
+    tags.boundary === 'national_park' || (tags.boundary === 'protected_area' && tags.protect_class === '2')
+  );
+}
+
+/** Most inland lakes that are tagged as intermittent are dry pans. */
+function isSaltLake(tags: OsmTags): boolean {
+  if (tags.wetland === 'saltpan' || hasTag(tags, 'water', ['salt_lake', 'salt_pan'])) return true;
+  const isLake = tags.natural === 'water' && (tags.water ?? 'lake') === 'lake' && tags.tidal !== 'yes';
+  return isLake && (tags.intermittent ?? tags.salt) === 'yes';
+}
+
+function findPoiKind(tags: OsmTags): string | undefined {
+  const kind = findKind(tags, POI_RULES) ?? (isNationalPark(tags) ? 'national_park' : undefined);
+  return kind === 'water' && tags.drinking_water === 'no' ? undefined : kind;
+}
+
+function findPlaceKind(tags: OsmTags): string | undefined {
+  // A national park is a POI, and a river's centre line already names its banks.
+  if (isNationalPark(tags) || hasTag(tags, 'water', ['river', 'stream', 'canal'])) return undefined;
+  return findKind(tags, PLACE_RULES) ?? findKind(tags, RESERVE_RULES);
+}
+
+function findLineKind(tags: OsmTags): string | undefined {
+  // An unnamed footway is almost always a suburban footpath.
+  if (tags.highway === 'footway' && !tags.footway && (tags.name || tags.sac_scale)) return 'path';
+  return findKind(tags, LINE_RULES);
+}
+
+/** Reads `1,913`, `1913 m` and `1 200`. Returns null for text or a magnitude above `limit`. */
+function parseQuantity(text: string | undefined, limit: number): number | null {
+  const value = Number.parseFloat(text?.replace(/[, ](?=\d{3}\b)/g, '') ?? '');
+  return Math.abs(value) <= limit ? value : null;
+}
+
+function parseElevationM({ ele }: OsmTags): number | null {
+  const value = parseQuantity(ele, 30_000);
+  return value !== null && /ft|feet|'/.test(ele ?? '') ? value * METRES_PER_FOOT : value;
+}
+
+const ATTRIBUTE_PARSERS: Partial<
+  Record<FeatureClass['role'], (tags: OsmTags) => FeatureClass['attributes']>
+> = {
+  town: (tags) => ({ population: parseQuantity(tags.population, 1e9) }),
+  place: (tags) => ({ elevationM: parseElevationM(tags) }),
+  road_node: (tags) => ({ isBlocking: isBlockingBarrier(tags) }),
+};
+
+/** A closed way has the shape `area`, and can still be a `line`. */
+export function classifyFeature(tags: OsmTags, shape: FeatureShape): FeatureClass[] {
+  const classes: FeatureClass[] = [];
+  function addClass(role: FeatureClass['role'], kind: string | undefined): void {
+    if (kind) classes.push({ role, kind, attributes: ATTRIBUTE_PARSERS[role]?.(tags) });
+  }
+
+  addClass('poi', findPoiKind(tags));
+  if (tags.name?.trim()) {
+    addClass('town', findKind(tags, TOWN_RULES));
+    addClass('place', findPlaceKind(tags));
+  }
+  if (tags['addr:housenumber'] && tags['addr:street']) addClass('address', 'address');
+  if (shape === 'point') addClass('road_node', tags.barrier ?? (isFord(tags) ? 'ford' : undefined));
+  else addClass('line', findLineKind(tags));
+  if (shape === 'area') {
+    addClass('area', isNationalPark(tags) ? 'national_park' : findKind(tags, RESERVE_RULES));
+    addClass('area', isSaltLake(tags) ? 'salt_lake' : findKind(tags, COVER_RULES));
+    if (tags.boundary === 'administrative' && tags.admin_level === '4') addClass('state', 'state');
+  }
+  return classes;
+}

@@ -1,0 +1,103 @@
+import { classifyRoad } from '@saltbush/core/roads/classify';
+import { OperatorError } from '../operator-error';
+import { NodeIndex } from '../osm/node-index';
+import { readOsmBlocks } from '../osm/reader';
+import { BLOCK_ENTITY_COUNT } from '../osm/types';
+import { copyRows, type ImportSession } from './import-session';
+import {
+  classifyRelation,
+  classifyWay,
+  createMemberWayRows,
+  createNodeFeatureRows,
+  createRelationRows,
+  createRestrictionRows,
+  createRoadRows,
+  createWayFeatureRows,
+  listMemberWayIds,
+} from './staging-rows';
+
+/**
+ * The format has no end marker, so a file cut between two blocks is well formed. Such a cut leaves
+ * no ways, which follow the nodes; a full last block; or no relations, which follow the ways.
+ */
+export async function checkExtractComplete(pbfPath: string): Promise<void> {
+  let hasWays = false;
+  let isLastBlockFull = false;
+  let hasFullBlock = false;
+  let hasRelations = false;
+  for await (const { wayCount, relationCount } of readOsmBlocks(pbfPath, [])) {
+    hasWays ||= wayCount > 0;
+    hasRelations ||= relationCount > 0;
+    isLastBlockFull = wayCount + relationCount === BLOCK_ENTITY_COUNT;
+    hasFullBlock ||= isLastBlockFull;
+  }
+  const symptom =
+    (!hasWays && 'it holds no ways') ||
+    (isLastBlockFull && `its last block is full, with ${BLOCK_ENTITY_COUNT} entities`) ||
+    (hasFullBlock && !hasRelations && `it holds over ${BLOCK_ENTITY_COUNT} ways but no relations`);
+  if (symptom) {
+    throw new OperatorError(
+      `${pbfPath} appears to be truncated: ${symptom}. Download it again, or pass --skip-truncation-check if it is complete.`,
+    );
+  }
+}
+
+/** Returns the ids of the ways that the staged relations are made of. */
+async function stageRelations(session: ImportSession, pbfPath: string): Promise<Set<number>> {
+  const memberWayIds = new Set<number>();
+  for await (const { relations } of readOsmBlocks(pbfPath, ['relation'])) {
+    const areaRelations = relations.filter((relation) => classifyRelation(relation).length > 0);
+    for (const wayId of areaRelations.flatMap((relation) => listMemberWayIds(relation)))
+      memberWayIds.add(wayId);
+    await copyRows(session, 'staged_relations', areaRelations.flatMap(createRelationRows));
+    await copyRows(session, 'staged_restrictions', relations.flatMap(createRestrictionRows));
+  }
+  return memberWayIds;
+}
+
+async function indexReferencedNodes(pbfPath: string, memberWayIds: Set<number>): Promise<NodeIndex> {
+  const idBatches: Float64Array[] = [];
+  for await (const { ways } of readOsmBlocks(pbfPath, ['way'])) {
+    const nodeIds: number[] = [];
+    for (const way of ways) {
+      const isImported =
+        memberWayIds.has(way.id) || classifyRoad(way.tags, false) || classifyWay(way).length > 0;
+      if (isImported) for (const nodeId of way.nodeIds) nodeIds.push(nodeId);
+    }
+    idBatches.push(new Float64Array(nodeIds));
+  }
+  return new NodeIndex(idBatches);
+}
+
+/**
+ * Fills the staging tables in four passes over the file, so that entities may come in any order and
+ * memory holds the coordinates of imported ways only.
+ */
+export async function stageExtract(
+  session: ImportSession,
+  pbfPath: string,
+  reportProgress: (message: string) => void,
+): Promise<void> {
+  reportProgress('Reading relations');
+  const memberWayIds = await stageRelations(session, pbfPath);
+  reportProgress('Indexing the nodes of ways');
+  const nodeIndex = await indexReferencedNodes(pbfPath, memberWayIds);
+
+  reportProgress('Reading nodes');
+  for await (const { nodeColumns, taggedNodes } of readOsmBlocks(pbfPath, ['node'])) {
+    nodeIndex.storeNodes(nodeColumns);
+    await copyRows(session, 'staged_features', taggedNodes.flatMap(createNodeFeatureRows));
+  }
+
+  reportProgress('Reading ways');
+  for await (const { ways } of readOsmBlocks(pbfPath, ['way'])) {
+    const roadRows = ways.flatMap((way) => createRoadRows(way, nodeIndex));
+    const featureRows = ways.flatMap((way) => createWayFeatureRows(way, nodeIndex));
+    const memberRows = ways
+      .filter(({ id }) => memberWayIds.has(id))
+      .flatMap((way) => createMemberWayRows(way, nodeIndex));
+    await copyRows(session, 'staged_roads', roadRows);
+    await copyRows(session, 'staged_features', featureRows);
+    await copyRows(session, 'staged_member_ways', memberRows);
+  }
+}

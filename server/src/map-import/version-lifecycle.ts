@@ -1,0 +1,59 @@
+import { randomBytes } from 'node:crypto';
+import { mkdir, rm } from 'node:fs/promises';
+import type { StorageContext } from '../context';
+import { getMapStorage, type MapStorage, type MapVersion } from '../map-data/versions';
+import type { ImportSession } from './import-session';
+
+const LOCK_KEY = `hashtext('map-import')`;
+const VERSION_SCHEMA_PATTERN = '^map_([0-9]{14}[0-9a-f]{6})$';
+
+/** Serialises imports across processes. The lock lasts until the session's connection closes. */
+export async function acquireImportLock(session: ImportSession, onWait: () => void): Promise<void> {
+  const { rows } = await session.query<{ locked: boolean }>(
+    `SELECT pg_try_advisory_lock(${LOCK_KEY}) AS locked`,
+  );
+  if (rows[0]?.locked) return;
+  onWait();
+  await session.query(`SELECT pg_advisory_lock(${LOCK_KEY})`);
+}
+
+/** Creates an empty version and points the session's search_path at it. */
+export async function createMapStorage(context: StorageContext, session: ImportSession): Promise<MapStorage> {
+  const timestamp = context.getTime().toISOString().replace(/\D/g, '').slice(0, 14);
+  const storage = getMapStorage(context.config.dataDirectory, timestamp + randomBytes(3).toString('hex'));
+  // The schema is created first and dropped last, so it records every directory that may need removal.
+  await session.query(`CREATE SCHEMA ${storage.schemaName}`);
+  await session.query(
+    `SELECT set_config('search_path', $1 || ', ' || current_setting('search_path'), false)`,
+    [storage.schemaName],
+  );
+  await mkdir(storage.directory, { recursive: true });
+  return storage;
+}
+
+/** Makes `map` current. Its predecessor stays registered, for the requests that are still reading it. */
+export async function switchMapVersion(session: ImportSession, map: MapVersion): Promise<void> {
+  // The statements of one simple query share a transaction.
+  await session.query(`
+    DELETE FROM map_versions WHERE NOT is_current;
+    UPDATE map_versions SET is_current = false;
+    INSERT INTO map_versions (id, is_current, metadata)
+    VALUES (${session.escapeLiteral(map.id)}, true, ${session.escapeLiteral(JSON.stringify(map.metadata))})
+  `);
+}
+
+/** Removes superseded versions and whatever failed or interrupted imports left. */
+export async function removeUnregisteredVersions(
+  context: StorageContext,
+  session: ImportSession,
+): Promise<void> {
+  const { rows } = await session.query<{ id: string }>(
+    `SELECT substring(nspname FROM $1::text) AS id FROM pg_namespace WHERE nspname ~ $1 EXCEPT SELECT id FROM map_versions`,
+    [VERSION_SCHEMA_PATTERN],
+  );
+  for (const { id } of rows) {
+    const { directory, schemaName } = getMapStorage(context.config.dataDirectory, id);
+    await rm(directory, { recursive: true, force: true });
+    await session.query(`DROP SCHEMA ${schemaName} CASCADE`);
+  }
+}
