@@ -11,8 +11,10 @@ export const trackSchema = z.object({
   name: z.string().nullable(),
   /** The surface of the greatest length. */
   surface: surfaceSchema,
+  /** Every surface that some section has. */
+  surfaces: z.array(surfaceSchema),
   isSurfaceInferred: z.boolean(),
-  /** The hardest rated section; null when no section is rated. */
+  /** That of the hardest section. Null when no section is rated, or some are not and the rest are easy. */
   difficulty: difficultySchema.nullable(),
   lengthM: z.number(),
   /** Every kind of access that some section has. */

@@ -2,6 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 import type { Condition, MappedCondition } from '../api/conditions';
 import type { Track } from '../api/tracks';
+import { findNearestTrack } from '../tracks/track-geometry';
 
 const MAX_CURRENT_AGE_DAYS = 30;
 
@@ -17,17 +18,19 @@ export function isConditionOutOfDate(observedOn: string, nowMs: number): boolean
 }
 
 /**
- * Picks the condition of `track` from those whose envelope meets its own. The name matches a downloaded
- * track whose id is that of a way which OpenStreetMap has since deleted.
+ * Picks the condition of `track` from those whose envelope meets its own. Name and position match a
+ * downloaded track whose id is that of a way which OpenStreetMap has since deleted.
  */
 export function findTrackCondition(
   nearbyConditions: readonly MappedCondition[],
-  track: Pick<Track, 'id' | 'name'>,
+  track: Pick<Track, 'id' | 'name' | 'polylines'>,
 ): MappedCondition | null {
   return (
     nearbyConditions.find(({ trackId }) => trackId === track.id) ??
     nearbyConditions.find(({ aliasIds }) => aliasIds.includes(track.id)) ??
-    nearbyConditions.find(({ trackName }) => trackName !== null && trackName === track.name) ??
+    nearbyConditions.find(
+      (entry) => entry.trackName && entry.trackName === track.name && findNearestTrack([track], entry),
+    ) ??
     null
   );
 }

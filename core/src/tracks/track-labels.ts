@@ -1,5 +1,6 @@
 import type { Difficulty, RoadAccess, Surface } from '../api/enums';
 import type { Track } from '../api/tracks';
+import { SURFACE_LABELS } from '../format/labels';
 
 const UNNAMED_TITLES: Record<Surface, string> = {
   sealed: 'Unnamed road',
@@ -34,4 +35,11 @@ export function listAccessRestrictions(accessTypes: readonly RoadAccess[]): stri
   return ACCESS_RESTRICTIONS.filter(({ access }) => accessTypes.includes(access)).map(({ whole, partial }) =>
     accessTypes.length === 1 ? whole : partial,
   );
+}
+
+export function listSurfaceNotes({ surface, surfaces, isSurfaceInferred }: Track): string[] {
+  const notes = surfaces
+    .filter((other) => other !== surface)
+    .map((other) => `${SURFACE_LABELS[other]} in places`);
+  return isSurfaceInferred ? [...notes, 'Surface estimated from the type of road'] : notes;
 }

@@ -36,10 +36,12 @@ export async function replaceConditions(
   query: ConditionQuery,
   conditions: readonly MappedCondition[],
 ): Promise<void> {
+  // A stored condition can be under an id that its track had before a reimport.
+  const trackIds = [...(query.trackIds ?? []), ...conditions.flatMap(({ aliasIds }) => aliasIds)];
   await executor.runTransaction(async (transaction) => {
     await transaction.runStatement(
       `DELETE FROM trackConditions WHERE ${MATCHES_QUERY_SQL}`,
-      toParameters(query),
+      toParameters({ ...query, trackIds }),
     );
     await transaction.runStatement(
       `INSERT OR REPLACE INTO trackConditions (trackId, west, south, east, north, aliasIdsJson, conditionJson)

@@ -1,7 +1,12 @@
+import { startOnlineTask } from '../api/online-task';
 import type { Runtime } from '../runtime/runtime';
 import type { Unsubscribe } from '../services/device-status';
+import { sendQueuedReports } from './reports';
 
-// SKELETON
-export function startConditionOutbox(_runtime: Runtime): Unsubscribe {
-  return () => undefined;
+export function startConditionOutbox(runtime: Runtime): Unsubscribe {
+  return startOnlineTask(runtime, {
+    run: () => sendQueuedReports(runtime),
+    requiresSession: true,
+    tableNames: ['conditionReports'],
+  });
 }

@@ -1,6 +1,79 @@
 import type { LatLon } from '@saltbush/core/api/common';
+import { createStop } from '@saltbush/core/routing/plan';
+import { snapToTrack } from '@saltbush/core/tracks/track-geometry';
+import { getTrackTitle, listAccessRestrictions } from '@saltbush/core/tracks/track-labels';
+import { useRouter } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { ConditionReportDialog } from '../../components/conditions/ConditionReportDialog';
+import { ConditionSummary } from '../../components/conditions/ConditionSummary';
+import { TrackFacts } from '../../components/tracks/TrackFacts';
+import { Button } from '../../components/ui/Button';
+import { IconTile } from '../../components/ui/IconTile';
+import { Column, Row } from '../../components/ui/Layout';
+import { QueryContent } from '../../components/ui/QueryContent';
+import { Sheet } from '../../components/ui/Sheet';
+import { useSession } from '../../lib/auth/use-session';
+import { useOpenPlanner } from '../../lib/routing/use-open-planner';
+import { useTrack } from '../../lib/tracks/use-track';
 
-// SKELETON
-export function TrackSheet(_props: { id: string; point: LatLon; onClose: () => void }): null {
-  return null;
+export function TrackSheet({
+  id,
+  point,
+  onClose,
+}: {
+  id: string;
+  point: LatLon;
+  onClose: () => void;
+}): ReactElement {
+  const router = useRouter();
+  const { token } = useSession();
+  const { routeTo } = useOpenPlanner();
+  const [isReporting, setIsReporting] = useState(false);
+  const query = useTrack(id);
+  const track = query.data;
+  const title = track ? getTrackTitle(track) : 'Track';
+  const subtitleParts = [
+    track?.town && `Near ${track.town}`,
+    listAccessRestrictions(track?.accessTypes ?? [])[0],
+  ];
+  return (
+    <>
+      <Sheet
+        title={title}
+        subtitle={subtitleParts.filter(Boolean).join(' · ')}
+        leading={<IconTile icon={{ material: 'road-variant' }} size={44} />}
+        halfFraction={0.56}
+        onClose={onClose}
+        footer={
+          <Row gap="sm">
+            <Button
+              fill
+              label={token ? 'Report condition' : 'Sign in to report'}
+              disabled={!track}
+              onPress={() => (token ? setIsReporting(true) : router.push('/sign-in'))}
+            />
+            <Button
+              fill
+              variant="filled"
+              icon="navigate-outline"
+              label="Route here"
+              onPress={() => routeTo(createStop('point', track ? snapToTrack(track, point) : point, title))}
+            />
+          </Row>
+        }
+      >
+        <QueryContent query={query}>
+          {(loadedTrack) => (
+            <Column gap="md">
+              <ConditionSummary track={loadedTrack} />
+              <TrackFacts track={loadedTrack} />
+            </Column>
+          )}
+        </QueryContent>
+      </Sheet>
+      {isReporting && track && (
+        <ConditionReportDialog track={track} point={point} onClose={() => setIsReporting(false)} />
+      )}
+    </>
+  );
 }

@@ -1,5 +1,49 @@
+import { latitudeSchema, longitudeSchema, osmIdSchema } from '@saltbush/core/api/common';
+import { NEARBY_TRACKS_RADIUS_M, trackPageSchema, trackSchema } from '@saltbush/core/api/tracks';
+import { createBboxAround } from '@saltbush/core/geo/bbox';
+import { z } from 'zod';
 import type { ServerContext } from '../context';
 import type { App } from '../http/server';
+import { requireMapVersion } from '../map-data/versions';
+import { createTrackNotFoundError, findTrack, listTracks } from './repository';
 
-// SKELETON
-export async function registerTrackRoutes(_app: App, _context: ServerContext): Promise<void> {}
+export const pointQuerySchema = z.object({
+  lat: z.coerce.number().pipe(latitudeSchema),
+  lon: z.coerce.number().pipe(longitudeSchema),
+});
+
+export async function registerTrackRoutes(app: App, context: ServerContext): Promise<void> {
+  app.get(
+    '/tracks',
+    {
+      schema: {
+        summary: 'The roads and tracks around a point',
+        querystring: pointQuerySchema,
+        response: { 200: trackPageSchema },
+      },
+    },
+    async ({ query }) => {
+      const bbox = createBboxAround(query, NEARBY_TRACKS_RADIUS_M);
+      return {
+        items: await listTracks(context.database, await requireMapVersion(context), bbox),
+        nextCursor: null,
+      };
+    },
+  );
+
+  app.get(
+    '/tracks/:id',
+    {
+      schema: {
+        summary: 'A track with its access notes and geometry',
+        params: z.object({ id: osmIdSchema }),
+        response: { 200: trackSchema },
+      },
+    },
+    async ({ params }) => {
+      const track = await findTrack(context.database, await requireMapVersion(context), params.id);
+      if (!track) throw createTrackNotFoundError();
+      return track;
+    },
+  );
+}

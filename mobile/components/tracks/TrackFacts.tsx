@@ -1,0 +1,38 @@
+import type { Track } from '@saltbush/core/api/tracks';
+import { SURFACE_LABELS } from '@saltbush/core/format/labels';
+import { toDistanceQuantity } from '@saltbush/core/format/units';
+import {
+  formatDifficulty,
+  listAccessRestrictions,
+  listSurfaceNotes,
+} from '@saltbush/core/tracks/track-labels';
+import type { ReactElement } from 'react';
+import { RowGroup } from '../ui/Card';
+import { Row } from '../ui/Layout';
+import { ListRow } from '../ui/ListRow';
+import { StatTile } from '../ui/StatTile';
+
+export function TrackFacts({ track }: { track: Track }): ReactElement {
+  const restrictions = listAccessRestrictions(track.accessTypes);
+  return (
+    <>
+      <Row gap="sm" align="stretch">
+        <StatTile variant="heading" label="Surface" value={SURFACE_LABELS[track.surface]} />
+        <StatTile variant="heading" label="Difficulty" value={formatDifficulty(track.difficulty)} />
+        <StatTile variant="heading" label="Length" {...toDistanceQuantity(track.lengthM)} />
+      </Row>
+      <RowGroup>
+        {restrictions.map((title) => (
+          <ListRow key={title} title={title} icon="key-outline" tone="warning" />
+        ))}
+        {track.notes.map((title) => (
+          <ListRow key={title} title={title} icon="alert-circle-outline" tone="warning" />
+        ))}
+        {restrictions.length === 0 && <ListRow title="Public access" icon="car-outline" tone="neutral" />}
+        {listSurfaceNotes(track).map((title) => (
+          <ListRow key={title} title={title} icon="information-circle-outline" tone="neutral" />
+        ))}
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import type { Bbox } from '@saltbush/core/api/common';
+import type { Track } from '@saltbush/core/api/tracks';
+import { type RawBuilder, sql } from 'kysely';
+import type { Database } from '../database/connection';
+import { HttpError } from '../http/errors';
+import { getMapTable, type MapStorage } from '../map-data/versions';
+import { selectBbox, selectPolylines } from './geometry-sql';
+import { composeTrackNotes, type TrackHazards } from './track-notes';
+
+/** Leaves out unnamed driveways and car parks, which outnumber every other road in a city. */
+export const IS_LISTED_TRACK = sql`(track.name IS NOT NULL OR NOT track.is_urban)`;
+
+async function selectTracks(
+  database: Database,
+  map: MapStorage,
+  condition: RawBuilder<unknown>,
+): Promise<Track[]> {
+  const roads = getMapTable(map, 'roads');
+  const { rows } = await sql<Omit<Track, 'notes'> & TrackHazards>`
+    SELECT track.id, track.name, track.surface, round(track.length_m) AS length_m, track.town,
+      ${selectBbox(sql`track.envelope`)} AS bbox, ${selectPolylines(sql`lines`)} AS polylines,
+      is_surface_inferred, difficulty, surfaces, access_types, way_tags, blocking_barrier_count, ford_count
+    FROM ${getMapTable(map, 'tracks')} AS track, LATERAL (
+      SELECT 2 * sum(length_m * is_surface_inferred::int) > sum(length_m) AS is_surface_inferred,
+        CASE
+          WHEN bool_or(difficulty = 'hard') THEN 'hard'
+          WHEN bool_or(difficulty = 'medium') THEN 'medium'
+          WHEN count(difficulty) = count(*) THEN 'easy'
+        END AS difficulty,
+        array_agg(DISTINCT surface) AS surfaces,
+        array_agg(DISTINCT access) AS access_types,
+        json_agg(tags ORDER BY way_id) AS way_tags,
+        ST_Collect(geom ORDER BY way_id) AS lines
+      FROM ${roads} WHERE track_id = track.id
+    ) AS ways, LATERAL (
+      SELECT count(*) FILTER (WHERE is_blocking) AS blocking_barrier_count,
+        count(*) FILTER (WHERE kind = 'ford') AS ford_count
+      FROM ${getMapTable(map, 'road_nodes')}
+      WHERE node_id = ANY (ARRAY(SELECT unnest(node_ids) FROM ${roads} WHERE track_id = track.id))
+    ) AS nodes
+    WHERE ${condition}
+    ORDER BY track.id
+  `.execute(database);
+  return rows.map(({ wayTags, blockingBarrierCount, fordCount, ...track }) => ({
+    ...track,
+    notes: composeTrackNotes({ wayTags, blockingBarrierCount, fordCount }),
+  }));
+}
+
+export function createTrackNotFoundError(): HttpError {
+  return new HttpError(404, 'track_not_found', 'This track is no longer on the map.');
+}
+
+export async function findTrack(database: Database, map: MapStorage, id: string): Promise<Track | null> {
+  const [track] = await selectTracks(database, map, sql`track.id = ${selectCurrentTrackId(map, id)}`);
+  return track ?? null;
+}
+
+/** A subquery for the track that now holds the way after which `trackId`, of any map version, was named. */
+export function selectCurrentTrackId(map: MapStorage, trackId: string): RawBuilder<unknown> {
+  const wayId = trackId.startsWith('w') ? trackId.slice(1) : null;
+  return sql`(SELECT track_id FROM ${getMapTable(map, 'roads')} WHERE way_id = ${wayId})`;
+}
+
+/** The whole of every listed track that passes through `bbox`. */
+export function listTracks(database: Database, map: MapStorage, bbox: Bbox): Promise<Track[]> {
+  return selectTracks(
+    database,
+    map,
+    sql`${IS_LISTED_TRACK} AND track.id IN (
+      SELECT track_id FROM ${getMapTable(map, 'roads')} WHERE ST_Intersects(geom, ST_MakeEnvelope(${sql.join(bbox)}, 4326))
+    )`,
+  );
+}
