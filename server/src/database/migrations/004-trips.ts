@@ -73,6 +73,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       segment_id uuid NOT NULL REFERENCES recording_segments ON DELETE CASCADE,
       first_seq integer NOT NULL,
       encoded_points text NOT NULL,
+      bbox double precision[] NOT NULL,
       summary json NOT NULL,
       PRIMARY KEY (segment_id, first_seq)
     );

@@ -1,0 +1,58 @@
+import { z } from 'zod';
+import { latLonSchema, timestampSchema } from './common';
+import { photoSchema } from './photos';
+import { routePlanSchema } from './routing';
+import { elevationSampleSchema, trackStatisticsSchema, tripSchema } from './trips';
+import { waypointSchema } from './waypoints';
+
+export const NOT_SHARED_MESSAGE = 'Trip no longer shared';
+
+export const shareRequestSchema = z.object({
+  /** Adds a privacy zone at the trip's start. When absent, the earlier choice stands. */
+  hideStart: z.boolean().optional(),
+});
+export type ShareRequest = z.infer<typeof shareRequestSchema>;
+
+export const shareLinkSchema = z.object({ token: z.string(), url: z.string() });
+export type ShareLink = z.infer<typeof shareLinkSchema>;
+
+export function formatShareUrl(origin: string, token: string): string {
+  return `${origin}/app/shared/${token}`;
+}
+
+/** What the owner is told before and while sharing. The counts are of what viewers see. */
+export const shareStatusSchema = z.object({
+  link: shareLinkSchema.nullable(),
+  hasHome: z.boolean(),
+  hidesStart: z.boolean(),
+  hasPlan: z.boolean(),
+  trackDistanceM: z.number(),
+  waypointCount: z.int(),
+  photoCount: z.int(),
+  pendingPhotoCount: z.int(),
+});
+export type ShareStatus = z.infer<typeof shareStatusSchema>;
+
+export const sharedPlanSchema = routePlanSchema.omit({
+  id: true,
+  tripId: true,
+  updatedAt: true,
+  deleted: true,
+});
+
+/** A trip without anything that lies in its owner's privacy zones. Figures cover only what remains. */
+export const sharedTripSchema = tripSchema.pick({ name: true, notes: true, state: true }).extend({
+  ownerName: z.string(),
+  plan: sharedPlanSchema.nullable(),
+  /** Encoded polylines of precision 5. */
+  encodedTracks: z.array(z.string()),
+  statistics: trackStatisticsSchema,
+  elevationProfile: z.array(elevationSampleSchema),
+  waypoints: z.array(
+    waypointSchema.pick({ id: true, name: true, note: true, lat: true, lon: true, threeWords: true }),
+  ),
+  photos: z.array(photoSchema.pick({ id: true, remoteKey: true, takenAt: true, lat: true, lon: true })),
+  /** Present only while the trip is recording or paused. */
+  lastPosition: latLonSchema.extend({ recordedAt: timestampSchema }).nullable(),
+});
+export type SharedTrip = z.infer<typeof sharedTripSchema>;

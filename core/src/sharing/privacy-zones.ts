@@ -1,0 +1,63 @@
+import type { Bbox, LatLon } from '../api/common';
+import { createBboxAround, intersectsBbox } from '../geo/bbox';
+import { measureDistanceM, METRES_PER_DEGREE, offsetPoint, RADIANS_PER_DEGREE } from '../geo/distance';
+
+/** Everything within this distance of a protected point is hidden. */
+const PROTECTED_RADIUS_M = 1_000;
+/** Lines end at the zone's edge and so reveal its centre, which must therefore not be the protected point. */
+const MAX_CENTRE_OFFSET_M = 500;
+export const ZONE_RADIUS_M = PROTECTED_RADIUS_M + MAX_CENTRE_OFFSET_M;
+
+/** The centre of a circle of ZONE_RADIUS_M. */
+export type PrivacyZone = LatLon;
+
+/** The centre is uniform over the disc of allowed offsets. `getRandom` returns a value in [0, 1). */
+export function createPrivacyZone(point: LatLon, getRandom: () => number): PrivacyZone {
+  return offsetPoint(point, MAX_CENTRE_OFFSET_M * Math.sqrt(getRandom()), 360 * getRandom());
+}
+
+export function protectsPoint(zone: PrivacyZone, point: LatLon): boolean {
+  return measureDistanceM(zone, point) <= MAX_CENTRE_OFFSET_M;
+}
+
+export function findContainingZone(zones: readonly PrivacyZone[], point: LatLon): PrivacyZone | undefined {
+  return zones.find((zone) => measureDistanceM(zone, point) <= ZONE_RADIUS_M);
+}
+
+export function selectZonesInBbox(zones: readonly PrivacyZone[], bbox: Bbox): PrivacyZone[] {
+  return zones.filter((zone) => intersectsBbox(bbox, createBboxAround(zone, ZONE_RADIUS_M)));
+}
+
+/** Measures on a plane tangent at the zone's centre. */
+function crossesZone(zone: PrivacyZone, from: LatLon, to: LatLon): boolean {
+  const lonScale = Math.cos(zone.lat * RADIANS_PER_DEGREE);
+  const [startX, startY] = [(from.lon - zone.lon) * lonScale, from.lat - zone.lat];
+  const [deltaX, deltaY] = [(to.lon - from.lon) * lonScale, to.lat - from.lat];
+  const projection = -(startX * deltaX + startY * deltaY) / (deltaX ** 2 + deltaY ** 2 || 1);
+  const fraction = Math.min(1, Math.max(0, projection));
+  return (
+    Math.hypot(startX + fraction * deltaX, startY + fraction * deltaY) * METRES_PER_DEGREE <= ZONE_RADIUS_M
+  );
+}
+
+/**
+ * Returns the `[start, end)` index ranges of the line `points` that stay outside every zone. A range
+ * ends at a vertex: a point interpolated on the zone's edge would give the bearing of a hidden vertex.
+ */
+export function findVisibleRanges(
+  points: readonly LatLon[],
+  zones: readonly PrivacyZone[],
+): [start: number, end: number][] {
+  const ranges: [number, number][] = [];
+  points.forEach((point, index) => {
+    if (findContainingZone(zones, point)) return;
+    const range = ranges.at(-1);
+    const previous = points[index - 1];
+    if (previous && range?.[1] === index && !zones.some((zone) => crossesZone(zone, previous, point))) {
+      range[1] = index + 1;
+    } else {
+      ranges.push([index, index + 1]);
+    }
+  });
+  return ranges;
+}

@@ -1,0 +1,43 @@
+import { randomInt } from 'node:crypto';
+import type { LatLon } from '@saltbush/core/api/common';
+import { createPrivacyZone, type PrivacyZone, protectsPoint } from '@saltbush/core/sharing/privacy-zones';
+import type { Database } from '../database/connection';
+
+const RANDOM_RANGE = 2 ** 32;
+
+function listOwnerZones(
+  database: Database,
+  ownerId: string,
+): Promise<(PrivacyZone & { tripId: string | null })[]> {
+  return database
+    .selectFrom('privacyZones')
+    .select(['tripId', 'lat', 'lon'])
+    .where('ownerId', '=', ownerId)
+    .execute();
+}
+
+export async function listTripZones(
+  database: Database,
+  ownerId: string,
+  tripId: string,
+): Promise<PrivacyZone[]> {
+  return (await listOwnerZones(database, ownerId)).filter((zone) => [null, tripId].includes(zone.tripId));
+}
+
+/**
+ * Protects `point` in one trip, or in all when `tripId` is null. The owner must be locked. An existing
+ * centre is reused wherever it fits, since several random centres around one point would average to it.
+ */
+export async function ensurePrivacyZone(
+  transaction: Database,
+  ownerId: string,
+  tripId: string | null,
+  point: LatLon,
+): Promise<PrivacyZone> {
+  const zones = (await listOwnerZones(transaction, ownerId)).filter((zone) => protectsPoint(zone, point));
+  const applicableZone = zones.find((zone) => [null, tripId].includes(zone.tripId));
+  if (applicableZone) return applicableZone;
+  const { lat, lon } = zones[0] ?? createPrivacyZone(point, () => randomInt(RANDOM_RANGE) / RANDOM_RANGE);
+  await transaction.insertInto('privacyZones').values({ ownerId, tripId, lat, lon }).execute();
+  return { lat, lon };
+}
