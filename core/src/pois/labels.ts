@@ -1,5 +1,5 @@
 import type { PoiCategory } from '../api/enums';
-import { type Facility, facilitySchema, type FuelType, type PoiDetails } from '../api/pois';
+import { type Facility, facilitySchema, type FuelType, fuelTypeSchema, type PoiDetails } from '../api/pois';
 import { POI_CATEGORY_LABELS } from '../format/labels';
 
 const OTHER_KIND_LABELS: Partial<Record<string, string>> = {
@@ -51,6 +51,8 @@ const EXPECTED_FACILITIES: Partial<Record<PoiCategory, Facility[]>> = {
   caravan_park: [...CAMPING_FACILITIES, 'dumpPoint'],
 };
 
+const EXPECTED_FUEL_TYPES: FuelType[] = ['diesel', 'unleaded91', 'premium95', 'lpg'];
+
 /** `kind` is the `pois.kind` column. */
 export function getPoiKindLabel(category: PoiCategory, kind: string): string {
   if (category === 'water') return 'Drinking water';
@@ -60,5 +62,11 @@ export function getPoiKindLabel(category: PoiCategory, kind: string): string {
 export function listRelevantFacilities({ category, facilities }: PoiDetails): Facility[] {
   return facilitySchema.options.filter(
     (facility) => facility in facilities || EXPECTED_FACILITIES[category]?.includes(facility),
+  );
+}
+
+export function listRelevantFuelTypes({ category, fuelTypes }: PoiDetails): FuelType[] {
+  return fuelTypeSchema.options.filter(
+    (type) => type in fuelTypes || (category === 'fuel' && EXPECTED_FUEL_TYPES.includes(type)),
   );
 }

@@ -1,7 +1,8 @@
 import { photoSchema } from '@saltbush/core/api/photos';
 import pLimit from 'p-limit';
-import { ApiError, isTransientError } from '../api/errors';
+import { ApiError } from '../api/errors';
 import { defineSingleton, type Runtime } from '../runtime/runtime';
+import { isRefusal } from '../submissions/refusal';
 import {
   applyPulledPhotos,
   markDeletionSynced,
@@ -29,7 +30,7 @@ async function uploadPhoto({ api, database }: Runtime, photo: StoredPhoto, file:
     });
     await applyPulledPhotos(database, [uploadedPhoto]);
   } catch (error) {
-    if (!(error instanceof ApiError) || error.status === 401 || isTransientError(error)) throw error;
+    if (!isRefusal(error)) throw error;
     await setUploadError(database, photo.id, error.message);
   }
 }

@@ -1,7 +1,13 @@
+import { startOnlineTask } from '../api/online-task';
 import type { Runtime } from '../runtime/runtime';
 import type { Unsubscribe } from '../services/device-status';
+import { sendQueuedReviews } from './outbox';
 
-// SKELETON
-export function startReviewOutbox(_runtime: Runtime): Unsubscribe {
-  return () => undefined;
+export function startReviewOutbox(runtime: Runtime): Unsubscribe {
+  return startOnlineTask(runtime, {
+    run: () => sendQueuedReviews(runtime),
+    requiresSession: true,
+    tableNames: ['reviewOutbox'],
+    changeDelayMs: 0,
+  });
 }

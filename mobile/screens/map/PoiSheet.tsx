@@ -1,6 +1,55 @@
-import type { LatLon } from '@saltbush/core/api/common';
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { KeyFacts } from '../../components/pois/KeyFacts';
+import { PoiErrorPanel } from '../../components/pois/PoiErrorPanel';
+import { RatingLine } from '../../components/pois/RatingLine';
+import { Button } from '../../components/ui/Button';
+import { CategoryIcon } from '../../components/ui/IconTile';
+import { Row } from '../../components/ui/Layout';
+import { Sheet } from '../../components/ui/Sheet';
+import { SkeletonRows } from '../../components/ui/Skeleton';
+import { usePoi } from '../../lib/pois/use-poi';
+import { useIsWideLayout } from '../../lib/theme/theme';
+import { PoiPreview } from '../pois/PoiPreview';
 
-// SKELETON
-export function PoiSheet(_props: { id: string; point: LatLon; onClose: () => void }): null {
-  return null;
+export function PoiSheet({ id, onClose }: { id: string; onClose: () => void }): ReactElement {
+  const router = useRouter();
+  const isWide = useIsWideLayout();
+  const query = usePoi(id);
+  const poi = query.data;
+  if (!poi) {
+    return (
+      <Sheet title="Place" halfFraction={0.55} onClose={onClose}>
+        {query.error ? <PoiErrorPanel query={query} /> : <SkeletonRows rowCount={2} />}
+      </Sheet>
+    );
+  }
+  const openDetail = (): void => router.push(`/pois/${id}`);
+  return (
+    <Sheet
+      title={poi.name}
+      subtitle={[poi.kindLabel, poi.town, poi.verified && 'Verified'].filter(Boolean).join(' · ')}
+      leading={<CategoryIcon category={poi.category} size={44} />}
+      halfFraction={0.6}
+      onExpand={openDetail}
+      onClose={onClose}
+      footer={
+        <Row gap="sm">
+          <Button fill isLarge label="Details" onPress={openDetail} />
+          <Button
+            fill
+            isLarge
+            label="Navigate"
+            icon="navigate"
+            variant="filled"
+            onPress={() => router.push(`/pois/${id}/navigate`)}
+          />
+        </Row>
+      }
+    >
+      <RatingLine poi={poi} />
+      <KeyFacts poi={poi} />
+      {isWide && <PoiPreview poi={poi} />}
+    </Sheet>
+  );
 }

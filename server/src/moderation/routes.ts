@@ -1,5 +1,82 @@
+import { createPageSchema } from '@saltbush/core/api/common';
+import {
+  decisionRequestSchema,
+  queueCountsSchema,
+  queueItemSchema,
+  reasonInputSchema,
+  submissionKindSchema,
+} from '@saltbush/core/api/moderation';
+import { requireModerator, requireUser } from '../auth/sessions';
 import type { ServerContext } from '../context';
 import type { App } from '../http/server';
+import { disableCaching } from '../submissions/caching';
+import { pageQuerySchema } from '../submissions/pagination';
+import { countQueueItems, listQueueItems } from './repository';
+import { decideSubmission, reportSubmission } from './service';
 
-// SKELETON
-export async function registerModerationRoutes(_app: App, _context: ServerContext): Promise<void> {}
+const params = queueItemSchema.pick({ id: true });
+
+export function registerModerationRoutes(app: App, context: ServerContext): void {
+  app.get(
+    '/moderation/queue',
+    {
+      onRequest: disableCaching,
+      schema: {
+        summary: 'Pending and reported items, oldest first (moderators)',
+        querystring: pageQuerySchema.extend({ kind: submissionKindSchema.optional() }),
+        response: { 200: createPageSchema(queueItemSchema) },
+      },
+    },
+    async (request) => {
+      await requireModerator(context, request);
+      return listQueueItems(context.database, request.query);
+    },
+  );
+
+  app.get(
+    '/moderation/counts',
+    {
+      onRequest: disableCaching,
+      schema: {
+        summary: 'The length of the queue by kind (moderators)',
+        response: { 200: queueCountsSchema },
+      },
+    },
+    async (request) => {
+      await requireModerator(context, request);
+      return countQueueItems(context.database);
+    },
+  );
+
+  app.post(
+    '/moderation/:id',
+    {
+      schema: {
+        summary: 'Approve or reject one revision of an item (moderators)',
+        params,
+        body: decisionRequestSchema,
+      },
+    },
+    async (request, reply) => {
+      const moderator = await requireModerator(context, request);
+      await decideSubmission(context, moderator.id, request.params.id, request.body);
+      return reply.status(204).send();
+    },
+  );
+
+  app.post(
+    '/moderation/:id/report',
+    {
+      schema: {
+        summary: 'Report an approved item, returning it to the queue',
+        params,
+        body: reasonInputSchema,
+      },
+    },
+    async (request, reply) => {
+      const reporter = await requireUser(context, request);
+      await reportSubmission(context, reporter.id, request.params.id, request.body.reason);
+      return reply.status(204).send();
+    },
+  );
+}

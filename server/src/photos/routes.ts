@@ -1,5 +1,89 @@
+import { readFile } from 'node:fs/promises';
+import multipart from '@fastify/multipart';
+import { createPageSchema, textSchema } from '@saltbush/core/api/common';
+import { photoSchema, photoSizeSchema } from '@saltbush/core/api/photos';
+import { z } from 'zod';
+import { findRequestUser, requireUser } from '../auth/sessions';
 import type { ServerContext } from '../context';
 import type { App } from '../http/server';
+import { disableCaching } from '../submissions/caching';
+import { pageQuerySchema } from '../submissions/pagination';
+import { getPhotoPath, ignoreMissingFile } from './files';
+import { listOwnPoiPhotos } from './repository';
+import { createPhotoNotFoundError, deletePhoto, requirePhotoAccess, savePhoto } from './service';
+import { readUploadForm, uploadFormSchema } from './upload-form';
 
-// SKELETON
-export async function registerPhotoRoutes(_app: App, _context: ServerContext): Promise<void> {}
+async function registerUploadRoute(scope: App, context: ServerContext): Promise<void> {
+  await scope.register(multipart);
+  // The session is checked first, so that no signed-out request is buffered.
+  scope.addHook('preValidation', async (request) => {
+    await requireUser(context, request);
+    request.body = await readUploadForm(request);
+  });
+  scope.post(
+    '/photos',
+    {
+      schema: {
+        summary: 'Upload a photo',
+        consumes: ['multipart/form-data'],
+        body: uploadFormSchema,
+        response: { 200: photoSchema },
+      },
+    },
+    async (request) => savePhoto(context, (await requireUser(context, request)).id, request.body),
+  );
+}
+
+export async function registerPhotoRoutes(app: App, context: ServerContext): Promise<void> {
+  await app.register((scope: App) => registerUploadRoute(scope, context));
+
+  app.get(
+    '/photos/:remoteKey',
+    {
+      schema: {
+        summary: 'A photo as a JPEG; 404 for a caller who may not see it',
+        params: z.object({ remoteKey: textSchema }),
+        querystring: z.object({ size: photoSizeSchema.default('full') }),
+      },
+    },
+    async (request, reply) => {
+      const { remoteKey } = request.params;
+      const { size } = request.query;
+      const { ownerId, isPublic } = await requirePhotoAccess(
+        context,
+        remoteKey,
+        await findRequestUser(context, request),
+      );
+      // A public photo can be withdrawn at any time, so every reuse is revalidated.
+      const etag = `"${remoteKey}.${size}"`;
+      reply.headers({ etag, 'cache-control': isPublic ? 'private, no-cache' : 'private, no-store' });
+      if (request.headers['if-none-match'] === etag) return reply.status(304).send();
+      const image = await ignoreMissingFile(readFile(getPhotoPath(context, { ownerId, remoteKey }, size)));
+      if (!image) throw createPhotoNotFoundError();
+      return reply.type('image/jpeg').send(image);
+    },
+  );
+
+  app.get(
+    '/account/photos',
+    {
+      onRequest: disableCaching,
+      schema: {
+        summary: 'The caller’s POI photos, newest first',
+        querystring: pageQuerySchema,
+        response: { 200: createPageSchema(photoSchema) },
+      },
+    },
+    async (request) =>
+      listOwnPoiPhotos(context.database, (await requireUser(context, request)).id, request.query),
+  );
+
+  app.delete(
+    '/account/photos/:id',
+    { schema: { summary: 'Delete one of the caller’s photos', params: photoSchema.pick({ id: true }) } },
+    async (request, reply) => {
+      await deletePhoto(context, (await requireUser(context, request)).id, request.params.id);
+      return reply.status(204).send();
+    },
+  );
+}

@@ -1,0 +1,1 @@
+export { ContributionsScreen as default } from '../screens/reviews/ContributionsScreen';

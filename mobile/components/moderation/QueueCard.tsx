@@ -1,0 +1,124 @@
+import type { QueueItem, SubmissionKind } from '@saltbush/core/api/moderation';
+import { CONDITION_LABELS } from '@saltbush/core/conditions/condition-rules';
+import { formatDate } from '@saltbush/core/format/dates';
+import { useRouter } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useDecision } from '../../lib/moderation/use-queue';
+import { createThemedStyles } from '../../lib/theme/theme';
+import { RADII, SPACING } from '../../lib/theme/tokens';
+import { PhotoGallery } from '../photos/PhotoGallery';
+import { PhotoImage } from '../photos/PhotoImage';
+import { Stars } from '../reviews/Stars';
+import { ReasonDialog } from '../submissions/ReasonDialog';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import type { IconName } from '../ui/Icon';
+import { Column, Row } from '../ui/Layout';
+import { ListRow } from '../ui/ListRow';
+import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+export const SUBMISSION_KINDS: Record<SubmissionKind, { label: string; icon: IconName }> = {
+  review: { label: 'Review', icon: 'star-outline' },
+  photo: { label: 'Photo', icon: 'image-outline' },
+  condition: { label: 'Condition', icon: 'trail-sign-outline' },
+};
+
+function SubmissionContent({ item }: { item: QueueItem }): ReactElement {
+  const styles = useStyles();
+  const [isEnlarged, setIsEnlarged] = useState(false);
+  const { rating, text, remoteKey, condition, observedOn } = item.content;
+  const photo = remoteKey
+    ? { id: item.id, remoteKey, takenAt: item.submittedAt, authorName: item.authorName }
+    : null;
+  return (
+    <>
+      {rating ? <Stars rating={rating} size={22} /> : null}
+      {condition && observedOn ? (
+        <Text variant="bodyStrong">{`${CONDITION_LABELS[condition]}, seen ${formatDate(observedOn)}`}</Text>
+      ) : null}
+      {text ? <Text>{text}</Text> : null}
+      {photo && (
+        <Touchable aria-label="Enlarge photo" onPress={() => setIsEnlarged(true)} style={styles.photo}>
+          <PhotoImage photo={photo} size="full" contentFit="contain" />
+        </Touchable>
+      )}
+      {photo && isEnlarged && (
+        <PhotoGallery photos={[photo]} initialIndex={0} onClose={() => setIsEnlarged(false)} />
+      )}
+    </>
+  );
+}
+
+export function QueueCard({ item }: { item: QueueItem }): ReactElement {
+  const styles = useStyles();
+  const router = useRouter();
+  const [isRejecting, setIsRejecting] = useState(false);
+  const { mutate: sendDecision, isPending } = useDecision(item);
+  const { subject, authorName, reportReasons } = item;
+  const { icon, label } = SUBMISSION_KINDS[item.kind];
+  const byline = `${subject?.kind === 'trip' ? 'Trip photo' : label} by ${authorName}`;
+  return (
+    <Card role="article" aria-label={byline}>
+      <ListRow
+        icon={icon}
+        title={subject?.name ?? label}
+        subtitle={`${byline} · ${formatDate(item.submittedAt)}`}
+        minHeight={72}
+        onPress={subject?.kind === 'poi' ? () => router.push(`/pois/${subject.id}`) : undefined}
+      />
+      <Column gap="md" style={styles.body}>
+        {reportReasons.length > 0 && (
+          <Notice
+            tone="warning"
+            icon="flag-outline"
+            title="Reported after approval"
+            message={reportReasons.join('\n')}
+          />
+        )}
+        <SubmissionContent item={item} />
+        <Row gap="sm">
+          <Button
+            fill
+            label="Reject"
+            icon="close"
+            disabled={isPending}
+            onPress={() => setIsRejecting(true)}
+          />
+          <Button
+            fill
+            label="Approve"
+            icon="checkmark"
+            disabled={isPending}
+            onPress={() => sendDecision({ decision: 'approve' })}
+            style={styles.approve}
+          />
+        </Row>
+      </Column>
+      {isRejecting && (
+        <ReasonDialog
+          title={`Reject ${label.toLowerCase()}`}
+          subtitle="The author sees your reason."
+          submitLabel="Reject"
+          isSubmitting={isPending}
+          onSubmit={(reason) =>
+            sendDecision({ decision: 'reject', reason }, { onSuccess: () => setIsRejecting(false) })
+          }
+          onClose={() => setIsRejecting(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  body: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  photo: {
+    aspectRatio: 3 / 2,
+    overflow: 'hidden',
+    borderRadius: RADII.button,
+    backgroundColor: colors.inset,
+  },
+  approve: { backgroundColor: colors.successTint, borderColor: colors.success },
+}));

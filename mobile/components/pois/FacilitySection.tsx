@@ -1,0 +1,127 @@
+import { type Facility, type PoiDetails } from '@saltbush/core/api/pois';
+import {
+  FACILITY_LABELS,
+  FUEL_TYPE_LABELS,
+  listRelevantFacilities,
+  listRelevantFuelTypes,
+} from '@saltbush/core/pois/labels';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles } from '../../lib/theme/theme';
+import { RADII, SPACING } from '../../lib/theme/tokens';
+import { Card } from '../ui/Card';
+import { Icon, type IconName } from '../ui/Icon';
+import { POI_CATEGORY_ICONS } from '../ui/IconTile';
+import { Column } from '../ui/Layout';
+import { Section } from '../ui/Section';
+import { Text } from '../ui/Text';
+
+const FACILITY_ICONS: Record<Facility, IconName> = {
+  toilets: { material: 'toilet' },
+  drinkingWater: POI_CATEGORY_ICONS.water,
+  showers: { material: 'shower-head' },
+  power: { material: 'power-plug' },
+  campfires: { material: 'campfire' },
+  dogs: { material: 'dog-side' },
+  tents: POI_CATEGORY_ICONS.campsite,
+  caravans: POI_CATEGORY_ICONS.caravan_park,
+  dumpPoint: POI_CATEGORY_ICONS.dump_point,
+  barbecue: { material: 'grill' },
+  picnicTables: { material: 'table-picnic' },
+  wheelchair: { material: 'wheelchair-accessibility' },
+};
+
+const STATES = {
+  yes: { text: 'Yes', color: 'success' },
+  no: { text: 'No', color: 'error' },
+  unknown: { text: 'Unknown', color: 'textTertiary' },
+} as const;
+
+interface TileProps {
+  icon: IconName;
+  label: string;
+  isAvailable: boolean | undefined;
+}
+
+function AvailabilityTile({ icon, label, isAvailable }: TileProps): ReactElement {
+  const styles = useStyles();
+  const state = isAvailable === undefined ? 'unknown' : isAvailable ? 'yes' : 'no';
+  const { text, color } = STATES[state];
+  return (
+    <Column role="group" accessible aria-label={`${label}: ${text}`} align="center" style={styles.tile}>
+      <Column align="center" justify="center" style={[styles.disc, styles[state]]}>
+        <Icon name={icon} size={26} color={isAvailable ? color : 'textTertiary'} />
+        {state === 'no' && <View style={styles.slash} />}
+      </Column>
+      <Text variant="captionStrong" align="center">
+        {label}
+      </Text>
+      <Text variant="caption" color={color}>
+        {text}
+      </Text>
+    </Column>
+  );
+}
+
+function AvailabilityGrid({ title, tiles }: { title: string; tiles: TileProps[] }): ReactElement | null {
+  const styles = useStyles();
+  if (tiles.length === 0) return null;
+  const sortedTiles = [true, false, undefined].flatMap((state) =>
+    tiles.filter(({ isAvailable }) => isAvailable === state),
+  );
+  return (
+    <Section title={title}>
+      <Card wrap style={styles.grid}>
+        {sortedTiles.map((tile) => (
+          <AvailabilityTile key={tile.label} {...tile} />
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+/** Fuel types and facilities, each as yes, no or unknown. */
+export function FacilitySection({ poi }: { poi: PoiDetails }): ReactElement {
+  return (
+    <>
+      <AvailabilityGrid
+        title="Fuel types"
+        tiles={listRelevantFuelTypes(poi).map((type) => ({
+          icon: POI_CATEGORY_ICONS.fuel,
+          label: FUEL_TYPE_LABELS[type],
+          isAvailable: poi.fuelTypes[type],
+        }))}
+      />
+      <AvailabilityGrid
+        title="Facilities"
+        tiles={listRelevantFacilities(poi).map((facility) => ({
+          icon: FACILITY_ICONS[facility],
+          label: FACILITY_LABELS[facility],
+          isAvailable: poi.facilities[facility],
+        }))}
+      />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  grid: {
+    flexDirection: 'row',
+    rowGap: SPACING.lg,
+    paddingVertical: SPACING.lg,
+    paddingHorizontal: SPACING.xs,
+  },
+  tile: { width: '25%' },
+  disc: { width: 50, height: 50, marginBottom: 6, borderRadius: RADII.round },
+  yes: { backgroundColor: colors.successTint },
+  no: { backgroundColor: colors.inset },
+  unknown: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.borderStrong },
+  slash: {
+    position: 'absolute',
+    width: 40,
+    height: 2,
+    borderRadius: 1,
+    backgroundColor: colors.error,
+    transform: [{ rotate: '-45deg' }],
+  },
+}));

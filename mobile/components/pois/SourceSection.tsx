@@ -1,0 +1,35 @@
+import type { Poi } from '@saltbush/core/api/pois';
+import type { ReactElement } from 'react';
+import { useSession } from '../../lib/auth/use-session';
+import { useSetVerified } from '../../lib/pois/use-poi';
+import { Card } from '../ui/Card';
+import { Section } from '../ui/Section';
+import { SwitchRow } from '../ui/SwitchRow';
+import { Text } from '../ui/Text';
+
+/** Where the details come from. A moderator also sets or clears "Verified" here. */
+export function SourceSection({ poi }: { poi: Poi }): ReactElement {
+  const isModerator = useSession().user?.role === 'moderator';
+  const { mutate: setVerified, isPending, variables } = useSetVerified(poi.id);
+  const sentences = [
+    poi.verified && 'Checked by a Saltbush moderator.',
+    'Details change, so check ahead before you rely on fuel or water.',
+  ];
+  return (
+    <Section title="Source">
+      <Text variant="small" color="textSecondary">
+        {sentences.filter(Boolean).join(' ')}
+      </Text>
+      {isModerator && (
+        <Card>
+          <SwitchRow
+            title="Verified"
+            subtitle="You have confirmed this place and its details."
+            value={isPending ? variables : poi.verified}
+            onValueChange={setVerified}
+          />
+        </Card>
+      )}
+    </Section>
+  );
+}

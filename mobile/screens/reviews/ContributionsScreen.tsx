@@ -1,0 +1,81 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { OwnPhotoList } from '../../components/photos/OwnPhotoList';
+import { UploadStatus } from '../../components/photos/UploadStatus';
+import { OwnReviewCard } from '../../components/reviews/OwnReviewCard';
+import { NextPageButton } from '../../components/submissions/NextPageButton';
+import { Notice } from '../../components/ui/Notice';
+import { Screen } from '../../components/ui/Screen';
+import { Section } from '../../components/ui/Section';
+import { SkeletonRows } from '../../components/ui/Skeleton';
+import { ErrorPanel, StatePanel } from '../../components/ui/StatePanel';
+import { useSession } from '../../lib/auth/use-session';
+import { describeError } from '../../lib/feedback/errors';
+import { useOpenTab } from '../../lib/navigation/use-open-tab';
+import { usePoiPhotos } from '../../lib/photos/use-photos';
+import { useOwnReviews } from '../../lib/reviews/use-reviews';
+
+function ContributionList(): ReactNode {
+  const openTab = useOpenTab();
+  const { reviews, query: reviewQuery } = useOwnReviews();
+  const { photos, query: photoQuery } = usePoiPhotos(null);
+  const error = reviewQuery.error ?? photoQuery.error;
+  const refetchLists = (): void => void Promise.all([reviewQuery.refetch(), photoQuery.refetch()]);
+
+  if (reviews.length === 0 && photos.length === 0) {
+    if (error) return <ErrorPanel error={error} onRetry={refetchLists} />;
+    if (reviewQuery.isPending || photoQuery.isPending) return <SkeletonRows />;
+    return (
+      <StatePanel
+        icon="star-outline"
+        title="No reviews or photos yet"
+        message="Open a place you’ve been to and tell others what it’s like."
+        action={{ label: 'Open the map', onPress: () => openTab('/') }}
+      />
+    );
+  }
+  return (
+    <>
+      {error && (
+        <Notice
+          title="This list may be incomplete"
+          message={describeError(error)}
+          action={{ label: 'Try again', onPress: refetchLists }}
+        />
+      )}
+      {reviews.length > 0 && (
+        <Section title="Reviews">
+          {reviews.map((review) => (
+            <OwnReviewCard key={review.poiId} review={review} showsPoi />
+          ))}
+          <NextPageButton label="Show more reviews" query={reviewQuery} />
+        </Section>
+      )}
+      {photos.length > 0 && (
+        <Section title="Photos">
+          <UploadStatus photos={photos} />
+          <OwnPhotoList photos={photos} />
+          <NextPageButton label="Show more photos" query={photoQuery} />
+        </Section>
+      )}
+    </>
+  );
+}
+
+export function ContributionsScreen(): ReactElement {
+  const router = useRouter();
+  return (
+    <Screen title="My reviews and photos">
+      {useSession().user ? (
+        <ContributionList />
+      ) : (
+        <StatePanel
+          icon="person-outline"
+          title="Sign in to see yours"
+          message="Your reviews and photos of places are kept with your account."
+          action={{ label: 'Sign in', onPress: () => router.push('/sign-in') }}
+        />
+      )}
+    </Screen>
+  );
+}

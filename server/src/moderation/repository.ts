@@ -1,0 +1,73 @@
+import type { Page } from '@saltbush/core/api/common';
+import type { ModerationStatus } from '@saltbush/core/api/enums';
+import type { QueueCounts, QueueItem, SubmissionKind } from '@saltbush/core/api/moderation';
+import { sql } from 'kysely';
+import { conditionModerationSource } from '../conditions/moderation';
+import type { Database } from '../database/connection';
+import { photoModerationSource } from '../photos/moderation';
+import { reviewModerationSource } from '../reviews/moderation';
+import { AUTHOR_NAME } from '../submissions/author';
+import type { ModerationSource } from '../submissions/moderation-source';
+import { createPage, type PageQuery } from '../submissions/pagination';
+
+export const MODERATION_SOURCES: Record<SubmissionKind, ModerationSource> = {
+  review: reviewModerationSource,
+  photo: photoModerationSource,
+  condition: conditionModerationSource,
+};
+
+const SUBMISSIONS = sql`(${sql.join(
+  Object.values(MODERATION_SOURCES).map(
+    ({ kind, submissionsQuery }) => sql`
+      SELECT ${sql.lit(kind)} AS kind, id, author_id, status, revision::bigint, subject, content, submitted_at::timestamptz(3)
+      FROM (${submissionsQuery}) AS source`,
+  ),
+  sql` UNION ALL `,
+)}) AS submissions`;
+
+const IS_REPORTED = sql`(status = 'approved' AND (id, revision) IN (SELECT submission_id, revision FROM abuse_reports))`;
+
+// The ANY condition lets each source look reported rows up by primary key.
+const QUEUE = sql`(
+  SELECT * FROM ${SUBMISSIONS} WHERE status = 'pending'
+  UNION ALL
+  SELECT * FROM ${SUBMISSIONS} WHERE id = ANY (ARRAY(SELECT submission_id FROM abuse_reports)) AND ${IS_REPORTED}
+) AS queue`;
+
+interface Submission {
+  kind: SubmissionKind;
+  authorId: string;
+  status: ModerationStatus;
+  revision: number;
+}
+
+export async function findSubmission(database: Database, id: string): Promise<Submission | undefined> {
+  const { rows } = await sql<Submission>`
+    SELECT kind, author_id, status, revision FROM ${SUBMISSIONS} WHERE id = ${id}`.execute(database);
+  return rows[0];
+}
+
+export async function listQueueItems(
+  database: Database,
+  { kind, cursor, limit }: PageQuery & { kind?: SubmissionKind },
+): Promise<Page<QueueItem>> {
+  const { rows } = await sql<QueueItem>`
+    SELECT queue.id, kind, revision, submitted_at, subject, jsonb_strip_nulls(content) AS content, ${AUTHOR_NAME} AS author_name,
+      ARRAY(
+        SELECT DISTINCT reason FROM abuse_reports WHERE submission_id = queue.id AND revision = queue.revision
+        ORDER BY reason LIMIT 10
+      ) AS report_reasons
+    FROM ${QUEUE} JOIN users ON users.id = author_id
+    WHERE ${kind ? sql`kind = ${kind}` : sql.lit(true)}
+      AND ${cursor ? sql`(submitted_at, queue.id) > (${cursor[1]}, ${cursor[2]})` : sql.lit(true)}
+    ORDER BY submitted_at, queue.id LIMIT ${limit + 1}`.execute(database);
+  return createPage(rows, limit, ({ submittedAt, id }) => [0, submittedAt, id]);
+}
+
+export async function countQueueItems(database: Database): Promise<QueueCounts> {
+  const { rows } = await sql<{ kind: SubmissionKind; count: number }>`
+    SELECT kind, count(*) FROM ${QUEUE} GROUP BY kind`.execute(database);
+  const counts = { review: 0, photo: 0, condition: 0 };
+  for (const { kind, count } of rows) counts[kind] = count;
+  return counts;
+}

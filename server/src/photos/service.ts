@@ -1,0 +1,101 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import type { User } from '@saltbush/core/api/account';
+import type { Photo } from '@saltbush/core/api/photos';
+import type { StorageContext } from '../context';
+import { HttpError } from '../http/errors';
+import { requirePoiDetails } from '../submissions/poi-details';
+import { resolveParentTripId } from '../trips/parent-trip';
+import { allocateRevision, lockOwner } from '../trips/revisions';
+import { deletePhotoFiles, writePhotoFiles } from './files';
+import { renderPhotoImages } from './images';
+import { findPhoto, findPhotoVisibility } from './repository';
+import type { UploadForm } from './upload-form';
+
+type NewPhoto = Omit<UploadForm, 'file'> & Pick<Photo, 'id' | 'ownerId' | 'remoteKey' | 'poiName'>;
+
+export function createPhotoNotFoundError(): HttpError {
+  return new HttpError(404, 'photo_not_found', 'That photo is not available.');
+}
+
+function insertPhoto({ database, getTime }: StorageContext, photo: NewPhoto): Promise<void> {
+  const now = getTime();
+  const createdAt = now.toISOString();
+  return database.transaction().execute(async (transaction) => {
+    await lockOwner(transaction, photo.ownerId);
+    const tripId = photo.tripId && (await resolveParentTripId(transaction, photo.ownerId, photo.tripId, now));
+    if (tripId === null) throw new HttpError(404, 'trip_not_found', 'That trip is not in your account.');
+    const revision = await allocateRevision(transaction, photo.ownerId);
+    await transaction
+      .insertInto('photos')
+      .values({
+        ...photo,
+        tripId,
+        revision,
+        takenAt: photo.takenAt ?? createdAt,
+        createdAt,
+        updatedAt: createdAt,
+      })
+      .onConflict((conflict) => conflict.column('id').doNothing())
+      .execute();
+  });
+}
+
+async function storeUpload(
+  context: StorageContext,
+  ownerId: string,
+  { file, ...fields }: UploadForm & { id: string },
+): Promise<Photo | undefined> {
+  const poiName = fields.poiId ? (await requirePoiDetails(context, fields.poiId)).name : null;
+  const key = { ownerId, remoteKey: randomBytes(16).toString('hex') };
+  await writePhotoFiles(context, key, await renderPhotoImages(file));
+  try {
+    await insertPhoto(context, { ...fields, ...key, poiName });
+  } catch (error) {
+    // After any other error the commit may have succeeded, so the files are left to the orphan purge.
+    if (error instanceof HttpError) await deletePhotoFiles(context, key);
+    throw error;
+  }
+  const photo = await findPhoto(context.database, fields.id);
+  // A concurrent upload of the same id committed first.
+  if (photo?.remoteKey !== key.remoteKey) await deletePhotoFiles(context, key);
+  return photo;
+}
+
+/** Stores an upload as pending. An id that the owner has used before returns that photo unchanged. */
+export async function savePhoto(context: StorageContext, ownerId: string, form: UploadForm): Promise<Photo> {
+  const id = form.id ?? randomUUID();
+  const photo =
+    (await findPhoto(context.database, id)) ?? (await storeUpload(context, ownerId, { ...form, id }));
+  if (photo?.ownerId !== ownerId) throw new HttpError(409, 'id_in_use', 'That photo id is already in use.');
+  return photo;
+}
+
+/** Leaves a tombstone for the owner's other devices, and removes the files at once. */
+export async function deletePhoto(context: StorageContext, ownerId: string, id: string): Promise<void> {
+  const key = await context.database.transaction().execute(async (transaction) => {
+    const revision = await allocateRevision(transaction, ownerId);
+    return transaction
+      .updateTable('photos')
+      .set({ deleted: true, lat: null, lon: null, revision, updatedAt: context.getTime().toISOString() })
+      .where('id', '=', id)
+      .where('ownerId', '=', ownerId)
+      .returning(['ownerId', 'remoteKey'])
+      .executeTakeFirstOrThrow(() => createPhotoNotFoundError());
+  });
+  await deletePhotoFiles(context, key);
+}
+
+/** Throws 404 unless the photo is public, is the viewer's own, or is queued and the viewer is a moderator. */
+export async function requirePhotoAccess(
+  { database }: StorageContext,
+  remoteKey: string,
+  viewer: User | null,
+): Promise<{ ownerId: string; isPublic: boolean }> {
+  const photo = await findPhotoVisibility(database, remoteKey);
+  if (!photo) throw createPhotoNotFoundError();
+  const publishedStatus = photo.isPublishable ? photo.status : null;
+  const isPublic = publishedStatus === 'approved';
+  const isModerating = publishedStatus === 'pending' && viewer?.role === 'moderator';
+  if (!isPublic && !isModerating && viewer?.id !== photo.ownerId) throw createPhotoNotFoundError();
+  return { ownerId: photo.ownerId, isPublic };
+}
