@@ -1,5 +1,6 @@
+import type { LatLon } from '@saltbush/core/api/common';
 import type { SearchRow } from '@saltbush/core/api/search';
-import { computeIndexKeys } from '@saltbush/core/search/index-keys';
+import { computeIndexKeys, getKindToken } from '@saltbush/core/search/index-keys';
 import type { CandidateQuery, SearchIndex, TokenRange } from '@saltbush/core/search/search-index';
 import type { SqlExecutor } from '../database/database';
 
@@ -104,4 +105,11 @@ export function createOfflineIndex(executor: SqlExecutor): SearchIndex {
     countTokens: (ranges, limit) => countTokens(executor, ranges, limit),
     findRows: (query) => findRows(executor, query),
   };
+}
+
+export function listFuelStations(executor: SqlExecutor): Promise<(LatLon & { name: string })[]> {
+  return executor.selectRows(
+    `SELECT lat, lon, rowJson ->> 'name' AS name FROM searchTokens JOIN searchRows USING (rowKey) WHERE token = ?`,
+    [getKindToken('fuel')],
+  );
 }

@@ -26,6 +26,8 @@ export const SEARCH_SCHEMA = `
   ) WITHOUT ROWID;
   CREATE INDEX searchTokensByCell ON searchTokens (cell, token, lat, lon, prominence);
 
+  CREATE INDEX offlinePoisByWords ON offlinePois (detailsJson ->> 'threeWords');
+
   CREATE TRIGGER searchRowInserted AFTER INSERT ON searchRows BEGIN
     INSERT INTO searchTokens
     SELECT value, NEW.rowKey, NEW.cell, NEW.rowJson ->> 'lat', NEW.rowJson ->> 'lon', NEW.rowJson ->> 'prominence'

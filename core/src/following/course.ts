@@ -1,0 +1,131 @@
+import type { LatLon, Position } from '../api/common';
+import type { TrackStatistics } from '../api/trips';
+import { measureDistanceM, toLatLon } from '../geo/distance';
+import type { Plan } from '../routing/plan';
+import { getPlanLine, getPlanParts } from '../routing/plan-lines';
+
+/** A stretch of a course. An unrouted part is a straight line that says nothing about where to drive. */
+interface CoursePart {
+  positions: Position[];
+  /** Defaults to the length of `positions`. */
+  distanceM?: number;
+  secondsPerMetre: number;
+  isUnrouted: boolean;
+}
+
+/** A stop or a fuel station, `alongM` from the start of the course. */
+export interface CourseMarker extends LatLon {
+  name: string;
+  alongM: number;
+}
+
+/** A plan or a recorded track as one line. The arrays hold running totals at each of `positions`. */
+export interface Course {
+  positions: Position[];
+  distancesM: number[];
+  durationsS: number[];
+  unroutedDistancesM: number[];
+  lengthM: number;
+  /** In travel order, from the start to the destination. */
+  stops: CourseMarker[];
+  fuelStops: CourseMarker[];
+}
+
+function joinParts(parts: readonly CoursePart[]): Omit<Course, 'stops' | 'fuelStops'> {
+  const line = {
+    positions: parts[0]?.positions.slice(0, 1) ?? [],
+    distancesM: [0],
+    durationsS: [0],
+    unroutedDistancesM: [0],
+  };
+  let [lengthM, durationS, unroutedM] = [0, 0, 0];
+  for (const { positions, distanceM, secondsPerMetre, isUnrouted } of parts) {
+    const steps = positions.slice(1).map((position, index) => ({
+      position,
+      stepM: measureDistanceM(toLatLon(positions[index] ?? position), toLatLon(position)),
+    }));
+    const measuredM = steps.reduce((sum, { stepM }) => sum + stepM, 0);
+    const scale = distanceM === undefined || measuredM === 0 ? 1 : distanceM / measuredM;
+    for (const { position, stepM } of steps) {
+      line.positions.push(position);
+      line.distancesM.push((lengthM += stepM * scale));
+      line.durationsS.push((durationS += stepM * scale * secondsPerMetre));
+      line.unroutedDistancesM.push((unroutedM += isUnrouted ? stepM * scale : 0));
+    }
+  }
+  return { ...line, lengthM };
+}
+
+export function createPlanCourse(plan: Plan): Course {
+  const parts = getPlanParts(plan);
+  const line = joinParts(
+    parts.length === 0
+      ? [{ positions: getPlanLine(plan), secondsPerMetre: 0, isUnrouted: true }]
+      : parts.map(({ positions, distanceM, segment }) => ({
+          positions,
+          distanceM,
+          secondsPerMetre: (segment?.durationS ?? 0) / (distanceM || 1),
+          isUnrouted: !segment,
+        })),
+  );
+  const stops = plan.stops.map(({ lat, lon, kind, label }, stopIndex) => ({
+    lat,
+    lon,
+    // "Current location" was true only when the plan was made.
+    name: kind === 'location' ? 'Starting point' : label,
+    alongM: parts.reduce((sum, part) => sum + (part.legIndex < stopIndex ? part.distanceM : 0), 0),
+  }));
+  const fuelStops = (plan.route?.services ?? [])
+    .filter(({ category }) => category === 'fuel')
+    .map(({ lat, lon, name, routeDistanceM }) => {
+      // routeDistanceM leaves out unrouted parts.
+      let [roadM, unroutedM] = [0, 0];
+      for (const { segment, distanceM } of parts) {
+        if (!segment) unroutedM += distanceM;
+        else if ((roadM += distanceM) >= routeDistanceM) break;
+      }
+      return { lat, lon, name, alongM: routeDistanceM + unroutedM };
+    });
+  return { ...line, stops, fuelStops: fuelStops.sort((first, second) => first.alongM - second.alongM) };
+}
+
+/** The pace while moving, or 0 for a track without times. */
+export function getSecondsPerMetre({ movingDurationS, movingDistanceM }: TrackStatistics): number {
+  return movingDistanceM > 0 ? movingDurationS / movingDistanceM : 0;
+}
+
+/** The gap that a pause left between two of `lines` is unrouted. */
+export function createTrackCourse(lines: readonly Position[][], secondsPerMetre: number): Course {
+  const line = joinParts(
+    lines.flatMap((positions, index) => [
+      {
+        positions: [...(lines[index - 1]?.slice(-1) ?? []), ...positions.slice(0, 1)],
+        secondsPerMetre: 0,
+        isUnrouted: true,
+      },
+      { positions, secondsPerMetre, isUnrouted: false },
+    ]),
+  );
+  const [start = [0, 0], end = start] = [line.positions[0], line.positions.at(-1)];
+  const stops = [
+    { ...toLatLon(start), name: 'Start of track', alongM: 0 },
+    { ...toLatLon(end), name: 'End of track', alongM: line.lengthM },
+  ];
+  return { ...line, stops, fuelStops: [] };
+}
+
+export function reverseCourse(course: Course): Course {
+  const reverseTotals = (totals: number[]): number[] =>
+    totals.map((total) => (totals.at(-1) ?? 0) - total).reverse();
+  const reverseMarkers = (markers: CourseMarker[]): CourseMarker[] =>
+    markers.map((marker) => ({ ...marker, alongM: course.lengthM - marker.alongM })).reverse();
+  return {
+    positions: [...course.positions].reverse(),
+    distancesM: reverseTotals(course.distancesM),
+    durationsS: reverseTotals(course.durationsS),
+    unroutedDistancesM: reverseTotals(course.unroutedDistancesM),
+    lengthM: course.lengthM,
+    stops: reverseMarkers(course.stops),
+    fuelStops: reverseMarkers(course.fuelStops),
+  };
+}

@@ -1,0 +1,27 @@
+import type { SearchGroup, SearchResult } from '@saltbush/core/api/search';
+import type { ReactElement } from 'react';
+import type { IconName } from '../ui/Icon';
+import { CategoryIcon, IconTile } from '../ui/IconTile';
+
+const ICON_SIZE = 40;
+const GROUP_ICONS: Record<SearchGroup, IconName> = {
+  towns: { material: 'home-group' },
+  tracks: { material: 'road-variant' },
+  pois: 'location',
+  places: { material: 'image-filter-hdr' },
+};
+const KIND_ICONS: Record<string, IconName> = {
+  street: { material: 'sign-direction' },
+  address: 'home',
+  coordinates: { material: 'crosshairs-gps' },
+  words: 'grid',
+  waypoint: 'flag',
+};
+
+export function ResultIcon({ result: { category, kind, group } }: { result: SearchResult }): ReactElement {
+  return category ? (
+    <CategoryIcon category={category} size={ICON_SIZE} />
+  ) : (
+    <IconTile icon={KIND_ICONS[kind] ?? GROUP_ICONS[group]} size={ICON_SIZE} />
+  );
+}

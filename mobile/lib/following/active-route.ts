@@ -1,0 +1,84 @@
+import {
+  type Course,
+  createPlanCourse,
+  createTrackCourse,
+  reverseCourse,
+} from '@saltbush/core/following/course';
+import { locateFuelStops } from '@saltbush/core/following/course-index';
+import { OVERLAY_COLORS } from '@saltbush/core/map-style/marker-colors';
+import type { MapOverlay, OverlayLayer } from '@saltbush/core/map-style/types';
+import { decodePlan, type Plan } from '@saltbush/core/routing/plan';
+import type { SqlExecutor } from '../database/database';
+import { readTripPlan } from '../routing/plan-repository';
+import { createRouteOverlays } from '../routing/route-overlays';
+import { listFuelStations } from '../search/offline-index';
+import { createTrackOverlay } from '../trips/track-overlay';
+import type { FollowSource } from './session';
+
+const ROUND_LINE = { 'line-cap': 'round', 'line-join': 'round' } as const;
+/** Wider than a recording's line, which is drawn over it when the traveller retraces the trip being recorded. */
+const TRACK_LAYERS: OverlayLayer[] = [
+  {
+    id: 'followed-track-casing',
+    type: 'line',
+    layout: ROUND_LINE,
+    paint: { 'line-color': OVERLAY_COLORS.routeCasing, 'line-width': 14 },
+  },
+  {
+    id: 'followed-track-line',
+    type: 'line',
+    layout: ROUND_LINE,
+    paint: { 'line-color': OVERLAY_COLORS.route, 'line-width': 11 },
+  },
+];
+
+export interface ActiveRoute {
+  course: Course;
+  /** Null for a recorded track. */
+  plan: Plan | null;
+  overlays: MapOverlay[];
+  isReversed: boolean;
+}
+
+async function readForwardRoute(
+  executor: SqlExecutor,
+  source: FollowSource,
+  isReversed: boolean,
+): Promise<Omit<ActiveRoute, 'isReversed'> | null> {
+  if (source.kind === 'track') {
+    const course = createTrackCourse(source.lines, source.secondsPerMetre);
+    const lineOverlay = { ...createTrackOverlay('followed-track', source.lines), layers: TRACK_LAYERS };
+    return {
+      course,
+      plan: null,
+      overlays: [lineOverlay, ...createRouteOverlays(null, orderStops(course.stops, isReversed))],
+    };
+  }
+  const plan = source.kind === 'plan' ? await readTripPlan(executor, source.tripId) : decodePlan(source.plan);
+  return (
+    plan && {
+      course: createPlanCourse(plan),
+      plan,
+      overlays: createRouteOverlays(plan, orderStops(plan.stops, isReversed)),
+    }
+  );
+}
+
+function orderStops<Stop>(stops: Stop[], isReversed: boolean): Stop[] {
+  return isReversed ? [...stops].reverse() : stops;
+}
+
+/** Returns null when the plan of `source` has been deleted. */
+export async function readActiveRoute(
+  executor: SqlExecutor,
+  source: FollowSource,
+  isReversed: boolean,
+): Promise<ActiveRoute | null> {
+  const route = await readForwardRoute(executor, source, isReversed);
+  if (!route) return null;
+  // A routed plan carries its fuel stops. A track takes them from the downloaded index.
+  const course = route.plan
+    ? route.course
+    : { ...route.course, fuelStops: locateFuelStops(route.course, await listFuelStations(executor)) };
+  return { ...route, isReversed, course: isReversed ? reverseCourse(course) : course };
+}

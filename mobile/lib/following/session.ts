@@ -1,0 +1,74 @@
+import { positionSchema } from '@saltbush/core/api/common';
+import { routePlanSchema } from '@saltbush/core/api/routing';
+import { getSecondsPerMetre } from '@saltbush/core/following/course';
+import { encodePlan, type Plan } from '@saltbush/core/routing/plan';
+import { z } from 'zod';
+import type { SqlExecutor } from '../database/database';
+import { UserFacingError } from '../feedback/errors';
+import { readTripPlan } from '../routing/plan-repository';
+import type { Runtime } from '../runtime/runtime';
+import { type Setting, updateSetting, writeSetting } from '../settings/settings';
+import { readTrackSummary } from '../trips/track-repository';
+
+/** A trip's saved plan, a trip's recorded track, or a plan that is saved nowhere. */
+export type FollowTarget = { kind: 'plan' | 'track'; tripId: string } | { kind: 'route'; plan: Plan };
+
+// A saved plan is read live, so that edits apply. A track is copied, because it may be the one being recorded.
+const sourceSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('plan'), tripId: z.string() }),
+  z.object({
+    kind: z.literal('route'),
+    plan: routePlanSchema.omit({ id: true, tripId: true, updatedAt: true, deleted: true }),
+  }),
+  z.object({
+    kind: z.literal('track'),
+    lines: z.array(z.array(positionSchema)),
+    secondsPerMetre: z.number(),
+  }),
+]);
+export type FollowSource = z.infer<typeof sourceSchema>;
+
+const sessionSchema = z.object({ isReversed: z.boolean(), alongM: z.number() });
+export type FollowSession = z.infer<typeof sessionSchema>;
+
+/** The source can be megabytes, so it is stored apart from the session, which is rewritten while driving. */
+export const SOURCE_SETTING: Setting<FollowSource | null> = {
+  key: 'followSource',
+  scope: 'account',
+  schema: sourceSchema.nullable(),
+  defaultValue: null,
+};
+export const SESSION_SETTING: Setting<FollowSession> = {
+  key: 'followSession',
+  scope: 'account',
+  schema: sessionSchema,
+  defaultValue: { isReversed: false, alongM: 0 },
+};
+
+async function createSource(executor: SqlExecutor, target: FollowTarget): Promise<FollowSource> {
+  if (target.kind === 'route') return { kind: 'route', plan: encodePlan(target.plan) };
+  if (target.kind === 'plan') {
+    if (!(await readTripPlan(executor, target.tripId)))
+      throw new UserFacingError('This trip has no plan to follow.');
+    return { kind: 'plan', tripId: target.tripId };
+  }
+  const { lines, statistics } = await readTrackSummary(executor, target.tripId);
+  if (lines.length === 0) throw new UserFacingError('This trip has no recorded track to follow yet.');
+  return { kind: 'track', lines, secondsPerMetre: getSecondsPerMetre(statistics) };
+}
+
+/** Stores what to follow; null stops following. */
+export async function saveFollowTarget(
+  { database }: Runtime,
+  target: FollowTarget | null,
+  isReversed = false,
+): Promise<void> {
+  await database.runTransaction(async (transaction) => {
+    await writeSetting(transaction, SOURCE_SETTING, target && (await createSource(transaction, target)));
+    await writeSetting(transaction, SESSION_SETTING, { isReversed, alongM: 0 });
+  });
+}
+
+export function updateSession(executor: SqlExecutor, changes: Partial<FollowSession>): Promise<void> {
+  return updateSetting(executor, SESSION_SETTING, (session) => ({ ...session, ...changes }));
+}

@@ -1,0 +1,36 @@
+import type { LatLon } from '@saltbush/core/api/common';
+import { SEARCH_GROUPS, type SearchGroup, type SearchResult } from '@saltbush/core/api/search';
+import { NEAR_RADIUS_M } from '@saltbush/core/search/name-search';
+import { splitNearClause } from '@saltbush/core/search/parse-query';
+import { searchWaypoints } from '@saltbush/core/search/saved-places';
+import type { SavedWaypoint } from '../waypoints/repository';
+import type { SearchOutcome } from './use-search';
+
+const GROUP_TITLES: Record<SearchGroup, string> = {
+  towns: 'Towns',
+  tracks: 'Tracks',
+  pois: 'Points of interest',
+  places: 'Places',
+};
+
+export interface ResultSection {
+  title: string;
+  results: SearchResult[];
+}
+
+/** The traveller's own waypoints, then each group in the order of its best result. */
+export function listResultSections(
+  { request, response }: SearchOutcome,
+  waypoints: readonly SavedWaypoint[],
+  position: LatLon | null,
+): ResultSection[] {
+  const scope = response.near ? { origin: response.near, radiusM: NEAR_RADIUS_M } : { origin: position };
+  const groups = SEARCH_GROUPS.map((group) => ({
+    title: GROUP_TITLES[group],
+    results: response[group],
+  })).sort((first, second) => (second.results[0]?.score ?? 0) - (first.results[0]?.score ?? 0));
+  const waypointResults = searchWaypoints(waypoints, splitNearClause(request.q).subjectText, scope);
+  return [{ title: 'Your waypoints', results: waypointResults }, ...groups].filter(
+    ({ results }) => results.length > 0,
+  );
+}

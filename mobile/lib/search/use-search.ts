@@ -1,0 +1,75 @@
+import type { SearchRequest, SearchResponse } from '@saltbush/core/api/search';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useDebounce } from 'use-debounce';
+import { useConnectivity } from '../api/use-connectivity';
+import { useLocalQuery } from '../database/use-local-query';
+import { useRuntime } from '../runtime/context';
+import { searchDevice, searchServer } from './search-sources';
+
+const TYPING_DELAY_MS = 150;
+/** Downloaded results show once the server has taken this long; its answer replaces them when it comes. */
+const SLOW_RESPONSE_MS = 1_000;
+
+export interface SearchOutcome {
+  request: SearchRequest;
+  response: SearchResponse;
+  isFromDevice: boolean;
+}
+
+interface SearchState {
+  /** The previous request's outcome until the current one has its own. */
+  data: SearchOutcome | undefined;
+  /** `data` answers the current request. */
+  isCurrent: boolean;
+  isWaitingForServer: boolean;
+  error: unknown;
+  refetch: () => unknown;
+}
+
+/** Searches the server and the device together. `latestRequest` must be memoised; null searches nothing. */
+export function useSearch(latestRequest: SearchRequest | null): SearchState {
+  const { api } = useRuntime();
+  const { isOnline, isResponsive } = useConnectivity();
+  const [request] = useDebounce(latestRequest, TYPING_DELAY_MS);
+  const [overdueRequest] = useDebounce(request, SLOW_RESPONSE_MS);
+  const [outcome, setOutcome] = useState<SearchOutcome>();
+
+  const server = useQuery({
+    queryKey: ['search', request],
+    queryFn: ({ signal }) => request && searchServer(api, request, signal),
+    enabled: isOnline,
+    retry: false,
+  });
+  const serverResponse = isOnline ? server.data : null;
+  // Once the server has been slow, later keystrokes do not wait for it again.
+  const needsDevice =
+    !serverResponse &&
+    (!isResponsive || server.isError || overdueRequest === request || outcome?.isFromDevice === true);
+  const device = useLocalQuery({
+    queryKey: ['search', request],
+    tableNames: ['searchRows', 'wordAddresses'],
+    read: async (database) => request && searchDevice(database, request),
+    enabled: needsDevice,
+  });
+
+  const response = serverResponse ?? (needsDevice ? device.data : null);
+  if (!latestRequest) {
+    if (outcome) setOutcome(undefined);
+  } else if (
+    request &&
+    response &&
+    response !== outcome?.response &&
+    (outcome || request === latestRequest)
+  ) {
+    setOutcome({ request, response, isFromDevice: needsDevice });
+  }
+  const error = needsDevice && !server.isFetching ? device.error : null;
+  return {
+    data: error ? undefined : outcome,
+    isCurrent: request === latestRequest && Boolean(response),
+    isWaitingForServer: server.isFetching,
+    error,
+    refetch: device.refetch,
+  };
+}

@@ -1,0 +1,140 @@
+import { LIMITS } from '@saltbush/core/api/limits';
+import type { SearchResult } from '@saltbush/core/api/search';
+import { formatDecimalCoordinates } from '@saltbush/core/format/units';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
+import { Keyboard, ScrollView, StyleSheet, type TextInput } from 'react-native';
+import { SearchFilters, type SearchInput } from '../../components/search/SearchFilters';
+import type { MenuAction } from '../../components/ui/ActionMenu';
+import { IconButton } from '../../components/ui/IconButton';
+import { Column } from '../../components/ui/Layout';
+import { Notice } from '../../components/ui/Notice';
+import { QueryContent } from '../../components/ui/QueryContent';
+import { Screen } from '../../components/ui/Screen';
+import { TextField } from '../../components/ui/TextField';
+import { useConnectivity } from '../../lib/api/use-connectivity';
+import { playHaptic } from '../../lib/feedback/haptics';
+import { listResultSections } from '../../lib/search/result-sections';
+import { useRecentResults } from '../../lib/search/use-recent-results';
+import { useSearch } from '../../lib/search/use-search';
+import { useSearchOrigin } from '../../lib/search/use-search-origin';
+import { SPACING } from '../../lib/theme/tokens';
+import { useWaypoints } from '../../lib/waypoints/use-waypoints';
+import { SearchResults } from './SearchResults';
+import { SearchSuggestions } from './SearchSuggestions';
+
+interface Props {
+  title: string;
+  shortcuts: readonly MenuAction[];
+  onSelect: (result: SearchResult) => void;
+  onBack?: () => void;
+}
+
+/** The search page, shared by the Search screen and the place picker. */
+export function SearchView({ title, shortcuts, onSelect, onBack }: Props): ReactElement {
+  const fieldRef = useRef<TextInput>(null);
+  const [input, setInput] = useState<SearchInput>({ text: '', townText: null, usesMapArea: false });
+  const changeInput = (changes: Partial<SearchInput>): void =>
+    setInput((current) => ({ ...current, ...changes }));
+  const { isOnline } = useConnectivity();
+  const { position, mapCenter } = useSearchOrigin();
+  const { addRecentResult } = useRecentResults();
+  const waypoints = useWaypoints().data;
+
+  const areaCenter = input.usesMapArea || !position ? mapCenter : null;
+  const origin = areaCenter ?? position;
+  const [text, townText] = [input.text.trim(), input.townText?.trim()];
+  const request = useMemo(
+    () =>
+      text || townText
+        ? { q: text, near: townText, origin: origin ? formatDecimalCoordinates(origin) : undefined }
+        : null,
+    [text, townText, origin],
+  );
+  const search = useSearch(request);
+  const sections = useMemo(
+    () => (search.data ? listResultSections(search.data, waypoints ?? [], origin) : []),
+    [search.data, waypoints, origin],
+  );
+
+  function selectResult(result: SearchResult | undefined): void {
+    if (!result) return;
+    Keyboard.dismiss();
+    playHaptic('selection');
+    addRecentResult(result);
+    onSelect(result);
+  }
+  function clearText(): void {
+    changeInput({ text: '' });
+    fieldRef.current?.focus();
+  }
+
+  return (
+    <Screen title={title} onBack={onBack} hasOwnScroll>
+      <Column gap="xs" style={styles.controls}>
+        <TextField
+          ref={fieldRef}
+          label="Search"
+          isLabelHidden
+          icon="search-outline"
+          placeholder="Track, place, address or town"
+          value={input.text}
+          onChangeText={(value) => changeInput({ text: value })}
+          onSubmitEditing={() =>
+            search.isCurrent &&
+            sections.length === 1 &&
+            sections[0]?.results.length === 1 &&
+            selectResult(sections[0].results[0])
+          }
+          maxLength={LIMITS.searchTextLength}
+          autoFocus
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="search"
+          accessory={input.text ? <IconButton icon="close" label="Clear search" onPress={clearText} /> : null}
+        />
+        <SearchFilters input={input} canUseMapArea={Boolean(position && mapCenter)} onChange={changeInput} />
+      </Column>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
+        contentContainerStyle={styles.content}
+      >
+        {(search.data?.isFromDevice ?? !isOnline) && (
+          <Notice
+            icon="cloud-offline-outline"
+            tone="warning"
+            message="Offline – showing downloaded results only"
+          />
+        )}
+        {request ? (
+          <QueryContent query={search}>
+            {(outcome) => (
+              <SearchResults
+                outcome={outcome}
+                sections={sections}
+                isWaitingForServer={search.isWaitingForServer}
+                position={position}
+                mapCenter={areaCenter}
+                onSelect={selectResult}
+                onSuggestion={(suggestion) => changeInput({ text: suggestion })}
+              />
+            )}
+          </QueryContent>
+        ) : (
+          <SearchSuggestions
+            shortcuts={shortcuts}
+            waypoints={waypoints ?? []}
+            position={position}
+            onSelect={selectResult}
+          />
+        )}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  content: { flexGrow: 1, gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.sm },
+});
