@@ -1,7 +1,33 @@
+import { COLLECTIONS } from '@saltbush/core/api/sync';
+import { startOnlineTask } from '../api/online-task';
 import type { Runtime } from '../runtime/runtime';
 import type { Unsubscribe } from '../services/device-status';
+import { getSyncEngine } from './engine';
+import { UNDO_WINDOW_MS } from './outbox';
+import { purgeDeletedRows } from './purge';
 
-// SKELETON
-export function startSyncScheduler(_runtime: Runtime): Unsubscribe {
-  return () => undefined;
+const EDIT_DELAY_MS = 1_000;
+/** Batches a recording's points, and outlasts the undo window of a deletion. */
+const BATCH_DELAY_MS = UNDO_WINDOW_MS + 5_000;
+const POLL_INTERVAL_MS = 60_000;
+
+export function startSyncScheduler(runtime: Runtime): Unsubscribe {
+  const { runSync } = getSyncEngine(runtime);
+  void purgeDeletedRows(runtime).catch(runtime.feedback.showError);
+  const stopFunctions = [
+    startOnlineTask(runtime, {
+      requiresSession: true,
+      run: runSync,
+      tableNames: [...COLLECTIONS, 'photos'],
+      changeDelayMs: EDIT_DELAY_MS,
+    }),
+    startOnlineTask(runtime, {
+      requiresSession: true,
+      run: () => runSync({ skipsPhotos: true }),
+      tableNames: [...COLLECTIONS, 'recordingSegments'],
+      changeDelayMs: BATCH_DELAY_MS,
+      intervalMs: POLL_INTERVAL_MS,
+    }),
+  ];
+  return () => stopFunctions.forEach((stopTask) => stopTask());
 }

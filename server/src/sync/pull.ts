@@ -5,6 +5,7 @@ import {
   type StoredRecords,
   SYNC_PAGE,
 } from '@saltbush/core/api/sync';
+import { takePage } from '@saltbush/core/sync/page';
 import { encodePoints } from '@saltbush/core/sync/point-codec';
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
@@ -37,10 +38,7 @@ async function findPageEnd(
   const { rows } = await sql<{ revision: number; sizeBytes: number }>`
     ${sql.join(queries, sql` UNION ALL `)} ${order}
   `.execute(snapshot);
-  let totalBytes = 0;
-  const page = rows
-    .slice(0, SYNC_PAGE.recordCount)
-    .filter(({ sizeBytes }, index) => (totalBytes += sizeBytes) <= SYNC_PAGE.recordBytes || index === 0);
+  const page = takePage(rows);
   return { lastRevision: page.at(-1)?.revision ?? afterRevision, hasMore: page.length < rows.length };
 }
 

@@ -1,0 +1,98 @@
+import type { PointResult, PushResponse, Rejection, WriteResult } from '@saltbush/core/api/sync';
+import type { SqlExecutor } from '../database/database';
+import { type SyncPass, writeCursor } from './pass';
+import { recoverUnsyncedContent } from './recover-content';
+import { ROW_MAPPINGS } from './row-mapping';
+import { storeServerRecords } from './store-records';
+
+/** One write or point batch on its way to the server. */
+export interface OutgoingItem {
+  collection: Rejection['collection'];
+  recordId: string;
+  tripId: string | null;
+  /** The row's `editCount` when `payloadJson` was made; 0 for a point batch. */
+  editCount: number;
+  payloadJson: string;
+}
+
+async function dequeueItem(transaction: SqlExecutor, { collection, recordId }: OutgoingItem): Promise<void> {
+  for (const tableName of ['syncOutbox', 'syncRejections']) {
+    await transaction.runStatement(`DELETE FROM ${tableName} WHERE collection = ? AND recordId = ?`, [
+      collection,
+      recordId,
+    ]);
+  }
+}
+
+export async function applyRejection(
+  { ownerId }: SyncPass,
+  transaction: SqlExecutor,
+  item: OutgoingItem,
+  message: string,
+): Promise<void> {
+  await dequeueItem(transaction, item);
+  await transaction.runStatement(
+    'INSERT INTO syncRejections (collection, recordId, ownerId, tripId, editCount, message) VALUES (?, ?, ?, ?, ?, ?)',
+    [item.collection, item.recordId, ownerId, item.tripId, item.editCount, message],
+  );
+}
+
+/** A row edited during the push stays dirty, now based on the version that was pushed. */
+async function applyWriteResult(
+  transaction: SqlExecutor,
+  { recordId, editCount }: OutgoingItem,
+  { collection, writeRevision }: WriteResult,
+): Promise<void> {
+  await transaction.runStatement(
+    `UPDATE ${collection} SET revision = ?, syncState = IIF(editCount = ?, 'synced', 'dirty')
+     WHERE ${ROW_MAPPINGS[collection].idColumn} = ?`,
+    [writeRevision, editCount, recordId],
+  );
+  if (collection === 'profiles') {
+    await transaction.runStatement(
+      `DELETE FROM formerHomes WHERE ownerId IN (SELECT ownerId FROM profiles WHERE syncState = 'synced')`,
+    );
+  }
+}
+
+async function applyPointResult(
+  pass: SyncPass,
+  transaction: SqlExecutor,
+  result: PointResult,
+): Promise<void> {
+  await transaction.runStatement(
+    `INSERT OR REPLACE INTO serverSegments (id, ownerId, tripId, createdAt, pointCount)
+     SELECT id, ownerId, tripId, createdAt, ? FROM recordingSegments WHERE id = ?`,
+    [result.pointCount, result.id],
+  );
+  pass.needsAnotherRound ||= result.status === 'gap';
+}
+
+/** `response.results` is in the order of `items`. */
+export async function applyPushResponse(
+  pass: SyncPass,
+  transaction: SqlExecutor,
+  items: readonly OutgoingItem[],
+  { results, records, cursor }: PushResponse,
+): Promise<void> {
+  // A conflict copy must exist before content moves into it.
+  await storeServerRecords(pass, transaction, { trips: records.trips.filter((trip) => !trip.deleted) });
+  for (const [index, item] of items.entries()) {
+    const result = results[index];
+    if (!result) throw new Error(`The push response has no result at index ${index}`);
+    if (result.status === 'rejected') {
+      await applyRejection(pass, transaction, item, result.message);
+      continue;
+    }
+    await dequeueItem(transaction, item);
+    if (result.collection === 'trackPoints') await applyPointResult(pass, transaction, result);
+    else await applyWriteResult(transaction, item, result);
+    const isTripDeleted = records.trips.some((trip) => trip.id === result.id && trip.deleted);
+    if (result.collection === 'trips' && result.conflictCopyId && isTripDeleted) {
+      const timestamp = new Date(pass.getTimeMs()).toISOString();
+      await recoverUnsyncedContent(transaction, result.id, result.conflictCopyId, timestamp);
+    }
+  }
+  await storeServerRecords(pass, transaction, records);
+  if (cursor) await writeCursor(transaction, pass.ownerId, cursor);
+}

@@ -1,0 +1,73 @@
+import pLimit from 'p-limit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { uploadQueuedPhotos } from '../photos/upload-queue';
+import { defineSingleton, getTimestamp, type Runtime } from '../runtime/runtime';
+import { AccountChangedError, createSyncPass, type SyncPass } from './pass';
+import { pullPoints, pullRecords } from './pull';
+import { pushChanges } from './push';
+
+/** Recovering a trip that was deleted elsewhere takes up to three rounds. */
+const MAX_ROUND_COUNT = 3;
+
+export interface SyncActivity {
+  activePassCount: number;
+  /** Why the latest pass failed; null after a success. */
+  error: unknown;
+}
+
+interface SyncOptions {
+  /** Also sends rejected records again, and deletions within their undo window. */
+  isManual?: boolean;
+  skipsPhotos?: boolean;
+}
+
+interface SyncEngine {
+  store: StoreApi<SyncActivity>;
+  /** Pushes, pulls and then uploads photos. It does nothing while signed out, and rejects when it should be retried. */
+  runSync: (options?: SyncOptions) => Promise<void>;
+}
+
+async function syncRecords(runtime: Runtime, pass: SyncPass): Promise<void> {
+  const { ownerId } = pass;
+  if (pass.isManual)
+    await runtime.database.runStatement('DELETE FROM syncRejections WHERE ownerId = ?', [ownerId]);
+  for (let round = 0; round === 0 || (pass.needsAnotherRound && round < MAX_ROUND_COUNT); round++) {
+    pass.needsAnotherRound = false;
+    await pushChanges(pass);
+    // A pull would add content to the deleted trip, which its deletion would then report as seen.
+    if (pass.hasPostponedDeletion) return;
+    await pullRecords(pass);
+  }
+  await pullPoints(pass);
+  await runtime.database.runStatement('UPDATE syncCursors SET syncedAt = ? WHERE ownerId = ?', [
+    getTimestamp(runtime),
+    ownerId,
+  ]);
+}
+
+export const getSyncEngine = defineSingleton((runtime): SyncEngine => {
+  const store = createStore<SyncActivity>(() => ({ activePassCount: 0, error: null }));
+  // Photos upload outside this mutex, so that a long upload delays no edit or position.
+  const runExclusively = pLimit(1);
+
+  async function runSync({ isManual = false, skipsPhotos = false }: SyncOptions = {}): Promise<void> {
+    const pass = createSyncPass(runtime, isManual);
+    if (!pass) return;
+    store.setState(({ activePassCount }) => ({ activePassCount: activePassCount + 1 }));
+    try {
+      await runExclusively(syncRecords, runtime, pass);
+      if (!skipsPhotos) await uploadQueuedPhotos(runtime);
+      const [serverError] = pass.serverErrors.values();
+      if (serverError) throw serverError;
+      store.setState({ error: null });
+    } catch (error) {
+      if (error instanceof AccountChangedError) return;
+      store.setState({ error });
+      throw error;
+    } finally {
+      store.setState(({ activePassCount }) => ({ activePassCount: activePassCount - 1 }));
+    }
+  }
+
+  return { store, runSync };
+});

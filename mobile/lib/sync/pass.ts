@@ -1,0 +1,70 @@
+import type { ApiClient } from '../api/client';
+import type { Database, SqlExecutor } from '../database/database';
+import { ACTIVE_OWNER_SQL } from '../database/ownership';
+import type { Runtime } from '../runtime/runtime';
+
+/** The account that a pass began with is no longer the signed-in one. */
+export class AccountChangedError extends Error {}
+
+/** One run of sync for one account. It sends nothing as, and writes nothing into, any other account. */
+export interface SyncPass {
+  ownerId: string;
+  database: Pick<Database, 'selectRow' | 'selectRows'>;
+  getTimeMs: () => number;
+  requestJson: ApiClient['requestJson'];
+  runTransaction: Database['runTransaction'];
+  /** The traveller asked for this pass, so it does not wait for the undo window. */
+  isManual: boolean;
+  /** A deletion is waiting for its undo window to end. */
+  hasPostponedDeletion: boolean;
+  /** Applying a response queued more to push. */
+  needsAnotherRound: boolean;
+  /** By record id, the 500 responses to single records, which stay queued while the rest carry on. */
+  serverErrors: Map<string, Error>;
+}
+
+/** Returns null while signed out. */
+export function createSyncPass(
+  { api, database, session, services }: Runtime,
+  isManual: boolean,
+): SyncPass | null {
+  const ownerId = session.store.getState().user?.id;
+  if (!ownerId) return null;
+  const assertOwner = (currentId: string | undefined): void => {
+    if (currentId !== ownerId) throw new AccountChangedError(`Account ${ownerId} is no longer active`);
+  };
+  return {
+    ownerId,
+    database,
+    getTimeMs: services.getTimeMs,
+    // The client reads the token synchronously, so the check and the request see the same session.
+    async requestJson(path, schema, options) {
+      assertOwner(session.store.getState().user?.id);
+      return api.requestJson(path, schema, options);
+    },
+    runTransaction: (action) =>
+      database.runTransaction(async (transaction) => {
+        assertOwner((await transaction.selectRow<{ id: string }>(`SELECT ${ACTIVE_OWNER_SQL} AS id`))?.id);
+        return action(transaction);
+      }),
+    isManual,
+    hasPostponedDeletion: false,
+    needsAnotherRound: false,
+    serverErrors: new Map(),
+  };
+}
+
+export async function readCursor({ database, ownerId }: SyncPass): Promise<string> {
+  const row = await database.selectRow<{ cursor: string }>(
+    'SELECT cursor FROM syncCursors WHERE ownerId = ?',
+    [ownerId],
+  );
+  return row?.cursor ?? '';
+}
+
+export async function writeCursor(transaction: SqlExecutor, ownerId: string, cursor: string): Promise<void> {
+  await transaction.runStatement(
+    'INSERT INTO syncCursors (ownerId, cursor) VALUES (?, ?) ON CONFLICT (ownerId) DO UPDATE SET cursor = excluded.cursor',
+    [ownerId, cursor],
+  );
+}

@@ -1,0 +1,45 @@
+import { COLLECTIONS } from '@saltbush/core/api/sync';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+import { useLocalQuery } from '../database/use-local-query';
+import { useRuntime } from '../runtime/context';
+import { getSyncEngine, type SyncActivity } from './engine';
+import {
+  type AccountSyncStatus,
+  dismissConflict,
+  readAccountSyncStatus,
+  readTripSyncStatus,
+  type TripSyncStatus,
+} from './status';
+
+const STATUS_TABLES = [...COLLECTIONS, 'photos', 'recordingSegments', 'serverSegments', 'syncRejections'];
+
+export function useSyncActivity(): SyncActivity {
+  return useStore(getSyncEngine(useRuntime()).store);
+}
+
+export function useTripSyncStatus(tripId: string): TripSyncStatus | null | undefined {
+  return useLocalQuery({
+    queryKey: ['tripSyncStatus', tripId],
+    tableNames: STATUS_TABLES,
+    read: (database) => readTripSyncStatus(database, tripId),
+  }).data;
+}
+
+export function useAccountSyncStatus(): AccountSyncStatus | undefined {
+  return useLocalQuery({
+    queryKey: ['accountSyncStatus'],
+    tableNames: [...STATUS_TABLES, 'syncCursors'],
+    read: readAccountSyncStatus,
+  }).data;
+}
+
+export function useSyncNow(): UseMutationResult<void, Error, void> {
+  const { runSync } = getSyncEngine(useRuntime());
+  return useMutation({ mutationFn: () => runSync({ isManual: true }) });
+}
+
+export function useDismissConflict(tripId: string): UseMutationResult<void, Error, void> {
+  const { database } = useRuntime();
+  return useMutation({ mutationFn: () => dismissConflict(database, tripId) });
+}
