@@ -3,6 +3,7 @@ import type { LatLon, Position } from '../api/common';
 import { type Route, type RoutePlan, type RouteStop, STOP_LABEL_LENGTH } from '../api/routing';
 import { formatDecimalCoordinates } from '../format/units';
 import { measureBearingDeg, measureDistanceM } from '../geo/distance';
+import { truncateText } from '../trips/names';
 
 /** Two stops closer than this are the same place. */
 const SAME_PLACE_M = 50;
@@ -36,13 +37,11 @@ export function createStop(
   label?: string | null,
   refId?: string,
 ): RouteStop {
-  // Truncation must not leave half of a surrogate pair.
-  const shortLabel = label?.slice(0, STOP_LABEL_LENGTH).replace(/[\uD800-\uDBFF]$/, '');
   return {
     kind,
     lat: point.lat,
     lon: point.lon,
-    label: shortLabel || DEFAULT_LABELS[kind] || formatDecimalCoordinates(point),
+    label: truncateText(label || DEFAULT_LABELS[kind] || formatDecimalCoordinates(point), STOP_LABEL_LENGTH),
     ...(refId && { refId }),
   };
 }

@@ -1,4 +1,5 @@
 import type { RouteSegment } from '../api/routing';
+import { getTrackTitle } from '../tracks/track-labels';
 
 /** Consecutive segments that share a key. */
 export interface SegmentGroup<Key> {
@@ -35,4 +36,12 @@ export function groupSegments<Key>(
     routeDistanceM += distanceM;
   }
   return groups;
+}
+
+export function getRoadName({
+  name,
+  surface,
+  isFerry,
+}: Pick<RouteSegment, 'name' | 'surface' | 'isFerry'>): string {
+  return isFerry ? (name ?? 'Car ferry') : getTrackTitle({ name, surface });
 }

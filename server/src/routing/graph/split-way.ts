@@ -1,0 +1,40 @@
+import type { Position } from '@saltbush/core/api/common';
+import { interpolatePosition, measureLengthM } from '@saltbush/core/geo/line-steps';
+
+/** How far short of a blocking barrier a road ends, at most a third of the way to its next vertex. */
+const BARRIER_CLEARANCE_M = 3;
+
+export interface Vertex {
+  /** Null for the end of a road at a blocking barrier, which no other road shares. */
+  osmNodeId: number | null;
+  position: Position;
+}
+
+function createRoadEnd(barrier: Vertex, neighbour: Vertex): Vertex {
+  const fraction = Math.min(
+    1 / 3,
+    BARRIER_CLEARANCE_M / measureLengthM([barrier.position, neighbour.position]),
+  );
+  return { osmNodeId: null, position: interpolatePosition(barrier.position, neighbour.position, fraction) };
+}
+
+/**
+ * Cuts the blocking barriers out of a way. Tagging them `access=no` is not enough: a stop that snaps to
+ * the barrier's node can be entered from one side and left from the other.
+ */
+export function splitAtBarriers(
+  vertices: readonly Vertex[],
+  isBlocking: (vertex: Vertex) => boolean,
+): Vertex[][] {
+  const sections: Vertex[][] = [[]];
+  for (const [index, vertex] of vertices.entries()) {
+    if (!isBlocking(vertex)) {
+      sections.at(-1)?.push(vertex);
+      continue;
+    }
+    const [previous, next] = [vertices[index - 1], vertices[index + 1]];
+    if (previous) sections.at(-1)?.push(createRoadEnd(vertex, previous));
+    if (next) sections.push([createRoadEnd(vertex, next)]);
+  }
+  return sections.filter((section) => section.length >= 2);
+}

@@ -1,0 +1,117 @@
+import { METRES_PER_DEGREE, RADIANS_PER_DEGREE, toLatLon } from '@saltbush/core/geo/distance';
+
+const SEALED = { highway: 'primary', surface: 'asphalt' };
+const GRAVEL = { highway: 'secondary', surface: 'gravel' };
+const TRACK = { highway: 'track', surface: 'sand', access: 'yes' };
+const LOCKED_GATE = { barrier: 'gate', locked: 'yes' };
+const SUMMER_CLOSURE = { 'motor_vehicle:conditional': 'no @ (Dec 01-Mar 15)' };
+
+export const FIXTURE_FEATURES = [];
+let networkCount = 0;
+
+/**
+ * Adds a road network more than 200 km from every other. An element is `[points, tags, id?]`, where
+ * `points` is "x,y x,y …" in kilometres. Returns a function that converts such points to stops.
+ */
+function defineNetwork(...elements) {
+  const [originLon, originLat] = [114 + (networkCount % 5) * 8, -14 - Math.floor(networkCount / 5) * 5];
+  networkCount++;
+  const degreesPerKm = 1000 / METRES_PER_DEGREE;
+  const parsePoints = (points) =>
+    points.split(' ').map((point) => {
+      const [x, y] = point.split(',').map(Number);
+      return [
+        originLon + (x * degreesPerKm) / Math.cos(originLat * RADIANS_PER_DEGREE),
+        originLat + y * degreesPerKm,
+      ];
+    });
+  for (const [points, tags, id] of elements) {
+    const line = parsePoints(points);
+    FIXTURE_FEATURES.push(line.length === 1 ? { id, tags, point: line[0] } : { id, tags, line });
+  }
+  return (points) => parsePoints(points).map(toLatLon);
+}
+
+/** A 20 km "Direct" road, between 2 km approaches, beside a "Detour" that is longer by twice `detourOffsetKm`. */
+function defineAlternatives(directTags, detourTags, detourOffsetKm, ...elements) {
+  return defineNetwork(
+    ['-2,0 0,0', { ...SEALED, name: 'West' }],
+    ['0,0 10,0 20,0', { ...directTags, name: 'Direct' }],
+    [`0,0 0,${detourOffsetKm} 20,${detourOffsetKm} 20,0`, { ...detourTags, name: 'Detour' }],
+    ['20,0 22,0', { ...SEALED, name: 'East' }],
+    ...elements,
+  );
+}
+
+export const NETWORKS = {
+  trackDetour: defineAlternatives(SEALED, TRACK, 3),
+  longTrackDetour: defineAlternatives(SEALED, TRACK, 9),
+  trackShortcut: defineAlternatives(TRACK, SEALED, 90),
+  gravelShortcut: defineAlternatives(GRAVEL, SEALED, 3),
+  distantBitumen: defineAlternatives(GRAVEL, SEALED, 20),
+  permitShortcut: defineAlternatives({ ...SEALED, access: 'private' }, { ...SEALED, access: 'permit' }, 3, [
+    '0,0 0,-20 20,-20 20,0',
+    { ...SEALED, name: 'Public' },
+  ]),
+  customerShortcut: defineAlternatives({ ...SEALED, access: 'destination' }, SEALED, 20),
+  midwayGate: defineAlternatives(SEALED, SEALED, 5, ['10,0', LOCKED_GATE], ['0,5', { barrier: 'gate' }]),
+  oneWay: defineAlternatives({ ...SEALED, oneway: 'yes' }, SEALED, 5, [
+    '22,0 24,0',
+    { ...SEALED, oneway: 'yes' },
+  ]),
+  seasonalRoad: defineAlternatives({ ...SEALED, ...SUMMER_CLOSURE }, SEALED, 5),
+  seasonalGate: defineAlternatives(SEALED, SEALED, 5, ['10,0', { barrier: 'gate', ...SUMMER_CLOSURE }]),
+  gateAtWayEnd: defineNetwork(
+    ['0,0 10,0', { ...SEALED, name: 'Before' }],
+    ['10,0', { barrier: 'gate', access: 'private' }],
+    ['10,0 20,0', { ...SEALED, name: 'After' }],
+    ['0,0 0,5 20,5 20,0', { ...SEALED, name: 'Detour' }],
+    ['20,0 25,0', { ...GRAVEL, name: 'Approach' }],
+    ['25,0', LOCKED_GATE],
+    ['25,0 33,0', { highway: 'track', name: 'Fire Trail' }],
+    ['0,0 -1,0 -3,0', { highway: 'track', name: 'Driveway' }],
+    ['-1,0', { barrier: 'bollard' }],
+  ),
+  turnRestriction: defineNetwork(
+    ['-5,0 -4,0 0,0 5,0', { ...SEALED, name: 'From' }, 1],
+    ['-4,0', LOCKED_GATE],
+    ['5,0', {}, 2],
+    ['5,0 5,-5 5,-8', { ...SEALED, name: 'To' }, 3],
+    ['5,0 8,0 8,-5 5,-5', { ...SEALED, name: 'Loop' }],
+  ),
+  desert: defineNetwork(
+    ['0,0 40,0 86,0', { highway: 'primary', surface: 'gravel', name: 'Gravel Road', flood_prone: 'yes' }],
+    [
+      '0,0 0,-50 450,-50',
+      { highway: 'track', surface: 'sand', name: 'Dune Line', 'access:conditional': 'no @ wet' },
+    ],
+    ['40,0', { ford: 'yes' }],
+    ['10,0.2', { amenity: 'fuel', name: 'Roadhouse' }],
+    ['60,1', { tourism: 'camp_site', name: 'Creek Camp', drinking_water: 'yes' }],
+    ['70,0.1', { amenity: 'fuel', name: 'Mine Depot', access: 'private' }],
+    ['80,20', { amenity: 'fuel', name: 'Distant Fuel' }],
+  ),
+  ferry: defineNetwork(
+    ['0,0 5,0', { ...SEALED, name: 'Mainland' }],
+    ['5,0 20,0', { route: 'ferry', motorcar: 'yes', duration: '00:45', name: 'Strait Ferry' }],
+    ['20,0 25,0', { ...SEALED, name: 'Island' }],
+  ),
+  reports: defineNetwork(
+    ['-2,0 0,0', { ...SEALED, name: 'West' }],
+    ['0,0 8,0', { ...GRAVEL, name: 'Gorge Road' }],
+    ['8,0 10,0 20,0', { ...GRAVEL, name: 'Gorge Road' }],
+    ['10,0 10,-3', { ...GRAVEL, name: 'Camp Road' }],
+    ['0,0 0,5 20,5 20,0', { ...GRAVEL, name: 'Ridge Road' }],
+    ['0,0 0,-10 20,-10 20,0', { ...GRAVEL, name: 'Plains Road' }],
+    ['20,0 22,0', { ...SEALED, name: 'East' }],
+  ),
+};
+
+FIXTURE_FEATURES.push({
+  tags: { type: 'restriction', restriction: 'no_right_turn' },
+  members: [
+    { type: 'way', ref: 1, role: 'from' },
+    { type: 'node', ref: 2, role: 'via' },
+    { type: 'way', ref: 3, role: 'to' },
+  ],
+});
