@@ -24,8 +24,18 @@ export function findContainingZone(zones: readonly PrivacyZone[], point: LatLon)
   return zones.find((zone) => measureDistanceM(zone, point) <= ZONE_RADIUS_M);
 }
 
-export function selectZonesInBbox(zones: readonly PrivacyZone[], bbox: Bbox): PrivacyZone[] {
-  return zones.filter((zone) => intersectsBbox(bbox, createBboxAround(zone, ZONE_RADIUS_M)));
+/** An item without a position is kept. */
+export function omitHiddenItems<Item extends { lat: number | null; lon: number | null }>(
+  items: readonly Item[],
+  zones: readonly PrivacyZone[],
+): Item[] {
+  return items.filter(
+    ({ lat, lon }) => lat === null || lon === null || !findContainingZone(zones, { lat, lon }),
+  );
+}
+
+export function intersectsZones(bbox: Bbox, zones: readonly PrivacyZone[]): boolean {
+  return zones.some((zone) => intersectsBbox(bbox, createBboxAround(zone, ZONE_RADIUS_M)));
 }
 
 /** Measures on a plane tangent at the zone's centre. */

@@ -67,6 +67,7 @@ export async function resolvePlanWrite(
     throw new RecordRejection('invalid_record', 'id: Expected the value of tripId');
   }
   const trip = await requireOwnedTrip(context.store, incoming.tripId);
+  for (const stop of incoming.stops) if (stop.kind === 'home') await context.store.ensureHomeZone(stop);
   const { merged, loser } = stored
     ? mergeRecords('routePlans', base, stored, incoming)
     : { merged: incoming, loser: null };

@@ -34,9 +34,7 @@ async function syncRecords(runtime: Runtime, pass: SyncPass): Promise<void> {
   for (let round = 0; round === 0 || (pass.needsAnotherRound && round < MAX_ROUND_COUNT); round++) {
     pass.needsAnotherRound = false;
     await pushChanges(pass);
-    // A pull would add content to the deleted trip, which its deletion would then report as seen.
-    if (pass.hasPostponedDeletion) return;
-    await pullRecords(pass);
+    if ((await pullRecords(pass)) === 'postponed') return;
   }
   await pullPoints(pass);
   await runtime.database.runStatement('UPDATE syncCursors SET syncedAt = ? WHERE ownerId = ?', [

@@ -105,10 +105,7 @@ export function enqueuePendingRows(
       const row = await readNextPendingRow(transaction, pass.ownerId, collection, rowNumber);
       if (!row) return null;
       rowNumber = row.rowNumber;
-      if (isWithinUndoWindow(pass, row)) {
-        pass.hasPostponedDeletion = true;
-        continue;
-      }
+      if (isWithinUndoWindow(pass, row)) continue;
       const { recordId, tripId, editCount, payloadJson } = await createItem(transaction, collection, row);
       await transaction.runStatement(
         'INSERT INTO syncOutbox (collection, recordId, ownerId, tripId, editCount, payloadJson) VALUES (?, ?, ?, ?, ?, ?)',

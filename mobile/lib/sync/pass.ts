@@ -15,8 +15,6 @@ export interface SyncPass {
   runTransaction: Database['runTransaction'];
   /** The traveller asked for this pass, so it does not wait for the undo window. */
   isManual: boolean;
-  /** A deletion is waiting for its undo window to end. */
-  hasPostponedDeletion: boolean;
   /** Applying a response queued more to push. */
   needsAnotherRound: boolean;
   /** By record id, the 500 responses to single records, which stay queued while the rest carry on. */
@@ -48,7 +46,6 @@ export function createSyncPass(
         return action(transaction);
       }),
     isManual,
-    hasPostponedDeletion: false,
     needsAnotherRound: false,
     serverErrors: new Map(),
   };

@@ -16,20 +16,38 @@ import { omitPurgedContent, storeServerRecords } from './store-records';
 /** A page can be one plan of several megabytes. */
 const PULL_TIMEOUT_MS = 180_000;
 
+/** A pull must not add content to such a trip, because its deletion would then report that content as seen. */
+async function hasUnsentDeletion(
+  executor: Pick<SqlExecutor, 'selectRow'>,
+  ownerId: string,
+): Promise<boolean> {
+  const row = await executor.selectRow(
+    `SELECT 1 FROM trips WHERE ownerId = ? AND deleted AND syncState = 'dirty' AND (id, editCount) NOT IN (
+       SELECT recordId, editCount FROM syncOutbox WHERE collection = 'trips'
+       UNION ALL SELECT recordId, editCount FROM syncRejections WHERE collection = 'trips')`,
+    [ownerId],
+  );
+  return row !== null;
+}
+
 /** Each page commits with its cursor, so an interrupted pull resumes where it stopped. */
-export async function pullRecords(pass: SyncPass): Promise<void> {
-  for (let hasMore = true; hasMore;) {
+export async function pullRecords(pass: SyncPass): Promise<'complete' | 'postponed'> {
+  const { database, ownerId } = pass;
+  while (!(await hasUnsentDeletion(database, ownerId))) {
     const page = await pass.requestJson('/sync/pull', pullResponseSchema, {
       query: { since: await readCursor(pass) },
       timeoutMs: PULL_TIMEOUT_MS,
     });
-    await pass.runTransaction(async (transaction) => {
+    const isComplete = await pass.runTransaction(async (transaction) => {
+      if (await hasUnsentDeletion(transaction, ownerId)) return false;
       await storeServerRecords(pass, transaction, page);
       await applyPulledPhotos(transaction, await omitPurgedContent(transaction, page.photos));
-      await writeCursor(transaction, pass.ownerId, page.cursor);
+      await writeCursor(transaction, ownerId, page.cursor);
+      return !page.hasMore;
     });
-    hasMore = page.hasMore;
+    if (isComplete) return 'complete';
   }
+  return 'postponed';
 }
 
 async function storePoints(
@@ -37,7 +55,8 @@ async function storePoints(
   { segmentId, firstSeq, points }: PointRange,
 ): Promise<void> {
   const segment = await transaction.selectRow<SegmentIdentity>(
-    `SELECT id, tripId, createdAt FROM serverSegments WHERE id = ? AND ${DEVICE_POINT_COUNT_SQL} = ?`,
+    `SELECT id, tripId, createdAt FROM serverSegments
+     WHERE id = ? AND ${DEVICE_POINT_COUNT_SQL} = ? AND ${HAS_LIVE_TRIP_SQL}`,
     [segmentId, firstSeq],
   );
   if (!segment) return;

@@ -16,12 +16,13 @@ function listOwnerZones(
     .execute();
 }
 
+/** A start's zone is kept while `hidesStart` is off, so that switching it on again yields the same centre. */
 export async function listTripZones(
   database: Database,
-  ownerId: string,
-  tripId: string,
+  trip: { id: string; ownerId: string; hidesStart: boolean },
 ): Promise<PrivacyZone[]> {
-  return (await listOwnerZones(database, ownerId)).filter((zone) => [null, tripId].includes(zone.tripId));
+  const zones = await listOwnerZones(database, trip.ownerId);
+  return zones.filter(({ tripId }) => tripId === null || (trip.hidesStart && tripId === trip.id));
 }
 
 /**

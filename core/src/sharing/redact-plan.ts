@@ -1,0 +1,132 @@
+import type { LatLon, Position } from '../api/common';
+import type { RouteLeg, RouteSegment, RouteStop } from '../api/routing';
+import { measureBearingDeg, offsetPoint, toLatLon } from '../geo/distance';
+import { createStop, type Plan } from '../routing/plan';
+import { sumDistanceM } from '../routing/segments';
+import { clipRoute } from './clip-route';
+import { findContainingZone, findVisibleRanges, type PrivacyZone, ZONE_RADIUS_M } from './privacy-zones';
+import { redactElevationProfile, redactServices, redactWarnings } from './redact-route-details';
+
+const HIDDEN_STOP_LABEL = 'Private location';
+const EDGE_STEP_M = 100;
+
+interface VisibleLeg {
+  from: RouteStop;
+  to: RouteStop;
+  /** Absent for an unrouted leg. */
+  original: RouteLeg | undefined;
+  segments: RouteSegment[];
+}
+
+/** Replaces a hidden stop with a point that derives only from public data: the visible road, or the zone's centre. */
+function redactStop(
+  stop: RouteStop,
+  roadPosition: Position | undefined,
+  neighbour: LatLon,
+  zones: readonly PrivacyZone[],
+): RouteStop {
+  const zone = findContainingZone(zones, stop);
+  if (!zone) return stop;
+  const bearingDeg = measureBearingDeg(zone, findContainingZone(zones, neighbour) ?? neighbour);
+  let point = roadPosition ? toLatLon(roadPosition) : zone;
+  for (
+    let distanceM = ZONE_RADIUS_M + EDGE_STEP_M;
+    findContainingZone(zones, point);
+    distanceM += EDGE_STEP_M
+  ) {
+    point = offsetPoint(zone, distanceM, bearingDeg);
+  }
+  return createStop('point', point, HIDDEN_STOP_LABEL);
+}
+
+function sumSegments(segments: RouteSegment[]): Pick<RouteLeg, 'distanceM' | 'durationS' | 'unsealedM'> {
+  return {
+    distanceM: sumDistanceM(segments),
+    durationS: segments.reduce((sum, segment) => sum + segment.durationS, 0),
+    unsealedM: sumDistanceM(segments.filter((segment) => segment.surface !== 'sealed')),
+  };
+}
+
+/** Omits each leg that has two hidden stops and no visible road, and renumbers the rest. */
+function listVisibleLegs(
+  { stops, route }: Plan,
+  segments: RouteSegment[],
+  zones: readonly PrivacyZone[],
+): VisibleLeg[] {
+  return stops
+    .flatMap((from, legIndex) => {
+      const to = stops[legIndex + 1];
+      const legSegments = segments.filter((segment) => segment.legIndex === legIndex);
+      const isHidden =
+        legSegments.length === 0 && [from, to].every((stop) => stop && findContainingZone(zones, stop));
+      return to && !isHidden ? { from, to, original: route?.legs[legIndex], segments: legSegments } : [];
+    })
+    .map((leg, legIndex) => ({
+      ...leg,
+      segments: leg.segments.map((segment) => ({ ...segment, legIndex })),
+    }));
+}
+
+function createRouteLegs(legs: VisibleLeg[], zones: readonly PrivacyZone[]): RouteLeg[] {
+  let endIndex = 0;
+  return legs.flatMap(({ from, to, original, segments }) => {
+    if (!original) return [];
+    const startIndex = segments[0]?.startIndex ?? endIndex;
+    endIndex = segments.at(-1)?.endIndex ?? endIndex;
+    return {
+      ...sumSegments(segments),
+      startGapM: findContainingZone(zones, from) ? 0 : original.startGapM,
+      endGapM: findContainingZone(zones, to) ? 0 : original.endGapM,
+      startIndex,
+      endIndex,
+    };
+  });
+}
+
+function touchesZones({ stops, route }: Plan, zones: readonly PrivacyZone[]): boolean {
+  const points = route?.geometry.coordinates.map(toLatLon) ?? [];
+  const [start, end] = findVisibleRanges(points, zones)[0] ?? [0, 0];
+  return end - start < points.length || stops.some((stop) => findContainingZone(zones, stop));
+}
+
+/** Returns a valid plan that holds nothing from inside `zones`, or null when the whole plan lies inside them. */
+export function redactPlan(plan: Plan, zones: readonly PrivacyZone[]): Plan | null {
+  if (!touchesZones(plan, zones)) return plan;
+  const { route } = plan;
+  const { coordinates, parts } = route ? clipRoute(route, zones) : { coordinates: [], parts: [] };
+  const legs = listVisibleLegs(
+    plan,
+    parts.map((part) => part.segment),
+    zones,
+  );
+  const getRoadStart = (leg?: VisibleLeg): Position | undefined =>
+    coordinates[leg?.segments[0]?.startIndex ?? -1];
+  const stops = legs.flatMap((leg, index) => {
+    const roadEnd = coordinates[leg.segments.at(-1)?.endIndex ?? -1] ?? getRoadStart(legs[index + 1]);
+    const to = redactStop(leg.to, roadEnd, leg.from, zones);
+    return index === 0 ? [redactStop(leg.from, getRoadStart(leg), leg.to, zones), to] : [to];
+  });
+  if (stops.length === 0) return null;
+
+  const segments = legs.flatMap((leg) => leg.segments);
+  const allowedClosureIds = plan.allowedClosureIds.filter((id) =>
+    segments.some(({ trackId }) => trackId === id),
+  );
+  if (!route || segments.length === 0) return { ...plan, stops, allowedClosureIds, route: null };
+  const totals = sumSegments(segments);
+  return {
+    ...plan,
+    stops,
+    allowedClosureIds,
+    route: {
+      ...totals,
+      geometry: { type: 'LineString', coordinates },
+      legs: createRouteLegs(legs, zones),
+      segments,
+      warnings: redactWarnings(route, plan.stops, stops, segments),
+      services: redactServices(route, parts, zones),
+      elevationProfile: redactElevationProfile(route, parts),
+      unreportedM: Math.min(route.unreportedM, totals.unsealedM),
+    },
+  };
+}

@@ -1,0 +1,45 @@
+import type { Bbox } from '@saltbush/core/api/common';
+import type { SharedTrip } from '@saltbush/core/api/sharing';
+import { AUSTRALIA_BBOX, computeBbox, mergeBboxes } from '@saltbush/core/geo/bbox';
+import { toPosition } from '@saltbush/core/geo/distance';
+import type { MapOverlay } from '@saltbush/core/map-style/types';
+import { decodePlan, type Plan } from '@saltbush/core/routing/plan';
+import { getPlanBbox } from '@saltbush/core/routing/plan-lines';
+import { decodeTracks } from '@saltbush/core/sharing/shared-trip';
+import { useMemo } from 'react';
+import { createPositionOverlay } from '../map/point-overlays';
+import { createPhotoOverlay } from '../photos/photo-overlay';
+import { createRouteOverlays } from '../routing/route-overlays';
+import { createTrackOverlay } from '../trips/track-overlay';
+import { createWaypointOverlay } from '../waypoints/waypoint-overlay';
+
+interface SharedTripMap {
+  plan: Plan | null;
+  overlays: MapOverlay[];
+  /** The whole country for a trip with nothing to draw. */
+  bbox: Bbox;
+}
+
+export function useSharedTripMap(trip: SharedTrip): SharedTripMap {
+  return useMemo(() => {
+    const { waypoints, photos, lastPosition } = trip;
+    const plan = trip.plan && decodePlan(trip.plan);
+    const lines = decodeTracks(trip);
+    const points = [...waypoints, ...(lastPosition ? [lastPosition] : [])].map(toPosition);
+    // The track is drawn between the route's line and its stops.
+    const routeOverlays = createRouteOverlays(plan);
+    return {
+      plan,
+      bbox:
+        mergeBboxes([plan && getPlanBbox(plan), ...[...lines, points].map(computeBbox)]) ?? AUSTRALIA_BBOX,
+      overlays: [
+        ...routeOverlays.slice(0, 1),
+        createTrackOverlay('shared-track', lines),
+        createPhotoOverlay(photos),
+        ...routeOverlays.slice(1),
+        createWaypointOverlay(waypoints),
+        createPositionOverlay(lastPosition && { ...lastPosition, accuracyM: 0, headingDeg: null }, false),
+      ],
+    };
+  }, [trip]);
+}

@@ -1,0 +1,77 @@
+import type { LatLon } from '@saltbush/core/api/common';
+import type { SharedTrip } from '@saltbush/core/api/sharing';
+import type { Plan } from '@saltbush/core/routing/plan';
+import type { ReactElement } from 'react';
+import { PhotoStrip } from '../../components/photos/PhotoStrip';
+import { RouteSummary } from '../../components/routing/RouteSummary';
+import { LastPositionCard } from '../../components/sharing/LastPositionCard';
+import { SharedWaypointList } from '../../components/sharing/SharedWaypointList';
+import { TripStatisticsTiles } from '../../components/trips/TripStatisticsTiles';
+import { ElevationChart } from '../../components/ui/ElevationChart';
+import { Column } from '../../components/ui/Layout';
+import { Notice } from '../../components/ui/Notice';
+import { Section } from '../../components/ui/Section';
+import { Text } from '../../components/ui/Text';
+
+const NO_TRACK_MESSAGES: Record<SharedTrip['state'], string> = {
+  planned: 'This trip hasn’t started. Its track will appear here once it does.',
+  recording: 'This trip is under way. There is no position to show just now.',
+  paused: 'This trip is paused. There is no position to show just now.',
+  completed: 'This trip has no track to show.',
+};
+
+interface Props {
+  trip: SharedTrip;
+  plan: Plan | null;
+  onShowPoint: (point: LatLon) => void;
+}
+
+export function SharedTripDetails({ trip, plan, onShowPoint }: Props): ReactElement {
+  const { state, lastPosition, statistics, elevationProfile, photos, notes, waypoints } = trip;
+  const hasTrack = statistics.distanceM > 0;
+  return (
+    <Column gap="xl">
+      {(lastPosition || hasTrack) && (
+        <Column gap="sm">
+          {lastPosition && (
+            <LastPositionCard
+              position={lastPosition}
+              isPaused={state === 'paused'}
+              onShow={() => onShowPoint(lastPosition)}
+            />
+          )}
+          {hasTrack && <TripStatisticsTiles statistics={statistics} />}
+        </Column>
+      )}
+      {!lastPosition && !hasTrack && !plan && <Notice message={NO_TRACK_MESSAGES[state]} />}
+      {photos.length > 0 && (
+        <Section title="Photos">
+          <PhotoStrip photos={photos} />
+        </Section>
+      )}
+      {notes.trim() ? (
+        <Section title="Notes">
+          <Text selectable>{notes}</Text>
+        </Section>
+      ) : null}
+      {plan && (
+        <Section title="Planned route">
+          <RouteSummary plan={plan} />
+        </Section>
+      )}
+      {waypoints.length > 0 && (
+        <Section title="Waypoints">
+          <SharedWaypointList waypoints={waypoints} onPress={onShowPoint} />
+        </Section>
+      )}
+      {hasTrack && elevationProfile.length > 1 && (
+        <Section title="Elevation">
+          <ElevationChart samples={elevationProfile} />
+        </Section>
+      )}
+      <Text variant="caption" color="textTertiary" align="center">
+        Read-only. Saltbush is a guide, not an emergency tracker.
+      </Text>
+    </Column>
+  );
+}

@@ -1,0 +1,106 @@
+import type { LatLon } from '@saltbush/core/api/common';
+import type { SharedTrip } from '@saltbush/core/api/sharing';
+import { formatDate } from '@saltbush/core/format/dates';
+import { useRouter } from 'expo-router';
+import { type ReactElement, useRef, useState } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OnlineMap } from '../../components/layers/TravelMap';
+import { SHARED_MAP_CONTROLS_HEIGHT, SharedMapControls } from '../../components/sharing/SharedMapControls';
+import { Button } from '../../components/ui/Button';
+import { Notice } from '../../components/ui/Notice';
+import { Sheet, type SheetHandle } from '../../components/ui/Sheet';
+import { SheetHost } from '../../components/ui/SheetHost';
+import { SkeletonRows } from '../../components/ui/Skeleton';
+import { ErrorPanel } from '../../components/ui/StatePanel';
+import type { CameraTarget } from '../../lib/map/camera';
+import { useOpenTab } from '../../lib/navigation/use-open-tab';
+import { useSharedTrip } from '../../lib/sharing/use-shared-trip';
+import { useSharedTripMap } from '../../lib/sharing/use-shared-trip-map';
+import { NotSharedPanel } from './NotSharedPanel';
+import { SharedTripDetails } from './SharedTripDetails';
+
+const POINT_ZOOM = 12;
+
+/** "Shared by Dana · 3 Jul 2026 – 9 Jul 2026" */
+function formatByline({ ownerName, statistics: { startTimeMs, endTimeMs }, plan }: SharedTrip): string {
+  const dates = new Set(
+    [startTimeMs, endTimeMs].flatMap((timeMs) => (timeMs === null ? [] : formatDate(timeMs))),
+  );
+  const period =
+    [...dates].join(' – ') || (plan?.departureDate && `Leaving ${formatDate(plan.departureDate)}`);
+  return [`Shared by ${ownerName}`, period].filter(Boolean).join(' · ');
+}
+
+interface ViewProps {
+  trip: SharedTrip;
+  isOutdated: boolean;
+  onSaveCopy: () => void;
+}
+
+function SharedTripView({ trip, isOutdated, onSaveCopy }: ViewProps): ReactElement {
+  const openTab = useOpenTab();
+  const sheetRef = useRef<SheetHandle>(null);
+  const { plan, overlays, bbox } = useSharedTripMap(trip);
+  const wholeTrip = { bbox, maxZoom: POINT_ZOOM + 2 };
+  const [cameraTarget, setCameraTarget] = useState<CameraTarget>(wholeTrip);
+
+  function showPoint(center: LatLon): void {
+    setCameraTarget({ center, zoom: POINT_ZOOM });
+    sheetRef.current?.moveTo('half');
+  }
+  return (
+    <SheetHost>
+      <OnlineMap
+        accessibilityLabel={`Map of ${trip.name}`}
+        cameraTarget={cameraTarget}
+        overlays={overlays}
+        insets={{ top: useSafeAreaInsets().top + SHARED_MAP_CONTROLS_HEIGHT }}
+      />
+      <SharedMapControls
+        onOpenApp={() => openTab('/')}
+        onShowTrip={() => setCameraTarget({ ...wholeTrip })}
+      />
+      <Sheet
+        ref={sheetRef}
+        title={trip.name}
+        subtitle={formatByline(trip)}
+        halfFraction={0.5}
+        footer={
+          <Button
+            variant="filled"
+            icon="duplicate-outline"
+            label="Save a copy to my trips"
+            onPress={onSaveCopy}
+          />
+        }
+      >
+        {isOutdated && (
+          <Notice
+            icon="cloud-offline-outline"
+            message="Can’t refresh just now. This is the trip as it last loaded."
+          />
+        )}
+        <SharedTripDetails trip={trip} plan={plan} onShowPoint={showPoint} />
+      </Sheet>
+    </SheetHost>
+  );
+}
+
+/** Opens no device database, so it works beside another tab of the app. */
+export function SharedTripScreen({ token }: { token: string }): ReactElement {
+  const router = useRouter();
+  const { data: trip, error, refetch } = useSharedTrip(token);
+  if (trip) {
+    const saveCopy = (): void => router.push({ pathname: '/save-copy/[token]', params: { token } });
+    return <SharedTripView key={token} trip={trip} isOutdated={error !== null} onSaveCopy={saveCopy} />;
+  }
+  if (trip === null) return <NotSharedPanel />;
+  if (error) return <ErrorPanel error={error} onRetry={() => void refetch()} />;
+  return (
+    <SheetHost>
+      <Sheet title="Shared trip" halfFraction={0.5}>
+        <SkeletonRows />
+      </Sheet>
+    </SheetHost>
+  );
+}

@@ -1,0 +1,67 @@
+import type { LatLon } from '@saltbush/core/api/common';
+import type { RoutePlan } from '@saltbush/core/api/routing';
+import type { SharedTrip } from '@saltbush/core/api/sharing';
+import { intersectsZones, type PrivacyZone, protectsPoint } from '@saltbush/core/sharing/privacy-zones';
+import type { TrackBlock } from '@saltbush/core/sharing/redact-tracks';
+import { createSharedTrip } from '@saltbush/core/sharing/shared-trip';
+import { decodePoints } from '@saltbush/core/sync/point-codec';
+import { type Selectable, sql } from 'kysely';
+import type { Database } from '../database/connection';
+import type { Tables } from '../database/tables';
+import { listApprovedTripPhotos } from '../photos/repository';
+import { ensurePrivacyZone, listTripZones } from '../trips/privacy-zones';
+import { RECORD_REPOSITORIES } from '../trips/records';
+import { lockOwner } from '../trips/revisions';
+
+export type TripRow = Selectable<Tables['trips']>;
+type BlockRow = Selectable<Tables['trackBlocks']>;
+
+function listTrackBlocks(database: Database, tripId: string): Promise<BlockRow[]> {
+  return database
+    .selectFrom('trackBlocks')
+    .innerJoin('recordingSegments', 'recordingSegments.id', 'segmentId')
+    .selectAll('trackBlocks')
+    .where('tripId', '=', tripId)
+    .orderBy('createdAt')
+    .orderBy('segmentId')
+    .orderBy('firstSeq')
+    .execute();
+}
+
+function listStartPoints(plan: RoutePlan | undefined, blocks: BlockRow[]): LatLon[] {
+  return [plan?.stops[0], decodePoints(blocks[0]?.encodedPoints ?? '')[0]].filter(
+    (point) => point !== undefined,
+  );
+}
+
+/** A trip can gain or change its start after it is shared, so missing zones are created when it is read. */
+async function resolveZones(database: Database, trip: TripRow, points: LatLon[]): Promise<PrivacyZone[]> {
+  const { id, ownerId } = trip;
+  const zones = await listTripZones(database, trip);
+  for (const point of points) {
+    if (zones.some((zone) => protectsPoint(zone, point))) continue;
+    const zone = await database.transaction().execute(async (transaction) => {
+      await lockOwner(transaction, ownerId);
+      return ensurePrivacyZone(transaction, ownerId, id, point);
+    });
+    zones.push(zone);
+  }
+  return zones;
+}
+
+export async function readSharedTrip(database: Database, trip: TripRow): Promise<SharedTrip> {
+  const isInTrip = sql<boolean>`trip_id = ${trip.id} AND NOT deleted`;
+  const [profile] = await RECORD_REPOSITORIES.profiles.listRecords(database, sql`id = ${trip.ownerId}`);
+  const [plan] = await RECORD_REPOSITORIES.routePlans.listRecords(database, isInTrip);
+  const waypoints = await RECORD_REPOSITORIES.waypoints.listRecords(database, isInTrip);
+  waypoints.sort((first, second) => first.createdAt.localeCompare(second.createdAt));
+  const photos = await listApprovedTripPhotos(database, trip.id);
+  const blocks = await listTrackBlocks(database, trip.id);
+  // Zones are read last, so they are at least as new as the content that they hide.
+  const zones = await resolveZones(database, trip, trip.hidesStart ? listStartPoints(plan, blocks) : []);
+  const trackBlocks = blocks.map((block): TrackBlock =>
+    intersectsZones(block.bbox, zones) ? block : { ...block, encodedPoints: null },
+  );
+  const displayName = profile?.displayName ?? null;
+  return createSharedTrip({ trip, displayName, plan, waypoints, photos, trackBlocks }, zones);
+}
