@@ -22,3 +22,15 @@ export const OVERLAY_COLORS = {
   ring: '#FFFFFF',
   label: '#111412',
 } as const;
+
+export const CONDITION_COLORS = { open: '#15803D', caution: '#E8960C', closed: '#DC2626' } as const;
+
+/** Colours of sprite images, which are the same on light and dark maps. */
+export const SYMBOL_COLORS = {
+  ink: '#2B2420',
+  peak: '#7A4E26',
+  shield: '#1D6440',
+  shieldText: '#FFE680',
+  restriction: '#B3372F',
+  ford: '#2C7DB0',
+} as const;

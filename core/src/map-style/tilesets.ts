@@ -16,7 +16,8 @@ export const RENDERED_TILESETS = {
 
 export type RenderedTilesetId = keyof typeof RENDERED_TILESETS;
 /** The tilesets of a map data version. */
-export type MapTilesetId = RenderedTilesetId | 'imagery';
+export const MAP_TILESET_IDS = ['base', 'contours', 'hillshade', 'tint', 'imagery'] as const;
+export type MapTilesetId = (typeof MAP_TILESET_IDS)[number];
 export type TilesetId = MapTilesetId | `product-${string}`;
 
 /** The optional terrain layer of a download. They have tiles only inside `MapMetadata.terrainBbox`. */

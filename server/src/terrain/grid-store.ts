@@ -1,10 +1,11 @@
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { LRUCache } from 'lru-cache';
 import type { MapStorage } from '../map-data/versions';
 import { getErrorCode } from '../operator-error';
 import { createOverview, decodeHgt, encodeHgt, type HeightGrid, OVERVIEW_SIZES } from './height-grid';
 
-const MAX_CACHED_GRIDS = 64;
+const CACHE_SIZE_BYTES = 256_000_000;
 
 function getGridPath(map: MapStorage, name: string, overviewSize?: number): string {
   return path.join(map.directory, 'elevation', `${name}-${overviewSize ?? 'full'}.hgt`);
@@ -19,7 +20,13 @@ async function readGridFile(filePath: string): Promise<{ grid: HeightGrid | null
   }
 }
 
-const gridCache = new Map<string, ReturnType<typeof readGridFile>>();
+const gridCache = new LRUCache<string, { grid: HeightGrid | null }>({
+  maxSize: CACHE_SIZE_BYTES,
+  sizeCalculation: ({ grid }) => grid?.heights.byteLength ?? 1000,
+  fetchMethod: readGridFile,
+  // A read that is evicted while in flight must still resolve.
+  ignoreFetchAbort: true,
+});
 
 export async function writeGrid(map: MapStorage, name: string, grid: HeightGrid): Promise<void> {
   await mkdir(path.dirname(getGridPath(map, name)), { recursive: true });
@@ -35,9 +42,5 @@ export async function readGrid(
   samplesPerDegree = Infinity,
 ): Promise<HeightGrid | null> {
   const overviewSize = OVERVIEW_SIZES.find((size) => size * 1.25 >= samplesPerDegree);
-  const filePath = getGridPath(map, name, overviewSize);
-  const entry = gridCache.get(filePath) ?? readGridFile(filePath);
-  if (gridCache.size > MAX_CACHED_GRIDS) gridCache.clear();
-  gridCache.set(filePath, entry);
-  return (await entry).grid;
+  return (await gridCache.forceFetch(getGridPath(map, name, overviewSize))).grid;
 }

@@ -1,5 +1,94 @@
+import path from 'node:path';
+import { mapMetadataSchema } from '@saltbush/core/api/map-data';
+import { MAP_TILESET_IDS } from '@saltbush/core/map-style/tilesets';
+import type { FastifyReply } from 'fastify';
+import { z } from 'zod';
 import type { ServerContext } from '../context';
+import { HttpError } from '../http/errors';
 import type { App } from '../http/server';
+import { requireMapVersion } from '../map-data/versions';
+import { getTileContentType, readTile } from './read-tile';
+import { readStyleAsset } from './style-assets';
 
-// SKELETON
-export async function registerTileRoutes(_app: App, _context: ServerContext): Promise<void> {}
+const UNLIMITED_ROUTE = { config: { rateLimit: false }, logLevel: 'warn' } as const;
+const ASSET_CONTENT_TYPES: Record<string, string> = {
+  '.json': 'application/json',
+  '.png': 'image/png',
+  '.pbf': 'application/x-protobuf',
+};
+
+const tileIndexSchema = z.coerce.number().int().nonnegative();
+const tileParamsSchema = z
+  .object({ z: tileIndexSchema.max(24), x: tileIndexSchema, y: tileIndexSchema })
+  .refine((tile) => Math.max(tile.x, tile.y) < 2 ** tile.z, 'x and y must be below 2^z');
+
+async function sendStyleAsset(reply: FastifyReply, assetPath: string): Promise<FastifyReply> {
+  const content = await readStyleAsset(assetPath);
+  const contentType = ASSET_CONTENT_TYPES[path.extname(assetPath)];
+  if (!content || !contentType)
+    throw new HttpError(404, 'not_found', 'There is no such glyph range or sprite.');
+  return reply.type(contentType).header('cache-control', 'public, max-age=86400').send(Buffer.from(content));
+}
+
+export async function registerTileRoutes(app: App, context: ServerContext): Promise<void> {
+  app.get(
+    '/map/metadata',
+    {
+      schema: {
+        summary: 'The current map data version; 404 before the first import',
+        response: { 200: mapMetadataSchema },
+      },
+    },
+    async (_request, reply) =>
+      reply.header('cache-control', 'no-cache').send((await requireMapVersion(context)).metadata),
+  );
+
+  for (const tilesetId of MAP_TILESET_IDS) {
+    const schema = {
+      summary: `A tile of the ${tilesetId} tileset; 204 where it is empty`,
+      params: tileParamsSchema,
+      querystring: z.object({
+        v: z.string().optional().describe('The map data version, which makes the response immutable'),
+      }),
+    };
+    app.get(
+      `/tiles/${tilesetId}/:z/:x/:y`,
+      { ...UNLIMITED_ROUTE, schema },
+      async ({ params, query, headers }, reply) => {
+        const map = await requireMapVersion(context);
+        const etag = `W/"${map.id}"`;
+        reply.headers({
+          etag,
+          'cache-control': query.v === map.id ? 'public, max-age=31536000, immutable' : 'public, no-cache',
+        });
+        if (headers['if-none-match'] === etag) return reply.status(304).send();
+        const tile = await readTile(context, map, tilesetId, params.z, params.x, params.y);
+        if (!tile) return reply.status(204).send();
+        return reply.type(await getTileContentType(map, tilesetId)).send(Buffer.from(tile));
+      },
+    );
+  }
+
+  app.get(
+    '/glyphs/:font/:fileName',
+    {
+      ...UNLIMITED_ROUTE,
+      schema: {
+        summary: 'A glyph range, such as NotoSans-Regular/0-255.pbf',
+        params: z.object({ font: z.string(), fileName: z.string() }),
+      },
+    },
+    ({ params }, reply) => sendStyleAsset(reply, `glyphs/${params.font}/${params.fileName}`),
+  );
+  app.get(
+    '/sprites/:fileName',
+    {
+      ...UNLIMITED_ROUTE,
+      schema: {
+        summary: 'The sprite sheet or its index, such as map@2x.png',
+        params: z.object({ fileName: z.string() }),
+      },
+    },
+    ({ params }, reply) => sendStyleAsset(reply, `sprites/${params.fileName}`),
+  );
+}

@@ -1,0 +1,107 @@
+import { type PoiCategory, poiCategorySchema, type Surface, surfaceSchema } from '../api/enums';
+import type { StyleLayer } from './expressions';
+import { createLandLayers, createReferenceLineLayers, createWaterLayers } from './ground-layers';
+import { createPathLabelLayer, createRoadLabelLayers, createWaterwayLabelLayer } from './line-label-layers';
+import { EXPLORER_PALETTES, IMAGERY_PALETTE, type MapPalette, TOURING_PALETTES } from './palette';
+import {
+  createDistrictLayer,
+  createPlaceLayers,
+  createPoiLayer,
+  createStateLabelLayer,
+  createTownLayer,
+} from './point-layers';
+import { createPathLayer, createRoadLayers } from './road-layers';
+import { createRasterSource, createRenderedSource, isImageryProduct, type SourceOptions } from './sources';
+import { createContourLabelLayer, createReliefLayers, createTintLayer } from './terrain-layers';
+import { RENDERED_TILESETS, type RenderedTilesetId } from './tilesets';
+import type { ColorScheme, MapStyle } from './types';
+
+export interface StyleOptions extends SourceOptions {
+  colorScheme: ColorScheme;
+  hiddenSurfaces: readonly Surface[];
+  hiddenPoiCategories: readonly PoiCategory[];
+}
+
+/** A group that a map leaves out is `false`. */
+type LayerGroups = (StyleLayer | StyleLayer[] | false)[];
+
+export function getMapPalette(
+  product: Pick<SourceOptions['product'], 'kind'>,
+  colorScheme: ColorScheme,
+): MapPalette {
+  if (isImageryProduct(product)) return IMAGERY_PALETTE;
+  return (product.kind === 'explorer' ? EXPLORER_PALETTES : TOURING_PALETTES)[colorScheme];
+}
+
+/** A download may hold terrain that the server no longer has, and a missing local tile costs nothing. */
+function hasTerrain({ product, source, metadata }: StyleOptions): boolean {
+  const isTopographic = product.kind === 'touring' || product.kind === 'explorer';
+  return isTopographic && (source.isLocal || Boolean(metadata?.terrainBbox));
+}
+
+/** The vector ground is always drawn, so the map is not blank where a raster has no tiles. */
+function listGroundLayers(options: StyleOptions, palette: MapPalette, hasRaster: boolean): LayerGroups {
+  const { product, colorScheme } = options;
+  const isExplorer = product.kind === 'explorer';
+  const isRasterDimmed = colorScheme === 'dark' && !isImageryProduct(product);
+  return [
+    { id: 'land', type: 'background', paint: { 'background-color': palette.land } },
+    hasTerrain(options) && isExplorer && createTintLayer(colorScheme),
+    createLandLayers(palette),
+    hasTerrain(options) && createReliefLayers(palette, colorScheme, isExplorer ? 1.35 : 1),
+    createWaterLayers(palette),
+    hasRaster && {
+      id: 'raster',
+      type: 'raster',
+      source: 'raster',
+      paint: { 'raster-brightness-max': isRasterDimmed ? 0.45 : 1 },
+    },
+  ];
+}
+
+/** Symbols of later layers are placed first, so they win collisions. */
+function listFeatureLayers(options: StyleOptions, palette: MapPalette): LayerGroups {
+  const { product, hiddenSurfaces, hiddenPoiCategories } = options;
+  const poiLayer = createPoiLayer(
+    palette,
+    poiCategorySchema.options.filter((category) => !hiddenPoiCategories.includes(category)),
+  );
+  if (product.kind === 'satellite') return [poiLayer];
+  const surfaces = surfaceSchema.options.filter((surface) => !hiddenSurfaces.includes(surface));
+  const isExplorer = product.kind === 'explorer';
+  return [
+    createReferenceLineLayers(palette),
+    isExplorer && createPathLayer(palette),
+    createRoadLayers(palette, surfaces),
+    hasTerrain(options) && createContourLabelLayer(palette),
+    createWaterwayLabelLayer(palette),
+    isExplorer && createPathLabelLayer(palette),
+    createStateLabelLayer(palette),
+    createRoadLabelLayers(palette, surfaces),
+    createPlaceLayers(palette),
+    createDistrictLayer(palette),
+    poiLayer,
+    createTownLayer(palette),
+  ];
+}
+
+/** The style of any base map, valid for both Mapbox and MapLibre. */
+export function buildMapStyle(options: StyleOptions): MapStyle {
+  const palette = getMapPalette(options.product, options.colorScheme);
+  const raster = createRasterSource(options);
+  const layers = [
+    ...listGroundLayers(options, palette, raster !== null),
+    ...listFeatureLayers(options, palette),
+  ].flatMap((group) => group || []);
+  const renderedSources = (Object.keys(RENDERED_TILESETS) as RenderedTilesetId[])
+    .filter((id) => layers.some((layer) => 'source' in layer && layer.source === id))
+    .map((id) => [id, createRenderedSource(options, id)]);
+  return {
+    version: 8,
+    name: options.product.id,
+    glyphs: `${options.source.rootUrl}/glyphs/{fontstack}/{range}.pbf`,
+    sprite: `${options.source.rootUrl}/sprites/map`,
+    sources: { ...Object.fromEntries(renderedSources), ...(raster && { raster }) },
+    layers,
+  };
+}

@@ -1,0 +1,84 @@
+import type { SourceSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type { Bbox } from '../api/common';
+import type { MapMetadata } from '../api/map-data';
+import type { MapProduct } from '../api/products';
+import {
+  getProductTilesetId,
+  RENDERED_TILESETS,
+  type RenderedTilesetId,
+  type TilesetId,
+  type ZoomRange,
+} from './tilesets';
+import type { MapSource } from './types';
+
+interface Tileset extends ZoomRange {
+  version: string | undefined;
+  bbox?: Bbox | null;
+  tileSizePx?: number;
+}
+
+export interface SourceOptions {
+  source: MapSource;
+  /** Null until the server has been reached, and when it has no map. */
+  metadata: MapMetadata | null;
+  product: Pick<MapProduct, 'id' | 'kind' | 'raster'>;
+  /** True on the phone, whose imagery is Mapbox Satellite. */
+  usesMapboxImagery: boolean;
+}
+
+const MAPBOX_SATELLITE: SourceSpecification = {
+  type: 'raster',
+  url: 'mapbox://mapbox.satellite',
+  tileSize: 256,
+};
+
+export function isImageryProduct({ kind }: Pick<MapProduct, 'kind'>): boolean {
+  return kind === 'satellite' || kind === 'hybrid';
+}
+
+function createTileSource(
+  { rootUrl, isLocal }: MapSource,
+  id: TilesetId,
+  tileset: Tileset,
+): SourceSpecification {
+  const query = isLocal || !tileset.version ? '' : `?v=${encodeURIComponent(tileset.version)}`;
+  const common = {
+    tiles: [`${rootUrl}/tiles/${id}/{z}/{x}/{y}${query}`],
+    minzoom: tileset.minZoom,
+    maxzoom: tileset.maxZoom,
+    // A download may predate the server's current extent.
+    ...(tileset.bbox && !isLocal && { bounds: tileset.bbox }),
+  };
+  if (id === 'base' || id === 'contours') return { type: 'vector', ...common };
+  return { type: 'raster', tileSize: tileset.tileSizePx ?? 512, ...common };
+}
+
+export function createRenderedSource(
+  { source, metadata }: SourceOptions,
+  id: RenderedTilesetId,
+): SourceSpecification {
+  const bbox = id === 'base' ? null : metadata?.terrainBbox;
+  return createTileSource(source, id, { ...RENDERED_TILESETS[id], version: metadata?.version, bbox });
+}
+
+/** The imagery or paid raster that covers the ground; null for a map that has none. */
+export function createRasterSource({
+  source,
+  metadata,
+  product,
+  usesMapboxImagery,
+}: SourceOptions): SourceSpecification | null {
+  if (product.raster) return createTileSource(source, getProductTilesetId(product.id), product.raster);
+  if (!isImageryProduct(product)) return null;
+  if (usesMapboxImagery) return MAPBOX_SATELLITE;
+  return metadata?.imagery
+    ? createTileSource(source, 'imagery', { ...metadata.imagery, version: metadata.version })
+    : null;
+}
+
+/** The credits of everything that the map draws. */
+export function formatAttribution({ metadata, product, usesMapboxImagery }: SourceOptions): string {
+  const imageryAttribution = usesMapboxImagery ? '© Mapbox © Maxar' : metadata?.imagery?.attribution;
+  const rasterAttribution = isImageryProduct(product) ? imageryAttribution : product.raster?.attribution;
+  return [...new Set([metadata?.attribution, rasterAttribution])].filter(Boolean).join(' · ');
+}
