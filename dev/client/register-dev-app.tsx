@@ -1,8 +1,16 @@
 import { registerApp } from '@saltbush/mobile/bootstrap/register-app';
 import type { Services } from '@saltbush/mobile/lib/services/services';
 import { createFakeBilling } from './billing/fake-billing';
+import { DevControl } from './DevControl';
+import { createSimulatedGps } from './simulation/simulated-gps';
+import { createSimulatedNetwork } from './simulation/simulated-network';
 
-// SKELETON: add the simulated GPS, the offline switch, and the control panel as registerApp's overlay.
-export function registerDevApp(services: Services): void {
-  registerApp({ ...services, billing: createFakeBilling(services) });
+export function registerDevApp(realServices: Services): void {
+  const gps = createSimulatedGps();
+  const { isOfflineStore, ...network } = createSimulatedNetwork(realServices);
+  const services = { ...realServices, ...network, locationProvider: gps.locationProvider };
+  registerApp(
+    { ...services, billing: createFakeBilling(services) },
+    <DevControl gps={gps} isOfflineStore={isOfflineStore} />,
+  );
 }

@@ -10,6 +10,8 @@ const SMOOTHING_TIME_CONSTANT_MS = 5_000;
 const MAX_SMOOTHED = { speedMps: 3, stepM: 7, lagM: 14 };
 /** The device is at rest once it has stayed within the settling radius for this long. */
 const SETTLING_TIME_MS = 20_000;
+/** The stopping position counts as this many fixes, so that the mean does not follow a slow departure. */
+const INITIAL_REST_WEIGHT = 60;
 
 type TimedSample = TrackSample & { t: number };
 
@@ -49,7 +51,7 @@ function interpolatePosition(from: LatLon, to: LatLon, fraction: number): LatLon
 }
 
 function createRestState({ lat, lon }: LatLon, altM: number | null): RestState {
-  return { position: { lat, lon, altM }, meanPosition: { lat, lon }, fixCount: 1 };
+  return { position: { lat, lon, altM }, meanPosition: { lat, lon }, fixCount: INITIAL_REST_WEIGHT };
 }
 
 function createRestSample(rest: RestState, { accuracyM, altM, t }: LocationFix): TimedSample {

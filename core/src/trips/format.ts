@@ -1,3 +1,5 @@
+import type { TrackStatistics } from '../api/trips';
+import { formatDate } from '../format/dates';
 import { formatInteger, type Quantity } from '../format/units';
 
 const KMH_PER_MPS = 3.6;
@@ -18,4 +20,16 @@ export function formatElapsedTime(durationS: number): string {
   return minutes < 60
     ? `${minutes}:${padPart(seconds)}`
     : `${Math.floor(minutes / 60)}:${padPart(minutes)}:${padPart(seconds)}`;
+}
+
+/** The days that were recorded, or else the day the trip was created. */
+export function formatTripDates(createdAt: string, statistics?: TrackStatistics): string {
+  const startDate = formatDate(statistics?.startTimeMs ?? createdAt);
+  const endDate = formatDate(statistics?.endTimeMs ?? createdAt);
+  if (startDate === endDate) return endDate;
+  // The start drops the month and year that it shares with the end.
+  const sharedSuffix = startDate
+    .match(/ \S+/g)
+    ?.reduceRight((suffix, part) => (endDate.endsWith(part + suffix) ? part + suffix : suffix), '');
+  return `${startDate.replace(sharedSuffix ?? '', '')} – ${endDate}`;
 }

@@ -1,4 +1,1 @@
-// SKELETON
-export default function Route(): null {
-  return null;
-}
+export { TripListScreen as default } from '../../screens/trips/TripListScreen';

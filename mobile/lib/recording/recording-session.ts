@@ -76,22 +76,25 @@ export interface LiveFigures {
   durationS: number;
   speedMps: number | null;
   elevationM: number | null;
+  accuracyM: number | null;
 }
 
-const MAX_SPEED_AGE_MS = 15_000;
+const MAX_SAMPLE_AGE_MS = 15_000;
 
-/** The duration keeps running between samples. Speed is null while paused or without recent samples. */
+/** The duration keeps running between samples. Speed and accuracy are null without a recent sample. */
 export function computeLiveFigures(
   { track, lastSampleTimeMs }: RecordingSession,
   nowMs: number,
 ): LiveFigures {
   const statistics = track && getLiveStatistics(track);
   const lastPoint = track?.segmentStatistics.lastPoint;
-  const sampleAgeMs = Math.max(0, nowMs - (lastSampleTimeMs ?? nowMs));
+  const sampleAgeMs = nowMs - (lastSampleTimeMs ?? nowMs);
+  const recentPoint = sampleAgeMs < MAX_SAMPLE_AGE_MS ? lastPoint : null;
   return {
     distanceM: statistics?.distanceM ?? 0,
     durationS: (statistics?.durationS ?? 0) + sampleAgeMs / 1000,
-    speedMps: sampleAgeMs < MAX_SPEED_AGE_MS ? (lastPoint?.speedMps ?? null) : null,
+    speedMps: recentPoint?.speedMps ?? null,
+    accuracyM: recentPoint?.accuracyM ?? null,
     elevationM: lastPoint?.altM ?? null,
   };
 }

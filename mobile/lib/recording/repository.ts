@@ -4,9 +4,8 @@ import type { SampleRuns, SamplerState } from '@saltbush/core/recording/sampler'
 import { fitRecordName } from '@saltbush/core/trips/names';
 import type { SqlExecutor } from '../database/database';
 import { ACTIVE_OWNER_SQL } from '../database/ownership';
-import { UserFacingError } from '../feedback/errors';
 import { getTimestamp, type Runtime } from '../runtime/runtime';
-import { createTrip, readTrip, updateTrip } from '../trips/repository';
+import { createTrip, requireTrip, updateTrip } from '../trips/repository';
 import { appendTrackPoints } from '../trips/track-repository';
 
 export type RecordingStatus = 'recording' | 'paused';
@@ -58,13 +57,12 @@ export function insertActiveRecording(
   const timestamp = getTimestamp(runtime);
   const tripId = existingTripId ?? runtime.services.createId();
   return runtime.database.runTransaction(async (transaction) => {
-    if (!existingTripId) {
-      const name = `Trip on ${formatDate(timestamp)}`;
-      await createTrip(transaction, { id: tripId, name, state: 'recording' }, timestamp);
-    } else if (await readTrip(transaction, tripId)) {
+    if (existingTripId) {
+      await requireTrip(transaction, tripId);
       await updateTrip(transaction, tripId, { state: 'recording' }, timestamp);
     } else {
-      throw new UserFacingError('This trip has been deleted.');
+      const name = `Trip on ${formatDate(timestamp)}`;
+      await createTrip(transaction, { id: tripId, name, state: 'recording' }, timestamp);
     }
     await transaction.runStatement(
       `INSERT INTO activeRecording (id, ownerId, tripId, segmentId, status, samplerJson)
@@ -109,6 +107,21 @@ async function resolveTarget(
   };
 }
 
+/** Later than every segment of the trip, so that segments stay in order when the device clock goes back. */
+async function getNextSegmentTimestamp(
+  runtime: Runtime,
+  transaction: SqlExecutor,
+  tripId: string,
+): Promise<string> {
+  const latest = await transaction.selectRow<{ createdAt: string }>(
+    'SELECT createdAt FROM recordingSegments WHERE tripId = ? ORDER BY createdAt DESC LIMIT 1',
+    [tripId],
+  );
+  return new Date(
+    Math.max(runtime.services.getTimeMs(), latest ? Date.parse(latest.createdAt) + 1 : 0),
+  ).toISOString();
+}
+
 /** Commits `progress` atomically. Resolves to the trip's id, or null when the recording's account was deleted. */
 export function saveProgress(runtime: Runtime, progress: RecordingProgress): Promise<string | null> {
   const { status, sampler, unsavedRuns, tripPointCount } = progress;
@@ -119,7 +132,8 @@ export function saveProgress(runtime: Runtime, progress: RecordingProgress): Pro
     let { segmentId } = target;
     for (const [runIndex, samples] of unsavedRuns.entries()) {
       if (runIndex > 0) segmentId = runtime.services.createId();
-      const createdAt = new Date(samples[0]?.t ?? runtime.services.getTimeMs()).toISOString();
+      if (samples.length === 0) continue;
+      const createdAt = await getNextSegmentTimestamp(runtime, transaction, tripId);
       await appendTrackPoints(transaction, { id: segmentId, tripId, createdAt }, samples);
     }
     if (status !== target.status)

@@ -2,6 +2,7 @@ import { type Trip, tripSchema } from '@saltbush/core/api/trips';
 import type { SqlExecutor } from '../database/database';
 import { ACTIVE_OWNER_SQL } from '../database/ownership';
 import { insertSyncedRow, type SyncState, updateSyncedRow } from '../database/synced-rows';
+import { UserFacingError } from '../feedback/errors';
 
 export interface StoredTrip extends Omit<Trip, 'deleted'> {
   shareToken: string | null;
@@ -38,6 +39,12 @@ export function readTrip(executor: SqlExecutor, tripId: string): Promise<StoredT
   return executor.selectRow(`SELECT ${HEADER_COLUMNS}, notes FROM trips WHERE id = ? AND ${IS_VISIBLE_SQL}`, [
     tripId,
   ]);
+}
+
+export async function requireTrip(executor: SqlExecutor, tripId: string): Promise<StoredTrip> {
+  const trip = await readTrip(executor, tripId);
+  if (!trip) throw new UserFacingError('This trip was deleted, or belongs to another account.');
+  return trip;
 }
 
 /** Newest first. */

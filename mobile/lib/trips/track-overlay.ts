@@ -42,3 +42,34 @@ export function createTrackOverlay(id: string, lines: Position[][]): MapOverlay 
     },
   };
 }
+
+const END_LAYERS: OverlayLayer[] = [
+  {
+    id: 'track-ends',
+    type: 'circle',
+    paint: {
+      'circle-radius': 5.5,
+      'circle-stroke-width': 3,
+      'circle-color': ['case', ['get', 'isStart'], OVERLAY_COLORS.ring, OVERLAY_COLORS.label],
+      'circle-stroke-color': ['case', ['get', 'isStart'], OVERLAY_COLORS.recording, OVERLAY_COLORS.ring],
+    },
+  },
+];
+
+/** A ring where the first line starts, and a dark dot where the last one ends. */
+export function createTrackEndsOverlay(lines: Position[][]): MapOverlay {
+  return {
+    id: 'track-ends',
+    layers: END_LAYERS,
+    data: {
+      type: 'FeatureCollection',
+      features: [lines[0]?.[0], lines.at(-1)?.at(-1)]
+        .filter((position) => position !== undefined)
+        .map((coordinates, index) => ({
+          type: 'Feature',
+          properties: { isStart: index === 0 },
+          geometry: { type: 'Point', coordinates },
+        })),
+    },
+  };
+}

@@ -9,6 +9,7 @@ import {
   createTrip,
   listTrips,
   readTrip,
+  requireTrip,
   type StoredTrip,
   type TripChanges,
   type TripHeader,
@@ -72,5 +73,19 @@ export function useUpdateTrip(tripId: string): UseMutationResult<void, Error, Tr
   const runtime = useRuntime();
   return useMutation({
     mutationFn: (changes) => updateTrip(runtime.database, tripId, changes, getTimestamp(runtime)),
+  });
+}
+
+/** Takes a function of the stored notes, which sync can change while an editor is open. */
+export function useUpdateTripNotes(
+  tripId: string,
+): UseMutationResult<void, Error, (notes: string) => string> {
+  const runtime = useRuntime();
+  return useMutation({
+    mutationFn: (computeNotes) =>
+      runtime.database.runTransaction(async (transaction) => {
+        const { notes } = await requireTrip(transaction, tripId);
+        await updateTrip(transaction, tripId, { notes: computeNotes(notes) }, getTimestamp(runtime));
+      }),
   });
 }

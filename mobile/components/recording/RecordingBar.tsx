@@ -1,0 +1,88 @@
+import { formatDistance } from '@saltbush/core/format/units';
+import { formatElapsedTime, toSpeedQuantity } from '@saltbush/core/trips/format';
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { RecordingSession } from '../../lib/recording/recording-session';
+import { useLiveFigures, useRecordingSession, useTogglePause } from '../../lib/recording/use-recording';
+import { RADII, SPACING } from '../../lib/theme/tokens';
+import { TRIP_STATE_BADGES } from '../trips/trip-states';
+import { Icon } from '../ui/Icon';
+import { IconButton, useFloatingStyles } from '../ui/IconButton';
+import { Column, Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+function Figure({ value, label, isLive }: { value: string; label: string; isLive?: boolean }): ReactElement {
+  return (
+    <Column style={styles.figure}>
+      <Text variant="title" color="onAccent" numberOfLines={1} adjustsFontSizeToFit>
+        {value}
+      </Text>
+      <Row gap="xs">
+        {isLive && <Icon name="ellipse" size={10} color="recordingIndicator" />}
+        <Text variant="captionStrong" color="onMapControlSecondary" numberOfLines={1}>
+          {label}
+        </Text>
+      </Row>
+    </Column>
+  );
+}
+
+function Figures({ session }: { session: RecordingSession }): ReactElement {
+  const router = useRouter();
+  const { distanceM, durationS, speedMps } = useLiveFigures(session);
+  const statusLabel = TRIP_STATE_BADGES[session.status].label;
+  return (
+    <Touchable
+      aria-label={`${statusLabel}, ${formatDistance(distanceM)}. Open controls`}
+      onPress={() => router.navigate('/recording')}
+      style={styles.figures}
+    >
+      <Figure
+        value={formatElapsedTime(durationS)}
+        label={statusLabel}
+        isLive={session.status === 'recording'}
+      />
+      <Figure value={formatDistance(distanceM)} label="Distance" />
+      <Figure value={speedMps === null ? '–' : toSpeedQuantity(speedMps).value} label="km/h" />
+      <Icon name="chevron-forward" size={18} color="onMapControlSecondary" />
+    </Touchable>
+  );
+}
+
+/** Live statistics that open the Recording screen. Renders nothing while nothing is being recorded. */
+export function RecordingBar(): ReactElement | null {
+  const session = useRecordingSession();
+  const { mutate: togglePause, isPending } = useTogglePause();
+  const floatingStyles = useFloatingStyles();
+  if (!session) return null;
+  const isPaused = session.status === 'paused';
+  return (
+    <Row style={[floatingStyles.surface, styles.bar]}>
+      <Figures session={session} />
+      <IconButton
+        icon={isPaused ? 'play' : 'pause'}
+        label={isPaused ? 'Resume' : 'Pause'}
+        isLarge
+        isActive
+        disabled={isPending}
+        onPress={togglePause}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderRadius: RADII.sheet, paddingRight: SPACING.sm },
+  figures: {
+    flex: 1,
+    minHeight: 72,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+  },
+  figure: { flexGrow: 1, flexShrink: 1 },
+});

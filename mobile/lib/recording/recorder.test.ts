@@ -1,0 +1,185 @@
+import { getLiveStatistics } from '@saltbush/core/recording/live-track';
+import { createDrive } from '@saltbush/core/testing/gps-simulation';
+import { randomUUID } from 'node:crypto';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { createRecordingDevice } from '../../testing/recording-device';
+import { getTimestamp } from '../runtime/runtime';
+import { createTrip, listTrips, readTrip } from '../trips/repository';
+import { listSegments, readTrackSummary, readTripStatistics } from '../trips/track-repository';
+import { deleteTrip } from './delete-trip';
+import { getRecorder } from './recorder';
+import { moveActiveRecording } from './repository';
+import { startRecordingMonitor } from './startup';
+
+async function startRecording(fixCount) {
+  const device = createRecordingDevice();
+  await device.recorder.startRecording();
+  await device.deliverFixes(createDrive(0, fixCount));
+  const { database } = device.runtime;
+  const { tripId } = device.recorder.store.getState();
+  const listPointCounts = async (id = tripId) =>
+    (await listSegments(database, id)).map((segment) => segment.pointCount);
+  return { ...device, database, tripId, listPointCounts };
+}
+
+function createSession(runtime) {
+  const user = {
+    id: randomUUID(),
+    displayName: 'Traveller',
+    email: 'a@example.com',
+    homeTown: null,
+    vehicle: null,
+    role: 'traveller',
+    createdAt: getTimestamp(runtime),
+  };
+  return { token: randomUUID(), user };
+}
+
+test('keeps all 500 points when the process is killed, and resumes in a new segment', async () => {
+  const device = await startRecording(500);
+  const runtime = device.restart();
+  await getRecorder(runtime).restoreRecording();
+  expect(device.updates.startCount).toBe(2);
+  await device.deliverFixes(createDrive(510, 10), runtime);
+  expect(await device.listPointCounts()).toEqual([500, 10]);
+  expect(getLiveStatistics(getRecorder(runtime).store.getState().track).distanceM).toBeCloseTo(508 * 20, 0);
+});
+
+test('leaves the trip completed when the process is killed straight after Stop', async () => {
+  const device = await startRecording(10);
+  await device.recorder.stopRecording();
+  device.updates.isRunning = true;
+  const runtime = device.restart();
+  await device.deliverFixes(createDrive(10, 3), runtime);
+  expect(await readTrip(runtime.database, device.tripId)).toMatchObject({ state: 'completed' });
+  expect(await device.listPointCounts()).toEqual([10]);
+  expect(device.updates.isRunning).toBe(false);
+});
+
+test('neither draws nor counts 40 km driven while paused', async () => {
+  const { recorder, deliverFixes, database, tripId, updates } = await startRecording(11);
+  await recorder.pauseRecording();
+  expect([updates.isRunning, (await readTrip(database, tripId)).state]).toEqual([false, 'paused']);
+  await deliverFixes(createDrive(1_990, 10));
+  await recorder.resumeRecording();
+  await deliverFixes(createDrive(2_010, 11));
+  const { statistics, lines } = await readTrackSummary(database, tripId);
+  expect(statistics).toMatchObject({ distanceM: expect.closeTo(400, 0), durationS: 20 });
+  expect(lines).toHaveLength(2);
+  expect(recorder.store.getState().track).toMatchObject({ lines: { length: 1 }, tail: { length: 11 } });
+});
+
+test('adds a further recording to a completed trip, and refuses a second trip meanwhile', async () => {
+  const { recorder, deliverFixes, database, tripId, listPointCounts } = await startRecording(5);
+  await recorder.stopRecording();
+  await Promise.all([recorder.startRecording(tripId), recorder.startRecording()]);
+  await expect(recorder.startRecording(randomUUID())).rejects.toThrow('Another trip is being recorded');
+  await deliverFixes(createDrive(100, 7));
+  expect(await listPointCounts()).toEqual([5, 7]);
+  expect(await listTrips(database)).toMatchObject([{ state: 'recording' }]);
+});
+
+test('reports no signal and restarts the task after 60 silent seconds', async () => {
+  vi.useFakeTimers();
+  onTestFinished(() => vi.useRealTimers());
+  const { runtime, recorder, clock, updates, deliverFixes } = createRecordingDevice();
+  onTestFinished(startRecordingMonitor(runtime));
+  await recorder.startRecording();
+  const readStateAfter = async (durationMs) => {
+    clock.timeMs += durationMs;
+    await vi.advanceTimersByTimeAsync(1_000);
+    return [recorder.store.getState().hasNoSignal, updates.startCount];
+  };
+  expect(await readStateAfter(59_000)).toEqual([false, 1]);
+  expect(await readStateAfter(1_000)).toEqual([true, 2]);
+  expect(await readStateAfter(1_000)).toEqual([true, 2]);
+  await deliverFixes(createDrive(70, 1));
+  expect(await readStateAfter(1_000)).toEqual([false, 2]);
+});
+
+test('reports a full disk, stays stoppable, and loses no fix once space returns', async () => {
+  const { recorder, connection, deliverFixes, listPointCounts } = await startRecording(10);
+  const warn = vi.spyOn(console, 'warn').mockReturnValue();
+  onTestFinished(() => warn.mockRestore());
+  connection.sqlite.pragma('max_page_count = 1');
+  await deliverFixes(createDrive(10, 290));
+  expect(recorder.store.getState().saveFailureTimeMs).not.toBeNull();
+  await expect(recorder.stopRecording()).rejects.toThrow('disk is full');
+  expect((await listPointCounts())[0]).toBeLessThan(300);
+
+  connection.sqlite.pragma('max_page_count = 1000000');
+  await recorder.resumeRecording();
+  await deliverFixes(createDrive(300, 5));
+  expect(await listPointCounts()).toEqual([300, 5]);
+  expect(recorder.store.getState().saveFailureTimeMs).toBeNull();
+});
+
+test('continues through a pulled state, a sign-in, a 401 and another account', async () => {
+  const { runtime, recorder, database, deliverFixes, listPointCounts } = await startRecording(5);
+  const session = createSession(runtime);
+  const interruptions = [
+    () => database.runStatement(`UPDATE trips SET state = 'completed'`),
+    () => runtime.session.startSession(session),
+    () => runtime.session.expireSession(session.token),
+    () => runtime.session.startSession(createSession(runtime)),
+  ];
+  for (const [index, interrupt] of interruptions.entries()) {
+    await interrupt();
+    await recorder.reconcileWithDatabase();
+    await deliverFixes(createDrive(5 + 5 * index, 5));
+  }
+  expect(await listPointCounts()).toEqual([25]);
+  expect(await database.selectRows('SELECT ownerId FROM recordingSegments')).toEqual([
+    { ownerId: session.user.id },
+  ]);
+
+  await runtime.session.removeAccount(session.user.id);
+  await deliverFixes(createDrive(25, 5));
+  expect(recorder.store.getState()).toBeNull();
+  expect(await database.selectRows('SELECT * FROM trackPoints')).toEqual([]);
+});
+
+test('does not start for a trip that another device is recording', async () => {
+  const { runtime, recorder, updates } = createRecordingDevice();
+  await createTrip(
+    runtime.database,
+    { id: randomUUID(), name: 'Pulled', state: 'recording' },
+    getTimestamp(runtime),
+  );
+  await recorder.restoreRecording();
+  expect([recorder.store.getState(), updates.startCount]).toEqual([null, 0]);
+});
+
+test.each(['UPDATE trips SET deleted = 1', 'DELETE FROM trips'])(
+  'continues in a new trip after sync runs %s',
+  async (statement) => {
+    const { recorder, database, deliverFixes, listPointCounts } = await startRecording(5);
+    await database.runStatement(statement);
+    await deliverFixes(createDrive(5, 8));
+    const { tripId } = recorder.store.getState();
+    expect(await listTrips(database)).toMatchObject([
+      { id: tripId, state: 'recording', name: expect.stringMatching(/\(continued\)$/) },
+    ]);
+    expect(await listPointCounts(tripId)).toEqual([8]);
+  },
+);
+
+test('follows its segment into a conflict copy', async () => {
+  const { runtime, recorder, database, tripId, deliverFixes } = await startRecording(5);
+  const copyId = randomUUID();
+  await createTrip(database, { id: copyId, name: 'Copy' }, getTimestamp(runtime));
+  await database.runStatement('UPDATE recordingSegments SET tripId = ?', [copyId]);
+  await moveActiveRecording(database, tripId, copyId);
+  await deliverFixes(createDrive(5, 6));
+  expect(await recorder.stopRecording()).toBe(copyId);
+  expect((await readTripStatistics(database, copyId)).distanceM).toBeCloseTo(200, 0);
+});
+
+test('deleting the active trip stops the recording, and Undo restores it whole', async () => {
+  const { runtime, recorder, database, tripId, listPointCounts } = await startRecording(5);
+  await deleteTrip(runtime, tripId);
+  expect([recorder.store.getState(), await listTrips(database)]).toEqual([null, []]);
+  runtime.feedback.store.getState().toast.action.onPress();
+  expect(await listTrips(database)).toMatchObject([{ id: tripId, state: 'completed' }]);
+  expect(await listPointCounts()).toEqual([5]);
+});

@@ -1,0 +1,73 @@
+import type { MapOverlay } from '@saltbush/core/map-style/types';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useRouter } from 'expo-router';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { playHaptic } from '../feedback/haptics';
+import { offerBackgroundAccess, requestLocationAccess } from '../location/request-access';
+import { useRuntime } from '../runtime/context';
+import { useClock } from '../runtime/use-clock';
+import { createTrackOverlay } from '../trips/track-overlay';
+import { getRecorder } from './recorder';
+import { computeLiveFigures, type LiveFigures, type RecordingSession } from './recording-session';
+
+const CLOCK_INTERVAL_MS = 1_000;
+
+/** Changes with every fix. */
+export function useRecordingSession(): RecordingSession | null {
+  return useStore(getRecorder(useRuntime()).store);
+}
+
+/** Changes only when the recording starts, pauses, resumes or stops. */
+export function useActiveRecording(): Pick<RecordingSession, 'tripId' | 'status'> | null {
+  return useStore(
+    getRecorder(useRuntime()).store,
+    useShallow((session) => session && { tripId: session.tripId, status: session.status }),
+  );
+}
+
+export function useLiveFigures(session: RecordingSession): LiveFigures {
+  return computeLiveFigures(session, useClock(CLOCK_INTERVAL_MS));
+}
+
+export function useRecordingOverlays(): MapOverlay[] {
+  const { lines, tail } = useRecordingSession()?.track ?? {};
+  return [
+    useMemo(() => createTrackOverlay('recording', lines ?? []), [lines]),
+    useMemo(() => createTrackOverlay('recording-tail', tail ? [tail] : []), [tail]),
+  ];
+}
+
+/** Asks for location access, records into `tripId` or a new trip, and opens the Recording screen. */
+export function useStartRecording(tripId?: string): UseMutationResult<void, Error, void> {
+  const runtime = useRuntime();
+  const router = useRouter();
+  return useMutation({
+    async mutationFn() {
+      if (!(await requestLocationAccess(runtime, 'recording'))) return;
+      await offerBackgroundAccess(runtime);
+      await getRecorder(runtime).startRecording(tripId);
+      playHaptic('impact');
+      router.navigate('/recording');
+    },
+  });
+}
+
+export function useTogglePause(): UseMutationResult<void, Error, void> {
+  const runtime = useRuntime();
+  const recorder = getRecorder(runtime);
+  return useMutation({
+    async mutationFn() {
+      playHaptic('selection');
+      if (recorder.store.getState()?.status === 'recording') await recorder.pauseRecording();
+      else if (await requestLocationAccess(runtime, 'recording')) await recorder.resumeRecording();
+    },
+  });
+}
+
+/** Resolves to the completed trip's id. */
+export function useStopRecording(): UseMutationResult<string | null, Error, void> {
+  const recorder = getRecorder(useRuntime());
+  return useMutation({ mutationFn: () => recorder.stopRecording(), onSuccess: () => playHaptic('impact') });
+}

@@ -1,0 +1,47 @@
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TravelMap } from '../../components/layers/TravelMap';
+import { Card } from '../../components/ui/Card';
+import { IconButton } from '../../components/ui/IconButton';
+import { useCurrentLocation } from '../../lib/location/use-current-location';
+import { usePositionOverlay } from '../../lib/map/use-position-overlay';
+import { useShowOnMap } from '../../lib/map/use-show-on-map';
+import { useRecordingOverlays } from '../../lib/recording/use-recording';
+import { SPACING } from '../../lib/theme/tokens';
+import { useWaypoints } from '../../lib/waypoints/use-waypoints';
+import { createWaypointOverlay } from '../../lib/waypoints/waypoint-overlay';
+
+const ZOOM = 13;
+
+export function RecordingMap({ tripId }: { tripId: string }): ReactElement {
+  const showOnMap = useShowOnMap();
+  const { fix } = useCurrentLocation();
+  const cameraTarget = useMemo(() => fix && { center: fix, zoom: ZOOM }, [fix]);
+  const { data: waypoints } = useWaypoints(tripId);
+  const waypointOverlay = useMemo(() => createWaypointOverlay(waypoints ?? []), [waypoints]);
+  const overlays = [...useRecordingOverlays(), waypointOverlay, usePositionOverlay()];
+  return (
+    <Card fill style={styles.card}>
+      <TravelMap
+        accessibilityLabel="Map of this recording"
+        isInteractive={false}
+        cameraTarget={cameraTarget}
+        overlays={overlays}
+      />
+      <View style={styles.button}>
+        <IconButton
+          icon="expand-outline"
+          label="Open the map"
+          variant="floating"
+          isLarge
+          onPress={() => showOnMap('position')}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { minHeight: 160 },
+  button: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
+});

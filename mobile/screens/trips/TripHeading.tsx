@@ -1,0 +1,55 @@
+import type { TrackStatistics } from '@saltbush/core/api/trips';
+import { formatTripDates } from '@saltbush/core/trips/format';
+import { type ReactElement, useState } from 'react';
+import { TripSyncBadge } from '../../components/sync/TripSyncBadge';
+import { TRIP_STATE_BADGES } from '../../components/trips/trip-states';
+import { TripNameDialog } from '../../components/trips/TripNameDialog';
+import { Badge } from '../../components/ui/Badge';
+import { IconButton } from '../../components/ui/IconButton';
+import { Column, Row } from '../../components/ui/Layout';
+import { Text } from '../../components/ui/Text';
+import { useActiveRecording } from '../../lib/recording/use-recording';
+import type { StoredTrip } from '../../lib/trips/repository';
+import { useUpdateTrip } from '../../lib/trips/use-trips';
+
+export function TripHeading({
+  trip,
+  statistics,
+}: {
+  trip: StoredTrip;
+  statistics: TrackStatistics;
+}): ReactElement {
+  const recording = useActiveRecording();
+  const { mutate: updateTrip, isPending } = useUpdateTrip(trip.id);
+  const [isRenaming, setIsRenaming] = useState(false);
+  const closeDialog = (): void => setIsRenaming(false);
+  return (
+    <Column gap="xs">
+      <Row gap="sm" align="flex-start">
+        <Column fill>
+          <Text variant="overline" color="accentText">
+            {formatTripDates(trip.createdAt, statistics)}
+          </Text>
+          <Text variant={trip.name.length > 40 ? 'title' : 'display'} role="heading">
+            {trip.name}
+          </Text>
+        </Column>
+        <IconButton icon="pencil" label="Rename" variant="inset" onPress={() => setIsRenaming(true)} />
+      </Row>
+      <Row gap="xs" wrap>
+        <Badge {...TRIP_STATE_BADGES[recording?.tripId === trip.id ? recording.status : trip.state]} />
+        <TripSyncBadge tripId={trip.id} />
+      </Row>
+      {isRenaming && (
+        <TripNameDialog
+          title="Rename trip"
+          submitLabel="Save"
+          defaultName={trip.name}
+          isSubmitting={isPending}
+          onSubmit={(name) => updateTrip({ name }, { onSuccess: closeDialog })}
+          onClose={closeDialog}
+        />
+      )}
+    </Column>
+  );
+}
