@@ -1,5 +1,6 @@
 import type { LatLon } from '../api/common';
-import { formatDecimalCoordinates } from './units';
+import { measureBearingDeg, measureDistanceM } from '../geo/distance';
+import { formatCompassPoint, formatDecimalCoordinates, formatDistance } from './units';
 
 export const WORDS_LABEL = 'Saltbush words';
 
@@ -21,4 +22,9 @@ export function formatDmsCoordinates({ lat, lon }: LatLon): [string, string] {
 export function formatLocationText(title: string, point: LatLon, threeWords: string | null): string {
   const lines = [title, formatDecimalCoordinates(point), formatDmsCoordinates(point).join(', ')];
   return (threeWords ? [...lines, `${WORDS_LABEL}: ${threeWords}`] : lines).join('\n');
+}
+
+/** "12.4 km NE": the straight line from `from` to `to`. */
+export function formatOffset(from: LatLon, to: LatLon): string {
+  return `${formatDistance(measureDistanceM(from, to))} ${formatCompassPoint(measureBearingDeg(from, to))}`;
 }

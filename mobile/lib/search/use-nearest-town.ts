@@ -6,15 +6,15 @@ import { useRuntime } from '../runtime/context';
 import { searchDevice, searchServer } from './search-sources';
 
 /** Any download brings every town, so the server is asked only when the device has none. */
-export function useNearestTown({ lat, lon }: LatLon): { town: SearchResult | null; isLoading: boolean } {
+export function useNearestTown({ lat, lon }: LatLon): SearchResult | null {
   const { api, database } = useRuntime();
   // Two decimal places repeat the look-up about once a kilometre.
   const request = { q: NEAREST_TOWN_QUERY, near: `${lat.toFixed(2)},${lon.toFixed(2)}` };
-  const { data = null, isLoading } = useQuery({
+  const { data = null } = useQuery({
     queryKey: ['nearestTown', request.near],
     queryFn: async () =>
       (await searchDevice(database, request)).towns[0] ?? (await searchServer(api, request)).towns[0] ?? null,
     placeholderData: keepPreviousData,
   });
-  return { town: data, isLoading };
+  return data;
 }

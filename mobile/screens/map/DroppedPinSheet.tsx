@@ -1,6 +1,16 @@
 import type { LatLon } from '@saltbush/core/api/common';
+import { createStop } from '@saltbush/core/routing/plan';
+import type { ReactElement } from 'react';
+import { IconTile } from '../../components/ui/IconTile';
+import { PointSheet } from './PointSheet';
 
-// SKELETON
-export function DroppedPinSheet(_props: { point: LatLon; onClose: () => void }): null {
-  return null;
+export function DroppedPinSheet({ point, onClose }: { point: LatLon; onClose: () => void }): ReactElement {
+  return (
+    <PointSheet
+      title="Dropped pin"
+      leading={<IconTile icon="location" size={40} />}
+      stop={createStop('point', point)}
+      onClose={onClose}
+    />
+  );
 }

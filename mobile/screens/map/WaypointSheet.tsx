@@ -1,6 +1,72 @@
-import type { LatLon } from '@saltbush/core/api/common';
+import { formatOffset } from '@saltbush/core/format/coordinates';
+import { formatDate } from '@saltbush/core/format/dates';
+import { createStop } from '@saltbush/core/routing/plan';
+import { useRouter } from 'expo-router';
+import { type ReactElement, useEffect, useState } from 'react';
+import { Button } from '../../components/ui/Button';
+import { RowGroup } from '../../components/ui/Card';
+import { IconButton } from '../../components/ui/IconButton';
+import { IconTile } from '../../components/ui/IconTile';
+import { Row } from '../../components/ui/Layout';
+import { ListRow } from '../../components/ui/ListRow';
+import { Sheet } from '../../components/ui/Sheet';
+import { Text } from '../../components/ui/Text';
+import { WaypointDialog } from '../../components/waypoints/WaypointDialog';
+import { AddressRow } from '../../components/words/AddressRow';
+import { useCurrentLocation } from '../../lib/location/use-current-location';
+import { useOpenPlanner } from '../../lib/routing/use-open-planner';
+import { useTrip } from '../../lib/trips/use-trips';
+import { useDeleteWaypoint, useWaypoint } from '../../lib/waypoints/use-waypoints';
 
-// SKELETON
-export function WaypointSheet(_props: { id: string; point: LatLon; onClose: () => void }): null {
-  return null;
+export function WaypointSheet({ id, onClose }: { id: string; onClose: () => void }): ReactElement | null {
+  const router = useRouter();
+  const waypoint = useWaypoint(id).data;
+  const trip = useTrip(waypoint?.tripId ?? '').data;
+  const { fix } = useCurrentLocation();
+  const { routeTo } = useOpenPlanner();
+  const deleteWaypoint = useDeleteWaypoint();
+  const [isEditing, setIsEditing] = useState(false);
+  useEffect(() => {
+    if (waypoint === null) onClose();
+  }, [waypoint, onClose]);
+  if (!waypoint) return null;
+
+  const { name, note, threeWords, createdAt } = waypoint;
+  return (
+    <>
+      <Sheet
+        title={name}
+        subtitle={`Saved ${formatDate(createdAt)}${fix ? ` · ${formatOffset(fix, waypoint)} of you` : ''}`}
+        leading={<IconTile icon="flag" size={40} />}
+        halfFraction={0.6}
+        onClose={onClose}
+        footer={
+          <Row gap="sm">
+            <IconButton
+              icon="trash-outline"
+              label="Delete waypoint"
+              onPress={() => deleteWaypoint(waypoint)}
+            />
+            <Button label="Edit" icon="create-outline" fill onPress={() => setIsEditing(true)} />
+            <Button
+              label="Route here"
+              icon="navigate"
+              variant="filled"
+              fill
+              onPress={() => routeTo(createStop('waypoint', waypoint, name, id))}
+            />
+          </Row>
+        }
+      >
+        {note ? <Text selectable>{note}</Text> : null}
+        <RowGroup>
+          <AddressRow title={name} point={waypoint} threeWords={threeWords} />
+          {trip && (
+            <ListRow title={trip.name} subtitle="Trip" onPress={() => router.push(`/trips/${trip.id}`)} />
+          )}
+        </RowGroup>
+      </Sheet>
+      {isEditing && <WaypointDialog waypoint={waypoint} onClose={() => setIsEditing(false)} />}
+    </>
+  );
 }

@@ -1,6 +1,33 @@
+import { formatCompassPoint, formatDistance } from '@saltbush/core/format/units';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import type { NoticeProps } from '../../components/ui/Notice';
+import { getRouteFollower } from '../../lib/following/route-follower';
+import { NO_SIGNAL_MESSAGE } from '../../lib/location/location-tracker';
+import { useCurrentLocation } from '../../lib/location/use-current-location';
+import { useKeepAwake } from '../../lib/location/use-keep-awake';
+import { useRuntime } from '../../lib/runtime/context';
 import type { MapFeature, MapFeatureInput } from './map-feature';
 
-// SKELETON
+/** Feeds fixes to the route follower, and draws the active route. */
 export function useFollowingFeature(_input: MapFeatureInput): MapFeature {
-  return {};
+  const { store, startWatching, applyFix } = getRouteFollower(useRuntime());
+  const { route, progress } = useStore(store);
+  const { fix, hasNoSignal } = useCurrentLocation();
+  useEffect(() => startWatching(), [startWatching]);
+  useEffect(() => {
+    if (route && fix) applyFix(fix);
+  }, [route, fix, applyFix]);
+  useKeepAwake(route !== null && !progress?.hasArrived);
+
+  function getNotice(): NoticeProps | null {
+    if (hasNoSignal) return { tone: 'warning', message: NO_SIGNAL_MESSAGE };
+    if (!progress?.offRoute) return null;
+    const { distanceM, bearingDeg } = progress.offRoute;
+    return {
+      tone: 'warning',
+      message: `Off route – it is ${formatDistance(distanceM)} ${formatCompassPoint(bearingDeg)} of you`,
+    };
+  }
+  return route ? { overlays: route.overlays, notice: getNotice() } : {};
 }

@@ -1,6 +1,9 @@
+import { useMemo } from 'react';
+import { useWaypoints } from '../../lib/waypoints/use-waypoints';
+import { createWaypointOverlay } from '../../lib/waypoints/waypoint-overlay';
 import type { MapFeature, MapFeatureInput } from './map-feature';
 
-// SKELETON
 export function useWaypointsFeature(_input: MapFeatureInput): MapFeature {
-  return {};
+  const waypoints = useWaypoints().data;
+  return useMemo(() => ({ overlays: [createWaypointOverlay(waypoints ?? [])] }), [waypoints]);
 }

@@ -66,7 +66,7 @@ function createRoadRow({ isUrban, houses, sections = [], ...fields }: RoadSource
     ...fields,
     ...(isStreet
       ? { group: 'places', kind: 'street', prominence: 1 + Math.round(lengthM / 1000) / 10 }
-      : { group: 'tracks', prominence: Math.min(40, 2 + Math.round(lengthM / 400) / 10) }),
+      : { group: 'tracks', prominence: Math.min(25, 2 + Math.round(lengthM / 400) / 10) }),
     ...(sections.length > 1 ? { sections } : sections[0]),
     ...(houses && {
       houses: {

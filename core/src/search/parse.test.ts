@@ -1,0 +1,107 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { formatDmsCoordinates, formatLocationText } from '../format/coordinates';
+import { formatDecimalCoordinates } from '../format/units';
+import { measureDistanceM } from '../geo/distance';
+import { searchCoordinates } from './coordinate-search';
+import { parseCoordinates } from './parse-coordinates';
+import { parseHouseNumber } from './parse-query';
+import { searchWaypoints } from './saved-places';
+
+test.each([
+  '-25.9, 139.35',
+  ' ( −25.9   139.35 ) ',
+  '-25.9,139.35',
+  '-25,9; 139,35',
+  '25.9S 139.35E',
+  '25.9° south, 139.35° east',
+  '139.35 E, 25.9 S',
+  `S 25° 54.0' E 139° 21.0'`,
+  'S25 54.000 E139 21.000',
+  `25°54'00"S 139°21'00"E`,
+  '25° 54′ 0″ S, 139° 21’ 0” E',
+  '-25 54 00 139 21 00',
+  '-25 54, 139 21',
+  'Lat: -25.9 Long: 139.35',
+  'geo:-25.9,139.35',
+  'Camped at -25.9000, 139.3500 tonight.',
+])('reads %s as -25.9, 139.35', (text) => {
+  expect(parseCoordinates(text)).toEqual({ lat: -25.9, lon: 139.35 });
+});
+
+test.each(['2/33', '2/33 e', '12-14', '2913', '80 mile beach', '33 west st', '7 east', ''])(
+  'does not read "%s" as coordinates',
+  (text) => {
+    expect(parseCoordinates(text)).toBeNull();
+  },
+);
+
+test('reads back every format that the app writes', () => {
+  const pointArbitrary = fc.record({
+    lat: fc.double({ min: -44, max: -9, noNaN: true }),
+    lon: fc.double({ min: 112, max: 154, noNaN: true }),
+  });
+  fc.assert(
+    fc.property(pointArbitrary, (point) => {
+      for (const text of [
+        formatDecimalCoordinates(point),
+        formatDmsCoordinates(point).join(' '),
+        formatLocationText('Camp 2', point, 'one.two.six'),
+      ]) {
+        expect(measureDistanceM(parseCoordinates(text), point)).toBeLessThan(2.3);
+      }
+    }),
+    { seed: 1, numRuns: 500, examples: [[{ lat: -25.9999999, lon: 139.3333333 }]] },
+  );
+});
+
+test.each([
+  ['139.35, -25.9', 'outside_australia', '-25.90000, 139.35000'],
+  ['25.9, 139.35', 'outside_australia', '-25.90000, 139.35000'],
+  ['25.9 N 139.35 W', 'outside_australia', '-25.90000, 139.35000'],
+  ['51.5, -0.12', 'outside_australia', undefined],
+  ['S 25 74.0 E 139 21.0', 'invalid_coordinates', undefined],
+  ['25.9 S 139.35 S', 'invalid_coordinates', undefined],
+  ['-95, 200', 'invalid_coordinates', undefined],
+])('gives no result for %s, with notice %s', (text, code, suggestion) => {
+  const { results, notice } = searchCoordinates(parseCoordinates(text));
+  expect({ results, code: notice.code, suggestion: notice.suggestion }).toEqual({
+    results: [],
+    code,
+    suggestion,
+  });
+});
+
+test.each([
+  ['33 Example St', '33'],
+  ['Unit 2, 33 Example St', '33'],
+  ['unit 2/33 Example St', '33'],
+  ['U2 33a Example St', '33A'],
+  ['2 / 33 Example St', '33'],
+  ['Level 3, Suite 12, 33 - 35 Example St', '33-35'],
+  ['Flat B, 33 Example St', '33'],
+  ['"Lot 33, Example St', '33'],
+])('reads the house number of %s', (text, houseNumber) => {
+  expect(parseHouseNumber(text)).toEqual({ houseNumber, streetText: 'Example St' });
+});
+
+test.each([
+  ['shady', ['first', 'second']],
+  ['shady ck', ['first']],
+  ['sahdy', ['first', 'second']],
+  ['apple.river.stone', ['second']],
+  ['%', []],
+])('finds waypoints for %s', (text, expectedIds) => {
+  const waypoints = [
+    {
+      id: 'second',
+      name: 'Lunch stop',
+      note: 'Flat and shady',
+      threeWords: 'apple.river.stone',
+      lat: -31,
+      lon: 138,
+    },
+    { id: 'first', name: 'Shady Creek', note: '', threeWords: null, lat: -31, lon: 138 },
+  ];
+  expect(searchWaypoints(waypoints, text, { origin: null }).map(({ id }) => id)).toEqual(expectedIds);
+});

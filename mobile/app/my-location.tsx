@@ -1,0 +1,1 @@
+export { MyLocationScreen as default } from '../screens/my-location/MyLocationScreen';

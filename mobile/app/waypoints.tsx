@@ -1,0 +1,1 @@
+export { WaypointsScreen as default } from '../screens/waypoints/WaypointsScreen';

@@ -1,0 +1,62 @@
+import type { RouteStop } from '@saltbush/core/api/routing';
+import { formatOffset } from '@saltbush/core/format/coordinates';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { Button } from '../../components/ui/Button';
+import { RowGroup } from '../../components/ui/Card';
+import { Row } from '../../components/ui/Layout';
+import { Sheet } from '../../components/ui/Sheet';
+import { WaypointDialog } from '../../components/waypoints/WaypointDialog';
+import { AddressRow } from '../../components/words/AddressRow';
+import { useCurrentLocation } from '../../lib/location/use-current-location';
+import { getMainMapStore } from '../../lib/map/main-map-store';
+import { useOpenPlanner } from '../../lib/routing/use-open-planner';
+import { useRuntime } from '../../lib/runtime/context';
+import { useThreeWords } from '../../lib/words/use-three-words';
+
+interface Props {
+  title: string;
+  description?: string;
+  leading: ReactNode;
+  stop: RouteStop;
+  /** The suggested name of a waypoint saved here. */
+  waypointName?: string;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+/** The sheet of a position that is not saved yet: a dropped pin or a search result. */
+export function PointSheet({ description, stop, waypointName, children, ...header }: Props): ReactElement {
+  const mapStore = getMainMapStore(useRuntime());
+  const point = { lat: stop.lat, lon: stop.lon };
+  const { fix } = useCurrentLocation();
+  const { threeWords } = useThreeWords(point);
+  const { routeTo } = useOpenPlanner();
+  const [isSaving, setIsSaving] = useState(false);
+  return (
+    <>
+      <Sheet
+        {...header}
+        subtitle={[description, fix && `${formatOffset(fix, point)} of you`].filter(Boolean).join(' · ')}
+        halfFraction={0.6}
+        footer={
+          <Row gap="sm">
+            <Button label="Save waypoint" icon="flag-outline" fill onPress={() => setIsSaving(true)} />
+            <Button label="Route here" icon="navigate" variant="filled" fill onPress={() => routeTo(stop)} />
+          </Row>
+        }
+      >
+        {children}
+        <RowGroup>
+          <AddressRow title={header.title} point={point} threeWords={threeWords} />
+        </RowGroup>
+      </Sheet>
+      {isSaving && (
+        <WaypointDialog
+          waypoint={{ ...point, name: waypointName, threeWords }}
+          onSaved={(id) => mapStore.setState({ selection: { kind: 'waypoint', id, point } })}
+          onClose={() => setIsSaving(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,265 @@
+import { measureDistanceM } from '@saltbush/core/geo/distance';
+import { listNationwideSearchRows, listSearchRows } from '@saltbush/server/search/chunk-rows';
+import { importFixtureMap } from '@saltbush/server/testing/fixture-map';
+import { createTestServer } from '@saltbush/server/testing/test-server';
+import fc from 'fast-check';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { installSearchRows, removeSearchRows } from '../../mobile/lib/search/offline-index';
+import { searchDevice } from '../../mobile/lib/search/search-sources';
+import { createWaypoint, listWaypoints } from '../../mobile/lib/waypoints/repository';
+import { startWaypointWordLookup } from '../../mobile/lib/waypoints/startup';
+import { lookUpWords } from '../../mobile/lib/words/word-cache';
+import { createTestDevice } from '../../mobile/testing/test-runtime';
+import { getTopResult, listResults, requestSearch } from '../support/search-requests';
+
+const HAWKER = { lat: -31.89, lon: 138.42 };
+const createNode = (tags, name, lat, lon) => ({
+  tags: { ...tags, ...(name && { name }) },
+  point: [lon, lat],
+});
+const createRoad = (name, highway, surface, ...line) => ({ tags: { name, highway, surface }, line });
+const createHouse = (number, lon) =>
+  createNode(
+    { 'addr:housenumber': number, 'addr:street': 'George Street', 'addr:postcode': '5434' },
+    null,
+    -31.891,
+    lon,
+  );
+const FEATURES = [
+  createNode({ place: 'village' }, 'Hawker', HAWKER.lat, HAWKER.lon),
+  createNode({ place: 'suburb' }, 'Hawker', -35.245, 149.035),
+  createNode({ place: 'town' }, 'Cooma', -36.235, 149.125),
+  createNode({ place: 'town' }, 'St George', -28.04, 148.58),
+  createNode({ place: 'hamlet' }, 'William Creek', -28.907, 136.34),
+  createNode({ natural: 'peak' }, 'Mount Clear', -35.88, 149.07),
+  createNode({ natural: 'peak', alt_name: 'Ayers Rock' }, 'Uluṟu', -25.345, 131.036),
+  createNode({ place: 'locality' }, 'K’gari', -25.24, 153.13),
+  createNode({ amenity: 'fuel', brand: 'Ampol' }, 'Monaro Motors', -36.23, 149.13),
+  createNode({ amenity: 'fuel' }, null, -31.888, 138.421),
+  createNode({ amenity: 'sanitary_dump_station' }, null, -31.887, 138.425),
+  createNode({ tourism: 'camp_site' }, 'Wilpena Pound Campground', -31.53, 138.6),
+  createNode({ tourism: 'camp_site' }, '80 Mile Beach', -19.75, 120.67),
+  createRoad('George Street', 'residential', 'asphalt', [138.42, -31.891], [138.424, -31.891]),
+  createRoad('George Street', 'residential', 'asphalt', [149.12, -36.236], [149.124, -36.236]),
+  createRoad('William Creek Road', 'secondary', 'gravel', [134.8, -29], [135.5, -28.95]),
+  createRoad('William Creek Road', 'secondary', 'gravel', [135.5, -28.95], [136, -28.92]),
+  createRoad('William Creek Road', 'secondary', 'gravel', [136.01, -28.92], [136.34, -28.907]),
+  createHouse('10', 138.421),
+  createHouse('30', 138.423),
+];
+
+const { database } = createTestDevice().runtime;
+let server;
+let map;
+
+beforeAll(async () => {
+  server = await createTestServer();
+  map = await importFixtureMap(server.context, FEATURES);
+  await installSearchRows(database, 'all', await listSearchRows(server.context, map, [112, -44, 154, -9]));
+});
+afterAll(() => server.close());
+
+describe.each([
+  ['online', (request) => requestSearch(server, request)],
+  ['offline', (request) => searchDevice(database, request)],
+])('%s', (_mode, runSearch) => {
+  const searchFromHawker = (q) => runSearch({ q, near: '-31.89,138.42' });
+
+  test.each([
+    [['mt clear', 'MOUNT CL', 'mt. clear', 'mount cler'], { name: 'Mount Clear', group: 'places' }],
+    [
+      ['william ck', 'williamcreek', 'wiliam creek', 'illiam creek', 'william creke'],
+      { name: 'William Creek', group: 'towns' },
+    ],
+    [['st george', 'saint george', 'St. George QLD'], { name: 'St George', group: 'towns' }],
+    [['george st', ' "George   Street", '], { name: 'George Street', town: 'Hawker' }],
+    [
+      ['george st cooma', 'george street, Cooma NSW 2630', 'george st near cooma'],
+      { name: 'George Street', town: 'Cooma' },
+    ],
+    [['kgari', "K'gari", 'K’gari', 'k gari'], { name: 'K’gari' }],
+    [['uluru', 'Uluṟu', 'ayers rock'], { name: 'Uluṟu' }],
+    [['h', 'hawker', 'hwaker', 'jawker', '5434', 'nearest town'], { name: 'Hawker', state: 'SA' }],
+    [['hawker act', 'Hawker 2614'], { name: 'Hawker', kind: 'suburb' }],
+    [
+      [
+        'campsite',
+        'camping',
+        'campsit',
+        'campsite near hawker',
+        'wilpena campsite',
+        'wil pou',
+        'Wilpena Pound, Flinders Ranges',
+      ],
+      { name: 'Wilpena Pound Campground' },
+    ],
+    [['servo', 'fuel near me', 'fuel near', 'nearest petrol'], { name: 'Fuel', town: 'Hawker' }],
+    [
+      ['fuel near Cooma', 'cooma fuel', 'diesel in cooma', 'fuel near coma', 'fuel near coo', 'ampol'],
+      { name: 'Monaro Motors' },
+    ],
+    [['dump point', 'Dump points'], { category: 'dump_point' }],
+    [['80 mile beach'], { name: '80 Mile Beach' }],
+    [
+      ['Unit 2, 10 George St, Hawker SA 5434', '2/10 george street', '10 goerge st hawkr', '10 geo'],
+      { name: '10 George Street', lon: 138.421, isApproximate: false },
+    ],
+    [['20 george st hawker'], { name: '20 George Street', lon: 138.422, isApproximate: true }],
+    [
+      ['10 George Street, Cooma', '10 george st coo', '10 george st nsw'],
+      { town: 'Cooma', lon: 149.122, isApproximate: true },
+    ],
+    [[`S 25° 54.0' E 139° 21.0'`], { group: 'places', lat: -25.9, lon: 139.35 }],
+  ])('ranks first for %j: %j', async (queries, expected) => {
+    for (const q of queries) expect.soft(getTopResult(await searchFromHawker(q)), q).toMatchObject(expected);
+  });
+
+  test('returns a track of several ways as one result with its whole extent', async () => {
+    const { tracks } = await searchFromHawker('william creek rd');
+    expect(tracks).toMatchObject([{ name: 'William Creek Road', bbox: [134.8, -29, 136.34, -28.907] }]);
+  });
+
+  test('limits results to the town in near', async () => {
+    const response = await runSearch({ q: 'george', near: 'Cooma' });
+    expect(listResults(response)).toMatchObject([{ name: 'George Street', town: 'Cooma' }]);
+    expect(response.near.name).toBe('Cooma');
+  });
+
+  test.each([
+    ['fuel near Atlantis', 'unknown_town', []],
+    ['10 George Street, William Creek', 'street_not_found', ['William Creek']],
+    ['139.35, -25.9', 'outside_australia', []],
+  ])('explains %s with %s and does not guess', async (q, code, expectedNames) => {
+    const response = await searchFromHawker(q);
+    expect(response.notice.code).toBe(code);
+    expect(listResults(response).map(({ name }) => name)).toEqual(expectedNames);
+  });
+
+  test.each(['', '%', '_', '\\', `'; --`, '"', '@#', '🚙', 'constructor', 'z '.repeat(100)])(
+    'finds nothing for %j',
+    async (q) => {
+      expect(listResults(await searchFromHawker(q))).toEqual([]);
+    },
+  );
+});
+
+test('answers arbitrary text identically online and offline', async () => {
+  const fragments = fc.constantFrom(
+    'st',
+    'george',
+    'near',
+    'hawker',
+    'fuel',
+    'unit',
+    '2/',
+    '10',
+    ',',
+    'sa',
+    'w',
+    'ck',
+    '-31.9',
+    'the',
+    '(',
+  );
+  const textArbitrary = fc
+    .array(fc.oneof({ weight: 4, arbitrary: fragments }, fc.string({ maxLength: 2 })), { maxLength: 5 })
+    .map((parts) => parts.join(' '));
+  await fc.assert(
+    fc.asyncProperty(textArbitrary, async (q) => {
+      expect(listResults(await requestSearch(server, { q }))).toEqual(
+        listResults(await searchDevice(database, { q })),
+      );
+    }),
+    { seed: 1, numRuns: 80 },
+  );
+});
+
+test.each([
+  [`/search?q=${'a'.repeat(201)}`, 400, '200 characters'],
+  ['/search?q=a%00', 400, 'character'],
+  ['/geo/words?lat=&lon=138', 400, 'lat'],
+  ['/geo/words?lat=-95&lon=abc', 400, 'lon'],
+  ['/geo/words?lat=51.5&lon=0', 422, 'Australia'],
+])('refuses %s', async (url, statusCode, expectedText) => {
+  const response = await server.sendRequest('GET', url);
+  expect([response.statusCode, response.json().message]).toEqual([
+    statusCode,
+    expect.stringContaining(expectedText),
+  ]);
+});
+
+test('decodes a three-word address, and refuses a pluralised or unknown word by name', async () => {
+  const { threeWords } = (await server.sendRequest('GET', '/geo/words?lat=-31.89&lon=138.42')).json();
+  const [first, second, third] = threeWords.split('.');
+  const { places } = await requestSearch(server, { q: ` ${threeWords.toUpperCase()}. ` });
+  expect(measureDistanceM(places[0], HAWKER)).toBeLessThan(2.3);
+  for (const wrongWord of [`${second}s`, 'zzyzx']) {
+    const response = await requestSearch(server, { q: `${first}.${wrongWord}.${third}` });
+    expect(listResults(response)).toEqual([]);
+    expect(response.notice.message).toContain(`“${wrongWord}”`);
+  }
+  expect((await requestSearch(server, { q: `${first} ${second} ${third}` })).notice.suggestion).toBe(
+    threeWords,
+  );
+});
+
+test('adds words to waypoints once online, and serves cached words offline', async () => {
+  const device = createTestDevice({ apiUrl: await server.app.listen({ host: '127.0.0.1', port: 0 }) });
+  const { runtime } = device;
+  const timestamp = '2027-01-01T00:00:00.000Z';
+  await createWaypoint(runtime.database, { id: crypto.randomUUID(), name: 'Camp', ...HAWKER }, timestamp);
+  await createWaypoint(
+    runtime.database,
+    { id: crypto.randomUUID(), name: 'Abroad', lat: 51, lon: 0 },
+    timestamp,
+  );
+  const stopFunctions = [runtime.connectivity.startMonitoring(), startWaypointWordLookup(runtime)];
+  await expect
+    .poll(() => listWaypoints(runtime.database), { timeout: 15_000 })
+    .toMatchObject([{ threeWords: null }, { threeWords: expect.any(String), updatedAt: timestamp }]);
+
+  device.setNetwork(false);
+  const threeWords = await lookUpWords(runtime, HAWKER);
+  expect((await searchDevice(runtime.database, { q: threeWords })).places).toMatchObject([HAWKER]);
+  await expect(lookUpWords(runtime, { lat: -30, lon: 140 })).rejects.toThrow('connection');
+  stopFunctions.forEach((stopTask) => stopTask());
+});
+
+test('keeps a row until the last chunk that holds it is removed', async () => {
+  const { database } = createTestDevice().runtime;
+  const listNames = async (q) => listResults(await searchDevice(database, { q })).map(({ name }) => name);
+  await installSearchRows(database, 'base', await listNationwideSearchRows(server.context, map));
+  await installSearchRows(database, 'west', await listSearchRows(server.context, map, [134, -30, 135, -28]));
+  await installSearchRows(
+    database,
+    'east',
+    await listSearchRows(server.context, map, [136.2, -30, 137, -28]),
+  );
+  await removeSearchRows(database, 'east');
+  expect(await listNames('william creek')).toEqual(['William Creek', 'William Creek Road']);
+  await removeSearchRows(database, 'west');
+  expect(await listNames('william creek')).toEqual(['William Creek']);
+  await removeSearchRows(database, 'base');
+  expect(await database.selectRows('SELECT * FROM searchTokens')).toEqual([]);
+});
+
+test('ranks the nearest of 4,000 streets with one name first', async () => {
+  const { database } = createTestDevice().runtime;
+  const rows = Array.from({ length: 4_000 }, (_value, index) => ({
+    id: `w${index}`,
+    name: 'Church Street',
+    group: 'places',
+    kind: 'street',
+    prominence: 1,
+    lat: -35,
+    lon: 140 + index / 400,
+  }));
+  await installSearchRows(database, 'streets', rows);
+  for (const [q, near] of [
+    ['c', '-35,145'],
+    ['church st', '-35,145'],
+    ['church st', '-20,145'],
+  ]) {
+    expect(getTopResult(await searchDevice(database, { q, near })).id).toBe('w2000');
+  }
+});
