@@ -1,7 +1,8 @@
 import Flatbush from 'flatbush';
-import type { LatLon } from '../api/common';
-import { toLatLon } from '../geo/distance';
-import { getMetresPerPixel, projectToWorld, WORLD_SIZE_PX, type WorldPoint } from '../geo/mercator';
+import type { Bbox, LatLon, Position } from '../api/common';
+import { computeBbox } from '../geo/bbox';
+import { projectOntoStep } from '../geo/line-steps';
+import { getMetresPerPixel, projectToWorld, WORLD_SIZE_PX } from '../geo/mercator';
 import type { Course, CourseMarker } from './course';
 
 /** Each index entry is the box around this many consecutive edges. */
@@ -11,12 +12,12 @@ const FUEL_REACH_M = 3_000;
 /** The point of one edge that is closest to a position. */
 export interface Projection {
   edgeIndex: number;
+  from: Position;
+  to: Position;
   /** From 0 at the edge's start to 1 at its end. */
   fraction: number;
   alongM: number;
   offsetM: number;
-  /** The edge as a vector. */
-  direction: WorldPoint;
 }
 
 export interface CourseIndex {
@@ -40,14 +41,14 @@ function getMinOffsetM(projections: readonly Projection[]): number {
 
 /** Look-ups cost time in proportion to the edges near the position, whatever the length of `course`. */
 export function indexCourse({ positions, distancesM }: Course): CourseIndex {
-  const vertices = positions.map((position) => projectToWorld(toLatLon(position)));
-  const getBlock = (blockIndex: number): WorldPoint[] =>
-    vertices.slice(blockIndex * BLOCK_EDGE_COUNT, (blockIndex + 1) * BLOCK_EDGE_COUNT + 1);
-  const blocks = new Flatbush(Math.ceil((vertices.length - 1) / BLOCK_EDGE_COUNT));
+  const getBlock = (blockIndex: number): Position[] =>
+    positions.slice(blockIndex * BLOCK_EDGE_COUNT, (blockIndex + 1) * BLOCK_EDGE_COUNT + 1);
+  // The boxes are in Web Mercator, where a radius is the same in every direction.
+  const blocks = new Flatbush(Math.ceil((positions.length - 1) / BLOCK_EDGE_COUNT));
   for (let blockIndex = 0; blockIndex < blocks.numItems; blockIndex++) {
-    const block = getBlock(blockIndex);
-    const [xs, ys] = [block.map(({ x }) => x), block.map(({ y }) => y)];
-    blocks.add(Math.min(...xs), Math.min(...ys), Math.max(...xs), Math.max(...ys));
+    const [west, south, east, north] = computeBbox(getBlock(blockIndex)) as Bbox;
+    const [min, max] = [projectToWorld({ lat: north, lon: west }), projectToWorld({ lat: south, lon: east })];
+    blocks.add(min.x, min.y, max.x, max.y);
   }
   blocks.finish();
 
@@ -56,21 +57,15 @@ export function indexCourse({ positions, distancesM }: Course): CourseIndex {
     const metresPerUnit = getMetresPerPixel(point.lat, 0) * WORLD_SIZE_PX;
     return blocks.neighbors(x, y, maxBlockCount, radiusM / metresPerUnit).flatMap((blockIndex) => {
       const block = getBlock(blockIndex);
-      return block.slice(1).map((end, offset) => {
-        const start = block[offset] ?? end;
-        const direction = { x: end.x - start.x, y: end.y - start.y };
-        const ratio =
-          ((x - start.x) * direction.x + (y - start.y) * direction.y) /
-          (direction.x ** 2 + direction.y ** 2 || 1);
-        const fraction = Math.max(0, Math.min(1, ratio));
+      return block.slice(1).map((to, offset) => {
+        const from = block[offset] ?? to;
         const edgeIndex = blockIndex * BLOCK_EDGE_COUNT + offset;
-        const offsetM =
-          Math.hypot(start.x + direction.x * fraction - x, start.y + direction.y * fraction - y) *
-          metresPerUnit;
+        const { fraction, offsetM } = projectOntoStep(point, from, to);
         return {
           edgeIndex,
+          from,
+          to,
           fraction,
-          direction,
           offsetM,
           alongM: interpolateTotal(distancesM, { edgeIndex, fraction }),
         };
@@ -83,11 +78,11 @@ export function indexCourse({ positions, distancesM }: Course): CourseIndex {
       projectOntoBlocks(point, Infinity, radiusM).filter(({ offsetM }) => offsetM <= radiusM),
     listNearest(point, toleranceM) {
       // The nearest box need not hold the nearest edge, but it bounds that edge's distance.
-      const projections = projectOntoBlocks(
-        point,
-        Infinity,
-        getMinOffsetM(projectOntoBlocks(point, 1, Infinity)) + toleranceM,
-      );
+      const nearestBlock = projectOntoBlocks(point, 1, Infinity);
+      const projections = [
+        ...nearestBlock,
+        ...projectOntoBlocks(point, Infinity, getMinOffsetM(nearestBlock) + toleranceM),
+      ];
       const maxOffsetM = getMinOffsetM(projections) + toleranceM;
       return projections.filter(({ offsetM }) => offsetM <= maxOffsetM);
     },

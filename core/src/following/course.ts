@@ -1,6 +1,7 @@
 import type { LatLon, Position } from '../api/common';
 import type { TrackStatistics } from '../api/trips';
-import { measureDistanceM, toLatLon } from '../geo/distance';
+import { toLatLon } from '../geo/distance';
+import { listLineSteps, measureLengthM } from '../geo/line-steps';
 import type { Plan } from '../routing/plan';
 import { getPlanLine, getPlanParts } from '../routing/plan-lines';
 
@@ -40,17 +41,11 @@ function joinParts(parts: readonly CoursePart[]): Omit<Course, 'stops' | 'fuelSt
   };
   let [lengthM, durationS, unroutedM] = [0, 0, 0];
   for (const { positions, distanceM, secondsPerMetre, isUnrouted } of parts) {
-    const steps = positions.slice(1).map((position, index) => ({
-      position,
-      stepM: measureDistanceM(toLatLon(positions[index] ?? position), toLatLon(position)),
-    }));
-    const measuredM = steps.reduce((sum, { stepM }) => sum + stepM, 0);
-    const scale = distanceM === undefined || measuredM === 0 ? 1 : distanceM / measuredM;
-    for (const { position, stepM } of steps) {
-      line.positions.push(position);
-      line.distancesM.push((lengthM += stepM * scale));
-      line.durationsS.push((durationS += stepM * scale * secondsPerMetre));
-      line.unroutedDistancesM.push((unroutedM += isUnrouted ? stepM * scale : 0));
+    for (const { to, lengthM: stepM } of listLineSteps(positions, distanceM ?? measureLengthM(positions))) {
+      line.positions.push(to);
+      line.distancesM.push((lengthM += stepM));
+      line.durationsS.push((durationS += stepM * secondsPerMetre));
+      line.unroutedDistancesM.push((unroutedM += isUnrouted ? stepM : 0));
     }
   }
   return { ...line, lengthM };

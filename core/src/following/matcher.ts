@@ -1,5 +1,5 @@
 import type { LatLon } from '../api/common';
-import { measureDistanceM } from '../geo/distance';
+import { measureDistanceM, toLatLon } from '../geo/distance';
 import { projectToWorld, type WorldPoint } from '../geo/mercator';
 import type { Course } from './course';
 import { indexCourse, type Projection } from './course-index';
@@ -23,6 +23,11 @@ export interface CoursePosition extends Projection {
   isOffRoute: boolean;
 }
 
+function computeVector(from: LatLon, to: LatLon): WorldPoint {
+  const [start, end] = [projectToWorld(from), projectToWorld(to)];
+  return { x: end.x - start.x, y: end.y - start.y };
+}
+
 /** Returns a function that places successive fixes on `course`, starting from `initialAlongM`. */
 export function createCourseMatcher(
   course: Course,
@@ -38,14 +43,15 @@ export function createCourseMatcher(
   function updateHeading(fix: CourseFix): void {
     const movedM = anchor ? measureDistanceM(anchor, fix) : Infinity;
     if (movedM < Math.max(HEADING_BASELINE_M.min, fix.accuracyM)) return;
-    const [from, to] = [projectToWorld(anchor ?? fix), projectToWorld(fix)];
-    heading = movedM <= HEADING_BASELINE_M.max ? { x: to.x - from.x, y: to.y - from.y } : null;
+    heading = anchor && movedM <= HEADING_BASELINE_M.max ? computeVector(anchor, fix) : null;
     anchor = fix;
   }
 
   /** Positive when travel runs with the edge, negative against it, and 0 when unknown. */
-  const getAlignment = ({ direction }: Projection): number =>
-    heading ? heading.x * direction.x + heading.y * direction.y : 0;
+  function getAlignment({ from, to }: Projection): number {
+    const edge = computeVector(toLatLon(from), toLatLon(to));
+    return heading ? heading.x * edge.x + heading.y * edge.y : 0;
+  }
 
   function getCostM(candidate: Projection): number {
     const alignment = getAlignment(candidate);

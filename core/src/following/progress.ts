@@ -1,5 +1,6 @@
 import type { LatLon } from '../api/common';
 import { measureBearingDeg, measureDistanceM, toLatLon } from '../geo/distance';
+import { interpolatePosition } from '../geo/line-steps';
 import type { Course, CourseMarker } from './course';
 import { interpolateTotal } from './course-index';
 import type { CoursePosition } from './matcher';
@@ -32,12 +33,9 @@ export interface Progress {
 }
 
 export function computeProgress(course: Course, position: CoursePosition, fix: LatLon): Progress {
-  const { edgeIndex, fraction, alongM } = position;
-  const [start = fix, end = start] = course.positions.slice(edgeIndex, edgeIndex + 2).map(toLatLon);
-  const coursePoint = {
-    lat: start.lat + (end.lat - start.lat) * fraction,
-    lon: start.lon + (end.lon - start.lon) * fraction,
-  };
+  const { edgeIndex, from, to, fraction, alongM } = position;
+  const end = toLatLon(to);
+  const coursePoint = toLatLon(interpolatePosition(from, to, fraction));
   const getRemainder = (totals: number[]): number =>
     (totals.at(-1) ?? 0) - interpolateTotal(totals, position);
 

@@ -15,14 +15,14 @@ const STREET_TYPE =
 
 type StreetMatch = Match & { town?: SearchResult };
 
+const isRoad = ({ row }: Match): boolean => row.kind === 'street' || row.group === 'tracks';
+
 /** Runs `findMatches` as typed and then with typos, and keeps the streets and tracks. */
 async function findStreets(
   findMatches: (allowsTypos: boolean) => Promise<StreetMatch[]>,
 ): Promise<StreetMatch[]> {
   for (const allowsTypos of [false, true]) {
-    const streets = (await findMatches(allowsTypos)).filter(
-      ({ row }) => row.kind === 'street' || row.group === 'tracks',
-    );
+    const streets = (await findMatches(allowsTypos)).filter(isRoad);
     const exactStreets = streets.filter((street) => street.isExact);
     if (streets.length > 0) return exactStreets.length > 0 ? exactStreets : streets;
   }
@@ -44,6 +44,14 @@ function countStreetWords(streetText: string, words: readonly string[]): number 
   );
 }
 
+function locateHouses(streets: StreetMatch[], houseNumber: string): SearchResult[] {
+  // Between streets of one name, distance decides and length does not.
+  return streets.map(({ row, town, score }) => ({
+    ...locateHouse(row, houseNumber, town),
+    score: score - Math.log(row.prominence),
+  }));
+}
+
 export async function searchAddress(
   index: SearchIndex,
   houseNumber: string,
@@ -54,36 +62,36 @@ export async function searchAddress(
   const scope = { ...baseScope, state };
   const streetWords = words.slice(0, countStreetWords(streetText, words));
   const townWords = words.slice(streetWords.length);
-  const townHint = townWords.length === 0 && postcode ? [postcode] : townWords;
-  const splits = await splitTrailingTown(index, words, scope);
-  const namedTown = splits.find((split) => split.words.length === streetWords.length)?.towns[0];
   const findAnywhere = (name: string[]): Promise<StreetMatch[]> =>
     findStreets((allowsTypos) => findByName(index, { words: name, scope, allowsTypos }));
 
-  // A street of the same name far from a town that the traveller named would be a wrong answer, so those attempts are skipped.
-  const attempts = [
-    () => findStreetsInTowns(index, splits),
-    ...(namedTown
-      ? []
-      : [
-          async () =>
-            findStreetsInTowns(index, [
-              { words: streetWords, towns: await guessTowns(index, townHint, scope) },
-            ]),
-          () => findAnywhere(words),
-          ...(townWords.length > 0 ? [() => findAnywhere(streetWords)] : []),
-        ]),
-  ];
-  for (const runAttempt of attempts) {
-    const streets = await runAttempt();
-    // Between streets of one name, distance decides and length does not.
-    const results = streets.map(({ row, town, score }) => ({
-      ...locateHouse(row, houseNumber, town),
-      score: score - Math.log(row.prominence),
-    }));
-    if (results.length > 0) return { results };
+  const splits = await splitTrailingTown(index, words, scope);
+  let streets = await findStreetsInTowns(index, splits);
+  const towns = splits.find((split) => split.words.length === streetWords.length)?.towns ?? [];
+  const [namedTown] = towns;
+  if (streets.length === 0 && namedTown) {
+    // The street's type may be misremembered. A street of that name in another town would be a wrong answer.
+    const similarStreets = await findInTowns(index, { words: streetWords.slice(0, -1), towns }, false);
+    const message = `That street isn’t on the map in ${formatNameWithState(namedTown)}. Check the spelling, or use the town.`;
+    return {
+      results: [namedTown, ...locateHouses(similarStreets.filter(isRoad), houseNumber)],
+      notice: { code: 'street_not_found', message },
+    };
   }
-  if (!namedTown) return { results: [] };
-  const message = `That street isn’t on the map in ${formatNameWithState(namedTown)}. Check the spelling, or use the town.`;
-  return { results: [namedTown], notice: { code: 'street_not_found', message } };
+  if (streets.length === 0) {
+    const guessedTowns = await guessTowns(
+      index,
+      townWords.length === 0 && postcode ? [postcode] : townWords,
+      scope,
+    );
+    streets = await findStreetsInTowns(index, [{ words: streetWords, towns: guessedTowns }]);
+  }
+  if (streets.length === 0) streets = await findAnywhere(words);
+  if (streets.length > 0 || townWords.length === 0) return { results: locateHouses(streets, houseNumber) };
+
+  const message = 'That street wasn’t found in the suburb you typed. Check the suburb on each result.';
+  return {
+    results: locateHouses(await findAnywhere(streetWords), houseNumber),
+    notice: { code: 'street_not_found', message },
+  };
 }

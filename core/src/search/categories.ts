@@ -14,7 +14,7 @@ const PHRASES_BY_KINDS: [kinds: string[], phrases: string[]][] = [
   ],
   [
     ['campsite', 'caravan_park'],
-    ['camp', 'camping'],
+    ['camp', 'camping', 'free camp', 'free camping', 'bush camping'],
   ],
   [['caravan_park'], ['caravan park', 'caravan', 'van park', 'holiday park', 'tourist park']],
   [['dump_point'], ['dump point', 'dump station', 'dump']],

@@ -65,3 +65,12 @@ export function splitNearClause(text: string): { subjectText: string; townText: 
     townText: /^(me|here|my location|)$/.test(splitWords(townText).join(' ')) ? '' : townText,
   };
 }
+
+/** The pieces worth trying when the whole text finds nothing: "Hawker Hotel, 80 Elder Terrace" is a name and an address. */
+export function splitPastedText(text: string): string[] {
+  const [, firstPart = '', remainder = ''] =
+    /^(.*?)(?:(?:[,(|]| [-–] ) ?(.*))?$/.exec(text.replace(UNIT_PREFIX, '')) ?? [];
+  return [firstPart, remainder].filter(
+    (part) => part !== text && splitQualifiers(['name', ...splitWords(part)]).words.length > 1,
+  );
+}

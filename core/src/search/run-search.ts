@@ -7,7 +7,7 @@ import { createResponse, type Findings, toResult } from './findings';
 import { NEAR_RADIUS_M, searchNames } from './name-search';
 import { splitWords } from './normalize';
 import { parseCoordinates } from './parse-coordinates';
-import { parseHouseNumber, parseThreeWords, splitNearClause } from './parse-query';
+import { parseHouseNumber, parseThreeWords, splitNearClause, splitPastedText } from './parse-query';
 import type { Scope } from './ranking';
 import { findByName } from './retrieval';
 import type { SearchIndex } from './search-index';
@@ -38,7 +38,12 @@ async function searchThreeWords(
     : { results, notice: { code: 'invalid_words', message: decoded.refusal } };
 }
 
-async function searchSubject(source: SearchSource, text: string, scope: Scope): Promise<Findings> {
+async function searchSubject(
+  source: SearchSource,
+  text: string,
+  scope: Scope,
+  isWholeText = true,
+): Promise<Findings> {
   const words = splitWords(text);
   const address = parseHouseNumber(text);
   if (address) {
@@ -49,15 +54,17 @@ async function searchSubject(source: SearchSource, text: string, scope: Scope): 
       return names.length > 0 ? { results: [...findings.results, ...names] } : findings;
   }
   const results = await searchNames(source.index, words, scope);
-  if (results.length > 0) return { results };
+  if (results.length > 0 || !isWholeText) return { results };
 
   if (words.length === 3 && 'point' in (await source.decodeWords(words))) {
     const message = 'No place has that name. Saltbush words are written with full stops.';
     return { results, notice: { code: 'possible_words', message, suggestion: words.join('.') } };
   }
-  // Pasted text often follows the name with a region or a postal address.
-  const firstPart = text.split(/[,(|]| [-–] /)[0] ?? '';
-  return firstPart.length < text.length ? searchSubject(source, firstPart, scope) : { results };
+  for (const part of splitPastedText(text)) {
+    const findings = await searchSubject(source, part, scope, false);
+    if (findings.results.length > 0) return findings;
+  }
+  return { results };
 }
 
 async function collectFindings(
