@@ -6,8 +6,8 @@ import type { LocationFix } from './fix';
 const SAMPLE_INTERVAL_MS = 5_000;
 const SAMPLE_DISTANCE_M = 10;
 const SMOOTHING_TIME_CONSTANT_MS = 5_000;
-/** Above any of these the device is not walking, and smoothing would cut corners. */
-const MAX_SMOOTHED = { speedMps: 3, stepM: 7, lagM: 14 };
+/** Smoothing suits dense fixes at walking speed. Above any of these it would cut corners. */
+const MAX_SMOOTHED = { intervalMs: 1_500, speedMps: 3, stepM: 7, lagM: 14 };
 /** The device is at rest once it has stayed within the settling radius for this long. */
 const SETTLING_TIME_MS = 20_000;
 /** The stopping position counts as this many fixes, so that the mean does not follow a slow departure. */
@@ -61,7 +61,7 @@ function createRestSample(rest: RestState, { accuracyM, altM, t }: LocationFix):
 function smoothPosition({ lastFix, smoothedPosition }: MotionState, fix: LocationFix): LatLon {
   const intervalMs = fix.t - lastFix.t;
   const isWalking =
-    intervalMs < SMOOTHING_TIME_CONSTANT_MS &&
+    intervalMs < MAX_SMOOTHED.intervalMs &&
     (fix.speedMps ?? 0) < MAX_SMOOTHED.speedMps &&
     measureDistanceM(lastFix, fix) < MAX_SMOOTHED.stepM &&
     measureDistanceM(smoothedPosition, fix) < MAX_SMOOTHED.lagM;

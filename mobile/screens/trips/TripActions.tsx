@@ -3,6 +3,7 @@ import { ActionMenu } from '../../components/ui/ActionMenu';
 import { IconButton } from '../../components/ui/IconButton';
 import { useExportGpx } from '../../lib/gpx/use-gpx';
 import type { StoredTrip } from '../../lib/trips/repository';
+import { ShareTripDialog } from '../sharing/ShareTripDialog';
 
 interface Props {
   trip: StoredTrip;
@@ -16,12 +17,14 @@ export function TripActions({ trip, variant, onDelete }: Props): ReactElement {
   const closeDialog = (): void => setDialog(null);
   return (
     <>
+      <IconButton icon="share-outline" label="Share" variant={variant} onPress={() => setDialog('share')} />
       <IconButton
         icon="ellipsis-horizontal"
         label="Trip options"
         variant={variant}
         onPress={() => setDialog('menu')}
       />
+      {dialog === 'share' && <ShareTripDialog tripId={trip.id} onClose={closeDialog} />}
       {dialog === 'menu' && (
         <ActionMenu
           title={trip.name}

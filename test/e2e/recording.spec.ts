@@ -1,0 +1,117 @@
+import { readFile } from 'node:fs/promises';
+import { getButton, getVisibleText, openTab } from '../support/app-actions';
+import { expect, test } from '../support/fixtures';
+import { expectRenderedFeature, panMapTo } from '../support/map-actions';
+import {
+  addNote,
+  HAWKER,
+  importGpx,
+  readDistanceM,
+  startRecording,
+  submitTextDialog,
+  walkFrom,
+} from '../support/recording-actions';
+
+test('acceptance 1: a fresh Trip List shows its empty state and Create; a trip can be edited, deleted and restored', async ({
+  page,
+}) => {
+  await page.goto('trips');
+  await expect(page.getByText('No trips yet – plan or record one')).toBeVisible();
+  await getButton(page, 'Create').click();
+  await getButton(page, 'Create trip').click();
+  await expect(page.getByText('Enter a name')).toBeVisible();
+  await submitTextDialog(page, 'Trip name', 'Simpson', 'Create trip');
+  await getButton(page, 'Rename').click();
+  await submitTextDialog(page, 'Trip name', 'Simpson crossing');
+  await getButton(page, 'Add notes').click();
+  await submitTextDialog(page, 'Notes', 'Desert Parks Pass');
+
+  await getButton(page, 'Trip options').click();
+  await getButton(page, 'Delete trip').click();
+  await expect(page.getByText('No trips yet – plan or record one')).toBeVisible();
+  await getButton(page, 'Undo').click();
+  await getButton(page, /Simpson crossing.*Planned/).click();
+  await expect(getVisibleText(page, 'Desert Parks Pass')).toBeVisible();
+});
+
+test('acceptance 2: a 200 m walk becomes a completed trip of 200 m ±20 m, which exports and imports as GPX', async ({
+  page,
+}) => {
+  await page.goto('');
+  await startRecording(page);
+  await expect(page.getByText('Continuous GPS drains the battery')).toBeVisible();
+  await expect(page.getByText('Recording stops when the app is hidden')).toBeVisible();
+  await getButton(page, 'Add waypoint').click();
+  await submitTextDialog(page, 'Name', 'Fuel & Ice <24h>');
+  await walkFrom(page, HAWKER, 200);
+  await getButton(page, 'Stop').click();
+  await expect(getVisibleText(page, 'Completed')).toBeVisible();
+  const distanceM = await readDistanceM(page);
+  expect(Math.abs(distanceM - 200)).toBeLessThanOrEqual(20);
+  await expectRenderedFeature(page, { layerId: 'trip-track-line' });
+
+  await getButton(page, 'Trip options').click();
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, /Export GPX/).click(),
+  ]);
+  const content = await readFile(await download.path(), 'utf8');
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Trips');
+  await importGpx(page, content.slice(0, -30));
+  await expect(page.getByRole('alert')).toContainText('cut short');
+  await importGpx(page, content);
+  await expect(getVisibleText(page, 'Fuel & Ice <24h>')).toBeVisible();
+  expect(await readDistanceM(page)).toBe(distanceM);
+});
+
+test('a recording survives a reload, skips a pause, and reports 60 s without a fix', async ({
+  page,
+  context,
+}) => {
+  await page.goto('');
+  await startRecording(page);
+  let position = await walkFrom(page, HAWKER, 100);
+  await addNote(page, 'Gate shut');
+  await page.reload();
+  await expect(page.getByText(/^GPS ±/)).toBeVisible();
+  position = await walkFrom(page, position, 60);
+  await getButton(page, 'Pause').click();
+  await expect(page.getByRole('heading', { name: 'Paused' })).toBeVisible();
+  position = await walkFrom(page, position, 100);
+  await getButton(page, 'Resume').click();
+  await expect(page.getByText(/^GPS ±/)).toBeVisible();
+  await getButton(page, 'Back').click();
+  await walkFrom(page, position, 60);
+  await expect(getButton(page, 'Recording, 220 m. Open controls')).toBeVisible();
+  await expectRenderedFeature(page, { layerId: 'recording-tail-line' });
+
+  await context.setGeolocation(null);
+  await page.clock.setSystemTime(Date.now() + 61_000);
+  await expect(
+    getVisibleText(page, 'No GPS signal – check the receiver or connect an external GPS'),
+  ).toBeVisible();
+  await getButton(page, /Open controls/).click();
+  await getButton(page, 'Stop').click();
+  await expect(getVisibleText(page, /\d\d:\d\d – Gate shut/)).toBeVisible();
+  expect(await readDistanceM(page)).toBe(220);
+});
+
+test.describe('with location denied', () => {
+  test.use({ permissions: [] });
+
+  test('acceptance 8: Record shows a settings prompt, and the map still works', async ({ page }) => {
+    await page.goto('');
+    await getButton(page, 'Record').click();
+    await expect(page.getByRole('dialog', { name: 'Turn on location' })).toContainText('settings');
+    await getButton(page, 'Not now').click();
+    await panMapTo(page, HAWKER, 10);
+    await expectRenderedFeature(page, { name: 'Hawker' });
+
+    await getButton(page, 'Record').click();
+    await expect(getButton(page, 'Try again')).toBeVisible();
+    await page.context().grantPermissions(['geolocation']);
+    await getButton(page, 'Try again').click();
+    await expect(page.getByText(/^GPS ±/)).toBeVisible();
+  });
+});

@@ -1,0 +1,90 @@
+import { measureDistanceM, toLatLon } from '@saltbush/core/geo/distance';
+import { DEMO_DRIVE } from '@saltbush/dev/seed/map/demo-drive';
+import { getButton, getVisibleText, openTab } from '../support/app-actions';
+import { expect, test } from '../support/fixtures';
+import {
+  addNote,
+  addTripPhoto,
+  importGpx,
+  readDistanceM,
+  startRecording,
+  submitTextDialog,
+} from '../support/recording-actions';
+import { captureScreen } from '../support/screenshots';
+
+const LONG_NAME = 'Flinders Ranges, the Oodnadatta Track and home again through the Gawler Ranges!!';
+const ROUTE_GPX = `<gpx><rte><name>${LONG_NAME}</name><rtept lat="-31.8886" lon="138.4206"><name>Hawker</name></rtept>
+  <rtept lat="-31.526" lon="138.604"><name>Wilpena</name></rtept><rtept lat="-31.333" lon="138.379"><name>Brachina</name></rtept></rte></gpx>`;
+
+function createTrackGpx() {
+  let timeMs = Date.UTC(2026, 3, 3, 0);
+  const points = DEMO_DRIVE.positions.map(toLatLon).map((point, index, all) => {
+    timeMs += 60 * measureDistanceM(all[index - 1] ?? point, point);
+    const elevationM = 420 + 110 * Math.sin((5 * index) / all.length) + 20 * Math.sin(index / 9);
+    return `<trkpt lat="${point.lat}" lon="${point.lon}"><ele>${elevationM}</ele><time>${new Date(timeMs).toISOString()}</time></trkpt>`;
+  });
+  return `<gpx><wpt lat="-31.526" lon="138.604"><name>Lunch stop</name><desc>Shade and tank water</desc></wpt>
+    <trk><name>Flinders at Easter</name><desc>Tyres down to 26 psi for the gorges.</desc><trkseg>${points.join('')}</trkseg></trk></gpx>`;
+}
+
+test.use({ appEntry: 'dev' });
+
+test('trips', async ({ page }) => {
+  await page.goto('trips');
+  await expect(getButton(page, 'Create')).toBeVisible();
+  await captureScreen(page, 'trips-empty');
+  await importGpx(page, '<kml/>');
+  await captureScreen(page, 'trips-import-error');
+  await getButton(page, 'Create').click();
+  await submitTextDialog(page, 'Trip name', 'Cape York', 'Create trip');
+  await expect(getButton(page, 'Rename')).toBeVisible();
+  await captureScreen(page, 'trip-empty');
+  await getButton(page, 'Back').click();
+  await importGpx(page, ROUTE_GPX);
+  await expect(getButton(page, 'Rename')).toBeVisible();
+  await captureScreen(page, 'trip-planned');
+  await getButton(page, 'Back').click();
+  await importGpx(page, createTrackGpx());
+  await expect(getButton(page, 'Rename')).toBeVisible();
+  await expect(page.getByText('Trip imported')).toBeHidden();
+  await captureScreen(page, 'trip-detail', { allSizes: true });
+  await addTripPhoto(page);
+  await getVisibleText(page, 'Lunch stop').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'trip-detail-scrolled');
+  await getButton(page, 'Back').click();
+  await captureScreen(page, 'trips', { allSizes: true });
+  await page.goto('trips/unknown');
+  await expect(getButton(page, 'See your trips')).toBeVisible();
+  await captureScreen(page, 'trip-missing');
+});
+
+test('recording', async ({ page }) => {
+  await page.goto('');
+  await startRecording(page);
+  await getButton(page, 'Dev controls').click();
+  await captureScreen(page, 'dev-controls');
+  await getButton(page, 'Walk 200 m').click();
+  await expect.poll(() => readDistanceM(page)).toBe(200);
+  await getButton(page, 'Dev controls').click();
+  await getButton(page, `Drive ${DEMO_DRIVE.name}`).click();
+  await expect.poll(() => readDistanceM(page)).toBeGreaterThan(3_000);
+  await getButton(page, 'Dev controls').click();
+  await getButton(page, 'Park').click();
+  await captureScreen(page, 'recording', { allSizes: true });
+  await addNote(page, 'Emus on the road');
+  await getButton(page, 'Back').click();
+  await expect(page.getByText('Note saved')).toBeHidden();
+  await captureScreen(page, 'map-recording', { allSizes: true });
+  await openTab(page, 'Trips');
+  await captureScreen(page, 'trips-recording');
+
+  await getButton(page, /Open controls/).click();
+  await getButton(page, 'Dev controls').click();
+  await page.getByRole('switch', { name: 'Lose the fix' }).click();
+  await page.getByRole('switch', { name: 'Go offline' }).click();
+  await page.getByRole('radio', { name: 'While using' }).click();
+  await getButton(page, 'Close').click();
+  await page.clock.setSystemTime(Date.now() + 61_000);
+  await expect(getVisibleText(page, 'No GPS signal')).toBeVisible();
+  await captureScreen(page, 'recording-no-signal');
+});
