@@ -12,13 +12,14 @@ export interface ClippedSegment {
   originalDistanceM: number;
 }
 
-/** The parts of `route.segments` outside `zones`, with indexes into the returned `coordinates`. */
+/** The parts of `route.segments` outside `zones`, with indexes into `coordinates`, and the originals that enter a zone. */
 export function clipRoute(
   route: Route,
   zones: readonly PrivacyZone[],
-): { coordinates: Position[]; parts: ClippedSegment[] } {
+): { coordinates: Position[]; parts: ClippedSegment[]; cutSegments: RouteSegment[] } {
   const coordinates: Position[] = [];
   const parts: ClippedSegment[] = [];
+  const cutSegments: RouteSegment[] = [];
   let previousEndIndex = 0;
   let routeDistanceM = 0;
   for (const segment of route.segments) {
@@ -30,11 +31,14 @@ export function clipRoute(
       (point, index) => (lengthM += measureDistanceM(points[index - 1] ?? point, point)),
     );
 
-    for (const [start, end] of findVisibleRanges(points, zones)) {
+    const ranges = findVisibleRanges(points, zones);
+    const isCut = !ranges.some(([start, end]) => end - start === points.length);
+    if (isCut) cutSegments.push(segment);
+    for (const [start, end] of ranges) {
       if (end - start < 2) continue;
       const startM = offsetsM[start] ?? 0;
       const distanceM = Math.round((offsetsM[end - 1] ?? 0) - startM);
-      const clippedFields = end - start < points.length && {
+      const clippedFields = isCut && {
         distanceM,
         durationS: Math.round((segment.durationS * distanceM) / lengthM),
         ...(distanceM < MIN_NAMED_LENGTH_M && { name: null, trackId: null }),
@@ -49,7 +53,7 @@ export function clipRoute(
     previousEndIndex = Math.max(previousEndIndex, segment.endIndex);
     routeDistanceM += segment.distanceM;
   }
-  return { coordinates, parts };
+  return { coordinates, parts, cutSegments };
 }
 
 /** Converts distances along the original route, in ascending order, to the clipped one; null where hidden. */

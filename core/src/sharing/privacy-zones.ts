@@ -1,6 +1,7 @@
 import type { Bbox, LatLon } from '../api/common';
 import { createBboxAround, intersectsBbox } from '../geo/bbox';
-import { measureDistanceM, METRES_PER_DEGREE, offsetPoint, RADIANS_PER_DEGREE } from '../geo/distance';
+import { measureDistanceM, offsetPoint, toPosition } from '../geo/distance';
+import { projectOntoStep } from '../geo/line-steps';
 
 /** Everything within this distance of a protected point is hidden. */
 const PROTECTED_RADIUS_M = 1_000;
@@ -38,16 +39,8 @@ export function intersectsZones(bbox: Bbox, zones: readonly PrivacyZone[]): bool
   return zones.some((zone) => intersectsBbox(bbox, createBboxAround(zone, ZONE_RADIUS_M)));
 }
 
-/** Measures on a plane tangent at the zone's centre. */
 function crossesZone(zone: PrivacyZone, from: LatLon, to: LatLon): boolean {
-  const lonScale = Math.cos(zone.lat * RADIANS_PER_DEGREE);
-  const [startX, startY] = [(from.lon - zone.lon) * lonScale, from.lat - zone.lat];
-  const [deltaX, deltaY] = [(to.lon - from.lon) * lonScale, to.lat - from.lat];
-  const projection = -(startX * deltaX + startY * deltaY) / (deltaX ** 2 + deltaY ** 2 || 1);
-  const fraction = Math.min(1, Math.max(0, projection));
-  return (
-    Math.hypot(startX + fraction * deltaX, startY + fraction * deltaY) * METRES_PER_DEGREE <= ZONE_RADIUS_M
-  );
+  return projectOntoStep(zone, toPosition(from), toPosition(to)).offsetM <= ZONE_RADIUS_M;
 }
 
 /**

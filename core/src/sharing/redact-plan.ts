@@ -5,7 +5,8 @@ import { createStop, type Plan } from '../routing/plan';
 import { sumDistanceM } from '../routing/segments';
 import { clipRoute } from './clip-route';
 import { findContainingZone, findVisibleRanges, type PrivacyZone, ZONE_RADIUS_M } from './privacy-zones';
-import { redactElevationProfile, redactServices, redactWarnings } from './redact-route-details';
+import { redactElevationProfile, redactServices } from './redact-route-details';
+import { redactWarnings } from './redact-warnings';
 
 const HIDDEN_STOP_LABEL = 'Private location';
 const EDGE_STEP_M = 100;
@@ -93,7 +94,7 @@ function touchesZones({ stops, route }: Plan, zones: readonly PrivacyZone[]): bo
 export function redactPlan(plan: Plan, zones: readonly PrivacyZone[]): Plan | null {
   if (!touchesZones(plan, zones)) return plan;
   const { route } = plan;
-  const { coordinates, parts } = route ? clipRoute(route, zones) : { coordinates: [], parts: [] };
+  const { coordinates = [], parts = [], cutSegments = [] } = route ? clipRoute(route, zones) : {};
   const legs = listVisibleLegs(
     plan,
     parts.map((part) => part.segment),
@@ -123,7 +124,11 @@ export function redactPlan(plan: Plan, zones: readonly PrivacyZone[]): Plan | nu
       geometry: { type: 'LineString', coordinates },
       legs: createRouteLegs(legs, zones),
       segments,
-      warnings: redactWarnings(route, plan.stops, stops, segments),
+      warnings: redactWarnings(route.warnings, {
+        segments,
+        cutSegments,
+        stopIndexes: plan.stops.map((stop) => stops.indexOf(stop)),
+      }),
       services: redactServices(route, parts, zones),
       elevationProfile: redactElevationProfile(route, parts),
       unreportedM: Math.min(route.unreportedM, totals.unsealedM),

@@ -1,0 +1,185 @@
+import { randomUUID } from 'node:crypto';
+import { measureDistanceM, offsetPoint } from '@saltbush/core/geo/distance';
+import { projectOntoStep } from '@saltbush/core/geo/line-steps';
+import { decodeTracks } from '@saltbush/core/sharing/shared-trip';
+import { createHttpServer } from '@saltbush/server/http/server';
+import { registerAppLinkRoutes } from '@saltbush/server/sharing/app-links';
+import { createTestServer } from '@saltbush/server/testing/test-server';
+import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import {
+  createPlanWrite,
+  createPointBatch,
+  createPoints,
+  createProfileWrite,
+  createStraightPlan,
+  createTripWrite,
+  createWaypointWrite,
+  HAWKER,
+  MONDAY,
+} from '../support/sync-records';
+
+const FAR_POINT = offsetPoint(HAWKER, 30_000, 90);
+
+let server;
+let account;
+let trip;
+beforeAll(async () => void (server = await createTestServer()));
+afterAll(() => server.close());
+beforeEach(async () => {
+  account = await server.createAccount();
+  trip = createTripWrite({ state: 'recording' });
+  await pushRecords({ trips: [trip] });
+});
+
+async function pushRecords(body) {
+  const { results } = (await server.sendRequest('POST', '/sync/push', { account, body })).json();
+  expect(results.filter(({ status }) => status === 'rejected')).toEqual([]);
+}
+
+function setHome(point) {
+  const home = point && { ...point, label: 'Home' };
+  return pushRecords({
+    profiles: [createProfileWrite(account, { home, updatedAt: new Date().toISOString() })],
+  });
+}
+
+async function shareTrip(body, tripId = trip.id) {
+  const { token } = (await server.sendRequest('POST', `/trips/${tripId}/share`, { account, body })).json();
+  return `/shared/${token}`;
+}
+const viewTrip = async (path) => (await server.sendRequest('GET', path)).json();
+
+/** The distance from `point` to the nearest part of any drawn line. */
+function measureClearanceM(sharedTrip, point) {
+  const offsetsM = decodeTracks(sharedTrip).flatMap((line) =>
+    line.slice(1).map((to, index) => projectOntoStep(point, line[index], to).offsetM),
+  );
+  return Math.min(...offsetsM);
+}
+
+function insertPhoto(remoteKey, status, position) {
+  const times = { takenAt: MONDAY, createdAt: MONDAY, updatedAt: MONDAY };
+  const row = { id: randomUUID(), ownerId: account.user.id, tripId: trip.id, revision: 0, remoteKey, status };
+  return server.context.database
+    .insertInto('photos')
+    .values({ ...row, ...times, ...position })
+    .execute();
+}
+
+test('shows a track of several blocks as one line with exact statistics, and nothing of the account', async () => {
+  const points = createPoints(4_500);
+  await pushRecords({ trackPoints: [createPointBatch(trip.id, points)] });
+  const sharedTrip = await viewTrip(await shareTrip());
+  expect(sharedTrip).toMatchObject({
+    encodedTracks: { length: 1 },
+    statistics: { pointCount: 4_500, durationS: 4_499, distanceM: expect.closeTo(4_499 * 20, 0) },
+    lastPosition: { lat: points.at(-1).lat, recordedAt: new Date(points.at(-1).t).toISOString() },
+  });
+  for (const secret of [...account.user.email.split('@'), account.user.id, trip.id]) {
+    expect(JSON.stringify(sharedTrip)).not.toContain(secret);
+  }
+});
+
+test('omits the track, distance, stop, waypoint and photo within 1 km of Home', async () => {
+  await setHome(HAWKER);
+  await pushRecords({
+    waypoints: [
+      createWaypointWrite({ tripId: trip.id, name: 'Shed', ...offsetPoint(HAWKER, 999, 200) }),
+      createWaypointWrite({ tripId: trip.id, name: 'Gorge', ...FAR_POINT }),
+    ],
+    routePlans: [createPlanWrite(trip.id, createStraightPlan('Marree'))],
+    trackPoints: [createPointBatch(trip.id, createPoints(501))],
+  });
+  await insertPhoto('near', 'approved', HAWKER);
+  await insertPhoto('far', 'approved', FAR_POINT);
+  await insertPhoto('unapproved', 'pending', FAR_POINT);
+
+  const sharedTrip = await viewTrip(await shareTrip());
+  const clearanceM = measureClearanceM(sharedTrip, HAWKER);
+  expect(clearanceM).toBeGreaterThan(999);
+  expect(clearanceM).toBeLessThan(2_025);
+  expect(sharedTrip).toMatchObject({
+    statistics: { distanceM: expect.closeTo(10_000 - clearanceM, -1) },
+    plan: { stops: [{ label: 'Private location' }, { label: 'Marree' }] },
+    waypoints: [{ name: 'Gorge' }],
+    photos: [{ remoteKey: 'far' }],
+  });
+  expect((await server.sendRequest('GET', `/trips/${trip.id}/share`, { account })).json()).toMatchObject({
+    hasHome: true,
+    waypointCount: 1,
+    photoCount: 1,
+    pendingPhotoCount: 1,
+  });
+});
+
+test('cuts a line that crosses the zone between two points, and hides a last position inside it', async () => {
+  const points = createPoints(4, 0, 10_000);
+  const home = offsetPoint(HAWKER, 15_000, 0);
+  await setHome(home);
+  await pushRecords({
+    trackPoints: [createPointBatch(trip.id, [...points, { ...points[3], ...home, t: points[3].t + 1 }])],
+  });
+  const sharedTrip = await viewTrip(await shareTrip());
+  expect(sharedTrip).toMatchObject({ encodedTracks: { length: 2 }, lastPosition: null });
+  expect(measureClearanceM(sharedTrip, home)).toBeGreaterThan(4_900);
+});
+
+test('keeps the same zone when Home is saved again, moved or removed', async () => {
+  await setHome(HAWKER);
+  await pushRecords({ trackPoints: [createPointBatch(trip.id, createPoints(501))] });
+  const path = await shareTrip();
+  const expectedTrip = await viewTrip(path);
+  for (const home of [HAWKER, FAR_POINT, null, HAWKER]) {
+    await setHome(home);
+    expect(await viewTrip(path)).toEqual(expectedTrip);
+  }
+  const zones = await server.context.database
+    .selectFrom('privacyZones')
+    .selectAll()
+    .where('ownerId', '=', account.user.id)
+    .execute();
+  expect(zones).toHaveLength(2);
+  expect(measureDistanceM(zones[0], HAWKER)).toBeGreaterThan(0);
+});
+
+test('hides a start recorded after sharing, with one centre for all trips from there, until switched off', async () => {
+  const secondTrip = createTripWrite({ state: 'recording' });
+  await pushRecords({ trips: [secondTrip] });
+  const paths = [await shareTrip({ hideStart: true }), await shareTrip({ hideStart: true }, secondTrip.id)];
+  await pushRecords({
+    trackPoints: [trip, secondTrip].map(({ id }) => createPointBatch(id, createPoints(501))),
+  });
+  const [first, second] = await Promise.all(paths.map(viewTrip));
+  expect(measureClearanceM(first, HAWKER)).toBeGreaterThan(999);
+  expect(second).toEqual(first);
+
+  expect(await viewTrip(await shareTrip())).toEqual(first);
+  expect(measureClearanceM(await viewTrip(await shareTrip({ hideStart: false })), HAWKER)).toBeLessThan(2);
+  expect(await viewTrip(await shareTrip({ hideStart: true }))).toEqual(first);
+});
+
+test('answers 304 until the trip changes, and 404 to a malformed token', async () => {
+  const path = await shareTrip();
+  const headers = { 'if-none-match': (await server.sendRequest('GET', path)).headers.etag };
+  expect((await server.sendRequest('GET', path, { headers })).statusCode).toBe(304);
+  await pushRecords({ trackPoints: [createPointBatch(trip.id, createPoints(2))] });
+  expect((await server.sendRequest('GET', path, { headers })).statusCode).toBe(200);
+  expect(await viewTrip('/shared/a%00b')).toEqual({
+    code: 'trip_not_shared',
+    message: 'Trip no longer shared',
+  });
+});
+
+test('serves the app link files for the configured signing identities, and names an invalid one', async () => {
+  const app = await createHttpServer(server.context.config, 'silent');
+  const fingerprint = Array(32).fill('AB').join(':');
+  expect(() => registerAppLinkRoutes(app, { APPLE_TEAM_ID: 'short' })).toThrow('APPLE_TEAM_ID is invalid');
+  registerAppLinkRoutes(app, { APPLE_TEAM_ID: 'ABCDE12345', ANDROID_CERT_SHA256: fingerprint });
+  expect(
+    (await app.inject('/.well-known/apple-app-site-association')).json().applinks.details[0].appIDs,
+  ).toEqual(['ABCDE12345.au.saltbush.app']);
+  expect(
+    (await app.inject('/.well-known/assetlinks.json')).json()[0].target.sha256_cert_fingerprints,
+  ).toEqual([fingerprint]);
+  await app.close();
+});

@@ -1,0 +1,208 @@
+import { DAY_MS } from '@saltbush/core/format/dates';
+import { insertSyncedRow } from '@saltbush/mobile/lib/database/synced-rows';
+import { listStoredPhotos } from '@saltbush/mobile/lib/photos/repository';
+import {
+  insertActiveRecording,
+  readActiveRecording,
+  saveProgress,
+} from '@saltbush/mobile/lib/recording/repository';
+import { saveTripPlan } from '@saltbush/mobile/lib/routing/plan-repository';
+import { purgeDeletedRows } from '@saltbush/mobile/lib/sync/purge';
+import { purgeDeletedRecords } from '@saltbush/server/sync/purge';
+import sharp from 'sharp';
+import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { createSyncDevice, startSyncServer, syncInOrder } from '../support/sync-devices';
+import { createPoints, createStraightPlan, MONDAY } from '../support/sync-records';
+
+const COPY_NAME = 'Flinders loop (conflict copy)';
+
+let server;
+let desk;
+let phone;
+let tripId;
+beforeAll(async () => void (server = await startSyncServer()));
+afterAll(() => server.close());
+beforeEach(async () => {
+  const account = await server.createAccount();
+  const image = sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } }).jpeg();
+  const photoStorage = {
+    listFileNames: async () => [],
+    readFile: async () => new Blob([await image.toBuffer()]),
+  };
+  desk = await createSyncDevice(server, account);
+  phone = await createSyncDevice(server, account, { photoStorage });
+  tripId = await desk.createTrip('Flinders loop', { notes: 'Day 1.' });
+  await syncInOrder(desk, phone);
+});
+
+/** Syncs `devices` in order, checks that both devices then agree, and returns their trips. */
+async function syncAndReadTrips(...devices) {
+  await syncInOrder(...devices);
+  const trips = await desk.readTrips();
+  expect(await phone.readTrips()).toEqual(trips);
+  return trips;
+}
+
+test('one waypoint is still one after syncing A, B, then A', async () => {
+  await desk.addWaypoint(tripId, 'Bore');
+  expect(await syncAndReadTrips(desk, phone, desk)).toMatchObject([
+    { waypoints: [{ name: 'Bore' }], syncState: 'synced' },
+  ]);
+});
+
+test('a waypoint from each device survives with no conflict copy', async () => {
+  await desk.addWaypoint(tripId, 'Bore');
+  await phone.addWaypoint(tripId, 'Ruin');
+  expect(await syncAndReadTrips(desk, phone, desk)).toMatchObject([{ waypoints: { length: 2 } }]);
+});
+
+test('a pause on the phone and a note at the desk both apply, and start no recording at the desk', async () => {
+  await phone.updateTrip(tripId, { state: 'paused' });
+  await desk.updateTrip(tripId, { notes: 'Book the ferry' });
+  expect(await syncAndReadTrips(desk, phone, desk)).toMatchObject([
+    { state: 'paused', notes: 'Book the ferry' },
+  ]);
+  expect(await readActiveRecording(desk.database)).toBeNull();
+});
+
+test('a later edit from a device whose clock is an hour slow survives', async () => {
+  phone.advanceTime(-3_600_000);
+  await phone.updateTrip(tripId, { name: 'Renamed' });
+  expect(await syncAndReadTrips(phone, desk)).toMatchObject([{ name: 'Renamed' }]);
+});
+
+test('Monday’s edit uploaded on Friday reaches a device that last pulled on Wednesday', async () => {
+  const advanceDays = (dayCount) =>
+    [server, desk, phone].forEach(({ advanceTime }) => advanceTime(dayCount * DAY_MS));
+  await phone.updateTrip(tripId, { notes: 'Monday' });
+  advanceDays(2);
+  await desk.addWaypoint(null, 'Wednesday');
+  await desk.runSync();
+  advanceDays(2);
+  expect(await syncAndReadTrips(phone, desk)).toMatchObject([{ notes: 'Monday' }]);
+});
+
+test('notes appended on two devices are both kept, and renaming the copy ends its conflict state', async () => {
+  await desk.updateTrip(tripId, { notes: 'Day 1. Desk.' });
+  phone.advanceTime(60_000);
+  await phone.updateTrip(tripId, { notes: 'Day 1. Phone.' });
+  const trips = await syncAndReadTrips(desk, phone, desk);
+  expect(trips).toMatchObject([
+    { id: tripId, notes: 'Day 1. Phone.', syncState: 'synced' },
+    { name: COPY_NAME, notes: 'Day 1. Desk.', syncState: 'conflict', conflictReason: 'edited' },
+  ]);
+  await desk.updateTrip(trips[1].id, { name: 'Desk notes' });
+  expect(await syncAndReadTrips(desk, phone)).toMatchObject([
+    { syncState: 'synced' },
+    { syncState: 'synced' },
+  ]);
+});
+
+test.each([0, 31])('a trip deleted %i days ago stays deleted when a stale device syncs', async (dayCount) => {
+  await phone.addPoints(tripId, createPoints(5));
+  await syncInOrder(phone, desk);
+  await desk.updateTrip(tripId, { deleted: true });
+  await desk.runSync();
+  server.advanceTime(dayCount * DAY_MS);
+  await purgeDeletedRecords(server.context);
+  expect(await syncAndReadTrips(phone, desk)).toEqual([]);
+});
+
+test.each([0, 31])(
+  'what a stale device added to a trip deleted %i days ago is kept in one conflict copy',
+  async (dayCount) => {
+    const segmentId = await phone.addPoints(tripId, createPoints(5));
+    await syncInOrder(phone, desk);
+    await desk.updateTrip(tripId, { deleted: true });
+    await desk.runSync();
+    for (const { advanceTime } of [server, desk, phone]) advanceTime(dayCount * DAY_MS);
+    await purgeDeletedRecords(server.context);
+    await purgeDeletedRows(desk.runtime);
+    expect(await desk.database.selectRows('SELECT seq FROM trackPoints')).toHaveLength(dayCount ? 0 : 5);
+
+    const plan = createStraightPlan('Marree');
+    const photo = { id: crypto.randomUUID(), tripId, fileName: 'a.jpg', takenAt: MONDAY, updatedAt: MONDAY };
+    await phone.addPoints(tripId, createPoints(5, 5), segmentId);
+    await phone.addWaypoint(tripId, 'Bore');
+    await saveTripPlan(phone.database, tripId, plan, phone.getTimestamp());
+    await insertSyncedRow(phone.database, 'photos', photo);
+
+    const trips = await syncAndReadTrips(phone, desk);
+    expect(trips).toMatchObject([
+      {
+        name: COPY_NAME,
+        notes: 'Day 1.',
+        conflictReason: 'deleted',
+        points: createPoints(10),
+        waypoints: [{ name: 'Bore' }],
+        plan,
+      },
+    ]);
+    expect(await listStoredPhotos(desk.database, { tripId: trips[0].id })).toMatchObject([{ id: photo.id }]);
+  },
+);
+
+test('a deletion that arrives late spares what another device synced meanwhile', async () => {
+  await desk.updateTrip(tripId, { deleted: true });
+  await phone.addPoints(tripId, createPoints(5));
+  await phone.updateTrip(tripId, { notes: 'Day 1. Day 2.' });
+  expect(await syncAndReadTrips(phone, desk, phone)).toMatchObject([
+    { name: COPY_NAME, notes: 'Day 1. Day 2.', points: createPoints(5) },
+  ]);
+});
+
+test.each([0, 3])(
+  'a recording with %i unsynced points carries on in the copy of a trip deleted elsewhere',
+  async (unsyncedCount) => {
+    const recordPoints = (points, status = 'recording') =>
+      saveProgress(phone.runtime, { status, sampler: {}, unsavedRuns: [points], tripPointCount: 0 });
+    await insertActiveRecording(phone.runtime, {}, tripId);
+    await recordPoints(createPoints(5));
+    await syncInOrder(phone, desk);
+    await desk.updateTrip(tripId, { deleted: true });
+    await recordPoints(createPoints(unsyncedCount, 5));
+    await syncInOrder(desk, phone);
+    expect(await phone.readTrips()).toMatchObject([
+      { id: (await readActiveRecording(phone.database)).tripId, state: 'recording' },
+    ]);
+
+    await recordPoints(createPoints(5 - unsyncedCount, 5 + unsyncedCount), 'completed');
+    expect(await syncAndReadTrips(phone, desk)).toMatchObject([
+      { name: COPY_NAME, state: 'completed', points: createPoints(10) },
+    ]);
+  },
+);
+
+test('an automatic pass holds a deletion back for 15 s, so Undo keeps the trip itself', async () => {
+  await phone.updateTrip(tripId, { deleted: true });
+  await phone.runSync({});
+  await phone.updateTrip(tripId, { deleted: false });
+  expect(await syncAndReadTrips(phone, desk)).toMatchObject([{ id: tripId }]);
+
+  await phone.updateTrip(tripId, { deleted: true });
+  phone.advanceTime(15_000);
+  await phone.runSync({});
+  expect(await syncAndReadTrips(desk)).toEqual([]);
+});
+
+test('Undo while the deletion is in flight restores the whole trip as a copy', async () => {
+  await phone.addPoints(tripId, createPoints(5));
+  await phone.addWaypoint(tripId, 'Bore');
+  await phone.runSync();
+  await phone.updateTrip(tripId, { deleted: true });
+  phone.interceptor = async (sendRequest) => {
+    phone.interceptor = null;
+    await phone.updateTrip(tripId, { deleted: false });
+    return sendRequest();
+  };
+  expect(await syncAndReadTrips(phone, phone, desk)).toMatchObject([
+    { conflictReason: 'restored', notes: 'Day 1.', points: createPoints(5), waypoints: [{ name: 'Bore' }] },
+  ]);
+});
+
+test('the device purge keeps a 31-day-old deletion that the server has not received', async () => {
+  await phone.updateTrip(tripId, { deleted: true });
+  phone.advanceTime(31 * DAY_MS);
+  await purgeDeletedRows(phone.runtime);
+  expect(await syncAndReadTrips(phone, desk)).toEqual([]);
+});
