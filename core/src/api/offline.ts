@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { CELL_GRID_SIZE } from '../offline/cells';
 import { bboxSchema, createPageSchema } from './common';
+import { CONDITION_QUERY_LIMITS, mappedConditionSchema } from './conditions';
+import { poiCommunitySchema } from './reviews';
 
 /** More than the envelope of Australia holds. */
 export const MAX_REGION_CELL_COUNT = 5_000;
@@ -36,6 +38,12 @@ export type ManifestEntry = z.infer<typeof manifestEntrySchema>;
 
 /** Chunks without data are left out. */
 export const manifestSchema = z.object({ formatVersion: z.int(), chunks: z.array(manifestEntrySchema) });
+
+export const communityRequestSchema = z.object({ cells: cellsSchema.max(CONDITION_QUERY_LIMITS.bboxCount) });
+export const communityDataSchema = z.object({
+  conditions: z.array(mappedConditionSchema),
+  pois: z.array(poiCommunitySchema),
+});
 
 const namedAreaSchema = z.object({
   id: z.string(),

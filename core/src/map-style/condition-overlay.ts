@@ -1,15 +1,10 @@
 import type { Feature } from 'geojson';
-import type { Condition, MappedCondition } from '../api/conditions';
+import type { MappedCondition } from '../api/conditions';
 import { isConditionOutOfDate } from '../conditions/condition-rules';
 import { toPosition } from '../geo/distance';
 import { decodeTrackLines } from '../tracks/track-geometry';
+import { CONDITION_COLORS } from './marker-colors';
 import type { MapOverlay, OverlayLayer } from './types';
-
-const CONDITION_COLORS: Record<Condition, string> = {
-  open: '#15803D',
-  caution: '#D97706',
-  closed: '#DC2626',
-};
 
 /** From this zoom the symbol repeats along the track, because its midpoint is seldom in view. */
 const REPEATED_SYMBOL_MIN_ZOOM = 10;

@@ -61,15 +61,14 @@ export function getTileRange([west, south, east, north]: Bbox, zoom: number): Ti
   return { minX: toIndex(min.x), minY: toIndex(min.y), maxX: toIndex(max.x), maxY: toIndex(max.y) };
 }
 
-export function listTilesInBbox(bbox: Bbox, z: number): TileCoordinates[] {
-  const { minX, minY, maxX, maxY } = getTileRange(bbox, z);
-  const tiles: TileCoordinates[] = [];
-  for (let y = minY; y <= maxY; y++) for (let x = minX; x <= maxX; x++) tiles.push({ z, x, y });
-  return tiles;
+export function listCellsInRange({ minX, minY, maxX, maxY }: TileRange): CellId[] {
+  const cells: CellId[] = [];
+  for (let y = minY; y <= maxY; y++) for (let x = minX; x <= maxX; x++) cells.push(toCellId(x, y));
+  return cells;
 }
 
 export function listCellsInBbox(bbox: Bbox): CellId[] {
-  return listTilesInBbox(bbox, CELL_ZOOM).map(({ x, y }) => toCellId(x, y));
+  return listCellsInRange(getTileRange(bbox, CELL_ZOOM));
 }
 
 /** Yields the vertices of `line` and points between them, about CORRIDOR_STEP_M apart as the map draws it. */

@@ -3,6 +3,11 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 /** Raise this when the layout of a chunk, its rows or its tiles changes in a way that older apps cannot read. */
 export const CHUNK_FORMAT_VERSION = 1;
 
+/** A chunk is verified in memory, which bounds its size. */
+export const MAX_CHUNK_BYTES = 200_000_000;
+export const CHUNK_TOO_LARGE_MESSAGE =
+  'This map has over 200 MB in one square, which is too detailed to download.';
+
 const DIGEST_LENGTH = 32;
 const HEADER_PATH = 'chunk.json';
 /** No segment can be empty or start with a dot, so a path cannot leave the storage root. */

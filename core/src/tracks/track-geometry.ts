@@ -1,7 +1,8 @@
 import polyline from '@mapbox/polyline';
 import type { LatLon, Position } from '../api/common';
 import type { Track } from '../api/tracks';
-import { measureDistanceM, RADIANS_PER_DEGREE } from '../geo/distance';
+import { measureDistanceM, toLatLon } from '../geo/distance';
+import { interpolatePosition, projectOntoStep } from '../geo/line-steps';
 
 /** How far from a track a position may be and still count as on it. */
 const NEAREST_TRACK_RADIUS_M = 100;
@@ -10,22 +11,18 @@ export function decodeTrackLines({ polylines }: Pick<Track, 'polylines'>): Posit
   return polylines.map((encoded) => polyline.decode(encoded).map(([lat, lon]): Position => [lon, lat]));
 }
 
-/** The point of `track` nearest to `point`, found in a plane tangent at `point`. */
+/** The point of `track` nearest to `point`. */
 export function snapToTrack(track: Pick<Track, 'polylines'>, point: LatLon): LatLon {
-  const lonScale = Math.cos(point.lat * RADIANS_PER_DEGREE);
-  let nearest = { x: Infinity, y: Infinity };
+  let nearest = { point, offsetM: Infinity };
   for (const line of decodeTrackLines(track)) {
-    const vertices = line.map(([lon, lat]) => ({ x: (lon - point.lon) * lonScale, y: lat - point.lat }));
-    vertices.forEach((end, index) => {
-      const start = vertices[index - 1] ?? end;
-      const [deltaX, deltaY] = [end.x - start.x, end.y - start.y];
-      const projection = -(start.x * deltaX + start.y * deltaY) / (deltaX ** 2 + deltaY ** 2 || 1);
-      const fraction = Math.max(0, Math.min(1, projection));
-      const [x, y] = [start.x + deltaX * fraction, start.y + deltaY * fraction];
-      if (Math.hypot(x, y) < Math.hypot(nearest.x, nearest.y)) nearest = { x, y };
+    line.forEach((to, index) => {
+      const from = line[index - 1] ?? to;
+      const { fraction, offsetM } = projectOntoStep(point, from, to);
+      if (offsetM < nearest.offsetM)
+        nearest = { point: toLatLon(interpolatePosition(from, to, fraction)), offsetM };
     });
   }
-  return { lat: point.lat + nearest.y, lon: point.lon + nearest.x / lonScale };
+  return nearest.point;
 }
 
 /** The nearest of `tracks` within NEAREST_TRACK_RADIUS_M of `point`. */

@@ -1,4 +1,1 @@
-// SKELETON
-export default function Route(): null {
-  return null;
-}
+export { OfflineMapsScreen as default } from '../../screens/offline/OfflineMapsScreen';

@@ -16,14 +16,17 @@ export interface OwnReport extends Omit<ConditionReport, 'status'> {
 
 const COLUMN_NAMES = conditionReportSchema.keyof().options;
 
+/** Writes nothing for an unchanged report, because each write schedules another pass of the outbox. */
 async function saveReports(
   executor: SqlExecutor,
   reports: readonly OwnReport[],
   ownerId: string | null = null,
 ): Promise<void> {
   await executor.runStatement(
-    `INSERT OR REPLACE INTO conditionReports (ownerId, ${COLUMN_NAMES.join(', ')})
-     SELECT IFNULL(?, ${ACTIVE_OWNER_SQL}), ${COLUMN_NAMES.map((name) => `value ->> '${name}'`).join(', ')} FROM json_each(?)`,
+    `INSERT INTO conditionReports (ownerId, ${COLUMN_NAMES.join(', ')})
+     SELECT IFNULL(?, ${ACTIVE_OWNER_SQL}), ${COLUMN_NAMES.map((name) => `value ->> '${name}'`).join(', ')} FROM json_each(?) WHERE true
+     ON CONFLICT DO UPDATE SET status = excluded.status, rejectionReason = excluded.rejectionReason
+     WHERE status <> excluded.status`,
     [ownerId, JSON.stringify(reports)],
   );
 }
@@ -55,8 +58,11 @@ async function sendReport({ api }: Runtime, report: OwnReport): Promise<OwnRepor
   }
 }
 
-export async function sendQueuedReports(runtime: Runtime): Promise<void> {
-  for (const { ownerId, ...report } of (await listOwnReports(runtime.database)).reverse()) {
+/** Learns the outcome of pending reports, then sends the queued ones. */
+export async function syncReports(runtime: Runtime): Promise<void> {
+  const reports = await listOwnReports(runtime.database);
+  if (reports.some(({ status }) => status === 'pending')) await refreshOwnReports(runtime);
+  for (const { ownerId, ...report } of reports.reverse()) {
     // The account can change between requests, and a report must go out under its author's session.
     if (report.status !== 'local' || runtime.session.store.getState().user?.id !== ownerId) continue;
     await saveReports(runtime.database, [await sendReport(runtime, report)], ownerId);

@@ -1,11 +1,11 @@
 import { startOnlineTask } from '../api/online-task';
 import type { Runtime } from '../runtime/runtime';
 import type { Unsubscribe } from '../services/device-status';
-import { sendQueuedReports } from './reports';
+import { syncReports } from './reports';
 
 export function startConditionOutbox(runtime: Runtime): Unsubscribe {
   return startOnlineTask(runtime, {
-    run: () => sendQueuedReports(runtime),
+    run: () => syncReports(runtime),
     requiresSession: true,
     tableNames: ['conditionReports'],
   });

@@ -1,10 +1,12 @@
-import { conditionPageSchema } from '@saltbush/core/api/conditions';
+import { CONDITION_QUERY_LIMITS } from '@saltbush/core/api/conditions';
+import { communityDataSchema } from '@saltbush/core/api/offline';
 import { type CellId, getCellBbox } from '@saltbush/core/offline/cells';
 import { replaceConditions } from '../conditions/repository';
+import { replacePoiCommunity } from '../reviews/offline-store';
 import type { Runtime } from '../runtime/runtime';
 import { transferJson } from './transfer';
 
-const CELLS_PER_REQUEST = 64;
+const CELLS_PER_REQUEST = CONDITION_QUERY_LIMITS.bboxCount;
 
 /** Replaces the track conditions, ratings and recent reviews that the device holds for `cells`. */
 export async function refreshCommunityData(
@@ -13,8 +15,13 @@ export async function refreshCommunityData(
   signal?: AbortSignal,
 ): Promise<void> {
   for (let start = 0; start < cells.length; start += CELLS_PER_REQUEST) {
-    const body = { bboxes: cells.slice(start, start + CELLS_PER_REQUEST).map(getCellBbox) };
-    const conditions = await transferJson(api, '/conditions/query', conditionPageSchema, { body, signal });
-    await replaceConditions(database, body, conditions.items);
+    const body = { cells: cells.slice(start, start + CELLS_PER_REQUEST) };
+    const { conditions, pois } = await transferJson(api, '/offline/community', communityDataSchema, {
+      body,
+      signal,
+    });
+    const bboxes = body.cells.map(getCellBbox);
+    await replaceConditions(database, { bboxes }, conditions);
+    await replacePoiCommunity(database, bboxes, pois);
   }
 }

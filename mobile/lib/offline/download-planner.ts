@@ -1,6 +1,10 @@
 import { LIMITS } from '@saltbush/core/api/limits';
 import { type DownloadScope, type ManifestEntry, manifestSchema } from '@saltbush/core/api/offline';
-import { CHUNK_FORMAT_VERSION } from '@saltbush/core/offline/chunk-format';
+import {
+  CHUNK_FORMAT_VERSION,
+  CHUNK_TOO_LARGE_MESSAGE,
+  MAX_CHUNK_BYTES,
+} from '@saltbush/core/offline/chunk-format';
 import {
   describeStorageShortfall,
   type DownloadPlan,
@@ -49,6 +53,8 @@ export async function findDownloadRefusal(
   plan: DownloadPlan,
 ): Promise<UserFacingError | null> {
   if (plan.sizeBytes > LIMITS.regionBytes) return new UserFacingError(REGION_TOO_LARGE_MESSAGE);
+  if (plan.missingChunks.some(({ sizeBytes }) => sizeBytes > MAX_CHUNK_BYTES))
+    return new UserFacingError(CHUNK_TOO_LARGE_MESSAGE);
   if (scope.tilesetIds.includes(MAPBOX_TILESET_ID)) {
     const imageryCells = [scope, ...(await listRegions(runtime.database))]
       .filter(({ tilesetIds }) => tilesetIds.includes(MAPBOX_TILESET_ID))

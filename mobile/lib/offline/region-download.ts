@@ -15,6 +15,8 @@ import { transferBytes } from './transfer';
 
 /** Leaves two of a browser's six connections for the rest of the app. */
 const CONCURRENT_CHUNK_COUNT = 4;
+/** A region with a chunk above this size downloads one chunk at a time, to bound memory. */
+const LARGE_CHUNK_BYTES = 30_000_000;
 const MAX_ATTEMPT_COUNT = 3;
 
 interface DownloadOptions {
@@ -45,7 +47,8 @@ async function downloadChunk(
 
 /** After a failure no further chunk starts, but those in flight finish, so the next attempt has less to fetch. */
 async function downloadChunks(runtime: Runtime, plan: DownloadPlan, options: AttemptOptions): Promise<void> {
-  const limit = pLimit(CONCURRENT_CHUNK_COUNT);
+  const hasLargeChunk = plan.missingChunks.some(({ sizeBytes }) => sizeBytes > LARGE_CHUNK_BYTES);
+  const limit = pLimit(hasLargeChunk ? 1 : CONCURRENT_CHUNK_COUNT);
   const errors: unknown[] = [];
   let completedBytes = plan.sizeBytes - plan.missingBytes;
 

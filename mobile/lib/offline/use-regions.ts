@@ -1,5 +1,4 @@
 import type { OfflineRegion } from '@saltbush/core/offline/region';
-import { useMemo } from 'react';
 import { useLocalQuery } from '../database/use-local-query';
 import { useProducts } from '../products/use-products';
 import { listRegions } from './region-repository';
@@ -11,7 +10,7 @@ export interface RegionListing extends OfflineRegion {
 interface RegionsQuery {
   /** Newest first, without the regions of locked products. */
   data: RegionListing[] | undefined;
-  hiddenRegionIds: string[];
+  hiddenCount: number;
   error: unknown;
   refetch: () => unknown;
 }
@@ -23,16 +22,10 @@ export function useRegions(): RegionsQuery {
     error,
     refetch,
   } = useLocalQuery({ queryKey: ['offlineRegions'], tableNames: ['offlineRegions'], read: listRegions });
-  const listings = useMemo(() => {
-    if (!regions || !isLoaded) return { data: undefined, hiddenRegionIds: [] };
-    const data: RegionListing[] = [];
-    const hiddenRegionIds: string[] = [];
-    for (const region of regions) {
-      const product = products.find(({ id, isLocked }) => id === region.productId && !isLocked);
-      if (product) data.unshift({ ...region, productName: product.name });
-      else hiddenRegionIds.push(region.id);
-    }
-    return { data, hiddenRegionIds };
-  }, [regions, products, isLoaded]);
-  return { ...listings, error, refetch };
+  if (!regions || !isLoaded) return { data: undefined, hiddenCount: 0, error, refetch };
+  const listings = regions.flatMap((region) => {
+    const product = products.find(({ id, isLocked }) => id === region.productId && !isLocked);
+    return product ? { ...region, productName: product.name } : [];
+  });
+  return { data: listings.reverse(), hiddenCount: regions.length - listings.length, error, refetch };
 }

@@ -2,37 +2,54 @@ import { type Track, trackSchema } from '@saltbush/core/api/tracks';
 import { OVERLAY_COLORS } from '@saltbush/core/map-style/marker-colors';
 import type { MapOverlay, OverlayLayer } from '@saltbush/core/map-style/types';
 import { decodeTrackLines } from '@saltbush/core/tracks/track-geometry';
-import { useQuery } from '@tanstack/react-query';
+import {
+  skipToken,
+  useQueries,
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { Feature } from 'geojson';
 import { useMemo } from 'react';
-import { useLocalQuery } from '../database/use-local-query';
 import { useRuntime } from '../runtime/context';
+import type { Runtime } from '../runtime/runtime';
 import { findOfflineTrack } from './offline-store';
 
-interface TrackQuery {
-  data: Track | undefined;
-  error: unknown;
-  refetch: () => unknown;
+function createTrackQuery({ api, database }: Runtime, id: string | null): UseQueryOptions<Track> {
+  return {
+    queryKey: ['track', id],
+    queryFn: id
+      ? async ({ signal }) =>
+          (await findOfflineTrack(database, id)) ?? api.requestJson(`/tracks/${id}`, trackSchema, { signal })
+      : skipToken,
+    staleTime: 0,
+  };
 }
 
 /** The downloaded copy of a track, or else the server's. A null `id` queries nothing. */
-export function useTrack(id: string | null): TrackQuery {
-  const { api } = useRuntime();
-  const local = useLocalQuery({
-    queryKey: ['track', id],
-    tableNames: ['offlineTracks'],
-    read: async (database) => (id === null ? null : findOfflineTrack(database, id)),
-  });
-  const remote = useQuery({
-    queryKey: ['track', id],
-    queryFn: ({ signal }) => api.requestJson(`/tracks/${id}`, trackSchema, { signal }),
-    enabled: id !== null && !local.isPending && !local.data,
-  });
-  return { data: local.data ?? remote.data, error: remote.error, refetch: remote.refetch };
+export function useTrack(id: string | null): UseQueryResult<Track> {
+  return useQuery(createTrackQuery(useRuntime(), id));
 }
 
-/** Highlights the whole length of the track `trackId`. */
-export function useTrackHighlight(overlayId: string, trackId: string | null): MapOverlay {
-  const track = useTrack(trackId).data;
+function collectTracks(results: UseQueryResult<Track>[]): Track[] {
+  return results.flatMap(({ data }) => data ?? []);
+}
+
+function toFeature(track: Track): Feature {
+  return {
+    type: 'Feature',
+    properties: { name: track.name },
+    geometry: { type: 'MultiLineString', coordinates: decodeTrackLines(track) },
+  };
+}
+
+/** Highlights the whole length of each track in `trackIds`. */
+export function useTrackHighlight(overlayId: string, trackIds: readonly string[]): MapOverlay {
+  const runtime = useRuntime();
+  const tracks = useQueries({
+    queries: trackIds.map((id) => createTrackQuery(runtime, id)),
+    combine: collectTracks,
+  });
   const layers = useMemo(
     (): OverlayLayer[] => [
       {
@@ -44,11 +61,8 @@ export function useTrackHighlight(overlayId: string, trackId: string | null): Ma
     ],
     [overlayId],
   );
-  return useMemo(() => {
-    const geometry = track && { type: 'MultiLineString' as const, coordinates: decodeTrackLines(track) };
-    const features = geometry
-      ? [{ type: 'Feature' as const, properties: { name: track.name }, geometry }]
-      : [];
-    return { id: overlayId, layers, data: { type: 'FeatureCollection', features } };
-  }, [overlayId, layers, track]);
+  return useMemo(
+    () => ({ id: overlayId, layers, data: { type: 'FeatureCollection', features: tracks.map(toFeature) } }),
+    [overlayId, layers, tracks],
+  );
 }

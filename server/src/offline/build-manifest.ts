@@ -1,5 +1,14 @@
 import type { StorageContext } from '../context';
 import type { MapVersion } from '../map-data/versions';
+import { insertBaseManifest } from './base-manifest';
+import { createManifestTables } from './manifest-tables';
+import { createNamedAreaTable } from './named-areas';
+import { insertTerrainManifest } from './terrain-manifest';
 
-// SKELETON: the importer calls this once the tables of schema.sql are filled and indexed, before the version is current.
-export async function buildChunkManifest(_context: StorageContext, _map: MapVersion): Promise<void> {}
+/** Records a fingerprint and an estimated size for each rendered chunk. It reads the search and POI tables. */
+export async function buildChunkManifest({ database }: StorageContext, map: MapVersion): Promise<void> {
+  await createManifestTables(database, map);
+  await insertBaseManifest(database, map);
+  await insertTerrainManifest(database, map);
+  await createNamedAreaTable(database, map);
+}

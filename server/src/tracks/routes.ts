@@ -1,5 +1,6 @@
-import { latitudeSchema, longitudeSchema, osmIdSchema } from '@saltbush/core/api/common';
+import { osmIdSchema } from '@saltbush/core/api/common';
 import { NEARBY_TRACKS_RADIUS_M, trackPageSchema, trackSchema } from '@saltbush/core/api/tracks';
+import { wordsRequestSchema } from '@saltbush/core/api/words';
 import { createBboxAround } from '@saltbush/core/geo/bbox';
 import { z } from 'zod';
 import type { ServerContext } from '../context';
@@ -7,18 +8,13 @@ import type { App } from '../http/server';
 import { requireMapVersion } from '../map-data/versions';
 import { createTrackNotFoundError, findTrack, listTracks } from './repository';
 
-export const pointQuerySchema = z.object({
-  lat: z.coerce.number().pipe(latitudeSchema),
-  lon: z.coerce.number().pipe(longitudeSchema),
-});
-
 export async function registerTrackRoutes(app: App, context: ServerContext): Promise<void> {
   app.get(
     '/tracks',
     {
       schema: {
         summary: 'The roads and tracks around a point',
-        querystring: pointQuerySchema,
+        querystring: wordsRequestSchema,
         response: { 200: trackPageSchema },
       },
     },

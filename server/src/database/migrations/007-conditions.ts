@@ -24,7 +24,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     CREATE INDEX ON condition_reports (submitted_at) WHERE status = 'pending';
 
     CREATE TABLE condition_matches (
-      map_version text NOT NULL,
+      map_version text NOT NULL REFERENCES map_versions ON DELETE CASCADE,
       report_id uuid NOT NULL REFERENCES condition_reports ON DELETE CASCADE,
       track_ids text[] NOT NULL,
       PRIMARY KEY (report_id, map_version)

@@ -1,0 +1,1 @@
+export { AreaPickerScreen as default } from '../screens/offline/AreaPickerScreen';

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../components/ui/Button';
+import { IconButton } from '../../components/ui/IconButton';
+import { Column, Row } from '../../components/ui/Layout';
+import { Notice, type NoticeProps } from '../../components/ui/Notice';
+import { useSheetInsets } from '../../components/ui/SheetHost';
+import { describeError } from '../../lib/feedback/errors';
+import { useGoBack } from '../../lib/navigation/use-go-back';
+import type { DownloadDraft } from '../../lib/offline/use-download-draft';
+import { FLOATING_SHADOW, RADII, SPACING } from '../../lib/theme/tokens';
+
+const MAX_WIDTH = 520;
+
+interface Props {
+  draft: DownloadDraft;
+  onSearch: () => void;
+  onDrawBox?: () => void;
+}
+
+function getNotice({
+  isOnlineOnly,
+  refusal,
+  estimateError,
+  retryEstimate,
+}: DownloadDraft): NoticeProps | null {
+  if (isOnlineOnly)
+    return {
+      icon: 'wifi-outline',
+      message: 'Explorer can’t be downloaded. Choose Touring for remote country.',
+    };
+  if (refusal) return { tone: 'warning', message: refusal };
+  if (!estimateError) return null;
+  return {
+    tone: 'warning',
+    message: describeError(estimateError),
+    action: { label: 'Try again', onPress: retryEstimate },
+  };
+}
+
+/** The notice floats here because in the sheet it would resize the map, and so change the area that it describes. */
+export function AreaPickerToolbar({ draft, onSearch, onDrawBox }: Props): ReactElement {
+  const { top, right } = useSafeAreaInsets();
+  const { left } = useSheetInsets();
+  const goBack = useGoBack();
+  const notice = getNotice(draft);
+  return (
+    <Column gap="sm" padding="md" style={[styles.toolbar, { top, right, left }]}>
+      <Row gap="sm">
+        <IconButton variant="floating" icon="chevron-back" label="Back" onPress={goBack} />
+        <Button
+          fill
+          icon="search-outline"
+          label="State, park or town"
+          onPress={onSearch}
+          style={styles.search}
+        />
+        {onDrawBox && (
+          <IconButton variant="floating" icon="crop-outline" label="Draw a box" onPress={onDrawBox} />
+        )}
+      </Row>
+      {notice && <Notice isFloating {...notice} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { position: 'absolute', maxWidth: MAX_WIDTH, pointerEvents: 'box-none' },
+  search: {
+    justifyContent: 'flex-start',
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADII.round,
+    boxShadow: FLOATING_SHADOW,
+  },
+});

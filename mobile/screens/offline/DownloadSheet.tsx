@@ -1,0 +1,106 @@
+import { formatBytes, formatCount } from '@saltbush/core/format/units';
+import { useMutation } from '@tanstack/react-query';
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Button } from '../../components/ui/Button';
+import { RowGroup } from '../../components/ui/Card';
+import { Chip, HorizontalList } from '../../components/ui/Chip';
+import { Column, Row } from '../../components/ui/Layout';
+import { Sheet } from '../../components/ui/Sheet';
+import { SwitchRow } from '../../components/ui/SwitchRow';
+import { Text } from '../../components/ui/Text';
+import { useOpenTab } from '../../lib/navigation/use-open-tab';
+import { addRegion } from '../../lib/offline/region-actions';
+import type { DownloadDraft } from '../../lib/offline/use-download-draft';
+import { useFreeStorage } from '../../lib/offline/use-free-storage';
+import { useProducts } from '../../lib/products/use-products';
+import { useRuntime } from '../../lib/runtime/context';
+
+function describeSize({ isOnlineOnly, estimate, estimateError, refusal }: DownloadDraft): string {
+  if (isOnlineOnly) return 'Online only';
+  if (estimate) return `About ${formatBytes(estimate.sizeBytes)}`;
+  return estimateError || refusal ? 'Size unknown' : 'Estimating…';
+}
+
+function DownloadFooter({ draft }: { draft: DownloadDraft }): ReactElement {
+  const runtime = useRuntime();
+  const openTab = useOpenTab();
+  const freeBytes = useFreeStorage();
+  const { request, estimate, refusal } = draft;
+  const download = useMutation({
+    mutationFn: () => addRegion(runtime, request, estimate?.sizeBytes ?? 0),
+    onSuccess: () => openTab('/offline'),
+  });
+  return (
+    <Row gap="md">
+      <Column fill aria-live="polite">
+        <Text variant="heading" color={refusal ? 'warning' : 'text'}>
+          {describeSize(draft)}
+        </Text>
+        <Text variant="small" color="textSecondary">
+          {freeBytes === undefined ? '–' : formatBytes(freeBytes)} free
+        </Text>
+      </Column>
+      <Button
+        variant="filled"
+        icon="cloud-download-outline"
+        label="Download"
+        disabled={!estimate || refusal !== null}
+        isBusy={download.isPending || download.isSuccess}
+        onPress={() => download.mutate()}
+      />
+    </Row>
+  );
+}
+
+function describeSelection({ request, estimate }: DownloadDraft, isDrawing: boolean): string {
+  const sharedBytes = estimate ? estimate.sizeBytes - estimate.missingBytes : 0;
+  const hint =
+    sharedBytes > 0
+      ? `${formatBytes(sharedBytes)} already on this device`
+      : isDrawing && 'drag the map or the corners';
+  return [formatCount(request.cells.length, 'map square'), hint].filter(Boolean).join(' · ');
+}
+
+export function DownloadSheet({
+  draft,
+  isDrawing,
+}: {
+  draft: DownloadDraft;
+  isDrawing: boolean;
+}): ReactElement {
+  const router = useRouter();
+  const { products } = useProducts();
+  return (
+    <Sheet
+      title={draft.request.name}
+      subtitle={describeSelection(draft, isDrawing)}
+      halfFraction={0.48}
+      footer={<DownloadFooter draft={draft} />}
+    >
+      <Column gap="md">
+        <HorizontalList>
+          {products.map(({ id, name, isLocked }) => (
+            <Chip
+              key={id}
+              label={name}
+              icon={isLocked ? 'lock-closed-outline' : undefined}
+              isSelected={isLocked ? undefined : id === draft.request.productId}
+              onPress={() => (isLocked ? router.push('/subscriptions') : draft.setProductId(id))}
+            />
+          ))}
+        </HorizontalList>
+        <RowGroup>
+          <SwitchRow
+            title="Terrain"
+            subtitle="Contours and hill shading"
+            icon={{ material: 'terrain' }}
+            disabled={draft.isOnlineOnly}
+            value={draft.hasTerrain}
+            onValueChange={draft.setHasTerrain}
+          />
+        </RowGroup>
+      </Column>
+    </Sheet>
+  );
+}

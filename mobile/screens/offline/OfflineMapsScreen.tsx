@@ -1,0 +1,105 @@
+import type { NamedArea } from '@saltbush/core/api/offline';
+import type { OfflineRegion } from '@saltbush/core/offline/region';
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { NamedAreaRows } from '../../components/offline/NamedAreaRows';
+import { StorageCard } from '../../components/offline/StorageCard';
+import { Button } from '../../components/ui/Button';
+import { Card, RowGroup } from '../../components/ui/Card';
+import { Notice } from '../../components/ui/Notice';
+import { QueryContent } from '../../components/ui/QueryContent';
+import { Screen } from '../../components/ui/Screen';
+import { Section } from '../../components/ui/Section';
+import { StatePanel } from '../../components/ui/StatePanel';
+import { useConnectivity } from '../../lib/api/use-connectivity';
+import { useCurrentLocation } from '../../lib/location/use-current-location';
+import { getChosenAreaStore } from '../../lib/offline/chosen-area';
+import { useNamedAreas } from '../../lib/offline/use-named-areas';
+import { type RegionListing, useRegions } from '../../lib/offline/use-regions';
+import { useRuntime } from '../../lib/runtime/context';
+import { HiddenRegionsNotice } from './HiddenRegionsNotice';
+import { RegionRow } from './RegionRow';
+
+const SUGGESTION_COUNT = 4;
+
+function SuggestedAreas({
+  regions,
+  onSelect,
+}: {
+  regions: readonly OfflineRegion[];
+  onSelect: (area: NamedArea) => void;
+}): ReactElement | null {
+  const { data = [] } = useNamedAreas('', useCurrentLocation().fix);
+  const requestedCells = new Set(regions.flatMap(({ cells }) => cells));
+  const areas = data
+    .filter(({ cells }) => cells.some((cell) => !requestedCells.has(cell)))
+    .slice(0, SUGGESTION_COUNT);
+  if (areas.length === 0) return null;
+  return (
+    <Section title="Suggested areas">
+      <NamedAreaRows areas={areas} onSelect={onSelect} />
+    </Section>
+  );
+}
+
+function RegionList({ regions }: { regions: readonly RegionListing[] }): ReactElement {
+  if (regions.length === 0) {
+    return (
+      <Card>
+        <StatePanel
+          icon="cloud-download-outline"
+          title="No maps downloaded"
+          message="Download where you’re heading while you still have signal."
+        />
+      </Card>
+    );
+  }
+  return (
+    <Section title="Your maps">
+      <RowGroup>
+        {regions.map((region) => (
+          <RegionRow key={region.id} region={region} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+export function OfflineMapsScreen(): ReactElement {
+  const router = useRouter();
+  const areaStore = getChosenAreaStore(useRuntime());
+  const { isOnline } = useConnectivity();
+  const regions = useRegions();
+
+  function openPicker(area: NamedArea | null): void {
+    areaStore.setState({ area });
+    router.push('/download-area');
+  }
+
+  return (
+    <Screen
+      title="Offline Maps"
+      isTab
+      footer={
+        <Button variant="filled" icon="add" label="Download an area" onPress={() => openPicker(null)} />
+      }
+    >
+      <StorageCard />
+      {!isOnline && (
+        <Notice
+          icon="cloud-offline-outline"
+          message="You’re offline. Downloads carry on when you’re back in range."
+        />
+      )}
+      {regions.hiddenCount > 0 && <HiddenRegionsNotice regionCount={regions.hiddenCount} />}
+      <QueryContent query={regions}>
+        {(listings) => (
+          <>
+            <RegionList regions={listings} />
+            {isOnline && <SuggestedAreas regions={listings} onSelect={openPicker} />}
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

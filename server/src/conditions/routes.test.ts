@@ -1,0 +1,176 @@
+import { randomUUID } from 'node:crypto';
+import { findTrackCondition, isConditionOutOfDate } from '@saltbush/core/conditions/condition-rules';
+import { DAY_MS, formatIsoDate } from '@saltbush/core/format/dates';
+import { findNearestTrack } from '@saltbush/core/tracks/track-geometry';
+import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { importFixtureMap } from '../testing/fixture-map';
+import { createTestServer } from '../testing/test-server';
+import { listCurrentConditions } from './repository';
+
+/** A way along latitude -31.5, between two hundredths of a degree east of 138.5. */
+function createWay(id, start, end, tags) {
+  return {
+    id,
+    tags: { highway: 'track', name: 'Gorge Track', ...tags },
+    line: [start, end].map((step) => [138.5 + step / 100, -31.5]),
+  };
+}
+
+const getPastDate = (ageDays) => formatIsoDate(Date.now() - ageDays * DAY_MS);
+let server, traveller, moderator;
+
+beforeAll(async () => {
+  server = await createTestServer();
+  traveller = await server.createAccount();
+  moderator = await server.createAccount({ role: 'moderator' });
+  await importFixtureMap(server.context, [
+    createWay(20, 0, 2, {
+      surface: 'gravel',
+      access: 'permit',
+      'access:conditional': 'no @ (Dec 01-Mar 15)',
+    }),
+    createWay(30, 2, 3, { surface: 'sand' }),
+    { tags: { barrier: 'gate', locked: 'yes' }, point: [138.52, -31.5] },
+  ]);
+});
+beforeEach(() =>
+  server.context.database
+    .deleteFrom('conditionReports')
+    .execute()
+    .then(() => undefined),
+);
+afterAll(() => server.close());
+
+function sendReport(fields, account = traveller) {
+  const body = {
+    id: randomUUID(),
+    trackId: 'w20',
+    trackName: 'Gorge Track',
+    lat: -31.5,
+    lon: 138.51,
+    condition: 'closed',
+    note: '',
+    observedOn: getPastDate(0),
+    reportedAt: new Date().toISOString(),
+    ...fields,
+  };
+  return server.sendRequest('POST', '/conditions/reports', { body, account });
+}
+
+async function moderateReport(fields, decision = 'approve', account = traveller) {
+  const { id } = (await sendReport(fields, account)).json();
+  const body = { decision, revision: 1, reason: 'Wrong track' };
+  expect(
+    (await server.sendRequest('POST', `/moderation/${id}`, { body, account: moderator })).statusCode,
+  ).toBeLessThan(300);
+}
+
+async function queryConditions(body = { bboxes: [[138, -32, 139, -31]] }) {
+  return (await server.sendRequest('POST', '/conditions/query', { body })).json().items;
+}
+
+test('describes a track by its worst section', async () => {
+  expect((await server.sendRequest('GET', '/tracks/w20')).json()).toMatchObject({
+    name: 'Gorge Track',
+    surface: 'unsealed',
+    surfaces: ['4wd', 'unsealed'],
+    difficulty: 'medium',
+    lengthM: expect.closeTo(2850, -2),
+    accessTypes: ['permit', 'unconfirmed'],
+    notes: ['Closed every year, 1 December to 15 March', '1 locked gate or barrier'],
+  });
+  expect((await server.sendRequest('GET', '/tracks/n20')).statusCode).toBe(404);
+});
+
+test('finds the track within 100 m of a position, and none at 200 m', async () => {
+  const { items } = (await server.sendRequest('GET', '/tracks?lat=-31.501&lon=138.51')).json();
+  expect(findNearestTrack(items, { lat: -31.5005, lon: 138.51 }).id).toBe('w20');
+  expect(findNearestTrack(items, { lat: -31.5018, lon: 138.51 })).toBeNull();
+});
+
+test('shows pending and rejected reports to their author only', async () => {
+  await sendReport({ note: 'Pending' });
+  await moderateReport({ note: 'Rejected' }, 'reject');
+  const listReports = async (account) =>
+    (await server.sendRequest('GET', '/conditions/reports', { account })).json().items;
+  expect(await queryConditions()).toEqual([]);
+  expect(await listReports(moderator)).toEqual([]);
+  expect(await listReports(traveller)).toMatchObject([
+    { status: 'rejected', rejectionReason: 'Wrong track' },
+    { status: 'pending' },
+  ]);
+});
+
+test('uses the newest observation, whatever the order of arrival', async () => {
+  await moderateReport({ condition: 'caution', observedOn: getPastDate(3) });
+  await moderateReport({ condition: 'open', observedOn: getPastDate(1) });
+  await moderateReport({ observedOn: getPastDate(2) });
+  await moderateReport({
+    observedOn: getPastDate(1),
+    reportedAt: new Date(Date.now() - DAY_MS).toISOString(),
+  });
+  expect(await queryConditions({ trackIds: ['w20'] })).toMatchObject([
+    { condition: 'open', observedOn: getPastDate(1) },
+  ]);
+});
+
+test('treats a condition as out of date from its 31st day', () => {
+  const nowMs = new Date(2027, 0, 31, 23).getTime();
+  expect(['2027-01-01', '2026-12-31'].map((date) => isConditionOutOfDate(date, nowMs))).toEqual([
+    false,
+    true,
+  ]);
+});
+
+test('stores a repeated report once, and refuses invalid ones', async () => {
+  const id = randomUUID();
+  const responses = [
+    await sendReport({ id }),
+    await sendReport({ id, condition: 'open' }),
+    await sendReport({ id }, moderator),
+    await sendReport({}, null),
+    await sendReport({ observedOn: getPastDate(-3) }),
+    await sendReport({ note: 'x'.repeat(501) }),
+    await sendReport({ trackId: 'w999', trackName: 'Elsewhere' }),
+  ];
+  expect(responses.map(({ statusCode }) => statusCode)).toEqual([200, 200, 409, 401, 400, 400, 404]);
+  expect(await server.context.database.selectFrom('conditionReports').select('condition').execute()).toEqual([
+    { condition: 'closed' },
+  ]);
+});
+
+test('falls back to the previous observation when the newest reporter deletes their account', async () => {
+  const account = await server.createAccount();
+  await moderateReport({ observedOn: getPastDate(5) });
+  await moderateReport({ condition: 'open' }, 'approve', account);
+  expect(await queryConditions()).toMatchObject([{ condition: 'open' }]);
+  await server.sendRequest('DELETE', '/account', { account });
+  expect(await queryConditions()).toMatchObject([{ condition: 'closed' }]);
+});
+
+test('keeps a closure through reimports that change the lowest way id, then every way id', async () => {
+  const downloadedTrack = (await server.sendRequest('GET', '/tracks/w20')).json();
+  await moderateReport({ observedOn: getPastDate(2) });
+
+  // Way 30 becomes the tip of a long road, which must not inherit the closure.
+  const highwayTags = { highway: 'primary', name: 'Outback Highway' };
+  const map = await importFixtureMap(server.context, [
+    createWay(10, -1, 0),
+    createWay(20, 0, 2),
+    createWay(30, 2, 3, highwayTags),
+    createWay(40, 3, 40, highwayTags),
+  ]);
+  expect(await listCurrentConditions(server.context.database, map)).toMatchObject([
+    { trackId: 'w10', condition: 'closed', wayIds: [10, 20] },
+  ]);
+  expect(await queryConditions({ trackIds: ['w20'] })).toMatchObject([{ trackId: 'w10' }]);
+  expect(await queryConditions({ trackIds: ['w30'] })).toEqual([]);
+
+  await importFixtureMap(server.context, [createWay(50, 0, 3)]);
+  expect(await queryConditions()).toMatchObject([{ trackId: 'w50', condition: 'closed' }]);
+  await moderateReport({ trackId: downloadedTrack.id, condition: 'caution' });
+  expect(findTrackCondition(await queryConditions(), downloadedTrack)).toMatchObject({
+    trackId: 'w50',
+    condition: 'caution',
+  });
+});

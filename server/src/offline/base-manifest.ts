@@ -1,0 +1,96 @@
+import { CELL_ZOOM } from '@saltbush/core/offline/cells';
+import { type RawBuilder, sql } from 'kysely';
+import type { Database } from '../database/connection';
+import { getMapTable, type MapStorage } from '../map-data/versions';
+import { IS_LISTED_TRACK } from '../tracks/repository';
+
+/** Fitted to built chunks. The real-data tests fail if an estimate drifts by more than 25%. */
+const BYTES_PER = {
+  tileVertex: 3,
+  tileFeature: 20,
+  propertyCharacter: 0.2,
+  polygonTile: 180,
+  track: 270,
+  trackVertex: 2.5,
+};
+const WORLD_WIDTH_M = 40_075_016;
+
+function weighTerm(name: keyof typeof BYTES_PER, count: RawBuilder<unknown>): RawBuilder<unknown> {
+  return sql`${sql.lit(BYTES_PER[name])}::float8 * (${count})`;
+}
+
+// Each of these selects `path`, `hash` and `size_bytes` for every source row of every chunk.
+
+function selectTileSources(map: MapStorage): RawBuilder<unknown> {
+  // A feature is repeated in each tile whose edge it crosses; the sums run over the zooms of the chunk.
+  const tilesPerMetre = sql`(2 ^ (last_zoom + 1) - 2 ^ first_zoom) / ${sql.lit(WORLD_WIDTH_M)}`;
+  const tilesPerSquareMetre = sql`(4 ^ (last_zoom + 1) - 4 ^ first_zoom) / 3 / ${sql.lit(WORLD_WIDTH_M)} ^ 2`;
+  const span = sql`(ST_XMax(part) - ST_XMin(part) + ST_YMax(part) - ST_YMin(part))`;
+  const copyCount = sql`(zoom_count + ${span} * ${tilesPerMetre})`;
+  return sql`
+    SELECT path, hashtextextended(properties::text || md5(ST_AsBinary(part)), first_zoom * 32 + last_zoom) AS hash,
+      ${weighTerm('tileVertex', sql`ST_NPoints(part) * zoom_count`)} + ${weighTerm('tileFeature', copyCount)}
+        + ${weighTerm('propertyCharacter', sql`length(properties::text) * ${copyCount}`)}
+        + ${weighTerm('polygonTile', sql`ST_Area(part) * ${tilesPerSquareMetre}`)} AS size_bytes
+    FROM ${getMapTable(map, 'tile_features')} AS feature
+    JOIN ${getMapTable(map, 'chunk_areas')} AS area ON area.projected && feature.geom
+    CROSS JOIN LATERAL (
+      SELECT GREATEST(area.min_zoom, feature.min_zoom) AS first_zoom, LEAST(area.max_zoom, feature.max_zoom) AS last_zoom
+    ) AS zooms
+    CROSS JOIN LATERAL (
+      SELECT last_zoom - first_zoom + 1 AS zoom_count, ST_ClipByBox2D(feature.geom, area.projected) AS part
+      WHERE first_zoom <= last_zoom OFFSET 0
+    ) AS clipped
+    WHERE NOT ST_IsEmpty(part)`;
+}
+
+function selectTrackSources(map: MapStorage): RawBuilder<unknown> {
+  const roads = getMapTable(map, 'roads');
+  return sql`
+    SELECT path, hashtextextended(concat(track, way_hash, node_hash), 0),
+      ${weighTerm('track', sql`1`)} + ${weighTerm('trackVertex', sql`vertex_count`)}
+    FROM (
+      SELECT DISTINCT path, track_id FROM ${roads} AS road
+      JOIN ${getMapTable(map, 'chunk_areas')} AS area ON area.min_zoom = ${CELL_ZOOM} AND ST_Intersects(area.geom, road.geom)
+    ) AS crossings
+    JOIN (
+      SELECT track_id, sum(ST_NPoints(geom)) AS vertex_count,
+        sum(hashtextextended(concat(surface, tags, md5(ST_AsBinary(geom))), 0)) AS way_hash
+      FROM ${roads} GROUP BY track_id
+    ) AS ways USING (track_id)
+    LEFT JOIN (
+      SELECT track_id, sum(hashtextextended(concat(kind, is_blocking), 0)) AS node_hash
+      FROM ${getMapTable(map, 'road_nodes')} AS node
+      JOIN ${roads} AS road ON road.geom && node.geom AND node_id = ANY (node_ids) GROUP BY track_id
+    ) AS nodes USING (track_id)
+    JOIN ${getMapTable(map, 'tracks')} AS track ON track.id = track_id AND ${IS_LISTED_TRACK}`;
+}
+
+function selectRecordSources(
+  map: MapStorage,
+  tableName: string,
+  jsonColumn: string,
+  geometryColumn: string,
+): RawBuilder<unknown> {
+  const text = sql`${sql.id(jsonColumn)}::text`;
+  return sql`
+    SELECT path, hashtextextended(${text}, 0), octet_length(${text})
+    FROM ${getMapTable(map, tableName)} AS record
+    JOIN ${getMapTable(map, 'chunk_areas')} AS area ON area.geom && ${sql.id('record', geometryColumn)}
+    WHERE area.min_zoom = ${CELL_ZOOM} OR (area.min_zoom = 0 AND is_nationwide)`;
+}
+
+/** Records the estimated size of each base chunk and a hash of its source rows, without building any. */
+export async function insertBaseManifest(database: Database, map: MapStorage): Promise<void> {
+  const sources = [
+    selectTileSources(map),
+    selectTrackSources(map),
+    selectRecordSources(map, 'search_rows', 'content', 'envelope'),
+    selectRecordSources(map, 'poi_details', 'details', 'geom'),
+  ];
+  await sql`
+    INSERT INTO ${getMapTable(map, 'chunk_manifest')}
+    SELECT 'base/' || path, md5(sum(hash)::text), sum(size_bytes)
+    FROM (${sql.join(sources, sql` UNION ALL `)}) AS sources GROUP BY path
+  `.execute(database);
+}

@@ -1,0 +1,45 @@
+import type { Bbox } from '@saltbush/core/api/common';
+import { AUSTRALIA_BBOX, mergeBboxes } from '@saltbush/core/geo/bbox';
+import { listCellsInBbox } from '@saltbush/core/offline/cells';
+import { getChunkMaxZoom, listChunkIds, parseChunkId } from '@saltbush/core/offline/chunk-ids';
+import { sql } from 'kysely';
+import type { Database } from '../database/connection';
+import { getMapTable, type MapVersion } from '../map-data/versions';
+import { selectBbox } from '../tracks/geometry-sql';
+
+async function measureDataExtent(database: Database, map: MapVersion): Promise<Bbox> {
+  const { rows } = await sql<{ bbox: Bbox }>`
+    SELECT ${selectBbox(sql`extent`)} AS bbox FROM (
+      SELECT ST_Extent(envelope) AS extent FROM ${getMapTable(map, 'tracks')}
+      UNION ALL SELECT ST_Extent(envelope) FROM ${getMapTable(map, 'search_rows')}
+    ) AS extents WHERE extent IS NOT NULL
+  `.execute(database);
+  return (
+    mergeBboxes([AUSTRALIA_BBOX, map.metadata.terrainBbox, ...rows.map(({ bbox }) => bbox)]) ?? AUSTRALIA_BBOX
+  );
+}
+
+/** Creates the empty `chunk_manifest`, and `chunk_areas` with the footprint and zooms of every chunk that can hold data. */
+export async function createManifestTables(database: Database, map: MapVersion): Promise<void> {
+  const areaTable = getMapTable(map, 'chunk_areas');
+  await sql`
+    CREATE TABLE ${getMapTable(map, 'chunk_manifest')} (id text PRIMARY KEY, fingerprint text NOT NULL, size_bytes bigint NOT NULL);
+    CREATE TABLE ${areaTable} (
+      path text PRIMARY KEY, min_zoom integer NOT NULL, max_zoom integer, projected geometry NOT NULL, geom geometry NOT NULL
+    )
+  `.execute(database);
+  const areas = listChunkIds(['base'], listCellsInBbox(await measureDataExtent(database, map)))
+    .map(parseChunkId)
+    .map(({ z, x, y }) => ({ z, x, y, last: getChunkMaxZoom(z) }));
+  // JSON writes the unlimited maximum zoom of a cell as null, which LEAST ignores.
+  await sql`
+    INSERT INTO ${areaTable}
+    SELECT concat_ws('/', z, x, y), z, last, ST_TileEnvelope(z, x, y), ST_Transform(ST_TileEnvelope(z, x, y), 4326)
+    FROM json_to_recordset(${JSON.stringify(areas)}) AS (z integer, x integer, y integer, last integer)
+  `.execute(database);
+  await sql`
+    CREATE INDEX ON ${areaTable} USING gist (projected);
+    CREATE INDEX ON ${areaTable} USING gist (geom);
+    ANALYZE ${areaTable}
+  `.execute(database);
+}

@@ -1,0 +1,77 @@
+import type { Bbox } from '@saltbush/core/api/common';
+import type { ManifestEntry } from '@saltbush/core/api/offline';
+import { RENDERED_TILESETS, type RenderedTilesetId, type ZoomRange } from '@saltbush/core/map-style/tilesets';
+import { sql } from 'kysely';
+import type { StorageContext } from '../context';
+import { getImageryPath, getMapTable, type MapVersion } from '../map-data/versions';
+import { openProductArchive } from '../products/access';
+import { findPaidProduct } from '../products/repository';
+import { openCachedRasterArchive, type RasterArchive } from '../raster/archive';
+import { readTile } from '../tiles/read-tile';
+import { readArchiveManifest } from './archive-manifest';
+
+/** Australia with its seas and territories: as much as a device shows when zoomed right out. */
+const OVERVIEW_BBOX: Bbox = [60, -66, 180, 30];
+
+/** A source of chunks, whether rendered from the map data or read from an archive. */
+export interface Tileset extends ZoomRange {
+  bbox: Bbox;
+  readTile: (z: number, x: number, y: number) => Promise<Uint8Array | null>;
+  /** The entries of those `chunkIds` that hold data. */
+  listEntries: (chunkIds: readonly string[]) => Promise<ManifestEntry[]>;
+}
+
+/** The id of the paid product behind `tilesetId`, or null for a public tileset. */
+export function parseProductId(tilesetId: string): string | null {
+  return /^product-(.+)/.exec(tilesetId)?.[1] ?? null;
+}
+
+function createRenderedTileset(
+  context: StorageContext,
+  map: MapVersion,
+  tilesetId: RenderedTilesetId,
+): Tileset {
+  return {
+    ...RENDERED_TILESETS[tilesetId],
+    bbox: OVERVIEW_BBOX,
+    readTile: (z, x, y) => readTile(context, map, tilesetId, z, x, y),
+    async listEntries(chunkIds) {
+      const query = sql<ManifestEntry>`SELECT * FROM ${getMapTable(map, 'chunk_manifest')} WHERE id = ANY (${chunkIds})`;
+      return (await query.execute(context.database)).rows;
+    },
+  };
+}
+
+function createArchiveTileset(archive: RasterArchive, tilesetId: string, version: string): Tileset {
+  return {
+    ...archive.header,
+    readTile: archive.readTile,
+    async listEntries(chunkIds) {
+      const requestedIds = new Set(chunkIds);
+      return (await readArchiveManifest(archive))
+        .map((entry) => ({ ...entry, id: tilesetId + entry.id, fingerprint: version + entry.fingerprint }))
+        .filter(({ id }) => requestedIds.has(id));
+    },
+  };
+}
+
+/** Returns null for an unknown product, and for `imagery` when none was imported. */
+export async function openTileset(
+  context: StorageContext,
+  map: MapVersion,
+  tilesetId: string,
+): Promise<Tileset | null> {
+  const productId = parseProductId(tilesetId);
+  if (productId) {
+    const product = await findPaidProduct(context, productId);
+    return (
+      product &&
+      createArchiveTileset(await openProductArchive(context, product), tilesetId, product.raster.version)
+    );
+  }
+  if (tilesetId !== 'imagery') return createRenderedTileset(context, map, tilesetId as RenderedTilesetId);
+  return (
+    map.metadata.imagery &&
+    createArchiveTileset(await openCachedRasterArchive(getImageryPath(map)), tilesetId, '')
+  );
+}

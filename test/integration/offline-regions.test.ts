@@ -1,0 +1,159 @@
+import { listCorridorCells } from '@saltbush/core/offline/cells';
+import { MAPBOX_TILESET_ID } from '@saltbush/core/offline/mapbox-packs';
+import { describe, expect, test } from 'vitest';
+import { listStoredConditions } from '../../mobile/lib/conditions/repository';
+import { cancelDownload, deleteRegion, queueRegion } from '../../mobile/lib/offline/region-actions';
+import { saveEntitlements, saveProducts } from '../../mobile/lib/products/repository';
+import { CELLS, startDownloadDevice } from '../support/download-device';
+
+test('fetches shared chunks once, and keeps them when one of two overlapping regions is deleted', async () => {
+  const device = startDownloadDevice();
+  const firstId = await device.addRegion({ cells: CELLS.slice(0, 2) });
+  const secondId = await device.addRegion({ cells: CELLS.slice(1) });
+  expect(device.source.requestedChunkIds).toHaveLength(5);
+  await deleteRegion(device.runtime, firstId);
+  expect(await device.listCells()).toEqual(CELLS.slice(1));
+  await device.expectConsistentChunks();
+  await deleteRegion(device.runtime, secondId);
+  expect(device.storage.files.size).toBe(0);
+  expect(await device.runtime.database.selectRows('SELECT * FROM offlineTracks')).toEqual([]);
+});
+
+test('marks a region outdated, then transfers only the changed chunk and drops the emptied one', async () => {
+  const device = startDownloadDevice();
+  const id = await device.addRegion();
+  await device.publishMap((chunkId) => ({ 'base/9/450/303': 'v2', 'base/9/451/303': '' })[chunkId] ?? 'v1');
+  expect((await device.getRegion()).state).toBe('outdated');
+  await queueRegion(device.runtime, id);
+  await device.runTimers();
+  expect(device.source.requestedChunkIds.slice(5)).toEqual(['base/9/450/303']);
+  expect([...device.storage.files.keys()].filter((path) => path.includes('/451/'))).toEqual([]);
+  expect(await device.listCells()).toEqual(CELLS);
+});
+
+test('discards a cancelled first download, and keeps the map of a cancelled update', async () => {
+  const device = startDownloadDevice();
+  const updatedId = await device.addRegion({ cells: CELLS.slice(0, 1) });
+  await device.publishMap();
+  device.source.interceptRequest = async (path) => path.includes('/9/') && new Promise(() => undefined);
+  await queueRegion(device.runtime, updatedId);
+  await device.addRegion();
+  for (const index of [0, 1]) {
+    expect((await device.getRegion(index)).state).toBe('downloading');
+    await cancelDownload(device.runtime, await device.getRegion(index));
+    await device.runTimers();
+  }
+  expect([(await device.getRegion(0)).state, await device.getRegion(1)]).toEqual(['outdated', undefined]);
+  expect(await device.listCells()).toEqual(CELLS.slice(0, 1));
+});
+
+test('downloads the corridor of a 10,000 km loop', async () => {
+  const loop = [
+    [151, -34],
+    [146, -17],
+    [131, -12.5],
+    [114, -22],
+    [116, -34],
+    [131, -31.5],
+    [145, -38],
+    [151, -34],
+  ];
+  const cells = listCorridorCells([loop]);
+  expect(cells.length).toBeGreaterThan(250);
+  expect(cells.length).toBeLessThan(450);
+  const device = startDownloadDevice();
+  await device.addRegion({ cells });
+  expect((await device.getRegion()).state).toBe('ready');
+  expect(await device.listCells()).toEqual(cells.toSorted());
+});
+
+test('refreshes conditions on reconnecting without fetching a chunk', async () => {
+  const device = startDownloadDevice();
+  await device.addRegion();
+  device.setNetwork(false);
+  const { bbox } = await device.getRegion();
+  const condition = {
+    trackId: 'w1',
+    aliasIds: ['w1'],
+    trackName: null,
+    condition: 'closed',
+    note: '',
+    observedOn: '2027-01-05',
+    lat: 0,
+    lon: 0,
+    bbox,
+    polylines: [],
+  };
+  device.source.conditions = [condition];
+  device.setNetwork(true);
+  await device.runTimers();
+  expect(await listStoredConditions(device.runtime.database, { trackIds: ['w1'] })).toEqual([condition]);
+  expect(device.source.requestedChunkIds).toHaveLength(5);
+});
+
+test('deletes a product region only once server time is 30 days past expiry', async () => {
+  const device = startDownloadDevice();
+  const items = [{ productId: 'relief', state: 'expired', expiresAt: '2027-01-01T00:00:00.000Z' }];
+  async function receiveServerTime(serverTime) {
+    await saveEntitlements(device.runtime.database, 'local', { items, serverTime }, Date.parse(serverTime));
+    await device.runTimers(1_000);
+  }
+  await receiveServerTime('2027-01-30T00:00:00.000Z');
+  await saveProducts(device.runtime.database, [{ id: 'relief' }]);
+  await device.addRegion({ productId: 'relief', tilesetIds: ['base', 'product-relief'] });
+  device.advanceTime(365 * 86_400_000);
+  device.launchApp();
+  await device.runTimers(1_000);
+  expect(await device.listCells(['base', 'product-relief'])).toEqual(CELLS);
+  await receiveServerTime('2027-02-01T00:00:00.000Z');
+  expect([await device.getRegion(), device.storage.files.size]).toEqual([undefined, 0]);
+});
+
+describe('Mapbox imagery', () => {
+  const SATELLITE = { productId: 'satellite', tilesetIds: ['base', MAPBOX_TILESET_ID] };
+
+  function createFakePacks(requiredCount) {
+    const packs = {
+      names: new Set(),
+      requiredCount,
+      async createPack({ name, onProgress }) {
+        packs.names.add(name);
+        onProgress({
+          isComplete: true,
+          completedCount: packs.requiredCount,
+          requiredCount: packs.requiredCount,
+          sizeBytes: 1e6,
+        });
+      },
+      deletePack: async (name) => void packs.names.delete(name),
+    };
+    return packs;
+  }
+
+  test('fails on a pack that completes 0 of 0, succeeds on retry, and deletes its packs', async () => {
+    const imageryPacks = createFakePacks(0);
+    const device = startDownloadDevice({ imageryPacks });
+    const id = await device.addRegion(SATELLITE);
+    expect([(await device.getRegion()).state, imageryPacks.names.size]).toEqual(['failed', 0]);
+    imageryPacks.requiredCount = 18;
+    await queueRegion(device.runtime, id);
+    await device.runTimers();
+    expect(await device.listCells(SATELLITE.tilesetIds)).toEqual(CELLS);
+    expect(imageryPacks.names.size).toBe(3);
+    await deleteRegion(device.runtime, id);
+    expect(imageryPacks.names.size).toBe(0);
+  });
+
+  test('counts other regions towards the 750-pack limit before creating a pack', async () => {
+    const imageryPacks = createFakePacks(18);
+    const device = startDownloadDevice({ imageryPacks });
+    const listCells = (offset) => Array.from({ length: 24 }, (_, index) => CELLS[0] + offset + index);
+    await device.addRegion({ ...SATELLITE, cells: listCells(0) });
+    await device.addRegion({ ...SATELLITE, cells: listCells(24) });
+    expect(await device.getRegion(1)).toMatchObject({
+      state: 'failed',
+      errorMessage: expect.stringContaining('750'),
+    });
+    expect(imageryPacks.names.size).toBe(24);
+  });
+});
