@@ -1,10 +1,14 @@
-import type { RouteSegment } from '../api/routing';
+import type { Position } from '../api/common';
+import type { Route, RouteSegment } from '../api/routing';
 import { getTrackTitle } from '../tracks/track-labels';
+
+/** A gravel car park or driveway is not where the bitumen ends. */
+const MIN_UNSEALED_RUN_M = 1000;
 
 /** Consecutive segments that share a key. */
 export interface SegmentGroup<Key> {
   key: Key;
-  segments: RouteSegment[];
+  segments: [RouteSegment, ...RouteSegment[]];
   /** The distance of all earlier segments. */
   routeDistanceM: number;
   distanceM: number;
@@ -44,4 +48,20 @@ export function getRoadName({
   isFerry,
 }: Pick<RouteSegment, 'name' | 'surface' | 'isFerry'>): string {
   return isFerry ? (name ?? 'Car ferry') : getTrackTitle({ name, surface });
+}
+
+/** The unbroken unsealed stretches of a route, in travel order. Short ones are listed only when there is no other. */
+export function listUnsealedRuns(segments: readonly RouteSegment[]): SegmentGroup<boolean>[] {
+  const runs = groupSegments(segments, (segment) => segment.surface !== 'sealed').filter(
+    (group) => group.key,
+  );
+  const longRuns = runs.filter((run) => run.distanceM >= MIN_UNSEALED_RUN_M);
+  return longRuns.length > 0 ? longRuns : runs;
+}
+
+export function sliceGeometry(
+  { geometry }: Route,
+  { startIndex, endIndex }: Pick<RouteSegment, 'startIndex' | 'endIndex'>,
+): Position[] {
+  return geometry.coordinates.slice(startIndex, endIndex + 1);
 }

@@ -1,4 +1,1 @@
-// SKELETON
-export default function Route(): null {
-  return null;
-}
+export { PlannerScreen as default } from '../../screens/routing/PlannerScreen';

@@ -1,10 +1,6 @@
-import {
-  formatCompassPoint,
-  formatDistance,
-  formatDuration,
-  toDistanceQuantity,
-} from '@saltbush/core/format/units';
+import { formatCompassPoint, formatDistance, toDistanceQuantity } from '@saltbush/core/format/units';
 import { getUnroutedLegs, type Plan } from '@saltbush/core/routing/plan';
+import { formatBearing, formatDrivingTime } from '@saltbush/core/routing/plan-text';
 import { sumDistanceM } from '@saltbush/core/routing/segments';
 import type { ReactElement } from 'react';
 import { Badge } from '../ui/Badge';
@@ -12,14 +8,8 @@ import { Column, Row } from '../ui/Layout';
 import { StatTile } from '../ui/StatTile';
 import { SurfaceBar } from './SurfaceBar';
 
-const HOUR_S = 3600;
-/** Minutes are false precision in an estimate this long. */
-const WHOLE_HOURS_FROM_S = 10 * HOUR_S;
-
 function DurationTile({ durationS }: { durationS: number }): ReactElement {
-  const text = formatDuration(
-    durationS < WHOLE_HOURS_FROM_S ? durationS : Math.round(durationS / HOUR_S) * HOUR_S,
-  );
+  const text = formatDrivingTime(durationS);
   const unitIndex = text.lastIndexOf(' ');
   return (
     <StatTile
@@ -54,7 +44,7 @@ export function RouteSummary({ plan }: { plan: Pick<Plan, 'stops' | 'route'> }):
           <StatTile label="Straight line" {...toDistanceQuantity(unroutedM)} />
           <StatTile
             label={unroutedLegs.length > 1 ? 'First bearing' : 'Bearing'}
-            value={`${Math.round(bearingDeg) % 360}°`}
+            value={formatBearing(bearingDeg)}
             unit={formatCompassPoint(bearingDeg)}
           />
         </Row>

@@ -86,7 +86,9 @@ function createLineFeatures(parts: PlanPart[]): Feature[] {
   for (const part of parts) {
     const kind = getLineKind(part);
     const previous = features.at(-1);
-    if (previous?.properties.kind === kind) {
+    // A shared plan has gaps where its owner's privacy zone is cut out.
+    const isAdjoining = previous?.geometry.coordinates.at(-1)?.join() === part.positions[0]?.join();
+    if (isAdjoining && previous?.properties.kind === kind) {
       for (const position of part.positions.slice(1)) previous.geometry.coordinates.push(position);
     } else {
       features.push({
@@ -113,7 +115,7 @@ function createStopFeatures(stops: readonly (LatLon | null)[]): Feature[] {
 export function createRouteOverlays(
   plan: Pick<Plan, 'stops' | 'route'> | null,
   stops: readonly (LatLon | null)[] = plan?.stops ?? [],
-): MapOverlay[] {
+): [line: MapOverlay, stops: MapOverlay] {
   const lineFeatures = plan ? createLineFeatures(getPlanParts(plan)) : [];
   return [
     { id: 'route', layers: LINE_LAYERS, data: { type: 'FeatureCollection', features: lineFeatures } },

@@ -1,3 +1,4 @@
+import { toPosition } from '@saltbush/core/geo/distance';
 import type { Plan, PlanOptions } from '@saltbush/core/routing/plan';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
@@ -25,7 +26,7 @@ export function useRoute(options: PlanOptions | null): RouteState {
   } = useQuery({
     queryKey: [
       'route',
-      routable?.stops,
+      routable?.stops.map(toPosition),
       routable?.profile,
       routable?.departureDate,
       routable?.allowedClosureIds,

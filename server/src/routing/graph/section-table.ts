@@ -5,6 +5,7 @@ import type { Database } from '../../database/connection';
 import { getMapTable, type MapStorage } from '../../map-data/versions';
 import type { Hazard } from '../hazards';
 import type { Road } from './speeds';
+import type { Vertex } from './split-way';
 
 export const ROW_BATCH_SIZE = 2000;
 
@@ -20,7 +21,7 @@ export interface SectionRow {
   nodeIds: number[];
   /** One position between each pair of junctions; Valhalla excludes a road edge by edge. */
   edgePositions: Position[];
-  positions: Position[];
+  vertices: Vertex[];
 }
 
 export interface SourceRoad extends Road {
@@ -78,9 +79,9 @@ export async function createSectionTable(database: Database, map: MapStorage): P
 }
 
 export async function insertSections(database: Database, map: MapStorage, rows: SectionRow[]): Promise<void> {
-  const records = rows.map(({ positions, ...row }) => ({
+  const records = rows.map(({ vertices, ...row }) => ({
     ...row,
-    geom: `SRID=4326;LINESTRING(${positions.map((position) => position.join(' ')).join()})`,
+    geom: `SRID=4326;LINESTRING(${vertices.map(({ position }) => position.join(' ')).join()})`,
   }));
   await sql`
     INSERT INTO ${getMapTable(map, 'routing_sections')}

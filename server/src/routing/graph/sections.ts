@@ -3,7 +3,7 @@ import { toLatLon } from '@saltbush/core/geo/distance';
 import type { Database } from '../../database/connection';
 import type { MapStorage } from '../../map-data/versions';
 import type { OsmNode } from '../../osm/types';
-import { parseHazard } from '../hazards';
+import { type Hazard, parseHazard } from '../hazards';
 import { interpolatePosition } from '@saltbush/core/geo/line-steps';
 import {
   completeSectionTable,
@@ -17,8 +17,11 @@ import {
   streamPublicRoads,
 } from './section-table';
 import { estimateSpeedKmh } from './speeds';
-import { splitAtBarriers, type Vertex } from './split-way';
+import { isolateGates, splitAtBarriers, type Vertex } from './split-way';
 import type { Topology } from './topology';
+
+/** Valhalla ends an edge at a gate, even an open one. */
+const EDGE_END_TAGS = { barrier: 'gate', access: 'yes' };
 
 type RoadNodes = ReadonlyMap<number | null, RoadNode>;
 
@@ -32,31 +35,34 @@ function listEdgePositions(vertices: readonly Vertex[], topology: Topology): Pos
 }
 
 function createSectionRows(road: SourceRoad, roadNodes: RoadNodes, topology: Topology): SectionRow[] {
+  const findNodeHazard = ({ osmNodeId, position }: Vertex): Hazard | null => {
+    const node = roadNodes.get(osmNodeId);
+    return node ? parseHazard(node.tags, position) : null;
+  };
   const wayVertices = road.positions.map((position, index) => ({
     position,
     osmNodeId: road.nodeIds[index] ?? null,
   }));
-  return splitAtBarriers(wayVertices, ({ osmNodeId }) => roadNodes.get(osmNodeId)?.isBlocking === true).map(
-    (vertices) => {
-      const { sectionId, nodeIds } = topology.addSection(vertices.map((vertex) => vertex.osmNodeId));
-      const hazards = [
-        parseHazard(road.tags, null),
-        ...vertices.map(({ osmNodeId, position }) => {
-          const node = roadNodes.get(osmNodeId);
-          return node ? parseHazard(node.tags, position) : null;
-        }),
-      ].filter((hazard) => hazard !== null);
-      return {
-        id: sectionId,
-        wayId: road.wayId,
-        speedKmh: estimateSpeedKmh(road),
-        hazards: hazards.length > 0 ? hazards : null,
-        nodeIds,
-        edgePositions: listEdgePositions(vertices, topology),
-        positions: vertices.map((vertex) => vertex.position),
-      };
-    },
+  const parts = splitAtBarriers(
+    wayVertices,
+    ({ osmNodeId }) => roadNodes.get(osmNodeId)?.isBlocking === true,
   );
+  return parts.map((part) => {
+    const vertices = isolateGates(part, (vertex) => Boolean(findNodeHazard(vertex)?.closures.length));
+    const { sectionId, nodeIds } = topology.addSection(vertices.map((vertex) => vertex.osmNodeId));
+    const hazards = [parseHazard(road.tags, null), ...vertices.map(findNodeHazard)].filter(
+      (hazard) => hazard !== null,
+    );
+    return {
+      id: sectionId,
+      wayId: road.wayId,
+      speedKmh: estimateSpeedKmh(road),
+      hazards: hazards.length > 0 ? hazards : null,
+      nodeIds,
+      edgePositions: listEdgePositions(vertices, topology),
+      vertices,
+    };
+  });
 }
 
 /** Fills `routing_sections` and `topology` in one pass over the public roads, yielding the graphs' nodes by ascending id. */
@@ -74,9 +80,14 @@ export async function* buildSections(
   for await (const road of streamPublicRoads(database, map)) {
     for (const row of createSectionRows(road, roadNodes, topology)) {
       pendingRows.push(row);
-      for (const [index, position] of row.positions.entries()) {
-        if (row.nodeIds[index] === lastNodeId + 1)
-          yield { type: 'node', id: ++lastNodeId, tags: {}, ...toLatLon(position) };
+      for (const [index, { osmNodeId, position }] of row.vertices.entries()) {
+        if (row.nodeIds[index] !== lastNodeId + 1) continue;
+        yield {
+          type: 'node',
+          id: ++lastNodeId,
+          tags: osmNodeId === null ? EDGE_END_TAGS : {},
+          ...toLatLon(position),
+        };
       }
     }
     if (pendingRows.length >= ROW_BATCH_SIZE) await insertSections(database, map, pendingRows.splice(0));

@@ -1,16 +1,16 @@
 import type { Position } from '@saltbush/core/api/common';
 import { interpolatePosition, measureLengthM } from '@saltbush/core/geo/line-steps';
 
-/** How far short of a blocking barrier a road ends, at most a third of the way to its next vertex. */
+/** How far from a barrier a vertex is added, at most a third of the way to its neighbour. */
 const BARRIER_CLEARANCE_M = 3;
 
 export interface Vertex {
-  /** Null for the end of a road at a blocking barrier, which no other road shares. */
+  /** Null for a vertex added beside a barrier, which no other road shares. */
   osmNodeId: number | null;
   position: Position;
 }
 
-function createRoadEnd(barrier: Vertex, neighbour: Vertex): Vertex {
+function createClearanceVertex(barrier: Vertex, neighbour: Vertex): Vertex {
   const fraction = Math.min(
     1 / 3,
     BARRIER_CLEARANCE_M / measureLengthM([barrier.position, neighbour.position]),
@@ -33,8 +33,22 @@ export function splitAtBarriers(
       continue;
     }
     const [previous, next] = [vertices[index - 1], vertices[index + 1]];
-    if (previous) sections.at(-1)?.push(createRoadEnd(vertex, previous));
-    if (next) sections.push([createRoadEnd(vertex, next)]);
+    if (previous) sections.at(-1)?.push(createClearanceVertex(vertex, previous));
+    if (next) sections.push([createClearanceVertex(vertex, next)]);
   }
   return sections.filter((section) => section.length >= 2);
+}
+
+/** Adds a vertex on each side of a seasonal gate, so that closing the gate excludes only a few metres of road. */
+export function isolateGates(
+  vertices: readonly Vertex[],
+  isSeasonalGate: (vertex: Vertex) => boolean,
+): Vertex[] {
+  return vertices.flatMap((vertex, index) => {
+    if (!isSeasonalGate(vertex)) return vertex;
+    const [before, after] = [vertices[index - 1], vertices[index + 1]].map(
+      (neighbour) => neighbour && createClearanceVertex(vertex, neighbour),
+    );
+    return [before, vertex, after].filter((item) => item !== undefined);
+  });
 }

@@ -1,0 +1,40 @@
+import type { Route, RouteService, RouteStop } from '../api/routing';
+import { isSamePlace } from './plan';
+
+export interface FuelGap {
+  distanceM: number;
+  /** Null for the start of the route, which is left with a full tank. */
+  from: RouteService | null;
+  /** Null for the end of the route. */
+  to: RouteService | null;
+  /** `distanceM` counts the drive from the end back to `from`. */
+  includesReturn: boolean;
+}
+
+/** The longest drive between mapped fuel stops. A route that ends neither at Home nor at its start must be driven back out. */
+export function findLongestFuelGap(
+  stops: readonly RouteStop[],
+  { services, distanceM, legs }: Route,
+): FuelGap {
+  const lastStop = stops[legs.length];
+  const endsAway = lastStop?.kind !== 'home' && !isSamePlace(stops[0], lastStop);
+  const fuelStops = services.filter((service) => service.category === 'fuel');
+  const gaps = [null, ...fuelStops].map((from, index): FuelGap => {
+    const to = fuelStops[index] ?? null;
+    const startM = from ? from.routeDistanceM - from.offsetM : 0;
+    const endM = to ? to.routeDistanceM + to.offsetM : distanceM;
+    const includesReturn = !to && endsAway;
+    return { from, to, includesReturn, distanceM: (endM - startM) * (includesReturn ? 2 : 1) };
+  });
+  return gaps.reduce((longest, gap) => (gap.distanceM > longest.distanceM ? gap : longest));
+}
+
+export function describeFuelGap({ from, to, includesReturn }: FuelGap): string {
+  if (!from && !to)
+    return `No fuel is mapped on this route${includesReturn ? ', so this counts the drive back' : ''}.`;
+  return `From ${from?.name ?? 'the start'} to ${to?.name ?? 'the end'}${includesReturn ? ' and back' : ''}.`;
+}
+
+export function exceedsFuelRange({ distanceM }: FuelGap, fuelRangeKm: number | null): boolean {
+  return fuelRangeKm !== null && distanceM > fuelRangeKm * 1000;
+}

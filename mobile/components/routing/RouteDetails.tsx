@@ -1,0 +1,55 @@
+import type { Position } from '@saltbush/core/api/common';
+import type { Route, RouteService, RouteStop } from '@saltbush/core/api/routing';
+import { type ReactElement, useState } from 'react';
+import { Button } from '../ui/Button';
+import { Column } from '../ui/Layout';
+import { Section } from '../ui/Section';
+import { RoadList } from './RoadList';
+import { RouteElevation } from './RouteElevation';
+import { RouteFacts } from './RouteFacts';
+import { RouteWarnings } from './RouteWarnings';
+import { ServiceList } from './ServiceList';
+
+interface Props {
+  stops: readonly RouteStop[];
+  route: Route;
+  /** Hides everything but the warnings behind a button. */
+  isCollapsible?: boolean;
+  /** Shows a road, or a single position, on a map. */
+  onFocus: (positions: Position[]) => void;
+  onAddStop?: (service: RouteService) => void;
+  onToggleClosure?: (trackId: string) => void;
+}
+
+export function RouteDetails({
+  stops,
+  route,
+  isCollapsible,
+  onFocus,
+  onAddStop,
+  onToggleClosure,
+}: Props): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(!isCollapsible);
+  return (
+    <Column gap="xl">
+      <Section title="Before you go">
+        <RouteWarnings warnings={route.warnings} onToggleClosure={onToggleClosure} />
+        <RouteFacts stops={stops} route={route} onFocus={onFocus} />
+        {isCollapsible && (
+          <Button
+            label="Roads, fuel and camps"
+            icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        )}
+      </Section>
+      {isExpanded && (
+        <>
+          <ServiceList services={route.services} stops={stops} onFocus={onFocus} onAddStop={onAddStop} />
+          <RoadList route={route} onFocus={onFocus} />
+          <RouteElevation route={route} />
+        </>
+      )}
+    </Column>
+  );
+}

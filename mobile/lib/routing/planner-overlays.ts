@@ -1,0 +1,42 @@
+import type { Position } from '@saltbush/core/api/common';
+import type { RouteService } from '@saltbush/core/api/routing';
+import { toPosition } from '@saltbush/core/geo/distance';
+import { OVERLAY_COLORS } from '@saltbush/core/map-style/marker-colors';
+import type { MapOverlay, OverlayLayer } from '@saltbush/core/map-style/types';
+import type { Feature } from 'geojson';
+
+const HIGHLIGHT_LAYERS: OverlayLayer[] = [
+  {
+    id: 'route-highlight',
+    type: 'line',
+    layout: { 'line-cap': 'round', 'line-join': 'round' },
+    paint: { 'line-color': OVERLAY_COLORS.recording, 'line-width': 18, 'line-opacity': 0.6 },
+  },
+];
+
+const SERVICE_LAYERS: OverlayLayer[] = [
+  {
+    id: 'route-services',
+    type: 'symbol',
+    layout: { 'icon-image': ['concat', 'poi-', ['get', 'category']], 'icon-padding': 6 },
+  },
+];
+
+/** A halo for one road of the route; draw it under the route. */
+export function createHighlightOverlay(line: Position[]): MapOverlay {
+  const features: Feature[] =
+    line.length >= 2
+      ? [{ type: 'Feature', properties: {}, geometry: { type: 'LineString', coordinates: line } }]
+      : [];
+  return { id: 'route-highlight', layers: HIGHLIGHT_LAYERS, data: { type: 'FeatureCollection', features } };
+}
+
+/** Shows `services` at zooms where the base map leaves them out. */
+export function createServiceOverlay(services: readonly RouteService[]): MapOverlay {
+  const features = services.map((service): Feature => ({
+    type: 'Feature',
+    properties: { poiId: service.poiId, category: service.category },
+    geometry: { type: 'Point', coordinates: toPosition(service) },
+  }));
+  return { id: 'route-services', layers: SERVICE_LAYERS, data: { type: 'FeatureCollection', features } };
+}

@@ -1,0 +1,47 @@
+import type { Plan } from '@saltbush/core/routing/plan';
+import { renameLocationStops } from '@saltbush/core/routing/stop-list';
+import type { Confirmation } from '../feedback/feedback';
+import { getTimestamp, type Runtime } from '../runtime/runtime';
+import { readSetting, writeSetting } from '../settings/settings';
+import { DRAFT_SETTING, toPlanOptions } from './draft';
+import { readTripPlan, saveTripPlan } from './plan-repository';
+
+function describeReplacement(tripName: string, losesRoads: boolean): Confirmation {
+  return {
+    title: losesRoads ? 'Replace the route with straight legs?' : 'Replace this trip’s plan?',
+    message: losesRoads
+      ? `“${tripName}” has a routed plan. Its roads, warnings and fuel stops will be removed until you route it again.`
+      : `“${tripName}” already has a plan.`,
+    confirmLabel: 'Replace',
+    isDestructive: true,
+  };
+}
+
+/**
+ * Saves `plan` to `trip` and links the draft to it. It asks before replacing another trip's plan, or a
+ * routed plan with straight legs, and resolves to false when the traveller declines.
+ */
+export async function saveDraftToTrip(
+  runtime: Runtime,
+  plan: Plan,
+  trip: { id: string; name: string },
+): Promise<boolean> {
+  const { database, feedback } = runtime;
+  const existingPlan = await readTripPlan(database, trip.id);
+  const isOtherTrip = (await readSetting(database, DRAFT_SETTING)).tripId !== trip.id;
+  const losesRoads = Boolean(existingPlan?.route) && !plan.route;
+  const needsConfirmation = losesRoads || (existingPlan !== null && isOtherTrip);
+  if (needsConfirmation && !(await feedback.requestConfirmation(describeReplacement(trip.name, losesRoads))))
+    return false;
+
+  const savedPlan = { ...plan, stops: renameLocationStops(plan.stops) };
+  await database.runTransaction(async (transaction) => {
+    await saveTripPlan(transaction, trip.id, savedPlan, getTimestamp(runtime));
+    await writeSetting(transaction, DRAFT_SETTING, {
+      ...toPlanOptions(savedPlan),
+      tripId: trip.id,
+      isEdited: false,
+    });
+  });
+  return true;
+}

@@ -1,0 +1,40 @@
+import { useMutation } from '@tanstack/react-query';
+import { useRouter } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { Button, type ButtonProps } from '../../components/ui/Button';
+import { Row } from '../../components/ui/Layout';
+import { useStartFollowing } from '../../lib/following/use-start-following';
+import type { Planner } from '../../lib/routing/use-planner';
+import { SavePlanDialog } from './SavePlanDialog';
+import { useSavePlan } from './use-save-plan';
+
+export function PlannerFooter({
+  planner: { plan, trip, isSaved, isLoading },
+}: {
+  planner: Planner;
+}): ReactElement {
+  const router = useRouter();
+  const startFollowing = useStartFollowing();
+  const [isChoosingTrip, setIsChoosingTrip] = useState(false);
+  const { mutate: savePlan, isPending } = useMutation({ mutationFn: useSavePlan(plan) });
+
+  function getMainAction(): ButtonProps {
+    if (!trip)
+      return { label: 'Save to trip', icon: 'bookmark-outline', onPress: () => setIsChoosingTrip(true) };
+    if (isSaved)
+      return { label: 'Open trip', icon: 'albums-outline', onPress: () => router.push(`/trips/${trip.id}`) };
+    return { label: 'Save changes', icon: 'checkmark', isBusy: isPending, onPress: () => savePlan(trip) };
+  }
+
+  function followPlan(): void {
+    if (plan) startFollowing(trip && isSaved ? { kind: 'plan', tripId: trip.id } : { kind: 'route', plan });
+  }
+
+  return (
+    <Row gap="sm">
+      <Button fill icon="navigate-outline" label="Follow" disabled={isLoading} onPress={followPlan} />
+      <Button fill variant="filled" disabled={isLoading} {...getMainAction()} />
+      {isChoosingTrip && plan && <SavePlanDialog plan={plan} onClose={() => setIsChoosingTrip(false)} />}
+    </Row>
+  );
+}

@@ -1,0 +1,97 @@
+import { toLatLon } from '@saltbush/core/geo/distance';
+import type { Plan } from '@saltbush/core/routing/plan';
+import type { StopSlots } from '@saltbush/core/routing/stop-list';
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TravelMap } from '../../components/layers/TravelMap';
+import type { MapProps } from '../../components/map/MapCanvas';
+import { IconButton } from '../../components/ui/IconButton';
+import { Column, Row } from '../../components/ui/Layout';
+import { Notice, type NoticeProps } from '../../components/ui/Notice';
+import { useSheetInsets } from '../../components/ui/SheetHost';
+import { createPinOverlay } from '../../lib/map/point-overlays';
+import { usePositionOverlay } from '../../lib/map/use-position-overlay';
+import { createHighlightOverlay, createServiceOverlay } from '../../lib/routing/planner-overlays';
+import { createRouteOverlays } from '../../lib/routing/route-overlays';
+import { SIZES, SPACING } from '../../lib/theme/tokens';
+import { useWaypoints } from '../../lib/waypoints/use-waypoints';
+import { createWaypointOverlay } from '../../lib/waypoints/waypoint-overlay';
+import type { PlannerView } from './use-planner-view';
+
+interface Props extends Pick<MapProps, 'onPress' | 'onLongPress'> {
+  plan: Plan | null;
+  stops: StopSlots;
+  view: PlannerView;
+  notice: NoticeProps | null;
+  onShowWholePlan: () => void;
+}
+
+export function PlannerMap({
+  plan,
+  stops,
+  view: { cameraTarget, focusedPositions },
+  notice,
+  onShowWholePlan,
+  ...handlers
+}: Props): ReactElement {
+  const { top, right } = useSafeAreaInsets();
+  const { left } = useSheetInsets();
+  const waypoints = useWaypoints().data;
+  const services = plan?.route?.services;
+
+  const [lineOverlay, stopOverlay] = useMemo(() => createRouteOverlays(plan, stops), [plan, stops]);
+  const overlays = [
+    useMemo(() => createHighlightOverlay(focusedPositions), [focusedPositions]),
+    lineOverlay,
+    useMemo(
+      () => createServiceOverlay(services?.filter(({ category }) => category === 'fuel') ?? []),
+      [services],
+    ),
+    useMemo(() => createWaypointOverlay(waypoints ?? []), [waypoints]),
+    usePositionOverlay(),
+    stopOverlay,
+    useMemo(() => {
+      const [position] = focusedPositions;
+      return createPinOverlay(
+        'route-focus',
+        position && focusedPositions.length === 1 ? toLatLon(position) : null,
+      );
+    }, [focusedPositions]),
+  ];
+
+  return (
+    <>
+      <TravelMap
+        accessibilityLabel="Route map"
+        cameraTarget={cameraTarget}
+        overlays={overlays}
+        insets={{ top, right }}
+        {...handlers}
+      />
+      <Row
+        gap="sm"
+        align="flex-start"
+        justify="space-between"
+        style={[styles.controls, { top, right, left }]}
+      >
+        <Column fill style={styles.notice}>
+          {notice && <Notice {...notice} isFloating />}
+        </Column>
+        {plan && (
+          <IconButton
+            variant="floating"
+            icon="scan-outline"
+            label="Show the whole route"
+            onPress={onShowWholePlan}
+          />
+        )}
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { position: 'absolute', padding: SPACING.md, pointerEvents: 'box-none' },
+  notice: { maxWidth: SIZES.sidePanel },
+});

@@ -1,0 +1,103 @@
+import type { Position } from '@saltbush/core/api/common';
+import { routeRefusalSchema, type RouteService } from '@saltbush/core/api/routing';
+import { createStop, type Plan } from '@saltbush/core/routing/plan';
+import { getPlanLine } from '@saltbush/core/routing/plan-lines';
+import { suggestTripName } from '@saltbush/core/routing/plan-text';
+import { findInsertionIndexAt, insertStop } from '@saltbush/core/routing/stop-list';
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { RouteCoverageCard } from '../../components/offline/RouteCoverage';
+import { NewClosureNotices } from '../../components/routing/NewClosureNotices';
+import { RouteDetails } from '../../components/routing/RouteDetails';
+import { RouteSummary } from '../../components/routing/RouteSummary';
+import { PLAN_THROUGH_LABEL } from '../../components/routing/RouteWarnings';
+import { Column } from '../../components/ui/Layout';
+import { Notice, type NoticeProps } from '../../components/ui/Notice';
+import { SkeletonRows } from '../../components/ui/Skeleton';
+import { ApiError, isTransientError, NetworkError } from '../../lib/api/errors';
+import { describeError } from '../../lib/feedback/errors';
+import type { Planner } from '../../lib/routing/use-planner';
+import { useRuntime } from '../../lib/runtime/context';
+
+interface Props {
+  planner: Planner;
+  onFocus: (positions: Position[]) => void;
+}
+
+function describeFailure({ plan, error, retry, updateOptions }: Planner): NoticeProps {
+  const retryAction = isTransientError(error) ? { label: 'Try again', onPress: retry } : undefined;
+  if (error instanceof NetworkError) {
+    return {
+      icon: 'cloud-offline-outline',
+      title: 'Routing needs a connection',
+      message: plan?.route
+        ? 'This is the route you saved.'
+        : 'These legs are straight lines until you’re back online.',
+      action: retryAction,
+    };
+  }
+  const closedTrackIds =
+    error instanceof ApiError && routeRefusalSchema.safeParse(error.details).data?.closedTrackIds;
+  return {
+    tone: 'error',
+    title: closedTrackIds ? 'Road closed' : 'No route',
+    message: describeError(error),
+    action: closedTrackIds
+      ? {
+          label: PLAN_THROUGH_LABEL,
+          onPress: () =>
+            updateOptions(({ allowedClosureIds }) => ({
+              allowedClosureIds: [...allowedClosureIds, ...closedTrackIds],
+            })),
+        }
+      : retryAction,
+  };
+}
+
+function PlanCoverage({ plan, name }: { plan: Plan; name: string }): ReactElement {
+  const { stops, route } = plan;
+  return (
+    <RouteCoverageCard name={name} lines={useMemo(() => [getPlanLine({ stops, route })], [stops, route])} />
+  );
+}
+
+export function PlannerResult({ planner, onFocus }: Props): ReactElement | null {
+  const { feedback } = useRuntime();
+  const { plan, trip, isLoading, error, retry, updateOptions } = planner;
+  if (!plan) return isLoading ? <SkeletonRows rowCount={3} /> : null;
+  const { stops, route } = plan;
+
+  function addServiceStop(service: RouteService): void {
+    const stopIndex = findInsertionIndexAt(route?.legs ?? [], service.routeDistanceM);
+    feedback.showToast({ message: `${service.name} is now stop ${stopIndex + 1}` });
+    updateOptions(() => ({
+      stops: insertStop(stops, stopIndex, createStop('poi', service, service.name, service.poiId)),
+    }));
+  }
+
+  function toggleClosure(trackId: string): void {
+    updateOptions(({ allowedClosureIds: ids }) => ({
+      allowedClosureIds: ids.includes(trackId) ? ids.filter((id) => id !== trackId) : [...ids, trackId],
+    }));
+  }
+
+  return (
+    <Column gap="lg" aria-busy={isLoading} aria-disabled={isLoading} style={isLoading && styles.outdated}>
+      {error && <Notice {...describeFailure(planner)} />}
+      <NewClosureNotices plan={plan} onReroute={retry} />
+      <RouteSummary plan={plan} />
+      {route && (
+        <RouteDetails
+          stops={stops}
+          route={route}
+          onFocus={onFocus}
+          onAddStop={addServiceStop}
+          onToggleClosure={toggleClosure}
+        />
+      )}
+      <PlanCoverage plan={plan} name={trip?.name ?? suggestTripName(stops)} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ outdated: { opacity: 0.4, pointerEvents: 'none' } });

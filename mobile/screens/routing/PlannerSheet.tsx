@@ -1,0 +1,77 @@
+import type { Position } from '@saltbush/core/api/common';
+import { formatCount, formatDistance } from '@saltbush/core/format/units';
+import { exceedsFuelRange, findLongestFuelGap } from '@saltbush/core/routing/fuel';
+import { getPlanDistanceM } from '@saltbush/core/routing/plan';
+import { describeLegs } from '@saltbush/core/routing/plan-text';
+import type { ReactElement, Ref } from 'react';
+import { RouteOptions } from '../../components/routing/RouteOptions';
+import { StopEditor } from '../../components/routing/StopEditor';
+import { Badge } from '../../components/ui/Badge';
+import { Column } from '../../components/ui/Layout';
+import { Sheet, type SheetHandle } from '../../components/ui/Sheet';
+import { useProfile } from '../../lib/profile/use-profile';
+import type { Planner } from '../../lib/routing/use-planner';
+import { PlannerFooter } from './PlannerFooter';
+import { PlannerMenu } from './PlannerMenu';
+import { PlannerResult } from './PlannerResult';
+
+const HALF_FRACTION = 0.66;
+
+interface Props {
+  ref: Ref<SheetHandle>;
+  planner: Planner;
+  onChooseStop: (stopIndex: number) => void;
+  onFocus: (positions: Position[]) => void;
+}
+
+function describeStatus({ plan, isLoading, trip, isSaved }: Planner): string {
+  if (isLoading) return 'Finding a route…';
+  if (trip) return `${isSaved ? 'Saved to' : 'Editing'} ${trip.name}`;
+  if (!plan) return 'Search for a place, or long-press the map.';
+  return `${formatCount(plan.stops.length, 'stop')} · ${formatDistance(getPlanDistanceM(plan))}`;
+}
+
+/** Stays in view while the warnings themselves are scrolled out of it. */
+function WarningBadge({ planner: { plan, isLoading } }: { planner: Planner }): ReactElement | null {
+  const { fuelRangeKm } = useProfile().profile;
+  if (!plan?.route || isLoading) return null;
+  const isShortOfFuel = exceedsFuelRange(findLongestFuelGap(plan.stops, plan.route), fuelRangeKm);
+  const count = plan.route.warnings.length + Number(isShortOfFuel);
+  return count > 0 ? (
+    <Badge
+      tone={isShortOfFuel ? 'error' : 'warning'}
+      icon="warning-outline"
+      label={formatCount(count, 'warning')}
+    />
+  ) : null;
+}
+
+export function PlannerSheet({ ref, planner, onChooseStop, onFocus }: Props): ReactElement {
+  const { options, plan, isLoading, updateOptions } = planner;
+  return (
+    <Sheet
+      ref={ref}
+      title="Route Planner"
+      subtitle={describeStatus(planner)}
+      halfFraction={HALF_FRACTION}
+      actions={
+        <>
+          <WarningBadge planner={planner} />
+          <PlannerMenu planner={planner} />
+        </>
+      }
+      footer={(plan || isLoading) && <PlannerFooter planner={planner} />}
+    >
+      <Column gap="sm">
+        <StopEditor
+          stops={options.stops}
+          legDescriptions={isLoading ? options.stops.map(() => 'Routing…') : plan ? describeLegs(plan) : []}
+          onChoose={onChooseStop}
+          onChange={(computeStops) => updateOptions(({ stops }) => ({ stops: computeStops(stops) }))}
+        />
+        <RouteOptions options={options} onChange={(changes) => updateOptions(() => changes)} />
+      </Column>
+      <PlannerResult planner={planner} onFocus={onFocus} />
+    </Sheet>
+  );
+}
