@@ -1,4 +1,1 @@
-// SKELETON
-export default function Route(): null {
-  return null;
-}
+export { AccountScreen as default } from '../../screens/account/AccountScreen';

@@ -74,7 +74,7 @@ export async function createHttpServer(config: Config, logLevel: string): Promis
     errorResponseBuilder: (_request, { max, after }) =>
       new HttpError(429, 'rate_limited', `The limit is ${max} requests a minute. Try again in ${after}.`),
   });
-  await app.register(compress, { encodings: ['gzip'] });
+  await app.register(compress, { encodings: ['gzip'], customTypes: /^text\/|json|x-protobuf/ });
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',

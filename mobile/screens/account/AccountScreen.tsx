@@ -1,0 +1,79 @@
+import { formatInteger } from '@saltbush/core/format/units';
+import Constants from 'expo-constants';
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { AccountActions } from '../../components/account/AccountActions';
+import { ProfileCard } from '../../components/account/ProfileCard';
+import { SignInCard } from '../../components/account/SignInCard';
+import { ThemePicker } from '../../components/settings/ThemePicker';
+import { SyncStatusRow } from '../../components/sync/SyncStatusRow';
+import { Badge } from '../../components/ui/Badge';
+import { RowGroup } from '../../components/ui/Card';
+import { Column } from '../../components/ui/Layout';
+import { ListRow } from '../../components/ui/ListRow';
+import { Screen } from '../../components/ui/Screen';
+import { Section } from '../../components/ui/Section';
+import { Text } from '../../components/ui/Text';
+import { useSession } from '../../lib/auth/use-session';
+import { usePendingCount } from '../../lib/moderation/use-pending-count';
+import { TravelSettings } from './TravelSettings';
+
+export function AccountScreen(): ReactElement {
+  const router = useRouter();
+  const { user, hasExpired } = useSession();
+  const pendingCount = usePendingCount();
+  return (
+    <Screen title="Account" isTab>
+      {user ? (
+        <Column gap="md">
+          <ProfileCard user={user} />
+          <RowGroup>
+            <SyncStatusRow />
+            {user.role === 'moderator' && (
+              <ListRow
+                icon="shield-checkmark-outline"
+                title="Moderation queue"
+                trailing={
+                  pendingCount ? (
+                    <Badge tone="accent" label={`${formatInteger(pendingCount)} waiting`} />
+                  ) : undefined
+                }
+                onPress={() => router.push('/moderation')}
+              />
+            )}
+          </RowGroup>
+        </Column>
+      ) : (
+        <SignInCard hasExpired={hasExpired} onSignIn={() => router.push('/sign-in')} />
+      )}
+      <Section title="Trip planning">
+        <TravelSettings />
+      </Section>
+      <Section title="Library">
+        <RowGroup>
+          <ListRow icon="flag-outline" title="Waypoints" onPress={() => router.push('/waypoints')} />
+          {user && (
+            <ListRow
+              icon="star-outline"
+              title="My reviews and photos"
+              onPress={() => router.push('/contributions')}
+            />
+          )}
+          <ListRow
+            icon="map-outline"
+            title="Map subscriptions"
+            onPress={() => router.push('/subscriptions')}
+          />
+          <ListRow icon="ribbon-outline" title="Data credits" onPress={() => router.push('/credits')} />
+        </RowGroup>
+      </Section>
+      <Section title="Theme">
+        <ThemePicker />
+      </Section>
+      {user && <AccountActions user={user} />}
+      <Text variant="caption" color="textTertiary" align="center">
+        Saltbush {Constants.expoConfig?.version}
+      </Text>
+    </Screen>
+  );
+}

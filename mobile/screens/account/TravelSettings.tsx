@@ -1,0 +1,35 @@
+import { formatInteger } from '@saltbush/core/format/units';
+import { type ReactElement, useState } from 'react';
+import { FuelRangeDialog } from '../../components/profile/FuelRangeDialog';
+import { RowGroup } from '../../components/ui/Card';
+import { ListRow } from '../../components/ui/ListRow';
+import { useProfile } from '../../lib/profile/use-profile';
+import { HomePicker } from '../profile/HomePicker';
+
+export function TravelSettings(): ReactElement {
+  const { home, fuelRangeKm } = useProfile().profile;
+  const [editedField, setEditedField] = useState<'home' | 'fuelRange' | null>(null);
+  const closeEditor = (): void => setEditedField(null);
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          icon="home-outline"
+          title="Home"
+          subtitle={home?.label ?? 'Where your routes start'}
+          onPress={() => setEditedField('home')}
+        />
+        <ListRow
+          icon={{ material: 'gas-station-outline' }}
+          title="Fuel range"
+          subtitle={
+            fuelRangeKm ? `${formatInteger(fuelRangeKm)} km` : 'Get warned about long gaps between fuel'
+          }
+          onPress={() => setEditedField('fuelRange')}
+        />
+      </RowGroup>
+      {editedField === 'home' && <HomePicker onClose={closeEditor} />}
+      {editedField === 'fuelRange' && <FuelRangeDialog onClose={closeEditor} />}
+    </>
+  );
+}

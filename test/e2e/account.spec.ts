@@ -1,0 +1,52 @@
+import { getButton, getVisibleText, openTab, signIn } from '../support/app-actions';
+import { expect, test } from '../support/fixtures';
+
+const EMAIL = 'traveller@example.com';
+
+test('a profile follows its account to a second device, until the account is deleted', async ({
+  page,
+  backend,
+  openDevice,
+}) => {
+  await page.goto('account');
+  await page.getByRole('button', { name: /^Fuel range/ }).click();
+  await page.getByRole('textbox').fill('1,200 km');
+  await getButton(page, 'Save').click();
+  await signIn(page, backend, EMAIL);
+  await getButton(page, 'Edit profile').click();
+  await page.getByRole('textbox', { name: 'Display name' }).fill('Dust & <b>Ruts</b>');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Keep editing').click();
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Sync now').click();
+  await expect(getVisibleText(page, 'Up to date')).toBeVisible();
+
+  const desktop = await openDevice();
+  await desktop.goto('account');
+  await signIn(desktop, backend, EMAIL);
+  await expect(getVisibleText(desktop, 'Dust & <b>Ruts</b>')).toBeVisible();
+  await expect(getVisibleText(desktop, '1,200 km')).toBeVisible();
+  await getButton(desktop, 'Delete account').click();
+  await getButton(desktop, 'Delete for good').click();
+  await expect(getVisibleText(desktop, 'Travelling signed out')).toBeVisible();
+  await expect(getVisibleText(desktop, '1,200 km')).toBeHidden();
+
+  await page.reload();
+  await expect(getVisibleText(page, 'You’ve been signed out')).toBeVisible();
+  await expect(getVisibleText(page, '1,200 km')).toBeVisible();
+});
+
+test('a second tab waits for the first to close, and an unknown link leads back to the app', async ({
+  page,
+  context,
+}) => {
+  await page.goto('account');
+  await page.getByRole('radio', { name: 'Dark' }).click();
+  const secondTab = await context.newPage();
+  await secondTab.goto('no/such/page');
+  await getButton(secondTab, 'Open the map').click();
+  await expect(secondTab.getByText('Saltbush is open in another tab')).toBeVisible();
+  await page.close();
+  await openTab(secondTab, 'Account');
+  await expect(secondTab.getByRole('radio', { name: 'Dark' })).toBeChecked();
+});
