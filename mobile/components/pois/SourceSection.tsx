@@ -1,6 +1,8 @@
 import type { Poi } from '@saltbush/core/api/pois';
+import { formatDate } from '@saltbush/core/format/dates';
 import type { ReactElement } from 'react';
 import { useSession } from '../../lib/auth/use-session';
+import { useMapMetadata } from '../../lib/map-data/use-map-metadata';
 import { useSetVerified } from '../../lib/pois/use-poi';
 import { Card } from '../ui/Card';
 import { Section } from '../ui/Section';
@@ -10,8 +12,10 @@ import { Text } from '../ui/Text';
 /** Where the details come from. A moderator also sets or clears "Verified" here. */
 export function SourceSection({ poi }: { poi: Poi }): ReactElement {
   const isModerator = useSession().user?.role === 'moderator';
+  const { metadata } = useMapMetadata();
   const { mutate: setVerified, isPending, variables } = useSetVerified(poi.id);
   const sentences = [
+    metadata && `${metadata.attribution}, updated ${formatDate(metadata.importedAt)}.`,
     poi.verified && 'Checked by a Saltbush moderator.',
     'Details change, so check ahead before you rely on fuel or water.',
   ];

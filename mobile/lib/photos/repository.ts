@@ -64,11 +64,12 @@ export function readNextQueuedPhoto(
   );
 }
 
-/** Stores the server's records. A local deletion that the server has not seen stays queued. */
+/** Stores the server's records of the active account. A local deletion that the server has not seen stays queued. */
 export async function applyPulledPhotos(executor: SqlExecutor, photos: readonly Photo[]): Promise<void> {
   await executor.runStatement(
     `INSERT INTO photos (syncState, ${SERVER_COLUMNS.join(', ')})
-     SELECT 'synced', ${SERVER_COLUMNS.map((name) => `value ->> '${name}'`).join(', ')} FROM json_each(?) WHERE true
+     SELECT 'synced', ${SERVER_COLUMNS.map((name) => `value ->> '${name}'`).join(', ')} FROM json_each(?)
+     WHERE value ->> 'ownerId' = ${ACTIVE_OWNER_SQL}
      ON CONFLICT (id) DO UPDATE SET
        tripId = excluded.tripId, remoteKey = excluded.remoteKey, status = excluded.status,
        rejectionReason = excluded.rejectionReason, revision = excluded.revision, uploadError = NULL,

@@ -1,5 +1,5 @@
 import type { PoiDetails } from '@saltbush/core/api/pois';
-import { formatDecimalCoordinates } from '@saltbush/core/format/units';
+import { formatLocationText } from '@saltbush/core/format/coordinates';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
@@ -32,7 +32,7 @@ export function PoiHeader({ poi, backdrop }: Props): ReactElement {
   const isFocused = useIsFocused();
   const variant = backdrop === 'page' ? 'inset' : 'floating';
   const sharePoi = (): void =>
-    shareText([poi.name, formatDecimalCoordinates(poi), `${apiUrl}/app/pois/${poi.id}`].join('\n'), 'Link');
+    shareText(`${formatLocationText(poi.name, poi, poi.threeWords)}\n${apiUrl}/app/pois/${poi.id}`, 'Link');
   return (
     <View
       style={[styles.header, backdrop === 'page' && styles.opaque, { height: headerHeight, paddingTop: top }]}

@@ -1,0 +1,117 @@
+import { randomUUID } from 'node:crypto';
+import { afterAll, afterEach, beforeAll, beforeEach, expect, it } from 'vitest';
+import { createCommunityServer } from '../testing/community';
+
+let server;
+let author;
+let review;
+beforeAll(async () => void (server = await createCommunityServer()));
+beforeEach(async () => {
+  author = await server.createAccount({ displayName: 'lowrange' });
+  review = await server.submitReview(author, 'n1', { rating: 4, text: 'Shady' });
+});
+afterEach(() => server.sendRequest('DELETE', '/account', { account: author }));
+afterAll(() => server.close());
+
+const sendReport = (account, { id }) =>
+  server.sendRequest('POST', `/moderation/${id}/report`, { account, body: { reason: 'Offensive' } });
+const listDecisions = () => server.context.database.selectFrom('moderationDecisions').selectAll().execute();
+
+it('lists the queue oldest first, in pages and by kind', async () => {
+  server.advanceTime(1000);
+  const photo = (await server.uploadPhoto(author, { poiId: 'n2' })).json();
+  server.advanceTime(1000);
+  const laterReview = await server.submitReview(author, 'n3', { rating: 2, text: '' });
+
+  const { items, nextCursor } = await server.getJson('/moderation/queue?limit=2', server.moderator);
+  expect(items).toMatchObject([
+    {
+      id: review.id,
+      kind: 'review',
+      revision: review.revision,
+      authorName: 'lowrange',
+      subject: { name: 'Camp 1' },
+      content: { rating: 4, text: 'Shady' },
+    },
+    { id: photo.id, kind: 'photo', content: { remoteKey: photo.remoteKey } },
+  ]);
+  expect(await server.getJson(`/moderation/queue?cursor=${nextCursor}`, server.moderator)).toMatchObject({
+    items: [{ id: laterReview.id }],
+    nextCursor: null,
+  });
+  expect(await server.listQueue('&kind=photo')).toMatchObject([{ id: photo.id }]);
+  expect(await server.getJson('/moderation/counts', server.moderator)).toEqual({
+    review: 2,
+    photo: 1,
+    condition: 0,
+  });
+});
+
+it('answers 401 signed out and 403 to a traveller', async () => {
+  const requests = [
+    ['GET', '/moderation/queue'],
+    ['GET', '/moderation/counts'],
+    ['POST', `/moderation/${review.id}`, { decision: 'approve', revision: review.revision }],
+  ];
+  for (const [method, url, body] of requests) {
+    expect((await server.sendRequest(method, url, { body })).statusCode).toBe(401);
+    expect((await server.sendRequest(method, url, { body, account: author })).statusCode).toBe(403);
+  }
+  expect((await sendReport(undefined, review)).statusCode).toBe(401);
+});
+
+it('answers 409 when the author edited after the moderator loaded the item', async () => {
+  await server.submitReview(author, 'n1', { rating: 4, text: 'Something else' });
+  expect((await server.sendDecision(review, 'approve')).statusCode).toBe(409);
+  expect((await server.sendDecision({ ...review, revision: 2 ** 40 }, 'approve')).statusCode).toBe(409);
+  expect((await server.getJson('/pois/n1/reviews')).items).toEqual([]);
+  expect(await listDecisions()).toEqual([]);
+});
+
+it.each(['review', 'photo'])(
+  'applies and records one of several concurrent decisions on a %s',
+  async (kind) => {
+    const item = kind === 'review' ? review : (await server.uploadPhoto(author, { poiId: 'n1' })).json();
+    const decisions = ['approve', 'reject', 'approve', 'reject'];
+    const statusCodes = (
+      await Promise.all(decisions.map((decision) => server.sendDecision(item, decision)))
+    ).map(({ statusCode }) => statusCode);
+    expect(statusCodes.toSorted()).toEqual([204, 409, 409, 409]);
+    expect(await listDecisions()).toMatchObject([
+      {
+        submissionId: item.id,
+        kind,
+        moderatorId: server.moderator.user.id,
+        decision: decisions[statusCodes.indexOf(204)],
+        decidedAt: expect.any(String),
+      },
+    ]);
+  },
+);
+
+it.each([
+  ['approve', 1],
+  ['reject', 0],
+])(
+  'returns a reported review to the queue until a moderator decides to %s',
+  async (decision, ratingCount) => {
+    await server.sendDecision(review, 'approve');
+    const reporter = await server.createAccount();
+    await sendReport(reporter, review);
+    await sendReport(reporter, review);
+    const queue = await server.listQueue();
+    expect(queue).toMatchObject([{ id: review.id, reportReasons: ['Offensive'] }]);
+    expect((await server.getJson('/pois/n1')).ratingCount).toBe(1);
+
+    await server.sendDecision(queue[0], decision);
+    expect(await server.listQueue()).toEqual([]);
+    expect(await server.getJson('/pois/n1')).toMatchObject({ ratingCount });
+  },
+);
+
+it('answers a report of a pending item as it does one of an unknown id', async () => {
+  const reporter = await server.createAccount();
+  const response = await sendReport(reporter, review);
+  expect(response.statusCode).toBe(404);
+  expect(response.json()).toEqual((await sendReport(reporter, { id: randomUUID() })).json());
+});

@@ -1,0 +1,171 @@
+import { addPhotos, OPEN_PHOTO_REQUEST } from '@saltbush/mobile/lib/photos/add-photos';
+import { deleteOrphanedPhotoFiles, deletePhoto } from '@saltbush/mobile/lib/photos/files';
+import { listStoredPhotos } from '@saltbush/mobile/lib/photos/repository';
+import { startPhotoRecovery } from '@saltbush/mobile/lib/photos/startup';
+import { uploadQueuedPhotos } from '@saltbush/mobile/lib/photos/upload-queue';
+import { installPoiRows, readOfflinePoi, removePoiRows } from '@saltbush/mobile/lib/pois/offline-store';
+import { readOfflineReviews, replacePoiCommunity } from '@saltbush/mobile/lib/reviews/offline-store';
+import { listQueuedReviews, queueReview, sendQueuedReviews } from '@saltbush/mobile/lib/reviews/outbox';
+import { writeSetting } from '@saltbush/mobile/lib/settings/settings';
+import { createTestDevice } from '@saltbush/mobile/testing/test-runtime';
+import { listPoiRows } from '@saltbush/server/pois/chunk-rows';
+import { listPoiCommunity } from '@saltbush/server/reviews/community';
+import { createCommunityServer, createImage } from '@saltbush/server/testing/community';
+import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
+
+const TARGET = { poiId: 'n1', poiName: 'Camp 1' };
+
+let server, apiUrl, account, runtime, files, onResponse;
+
+beforeAll(async () => {
+  server = await createCommunityServer();
+  apiUrl = await server.app.listen({ host: '127.0.0.1', port: 0 });
+});
+afterAll(() => server.close());
+
+const createPickedImage = (uri) => ({ uri, width: 64, height: 48, fileName: `${uri}.jpg` });
+
+beforeEach(async () => {
+  const jpeg = await createImage().jpeg().toBuffer();
+  files = new Map();
+  onResponse = undefined;
+  account = await server.createAccount();
+  ({ runtime } = createTestDevice({
+    apiUrl,
+    async fetch(url, init) {
+      const response = await fetch(url, init);
+      if (init?.method !== 'POST') return response;
+      const handler = onResponse;
+      onResponse = undefined;
+      await handler?.();
+      return response;
+    },
+    photoSource: {
+      convertToJpeg: async (uri) =>
+        uri === 'undecodable' ? Promise.reject(new Error('Decoding failed')) : uri,
+      recoverImages: async () => [createPickedImage('valid')],
+    },
+    photoStorage: {
+      moveFile: async (uri, fileName) => files.set(fileName, new Blob([uri === 'valid' ? jpeg : uri])),
+      readFile: async (fileName) => files.get(fileName) ?? null,
+      deleteFile: async (fileName) => files.delete(fileName),
+      listFileNames: async () => [...files.keys()],
+    },
+  }));
+  await runtime.session.startSession(account);
+});
+
+const addImages = (...uris) => addPhotos(runtime, uris.map(createPickedImage), { target: TARGET, fix: null });
+const listDevicePhotos = () => listStoredPhotos(runtime.database, { poiId: null });
+const listServerItems = async (collection, caller = account) =>
+  (await server.getJson(`/account/${collection}`, caller)).items;
+const dropNextResponse = () => void (onResponse = () => Promise.reject(new TypeError('Connection reset')));
+const addReview = (fields) =>
+  queueReview(runtime.database, {
+    ...TARGET,
+    rating: 4,
+    text: '',
+    submittedAt: new Date().toISOString(),
+    ...fields,
+  });
+
+it('keeps a photo "uploading" after a lost response, and retries without duplicating it', async () => {
+  await addImages('valid');
+  dropNextResponse();
+  await expect(uploadQueuedPhotos(runtime)).rejects.toThrow('Can’t reach');
+  expect(await listDevicePhotos()).toMatchObject([{ status: 'uploading', remoteKey: null }]);
+  await uploadQueuedPhotos(runtime);
+  const [{ id, remoteKey, status }] = await listDevicePhotos();
+  expect(await listServerItems('photos')).toMatchObject([{ id, remoteKey, status }]);
+});
+
+it('continues past an image that the device cannot convert and one that the server refuses', async () => {
+  await addImages('undecodable', 'corrupt', 'valid');
+  expect(runtime.feedback.store.getState().toast.message).toMatch(/^Added 2 of 3\. undecodable\.jpg/);
+  await uploadQueuedPhotos(runtime);
+  expect(await listDevicePhotos()).toMatchObject([
+    { status: 'pending' },
+    { uploadError: expect.stringContaining('not a JPEG') },
+  ]);
+});
+
+it('deletes from the server a photo that was deleted during its upload', async () => {
+  await addImages('valid');
+  onResponse = async () => deletePhoto(runtime, (await listDevicePhotos())[0].id);
+  await uploadQueuedPhotos(runtime);
+  await uploadQueuedPhotos(runtime);
+  expect(await listServerItems('photos')).toEqual([]);
+  expect(files.size).toBe(0);
+});
+
+it('sends nothing of one account as another, and keeps its files until it is removed', async () => {
+  const otherAccount = await server.createAccount();
+  await addImages('valid', 'valid');
+  await addReview();
+  onResponse = () => runtime.session.startSession(otherAccount);
+  await uploadQueuedPhotos(runtime);
+  await uploadQueuedPhotos(runtime);
+  await sendQueuedReviews(runtime);
+  await deleteOrphanedPhotoFiles(runtime);
+  expect([
+    await listServerItems('photos', otherAccount),
+    await listServerItems('reviews', otherAccount),
+  ]).toEqual([[], []]);
+  expect(files.size).toBe(2);
+
+  await runtime.session.startSession(account);
+  onResponse = () => runtime.session.removeAccount(account.user.id);
+  await uploadQueuedPhotos(runtime);
+  await deleteOrphanedPhotoFiles(runtime);
+  expect([files.size, await runtime.database.selectRows('SELECT id FROM photos')]).toEqual([0, []]);
+});
+
+it('adds the photo of a picker that outlived the process, with the fix saved before it opened', async () => {
+  await writeSetting(runtime.database, OPEN_PHOTO_REQUEST, {
+    target: TARGET,
+    fix: { lat: -31.5, lon: 138.5, t: Date.now() },
+  });
+  startPhotoRecovery(runtime);
+  await expect.poll(listDevicePhotos).toMatchObject([{ ...TARGET, lat: -31.5, lon: 138.5, status: 'local' }]);
+});
+
+it('sends a queued review once after a lost response', async () => {
+  await addReview();
+  dropNextResponse();
+  await expect(sendQueuedReviews(runtime)).rejects.toThrow('Can’t reach');
+  await sendQueuedReviews(runtime);
+  expect(await listServerItems('reviews')).toMatchObject([{ rating: 4, revision: 1 }]);
+  expect(await listQueuedReviews(runtime.database)).toEqual([]);
+});
+
+it('sends an edit made during a request, and keeps the text of a refused review', async () => {
+  await addReview({ poiId: 'n999', text: 'Refused' });
+  await sendQueuedReviews(runtime);
+  await addReview({ text: 'First' });
+  onResponse = () => addReview({ text: 'Second' });
+  await sendQueuedReviews(runtime);
+  expect(await listServerItems('reviews')).toMatchObject([{ text: 'Second' }]);
+  expect(await listQueuedReviews(runtime.database)).toMatchObject([
+    { text: 'Refused', sendError: 'This place is not on the map.' },
+  ]);
+});
+
+it('reads a downloaded POI as the server returns it, and drops a review that was withdrawn', async () => {
+  const { database } = runtime;
+  const bbox = [138, -32, 139, -31];
+  const refreshCommunity = async () =>
+    replacePoiCommunity(database, [bbox], await listPoiCommunity(server.context, server.map, [bbox]));
+  const review = await server.submitReview(account, 'n2', { rating: 5, text: 'Shady' });
+  await server.sendDecision(review, 'approve');
+  for (const chunkId of ['base', 'cell'])
+    await installPoiRows(database, chunkId, await listPoiRows(server.context, server.map, bbox));
+  await refreshCommunity();
+  await removePoiRows(database, 'cell');
+  expect(await readOfflinePoi(database, 'n2')).toEqual(await server.getJson('/pois/n2'));
+  expect(await readOfflineReviews(database, 'n2')).toMatchObject([{ text: 'Shady' }]);
+
+  await server.sendRequest('DELETE', `/account/reviews/${review.id}`, { account });
+  await refreshCommunity();
+  expect(await readOfflinePoi(database, 'n2')).toMatchObject({ ratingCount: 0 });
+  expect(await readOfflineReviews(database, 'n2')).toEqual([]);
+});
