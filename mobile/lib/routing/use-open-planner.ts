@@ -9,8 +9,8 @@ import { readSetting, writeSetting } from '../settings/settings';
 import { type Draft, DRAFT_SETTING, EMPTY_DRAFT } from './draft';
 
 interface PlannerActions {
-  /** "Route here": from the current location, else from Home, else from a start still to be chosen. */
-  routeTo: (destination: RouteStop) => void;
+  /** "Route here": `start` defaults to the current location, then to Home, and is otherwise left to choose. */
+  routeTo: (destination: RouteStop, start?: RouteStop) => void;
   /** Opens the trip's plan, or an empty plan that saves to that trip. */
   editTripPlan: (tripId: string) => void;
   startNewPlan: () => void;
@@ -36,12 +36,16 @@ async function replaceDraft({ database, feedback }: Runtime, draft: Draft): Prom
   return isConfirmed;
 }
 
-async function createDestinationDraft(runtime: Runtime, destination: RouteStop): Promise<Draft> {
+async function createDestinationDraft(
+  runtime: Runtime,
+  destination: RouteStop,
+  start?: RouteStop,
+): Promise<Draft> {
   const { fix } = getLocationTracker(runtime).store.getState();
   const { home } = await readProfile(runtime.database);
   return {
     ...EMPTY_DRAFT,
-    stops: [fix ? createStop('location', fix) : home && createStop('home', home), destination],
+    stops: [start ?? (fix ? createStop('location', fix) : home && createStop('home', home)), destination],
   };
 }
 
@@ -58,7 +62,7 @@ export function useOpenPlanner(): PlannerActions {
   }
 
   return {
-    routeTo: (destination) => void openDraft(createDestinationDraft(runtime, destination)),
+    routeTo: (destination, start) => void openDraft(createDestinationDraft(runtime, destination, start)),
     editTripPlan: (tripId) => void openDraft({ ...EMPTY_DRAFT, tripId }),
     startNewPlan: () => void openDraft(EMPTY_DRAFT),
   };

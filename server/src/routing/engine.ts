@@ -3,6 +3,7 @@ import polyline from '@mapbox/polyline';
 import type { LatLon, Position } from '@saltbush/core/api/common';
 import type { RouteProfile } from '@saltbush/core/api/routing';
 import { toLatLon } from '@saltbush/core/geo/distance';
+import { measureLengthM } from '@saltbush/core/geo/line-steps';
 import type { Actor } from '@valhallajs/valhallajs';
 import pLimit from 'p-limit';
 import { HttpError } from '../http/errors';
@@ -16,6 +17,8 @@ const limitNativeCall = pLimit(2);
 const actors = new Map<string, Actor>();
 
 const SHAPE_PRECISION = 6;
+/** Valhalla rounds coordinates to about 0.1 m. */
+export const POSITION_TOLERANCE_M = 0.5;
 /** No edge near a location, no path between locations, and no exact match for a shape. */
 const NO_PATH_CODES = ['171', '442', '443'];
 const COSTING = { top_speed: 120, alley_factor: 10, alley_penalty: 0 };
@@ -72,16 +75,25 @@ function decodeShape(shape: string): Position[] {
   return polyline.toGeoJSON(shape, SHAPE_PRECISION).coordinates as Position[];
 }
 
+/** Rounding can move each end of a traced line slightly, and add or drop a vertex there. */
+function isSameLine(first: readonly Position[], second: readonly Position[]): boolean {
+  const measureGapM = (index: number): number =>
+    measureLengthM([first.at(index), second.at(index)].filter((end) => end !== undefined));
+  return (
+    Math.abs(first.length - second.length) <= 2 && measureGapM(0) + measureGapM(-1) < POSITION_TOLERANCE_M
+  );
+}
+
 function ignoreNoPathError(error: unknown): null {
   if (NO_PATH_CODES.includes(getErrorCode(error) ?? '')) return null;
   throw error;
 }
 
 /**
- * A route has no way ids, so its shape is walked along the graph to recover them. Null when the walk fails
- * or leaves the shape. Valhalla's map matching is no fallback, because it can substitute a parallel road.
+ * A route has no way ids, so its shape is walked along the graph to recover them. When the walk fails or
+ * strays, `edges` is null: Valhalla's map matching is no fallback, because it can substitute a parallel road.
  */
-async function traceEdges(actor: Actor, shape: string): Promise<PathEdge[] | null> {
+async function traceShape(actor: Actor, shape: string): Promise<Omit<Path, 'cost'>> {
   const trace = (await actor
     .traceAttributes({
       encoded_polyline: shape,
@@ -93,12 +105,17 @@ async function traceEdges(actor: Actor, shape: string): Promise<PathEdge[] | nul
       },
     })
     .catch(ignoreNoPathError)) as TraceResult | null;
-  if (trace?.shape !== shape) return null;
-  return trace.edges.map((edge) => ({
-    sectionId: edge.way_id,
-    startIndex: edge.begin_shape_index,
-    endIndex: edge.end_shape_index,
-  }));
+  const positions = decodeShape(shape);
+  const tracedPositions = trace && trace.shape !== shape ? decodeShape(trace.shape) : positions;
+  if (!trace || !isSameLine(positions, tracedPositions)) return { positions, edges: null };
+  return {
+    positions: tracedPositions,
+    edges: trace.edges.map((edge) => ({
+      sectionId: edge.way_id,
+      startIndex: edge.begin_shape_index,
+      endIndex: edge.end_shape_index,
+    })),
+  };
 }
 
 async function findPath(
@@ -115,9 +132,7 @@ async function findPath(
     })
     .catch(ignoreNoPathError)) as RouteResult | null;
   if (!result) return null;
-  const { shape } = result.trip.legs[0];
-  const positions = decodeShape(shape);
-  return { cost: result.trip.summary.cost, positions, edges: await traceEdges(actor, shape) };
+  return { cost: result.trip.summary.cost, ...(await traceShape(actor, result.trip.legs[0].shape)) };
 }
 
 async function findReachablePoint(actor: Actor, { lat, lon }: LatLon): Promise<LatLon | null> {

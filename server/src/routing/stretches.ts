@@ -1,12 +1,9 @@
 import type { Position } from '@saltbush/core/api/common';
-import type { Path, PathEdge } from './engine';
+import { type Path, type PathEdge, POSITION_TOLERANCE_M } from './engine';
 import type { Hazard } from './hazards';
 import { measureLengthM } from '@saltbush/core/geo/line-steps';
 import { listSections, matchEdges, type Section } from './repository';
 import type { RouteJob } from './route-job';
-
-/** Valhalla rounds coordinates to about 0.1 m. */
-const POSITION_TOLERANCE_M = 0.5;
 
 /** The driven part of a section. `hazards` holds only those that the route passes. */
 export interface Stretch extends Section {

@@ -3,7 +3,7 @@ import type { RouteProfile } from '@saltbush/core/api/routing';
 import type * as Valhalla from '@valhallajs/valhallajs';
 import type { MapStorage } from '../map-data/versions';
 // The output of `valhalla build_config`, which needs Python, without its paths and sockets.
-import defaults from './valhalla-defaults.json';
+import defaults from './valhalla-defaults.json' with { type: 'json' };
 
 const UNLIMITED_DISTANCE_M = 30_000_000;
 /** A road from which this many junctions can be reached, in both directions, is not a one-way trap. */
