@@ -26,11 +26,12 @@ export function getRegionStatus(
       };
     default: {
       const percentage = `${Math.min(99, Math.floor(progress * 100))}%`;
-      if (!isOnline || errorMessage)
+      if (!isOnline)
         return {
           label: `Waiting for a connection · ${percentage}`,
           tone: 'warning',
         };
+      if (errorMessage) return { label: `Interrupted, trying again · ${percentage}`, tone: 'warning' };
       if (state === 'queued') return { label: 'Queued', tone: 'neutral' };
       return {
         label: `${downloadedAt ? 'Updating' : 'Downloading'} · ${percentage}`,

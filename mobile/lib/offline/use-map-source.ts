@@ -3,7 +3,7 @@ import { createMaskLabelOverlay, createMaskOverlay } from '@saltbush/core/map-st
 import type { MapOverlay, MapSource } from '@saltbush/core/map-style/types';
 import { type CellId, getTileRange } from '@saltbush/core/offline/cells';
 import { measureCoverage, selectTileSource } from '@saltbush/core/offline/tile-source';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useDebounce } from 'use-debounce';
 import { useConnectivity } from '../api/use-connectivity';
 import { useLocalQuery } from '../database/use-local-query';
@@ -57,7 +57,8 @@ function useDownloadRevision(): number | undefined {
 
 /** Chooses between downloaded and remote tiles for `viewport`. Null until the downloads have been read. */
 export function useMapSource(viewport: Viewport | null, productId: string): MapSourceState | null {
-  const { apiUrl, chunkStorage } = useRuntime().services;
+  const runtime = useRuntime();
+  const { apiUrl, chunkStorage } = runtime.services;
   const connectivity = useConnectivity();
   const productCells = useInstalledCells(productId);
   const touringCells = useInstalledCells('touring');
@@ -79,6 +80,11 @@ export function useMapSource(viewport: Viewport | null, productId: string): MapS
   const overlays = useMaskOverlays(viewport, isMasked ? cells : undefined);
   const rootUrl = isLocal ? chunkStorage.getRootUrl(revision ?? 0) : apiUrl;
   const source = useMemo(() => ({ rootUrl, isLocal }), [rootUrl, isLocal]);
+  // Remote tiles now replace downloaded ones, so confirm that the last good probe still holds.
+  const isBypassingDownloads = !prefersLocal && isInView(touringCells);
+  useEffect(() => {
+    if (isBypassingDownloads) runtime.connectivity.requestProbe();
+  }, [isBypassingDownloads, runtime]);
 
   if (!productCells || !touringCells || revision === undefined) return null;
   return {

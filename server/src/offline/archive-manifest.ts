@@ -4,7 +4,7 @@ import { getTileChunkId } from '@saltbush/core/offline/chunk-ids';
 import type { RasterArchive } from '../raster/archive';
 
 /** The ZIP headers and path of one file. */
-export const FILE_OVERHEAD_BYTES = 130;
+const FILE_OVERHEAD_BYTES = 130;
 
 const manifests = new WeakMap<RasterArchive, ManifestEntry[]>();
 

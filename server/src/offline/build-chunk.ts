@@ -67,7 +67,7 @@ export async function buildChunk(
   { id, fingerprint }: ManifestEntry,
 ): Promise<Uint8Array> {
   const files = await readTileFiles(tileset, parseChunkId(id));
-  if (id === BASE_CHUNK_ID) files.push(...(await readStyleFiles()).files);
+  if (id === BASE_CHUNK_ID) files.push(...(await readStyleFiles()));
   return encodeChunk(
     { id, fingerprint, files, rows: await readRows(context, map, id) },
     async (bytes) => new Uint8Array(await subtle.digest('SHA-256', bytes)),

@@ -4,12 +4,12 @@ import { CHUNK_FORMAT_VERSION } from '@saltbush/core/offline/chunk-format';
 import { listChunkIds } from '@saltbush/core/offline/chunk-ids';
 import type { StorageContext } from '../context';
 import type { MapVersion } from '../map-data/versions';
-import { BASE_CHUNK_ID, readStyleFiles } from './style-files';
+import { BASE_CHUNK_ID, describeStyleFiles } from './style-files';
 import { openTileset, type Tileset } from './tilesets';
 
 /** Adds what the server release contributes to a chunk, so that a release which changes it also outdates it. */
 async function completeEntry({ id, fingerprint, sizeBytes }: ManifestEntry): Promise<ManifestEntry> {
-  const style = id === BASE_CHUNK_ID ? await readStyleFiles() : null;
+  const style = id === BASE_CHUNK_ID ? await describeStyleFiles() : null;
   return {
     id,
     fingerprint: createHash('sha256')

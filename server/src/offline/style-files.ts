@@ -1,30 +1,30 @@
-import { createHash } from 'node:crypto';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { ChunkFile } from '@saltbush/core/offline/chunk-format';
 import { listStyleAssetPaths, readStyleAsset } from '../tiles/style-assets';
-import { FILE_OVERHEAD_BYTES } from './archive-manifest';
 
 /** The chunk that every region needs: low zooms, glyphs, sprites, and nationwide towns, fuel and hospitals. */
 export const BASE_CHUNK_ID = 'base/0/0/0';
 
-interface StyleFiles {
-  files: ChunkFile[];
-  fingerprint: string;
-  sizeBytes: number;
+/** A constant, because rendering every glyph to measure it would delay a size estimate by seconds. */
+const STYLE_FILES_BYTES = 1_200_000;
+
+async function readStyleFile(path: string): Promise<ChunkFile> {
+  const bytes = await readStyleAsset(path);
+  if (!bytes) throw new Error(`No style asset has the path ${path}`);
+  return { path, bytes };
 }
 
-let styleFiles: StyleFiles | undefined;
+/** Glyphs and sprites belong to the server release. The fingerprint changes when it adds or resizes an icon. */
+export async function describeStyleFiles(): Promise<{ fingerprint: string; sizeBytes: number }> {
+  const { bytes } = await readStyleFile('sprites/map.json');
+  return { fingerprint: Buffer.from(bytes).toString(), sizeBytes: STYLE_FILES_BYTES };
+}
 
-/** Every glyph range and sprite sheet. They belong to the server release, not to a map data version. */
-export async function readStyleFiles(): Promise<StyleFiles> {
-  if (styleFiles) return styleFiles;
-  const hash = createHash('md5');
+export async function readStyleFiles(): Promise<ChunkFile[]> {
   const files: ChunkFile[] = [];
   for (const path of listStyleAssetPaths()) {
-    const bytes = await readStyleAsset(path);
-    if (!bytes) throw new Error(`Style asset ${path} is listed but has no content`);
-    hash.update(bytes);
-    files.push({ path, bytes });
+    files.push(await readStyleFile(path));
+    await yieldToEventLoop();
   }
-  const sizeBytes = files.reduce((total, { bytes }) => total + bytes.length + FILE_OVERHEAD_BYTES, 0);
-  return (styleFiles = { files, fingerprint: hash.digest('hex'), sizeBytes });
+  return files;
 }

@@ -1,6 +1,9 @@
 import type { Bbox } from '@saltbush/core/api/common';
 import type { ManifestEntry } from '@saltbush/core/api/offline';
+import { AUSTRALIA_BBOX, intersectsBbox } from '@saltbush/core/geo/bbox';
 import { RENDERED_TILESETS, type RenderedTilesetId, type ZoomRange } from '@saltbush/core/map-style/tilesets';
+import { getTileBbox } from '@saltbush/core/offline/cells';
+import { getTileChunkId, parseChunkId } from '@saltbush/core/offline/chunk-ids';
 import { sql } from 'kysely';
 import type { StorageContext } from '../context';
 import { getImageryPath, getMapTable, type MapVersion } from '../map-data/versions';
@@ -12,6 +15,9 @@ import { readArchiveManifest } from './archive-manifest';
 
 /** Australia with its seas and territories: as much as a device shows when zoomed right out. */
 const OVERVIEW_BBOX: Bbox = [60, -66, 180, 30];
+
+/** The map's background is land, so even the open sea needs tiles. */
+const OPEN_SEA_CHUNK = { fingerprint: 'sea', sizeBytes: 15_000 };
 
 /** A source of chunks, whether rendered from the map data or read from an archive. */
 export interface Tileset extends ZoomRange {
@@ -26,6 +32,17 @@ export function parseProductId(tilesetId: string): string | null {
   return /^product-(.+)/.exec(tilesetId)?.[1] ?? null;
 }
 
+/** True for a valid chunk id beyond the extent that every import records. */
+function isOffshoreChunk(chunkId: string): boolean {
+  const address = parseChunkId(chunkId);
+  const bbox = getTileBbox(address);
+  return (
+    getTileChunkId(address.tilesetId, address) === chunkId &&
+    intersectsBbox(bbox, OVERVIEW_BBOX) &&
+    !intersectsBbox(bbox, AUSTRALIA_BBOX)
+  );
+}
+
 function createRenderedTileset(
   context: StorageContext,
   map: MapVersion,
@@ -37,7 +54,11 @@ function createRenderedTileset(
     readTile: (z, x, y) => readTile(context, map, tilesetId, z, x, y),
     async listEntries(chunkIds) {
       const query = sql<ManifestEntry>`SELECT * FROM ${getMapTable(map, 'chunk_manifest')} WHERE id = ANY (${chunkIds})`;
-      return (await query.execute(context.database)).rows;
+      const { rows } = await query.execute(context.database);
+      if (tilesetId !== 'base') return rows;
+      const recordedIds = new Set(rows.map(({ id }) => id));
+      const offshoreIds = chunkIds.filter((id) => !recordedIds.has(id) && isOffshoreChunk(id));
+      return [...rows, ...offshoreIds.map((id) => ({ id, ...OPEN_SEA_CHUNK }))];
     },
   };
 }

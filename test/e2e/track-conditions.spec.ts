@@ -1,0 +1,64 @@
+import { getButton, getVisibleText, openTab, signIn } from '../support/app-actions';
+import { expect, test } from '../support/fixtures';
+import { clickMapAt, expectRenderedFeature, panMapTo } from '../support/map-actions';
+import { downloadArea, restartOffline } from '../support/offline-actions';
+
+const MORALANA = { lat: -31.645, lon: 138.52 };
+const SKYTREK = { lat: -31.41, lon: 138.8 };
+
+async function openTrack(page, point, name) {
+  await panMapTo(page, point, 13);
+  await clickMapAt(page, point);
+  return page.getByRole('region', { name });
+}
+
+test('a closure reported offline is sent, approved, and then shown offline', async ({
+  page,
+  context,
+  backend,
+}) => {
+  await page.goto('account');
+  await signIn(page, backend, 'traveller@saltbush.test');
+  await downloadArea(page, 'Around Hawker');
+  await context.setOffline(true);
+  await openTab(page, 'Map');
+
+  const sheet = await openTrack(page, MORALANA, 'Moralana Scenic Drive');
+  await expect(sheet).toContainText('Condition unknown');
+  await expect(sheet.getByLabel('Surface: Unsealed')).toBeVisible();
+  await getButton(page, 'Report condition').click();
+  await getButton(page, 'Send report').click();
+  await expect(getVisibleText(page, 'Choose open, caution or closed')).toBeVisible();
+  await page.getByRole('radio', { name: 'Closed' }).click();
+  await getButton(page, 'Earlier day').click();
+  await page.getByRole('textbox', { name: 'Note' }).fill('Creek <b>over</b> the road');
+  await getButton(page, 'Send report').click();
+  await expect(sheet).toContainText('Not sent yet');
+  await context.setOffline(false);
+  await expect(sheet).toContainText('Pending');
+  await expect(sheet).toContainText('Condition unknown');
+
+  const account = await backend.createAccount({ role: 'moderator' });
+  const { items } = (
+    await backend.sendRequest('GET', '/moderation/queue?kind=condition', { account })
+  ).json();
+  const { id, revision } = items.find(({ subject }) => subject.name === 'Moralana Scenic Drive');
+  await backend.sendRequest('POST', `/moderation/${id}`, {
+    account,
+    body: { decision: 'approve', revision },
+  });
+
+  // The map stays closed, so only the region's refresh, which ends with a manifest check, can bring the closure.
+  await Promise.all([page.waitForResponse('**/offline/manifest'), page.goto('account')]);
+  await restartOffline(page);
+  await openTrack(page, MORALANA, 'Moralana Scenic Drive');
+  await expectRenderedFeature(page, { trackName: 'Moralana Scenic Drive', condition: 'closed' });
+  await expect(sheet).toContainText('Creek <b>over</b> the road');
+  await expect(sheet).not.toContainText('Pending');
+  await expect(sheet).not.toContainText('Condition may be out of date');
+  await getButton(sheet, 'Close').click();
+
+  const permitSheet = await openTrack(page, SKYTREK, 'Skytrek');
+  await expect(permitSheet).toContainText('Condition may be out of date');
+  await expect(permitSheet).toContainText('Permit required');
+});
