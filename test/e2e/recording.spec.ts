@@ -4,13 +4,13 @@ import { expect, test } from '../support/fixtures';
 import { expectRenderedFeature, panMapTo } from '../support/map-actions';
 import {
   addNote,
-  HAWKER,
   importGpx,
   readDistanceM,
   startRecording,
   submitTextDialog,
   walkFrom,
 } from '../support/recording-actions';
+import { HAWKER } from '../support/sync-records';
 
 test('acceptance 1: a fresh Trip List shows its empty state and Create; a trip can be edited, deleted and restored', async ({
   page,

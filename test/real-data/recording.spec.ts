@@ -1,19 +1,16 @@
 import { getButton, getVisibleText } from '../support/app-actions';
 import { expect, test } from '../support/fixtures';
 import { expectRenderedFeature } from '../support/map-actions';
+import { restartOffline } from '../support/offline-actions';
 import { addNote, addTripPhoto, readDistanceM, startRecording, walkFrom } from '../support/recording-actions';
 
 const COTTER_CAMPGROUND = { lat: -35.3259, lon: 148.9476 };
 
 test.use({ geolocation: { latitude: COTTER_CAMPGROUND.lat, longitude: COTTER_CAMPGROUND.lon, accuracy: 5 } });
 
-test('a trip recorded offline with a photo and a note is whole after a reload midway', async ({
-  page,
-  context,
-}) => {
+test('a trip recorded offline with a photo and a note is whole after a reload midway', async ({ page }) => {
   await page.goto('');
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
-  await context.setOffline(true);
+  await restartOffline(page);
   await startRecording(page);
   const midpoint = await walkFrom(page, COTTER_CAMPGROUND, 200);
   await addTripPhoto(page);

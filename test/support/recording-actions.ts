@@ -3,7 +3,6 @@ import { offsetPoint } from '@saltbush/core/geo/distance';
 import sharp from 'sharp';
 import { getButton, getVisibleText } from './app-actions';
 
-export const HAWKER = { lat: -31.8886, lon: 138.4206 };
 const STEP_M = 20;
 
 /** Taps Record and waits for the first fix, on the Recording screen. */

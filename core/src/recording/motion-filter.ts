@@ -1,6 +1,7 @@
 import type { LatLon } from '../api/common';
 import type { TrackSample } from '../api/trips';
-import { measureDistanceM } from '../geo/distance';
+import { measureDistanceM, toLatLon, toPosition } from '../geo/distance';
+import { interpolatePosition } from '../geo/line-steps';
 import type { LocationFix } from './fix';
 
 const SAMPLE_INTERVAL_MS = 5_000;
@@ -46,8 +47,8 @@ function getSettlingRadiusM(fix: LocationFix): number {
   return getRestRadiusM(fix) / 2;
 }
 
-function interpolatePosition(from: LatLon, to: LatLon, fraction: number): LatLon {
-  return { lat: from.lat + (to.lat - from.lat) * fraction, lon: from.lon + (to.lon - from.lon) * fraction };
+function moveTowards(from: LatLon, to: LatLon, fraction: number): LatLon {
+  return toLatLon(interpolatePosition(toPosition(from), toPosition(to), fraction));
 }
 
 function createRestState({ lat, lon }: LatLon, altM: number | null): RestState {
@@ -66,13 +67,13 @@ function smoothPosition({ lastFix, smoothedPosition }: MotionState, fix: Locatio
     measureDistanceM(lastFix, fix) < MAX_SMOOTHED.stepM &&
     measureDistanceM(smoothedPosition, fix) < MAX_SMOOTHED.lagM;
   const fraction = isWalking ? 1 - Math.exp(-intervalMs / SMOOTHING_TIME_CONSTANT_MS) : 1;
-  return interpolatePosition(smoothedPosition, fix, fraction);
+  return moveTowards(smoothedPosition, fix, fraction);
 }
 
 function updateRestState(rest: RestState, position: LatLon, fix: LocationFix): RestState | null {
   if (measureDistanceM(rest.meanPosition, position) > getRestRadiusM(fix)) return null;
   const fixCount = rest.fixCount + 1;
-  return { ...rest, fixCount, meanPosition: interpolatePosition(rest.meanPosition, position, 1 / fixCount) };
+  return { ...rest, fixCount, meanPosition: moveTowards(rest.meanPosition, position, 1 / fixCount) };
 }
 
 /** A segment starts at rest, with its first fix as its first sample. */

@@ -16,6 +16,7 @@ import { useActiveRecording } from '../../lib/recording/use-recording';
 import { useRuntime } from '../../lib/runtime/context';
 import type { StoredTrip } from '../../lib/trips/repository';
 import { useTrip } from '../../lib/trips/use-trips';
+import { TripPlanSection } from '../routing/TripPlanSection';
 import { TripActions } from './TripActions';
 import { TripDetailLayout } from './TripDetailLayout';
 import { TripFooter } from './TripFooter';
@@ -40,6 +41,8 @@ interface ContentProps {
 
 function TripContent({ trip, geometry, onBack, onDelete }: ContentProps): ReactElement {
   const { plan, planLines, track } = geometry;
+  // On a trip that is only a recording, the invitation to plan comes last.
+  const isPlanFirst = plan !== null || track.statistics.pointCount === 0;
   return (
     <TripDetailLayout
       title={trip.name}
@@ -59,9 +62,11 @@ function TripContent({ trip, geometry, onBack, onDelete }: ContentProps): ReactE
       {(plan || (trip.state === 'planned' && track.lines.length > 0)) && (
         <RouteCoverageCard name={trip.name} lines={plan ? planLines : track.lines} />
       )}
+      {isPlanFirst && <TripPlanSection tripId={trip.id} />}
       <TripPhotoSection tripId={trip.id} />
       <TripNotesSection trip={trip} />
       <TripWaypointsSection tripId={trip.id} />
+      {!isPlanFirst && <TripPlanSection tripId={trip.id} />}
     </TripDetailLayout>
   );
 }
