@@ -7,6 +7,7 @@ import { useRuntime } from '../runtime/context';
 import type { Runtime } from '../runtime/runtime';
 import { readSetting, writeSetting } from '../settings/settings';
 import { type Draft, DRAFT_SETTING, EMPTY_DRAFT } from './draft';
+import { ROUTE_QUERY_KEY } from './use-route';
 
 interface PlannerActions {
   /** "Route here": `start` defaults to the current location, then to Home, and is otherwise left to choose. */
@@ -55,7 +56,10 @@ export function useOpenPlanner(): PlannerActions {
 
   async function openDraft(draft: Draft | Promise<Draft>): Promise<void> {
     try {
-      if (await replaceDraft(runtime, await draft)) openTab('/plan');
+      if (!(await replaceDraft(runtime, await draft))) return;
+      // The Plan tab stays mounted, so its route for the same stops could predate a closure.
+      void runtime.queryClient.invalidateQueries({ queryKey: [ROUTE_QUERY_KEY] });
+      openTab('/plan');
     } catch (error) {
       runtime.feedback.showError(error);
     }

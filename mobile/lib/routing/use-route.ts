@@ -2,8 +2,11 @@ import { toPosition } from '@saltbush/core/geo/distance';
 import type { Plan, PlanOptions } from '@saltbush/core/routing/plan';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { isTransientError } from '../api/errors';
 import { useRuntime } from '../runtime/context';
 import { fetchRoute } from './fetch-route';
+
+export const ROUTE_QUERY_KEY = 'route';
 
 export interface RouteState {
   /** Null with fewer than two stops. Its `route` is null, so its legs are straight, while loading and after a failure. */
@@ -18,14 +21,9 @@ export interface RouteState {
 export function useRoute(options: PlanOptions | null): RouteState {
   const runtime = useRuntime();
   const routable = options && options.stops.length >= 2 ? options : null;
-  const {
-    data: route = null,
-    error,
-    isFetching,
-    refetch,
-  } = useQuery({
+  const { data, error, isFetching, refetch } = useQuery({
     queryKey: [
-      'route',
+      ROUTE_QUERY_KEY,
       routable?.stops.map(toPosition),
       routable?.profile,
       routable?.departureDate,
@@ -35,6 +33,8 @@ export function useRoute(options: PlanOptions | null): RouteState {
     // A cached route could predate a closure.
     gcTime: 0,
   });
+  // A route outlives a lost connection, but not a refusal such as a new closure.
+  const route = data && (!error || isTransientError(error)) ? data : null;
   const plan = useMemo(() => routable && { ...routable, route }, [routable, route]);
   return {
     plan,

@@ -84,7 +84,7 @@ export function PlannerResult({ planner, onFocus }: Props): ReactElement | null 
   return (
     <Column gap="lg" aria-busy={isLoading} aria-disabled={isLoading} style={isLoading && styles.outdated}>
       {error && <Notice {...describeFailure(planner)} />}
-      <NewClosureNotices plan={plan} onReroute={retry} />
+      {(!error || isTransientError(error)) && <NewClosureNotices plan={plan} onReroute={retry} />}
       <RouteSummary plan={plan} />
       {route && (
         <RouteDetails

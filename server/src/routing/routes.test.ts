@@ -187,6 +187,27 @@ test('a closed seasonal gate leaves the road open on each side of it', async () 
   expect(listNames(route)).toEqual(['Direct', 'West', 'West', 'Detour', 'Direct']);
 });
 
+test.each(['onroad', 'offroad'])(
+  '%s finds a detour over unnamed tracks 100 km from both stops',
+  async (profile) => {
+    const route = await getRoute(NETWORKS.twoTowns('-2.4,2.4 402.4,2.4'), {
+      profile,
+      departureDate: '2028-01-10',
+    });
+    expect(route.segments.filter(({ surface }) => surface !== 'sealed')).toMatchObject([
+      { name: null, distanceM: expect.closeTo(220_000, -3) },
+    ]);
+  },
+);
+
+test('moves a stop that cannot be left out of a one-way dead end', async () => {
+  const route = await getRoute(NETWORKS.twoTowns('401,1 400,-1 402,2'));
+  expect(listNames(route)).not.toContain('Dead End');
+  expect(route.warnings).toMatchObject([
+    { code: 'stop_outside_road_network', stopIndex: 1, distanceM: 1000 },
+  ]);
+});
+
 describe('reported conditions', () => {
   const stops = NETWORKS.reports(WEST_TO_EAST);
   const getPastDate = (dayCount) => formatIsoDate(Date.now() - dayCount * DAY_MS);

@@ -43,6 +43,19 @@ function defineAlternatives(directTags, detourTags, detourOffsetKm, ...elements)
   );
 }
 
+/** 625 junctions north-east of `x`,0. Hierarchy pruning starts only after a search has crossed several hundred. */
+function createTown(x) {
+  const offsets = Array.from({ length: 25 }, (_value, index) => index / 10);
+  const getTags = (offset) => ({
+    highway: (offset * 10) % 2 ? 'residential' : 'secondary',
+    surface: 'asphalt',
+  });
+  return offsets.flatMap((offset) => [
+    [offsets.map((step) => `${x + step},${offset}`).join(' '), getTags(offset)],
+    [offsets.map((step) => `${x + offset},${step}`).join(' '), getTags(offset)],
+  ]);
+}
+
 export const NETWORKS = {
   trackDetour: defineAlternatives(SEALED, TRACK, 3),
   longTrackDetour: defineAlternatives(SEALED, TRACK, 9),
@@ -95,6 +108,15 @@ export const NETWORKS = {
     ['0,0 5,0', { ...SEALED, name: 'Mainland' }],
     ['5,0 20,0', { route: 'ferry', motorcar: 'yes', duration: '00:45', name: 'Strait Ferry' }],
     ['20,0 25,0', { ...SEALED, name: 'Island' }],
+  ),
+  twoTowns: defineNetwork(
+    ...createTown(-2.4),
+    ['0,0 100,0', { ...SEALED, name: 'West' }],
+    ['100,0 300,0', { ...GRAVEL, ...SUMMER_CLOSURE, name: 'Desert Road' }],
+    ['100,0 100,-10 300,-10 300,0', TRACK],
+    ['300,0 400,0', { ...SEALED, name: 'East' }],
+    ...createTown(400),
+    ['400,0 400,-1', { ...SEALED, oneway: 'yes', name: 'Dead End' }],
   ),
   reports: defineNetwork(
     ['-2,0 0,0', { ...SEALED, name: 'West' }],

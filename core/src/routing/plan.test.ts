@@ -1,0 +1,188 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { LIMITS } from '../api/limits';
+import { findLongestElevationRun } from './elevation';
+import { describeFuelGap, findLongestFuelGap } from './fuel';
+import { createPlanOptions, createStop, decodePlan, encodePlan } from './plan';
+import { getPlanLine, getPlanParts } from './plan-lines';
+import { describeLegs, suggestTripName } from './plan-text';
+import { listUnsealedRuns } from './segments';
+import {
+  findCheapestInsertionIndex,
+  findInsertionIndexAt,
+  moveStop,
+  removeStop,
+  renameLocationStops,
+} from './stop-list';
+
+const HOME = createStop('home', { lat: -32, lon: 138 });
+const TOWN = createStop('town', { lat: -31, lon: 138 }, 'Blinman');
+const CAMP = createStop('poi', { lat: -30, lon: 138 }, 'Creek Camp', 'n1');
+
+const createSegment = (surface, distanceM, startIndex = 0) => ({
+  legIndex: 0,
+  surface,
+  distanceM,
+  startIndex,
+  endIndex: startIndex + 1,
+});
+
+/** From HOME to 11 km short of TOWN. */
+const ROUTE = {
+  distanceM: 100_000,
+  durationS: 5400,
+  unsealedM: 45_000,
+  geometry: {
+    type: 'LineString',
+    coordinates: [
+      [138, -32],
+      [138, -31.5],
+      [138, -31.1],
+    ],
+  },
+  legs: [
+    {
+      distanceM: 100_000,
+      durationS: 5400,
+      unsealedM: 45_000,
+      startGapM: 0,
+      endGapM: 11_120,
+      startIndex: 0,
+      endIndex: 2,
+    },
+  ],
+  segments: [createSegment('sealed', 55_000, 0), createSegment('unsealed', 45_000, 1)],
+  warnings: [],
+  services: [],
+  elevationProfile: [],
+  unreportedM: 45_000,
+};
+
+describe('a plan', () => {
+  const plan = { ...createPlanOptions([HOME, TOWN, CAMP]), route: ROUTE };
+
+  test.each([ROUTE, null])('survives encoding (%#)', (route) => {
+    expect(decodePlan(encodePlan({ ...plan, route }))).toEqual({ ...plan, route });
+  });
+
+  test('has a distance but no time without a route', () => {
+    expect(encodePlan({ ...plan, route: null })).toMatchObject({
+      distanceM: 222_390,
+      durationS: null,
+      unsealedM: null,
+    });
+  });
+
+  test('draws the gap to a stop, and a leg beyond the route, as unrouted', () => {
+    expect(getPlanParts(plan).map(({ segment }) => segment?.surface)).toEqual([
+      'sealed',
+      'unsealed',
+      undefined,
+      undefined,
+    ]);
+    expect(getPlanLine(plan).map(([, lat]) => lat)).toEqual([-32, -31.5, -31.1, -31, -30]);
+    expect(describeLegs(plan)).toEqual([
+      '100 km · 1 h 30 min · 45.0 km unsealed',
+      '111 km · 0° N · unrouted',
+    ]);
+  });
+
+  test('keeps 25,000 km with a vertex every 50 m within half of the request limit', () => {
+    const coordinates = Array.from({ length: 500_000 }, (_value, index) => [
+      135 + 15 * Math.cos(index / 30_000),
+      -25 + 15 * Math.sin(index / 30_000),
+    ]);
+    const record = encodePlan({
+      ...plan,
+      route: { ...ROUTE, geometry: { type: 'LineString', coordinates } },
+    });
+    expect(JSON.stringify(record).length).toBeLessThan(LIMITS.jsonRequestBytes / 2);
+  });
+});
+
+test.each([
+  [[HOME, CAMP], [10, 90], 80, 'From Fuel 10 to Fuel 90.'],
+  [[HOME, CAMP], [10, 60], 80, 'From Fuel 60 to the end and back.'],
+  [[HOME, TOWN], [70, 100], 70, 'From the start to Fuel 70.'],
+  [[CAMP, HOME], [10, 30], 70, 'From Fuel 30 to the end.'],
+  [[TOWN, TOWN], [], 100, 'No fuel is mapped on this route.'],
+  [[HOME, CAMP], [], 200, 'No fuel is mapped on this route, so this counts the drive back.'],
+])('finds the longest fuel gap of a 100 km route (%#)', (stops, fuelKilometres, expectedKm, expectedText) => {
+  const services = fuelKilometres.map((km) => ({
+    category: 'fuel',
+    name: `Fuel ${km}`,
+    routeDistanceM: km * 1000,
+    offsetM: 0,
+  }));
+  const gap = findLongestFuelGap(stops, {
+    ...ROUTE,
+    services: [...services, { category: 'water', routeDistanceM: 95_000, offsetM: 0 }],
+  });
+  expect([gap.distanceM / 1000, describeFuelGap(gap)]).toEqual([expectedKm, expectedText]);
+});
+
+test('the bitumen ends at the first long unsealed run, not at a gravel driveway', () => {
+  const segments = [
+    createSegment('unsealed', 80),
+    createSegment('sealed', 9000),
+    createSegment('unsealed', 700),
+    createSegment('4wd', 700),
+  ];
+  expect(listUnsealedRuns(segments)).toMatchObject([{ routeDistanceM: 9080, distanceM: 1400 }]);
+  expect(listUnsealedRuns(segments.slice(0, 2))).toMatchObject([{ routeDistanceM: 0 }]);
+});
+
+test('an elevation chart covers the longest part without missing heights', () => {
+  const profile = [5, 6, null, 7, 8, 9, null].map((elevationM, index) => ({
+    distanceM: index * 100,
+    elevationM,
+  }));
+  expect(findLongestElevationRun(profile)).toMatchObject({
+    startM: 300,
+    endM: 500,
+    samples: [{ distanceM: 0, elevationM: 7 }, {}, {}],
+  });
+  expect(findLongestElevationRun(profile.slice(1, 3))).toBeNull();
+});
+
+describe('the stop list', () => {
+  test('moving a stop there and back restores the order', () => {
+    const stops = [HOME, TOWN, CAMP, null];
+    fc.assert(
+      fc.property(fc.nat(3), fc.nat(3), (from, to) => {
+        expect(moveStop(stops, from, to)[to]).toBe(stops[from]);
+        expect(moveStop(moveStop(stops, from, to), to, from)).toEqual(stops);
+      }),
+      { seed: 1 },
+    );
+  });
+
+  test('keeps a start and a destination row when a stop is removed', () => {
+    expect(removeStop([HOME, TOWN, CAMP], 0)).toEqual([TOWN, CAMP]);
+    expect(removeStop([TOWN, CAMP], 0)).toEqual([null, CAMP]);
+  });
+
+  test('inserts a stop into the leg that passes it', () => {
+    expect(findCheapestInsertionIndex([HOME, TOWN, CAMP], { lat: -30.4, lon: 138.1 })).toBe(2);
+    const legs = [{ distanceM: 100 }, { distanceM: 100 }];
+    expect([0, 100, 101, 201].map((distanceM) => findInsertionIndexAt(legs, distanceM))).toEqual([
+      1, 1, 2, 2,
+    ]);
+  });
+
+  test('a saved plan has no "Current location"', () => {
+    const stops = renameLocationStops([createStop('location', HOME), createStop('location', TOWN), CAMP]);
+    expect(stops.map(({ label }) => label)).toEqual(['Starting point', '-31.00000, 138.00000', 'Creek Camp']);
+  });
+
+  test('a suggested trip name holds no Home or address', () => {
+    const address = createStop('address', { lat: -35, lon: 138.6 }, '12 King William Street');
+    expect(
+      [
+        [TOWN, CAMP, TOWN],
+        [address, CAMP, HOME],
+        [HOME, address],
+      ].map(suggestTripName),
+    ).toEqual(['Blinman to Creek Camp', 'Trip to Creek Camp', 'Planned trip']);
+  });
+});

@@ -1,0 +1,109 @@
+import { createPlanOptions, createStop, getUnroutedLegs } from '@saltbush/core/routing/plan';
+import { importFixtureMap } from '@saltbush/server/testing/fixture-map';
+import { createTestServer } from '@saltbush/server/testing/test-server';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { fetchRoute, resolveDepartureDate } from '../../mobile/lib/routing/fetch-route';
+import { addStopToTripPlan, readTripPlan } from '../../mobile/lib/routing/plan-repository';
+import { saveDraftToTrip } from '../../mobile/lib/routing/save-draft';
+import { getTimestamp } from '../../mobile/lib/runtime/runtime';
+import { createTrip } from '../../mobile/lib/trips/repository';
+import { createTestDevice } from '../../mobile/testing/test-runtime';
+
+const [SOUTH, MIDDLE, NORTH] = [-32, -31.5, -31].map((lat) => createStop('point', { lat, lon: 138 }));
+let server;
+let apiUrl;
+
+beforeAll(async () => {
+  server = await createTestServer();
+  await importFixtureMap(server.context, [
+    {
+      tags: { highway: 'track', access: 'permit', name: 'Range Track' },
+      line: [
+        [138, -32],
+        [138, -31],
+      ],
+    },
+    { tags: { amenity: 'fuel', name: 'Roadhouse' }, point: [138.001, -31.8] },
+  ]);
+  apiUrl = await server.app.listen({ host: '127.0.0.1', port: 0 });
+});
+afterAll(() => server.close());
+
+async function addTrip(runtime) {
+  const trip = { id: runtime.services.createId(), name: 'Flinders' };
+  await createTrip(runtime.database, trip, getTimestamp(runtime));
+  return trip;
+}
+
+async function createDeviceWithPlan(stops = [SOUTH, MIDDLE]) {
+  const { runtime } = createTestDevice({ apiUrl });
+  const trip = await addTrip(runtime);
+  const options = createPlanOptions(stops);
+  const plan = { ...options, route: await fetchRoute(runtime, options) };
+  await saveDraftToTrip(runtime, plan, trip);
+  return { runtime, trip, plan, readPlan: () => readTripPlan(runtime.database, trip.id) };
+}
+
+async function answerConfirmation({ feedback }, title, isConfirmed) {
+  await vi.waitFor(() => expect(feedback.store.getState().confirmation?.title).toBe(title));
+  feedback.store.getState().confirmation.resolve(isConfirmed);
+}
+
+test('a saved plan keeps its geometry, roads, warnings and services', async () => {
+  const { plan, readPlan } = await createDeviceWithPlan();
+  expect(await readPlan()).toEqual(plan);
+  expect(plan.route).toMatchObject({
+    segments: [{ name: 'Range Track' }],
+    warnings: [{ code: 'permit_required' }, { code: 'four_wheel_drive' }],
+    services: [{ name: 'Roadhouse' }],
+  });
+});
+
+test.each([false, true])(
+  'straight legs replace a routed plan only when confirmed (%s)',
+  async (isConfirmed) => {
+    const { runtime, trip, plan, readPlan } = await createDeviceWithPlan();
+    const result = saveDraftToTrip(runtime, { ...plan, route: null }, trip);
+    await answerConfirmation(runtime, 'Replace the route with straight legs?', isConfirmed);
+    expect(await result).toBe(isConfirmed);
+    expect((await readPlan()).route).toEqual(isConfirmed ? null : plan.route);
+  },
+);
+
+test('saving over the plan of a trip that is not being edited asks first', async () => {
+  const { runtime, trip, plan, readPlan } = await createDeviceWithPlan();
+  await saveDraftToTrip(runtime, plan, await addTrip(runtime));
+  const result = saveDraftToTrip(runtime, { ...plan, profile: 'offroad' }, trip);
+  await answerConfirmation(runtime, 'Replace this trip’s plan?', false);
+  expect([await result, await readPlan()]).toEqual([false, plan]);
+});
+
+test('adding a stop to a trip reroutes its plan', async () => {
+  const { runtime, trip, plan, readPlan } = await createDeviceWithPlan();
+  expect(await addStopToTripPlan(runtime, trip.id, NORTH)).toBe('routed');
+  expect((await readPlan()).route.distanceM).toBeCloseTo(2 * plan.route.distanceM, -1);
+  expect(await addStopToTripPlan(runtime, (await addTrip(runtime)).id, NORTH)).toBe('noPlan');
+});
+
+test('adding a stop offline keeps the saved roads and adds an unrouted leg', async () => {
+  const { runtime, trip, plan, readPlan } = await createDeviceWithPlan();
+  runtime.connectivity.store.setState({ isOnline: false });
+  expect(await addStopToTripPlan(runtime, trip.id, NORTH)).toBe('unrouted');
+  expect((await readPlan()).route).toEqual(plan.route);
+  expect(getUnroutedLegs(await readPlan())).toMatchObject([{ from: MIDDLE, to: NORTH }]);
+});
+
+test('a 51st stop is refused by name and changes nothing', async () => {
+  const { runtime, trip, plan, readPlan } = await createDeviceWithPlan([SOUTH, ...Array(49).fill(MIDDLE)]);
+  await expect(addStopToTripPlan(runtime, trip.id, NORTH)).rejects.toThrow('limited to 50 stops');
+  expect(await readPlan()).toEqual(plan);
+});
+
+test('a departure date that has passed means today', () => {
+  const nowMs = new Date(2027, 0, 10, 12).getTime();
+  expect([null, '2026-07-01', '2027-07-01'].map((date) => resolveDepartureDate(date, nowMs))).toEqual([
+    '2027-01-10',
+    '2027-01-10',
+    '2027-07-01',
+  ]);
+});

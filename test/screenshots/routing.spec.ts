@@ -1,0 +1,81 @@
+import { addApprovedReport } from '../../dev/seed/conditions/approved-report';
+import { getButton, getVisibleText } from '../support/app-actions';
+import { expect, test } from '../support/fixtures';
+import {
+  chooseStop,
+  getPlanner,
+  pickPlace,
+  planRouteTo,
+  savePlanToNewTrip,
+  setFuelRange,
+  waitForRoute,
+} from '../support/planner-actions';
+import { captureScreen } from '../support/screenshots';
+
+test.setTimeout(600_000);
+
+function scrollToHeading(page, name) {
+  return page
+    .getByRole('heading', { name, exact: true })
+    .evaluate((heading) => heading.scrollIntoView({ container: 'nearest' }));
+}
+
+test('planner', async ({ page, backend }) => {
+  await page.goto('plan');
+  await expect(getPlanner(page)).toBeVisible();
+  await captureScreen(page, 'planner-empty');
+  await chooseStop(page, 1, 'Home');
+  await pickPlace(page, '12 King William Street', '12 King William St Adelaide');
+
+  let releaseRoute;
+  const routeRelease = new Promise((resolve) => (releaseRoute = resolve));
+  backend.interceptRequests((request) => request.url === '/route' && routeRelease);
+  await chooseStop(page, 2, 'Birdsville', 'Birdsville');
+  await captureScreen(page, 'planner-loading');
+  releaseRoute();
+  await waitForRoute(page);
+  await captureScreen(page, 'planner', { allSizes: true });
+
+  await getButton(page, 'Expand sheet').click();
+  await setFuelRange(page, '300');
+  for (const [heading, name] of [
+    ['Before you go', 'warnings'],
+    ['Along the route', 'services'],
+    ['Roads', 'roads'],
+  ]) {
+    await scrollToHeading(page, heading);
+    await captureScreen(page, `planner-${name}`);
+  }
+  await page.getByRole('button', { name: 'Departure date' }).click();
+  await captureScreen(page, 'planner-date');
+});
+
+test('planner failures', async ({ page, backend, context }) => {
+  await page.goto('plan');
+  await planRouteTo(page, 'Brachina East Campground');
+  await getButton(page, 'Add stop').click();
+  await pickPlace(page, 'Aroona Campground', 'Aroona Campground');
+  await getButton(page, 'Return to start').click();
+  await savePlanToNewTrip(
+    page,
+    'Flinders Ranges, the Oodnadatta Track and home again through the Gawler Ranges!!',
+  );
+  await getButton(page, 'Move or remove stop 2').click();
+  await captureScreen(page, 'planner-stops', { allSizes: true });
+
+  await addApprovedReport(backend.context, { trackName: 'Aroona Road', condition: 'closed' });
+  await getButton(page, 'Open trip').click();
+  await expect(getVisibleText(page, 'Closed since you planned')).toBeVisible();
+  await scrollToHeading(page, 'Plan');
+  await captureScreen(page, 'trip-plan');
+
+  await getButton(page, 'Reroute').click();
+  await getButton(page, 'Expand sheet').click();
+  await expect(getButton(page, 'Plan through it anyway')).toBeVisible();
+  await captureScreen(page, 'planner-error');
+
+  await context.setOffline(true);
+  await getButton(page, 'Reverse').click();
+  await expect(getVisibleText(page, 'Routing needs a connection')).toBeVisible();
+  await captureScreen(page, 'planner-offline');
+});
