@@ -7,6 +7,9 @@ const CELL_COLUMN_COUNT = 360 * CELLS_PER_DEGREE;
 /** Rows of at least NATIONWIDE_PROMINENCE share one cell, which every query reads. */
 const NATIONWIDE_CELL = -1;
 const NATIONWIDE_PROMINENCE = 20;
+// A row's tokens must fit in one PostgreSQL index entry of 2,704 bytes.
+const MAX_TOKEN_LENGTH = 50;
+const MAX_TOKEN_COUNT = 40;
 const SETTLEMENT_KINDS = ['city', 'town', 'village', 'hamlet'];
 
 /** What both databases index a row by. */
@@ -48,12 +51,14 @@ export function listCellsAround(origin: LatLon, ringCount: number): number[] {
 
 export function computeIndexKeys(row: SearchRow): IndexKeys {
   const names = listNames(row);
-  const tokens = new Set(names.flatMap(tokenizeName));
-  if (row.group === 'pois') tokens.add(getKindToken(row.kind));
-  if (row.group === 'towns' && SETTLEMENT_KINDS.includes(row.kind)) tokens.add(getKindToken('town'));
-  if (row.group === 'towns') for (const name of names) tokens.add(getTownToken(splitWords(name)));
+  const isSettlement = row.group === 'towns' && SETTLEMENT_KINDS.includes(row.kind);
+  const tokens = new Set([
+    ...(isSettlement || row.group === 'pois' ? [getKindToken(isSettlement ? 'town' : row.kind)] : []),
+    ...(row.group === 'towns' ? names.map((name) => getTownToken(splitWords(name))) : []),
+    ...names.flatMap(tokenizeName),
+  ]);
   return {
-    tokens: [...tokens],
+    tokens: [...tokens].filter((token) => token.length <= MAX_TOKEN_LENGTH).slice(0, MAX_TOKEN_COUNT),
     cell: row.prominence >= NATIONWIDE_PROMINENCE ? NATIONWIDE_CELL : getCell(row),
   };
 }

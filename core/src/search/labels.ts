@@ -1,6 +1,7 @@
 import type { SearchResult } from '../api/search';
 import { WORDS_LABEL } from '../format/coordinates';
 import { formatDistance } from '../format/units';
+import { getPoiKindLabel } from '../pois/labels';
 
 const KIND_LABELS: Record<string, string> = {
   sealed: 'Sealed road',
@@ -11,8 +12,9 @@ const KIND_LABELS: Record<string, string> = {
   words: WORDS_LABEL,
 };
 
-/** "Caravan park" for the kind `caravan_park`. */
-export function getKindLabel({ kind }: Pick<SearchResult, 'kind'>): string {
+/** "Salt lake" for the kind `salt_lake`. */
+export function getKindLabel({ kind, category }: Pick<SearchResult, 'kind' | 'category'>): string {
+  if (category) return getPoiKindLabel(category, kind);
   return KIND_LABELS[kind] ?? kind.charAt(0).toUpperCase() + kind.slice(1).replace(/_/g, ' ');
 }
 
@@ -25,10 +27,9 @@ export function formatNameWithState({ name, state }: Pick<SearchResult, 'name' |
 export function describeResult(result: SearchResult): string {
   const { group, lengthM, town, state, isApproximate } = result;
   const kindLabel = isApproximate ? 'Approximate address' : getKindLabel(result);
-  return [
-    group === 'tracks' && lengthM ? `${kindLabel}, ${formatDistance(lengthM)}` : kindLabel,
-    [town, state].filter(Boolean).join(', '),
-  ]
-    .filter(Boolean)
+  const summary = group === 'tracks' && lengthM ? `${kindLabel}, ${formatDistance(lengthM)}` : kindLabel;
+  // An unnamed POI is already titled with its kind.
+  return [summary, [town, state].filter(Boolean).join(', ')]
+    .filter((part) => part && part !== result.name)
     .join(' · ');
 }

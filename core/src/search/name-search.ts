@@ -45,13 +45,11 @@ async function findRespaced(index: SearchIndex, { words, scope }: NameQuery): Pr
   if (words.length > MAX_RESPACED_WORD_COUNT) return [];
   const edits = words.flatMap((word, start) => [
     ...(start + 1 < words.length ? [{ start, end: start + 2, parts: [word + words[start + 1]] }] : []),
-    ...[...word]
-      .slice(3)
-      .map((_letter, offset) => ({
-        start,
-        end: start + 1,
-        parts: [word.slice(0, offset + 1), word.slice(offset + 1)],
-      })),
+    ...[...word].slice(3).map((_letter, offset) => ({
+      start,
+      end: start + 1,
+      parts: [word.slice(0, offset + 1), word.slice(offset + 1)],
+    })),
   ]);
   const counts = await index.countTokens(
     edits.flatMap(({ parts }) => parts.map(createExactRange)),
@@ -126,13 +124,14 @@ export async function searchNames(
   const results = [...matches.map(toResult), ...townResults];
   const guessedKinds = guessCategoryKinds(words);
   if (guessedKinds) results.push(...(await findByKinds(index, guessedKinds, scope, CATEGORY_SCORES.guessed)));
-  const isSufficient =
-    hasExactMatch(matches) || townResults.length > 0 || matches.length >= SUFFICIENT_MATCH_COUNT;
+  // Several words rarely match by accident, as the start of one misspelt word can.
+  const sufficientCount =
+    words.length > 1 && matches.some((match) => !('town' in match)) ? 1 : SUFFICIENT_MATCH_COUNT;
+  const isSufficient = hasExactMatch(matches) || townResults.length > 0 || matches.length >= sufficientCount;
   if (isSufficient || words.join('').length < MIN_TYPO_QUERY_LENGTH) return results;
 
   const typoQuery = { ...query, allowsTypos: true };
   if (results.length === 0) results.push(...(await findCategoryInTown(index, typoQuery)));
-  return results.concat(
-    [...(await findReadings(index, typoQuery)), ...(await findRespaced(index, query))].map(toResult),
-  );
+  const corrections = await Promise.all([findReadings(index, typoQuery), findRespaced(index, query)]);
+  return results.concat(corrections.flat().map(toResult));
 }

@@ -38,13 +38,13 @@ function createOrder(scope: Scope, isWeighted: boolean): CandidateQuery['order']
 }
 
 /** Counts the tokens of several pattern lists in one round trip. */
-async function countPatterns(index: SearchIndex, lists: Pattern[][], limit: number): Promise<number[][]> {
-  const counts = await index.countTokens(lists.flat().map(toTokenRange), limit);
+async function countPatterns(index: SearchIndex, lists: Pattern[][]): Promise<number[][]> {
+  const counts = await index.countTokens(lists.flat().map(toTokenRange), SCAN_LIMIT);
   return lists.map((patterns) => counts.splice(0, patterns.length));
 }
 
 async function countTerms(index: SearchIndex, terms: Term[]): Promise<{ term: Term; tokenCount: number }[]> {
-  const counts = await countPatterns(index, terms.map(listDisjointPatterns), SCAN_LIMIT);
+  const counts = await countPatterns(index, terms.map(listDisjointPatterns));
   return terms.map((term, termIndex) => ({
     term,
     tokenCount: Math.min(
@@ -67,7 +67,7 @@ async function addTypos(index: SearchIndex, terms: Term[]): Promise<Term[]> {
   const probes = terms.map((term) =>
     suspects.includes(term) ? listTypoProbes(term.word, term === terms.at(-1)) : [],
   );
-  const counts = await countPatterns(index, probes, 1);
+  const counts = await countPatterns(index, probes);
   return terms.map((term, termIndex) =>
     addTypoPatterns(
       term,
@@ -104,8 +104,8 @@ export async function findByName(
     ranges: listDisjointPatterns(rarest.term).map(toTokenRange),
     cells: null,
     filters: requiredTokens ? [...filters, requiredTokens.map((token) => `"${token}`)] : filters,
-    order: createOrder(scope, true),
-    scanLimit: filters.length > 0 || requiredTokens ? SCAN_LIMIT : ROW_LIMIT,
+    // When every row fits, leaving out the origin lets searches around different towns share one look-up.
+    order: createOrder(rarest.tokenCount <= ROW_LIMIT ? { origin: null } : scope, true),
     rowLimit: ROW_LIMIT,
   };
   const rows =
@@ -126,7 +126,6 @@ export function findByTokens(
     cells: null,
     filters: [],
     order,
-    scanLimit: rowLimit,
     rowLimit,
   });
 }

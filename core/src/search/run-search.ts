@@ -10,7 +10,7 @@ import { parseCoordinates } from './parse-coordinates';
 import { parseHouseNumber, parseThreeWords, splitNearClause, splitPastedText } from './parse-query';
 import type { Scope } from './ranking';
 import { findByName } from './retrieval';
-import type { SearchIndex } from './search-index';
+import { cacheLookups, type SearchIndex } from './search-index';
 import { resolveNearPlace } from './towns';
 
 export interface SearchSource {
@@ -103,5 +103,5 @@ async function collectFindings(
 
 /** The whole search, identical on the server and on the device apart from `source`. */
 export async function runSearch(source: SearchSource, request: SearchRequest): Promise<SearchResponse> {
-  return createResponse(await collectFindings(source, request));
+  return createResponse(await collectFindings({ ...source, index: cacheLookups(source.index) }, request));
 }

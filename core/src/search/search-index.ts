@@ -15,8 +15,6 @@ export interface CandidateQuery {
    * unless `isWeighted`; then it is the prominence, doubled where the token equals the start of its range.
    */
   order: LatLon & { latScale: number; lonScale: number; isWeighted: boolean };
-  /** How many tokens, best first, are tested against `filters`. */
-  scanLimit: number;
   rowLimit: number;
 }
 
@@ -33,4 +31,35 @@ export function createExactRange(token: string): TokenRange {
 
 export function createPrefixRange(prefix: string): TokenRange {
   return [prefix, `${prefix}~`];
+}
+
+/** For one search, whose readings of the text repeat many look-ups. */
+export function cacheLookups(index: SearchIndex): SearchIndex {
+  const counts = new Map<string, Promise<number>>();
+  const rowLists = new Map<string, Promise<SearchRow[]>>();
+  return {
+    countTokens(ranges, limit) {
+      // The upper bound identifies a range.
+      const getKey = ([, high]: TokenRange): string => `${high}${limit}`;
+      const newRanges = [...new Map(ranges.map((range) => [getKey(range), range])).values()].filter(
+        (range) => !counts.has(getKey(range)),
+      );
+      if (newRanges.length > 0) {
+        const batch = index.countTokens(newRanges, limit);
+        newRanges.forEach((range, position) =>
+          counts.set(
+            getKey(range),
+            batch.then((values) => values[position] ?? 0),
+          ),
+        );
+      }
+      return Promise.all(ranges.map((range) => counts.get(getKey(range)) ?? 0));
+    },
+    findRows(query) {
+      const key = JSON.stringify(query);
+      const rows = rowLists.get(key) ?? index.findRows(query);
+      rowLists.set(key, rows);
+      return rows;
+    },
+  };
 }

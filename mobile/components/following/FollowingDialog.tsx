@@ -2,6 +2,7 @@ import type { MarkerDistance, Progress } from '@saltbush/core/following/progress
 import { formatDistance, formatDuration, toDistanceQuantity } from '@saltbush/core/format/units';
 import type { ReactElement } from 'react';
 import type { ActiveRoute } from '../../lib/following/active-route';
+import { RouteWarnings } from '../routing/RouteWarnings';
 import { Button } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
 import { Dialog } from '../ui/Dialog';
@@ -42,7 +43,7 @@ interface Props {
 }
 
 export function FollowingDialog({
-  route: { course, isReversed },
+  route: { course, plan, isReversed },
   progress,
   onShowRoute,
   onReverse,
@@ -84,6 +85,7 @@ export function FollowingDialog({
         </>
       )}
       <Button label="Show whole route" icon="expand-outline" onPress={onShowRoute} />
+      {plan?.route && <RouteWarnings warnings={plan.route.warnings} />}
     </Dialog>
   );
 }

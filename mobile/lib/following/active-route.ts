@@ -82,3 +82,13 @@ export async function readActiveRoute(
     : { ...route.course, fuelStops: locateFuelStops(route.course, await listFuelStations(executor)) };
   return { ...route, isReversed, course: isReversed ? reverseCourse(course) : course };
 }
+
+/** Changes whenever the trip's plan is edited, and is null once the plan or its trip is deleted. */
+export async function readPlanVersion(executor: SqlExecutor, tripId: string): Promise<string | null> {
+  const row = await executor.selectRow<{ updatedAt: string }>(
+    `SELECT routePlans.updatedAt FROM routePlans JOIN trips ON trips.id = tripId
+     WHERE tripId = ? AND NOT routePlans.deleted AND NOT trips.deleted`,
+    [tripId],
+  );
+  return row?.updatedAt ?? null;
+}

@@ -7,7 +7,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { defineSingleton, type Runtime } from '../runtime/runtime';
 import type { Unsubscribe } from '../services/device-status';
 import { readSetting } from '../settings/settings';
-import { type ActiveRoute, readActiveRoute } from './active-route';
+import { type ActiveRoute, readActiveRoute, readPlanVersion } from './active-route';
 import {
   type FollowTarget,
   saveFollowTarget,
@@ -40,7 +40,7 @@ function createRouteFollower(runtime: Runtime): RouteFollower {
   const store = createStore<FollowingState>(() => ({ route: null, progress: null }));
   const enqueue = pLimit(1);
   let matchFix: ((fix: CourseFix) => CoursePosition) | null = null;
-  let followsSavedPlan = false;
+  let savedPlan: { tripId: string; version: string | null } | null = null;
   let savedAlongM = 0;
 
   /** Runs `saveChange` and then loads the route. No progress is saved meanwhile, since it would belong to the old course. */
@@ -49,8 +49,11 @@ function createRouteFollower(runtime: Runtime): RouteFollower {
       await saveChange?.(store.getState());
       const source = await readSetting(database, SOURCE_SETTING);
       const { isReversed, alongM } = await readSetting(database, SESSION_SETTING);
+      savedPlan =
+        source?.kind === 'plan'
+          ? { tripId: source.tripId, version: await readPlanVersion(database, source.tripId) }
+          : null;
       const route = source && (await readActiveRoute(database, source, isReversed));
-      followsSavedPlan = source?.kind === 'plan' && route !== null;
       savedAlongM = alongM;
       matchFix = route && createCourseMatcher(route.course, alongM);
       store.setState({ route, progress: null });
@@ -72,11 +75,17 @@ function createRouteFollower(runtime: Runtime): RouteFollower {
     void updateSession(database, { alongM: savedAlongM }).catch(console.warn);
   }
 
+  async function reloadChangedPlan(): Promise<void> {
+    if (savedPlan && savedPlan.version !== (await readPlanVersion(database, savedPlan.tripId)))
+      await reloadRoute();
+  }
+
   function startWatching(): Unsubscribe {
     void reloadRoute().catch(feedback.showError);
     return database.watchChanges((tableNames) => {
-      const hasPlanChanged = followsSavedPlan && (tableNames.has('routePlans') || tableNames.has('trips'));
-      if (hasPlanChanged || tableNames.has('activeAccount')) void reloadRoute().catch(feedback.showError);
+      if (tableNames.has('activeAccount')) void reloadRoute().catch(feedback.showError);
+      else if (tableNames.has('routePlans') || tableNames.has('trips'))
+        void reloadChangedPlan().catch(feedback.showError);
     });
   }
 

@@ -5,6 +5,8 @@ import type { CandidateQuery, SearchIndex, TokenRange } from '@saltbush/core/sea
 import type { SqlExecutor } from '../database/database';
 
 const INSERT_BATCH_SIZE = 2_000;
+/** Testing a filter reads the row, so only this many of the best tokens are tested. */
+const MAX_FILTERED_ROW_COUNT = 5_000;
 const RANGES_SQL = `ranges AS MATERIALIZED (SELECT key AS position, value ->> 0 AS low, value ->> 1 AS high FROM json_each(?))`;
 
 /** Removes the rows of `chunkId` that no other chunk holds. */
@@ -71,7 +73,7 @@ async function countTokens(executor: SqlExecutor, ranges: TokenRange[], limit: n
 
 async function findRows(
   executor: SqlExecutor,
-  { ranges, cells, filters, order, scanLimit, rowLimit }: CandidateQuery,
+  { ranges, cells, filters, order, rowLimit }: CandidateQuery,
 ): Promise<SearchRow[]> {
   const conditions = filters.map(
     (substrings) => `(${substrings.map(() => 'instr(tokensJson, ?)').join(' OR ')})`,
@@ -92,7 +94,7 @@ async function findRows(
       JSON.stringify(ranges),
       ...[order.lat, order.latScale, order.lon, order.lonScale],
       ...(cells ? [JSON.stringify(cells)] : []),
-      scanLimit,
+      filters.length > 0 ? MAX_FILTERED_ROW_COUNT : rowLimit,
       ...filters.flat(),
       rowLimit,
     ],

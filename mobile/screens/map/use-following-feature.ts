@@ -3,7 +3,6 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import type { NoticeProps } from '../../components/ui/Notice';
 import { getRouteFollower } from '../../lib/following/route-follower';
-import { NO_SIGNAL_MESSAGE } from '../../lib/location/location-tracker';
 import { useCurrentLocation } from '../../lib/location/use-current-location';
 import { useKeepAwake } from '../../lib/location/use-keep-awake';
 import { useRuntime } from '../../lib/runtime/context';
@@ -13,7 +12,7 @@ import type { MapFeature, MapFeatureInput } from './map-feature';
 export function useFollowingFeature(_input: MapFeatureInput): MapFeature {
   const { store, startWatching, applyFix } = getRouteFollower(useRuntime());
   const { route, progress } = useStore(store);
-  const { fix, hasNoSignal } = useCurrentLocation();
+  const { fix } = useCurrentLocation();
   useEffect(() => startWatching(), [startWatching]);
   useEffect(() => {
     if (route && fix) applyFix(fix);
@@ -21,7 +20,6 @@ export function useFollowingFeature(_input: MapFeatureInput): MapFeature {
   useKeepAwake(route !== null && !progress?.hasArrived);
 
   function getNotice(): NoticeProps | null {
-    if (hasNoSignal) return { tone: 'warning', message: NO_SIGNAL_MESSAGE };
     if (!progress?.offRoute) return null;
     const { distanceM, bearingDeg } = progress.offRoute;
     return {

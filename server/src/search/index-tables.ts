@@ -51,12 +51,12 @@ export async function writeSearchTables(
 
   await sql`
     CREATE TABLE ${tokenTable} AS
-    SELECT token COLLATE "C", row_key, cell, lat, lon, prominence
+    SELECT token COLLATE "C", row_key, cell, lat, lon, prominence, tokens
     FROM ${rowTable}, json_to_record(content) AS fields (lat float8, lon float8, prominence float8),
       json_array_elements_text(tokens::json) AS token
     ORDER BY 1, cell;
-    CREATE INDEX ON ${tokenTable} (token) INCLUDE (row_key, lat, lon, prominence);
-    CREATE INDEX ON ${tokenTable} (cell, token) INCLUDE (row_key, lat, lon, prominence);
+    CREATE INDEX ON ${tokenTable} (token) INCLUDE (row_key, lat, lon, prominence, tokens);
+    CREATE INDEX ON ${tokenTable} (cell, token) INCLUDE (row_key, lat, lon, prominence, tokens);
     CREATE INDEX ON ${rowTable} USING gist (envelope);
   `.execute(database);
   // Index-only scans need the visibility map that VACUUM writes.

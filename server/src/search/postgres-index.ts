@@ -25,14 +25,7 @@ export function createPostgresIndex(database: Database, map: MapStorage): Search
     return rows[0]?.counts ?? [];
   }
 
-  async function findRows({
-    ranges,
-    cells,
-    filters,
-    order,
-    scanLimit,
-    rowLimit,
-  }: CandidateQuery): Promise<SearchRow[]> {
+  async function findRows({ ranges, cells, filters, order, rowLimit }: CandidateQuery): Promise<SearchRow[]> {
     const weight = order.isWeighted ? sql`prominence * (1 + (token = low)::integer)` : sql`1`;
     const conditions = filters.map(
       (substrings) =>
@@ -48,14 +41,15 @@ export function createPostgresIndex(database: Database, map: MapStorage): Search
         FROM ${buildRangeTable(ranges)} ${cells ? sql`, unnest(${cells}::integer[]) AS cells (id)` : sql``}, LATERAL (
           SELECT row_key, (lat - ${order.lat}) * ${order.latScale} AS north, (lon - ${order.lon}) * ${order.lonScale} AS east,
             ${weight} AS weight
-          FROM ${tokenTable} WHERE token >= low AND token < high ${cells ? sql`AND cell = cells.id` : sql``} OFFSET 0
+          FROM ${tokenTable} WHERE token >= low AND token < high ${cells ? sql`AND cell = cells.id` : sql``}
+            ${sql.join(conditions, sql` `)} OFFSET 0
         ) entries
-        ORDER BY cost LIMIT ${scanLimit}
+        ORDER BY cost LIMIT ${rowLimit}
       ) candidates, LATERAL (
         SELECT content FROM ${getMapTable(map, 'search_rows')}
-        WHERE row_key = candidates.row_key ${sql.join(conditions, sql` `)} OFFSET 0
+        WHERE row_key = candidates.row_key OFFSET 0
       ) matches
-      ORDER BY cost LIMIT ${rowLimit}
+      ORDER BY cost
     `.execute(database);
     return rows.map((row) => row.content);
   }

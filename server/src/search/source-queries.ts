@@ -25,7 +25,8 @@ export function buildTownQuery(map: MapStorage): RawBuilder<unknown> {
 
 export function buildPoiQuery(map: MapStorage): RawBuilder<unknown> {
   return sql`
-    SELECT id, 'pois' AS "group", name, kind, category, town, state, ${LAT} AS lat, ${LON} AS lon, ${ALIASES} AS aliases
+    SELECT id, 'pois' AS "group", coalesce(name, tags ->> 'brand') AS name, kind, category, town, state,
+      ${LAT} AS lat, ${LON} AS lon, ${ALIASES} AS aliases
     FROM ${getMapTable(map, 'pois')}`;
 }
 

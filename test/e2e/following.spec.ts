@@ -1,0 +1,41 @@
+import { formatDistance } from '@saltbush/core/format/units';
+import { getButton, getVisibleText } from '../support/app-actions';
+import { expect, test } from '../support/fixtures';
+import { expectRenderedFeature } from '../support/map-actions';
+import { followWilpenaPlan, moveDeviceTo } from '../support/search-actions';
+
+test('follows an out-and-back plan through a restart, offline and beside a recording', async ({
+  page,
+  context,
+  backend,
+}) => {
+  const { geometry, legs, distanceM } = await followWilpenaPlan(page, backend);
+  const panel = page.getByRole('region', { name: 'Active route' });
+  const halfway = geometry.coordinates[Math.round(legs[0].endIndex / 2)];
+  await expect(panel).toContainText(formatDistance(distanceM));
+  await expect(panel).toContainText('Wilpena Pound Campground');
+  await expectRenderedFeature(page, { layerId: 'route-casing' });
+
+  await moveDeviceTo(page, halfway);
+  await expect(panel).toContainText(/Wilpena Pound Campground.*km ahead · [\d.]+ km behind/);
+  await moveDeviceTo(page, geometry.coordinates[legs[0].endIndex]);
+  await expect(panel).toContainText('Hawker');
+  await moveDeviceTo(page, [halfway[0] + 0.03, halfway[1]]);
+  await expect(getVisibleText(page, 'Off route')).toBeVisible();
+  await moveDeviceTo(page, halfway);
+  await expect(getVisibleText(page, 'Off route')).toBeHidden();
+  await expect(panel).toContainText('Hawker');
+
+  const textBeforeRestart = await panel.textContent();
+  await page.reload();
+  await expect(panel).toHaveText(textBeforeRestart);
+
+  await context.setOffline(true);
+  await getButton(page, 'Record').click();
+  await getButton(page, 'Back').click();
+  await moveDeviceTo(page, geometry.coordinates.at(-1));
+  await expect(panel).toContainText('You’ve arrived');
+  await getButton(panel, 'Finish').click();
+  await expect(panel).toBeHidden();
+  await expect(getButton(page, 'Record')).toBeHidden();
+});

@@ -1,0 +1,79 @@
+import { getButton, getVisibleText } from '../support/app-actions';
+import { expect, test } from '../support/fixtures';
+import { captureScreen } from '../support/screenshots';
+import { followWilpenaPlan, getRow, moveDeviceTo, typeSearch } from '../support/search-actions';
+
+test('search and waypoints', async ({ page, context, backend }) => {
+  test.slow();
+  await page.goto('search');
+  await expect(getVisibleText(page, 'What you can find')).toBeVisible();
+  await captureScreen(page, 'search-empty');
+  backend.interceptRequests((request) => request.url.startsWith('/search') && new Promise(() => undefined));
+  await typeSearch(page, 'wil');
+  await captureScreen(page, 'search-loading');
+  backend.interceptRequests(undefined);
+  await typeSearch(page, 'wilpena');
+  await expect(getRow(page, 'Wilpena Pound Campground')).toBeVisible();
+  await captureScreen(page, 'search-results', { allSizes: true });
+  await getButton(page, 'Clear search').click();
+  await page.getByRole('checkbox', { name: 'Campsites' }).click();
+  await page.getByRole('checkbox', { name: 'Near town' }).click();
+  await page.getByRole('textbox', { name: 'Town' }).fill('blinman');
+  await expect(getVisibleText(page, 'from Blinman, SA')).toBeVisible();
+  await captureScreen(page, 'search-near-town');
+  await getButton(page, 'Remove town filter').click();
+  await typeSearch(page, '139.35, -25.9');
+  await expect(getRow(page, 'Did you mean')).toBeVisible();
+  await captureScreen(page, 'search-suggestion');
+
+  await typeSearch(page, '2/75 king william st adelaide');
+  await getRow(page, '75 King William Street').click();
+  await captureScreen(page, 'search-address', { allSizes: true });
+  await getButton(page, 'Save waypoint').click();
+  await page.getByRole('textbox', { name: 'Note' }).fill('Collect the desert parks pass before noon.');
+  await captureScreen(page, 'waypoint-dialog');
+  await getButton(page, 'Save').click();
+  await captureScreen(page, 'waypoint-sheet');
+  await context.setOffline(true);
+  await getButton(page, 'Search').click();
+  await captureScreen(page, 'search-offline');
+  await getRow(page, 'Waypoints').click();
+  await captureScreen(page, 'waypoints');
+});
+
+test('My Location', async ({ page, context, openDevice }) => {
+  await moveDeviceTo(page, [138.446, -31.862]);
+  await page.goto('my-location');
+  await expect(getVisibleText(page, 'of Hawker, SA')).toBeVisible();
+  await captureScreen(page, 'my-location', { allSizes: true });
+  await context.setOffline(true);
+  await moveDeviceTo(page, [138.5, -31.8]);
+  await expect(getVisibleText(page, '-31.80000')).toBeVisible();
+  await captureScreen(page, 'my-location-offline');
+
+  const deniedPage = await openDevice({ permissions: [] });
+  await deniedPage.goto('my-location');
+  await expect(getButton(deniedPage, 'Allow location')).toBeVisible();
+  await captureScreen(deniedPage, 'my-location-denied');
+});
+
+test('following', async ({ page, backend }) => {
+  test.slow();
+  const { geometry, legs } = await followWilpenaPlan(page, backend);
+  const panel = page.getByRole('region', { name: 'Active route' });
+  const [lon, lat] = geometry.coordinates[Math.round(legs[0].endIndex / 2)];
+  await moveDeviceTo(page, [lon, lat]);
+  await expect(panel).toContainText('km behind');
+  await captureScreen(page, 'following');
+  await panel.getByRole('button').click();
+  await captureScreen(page, 'following-details');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Record').click();
+  await getButton(page, 'Back').click();
+  await moveDeviceTo(page, [lon + 0.01, lat]);
+  await expect(getVisibleText(page, 'Off route')).toBeVisible();
+  await captureScreen(page, 'following-off-route', { allSizes: true });
+  await moveDeviceTo(page, geometry.coordinates.at(-1));
+  await expect(panel).toContainText('You’ve arrived');
+  await captureScreen(page, 'following-arrived');
+});
