@@ -19,6 +19,8 @@ export function getLaunchOptions() {
 
 export const DEVICE_OPTIONS = {
   viewport: { width: 390, height: 844 },
+  // Headless Chromium draws each animation frame of the map in software.
+  reducedMotion: 'reduce',
   locale: 'en-AU',
   timezoneId: 'Australia/Adelaide',
   permissions: ['geolocation', 'clipboard-read', 'clipboard-write'],
@@ -40,6 +42,7 @@ export function createPlaywrightConfig({ mapData, ...overrides }) {
     reporter: 'list',
     use: {
       ...DEVICE_OPTIONS,
+      contextOptions: { reducedMotion: DEVICE_OPTIONS.reducedMotion },
       launchOptions: getLaunchOptions(),
       actionTimeout: 30_000,
       screenshot: 'only-on-failure',

@@ -31,6 +31,7 @@ async function expectNoSeriousViolations(page, name) {
 
 /** Saves screenshots/<name>-light.png and -dark.png and checks both with axe. `allSizes` adds the small, landscape and desktop sizes. */
 export async function captureScreen(page, name, { allSizes = false } = {}) {
+  if (!new RegExp(process.env.SCREENSHOT_FILTER ?? '').test(name)) return;
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
     await saveScreenshot(page, `${name}-${colorScheme}`);

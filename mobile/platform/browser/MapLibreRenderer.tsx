@@ -3,6 +3,7 @@ import { toPosition } from '@saltbush/core/geo/distance';
 import { Map as MapLibreMap } from 'maplibre-gl';
 import { type ReactElement, useEffect, useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import { MAP_ZOOM_RANGE, type MapRendererProps } from '../../lib/services/map-renderer';
+import { DURATIONS_MS } from '../../lib/theme/tokens';
 import { applyContent, composeStyle, type MapContent } from './maplibre-content';
 import { forwardMapEvents } from './maplibre-events';
 
@@ -36,6 +37,7 @@ export function MapLibreRenderer(props: MapRendererProps): ReactElement {
       dragRotate: isRotatable,
       attributionControl: false,
       renderWorldCopies: false,
+      fadeDuration: matchMedia('(prefers-reduced-motion: reduce)').matches ? 0 : DURATIONS_MS.normal,
       locale: { 'Map.Title': accessibilityLabel },
       transformRequest(url) {
         const { authorization } = propsRef.current;
