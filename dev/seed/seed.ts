@@ -2,14 +2,17 @@ import type { StorageContext } from '@saltbush/server/context';
 import { seedCommunity } from './community/seed-community';
 import { seedConditions } from './conditions/seed-conditions';
 import { seedLogins } from './logins';
+import { buildSampleMap } from './map/build-map';
+import { readSeedData } from './map/seed-data';
 import { seedMap } from './map/seed-map';
 import { seedProducts } from './products/seed-products';
 
 /** Imports the sample map and adds the sample content. Every step can be repeated. */
 export async function seedSampleData(context: StorageContext): Promise<void> {
   await seedLogins(context);
-  await seedProducts(context);
-  await seedMap(context);
+  const sampleMap = await buildSampleMap(await readSeedData());
+  await seedProducts(context, sampleMap.sampleHeight);
+  await seedMap(context, sampleMap);
   await seedCommunity(context);
   await seedConditions(context);
 }

@@ -1,8 +1,9 @@
 import polyline from '@mapbox/polyline';
+import { measureLengthM } from '@saltbush/core/geo/line-steps';
 import { classifyRoad } from '@saltbush/core/roads/classify';
 import { beforeAll, expect, test } from 'vitest';
 import { buildSampleMap } from './build-map';
-import { findMinimum, listPairs, measureKm } from './plane';
+import { findMinimum, measureKm } from './plane';
 import { readSeedData } from './seed-data';
 
 let data;
@@ -57,7 +58,7 @@ test.each([
   ['Tanami Road', 1035],
   ['Flinders Ranges Way', 209],
 ])('%s is within a tenth of its real length of %i km', (name, expectedKm) => {
-  const lengthKm = listPairs(listRoadPositions(name)).reduce((sum, pair) => sum + measureKm(...pair), 0);
+  const lengthKm = measureLengthM(listRoadPositions(name)) / 1000;
   expect(Math.abs(lengthKm / expectedKm - 1)).toBeLessThan(0.1);
 });
 
@@ -75,6 +76,15 @@ test.each(['Hawker', 'Quorn', 'Blinman', 'Melrose', 'Wilmington'])(
 test('every lake label lies inside a lake outline', () => {
   const labels = data.points.filter(({ kind }) => kind === 'lakes' || kind === 'saltLakes');
   expect(labels.filter(({ name }) => !map.lines.some(({ tags }) => tags.name === name))).toEqual([]);
+});
+
+test.each([
+  ['St Mary Peak', 1171],
+  ['Mount Remarkable', 961],
+  ['Hawker', 315],
+  ['Adelaide', 50],
+])('the terrain at %s is within 50 m of %i m', (name, expectedM) => {
+  expect(Math.abs(map.sampleHeight(...findPosition(name)) - expectedM)).toBeLessThan(50);
 });
 
 test('demo-drive.json follows the roads from Hawker to Wilpena Pound Campground', async () => {

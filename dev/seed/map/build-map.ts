@@ -1,3 +1,4 @@
+import { buildTerrain, type HeightSampler } from '../terrain/build-terrain';
 import { drawCurve, drawSteppedLine } from './curves';
 import { AREA_KINDS } from './feature-kinds';
 import { buildShorelines, readLand } from './land';
@@ -21,6 +22,7 @@ export interface SampleMap {
   points: TaggedPosition[];
   /** A closed line is an area. */
   lines: SeedLine[];
+  sampleHeight: HeightSampler;
 }
 
 function buildAreas(data: SeedData, points: SeedPoint[]): SeedLine[] {
@@ -46,11 +48,13 @@ function buildLinesAndStreets(inputs: LineInputs): SeedLine[] {
   return [...lines, ...cityStreets, ...townStreets];
 }
 
-/** Builds the tagged geometry of the sample map. The result is the same on every run. */
+/** Builds the tagged geometry and the terrain of the sample map. The result is the same on every run. */
 export async function buildSampleMap(data: SeedData): Promise<SampleMap> {
   const namedPoints = await buildPoints(data);
   const shorelines = buildShorelines(await readLand(), data);
-  const lines = buildLinesAndStreets({ data, points: namedPoints, isOnLand: createInsideTest(shorelines) });
+  const inputs = { data, points: namedPoints, isOnLand: createInsideTest(shorelines) };
+  const lines = buildLinesAndStreets(inputs);
+  const { sampleHeight, streams } = buildTerrain(inputs, lines);
   const points = [...namedPoints, ...buildTownServices(namedPoints, lines.filter(isLandRoad))];
   lines.push(...buildAccessRoads(data, points, lines.filter(isLandRoad)));
   const roads = lines.filter(isLandRoad);
@@ -70,6 +74,8 @@ export async function buildSampleMap(data: SeedData): Promise<SampleMap> {
       ...buildAreas(data, points),
       ...grids.map(([, grid]) => buildTownOutline(grid)),
       ...shorelines,
+      ...streams,
     ],
+    sampleHeight,
   };
 }

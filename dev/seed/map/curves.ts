@@ -1,16 +1,10 @@
 import type { Position } from '@saltbush/core/api/common';
 import { containsPoint } from '@saltbush/core/geo/bbox';
 import { toLatLon } from '@saltbush/core/geo/distance';
+import { interpolatePosition } from '@saltbush/core/geo/line-steps';
 import alea from 'alea';
 import type { LineShape } from './feature-kinds';
-import {
-  applyOffsetKm,
-  interpolatePosition,
-  listPairs,
-  measureKm,
-  measureOffsetKm,
-  type OffsetKm,
-} from './plane';
+import { applyOffsetKm, listPairs, measureKm, measureOffsetKm, type OffsetKm } from './plane';
 import { DETAILED_BBOX } from './seed-data';
 
 const DETAILED_BEND_SCALE = 0.15;
@@ -54,12 +48,16 @@ function findMidpoint(
   const endTangent = getTangent(start, end, after);
   const bulgeKm = Math.min(lengthKm, MAX_BEND_LENGTH_KM) / 8;
   const sideways = displacement * Math.min(1, MAX_BEND_LENGTH_KM / lengthKm);
-  const getCandidate = (detour: number): Position =>
-    applyOffsetKm(start, [
-      eastKm / 2 + bulgeKm * (startTangent[0] - endTangent[0]) - northKm * (sideways + detour),
-      northKm / 2 + bulgeKm * (startTangent[1] - endTangent[1]) + eastKm * (sideways + detour),
-    ]);
-  return getCandidate(DETOURS.find((detour) => shape.isAllowed?.(getCandidate(detour))) ?? 0);
+  const midpoint = applyOffsetKm(start, [
+    eastKm / 2 + bulgeKm * (startTangent[0] - endTangent[0]) - northKm * sideways,
+    northKm / 2 + bulgeKm * (startTangent[1] - endTangent[1]) + eastKm * sideways,
+  ]);
+  if (!shape.isAllowed || shape.isAllowed(midpoint)) return midpoint;
+  return (
+    DETOURS.map((detour) => applyOffsetKm(midpoint, [-northKm * detour, eastKm * detour])).find(
+      shape.isAllowed,
+    ) ?? midpoint
+  );
 }
 
 /** Subdivides `controlPoints` into a winding line through all of them. */

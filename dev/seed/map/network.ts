@@ -1,8 +1,10 @@
 import type { Position } from '@saltbush/core/api/common';
+import { toLatLon } from '@saltbush/core/geo/distance';
+import { interpolatePosition, projectOntoStep } from '@saltbush/core/geo/line-steps';
 import { classifyRoad } from '@saltbush/core/roads/classify';
 import type { OsmTags } from '@saltbush/core/roads/tags';
 import Flatbush from 'flatbush';
-import { findMinimum, interpolatePosition, listPairs, measureKm, measureOffsetKm } from './plane';
+import { findMinimum, listPairs, measureKm } from './plane';
 
 /** Lines that hold an equal position share an OSM node there. */
 export interface SeedLine {
@@ -53,11 +55,8 @@ function indexSegments(lines: SeedLine[]): { segments: Segment[]; index: Flatbus
 }
 
 function projectOntoSegment({ start, end }: Segment, position: Position): Position {
-  const along = measureOffsetKm(start, end);
-  const offset = measureOffsetKm(start, position);
-  const fraction = (along[0] * offset[0] + along[1] * offset[1]) / (along[0] ** 2 + along[1] ** 2);
-  if (fraction >= 1) return end;
-  return fraction > 0 ? interpolatePosition(start, end, fraction) : start;
+  const { fraction } = projectOntoStep(toLatLon(position), start, end);
+  return fraction === 1 ? end : interpolatePosition(start, end, fraction);
 }
 
 /** Returns a function that finds the point of `lines` nearest to a position. */
@@ -87,15 +86,16 @@ export function createInsideTest(rings: SeedLine[]): (position: Position) => boo
   };
 }
 
+const subtractVectors = (to: Position, from: Position): Position => [to[0] - from[0], to[1] - from[1]];
+const getCrossProduct = (left: Position, right: Position): number => left[0] * right[1] - left[1] * right[0];
+const isInterior = (fraction: number): boolean => fraction > 1e-6 && fraction < 1 - 1e-6;
+
 function intersectSegments(first: Segment, second: Segment): Position | null {
-  const subtract = (to: Position, from: Position): Position => [to[0] - from[0], to[1] - from[1]];
-  const cross = (left: Position, right: Position): number => left[0] * right[1] - left[1] * right[0];
-  const firstVector = subtract(first.end, first.start);
-  const secondVector = subtract(second.end, second.start);
-  const gap = subtract(second.start, first.start);
-  const firstFraction = cross(gap, secondVector) / cross(firstVector, secondVector);
-  const secondFraction = cross(gap, firstVector) / cross(firstVector, secondVector);
-  const isInterior = (fraction: number): boolean => fraction > 1e-6 && fraction < 1 - 1e-6;
+  const firstVector = subtractVectors(first.end, first.start);
+  const secondVector = subtractVectors(second.end, second.start);
+  const gap = subtractVectors(second.start, first.start);
+  const firstFraction = getCrossProduct(gap, secondVector) / getCrossProduct(firstVector, secondVector);
+  const secondFraction = getCrossProduct(gap, firstVector) / getCrossProduct(firstVector, secondVector);
   return isInterior(firstFraction) && isInterior(secondFraction)
     ? interpolatePosition(first.start, first.end, firstFraction)
     : null;

@@ -15,18 +15,14 @@ export function measureKm(origin: Position, target: Position): number {
   return Math.hypot(...measureOffsetKm(origin, target));
 }
 
+const roundDegrees = (degrees: number): number => Math.round(degrees * 1e6) / 1e6;
+
 /** Rounds to 1e-6 degrees, so that equal results compare equal after the PBF round trip. */
 export function applyOffsetKm([lon, lat]: Position, [eastKm, northKm]: OffsetKm): Position {
-  const round = (degrees: number): number => Math.round(degrees * 1e6) / 1e6;
   return [
-    round(lon + eastKm / KM_PER_DEGREE / Math.cos(lat * RADIANS_PER_DEGREE)),
-    round(lat + northKm / KM_PER_DEGREE),
+    roundDegrees(lon + eastKm / KM_PER_DEGREE / Math.cos(lat * RADIANS_PER_DEGREE)),
+    roundDegrees(lat + northKm / KM_PER_DEGREE),
   ];
-}
-
-export function interpolatePosition(start: Position, end: Position, fraction: number): Position {
-  const [eastKm, northKm] = measureOffsetKm(start, end);
-  return applyOffsetKm(start, [eastKm * fraction, northKm * fraction]);
 }
 
 /** The consecutive pairs of `items`. */

@@ -1,15 +1,9 @@
 import type { Position } from '@saltbush/core/api/common';
 import { RADIANS_PER_DEGREE } from '@saltbush/core/geo/distance';
+import { interpolatePosition } from '@saltbush/core/geo/line-steps';
 import alea from 'alea';
 import type { SeedLine, TaggedPosition } from './network';
-import {
-  applyOffsetKm,
-  findMinimum,
-  interpolatePosition,
-  listPairs,
-  measureKm,
-  measureOffsetKm,
-} from './plane';
+import { applyOffsetKm, findMinimum, listPairs, measureKm, measureOffsetKm } from './plane';
 import type { StreetGrid } from './seed-data';
 
 const HOUSE_FRACTIONS = [0.25, 0.5, 0.75];

@@ -8,7 +8,7 @@ import { Compression, TileType, zxyToTileId } from 'pmtiles';
 const HEADER_BYTES = 127;
 /** Readers fetch the header and the root directory in one read of this size. */
 const MAX_ROOT_BYTES = 16_384;
-const TILE_TYPES = { png: TileType.Png, jpeg: TileType.Jpeg };
+const TILE_TYPES = { png: TileType.Png, jpeg: TileType.Jpeg, webp: TileType.Webp };
 
 export interface TileIndex {
   z: number;
@@ -16,7 +16,7 @@ export interface TileIndex {
   y: number;
 }
 
-export interface ArchiveOptions {
+interface ArchiveOptions {
   bbox: Bbox;
   minZoom: number;
   maxZoom: number;
