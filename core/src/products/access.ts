@@ -1,3 +1,4 @@
+import { addMonths } from 'date-fns/addMonths';
 import type { Entitlement } from '../api/products';
 import { DAY_MS } from '../format/dates';
 
@@ -28,4 +29,8 @@ export function selectLatestEntitlements(entitlements: readonly Entitlement[]): 
     (first, second) => Date.parse(first.expiresAt) - Date.parse(second.expiresAt),
   );
   return [...new Map(byExpiry.map((entitlement) => [entitlement.productId, entitlement])).values()];
+}
+
+export function getTermEnd(start: Date, monthCount = SUBSCRIPTION_MONTHS): string {
+  return addMonths(start, monthCount).toISOString();
 }

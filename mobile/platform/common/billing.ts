@@ -1,6 +1,11 @@
 import type { Billing } from '../../lib/services/billing';
 
-// SKELETON
+/** The app has no store client, because one needs a native billing library. */
 export function createBilling(): Billing {
-  return {};
+  return {
+    provider: null,
+    listProducts: async () => [],
+    purchase: async () => ({ outcome: 'unavailable' }),
+    restore: async () => [],
+  };
 }

@@ -1,8 +1,18 @@
+import type { BillingProvider } from '@saltbush/core/api/products';
 import type { Environment } from '../config';
+import { createAppStoreVerifier } from './app-store';
+import { createGooglePlayVerifier } from './google-play';
+import type { ReceiptVerifier } from './store-subscription';
 
-// SKELETON
-export type ReceiptVerifiers = Partial<Record<'apple' | 'google', unknown>>;
+/** The receipts of a provider that has no verifier are refused. */
+export type ReceiptVerifiers = Partial<Record<BillingProvider, ReceiptVerifier>>;
 
-export function createStoreVerifiers(_environment: Environment): ReceiptVerifiers {
-  return {};
+/** A store is configured once any of its variables is set, and its other required variables must then be valid. */
+export function createStoreVerifiers(environment: Environment): ReceiptVerifiers {
+  const hasVariable = (prefix: string): boolean =>
+    Object.entries(environment).some(([name, value]) => value && name.startsWith(prefix));
+  return {
+    ...(hasVariable('APP_STORE_') && { apple: createAppStoreVerifier(environment) }),
+    ...(hasVariable('GOOGLE_PLAY_') && { google: createGooglePlayVerifier(environment) }),
+  };
 }

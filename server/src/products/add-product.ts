@@ -1,9 +1,8 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
-import path from 'node:path';
-import type { Readable } from 'node:stream';
+import { rm } from 'node:fs/promises';
 import { INCLUDED_PRODUCTS, type MapProduct } from '@saltbush/core/api/products';
+import { writeFileAtomically } from '../atomic-file';
 import type { StorageContext } from '../context';
 import { OperatorError } from '../operator-error';
 import { openRasterArchive } from '../raster/archive';
@@ -40,13 +39,6 @@ async function hashFile(filePath: string): Promise<string> {
   const hash = createHash('sha256');
   for await (const bytes of createReadStream(filePath)) hash.update(bytes);
   return hash.digest('hex').slice(0, 16);
-}
-
-async function writeFileAtomically(filePath: string, content: Buffer | Readable): Promise<void> {
-  const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
-  await mkdir(path.dirname(filePath), { recursive: true });
-  await writeFile(temporaryPath, content);
-  await rename(temporaryPath, filePath);
 }
 
 /** Copies the archive into DATA_DIR and registers it. An existing id gets the new edition and keeps its entitlements. */

@@ -4,16 +4,16 @@ import type { StorageContext } from '../context';
 import type { Tables } from '../database/tables';
 
 export function toEntitlement(row: Selectable<Tables['entitlements']>, now: Date): Entitlement {
-  const { id, userId, productId, startsAt, expiresAt } = row;
+  const { id, userId, productId, startsAt, expiresAt, refundedAt } = row;
   const termState = Date.parse(expiresAt) > now.getTime() ? 'active' : 'expired';
   return {
     id,
     userId,
     productId,
     startsAt,
-    expiresAt,
+    expiresAt: refundedAt && refundedAt < expiresAt ? refundedAt : expiresAt,
     source: row.billingProvider ? 'store' : 'web',
-    state: row.isRefunded ? 'refunded' : termState,
+    state: refundedAt ? 'refunded' : termState,
   };
 }
 

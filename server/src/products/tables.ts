@@ -16,8 +16,9 @@ declare module '../database/tables' {
       userId: string;
       productId: string;
       startsAt: string;
+      /** The end of the paid period, whether or not it was refunded. */
       expiresAt: string;
-      isRefunded: Generated<boolean>;
+      refundedAt: string | null;
       /** Null, as is `purchaseId`, for an entitlement with source `web`. */
       billingProvider: BillingProvider | null;
       purchaseId: string | null;

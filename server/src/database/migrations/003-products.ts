@@ -17,7 +17,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       product_id text NOT NULL REFERENCES products,
       starts_at timestamptz NOT NULL,
       expires_at timestamptz NOT NULL,
-      is_refunded boolean NOT NULL DEFAULT false,
+      refunded_at timestamptz,
       billing_provider text CHECK (billing_provider IN ('apple', 'google')),
       purchase_id text,
       checked_at timestamptz NOT NULL,

@@ -10,4 +10,12 @@ export const PRODUCTS_SCHEMA = `
     checkedAt TEXT NOT NULL,
     clockLeadMs INTEGER NOT NULL,
     PRIMARY KEY (ownerId, productId)
+  );
+
+  CREATE TABLE unverifiedReceipts (
+    ownerId TEXT NOT NULL,
+    billingProvider TEXT NOT NULL,
+    productId TEXT NOT NULL,
+    receipt TEXT NOT NULL,
+    PRIMARY KEY (ownerId, receipt)
   );`;

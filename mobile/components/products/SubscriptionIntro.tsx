@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { IconTile } from '../ui/IconTile';
+import { Column, Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
+
+const BENEFITS = [
+  { icon: 'cloud-download-outline', text: 'Download them and travel with no signal' },
+  { icon: 'phone-portrait-outline', text: '12 months, on every device you sign in to' },
+] as const;
+
+export function SubscriptionIntro(): ReactElement {
+  return (
+    <Column gap="sm">
+      <Column>
+        <Text variant="overline" color="accentText">
+          Specialist maps
+        </Text>
+        <Text variant="title">See more of the country</Text>
+      </Column>
+      {BENEFITS.map(({ icon, text }) => (
+        <Row key={icon} gap="md">
+          <IconTile icon={icon} size={32} />
+          <Column fill>
+            <Text variant="small" color="textSecondary">
+              {text}
+            </Text>
+          </Column>
+        </Row>
+      ))}
+    </Column>
+  );
+}

@@ -1,0 +1,85 @@
+import { DAY_MS } from '@saltbush/core/format/dates';
+import { getButton, getVisibleText, openTab, signIn, submitSignIn } from '../support/app-actions';
+import { expect, test } from '../support/fixtures';
+import { evaluateOnMap, expectRenderedFeature, panMapTo } from '../support/map-actions';
+import { downloadArea, restartOffline, waitForRegionReady } from '../support/offline-actions';
+import {
+  getProductCard,
+  grantRelief,
+  pressDevControl,
+  RELIEF_PRODUCT_NAME,
+} from '../support/subscription-actions';
+
+const AREA_NAME = 'Around Hawker';
+
+test('acceptance 11: past expiry a product is locked and its regions are hidden, until it is renewed', async ({
+  page,
+  backend,
+}) => {
+  const account = await backend.createAccount();
+  await grantRelief(backend, account, 10);
+  await page.goto('account');
+  await signIn(page, backend, account.user.email);
+  await downloadArea(page, AREA_NAME, { mapName: RELIEF_PRODUCT_NAME });
+  await openTab(page, 'Map');
+  await expect(getVisibleText(page, `${RELIEF_PRODUCT_NAME} expires on`)).toBeVisible();
+
+  await restartOffline(page, 'subscriptions');
+  await expect(getProductCard(page)).toContainText('Expires');
+  backend.advanceTime(11 * DAY_MS);
+  await page.clock.setSystemTime(Date.now() + 11 * DAY_MS);
+  await page.goto('offline');
+  await expect(getVisibleText(page, '1 map hidden')).toBeVisible();
+  await expect(page.getByRole('button', { name: AREA_NAME }).filter({ hasText: 'Ready' })).toBeHidden();
+  await getButton(page, 'Renew').click();
+  await expect(getProductCard(page)).toContainText('Locked · expired');
+  await expect(getVisibleText(page, 'Purchases are unavailable')).toBeVisible();
+
+  await grantRelief(backend, account, 365);
+  await page.context().setOffline(false);
+  await getButton(getProductCard(page), 'Download').click();
+  await waitForRegionReady(page, AREA_NAME);
+});
+
+test.describe('with the fake store', () => {
+  test.use({ appEntry: 'dev' });
+
+  test('purchase, download and use a product offline; its region is deleted 30 days after expiry', async ({
+    page,
+    backend,
+  }) => {
+    await page.goto('subscriptions');
+    const subscribeButton = getProductCard(page).getByRole('button', { name: 'Subscribe · $29.99 a year' });
+    await subscribeButton.click();
+    await submitSignIn(page, backend, 'buyer@example.com');
+    await pressDevControl(page, 'radio', 'Refused');
+    await subscribeButton.click();
+    await expect(getProductCard(page)).toContainText('the map stays locked');
+    await pressDevControl(page, 'radio', 'Paid');
+    await subscribeButton.click();
+    await expect(getProductCard(page)).toContainText('Subscribed until');
+    await getButton(page, 'Use map').click();
+    await downloadArea(page, AREA_NAME, { mapName: RELIEF_PRODUCT_NAME });
+
+    await restartOffline(page);
+    await expectRenderedFeature(page, { name: 'Hawker' });
+    await evaluateOnMap(page, (map) => {
+      map.on('sourcedata', ({ source, tile }) => {
+        if (tile?.texture) map.getContainer().dataset.rasterUrls += source.tiles[0];
+      });
+    });
+    await panMapTo(page, { lat: -31.68, lon: 138.5 }, 11);
+    await expect(page.locator('.maplibregl-map')).toHaveAttribute(
+      'data-raster-urls',
+      /product-shaded-relief/,
+    );
+    await expectRenderedFeature(page, { name: 'Moralana Scenic Drive' });
+
+    await page.context().setOffline(false);
+    await openTab(page, 'Offline');
+    await pressDevControl(page, 'button', 'Expire now');
+    await expect(getVisibleText(page, '1 map hidden')).toBeVisible();
+    await pressDevControl(page, 'button', 'Expired 31 days ago');
+    await expect(getVisibleText(page, '1 map hidden')).toBeHidden();
+  });
+});
