@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { getButton, getVisibleText, openTab } from '../support/app-actions';
+import { getButton, getVisibleText, openTab, signIn } from '../support/app-actions';
 import { expect, test } from '../support/fixtures';
 import { expectRenderedFeature, panMapTo } from '../support/map-actions';
 import {
@@ -10,7 +10,7 @@ import {
   submitTextDialog,
   walkFrom,
 } from '../support/recording-actions';
-import { HAWKER } from '../support/sync-records';
+import { createPointBatch, createPoints, createTripWrite, HAWKER } from '../support/sync-records';
 
 test('acceptance 1: a fresh Trip List shows its empty state and Create; a trip can be edited, deleted and restored', async ({
   page,
@@ -95,6 +95,25 @@ test('a recording survives a reload, skips a pause, and reports 60 s without a f
   await getButton(page, 'Stop').click();
   await expect(getVisibleText(page, /\d\d:\d\d – Gate shut/)).toBeVisible();
   expect(await readDistanceM(page)).toBe(220);
+});
+
+test('a list of 500 trips renders only the rows in view, and filters by name', async ({ page, backend }) => {
+  const account = await backend.createAccount();
+  for (let start = 0; start < 500; start += 50) {
+    const trips = Array.from({ length: 50 }, (_value, index) =>
+      createTripWrite({ name: `Outing ${start + index}`, state: 'completed' }),
+    );
+    const trackPoints = trips.map((trip) => createPointBatch(trip.id, createPoints(11)));
+    await backend.sendRequest('POST', '/sync/push', { account, body: { trips, trackPoints } });
+  }
+  await page.goto('trips');
+  await signIn(page, backend, account.user.email);
+  await openTab(page, 'Trips');
+  await page.getByRole('textbox', { name: 'Find a trip' }).fill('outing 499');
+  await expect(getButton(page, /Outing 499.*200 m/)).toBeVisible({ timeout: 90_000 });
+  await page.getByRole('textbox', { name: 'Find a trip' }).clear();
+  await expect(getButton(page, /Outing/).nth(4)).toBeVisible();
+  expect(await getButton(page, /Outing/).count()).toBeLessThan(30);
 });
 
 test.describe('with location denied', () => {

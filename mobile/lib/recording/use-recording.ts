@@ -39,15 +39,17 @@ export function useRecordingOverlays(): MapOverlay[] {
   ];
 }
 
-/** Asks for location access, records into `tripId` or a new trip, and opens the Recording screen. */
-export function useStartRecording(tripId?: string): UseMutationResult<void, Error, void> {
+/** Asks for location access, records into the trip from `getTripId` or a new one, and opens the Recording screen. */
+export function useStartRecording(
+  getTripId?: () => Promise<string | undefined> | string,
+): UseMutationResult<void, Error, void> {
   const runtime = useRuntime();
   const router = useRouter();
   return useMutation({
     async mutationFn() {
       if (!(await requestLocationAccess(runtime, 'recording'))) return;
       await offerBackgroundAccess(runtime);
-      await getRecorder(runtime).startRecording(tripId);
+      await getRecorder(runtime).startRecording(await getTripId?.());
       playHaptic('impact');
       router.navigate('/recording');
     },

@@ -1,7 +1,6 @@
 import type { TrackStatistics } from '@saltbush/core/api/trips';
 import type { TrackSummary } from '@saltbush/core/trips/track-summary';
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useDebounce } from 'use-debounce';
 import { useLocalQuery } from '../database/use-local-query';
 import { useRuntime } from '../runtime/context';
 import { getTimestamp } from '../runtime/runtime';
@@ -17,8 +16,9 @@ import {
 } from './repository';
 import { readTrackSummary, readTripStatistics } from './track-repository';
 
-const LINE_REFRESH_DELAY_MS = 1_500;
-const MAX_LINE_REFRESH_DELAY_MS = 15_000;
+const MIN_REFRESH_INTERVAL_MS = 1_000;
+const REFRESH_INTERVAL_MS_PER_POINT = 0.1;
+const SUMMARY_CACHE_TIME_MS = 10_000;
 
 export function useTrips(): UseQueryResult<TripHeader[]> {
   return useLocalQuery({ queryKey: ['trips'], tableNames: ['trips'], read: listTrips });
@@ -32,28 +32,29 @@ export function useTrip(tripId: string): UseQueryResult<StoredTrip | null> {
   });
 }
 
-export function useTripStatistics(tripId: string): UseQueryResult<TrackStatistics> {
-  return useLocalQuery({
+/**
+ * Read whenever `enabled` becomes true. While points keep arriving it is read again at an interval that
+ * grows with the trip, which keeps the cost per point constant.
+ */
+export function useTrackSummary(tripId: string, enabled: boolean): UseQueryResult<TrackSummary> {
+  const { database } = useRuntime();
+  const { data: latestStatistics } = useLocalQuery({
     queryKey: ['tripStatistics', tripId],
     tableNames: ['recordingSegments'],
-    read: (database) => readTripStatistics(database, tripId),
-  });
-}
-
-/** While points keep arriving, the summary is read again at intervals and not once per point. */
-export function useTrackSummary(tripId: string): UseQueryResult<TrackSummary> {
-  const { database } = useRuntime();
-  const pointCount = useTripStatistics(tripId).data?.pointCount;
-  const [debouncedPointCount = pointCount] = useDebounce(pointCount, LINE_REFRESH_DELAY_MS, {
-    maxWait: MAX_LINE_REFRESH_DELAY_MS,
+    read: (executor) => readTripStatistics(executor, tripId),
+    enabled,
   });
   return useQuery({
-    queryKey: ['local', 'trackSummary', tripId, debouncedPointCount],
+    queryKey: ['local', 'trackSummary', tripId],
     queryFn: () => readTrackSummary(database, tripId),
-    enabled: debouncedPointCount !== undefined,
-    placeholderData: (summary, query) => (query?.queryKey.includes(tripId) ? summary : undefined),
-    staleTime: Infinity,
-    gcTime: 0,
+    refetchInterval({ state }) {
+      const pointCount = state.data?.statistics.pointCount ?? 0;
+      const isOutdated = pointCount !== latestStatistics?.pointCount;
+      return isOutdated && MIN_REFRESH_INTERVAL_MS + pointCount * REFRESH_INTERVAL_MS_PER_POINT;
+    },
+    enabled,
+    staleTime: 0,
+    gcTime: SUMMARY_CACHE_TIME_MS,
   });
 }
 

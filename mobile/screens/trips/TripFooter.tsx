@@ -22,7 +22,7 @@ export function TripFooter({
   geometry: TripGeometry;
 }): ReactElement {
   const startFollowing = useStartFollowing();
-  const { mutate: startRecording, isPending } = useStartRecording(tripId);
+  const { mutate: startRecording, isPending } = useStartRecording(() => tripId);
   const isActive = useActiveRecording()?.tripId === tripId;
   const [isChoosing, setIsChoosing] = useState(false);
   const hasTrack = track.lines.length > 0;

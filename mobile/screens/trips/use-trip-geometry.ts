@@ -2,6 +2,7 @@ import type { Position } from '@saltbush/core/api/common';
 import type { Plan } from '@saltbush/core/routing/plan';
 import { getPlanLine } from '@saltbush/core/routing/plan-lines';
 import type { TrackSummary } from '@saltbush/core/trips/track-summary';
+import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 import { useTripPlan } from '../../lib/routing/use-trip-plan';
 import { useTrackSummary } from '../../lib/trips/use-trips';
@@ -20,7 +21,7 @@ export function useTripGeometry(tripId: string): {
   refetch: () => unknown;
 } {
   const planQuery = useTripPlan(tripId);
-  const trackQuery = useTrackSummary(tripId);
+  const trackQuery = useTrackSummary(tripId, useIsFocused());
   const [plan, track] = [planQuery.data, trackQuery.data];
   const planLines = useMemo(() => (plan ? [getPlanLine(plan)] : []), [plan]);
   return {
