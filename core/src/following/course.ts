@@ -1,9 +1,10 @@
+import polyline from '@mapbox/polyline';
 import type { LatLon, Position } from '../api/common';
-import type { TrackStatistics } from '../api/trips';
 import { toLatLon } from '../geo/distance';
 import { listLineSteps, measureLengthM } from '../geo/line-steps';
 import type { Plan } from '../routing/plan';
 import { getPlanLine, getPlanParts } from '../routing/plan-lines';
+import type { TrackSummary } from '../trips/track-summary';
 
 /** A stretch of a course. An unrouted part is a straight line that says nothing about where to drive. */
 interface CoursePart {
@@ -84,9 +85,16 @@ export function createPlanCourse(plan: Plan): Course {
   return { ...line, stops, fuelStops: fuelStops.sort((first, second) => first.alongM - second.alongM) };
 }
 
-/** The pace while moving, or 0 for a track without times. */
-export function getSecondsPerMetre({ movingDurationS, movingDistanceM }: TrackStatistics): number {
-  return movingDistanceM > 0 ? movingDurationS / movingDistanceM : 0;
+/** A compact copy of a track. `secondsPerMetre` is its pace while moving, or 0 when it has no times. */
+export function createTrackSnapshot({ lines, statistics }: TrackSummary): {
+  polylines: string[];
+  secondsPerMetre: number;
+} {
+  return {
+    polylines: lines.map((coordinates) => polyline.fromGeoJSON({ type: 'LineString', coordinates })),
+    secondsPerMetre:
+      statistics.movingDistanceM > 0 ? statistics.movingDurationS / statistics.movingDistanceM : 0,
+  };
 }
 
 /** The gap that a pause left between two of `lines` is unrouted. */

@@ -32,7 +32,13 @@ export interface Progress {
   hasArrived: boolean;
 }
 
-export function computeProgress(course: Course, position: CoursePosition, fix: LatLon): Progress {
+/** With `hadArrived`, driving on past the end, as into a campground, is not leaving the route. */
+export function computeProgress(
+  course: Course,
+  position: CoursePosition,
+  fix: LatLon,
+  hadArrived = false,
+): Progress {
   const { edgeIndex, from, to, fraction, alongM } = position;
   const end = toLatLon(to);
   const coursePoint = toLatLon(interpolatePosition(from, to, fraction));
@@ -44,11 +50,12 @@ export function computeProgress(course: Course, position: CoursePosition, fix: L
   const detourM = isUnrouted
     ? measureDistanceM(fix, end) - ((course.distancesM[edgeIndex + 1] ?? 0) - alongM)
     : 0;
-  const isOffRoute = position.isOffRoute && !isUnrouted;
+  const remainingM = Math.max(0, course.lengthM - alongM + detourM);
+  const isAtEnd = remainingM <= ARRIVAL_RADIUS_M;
+  const isOffRoute = position.isOffRoute && !isUnrouted && !(hadArrived && isAtEnd);
   const measureTo = (marker: CourseMarker | undefined, extraM = 0): MarkerDistance | null =>
     marker ? { name: marker.name, distanceM: Math.abs(marker.alongM - alongM) + extraM } : null;
 
-  const remainingM = Math.max(0, course.lengthM - alongM + detourM);
   return {
     alongM,
     coursePoint,
@@ -69,6 +76,6 @@ export function computeProgress(course: Course, position: CoursePosition, fix: L
       ? { distanceM: measureDistanceM(fix, coursePoint), bearingDeg: measureBearingDeg(fix, coursePoint) }
       : null,
     directBearingDeg: isUnrouted ? measureBearingDeg(fix, end) : null,
-    hasArrived: !isOffRoute && remainingM <= ARRIVAL_RADIUS_M,
+    hasArrived: isAtEnd && !isOffRoute,
   };
 }

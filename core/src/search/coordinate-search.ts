@@ -30,7 +30,7 @@ export function searchCoordinates(point: LatLon): Findings {
   ].find(isInAustralia);
   if (correction || latLonSchema.safeParse(point).success) {
     const message =
-      'Those coordinates are outside Australia. Latitude comes first, with a minus sign or an S.';
+      'Those coordinates are outside Australia. Latitude comes first, and is negative or south.';
     return {
       results: [],
       notice: {

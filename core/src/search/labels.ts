@@ -26,7 +26,7 @@ export function formatNameWithState({ name, state }: Pick<SearchResult, 'name' |
 /** "Campsite · Hawker, SA": what tells same-named results apart. */
 export function describeResult(result: SearchResult): string {
   const { group, lengthM, town, state, isApproximate } = result;
-  const kindLabel = isApproximate ? 'Approximate address' : getKindLabel(result);
+  const kindLabel = isApproximate ? 'Approximate' : getKindLabel(result);
   const summary = group === 'tracks' && lengthM ? `${kindLabel}, ${formatDistance(lengthM)}` : kindLabel;
   // An unnamed POI is already titled with its kind.
   return [summary, [town, state].filter(Boolean).join(', ')]

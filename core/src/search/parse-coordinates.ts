@@ -10,7 +10,7 @@ const NOISE =
   /\b(?:geo|gps|lat(?:itude)?|lng|lon(?:g(?:itude)?)?|deg(?:rees?)?|min(?:utes?)?|sec(?:onds?)?)\b|[°º˚'′’‘´`"″”“:=()[\]@*]|\.(?!\d)/g;
 const TOKEN = /[-+]?\d+(?:\.\d+)?|[nsew]|[,;/]|\S/g;
 /** A decimal pair inside other text, such as a shared message or a map link. */
-const EMBEDDED_PAIR = /(?:^|[^\d.-])(-?\d{1,3}\.\d{3,})\s*(?:,|%2c)\s*(-?\d{1,3}\.\d{3,})/;
+const EMBEDDED_PAIR = /(?:^|[^\d.])(-?\d{1,3}\.\d{3,})\s*(?:,|%2c)\s*(-?\d{1,3}\.\d{3,})/;
 /** Over a string with `0` for each number and `h` for each hemisphere letter, the two groups are the two angles. */
 const PAIR_SHAPES = [
   /^(h?0{1,3}h?),(h?0{1,3}h?),?$/,

@@ -26,7 +26,8 @@ const UNIT_PREFIX =
   /^\W*(?:(?:(?:unit|u|apt|apartment|flat|shop|suite|level|villa|townhouse|site)[.\s#]*[a-z]{0,2}\d[\d.]*[a-z]?|(?:unit|flat)\s+[a-z])\b[\s,/–-]*)*/i;
 const HOUSE_NUMBER =
   /^(?:[a-z]{0,2}\d+[a-z]?\s*[/,]\s*)?(?:(?:lot|no|number)[.\s]*)?(\d{1,5}[a-z]?(?:\s*[-–]\s*\d{1,5}[a-z]?)?)[\s,.]+(.*[a-z].*)$/i;
-const THREE_WORDS = /^(?:saltbush words)?[^a-z0-9]*([a-z]{3,}) ?\. ?([a-z]{2,}) ?\. ?([a-z]{2,})[^a-z0-9]*$/;
+const THREE_WORDS =
+  /^(?:saltbush words)?[^a-z0-9]*([a-z][a-z0-9]{2,}) ?\. ?([a-z][a-z0-9]+) ?\. ?([a-z][a-z0-9]+)[^a-z0-9]*$/;
 
 export interface QualifiedWords {
   words: string[];

@@ -24,6 +24,7 @@ test.each([
   '-25 54, 139 21',
   'Lat: -25.9 Long: 139.35',
   'geo:-25.9,139.35',
+  'Camp - -25.9000, 139.3500',
   'Camped at -25.9000, 139.3500 tonight.',
 ])('reads %s as -25.9, 139.35', (text) => {
   expect(parseCoordinates(text)).toEqual({ lat: -25.9, lon: 139.35 });

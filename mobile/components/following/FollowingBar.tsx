@@ -17,7 +17,7 @@ const MIN_FULL_HEIGHT = 440;
 const LINE_PROPS = { color: 'onAccent', numberOfLines: 1, maxFontSizeMultiplier: 1.15 } as const;
 
 function formatFuelLine({ fuelAhead, fuelBehind }: Progress): string {
-  const ahead = fuelAhead ? `${formatDistance(fuelAhead.distanceM)} ahead` : 'None known ahead';
+  const ahead = fuelAhead ? `Fuel ${formatDistance(fuelAhead.distanceM)} ahead` : 'None known ahead';
   return fuelBehind ? `${ahead} · ${formatDistance(fuelBehind.distanceM)} behind` : ahead;
 }
 

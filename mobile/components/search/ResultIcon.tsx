@@ -10,7 +10,9 @@ const GROUP_ICONS: Record<SearchGroup, IconName> = {
   pois: 'location',
   places: { material: 'image-filter-hdr' },
 };
+const WATER_KINDS = ['river', 'creek', 'lake', 'salt_lake', 'waterfall', 'spring', 'bay', 'beach'];
 const KIND_ICONS: Record<string, IconName> = {
+  ...Object.fromEntries(WATER_KINDS.map((kind) => [kind, { material: 'waves' }])),
   street: { material: 'sign-direction' },
   address: 'home',
   coordinates: { material: 'crosshairs-gps' },

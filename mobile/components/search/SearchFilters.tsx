@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { Chip, HorizontalList } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';
 import { POI_CATEGORY_ICONS } from '../ui/IconTile';
+import { Column } from '../ui/Layout';
 import { TextField } from '../ui/TextField';
 
 const CHIP_CATEGORIES: PoiCategory[] = [
@@ -38,7 +39,7 @@ export function SearchFilters({
   const hasTownFilter = townText !== null;
   const toggleTownFilter = (): void => onChange({ townText: hasTownFilter ? null : '', usesMapArea: false });
   return (
-    <>
+    <Column gap="xs">
       <HorizontalList>
         <Chip
           label="Near town"
@@ -82,6 +83,6 @@ export function SearchFilters({
           accessory={<IconButton icon="close" label="Remove town filter" onPress={toggleTownFilter} />}
         />
       )}
-    </>
+    </Column>
   );
 }

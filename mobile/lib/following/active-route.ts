@@ -8,6 +8,7 @@ import { locateFuelStops } from '@saltbush/core/following/course-index';
 import { OVERLAY_COLORS } from '@saltbush/core/map-style/marker-colors';
 import type { MapOverlay, OverlayLayer } from '@saltbush/core/map-style/types';
 import { decodePlan, type Plan } from '@saltbush/core/routing/plan';
+import { decodeTrackLines } from '@saltbush/core/tracks/track-geometry';
 import type { SqlExecutor } from '../database/database';
 import { readTripPlan } from '../routing/plan-repository';
 import { createRouteOverlays } from '../routing/route-overlays';
@@ -46,8 +47,9 @@ async function readForwardRoute(
   isReversed: boolean,
 ): Promise<Omit<ActiveRoute, 'isReversed'> | null> {
   if (source.kind === 'track') {
-    const course = createTrackCourse(source.lines, source.secondsPerMetre);
-    const lineOverlay = { ...createTrackOverlay('followed-track', source.lines), layers: TRACK_LAYERS };
+    const lines = decodeTrackLines(source);
+    const course = createTrackCourse(lines, source.secondsPerMetre);
+    const lineOverlay = { ...createTrackOverlay('followed-track', lines), layers: TRACK_LAYERS };
     return {
       course,
       plan: null,

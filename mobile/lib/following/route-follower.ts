@@ -53,7 +53,8 @@ function createRouteFollower(runtime: Runtime): RouteFollower {
         source?.kind === 'plan'
           ? { tripId: source.tripId, version: await readPlanVersion(database, source.tripId) }
           : null;
-      const route = source && (await readActiveRoute(database, source, isReversed));
+      const route =
+        source && savedPlan?.version !== null ? await readActiveRoute(database, source, isReversed) : null;
       savedAlongM = alongM;
       matchFix = route && createCourseMatcher(route.course, alongM);
       store.setState({ route, progress: null });
@@ -61,9 +62,9 @@ function createRouteFollower(runtime: Runtime): RouteFollower {
   }
 
   function applyFix(fix: CourseFix): void {
-    const { route } = store.getState();
+    const { route, progress: previous } = store.getState();
     if (!route || !matchFix) return;
-    const progress = computeProgress(route.course, matchFix(fix), fix);
+    const progress = computeProgress(route.course, matchFix(fix), fix, previous?.hasArrived);
     store.setState({ progress });
     if (
       enqueue.activeCount + enqueue.pendingCount > 0 ||

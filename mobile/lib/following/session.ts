@@ -1,6 +1,5 @@
-import { positionSchema } from '@saltbush/core/api/common';
 import { routePlanSchema } from '@saltbush/core/api/routing';
-import { getSecondsPerMetre } from '@saltbush/core/following/course';
+import { createTrackSnapshot } from '@saltbush/core/following/course';
 import { encodePlan, type Plan } from '@saltbush/core/routing/plan';
 import { z } from 'zod';
 import type { SqlExecutor } from '../database/database';
@@ -22,14 +21,14 @@ const sourceSchema = z.discriminatedUnion('kind', [
   }),
   z.object({
     kind: z.literal('track'),
-    lines: z.array(z.array(positionSchema)),
+    polylines: z.array(z.string()),
     secondsPerMetre: z.number(),
   }),
 ]);
 export type FollowSource = z.infer<typeof sourceSchema>;
 
 const sessionSchema = z.object({ isReversed: z.boolean(), alongM: z.number() });
-export type FollowSession = z.infer<typeof sessionSchema>;
+type FollowSession = z.infer<typeof sessionSchema>;
 
 /** The source can be megabytes, so it is stored apart from the session, which is rewritten while driving. */
 export const SOURCE_SETTING: Setting<FollowSource | null> = {
@@ -52,9 +51,9 @@ async function createSource(executor: SqlExecutor, target: FollowTarget): Promis
       throw new UserFacingError('This trip has no plan to follow.');
     return { kind: 'plan', tripId: target.tripId };
   }
-  const { lines, statistics } = await readTrackSummary(executor, target.tripId);
-  if (lines.length === 0) throw new UserFacingError('This trip has no recorded track to follow yet.');
-  return { kind: 'track', lines, secondsPerMetre: getSecondsPerMetre(statistics) };
+  const summary = await readTrackSummary(executor, target.tripId);
+  if (summary.lines.length === 0) throw new UserFacingError('This trip has no recorded track to follow yet.');
+  return { kind: 'track', ...createTrackSnapshot(summary) };
 }
 
 /** Stores what to follow; null stops following. */

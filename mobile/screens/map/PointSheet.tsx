@@ -36,8 +36,8 @@ export function PointSheet({ description, stop, waypointName, children, ...heade
     <>
       <Sheet
         {...header}
-        subtitle={[description, fix && `${formatOffset(fix, point)} of you`].filter(Boolean).join(' · ')}
-        halfFraction={0.6}
+        subtitle={[description, fix && `${formatOffset(fix, point)} of you`].filter(Boolean).join('\n')}
+        halfFraction={0.5}
         footer={
           <Row gap="sm">
             <Button label="Save waypoint" icon="flag-outline" fill onPress={() => setIsSaving(true)} />

@@ -38,7 +38,7 @@ export function WaypointSheet({ id, onClose }: { id: string; onClose: () => void
         title={name}
         subtitle={`Saved ${formatDate(createdAt)}${fix ? ` · ${formatOffset(fix, waypoint)} of you` : ''}`}
         leading={<IconTile icon="flag" size={40} />}
-        halfFraction={0.6}
+        halfFraction={0.5}
         onClose={onClose}
         footer={
           <Row gap="sm">

@@ -24,7 +24,7 @@ export function useFollowingFeature(_input: MapFeatureInput): MapFeature {
     const { distanceM, bearingDeg } = progress.offRoute;
     return {
       tone: 'warning',
-      message: `Off route – it is ${formatDistance(distanceM)} ${formatCompassPoint(bearingDeg)} of you`,
+      message: `Off route – the route is ${formatDistance(distanceM)} ${formatCompassPoint(bearingDeg)}`,
     };
   }
   return route ? { overlays: route.overlays, notice: getNotice() } : {};

@@ -21,7 +21,7 @@ const SEARCH_HINTS: ListRowProps[] = [
   {
     icon: { material: 'crosshairs-gps' },
     title: 'Coordinates or Saltbush words',
-    subtitle: '“-25.9, 139.35”, or three words with full stops',
+    subtitle: '“-25.9, 139.35”, “lantern.quick.bulb”',
   },
 ];
 

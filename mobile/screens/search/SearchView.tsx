@@ -70,7 +70,7 @@ export function SearchView({ title, shortcuts, onSelect, onBack }: Props): React
 
   return (
     <Screen title={title} onBack={onBack} hasOwnScroll>
-      <Column gap="xs" style={styles.controls}>
+      <Column style={styles.field}>
         <TextField
           ref={fieldRef}
           label="Search"
@@ -92,7 +92,6 @@ export function SearchView({ title, shortcuts, onSelect, onBack }: Props): React
           returnKeyType="search"
           accessory={input.text ? <IconButton icon="close" label="Clear search" onPress={clearText} /> : null}
         />
-        <SearchFilters input={input} canUseMapArea={Boolean(position && mapCenter)} onChange={changeInput} />
       </Column>
       <ScrollView
         tabIndex={0}
@@ -100,6 +99,7 @@ export function SearchView({ title, shortcuts, onSelect, onBack }: Props): React
         onScrollBeginDrag={Keyboard.dismiss}
         contentContainerStyle={styles.content}
       >
+        <SearchFilters input={input} canUseMapArea={Boolean(position && mapCenter)} onChange={changeInput} />
         {(search.data?.isFromDevice ?? !isOnline) && (
           <Notice
             icon="cloud-offline-outline"
@@ -135,6 +135,6 @@ export function SearchView({ title, shortcuts, onSelect, onBack }: Props): React
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
-  content: { flexGrow: 1, gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.sm },
+  field: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg, paddingTop: 0 },
 });

@@ -48,7 +48,8 @@ function getPointProminence({ group, kind, category, name, population = 0 }: Poi
   if (group === 'towns')
     return Math.round((TOWN_PROMINENCE[kind] ?? 5) * (1 + Math.log10(1 + population) / 10));
   if (kind === 'national_park') return 30;
-  return name === undefined || category === 'other' ? 1.5 : 3;
+  if (name === undefined || category === 'other') return 1.5;
+  return kind === 'campsite' || kind === 'caravan_park' ? 4 : 3;
 }
 
 function createPointRow(source: PointSource): SearchRow {
