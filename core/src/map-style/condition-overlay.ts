@@ -24,11 +24,14 @@ const LAYERS: OverlayLayer[] = [
   {
     id: 'condition-symbol',
     type: 'symbol',
-    filter: ['==', '$type', 'Point'],
+    filter: ['>=', ['zoom'], ['coalesce', ['get', 'symbolMinZoom'], REPEATED_SYMBOL_MIN_ZOOM]],
     maxzoom: REPEATED_SYMBOL_MIN_ZOOM,
     layout: {
       'icon-image': ['concat', 'condition-', ['get', 'condition']],
-      'symbol-sort-key': ['match', ['get', 'condition'], 'closed', 0, 'caution', 1, 2],
+      // A report must not displace the name of a town.
+      'icon-ignore-placement': true,
+      'icon-allow-overlap': true,
+      'symbol-sort-key': ['match', ['get', 'condition'], 'closed', 2, 'caution', 1, 0],
     },
     paint: { 'icon-opacity': ['case', ['get', 'isOutOfDate'], 0.6, 1] },
   },
@@ -39,13 +42,19 @@ const LAYERS: OverlayLayer[] = [
     minzoom: REPEATED_SYMBOL_MIN_ZOOM,
     layout: {
       'symbol-placement': 'line',
-      'symbol-spacing': 200,
+      'symbol-spacing': 260,
+      'icon-padding': 12,
       'icon-image': ['concat', 'condition-', ['get', 'condition']],
       'icon-rotation-alignment': 'viewport',
     },
     paint: { 'icon-opacity': ['case', ['get', 'isOutOfDate'], 0.6, 1] },
   },
 ];
+
+/** The symbol appears once its track spans about 45 points, so that it never hides the whole track. */
+function getSymbolMinZoom({ bbox: [west, south, east, north] }: MappedCondition): number {
+  return Math.round(Math.log2(32 / Math.max(east - west, north - south, 0.001)));
+}
 
 /** Marks each reported track by colour and symbol. A report older than 30 days is faded. */
 export function createConditionOverlay(conditions: readonly MappedCondition[], nowMs: number): MapOverlay {
@@ -62,7 +71,7 @@ export function createConditionOverlay(conditions: readonly MappedCondition[], n
       },
       {
         type: 'Feature',
-        properties: { ...properties, trackId },
+        properties: { ...properties, trackId, symbolMinZoom: getSymbolMinZoom(entry) },
         geometry: { type: 'Point', coordinates: toPosition(entry) },
       },
     ];

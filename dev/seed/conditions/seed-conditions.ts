@@ -17,10 +17,10 @@ const SAMPLE_REPORTS: (SampleReport & { ageDays: number; isPending?: boolean })[
     note: 'Deep washout on the last climb. High clearance needed.',
   },
   {
-    trackName: 'Yappala Range Track',
+    trackName: 'Chambers Gorge Track',
     condition: 'closed',
     ageDays: 1,
-    note: 'Closed after rain. The sign is up at the gate.',
+    note: 'Closed after rain. The sign is up at the turn-off.',
   },
   { trackName: 'Skytrek', condition: 'open', ageDays: 75, note: 'Dry and rocky. Allow six hours.' },
   {

@@ -6,12 +6,13 @@ import { IS_LISTED_TRACK } from '../tracks/repository';
 
 /** Fitted to built chunks. The real-data tests fail if an estimate drifts by more than 25%. */
 const BYTES_PER = {
-  tileVertex: 3,
-  tileFeature: 20,
-  propertyCharacter: 0.2,
-  polygonTile: 180,
-  track: 270,
-  trackVertex: 2.5,
+  chunk: 3_000,
+  tileVertex: 2.2,
+  tileFeature: 9,
+  propertyCharacter: 0.57,
+  polygonTile: 140,
+  track: 205,
+  trackVertex: 4.1,
 };
 const WORLD_WIDTH_M = 40_075_016;
 
@@ -90,7 +91,7 @@ export async function insertBaseManifest(database: Database, map: MapStorage): P
   ];
   await sql`
     INSERT INTO ${getMapTable(map, 'chunk_manifest')}
-    SELECT 'base/' || path, md5(sum(hash)::text), sum(size_bytes)
+    SELECT 'base/' || path, md5(sum(hash)::text), ${sql.lit(BYTES_PER.chunk)} + sum(size_bytes)
     FROM (${sql.join(sources, sql` UNION ALL `)}) AS sources GROUP BY path
   `.execute(database);
 }
