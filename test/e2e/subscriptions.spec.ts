@@ -61,8 +61,9 @@ test.describe('with the fake store', () => {
     await getButton(page, 'Use map').click();
     await downloadArea(page, AREA_NAME, { mapName: RELIEF_PRODUCT_NAME });
 
-    await restartOffline(page);
-    await expectRenderedFeature(page, { name: 'Hawker' });
+    await page.context().setOffline(true);
+    await openTab(page, 'Map');
+    await expectRenderedFeature(page, { name: 'Flinders Ranges Way' });
     await evaluateOnMap(page, (map) => {
       map.on('sourcedata', ({ source, tile }) => {
         if (tile?.texture) map.getContainer().dataset.rasterUrls += source.tiles[0];

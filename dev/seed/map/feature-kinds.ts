@@ -36,13 +36,15 @@ const HIGHWAY_SHAPE = { roughness: 0.1, bendLengthKm: 7 };
 const GRAVEL_SHAPE = { roughness: 0.18, bendLengthKm: 5 };
 const TRACK_SHAPE = { roughness: 0.22, bendLengthKm: 3 };
 const RIVER_SHAPE = { roughness: 0.28, bendLengthKm: 3 };
-const BOUNDARY_SHAPE = { roughness: 0.2, bendLengthKm: 6 };
+const BOUNDARY_SHAPE = { roughness: 0.3, bendLengthKm: 2.5 };
+const STRAIGHT_SHAPE = { roughness: 0, bendLengthKm: Infinity };
 
 /** The sections that hold lines. */
 export const LINE_KINDS = {
   highways: { tags: { highway: 'trunk', surface: 'asphalt' }, shape: HIGHWAY_SHAPE },
   mainRoads: { tags: { highway: 'primary', surface: 'asphalt' }, shape: HIGHWAY_SHAPE },
   sealedRoads: { tags: { highway: 'secondary', surface: 'asphalt' }, shape: HIGHWAY_SHAPE },
+  cityRoads: { tags: { highway: 'tertiary', surface: 'asphalt', maxspeed: '60' }, shape: STRAIGHT_SHAPE },
   gravelHighways: {
     tags: { highway: 'primary', surface: 'gravel', smoothness: 'intermediate' },
     shape: GRAVEL_SHAPE,
@@ -59,6 +61,7 @@ export const LINE_KINDS = {
   ferries: { tags: { route: 'ferry', motor_vehicle: 'yes' }, shape: { roughness: 0, bendLengthKm: 10 } },
   walkingTracks: { tags: { highway: 'path' }, shape: TRACK_SHAPE },
   railways: { tags: { railway: 'rail' }, shape: { roughness: 0.03, bendLengthKm: 10 } },
+  runways: { tags: { aeroway: 'runway' }, shape: STRAIGHT_SHAPE },
   rivers: { tags: { waterway: 'river' }, shape: RIVER_SHAPE },
   seasonalRivers: { tags: { waterway: 'river', intermittent: 'yes' }, shape: RIVER_SHAPE },
   creeks: { tags: { waterway: 'river', intermittent: 'yes' }, shape: RIVER_SHAPE },
@@ -69,6 +72,8 @@ export type LineKind = keyof typeof LINE_KINDS;
 export const AREA_KINDS = {
   nationalParks: { tags: { boundary: 'national_park' }, shape: null },
   reserves: { tags: { leisure: 'nature_reserve' }, shape: null },
+  townParks: { tags: { leisure: 'park' }, shape: STRAIGHT_SHAPE },
+  builtUpAreas: { tags: { landuse: 'residential' }, shape: null },
   woodlands: { tags: { natural: 'wood' }, shape: BOUNDARY_SHAPE },
 } as const satisfies Record<string, { tags: OsmTags; shape: LineShape | null }>;
 export type AreaKind = keyof typeof AREA_KINDS;

@@ -9,14 +9,14 @@ import { runInTemporaryDirectory } from '../temporary-directory';
 import type { HeightSampler } from '../terrain/build-terrain';
 import { getReliefColor, getSlopeColor, measureGround } from './terrain-colors';
 
-/** Quorn to Beltana, centred on Wilpena Pound. */
-const PRODUCT_BBOX: Bbox = [137.95, -32.4, 139.15, -30.8];
+/** Hawker to Blinman, centred on Wilpena Pound. */
+const PRODUCT_BBOX: Bbox = [138.17, -32.13, 138.93, -31.07];
 
 const SAMPLE_PRODUCTS = [
   {
     id: 'shaded-relief',
     name: 'Flinders Shaded Relief',
-    description: 'Ridges, gorges and plains from Quorn to Beltana, lit and tinted by height.',
+    description: 'Ridges, gorges and plains from Hawker to Blinman, lit and tinted by height.',
     getColor: getReliefColor,
   },
   {
@@ -33,7 +33,7 @@ export async function seedProducts(context: StorageContext, sampleHeight: Height
       const archivePath = path.join(directory, `${details.id}.pmtiles`);
       await writeRasterArchive(archivePath, {
         bbox: PRODUCT_BBOX,
-        minZoom: 4,
+        minZoom: 5,
         maxZoom: 11,
         format: 'webp',
         attribution: SAMPLE_ATTRIBUTION,

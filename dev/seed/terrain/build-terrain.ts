@@ -67,7 +67,11 @@ export function buildTerrain(
   const creeks = lines.filter(({ tags, positions }) => tags.waterway && positions.every(isDetailed));
   const central = buildLandform(plain, createGrid(CENTRAL_BBOX, SRTM_SAMPLES_PER_DEGREE), ridges, creeks);
   const outer = buildLandform(plain, createGrid(DETAILED_BBOX, OUTER_SAMPLES_PER_DEGREE), ridges, creeks);
-  const streams = traceStreams(central, creeks);
+  const streams = traceStreams(
+    central,
+    creeks,
+    Object.values(inputs.data.streetGrids).map(({ at }) => at),
+  );
   for (const positions of streams) carveValley(central.relief, positions, 0.45, 0.25);
   for (const { position, tags } of inputs.points) {
     if (!tags?.ele) continue;

@@ -14,6 +14,7 @@ const FADE_DISTANCE_KM = 38;
 const MIN_STREAM_SAMPLES = 5;
 /** Makes streams wander on a plain, where they would otherwise run in parallel. */
 const UNDULATION_M = 9;
+const TOWN_MOUND = { radiusKm: 1, heightM: 30 };
 const STREAM_SHAPE = { roughness: 0.2, bendLengthKm: 4 };
 const OUTLET = -1;
 const UNVISITED = -2;
@@ -45,8 +46,12 @@ function markOutlets(grid: Grid, creeks: SeedLine[]): Int32Array {
   return receivers;
 }
 
-/** Derives the unnamed tributaries of `creeks` from the way that water would run off `landform`. */
-export function traceStreams({ plain, relief }: Landform, creeks: SeedLine[]): Position[][] {
+/** Derives the unnamed tributaries of `creeks` from the way that water would run off `landform`, around `towns`. */
+export function traceStreams(
+  { plain, relief }: Landform,
+  creeks: SeedLine[],
+  towns: Position[],
+): Position[][] {
   const grid = fillGrid(
     createGrid(relief.bbox, SAMPLES_PER_DEGREE),
     (lon, lat) =>
@@ -54,6 +59,13 @@ export function traceStreams({ plain, relief }: Landform, creeks: SeedLine[]): P
       sampleGrid(relief, lon, lat) +
       UNDULATION_M * sampleHillNoise(lon, lat, 25),
   );
+  for (const town of towns)
+    visitNearLine(
+      grid,
+      [town, town],
+      TOWN_MOUND.radiusKm,
+      ({ index }) => (grid.values[index]! += TOWN_MOUND.heightM),
+    );
   const receivers = markOutlets(grid, creeks);
   const catchments = new Float32Array(receivers.length).fill(1);
   // The longest stream arriving at a sample continues through it, and the others end there.

@@ -11,12 +11,7 @@ const BENEFITS = [
 export function SubscriptionIntro(): ReactElement {
   return (
     <Column gap="sm">
-      <Column>
-        <Text variant="overline" color="accentText">
-          Specialist maps
-        </Text>
-        <Text variant="title">See more of the country</Text>
-      </Column>
+      <Text variant="bodyStrong">Specialist maps for your next trip</Text>
       {BENEFITS.map(({ icon, text }) => (
         <Row key={icon} gap="md">
           <IconTile icon={icon} size={32} />

@@ -49,6 +49,11 @@ function readTransactionId(receipt: string): string | undefined {
   }
 }
 
+/** Error codes 4040002, 4040004 and 4040006 are documented as "not found, try again". */
+function isUnknownTransaction(status: number, body: string): boolean {
+  return status === 400 || (status === 404 && !/\b404000[246]\b/.test(body));
+}
+
 async function fetchStatuses(
   config: AppStoreConfig,
   apiUrl: string,
@@ -62,7 +67,7 @@ async function fetchStatuses(
     .setExpirationTime('5m')
     .sign(config.APP_STORE_PRIVATE_KEY_FILE);
   const url = new URL(`/inApps/v1/subscriptions/${transactionId}`, apiUrl);
-  return requestStoreJson(url, { headers: { authorization: `Bearer ${token}` } }, [400, 404]);
+  return requestStoreJson(url, { headers: { authorization: `Bearer ${token}` } }, isUnknownTransaction);
 }
 
 function toSubscription(item: z.infer<typeof lastTransactionSchema>): StoreSubscription | null {

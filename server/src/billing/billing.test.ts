@@ -156,6 +156,7 @@ describe('App Store', () => {
   test.each([
     [{ status: 4, expiresDate: getDayMs(-1), gracePeriodExpiresDate: getDayMs(15) }, { state: 'active' }],
     [{ status: 3, expiresDate: getDayMs(-1) }, { state: 'expired' }],
+    [{ errorCode: 4040002 }, { code: 'store_unavailable' }],
     [{ bundleId: 'another.app' }, { code: 'receipt_refused' }],
     [{ appAccountToken: undefined }, { code: 'receipt_refused' }],
   ])('transaction %# gives the state or refusal that its fields require', async (overrides, expected) => {

@@ -44,8 +44,10 @@ const voidedPageSchema = z.object({
 type RequestPurchases = (
   method: 'GET' | 'POST',
   path: string,
-  missingStatuses?: number[],
+  isMissing?: (status: number) => boolean,
 ) => Promise<unknown>;
+
+const isUnknownToken = (status: number): boolean => [400, 404, 410].includes(status);
 
 function cacheResult<Result>(load: () => Promise<Result>): () => Promise<Result> {
   let cached: { result: Result; loadedAtMs: number } | undefined;
@@ -74,11 +76,11 @@ async function fetchAccessToken({
 function createPurchasesClient(config: GooglePlayConfig): RequestPurchases {
   const getAccessToken = cacheResult(() => fetchAccessToken(config));
   const rootPath = `/androidpublisher/v3/applications/${config.GOOGLE_PLAY_PACKAGE_NAME}/purchases`;
-  return async (method, path, missingStatuses) =>
+  return async (method, path, isMissing) =>
     requestStoreJson(
       new URL(`${rootPath}/${path}`, config.GOOGLE_PLAY_API_URL),
       { method, headers: { authorization: `Bearer ${await getAccessToken()}` } },
-      missingStatuses,
+      isMissing,
     );
 }
 
@@ -107,7 +109,7 @@ export function createGooglePlayVerifier(environment: Environment): ReceiptVerif
     async findSubscription(token, storeProductId) {
       const body =
         PURCHASE_TOKEN.test(token) &&
-        (await requestPurchases('GET', `subscriptionsv2/tokens/${token}`, [400, 404, 410]));
+        (await requestPurchases('GET', `subscriptionsv2/tokens/${token}`, isUnknownToken));
       if (!body) return null;
       const { subscriptionState, startTime, lineItems, ...purchase } = subscriptionSchema.parse(body);
       const item = lineItems.find(({ productId }) => productId === storeProductId);

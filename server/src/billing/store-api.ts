@@ -39,11 +39,11 @@ export const serviceAccountFileSchema = createParsedSchema(
   'expected the path of a readable service account key in JSON',
 );
 
-/** Resolves to the JSON body, or to null for a status in `missingStatuses`. Any other failure rejects. */
+/** Resolves to the JSON body, or to null when `isMissing` accepts the response. Any other failure rejects. */
 export async function requestStoreJson(
   url: URL,
   init: RequestInit,
-  missingStatuses: number[] = [],
+  isMissing?: (status: number, body: string) => boolean,
 ): Promise<unknown> {
   const response = await fetch(url, {
     ...init,
@@ -51,7 +51,7 @@ export async function requestStoreJson(
     signal: AbortSignal.timeout(STORE_TIMEOUT_MS),
   });
   const body = await response.text();
-  if (missingStatuses.includes(response.status)) return null;
+  if (isMissing?.(response.status, body)) return null;
   // The path is left out because it holds the receipt.
   if (!response.ok) throw new Error(`${url.host} answered with status ${response.status}`);
   return JSON.parse(body || '{}');

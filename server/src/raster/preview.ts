@@ -2,29 +2,29 @@ import { projectToWorld } from '@saltbush/core/geo/mercator';
 import sharp, { type OverlayOptions } from 'sharp';
 import type { RasterArchive } from './archive';
 
-const COLUMN_COUNT = 3;
-const ROW_COUNT = 2;
-const CELL_SIZE_PX = 256;
+const PREVIEW_SIZE_PX = { width: 768, height: 512 };
+const TILE_SIZE_PX = 256;
 const MAX_PREVIEW_ZOOM = 11;
 
-/** Renders the six tiles nearest the centre of the archive's bounds as one JPEG. */
+/** Renders the centre of the archive's bounds as a JPEG. */
 export async function renderPreview({ header, readTile }: RasterArchive): Promise<Buffer> {
+  const { width, height } = PREVIEW_SIZE_PX;
   const [minLon, minLat, maxLon, maxLat] = header.bbox;
   const zoom = Math.max(header.minZoom, Math.min(header.maxZoom, MAX_PREVIEW_ZOOM));
   const centre = projectToWorld({ lat: (minLat + maxLat) / 2, lon: (minLon + maxLon) / 2 });
-  const firstX = Math.max(0, Math.round(centre.x * 2 ** zoom - COLUMN_COUNT / 2));
-  const firstY = Math.max(0, Math.round(centre.y * 2 ** zoom - ROW_COUNT / 2));
+  const worldSizePx = TILE_SIZE_PX * 2 ** zoom;
+  const left = Math.max(0, Math.round(centre.x * worldSizePx - width / 2));
+  const top = Math.max(0, Math.round(centre.y * worldSizePx - height / 2));
   const overlays: OverlayOptions[] = [];
-  for (let row = 0; row < ROW_COUNT; row++) {
-    for (let column = 0; column < COLUMN_COUNT; column++) {
-      const tile = await readTile(zoom, firstX + column, firstY + row);
+  for (let y = Math.floor(top / TILE_SIZE_PX); y * TILE_SIZE_PX < top + height; y++) {
+    for (let x = Math.floor(left / TILE_SIZE_PX); x * TILE_SIZE_PX < left + width; x++) {
+      const tile = await readTile(zoom, x, y);
       if (!tile) continue;
-      const input = await sharp(tile).resize(CELL_SIZE_PX, CELL_SIZE_PX).png().toBuffer();
-      overlays.push({ input, left: column * CELL_SIZE_PX, top: row * CELL_SIZE_PX });
+      const input = await sharp(tile).resize(TILE_SIZE_PX, TILE_SIZE_PX).png().toBuffer();
+      overlays.push({ input, left: x * TILE_SIZE_PX - left, top: y * TILE_SIZE_PX - top });
     }
   }
-  const size = { width: COLUMN_COUNT * CELL_SIZE_PX, height: ROW_COUNT * CELL_SIZE_PX };
-  return sharp({ create: { ...size, channels: 3, background: 'white' } })
+  return sharp({ create: { width, height, channels: 3, background: 'white' } })
     .composite(overlays)
     .jpeg({ quality: 82 })
     .toBuffer();

@@ -25,6 +25,7 @@ function registerAppStore(app, keys, state) {
     );
     if (payload.bid !== APP_ID || protectedHeader.kid !== 'key-1') return reply.status(401).send();
     const record = state.appleSubscriptions.get(request.params.transactionId);
+    if (record?.errorCode) return reply.status(404).send({ errorCode: record.errorCode });
     // The sandbox is this server under its other host name.
     if (!record || Boolean(record.isSandbox) !== (request.hostname === 'localhost'))
       return reply.status(404).send({ errorCode: 4040010, errorMessage: 'Transaction id not found.' });

@@ -1,22 +1,18 @@
 campsites:
   # South Australia
   Coward Springs Campground:
-    {
-      at: -29.401 136.812,
-      has: toilets shower fee openfire caravans tents,
-      description: Shady sites at an old railway siding with a small warm spa fed by the bore.,
-    }
+    at: -29.401 136.812
+    has: toilets shower fee openfire caravans tents
+    description: Shady sites at an old railway siding with a small warm spa fed by the bore.
   Dalhousie Springs Campground:
-    {
-      at: -26.423 135.503,
-      has: toilets shower fee tents,
-      lacks: dog drinking_water,
-      description: A warm artesian pool at the western edge of the Simpson Desert.,
-    }
+    at: -26.423 135.503
+    has: toilets shower fee tents
+    lacks: dog drinking_water
+    description: A warm artesian pool at the western edge of the Simpson Desert.
   Clayton Wetlands Campground: { at: -29.275 138.375, has: toilets shower fee }
   Cooper Creek Campground: { at: -28.6 138.71, has: toilets, lacks: fee drinking_water }
   Mungerannie Campground: { at: near Mungerannie Hotel, has: toilets shower fee dog }
-  Halligan Bay Campground: { at: -28.76 136.935, has: toilets fee, lacks: drinking_water openfire dog }
+  Halligan Bay Campground: { at: -28.84 136.88, has: toilets fee, lacks: drinking_water openfire dog }
   William Creek Campground: near William Creek
   Algebuckina Waterhole: near Algebuckina
   Muloorina Waterhole: -29.238 137.905
@@ -106,10 +102,8 @@ caravanParks:
 
 lookouts:
   Big Red:
-    {
-      at: -25.88 139.05,
-      description: The first and tallest dune of the Simpson Desert when leaving Birdsville.,
-    }
+    at: -25.88 139.05
+    description: The first and tallest dune of the Simpson Desert when leaving Birdsville.
   Lake Eyre South Lookout: -29.48 137.2
   Kanku-Breakaways Lookout: -28.845 134.705
   Painted Desert Lookout: -27.89 134.83

@@ -1,36 +1,40 @@
 # Sealed roads of Western Australia.
 highways:
   Great Eastern Highway:
-    {
-      ref: '94',
-      via: Perth > Midland > Mundaring > Northam > Cunderdin > Kellerberrin > Merredin > Southern Cross > Coolgardie > Kalgoorlie,
-    }
+    ref: '94'
+    via: Perth > Midland > Mundaring > Northam > Cunderdin > Kellerberrin > Merredin > Southern Cross >
+      Coolgardie > Kalgoorlie
   Coolgardie–Esperance Highway:
-    {
-      ref: '94',
-      via: Coolgardie > Widgiemooltha Roadhouse > -31.95 121.6 > Norseman > Salmon Gums > Esperance,
-    }
+    ref: '94'
+    via: Coolgardie > Widgiemooltha Roadhouse > -31.95 121.6 > Norseman > Salmon Gums > Esperance
   South Coast Highway:
-    {
-      ref: '1',
-      via: Esperance > -33.72 121.3 > Ravensthorpe > Jerramungup > -34.5 118.6 > -34.88 118.0 > Albany > -34.98 117.6 > Denmark > Walpole,
-    }
+    ref: '1'
+    via: Esperance > -33.72 121.3 > Ravensthorpe > Jerramungup > -34.5 118.6 > -34.88 118.0 > Albany > -34.98
+      117.6 > Denmark > Walpole
   South Western Highway:
-    {
-      ref: '1',
-      via: Walpole > Manjimup > Bridgetown > Donnybrook > Bunbury > -33.3 115.8 > Harvey > Pinjarra > Armadale > Perth,
-    }
+    ref: '1'
+    via: Walpole > Manjimup > Bridgetown > Donnybrook > Bunbury > -33.3 115.8 > Harvey > Pinjarra > Armadale >
+      Perth
   Brand Highway:
-    { ref: '1', via: Muchea > Gingin > Cataby Roadhouse > Eneabba > -29.24 115.0 > -28.95 114.79 > Geraldton }
+    ref: '1'
+    via: Muchea > Gingin > Cataby Roadhouse > Eneabba > -29.24 115.0 > -28.95 114.79 > Geraldton
   North West Coastal Highway:
     ref: '1'
-    via: Geraldton > -28.6 114.65 > Northampton > -27.8 114.7 > Billabong Roadhouse > Overlander Roadhouse > Wooramel Roadhouse > Carnarvon > -24.5 114.0 > Minilya Roadhouse > -22.9 114.6 > Nanutarra Roadhouse > Fortescue River Roadhouse > Karratha > Roebourne > Whim Creek > South Hedland > -20.33 119.2 > Pardoo Roadhouse > Sandfire Roadhouse > -18.9 121.85 > -18.1 122.52 > Roebuck Plains Roadhouse
+    via: Geraldton > -28.6 114.65 > Northampton > -27.8 114.7 > Billabong Roadhouse > Overlander Roadhouse >
+      Wooramel Roadhouse > Carnarvon > -24.5 114.0 > Minilya Roadhouse > -22.9 114.6 > Nanutarra Roadhouse >
+      Fortescue River Roadhouse > Karratha > Roebourne > Whim Creek > South Hedland > -20.33 119.2 > Pardoo
+      Roadhouse > Sandfire Roadhouse > -18.9 121.85 > -18.1 122.52 > Roebuck Plains Roadhouse
   Great Northern Highway:
     ref: '95'
-    via: Midland > Muchea > New Norcia > Dalwallinu > Wubin > Paynes Find Roadhouse > Mount Magnet > Cue > Meekatharra > Kumarina Roadhouse > Newman > -23.0 118.85 > Karijini turn-off > Auski Roadhouse > -21.3 118.8 > South Hedland
+    via: Midland > Muchea > New Norcia > Dalwallinu > Wubin > Paynes Find Roadhouse > Mount Magnet > Cue >
+      Meekatharra > Kumarina Roadhouse > Newman > -23.0 118.85 > Karijini turn-off > Auski Roadhouse > -21.3
+      118.8 > South Hedland
   Great Northern Highway (Kimberley):
     ref: '1'
-    via: Roebuck Plains Roadhouse > Willare Bridge Roadhouse > Derby turn-off > -18.0 124.7 > Fitzroy Crossing > -18.75 126.2 > -18.7 126.95 > Tanami turn-off > Halls Creek > Purnululu turn-off > Warmun > Doon Doon Roadhouse > Wyndham turn-off > Gibb River turn-off > Wyndham
+    via:
+      Roebuck Plains Roadhouse > Willare Bridge Roadhouse > Derby turn-off > -18.0 124.7 > Fitzroy Crossing >
+      -18.75 126.2 > -18.7 126.95 > Tanami turn-off > Halls Creek > Purnululu turn-off > Warmun > Doon Doon
+      Roadhouse > Wyndham turn-off > Gibb River turn-off > Wyndham
 
 mainRoads:
   Albany Highway: { ref: '30', via: Armadale > Williams > Kojonup > Mount Barker > Albany }

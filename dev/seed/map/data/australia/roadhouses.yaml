@@ -1,16 +1,15 @@
 fuel:
   # South Australia
   Pink Roadhouse:
-    {
-      at: near Oodnadatta,
-      description: 'Fuel, meals, post and track advice in a building that is hard to miss.',
-    }
+    at: near Oodnadatta
+    description: 'Fuel, meals, post and track advice in a building that is hard to miss.'
   William Creek Hotel: near William Creek
   Marree Roadhouse: near Marree
   Mungerannie Hotel: { at: -28.019 138.663, description: The only fuel between Marree and Birdsville. }
   Innamincka Trading Post: near Innamincka
   Mount Dare Hotel:
-    { at: -26.07 135.247, description: The last fuel before the Simpson Desert when crossing from the west. }
+    at: -26.07 135.247
+    description: The last fuel before the Simpson Desert when crossing from the west.
   Spud's Roadhouse: near Pimba
   Glendambo Roadhouse: near Glendambo
   Cadney Park Roadhouse: -27.906 134.056
