@@ -2,17 +2,29 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { TravelMap } from '../../components/layers/TravelMap';
-import type { MapHandle } from '../../components/map/MapCanvas';
+import type { MapHandle, MapProps } from '../../components/map/MapCanvas';
 import { SheetHost } from '../../components/ui/SheetHost';
 import { playHaptic } from '../../lib/feedback/haptics';
+import { getRouteFollower } from '../../lib/following/route-follower';
 import { findPressedFeature, getMainMapStore, type MapSelection } from '../../lib/map/main-map-store';
 import { useMainCamera } from '../../lib/map/use-main-camera';
 import { useRuntime } from '../../lib/runtime/context';
 import type { Viewport } from '../../lib/services/map-renderer';
+import { useIsWideLayout } from '../../lib/theme/theme';
 import { SIZES, SPACING } from '../../lib/theme/tokens';
 import { MapControls } from './MapControls';
 import { SelectionSheet } from './SelectionSheet';
 import { useMapFeatures } from './use-map-features';
+
+/** The route panel and the Record bar together. */
+const ROUTE_PANELS_HEIGHT = 200;
+
+function useRoutePanelPadding(): MapProps['cameraPadding'] {
+  const isFollowingRoute = useStore(getRouteFollower(useRuntime()).store, (state) => state.route !== null);
+  const isWide = useIsWideLayout();
+  if (!isFollowingRoute) return undefined;
+  return isWide ? { left: SIZES.sidePanel } : { bottom: ROUTE_PANELS_HEIGHT };
+}
 
 export function MapScreen(): ReactElement {
   const store = getMainMapStore(useRuntime());
@@ -22,6 +34,7 @@ export function MapScreen(): ReactElement {
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const { isLoaded, cameraTarget, saveViewport } = useMainCamera();
   const { overlays, notice } = useMapFeatures({ viewport, selection });
+  const routePanelPadding = useRoutePanelPadding();
 
   function setSelection(nextSelection: MapSelection | null): void {
     if (nextSelection && 'point' in nextSelection) {
@@ -46,6 +59,7 @@ export function MapScreen(): ReactElement {
           cameraTarget={cameraTarget}
           overlays={overlays}
           insets={{ top: top + SPACING.md + SIZES.drivingTarget, left, right }}
+          cameraPadding={selection ? undefined : routePanelPadding}
           isRotatable
           onViewportChange={(nextViewport) => {
             setViewport(nextViewport);

@@ -9,6 +9,7 @@ import { useFollowingFeature } from './use-following-feature';
 import { useGuideBanner } from './use-guide-banner';
 import { useLayersFeature } from './use-layers-feature';
 import { useOfflineFeature } from './use-offline-feature';
+import { useProductsFeature } from './use-products-feature';
 import { useRecordingFeature } from './use-recording-feature';
 import { useSearchFeature } from './use-search-feature';
 import { useWaypointsFeature } from './use-waypoints-feature';
@@ -25,13 +26,19 @@ export function useMapFeatures(input: MapFeatureInput): {
   const conditions = useConditionsFeature(input);
   const waypoints = useWaypointsFeature(input);
   const search = useSearchFeature(input);
+  const products = useProductsFeature();
   const droppedPoint = input.selection?.kind === 'point' ? input.selection.point : null;
   const pinOverlay = useMemo(() => createPinOverlay('dropped-pin', droppedPoint), [droppedPoint]);
   const positionOverlay = usePositionOverlay();
 
   const urgentNotice =
-    recording.notice ?? following.notice ?? offline.notice ?? layers.notice ?? conditions.notice;
-  const guideBanner = useGuideBanner(!urgentNotice);
+    recording.notice ??
+    following.notice ??
+    offline.notice ??
+    layers.notice ??
+    conditions.notice ??
+    products.notice;
+  const guideBanner = useGuideBanner(!urgentNotice && !input.selection);
   const featureOverlays = [offline, layers, search, following, conditions, recording, waypoints].flatMap(
     (feature) => feature.overlays ?? [],
   );
