@@ -43,6 +43,7 @@ export async function choosePhotos(page, files, origin = 'Choose from library') 
 }
 
 export async function expectImageLoaded(scope) {
+  await scope.scrollIntoViewIfNeeded();
   await expect
     .poll(() =>
       scope

@@ -75,7 +75,7 @@ export const poiDetailsSchema = latLonSchema.extend({
   operator: z.string().nullable(),
   /** Set when the source limits who may enter the POI itself. */
   restriction: z.enum(['private', 'permit', 'customers']).nullable(),
-  /** The nearest road that is not private; null when none is mapped nearby. */
+  /** Null when no road is mapped nearby. Its `access` is private when a barrier or private road cuts it off. */
   accessRoad: accessRoadSchema.nullable(),
   nearby: z.partialRecord(nearbyKindSchema, nearbyPlaceSchema),
 });

@@ -17,6 +17,8 @@ const ROAD_ACCESS_NOTES: Partial<Record<RoadAccess, string>> = {
   unconfirmed: 'Public access not confirmed',
 };
 
+const ENCLOSED_ROAD_NOTE = 'The nearest road is behind a locked gate, a barrier or a private road';
+
 const RESTRICTION_WARNINGS = {
   private: 'Mapped as private. Get permission before you go in.',
   permit: 'You need a permit to visit this place.',
@@ -24,7 +26,12 @@ const RESTRICTION_WARNINGS = {
 };
 
 export function hasVehicleAccess(road: AccessRoad): boolean {
-  return road.distanceM <= MAX_VEHICLE_ACCESS_DISTANCE_M;
+  return road.access !== 'private' && road.distanceM <= MAX_VEHICLE_ACCESS_DISTANCE_M;
+}
+
+/** A road reaches the POI, but the public cannot drive to that road. */
+export function isAccessBlocked(road: AccessRoad): boolean {
+  return road.access === 'private' && road.distanceM <= MAX_VEHICLE_ACCESS_DISTANCE_M;
 }
 
 export function describeAccessRoad(road: AccessRoad): { title: string; subtitle: string } {
@@ -32,7 +39,9 @@ export function describeAccessRoad(road: AccessRoad): { title: string; subtitle:
   if (!hasVehicleAccess(road)) {
     return {
       title: 'No vehicle access mapped',
-      subtitle: `The nearest public road on the map is ${distance} away`,
+      subtitle: isAccessBlocked(road)
+        ? ENCLOSED_ROAD_NOTE
+        : `The nearest road on the map is ${distance} away`,
     };
   }
   const notes = [
@@ -47,5 +56,6 @@ export function describeAccessRoad(road: AccessRoad): { title: string; subtitle:
 /** What could stop a traveller at the entrance, if anything is known to. */
 export function getAccessWarning({ restriction, accessRoad }: PoiDetails): string | null {
   if (restriction) return RESTRICTION_WARNINGS[restriction];
+  if (accessRoad && isAccessBlocked(accessRoad)) return `${ENCLOSED_ROAD_NOTE}.`;
   return accessRoad?.access === 'permit' ? 'You need a permit to drive the road in.' : null;
 }

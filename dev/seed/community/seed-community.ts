@@ -1,6 +1,5 @@
 import type { Bbox } from '@saltbush/core/api/common';
 import type { Photo } from '@saltbush/core/api/photos';
-import type { PoiDetails } from '@saltbush/core/api/pois';
 import type { Review } from '@saltbush/core/api/reviews';
 import { DAY_MS } from '@saltbush/core/format/dates';
 import { findOrCreateUser } from '@saltbush/server/auth/users';

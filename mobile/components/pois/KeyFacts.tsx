@@ -1,7 +1,7 @@
 import type { NearbyPlace, PoiDetails } from '@saltbush/core/api/pois';
 import { SURFACE_LABELS } from '@saltbush/core/format/labels';
 import { formatDistance } from '@saltbush/core/format/units';
-import { getAccessWarning, hasVehicleAccess } from '@saltbush/core/pois/access';
+import { getAccessWarning, hasVehicleAccess, isAccessBlocked } from '@saltbush/core/pois/access';
 import type { ReactElement } from 'react';
 import { createThemedStyles } from '../../lib/theme/theme';
 import { RADII, SPACING } from '../../lib/theme/tokens';
@@ -25,6 +25,7 @@ function createDistanceFact(icon: IconName, label: string, place: NearbyPlace | 
 function createRoadFact({ accessRoad: road }: PoiDetails): Fact | null {
   if (!road) return null;
   const icon: IconName = { material: 'road-variant' };
+  if (isAccessBlocked(road)) return { icon, label: 'Vehicle access', value: 'Restricted' };
   return hasVehicleAccess(road)
     ? {
         icon,

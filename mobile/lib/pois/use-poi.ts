@@ -1,5 +1,6 @@
 import { type Poi, poiSchema } from '@saltbush/core/api/pois';
 import { useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useLocalQuery } from '../database/use-local-query';
 import { useRuntime } from '../runtime/context';
 import { COMMUNITY_QUERY_KEY } from '../submissions/use-paged-query';
@@ -24,11 +25,13 @@ export function usePoi(poiId: string): PoiQuery {
   const { data, error, refetch } = useQuery({
     queryKey: getQueryKey(poiId),
     queryFn: ({ signal }) => api.requestJson(`/pois/${encodeURIComponent(poiId)}`, poiSchema, { signal }),
-    // Signing in resets the query; a POI is public, and the screens that show it must stay mounted.
-    placeholderData: (previousPoi) => (previousPoi?.id === poiId ? previousPoi : undefined),
     staleTime: 0,
   });
-  return { data: data ?? local.data ?? undefined, error: local.isPending ? null : error, refetch };
+  // Signing in resets every server query. A POI is public, and the screen that asked must stay mounted.
+  const [retainedPoi, setRetainedPoi] = useState(data);
+  const serverPoi = data ?? (retainedPoi?.id === poiId ? retainedPoi : undefined);
+  if (serverPoi !== retainedPoi) setRetainedPoi(serverPoi);
+  return { data: serverPoi ?? local.data ?? undefined, error: local.isPending ? null : error, refetch };
 }
 
 export function useSetVerified(poiId: string): UseMutationResult<Poi, Error, boolean> {

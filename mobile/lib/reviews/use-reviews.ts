@@ -32,6 +32,7 @@ export function usePoiReviews(poiId: string, order: ReviewOrder = 'newest'): Poi
   const query = usePagedQuery({
     path: `/pois/${poiId}/reviews`,
     query: { order, limit: PAGE_SIZE },
+    keepsPreviousItems: true,
     itemSchema: reviewSchema,
   });
   const { data: downloadedReviews = [] } = useLocalQuery({

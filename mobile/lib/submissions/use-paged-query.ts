@@ -1,5 +1,5 @@
 import { createPageSchema } from '@saltbush/core/api/common';
-import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { z } from 'zod';
 import type { RequestOptions } from '../api/client';
 import { useRuntime } from '../runtime/context';
@@ -11,7 +11,8 @@ interface PagedQueryOptions<Item> {
   path: string;
   query?: RequestOptions['query'];
   itemSchema: z.ZodType<Item>;
-  enabled?: boolean;
+  /** Shows the previous items while a changed `query` loads. */
+  keepsPreviousItems?: boolean;
   /** Runs on each page before it is returned. */
   onItems?: (items: Item[]) => Promise<void>;
 }
@@ -21,7 +22,7 @@ export function usePagedQuery<Item>({
   path,
   query,
   itemSchema,
-  enabled,
+  keepsPreviousItems,
   onItems,
 }: PagedQueryOptions<Item>): UseInfiniteQueryResult<Item[]> {
   const { api } = useRuntime();
@@ -39,6 +40,6 @@ export function usePagedQuery<Item>({
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.items),
     staleTime: 0,
-    enabled,
+    placeholderData: keepsPreviousItems ? keepPreviousData : undefined,
   });
 }

@@ -69,7 +69,7 @@ export function NavigateScreen({ poi }: { poi: PoiDetails }): ReactElement {
               fill
               isLarge
               label="Edit route"
-              onPress={() => routeTo(createStop('poi', poi, poi.name, poi.id))}
+              onPress={() => routeTo(createStop('poi', poi, poi.name, poi.id), plan?.stops[0])}
             />
             <Button
               fill

@@ -40,7 +40,7 @@ function ReviewForm({ poi, draft }: { poi: PoiDetails; draft: ReviewInput | null
     else router.replace(`/pois/${poi.id}`);
   });
   const { field: rating, fieldState } = useController({ control, name: 'rating' });
-  const textLength = useWatch({ control, name: 'text' })?.length ?? 0;
+  const text = useWatch({ control, name: 'text' }) ?? '';
   const authorName = profile.displayName ?? user?.displayName;
 
   return (
@@ -70,9 +70,9 @@ function ReviewForm({ poi, draft }: { poi: PoiDetails; draft: ReviewInput | null
       <FormField
         control={control}
         name="text"
-        label="Your review"
+        label="Your review (optional)"
         placeholder="How was the road in? What should others bring or know?"
-        hint={`Optional · ${formatInteger(textLength)} of ${formatInteger(LIMITS.reviewTextLength)} characters`}
+        hint={`${formatInteger(text.length)} of ${formatInteger(LIMITS.reviewTextLength)} characters${text && draft?.text === text ? ' · Draft saved' : ''}`}
         multiline
         style={{ minHeight: 170 }}
       />

@@ -9,11 +9,10 @@ import type { StorageContext } from '../context';
 import type { Database } from '../database/connection';
 import { getMapTable, type MapStorage } from '../map-data/versions';
 import { encodeWords } from '../words/codec';
+import { type CandidateRoad, chooseAccessRoad, selectCandidateRoads } from './access-roads';
 import { createNearestFinder, type NamedPoint, type NearestFinder } from './nearest';
 
 const INSERT_BATCH_SIZE = 2000;
-/** About 20 km. Beyond it the map has too few roads to say anything about access. */
-const ROAD_SEARCH_RADIUS_DEG = 0.2;
 
 interface SourceRow extends LatLon {
   id: string;
@@ -25,21 +24,16 @@ interface SourceRow extends LatLon {
   accessRoad: AccessRoad | null;
 }
 
-// A national park's point is the middle of its area, which says nothing about its entrances.
 async function readSourceRows(database: Database, map: MapStorage): Promise<SourceRow[]> {
-  const { rows } = await sql<SourceRow>`
-    SELECT id, name, category, kind, state, tags, ST_Y(geom) AS lat, ST_X(geom) AS lon, (
-      SELECT to_json(candidates) FROM (
-        SELECT COALESCE(roads.name, roads.ref) AS name, surface, is_surface_inferred AS "isSurfaceInferred", access,
-          round(ST_Distance(roads.geom::geography, pois.geom::geography, false)) AS "distanceM"
-        FROM ${getMapTable(map, 'roads')} AS roads
-        WHERE pois.category <> 'national_park' AND access <> 'private' AND highway <> 'ferry'
-          AND roads.geom && ST_Expand(pois.geom, ${sql.lit(ROAD_SEARCH_RADIUS_DEG)})
-        ORDER BY roads.geom <-> pois.geom LIMIT 3
-      ) AS candidates ORDER BY "distanceM", surface, name LIMIT 1
-    ) AS access_road
+  const { rows } = await sql<Omit<SourceRow, 'accessRoad'> & { candidateRoads: CandidateRoad[] }>`
+    SELECT id, name, category, kind, state, tags, ST_Y(geom) AS lat, ST_X(geom) AS lon,
+      ${selectCandidateRoads(map)} AS candidate_roads
     FROM ${getMapTable(map, 'pois')} AS pois ORDER BY geom, id`.execute(database);
-  return rows;
+  const sourceRows: SourceRow[] = [];
+  for (const { candidateRoads, ...row } of rows) {
+    sourceRows.push({ ...row, accessRoad: await chooseAccessRoad(database, map, row, candidateRoads) });
+  }
+  return sourceRows;
 }
 
 async function readTowns(database: Database, map: MapStorage): Promise<NamedPoint[]> {

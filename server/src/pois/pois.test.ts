@@ -1,3 +1,4 @@
+import { hasVehicleAccess } from '@saltbush/core/pois/access';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { createCommunityServer } from '../testing/community';
 import { listNationwidePoiRows, listPoiRows } from './chunk-rows';
@@ -32,6 +33,14 @@ const FEATURES = [
     ],
     tags: { highway: 'track', access: 'private' },
   },
+  { id: 8, point: [138.6001, -31.49], tags: { tourism: 'camp_site', name: 'Before the gate' } },
+  { id: 9, point: [138.62, -31.4601], tags: { tourism: 'camp_site', name: 'Behind the gate' } },
+  { id: 10, point: [138.4001, -31.4], tags: { tourism: 'camp_site', name: 'Behind the private track' } },
+  { point: [138.6, -31.48], tags: { barrier: 'gate', locked: 'yes' } },
+  { line: [-31.5, -31.49, -31.48, -31.46].map((lat) => [138.6, lat]), tags: { highway: 'track' } },
+  { line: [138.6, 138.62].map((lon) => [lon, -31.46]), tags: { highway: 'track' } },
+  { line: [-31.45, -31.4].map((lat) => [138.4, lat]), tags: { highway: 'track' } },
+  { line: [-31.5002, -31.5].map((lat) => [138.6, lat]), tags: { highway: 'tertiary' } },
 ];
 
 let server;
@@ -69,6 +78,14 @@ it('titles an unnamed POI, and does not count a private track as access', async 
     name: 'Campsite near Southtown',
     description: expect.stringContaining('No public road to it is mapped.'),
   });
+});
+
+it.each([
+  ['n8', true],
+  ['n9', false],
+  ['n10', false],
+])('follows the roads from %s to decide that hasVehicleAccess is %s', async (poiId, expected) => {
+  expect(hasVehicleAccess((await server.getJson(`/pois/${poiId}`)).accessRoad)).toBe(expected);
 });
 
 it('says nothing about access where the map has no roads', async () => {

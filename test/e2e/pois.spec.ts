@@ -1,0 +1,67 @@
+import { getButton, getVisibleText } from '../support/app-actions';
+import { expect, test } from '../support/fixtures';
+import { clickMapAt, panMapTo } from '../support/map-actions';
+import { downloadArea, restartOffline } from '../support/offline-actions';
+import { findPoi, signInAt } from '../support/poi-actions';
+
+test('a tap on a campsite leads to its details, a trip and following', async ({ page, backend }) => {
+  const poi = await findPoi(backend, 'Brachina East Campground');
+  await page.goto('');
+  await panMapTo(page, poi, 13);
+  await clickMapAt(page, poi);
+  await expect(page.getByRole('region', { name: poi.name })).toContainText(/km N of you/);
+  await getButton(page, 'Details').click();
+  await expect(page.getByRole('group', { name: 'Access road: Unsealed' })).toBeVisible();
+  await expect(getVisibleText(page, poi.threeWords)).toBeVisible();
+  await expect(page.getByRole('switch', { name: 'Verified' })).toBeHidden();
+
+  await getButton(page, 'Add to trip').click();
+  await getButton(page, 'Create trip').click();
+  await expect(getVisibleText(page, 'Added to the trip as a waypoint')).toBeVisible();
+  await getButton(page, 'Share').press('Enter');
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toContain(`${backend.url}/app/pois/${poi.id}`);
+
+  await getButton(page, 'Navigate').click();
+  for (const name of [/^Distance: \d/, /^Time: \d/, /^Unsealed: [1-9]/]) {
+    await expect(page.getByRole('group', { name })).toBeVisible();
+  }
+  await getButton(page, 'Start').click();
+  await expect(page.getByRole('region', { name: 'Active route' })).toBeVisible();
+});
+
+test('a downloaded POI shows its rating, reviews and a live straight leg offline', async ({
+  page,
+  backend,
+}) => {
+  const poi = await findPoi(backend, 'Wilpena Pound Campground');
+  await signInAt(page, backend, 'moderation', await backend.createAccount({ role: 'moderator' }));
+  await page.goto(`pois/${poi.id}`);
+  await page.getByRole('switch', { name: 'Verified' }).click();
+  await expect(getVisibleText(page, 'Checked by a Saltbush moderator')).toBeVisible();
+  await page.goto('offline');
+  await downloadArea(page, 'Around Hawker');
+
+  await restartOffline(page, `pois/${poi.id}`);
+  for (const text of [
+    'Checked by a Saltbush moderator',
+    'Photos need a connection',
+    '(9 reviews)',
+    poi.threeWords,
+  ]) {
+    await expect(getVisibleText(page, text)).toBeVisible();
+  }
+  await expect(page.getByRole('group', { name: 'Toilets: Yes' })).toBeVisible();
+  await expect(page.getByRole('article')).toHaveCount(5);
+  await page.getByRole('radio', { name: 'Lowest' }).click();
+  await expect(page.getByRole('article').first().getByRole('img')).toHaveAccessibleName('3 out of 5 stars');
+
+  await getButton(page, 'Navigate').click();
+  await expect(getVisibleText(page, 'Routing needs a connection')).toBeVisible();
+  await page.context().setGeolocation({ latitude: poi.lat - 0.09, longitude: poi.lon, accuracy: 5 });
+  await expect(page.getByRole('group', { name: 'Straight line: 10.0 km' })).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Bearing: 0° N' })).toBeVisible();
+  await getButton(page, 'Start unrouted').click();
+  await expect(page.getByRole('region', { name: 'Active route' })).toBeVisible();
+});
