@@ -1,7 +1,7 @@
 import { type PoiCategory, poiCategorySchema, type Surface, surfaceSchema } from '../api/enums';
 import type { StyleLayer } from './expressions';
 import { createLandLayers, createReferenceLineLayers, createWaterLayers } from './ground-layers';
-import { createPathLabelLayer, createRoadLabelLayers, createWaterwayLabelLayer } from './line-label-layers';
+import { createPathLabelLayers, createRoadLabelLayers, createWaterwayLabelLayers } from './line-label-layers';
 import { EXPLORER_PALETTES, IMAGERY_PALETTE, type MapPalette, TOURING_PALETTES } from './palette';
 import {
   createDistrictLayer,
@@ -74,12 +74,12 @@ function listFeatureLayers(options: StyleOptions, palette: MapPalette): LayerGro
     isExplorer && createPathLayer(palette),
     createRoadLayers(palette, surfaces),
     hasTerrain(options) && createContourLabelLayer(palette),
-    createWaterwayLabelLayer(palette),
-    isExplorer && createPathLabelLayer(palette),
+    createWaterwayLabelLayers(palette),
+    isExplorer && createPathLabelLayers(palette),
     createStateLabelLayer(palette),
-    createRoadLabelLayers(palette, surfaces),
-    createPlaceLayers(palette),
     createDistrictLayer(palette),
+    createPlaceLayers(palette),
+    createRoadLabelLayers(palette, surfaces),
     poiLayer,
     createTownLayer(palette),
   ];

@@ -11,38 +11,64 @@ import {
 } from './expressions';
 import { SYMBOL_COLORS } from './marker-colors';
 import type { MapPalette } from './palette';
+import { RENDERED_TILESETS } from './tilesets';
 import { MAP_FONTS } from './types';
+
+const FIRST_OVERZOOM = RENDERED_TILESETS.base.maxZoom + 1;
 
 /** A name sits beside its line, so that it hides none of the dashes. */
 const LINE_LABEL_LAYOUT: SymbolLayerSpecification['layout'] = {
   'symbol-placement': 'line',
-  'symbol-spacing': 260,
+  'symbol-spacing': 280,
   'text-field': ['get', 'name'],
   'text-font': [MAP_FONTS.italic],
   'text-size': interpolateByZoom({ 5: 11, 10: 12, 16: 14 }),
-  'text-offset': [0, -0.8],
+  'text-offset': [0, -0.9],
   'text-max-angle': 40,
 };
 
-export function createWaterwayLabelLayer(palette: MapPalette): StyleLayer {
-  return {
-    id: 'waterway-labels',
-    type: 'symbol',
-    ...selectBaseLayer('waterways'),
-    minzoom: 5,
-    layout: { ...LINE_LABEL_LAYOUT, 'text-letter-spacing': 0.04 },
-    paint: createLabelPaint(palette, palette.waterLabel),
-  };
+/** Names follow a smoothed copy of their line, until overzooming would show the two apart. */
+function createLineLabelLayers(
+  id: string,
+  subject: 'road' | 'path' | 'waterway',
+  { layout, ...rest }: Pick<SymbolLayerSpecification, 'filter' | 'layout' | 'paint'>,
+): StyleLayer[] {
+  const layer = { type: 'symbol', layout: { ...LINE_LABEL_LAYOUT, ...layout }, ...rest } as const;
+  return [
+    { ...layer, id, ...selectBaseLayer(`${subject}_names`), maxzoom: FIRST_OVERZOOM },
+    { ...layer, id: `${id}-overzoomed`, ...selectBaseLayer(`${subject}s`), minzoom: FIRST_OVERZOOM },
+  ];
 }
 
-export function createPathLabelLayer(palette: MapPalette): StyleLayer {
+export function createWaterwayLabelLayers(palette: MapPalette): StyleLayer[] {
+  return createLineLabelLayers('waterway-labels', 'waterway', {
+    paint: createLabelPaint(palette, palette.waterLabel),
+  });
+}
+
+export function createPathLabelLayers(palette: MapPalette): StyleLayer[] {
+  return createLineLabelLayers('path-labels', 'path', { paint: createLabelPaint(palette, palette.path) });
+}
+
+function createShieldLayer(filter: Expression): StyleLayer {
   return {
-    id: 'path-labels',
+    id: 'road-shields',
     type: 'symbol',
-    ...selectBaseLayer('paths'),
-    minzoom: 11,
-    layout: LINE_LABEL_LAYOUT,
-    paint: createLabelPaint(palette, palette.path),
+    ...selectBaseLayer('roads'),
+    minzoom: 5,
+    filter: ['all', filter, ['has', 'ref']],
+    layout: {
+      'symbol-placement': 'line',
+      'symbol-spacing': 420,
+      'icon-image': ['concat', 'shield-', ['to-string', ['length', ['to-string', ['get', 'ref']]]]],
+      'icon-rotation-alignment': 'viewport',
+      'icon-padding': 10,
+      'text-field': ['get', 'ref'],
+      'text-font': [MAP_FONTS.bold],
+      'text-size': 10,
+      'text-rotation-alignment': 'viewport',
+    },
+    paint: { 'text-color': SYMBOL_COLORS.shieldText },
   };
 }
 
@@ -50,47 +76,30 @@ export function createRoadLabelLayers(palette: MapPalette, surfaces: readonly Su
   const isShown = matchProperty('surface', surfaces);
   const isSealed = matchProperty('surface', ['sealed']);
   const firstLabelZoom = selectByProperty('class', { highway: 6, main: 8, minor: 10 }, 13);
-  const color: Expression = ['case', ['has', 'isPrivate'], palette.mutedLabel, palette.label];
   return [
-    {
-      id: 'road-labels',
-      type: 'symbol',
-      ...selectBaseLayer('roads'),
+    createShieldLayer(isShown),
+    ...createLineLabelLayers('road-labels', 'road', {
       filter: ['all', isShown, isSealed, ['>=', ['zoom'], firstLabelZoom]],
       layout: {
-        ...LINE_LABEL_LAYOUT,
         'text-font': [MAP_FONTS.regular],
         'text-size': interpolateByZoom({ 6: 10.5, 14: 11.5, 17: 14 }),
       },
       paint: createLabelPaint(palette, palette.mutedLabel),
-    },
-    {
-      id: 'road-shields',
-      type: 'symbol',
-      ...selectBaseLayer('roads'),
-      minzoom: 5,
-      filter: ['all', isShown, ['has', 'ref']],
-      layout: {
-        'symbol-placement': 'line',
-        'symbol-spacing': 420,
-        'icon-image': ['concat', 'shield-', ['to-string', ['length', ['to-string', ['get', 'ref']]]]],
-        'icon-rotation-alignment': 'viewport',
-        'icon-padding': 18,
-        'text-field': ['get', 'ref'],
-        'text-font': [MAP_FONTS.bold],
-        'text-size': 10,
-        'text-rotation-alignment': 'viewport',
-      },
-      paint: { 'text-color': SYMBOL_COLORS.shieldText },
-    },
-    {
-      id: 'track-labels',
-      type: 'symbol',
-      ...selectBaseLayer('roads'),
-      minzoom: 4,
+    }),
+    ...createLineLabelLayers('track-labels', 'road', {
       filter: ['all', isShown, ['!', isSealed]],
-      layout: { ...LINE_LABEL_LAYOUT, 'text-font': [MAP_FONTS.regular] },
-      paint: createLabelPaint(palette, color),
-    },
+      // Close spacing offers more positions among the towns and POIs along a track.
+      layout: {
+        'text-font': [MAP_FONTS.bold],
+        'symbol-spacing': interpolateByZoom({ 5: 60, 13: 260 }),
+        'text-padding': 0,
+      },
+      paint: createLabelPaint(palette, [
+        'case',
+        ['has', 'isPrivate'],
+        palette.mutedLabel,
+        palette.trackLabel,
+      ]),
+    }),
   ];
 }

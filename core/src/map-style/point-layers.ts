@@ -118,6 +118,8 @@ export function createPlaceLayers(palette: MapPalette): StyleLayer[] {
     createPlaceLayer('peaks', matchProperty('kind', ['peak']), {
       ...BESIDE_ICON,
       'icon-image': 'peak',
+      'icon-allow-overlap': true,
+      'text-padding': 0,
       'text-field': ['concat', ['get', 'name'], elevationText],
       'text-size': interpolateByZoom({ 8: 11, 14: 13 }),
       'text-max-width': 12,
@@ -148,12 +150,14 @@ export function createPoiLayer(palette: MapPalette, categories: readonly PoiCate
     ...BESIDE_ICON,
     'icon-image': ['concat', 'poi-', ['get', 'kind']],
     'icon-size': interpolateByZoom({ 5: 0.64, 9: 0.8, 13: 1 }),
-    'icon-padding': 3,
+    'icon-padding': 2,
+    // At street level every POI can be tapped, even one that shares a site with another.
+    'icon-allow-overlap': ['step', ['zoom'], false, 16, true],
     'symbol-sort-key': ['+', ['*', 2, ['get', 'minZoom']], ['get', 'rank']],
     'text-font': ['case', isPark, ['literal', [MAP_FONTS.italic]], ['literal', [MAP_FONTS.regular]]],
     'text-size': interpolateByZoom({ 6: 11, 13: 12.5 }),
     'text-radial-offset': interpolateByZoom({ 5: 1.05, 13: 1.3 }),
-    'text-padding': 6,
+    'text-padding': 3,
     'text-optional': true,
   };
   return createPointLayer(

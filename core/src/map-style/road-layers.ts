@@ -13,7 +13,7 @@ import type { MapPalette } from './palette';
 /** In multiples of the line's width. */
 export const DASH_PATTERNS = {
   unsealed: [4.5, 1.5],
-  fourWheelDrive: [2, 1.4],
+  fourWheelDrive: [2.3, 1.3],
   privateTrack: [4, 2, 1, 2],
   path: [1, 1.3],
 } satisfies Record<string, number[]>;
@@ -25,16 +25,16 @@ type WidthTable = Record<string, number[]> & { other: number[] };
 const SEALED_WIDTHS: WidthTable = {
   highway: [0.7, 1.7, 2.4, 3.2, 5.5, 14],
   main: [0.4, 1, 1.6, 2.6, 5, 13],
-  minor: [0.3, 0.8, 1.2, 2, 4.2, 12],
+  minor: [0.3, 0.9, 1.4, 2.3, 4.2, 12],
   link: [0.3, 0.4, 0.6, 1.1, 2.8, 8],
   street: [0.2, 0.3, 0.4, 1, 3, 10],
   other: [0.2, 0.3, 0.4, 0.5, 1.5, 5],
 };
 const UNSEALED_WIDTHS: WidthTable = {
-  highway: [1.1, 2.3, 3, 3.4, 4.2, 7],
-  main: [1.1, 2.2, 2.8, 3.2, 4, 7],
-  minor: [1, 1.7, 2.2, 2.7, 3.5, 6],
-  track: [0.9, 1.4, 1.5, 1.9, 2.6, 4.5],
+  highway: [1.2, 2.5, 3, 3.4, 4.2, 7],
+  main: [1.2, 2.4, 2.8, 3.2, 4, 7],
+  minor: [1, 1.9, 2.4, 2.7, 3.5, 6],
+  track: [1, 1.7, 1.5, 1.9, 2.7, 4.5],
   other: [0.5, 0.6, 0.8, 1.1, 1.8, 3.5],
 };
 const PRIVATE_WIDTHS: WidthTable = { other: [0.5, 0.6, 0.8, 1, 1.5, 2.5] };

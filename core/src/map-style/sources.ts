@@ -2,6 +2,7 @@ import type { SourceSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { Bbox } from '../api/common';
 import type { MapMetadata } from '../api/map-data';
 import type { MapProduct } from '../api/products';
+import { WORLD_SIZE_PX } from '../geo/mercator';
 import {
   getProductTilesetId,
   RENDERED_TILESETS,
@@ -25,6 +26,8 @@ export interface SourceOptions {
   /** True on the phone, whose imagery is Mapbox Satellite. */
   usesMapboxImagery: boolean;
 }
+
+const MAX_IMAGERY_PIXEL_SIZE = 3;
 
 const MAPBOX_SATELLITE: SourceSpecification = {
   type: 'raster',
@@ -81,4 +84,14 @@ export function formatAttribution({ metadata, product, usesMapboxImagery }: Sour
   const imageryAttribution = usesMapboxImagery ? '© Mapbox © Maxar' : metadata?.imagery?.attribution;
   const rasterAttribution = isImageryProduct(product) ? imageryAttribution : product.raster?.attribution;
   return [...new Set([metadata?.attribution, rasterAttribution])].filter(Boolean).join(' · ');
+}
+
+/** True when each pixel of the server's imagery covers more than MAX_IMAGERY_PIXEL_SIZE screen points. */
+export function isImageryOverzoomed(
+  { metadata, product, usesMapboxImagery }: SourceOptions,
+  zoom: number,
+): boolean {
+  if (!isImageryProduct(product) || usesMapboxImagery || !metadata?.imagery) return false;
+  const { maxZoom, tileSizePx } = metadata.imagery;
+  return (2 ** (zoom - maxZoom) * WORLD_SIZE_PX) / tileSizePx > MAX_IMAGERY_PIXEL_SIZE;
 }

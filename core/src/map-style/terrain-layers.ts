@@ -9,7 +9,7 @@ export function createTintLayer(colorScheme: ColorScheme): StyleLayer {
     id: 'tint',
     type: 'raster',
     source: 'tint',
-    paint: colorScheme === 'dark' ? { 'raster-brightness-max': 0.25, 'raster-saturation': 0.45 } : {},
+    paint: colorScheme === 'dark' ? { 'raster-brightness-max': 0.26, 'raster-saturation': 0.25 } : {},
   };
 }
 
@@ -45,9 +45,9 @@ export function createReliefLayers(
       layout: { 'line-join': 'round' },
       paint: {
         'line-color': palette.contour,
-        'line-width': interpolateByZoom({ 9: selectByRank(0.8, 0.5), 14: selectByRank(1.3, 0.7) }),
+        'line-width': interpolateByZoom({ 9: selectByRank(1, 0.6), 14: selectByRank(1.3, 0.7) }),
         'line-opacity': interpolateByZoom({
-          9: selectByRank(0.45 * emphasis, 0.26 * emphasis),
+          9: selectByRank(0.55 * emphasis, 0.36 * emphasis),
           14: selectByRank(0.65 * emphasis, 0.45 * emphasis),
         }),
       },

@@ -10,7 +10,7 @@ export interface ZoomRange {
 export const RENDERED_TILESETS = {
   base: { minZoom: 0, maxZoom: 12, contentType: 'application/x-protobuf' },
   contours: { minZoom: 9, maxZoom: 12, contentType: 'application/x-protobuf' },
-  hillshade: { minZoom: 5, maxZoom: 11, contentType: 'image/webp' },
+  hillshade: { minZoom: 5, maxZoom: 10, contentType: 'image/webp' },
   tint: { minZoom: 5, maxZoom: 10, contentType: 'image/webp' },
 } as const satisfies Record<string, ZoomRange & { contentType: string }>;
 

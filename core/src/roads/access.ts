@@ -1,10 +1,11 @@
 import type { RoadAccess } from '../api/enums';
 import { hasTag, type OsmTags } from './tags';
 
-/** Most specific first: the first key present decides. */
+/** Most specific first: the first key with a recognised value decides. */
 export const ACCESS_KEYS = ['motorcar', 'motor_vehicle', 'vehicle', 'access'] as const;
 
 const PRIVATE_VALUES = ['no', 'private', 'forestry', 'agricultural', 'military', 'emergency', 'delivery'];
+const PUBLIC_VALUES = ['yes', 'public', 'permissive', 'designated', 'discouraged'];
 const DESTINATION_VALUES = ['customers', 'destination'];
 /** Barriers that no car passes unless an access tag for vehicles says so. */
 const FIXED_BARRIERS = [
@@ -22,18 +23,17 @@ const FIXED_BARRIERS = [
   'bus_trap',
 ];
 
-/** Classifies an access value, which may be a list such as `agricultural;forestry`. Null when `unknown`. */
+/** Classifies an access value, which may be a list such as `agricultural;forestry`. Null when it is not recognised. */
 export function parseAccessValue(value: string): RoadAccess | null {
   const items = value.split(';').map((item) => item.trim().toLowerCase());
   if (items.every((item) => PRIVATE_VALUES.includes(item))) return 'private';
   if (items.includes('permit')) return 'permit';
   if (items.some((item) => DESTINATION_VALUES.includes(item))) return 'destination';
-  return items.includes('unknown') ? null : 'public';
+  return items.some((item) => PUBLIC_VALUES.includes(item)) ? 'public' : null;
 }
 
 function findTaggedAccess(tags: OsmTags, keys: readonly string[] = ACCESS_KEYS): RoadAccess | null {
-  const value = keys.map((key) => tags[key]).find(Boolean);
-  return value ? parseAccessValue(value) : null;
+  return keys.map((key) => (tags[key] ? parseAccessValue(tags[key]) : null)).find(Boolean) ?? null;
 }
 
 export function classifyAccess(tags: OsmTags): RoadAccess {

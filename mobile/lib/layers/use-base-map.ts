@@ -9,15 +9,20 @@ import { useLayerChoice } from './use-layer-choice';
 
 export const TOURING_PRODUCT: SourceOptions['product'] = { id: 'touring', kind: 'touring', raster: null };
 
-export interface BaseMap extends MapSourceState, SourceOptions {
-  /** Undefined when the chosen product is no longer offered. `product` is the one that is drawn. */
+interface BaseMapSelection extends Pick<SourceOptions, 'metadata' | 'usesMapboxImagery'> {
+  /** What the traveller chose; undefined when the server no longer offers it. */
   chosenProduct: ProductListing | undefined;
+  /** `chosenProduct`, or touring when that is locked or lacks imagery. */
+  selectedProduct: SourceOptions['product'];
   hasImagery: boolean;
   isServerEmpty: boolean;
+  isLoaded: boolean;
 }
 
-/** The chosen base map, or touring when that is locked or cannot be had. Null while the device database is read. */
-export function useBaseMap(viewport: Viewport | null): BaseMap | null {
+/** `product` is the map that is drawn: `selectedProduct`, or touring where that cannot be had. */
+export type BaseMap = BaseMapSelection & MapSourceState & SourceOptions;
+
+export function useBaseMapSelection(): BaseMapSelection {
   const usesMapboxImagery = useRuntime().services.imageryPacks !== null;
   const { choice, isLoaded: isChoiceLoaded } = useLayerChoice();
   const { products, isLoaded: areProductsLoaded } = useProducts();
@@ -27,9 +32,23 @@ export function useBaseMap(viewport: Viewport | null): BaseMap | null {
   const chosenProduct = products.find(({ id }) => id === choice.productId);
   const isUsable =
     chosenProduct && !chosenProduct.isLocked && (hasImagery || !isImageryProduct(chosenProduct));
-  const sourceState = useMapSource(viewport, isUsable ? chosenProduct.id : TOURING_PRODUCT.id);
-  if (!sourceState || !isChoiceLoaded || !areProductsLoaded || !isMetadataLoaded) return null;
+  return {
+    chosenProduct,
+    selectedProduct: isUsable ? chosenProduct : TOURING_PRODUCT,
+    metadata,
+    usesMapboxImagery,
+    hasImagery,
+    isServerEmpty,
+    isLoaded: isChoiceLoaded && areProductsLoaded && isMetadataLoaded,
+  };
+}
 
-  const product = sourceState.drawnProductId === chosenProduct?.id ? chosenProduct : TOURING_PRODUCT;
-  return { ...sourceState, product, chosenProduct, metadata, usesMapboxImagery, hasImagery, isServerEmpty };
+/** Null while the device database is read. */
+export function useBaseMap(viewport: Viewport | null): BaseMap | null {
+  const selection = useBaseMapSelection();
+  const { selectedProduct } = selection;
+  const sourceState = useMapSource(viewport, selectedProduct.id);
+  if (!sourceState || !selection.isLoaded) return null;
+  const product = sourceState.drawnProductId === selectedProduct.id ? selectedProduct : TOURING_PRODUCT;
+  return { ...selection, ...sourceState, product };
 }

@@ -9,7 +9,7 @@ const TILE_EXTENT = 4096;
 /** Lines run this many cells past the tile's edge. */
 const BUFFER_CELLS = 1.5;
 const SIMPLIFY_TOLERANCE = 1.5;
-const INTERVALS_M_BY_ZOOM: Record<number, number> = { 11: 50, 12: 20 };
+const INTERVALS_M_BY_ZOOM: Record<number, number> = { 10: 50, 11: 50, 12: 20 };
 const LOW_ZOOM_INTERVAL_M = 100;
 const CONTOURS_PER_INDEX = 5;
 /** Keeps a threshold off the whole-metre level of a lake or plain, where rounding would scatter lines. */
@@ -65,7 +65,7 @@ function listElevationsM({ heights }: HeightRaster, intervalM: number): number[]
 
 /** A vector tile whose layer `contours` has `elevationM` and `isIndex`. */
 export async function renderContourTile(map: MapStorage, tile: TileCoordinates): Promise<Uint8Array | null> {
-  const raster = await readHeightRaster(map, tile, CELL_COUNT);
+  const raster = await readHeightRaster(map, tile, CELL_COUNT, 2);
   if (!raster) return null;
   const intervalM = INTERVALS_M_BY_ZOOM[tile.z] ?? LOW_ZOOM_INTERVAL_M;
   const generator = contours().size([raster.size, raster.size]);

@@ -23,13 +23,12 @@ export interface HeightRaster {
   lats: number[];
 }
 
-const SMOOTHING_PASS_COUNT = 2;
-/** Each smoothing pass invalidates one cell at the edge. */
-export const RASTER_MARGIN = SMOOTHING_PASS_COUNT + 3;
+/** Each smoothing pass invalidates one cell at the edge, and drawing reads up to three past the tile. */
+export const RASTER_MARGIN = 5;
 
 /** A binomial blur, which removes the facets of bilinear interpolation and SRTM's speckle. */
-function smoothHeights({ size, heights }: HeightRaster): void {
-  for (let pass = 0; pass < SMOOTHING_PASS_COUNT; pass++) {
+function smoothHeights({ size, heights }: HeightRaster, passCount: number): void {
+  for (let pass = 0; pass < passCount; pass++) {
     for (const stride of [1, size]) {
       const source = heights.slice();
       for (let index = stride; index < source.length - stride; index++) {
@@ -54,6 +53,7 @@ export async function readHeightRaster(
   map: MapStorage,
   { z, x, y }: TileCoordinates,
   cellCount: number,
+  smoothingPassCount: 1 | 2,
 ): Promise<HeightRaster | null> {
   const size = cellCount + 2 * RASTER_MARGIN;
   const diagonal = Array.from({ length: size }, (_value, index) => {
@@ -87,6 +87,6 @@ export async function readHeightRaster(
   }
   if (!hasData) return null;
   const raster = { size, heights, lons, lats };
-  smoothHeights(raster);
+  smoothHeights(raster, smoothingPassCount);
   return raster;
 }

@@ -4,10 +4,12 @@ import sharp from 'sharp';
 import type { MapVersion } from '../map-data/versions';
 import { type HeightRaster, RASTER_MARGIN, readHeightRaster, type TileCoordinates } from './height-raster';
 
+/** One pixel per screen point. */
+const TILE_SIZE_PX = WORLD_SIZE_PX;
 /** Relief fades out over this distance from the edge of the elevation data. */
 const EDGE_FADE_DEG = 0.06;
 /** WebP stores alpha losslessly, so fewer levels make a much smaller tile. */
-const ALPHA_STEP = 6;
+const ALPHA_STEP = 9;
 /** The sun is in the north-west, 45 degrees above the horizon. */
 const SUN = { horizontal: 0.5, vertical: Math.SQRT1_2 };
 
@@ -21,18 +23,17 @@ type CellPainter = (
 async function renderRasterTile(
   map: MapVersion,
   tile: TileCoordinates,
-  sizePx: number,
   paintCell: CellPainter,
 ): Promise<Uint8Array | null> {
-  const raster = await readHeightRaster(map, tile, sizePx);
+  const raster = await readHeightRaster(map, tile, TILE_SIZE_PX, 1);
   if (!raster || !map.metadata.terrainBbox) return null;
   const [west, south, east, north] = map.metadata.terrainBbox;
-  const pixels = new Uint8ClampedArray(sizePx * sizePx * 4);
+  const pixels = new Uint8ClampedArray(TILE_SIZE_PX * TILE_SIZE_PX * 4);
   let isVisible = false;
-  for (let row = 0; row < sizePx; row++) {
+  for (let row = 0; row < TILE_SIZE_PX; row++) {
     const lat = raster.lats[row + RASTER_MARGIN]!;
-    const cellSizeM = (getMetresPerPixel(lat, tile.z) * WORLD_SIZE_PX) / sizePx;
-    for (let column = 0; column < sizePx; column++) {
+    const cellSizeM = getMetresPerPixel(lat, tile.z);
+    for (let column = 0; column < TILE_SIZE_PX; column++) {
       const lon = raster.lons[column + RASTER_MARGIN]!;
       const fade = Math.min(1, Math.min(lon - west, east - lon, lat - south, north - lat) / EDGE_FADE_DEG);
       const { color, opacity } = paintCell(
@@ -40,7 +41,7 @@ async function renderRasterTile(
         (row + RASTER_MARGIN) * raster.size + column + RASTER_MARGIN,
         cellSizeM,
       );
-      const offset = (row * sizePx + column) * 4;
+      const offset = (row * TILE_SIZE_PX + column) * 4;
       pixels[offset] = color[0];
       pixels[offset + 1] = color[1];
       pixels[offset + 2] = color[2];
@@ -50,16 +51,16 @@ async function renderRasterTile(
     }
   }
   if (!isVisible) return null;
-  return sharp(pixels, { raw: { width: sizePx, height: sizePx, channels: 4 } })
-    .webp({ quality: 70, effort: 2 })
+  return sharp(pixels, { raw: { width: TILE_SIZE_PX, height: TILE_SIZE_PX, channels: 4 } })
+    .webp({ quality: 60, effort: 2 })
     .toBuffer();
 }
 
 /** Translucent shadows and highlights. Flat ground is transparent, so one tile suits light and dark maps. */
 export function renderHillshadeTile(map: MapVersion, tile: TileCoordinates): Promise<Uint8Array | null> {
   // Coarser cells flatten slopes, so lower zooms exaggerate them.
-  const exaggeration = 1.5 * 1.4 ** (11 - tile.z);
-  return renderRasterTile(map, tile, 384, ({ size, heights }, index, cellSizeM) => {
+  const exaggeration = 1.8 * 1.4 ** (10 - tile.z);
+  return renderRasterTile(map, tile, ({ size, heights }, index, cellSizeM) => {
     const scale = exaggeration / (2 * cellSizeM);
     const eastSlope = (heights[index + 1]! - heights[index - 1]!) * scale;
     const southSlope = (heights[index + size]! - heights[index - size]!) * scale;
@@ -93,7 +94,7 @@ const TINTS_BY_METRE = Array.from({ length: MAX_TINT_M + 1 }, (_value, elevation
 
 /** The explorer map's colour by elevation. */
 export function renderTintTile(map: MapVersion, tile: TileCoordinates): Promise<Uint8Array | null> {
-  return renderRasterTile(map, tile, 512, ({ heights }, index) => ({
+  return renderRasterTile(map, tile, ({ heights }, index) => ({
     color: TINTS_BY_METRE[Math.min(MAX_TINT_M, Math.max(0, Math.round(heights[index]! || 0)))]!,
     opacity: Number.isNaN(heights[index]) ? 0 : 1,
   }));

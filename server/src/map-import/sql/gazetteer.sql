@@ -39,9 +39,11 @@ CREATE FUNCTION pg_temp.find_state(location geometry) RETURNS text LANGUAGE sql 
   )
 $$;
 
--- A town is often mapped twice, as a node and as a boundary. The node marks its centre.
+-- A town is often mapped twice, as a node and as a boundary. The node marks its centre. A hamlet that is
+-- only an administrative boundary is a tract of country with no settlement to point at.
 WITH candidates AS MATERIALIZED (
-  SELECT id, name, kind, tags, attributes, geom AS outline, ST_PointOnSurface(geom) AS geom
+  SELECT id, name, tags, attributes, geom AS outline, ST_PointOnSurface(geom) AS geom,
+    CASE WHEN kind = 'hamlet' AND tags ? 'boundary' THEN 'locality' ELSE kind END AS kind
   FROM shaped_features
   WHERE role = 'town'
 )

@@ -30,7 +30,9 @@ CREATE TEMP TABLE staged_restrictions (relation_id bigint, tags jsonb, members j
 CREATE TEMP TABLE staged_backdrop (kind text, code text, name text, geojson text);
 
 CREATE FUNCTION pg_temp.repair_area(geom geometry) RETURNS geometry LANGUAGE sql IMMUTABLE AS $$
-  SELECT ST_Multi(ST_CollectionExtract(ST_MakeValid(geom, 'method=structure'), 3))
+  SELECT ST_Multi(ST_CollectionExtract(
+    CASE WHEN (ST_IsValidDetail(geom)).valid THEN geom ELSE ST_MakeValid(geom, 'method=structure') END, 3
+  ))
 $$;
 
 -- The width of a screen point, in EPSG:3857 units. A tile is 512 points wide.

@@ -11,13 +11,14 @@ WITH located AS (
 )
 SELECT CASE WHEN road.name IS NOT NULL OR NOT track.is_urban THEN road.track_id END AS track_id,
   road.name, split_part(road.ref, ';', 1) AS ref, class, road.surface,
-  road.access = 'private' AS is_private, road.way_id, ST_Transform(road.geom, 3857) AS geom,
+  road.access = 'private' AS is_private, track.is_urban, road.way_id, ST_Transform(road.geom, 3857) AS geom,
   pg_temp.get_zoom_for_size(track.length_m, 20) AS identity_zoom,
   CASE
     WHEN road.access = 'private' THEN CASE WHEN class IN ('street', 'service') THEN 12 ELSE 11 - sign(isolation)::integer END
     WHEN track.is_urban OR class IN ('street', 'service', 'link') THEN urban_zoom
     WHEN class IN ('highway', 'main') THEN
       least(rural_zoom - sign(isolation)::integer, greatest(3, pg_temp.get_zoom_for_size(track.length_m, 160) - isolation))
+    WHEN rural_zoom = 10 AND isolation = 0 AND track.length_m < 3000 THEN 11
     ELSE least(
       rural_zoom,
       greatest(rural_zoom - isolation, pg_temp.get_zoom_for_size(track.length_m, 8)),
@@ -68,6 +69,7 @@ FROM banded
 GROUP BY tile_x, tile_y, min_zoom, max_zoom, tolerance, track_id, class, surface, is_private, name, ref;
 
 -- A long river or railway appears earlier than a short one of its kind.
+CREATE TEMP TABLE drawn_lines AS
 WITH projected AS (
   SELECT id, kind, name, ST_Transform(geom, 3857) AS geom FROM staged_features WHERE role = 'line' AND kind <> 'coastline'
 ), clustered AS (
@@ -77,10 +79,8 @@ WITH projected AS (
   UNION ALL
   SELECT kind, name, geom FROM projected WHERE name IS NULL
 )
-INSERT INTO tile_features
-SELECT layer, greatest(line_zoom, band.min_zoom), band.max_zoom,
-  jsonb_strip_nulls(jsonb_build_object('kind', kind, 'name', name)),
-  ST_Subdivide(ST_Simplify(geom, greatest(tolerance, 2.5), true), 1024)
+SELECT layer, kind, name, geom,
+  least(last_zoom, greatest(first_zoom, pg_temp.get_zoom_for_size(ST_Length(geom), min_length_px))) AS min_zoom
 FROM merged
 JOIN (VALUES
   ('river', 'waterways', 3, 9, 60),
@@ -89,9 +89,37 @@ JOIN (VALUES
   ('railway', 'railways', 6, 8, 100),
   ('runway', 'runways', 10, 10, 1),
   ('path', 'paths', 9, 12, 40)
-) AS rule (kind, layer, first_zoom, last_zoom, min_length_px) USING (kind)
-CROSS JOIN least(last_zoom, greatest(first_zoom, pg_temp.get_zoom_for_size(ST_Length(geom), min_length_px))) AS line_zoom
-JOIN zoom_bands AS band ON line_zoom <= band.max_zoom;
+) AS rule (kind, layer, first_zoom, last_zoom, min_length_px) USING (kind);
+
+INSERT INTO tile_features
+SELECT layer, greatest(line.min_zoom, band.min_zoom), band.max_zoom,
+  jsonb_strip_nulls(jsonb_build_object('kind', kind, 'name', CASE WHEN band.max_zoom = 12 THEN name END)),
+  ST_Subdivide(ST_Simplify(geom, greatest(tolerance, 2.5), true), 1024)
+FROM drawn_lines AS line
+JOIN zoom_bands AS band ON line.min_zoom <= band.max_zoom;
+
+-- Renderers refuse to bend a name around a winding track or creek, so names follow smoothed copies that
+-- stay within a few points of the line.
+WITH named_lines AS MATERIALIZED (
+  SELECT 'road_names' AS layer, min_zoom, (ST_Dump(ST_LineMerge(ST_Collect(geom ORDER BY way_id)))).geom,
+    jsonb_strip_nulls(jsonb_build_object(
+      'class', class, 'surface', surface, 'isPrivate', nullif(is_private, false), 'trackId', track_id, 'name', name
+    )) AS properties
+  FROM drawn_roads
+  WHERE name IS NOT NULL AND (NOT is_urban OR class IN ('highway', 'main'))
+  GROUP BY track_id, name, class, surface, is_private, min_zoom
+  UNION ALL
+  SELECT CASE layer WHEN 'paths' THEN 'path_names' ELSE 'waterway_names' END, min_zoom, (ST_Dump(geom)).geom,
+    jsonb_build_object('name', name)
+  FROM drawn_lines
+  WHERE name IS NOT NULL AND layer IN ('paths', 'waterways')
+)
+INSERT INTO tile_features
+SELECT layer, zoom, zoom, properties,
+  ST_Simplify(ST_ChaikinSmoothing(ST_Segmentize(ST_Simplify(geom, 6 * pixel_size, true), 50 * pixel_size), 3), 0.2 * pixel_size, true)
+FROM named_lines
+CROSS JOIN generate_series(greatest(4, min_zoom, pg_temp.get_zoom_for_size(ST_Length(geom), 70)), 12) AS zoom
+CROSS JOIN pg_temp.get_pixel_size(zoom) AS pixel_size;
 
 WITH borders AS MATERIALIZED (
   SELECT ST_Transform(ST_LineMerge(ST_CollectionExtract(

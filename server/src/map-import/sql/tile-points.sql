@@ -8,16 +8,18 @@ CREATE TEMP TABLE drawn_points (layer text, min_zoom integer, properties jsonb, 
 
 WITH labels AS MATERIALIZED (
   SELECT 'towns' AS layer, id, first_zoom, 90 AS cell_px, ST_Transform(geom, 3857) AS geom,
-    CASE WHEN population >= 500000 AND kind = 'city' THEN 0 ELSE last_zoom END AS last_zoom,
-    coalesce(population, usual_population)::float8 AS priority,
-    jsonb_build_object(
-      'name', name, 'kind', kind, 'rank', round(100 - 10 * log(greatest(coalesce(population, usual_population), 1)))
-    ) AS properties
+    CASE WHEN priority >= 500000 AND kind = 'city' THEN 0 ELSE last_zoom END AS last_zoom, priority::float8,
+    jsonb_build_object('name', name, 'kind', kind, 'rank', round(100 - 10 * log(priority))) AS properties
   FROM towns
   JOIN (VALUES
     ('city', 2, 5, 50000), ('town', 3, 7, 2000), ('village', 4, 9, 200), ('hamlet', 4, 10, 20),
     ('suburb', 11, 11, 2), ('locality', 7, 12, 1)
   ) AS rule (kind, first_zoom, last_zoom, usual_population) USING (kind)
+  -- A capital leads whether or not the extract gives its population.
+  CROSS JOIN greatest(coalesce(population, usual_population), CASE
+    WHEN kind = 'city' AND name IN ('Sydney', 'Melbourne', 'Brisbane', 'Perth', 'Adelaide', 'Canberra', 'Hobart', 'Darwin')
+    THEN 1000000 ELSE 1
+  END) AS priority
   UNION ALL
   SELECT 'places', id, coalesce(fixed_zoom, first_zoom, 10), 140, ST_Transform(geom, 3857), coalesce(fixed_zoom, 13),
     coalesce(elevation_m, 0),
@@ -47,16 +49,16 @@ FROM labels
 LEFT JOIN (SELECT layer, id, min(zoom) AS isolation_zoom FROM cell_winners GROUP BY layer, id) AS isolated USING (layer, id);
 
 -- A POI appears early when it leads its kind in an uncrowded cell of 64 points, and either few of the
--- 4 x 4 cells around it hold that kind or its cell is the emptiest of them. An urban POI waits.
+-- 4 x 4 cells around it hold that kind or its cell is among the emptiest. An urban POI waits.
 WITH candidates AS MATERIALIZED (
   SELECT id, name, category, kind, rank, max_cell_count, size, first_zoom, projected AS geom,
     ST_X(projected) AS x, ST_Y(projected) AS y, is_urban, CASE WHEN is_urban THEN urban_zoom ELSE rural_zoom END AS last_zoom
   FROM pois
   JOIN (VALUES
-    ('fuel', 1, 5, 12, 12, 7), ('campsite', 2, 6, 9, 11, 5), ('national_park', 3, 7, 10, 11, 4),
-    ('caravan_park', 4, 7, 10, 11, 3), ('hospital', 5, 8, 11, 12, 2), ('water', 6, 8, 12, 14, 2),
+    ('fuel', 1, 5, 12, 12, 7), ('campsite', 2, 6, 9, 11, 6), ('national_park', 3, 7, 10, 11, 4),
+    ('caravan_park', 4, 7, 10, 11, 3), ('hospital', 5, 8, 11, 12, 2), ('water', 6, 8, 12, 15, 2),
     ('dump_point', 7, 8, 11, 12, 2), ('lookout', 8, 8, 11, 12, 3), ('hut', 9, 10, 12, 14, 3),
-    ('rest_area', 10, 9, 12, 14, 3), ('picnic_site', 11, 11, 13, 14, 2), ('toilets', 12, 11, 13, 15, 2)
+    ('rest_area', 10, 9, 12, 14, 3), ('picnic_site', 11, 11, 13, 15, 2), ('toilets', 12, 11, 13, 15, 2)
   ) AS rule (kind, rank, first_zoom, rural_zoom, urban_zoom, max_cell_count) USING (kind)
   LEFT JOIN area_sizes USING (id)
   CROSS JOIN ST_Transform(geom, 3857) AS projected
@@ -75,7 +77,8 @@ WITH candidates AS MATERIALIZED (
 ), isolated AS (
   SELECT id, min(zoom) AS isolation_zoom
   FROM blocks
-  WHERE poi_count <= 6 AND (cell_count <= max_cell_count OR (cell_rank = 1 AND zoom >= 7)) AND NOT (is_urban AND zoom >= 8)
+  WHERE poi_count <= 6 AND (cell_count <= max_cell_count OR (zoom >= 7 AND cell_rank <= max_cell_count / 2))
+    AND NOT (is_urban AND zoom >= 8)
   GROUP BY id
 )
 INSERT INTO drawn_points

@@ -1,0 +1,60 @@
+import { isImageryProduct } from '@saltbush/core/map-style/sources';
+import type { ColorScheme } from '@saltbush/core/map-style/types';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import explorerDark from '../../assets/map-previews/explorer-dark.png';
+import explorerLight from '../../assets/map-previews/explorer-light.png';
+import hybrid from '../../assets/map-previews/hybrid-light.png';
+import satellite from '../../assets/map-previews/satellite-light.png';
+import touringDark from '../../assets/map-previews/touring-dark.png';
+import touringLight from '../../assets/map-previews/touring-light.png';
+import type { ProductListing } from '../../lib/products/repository';
+import { getProductPreviewUrl } from '../../lib/products/use-products';
+import { useRuntime } from '../../lib/runtime/context';
+import { useTheme } from '../../lib/theme/theme';
+import { HorizontalList } from '../ui/Chip';
+import { BaseMapCard } from './BaseMapCard';
+
+/** The previews are bundled, so they show offline and hold no map view each. */
+const INCLUDED_CARDS: Record<string, { caption: string } & Record<ColorScheme, number>> = {
+  touring: { caption: 'Tracks and camps', light: touringLight, dark: touringDark },
+  explorer: { caption: 'Online only', light: explorerLight, dark: explorerDark },
+  satellite: { caption: 'Imagery', light: satellite, dark: satellite },
+  hybrid: { caption: 'Imagery and roads', light: hybrid, dark: hybrid },
+};
+
+interface Props {
+  label: string;
+  products: ProductListing[];
+  selectedId: string;
+  hasImagery: boolean;
+  onSelect: (product: ProductListing) => void;
+}
+
+export function BaseMapList({ label, products, selectedId, hasImagery, onSelect }: Props): ReactElement {
+  const { apiUrl } = useRuntime().services;
+  const { colorScheme } = useTheme();
+  return (
+    <View role="radiogroup" aria-label={label}>
+      <HorizontalList>
+        {products.map((product) => {
+          const card = INCLUDED_CARDS[product.kind];
+          const lacksImagery = isImageryProduct(product) && !hasImagery;
+          const caption = card?.caption ?? (product.isLocked ? 'Locked' : 'Subscribed');
+          return (
+            <BaseMapCard
+              key={product.id}
+              name={product.name}
+              caption={lacksImagery ? 'No imagery' : caption}
+              preview={card?.[colorScheme] ?? getProductPreviewUrl(apiUrl, product)}
+              isSelected={product.id === selectedId}
+              isLocked={product.isLocked}
+              disabled={lacksImagery}
+              onPress={() => onSelect(product)}
+            />
+          );
+        })}
+      </HorizontalList>
+    </View>
+  );
+}

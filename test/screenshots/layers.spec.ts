@@ -1,0 +1,34 @@
+import { getButton, getVisibleText } from '../support/app-actions';
+import { expect, test } from '../support/fixtures';
+import { removeServerImagery, removeServerMap, selectBaseMap } from '../support/layer-actions';
+import { expectRenderedFeature, panMapTo } from '../support/map-actions';
+import { captureScreen } from '../support/screenshots';
+
+test('layer picker and base maps', async ({ page, backend }) => {
+  await page.goto('');
+  await expectRenderedFeature(page, { name: 'Hawker' });
+  await panMapTo(page, { lat: -31.63, lon: 138.6 }, 10);
+  await getButton(page, 'Layers').click();
+  await captureScreen(page, 'layers-filled', { allSizes: true });
+  await selectBaseMap(page, 'Explorer');
+  await captureScreen(page, 'layers-explorer');
+  await panMapTo(page, { lat: -34.5, lon: 138 }, 5);
+  for (const name of ['Satellite', 'Hybrid']) {
+    await selectBaseMap(page, name);
+    await captureScreen(page, `layers-${name.toLowerCase()}`);
+  }
+
+  await removeServerImagery(backend);
+  await page.reload();
+  await getButton(page, 'Layers').click();
+  await getButton(page, 'Expand sheet').click();
+  await expect(getVisibleText(page, 'this server has no imagery')).toBeVisible();
+  await captureScreen(page, 'layers-no-imagery');
+  await getVisibleText(page, 'Reported closed').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'layers-legend');
+
+  await removeServerMap(backend);
+  await page.reload();
+  await expect(getVisibleText(page, 'No map on this server yet')).toBeVisible();
+  await captureScreen(page, 'map-empty');
+});
