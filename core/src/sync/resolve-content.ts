@@ -28,12 +28,13 @@ function mergeWaypoints({ incoming, stored, base }: PendingWrite<'waypoints'>): 
   loser?: StoredWaypoint | null;
 } {
   if (!stored) return { merged: incoming };
-  const findEdit = (waypoint: StoredWaypoint): StoredWaypoint | null =>
-    !waypoint.deleted && listChangedFields(hashFields('waypoints', waypoint), base).length > 0
-      ? waypoint
-      : null;
+  // A change of trip alone is no reason to outlive a deletion, since sync itself moves waypoints.
+  const findEdit = (waypoint: StoredWaypoint): StoredWaypoint | null => {
+    const changes = listChangedFields(hashFields('waypoints', waypoint), base);
+    return !waypoint.deleted && changes.some((name) => name !== 'tripId') ? waypoint : null;
+  };
   if (stored.deleted) return { loser: findEdit(incoming) };
-  if (incoming.deleted) return { merged: incoming, loser: findEdit({ ...stored, tripId: incoming.tripId }) };
+  if (incoming.deleted) return { merged: incoming, loser: findEdit(stored) };
 
   const { merged, loser } = mergeRecords('waypoints', base, stored, incoming);
   // threeWords derives from the position, so it follows the position and never conflicts.

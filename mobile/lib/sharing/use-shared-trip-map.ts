@@ -26,7 +26,7 @@ export function useSharedTripMap(trip: SharedTrip): SharedTripMap {
     const plan = trip.plan && decodePlan(trip.plan);
     const lines = decodeTracks(trip);
     const points = [...waypoints, ...(lastPosition ? [lastPosition] : [])].map(toPosition);
-    // The track is drawn between the route's line and its stops.
+    // The route's line goes under everything, and its numbered stops go above the other markers.
     const routeOverlays = createRouteOverlays(plan);
     return {
       plan,
@@ -36,8 +36,8 @@ export function useSharedTripMap(trip: SharedTrip): SharedTripMap {
         ...routeOverlays.slice(0, 1),
         createTrackOverlay('shared-track', lines),
         createPhotoOverlay(photos),
-        ...routeOverlays.slice(1),
         createWaypointOverlay(waypoints),
+        ...routeOverlays.slice(1),
         createPositionOverlay(lastPosition && { ...lastPosition, accuracyM: 0, headingDeg: null }, false),
       ],
     };

@@ -5,9 +5,6 @@ import type { SyncPass } from './pass';
 import { hasUnsyncedContent, IS_PENDING_SQL } from './pending';
 import { ROW_MAPPINGS } from './row-mapping';
 
-/** Pending content of a trip whose deletion is settled will never be pushed. */
-const IS_ABANDONED_SQL = `tripId IN (SELECT id FROM trips WHERE deleted AND NOT ${IS_PENDING_SQL})`;
-
 /** A pending row keeps its edits and its base revision: its push merges it and returns the result. */
 async function upsertRecord<Name extends Collection>(
   transaction: SqlExecutor,
@@ -21,7 +18,7 @@ async function upsertRecord<Name extends Collection>(
   await transaction.runStatement(
     `INSERT INTO ${collection} (${names.join(', ')}) VALUES (${names.map(() => '?').join(', ')})
      ON CONFLICT (${idColumn}) DO UPDATE SET ${names.map((name) => `${name} = excluded.${name}`).join(', ')}
-     WHERE NOT ${IS_PENDING_SQL} ${'tripId' in record ? `OR ${IS_ABANDONED_SQL}` : ''}`,
+     WHERE NOT ${IS_PENDING_SQL}`,
     Object.values(row),
   );
 }
@@ -46,6 +43,16 @@ async function storeTrip(
     trip.conflictReason,
     trip.id,
   ]);
+}
+
+async function storeWaypoint(transaction: SqlExecutor, waypoint: StoredRecords['waypoints']): Promise<void> {
+  await upsertRecord(transaction, 'waypoints', waypoint);
+  // A pending row follows the server into a conflict copy: left in the deleted trip, it would never be pushed.
+  await transaction.runStatement(
+    `UPDATE waypoints SET tripId = ? WHERE id = ? AND ${IS_PENDING_SQL} AND IFNULL(revision, 0) < ? AND EXISTS (
+       SELECT 1 FROM trips WHERE (trips.id = ? AND conflictReason IS NOT NULL) OR (trips.id = tripId AND trips.deleted))`,
+    [waypoint.tripId, waypoint.id, waypoint.revision, waypoint.tripId],
+  );
 }
 
 async function storeSegment(transaction: SqlExecutor, segment: StoredRecords['segments']): Promise<void> {
@@ -83,7 +90,7 @@ export async function storeServerRecords(
   for (const profile of profiles) await upsertRecord(transaction, 'profiles', profile);
   for (const trip of trips) await storeTrip(pass, transaction, trip);
   for (const waypoint of await omitPurgedContent(transaction, waypoints)) {
-    await upsertRecord(transaction, 'waypoints', waypoint);
+    await storeWaypoint(transaction, waypoint);
   }
   for (const plan of await omitPurgedContent(transaction, routePlans)) {
     await upsertRecord(transaction, 'routePlans', plan);

@@ -1,9 +1,12 @@
-import type { LatLon } from '@saltbush/core/api/common';
+import type { Position } from '@saltbush/core/api/common';
 import type { SharedTrip } from '@saltbush/core/api/sharing';
+import { toPosition } from '@saltbush/core/geo/distance';
 import type { Plan } from '@saltbush/core/routing/plan';
 import type { ReactElement } from 'react';
 import { PhotoStrip } from '../../components/photos/PhotoStrip';
+import { RoadList } from '../../components/routing/RoadList';
 import { RouteSummary } from '../../components/routing/RouteSummary';
+import { RouteWarnings } from '../../components/routing/RouteWarnings';
 import { LastPositionCard } from '../../components/sharing/LastPositionCard';
 import { SharedWaypointList } from '../../components/sharing/SharedWaypointList';
 import { TripStatisticsTiles } from '../../components/trips/TripStatisticsTiles';
@@ -23,10 +26,10 @@ const NO_TRACK_MESSAGES: Record<SharedTrip['state'], string> = {
 interface Props {
   trip: SharedTrip;
   plan: Plan | null;
-  onShowPoint: (point: LatLon) => void;
+  onFocus: (positions: Position[]) => void;
 }
 
-export function SharedTripDetails({ trip, plan, onShowPoint }: Props): ReactElement {
+export function SharedTripDetails({ trip, plan, onFocus }: Props): ReactElement {
   const { state, lastPosition, statistics, elevationProfile, photos, notes, waypoints } = trip;
   const hasTrack = statistics.distanceM > 0;
   return (
@@ -37,7 +40,7 @@ export function SharedTripDetails({ trip, plan, onShowPoint }: Props): ReactElem
             <LastPositionCard
               position={lastPosition}
               isPaused={state === 'paused'}
-              onShow={() => onShowPoint(lastPosition)}
+              onShow={() => onFocus([toPosition(lastPosition)])}
             />
           )}
           {hasTrack && <TripStatisticsTiles statistics={statistics} />}
@@ -56,12 +59,15 @@ export function SharedTripDetails({ trip, plan, onShowPoint }: Props): ReactElem
       ) : null}
       {plan && (
         <Section title="Planned route">
-          <RouteSummary plan={plan} />
+          <Column gap="md">
+            <RouteSummary plan={plan} />
+            <RouteWarnings warnings={plan.route?.warnings ?? []} />
+          </Column>
         </Section>
       )}
       {waypoints.length > 0 && (
         <Section title="Waypoints">
-          <SharedWaypointList waypoints={waypoints} onPress={onShowPoint} />
+          <SharedWaypointList waypoints={waypoints} onPress={(waypoint) => onFocus([toPosition(waypoint)])} />
         </Section>
       )}
       {hasTrack && elevationProfile.length > 1 && (
@@ -69,6 +75,7 @@ export function SharedTripDetails({ trip, plan, onShowPoint }: Props): ReactElem
           <ElevationChart samples={elevationProfile} />
         </Section>
       )}
+      {plan?.route && !hasTrack && <RoadList route={plan.route} onFocus={onFocus} />}
       <Text variant="caption" color="textTertiary" align="center">
         Read-only. Saltbush is a guide, not an emergency tracker.
       </Text>

@@ -1,33 +1,36 @@
-import type { LatLon } from '@saltbush/core/api/common';
+import type { Position } from '@saltbush/core/api/common';
 import type { SharedTrip } from '@saltbush/core/api/sharing';
 import { formatDate } from '@saltbush/core/format/dates';
+import { formatTripDates } from '@saltbush/core/trips/format';
 import { useRouter } from 'expo-router';
 import { type ReactElement, useRef, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OnlineMap } from '../../components/layers/TravelMap';
 import { SHARED_MAP_CONTROLS_HEIGHT, SharedMapControls } from '../../components/sharing/SharedMapControls';
+import { BrandMark } from '../../components/ui/BrandMark';
 import { Button } from '../../components/ui/Button';
+import { Column } from '../../components/ui/Layout';
 import { Notice } from '../../components/ui/Notice';
 import { Sheet, type SheetHandle } from '../../components/ui/Sheet';
-import { SheetHost } from '../../components/ui/SheetHost';
+import { SheetHost, useSheetInsets } from '../../components/ui/SheetHost';
 import { SkeletonRows } from '../../components/ui/Skeleton';
 import { ErrorPanel } from '../../components/ui/StatePanel';
 import type { CameraTarget } from '../../lib/map/camera';
 import { useOpenTab } from '../../lib/navigation/use-open-tab';
 import { useSharedTrip } from '../../lib/sharing/use-shared-trip';
 import { useSharedTripMap } from '../../lib/sharing/use-shared-trip-map';
+import { createFocusTarget } from '../routing/use-planner-view';
 import { NotSharedPanel } from './NotSharedPanel';
 import { SharedTripDetails } from './SharedTripDetails';
 
-const POINT_ZOOM = 12;
+const MAX_OVERVIEW_ZOOM = 14;
 
-/** "Shared by Dana · 3 Jul 2026 – 9 Jul 2026" */
-function formatByline({ ownerName, statistics: { startTimeMs, endTimeMs }, plan }: SharedTrip): string {
-  const dates = new Set(
-    [startTimeMs, endTimeMs].flatMap((timeMs) => (timeMs === null ? [] : formatDate(timeMs))),
-  );
+/** "Shared by Dana · 3 – 9 Jul 2026" */
+function formatByline({ ownerName, statistics, plan }: SharedTrip): string {
   const period =
-    [...dates].join(' – ') || (plan?.departureDate && `Leaving ${formatDate(plan.departureDate)}`);
+    statistics.startTimeMs === null
+      ? plan?.departureDate && `Leaving ${formatDate(plan.departureDate)}`
+      : formatTripDates(new Date(statistics.startTimeMs).toISOString(), statistics);
   return [`Shared by ${ownerName}`, period].filter(Boolean).join(' · ');
 }
 
@@ -41,11 +44,11 @@ function SharedTripView({ trip, isOutdated, onSaveCopy }: ViewProps): ReactEleme
   const openTab = useOpenTab();
   const sheetRef = useRef<SheetHandle>(null);
   const { plan, overlays, bbox } = useSharedTripMap(trip);
-  const wholeTrip = { bbox, maxZoom: POINT_ZOOM + 2 };
+  const wholeTrip = { bbox, maxZoom: MAX_OVERVIEW_ZOOM };
   const [cameraTarget, setCameraTarget] = useState<CameraTarget>(wholeTrip);
 
-  function showPoint(center: LatLon): void {
-    setCameraTarget({ center, zoom: POINT_ZOOM });
+  function focusPositions(positions: Position[]): void {
+    setCameraTarget(createFocusTarget(positions));
     sheetRef.current?.moveTo('half');
   }
   return (
@@ -80,9 +83,18 @@ function SharedTripView({ trip, isOutdated, onSaveCopy }: ViewProps): ReactEleme
             message="Can’t refresh just now. This is the trip as it last loaded."
           />
         )}
-        <SharedTripDetails trip={trip} plan={plan} onShowPoint={showPoint} />
+        <SharedTripDetails trip={trip} plan={plan} onFocus={focusPositions} />
       </Sheet>
     </SheetHost>
+  );
+}
+
+function MapPlaceholder(): ReactElement {
+  const { left, bottom } = useSheetInsets();
+  return (
+    <Column fill align="center" justify="center" style={{ paddingLeft: left, paddingBottom: bottom }}>
+      <BrandMark size={72} />
+    </Column>
   );
 }
 
@@ -98,6 +110,7 @@ export function SharedTripScreen({ token }: { token: string }): ReactElement {
   if (error) return <ErrorPanel error={error} onRetry={() => void refetch()} />;
   return (
     <SheetHost>
+      <MapPlaceholder />
       <Sheet title="Shared trip" halfFraction={0.5}>
         <SkeletonRows />
       </Sheet>
