@@ -26,13 +26,13 @@ test('follows an out-and-back plan through a restart, offline and beside a recor
   await expect(getVisibleText(page, 'Off route')).toBeHidden();
   await expect(panel).toContainText('Hawker');
 
+  await getButton(page, 'Record').click();
+  await getButton(page, 'Back').click();
   const textBeforeRestart = await panel.textContent();
   await page.reload();
   await expect(panel).toHaveText(textBeforeRestart);
 
   await context.setOffline(true);
-  await getButton(page, 'Record').click();
-  await getButton(page, 'Back').click();
   await moveDeviceTo(page, geometry.coordinates.at(-1));
   await expect(panel).toContainText('You’ve arrived');
   await getButton(panel, 'Finish').click();

@@ -80,3 +80,20 @@ test('applies edits to the followed plan, and ends when its trip is deleted', as
   await updateTrip(database, TRIP_ID, { deleted: true }, getTimestamp(3));
   await expect.poll(() => follower.store.getState().route).toBeNull();
 });
+
+test('resumes on the return leg of an out-and-back track after a restart', async () => {
+  const { device, database, follower } = await createDeviceWithTrip();
+  const points = [...listFixes(0), ...listFixes(0).reverse()].map((fix) => ({ ...fix, t: null }));
+  await appendTrackPoints(
+    database,
+    { id: crypto.randomUUID(), tripId: TRIP_ID, createdAt: getTimestamp(1) },
+    points,
+  );
+  await follower.startFollowing({ kind: 'track', tripId: TRIP_ID }, false);
+  for (const northM of [0, 5_000, 10_000, 5_000]) moveTo(follower, northM);
+
+  const restarted = getRouteFollower(device.restart());
+  restarted.startWatching();
+  await expect.poll(() => restarted.store.getState().route).not.toBeNull();
+  expect(moveTo(restarted, 5_000).remainingM).toBeCloseTo(5_000, -1);
+});
