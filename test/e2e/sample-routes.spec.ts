@@ -17,8 +17,8 @@ test('the sample map gives believable routes to Birdsville', async ({ backend })
   }
 
   const fromAdelaide = await getRoute(ADELAIDE, 'onroad');
-  expect(fromAdelaide.distanceM / 1000).toBeCloseTo(1190, -2);
-  expect(fromAdelaide.unsealedM / 1000).toBeCloseTo(517, -2);
+  expect(fromAdelaide.distanceM / 1_190_000).toBeCloseTo(1, 1);
+  expect(fromAdelaide.unsealedM / 517_000).toBeCloseTo(1, 1);
   expect(fromAdelaide.durationS / 3600).toBeCloseTo(16, -0.5);
 
   const onroad = await getRoute(OODNADATTA, 'onroad', '2030-07-01');

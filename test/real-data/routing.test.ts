@@ -129,10 +129,7 @@ describe.each(['onroad', 'offroad'])('%s', (profile) => {
   test.each(Object.entries(AREAS))(
     '100 random pairs in %s are routed on public roads and through no locked gate',
     async (_name, bbox) => {
-      for (const stops of sampleStops(bbox, 2, 100))
-        await getRoute(stops, profile).catch((e) =>
-          console.log('BAD', e.message.slice(0, 330), JSON.stringify(e.actual)),
-        );
+      for (const stops of sampleStops(bbox, 2, 100)) await getRoute(stops, profile);
     },
     600_000,
   );

@@ -4,6 +4,7 @@ import { expect, test } from '../support/fixtures';
 import {
   chooseStop,
   getPlanner,
+  getStop,
   pickPlace,
   planRouteTo,
   savePlanToNewTrip,
@@ -14,16 +15,22 @@ import { captureScreen } from '../support/screenshots';
 
 test.setTimeout(600_000);
 
+/** Scrolls the heading's own list only: scrollIntoView would also shift the sheet within its clipped container. */
 function scrollToHeading(page, name) {
-  return page
-    .getByRole('heading', { name, exact: true })
-    .evaluate((heading) => heading.scrollIntoView({ container: 'nearest' }));
+  return page.getByRole('heading', { name, exact: true }).evaluate((heading) => {
+    let list = heading;
+    while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
+    list.scrollTop += heading.getBoundingClientRect().top - list.getBoundingClientRect().top;
+  });
 }
 
 test('planner', async ({ page, backend }) => {
   await page.goto('plan');
   await expect(getPlanner(page)).toBeVisible();
   await captureScreen(page, 'planner-empty');
+  await page.getByRole('button', { name: 'Departure date' }).click();
+  await captureScreen(page, 'planner-date');
+  await getButton(page, 'Leave today').click();
   await chooseStop(page, 1, 'Home');
   await pickPlace(page, '12 King William Street', '12 King William St Adelaide');
 
@@ -37,7 +44,9 @@ test('planner', async ({ page, backend }) => {
   await captureScreen(page, 'planner', { allSizes: true });
 
   await getButton(page, 'Expand sheet').click();
-  await setFuelRange(page, '300');
+  await expect(getButton(page, 'Collapse sheet')).toBeVisible();
+  await scrollToHeading(page, 'Before you go');
+  await setFuelRange(page, '250');
   for (const [heading, name] of [
     ['Before you go', 'warnings'],
     ['Along the route', 'services'],
@@ -46,8 +55,11 @@ test('planner', async ({ page, backend }) => {
     await scrollToHeading(page, heading);
     await captureScreen(page, `planner-${name}`);
   }
-  await page.getByRole('button', { name: 'Departure date' }).click();
-  await captureScreen(page, 'planner-date');
+  await page
+    .getByRole('button', { name: /^Main North Road/ })
+    .last()
+    .click();
+  await captureScreen(page, 'planner-road-focus');
 });
 
 test('planner failures', async ({ page, backend, context }) => {
@@ -55,7 +67,9 @@ test('planner failures', async ({ page, backend, context }) => {
   await planRouteTo(page, 'Brachina East Campground');
   await getButton(page, 'Add stop').click();
   await pickPlace(page, 'Aroona Campground', 'Aroona Campground');
+  await expect(getStop(page, 3)).toContainText('unsealed');
   await getButton(page, 'Return to start').click();
+  await expect(getStop(page, 4)).toContainText('unsealed');
   await savePlanToNewTrip(
     page,
     'Flinders Ranges, the Oodnadatta Track and home again through the Gawler Ranges!!',

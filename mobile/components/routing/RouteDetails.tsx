@@ -1,6 +1,6 @@
 import type { Position } from '@saltbush/core/api/common';
 import type { Route, RouteService, RouteStop } from '@saltbush/core/api/routing';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Layout';
 import { Section } from '../ui/Section';
@@ -19,6 +19,8 @@ interface Props {
   onFocus: (positions: Position[]) => void;
   onAddStop?: (service: RouteService) => void;
   onToggleClosure?: (trackId: string) => void;
+  /** Shown after the warnings. */
+  children?: ReactNode;
 }
 
 export function RouteDetails({
@@ -28,6 +30,7 @@ export function RouteDetails({
   onFocus,
   onAddStop,
   onToggleClosure,
+  children,
 }: Props): ReactElement {
   const [isExpanded, setIsExpanded] = useState(!isCollapsible);
   return (
@@ -35,6 +38,7 @@ export function RouteDetails({
       <Section title="Before you go">
         <RouteWarnings warnings={route.warnings} onToggleClosure={onToggleClosure} />
         <RouteFacts stops={stops} route={route} onFocus={onFocus} />
+        {children}
         {isCollapsible && (
           <Button
             label="Roads, fuel and camps"

@@ -1,7 +1,8 @@
 import type { RouteWarning } from '@saltbush/core/api/routing';
 import type { ReactElement } from 'react';
 import { Column } from '../ui/Layout';
-import { Notice, type NoticeProps } from '../ui/Notice';
+import type { NoticeProps } from '../ui/Notice';
+import { RouteNotice } from './RouteNotice';
 
 export const PLAN_THROUGH_LABEL = 'Plan through it anyway';
 
@@ -37,7 +38,7 @@ export function RouteWarnings({ warnings, onToggleClosure }: Props): ReactElemen
   return (
     <Column gap="sm">
       {warnings.map((warning, index) => (
-        <Notice
+        <RouteNotice
           key={index}
           {...APPEARANCES[warning.code]}
           title={warning.title}

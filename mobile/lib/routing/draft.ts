@@ -2,6 +2,7 @@ import { idSchema } from '@saltbush/core/api/common';
 import { LIMITS } from '@saltbush/core/api/limits';
 import { routePlanSchema, routeStopSchema, STOP_LIMIT_MESSAGE } from '@saltbush/core/api/routing';
 import { createPlanOptions, type PlanOptions } from '@saltbush/core/routing/plan';
+import { hashKey } from '@tanstack/react-query';
 import { z } from 'zod';
 import type { Setting } from '../settings/settings';
 
@@ -38,4 +39,8 @@ export function toPlanOptions({
   allowedClosureIds,
 }: DraftOptions): PlanOptions {
   return { stops: stops.filter((stop) => stop !== null), profile, departureDate, allowedClosureIds };
+}
+
+export function hashPlanOptions(options: DraftOptions): string {
+  return hashKey([toPlanOptions(options)]);
 }

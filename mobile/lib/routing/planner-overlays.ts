@@ -2,8 +2,9 @@ import type { Position } from '@saltbush/core/api/common';
 import type { RouteService } from '@saltbush/core/api/routing';
 import { toPosition } from '@saltbush/core/geo/distance';
 import { OVERLAY_COLORS } from '@saltbush/core/map-style/marker-colors';
-import type { MapOverlay, OverlayLayer } from '@saltbush/core/map-style/types';
+import { MAP_FONTS, type MapOverlay, type OverlayLayer } from '@saltbush/core/map-style/types';
 import type { Feature } from 'geojson';
+import { MARKER_LABEL_STYLE } from './route-overlays';
 
 const HIGHLIGHT_LAYERS: OverlayLayer[] = [
   {
@@ -18,7 +19,17 @@ const SERVICE_LAYERS: OverlayLayer[] = [
   {
     id: 'route-services',
     type: 'symbol',
-    layout: { 'icon-image': ['concat', 'poi-', ['get', 'category']], 'icon-padding': 6 },
+    minzoom: 4,
+    layout: {
+      ...MARKER_LABEL_STYLE.layout,
+      'text-font': [MAP_FONTS.regular],
+      'text-radial-offset': 1.2,
+      'text-optional': true,
+      'icon-image': ['concat', 'poi-', ['get', 'category']],
+      'icon-size': 0.75,
+      'icon-padding': 10,
+    },
+    paint: MARKER_LABEL_STYLE.paint,
   },
 ];
 
@@ -35,7 +46,7 @@ export function createHighlightOverlay(line: Position[]): MapOverlay {
 export function createServiceOverlay(services: readonly RouteService[]): MapOverlay {
   const features = services.map((service): Feature => ({
     type: 'Feature',
-    properties: { poiId: service.poiId, category: service.category },
+    properties: { poiId: service.poiId, category: service.category, label: service.town ?? service.name },
     geometry: { type: 'Point', coordinates: toPosition(service) },
   }));
   return { id: 'route-services', layers: SERVICE_LAYERS, data: { type: 'FeatureCollection', features } };

@@ -1,12 +1,16 @@
-import type { LatLon } from '@saltbush/core/api/common';
+import type { RouteStop } from '@saltbush/core/api/routing';
 import { toPosition } from '@saltbush/core/geo/distance';
 import { OVERLAY_COLORS } from '@saltbush/core/map-style/marker-colors';
 import { MAP_FONTS, type MapOverlay, type OverlayLayer } from '@saltbush/core/map-style/types';
 import { isSamePlace, type Plan } from '@saltbush/core/routing/plan';
 import { getPlanParts, type PlanPart } from '@saltbush/core/routing/plan-lines';
+import { truncateText } from '@saltbush/core/trips/names';
 import type { Feature, LineString, Point } from 'geojson';
 
+type StopMarker = Pick<RouteStop, 'lat' | 'lon'> & Partial<RouteStop>;
+
 const ROUTE_WIDTH = 5;
+const STOP_LABEL_LENGTH = 32;
 const ROUND_LINE = { 'line-cap': 'round', 'line-join': 'round' } as const;
 
 const LINE_LAYERS: OverlayLayer[] = [
@@ -51,7 +55,25 @@ const LINE_LAYERS: OverlayLayer[] = [
   },
 ];
 
+/** A name beside a disc, which stands in for the base map's label that the disc displaces. */
+export const MARKER_LABEL_STYLE: Pick<Extract<OverlayLayer, { type: 'symbol' }>, 'layout' | 'paint'> = {
+  layout: {
+    'text-field': ['get', 'label'],
+    'text-font': [MAP_FONTS.bold],
+    'text-size': 12,
+    'text-variable-anchor': ['left', 'right'],
+    'text-radial-offset': 1.5,
+    'text-justify': 'auto',
+  },
+  paint: {
+    'text-color': OVERLAY_COLORS.label,
+    'text-halo-color': OVERLAY_COLORS.ring,
+    'text-halo-width': 1.5,
+  },
+};
+
 const STOP_LAYERS: OverlayLayer[] = [
+  { id: 'route-stop-label', type: 'symbol', ...MARKER_LABEL_STYLE },
   {
     id: 'route-stop',
     type: 'circle',
@@ -69,7 +91,9 @@ const STOP_LAYERS: OverlayLayer[] = [
       'text-field': ['get', 'number'],
       'text-font': [MAP_FONTS.bold],
       'text-size': 13,
-      'text-padding': 0,
+      'text-padding': 4,
+      // Where pins overlap, the later one is on top and keeps its number.
+      'symbol-sort-key': ['-', 0, ['get', 'stopIndex']],
     },
     paint: { 'text-color': OVERLAY_COLORS.ring },
   },
@@ -102,11 +126,20 @@ function createLineFeatures(parts: PlanPart[]): Feature[] {
 }
 
 /** A place that is visited again keeps the pin of its first visit. */
-function createStopFeatures(stops: readonly (LatLon | null)[]): Feature[] {
+function createStopFeatures(stops: readonly (StopMarker | null)[]): Feature[] {
   return stops.flatMap((stop, stopIndex): Feature<Point>[] => {
     if (!stop || stops.slice(0, stopIndex).some((earlier) => earlier && isSamePlace(earlier, stop)))
       return [];
-    const properties = { stopIndex, number: String(stopIndex + 1), isLast: stopIndex === stops.length - 1 };
+    const label =
+      stop.kind === 'point' || stop.kind === 'location'
+        ? ''
+        : truncateText(stop.label ?? '', STOP_LABEL_LENGTH);
+    const properties = {
+      stopIndex,
+      label,
+      number: String(stopIndex + 1),
+      isLast: stopIndex === stops.length - 1,
+    };
     return [{ type: 'Feature', properties, geometry: { type: 'Point', coordinates: toPosition(stop) } }];
   });
 }
@@ -114,7 +147,7 @@ function createStopFeatures(stops: readonly (LatLon | null)[]): Feature[] {
 /** The plan's line and its numbered stops. Memoise the result. */
 export function createRouteOverlays(
   plan: Pick<Plan, 'stops' | 'route'> | null,
-  stops: readonly (LatLon | null)[] = plan?.stops ?? [],
+  stops: readonly (StopMarker | null)[] = plan?.stops ?? [],
 ): [line: MapOverlay, stops: MapOverlay] {
   const lineFeatures = plan ? createLineFeatures(getPlanParts(plan)) : [];
   return [

@@ -3,7 +3,7 @@ import { renameLocationStops } from '@saltbush/core/routing/stop-list';
 import type { Confirmation } from '../feedback/feedback';
 import { getTimestamp, type Runtime } from '../runtime/runtime';
 import { readSetting, writeSetting } from '../settings/settings';
-import { DRAFT_SETTING, toPlanOptions } from './draft';
+import { DRAFT_SETTING, hashPlanOptions, toPlanOptions } from './draft';
 import { readTripPlan, saveTripPlan } from './plan-repository';
 
 function describeReplacement(tripName: string, losesRoads: boolean): Confirmation {
@@ -28,19 +28,21 @@ export async function saveDraftToTrip(
 ): Promise<boolean> {
   const { database, feedback } = runtime;
   const existingPlan = await readTripPlan(database, trip.id);
-  const isOtherTrip = (await readSetting(database, DRAFT_SETTING)).tripId !== trip.id;
+  const draft = await readSetting(database, DRAFT_SETTING);
   const losesRoads = Boolean(existingPlan?.route) && !plan.route;
-  const needsConfirmation = losesRoads || (existingPlan !== null && isOtherTrip);
+  const needsConfirmation = losesRoads || (existingPlan !== null && draft.tripId !== trip.id);
   if (needsConfirmation && !(await feedback.requestConfirmation(describeReplacement(trip.name, losesRoads))))
     return false;
 
   const savedPlan = { ...plan, stops: renameLocationStops(plan.stops) };
+  // An edit that was still being routed is not in `plan`, and stays in the draft.
+  const isEdited = draft.isEdited && hashPlanOptions(draft) !== hashPlanOptions(plan);
   await database.runTransaction(async (transaction) => {
     await saveTripPlan(transaction, trip.id, savedPlan, getTimestamp(runtime));
     await writeSetting(transaction, DRAFT_SETTING, {
-      ...toPlanOptions(savedPlan),
+      ...(isEdited ? draft : toPlanOptions(savedPlan)),
       tripId: trip.id,
-      isEdited: false,
+      isEdited,
     });
   });
   return true;

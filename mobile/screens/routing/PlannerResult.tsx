@@ -9,12 +9,14 @@ import { StyleSheet } from 'react-native';
 import { RouteCoverageCard } from '../../components/offline/RouteCoverage';
 import { NewClosureNotices } from '../../components/routing/NewClosureNotices';
 import { RouteDetails } from '../../components/routing/RouteDetails';
+import { RouteNotice } from '../../components/routing/RouteNotice';
 import { RouteSummary } from '../../components/routing/RouteSummary';
 import { PLAN_THROUGH_LABEL } from '../../components/routing/RouteWarnings';
 import { Column } from '../../components/ui/Layout';
-import { Notice, type NoticeProps } from '../../components/ui/Notice';
+import type { NoticeProps } from '../../components/ui/Notice';
 import { SkeletonRows } from '../../components/ui/Skeleton';
 import { ApiError, isTransientError, NetworkError } from '../../lib/api/errors';
+import { useConnectivity } from '../../lib/api/use-connectivity';
 import { describeError } from '../../lib/feedback/errors';
 import type { Planner } from '../../lib/routing/use-planner';
 import { useRuntime } from '../../lib/runtime/context';
@@ -24,16 +26,17 @@ interface Props {
   onFocus: (positions: Position[]) => void;
 }
 
-function describeFailure({ plan, error, retry, updateOptions }: Planner): NoticeProps {
-  const retryAction = isTransientError(error) ? { label: 'Try again', onPress: retry } : undefined;
+function describeFailure({ plan, error, retry, updateOptions }: Planner, isOnline: boolean): NoticeProps {
+  const retryAction =
+    isOnline && isTransientError(error) ? { label: 'Try again', onPress: retry } : undefined;
   if (error instanceof NetworkError) {
     return {
       icon: 'cloud-offline-outline',
       title: 'Routing needs a connection',
-      message: plan?.route
-        ? 'This is the route you saved.'
-        : 'These legs are straight lines until you’re back online.',
       action: retryAction,
+      message: plan?.route
+        ? 'This route may not reflect recent closures.'
+        : 'These legs are straight lines until you’re back online.',
     };
   }
   const closedTrackIds =
@@ -63,6 +66,7 @@ function PlanCoverage({ plan, name }: { plan: Plan; name: string }): ReactElemen
 
 export function PlannerResult({ planner, onFocus }: Props): ReactElement | null {
   const { feedback } = useRuntime();
+  const { isOnline } = useConnectivity();
   const { plan, trip, isLoading, error, retry, updateOptions } = planner;
   if (!plan) return isLoading ? <SkeletonRows rowCount={3} /> : null;
   const { stops, route } = plan;
@@ -81,21 +85,25 @@ export function PlannerResult({ planner, onFocus }: Props): ReactElement | null 
     }));
   }
 
+  const coverage = <PlanCoverage plan={plan} name={trip?.name ?? suggestTripName(stops)} />;
   return (
     <Column gap="lg" aria-busy={isLoading} aria-disabled={isLoading} style={isLoading && styles.outdated}>
-      {error && <Notice {...describeFailure(planner)} />}
+      {error && <RouteNotice {...describeFailure(planner, isOnline)} />}
       {(!error || isTransientError(error)) && <NewClosureNotices plan={plan} onReroute={retry} />}
       <RouteSummary plan={plan} />
-      {route && (
+      {route ? (
         <RouteDetails
           stops={stops}
           route={route}
           onFocus={onFocus}
           onAddStop={addServiceStop}
           onToggleClosure={toggleClosure}
-        />
+        >
+          {coverage}
+        </RouteDetails>
+      ) : (
+        coverage
       )}
-      <PlanCoverage plan={plan} name={trip?.name ?? suggestTripName(stops)} />
     </Column>
   );
 }

@@ -2,20 +2,23 @@ import type { Position } from '@saltbush/core/api/common';
 import { formatCount, formatDistance } from '@saltbush/core/format/units';
 import { exceedsFuelRange, findLongestFuelGap } from '@saltbush/core/routing/fuel';
 import { getPlanDistanceM } from '@saltbush/core/routing/plan';
-import { describeLegs } from '@saltbush/core/routing/plan-text';
+import { describeLegs, formatDrivingTime } from '@saltbush/core/routing/plan-text';
+import { truncateText } from '@saltbush/core/trips/names';
 import type { ReactElement, Ref } from 'react';
 import { RouteOptions } from '../../components/routing/RouteOptions';
 import { StopEditor } from '../../components/routing/StopEditor';
 import { Badge } from '../../components/ui/Badge';
 import { Column } from '../../components/ui/Layout';
 import { Sheet, type SheetHandle } from '../../components/ui/Sheet';
+import { NetworkError } from '../../lib/api/errors';
 import { useProfile } from '../../lib/profile/use-profile';
 import type { Planner } from '../../lib/routing/use-planner';
 import { PlannerFooter } from './PlannerFooter';
 import { PlannerMenu } from './PlannerMenu';
 import { PlannerResult } from './PlannerResult';
 
-const HALF_FRACTION = 0.66;
+const HALF_FRACTION = 0.68;
+const TRIP_NAME_LENGTH = 22;
 
 interface Props {
   ref: Ref<SheetHandle>;
@@ -26,14 +29,19 @@ interface Props {
 
 function describeStatus({ plan, isLoading, trip, isSaved }: Planner): string {
   if (isLoading) return 'Finding a route…';
-  if (trip) return `${isSaved ? 'Saved to' : 'Editing'} ${trip.name}`;
+  if (trip) return `${isSaved ? 'Saved to' : 'Editing'} ${truncateText(trip.name, TRIP_NAME_LENGTH)}`;
   if (!plan) return 'Search for a place, or long-press the map.';
-  return `${formatCount(plan.stops.length, 'stop')} · ${formatDistance(getPlanDistanceM(plan))}`;
+  const distance = formatDistance(getPlanDistanceM(plan));
+  return plan.route
+    ? `${distance} · ${formatDrivingTime(plan.route.durationS)}`
+    : `${distance} in straight lines`;
 }
 
 /** Stays in view while the warnings themselves are scrolled out of it. */
-function WarningBadge({ planner: { plan, isLoading } }: { planner: Planner }): ReactElement | null {
+function WarningBadge({ planner: { plan, isLoading, error } }: { planner: Planner }): ReactElement | null {
   const { fuelRangeKm } = useProfile().profile;
+  if (error && !(error instanceof NetworkError))
+    return <Badge tone="error" icon="alert-circle-outline" label="No route" />;
   if (!plan?.route || isLoading) return null;
   const isShortOfFuel = exceedsFuelRange(findLongestFuelGap(plan.stops, plan.route), fuelRangeKm);
   const count = plan.route.warnings.length + Number(isShortOfFuel);

@@ -2,10 +2,9 @@ import type { Position } from '@saltbush/core/api/common';
 import { AUSTRALIA_BBOX, computeBbox } from '@saltbush/core/geo/bbox';
 import { toPosition } from '@saltbush/core/geo/distance';
 import type { StopSlots } from '@saltbush/core/routing/stop-list';
-import { hashKey } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import type { CameraTarget } from '../../lib/map/camera';
-import { type DraftOptions, toPlanOptions } from '../../lib/routing/draft';
+import { hashPlanOptions } from '../../lib/routing/draft';
 import type { Planner } from '../../lib/routing/use-planner';
 
 const FOCUS_MAX_ZOOM = 13;
@@ -30,10 +29,6 @@ export function createFocusTarget(positions: readonly Position[], maxZoom = FOCU
   return { bbox: computeBbox(positions) ?? AUSTRALIA_BBOX, maxZoom };
 }
 
-function hashOptions(options: DraftOptions): string {
-  return hashKey([toPlanOptions(options)]);
-}
-
 /** The map shows the whole plan, unless the traveller chose another view since the options last changed. */
 export function usePlannerView({ options, plan }: Planner): PlannerViewControl {
   const [chosenView, setChosenView] = useState<(PlannerView & { optionsHash: string }) | null>(null);
@@ -44,7 +39,7 @@ export function usePlannerView({ options, plan }: Planner): PlannerViewControl {
     return createFocusTarget(positions, positions.length === 1 ? SINGLE_STOP_ZOOM : FOCUS_MAX_ZOOM);
   }, [stops, coordinates]);
 
-  const optionsHash = hashOptions(options);
+  const optionsHash = hashPlanOptions(options);
   const [previousHash, setPreviousHash] = useState(optionsHash);
   if (previousHash !== optionsHash) {
     setPreviousHash(optionsHash);
@@ -59,7 +54,7 @@ export function usePlannerView({ options, plan }: Planner): PlannerViewControl {
       setChosenView({ optionsHash, cameraTarget: { ...overview }, focusedPositions: NO_POSITIONS }),
     holdCamera: (nextStops) =>
       setChosenView({
-        optionsHash: hashOptions({ ...options, stops: nextStops }),
+        optionsHash: hashPlanOptions({ ...options, stops: nextStops }),
         cameraTarget: null,
         focusedPositions: NO_POSITIONS,
       }),

@@ -13,6 +13,8 @@ const CANDIDATE_COUNT = 12;
 /** Exceeds the largest distance over which a stop is snapped, at any Australian latitude. */
 const CANDIDATE_RADIUS_DEG = 3;
 const DETOUR_MARGIN_DEG = 0.5;
+/** A service further than this from the nearest town is not in it. */
+const TOWN_RADIUS_M = 10_000;
 
 /** A row of `routing_sections` with the attributes of its road. */
 export interface Section extends Pick<
@@ -122,9 +124,10 @@ export async function listClosableSections(
 /** A POI with drinking water or a dump point as a facility is listed under that category too. */
 export async function listServicePois(database: Database, map: MapStorage): Promise<ServicePoi[]> {
   const { rows } = await sql<ServicePoi>`
-    SELECT id AS poi_id, name, NULLIF(town, '') AS town, service AS category, ST_Y(geom) AS lat, ST_X(geom) AS lon
+    SELECT id AS poi_id, name, service AS category, ST_Y(geom) AS lat, ST_X(geom) AS lon,
+      CASE WHEN (nearby #> '{town,distanceM}')::float8 < ${TOWN_RADIUS_M} THEN town END AS town
     FROM ${getMapTable(map, 'poi_details')},
-      json_to_record(details) AS poi (name text, town text, category text, restriction text, facilities jsonb),
+      json_to_record(details) AS poi (name text, town text, category text, restriction text, facilities jsonb, nearby jsonb),
       unnest(${serviceCategorySchema.options}::text[]) AS service
     WHERE restriction IS DISTINCT FROM 'private' AND (
       service = poi.category
