@@ -20,16 +20,14 @@ export async function waitForRegionReady(page, regionName) {
   });
 }
 
-/** Downloads a named area, ends on the Offline tab and returns the estimate. Terrain is slow to render, so it is opt-in. */
+/** Downloads a named area from any tab, and ends on the Offline tab. Terrain is slow to render, so it is opt-in. */
 export async function downloadArea(page, areaName, { mapName = 'Touring', hasTerrain = false } = {}) {
   await chooseArea(page, areaName);
   await page.getByRole('checkbox', { name: mapName }).click();
   if (!hasTerrain) await page.getByRole('switch', { name: 'Terrain' }).click();
   await expect(getVisibleText(page, /^About /)).toBeVisible({ timeout: DOWNLOAD_TIMEOUT_MS });
-  const estimateText = await getVisibleText(page, /^About /).textContent();
   await getButton(page, 'Download').click();
   await waitForRegionReady(page, areaName);
-  return estimateText;
 }
 
 /** Cuts the connection once the service worker has cached the app, and starts the app again at `path`. */

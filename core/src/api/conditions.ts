@@ -11,7 +11,7 @@ import {
 } from './common';
 import { moderationStatusSchema } from './enums';
 
-export const CONDITION_NOTE_LENGTH = 500;
+const CONDITION_NOTE_LENGTH = 500;
 export const CONDITION_QUERY_LIMITS = { bboxCount: 64, trackCount: 20_000 } as const;
 
 /** A track without an approved report is "unknown", which is never stored. */
@@ -19,7 +19,7 @@ export const conditionSchema = z.enum(['open', 'caution', 'closed'], 'Choose ope
 export type Condition = z.infer<typeof conditionSchema>;
 
 /** The newest approved observation of a track of the current map. */
-export const trackConditionSchema = z.object({
+const trackConditionSchema = z.object({
   trackId: osmIdSchema,
   trackName: z.string().nullable(),
   condition: conditionSchema,

@@ -9,6 +9,13 @@ import type { MapOverlay, OverlayLayer } from './types';
 /** From this zoom the symbol repeats along the track, because its midpoint is seldom in view. */
 const REPEATED_SYMBOL_MIN_ZOOM = 10;
 
+const SYMBOL_LAYOUT: Extract<OverlayLayer, { type: 'symbol' }>['layout'] = {
+  'icon-image': ['concat', 'condition-', ['get', 'condition']],
+  // A report must not displace the name of a town.
+  'icon-ignore-placement': true,
+  'icon-allow-overlap': true,
+};
+
 const LAYERS: OverlayLayer[] = [
   {
     id: 'condition-line',
@@ -27,10 +34,7 @@ const LAYERS: OverlayLayer[] = [
     filter: ['>=', ['zoom'], ['coalesce', ['get', 'symbolMinZoom'], REPEATED_SYMBOL_MIN_ZOOM]],
     maxzoom: REPEATED_SYMBOL_MIN_ZOOM,
     layout: {
-      'icon-image': ['concat', 'condition-', ['get', 'condition']],
-      // A report must not displace the name of a town.
-      'icon-ignore-placement': true,
-      'icon-allow-overlap': true,
+      ...SYMBOL_LAYOUT,
       'symbol-sort-key': ['match', ['get', 'condition'], 'closed', 2, 'caution', 1, 0],
     },
     paint: { 'icon-opacity': ['case', ['get', 'isOutOfDate'], 0.6, 1] },
@@ -43,8 +47,7 @@ const LAYERS: OverlayLayer[] = [
     layout: {
       'symbol-placement': 'line',
       'symbol-spacing': 260,
-      'icon-padding': 12,
-      'icon-image': ['concat', 'condition-', ['get', 'condition']],
+      ...SYMBOL_LAYOUT,
       'icon-rotation-alignment': 'viewport',
     },
     paint: { 'icon-opacity': ['case', ['get', 'isOutOfDate'], 0.6, 1] },

@@ -2,7 +2,7 @@ import type { Bbox } from '../api/common';
 import { CELL_ZOOM, type CellId, getCellTile, getTileRange, toCellId } from './cells';
 import { listChunkIds, parseChunkId } from './chunk-ids';
 
-export type Coverage = 'full' | 'partial' | 'none';
+type Coverage = 'full' | 'partial' | 'none';
 
 /** The cells that `installedChunkIds` can draw at every zoom in all of `tilesetIds`. */
 export function listInstalledCells(

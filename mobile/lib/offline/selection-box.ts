@@ -7,7 +7,7 @@ const MIN_BOX_FRACTION = 0.2;
 const EDGE_MARGIN_FRACTION = 0.04;
 
 /** Each edge's distance from the left or the top. */
-export interface BoxEdges {
+interface BoxEdges {
   left: number;
   top: number;
   right: number;

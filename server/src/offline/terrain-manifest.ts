@@ -14,10 +14,10 @@ const SLOPE_BASELINE_DEG = 0.002;
 /** Bytes of a whole cell of uniform terrain that rises `riseM` over the baseline. Fitted to built chunks. */
 const CELL_SIZE_MODELS = {
   contours: (riseM: number) => 43_000 * riseM,
-  hillshade: (riseM: number) => 160_000 * Math.sqrt(riseM),
+  hillshade: (riseM: number) => 140_000 * Math.sqrt(riseM),
 };
-/** The hillshade of zooms 6 to 8 has as many tiles as a cell's, with more relief in each. */
-const LOW_ZOOM_FACTOR = 1.7;
+/** The hillshade of zooms 6 to 8 has 21 tiles against a cell's 5, with more relief in each. */
+const LOW_ZOOM_FACTOR = 4.7;
 
 /** The rise at each point of a grid over `tile` that has elevation data. */
 async function sampleRises(map: MapVersion, { z, x, y }: TileCoordinates): Promise<number[]> {
