@@ -1,5 +1,6 @@
 import { measureDistanceM, toLatLon } from '@saltbush/core/geo/distance';
-import { DEMO_DRIVE } from '@saltbush/dev/seed/map/demo-drive';
+import { decodeTrackLines } from '@saltbush/core/tracks/track-geometry';
+import driveGeometry from '@saltbush/dev/seed/map/demo-drive.json' with { type: 'json' };
 import { getButton, getVisibleText, openTab } from '../support/app-actions';
 import { expect, test } from '../support/fixtures';
 import {
@@ -18,11 +19,14 @@ const ROUTE_GPX = `<gpx><rte><name>${LONG_NAME}</name><rtept lat="-31.8886" lon=
 
 function createTrackGpx() {
   let timeMs = Date.UTC(2026, 3, 3, 0);
-  const points = DEMO_DRIVE.positions.map(toLatLon).map((point, index, all) => {
-    timeMs += 60 * measureDistanceM(all[index - 1] ?? point, point);
-    const elevationM = 420 + 110 * Math.sin((5 * index) / all.length) + 20 * Math.sin(index / 9);
-    return `<trkpt lat="${point.lat}" lon="${point.lon}"><ele>${elevationM}</ele><time>${new Date(timeMs).toISOString()}</time></trkpt>`;
-  });
+  const points = decodeTrackLines(driveGeometry)
+    .flat()
+    .map(toLatLon)
+    .map((point, index, all) => {
+      timeMs += 60 * measureDistanceM(all[index - 1] ?? point, point);
+      const elevationM = 420 + 110 * Math.sin((5 * index) / all.length) + 20 * Math.sin(index / 9);
+      return `<trkpt lat="${point.lat}" lon="${point.lon}"><ele>${elevationM}</ele><time>${new Date(timeMs).toISOString()}</time></trkpt>`;
+    });
   return `<gpx><wpt lat="-31.526" lon="138.604"><name>Lunch stop</name><desc>Shade and tank water</desc></wpt>
     <trk><name>Flinders at Easter</name><desc>Tyres down to 26 psi for the gorges.</desc><trkseg>${points.join('')}</trkseg></trk></gpx>`;
 }
@@ -66,7 +70,7 @@ test('recording', async ({ page }) => {
   await getButton(page, 'Walk 200 m').click();
   await expect.poll(() => readDistanceM(page)).toBe(200);
   await getButton(page, 'Dev controls').click();
-  await getButton(page, `Drive ${DEMO_DRIVE.name}`).click();
+  await getButton(page, /^Drive Hawker/).click();
   await expect.poll(() => readDistanceM(page)).toBeGreaterThan(3_000);
   await getButton(page, 'Dev controls').click();
   await getButton(page, 'Park').click();

@@ -8,7 +8,7 @@ const ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;
 const ILLEGAL_CHARACTER = /[^\t\n\r -\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
 
 /** A segment's points in pages, so that a long track is never in memory whole. */
-export type SegmentPages = AsyncIterable<readonly TrackSample[]> | Iterable<readonly TrackSample[]>;
+type SegmentPages = AsyncIterable<readonly TrackSample[]> | Iterable<readonly TrackSample[]>;
 
 function formatTextElement(tagName: string, text: string): string {
   const escaped = text

@@ -33,7 +33,7 @@ export interface MotionState {
   rest: RestState | null;
 }
 
-export interface MotionStep {
+interface MotionStep {
   motion: MotionState;
   sample: TrackSample | null;
 }

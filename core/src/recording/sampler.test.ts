@@ -118,6 +118,11 @@ test('records when the device clock is an hour ahead of GPS time', () => {
   expect(recordBatches(batches, START_TIME_MS + 3_600_000).distanceM).toBeCloseTo(200, 0);
 });
 
+test('continues in a new segment when the clock goes back during a recording', () => {
+  const batches = [...createDrive(3_600, 6, 0), ...createDrive(6, 8)].map((fix) => [fix]);
+  expect(recordBatches(batches, START_TIME_MS).segments.map((samples) => samples.length)).toEqual([6, 6]);
+});
+
 test('converts an ellipsoidal height to sea level, and unknown values to null', () => {
   const canberra = {
     lat: -35.28,

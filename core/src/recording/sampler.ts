@@ -16,15 +16,17 @@ const MAX_JUMP_INTERVAL_S = 5;
 /** Beyond either of these the path between two fixes is unknown, and a new segment starts. */
 const MAX_GAP_S = 600;
 const MAX_UNEXPLAINED_DISTANCE_M = 5_000;
-/** This many batches of advancing, pre-start fixes mean that the device clock is ahead of GPS time. */
+/** This many stale but advancing batches in a row mean that a clock is wrong, not that they are cached. */
 const CLOCK_SKEW_BATCH_COUNT = 3;
+const MAX_REDELIVERY_LAG_MS = 10_000;
+const NO_STALE_BATCHES = { count: 0, latestTimeMs: 0 };
 const MAX_FINAL_SAMPLE_DELAY_MS = 30_000;
 
 /** JSON-serialisable, so that a background task can continue where its previous run ended. */
 export interface SamplerState {
   /** Earlier fixes are cached or duplicate ones. */
   minTimeMs: number;
-  preStartBatches: { count: number; latestTimeMs: number };
+  staleBatches: { count: number; latestTimeMs: number };
   /** A jump that is held until the next fix confirms or contradicts it. */
   unconfirmedFix: LocationFix | null;
   /** Null until a segment has its first fix. */
@@ -42,7 +44,7 @@ export interface SamplerResult {
 export function createSamplerState(startTimeMs: number): SamplerState {
   return {
     minTimeMs: startTimeMs,
-    preStartBatches: { count: 0, latestTimeMs: 0 },
+    staleBatches: NO_STALE_BATCHES,
     unconfirmedFix: null,
     motion: null,
   };
@@ -97,11 +99,15 @@ function filterOutliers(result: SamplerResult, fix: LocationFix): void {
   if (!state.unconfirmedFix) acceptFix(result, fix);
 }
 
-function correctClockSkew(state: SamplerState, latestTimeMs: number): void {
-  if (state.motion || latestTimeMs >= state.minTimeMs || latestTimeMs <= state.preStartBatches.latestTimeMs)
-    return;
-  state.preStartBatches = { count: state.preStartBatches.count + 1, latestTimeMs };
-  if (state.preStartBatches.count >= CLOCK_SKEW_BATCH_COUNT) state.minTimeMs = latestTimeMs;
+function correctClockSkew(result: SamplerResult, latestTimeMs: number): void {
+  const { state } = result;
+  const lagMs = state.minTimeMs - latestTimeMs;
+  if (lagMs <= 0) state.staleBatches = NO_STALE_BATCHES;
+  if (lagMs <= MAX_REDELIVERY_LAG_MS || latestTimeMs <= state.staleBatches.latestTimeMs) return;
+  state.staleBatches = { count: state.staleBatches.count + 1, latestTimeMs };
+  if (state.staleBatches.count < CLOCK_SKEW_BATCH_COUNT) return;
+  closeSegment(result);
+  state.minTimeMs = latestTimeMs;
 }
 
 /** Turns a batch of fixes, in any order, into the samples to store. */
@@ -111,7 +117,7 @@ export function sampleFixes(previousState: SamplerState, fixes: readonly Locatio
   const accurateFixes = fixes
     .filter((fix) => fix.accuracyM <= MAX_ACCURACY_M)
     .sort((first, second) => first.t - second.t);
-  correctClockSkew(state, accurateFixes.at(-1)?.t ?? 0);
+  correctClockSkew(result, accurateFixes.at(-1)?.t ?? 0);
   for (const fix of accurateFixes) {
     if (fix.t < state.minTimeMs) continue;
     state.minTimeMs = fix.t + 1;

@@ -11,7 +11,7 @@ export interface SegmentStatistics extends TrackStatistics {
   referenceAltM: number | null;
 }
 
-export const EMPTY_STATISTICS: TrackStatistics = {
+const EMPTY_STATISTICS: TrackStatistics = {
   pointCount: 0,
   distanceM: 0,
   durationS: null,

@@ -16,7 +16,7 @@ const MAX_LINE_VERTEX_COUNT = 100_000;
 const PROFILE_BUCKET_COUNT = 150;
 
 /** A stretch of a segment as it is drawn. Only the last block grows; a full one is simplified once. */
-export interface DisplayBlock {
+interface DisplayBlock {
   positions: Position[];
   /** Distances count from the start of the segment. */
   profile: ElevationSample[];

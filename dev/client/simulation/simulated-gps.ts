@@ -24,7 +24,7 @@ interface Movement {
   nextIndex: number;
 }
 
-export interface GpsState {
+interface GpsState {
   position: LatLon;
   movement: Movement | null;
   hasFix: boolean;

@@ -1,7 +1,7 @@
 import type { Services } from '@saltbush/mobile/lib/services/services';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-export interface SimulatedNetwork extends Pick<Services, 'fetch' | 'deviceStatus'> {
+interface SimulatedNetwork extends Pick<Services, 'fetch' | 'deviceStatus'> {
   isOfflineStore: StoreApi<boolean>;
 }
 

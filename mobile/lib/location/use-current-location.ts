@@ -5,7 +5,7 @@ import type { LocationAccess } from '../services/location-provider';
 import { getLocationTracker, type LocationState } from './location-tracker';
 import { requestLocationAccess } from './request-access';
 
-export interface CurrentLocation extends LocationState {
+interface CurrentLocation extends LocationState {
   permission: LocationAccess['permission'];
   /** Prompts if needed; when denied, shows the settings prompt and resolves to false. */
   requestAccess: () => Promise<boolean>;

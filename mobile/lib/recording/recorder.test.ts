@@ -69,6 +69,15 @@ test('neither draws nor counts 40 km driven while paused', async () => {
   expect(recorder.store.getState().track).toMatchObject({ lines: { length: 1 }, tail: { length: 11 } });
 });
 
+test('commits fixes that arrive during a slow commit together', async () => {
+  const { recorder, database, listPointCounts } = await startRecording(5);
+  const handleCommit = vi.fn();
+  database.watchChanges(handleCommit);
+  await Promise.all(createDrive(5, 20).map((fix) => recorder.handleFixes([fix])));
+  expect(await listPointCounts()).toEqual([25]);
+  expect(handleCommit).toHaveBeenCalledOnce();
+});
+
 test('adds a further recording to a completed trip, and refuses a second trip meanwhile', async () => {
   const { recorder, deliverFixes, database, tripId, listPointCounts } = await startRecording(5);
   await recorder.stopRecording();
@@ -163,6 +172,21 @@ test.each(['UPDATE trips SET deleted = 1', 'DELETE FROM trips'])(
     expect(await listPointCounts(tripId)).toEqual([8]);
   },
 );
+
+test('completes a trip at 2,000,000 points and continues in a new one', async () => {
+  const { recorder, database, tripId, deliverFixes, listPointCounts } = await startRecording(5);
+  await database.runStatement(
+    `UPDATE recordingSegments SET statisticsJson = json_set(statisticsJson, '$.pointCount', 1999998)`,
+  );
+  await recorder.restoreRecording();
+  await deliverFixes(createDrive(5, 6));
+  expect((await readTripStatistics(database, tripId)).pointCount).toBe(2_000_000);
+  expect(await listTrips(database)).toMatchObject([
+    { state: 'recording' },
+    { id: tripId, state: 'completed' },
+  ]);
+  expect(await listPointCounts(recorder.store.getState().tripId)).toEqual([4]);
+});
 
 test('follows its segment into a conflict copy', async () => {
   const { runtime, recorder, database, tripId, deliverFixes } = await startRecording(5);

@@ -27,6 +27,7 @@ class Recorder {
   private readonly runtime: Runtime;
   private readonly updates: RecordingUpdates;
   private readonly getTimeMs: () => number;
+  private readonly queuedFixes: RawFix[][] = [];
   private isLoaded = false;
 
   constructor(runtime: Runtime) {
@@ -59,9 +60,13 @@ class Recorder {
 
   /** Resolves once the samples are committed. If that fails they stay in memory and are retried. */
   handleFixes(rawFixes: RawFix[]): Promise<void> {
+    this.queuedFixes.push(rawFixes);
     return this.runExclusively(async (session) => {
+      // Batches that arrive during a slow commit share the next one, so no backlog builds up.
+      const batches = this.queuedFixes.splice(0);
+      if (batches.length === 0) return;
       if (session?.status !== 'recording') return this.updates.stopUpdates();
-      const fixes = rawFixes.flatMap((rawFix) => normalizeFix(rawFix) ?? []);
+      const fixes = batches.flat().flatMap((rawFix) => normalizeFix(rawFix) ?? []);
       await this.saveOrDefer(addFixes(session, fixes, this.getTimeMs()));
     });
   }

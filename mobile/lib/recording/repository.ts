@@ -93,6 +93,7 @@ async function resolveTarget(
   );
   if (!row) return null;
   let { tripId } = row;
+  if (isTripFull) await updateTrip(transaction, tripId, { state: 'completed' }, getTimestamp(runtime));
   if (row.deleted !== 0 || isTripFull) {
     tripId = runtime.services.createId();
     const name = fitRecordName(row.name ?? 'Trip', ' (continued)');

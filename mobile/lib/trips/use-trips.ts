@@ -1,4 +1,3 @@
-import type { TrackStatistics } from '@saltbush/core/api/trips';
 import type { TrackSummary } from '@saltbush/core/trips/track-summary';
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useLocalQuery } from '../database/use-local-query';
