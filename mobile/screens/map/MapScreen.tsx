@@ -75,9 +75,7 @@ export function MapScreen(): ReactElement {
         notice={notice}
         updateCamera={(computeChanges) => mapRef.current?.updateCamera(computeChanges)}
       />
-      {selection && (
-        <SelectionSheet selection={selection} viewport={viewport} onClose={() => setSelection(null)} />
-      )}
+      {selection && <SelectionSheet selection={selection} onClose={() => setSelection(null)} />}
     </SheetHost>
   );
 }

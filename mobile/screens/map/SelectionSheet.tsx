@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import type { MapSelection } from '../../lib/map/main-map-store';
-import type { Viewport } from '../../lib/services/map-renderer';
 import { DroppedPinSheet } from './DroppedPinSheet';
 import { LayerSheet } from './LayerSheet';
 import { PoiSheet } from './PoiSheet';
@@ -12,14 +11,13 @@ const FEATURE_SHEETS = { poi: PoiSheet, track: TrackSheet, waypoint: WaypointShe
 
 interface Props {
   selection: MapSelection;
-  viewport: Viewport | null;
   onClose: () => void;
 }
 
-export function SelectionSheet({ selection, viewport, onClose }: Props): ReactElement {
+export function SelectionSheet({ selection, onClose }: Props): ReactElement {
   switch (selection.kind) {
     case 'layers':
-      return <LayerSheet viewport={viewport} onClose={onClose} />;
+      return <LayerSheet onClose={onClose} />;
     case 'point':
       return <DroppedPinSheet point={selection.point} onClose={onClose} />;
     case 'searchResult':

@@ -1,0 +1,60 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { connect, createServer } from 'node:net';
+import getPort from 'get-port';
+import { vi } from 'vitest';
+import { getProjectPath } from '../../scripts/expo-export';
+
+/** Runs the production entry point as a child process. It keeps its port across `kill` and `start`. */
+export async function startServerProcess(environment) {
+  const port = await getPort();
+  const apiUrl = `http://127.0.0.1:${port}`;
+  let child;
+  const server = {
+    apiUrl,
+    fetch,
+    isRunning: () => child.exitCode === null && child.signalCode === null,
+    async start() {
+      child = spawn(process.execPath, ['--import', 'tsx', 'server/src/main.ts'], {
+        cwd: getProjectPath(''),
+        env: { PATH: process.env.PATH, ...environment, PORT: String(port) },
+        stdio: 'ignore',
+      });
+      await vi.waitFor(() => fetch(`${apiUrl}/health`), { timeout: 90_000, interval: 100 });
+    },
+    async kill() {
+      if (!server.isRunning()) return;
+      child.kill('SIGKILL');
+      await once(child, 'exit');
+    },
+  };
+  await server.start();
+  return server;
+}
+
+/** A TCP proxy to the test database. Stopping it drops and refuses connections, as a PostgreSQL restart does. */
+export async function startDatabaseProxy(databaseUrl) {
+  const target = new URL(databaseUrl);
+  const port = await getPort();
+  const sockets = new Set();
+  const listener = createServer((client) => {
+    const upstream = connect(Number(target.port || 5432), target.hostname);
+    for (const [socket, peer] of [
+      [client, upstream],
+      [upstream, client],
+    ]) {
+      sockets.add(socket.setNoDelay().on('error', () => peer.destroy()));
+      socket.pipe(peer);
+    }
+  });
+  const proxy = {
+    url: Object.assign(new URL(databaseUrl), { host: `127.0.0.1:${port}` }).href,
+    start: () => once(listener.listen(port, '127.0.0.1'), 'listening'),
+    stop() {
+      listener.close();
+      for (const socket of sockets) socket.destroy();
+    },
+  };
+  await proxy.start();
+  return proxy;
+}
