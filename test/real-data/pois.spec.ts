@@ -4,6 +4,7 @@ import { requireMapVersion } from '@saltbush/server/map-data/versions';
 import { listPoiRows } from '@saltbush/server/pois/chunk-rows';
 import { getVisibleText } from '../support/app-actions';
 import { expect, test } from '../support/fixtures';
+import { expectRenderedFeature } from '../support/map-actions';
 import { findPoi } from '../support/poi-actions';
 import { captureScreen } from '../support/screenshots';
 
@@ -33,6 +34,7 @@ for (const name of ['Mount Clear Campground', 'Cotter Flat']) {
     await page.goto(`pois/${poi.id}`);
     await expect(getVisibleText(page, poi.description)).toBeVisible();
     await expect(page.getByRole('group', { name: /: Unknown$/ }).first()).toBeVisible();
+    await expectRenderedFeature(page, { layerId: 'poi-pin' });
     await captureScreen(page, `real-poi-${poi.id}`);
   });
 }

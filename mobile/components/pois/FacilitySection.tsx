@@ -5,7 +5,7 @@ import {
   listRelevantFacilities,
   listRelevantFuelTypes,
 } from '@saltbush/core/pois/labels';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../lib/theme/theme';
 import { RADII, SPACING } from '../../lib/theme/tokens';
@@ -31,6 +31,8 @@ const FACILITY_ICONS: Record<Facility, IconName> = {
   wheelchair: { material: 'wheelchair-accessibility' },
 };
 
+const MIN_TILE_WIDTH = 78;
+
 const STATES = {
   yes: { text: 'Yes', color: 'success' },
   no: { text: 'No', color: 'error' },
@@ -43,12 +45,23 @@ interface TileProps {
   isAvailable: boolean | undefined;
 }
 
-function AvailabilityTile({ icon, label, isAvailable }: TileProps): ReactElement {
+function AvailabilityTile({
+  icon,
+  label,
+  isAvailable,
+  columnCount,
+}: TileProps & { columnCount: number }): ReactElement {
   const styles = useStyles();
   const state = isAvailable === undefined ? 'unknown' : isAvailable ? 'yes' : 'no';
   const { text, color } = STATES[state];
   return (
-    <Column role="group" accessible aria-label={`${label}: ${text}`} align="center" style={styles.tile}>
+    <Column
+      role="group"
+      accessible
+      aria-label={`${label}: ${text}`}
+      align="center"
+      style={{ width: `${Math.floor(100 / columnCount)}%` }}
+    >
       <Column align="center" justify="center" style={[styles.disc, styles[state]]}>
         <Icon name={icon} size={26} color={isAvailable ? color : 'textTertiary'} />
         {state === 'no' && <View style={styles.slash} />}
@@ -65,15 +78,24 @@ function AvailabilityTile({ icon, label, isAvailable }: TileProps): ReactElement
 
 function AvailabilityGrid({ title, tiles }: { title: string; tiles: TileProps[] }): ReactElement | null {
   const styles = useStyles();
+  const [maxColumnCount, setMaxColumnCount] = useState(4);
   if (tiles.length === 0) return null;
+  // Rows are balanced: nine tiles make three rows of three, not two of four and an orphan.
+  const columnCount = Math.ceil(tiles.length / Math.ceil(tiles.length / maxColumnCount));
   const sortedTiles = [true, false, undefined].flatMap((state) =>
     tiles.filter(({ isAvailable }) => isAvailable === state),
   );
   return (
     <Section title={title}>
-      <Card wrap style={styles.grid}>
+      <Card
+        wrap
+        style={styles.grid}
+        onLayout={({ nativeEvent: { layout } }) =>
+          layout.width > MIN_TILE_WIDTH && setMaxColumnCount(Math.floor(layout.width / MIN_TILE_WIDTH))
+        }
+      >
         {sortedTiles.map((tile) => (
-          <AvailabilityTile key={tile.label} {...tile} />
+          <AvailabilityTile key={tile.label} {...tile} columnCount={columnCount} />
         ))}
       </Card>
     </Section>
@@ -107,11 +129,11 @@ export function FacilitySection({ poi }: { poi: PoiDetails }): ReactElement {
 const useStyles = createThemedStyles((colors) => ({
   grid: {
     flexDirection: 'row',
+    justifyContent: 'center',
     rowGap: SPACING.lg,
     paddingVertical: SPACING.lg,
     paddingHorizontal: SPACING.xs,
   },
-  tile: { width: '25%' },
   disc: { width: 50, height: 50, marginBottom: 6, borderRadius: RADII.round },
   yes: { backgroundColor: colors.successTint },
   no: { backgroundColor: colors.inset },

@@ -2,6 +2,7 @@ import type { NearbyPlace, PoiDetails } from '@saltbush/core/api/pois';
 import { SURFACE_LABELS } from '@saltbush/core/format/labels';
 import { formatDistance } from '@saltbush/core/format/units';
 import { getAccessWarning, hasVehicleAccess, isAccessBlocked } from '@saltbush/core/pois/access';
+import { providesService } from '@saltbush/core/pois/services';
 import type { ReactElement } from 'react';
 import { createThemedStyles } from '../../lib/theme/theme';
 import { RADII, SPACING } from '../../lib/theme/tokens';
@@ -19,7 +20,7 @@ interface Fact {
 }
 
 function createDistanceFact(icon: IconName, label: string, place: NearbyPlace | undefined): Fact | undefined {
-  return place && { icon, label: `${label}, direct`, value: formatDistance(place.distanceM) };
+  return place && { icon, label: `${label} (direct)`, value: formatDistance(place.distanceM) };
 }
 
 function createRoadFact({ accessRoad: road }: PoiDetails): Fact | null {
@@ -37,7 +38,7 @@ function createRoadFact({ accessRoad: road }: PoiDetails): Fact | null {
 
 /** The known facts, most useful first. */
 function listFacts(poi: PoiDetails): Fact[] {
-  const { category, hasFee, fuelTypes, facilities, nearby } = poi;
+  const { category, hasFee, fuelTypes, nearby } = poi;
   const fuelIcon: IconName = { material: 'gas-station-outline' };
   const candidates: (Fact | false | null | undefined)[] = [
     createRoadFact(poi),
@@ -46,12 +47,15 @@ function listFacts(poi: PoiDetails): Fact[] {
       label: 'Diesel',
       value: fuelTypes.diesel ? 'Yes' : 'No',
     },
-    hasFee !== null && { icon: 'pricetag-outline', label: 'Cost', value: hasFee ? 'Fees apply' : 'Free' },
+    hasFee !== null && {
+      icon: { material: 'tag-outline' },
+      label: 'Cost',
+      value: hasFee ? 'Fees apply' : 'Free',
+    },
     createDistanceFact(fuelIcon, category === 'fuel' ? 'Next fuel' : 'To fuel', nearby.fuel),
-    createDistanceFact('home-outline', 'To town', nearby.town),
-    category !== 'water' &&
-      !facilities.drinkingWater &&
-      createDistanceFact('water-outline', 'To water', nearby.water),
+    createDistanceFact({ material: 'home-outline' }, 'To town', nearby.town),
+    !providesService(poi, 'water') &&
+      createDistanceFact({ material: 'water-outline' }, 'To water', nearby.water),
   ];
   return candidates.flatMap((fact) => fact || []).slice(0, FACT_COUNT);
 }

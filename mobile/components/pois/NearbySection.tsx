@@ -6,6 +6,7 @@ import {
 } from '@saltbush/core/api/pois';
 import { POI_CATEGORY_LABELS } from '@saltbush/core/format/labels';
 import { formatCompassPoint, formatDistance } from '@saltbush/core/format/units';
+import { providesService } from '@saltbush/core/pois/services';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../ui/Card';
@@ -16,11 +17,18 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 interface Props {
-  nearby: PoiDetails['nearby'];
+  poi: PoiDetails;
   onOpen: (kind: NearbyKind, place: NearbyPlace) => void;
 }
 
-export function NearbySection({ nearby, onOpen }: Props): ReactElement | null {
+function getKindLabel(poi: PoiDetails, kind: NearbyKind): string {
+  if (kind === 'town') return 'Town';
+  const label = POI_CATEGORY_LABELS[kind].singular;
+  return providesService(poi, kind) ? `Next ${label.toLowerCase()}` : label;
+}
+
+export function NearbySection({ poi, onOpen }: Props): ReactElement | null {
+  const { nearby } = poi;
   const entries = nearbyKindSchema.options.flatMap((kind) =>
     nearby[kind] ? { kind, place: nearby[kind] } : [],
   );
@@ -37,8 +45,8 @@ export function NearbySection({ nearby, onOpen }: Props): ReactElement | null {
                 ) : (
                   <CategoryIcon category={kind} size={28} />
                 )}
-                <Text variant="overline" color="textSecondary">
-                  {kind === 'town' ? 'Town' : POI_CATEGORY_LABELS[kind].singular}
+                <Text variant="smallStrong" color="textSecondary">
+                  {getKindLabel(poi, kind)}
                 </Text>
               </Row>
               <Text variant="title">

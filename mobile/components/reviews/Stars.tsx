@@ -1,13 +1,24 @@
 import { formatCount } from '@saltbush/core/format/units';
 import { RATINGS } from '@saltbush/core/pois/reputation';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { StarIcon, StarRatingDisplay } from 'react-native-star-rating-widget';
+import { StarIcon, type StarIconProps, StarRatingDisplay } from 'react-native-star-rating-widget';
 import { playHaptic } from '../../lib/feedback/haptics';
 import { useTheme } from '../../lib/theme/theme';
 import { SIZES } from '../../lib/theme/tokens';
 import { Row } from '../ui/Layout';
 import { Touchable } from '../ui/Touchable';
+
+let nextGradientIndex = 0;
+
+/**
+ * The library derives an SVG gradient id from `index`. A browser resolves a duplicate id to its first
+ * element, and draws no fill when that element is in a hidden screen.
+ */
+function UniqueStarIcon(props: StarIconProps): ReactElement {
+  const [gradientIndex] = useState(() => nextGradientIndex++);
+  return <StarIcon {...props} index={gradientIndex} />;
+}
 
 export function Stars({ rating, size = 18 }: { rating: number; size?: number }): ReactElement {
   const { colors } = useTheme();
@@ -19,6 +30,7 @@ export function Stars({ rating, size = 18 }: { rating: number; size?: number }):
           starSize={size}
           color={colors.star}
           emptyColor={colors.borderStrong}
+          StarIconComponent={UniqueStarIcon}
           starStyle={styles.star}
         />
       </View>
@@ -49,7 +61,7 @@ export function StarInput({
           }}
           style={styles.target}
         >
-          <StarIcon
+          <UniqueStarIcon
             index={index}
             size={SIZES.target}
             type={rating <= value ? 'full' : 'empty'}

@@ -1,20 +1,16 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { KeyFacts } from '../../components/pois/KeyFacts';
 import { PoiErrorPanel } from '../../components/pois/PoiErrorPanel';
-import { RatingLine } from '../../components/pois/RatingLine';
 import { Button } from '../../components/ui/Button';
 import { CategoryIcon } from '../../components/ui/IconTile';
 import { Row } from '../../components/ui/Layout';
 import { Sheet } from '../../components/ui/Sheet';
 import { SkeletonRows } from '../../components/ui/Skeleton';
 import { usePoi } from '../../lib/pois/use-poi';
-import { useIsWideLayout } from '../../lib/theme/theme';
 import { PoiPreview } from '../pois/PoiPreview';
 
 export function PoiSheet({ id, onClose }: { id: string; onClose: () => void }): ReactElement {
   const router = useRouter();
-  const isWide = useIsWideLayout();
   const query = usePoi(id);
   const poi = query.data;
   if (!poi) {
@@ -47,9 +43,7 @@ export function PoiSheet({ id, onClose }: { id: string; onClose: () => void }): 
         </Row>
       }
     >
-      <RatingLine poi={poi} />
-      <KeyFacts poi={poi} />
-      {isWide && <PoiPreview poi={poi} />}
+      <PoiPreview poi={poi} />
     </Sheet>
   );
 }

@@ -62,7 +62,7 @@ export function PoiDetailScreen({ poi }: { poi: Poi }): ReactElement {
   const location = <LocationSection poi={poi} hasMap={heroKind === 'photo'} onShowOnMap={showPoiOnMap} />;
   const surroundings = (
     <>
-      <NearbySection nearby={poi.nearby} onOpen={openNearby} />
+      <NearbySection poi={poi} onOpen={openNearby} />
       <SourceSection poi={poi} />
     </>
   );

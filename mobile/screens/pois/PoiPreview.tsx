@@ -1,18 +1,32 @@
-import type { PoiDetails } from '@saltbush/core/api/pois';
+import type { Poi } from '@saltbush/core/api/pois';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { PhotoStrip } from '../../components/photos/PhotoStrip';
 import { FacilitySection } from '../../components/pois/FacilitySection';
+import { KeyFacts } from '../../components/pois/KeyFacts';
+import { RatingLine } from '../../components/pois/RatingLine';
 import { Text } from '../../components/ui/Text';
 import { usePoiPhotos } from '../../lib/photos/use-photos';
+import { useIsWideLayout } from '../../lib/theme/theme';
 
-/** What the map's side panel has room for beyond the bottom sheet's summary. */
-export function PoiPreview({ poi }: { poi: PoiDetails }): ReactElement {
+const MIN_WINDOW_HEIGHT_FOR_PHOTOS = 760;
+
+/** The body of the map's POI sheet. It shows more where the window has room. */
+export function PoiPreview({ poi }: { poi: Poi }): ReactElement {
   const { photos } = usePoiPhotos(poi.id);
+  const isWide = useIsWideLayout();
+  const isTall = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_PHOTOS;
   return (
     <>
-      {photos.length > 0 && <PhotoStrip photos={photos} />}
-      <Text>{poi.description}</Text>
-      <FacilitySection poi={poi} />
+      <RatingLine poi={poi} />
+      {(isTall || isWide) && photos.length > 0 && <PhotoStrip photos={photos} />}
+      <KeyFacts poi={poi} />
+      {isWide && (
+        <>
+          <Text>{poi.description}</Text>
+          <FacilitySection poi={poi} />
+        </>
+      )}
     </>
   );
 }

@@ -79,7 +79,7 @@ function ReviewForm({ poi, draft }: { poi: PoiDetails; draft: ReviewInput | null
       <Notice
         message={
           user
-            ? `A moderator checks each review and each edit. Yours will be shown as “${authorName}”, with your vehicle.`
+            ? `A moderator checks each review and each edit. Yours will be shown as “${authorName}”${profile.vehicle ? ', with your vehicle' : ''}.`
             : 'Your draft is kept on this device while you sign in.'
         }
       />

@@ -3,6 +3,7 @@ import type { PoiCategory } from '@saltbush/core/api/enums';
 import type { AccessRoad, PoiDetails } from '@saltbush/core/api/pois';
 import { composePoiDescription, composePoiTitle } from '@saltbush/core/pois/description';
 import { getPoiKindLabel } from '@saltbush/core/pois/labels';
+import { providesService, SERVICE_KINDS } from '@saltbush/core/pois/services';
 import { parsePoiTags } from '@saltbush/core/pois/tags';
 import { sql } from 'kysely';
 import type { StorageContext } from '../context';
@@ -63,16 +64,8 @@ function createDetails({ name, kind, tags, ...row }: SourceRow, findTown: Neares
 /** A private POI is never offered as the nearest source of anything. */
 function addNearbyServices(pois: PoiDetails[]): void {
   const publicPois = pois.filter(({ restriction }) => restriction !== 'private');
-  for (const [kind, facility] of [
-    ['fuel'],
-    ['water', 'drinkingWater'],
-    ['dump_point', 'dumpPoint'],
-  ] as const) {
-    const findNearest = createNearestFinder(
-      publicPois.filter(
-        ({ category, facilities }) => category === kind || (facility && facilities[facility]),
-      ),
-    );
+  for (const kind of SERVICE_KINDS) {
+    const findNearest = createNearestFinder(publicPois.filter((poi) => providesService(poi, kind)));
     for (const poi of pois) poi.nearby[kind] = findNearest(poi);
   }
 }
