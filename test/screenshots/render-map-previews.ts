@@ -8,15 +8,16 @@ import { getProjectPath } from '../../scripts/expo-export';
 import { getMapFixture, prepareMapFixture } from '../support/map-fixture';
 import { getLaunchOptions } from '../support/playwright-config';
 
-const WILPENA_POUND = { center: [138.6, -31.535], zoom: 9 };
-const SPENCER_GULF = { center: [137.6, -33.2], zoom: 3.8 };
+const WILPENA_POUND = { center: [138.59, -31.545], zoom: 9 };
+const SPENCER_GULF_HEAD = { center: [138.05, -32.66], zoom: 7.1 };
+const SOUTH_AUSTRALIA = { center: [138.5, -33], zoom: 3 };
 const PREVIEWS = [
-  ['touring', 'light', WILPENA_POUND],
-  ['touring', 'dark', WILPENA_POUND],
+  ['touring', 'light', SPENCER_GULF_HEAD],
+  ['touring', 'dark', SPENCER_GULF_HEAD],
   ['explorer', 'light', WILPENA_POUND],
   ['explorer', 'dark', WILPENA_POUND],
-  ['satellite', 'light', SPENCER_GULF],
-  ['hybrid', 'light', SPENCER_GULF],
+  ['satellite', 'light', SOUTH_AUSTRALIA],
+  ['hybrid', 'light', SOUTH_AUSTRALIA],
 ];
 
 async function captureMap(browser, mapOptions) {

@@ -1,15 +1,10 @@
 import { type PoiCategory, poiCategorySchema, type Surface, surfaceSchema } from '../api/enums';
+import { createDestinationLayers } from './destination-layers';
 import type { StyleLayer } from './expressions';
 import { createLandLayers, createReferenceLineLayers, createWaterLayers } from './ground-layers';
 import { createPathLabelLayers, createRoadLabelLayers, createWaterwayLabelLayers } from './line-label-layers';
 import { EXPLORER_PALETTES, IMAGERY_PALETTE, type MapPalette, TOURING_PALETTES } from './palette';
-import {
-  createDistrictLayer,
-  createPlaceLayers,
-  createPoiLayer,
-  createStateLabelLayer,
-  createTownLayer,
-} from './point-layers';
+import { createDistrictLayer, createPlaceLayers, createStateLabelLayer } from './point-layers';
 import { createPathLayer, createRoadLayers } from './road-layers';
 import { createRasterSource, createRenderedSource, isImageryProduct, type SourceOptions } from './sources';
 import { createContourLabelLayer, createReliefLayers, createTintLayer } from './terrain-layers';
@@ -48,7 +43,7 @@ function listGroundLayers(options: StyleOptions, palette: MapPalette, hasRaster:
     { id: 'land', type: 'background', paint: { 'background-color': palette.land } },
     hasTerrain(options) && isExplorer && createTintLayer(colorScheme),
     createLandLayers(palette),
-    hasTerrain(options) && createReliefLayers(palette, colorScheme, isExplorer ? 1.35 : 1),
+    hasTerrain(options) && createReliefLayers(palette, colorScheme, isExplorer ? 1.25 : 1),
     createWaterLayers(palette),
     hasRaster && {
       id: 'raster',
@@ -62,11 +57,11 @@ function listGroundLayers(options: StyleOptions, palette: MapPalette, hasRaster:
 /** Symbols of later layers are placed first, so they win collisions. */
 function listFeatureLayers(options: StyleOptions, palette: MapPalette): LayerGroups {
   const { product, hiddenSurfaces, hiddenPoiCategories } = options;
-  const poiLayer = createPoiLayer(
+  const destinationLayers = createDestinationLayers(
     palette,
     poiCategorySchema.options.filter((category) => !hiddenPoiCategories.includes(category)),
   );
-  if (product.kind === 'satellite') return [poiLayer];
+  if (product.kind === 'satellite') return [destinationLayers];
   const surfaces = surfaceSchema.options.filter((surface) => !hiddenSurfaces.includes(surface));
   const isExplorer = product.kind === 'explorer';
   return [
@@ -80,8 +75,7 @@ function listFeatureLayers(options: StyleOptions, palette: MapPalette): LayerGro
     createDistrictLayer(palette),
     createPlaceLayers(palette),
     createRoadLabelLayers(palette, surfaces),
-    poiLayer,
-    createTownLayer(palette),
+    destinationLayers,
   ];
 }
 

@@ -1,5 +1,4 @@
 import type { SymbolLayerSpecification } from '@maplibre/maplibre-gl-style-spec';
-import type { PoiCategory } from '../api/enums';
 import {
   createLabelPaint,
   type Expression,
@@ -13,21 +12,21 @@ import {
 import type { MapPalette } from './palette';
 import { MAP_FONTS } from './types';
 
-type SymbolLayout = SymbolLayerSpecification['layout'];
+export type SymbolLayout = SymbolLayerSpecification['layout'];
 
 const REGION_KINDS = ['desert', 'mountain_range', 'sea'];
 const WATER_KINDS = ['lake', 'bay', 'wetland', 'sea', 'spring', 'waterfall'];
 const PARK_KINDS = ['reserve', 'forest'];
 const AREA_KINDS = [...PARK_KINDS, 'lake', 'bay', 'wetland', 'island'];
-const DISTRICT_KINDS = ['suburb', 'locality'];
+export const DISTRICT_KINDS = ['suburb', 'locality'];
 
-const BESIDE_ICON: SymbolLayout = {
+export const BESIDE_ICON: SymbolLayout = {
   'text-variable-anchor': ['left', 'right', 'top', 'bottom'],
   'text-justify': 'auto',
   'text-radial-offset': 0.6,
 };
 
-function createPointLayer(
+export function createPointLayer(
   id: string,
   sourceLayer: string,
   filter: Expression,
@@ -141,56 +140,5 @@ export function createDistrictLayer(palette: MapPalette): StyleLayer {
     matchProperty('kind', DISTRICT_KINDS),
     layout,
     createLabelPaint(palette, palette.mutedLabel),
-  );
-}
-
-export function createPoiLayer(palette: MapPalette, categories: readonly PoiCategory[]): StyleLayer {
-  const isPark = matchProperty('category', ['national_park']);
-  const layout: SymbolLayout = {
-    ...BESIDE_ICON,
-    'icon-image': ['concat', 'poi-', ['get', 'kind']],
-    'icon-size': interpolateByZoom({ 5: 0.64, 9: 0.8, 13: 1 }),
-    'icon-padding': 2,
-    // At street level every POI can be tapped, even one that shares a site with another.
-    'icon-allow-overlap': ['step', ['zoom'], false, 16, true],
-    'symbol-sort-key': ['+', ['*', 2, ['get', 'minZoom']], ['get', 'rank']],
-    'text-font': ['case', isPark, ['literal', [MAP_FONTS.italic]], ['literal', [MAP_FONTS.regular]]],
-    'text-size': interpolateByZoom({ 6: 11, 13: 12.5 }),
-    'text-radial-offset': interpolateByZoom({ 5: 1.05, 13: 1.3 }),
-    'text-padding': 3,
-    'text-optional': true,
-  };
-  return createPointLayer(
-    'pois',
-    'pois',
-    matchProperty('category', categories),
-    layout,
-    createLabelPaint(palette, ['case', isPark, palette.parkLabel, palette.label]),
-  );
-}
-
-export function createTownLayer(palette: MapPalette): StyleLayer {
-  const selectSize = (city: number, town: number, other: number): Expression =>
-    selectByProperty('kind', { city, town }, other);
-  const layout: SymbolLayout = {
-    ...BESIDE_ICON,
-    'icon-image': selectByProperty('kind', { city: 'city' }, 'town'),
-    'icon-size': interpolateByZoom({ 3: selectSize(0.8, 0.55, 0.5), 10: selectSize(1.15, 0.95, 0.75) }),
-    'symbol-sort-key': ['get', 'rank'],
-    'text-font': [MAP_FONTS.bold],
-    'text-size': interpolateByZoom({
-      3: selectSize(12, 11, 10.5),
-      7: selectSize(15, 13, 12),
-      12: selectSize(19, 16, 14),
-    }),
-    'text-radial-offset': 0.55,
-    'text-padding': 4,
-  };
-  return createPointLayer(
-    'towns',
-    'towns',
-    ['!', matchProperty('kind', DISTRICT_KINDS)],
-    layout,
-    createLabelPaint(palette, palette.label),
   );
 }

@@ -20,7 +20,7 @@ export function createReliefLayers(
   emphasis: number,
 ): StyleLayer[] {
   const selectByRank = (index: number, other: number): Expression => ['case', IS_INDEX_CONTOUR, index, other];
-  const shadeOpacity = (colorScheme === 'dark' ? 0.7 : 0.42) * emphasis;
+  const shadeOpacity = (colorScheme === 'dark' ? 0.8 : 0.48) * emphasis;
   return [
     {
       id: 'hillshade',

@@ -56,7 +56,7 @@ WITH candidates AS MATERIALIZED (
   FROM pois
   JOIN (VALUES
     ('fuel', 1, 5, 12, 12, 7), ('campsite', 2, 6, 9, 11, 6), ('national_park', 3, 7, 10, 11, 4),
-    ('caravan_park', 4, 7, 10, 11, 3), ('hospital', 5, 8, 11, 12, 2), ('water', 6, 8, 12, 15, 2),
+    ('caravan_park', 4, 7, 10, 11, 3), ('hospital', 5, 8, 11, 12, 2), ('water', 6, 8, 13, 15, 2),
     ('dump_point', 7, 8, 11, 12, 2), ('lookout', 8, 8, 11, 12, 3), ('hut', 9, 10, 12, 14, 3),
     ('rest_area', 10, 9, 12, 14, 3), ('picnic_site', 11, 11, 13, 15, 2), ('toilets', 12, 11, 13, 15, 2)
   ) AS rule (kind, rank, first_zoom, rural_zoom, urban_zoom, max_cell_count) USING (kind)
