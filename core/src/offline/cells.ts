@@ -53,6 +53,11 @@ export function getCellsBbox(cells: readonly CellId[]): Bbox | null {
   return mergeBboxes(cells.map(getCellBbox));
 }
 
+export function getCellsCenter(cells: readonly CellId[]): LatLon | null {
+  const bbox = getCellsBbox(cells);
+  return bbox && { lat: (bbox[1] + bbox[3]) / 2, lon: (bbox[0] + bbox[2]) / 2 };
+}
+
 export function getTileRange([west, south, east, north]: Bbox, zoom: number): TileRange {
   const toIndex = (fraction: number): number =>
     Math.max(0, Math.min(2 ** zoom - 1, Math.floor(fraction * 2 ** zoom)));

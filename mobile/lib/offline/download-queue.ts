@@ -11,8 +11,7 @@ import { downloadRegion } from './region-download';
 import { listRegions, type RegionChanges, updateRegion } from './region-repository';
 
 const PROGRESS_INTERVAL_MS = 400;
-const CORRUPT_MESSAGE =
-  'The map arrived damaged, so it wasn’t saved. If this Wi-Fi has a sign-in page, sign in and try again.';
+const CORRUPT_MESSAGE = 'The map arrived damaged. Check for a Wi-Fi sign-in page.';
 
 interface DownloadQueue {
   /** Downloads queued regions, one at a time, whenever there is a connection. */

@@ -1,7 +1,7 @@
 import { type ManifestEntry, MAX_REGION_CELL_COUNT, type NamedArea } from '@saltbush/core/api/offline';
 import { intersectsBbox } from '@saltbush/core/geo/bbox';
 import { TERRAIN_TILESET_IDS } from '@saltbush/core/map-style/tilesets';
-import { type CellId, getCellBbox, getCellsBbox } from '@saltbush/core/offline/cells';
+import { type CellId, getCellBbox, getCellsCenter } from '@saltbush/core/offline/cells';
 import { getDeviceTilesetIds } from '@saltbush/core/offline/mapbox-packs';
 import type { RegionRequest } from '@saltbush/core/offline/region';
 import { useState } from 'react';
@@ -46,8 +46,7 @@ function describeMissingCoverage(
 
 /** A drawn box is named after the town nearest to its middle. */
 function useAreaName(cells: CellId[], area: NamedArea | null): string {
-  const bbox = area || cells.length > MAX_REGION_CELL_COUNT ? null : getCellsBbox(cells);
-  const center = bbox && { lat: (bbox[1] + bbox[3]) / 2, lon: (bbox[0] + bbox[2]) / 2 };
+  const center = area || cells.length > MAX_REGION_CELL_COUNT ? null : getCellsCenter(cells);
   const nearestTown = useNamedAreas('', center).data?.find(({ kind }) => kind === 'town');
   const namesake = area ?? nearestTown;
   return namesake ? getAreaTitle(namesake) : 'Selected area';

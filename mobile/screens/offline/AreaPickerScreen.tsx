@@ -4,6 +4,7 @@ import { createCellSelectionOverlay } from '@saltbush/core/map-style/coverage-ov
 import {
   CELL_ZOOM,
   getCellsBbox,
+  getCellsCenter,
   getTileRange,
   listCellsInRange,
   type TileRange,
@@ -97,7 +98,7 @@ export function AreaPickerScreen(): ReactElement {
       <DownloadSheet draft={draft} isDrawing={!area} />
       {isSearching && (
         <NamedAreaDialog
-          near={viewport?.center ?? null}
+          near={getCellsCenter(cells)}
           onClose={() => setIsSearching(false)}
           onSelect={(selectedArea) => {
             areaStore.setState({ area: selectedArea });

@@ -1,7 +1,7 @@
 import { formatBytes, formatCount } from '@saltbush/core/format/units';
 import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Button } from '../../components/ui/Button';
 import { RowGroup } from '../../components/ui/Card';
 import { Chip, HorizontalList } from '../../components/ui/Chip';
@@ -15,6 +15,7 @@ import type { DownloadDraft } from '../../lib/offline/use-download-draft';
 import { useFreeStorage } from '../../lib/offline/use-free-storage';
 import { useProducts } from '../../lib/products/use-products';
 import { useRuntime } from '../../lib/runtime/context';
+import { useIsWideLayout } from '../../lib/theme/theme';
 
 function describeSize({ isOnlineOnly, estimate, estimateError, refusal }: DownloadDraft): string {
   if (isOnlineOnly) return 'Online only';
@@ -62,6 +63,17 @@ function describeSelection({ request, estimate }: DownloadDraft, isDrawing: bool
   return [formatCount(request.cells.length, 'map square'), hint].filter(Boolean).join(' · ');
 }
 
+/** A side panel has the height to wrap, and a mouse cannot swipe. */
+function ChipList({ children }: { children: ReactNode }): ReactElement {
+  return useIsWideLayout() ? (
+    <Row gap="sm" wrap>
+      {children}
+    </Row>
+  ) : (
+    <HorizontalList>{children}</HorizontalList>
+  );
+}
+
 export function DownloadSheet({
   draft,
   isDrawing,
@@ -79,7 +91,7 @@ export function DownloadSheet({
       footer={<DownloadFooter draft={draft} />}
     >
       <Column gap="md">
-        <HorizontalList>
+        <ChipList>
           {products.map(({ id, name, isLocked }) => (
             <Chip
               key={id}
@@ -89,7 +101,7 @@ export function DownloadSheet({
               onPress={() => (isLocked ? router.push('/subscriptions') : draft.setProductId(id))}
             />
           ))}
-        </HorizontalList>
+        </ChipList>
         <RowGroup>
           <SwitchRow
             title="Terrain"

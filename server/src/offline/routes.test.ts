@@ -80,6 +80,13 @@ test('puts every glyph range, the sprites and distant fuel in the base chunk', a
   expect(rows.pois).toMatchObject([{ name: 'Border Roadhouse' }]);
 });
 
+test('serves sea tiles for a cell beyond the imported extent, and nothing for a non-root zoom', async () => {
+  const body = { tilesetIds: ['base'], cells: [toCellId(464, 335)] };
+  const entry = (await server.sendRequest('POST', '/offline/manifest', { body })).json().chunks.at(-1);
+  expect((await decodeChunk((await requestChunk(entry)).rawPayload, computeSha256)).files).toHaveLength(85);
+  expect((await requestChunk({ ...entry, id: 'base/10/928/670' })).statusCode).toBe(409);
+});
+
 test('finds areas by name, abbreviation and position', async () => {
   const listAreas = async (query) =>
     (await server.sendRequest('GET', `/offline/areas?${query}`)).json().items;
