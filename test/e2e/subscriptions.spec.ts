@@ -1,6 +1,7 @@
 import { DAY_MS } from '@saltbush/core/format/dates';
 import { getButton, getVisibleText, openTab, signIn, submitSignIn } from '../support/app-actions';
 import { expect, test } from '../support/fixtures';
+import { getBaseMapCard } from '../support/layer-actions';
 import { evaluateOnMap, expectRenderedFeature, panMapTo } from '../support/map-actions';
 import { downloadArea, restartOffline, waitForRegionReady } from '../support/offline-actions';
 import {
@@ -31,7 +32,9 @@ test('acceptance 11: past expiry a product is locked and its regions are hidden,
   await page.goto('offline');
   await expect(getVisibleText(page, '1 map hidden')).toBeVisible();
   await expect(page.getByRole('button', { name: AREA_NAME }).filter({ hasText: 'Ready' })).toBeHidden();
-  await getButton(page, 'Renew').click();
+  await openTab(page, 'Map');
+  await getButton(page, 'Layers').click();
+  await getBaseMapCard(page, RELIEF_PRODUCT_NAME).click();
   await expect(getProductCard(page)).toContainText('Locked · expired');
   await expect(getVisibleText(page, 'Purchases are unavailable')).toBeVisible();
 

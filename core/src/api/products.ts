@@ -6,7 +6,7 @@ export const productIdSchema = z
   .string()
   .regex(/^[a-z0-9][a-z0-9_-]{0,39}$/, 'Use 1 to 40 lower-case letters, digits, hyphens or underscores');
 
-export const billingProviderSchema = z.enum(['apple', 'google']);
+const billingProviderSchema = z.enum(['apple', 'google']);
 export type BillingProvider = z.infer<typeof billingProviderSchema>;
 
 const productRasterSchema = z.object({

@@ -24,7 +24,7 @@ export function parseCoordinates(text: string): Position | null {
   return match && [Number(match[2]), Number(match[1])];
 }
 
-export interface SeedRecord<Kind> {
+interface SeedRecord<Kind> {
   kind: Kind;
   name: string;
   /** A point's `at`, or the steps of a line's or an outline's `via`. */

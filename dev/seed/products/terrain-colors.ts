@@ -5,7 +5,7 @@ import { type HeightSampler, SRTM_SAMPLES_PER_DEGREE } from '../terrain/build-te
 /** Ascending values, each with its colour. */
 type ColorRamp = { value: number; color: Rgb }[];
 
-export interface Ground {
+interface Ground {
   heightM: number;
   /** Rise over run. */
   eastGradient: number;

@@ -33,7 +33,7 @@ interface EntitlementRow extends EntitlementTerm {
   clockLeadMs: number;
 }
 
-export interface Catalogue {
+interface Catalogue {
   paidProducts: MapProduct[];
   entitlements: EntitlementRow[];
 }

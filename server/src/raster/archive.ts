@@ -13,7 +13,7 @@ const CONTENT_TYPES: Partial<Record<TileType, string>> = {
 
 const metadataSchema = z.object({ attribution: z.string() }).catch({ attribution: '' });
 
-export interface RasterHeader {
+interface RasterHeader {
   minZoom: number;
   maxZoom: number;
   bbox: Bbox;
@@ -23,7 +23,7 @@ export interface RasterHeader {
   attribution: string;
 }
 
-export interface RasterTileEntry {
+interface RasterTileEntry {
   z: number;
   x: number;
   y: number;

@@ -3,9 +3,11 @@ gravelHighways:
   Oodnadatta Track: Marree > -29.63 137.65 > Borefield junction > -29.48 137.1 > Coward Springs Campground >
     -29.15 136.57 > William Creek > -28.55 135.95 > -28.2 135.85 > Algebuckina > -27.7 135.55 > Oodnadatta >
     Hamilton turn-off > -27.2 134.85 > -27.33 134.1 > Marla
-  Birdsville Track: Marree > Clayton Wetlands Campground > -29.05 138.5 > Etadunna > Cooper Creek Campground >
-    -28.25 138.68 > Mungerannie Hotel > -27.6 138.72 > Warburton junction > -26.95 139.0 > -26.68 139.45 >
-    -26.2 139.43 > Birdsville
+  Birdsville Track:
+    via: Marree > Clayton Wetlands Campground > -29.05 138.5 > Etadunna > Cooper Creek Campground > -28.25
+      138.68 > Mungerannie Hotel > -27.6 138.72 > Warburton junction > -26.95 139.0 > -26.68 139.45 > -26.2
+      139.43 > Birdsville
+    roughness: 0.25
   Strzelecki Track: Lyndhurst > -30.17 138.72 > -29.9 139.1 > -29.62 139.6 > Mount Hopeless junction >
     Montecollina Bore > -28.95 140.12 > Merty Merty > Moomba > -27.98 140.55 > Innamincka
   Tanami Road: on Stuart Highway > -23.5 133.7 > Tilmouth Well Roadhouse > Yuendumu > -21.3 130.95 > -20.55
