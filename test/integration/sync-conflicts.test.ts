@@ -8,11 +8,17 @@ import {
 } from '@saltbush/mobile/lib/recording/repository';
 import { saveTripPlan } from '@saltbush/mobile/lib/routing/plan-repository';
 import { purgeDeletedRows } from '@saltbush/mobile/lib/sync/purge';
+import { updateWaypoint } from '@saltbush/mobile/lib/waypoints/repository';
 import { purgeDeletedRecords } from '@saltbush/server/sync/purge';
 import sharp from 'sharp';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
-import { createSyncDevice, startSyncServer, syncInOrder } from '../support/sync-devices';
-import { createPoints, createStraightPlan, MONDAY } from '../support/sync-records';
+import {
+  createSyncDevice,
+  runDuringNextRequest,
+  startSyncServer,
+  syncInOrder,
+} from '../support/sync-devices';
+import { createPoints, createStraightPlan, MONDAY, TUESDAY } from '../support/sync-records';
 
 const COPY_NAME = 'Flinders loop (conflict copy)';
 
@@ -173,6 +179,27 @@ test.each([0, 3])(
   },
 );
 
+test('a plan that is merged in after its trip was deleted here does not count as seen', async () => {
+  await saveTripPlan(desk.database, tripId, createStraightPlan('Older'), MONDAY);
+  desk.interceptor = () => Promise.reject(new TypeError('No signal'));
+  await expect(desk.runSync()).rejects.toThrow();
+  desk.interceptor = null;
+  await desk.updateTrip(tripId, { deleted: true });
+  const plan = createStraightPlan('Newer');
+  await saveTripPlan(phone.database, tripId, plan, TUESDAY);
+  expect((await syncAndReadTrips(phone, desk, phone)).map((trip) => trip.plan)).toContainEqual(plan);
+});
+
+test('a waypoint deleted while the server moves it to a conflict copy ends deleted everywhere', async () => {
+  const waypointId = await phone.addWaypoint(tripId, 'Bore');
+  await desk.updateTrip(tripId, { deleted: true });
+  await syncInOrder(phone, desk);
+  runDuringNextRequest(phone, () =>
+    updateWaypoint(phone.database, waypointId, { deleted: true }, phone.getTimestamp()),
+  );
+  expect(await syncAndReadTrips(phone, phone, desk)).toMatchObject([{ name: COPY_NAME, waypoints: [] }]);
+});
+
 test('an automatic pass holds a deletion back for 15 s, so Undo keeps the trip itself', async () => {
   await phone.updateTrip(tripId, { deleted: true });
   await phone.runSync({});
@@ -190,11 +217,7 @@ test('Undo while the deletion is in flight restores the whole trip as a copy', a
   await phone.addWaypoint(tripId, 'Bore');
   await phone.runSync();
   await phone.updateTrip(tripId, { deleted: true });
-  phone.interceptor = async (sendRequest) => {
-    phone.interceptor = null;
-    await phone.updateTrip(tripId, { deleted: false });
-    return sendRequest();
-  };
+  runDuringNextRequest(phone, () => phone.updateTrip(tripId, { deleted: false }));
   expect(await syncAndReadTrips(phone, phone, desk)).toMatchObject([
     { conflictReason: 'restored', notes: 'Day 1.', points: createPoints(5), waypoints: [{ name: 'Bore' }] },
   ]);

@@ -2,11 +2,12 @@ import { decodeTracks } from '@saltbush/core/sharing/shared-trip';
 import { measureDistanceM, toLatLon } from '@saltbush/core/geo/distance';
 import { NetworkError } from '@saltbush/mobile/lib/api/errors';
 import { updateProfile } from '@saltbush/mobile/lib/profile/repository';
+import { saveTripPlan } from '@saltbush/mobile/lib/routing/plan-repository';
 import { startSyncScheduler } from '@saltbush/mobile/lib/sync/startup';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { createFakeBackend } from '../../dev/server/fake-backend';
-import { createSyncDevice, dropResponse, syncInOrder } from '../support/sync-devices';
-import { createPoints, HAWKER } from '../support/sync-records';
+import { createSyncDevice, dropResponse, runDuringNextRequest, syncInOrder } from '../support/sync-devices';
+import { createPoints, createStraightPlan, HAWKER } from '../support/sync-records';
 
 let backend;
 let account;
@@ -26,16 +27,8 @@ async function readServerTrips(owner = account) {
   return device.readTrips();
 }
 
-function runDuringNextRequest(action) {
-  phone.interceptor = async (sendRequest) => {
-    phone.interceptor = null;
-    await action();
-    return sendRequest();
-  };
-}
-
 test('an edit during a push stays dirty and is sent by the next pass', async () => {
-  runDuringNextRequest(() => phone.updateTrip(tripId, { name: 'Edited' }));
+  runDuringNextRequest(phone, () => phone.updateTrip(tripId, { name: 'Edited' }));
   await phone.runSync();
   expect(await phone.readTrips()).toMatchObject([{ name: 'Edited', syncState: 'dirty' }]);
   await phone.runSync();
@@ -83,6 +76,22 @@ test('a rejected record is reported on its trip, blocks nothing, and is sent aga
   expect(await phone.readTrips()).toMatchObject([{ syncState: 'synced', rejectionMessage: null }, {}]);
 });
 
+test('a plan over 5 MB is refused on the device, and survives its trip’s deletion elsewhere', async () => {
+  const desk = await createSyncDevice(backend, account);
+  await saveTripPlan(phone.database, tripId, createStraightPlan('Marree'), phone.getTimestamp());
+  await phone.database.runStatement('UPDATE routePlans SET encodedGeometry = ?', ['?'.repeat(5_000_000)]);
+  await syncInOrder(phone, desk);
+  await desk.updateTrip(tripId, { deleted: true });
+  await syncInOrder(desk, phone);
+  expect(await phone.readTrips()).toMatchObject([
+    {
+      conflictReason: 'deleted',
+      plan: createStraightPlan('Marree'),
+      rejectionMessage: expect.stringContaining('5 MB limit'),
+    },
+  ]);
+});
+
 test('a record that makes the server answer 500 stays queued while the rest sync', async () => {
   await phone.createTrip('Valid');
   phone.interceptor = async (sendRequest, { init }) =>
@@ -100,7 +109,7 @@ test('switching account during a pass sends nothing to the new account and resum
   const otherAccount = backend.createAccount();
   await phone.addPoints(tripId, createPoints(3));
   await phone.addWaypoint(null, 'Bore');
-  runDuringNextRequest(() => phone.runtime.session.startSession(otherAccount));
+  runDuringNextRequest(phone, () => phone.runtime.session.startSession(otherAccount));
   await syncInOrder(phone, phone);
   expect(await phone.runtime.api.requestRaw('/sync/pull', (response) => response.json())).toMatchObject({
     cursor: '0',
@@ -114,7 +123,7 @@ test('switching account during a pass sends nothing to the new account and resum
 test('a response that arrives after the account was removed from the device writes nothing', async () => {
   await phone.runSync();
   phone = await createSyncDevice(backend, account);
-  runDuringNextRequest(() => phone.runtime.session.removeAccount(account.user.id));
+  runDuringNextRequest(phone, () => phone.runtime.session.removeAccount(account.user.id));
   await phone.runSync();
   expect(await phone.database.selectRows('SELECT id FROM trips')).toEqual([]);
 });

@@ -1,7 +1,7 @@
 import { toLatLon } from '@saltbush/core/geo/distance';
 import { listLineSteps } from '@saltbush/core/geo/line-steps';
 import { createPlanOptions, createStop } from '@saltbush/core/routing/plan';
-import sharp from 'sharp';
+import { renderLandscape } from '../../dev/seed/community/illustrations/landscape';
 import {
   createPlanWrite,
   createPointBatch,
@@ -17,19 +17,16 @@ const STOPS = [
   createStop('poi', { lat: -31.526, lon: 138.604 }, 'Wilpena Pound Campground'),
   createStop('poi', { lat: -31.333, lon: 138.579 }, 'Brachina East Campground'),
 ];
-const PHOTO_PALETTES = [
-  ['#F6C28B', '#8C4A52', '#5A2F2B'],
-  ['#9CC7E8', '#B5673A', '#6B7046'],
-  ['#3B3F72', '#7A4668', '#2A2233'],
+const PHOTO_SCENES = [
+  ['track', 'dawn'],
+  ['creek', 'day'],
+  ['camp', 'night'],
 ];
 
-async function addApprovedPhoto(backend, account, fields, [sky, range, plain]) {
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="800" height="600"><rect width="800" height="600" fill="${sky}"/>
-    <path d="M0 380L150 240L260 320L430 170L600 330L800 260V600H0Z" fill="${range}"/>
-    <path d="M0 470Q400 390 800 480V600H0Z" fill="${plain}"/></svg>`;
+async function addApprovedPhoto(backend, account, fields, scene) {
   const body = new FormData();
   for (const [name, value] of Object.entries(fields)) body.append(name, String(value));
-  body.append('file', new Blob([await sharp(Buffer.from(svg)).jpeg().toBuffer()]));
+  body.append('file', new Blob([await renderLandscape(scene)]));
   const response = await fetch(`${backend.url}/photos`, { method: 'POST', headers: account.headers, body });
   const { id, revision } = await response.json();
   const moderator = await backend.createAccount({ role: 'moderator' });
@@ -86,8 +83,8 @@ export async function createSharedTrip(
   });
   // A trip's photos reach the moderation queue once it is shared.
   const { url } = (await backend.sendRequest('POST', `/trips/${trip.id}/share`, { account })).json();
-  for (const [index, palette] of drivenFraction > 0 ? PHOTO_PALETTES.entries() : []) {
-    await addApprovedPhoto(backend, account, locateAt(0.15 + index * 0.16), palette);
+  for (const [index, scene] of drivenFraction > 0 ? PHOTO_SCENES.entries() : []) {
+    await addApprovedPhoto(backend, account, locateAt(0.15 + index * 0.16), scene);
   }
   return { url, account, trip, points, pushRecords };
 }

@@ -102,3 +102,11 @@ export async function dropResponse(sendRequest) {
   await sendRequest();
   throw new TypeError('The response was dropped');
 }
+
+export function runDuringNextRequest(device, action) {
+  device.interceptor = async (sendRequest) => {
+    device.interceptor = null;
+    await action();
+    return sendRequest();
+  };
+}

@@ -15,6 +15,9 @@ const GENERAL_TEXTS: Partial<Record<RouteWarning['code'], Pick<RouteWarning, 'ti
   ferry: { title: 'Ferry', message: 'Check sailings and bookings.' },
 };
 
+/** Far above any real route's count. It bounds the name matching, since a plan is client data. */
+const MAX_WARNING_COUNT = 1_000;
+
 interface RedactedRoute {
   segments: RouteSegment[];
   cutSegments: RouteSegment[];
@@ -28,7 +31,7 @@ export function redactWarnings(
 ): RouteWarning[] {
   const visibleTrackIds = new Set(segments.map((segment) => segment.trackId));
   const cutNames = [...new Set(cutSegments.map((segment) => segment.name ?? 'unnamed'))];
-  return warnings.flatMap((warning) => {
+  return warnings.slice(0, MAX_WARNING_COUNT).flatMap((warning) => {
     const { code, trackId, title, message } = warning;
     // A track that the route avoids has no position here, so it may lie in a zone too.
     if (trackId) return visibleTrackIds.has(trackId) ? warning : [];

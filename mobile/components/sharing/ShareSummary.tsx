@@ -26,9 +26,9 @@ function listSummaryLines({ status, ownerName, isCompleted, queuedPhotoCount }: 
     photoCount > 0 && ['images-outline', formatCount(photoCount, 'photo')],
     pendingCount > 0 && [
       'time-outline',
-      `${formatCount(pendingCount, 'photo')} awaiting approval, once approved`,
+      `${formatCount(pendingCount, 'photo')} awaiting approval, shown once approved`,
     ],
-    !isCompleted && ['navigate-outline', 'Your last synced position while you record'],
+    !isCompleted && ['navigate-outline', 'Your track and last synced position as you go'],
   ];
   return lines.filter((line) => line !== false);
 }

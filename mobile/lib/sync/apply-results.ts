@@ -1,6 +1,7 @@
-import type { PointResult, PushResponse, Rejection, WriteResult } from '@saltbush/core/api/sync';
+import type { PointResult, PushResponse, RecordLists, Rejection, WriteResult } from '@saltbush/core/api/sync';
 import type { SqlExecutor } from '../database/database';
 import { type SyncPass, writeCursor } from './pass';
+import { IS_PENDING_SQL } from './pending';
 import { recoverUnsyncedContent } from './recover-content';
 import { ROW_MAPPINGS } from './row-mapping';
 import { storeServerRecords } from './store-records';
@@ -68,6 +69,20 @@ async function applyPointResult(
   pass.needsAnotherRound ||= result.status === 'gap';
 }
 
+/** Another device's edit must not enter a trip deleted during the push, whose deletion would report it as seen. */
+async function omitDeletedTripContent(transaction: SqlExecutor, records: RecordLists): Promise<RecordLists> {
+  const trips = await transaction.selectRows<{ id: string }>(
+    `SELECT id FROM trips WHERE deleted AND ${IS_PENDING_SQL}`,
+  );
+  const isVisible = ({ tripId }: { tripId: string | null }): boolean =>
+    !trips.some(({ id }) => id === tripId);
+  return {
+    ...records,
+    waypoints: records.waypoints.filter(isVisible),
+    routePlans: records.routePlans.filter(isVisible),
+  };
+}
+
 /** `response.results` is in the order of `items`. */
 export async function applyPushResponse(
   pass: SyncPass,
@@ -93,6 +108,6 @@ export async function applyPushResponse(
       await recoverUnsyncedContent(transaction, result.id, result.conflictCopyId, timestamp);
     }
   }
-  await storeServerRecords(pass, transaction, records);
+  await storeServerRecords(pass, transaction, await omitDeletedTripContent(transaction, records));
   if (cursor) await writeCursor(transaction, pass.ownerId, cursor);
 }

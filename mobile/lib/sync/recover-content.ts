@@ -6,7 +6,7 @@ import { IS_PENDING_SQL, SERVER_POINT_COUNT_SQL } from './pending';
 
 /**
  * Moves what only this device holds out of a trip that was deleted elsewhere, into its conflict copy.
- * A pending plan is left for the server to move, because its id is its trip's.
+ * A pending plan is left for the server to move, unless the server has rejected it.
  */
 export async function recoverUnsyncedContent(
   transaction: SqlExecutor,
@@ -34,6 +34,11 @@ export async function recoverUnsyncedContent(
   await transaction.runStatement(
     `UPDATE recordingSegments SET tripId = ? WHERE tripId = ? AND pointCount > ${SERVER_POINT_COUNT_SQL}`,
     [copyId, tripId],
+  );
+  await transaction.runStatement(
+    `UPDATE OR REPLACE routePlans SET id = ?, tripId = ?, revision = NULL
+     WHERE id = ? AND id IN (SELECT recordId FROM syncRejections WHERE collection = 'routePlans')`,
+    [copyId, copyId, tripId],
   );
   await transaction.runStatement(
     `UPDATE syncRejections SET tripId = ? WHERE tripId = ? AND collection != 'routePlans'`,

@@ -1,9 +1,11 @@
 import { randomInt } from 'node:crypto';
 import type { LatLon } from '@saltbush/core/api/common';
 import { createPrivacyZone, type PrivacyZone, protectsPoint } from '@saltbush/core/sharing/privacy-zones';
+import { RecordRejection } from '@saltbush/core/sync/store';
 import type { Database } from '../database/connection';
 
 const RANDOM_RANGE = 2 ** 32;
+const MAX_HOME_ZONE_COUNT = 1_000;
 
 function listOwnerZones(
   database: Database,
@@ -35,9 +37,13 @@ export async function ensurePrivacyZone(
   tripId: string | null,
   point: LatLon,
 ): Promise<PrivacyZone> {
-  const zones = (await listOwnerZones(transaction, ownerId)).filter((zone) => protectsPoint(zone, point));
+  const ownerZones = await listOwnerZones(transaction, ownerId);
+  const zones = ownerZones.filter((zone) => protectsPoint(zone, point));
   const applicableZone = zones.find((zone) => [null, tripId].includes(zone.tripId));
   if (applicableZone) return applicableZone;
+  if (tripId === null && ownerZones.filter((zone) => zone.tripId === null).length >= MAX_HOME_ZONE_COUNT) {
+    throw new RecordRejection('home_limit', 'An account is limited to 1,000 different Homes.');
+  }
   const { lat, lon } = zones[0] ?? createPrivacyZone(point, () => randomInt(RANDOM_RANGE) / RANDOM_RANGE);
   await transaction.insertInto('privacyZones').values({ ownerId, tripId, lat, lon }).execute();
   return { lat, lon };

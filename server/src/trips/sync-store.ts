@@ -1,4 +1,5 @@
 import { RETENTION_MS } from '@saltbush/core/api/sync';
+import { type PrivacyZone, protectsPoint } from '@saltbush/core/sharing/privacy-zones';
 import type { SyncStore, TripContent } from '@saltbush/core/sync/store';
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
@@ -29,6 +30,7 @@ async function countTripPoints(database: Database, tripId: string): Promise<numb
 /** `transaction` must hold the lock of `lockOwner`. */
 export function createSyncStore(transaction: Database, ownerId: string, now: Date): SyncStore {
   const purgeAt = new Date(now.getTime() + RETENTION_MS).toISOString();
+  const homeZones: PrivacyZone[] = [];
   return {
     ownerId,
     allocateRevision: () => allocateRevision(transaction, ownerId),
@@ -73,6 +75,9 @@ export function createSyncStore(transaction: Database, ownerId: string, now: Dat
     },
     countTripPoints: (tripId) => countTripPoints(transaction, tripId),
     appendPoints: (segmentId, points) => appendPoints(transaction, segmentId, points),
-    ensureHomeZone: async (home) => void (await ensurePrivacyZone(transaction, ownerId, null, home)),
+    async ensureHomeZone(home) {
+      if (homeZones.some((zone) => protectsPoint(zone, home))) return;
+      homeZones.push(await ensurePrivacyZone(transaction, ownerId, null, home));
+    },
   };
 }
