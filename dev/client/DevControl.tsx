@@ -80,7 +80,7 @@ export function DevControl({ gps, isOfflineStore }: Props): ReactElement {
 const useStyles = createThemedStyles((colors) => ({
   handle: {
     position: 'absolute',
-    top: '36%',
+    top: '46%',
     left: 0,
     width: SPACING.md,
     paddingVertical: SPACING.sm,

@@ -12,11 +12,11 @@ import { createForegroundUpdates } from '@saltbush/mobile/platform/common/foregr
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 const HAWKER = { lat: -31.8886, lon: 138.4206 };
-const TICK_INTERVAL_MS = 250;
+const TICK_INTERVAL_MS = 500;
 const PARKED_FIX_INTERVAL_MS = 1_000;
 const WALK_DISTANCE_M = 200;
 /** `stepS` is the simulated time that passes in one tick. */
-const PACES = { walking: { speedMps: 1.4, stepS: 7 }, driving: { speedMps: 22, stepS: 10 } };
+const PACES = { walking: { speedMps: 1.4, stepS: 14 }, driving: { speedMps: 22, stepS: 15 } };
 
 interface Movement {
   pace: keyof typeof PACES;

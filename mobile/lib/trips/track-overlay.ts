@@ -12,13 +12,13 @@ function getTrackLayers(id: string): OverlayLayer[] {
       id: `${id}-casing`,
       type: 'line',
       layout: { 'line-join': 'round' },
-      paint: { 'line-color': OVERLAY_COLORS.ring, 'line-width': 8, 'line-opacity': 0.9 },
+      paint: { 'line-color': OVERLAY_COLORS.ring, 'line-width': 10 },
     },
     {
       id: `${id}-line`,
       type: 'line',
       layout: LINE_LAYOUT,
-      paint: { 'line-color': OVERLAY_COLORS.recording, 'line-width': 4.5 },
+      paint: { 'line-color': OVERLAY_COLORS.recording, 'line-width': 5 },
     },
   ];
   layersByOverlayId.set(id, layers);

@@ -1,4 +1,5 @@
-import { type ReactElement, useMemo } from 'react';
+import { measureDistanceM } from '@saltbush/core/geo/distance';
+import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TravelMap } from '../../components/layers/TravelMap';
 import { Card } from '../../components/ui/Card';
@@ -12,11 +13,15 @@ import { useWaypoints } from '../../lib/waypoints/use-waypoints';
 import { createWaypointOverlay } from '../../lib/waypoints/waypoint-overlay';
 
 const ZOOM = 13;
+/** Animating the camera for every fix would keep the GPU busy for a whole day's drive. */
+const RECENTER_DISTANCE_M = 400;
 
 export function RecordingMap({ tripId }: { tripId: string }): ReactElement {
   const showOnMap = useShowOnMap();
   const { fix } = useCurrentLocation();
-  const cameraTarget = useMemo(() => fix && { center: fix, zoom: ZOOM }, [fix]);
+  const [center, setCenter] = useState(fix);
+  if (fix && (!center || measureDistanceM(center, fix) > RECENTER_DISTANCE_M)) setCenter(fix);
+  const cameraTarget = useMemo(() => center && { center, zoom: ZOOM }, [center]);
   const { data: waypoints } = useWaypoints(tripId);
   const waypointOverlay = useMemo(() => createWaypointOverlay(waypoints ?? []), [waypoints]);
   const overlays = [...useRecordingOverlays(), waypointOverlay, usePositionOverlay()];

@@ -73,7 +73,7 @@ export function TripListScreen(): ReactElement {
               <StatePanel
                 icon="trail-sign-outline"
                 title="No trips yet – plan or record one"
-                message="A trip keeps your route, tracks, waypoints, photos and notes together, with or without signal."
+                message="A trip keeps your route, tracks, waypoints, photos and notes together."
                 action={createAction}
               />
             )}

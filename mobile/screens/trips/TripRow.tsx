@@ -41,6 +41,7 @@ export function TripRow({
       leading={
         <TripThumbnail lines={(isPlan ? geometry.planLines : geometry?.track.lines) ?? []} isPlan={isPlan} />
       }
+      trailing={null}
       minHeight={78}
       onPress={() => router.push(`/trips/${trip.id}`)}
     >

@@ -30,7 +30,7 @@ export function TripNotesSection({ trip: { id, notes } }: { trip: StoredTrip }):
           )}
         </Card>
       ) : (
-        <Text color="textSecondary">Permits, tyre pressures, the camp worth going back to.</Text>
+        <Text color="textSecondary">No notes yet.</Text>
       )}
       {isEditing && <NotesDialog tripId={id} notes={notes} onClose={() => setIsEditing(false)} />}
     </Section>
