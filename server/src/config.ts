@@ -5,6 +5,11 @@ import { OperatorError } from './operator-error';
 
 export type Environment = Record<string, string | undefined>;
 
+const proxyAddressSchema = z.union(
+  [z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'expected comma-separated addresses or CIDR ranges',
+);
+
 const environmentSchema = z.object({
   DATABASE_URL: z.url({
     protocol: /^postgres(ql)?$/,
@@ -20,7 +25,11 @@ const environmentSchema = z.object({
   }),
   MAIL_FROM: z.string({ error: 'expected a sender address' }).includes('@', 'expected a sender address'),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(600),
-  TRUSTED_PROXIES: z.string().optional(),
+  TRUSTED_PROXIES: z
+    .string()
+    .default('loopback')
+    .transform((text) => text.trim().split(/\s*,\s*/))
+    .pipe(z.array(proxyAddressSchema)),
 });
 
 export interface StorageConfig {
@@ -36,8 +45,8 @@ export interface Config extends StorageConfig {
   smtpUrl: string;
   mailFrom: string;
   rateLimitPerMinute: number;
-  /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header identifies the client. */
-  trustedProxies: string | undefined;
+  /** Addresses or CIDR ranges whose X-Forwarded-For header identifies the client. */
+  trustedProxies: string[];
 }
 
 /** Parses variables with `schema`, treating an empty value as unset. The error names each invalid variable. */

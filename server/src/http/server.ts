@@ -38,7 +38,7 @@ export async function createHttpServer(config: Config, logLevel: string): Promis
       serializers: { req: (request) => ({ method: request.method, url: request.routeOptions?.url }) },
     },
     bodyLimit: LIMITS.jsonRequestBytes,
-    trustProxy: config.trustedProxies ?? false,
+    trustProxy: config.trustedProxies,
     frameworkErrors: sendError,
     forceCloseConnections: true,
   }).withTypeProvider<ZodTypeProvider>();
