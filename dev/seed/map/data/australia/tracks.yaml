@@ -7,7 +7,7 @@ gravelHighways:
     via: Marree > Clayton Wetlands Campground > -29.05 138.5 > Etadunna > Cooper Creek Campground > -28.25
       138.68 > Mungerannie Hotel > -27.6 138.72 > Warburton junction > -26.95 139.0 > -26.68 139.45 > -26.2
       139.43 > Birdsville
-    roughness: 0.25
+    roughness: 0.205
   Strzelecki Track: Lyndhurst > -30.17 138.72 > -29.9 139.1 > -29.62 139.6 > Mount Hopeless junction >
     Montecollina Bore > -28.95 140.12 > Merty Merty > Moomba > -27.98 140.55 > Innamincka
   Tanami Road: on Stuart Highway > -23.5 133.7 > Tilmouth Well Roadhouse > Yuendumu > -21.3 130.95 > -20.55

@@ -14,7 +14,7 @@ mainRoads:
     via:
       Gawler > Roseworthy > Tarlee > Giles Corner > Auburn > Clare > Yacka > Georgetown > Gladstone > Laura >
       Wirrabara > -32.93 138.24 > Melrose > -32.75 138.175 > Wilmington > -32.5 138.1 > Quorn
-    roughness: 0.18
+    roughness: 0.12
   Flinders Ranges Way:
     ref: B83
     via:
