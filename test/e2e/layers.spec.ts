@@ -8,9 +8,8 @@ import {
 } from '../support/layer-actions';
 import { evaluateOnMap, expectRenderedFeature, listRenderedFeatures, panMapTo } from '../support/map-actions';
 import { downloadArea } from '../support/offline-actions';
-import { HAWKER } from '../support/recording-actions';
 
-const CAMERA_CENTER = { ...HAWKER, lon: 138.425 };
+const CAMERA_CENTER = { lat: -31.8886, lon: 138.425 };
 
 const listRenderedNames = async (page) => (await listRenderedFeatures(page)).map(({ name }) => name);
 const waitForTile = (page, tilesetId) =>

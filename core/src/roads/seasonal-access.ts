@@ -2,7 +2,7 @@ import { ACCESS_KEYS, parseAccessValue } from './access';
 import type { OsmTags } from './tags';
 
 /** A range that recurs every year. Both ends are inclusive `MM-DD`; `start > end` spans the new year. */
-export interface AnnualRange {
+interface AnnualRange {
   start: string;
   end: string;
 }

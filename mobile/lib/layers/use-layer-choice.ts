@@ -10,7 +10,7 @@ const layerChoiceSchema = z.object({
   hiddenPoiCategories: z.array(poiCategorySchema),
   showsConditions: z.boolean(),
 });
-export type LayerChoice = z.infer<typeof layerChoiceSchema>;
+type LayerChoice = z.infer<typeof layerChoiceSchema>;
 
 export const DEFAULT_LAYER_CHOICE: LayerChoice = {
   productId: 'touring',

@@ -1,7 +1,7 @@
 import { isBlockingBarrier, isFord } from '@saltbush/core/roads/access';
 import { hasTag, type OsmTags } from '@saltbush/core/roads/tags';
 
-export type FeatureShape = 'point' | 'line' | 'area';
+type FeatureShape = 'point' | 'line' | 'area';
 
 /** One use of an OSM entity other than as a road. A named lake, for example, is an `area` and a `place`. */
 export interface FeatureClass {

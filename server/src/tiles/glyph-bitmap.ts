@@ -9,7 +9,7 @@ const CURVE_STEPS = [0.25, 0.5, 0.75, 1];
 type Point = [x: number, y: number];
 type Segment = { x0: number; y0: number; x1: number; y1: number };
 
-export interface GlyphBitmap {
+interface GlyphBitmap {
   /** Covers `width` by `height`, plus a buffer of 3 on every side. */
   distances: Uint8ClampedArray;
   width: number;

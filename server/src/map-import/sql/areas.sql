@@ -14,7 +14,7 @@ CROSS JOIN LATERAL (
 CROSS JOIN LATERAL (
   SELECT ST_Collect(part.geom) AS polygons
   FROM ST_Dump(ST_BuildArea(ST_UnaryUnion(members.lines))) AS part
-  WHERE ST_DWithin(ST_StartPoint(ST_ExteriorRing(part.geom)), members.outer_lines, 1e-9)
+  WHERE ST_Intersects(members.outer_lines, ST_ExteriorRing(part.geom))
 ) AS assembled
 WHERE members.outer_lines IS NOT NULL;
 

@@ -4,6 +4,8 @@
 CREATE TEMP TABLE area_sizes AS
 SELECT id, sqrt(max(ST_Area(ST_Transform(geom, 3857)))) AS size FROM areas WHERE name IS NOT NULL GROUP BY id;
 
+ANALYZE area_sizes, towns (id, kind), places (id, kind), pois (id, kind);
+
 CREATE TEMP TABLE drawn_points (layer text, min_zoom integer, properties jsonb, geom geometry);
 
 WITH labels AS MATERIALIZED (
