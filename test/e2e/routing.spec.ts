@@ -100,7 +100,7 @@ test.describe('at a desk', () => {
     await page.getByRole('button', { name: /^15 / }).click();
     await page.getByRole('radio', { name: 'Off-road preferred' }).click();
     await expect(page.getByRole('radio', { name: 'Off-road preferred' })).toBeChecked();
-    await page.reload();
+    await page.goto('plan');
     await expect(getStop(page, 1)).toContainText('Mungerannie');
     await expect(getStop(page, 2)).toContainText(/Home.*unsealed/);
     await expect(page.getByRole('radio', { name: 'Off-road preferred' })).toBeChecked();

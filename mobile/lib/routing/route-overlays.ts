@@ -66,9 +66,9 @@ export const MARKER_LABEL_STYLE: Pick<Extract<OverlayLayer, { type: 'symbol' }>,
     'text-justify': 'auto',
   },
   paint: {
-    'text-color': OVERLAY_COLORS.label,
-    'text-halo-color': OVERLAY_COLORS.ring,
-    'text-halo-width': 1.5,
+    'text-color': OVERLAY_COLORS.ring,
+    'text-halo-color': OVERLAY_COLORS.routeCasing,
+    'text-halo-width': 2,
   },
 };
 

@@ -1,11 +1,9 @@
 import { getUnroutedLegs, type Plan } from '@saltbush/core/routing/plan';
-import { describeLegs } from '@saltbush/core/routing/plan-text';
 import type { ReactElement } from 'react';
 import { NewClosureNotices } from '../../components/routing/NewClosureNotices';
-import { PagedRows } from '../../components/routing/PagedRows';
 import { RouteDetails } from '../../components/routing/RouteDetails';
 import { RouteSummary } from '../../components/routing/RouteSummary';
-import { StopNumber } from '../../components/routing/StopNumber';
+import { StopList } from '../../components/routing/StopList';
 import { RowGroup } from '../../components/ui/Card';
 import { Column } from '../../components/ui/Layout';
 import { ListRow } from '../../components/ui/ListRow';
@@ -23,7 +21,6 @@ function SavedPlan({ plan, onEdit }: { plan: Plan; onEdit: () => void }): ReactE
   const { isOnline } = useConnectivity();
   const showOnMap = useShowOnMap();
   const { stops, route } = plan;
-  const legDescriptions = describeLegs(plan);
   return (
     <Column gap="lg">
       <NewClosureNotices plan={plan} onReroute={onEdit} />
@@ -34,18 +31,7 @@ function SavedPlan({ plan, onEdit }: { plan: Plan; onEdit: () => void }): ReactE
           action={isOnline ? { label: 'Route them now', onPress: onEdit } : undefined}
         />
       )}
-      <PagedRows
-        items={stops}
-        itemsLabel="stops"
-        renderRow={(stop, index) => (
-          <ListRow
-            key={index}
-            title={stop.label}
-            subtitle={legDescriptions[index - 1]}
-            leading={<StopNumber stopIndex={index} stopCount={stops.length} />}
-          />
-        )}
-      />
+      <StopList plan={plan} />
       {route && (
         <RouteDetails
           stops={stops}
