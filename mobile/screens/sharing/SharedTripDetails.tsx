@@ -7,6 +7,7 @@ import { PhotoStrip } from '../../components/photos/PhotoStrip';
 import { RoadList } from '../../components/routing/RoadList';
 import { RouteSummary } from '../../components/routing/RouteSummary';
 import { RouteWarnings } from '../../components/routing/RouteWarnings';
+import { StopList } from '../../components/routing/StopList';
 import { LastPositionCard } from '../../components/sharing/LastPositionCard';
 import { SharedWaypointList } from '../../components/sharing/SharedWaypointList';
 import { TripStatisticsTiles } from '../../components/trips/TripStatisticsTiles';
@@ -61,6 +62,7 @@ export function SharedTripDetails({ trip, plan, onFocus }: Props): ReactElement 
         <Section title="Planned route">
           <Column gap="md">
             <RouteSummary plan={plan} />
+            <StopList plan={plan} onPress={(stop) => onFocus([toPosition(stop)])} />
             <RouteWarnings warnings={plan.route?.warnings ?? []} />
           </Column>
         </Section>
