@@ -28,7 +28,7 @@ export const searchResultSchema = latLonSchema.extend({
 export type SearchResult = z.infer<typeof searchResultSchema>;
 
 /** One row of the search index, on the server and in offline chunks. */
-export const searchRowSchema = searchResultSchema.omit({ isApproximate: true, score: true }).extend({
+const searchRowSchema = searchResultSchema.omit({ isApproximate: true, score: true }).extend({
   /** A row ranks level with one of half its prominence at half its distance. A street has 1. */
   prominence: z.number(),
   /** Other names, brands and postcodes. */

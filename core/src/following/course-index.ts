@@ -20,7 +20,7 @@ export interface Projection {
   offsetM: number;
 }
 
-export interface CourseIndex {
+interface CourseIndex {
   listWithin: (point: LatLon, radiusM: number) => Projection[];
   /** The edges at most `toleranceM` farther from `point` than the nearest one. */
   listNearest: (point: LatLon, toleranceM: number) => Projection[];

@@ -13,7 +13,7 @@ const MAX_TOKEN_COUNT = 40;
 const SETTLEMENT_KINDS = ['city', 'town', 'village', 'hamlet'];
 
 /** What both databases index a row by. */
-export interface IndexKeys {
+interface IndexKeys {
   tokens: string[];
   cell: number;
 }

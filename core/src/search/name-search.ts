@@ -29,15 +29,15 @@ export async function findInTowns(
   { words, towns }: TownSplit,
   allowsTypos: boolean,
 ): Promise<(Match & { town: SearchResult })[]> {
-  const matchLists = await Promise.all(
-    towns.map(async (town) => {
-      const scope = { origin: town, ...(town.kind === 'city' ? CITY_SCOPE : TOWN_SCOPE) };
-      const townPenalty = ((towns[0]?.score ?? 0) - (town.score ?? 0)) * TOWN_SCORE_WEIGHT;
-      const matches = await findByName(index, { words, scope, allowsTypos });
-      return matches.map((match) => ({ ...match, town, score: match.score - townPenalty }));
-    }),
-  );
-  return matchLists.flat();
+  const townMatches = [];
+  // In sequence, so that each town reuses the counts cached for the first.
+  for (const town of towns) {
+    const scope = { origin: town, ...(town.kind === 'city' ? CITY_SCOPE : TOWN_SCOPE) };
+    const townPenalty = ((towns[0]?.score ?? 0) - (town.score ?? 0)) * TOWN_SCORE_WEIGHT;
+    const matches = await findByName(index, { words, scope, allowsTypos });
+    townMatches.push(...matches.map((match) => ({ ...match, town, score: match.score - townPenalty })));
+  }
+  return townMatches;
 }
 
 /** Retries with one space removed ("birds ville") or added ("cooberpedy"), where that gives indexed words. */
@@ -68,11 +68,14 @@ async function findRespaced(index: SearchIndex, { words, scope }: NameQuery): Pr
 
 /** Reads the words as a whole name; failing an exact match, as a name with a state, a category or a town. */
 async function findReadings(index: SearchIndex, query: NameQuery): Promise<Match[]> {
-  const matches = await findByName(index, query);
-  if (hasExactMatch(matches)) return matches;
   const { allowsTypos = false } = query;
   const { words, state } = splitQualifiers(query.words);
   const scope = { ...query.scope, state };
+  const [matches, townSplits] = await Promise.all([
+    findByName(index, query),
+    splitTrailingTown(index, words, scope),
+  ]);
+  if (hasExactMatch(matches)) return matches;
   if (words.length < query.words.length)
     matches.push(...(await findByName(index, { words, scope, allowsTypos })));
   if (hasExactMatch(matches)) return matches;
@@ -84,8 +87,7 @@ async function findReadings(index: SearchIndex, query: NameQuery): Promise<Match
       ...(await findByName(index, { words: category.otherWords, scope, allowsTypos, requiredTokens })),
     );
   }
-  for (const split of await splitTrailingTown(index, words, scope))
-    matches.push(...(await findInTowns(index, split, allowsTypos)));
+  for (const split of townSplits) matches.push(...(await findInTowns(index, split, allowsTypos)));
   return matches;
 }
 

@@ -29,7 +29,7 @@ const HOUSE_NUMBER =
 const THREE_WORDS =
   /^(?:saltbush words)?[^a-z0-9]*([a-z][a-z0-9]{2,}) ?\. ?([a-z][a-z0-9]+) ?\. ?([a-z][a-z0-9]+)[^a-z0-9]*$/;
 
-export interface QualifiedWords {
+interface QualifiedWords {
   words: string[];
   state?: string;
   postcode?: string;

@@ -82,10 +82,7 @@ function matchBestName(terms: readonly Term[], row: SearchRow): TextMatch | null
 }
 
 /** The distance to a point, or to the extent of a track. */
-export function measureResultDistanceM(
-  origin: LatLon,
-  result: Pick<SearchResult, 'lat' | 'lon' | 'bbox'>,
-): number {
+function measureResultDistanceM(origin: LatLon, result: Pick<SearchResult, 'lat' | 'lon' | 'bbox'>): number {
   if (!result.bbox) return measureDistanceM(origin, result);
   const [west, south, east, north] = result.bbox;
   return measureDistanceM(origin, {

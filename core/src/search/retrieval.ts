@@ -17,7 +17,9 @@ import {
 /** A word with this many index entries is common: it is read near the origin first, and not nationwide. */
 const SCAN_LIMIT = 3_000;
 const ROW_LIMIT = 80;
-const CELL_RING_COUNTS = [1, 5];
+const CELL_RING_COUNTS = [1, 3];
+/** One letter matches a tenth of a city's names, so it starts with the origin's own cell. */
+const ONE_LETTER_RING_COUNTS = [0, ...CELL_RING_COUNTS];
 const SUFFICIENT_ROW_COUNT = 5;
 const MAX_TERM_COUNT = 12;
 const MAX_TYPO_TERM_COUNT = 3;
@@ -76,9 +78,13 @@ async function addTypos(index: SearchIndex, terms: Term[]): Promise<Term[]> {
   );
 }
 
-async function findCommonRows(index: SearchIndex, query: CandidateQuery): Promise<SearchRow[]> {
+async function findCommonRows(
+  index: SearchIndex,
+  query: CandidateQuery,
+  ringCounts: number[],
+): Promise<SearchRow[]> {
   let rows: SearchRow[] = [];
-  for (const ringCount of CELL_RING_COUNTS) {
+  for (const ringCount of ringCounts) {
     rows = await index.findRows({ ...query, cells: listCellsAround(query.order, ringCount) });
     if (rows.length >= SUFFICIENT_ROW_COUNT) break;
   }
@@ -108,8 +114,11 @@ export async function findByName(
     order: createOrder(rarest.tokenCount <= ROW_LIMIT ? { origin: null } : scope, true),
     rowLimit: ROW_LIMIT,
   };
+  const ringCounts = words.join('').length === 1 ? ONE_LETTER_RING_COUNTS : CELL_RING_COUNTS;
   const rows =
-    rarest.tokenCount < SCAN_LIMIT ? await index.findRows(query) : await findCommonRows(index, query);
+    rarest.tokenCount < SCAN_LIMIT
+      ? await index.findRows(query)
+      : await findCommonRows(index, query, ringCounts);
   return rankRows(rows, terms, scope);
 }
 

@@ -13,7 +13,7 @@ import { findByName } from './retrieval';
 import { cacheLookups, type SearchIndex } from './search-index';
 import { resolveNearPlace } from './towns';
 
-export interface SearchSource {
+interface SearchSource {
   index: SearchIndex;
   decodeWords: (words: string[]) => DecodedWords | Promise<DecodedWords>;
 }

@@ -35,25 +35,16 @@ export function createPrefixRange(prefix: string): TokenRange {
 
 /** For one search, whose readings of the text repeat many look-ups. */
 export function cacheLookups(index: SearchIndex): SearchIndex {
-  const counts = new Map<string, Promise<number>>();
+  const counts = new Map<string, number>();
   const rowLists = new Map<string, Promise<SearchRow[]>>();
   return {
-    countTokens(ranges, limit) {
+    async countTokens(ranges, limit) {
       // The upper bound identifies a range.
-      const getKey = ([, high]: TokenRange): string => `${high}${limit}`;
-      const newRanges = [...new Map(ranges.map((range) => [getKey(range), range])).values()].filter(
-        (range) => !counts.has(getKey(range)),
-      );
-      if (newRanges.length > 0) {
-        const batch = index.countTokens(newRanges, limit);
-        newRanges.forEach((range, position) =>
-          counts.set(
-            getKey(range),
-            batch.then((values) => values[position] ?? 0),
-          ),
-        );
-      }
-      return Promise.all(ranges.map((range) => counts.get(getKey(range)) ?? 0));
+      const getKey = (range: TokenRange): string => range[1] + limit;
+      const newRanges = ranges.filter((range) => !counts.has(getKey(range)));
+      const newCounts = newRanges.length > 0 ? await index.countTokens(newRanges, limit) : [];
+      newRanges.forEach((range, position) => counts.set(getKey(range), newCounts[position] ?? 0));
+      return ranges.map((range) => counts.get(getKey(range)) ?? 0);
     },
     findRows(query) {
       const key = JSON.stringify(query);

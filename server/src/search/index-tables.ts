@@ -55,6 +55,8 @@ export async function writeSearchTables(
     FROM ${rowTable}, json_to_record(content) AS fields (lat float8, lon float8, prominence float8),
       json_array_elements_text(tokens::json) AS token
     ORDER BY 1, cell;
+    -- Counts and typo probes read this deduplicated index, which is small enough to stay cached.
+    CREATE INDEX ON ${tokenTable} (token);
     CREATE INDEX ON ${tokenTable} (token) INCLUDE (row_key, lat, lon, prominence, tokens);
     CREATE INDEX ON ${tokenTable} (cell, token) INCLUDE (row_key, lat, lon, prominence, tokens);
     CREATE INDEX ON ${rowTable} USING gist (envelope);
