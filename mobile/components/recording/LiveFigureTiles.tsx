@@ -3,6 +3,7 @@ import { formatElapsedTime, toElevationQuantity, toSpeedQuantity } from '@saltbu
 import type { ReactElement } from 'react';
 import type { RecordingSession } from '../../lib/recording/recording-session';
 import { useLiveFigures } from '../../lib/recording/use-recording';
+import { useIsWideLayout } from '../../lib/theme/theme';
 import { Column, Row } from '../ui/Layout';
 import { StatTile } from '../ui/StatTile';
 
@@ -12,10 +13,11 @@ const MAX_HERO_LENGTH = 4;
 
 export function LiveFigureTiles({ session }: { session: RecordingSession }): ReactElement {
   const { distanceM, durationS, speedMps, elevationM } = useLiveFigures(session);
+  const isWide = useIsWideLayout();
   const distance = toDistanceQuantity(distanceM);
   return (
-    <Column gap="sm">
-      <Row gap="sm">
+    <Column gap="sm" style={isWide && { flexDirection: 'row' }}>
+      <Row gap="sm" fill={isWide}>
         <StatTile
           label="Distance"
           variant={distance.value.length > MAX_HERO_LENGTH ? 'display' : 'hero'}
@@ -27,7 +29,7 @@ export function LiveFigureTiles({ session }: { session: RecordingSession }): Rea
           {...(speedMps === null ? UNKNOWN : toSpeedQuantity(speedMps))}
         />
       </Row>
-      <Row gap="sm">
+      <Row gap="sm" fill={isWide}>
         <StatTile label="Duration" variant="display" value={formatElapsedTime(durationS)} />
         <StatTile
           label="Elevation"

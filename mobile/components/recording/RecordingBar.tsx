@@ -13,10 +13,20 @@ import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-function Figure({ value, label, isLive }: { value: string; label: string; isLive?: boolean }): ReactElement {
+/** From this duration the figures are too long for a small phone at full size. */
+const COMPACT_DURATION_S = 3_600;
+
+interface FigureProps {
+  value: string;
+  label: string;
+  isCompact: boolean;
+  isLive?: boolean;
+}
+
+function Figure({ value, label, isCompact, isLive }: FigureProps): ReactElement {
   return (
     <Column style={styles.figure}>
-      <Text variant="title" color="onAccent" numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant={isCompact ? 'heading' : 'title'} color="onAccent" numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </Text>
       <Row gap="xs">
@@ -32,6 +42,7 @@ function Figure({ value, label, isLive }: { value: string; label: string; isLive
 function Figures({ session }: { session: RecordingSession }): ReactElement {
   const router = useRouter();
   const { distanceM, durationS, speedMps } = useLiveFigures(session);
+  const isCompact = durationS >= COMPACT_DURATION_S;
   const statusLabel = TRIP_STATE_BADGES[session.status].label;
   return (
     <Touchable
@@ -40,13 +51,18 @@ function Figures({ session }: { session: RecordingSession }): ReactElement {
       style={styles.figures}
     >
       <Figure
+        isCompact={isCompact}
         value={formatElapsedTime(durationS)}
         label={statusLabel}
         isLive={session.status === 'recording'}
       />
-      <Figure value={formatDistance(distanceM)} label="Distance" />
-      <Figure value={speedMps === null ? '–' : toSpeedQuantity(speedMps).value} label="km/h" />
-      <Icon name="chevron-forward" size={18} color="onMapControlSecondary" />
+      <Figure isCompact={isCompact} value={formatDistance(distanceM)} label="Distance" />
+      <Figure
+        isCompact={isCompact}
+        value={speedMps === null ? '–' : toSpeedQuantity(speedMps).value}
+        label="km/h"
+      />
+      {!isCompact && <Icon name="chevron-forward" size={18} color="onMapControlSecondary" />}
     </Touchable>
   );
 }
