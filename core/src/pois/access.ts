@@ -4,7 +4,7 @@ import { formatDistance } from '../format/units';
 
 /** A large campground's centre can be this far from the road that serves it. */
 const MAX_VEHICLE_ACCESS_DISTANCE_M = 300;
-const ROADSIDE_DISTANCE_M = 50;
+const ROADSIDE_DISTANCE_M = 100;
 
 const ROAD_LABELS: Record<Surface, string> = {
   sealed: 'Sealed road',

@@ -56,9 +56,7 @@ export function composePoiDescription(facts: PoiFacts): string {
   const { kindLabel, state, facilities, fuelTypes, hasFee, accessRoad, nearby } = facts;
   const available = facilitySchema.options.filter((facility) => facilities[facility]);
   const unavailable = facilitySchema.options.filter((facility) => facilities[facility] === false);
-  const location = nearby.town
-    ? `${describeOffset(nearby.town)}${state ? `, ${state}` : ''}`
-    : state && `in ${state}`;
+  const location = nearby.town ? describeOffset(nearby.town) : state && `in ${state}`;
   return [
     location ? `${kindLabel} ${location}` : kindLabel,
     accessRoad && describeRoad(accessRoad),

@@ -3,7 +3,7 @@ import type { Facility, FuelType, PoiDetails } from '../api/pois';
 
 type Tags = Partial<Record<string, string>>;
 
-export type TagFacts = Pick<
+type TagFacts = Pick<
   PoiDetails,
   | 'facilities'
   | 'fuelTypes'

@@ -15,7 +15,7 @@ export function SourceSection({ poi }: { poi: Poi }): ReactElement {
   const { metadata } = useMapMetadata();
   const { mutate: setVerified, isPending, variables } = useSetVerified(poi.id);
   const sentences = [
-    metadata && `${metadata.attribution}, updated ${formatDate(metadata.importedAt)}.`,
+    metadata && `${metadata.attribution}, imported ${formatDate(metadata.importedAt)}.`,
     poi.verified && 'Checked by a Saltbush moderator.',
     'Details change, so check ahead before you rely on fuel or water.',
   ];

@@ -3,6 +3,7 @@ import type { ReviewOrder } from '@saltbush/core/api/reviews';
 import { useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { NetworkError } from '../../lib/api/errors';
+import { useDiscardGuard } from '../../lib/feedback/use-discard-guard';
 import { createDraftSetting } from '../../lib/reviews/outbox';
 import { usePoiReviews } from '../../lib/reviews/use-reviews';
 import { useSetting } from '../../lib/settings/use-setting';
@@ -33,18 +34,20 @@ export function ReviewSection({
   const router = useRouter();
   const [order, setOrder] = useState<ReviewOrder>('newest');
   const { ownReview, reviews, query } = usePoiReviews(poi.id, order);
-  const draft = useSetting(createDraftSetting(poi.id)).value;
+  const { value: draft, updateValue: updateDraft } = useSetting(createDraftSetting(poi.id));
+  const discardDraft = useDiscardGuard(Boolean(draft?.text), () => updateDraft(() => null));
   const openForm = (): void => router.push(`/pois/${poi.id}/review`);
   const loadError = poi.ratingCount > 0 && !query.data ? query.error : null;
   return (
     <Section title="Reviews">
       {poi.ratingCount > 0 && <RatingSummary reputation={poi} />}
-      {draft?.text ? (
+      {draft ? (
         <Notice
           tone="accent"
           icon="create-outline"
           message="You have an unfinished review."
           action={{ label: 'Continue', onPress: openForm }}
+          onDismiss={discardDraft}
         />
       ) : null}
       {ownReview && <OwnReviewCard review={ownReview} />}

@@ -13,7 +13,7 @@ export interface GalleryPhoto extends Partial<Omit<StoredPhoto, 'fileName' | 'de
   isOwn?: boolean;
 }
 
-export interface ImageRequest {
+interface ImageRequest {
   uri: string;
   token: string | null;
 }

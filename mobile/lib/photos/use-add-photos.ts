@@ -44,6 +44,17 @@ async function shouldGeotag(
   return trip?.state === 'recording' || trip?.state === 'paused';
 }
 
+/** Resolves to whether the request's images are geotagged. */
+async function saveOpenRequest(
+  runtime: Runtime,
+  { target, fix }: PhotoRequest,
+  origin: PhotoOrigin,
+): Promise<boolean> {
+  const isGeotagged = await shouldGeotag(runtime, target, origin);
+  await writeSetting(runtime.database, OPEN_PHOTO_REQUEST, { target, fix: isGeotagged ? fix : null });
+  return isGeotagged;
+}
+
 /** Watches the position while mounted. `onAdded` is not called when the picker is cancelled. */
 export function useAddPhotos(target: PhotoTarget, onAdded?: () => void): PhotoAdder {
   const runtime = useRuntime();
@@ -55,14 +66,18 @@ export function useAddPhotos(target: PhotoTarget, onAdded?: () => void): PhotoAd
   const { mutate: pickPhotos } = useMutation({
     async mutationFn(origin: PhotoOrigin) {
       if (origin === 'camera' && !(await ensureCameraAccess(runtime))) return;
-      const isGeotagged = await shouldGeotag(runtime, target, origin);
-      const createRequest = (): PhotoRequest => ({ target, fix: isGeotagged ? latestFix.current : null });
-      await writeSetting(runtime.database, OPEN_PHOTO_REQUEST, createRequest());
-      const images = await runtime.services.photoSource.pickImages(origin).catch((cause: unknown) => {
-        throw new UserFacingError(PICKER_ERRORS[origin], { cause });
-      });
-      await addPhotos(runtime, images, createRequest(), (completedCount) =>
-        setProgress({ completedCount, totalCount: images.length }),
+      // The picker does not wait for the database: a browser opens one only shortly after a tap.
+      const [images, isGeotagged] = await Promise.all([
+        runtime.services.photoSource.pickImages(origin).catch((cause: unknown) => {
+          throw new UserFacingError(PICKER_ERRORS[origin], { cause });
+        }),
+        saveOpenRequest(runtime, { target, fix: latestFix.current }, origin),
+      ]);
+      await addPhotos(
+        runtime,
+        images,
+        { target, fix: isGeotagged ? latestFix.current : null },
+        (completedCount) => setProgress({ completedCount, totalCount: images.length }),
       );
       await writeSetting(runtime.database, OPEN_PHOTO_REQUEST, null);
       if (images.length > 0) onAdded?.();

@@ -6,9 +6,12 @@ import {
   requestCameraPermissionsAsync,
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import type { PhotoSource } from '../../lib/services/photo-source';
 
 const JPEG_QUALITY = 0.82;
+/** The iOS picker resolves before its dismissal ends, and a modal closed under it meanwhile stays on screen. */
+const PICKER_DISMISSAL_MS = 700;
 
 export function createPhotoSource(): PhotoSource {
   return {
@@ -22,6 +25,7 @@ export function createPhotoSource(): PhotoSource {
             exif: true,
             preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
           }));
+      if (Platform.OS === 'ios') await new Promise((resolve) => setTimeout(resolve, PICKER_DISMISSAL_MS));
       return assets ?? [];
     },
     async recoverImages() {

@@ -12,6 +12,8 @@ export function PhotoViewer({
   return (
     <ImageViewing
       visible
+      // iOS refuses to present the Delete or Report dialog while a fade is running.
+      animationType="none"
       images={sources}
       imageIndex={initialIndex}
       onRequestClose={onClose}

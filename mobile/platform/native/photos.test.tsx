@@ -3,6 +3,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { Image } from 'react-native';
 import { AppProviders } from '../../bootstrap/AppProviders';
 import { TripPhotoSection } from '../../components/photos/TripPhotoSection';
 import { listStoredPhotos } from '../../lib/photos/repository';
@@ -29,6 +30,8 @@ jest.mock('../../lib/location/use-current-location', () => {
   };
   return { useCurrentLocation: () => ({ fix }) };
 });
+// The gallery calls this, and jest-expo's image loader lacks it.
+jest.spyOn(Image, 'getSizeWithHeaders').mockImplementation(() => undefined);
 
 const WAIT_OPTIONS = { timeout: 30_000 };
 

@@ -26,7 +26,7 @@ export function PoiSheet({ id, onClose }: { id: string; onClose: () => void }): 
       title={poi.name}
       subtitle={[poi.kindLabel, poi.town, poi.verified && 'Verified'].filter(Boolean).join(' · ')}
       leading={<CategoryIcon category={poi.category} size={44} />}
-      halfFraction={0.6}
+      halfFraction={0.63}
       onExpand={openDetail}
       onClose={onClose}
       footer={

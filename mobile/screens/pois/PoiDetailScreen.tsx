@@ -71,6 +71,7 @@ export function PoiDetailScreen({ poi }: { poi: Poi }): ReactElement {
     <Column fill>
       <PoiHeader poi={poi} backdrop={isScrolled ? 'page' : heroKind} />
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) =>
           setIsScrolled(nativeEvent.contentOffset.y > heroHeight * HEADER_THRESHOLD)

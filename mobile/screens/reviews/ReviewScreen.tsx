@@ -6,6 +6,7 @@ import { useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { StarInput } from '../../components/reviews/Stars';
+import { describeRejection } from '../../components/submissions/StatusBadge';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { FormField } from '../../components/ui/FormField';
@@ -41,6 +42,8 @@ function ReviewForm({ poi, draft }: { poi: PoiDetails; draft: ReviewInput | null
   });
   const { field: rating, fieldState } = useController({ control, name: 'rating' });
   const text = useWatch({ control, name: 'text' }) ?? '';
+  const sentReview = ownReview && 'id' in ownReview ? ownReview : null;
+  const isUnchanged = sentReview?.rating === rating.value && sentReview.text === text.trim();
   const authorName = profile.displayName ?? user?.displayName;
 
   return (
@@ -48,12 +51,25 @@ function ReviewForm({ poi, draft }: { poi: PoiDetails; draft: ReviewInput | null
       title={ownReview ? 'Edit review' : 'Write review'}
       footer={
         user ? (
-          <Button label="Submit review" variant="filled" isBusy={isSubmitting} onPress={submitReview} />
+          <Button
+            label="Submit review"
+            variant="filled"
+            isBusy={isSubmitting}
+            disabled={isUnchanged}
+            onPress={submitReview}
+          />
         ) : (
           <Button label="Sign in to submit" variant="filled" onPress={() => router.push('/sign-in')} />
         )
       }
     >
+      {sentReview?.status === 'rejected' && (
+        <Notice
+          tone="error"
+          title="Change this review to submit it again"
+          message={describeRejection(sentReview.rejectionReason)}
+        />
+      )}
       <Card padding="lg" gap="xs" align="center">
         <Text variant="heading" align="center">
           {poi.name}

@@ -19,7 +19,10 @@ export const uploadFormSchema = z
     tripId: idSchema.optional(),
     lat: z.coerce.number().pipe(latitudeSchema).optional(),
     lon: z.coerce.number().pipe(longitudeSchema).optional(),
-    takenAt: timestampSchema.transform((timestamp) => new Date(timestamp).toISOString()).optional(),
+    takenAt: timestampSchema
+      .transform((timestamp) => new Date(timestamp).toISOString())
+      .pipe(timestampSchema)
+      .optional(),
   })
   .refine(({ lat, lon }) => (lat === undefined) === (lon === undefined), 'Give both lat and lon, or neither');
 export type UploadForm = z.infer<typeof uploadFormSchema>;

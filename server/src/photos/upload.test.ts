@@ -67,6 +67,7 @@ it.each([
   ['no file', () => ({ file: null, poiId: 'n1' }), 400, /file/],
   ['lat without lon', () => ({ lat: -31 }), 400, /lon/],
   ['a lat that is not a number', () => ({ lat: 'south', lon: 138 }), 400, /lat/],
+  ['a time before 1900 in UTC', () => ({ takenAt: '1900-01-01T00:00:00+10:00' }), 400, /takenAt/],
   ['an unknown POI', () => ({ poiId: 'n999' }), 404, /place/],
   ['another user’s trip', async () => ({ tripId: await server.createTrip(server.moderator) }), 404, /trip/],
 ])('refuses %s and stores nothing', async (_name, createFields, statusCode, message) => {

@@ -58,7 +58,7 @@ it('describes a POI from known facts, and leaves the rest unknown', async () => 
     town: 'Southtown',
     verified: false,
     description:
-      'Campsite 22 km north of Southtown, SA. The nearest road is unsealed. Has toilets. No dogs. There is no fee.',
+      'Campsite 22 km north of Southtown. The nearest road is unsealed. Has toilets. No dogs. There is no fee.',
     accessRoad: { name: 'Creek Road', surface: 'unsealed' },
   });
   expect(poi.facilities).toEqual({ toilets: true, dogs: false });

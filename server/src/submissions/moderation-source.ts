@@ -2,7 +2,7 @@ import type { SubmissionKind } from '@saltbush/core/api/moderation';
 import type { RawBuilder } from 'kysely';
 import type { Database } from '../database/connection';
 
-export interface StatusChange {
+interface StatusChange {
   id: string;
   authorId: string;
   /** The revision that the moderator saw. */

@@ -4,7 +4,7 @@ import { z } from 'zod';
 const SEPARATOR = '_';
 
 /** The sort key of a page's last item. `rank` is 0 in a list that is ordered by time alone. */
-export type SortKey = [rank: number, timestamp: string, id: string];
+type SortKey = [rank: number, timestamp: string, id: string];
 
 export const pageQuerySchema = z.object({
   cursor: z
