@@ -1,7 +1,7 @@
 import type { Route, RouteService, RouteStop } from '../api/routing';
 import { isSamePlace } from './plan';
 
-export interface FuelGap {
+interface FuelGap {
   distanceM: number;
   /** Null for the start of the route, which is left with a full tank. */
   from: RouteService | null;

@@ -22,7 +22,7 @@ export interface Plan extends PlanOptions {
 
 type PlanFields = Omit<RoutePlan, 'id' | 'tripId' | 'updatedAt' | 'deleted'>;
 
-export interface UnroutedLeg {
+interface UnroutedLeg {
   legIndex: number;
   from: RouteStop;
   to: RouteStop;

@@ -12,7 +12,7 @@ export interface Hazard extends SeasonalAccess {
   needsPermit: boolean;
 }
 
-export function hasTimeRestriction({ closures, unparsedConditions, isSeasonal }: SeasonalAccess): boolean {
+function hasTimeRestriction({ closures, unparsedConditions, isSeasonal }: SeasonalAccess): boolean {
   return closures.length > 0 || unparsedConditions.length > 0 || isSeasonal;
 }
 
