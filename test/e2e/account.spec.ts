@@ -42,6 +42,7 @@ test('a second tab waits for the first to close, and an unknown link leads back 
 }) => {
   await page.goto('account');
   await page.getByRole('radio', { name: 'Dark' }).click();
+  await expect(page).toHaveURL(/\/app\/account$/);
   const secondTab = await context.newPage();
   await secondTab.goto('no/such/page');
   await getButton(secondTab, 'Open the map').click();

@@ -20,8 +20,8 @@ import { SIZES, SPACING } from '../../lib/theme/tokens';
 import { FollowingPanel } from './FollowingPanel';
 import { RecordControl } from './RecordControl';
 
-/** Clears the scale bar and the attribution. */
-const CAPTION_HEIGHT = 32;
+/** Clears the scale bar and an attribution of two lines. */
+const CAPTION_HEIGHT = 44;
 const MIN_HEIGHT_FOR_ZOOM_BUTTONS = 600;
 
 interface Props {
