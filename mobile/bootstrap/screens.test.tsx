@@ -14,11 +14,7 @@ jest.mock('expo-location', () => ({
   hasServicesEnabledAsync: async () => true,
   hasStartedLocationUpdatesAsync: async () => false,
 }));
-// The library's own mock of its native module lacks this function.
-jest.mock('@rnmapbox/maps', () => {
-  jest.requireActual('react-native').NativeModules.RNMBXModule.removeCustomHeader = jest.fn();
-  return jest.requireActual('@rnmapbox/maps');
-});
+jest.mock('@rnmapbox/maps', () => jest.requireActual('../testing/rnmapbox'));
 
 const ROUTES_DIRECTORY = path.join(__dirname, '../app');
 const TRIP_ID = '7c1f6a52-0c0e-4a55-9a53-2f1f0d6b7a10';

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { RowGroup } from './Card';
 import { Dialog } from './Dialog';
 import { ListRow, type ListRowProps } from './ListRow';
+import { MODAL_DISMISSAL_MS } from './ModalWindow';
 
 export type MenuAction = Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'tone' | 'disabled'> & {
   onPress: () => void;
@@ -27,7 +28,9 @@ export function ActionMenu({
             trailing={null}
             onPress={() => {
               onClose();
-              onPress();
+              // The action may present the system's share sheet.
+              if (MODAL_DISMISSAL_MS > 0) setTimeout(() => onPress(), MODAL_DISMISSAL_MS);
+              else onPress();
             }}
           />
         ))}

@@ -1,16 +1,11 @@
 import { type ReactElement, useEffect, useId } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../lib/runtime/context';
 import { ConfirmationCard } from './ConfirmationCard';
 import { DialogCard, type DialogProps } from './DialogCard';
+import { ModalWindow } from './ModalWindow';
 import { ToastView } from './ToastView';
-
-const MODAL_PROPS = {
-  transparent: true,
-  statusBarTranslucent: true,
-  navigationBarTranslucent: true,
-} as const;
 
 /**
  * A modal dialog, open while mounted. iOS presents one modal window per screen, so the topmost
@@ -23,10 +18,8 @@ export function Dialog(props: DialogProps): ReactElement {
   const isTopmost = useStore(store, (state) => state.dialogIds.at(-1) === dialogId);
   const confirmation = useStore(store, (state) => (isTopmost ? state.confirmation : null));
   return (
-    <Modal
-      {...MODAL_PROPS}
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={confirmation?.title ?? props.title}
+    <ModalWindow
+      label={confirmation?.title ?? props.title}
       onRequestClose={() => (confirmation ? confirmation.resolve(false) : props.onClose())}
     >
       <View style={[StyleSheet.absoluteFill, confirmation && { display: 'none' }]}>
@@ -34,7 +27,7 @@ export function Dialog(props: DialogProps): ReactElement {
       </View>
       {confirmation && <ConfirmationCard confirmation={confirmation} />}
       {isTopmost && <ToastView />}
-    </Modal>
+    </ModalWindow>
   );
 }
 
@@ -46,14 +39,9 @@ export function FeedbackHost(): ReactElement | null {
     <>
       <ToastView />
       {confirmation && (
-        <Modal
-          {...MODAL_PROPS}
-          supportedOrientations={['portrait', 'landscape']}
-          aria-label={confirmation.title}
-          onRequestClose={() => confirmation.resolve(false)}
-        >
+        <ModalWindow label={confirmation.title} onRequestClose={() => confirmation.resolve(false)}>
           <ConfirmationCard confirmation={confirmation} />
-        </Modal>
+        </ModalWindow>
       )}
     </>
   );

@@ -1,5 +1,5 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../lib/runtime/context';
@@ -15,10 +15,23 @@ const LONG_DURATION_MS = 8_000;
 /** Clears the tab bar and the footer or Record button above it. */
 const BOTTOM_OFFSET = SIZES.tabBar + 100;
 
+function useKeyboardHeight(): number {
+  const [height, setHeight] = useState(0);
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', ({ endCoordinates }) => setHeight(endCoordinates.height)),
+      Keyboard.addListener('keyboardDidHide', () => setHeight(0)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+  return height;
+}
+
 export function ToastView(): ReactElement | null {
   const { store, dismissToast } = useRuntime().feedback;
   const toast = useStore(store, (state) => state.toast);
   const insets = useSafeAreaInsets();
+  const bottomOffset = Math.max(BOTTOM_OFFSET, useKeyboardHeight() + SPACING.sm);
   const floatingStyles = useFloatingStyles();
   useEffect(() => {
     if (!toast) return;
@@ -33,7 +46,7 @@ export function ToastView(): ReactElement | null {
   if (!toast) return null;
   const { message, tone, action } = toast;
   return (
-    <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View style={[styles.container, { bottom: insets.bottom + bottomOffset }]}>
       <Row role="alert" style={[floatingStyles.surface, styles.toast]}>
         <Row gap="sm" style={styles.message}>
           {tone && (

@@ -3,7 +3,7 @@ import { ZodError } from 'zod';
 /** An error whose message is written for the traveller. */
 export class UserFacingError extends Error {}
 
-const STORAGE_FULL = /disk is full|SQLITE_FULL|quota|ENOSPC|no space left|out of space/i;
+const STORAGE_FULL = /disk is full|SQLITE_FULL|quota|ENOSPC|no space left|out of space|enough space/i;
 
 export function isStorageFullError(error: unknown): boolean {
   return STORAGE_FULL.test(String(error));

@@ -1,16 +1,16 @@
 import Mapbox, { Camera as MapboxCamera, type MapState, MapView } from '@rnmapbox/maps';
 import type { Position } from '@saltbush/core/api/common';
-import { computeBbox } from '@saltbush/core/geo/bbox';
-import { toLatLon, toPosition } from '@saltbush/core/geo/distance';
+import { toLatLon } from '@saltbush/core/geo/distance';
 import { type ReactElement, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useDebouncedCallback } from 'use-debounce';
 import {
   type Camera,
   MAP_TOUCH_RADIUS,
   MAP_ZOOM_RANGE,
   type MapRendererProps,
-  type Viewport,
 } from '../../lib/services/map-renderer';
+import { classifyGesture, toCameraStop, toViewport } from './mapbox-camera';
 import { initializeMapbox } from './mapbox-setup';
 import { MapboxOverlay } from './MapboxOverlay';
 
@@ -21,22 +21,10 @@ const ANCHOR_LAYERS = Array.from({ length: 32 }, (_value, index) => ({
   layout: { visibility: 'none' },
 }));
 
-function toCameraStop({ center, zoom, bearingDeg }: Camera): {
-  centerCoordinate: Position;
-  zoomLevel: number;
-  heading: number;
-} {
-  return { centerCoordinate: toPosition(center), zoomLevel: zoom, heading: bearingDeg };
-}
-
-function toViewport({ properties: { center, bounds, zoom, heading } }: MapState): Viewport {
-  return {
-    center: toLatLon(center as Position),
-    zoom,
-    bearingDeg: heading,
-    bbox: computeBbox([bounds.sw, bounds.ne] as Position[]) ?? [0, 0, 0, 0],
-  };
-}
+/** The camera has settled after this long without a change. `onMapIdle` would also wait for tiles to load. */
+const SETTLE_DELAY_MS = 300;
+/** A fast GPS receiver keeps the camera moving, which must not hold back a new style. */
+const MAX_SETTLE_DELAY_MS = 3_000;
 
 function useMapboxInitialization(): boolean {
   const [outcome, setOutcome] = useState<{ error?: unknown } | null>(null);
@@ -74,10 +62,32 @@ export function MapboxRenderer({
   const mapViewRef = useRef<MapView>(null);
   const cameraRef = useRef<MapboxCamera>(null);
   const [restoredCamera, setRestoredCamera] = useState(props.initialCamera);
+  const [isMoving, setIsMoving] = useState(false);
+  // A pan is what switches between downloaded and remote tiles, and a remount would end that pan.
+  const [appliedStyle, setAppliedStyle] = useState(mapStyle);
+  if (!isMoving && appliedStyle !== mapStyle) setAppliedStyle(mapStyle);
   const styleJson = useMemo(
-    () => JSON.stringify({ ...mapStyle, layers: [...mapStyle.layers, ...ANCHOR_LAYERS] }),
-    [mapStyle],
+    () => JSON.stringify({ ...appliedStyle, layers: [...appliedStyle.layers, ...ANCHOR_LAYERS] }),
+    [appliedStyle],
   );
+
+  const settleCamera = useDebouncedCallback(
+    (camera: Camera) => {
+      setRestoredCamera(camera);
+      setIsMoving(false);
+    },
+    SETTLE_DELAY_MS,
+    { maxWait: MAX_SETTLE_DELAY_MS },
+  );
+
+  function handleCameraChange(state: MapState): void {
+    const viewport = toViewport(state);
+    if (!viewport) return;
+    setIsMoving(true);
+    settleCamera(viewport);
+    if (state.gestures.isGestureActive) props.onGesture(classifyGesture(restoredCamera, viewport));
+    props.onViewportChange(viewport);
+  }
 
   useImperativeHandle(
     ref,
@@ -113,15 +123,11 @@ export function MapboxRenderer({
       // Mapbox's terms require both; the attribution button holds the telemetry setting.
       logoPosition={{ left: insets.left + 8, bottom: insets.bottom + 28 }}
       attributionPosition={{ right: insets.right + 4, bottom: insets.bottom + 28 }}
-      onCameraChanged={(state) => {
-        if (state.gestures.isGestureActive)
-          props.onGesture(Math.abs(state.properties.zoom - restoredCamera.zoom) > 0.01 ? 'zoom' : 'pan');
-        props.onViewportChange(toViewport(state));
-      }}
+      onCameraChanged={handleCameraChange}
+      // iOS can apply the initial camera before it starts sending camera events.
       onMapIdle={(state) => {
         const viewport = toViewport(state);
-        setRestoredCamera(viewport);
-        props.onViewportChange(viewport);
+        if (viewport) props.onViewportChange(viewport);
       }}
       onLongPress={({ geometry }) => props.onLongPress(toLatLon(geometry.coordinates as Position))}
       onPress={async ({ geometry, properties: { screenPointX, screenPointY } }) => {
