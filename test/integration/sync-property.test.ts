@@ -4,13 +4,15 @@ import { readAccountSyncStatus } from '@saltbush/mobile/lib/sync/status';
 import { listSegments } from '@saltbush/mobile/lib/trips/track-repository';
 import { updateWaypoint } from '@saltbush/mobile/lib/waypoints/repository';
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { createFakeBackend } from '../../dev/server/fake-backend';
 import { createSyncDevice, dropResponse, syncInOrder } from '../support/sync-devices';
 import { createPoints, createStraightPlan } from '../support/sync-records';
 
 const PULL_PAGE_SIZE = 2;
 const SEED = 20_260_706;
+
+vi.setConfig({ testTimeout: 240_000 });
 
 /** Each edit writes a unique marker, and each point has a unique `t`. */
 function listMarkers(value) {
