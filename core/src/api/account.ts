@@ -10,10 +10,7 @@ export const homeSchema = latLonSchema.extend({ label: textSchema.max(200) });
 export type Home = z.infer<typeof homeSchema>;
 
 const FUEL_RANGE_MESSAGE = 'Enter a range between 50 and 5,000 km';
-export const fuelRangeKmSchema = z
-  .int(FUEL_RANGE_MESSAGE)
-  .min(50, FUEL_RANGE_MESSAGE)
-  .max(5000, FUEL_RANGE_MESSAGE);
+const fuelRangeKmSchema = z.int(FUEL_RANGE_MESSAGE).min(50, FUEL_RANGE_MESSAGE).max(5000, FUEL_RANGE_MESSAGE);
 
 /** The fuel range as typed in a form: "1,200 km" is 1200, and an empty field is null. */
 export const fuelRangeInputSchema = z

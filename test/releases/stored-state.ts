@@ -1,0 +1,22 @@
+import { listRegions } from '@saltbush/mobile/lib/offline/region-repository';
+import { readActiveRecording } from '@saltbush/mobile/lib/recording/repository';
+import { listQueuedReviews } from '@saltbush/mobile/lib/reviews/outbox';
+
+/** Reads a device and its account through the current repositories and API. */
+export async function readStoredState(device) {
+  const getJson = (path) => device.runtime.api.requestRaw(path, (response) => response.json());
+  return {
+    device: {
+      trips: await device.readTrips(),
+      profile: await device.readProfile(),
+      regions: await listRegions(device.database),
+      activeRecording: await readActiveRecording(device.database),
+      queuedReviews: await listQueuedReviews(device.database),
+    },
+    server: {
+      records: await getJson('/sync/pull'),
+      reviews: (await getJson('/account/reviews')).items,
+      entitlementIds: (await getJson('/entitlements')).items.map(({ id }) => id),
+    },
+  };
+}
