@@ -8,6 +8,7 @@ import { createComplementPolygons } from './cell-geometry';
 import { getTileCorner, listCellsInBbox, listCorridorCells, toCellId } from './cells';
 import { CorruptChunkError, decodeChunk, encodeChunk } from './chunk-format';
 import { listChunkIds } from './chunk-ids';
+import { measureCorridorPercentage } from './route-coverage';
 import { splitRegion } from './split-region';
 import { listInstalledCells, selectTileSource } from './tile-source';
 
@@ -69,6 +70,15 @@ test('a cell counts as installed only with its low-zoom chunks and every require
   expect([...listInstalledCells(chunkIds, ['base'])]).toEqual([1000]);
   expect(listInstalledCells(chunkIds.slice(1), ['base']).size).toBe(0);
   expect(listInstalledCells(chunkIds, ['base', 'imagery']).size).toBe(0);
+});
+
+test('a corridor reads 100% only once its download has completed', () => {
+  const cells = [1, 2, 3];
+  const measurePercentage = (installedCells, downloadedAt) =>
+    measureCorridorPercentage(cells, new Set(installedCells), [{ cells, downloadedAt }]);
+  expect(measurePercentage([1, 2], null)).toBe(66);
+  expect(measurePercentage(cells, null)).toBe(99);
+  expect(measurePercentage(cells, '2027-01-07T00:00:00Z')).toBe(100);
 });
 
 test('splits a corridor of 4 GB into consecutive regions below the limit', () => {

@@ -1,4 +1,5 @@
 import type { OfflineRegion } from '@saltbush/core/offline/region';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useLocalQuery } from '../database/use-local-query';
 import { useProducts } from '../products/use-products';
 import { listRegions } from './region-repository';
@@ -15,13 +16,14 @@ interface RegionsQuery {
   refetch: () => unknown;
 }
 
+/** Every region, hidden ones included. */
+export function useStoredRegions(): UseQueryResult<OfflineRegion[]> {
+  return useLocalQuery({ queryKey: ['offlineRegions'], tableNames: ['offlineRegions'], read: listRegions });
+}
+
 export function useRegions(): RegionsQuery {
   const { products, isLoaded } = useProducts();
-  const {
-    data: regions,
-    error,
-    refetch,
-  } = useLocalQuery({ queryKey: ['offlineRegions'], tableNames: ['offlineRegions'], read: listRegions });
+  const { data: regions, error, refetch } = useStoredRegions();
   if (!regions || !isLoaded) return { data: undefined, hiddenCount: 0, error, refetch };
   const listings = regions.flatMap((region) => {
     const product = products.find(({ id, isLocked }) => id === region.productId && !isLocked);
