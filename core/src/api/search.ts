@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { bboxSchema, latLonSchema, textSchema } from './common';
+import { bboxSchema, type LatLon, latLonSchema, textSchema } from './common';
 import { poiCategorySchema } from './enums';
 import { LIMITS } from './limits';
 
@@ -28,17 +28,16 @@ export const searchResultSchema = latLonSchema.extend({
 export type SearchResult = z.infer<typeof searchResultSchema>;
 
 /** One row of the search index, on the server and in offline chunks. */
-const searchRowSchema = searchResultSchema.omit({ isApproximate: true, score: true }).extend({
+export interface SearchRow extends Omit<SearchResult, 'isApproximate' | 'score'> {
   /** A row ranks level with one of half its prominence at half its distance. A street has 1. */
-  prominence: z.number(),
+  prominence: number;
   /** Other names, brands and postcodes. */
-  aliases: z.array(z.string()).optional(),
+  aliases?: string[];
   /** One point of a road in each town or suburb that it crosses, when there are several. */
-  sections: z.array(latLonSchema.extend({ town: z.string() })).optional(),
+  sections?: (LatLon & { town: string })[];
   /** Mapped house numbers separated by spaces, and their positions as an encoded polyline. */
-  houses: z.object({ numbers: z.string(), polyline: z.string() }).optional(),
-});
-export type SearchRow = z.infer<typeof searchRowSchema>;
+  houses?: { numbers: string; polyline: string };
+}
 
 const searchTextSchema = textSchema.max(
   LIMITS.searchTextLength,

@@ -4,9 +4,11 @@ import { expect, test } from 'vitest';
 import { createTestDevice } from '../../testing/test-runtime';
 import { saveTripPlan } from '../routing/plan-repository';
 import { installSearchRows } from '../search/offline-index';
+import { readSetting } from '../settings/settings';
 import { createTrip, updateTrip } from '../trips/repository';
 import { appendTrackPoints } from '../trips/track-repository';
 import { getRemainingLine, getRouteFollower } from './route-follower';
+import { SESSION_SETTING } from './session';
 
 const TRIP_ID = crypto.randomUUID();
 const getTimestamp = (day) => `2027-01-0${day}T00:00:00.000Z`;
@@ -91,9 +93,31 @@ test('resumes on the return leg of an out-and-back track after a restart', async
   );
   await follower.startFollowing({ kind: 'track', tripId: TRIP_ID }, false);
   for (const northM of [0, 5_000, 10_000, 5_000]) moveTo(follower, northM);
+  expect((await readSetting(database, SESSION_SETTING)).alongM).toBeCloseTo(15_000, -1);
 
   const restarted = getRouteFollower(device.restart());
   restarted.startWatching();
   await expect.poll(() => restarted.store.getState().route).not.toBeNull();
   expect(moveTo(restarted, 5_000).remainingM).toBeCloseTo(5_000, -1);
+});
+
+test('resumes the followed plan when a temporary route ends, also after a restart', async () => {
+  const { device, database, follower } = await createDeviceWithTrip();
+  const createPlan = (lengthM) => ({
+    ...createPlanOptions([0, lengthM].map((northM) => createStop('point', getFix(northM)))),
+    route: null,
+  });
+  await saveTripPlan(database, TRIP_ID, createPlan(9_000), getTimestamp(1));
+  await follower.startFollowing({ kind: 'plan', tripId: TRIP_ID }, true);
+  await follower.startFollowing({ kind: 'route', plan: createPlan(1_000) }, false);
+  await follower.startFollowing({ kind: 'route', plan: createPlan(2_000) }, false);
+
+  const restarted = getRouteFollower(device.restart());
+  await restarted.stopFollowing();
+  expect(restarted.store.getState().route).toMatchObject({
+    isReversed: true,
+    course: { lengthM: expect.closeTo(9_000, -1) },
+  });
+  await restarted.stopFollowing();
+  expect(restarted.store.getState().route).toBeNull();
 });

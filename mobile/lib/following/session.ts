@@ -6,7 +6,7 @@ import type { SqlExecutor } from '../database/database';
 import { UserFacingError } from '../feedback/errors';
 import { readTripPlan } from '../routing/plan-repository';
 import type { Runtime } from '../runtime/runtime';
-import { type Setting, updateSetting, writeSetting } from '../settings/settings';
+import { readSetting, type Setting, updateSetting, writeSetting } from '../settings/settings';
 import { readTrackSummary } from '../trips/track-repository';
 
 /** A trip's saved plan, a trip's recorded track, or a plan that is saved nowhere. */
@@ -43,6 +43,13 @@ export const SESSION_SETTING: Setting<FollowSession> = {
   schema: sessionSchema,
   defaultValue: { isReversed: false, alongM: 0 },
 };
+/** The plan or track that a temporary route interrupted. */
+const SUSPENDED_SETTING: Setting<{ source: FollowSource; session: FollowSession } | null> = {
+  key: 'followSuspended',
+  scope: 'account',
+  schema: z.object({ source: sourceSchema, session: sessionSchema }).nullable(),
+  defaultValue: null,
+};
 
 async function createSource(executor: SqlExecutor, target: FollowTarget): Promise<FollowSource> {
   if (target.kind === 'route') return { kind: 'route', plan: encodePlan(target.plan) };
@@ -56,15 +63,28 @@ async function createSource(executor: SqlExecutor, target: FollowTarget): Promis
   return { kind: 'track', ...createTrackSnapshot(summary) };
 }
 
-/** Stores what to follow; null stops following. */
+async function suspendCurrentSource(executor: SqlExecutor): Promise<void> {
+  const source = await readSetting(executor, SOURCE_SETTING);
+  // A route to a single place is replaced; a longer one is an unsaved plan.
+  if (!source || (source.kind === 'route' && source.plan.stops.length <= 2)) return;
+  const session = await readSetting(executor, SESSION_SETTING);
+  await writeSetting(executor, SUSPENDED_SETTING, { source, session });
+}
+
+/** Stores what to follow. Null stops following, or resumes what a temporary route interrupted. */
 export async function saveFollowTarget(
   { database }: Runtime,
   target: FollowTarget | null,
   isReversed = false,
 ): Promise<void> {
   await database.runTransaction(async (transaction) => {
-    await writeSetting(transaction, SOURCE_SETTING, target && (await createSource(transaction, target)));
-    await writeSetting(transaction, SESSION_SETTING, { isReversed, alongM: 0 });
+    const next = target
+      ? { source: await createSource(transaction, target), session: { isReversed, alongM: 0 } }
+      : await readSetting(transaction, SUSPENDED_SETTING);
+    if (target?.kind === 'route') await suspendCurrentSource(transaction);
+    else await writeSetting(transaction, SUSPENDED_SETTING, null);
+    await writeSetting(transaction, SOURCE_SETTING, next?.source ?? null);
+    await writeSetting(transaction, SESSION_SETTING, next?.session ?? SESSION_SETTING.defaultValue);
   });
 }
 

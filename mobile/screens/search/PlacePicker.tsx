@@ -1,7 +1,7 @@
 import type { SearchResult } from '@saltbush/core/api/search';
 import type { ReactElement } from 'react';
-import { Modal } from 'react-native';
 import type { MenuAction } from '../../components/ui/ActionMenu';
+import { ModalWindow } from '../../components/ui/ModalWindow';
 import { SearchView } from './SearchView';
 
 interface Props {
@@ -19,13 +19,7 @@ export function PlacePicker({ title, shortcuts = [], onSelect, onClose }: Props)
     action();
   }
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <ModalWindow label={title} onRequestClose={onClose}>
       <SearchView
         title={title}
         shortcuts={shortcuts.map((shortcut) => ({
@@ -35,6 +29,6 @@ export function PlacePicker({ title, shortcuts = [], onSelect, onClose }: Props)
         onSelect={(result) => closeAndRun(() => onSelect(result))}
         onBack={onClose}
       />
-    </Modal>
+    </ModalWindow>
   );
 }
