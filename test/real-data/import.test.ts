@@ -19,9 +19,9 @@ afterAll(() => testContext.close());
 
 const selectRows = async (statement) => (await testContext.context.pool.query(statement)).rows;
 
-it('assembles Namadgi National Park from its relation, at about its gazetted 1,061 km²', async () => {
+it('assembles Namadgi and its separately mapped wilderness zone at about the park’s 1,061 km²', async () => {
   const [{ area }] = await selectRows(
-    `SELECT ST_Area(geom::geography) / 1e6 AS area FROM ${map.schemaName}.areas WHERE name = 'Namadgi National Park' AND kind = 'national_park'`,
+    `SELECT sum(ST_Area(geom::geography)) / 1e6 AS area FROM ${map.schemaName}.areas WHERE name IN ('Namadgi National Park', 'Bimberi Wilderness Zone')`,
   );
   expect(area / 1061).toBeCloseTo(1, 1);
 });

@@ -61,6 +61,8 @@ export function BaseMapCard({
 const useStyles = createThemedStyles((colors) => ({
   card: {
     width: 142,
+    flexGrow: 1,
+    maxWidth: 180,
     minHeight: 128,
     borderRadius: RADII.card,
     borderWidth: 2,

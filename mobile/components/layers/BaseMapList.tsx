@@ -1,6 +1,6 @@
 import { isImageryProduct } from '@saltbush/core/map-style/sources';
 import type { ColorScheme } from '@saltbush/core/map-style/types';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import explorerDark from '../../assets/map-previews/explorer-dark.png';
 import explorerLight from '../../assets/map-previews/explorer-light.png';
@@ -11,8 +11,9 @@ import touringLight from '../../assets/map-previews/touring-light.png';
 import type { ProductListing } from '../../lib/products/repository';
 import { getProductPreviewUrl } from '../../lib/products/use-products';
 import { useRuntime } from '../../lib/runtime/context';
-import { useTheme } from '../../lib/theme/theme';
+import { useIsWideLayout, useTheme } from '../../lib/theme/theme';
 import { HorizontalList } from '../ui/Chip';
+import { Row } from '../ui/Layout';
 import { BaseMapCard } from './BaseMapCard';
 
 /** The previews are bundled, so they show offline and hold no map view each. */
@@ -31,12 +32,22 @@ interface Props {
   onSelect: (product: ProductListing) => void;
 }
 
+function CardGrid({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Row wrap gap="sm" align="stretch">
+      {children}
+    </Row>
+  );
+}
+
 export function BaseMapList({ label, products, selectedId, hasImagery, onSelect }: Props): ReactElement {
   const { apiUrl } = useRuntime().services;
   const { colorScheme } = useTheme();
+  // A mouse cannot easily scroll sideways, so the side panel shows every card.
+  const CardList = useIsWideLayout() ? CardGrid : HorizontalList;
   return (
     <View role="radiogroup" aria-label={label}>
-      <HorizontalList>
+      <CardList>
         {products.map((product) => {
           const card = INCLUDED_CARDS[product.kind];
           const lacksImagery = isImageryProduct(product) && !hasImagery;
@@ -54,7 +65,7 @@ export function BaseMapList({ label, products, selectedId, hasImagery, onSelect 
             />
           );
         })}
-      </HorizontalList>
+      </CardList>
     </View>
   );
 }

@@ -48,7 +48,7 @@ function LegendEntry({ label, children }: { label: string; children: ReactNode }
 
 export function MapLegend({ palette }: { palette: MapPalette }): ReactElement {
   return (
-    <Card>
+    <Card padding="md">
       <Row wrap>
         {SYMBOL_ENTRIES.map(([label, name]) => (
           <LegendEntry key={label} label={label}>

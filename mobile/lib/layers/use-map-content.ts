@@ -56,7 +56,7 @@ export function useMapContent(viewport: Viewport | null): MapContent | null {
   const { colorScheme } = useTheme();
   const options = baseMap && {
     source: baseMap.source,
-    metadata: baseMap.metadata,
+    metadata: baseMap.isServerEmpty && !baseMap.source.isLocal ? null : baseMap.metadata,
     product: baseMap.product,
     usesMapboxImagery: baseMap.usesMapboxImagery,
     revision: baseMap.source.isLocal ? baseMap.revision : 0,
