@@ -148,7 +148,7 @@ test.each([0, 31])(
   },
 );
 
-test('a deletion that arrives late spares what another device synced meanwhile', async () => {
+test('a deletion that arrives late preserves what another device synced meanwhile', async () => {
   await desk.updateTrip(tripId, { deleted: true });
   await phone.addPoints(tripId, createPoints(5));
   await phone.updateTrip(tripId, { notes: 'Day 1. Day 2.' });
@@ -158,10 +158,10 @@ test('a deletion that arrives late spares what another device synced meanwhile',
 });
 
 test.each([0, 3])(
-  'a recording with %i unsynced points carries on in the copy of a trip deleted elsewhere',
+  'a recording with %i unsynced points continues in the copy of a trip deleted elsewhere',
   async (unsyncedCount) => {
     const recordPoints = (points, status = 'recording') =>
-      saveProgress(phone.runtime, { status, sampler: {}, unsavedRuns: [points], tripPointCount: 0 });
+      saveProgress(phone.runtime, { status, sampler: {}, unsavedRuns: [points] });
     await insertActiveRecording(phone.runtime, {}, tripId);
     await recordPoints(createPoints(5));
     await syncInOrder(phone, desk);

@@ -54,13 +54,16 @@ test.each(Object.entries(EXPECTED_COUNTS))(
   },
 );
 
-test('replaying the Maroota ride reads within 4% of 19,874 m', () => {
-  const reader = new GpxReader();
-  reader.readChunk(readRecording('au-maroota-strava.gpx'));
-  const fixes = reader
-    .finishDocument()
-    .segments.flat()
-    .map((point) => ({ ...point, accuracyM: 5, altitudeDatum: 'seaLevel' }));
-  const { distanceM } = recordBatches([fixes], fixes[0].t);
-  expect(Math.abs(distanceM / 19_874 - 1)).toBeLessThan(0.04);
-});
+test.each([5, 10])(
+  'replaying the Maroota ride with accuracyM %i reads within 4% of 19,874 m',
+  (accuracyM) => {
+    const reader = new GpxReader();
+    reader.readChunk(readRecording('au-maroota-strava.gpx'));
+    const fixes = reader
+      .finishDocument()
+      .segments.flat()
+      .map((point) => ({ ...point, accuracyM, altitudeDatum: 'seaLevel' }));
+    const { distanceM } = recordBatches([fixes], fixes[0].t);
+    expect(Math.abs(distanceM / 19_874 - 1)).toBeLessThan(0.04);
+  },
+);

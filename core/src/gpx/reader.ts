@@ -14,7 +14,8 @@ export interface GpxDocument extends GpxHeader {
 }
 
 function joinParagraphs(existing: string, addition: string): string {
-  return existing === addition ? existing : [existing, addition].filter(Boolean).join('\n');
+  // Unlike Array.join, concatenation does not copy `existing`, so reading many descriptions takes linear time.
+  return existing && addition && existing !== addition ? `${existing}\n${addition}` : existing || addition;
 }
 
 /** A streaming reader of GPX 1.0 and 1.1. Its methods throw GpxError. */

@@ -6,11 +6,10 @@ import type { LocationFix } from './fix';
 
 const SAMPLE_INTERVAL_MS = 5_000;
 const SAMPLE_DISTANCE_M = 10;
-const SMOOTHING_TIME_CONSTANT_MS = 5_000;
+const SMOOTHING_TIME_CONSTANT_MS = 6_000;
 /** Smoothing suits dense fixes at walking speed. Above any of these it would cut corners. */
 const MAX_SMOOTHED = { intervalMs: 1_500, speedMps: 3, stepM: 7, lagM: 14 };
-/** The device is at rest once it has stayed within the settling radius for this long. */
-const SETTLING_TIME_MS = 20_000;
+const SETTLING_TIME = { minMs: 20_000, maxMs: 40_000, msPerAccuracyM: 4_000 };
 /** The stopping position counts as this many fixes, so that the mean does not follow a slow departure. */
 const INITIAL_REST_WEIGHT = 60;
 
@@ -45,6 +44,15 @@ export function getRestRadiusM(fix: LocationFix): number {
 
 function getSettlingRadiusM(fix: LocationFix): number {
   return getRestRadiusM(fix) / 2;
+}
+
+/**
+ * The device is at rest once it has stayed within the settling radius for this long. The time grows with
+ * `accuracyM` as that radius does, so that slow travel is not classified as rest.
+ */
+function getSettlingTimeMs({ accuracyM }: LocationFix): number {
+  const { minMs, maxMs, msPerAccuracyM } = SETTLING_TIME;
+  return Math.min(maxMs, Math.max(minMs, msPerAccuracyM * accuracyM));
 }
 
 function moveTowards(from: LatLon, to: LatLon, fraction: number): LatLon {
@@ -99,7 +107,7 @@ export function advanceMotion(previous: MotionState, fix: LocationFix): MotionSt
     !previous.rest && measureDistanceM(previous.settlingOrigin, smoothedPosition) < getSettlingRadiusM(fix);
   const settlingOrigin = isSettling ? previous.settlingOrigin : { ...smoothedPosition, t: fix.t };
   const rest =
-    fix.t - settlingOrigin.t >= SETTLING_TIME_MS
+    fix.t - settlingOrigin.t >= getSettlingTimeMs(fix)
       ? createRestState(smoothedPosition, fix.altM)
       : previous.rest && updateRestState(previous.rest, smoothedPosition, fix);
 
@@ -118,7 +126,7 @@ export function advanceMotion(previous: MotionState, fix: LocationFix): MotionSt
   return { motion: { ...motion, lastSample: sample }, sample };
 }
 
-/** The closing sample at time `t`, which adds the stretch that smoothing or the rest radius held back. */
+/** The closing sample at time `t`, which adds the distance that smoothing lag or the rest radius excluded. */
 export function createFinalSample({ lastFix, lastSample, rest }: MotionState, t: number): TrackSample | null {
   const isDrift = rest !== null && measureDistanceM(rest.position, lastFix) < getSettlingRadiusM(lastFix);
   const sample = createRestSample(isDrift ? rest : createRestState(lastFix, lastFix.altM), lastFix);

@@ -19,15 +19,20 @@ describe.each(NOISE_MODELS)('noise with τ $timeConstantS s, hasSpeed $hasSpeed'
     }
   });
 
-  test.each([0, 40])(
-    'a 200 m walk with %i s of standing at each end reads within 20 m for 190 of 200 seeds',
-    (standingS) => {
-      const getEastM = (timeS) => Math.min(200, Math.max(0, 1.4 * (timeS - standingS)));
+  test('12 parked hours add under 50 m when accuracyM is 10', () => {
+    const getEastM = (timeS) => Math.min(600, 20 * timeS);
+    const fixes = createNoisyFixes({ ...model, seed: 2, durationS: 43_200, getEastM });
+    expect(recordFixes(fixes.map((fix) => ({ ...fix, accuracyM: 10 }))).distanceM - 600).toBeLessThan(50);
+  });
+
+  test.each([1, 1.4].flatMap((speedMps) => [0, 40].map((standingS) => [speedMps, standingS])))(
+    'a 200 m walk at %d m/s with %i s of standing at each end reads within 20 m for 190 of 200 seeds',
+    (speedMps, standingS) => {
+      const durationS = Math.ceil(200 / speedMps) + 2 * standingS;
+      const getEastM = (timeS) => Math.min(200, Math.max(0, speedMps * (timeS - standingS)));
       const distances = Array.from(
         { length: 200 },
-        (_value, seed) =>
-          recordFixes(createNoisyFixes({ ...model, seed, durationS: 143 + 2 * standingS, getEastM }))
-            .distanceM,
+        (_value, seed) => recordFixes(createNoisyFixes({ ...model, seed, durationS, getEastM })).distanceM,
       );
       expect(distances.filter((distanceM) => Math.abs(distanceM - 200) <= 20).length).toBeGreaterThanOrEqual(
         190,
@@ -43,6 +48,16 @@ test('samples every 5 s at rest and every 10 m at speed', () => {
     createFix(timeS, 6 * timeS, 0, { speedMps: 6 }),
   );
   expect(listTimesS(recordFixes(driving))).toEqual([0, 4, 6, 8, 10]);
+});
+
+test('keeps sampling travel at 0.6 m/s when accuracyM is 10', () => {
+  const fixes = Array.from({ length: 300 }, (_value, timeS) =>
+    createFix(timeS, 0.6 * timeS, 0, { accuracyM: 10 }),
+  );
+  const speedsMps = recordFixes(fixes)
+    .samples.slice(20, -1)
+    .map((sample) => sample.speedMps);
+  expect(Math.min(...speedsMps)).toBeCloseTo(0.6, 1);
 });
 
 test('irregular steps without a reported speed read their true distance, last step included', () => {

@@ -87,7 +87,7 @@ function acceptFix(result: SamplerResult, fix: LocationFix): void {
 function filterOutliers(result: SamplerResult, fix: LocationFix): void {
   const { state } = result;
   const { motion, unconfirmedFix } = state;
-  // A real jump is followed by a fix nearer to where it landed than to where it left.
+  // A real jump is followed by a fix nearer to `unconfirmedFix` than to `lastFix`.
   if (
     motion &&
     unconfirmedFix &&

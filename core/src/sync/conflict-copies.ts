@@ -69,8 +69,8 @@ export async function preservePlan(
   trip: StoredTrip,
   copyId: string,
 ): Promise<string> {
-  const isOccupied = trip.id === plan.tripId || (await store.findRecord('routePlans', trip.id));
-  const { id } = isOccupied ? await createTripCopy(store, copyId, trip, 'plan_edited') : trip;
+  const hasPlan = trip.id === plan.tripId || (await store.findRecord('routePlans', trip.id));
+  const { id } = hasPlan ? await createTripCopy(store, copyId, trip, 'plan_edited') : trip;
   await commitRecord(store, 'routePlans', { ...plan, id, tripId: id });
   return id;
 }

@@ -28,7 +28,7 @@ function mergeWaypoints({ incoming, stored, base }: PendingWrite<'waypoints'>): 
   loser?: StoredWaypoint | null;
 } {
   if (!stored) return { merged: incoming };
-  // A change of trip alone is no reason to outlive a deletion, since sync itself moves waypoints.
+  // A change of `tripId` alone does not conflict with a deletion, since sync itself moves waypoints.
   const findEdit = (waypoint: StoredWaypoint): StoredWaypoint | null => {
     const changes = listChangedFields(hashFields('waypoints', waypoint), base);
     return !waypoint.deleted && changes.some((name) => name !== 'tripId') ? waypoint : null;

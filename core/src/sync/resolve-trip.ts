@@ -16,7 +16,7 @@ function listTextChanges(trip: StoredTrip, base: FieldHashes | null): ('name' | 
   return (['name', 'notes'] as const).filter((name) => changes.includes(name));
 }
 
-/** Makes sure that the name and notes of `source` survive, in `recoveryTrip` if that overwrites nothing. */
+/** Stores the name and notes of `source` in `recoveryTrip` if that overwrites nothing, else in a new copy `copyId`. */
 async function preserveText(
   store: SyncStore,
   source: StoredTrip,

@@ -98,9 +98,13 @@ export function createSimulatedGps(): SimulatedGps {
   function handleTick(): void {
     const { position, movement } = store.getState();
     if (movement) {
-      store.setState(advanceAlongLine(position, movement));
-      timeOffsetMs += PACES[movement.pace].stepS * 1000 - TICK_INTERVAL_MS;
-      emitFix(PACES[movement.pace].speedMps, measureBearingDeg(position, store.getState().position));
+      const { speedMps, stepS } = PACES[movement.pace];
+      const next = advanceAlongLine(position, movement);
+      // The last step is shorter than the others, so its duration derives from its length.
+      const elapsedS = next.movement ? stepS : measureDistanceM(position, next.position) / speedMps;
+      store.setState(next);
+      timeOffsetMs += Math.max(0, Math.round(elapsedS * 1000) - TICK_INTERVAL_MS);
+      emitFix(speedMps, measureBearingDeg(position, next.position));
     } else if (Date.now() - lastFixTimeMs >= PARKED_FIX_INTERVAL_MS) {
       emitFix(0, null);
     }

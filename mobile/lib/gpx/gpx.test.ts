@@ -133,11 +133,19 @@ test.each([
   ['“138,5” isn’t a valid longitude', wrapInGpx('<wpt lat="-30" lon="138,5"/>')],
   ['a point has no longitude', wrapInGpx('<wpt lat="-30"/>')],
   ['“01/02/2024” isn’t a valid time', wrapInGpx('<wpt lat="-30" lon="138"><time>01/02/2024</time></wpt>')],
+  ['limited to 100,000 characters', wrapInGpx(`<desc>${'x'.repeat(100_001)}</desc>${WAYPOINT}`)],
   ['outside its track segment', wrapInGpx(`${WAYPOINT}<trk><trkpt lat="-30" lon="138"/></trk>`)],
 ])('refuses a file with "%s" and imports nothing', async (expectedMessage, content) => {
   const { runtime } = createTestDevice();
   expect(await importGpxContent(runtime, content).catch(describeError)).toContain(expectedMessage);
   expect(await listTrips(runtime.database)).toEqual([]);
+});
+
+test('imports a file of exactly 50 MB with 100,000 characters of notes', async () => {
+  const notes = 'x'.repeat(100_000);
+  const bytes = Buffer.alloc(50_000_000, ' ');
+  bytes.write(wrapInGpx(`<desc>${notes}</desc>${WAYPOINT}`));
+  expect(await importOnNewDevice(bytes)).toMatchObject([{ notes, waypoints: [{ name: 'Café' }] }]);
 });
 
 test('refuses a file above 50 MB without reading it', async () => {

@@ -1,7 +1,7 @@
 import { LIMITS } from '@saltbush/core/api/limits';
 import { formatBytes } from '@saltbush/core/format/units';
 import { type ImportedTrip, toImportedTrips } from '@saltbush/core/gpx/imported-trips';
-import { type GpxDocument, GpxReader } from '@saltbush/core/gpx/reader';
+import { GpxReader } from '@saltbush/core/gpx/reader';
 import { GpxError } from '@saltbush/core/gpx/types';
 import { createPlanOptions, createStop } from '@saltbush/core/routing/plan';
 import type { SqlExecutor } from '../database/database';
@@ -10,12 +10,12 @@ import { saveTripPlan } from '../routing/plan-repository';
 import { getTimestamp, type Runtime } from '../runtime/runtime';
 import type { PickedFile } from '../services/file-transfer';
 import { createTrip } from '../trips/repository';
-import { appendTrackPoints } from '../trips/track-repository';
+import { insertSegments } from '../trips/track-repository';
 import { createWaypoint } from '../waypoints/repository';
 
 const CHUNK_SIZE_BYTES = 256_000;
 
-async function readDocument(file: PickedFile): Promise<GpxDocument> {
+async function readTrips(file: PickedFile): Promise<ImportedTrip[]> {
   if (file.sizeBytes > LIMITS.gpxFileBytes) {
     throw new UserFacingError(
       `GPX files are limited to ${formatBytes(LIMITS.gpxFileBytes)}. Split this one and try again.`,
@@ -29,7 +29,7 @@ async function readDocument(file: PickedFile): Promise<GpxDocument> {
       // Yields to the event loop, so that the screen and an active recording keep running.
       await new Promise((resolve) => setTimeout(resolve, 0));
     }
-    return reader.finishDocument();
+    return toImportedTrips(reader.finishDocument(), file.name);
   } catch (error) {
     throw error instanceof GpxError ? new UserFacingError(error.message, { cause: error }) : error;
   }
@@ -40,11 +40,7 @@ async function insertTrip(runtime: Runtime, transaction: SqlExecutor, trip: Impo
   const tripId = createId();
   const timestamp = getTimestamp(runtime);
   await createTrip(transaction, { ...trip, id: tripId }, timestamp);
-  for (const [index, points] of trip.segments.entries()) {
-    // Distinct creation times keep the segments in file order.
-    const createdAt = new Date(Date.parse(timestamp) - trip.segments.length + index).toISOString();
-    await appendTrackPoints(transaction, { id: createId(), tripId, createdAt }, points);
-  }
+  await insertSegments(transaction, tripId, trip.segments, { timestamp, createId });
   for (const { t, ...waypoint } of trip.waypoints) {
     const createdAt = t === null ? timestamp : new Date(t).toISOString();
     await createWaypoint(transaction, { ...waypoint, id: createId(), tripId, createdAt }, timestamp);
@@ -58,7 +54,7 @@ async function insertTrip(runtime: Runtime, transaction: SqlExecutor, trip: Impo
 
 /** Imports all of `file` or nothing. Resolves to the ids of the new trips, the main one first. */
 export async function importGpxFile(runtime: Runtime, file: PickedFile): Promise<string[]> {
-  const trips = toImportedTrips(await readDocument(file), file.name);
+  const trips = await readTrips(file);
   return runtime.database.runTransaction(async (transaction) => {
     const tripIds: string[] = [];
     for (const trip of trips) tripIds.push(await insertTrip(runtime, transaction, trip));

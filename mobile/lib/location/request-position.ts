@@ -4,7 +4,10 @@ import type { Runtime } from '../runtime/runtime';
 import { getLocationTracker, NO_SIGNAL_MESSAGE } from './location-tracker';
 import { requestLocationAccess } from './request-access';
 
-/** Resolves to the latest fix, waiting for the first if needed, or to null when access is refused. */
+/**
+ * Resolves to the current position, waiting for the first fix if needed, or to null when access is refused.
+ * Rejects while `hasNoSignal`, because the stored fix is then stale.
+ */
 export async function requestPosition(runtime: Runtime): Promise<LatLon | null> {
   if (!(await requestLocationAccess(runtime, 'display'))) return null;
   const { store, addObserver } = getLocationTracker(runtime);
@@ -13,8 +16,8 @@ export async function requestPosition(runtime: Runtime): Promise<LatLon | null> 
     const unsubscribe = store.subscribe(settlePromise);
     function settlePromise(): boolean {
       const { fix, hasNoSignal } = store.getState();
-      if (fix) resolve({ lat: fix.lat, lon: fix.lon });
-      else if (hasNoSignal) reject(new UserFacingError(NO_SIGNAL_MESSAGE));
+      if (hasNoSignal) reject(new UserFacingError(NO_SIGNAL_MESSAGE));
+      else if (fix) resolve({ lat: fix.lat, lon: fix.lon });
       else return false;
       unsubscribe();
       return true;

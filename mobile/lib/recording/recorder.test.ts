@@ -22,6 +22,13 @@ async function startRecording(fixCount) {
   return { ...device, database, tripId, listPointCounts };
 }
 
+function setPointCount(database, pointCount) {
+  return database.runStatement(
+    `UPDATE recordingSegments SET pointCount = ?, statisticsJson = json_set(statisticsJson, '$.pointCount', ?)`,
+    [pointCount, pointCount],
+  );
+}
+
 function createSession(runtime) {
   const user = {
     id: randomUUID(),
@@ -88,7 +95,7 @@ test('adds a further recording to a completed trip, and refuses a second trip me
   expect(await listTrips(database)).toMatchObject([{ state: 'recording' }]);
 });
 
-test('reports no signal and restarts the task after 60 silent seconds', async () => {
+test('reports no signal and restarts the task after 60 s without a fix', async () => {
   vi.useFakeTimers();
   onTestFinished(() => vi.useRealTimers());
   const { runtime, recorder, clock, updates, deliverFixes } = createRecordingDevice();
@@ -175,9 +182,7 @@ test.each(['UPDATE trips SET deleted = 1', 'DELETE FROM trips'])(
 
 test('completes a trip at 2,000,000 points and continues in a new one', async () => {
   const { recorder, database, tripId, deliverFixes, listPointCounts } = await startRecording(5);
-  await database.runStatement(
-    `UPDATE recordingSegments SET statisticsJson = json_set(statisticsJson, '$.pointCount', 1999997)`,
-  );
+  await setPointCount(database, 1_999_997);
   await recorder.restoreRecording();
   await deliverFixes(createDrive(5, 6));
   expect((await readTripStatistics(database, tripId)).pointCount).toBe(2_000_000);
@@ -186,6 +191,26 @@ test('completes a trip at 2,000,000 points and continues in a new one', async ()
     { id: tripId, state: 'completed' },
   ]);
   expect(await listPointCounts(recorder.store.getState().tripId)).toEqual([3]);
+});
+
+test('applies the 2,000,000-point limit in a background process', async () => {
+  const { database, tripId, deliverFixes, restart } = await startRecording(5);
+  await setPointCount(database, 1_999_997);
+  await deliverFixes(createDrive(5, 6), restart());
+  expect((await readTripStatistics(database, tripId)).pointCount).toBe(2_000_000);
+  expect(await listTrips(database)).toHaveLength(2);
+});
+
+test('creates the continuation trip for the recording’s owner while another account is active', async () => {
+  const { runtime, database, deliverFixes } = await startRecording(5);
+  const ownerSession = createSession(runtime);
+  await runtime.session.startSession(ownerSession);
+  await runtime.session.startSession(createSession(runtime));
+  await setPointCount(database, 2_000_000);
+  await deliverFixes(createDrive(5, 3));
+  expect(await listTrips(database)).toEqual([]);
+  await runtime.session.startSession(ownerSession);
+  expect(await listTrips(database)).toMatchObject([{ state: 'recording' }, { state: 'completed' }]);
 });
 
 test('follows its segment into a conflict copy', async () => {

@@ -1,5 +1,5 @@
 import { normalizeFix, type RawFix } from '@saltbush/core/recording/fix';
-import { createLiveTrack, extendLiveTrack, getLiveStatistics } from '@saltbush/core/recording/live-track';
+import { createLiveTrack, extendLiveTrack } from '@saltbush/core/recording/live-track';
 import { createSamplerState } from '@saltbush/core/recording/sampler';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
@@ -16,7 +16,7 @@ import {
 } from './repository';
 
 const SAVE_RETRY_DELAY_MS = 5_000;
-/** Android can run each background batch in a new process. After a longer silence, the process was killed. */
+/** Android can run each background batch in a new process. A longer gap between fixes means that the process was killed. */
 const MAX_PROCESS_GAP_MS = 30_000;
 
 /** Runs this device's recording. Operations execute one at a time, in the order called. */
@@ -172,13 +172,10 @@ class Recorder {
     session: RecordingSession,
     status: RecordingProgress['status'] = session.status,
   ): Promise<string | null> {
-    const tripPointCount = session.track && getLiveStatistics(session.track).pointCount;
-    const tripId = await saveProgress(this.runtime, { ...session, status, tripPointCount }).catch(
-      (error: unknown) => {
-        this.store.setState({ ...session, saveFailureTimeMs: this.getTimeMs() }, true);
-        throw error;
-      },
-    );
+    const tripId = await saveProgress(this.runtime, { ...session, status }).catch((error: unknown) => {
+      this.store.setState({ ...session, saveFailureTimeMs: this.getTimeMs() }, true);
+      throw error;
+    });
     const savedSession =
       tripId && status !== 'completed'
         ? { ...session, tripId, unsavedRuns: [[]], saveFailureTimeMs: null }

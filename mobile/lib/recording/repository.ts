@@ -18,12 +18,21 @@ interface ActiveRecording {
   sampler: SamplerState;
 }
 
+type RecordingTarget = Omit<ActiveRecording, 'sampler'>;
+
+/** `name` and `deleted` are null once the trip is purged, and `segmentTripId` until the segment has a point. */
+interface TargetRow extends RecordingTarget {
+  ownerId: string;
+  name: string | null;
+  deleted: number | null;
+  segmentTripId: string | null;
+  tripPointCount: number;
+}
+
 export interface RecordingProgress {
   status: RecordingStatus | 'completed';
   sampler: SamplerState;
   unsavedRuns: SampleRuns;
-  /** Includes the unsaved samples; null while the trip's statistics are not loaded. */
-  tripPointCount: number | null;
 }
 
 export async function readActiveRecording(executor: SqlExecutor): Promise<ActiveRecording | null> {
@@ -41,11 +50,10 @@ export async function moveActiveRecording(
   fromTripId: string,
   toTripId: string,
 ): Promise<void> {
-  await executor.runStatement(
-    `UPDATE activeRecording SET tripId = ?, ownerId = coalesce((SELECT ownerId FROM trips WHERE trips.id = ?), ownerId)
-     WHERE tripId = ?`,
-    [toTripId, toTripId, fromTripId],
-  );
+  await executor.runStatement('UPDATE activeRecording SET tripId = ? WHERE tripId = ?', [
+    toTripId,
+    fromTripId,
+  ]);
 }
 
 /** Records into `existingTripId`, or into a new trip. Resolves to the trip's id. */
@@ -73,33 +81,39 @@ export function insertActiveRecording(
   });
 }
 
-/** Where the next sample goes. A trip that is full, or that another device deleted, is continued in a new one. */
+/** Moves the recording to a new trip of the same owner, who may not be the active account. Resolves to its id. */
+async function createContinuationTrip(
+  runtime: Runtime,
+  transaction: SqlExecutor,
+  row: TargetRow,
+): Promise<string> {
+  const id = runtime.services.createId();
+  const name = fitRecordName(row.name ?? 'Trip', ' (continued)');
+  await createTrip(transaction, { id, name, state: row.status }, getTimestamp(runtime));
+  await transaction.runStatement('UPDATE trips SET ownerId = ? WHERE id = ?', [row.ownerId, id]);
+  await moveActiveRecording(transaction, row.tripId, id);
+  return id;
+}
+
+/** A trip that another device deleted, or that `sampleCount` more points would take past the limit, is continued in a new one. */
 async function resolveTarget(
   runtime: Runtime,
   transaction: SqlExecutor,
-  isTripFull: boolean,
-): Promise<Omit<ActiveRecording, 'sampler'> | null> {
-  const row = await transaction.selectRow<
-    Omit<ActiveRecording, 'sampler'> & {
-      name: string | null;
-      deleted: number | null;
-      segmentTripId: string | null;
-    }
-  >(
-    `SELECT activeRecording.tripId, segmentId, status, name, deleted, recordingSegments.tripId AS segmentTripId
+  sampleCount: number,
+): Promise<RecordingTarget | null> {
+  const row = await transaction.selectRow<TargetRow>(
+    `SELECT activeRecording.tripId, activeRecording.ownerId, segmentId, status, name, deleted,
+       recordingSegments.tripId AS segmentTripId,
+       (SELECT total(pointCount) FROM recordingSegments WHERE tripId = trips.id) AS tripPointCount
      FROM activeRecording
      LEFT JOIN trips ON trips.id = activeRecording.tripId
      LEFT JOIN recordingSegments ON recordingSegments.id = segmentId`,
   );
   if (!row) return null;
-  let { tripId } = row;
-  if (isTripFull) await updateTrip(transaction, tripId, { state: 'completed' }, getTimestamp(runtime));
-  if (row.deleted !== 0 || isTripFull) {
-    tripId = runtime.services.createId();
-    const name = fitRecordName(row.name ?? 'Trip', ' (continued)');
-    await createTrip(transaction, { id: tripId, name, state: row.status }, getTimestamp(runtime));
-    await moveActiveRecording(transaction, row.tripId, tripId);
-  }
+  const isTripFull = row.tripPointCount + sampleCount > LIMITS.tripPointCount;
+  if (isTripFull) await updateTrip(transaction, row.tripId, { state: 'completed' }, getTimestamp(runtime));
+  const tripId =
+    row.deleted !== 0 || isTripFull ? await createContinuationTrip(runtime, transaction, row) : row.tripId;
   const isSegmentInTrip = row.segmentTripId === tripId;
   return {
     tripId,
@@ -125,9 +139,9 @@ async function getNextSegmentTimestamp(
 
 /** Commits `progress` atomically. Resolves to the trip's id, or null when the recording's account was deleted. */
 export function saveProgress(runtime: Runtime, progress: RecordingProgress): Promise<string | null> {
-  const { status, sampler, unsavedRuns, tripPointCount } = progress;
+  const { status, sampler, unsavedRuns } = progress;
   return runtime.database.runTransaction(async (transaction) => {
-    const target = await resolveTarget(runtime, transaction, (tripPointCount ?? 0) > LIMITS.tripPointCount);
+    const target = await resolveTarget(runtime, transaction, unsavedRuns.flat().length);
     if (!target) return null;
     const { tripId } = target;
     let { segmentId } = target;

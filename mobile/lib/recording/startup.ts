@@ -23,8 +23,8 @@ export function startRecordingMonitor(runtime: Runtime): Unsubscribe {
     const session = recorder.store.getState();
     if (!session) return;
     if (session.saveFailureTimeMs !== null) runInBackground(recorder.reconcileWithDatabase());
-    const silenceMs = runtime.services.getTimeMs() - session.lastFixTimeMs;
-    if (session.status === 'recording' && silenceMs >= NO_SIGNAL_TIMEOUT_MS) {
+    const fixAgeMs = runtime.services.getTimeMs() - session.lastFixTimeMs;
+    if (session.status === 'recording' && fixAgeMs >= NO_SIGNAL_TIMEOUT_MS) {
       runInBackground(recorder.handleSignalTimeout());
     }
   }, WATCHDOG_INTERVAL_MS);

@@ -2,15 +2,14 @@ import { type SharedTrip, sharedTripSchema } from '@saltbush/core/api/sharing';
 import { toLatLon } from '@saltbush/core/geo/distance';
 import { decodePlan } from '@saltbush/core/routing/plan';
 import { decodeTracks } from '@saltbush/core/sharing/shared-trip';
+import { toUntimedSample } from '@saltbush/core/trips/untimed-sample';
 import type { ApiClient } from '../api/client';
 import { ApiError } from '../api/errors';
 import { saveTripPlan } from '../routing/plan-repository';
 import { getTimestamp, type Runtime } from '../runtime/runtime';
 import { createTrip } from '../trips/repository';
-import { appendTrackPoints } from '../trips/track-repository';
+import { insertSegments } from '../trips/track-repository';
 import { createWaypoint } from '../waypoints/repository';
-
-const NO_MEASUREMENTS = { altM: null, accuracyM: null, speedMps: null, t: null };
 
 /** Resolves to null for a link that is revoked or never existed. */
 export async function fetchSharedTrip(
@@ -31,7 +30,8 @@ export function saveTripCopy(runtime: Runtime, trip: SharedTrip): Promise<string
   const { createId } = runtime.services;
   const tripId = createId();
   const timestamp = getTimestamp(runtime);
-  // Waypoints and segments are ordered by createdAt.
+  const segments = decodeTracks(trip).map((line) => line.map(toLatLon).map(toUntimedSample));
+  // Waypoints are ordered by createdAt.
   const getOrderedTimestamp = (index: number): string =>
     new Date(Date.parse(timestamp) + index).toISOString();
   return runtime.database.runTransaction(async (transaction) => {
@@ -40,14 +40,7 @@ export function saveTripCopy(runtime: Runtime, trip: SharedTrip): Promise<string
     for (const [index, waypoint] of trip.waypoints.entries()) {
       await createWaypoint(transaction, { ...waypoint, id: createId(), tripId }, getOrderedTimestamp(index));
     }
-    for (const [index, line] of decodeTracks(trip).entries()) {
-      const points = line.map((position) => ({ ...toLatLon(position), ...NO_MEASUREMENTS }));
-      await appendTrackPoints(
-        transaction,
-        { id: createId(), tripId, createdAt: getOrderedTimestamp(index) },
-        points,
-      );
-    }
+    await insertSegments(transaction, tripId, segments, { timestamp, createId });
     return tripId;
   });
 }

@@ -13,11 +13,11 @@ export interface SyncPass {
   getTimeMs: () => number;
   requestJson: ApiClient['requestJson'];
   runTransaction: Database['runTransaction'];
-  /** The traveller asked for this pass, so it does not wait for the undo window. */
+  /** A user-initiated pass does not wait for the undo window. */
   isManual: boolean;
   /** Applying a response queued more to push. */
   needsAnotherRound: boolean;
-  /** By record id, the 500 responses to single records, which stay queued while the rest carry on. */
+  /** By record id, the 500 responses to single records, which stay queued while the other records are sent. */
   serverErrors: Map<string, Error>;
 }
 

@@ -3,7 +3,7 @@ import { deleteOrphanedPhotoFiles } from '../photos/files';
 import type { Runtime } from '../runtime/runtime';
 import { IS_PENDING_SQL } from './pending';
 
-/** A deletion that the server has yet to hear of is kept, however old. */
+/** A tombstone that has not been pushed is kept regardless of its age. */
 const IS_DUE_SQL = `deleted AND updatedAt < ? AND (revision IS NULL OR NOT ${IS_PENDING_SQL})
   AND id NOT IN (SELECT recordId FROM syncOutbox)`;
 

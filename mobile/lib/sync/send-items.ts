@@ -12,7 +12,7 @@ const MIN_BYTES_PER_MS = 2;
 const MAX_PAYLOAD_LENGTH = LIMITS.jsonRequestBytes * 0.98;
 /** The statuses that one bad record can cause for its whole request. */
 const RECORD_FAILURE_STATUSES = [400, 413, 500];
-/** This many records failing with a 500 means that the fault is the server's, not theirs. */
+/** This many records failing with status 500 indicates a server fault, which aborts the pass. */
 const MAX_SERVER_ERROR_COUNT = 3;
 
 async function postItems(pass: SyncPass, items: readonly OutgoingItem[]): Promise<void> {
@@ -37,7 +37,7 @@ export async function sendItems(pass: SyncPass, items: readonly OutgoingItem[]):
   if (!firstItem) return;
   const rejectItem = (message: string): Promise<void> =>
     pass.runTransaction((transaction) => applyRejection(pass, transaction, firstItem, message));
-  // The server closes the connection on an oversized body, which would look like lost signal.
+  // The server closes the connection on an oversized body, which is indistinguishable from a network failure.
   if (items.length === 1 && firstItem.payloadJson.length > MAX_PAYLOAD_LENGTH) {
     return rejectItem(`It is over the ${formatBytes(LIMITS.jsonRequestBytes)} limit.`);
   }

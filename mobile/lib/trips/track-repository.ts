@@ -88,6 +88,19 @@ export function appendTrackPoints(
   });
 }
 
+/** Stores each of `segments` as a new segment. Their `createdAt` values ascend to `timestamp`, which preserves their order. */
+export async function insertSegments(
+  transaction: SqlExecutor,
+  tripId: string,
+  segments: readonly TrackSample[][],
+  { timestamp, createId }: { timestamp: string; createId: () => string },
+): Promise<void> {
+  for (const [index, points] of segments.entries()) {
+    const createdAt = new Date(Date.parse(timestamp) - segments.length + index).toISOString();
+    await appendTrackPoints(transaction, { id: createId(), tripId, createdAt }, points);
+  }
+}
+
 export function listSegments(
   executor: SqlExecutor,
   tripId: string,

@@ -22,7 +22,7 @@ export interface ProductDetails extends Pick<MapProduct, 'id' | 'name'> {
   googleProductId?: string;
 }
 
-async function checkIdsAreFree(context: StorageContext, details: ProductDetails): Promise<void> {
+async function assertIdsAreUnique(context: StorageContext, details: ProductDetails): Promise<void> {
   if (INCLUDED_PRODUCTS.some(({ id }) => id === details.id))
     throw new OperatorError(`The id "${details.id}" belongs to an included map. Choose another.`);
   for (const { id, storeProductIds } of await listPaidProducts(context)) {
@@ -47,7 +47,7 @@ export async function addProduct(
   archivePath: string,
   details: ProductDetails,
 ): Promise<PaidProduct> {
-  await checkIdsAreFree(context, details);
+  await assertIdsAreUnique(context, details);
   const archive = await openRasterArchive(archivePath);
   const { contentType, ...header } = archive.header;
   const edition = { id: details.id, raster: { ...header, version: await hashFile(archivePath) } };

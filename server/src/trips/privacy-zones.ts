@@ -1,6 +1,12 @@
 import { randomInt } from 'node:crypto';
 import type { LatLon } from '@saltbush/core/api/common';
-import { createPrivacyZone, type PrivacyZone, protectsPoint } from '@saltbush/core/sharing/privacy-zones';
+import type { Photo } from '@saltbush/core/api/photos';
+import {
+  createPrivacyZone,
+  omitHiddenItems,
+  type PrivacyZone,
+  protectsPoint,
+} from '@saltbush/core/sharing/privacy-zones';
 import { RecordRejection } from '@saltbush/core/sync/store';
 import type { Database } from '../database/connection';
 
@@ -25,6 +31,20 @@ export async function listTripZones(
 ): Promise<PrivacyZone[]> {
   const zones = await listOwnerZones(database, trip.ownerId);
   return zones.filter(({ tripId }) => tripId === null || (trip.hidesStart && tripId === trip.id));
+}
+
+/** True when `photo` was taken inside a privacy zone of its trip. A POI's photo is published without its position. */
+export async function isPhotoHidden(
+  database: Database,
+  photo: Pick<Photo, 'tripId' | 'poiId' | 'lat' | 'lon'>,
+): Promise<boolean> {
+  if (!photo.tripId || photo.poiId) return false;
+  const trip = await database
+    .selectFrom('trips')
+    .select(['id', 'ownerId', 'hidesStart'])
+    .where('id', '=', photo.tripId)
+    .executeTakeFirst();
+  return !trip || omitHiddenItems([photo], await listTripZones(database, trip)).length === 0;
 }
 
 /**
