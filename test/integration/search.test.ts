@@ -44,6 +44,38 @@ const FEATURES = [
   createRoad('William Creek Road', 'secondary', 'gravel', [134.8, -29], [135.5, -28.95]),
   createRoad('William Creek Road', 'secondary', 'gravel', [135.5, -28.95], [136, -28.92]),
   createRoad('William Creek Road', 'secondary', 'gravel', [136.01, -28.92], [136.34, -28.907]),
+  createNode({ place: 'locality', postal_code: '2630' }, 'Shannons Flat', -35.92, 148.97),
+  createNode(
+    { 'addr:housenumber': '1', 'addr:street': 'Sharp Street', 'addr:postcode': '2630' },
+    null,
+    -36.234,
+    149.126,
+  ),
+  {
+    tags: { boundary: 'national_park', name: 'Ikara National Park' },
+    line: [
+      [138.5, -31.6],
+      [138.7, -31.6],
+      [138.7, -31.4],
+      [138.5, -31.4],
+      [138.5, -31.6],
+    ],
+  },
+  {
+    tags: { waterway: 'river', name: 'Cooper Creek' },
+    line: [
+      [140.7, -27.74],
+      [140.8, -27.75],
+    ],
+  },
+  {
+    tags: { waterway: 'river', name: 'Finke River' },
+    line: [
+      [133.2, -24.5],
+      [133.3, -24.6],
+    ],
+  },
+  createNode({ natural: 'water' }, 'Cullyamurra Waterhole', -27.7, 140.84),
   createHouse('10', 138.421),
   createHouse('30', 138.423),
 ];
@@ -98,6 +130,27 @@ describe.each([
       ['fuel near Cooma', 'cooma fuel', 'diesel in cooma', 'fuel near coma', 'fuel near coo', 'ampol'],
       { name: 'Monaro Motors' },
     ],
+    [
+      [
+        'nearest fuel to cooma',
+        'fuel nearest cooma',
+        'fuel closest to cooma',
+        'fuel 2630',
+        'petrol station 2630',
+        'fuel near -36.2, 149.1',
+        'fuel near -36.2351, 149.1251',
+      ],
+      { name: 'Monaro Motors' },
+    ],
+    [['camping in ikara np', 'ikara camping'], { name: 'Wilpena Pound Campground' }],
+    [['ikara np', 'ikara'], { name: 'Ikara National Park' }],
+    [['cooper creek'], { kind: 'creek' }],
+    [['finke river'], { kind: 'river' }],
+    [['cullyamurra'], { kind: 'waterhole' }],
+    [
+      ['-25.9,139.35,15z', 'Camp near 80 Mile Beach -25.90000, 139.35000'],
+      { kind: 'coordinates', lat: -25.9 },
+    ],
     [['dump point', 'Dump points'], { category: 'dump_point' }],
     [['80 mile beach'], { name: '80 Mile Beach' }],
     [
@@ -119,6 +172,21 @@ describe.each([
     expect(tracks).toMatchObject([{ name: 'William Creek Road', bbox: [134.8, -29, 136.34, -28.907] }]);
   });
 
+  test('resolves a shared postcode to its most prominent town', async () => {
+    expect((await runSearch({ q: 'fuel near 2630', origin: '-35.28,149.13' })).near.name).toBe('Cooma');
+  });
+
+  test('finds an address whose suburb is followed by a city or region', async () => {
+    expect(await searchFromHawker('10 George St, Cooma, Snowy Monaro, NSW')).toMatchObject({
+      places: [{ name: '10 George Street', town: 'Cooma' }],
+      notice: null,
+    });
+  });
+
+  test('searches text of exactly 200 characters', async () => {
+    expect(getTopResult(await searchFromHawker('cooma'.padStart(200))).name).toBe('Cooma');
+  });
+
   test('limits results to the town in near', async () => {
     const response = await runSearch({ q: 'george', near: 'Cooma' });
     expect(listResults(response)).toMatchObject([{ name: 'George Street', town: 'Cooma' }]);
@@ -129,6 +197,7 @@ describe.each([
     ['fuel near Atlantis', 'unknown_town', []],
     ['10 George Street, William Creek', 'street_not_found', ['William Creek']],
     ['139.35, -25.9', 'outside_australia', []],
+    ['fuel near 139.35, -25.9', 'outside_australia', []],
   ])('explains %s with %s and does not guess', async (q, code, expectedNames) => {
     const response = await searchFromHawker(q);
     expect(response.notice.code).toBe(code);
@@ -176,6 +245,7 @@ test('answers arbitrary text identically online and offline', async () => {
 
 test.each([
   [`/search?q=${'a'.repeat(201)}`, 400, '200 characters'],
+  [`/search?q=a&near=${'a'.repeat(201)}`, 400, '200 characters'],
   ['/search?q=a%00', 400, 'character'],
   ['/geo/words?lat=&lon=138', 400, 'lat'],
   ['/geo/words?lat=-95&lon=abc', 400, 'lon'],

@@ -9,6 +9,7 @@ import {
   textSchema,
   timestampSchema,
 } from './common';
+import { trackSchema } from './tracks';
 import { moderationStatusSchema } from './enums';
 
 const CONDITION_NOTE_LENGTH = 500;
@@ -17,6 +18,13 @@ export const CONDITION_QUERY_LIMITS = { bboxCount: 64, trackCount: 20_000 } as c
 /** A track without an approved report is "unknown", which is never stored. */
 export const conditionSchema = z.enum(['open', 'caution', 'closed'], 'Choose open, caution or closed');
 export type Condition = z.infer<typeof conditionSchema>;
+
+export const trackWithConditionSchema = trackSchema.extend({
+  condition: z.enum([...conditionSchema.options, 'unknown']),
+  /** Midnight UTC of the date seen, which is the same date throughout Australia. Null when unknown. */
+  conditionUpdatedAt: timestampSchema.nullable(),
+});
+export type TrackWithCondition = z.infer<typeof trackWithConditionSchema>;
 
 /** The newest approved observation of a track of the current map. */
 const trackConditionSchema = z.object({

@@ -39,10 +39,8 @@ export interface SearchRow extends Omit<SearchResult, 'isApproximate' | 'score'>
   houses?: { numbers: string; polyline: string };
 }
 
-const searchTextSchema = textSchema.max(
-  LIMITS.searchTextLength,
-  `Search text is limited to ${LIMITS.searchTextLength} characters`,
-);
+export const SEARCH_LIMIT_MESSAGE = `Search text is limited to ${LIMITS.searchTextLength} characters`;
+const searchTextSchema = textSchema.max(LIMITS.searchTextLength, SEARCH_LIMIT_MESSAGE);
 
 export const searchRequestSchema = z.object({
   q: searchTextSchema,

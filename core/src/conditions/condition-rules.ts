@@ -2,6 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 import type { Condition, MappedCondition } from '../api/conditions';
 import type { Track } from '../api/tracks';
+import { formatDate } from '../format/dates';
 import { findNearestTrack } from '../tracks/track-geometry';
 
 const MAX_CURRENT_AGE_DAYS = 30;
@@ -11,6 +12,10 @@ export const CONDITION_LABELS: Record<Condition, string> = {
   caution: 'Caution',
   closed: 'Closed',
 };
+
+export function describeRouteClosure({ trackName, observedOn }: MappedCondition): string {
+  return `${trackName ?? 'A track on this route'} was reported closed on ${formatDate(observedOn)}.`;
+}
 
 /** True when `observedOn` is more than 30 days before `nowMs`. */
 export function isConditionOutOfDate(observedOn: string, nowMs: number): boolean {

@@ -7,7 +7,7 @@ import type { Course, CourseMarker } from './course';
 
 /** Each index entry is the box around this many consecutive edges. */
 const BLOCK_EDGE_COUNT = 16;
-const FUEL_REACH_M = 3_000;
+const FUEL_RADIUS_M = 3_000;
 
 /** The point of one edge that is closest to a position. */
 export interface Projection {
@@ -98,9 +98,9 @@ export function locateFuelStops(
   const markers = stations.flatMap(({ lat, lon, name }) => {
     const passes: Projection[] = [];
     for (const projection of index
-      .listWithin({ lat, lon }, FUEL_REACH_M)
+      .listWithin({ lat, lon }, FUEL_RADIUS_M)
       .sort((first, second) => first.offsetM - second.offsetM)) {
-      if (passes.every(({ alongM }) => Math.abs(alongM - projection.alongM) > 3 * FUEL_REACH_M))
+      if (passes.every(({ alongM }) => Math.abs(alongM - projection.alongM) > 3 * FUEL_RADIUS_M))
         passes.push(projection);
     }
     return passes.map(({ alongM }) => ({ lat, lon, name, alongM }));

@@ -4,13 +4,31 @@ import { hasTag, type OsmTags } from './tags';
 /** Most specific first: the first key with a recognised value decides. */
 export const ACCESS_KEYS = ['motorcar', 'motor_vehicle', 'vehicle', 'access'] as const;
 
-const PRIVATE_VALUES = ['no', 'private', 'forestry', 'agricultural', 'military', 'emergency', 'delivery'];
+const PRIVATE_VALUES = [
+  'no',
+  'private',
+  'forestry',
+  'agricultural',
+  'military',
+  'emergency',
+  'delivery',
+  'restricted',
+  'authorised',
+  'authorized',
+  'management',
+  'employees',
+  'staff',
+  'bus',
+  'psv',
+];
 const PUBLIC_VALUES = ['yes', 'public', 'permissive', 'designated', 'discouraged'];
-const DESTINATION_VALUES = ['customers', 'destination'];
+const DESTINATION_VALUES = ['customers', 'destination', 'residents'];
 /** Barriers that no car passes unless an access tag for vehicles says so. */
 const FIXED_BARRIERS = [
   'bollard',
   'block',
+  'fence',
+  'wall',
   'jersey_barrier',
   'log',
   'debris',
@@ -26,10 +44,10 @@ const FIXED_BARRIERS = [
 /** Classifies an access value, which may be a list such as `agricultural;forestry`. Null when it is not recognised. */
 export function parseAccessValue(value: string): RoadAccess | null {
   const items = value.split(';').map((item) => item.trim().toLowerCase());
-  if (items.every((item) => PRIVATE_VALUES.includes(item))) return 'private';
   if (items.includes('permit')) return 'permit';
   if (items.some((item) => DESTINATION_VALUES.includes(item))) return 'destination';
-  return items.some((item) => PUBLIC_VALUES.includes(item)) ? 'public' : null;
+  if (items.some((item) => PUBLIC_VALUES.includes(item))) return 'public';
+  return items.some((item) => PRIVATE_VALUES.includes(item)) ? 'private' : null;
 }
 
 function findTaggedAccess(tags: OsmTags, keys: readonly string[] = ACCESS_KEYS): RoadAccess | null {

@@ -36,3 +36,11 @@ it.each([
 ])('a closure from 1 December to 15 March contains %s: %s', (date, expected) => {
   expect(Boolean(findClosureOnDate(parseCondition('no @ (Dec 01-Mar 15)').closures, date))).toBe(expected);
 });
+
+it.each([
+  [{ 'locked:conditional': 'yes @ (Jun 15-Oct 31)' }, [{ start: '06-15', end: '10-31' }], []],
+  [{ 'locked:conditional': 'yes @(floodwater)', opening_hours: '24/7' }, [], ['locked=yes @(floodwater)']],
+  [{ opening_hours: 'Mo-Fr 08:00-18:00' }, [], ['open Mo-Fr 08:00-18:00']],
+])('parses the restrictions of a gate with %j', (tags, closures, unparsedConditions) => {
+  expect(parseSeasonalAccess({ barrier: 'gate', ...tags })).toMatchObject({ closures, unparsedConditions });
+});

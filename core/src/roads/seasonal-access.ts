@@ -1,8 +1,9 @@
+import { DAY_MS } from '../format/dates';
 import { ACCESS_KEYS, parseAccessValue } from './access';
 import type { OsmTags } from './tags';
 
 /** A range that recurs every year. Both ends are inclusive `MM-DD`; `start > end` spans the new year. */
-interface AnnualRange {
+export interface AnnualRange {
   start: string;
   end: string;
 }
@@ -30,6 +31,7 @@ const MONTH_NAMES = [
   'December',
 ];
 const MONTH_LENGTHS = [31, 29, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
+const LEAP_YEAR_DAY_COUNT = 366;
 const MONTH_DAY = /^(?:(\d{1,2})\s*)?([a-z]{3,9})(?:\s*(\d{1,2}))?$/;
 /** A semicolon outside parentheses. */
 const RULE_SEPARATOR = /;(?![^(]*\))/;
@@ -51,14 +53,27 @@ function parseAnnualRange(text: string): AnnualRange | null {
   return start && end && rest.length === 0 ? { start, end } : null;
 }
 
-/** Reads `*:conditional` access tags, such as `no @ (Dec 01-Mar 15)`, and `seasonal`. */
+/** The distinct `value @ condition` rules of the conditional access and lock tags, and whether each closes the road. */
+function listConditionalRules(tags: OsmTags): Map<string, boolean> {
+  const rules = new Map<string, boolean>();
+  for (const key of [...ACCESS_KEYS, 'locked']) {
+    const texts = tags[`${key}:conditional`]?.split(RULE_SEPARATOR) ?? [];
+    for (const rule of texts.map((text) => text.trim()).filter(Boolean)) {
+      const [value = ''] = rule.split('@');
+      if (key === 'locked') rules.set(`locked=${rule}`, value.trim() === 'yes');
+      else rules.set(rule, parseAccessValue(value) === 'private');
+    }
+  }
+  return rules;
+}
+
+/** Reads `*:conditional` tags, such as `no @ (Dec 01-Mar 15)`, `seasonal`, and a barrier's `opening_hours`. */
 export function parseSeasonalAccess(tags: OsmTags): SeasonalAccess {
   const closures: AnnualRange[] = [];
-  const unparsedConditions: string[] = [];
-  const rules = ACCESS_KEYS.flatMap((key) => tags[`${key}:conditional`]?.split(RULE_SEPARATOR) ?? []);
-  for (const rule of new Set(rules.map((text) => text.trim()).filter(Boolean))) {
-    const [value = '', condition = ''] = rule.split('@');
-    const isClosure = parseAccessValue(value) === 'private';
+  const { barrier, opening_hours: openingHours = '24/7' } = tags;
+  const unparsedConditions = barrier && openingHours !== '24/7' ? [`open ${openingHours}`] : [];
+  for (const [rule, isClosure] of listConditionalRules(tags)) {
+    const [, condition = ''] = rule.split('@');
     const ranges = condition.replace(/[()]/g, '').split(/[,;]/).map(parseAnnualRange);
     if (isClosure) closures.push(...ranges.filter((range) => range !== null));
     if (!isClosure || ranges.includes(null)) unparsedConditions.push(rule);
@@ -73,6 +88,15 @@ export function findClosureOnDate(closures: readonly AnnualRange[], date: string
   return closures.find(({ start, end }) =>
     start <= end ? monthDay >= start && monthDay <= end : monthDay >= start || monthDay <= end,
   );
+}
+
+/** The days from `date` to the next day of `range`: 0 inside it, and Infinity when none falls within a year. */
+export function countDaysUntilClosure(range: AnnualRange, date: string): number {
+  const startMs = Date.parse(date);
+  for (let dayCount = 0; dayCount <= LEAP_YEAR_DAY_COUNT; dayCount++) {
+    if (findClosureOnDate([range], new Date(startMs + dayCount * DAY_MS).toISOString())) return dayCount;
+  }
+  return Infinity;
 }
 
 /** `1 December to 15 March` */

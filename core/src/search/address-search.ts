@@ -8,7 +8,7 @@ import { splitQualifiers } from './parse-query';
 import type { Scope } from './ranking';
 import { findByName } from './retrieval';
 import type { SearchIndex } from './search-index';
-import { guessTowns, splitTrailingTown, type TownSplit } from './towns';
+import { findLeadingTowns, guessTowns, splitTrailingTown, type TownSplit } from './towns';
 
 const STREET_TYPE =
   /^(avenue|boulevard|circle|circuit|close|court|crescent|drive|esplanade|grove|highway|lane|loop|parade|place|rise|road|saint|square|street|terrace|track|way)$/;
@@ -85,6 +85,11 @@ export async function searchAddress(
       scope,
     );
     streets = await findStreetsInTowns(index, [{ words: streetWords, towns: guessedTowns }]);
+  }
+  if (streets.length === 0) {
+    // In "Ainslie, Canberra" a city follows the suburb.
+    const leadingTowns = await findLeadingTowns(index, townWords, scope);
+    streets = await findStreetsInTowns(index, [{ words: streetWords, towns: leadingTowns }]);
   }
   if (streets.length === 0) streets = await findAnywhere(words);
   if (streets.length > 0 || townWords.length === 0) return { results: locateHouses(streets, houseNumber) };

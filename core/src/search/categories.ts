@@ -57,15 +57,16 @@ export function guessCategoryKinds(words: readonly string[]): string[] | undefin
   return KINDS_BY_PHRASE.get(phrase ?? '');
 }
 
-/** Splits "cooma fuel" and "fuel in cooma" at the longest category phrase. */
+/** Splits "fuel in cooma" at its preposition, and "cooma fuel" at the longest category phrase. */
 export function splitCategory(words: readonly string[]): { kinds: string[]; otherWords: string[] } | null {
+  const prepositionIndex = words.slice(0, -1).findIndex((word) => word === 'in' || word === 'at');
+  const subjectKinds = prepositionIndex > 0 && findCategoryKinds(words.slice(0, prepositionIndex));
+  if (subjectKinds) return { kinds: subjectKinds, otherWords: words.slice(prepositionIndex + 1) };
   for (let length = Math.min(3, words.length - 1); length > 0; length--) {
     const trailingKinds = findCategoryKinds(words.slice(-length));
     if (trailingKinds) return { kinds: trailingKinds, otherWords: words.slice(0, -length) };
     const leadingKinds = findCategoryKinds(words.slice(0, length));
-    const hasPreposition = words.length > length + 1 && ['in', 'at'].includes(words[length] ?? '');
-    if (leadingKinds)
-      return { kinds: leadingKinds, otherWords: words.slice(length + Number(hasPreposition)) };
+    if (leadingKinds) return { kinds: leadingKinds, otherWords: words.slice(length) };
   }
   return null;
 }

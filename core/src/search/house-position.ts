@@ -8,8 +8,8 @@ const MAX_NEIGHBOUR_GAP = 20;
 /** A straight line between houses farther apart than this may leave the road. */
 const MAX_INTERPOLATION_M = 600;
 /** Numbers restart along a long road, so only houses this near the named town's part of it count. */
-const TOWN_REACH_M: Record<string, number> = { suburb: 2_000, city: 30_000 };
-const DEFAULT_TOWN_REACH_M = 10_000;
+const TOWN_RADIUS_M: Record<string, number> = { suburb: 2_000, city: 30_000 };
+const DEFAULT_TOWN_RADIUS_M = 10_000;
 
 interface House extends LatLon {
   label: string;
@@ -57,14 +57,14 @@ export function locateHouse(
   const center =
     (town && (sections.find((section) => section.town === town.name) ?? findNearest(sections, town))) ??
     street;
-  const reachM = town ? (TOWN_REACH_M[town.kind] ?? DEFAULT_TOWN_REACH_M) : Infinity;
-  const houses = decodeHouses(street).filter((house) => measureDistanceM(center, house) <= reachM);
+  const radiusM = town ? (TOWN_RADIUS_M[town.kind] ?? DEFAULT_TOWN_RADIUS_M) : Infinity;
+  const houses = decodeHouses(street).filter((house) => measureDistanceM(center, house) <= radiusM);
   const mappedHouse = findNearest(
     houses.filter(({ label }) => label === houseNumber),
     center,
   );
   const { lat, lon } = mappedHouse ?? estimatePosition(houses, parseInt(houseNumber, 10)) ?? center;
-  const isInTown = town && town.kind !== 'city' && measureDistanceM(town, { lat, lon }) <= reachM;
+  const isInTown = town && town.kind !== 'city' && measureDistanceM(town, { lat, lon }) <= radiusM;
   return {
     id: `address:${street.id}:${houseNumber}`,
     name: `${houseNumber} ${street.name}`,

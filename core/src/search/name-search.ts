@@ -1,6 +1,6 @@
 import type { SearchResult } from '../api/search';
 import { findCategoryKinds, guessCategoryKinds, splitCategory } from './categories';
-import { type Match, toResult } from './findings';
+import { type Match, sortResults, toResult } from './findings';
 import { getKindToken } from './index-keys';
 import { splitQualifiers } from './parse-query';
 import type { Scope } from './ranking';
@@ -19,7 +19,7 @@ const MIN_TYPO_QUERY_LENGTH = 4;
 const MAX_RESPACED_WORD_COUNT = 4;
 const RESPACING_PENALTY = 1;
 /** An exact category outranks every name; the others compete with names. */
-const CATEGORY_SCORES = { exact: 20, besideTown: 5, guessed: 2 };
+const CATEGORY_SCORES = { exact: 20, inPlace: 5, guessed: 2 };
 
 const hasExactMatch = (matches: readonly Match[]): boolean => matches.some((match) => match.isExact);
 
@@ -91,17 +91,36 @@ async function findReadings(index: SearchIndex, query: NameQuery): Promise<Match
   return matches;
 }
 
-/** "cooma fuel" and "fuel in cooma". */
-async function findCategoryInTown(index: SearchIndex, query: NameQuery): Promise<SearchResult[]> {
-  const { words, state } = splitQualifiers(query.words);
-  const category = splitCategory(words);
+/** The national park named `words`, with or without "national park". */
+async function findNationalPark(
+  index: SearchIndex,
+  words: readonly string[],
+  scope: Scope,
+): Promise<SearchResult | undefined> {
+  const matches = await findByName(index, {
+    words: words.includes('national') ? words : [...words, 'national', 'park'],
+    scope,
+    requiredTokens: [getKindToken('national_park')],
+  });
+  return sortResults(matches.filter((match) => match.isExact).map(toResult))[0];
+}
+
+/** "cooma fuel", "fuel in cooma", "fuel 2630" and, with `allowsParks`, "camping in namadgi". */
+async function findCategoryInPlace(
+  index: SearchIndex,
+  query: NameQuery,
+  allowsParks = false,
+): Promise<SearchResult[]> {
+  const { words, state, postcode } = splitQualifiers(query.words);
+  const category = splitCategory(postcode && findCategoryKinds(words) ? [...words, postcode] : words);
   if (!category) return [];
   const scope = { ...query.scope, state };
   const [town] = query.allowsTypos
     ? await guessTowns(index, category.otherWords, scope)
     : (await findTownsNamed(index, [category.otherWords], scope)).flat();
-  return town
-    ? findByKinds(index, category.kinds, { origin: town, radiusM: NEAR_RADIUS_M }, CATEGORY_SCORES.besideTown)
+  const origin = town ?? (allowsParks && (await findNationalPark(index, category.otherWords, scope)));
+  return origin
+    ? findByKinds(index, category.kinds, { origin, radiusM: NEAR_RADIUS_M }, CATEGORY_SCORES.inPlace)
     : [];
 }
 
@@ -122,18 +141,19 @@ export async function searchNames(
   }
 
   const matches = await findReadings(index, query);
-  const townResults = await findCategoryInTown(index, query);
-  const results = [...matches.map(toResult), ...townResults];
+  const categoryResults = await findCategoryInPlace(index, query, !hasExactMatch(matches));
+  const results = [...matches.map(toResult), ...categoryResults];
   const guessedKinds = guessCategoryKinds(words);
   if (guessedKinds) results.push(...(await findByKinds(index, guessedKinds, scope, CATEGORY_SCORES.guessed)));
   // Several words rarely match by accident, as the start of one misspelt word can.
   const sufficientCount =
     words.length > 1 && matches.some((match) => !('town' in match)) ? 1 : SUFFICIENT_MATCH_COUNT;
-  const isSufficient = hasExactMatch(matches) || townResults.length > 0 || matches.length >= sufficientCount;
+  const isSufficient =
+    hasExactMatch(matches) || categoryResults.length > 0 || matches.length >= sufficientCount;
   if (isSufficient || words.join('').length < MIN_TYPO_QUERY_LENGTH) return results;
 
   const typoQuery = { ...query, allowsTypos: true };
-  if (results.length === 0) results.push(...(await findCategoryInTown(index, typoQuery)));
+  if (results.length === 0) results.push(...(await findCategoryInPlace(index, typoQuery)));
   const corrections = await Promise.all([findReadings(index, typoQuery), findRespaced(index, query)]);
   return results.concat(corrections.flat().map(toResult));
 }

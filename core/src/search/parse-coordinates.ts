@@ -6,11 +6,11 @@ interface Angle {
   axis: 'lat' | 'lon' | null;
 }
 
-const NOISE =
+const LABELS_AND_UNITS =
   /\b(?:geo|gps|lat(?:itude)?|lng|lon(?:g(?:itude)?)?|deg(?:rees?)?|min(?:utes?)?|sec(?:onds?)?)\b|[°º˚'′’‘´`"″”“:=()[\]@*]|\.(?!\d)/g;
 const TOKEN = /[-+]?\d+(?:\.\d+)?|[nsew]|[,;/]|\S/g;
 /** A decimal pair inside other text, such as a shared message or a map link. */
-const EMBEDDED_PAIR = /(?:^|[^\d.])(-?\d{1,3}\.\d{3,})\s*(?:,|%2c)\s*(-?\d{1,3}\.\d{3,})/;
+const EMBEDDED_PAIR = /(?:^|[^\d.])(-?\d{1,3}\.\d+)\s*(?:,|%2c)\s*(-?\d{1,3}\.\d+)/;
 /** Over a string with `0` for each number and `h` for each hemisphere letter, the two groups are the two angles. */
 const PAIR_SHAPES = [
   /^(h?0{1,3}h?),(h?0{1,3}h?),?$/,
@@ -46,7 +46,7 @@ function readPair(text: string): LatLon | null {
   const tokens =
     text
       .replace(/(north|south|east|west)\b/g, (word) => word.charAt(0))
-      .replace(NOISE, ' ')
+      .replace(LABELS_AND_UNITS, ' ')
       .match(TOKEN) ?? [];
   const shape = tokens.map(getTokenShape).join('');
   const firstShape = PAIR_SHAPES.map((pattern) => pattern.exec(shape)?.[1]).find(Boolean);
@@ -59,19 +59,28 @@ function readPair(text: string): LatLon | null {
     : { lat: first.valueDeg, lon: second.valueDeg };
 }
 
-/**
- * Reads decimal degrees, degrees and decimal minutes, or DMS. Returns null when `text` is not a coordinate
- * pair. The values are as typed, not range-checked, so that the caller can suggest a correction.
- */
-export function parseCoordinates(text: string): LatLon | null {
-  const cleanText = text
+function normalizeText(text: string): string {
+  return text
     .toLowerCase()
     .replace(/[-−–—‐‑]\s*/g, '-')
     .replace(/^\s*(-?\d+),(\d+)[,;\s]+(-?\d+),(\d+)\s*$/, '$1.$2, $3.$4');
+}
+
+/**
+ * Reads decimal degrees, degrees and decimal minutes, or DMS. Returns null unless all of `text` is a coordinate
+ * pair. The values are as typed, not range-checked, so that the caller can suggest a correction.
+ */
+export function parseCoordinatePair(text: string): LatLon | null {
+  const normalizedText = normalizeText(text);
   // "2/33" and "12-14 s" are the start of an address.
-  if (/^\s*\d+\s*[/-]\s*\d+[a-z\s,]*$/.test(cleanText)) return null;
-  const embeddedPair = EMBEDDED_PAIR.exec(cleanText);
+  return /^\s*\d+\s*[/-]\s*\d+[a-z\s,]*$/.test(normalizedText) ? null : readPair(normalizedText);
+}
+
+/** Like `parseCoordinatePair`, but also finds a decimal pair inside other text. */
+export function parseCoordinates(text: string): LatLon | null {
+  const embeddedPair = EMBEDDED_PAIR.exec(normalizeText(text));
   return (
-    readPair(cleanText) ?? (embeddedPair && { lat: Number(embeddedPair[1]), lon: Number(embeddedPair[2]) })
+    parseCoordinatePair(text) ??
+    (embeddedPair && { lat: Number(embeddedPair[1]), lon: Number(embeddedPair[2]) })
   );
 }

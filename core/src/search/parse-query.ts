@@ -28,6 +28,12 @@ const HOUSE_NUMBER =
   /^(?:[a-z]{0,2}\d+[a-z]?\s*[/,]\s*)?(?:(?:lot|no|number)[.\s]*)?(\d{1,5}[a-z]?(?:\s*[-–]\s*\d{1,5}[a-z]?)?)[\s,.]+(.*[a-z].*)$/i;
 const THREE_WORDS =
   /^(?:saltbush words)?[^a-z0-9]*([a-z][a-z0-9]{2,}) ?\. ?([a-z][a-z0-9]+) ?\. ?([a-z][a-z0-9]+)[^a-z0-9]*$/;
+/** The first group is the subject, and the second is the town. */
+const NEAR_CLAUSES = [
+  /^(.*?)(?:^| )(?:near|nearby|around|close to)(?: to)?(?: (.*))?$/i,
+  /^(?:the )?(?:nearest|closest) (.+?) (?:to|from) (.+)$/i,
+  /^(?!the )(.+?) (?:nearest|closest)(?: to)?(?: (.*))?$/i,
+];
 
 interface QualifiedWords {
   words: string[];
@@ -56,10 +62,10 @@ export function parseThreeWords(text: string): string[] | null {
   return THREE_WORDS.exec(text.toLowerCase())?.slice(1) ?? null;
 }
 
-/** Splits "fuel near Cooma". `townText` is empty without "near", and for "near me". */
+/** Splits "fuel near Cooma" and "nearest fuel to Cooma". `townText` is empty without "near", and for "near me". */
 export function splitNearClause(text: string): { subjectText: string; townText: string } {
   const [, subjectText = text, townText = ''] =
-    /^(.*?)(?:^| )(?:near|nearby|around|close to)(?: to)?(?: (.*))?$/i.exec(text) ?? [];
+    NEAR_CLAUSES.map((pattern) => pattern.exec(text)).find(Boolean) ?? [];
   if (!subjectText && !townText) return { subjectText: text, townText };
   return {
     subjectText,

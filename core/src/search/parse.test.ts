@@ -6,7 +6,7 @@ import { measureDistanceM } from '../geo/distance';
 import { searchCoordinates } from './coordinate-search';
 import { parseCoordinates } from './parse-coordinates';
 import { parseHouseNumber } from './parse-query';
-import { searchWaypoints } from './saved-places';
+import { searchWaypoints } from './waypoint-search';
 
 test.each([
   '-25.9, 139.35',

@@ -62,12 +62,12 @@ async function addTypos(index: SearchIndex, terms: Term[]): Promise<Term[]> {
     (first, second) => first.tokenCount - second.tokenCount,
   );
   const maxTokenCount = countedTerms[0]?.tokenCount === 0 ? 0 : SCAN_LIMIT - 1;
-  const suspects = countedTerms
+  const correctableTerms = countedTerms
     .filter(({ term, tokenCount }) => tokenCount <= maxTokenCount && CORRECTABLE_WORD.test(term.word))
     .slice(0, MAX_TYPO_TERM_COUNT)
     .map(({ term }) => term);
   const probes = terms.map((term) =>
-    suspects.includes(term) ? listTypoProbes(term.word, term === terms.at(-1)) : [],
+    correctableTerms.includes(term) ? listTypoProbes(term.word, term === terms.at(-1)) : [],
   );
   const counts = await countPatterns(index, probes);
   return terms.map((term, termIndex) =>

@@ -1,12 +1,12 @@
 import { type LatLon, latLonSchema } from '../api/common';
-import type { SearchRequest, SearchResponse } from '../api/search';
+import type { SearchRequest, SearchResponse, SearchResult } from '../api/search';
 import type { DecodedWords } from '../api/words';
 import { searchAddress } from './address-search';
 import { createPointResult, searchCoordinates } from './coordinate-search';
 import { createResponse, type Findings, toResult } from './findings';
 import { NEAR_RADIUS_M, searchNames } from './name-search';
 import { splitWords } from './normalize';
-import { parseCoordinates } from './parse-coordinates';
+import { parseCoordinatePair, parseCoordinates } from './parse-coordinates';
 import { parseHouseNumber, parseThreeWords, splitNearClause, splitPastedText } from './parse-query';
 import type { Scope } from './ranking';
 import { findByName } from './retrieval';
@@ -67,6 +67,10 @@ async function searchSubject(
   return { results };
 }
 
+async function searchNearPlace(source: SearchSource, text: string, place: SearchResult): Promise<Findings> {
+  return { ...(await searchSubject(source, text, { origin: place, radiusM: NEAR_RADIUS_M })), near: place };
+}
+
 async function collectFindings(
   source: SearchSource,
   { q, near = '', origin = '' }: SearchRequest,
@@ -79,10 +83,15 @@ async function collectFindings(
   const scope = { origin: nearPoint ?? parsePoint(origin) };
   const threeWords = parseThreeWords(text);
   if (threeWords) return searchThreeWords(source, threeWords, scope);
+  const { subjectText, townText } = splitNearClause(text);
+  const nearCoordinates = subjectText ? parseCoordinatePair(townText) : null;
+  if (nearCoordinates) {
+    const findings = searchCoordinates(nearCoordinates);
+    return findings.results[0] ? searchNearPlace(source, subjectText, findings.results[0]) : findings;
+  }
   const coordinates = parseCoordinates(text);
   if (coordinates) return searchCoordinates(coordinates);
 
-  const { subjectText, townText } = splitNearClause(text);
   const placeName = townText || (nearPoint ? '' : near.trim());
   if (!placeName) return searchSubject(source, subjectText, scope);
   // A name can contain the word, as in "Bush camp near Blinman".
@@ -97,8 +106,8 @@ async function collectFindings(
     return names.length > 0 ? { results: names } : { results: [], notice: { code: 'unknown_town', message } };
   }
   if (!subjectText) return { results: [place], near: place };
-  const findings = await searchSubject(source, subjectText, { origin: place, radiusM: NEAR_RADIUS_M });
-  return { ...findings, results: [...findings.results, ...names], near: place };
+  const findings = await searchNearPlace(source, subjectText, place);
+  return { ...findings, results: [...findings.results, ...names] };
 }
 
 /** The whole search, identical on the server and on the device apart from `source`. */

@@ -58,6 +58,16 @@ export async function splitTrailingTown(
     .filter(({ towns }) => towns.length > 0);
 }
 
+/** The towns named by the longest proper prefix of `words` that names any. */
+export async function findLeadingTowns(
+  index: SearchIndex,
+  words: readonly string[],
+  scope: Scope,
+): Promise<SearchResult[]> {
+  const names = [...words.keys()].slice(1, MAX_TOWN_WORD_COUNT + 1).map((end) => words.slice(0, end));
+  return (await findTownsNamed(index, names, scope)).findLast((towns) => towns.length > 0) ?? [];
+}
+
 /** Towns whose name starts with `words` or is one typo from them, likeliest first. */
 export async function guessTowns(
   index: SearchIndex,

@@ -1,6 +1,7 @@
 import type { Course } from '@saltbush/core/following/course';
 import type { Progress } from '@saltbush/core/following/progress';
 import { formatCompassPoint, formatDistance, formatDuration } from '@saltbush/core/format/units';
+import { formatBearing } from '@saltbush/core/routing/plan-text';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { RADII, SIZES, SPACING } from '../../lib/theme/tokens';
@@ -12,7 +13,7 @@ import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-/** Below this window height the fuel line gives its room to the off-route notice. */
+/** Below this window height the fuel line is hidden while the off-route notice shows. */
 const MIN_FULL_HEIGHT = 440;
 const LINE_PROPS = { color: 'onAccent', numberOfLines: 1, maxFontSizeMultiplier: 1.15 } as const;
 
@@ -24,7 +25,7 @@ function formatFuelLine({ fuelAhead, fuelBehind }: Progress): string {
 /** An unrouted line has a bearing in place of a time. */
 function formatTimeOrBearing({ remainingS, directBearingDeg }: Progress): string {
   if (directBearingDeg !== null)
-    return `${formatCompassPoint(directBearingDeg)} ${Math.round(directBearingDeg) % 360}°`;
+    return `${formatCompassPoint(directBearingDeg)} ${formatBearing(directBearingDeg)}`;
   return remainingS === null ? '' : formatDuration(remainingS);
 }
 

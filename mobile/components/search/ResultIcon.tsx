@@ -1,4 +1,5 @@
 import type { SearchGroup, SearchResult } from '@saltbush/core/api/search';
+import { WATER_KINDS } from '@saltbush/core/search/water-kinds';
 import type { ReactElement } from 'react';
 import type { IconName } from '../ui/Icon';
 import { CategoryIcon, IconTile } from '../ui/IconTile';
@@ -10,7 +11,6 @@ const GROUP_ICONS: Record<SearchGroup, IconName> = {
   pois: 'location',
   places: { material: 'image-filter-hdr' },
 };
-const WATER_KINDS = ['river', 'creek', 'lake', 'salt_lake', 'waterfall', 'spring', 'bay', 'beach'];
 const KIND_ICONS: Record<string, IconName> = {
   ...Object.fromEntries(WATER_KINDS.map((kind) => [kind, { material: 'waves' }])),
   street: { material: 'sign-direction' },

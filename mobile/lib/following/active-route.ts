@@ -53,7 +53,7 @@ async function readForwardRoute(
     return {
       course,
       plan: null,
-      overlays: [lineOverlay, ...createRouteOverlays(null, orderStops(course.stops, isReversed))],
+      overlays: [lineOverlay, ...createRouteOverlays(null, orderForTravel(course.stops, isReversed))],
     };
   }
   const plan = source.kind === 'plan' ? await readTripPlan(executor, source.tripId) : decodePlan(source.plan);
@@ -61,13 +61,13 @@ async function readForwardRoute(
     plan && {
       course: createPlanCourse(plan),
       plan,
-      overlays: createRouteOverlays(plan, orderStops(plan.stops, isReversed)),
+      overlays: createRouteOverlays(plan, orderForTravel(plan.stops, isReversed)),
     }
   );
 }
 
-function orderStops<Stop>(stops: Stop[], isReversed: boolean): Stop[] {
-  return isReversed ? [...stops].reverse() : stops;
+export function orderForTravel<Item>(items: Item[], isReversed: boolean): Item[] {
+  return isReversed ? [...items].reverse() : items;
 }
 
 /** Returns null when the plan of `source` has been deleted. */
@@ -78,8 +78,8 @@ export async function readActiveRoute(
 ): Promise<ActiveRoute | null> {
   const route = await readForwardRoute(executor, source, isReversed);
   if (!route) return null;
-  // A routed plan carries its fuel stops. A track takes them from the downloaded index.
-  const course = route.plan
+  // A routed plan carries its fuel stops. A track or an unrouted plan takes them from the downloaded index.
+  const course = route.plan?.route
     ? route.course
     : { ...route.course, fuelStops: locateFuelStops(route.course, await listFuelStations(executor)) };
   return { ...route, isReversed, course: isReversed ? reverseCourse(course) : course };

@@ -1,4 +1,4 @@
-import { offsetPoint } from '@saltbush/core/geo/distance';
+import { offsetPoint, toPosition } from '@saltbush/core/geo/distance';
 import { createPlanOptions, createStop } from '@saltbush/core/routing/plan';
 import { expect, test } from 'vitest';
 import { createTestDevice } from '../../testing/test-runtime';
@@ -20,6 +20,28 @@ const getFix = (northM) => ({
   t: northM * 50,
 });
 const listFixes = (fromM) => Array.from({ length: 101 }, (_value, index) => getFix(fromM + index * 100));
+const createPlan = (lengthM) => ({
+  ...createPlanOptions([0, lengthM].map((northM) => createStop('point', getFix(northM)))),
+  route: null,
+});
+
+function createRoutedPlan(distanceM) {
+  const plan = createPlan(distanceM);
+  const totals = { distanceM, durationS: 600, unsealedM: 0 };
+  const extent = { ...totals, startIndex: 0, endIndex: 1 };
+  const road = { name: null, trackId: null, surface: 'sealed', isSurfaceInferred: false, isFerry: false };
+  const route = {
+    ...totals,
+    geometry: { type: 'LineString', coordinates: plan.stops.map(toPosition) },
+    legs: [{ ...extent, startGapM: 0, endGapM: 0 }],
+    segments: [{ ...extent, ...road, legIndex: 0 }],
+    warnings: [],
+    services: [],
+    elevationProfile: [],
+    unreportedM: 0,
+  };
+  return { ...plan, route };
+}
 
 async function createDeviceWithTrip() {
   const device = createTestDevice();
@@ -64,16 +86,7 @@ test('retraces a track that is still growing, turns back, and resumes after a re
 
 test('applies edits to the followed plan, and ends when its trip is deleted', async () => {
   const { database, follower } = await createDeviceWithTrip();
-  const savePlan = (lengthM, day) =>
-    saveTripPlan(
-      database,
-      TRIP_ID,
-      {
-        ...createPlanOptions([0, lengthM].map((northM) => createStop('point', getFix(northM)))),
-        route: null,
-      },
-      getTimestamp(day),
-    );
+  const savePlan = (lengthM, day) => saveTripPlan(database, TRIP_ID, createPlan(lengthM), getTimestamp(day));
   follower.startWatching();
   await savePlan(5_000, 1);
   await follower.startFollowing({ kind: 'plan', tripId: TRIP_ID }, false);
@@ -103,10 +116,6 @@ test('resumes on the return leg of an out-and-back track after a restart', async
 
 test('resumes the followed plan when a temporary route ends, also after a restart', async () => {
   const { device, database, follower } = await createDeviceWithTrip();
-  const createPlan = (lengthM) => ({
-    ...createPlanOptions([0, lengthM].map((northM) => createStop('point', getFix(northM)))),
-    route: null,
-  });
   await saveTripPlan(database, TRIP_ID, createPlan(9_000), getTimestamp(1));
   await follower.startFollowing({ kind: 'plan', tripId: TRIP_ID }, true);
   await follower.startFollowing({ kind: 'route', plan: createPlan(1_000) }, false);
@@ -120,4 +129,62 @@ test('resumes the followed plan when a temporary route ends, also after a restar
   });
   await restarted.stopFollowing();
   expect(restarted.store.getState().route).toBeNull();
+});
+
+test.each([
+  ['resumes a two-stop draft after a temporary route', ['draft', createPlan], ['route', createPlan], true],
+  [
+    'resumes a routed temporary route after an unrouted one',
+    ['route', createRoutedPlan],
+    ['route', createPlan],
+    true,
+  ],
+  [
+    'replaces a temporary route with a routed one',
+    ['route', createRoutedPlan],
+    ['route', createRoutedPlan],
+    false,
+  ],
+  ['replaces a draft with another draft', ['draft', createPlan], ['draft', createPlan], false],
+])('%s', async (_title, [firstKind, createFirstPlan], [secondKind, createSecondPlan], isResumed) => {
+  const { follower } = await createDeviceWithTrip();
+  await follower.startFollowing({ kind: firstKind, plan: createFirstPlan(9_000) }, false);
+  await follower.startFollowing({ kind: secondKind, plan: createSecondPlan(1_000) }, false);
+  await follower.stopFollowing();
+  expect(follower.store.getState().route?.course.lengthM).toEqual(
+    isResumed ? expect.closeTo(9_000, -1) : undefined,
+  );
+});
+
+test('keeps the suspended plan and its progress through two temporary routes', async () => {
+  const { database, follower } = await createDeviceWithTrip();
+  await saveTripPlan(database, TRIP_ID, createRoutedPlan(9_000), getTimestamp(1));
+  await follower.startFollowing({ kind: 'plan', tripId: TRIP_ID }, false);
+  await expect
+    .poll(() => moveTo(follower, 4_000) && readSetting(database, SESSION_SETTING))
+    .toMatchObject({ alongM: expect.closeTo(4_000, -1) });
+  await follower.startFollowing({ kind: 'route', plan: createRoutedPlan(2_000) }, false);
+  await follower.startFollowing({ kind: 'route', plan: createPlan(1_000) }, false);
+  await follower.stopFollowing();
+  expect(follower.store.getState().route.course.lengthM).toBeCloseTo(9_000, -1);
+  expect((await readSetting(database, SESSION_SETTING)).alongM).toBeCloseTo(4_000, -1);
+});
+
+test('resumes nothing when the trip of the suspended plan is deleted', async () => {
+  const { database, follower } = await createDeviceWithTrip();
+  await saveTripPlan(database, TRIP_ID, createPlan(9_000), getTimestamp(1));
+  await follower.startFollowing({ kind: 'plan', tripId: TRIP_ID }, false);
+  await follower.startFollowing({ kind: 'route', plan: createPlan(1_000) }, false);
+  await updateTrip(database, TRIP_ID, { deleted: true }, getTimestamp(2));
+  await follower.stopFollowing();
+  expect(follower.store.getState().route).toBeNull();
+});
+
+test('takes the fuel stops of an unrouted plan from the downloaded index', async () => {
+  const { database, follower } = await createDeviceWithTrip();
+  await installSearchRows(database, 'base', [
+    { ...getFix(9_000), id: 'n1', name: 'Store', group: 'pois', kind: 'fuel', prominence: 3 },
+  ]);
+  await follower.startFollowing({ kind: 'route', plan: createPlan(9_000) }, false);
+  expect(moveTo(follower, 1_000).fuelAhead).toEqual({ name: 'Store', distanceM: expect.closeTo(8_000, -1) });
 });

@@ -9,14 +9,15 @@ import type { Runtime } from '../runtime/runtime';
 import { readSetting, type Setting, updateSetting, writeSetting } from '../settings/settings';
 import { readTrackSummary } from '../trips/track-repository';
 
-/** A trip's saved plan, a trip's recorded track, or a plan that is saved nowhere. */
-export type FollowTarget = { kind: 'plan' | 'track'; tripId: string } | { kind: 'route'; plan: Plan };
+/** A trip's saved plan, a trip's recorded track, the planner's unsaved `draft`, or a temporary `route` to a POI. */
+export type FollowTarget =
+  { kind: 'plan' | 'track'; tripId: string } | { kind: 'draft' | 'route'; plan: Plan };
 
 // A saved plan is read live, so that edits apply. A track is copied, because it may be the one being recorded.
 const sourceSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('plan'), tripId: z.string() }),
   z.object({
-    kind: z.literal('route'),
+    kind: z.enum(['draft', 'route']),
     plan: routePlanSchema.omit({ id: true, tripId: true, updatedAt: true, deleted: true }),
   }),
   z.object({
@@ -43,7 +44,7 @@ export const SESSION_SETTING: Setting<FollowSession> = {
   schema: sessionSchema,
   defaultValue: { isReversed: false, alongM: 0 },
 };
-/** The plan or track that a temporary route interrupted. */
+/** The source that a temporary route interrupted. */
 const SUSPENDED_SETTING: Setting<{ source: FollowSource; session: FollowSession } | null> = {
   key: 'followSuspended',
   scope: 'account',
@@ -52,7 +53,7 @@ const SUSPENDED_SETTING: Setting<{ source: FollowSource; session: FollowSession 
 };
 
 async function createSource(executor: SqlExecutor, target: FollowTarget): Promise<FollowSource> {
-  if (target.kind === 'route') return { kind: 'route', plan: encodePlan(target.plan) };
+  if ('plan' in target) return { kind: target.kind, plan: encodePlan(target.plan) };
   if (target.kind === 'plan') {
     if (!(await readTripPlan(executor, target.tripId)))
       throw new UserFacingError('This trip has no plan to follow.');
@@ -63,10 +64,14 @@ async function createSource(executor: SqlExecutor, target: FollowTarget): Promis
   return { kind: 'track', ...createTrackSnapshot(summary) };
 }
 
-async function suspendCurrentSource(executor: SqlExecutor): Promise<void> {
+async function suspendCurrentSource(executor: SqlExecutor, nextPlan: Plan): Promise<void> {
   const source = await readSetting(executor, SOURCE_SETTING);
-  // A route to a single place is replaced; a longer one is an unsaved plan.
-  if (!source || (source.kind === 'route' && source.plan.stops.length <= 2)) return;
+  if (!source) return;
+  if (source.kind === 'route') {
+    // One temporary route replaces another, unless straight legs would discard roads that cannot be recalculated offline.
+    const discardsRoads = source.plan.details !== null && !nextPlan.route;
+    if (!discardsRoads || (await readSetting(executor, SUSPENDED_SETTING))) return;
+  }
   const session = await readSetting(executor, SESSION_SETTING);
   await writeSetting(executor, SUSPENDED_SETTING, { source, session });
 }
@@ -81,7 +86,7 @@ export async function saveFollowTarget(
     const next = target
       ? { source: await createSource(transaction, target), session: { isReversed, alongM: 0 } }
       : await readSetting(transaction, SUSPENDED_SETTING);
-    if (target?.kind === 'route') await suspendCurrentSource(transaction);
+    if (target?.kind === 'route') await suspendCurrentSource(transaction, target.plan);
     else await writeSetting(transaction, SUSPENDED_SETTING, null);
     await writeSetting(transaction, SOURCE_SETTING, next?.source ?? null);
     await writeSetting(transaction, SESSION_SETTING, next?.session ?? SESSION_SETTING.defaultValue);

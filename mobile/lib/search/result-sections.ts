@@ -2,7 +2,7 @@ import type { LatLon } from '@saltbush/core/api/common';
 import { SEARCH_GROUPS, type SearchGroup, type SearchResult } from '@saltbush/core/api/search';
 import { NEAR_RADIUS_M } from '@saltbush/core/search/name-search';
 import { splitNearClause } from '@saltbush/core/search/parse-query';
-import { searchWaypoints } from '@saltbush/core/search/saved-places';
+import { searchWaypoints } from '@saltbush/core/search/waypoint-search';
 import type { SavedWaypoint } from '../waypoints/repository';
 import type { SearchOutcome } from './use-search';
 

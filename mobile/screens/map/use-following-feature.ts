@@ -1,8 +1,10 @@
+import { describeRouteClosure } from '@saltbush/core/conditions/condition-rules';
 import { formatCompassPoint, formatDistance } from '@saltbush/core/format/units';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import type { NoticeProps } from '../../components/ui/Notice';
 import { getRouteFollower } from '../../lib/following/route-follower';
+import { useClosureAhead } from '../../lib/following/use-closure-ahead';
 import { useCurrentLocation } from '../../lib/location/use-current-location';
 import { useKeepAwake } from '../../lib/location/use-keep-awake';
 import { useRuntime } from '../../lib/runtime/context';
@@ -13,6 +15,7 @@ export function useFollowingFeature(_input: MapFeatureInput): MapFeature {
   const { store, startWatching, applyFix } = getRouteFollower(useRuntime());
   const { route, progress } = useStore(store);
   const { fix } = useCurrentLocation();
+  const closure = useClosureAhead(route, progress?.alongM ?? 0);
   useEffect(() => startWatching(), [startWatching]);
   useEffect(() => {
     if (route && fix) applyFix(fix);
@@ -20,7 +23,8 @@ export function useFollowingFeature(_input: MapFeatureInput): MapFeature {
   useKeepAwake(route !== null && !progress?.hasArrived);
 
   function getNotice(): NoticeProps | null {
-    if (!progress?.offRoute) return null;
+    if (!progress?.offRoute)
+      return closure && { tone: 'error', message: `Closed ahead – ${describeRouteClosure(closure)}` };
     const { distanceM, bearingDeg } = progress.offRoute;
     return {
       tone: 'warning',

@@ -27,7 +27,7 @@ export function PlannerFooter({
   }
 
   function followPlan(): void {
-    if (plan) startFollowing(trip && isSaved ? { kind: 'plan', tripId: trip.id } : { kind: 'route', plan });
+    if (plan) startFollowing(trip && isSaved ? { kind: 'plan', tripId: trip.id } : { kind: 'draft', plan });
   }
 
   return (

@@ -1,7 +1,7 @@
 import type { LatLon } from '@saltbush/core/api/common';
 import type { SearchResult } from '@saltbush/core/api/search';
 import { MAX_GROUP_SIZE } from '@saltbush/core/search/findings';
-import { toWaypointResult } from '@saltbush/core/search/saved-places';
+import { toWaypointResult } from '@saltbush/core/search/waypoint-search';
 import type { ReactElement } from 'react';
 import { ResultGroup } from '../../components/search/ResultGroup';
 import type { MenuAction } from '../../components/ui/ActionMenu';

@@ -1,5 +1,5 @@
 import { LIMITS } from '@saltbush/core/api/limits';
-import type { SearchResult } from '@saltbush/core/api/search';
+import { SEARCH_LIMIT_MESSAGE, type SearchResult } from '@saltbush/core/api/search';
 import { formatDecimalCoordinates } from '@saltbush/core/format/units';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { Keyboard, ScrollView, StyleSheet, type TextInput } from 'react-native';
@@ -100,6 +100,9 @@ export function SearchView({ title, shortcuts, onSelect, onBack }: Props): React
         contentContainerStyle={styles.content}
       >
         <SearchFilters input={input} canUseMapArea={Boolean(position && mapCenter)} onChange={changeInput} />
+        {input.text.length >= LIMITS.searchTextLength && (
+          <Notice tone="warning" message={SEARCH_LIMIT_MESSAGE} />
+        )}
         {(search.data?.isFromDevice ?? !isOnline) && (
           <Notice
             icon="cloud-offline-outline"

@@ -1,8 +1,14 @@
-import type { ConditionQuery, MappedCondition, TrackCondition } from '@saltbush/core/api/conditions';
+import type {
+  ConditionQuery,
+  MappedCondition,
+  TrackCondition,
+  TrackWithCondition,
+} from '@saltbush/core/api/conditions';
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../database/connection';
 import { getMapTable, type MapStorage } from '../map-data/versions';
 import { selectBbox, selectPolylines } from '../tracks/geometry-sql';
+import { findTrack } from '../tracks/repository';
 import { matchReportsToTracks } from './track-matching';
 
 export interface CurrentCondition extends TrackCondition {
@@ -66,4 +72,23 @@ export async function listMappedConditions(
     )
   `.execute(database);
   return rows;
+}
+
+export async function findTrackWithCondition(
+  database: Database,
+  map: MapStorage,
+  id: string,
+): Promise<TrackWithCondition | null> {
+  const track = await findTrack(database, map, id);
+  if (!track) return null;
+  await matchReportsToTracks(database, map);
+  const { rows } = await sql<Pick<TrackCondition, 'condition' | 'observedOn'>>`
+    SELECT condition, observed_on FROM ${selectNewestReports(map)} AS newest WHERE track_id = ${track.id}
+  `.execute(database);
+  const [report] = rows;
+  return {
+    ...track,
+    condition: report?.condition ?? 'unknown',
+    conditionUpdatedAt: report ? new Date(report.observedOn).toISOString() : null,
+  };
 }

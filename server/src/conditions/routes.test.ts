@@ -31,6 +31,9 @@ beforeAll(async () => {
     }),
     createWay(30, 2, 3, { surface: 'sand' }),
     { tags: { barrier: 'gate', locked: 'yes' }, point: [138.52, -31.5] },
+    createWay(60, 10, 11, { name: 'Alpine Track' }),
+    { tags: { barrier: 'gate', 'motor_vehicle:conditional': 'no @ (Jun 15-Oct 31)' }, point: [138.6, -31.5] },
+    { tags: { barrier: 'gate', access: 'permit' }, point: [138.61, -31.5] },
   ]);
 });
 beforeEach(() =>
@@ -80,6 +83,25 @@ test('describes a track by its worst section', async () => {
     notes: ['Closed every year, 1 December to 15 March', '1 locked gate or barrier'],
   });
   expect((await server.sendRequest('GET', '/tracks/n20')).statusCode).toBe(404);
+});
+
+test('lists the seasonal closure and the permit of unlocked gates on a track', async () => {
+  expect((await server.sendRequest('GET', '/tracks/w60')).json().notes).toEqual([
+    'Closed every year, 15 June to 31 October',
+    'A gate needs a permit',
+  ]);
+});
+
+test('returns condition unknown for a track until a report of it is approved', async () => {
+  const getTrack = async (id) => (await server.sendRequest('GET', `/tracks/${id}`)).json();
+  await sendReport({});
+  expect(await getTrack('w20')).toMatchObject({ condition: 'unknown', conditionUpdatedAt: null });
+  await moderateReport({ observedOn: getPastDate(2) });
+  expect(await getTrack('w20')).toMatchObject({
+    condition: 'closed',
+    conditionUpdatedAt: `${getPastDate(2)}T00:00:00.000Z`,
+  });
+  expect((await getTrack('w60')).condition).toBe('unknown');
 });
 
 test('finds the track within 100 m of a position, and none at 200 m', async () => {

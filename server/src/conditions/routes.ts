@@ -1,22 +1,46 @@
+import { osmIdSchema } from '@saltbush/core/api/common';
 import {
   conditionPageSchema,
   conditionQuerySchema,
   conditionReportPageSchema,
   conditionReportRequestSchema,
   conditionReportSchema,
+  trackWithConditionSchema,
 } from '@saltbush/core/api/conditions';
+import { z } from 'zod';
 import { enforceHourlyLimit } from '../auth/rate-limit';
 import { requireUser } from '../auth/sessions';
 import type { ServerContext } from '../context';
 import type { App } from '../http/server';
 import { requireMapVersion } from '../map-data/versions';
+import { createTrackNotFoundError } from '../tracks/repository';
 import { disableCaching } from '../submissions/caching';
 import { listOwnReports, submitReport } from './reports';
-import { listMappedConditions } from './repository';
+import { findTrackWithCondition, listMappedConditions } from './repository';
 
 const MAX_REPORTS_PER_HOUR = 100;
 
 export async function registerConditionRoutes(app: App, context: ServerContext): Promise<void> {
+  app.get(
+    '/tracks/:id',
+    {
+      schema: {
+        summary: 'A track with its condition, access notes and geometry',
+        params: z.object({ id: osmIdSchema }),
+        response: { 200: trackWithConditionSchema },
+      },
+    },
+    async ({ params }) => {
+      const track = await findTrackWithCondition(
+        context.database,
+        await requireMapVersion(context),
+        params.id,
+      );
+      if (!track) throw createTrackNotFoundError();
+      return track;
+    },
+  );
+
   app.post(
     '/conditions/query',
     {

@@ -8,17 +8,20 @@ import type { Stretch } from './stretches';
 
 /** Less than half a road's width, so the simplified line stays on the road. */
 const GEOMETRY_TOLERANCE_M = 2;
-const KMH_PER_MPS = 3.6;
 
 type Segment = RouteResponse['segments'][number];
 type Totals = Pick<RouteLeg, 'distanceM' | 'durationS' | 'unsealedM'>;
 type StretchRun = [Stretch, ...Stretch[]];
 
+function sumDurationS(items: readonly { durationS: number }[]): number {
+  return items.reduce((sum, item) => sum + item.durationS, 0);
+}
+
 /** Only segments are rounded, so they sum exactly to their leg and to the route. */
 function sumSegments(segments: readonly Segment[]): Totals {
   return {
     distanceM: sumDistanceM(segments),
-    durationS: segments.reduce((sum, segment) => sum + segment.durationS, 0),
+    durationS: sumDurationS(segments),
     unsealedM: sumDistanceM(segments.filter((segment) => segment.surface !== 'sealed')),
   };
 }
@@ -48,9 +51,7 @@ function appendSegment(coordinates: Position[], legIndex: number, run: StretchRu
     isSurfaceInferred,
     isFerry,
     distanceM: Math.round(sumDistanceM(run)),
-    durationS: Math.round(
-      run.reduce((sum, { distanceM, speedKmh }) => sum + (distanceM / speedKmh) * KMH_PER_MPS, 0),
-    ),
+    durationS: Math.round(sumDurationS(run)),
     startIndex,
     endIndex: coordinates.length - 1,
     wayIds: run.map((stretch) => stretch.wayId),

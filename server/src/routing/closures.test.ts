@@ -46,6 +46,27 @@ describe.each(['seasonalRoad', 'seasonalGate'])('%s closed from 1 December to 15
   });
 });
 
+test.each([
+  [
+    '0,0 400,0',
+    '2027-11-30',
+    'May close before you get through',
+    /15 March each year\. That starts 1 day after you leave/,
+  ],
+  ['0,0 400,0', '2027-11-29', 'Seasonal closure', /15 March each year\.$/],
+  [
+    '0,0 400,0 0,0',
+    '2027-11-29',
+    'May close before you get through',
+    /2 days after you leave, and it takes 9 h/,
+  ],
+])('route %s departing %s warns "%s"', async (points, departureDate, title, expectedMessage) => {
+  const { warnings } = await getRoute(NETWORKS.twoTowns(points), { departureDate });
+  expect(warnings).toMatchObject([
+    { code: 'seasonal_closure', title, message: expect.stringMatching(expectedMessage) },
+  ]);
+});
+
 test('a closed seasonal gate leaves the road open on each side of it', async () => {
   const route = await getRoute(NETWORKS.seasonalGate('9,0 -2,0 11,0'), { departureDate: '2028-01-10' });
   expect(listNames(route)).toEqual(['Direct', 'West', 'West', 'Detour', 'Direct']);

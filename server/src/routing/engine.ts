@@ -57,7 +57,7 @@ export interface RoadGraph {
 }
 
 interface RouteResult {
-  trip: { summary: { cost: number; length: number }; legs: [{ shape: string }] };
+  trip: { summary: { cost: number }; legs: [{ shape: string }] };
 }
 interface TraceResult {
   shape: string;
@@ -91,7 +91,7 @@ function ignoreNoPathError(error: unknown): null {
 
 /**
  * A route has no way ids, so its shape is walked along the graph to recover them. When the walk fails or
- * strays, `edges` is null: Valhalla's map matching is no fallback, because it can substitute a parallel road.
+ * diverges, `edges` is null: Valhalla's map matching is no fallback, because it can substitute a parallel road.
  */
 async function traceShape(actor: Actor, shape: string): Promise<Omit<Path, 'cost'>> {
   const trace = (await actor

@@ -9,6 +9,8 @@ export interface RouteJob extends Pick<RouteRequest, 'stops' | 'profile'> {
   database: Database;
   map: MapVersion;
   graph: RoadGraph;
+  /** `YYYY-MM-DD` */
+  departureDate: string;
   rules: ClosureRules;
   /** Aborted when the client disconnects. A native call cannot be cancelled, so it is checked between calls. */
   signal: AbortSignal;

@@ -113,7 +113,7 @@ export async function routeLegs(job: RouteJob): Promise<RoutedLeg[]> {
       assertDistanceLimit(sumDistanceM(legs.flatMap(({ stretches }) => stretches)));
       continue;
     }
-    // A connected road can still be a trap, such as a one-way lane that ends at a gate. Each stop may move out of one once.
+    // A connected road can be a one-way dead end, such as a lane that ends at a gate. Each stop is relocated at most once.
     const stopIndex = [legIndex + 1, legIndex].find((index) => !relocatedIndexes.has(index));
     if (stopIndex === undefined) {
       const message = `No public road leads from ${describeStop(job, legIndex)} to ${describeStop(job, legIndex + 1)}.`;

@@ -198,18 +198,20 @@ describe('unusual requests', () => {
     expect(refusal).toMatchObject({ code: 'no_route', stopIndex: 0 });
   });
 
-  test('routes 50 stops, and names the limits of 50 stops and 25,000 km', async () => {
-    const repeatStops = (stops, count) => Array.from({ length: count }, (_value, index) => stops[index % 2]);
-    expect((await getRoute(repeatStops(NETWORKS.desert('0,0 86,0'), 50))).distanceM).toBeCloseTo(
-      49 * 86_000,
-      -4,
-    );
-    expect((await getRefusal(repeatStops(NETWORKS.desert('0,0 86,0'), 51), {}, 400)).message).toContain(
-      '50 stops',
-    );
-    expect((await getRefusal(repeatStops(NETWORKS.desert('86,0 450,-50'), 50))).message).toContain(
-      '25,000 km',
-    );
+  const repeatStops = (points, count) =>
+    Array.from({ length: count }, (_value, index) => NETWORKS.desert(points)[index % 2]);
+
+  test('routes 50 stops, and refuses 51 naming the limit', async () => {
+    expect((await getRoute(repeatStops('0,0 86,0', 50))).distanceM).toBeCloseTo(49 * 86_000, -4);
+    expect((await getRefusal(repeatStops('0,0 86,0', 51), {}, 400)).message).toContain('50 stops');
+  });
+
+  test('routes 24,975 km, and refuses 25,025 km naming the limit', async () => {
+    expect((await getRoute(repeatStops('86,0 375,-50', 50))).distanceM).toBeCloseTo(24_975_000, -4);
+    expect(await getRefusal(repeatStops('86,0 376,-50', 50))).toMatchObject({
+      code: 'route_too_long',
+      message: expect.stringContaining('25,000 km'),
+    });
   });
 
   test.each([{ profile: 'walking' }, { departureDate: '2027-02-30' }, { stops: [{ lat: -30, lon: 130 }] }])(

@@ -21,7 +21,7 @@ const AEST_OFFSET_MS = 10 * 3_600_000;
 export async function calculateRoute(
   context: StorageContext,
   openGraph: typeof openRoadGraph,
-  { stops, profile, departureDate, allowedClosureIds = [] }: RouteRequest,
+  { stops, profile, departureDate: requestedDate, allowedClosureIds = [] }: RouteRequest,
   signal: AbortSignal,
 ): Promise<RouteResponse> {
   const { database } = context;
@@ -29,12 +29,13 @@ export async function calculateRoute(
   assertDistanceLimit(measureLengthM(stops.map(toPosition)));
   const map = await requireMapVersion(context);
   const graph = await openGraph(map, profile);
+  const departureDate = requestedDate ?? new Date(nowMs + AEST_OFFSET_MS).toISOString().slice(0, 10);
   const rules = createClosureRules(
     await listCurrentConditions(database, map),
-    departureDate ?? new Date(nowMs + AEST_OFFSET_MS).toISOString().slice(0, 10),
+    departureDate,
     allowedClosureIds,
   );
-  const job: RouteJob = { database, map, graph, rules, stops, profile, signal };
+  const job: RouteJob = { database, map, graph, departureDate, rules, stops, profile, signal };
 
   const routedLegs = await routeLegs(job);
   const route = assembleRoute(stops, routedLegs);

@@ -5,10 +5,13 @@ import { measureLengthM } from '@saltbush/core/geo/line-steps';
 import { listSections, matchEdges, type Section } from './repository';
 import type { RouteJob } from './route-job';
 
+const KMH_PER_MPS = 3.6;
+
 /** The driven part of a section. `hazards` holds only those that the route passes. */
 export interface Stretch extends Section {
   positions: Position[];
   distanceM: number;
+  durationS: number;
 }
 
 function mergeEdges(edges: PathEdge[]): PathEdge[] {
@@ -49,6 +52,7 @@ export async function loadStretches({ database, map }: RouteJob, path: Path): Pr
       ...section,
       positions,
       distanceM,
+      durationS: (distanceM / section.speedKmh) * KMH_PER_MPS,
       hazards: section.hazards.filter((hazard) => isPassed(hazard, positions)),
     };
   });

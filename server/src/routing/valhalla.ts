@@ -6,7 +6,7 @@ import type { MapStorage } from '../map-data/versions';
 import defaults from './valhalla-defaults.json' with { type: 'json' };
 
 const UNLIMITED_DISTANCE_M = 30_000_000;
-/** A road from which this many junctions can be reached, in both directions, is not a one-way trap. */
+/** A road from which this many junctions can be reached, in both directions, is not a one-way dead end. */
 export const REACHABLE_NODE_COUNT = 500;
 
 /** Resolves to the package, or to the reason that its binary does not load on this host. */

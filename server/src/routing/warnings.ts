@@ -2,13 +2,13 @@ import type { RouteLeg, RouteWarning } from '@saltbush/core/api/routing';
 import { isConditionOutOfDate } from '@saltbush/core/conditions/condition-rules';
 import { formatDate } from '@saltbush/core/format/dates';
 import { formatCount, formatDistance } from '@saltbush/core/format/units';
-import { formatAnnualRange } from '@saltbush/core/roads/seasonal-access';
 import { ROADSIDE_DISTANCE_M } from '@saltbush/core/routing/plan-lines';
 import { getRoadName, sumDistanceM } from '@saltbush/core/routing/segments';
 import { type Closure, deduplicateClosures } from './closures';
 import type { Hazard } from './hazards';
 import { describeStop, type RouteJob } from './route-job';
 import type { RoutedLeg } from './route-legs';
+import { listSeasonalWarnings } from './seasonal-warnings';
 import type { Stretch } from './stretches';
 
 const LISTED_NAME_COUNT = 3;
@@ -60,25 +60,6 @@ function listCautionWarnings({ rules }: RouteJob, stretch: Stretch, nowMs: numbe
     ...(isConditionOutOfDate(report.observedOn, nowMs) ? ['Condition may be out of date.'] : []),
   ].join(' ');
   return [{ code: 'caution', trackId: report.trackId, title: `Caution on ${getRoadName(stretch)}`, message }];
-}
-
-function listSeasonalWarnings(stretch: Stretch): RouteWarning[] {
-  const name = getRoadName(stretch);
-  return stretch.hazards
-    .flatMap(({ closures, unparsedConditions, isSeasonal }) => [
-      ...closures.map((range) => ({
-        title: 'Seasonal closure',
-        message: `${name} is closed from ${formatAnnualRange(range)} each year.`,
-      })),
-      ...unparsedConditions.map((condition) => ({
-        title: 'Restricted at times',
-        message: `${name} has an access restriction, mapped as “${condition}”. Check before you go.`,
-      })),
-      ...(isSeasonal && closures.length === 0
-        ? [{ title: 'Seasonal road', message: `${name} is not passable all year. Check before you go.` }]
-        : []),
-    ])
-    .map((text) => ({ code: 'seasonal_closure', trackId: stretch.trackId ?? undefined, ...text }));
 }
 
 function describeFourWheelDrive(stretches: readonly Stretch[]): string {
@@ -172,14 +153,12 @@ export function listWarnings(
     ...stretches.flatMap((stretch) => job.rules.findClosure(stretch) ?? []),
     ...routedLegs.flatMap((leg) => leg.avoidedClosures),
   ]);
-  const roadWarnings = [
-    ...stretches.flatMap((stretch) => listCautionWarnings(job, stretch, nowMs)),
-    ...stretches.flatMap(listSeasonalWarnings),
-  ];
+  const cautions = stretches.flatMap((stretch) => listCautionWarnings(job, stretch, nowMs));
   return [
     ...closures.map(createClosureWarning),
     ...listStopWarnings(job, legs),
-    ...new Map(roadWarnings.map((warning) => [warning.title + warning.message, warning])).values(),
+    ...new Map(cautions.map((warning) => [warning.title + warning.message, warning])).values(),
+    ...listSeasonalWarnings(stretches, job.departureDate),
     ...listSummaryWarnings(stretches),
   ];
 }

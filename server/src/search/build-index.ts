@@ -1,6 +1,7 @@
 import polyline from '@mapbox/polyline';
 import type { SearchRow } from '@saltbush/core/api/search';
 import { getKindLabel } from '@saltbush/core/search/labels';
+import { refineWaterKind } from '@saltbush/core/search/water-kinds';
 import { type RawBuilder, sql } from 'kysely';
 import type { StorageContext } from '../context';
 import type { Database } from '../database/connection';
@@ -57,7 +58,13 @@ function createPointRow(source: PointSource): SearchRow {
   const aliases = [...new Set(aliasText.split(';').map((alias) => alias.trim()))].filter(
     (alias) => alias && alias !== name,
   );
-  return { ...fields, name, prominence: getPointProminence(source), ...(aliases.length > 0 && { aliases }) };
+  return {
+    ...fields,
+    name,
+    kind: refineWaterKind(fields.kind, name),
+    prominence: getPointProminence(source),
+    ...(aliases.length > 0 && { aliases }),
+  };
 }
 
 function createRoadRow({ isUrban, houses, sections = [], ...fields }: RoadSource): SearchRow {

@@ -1,13 +1,12 @@
-import { osmIdSchema } from '@saltbush/core/api/common';
-import { NEARBY_TRACKS_RADIUS_M, trackPageSchema, trackSchema } from '@saltbush/core/api/tracks';
+import { NEARBY_TRACKS_RADIUS_M, trackPageSchema } from '@saltbush/core/api/tracks';
 import { wordsRequestSchema } from '@saltbush/core/api/words';
 import { createBboxAround } from '@saltbush/core/geo/bbox';
-import { z } from 'zod';
 import type { ServerContext } from '../context';
 import type { App } from '../http/server';
 import { requireMapVersion } from '../map-data/versions';
-import { createTrackNotFoundError, findTrack, listTracks } from './repository';
+import { listTracks } from './repository';
 
+/** `GET /tracks/:id` includes the track's condition, so conditions/routes.ts registers it. */
 export async function registerTrackRoutes(app: App, context: ServerContext): Promise<void> {
   app.get(
     '/tracks',
@@ -24,22 +23,6 @@ export async function registerTrackRoutes(app: App, context: ServerContext): Pro
         items: await listTracks(context.database, await requireMapVersion(context), bbox),
         nextCursor: null,
       };
-    },
-  );
-
-  app.get(
-    '/tracks/:id',
-    {
-      schema: {
-        summary: 'A track with its access notes and geometry',
-        params: z.object({ id: osmIdSchema }),
-        response: { 200: trackSchema },
-      },
-    },
-    async ({ params }) => {
-      const track = await findTrack(context.database, await requireMapVersion(context), params.id);
-      if (!track) throw createTrackNotFoundError();
-      return track;
     },
   );
 }

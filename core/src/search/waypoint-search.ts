@@ -8,15 +8,15 @@ import { addTypoPatterns, createTerms, listTypoProbes } from './terms';
 const NOTE_PENALTY = 3;
 const MIN_TYPO_WORD_LENGTH = 4;
 
-type SavedPlace = Pick<Waypoint, 'id' | 'name' | 'note' | 'lat' | 'lon' | 'threeWords'>;
+type SearchableWaypoint = Pick<Waypoint, 'id' | 'name' | 'note' | 'lat' | 'lon' | 'threeWords'>;
 
-export function toWaypointResult({ id, name, lat, lon }: SavedPlace): SearchResult {
+export function toWaypointResult({ id, name, lat, lon }: SearchableWaypoint): SearchResult {
   return { id, name, lat, lon, group: 'places', kind: 'waypoint' };
 }
 
 /** Matches names, notes and three-word addresses in memory, with the rules that rank the map's names. */
 export function searchWaypoints(
-  waypoints: readonly SavedPlace[],
+  waypoints: readonly SearchableWaypoint[],
   text: string,
   scope: Scope,
 ): SearchResult[] {
