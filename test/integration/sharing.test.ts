@@ -2,10 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { measureDistanceM, offsetPoint } from '@saltbush/core/geo/distance';
 import { projectOntoStep } from '@saltbush/core/geo/line-steps';
 import { decodeTracks } from '@saltbush/core/sharing/shared-trip';
+import { saveTripCopy } from '@saltbush/mobile/lib/sharing/shared-trip';
 import { createHttpServer } from '@saltbush/server/http/server';
+import { writePhotoFiles } from '@saltbush/server/photos/files';
 import { registerAppLinkRoutes } from '@saltbush/server/sharing/app-links';
 import { createTestServer } from '@saltbush/server/testing/test-server';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { createSyncDevice } from '../support/sync-devices';
 import {
   createPlanWrite,
   createPointBatch,
@@ -16,6 +19,7 @@ import {
   createWaypointWrite,
   HAWKER,
   MONDAY,
+  TUESDAY,
 } from '../support/sync-records';
 
 const FAR_POINT = offsetPoint(HAWKER, 30_000, 90);
@@ -112,6 +116,27 @@ test('omits the track, distance, stop, waypoint and photo within 1 km of Home', 
   });
 });
 
+test('serves a photo inside a zone to its owner only, also when viewers had its remoteKey', async () => {
+  const image = Buffer.from('image');
+  for (const [remoteKey, position] of Object.entries({ inside: HAWKER, outside: FAR_POINT })) {
+    await insertPhoto(remoteKey, 'approved', position);
+    await writePhotoFiles(
+      server.context,
+      { ownerId: account.user.id, remoteKey },
+      { full: image, thumbnail: image },
+    );
+  }
+  const fetchStatus = async (remoteKey, options) =>
+    (await server.sendRequest('GET', `/photos/${remoteKey}`, options)).statusCode;
+  await shareTrip();
+  expect(await fetchStatus('inside')).toBe(200);
+
+  await setHome(HAWKER);
+  expect(await fetchStatus('inside')).toBe(404);
+  expect(await fetchStatus('inside', { account })).toBe(200);
+  expect(await fetchStatus('outside')).toBe(200);
+});
+
 test('cuts a line that crosses the zone between two points, and hides a last position inside it', async () => {
   const points = createPoints(4, 0, 10_000);
   const home = offsetPoint(HAWKER, 15_000, 0);
@@ -156,6 +181,31 @@ test('hides a start recorded after sharing, with one centre for all trips from t
   expect(await viewTrip(await shareTrip())).toEqual(first);
   expect(measureClearanceM(await viewTrip(await shareTrip({ hideStart: false })), HAWKER)).toBeLessThan(2);
   expect(await viewTrip(await shareTrip({ hideStart: true }))).toEqual(first);
+});
+
+test('saves a copy as a planned trip with the plan, waypoints and untimed tracks in order', async () => {
+  const plan = createStraightPlan('Marree');
+  const segments = [createPoints(2), createPoints(2, 100)];
+  await pushRecords({
+    waypoints: [createWaypointWrite({ tripId: trip.id })],
+    routePlans: [createPlanWrite(trip.id, plan)],
+    trackPoints: [MONDAY, TUESDAY].map((createdAt, index) =>
+      createPointBatch(trip.id, segments[index], { createdAt }),
+    ),
+  });
+  const device = await createSyncDevice(server);
+  await saveTripCopy(device.runtime, await viewTrip(await shareTrip()));
+  const points = segments.flat().map(({ lat }) => ({ lat: expect.closeTo(lat, 4), t: null }));
+  expect(await device.readTrips()).toMatchObject([
+    {
+      name: trip.name,
+      state: 'planned',
+      shareToken: null,
+      plan,
+      waypoints: [{ name: 'Creek camp' }],
+      points,
+    },
+  ]);
 });
 
 test('answers 304 until the trip changes, and 404 to a malformed token', async () => {

@@ -42,10 +42,13 @@ export function findPhoto(database: Database, id: string): Promise<Photo | undef
 export function findPhotoVisibility(
   database: Database,
   remoteKey: string,
-): Promise<(Pick<Photo, 'ownerId' | 'status'> & { isPublishable: SqlBool }) | undefined> {
+): Promise<
+  | (Pick<Photo, 'ownerId' | 'status' | 'tripId' | 'poiId' | 'lat' | 'lon'> & { isPublishable: SqlBool })
+  | undefined
+> {
   return database
     .selectFrom('photos')
-    .select(['ownerId', 'status', IS_PUBLISHABLE.as('isPublishable')])
+    .select(['ownerId', 'status', 'tripId', 'poiId', 'lat', 'lon', IS_PUBLISHABLE.as('isPublishable')])
     .where('remoteKey', '=', remoteKey)
     .where('deleted', '=', false)
     .executeTakeFirst();

@@ -5,6 +5,7 @@ import type { StorageContext } from '../context';
 import { HttpError } from '../http/errors';
 import { requirePoiDetails } from '../submissions/poi-details';
 import { resolveParentTripId } from '../trips/parent-trip';
+import { isPhotoHidden } from '../trips/privacy-zones';
 import { allocateRevision, lockOwner } from '../trips/revisions';
 import { deletePhotoFiles, writePhotoFiles } from './files';
 import { renderPhotoImages } from './images';
@@ -94,7 +95,7 @@ export async function requirePhotoAccess(
   const photo = await findPhotoVisibility(database, remoteKey);
   if (!photo) throw createPhotoNotFoundError();
   const publishedStatus = photo.isPublishable ? photo.status : null;
-  const isPublic = publishedStatus === 'approved';
+  const isPublic = publishedStatus === 'approved' && !(await isPhotoHidden(database, photo));
   const isModerating = publishedStatus === 'pending' && viewer?.role === 'moderator';
   if (!isPublic && !isModerating && viewer?.id !== photo.ownerId) throw createPhotoNotFoundError();
   return { ownerId: photo.ownerId, isPublic };
