@@ -79,6 +79,13 @@ it('keeps a photo "uploading" after a lost response, and retries without duplica
   expect(await listServerItems('photos')).toMatchObject([{ id, remoteKey, status }]);
 });
 
+it('stores an image of 100 megapixels, and names the limit for one with another row', async () => {
+  const images = [10_000, 10_001].map((height) => ({ ...createPickedImage('valid'), width: 10_000, height }));
+  await addPhotos(runtime, images, { target: TARGET, fix: null });
+  expect(runtime.feedback.store.getState().toast.message).toMatch(/^Added 1 of 2\..*100 megapixels/);
+  expect(await listDevicePhotos()).toHaveLength(1);
+});
+
 it('continues past an image that the device cannot convert and one that the server refuses', async () => {
   await addImages('undecodable', 'corrupt', 'valid');
   expect(runtime.feedback.store.getState().toast.message).toMatch(/^Added 2 of 3\. undecodable\.jpg/);

@@ -143,6 +143,47 @@ describe('storage', () => {
   });
 
   test.each([
+    [200_000_000, { state: 'ready' }],
+    [200_000_001, { state: 'failed', errorMessage: expect.stringContaining('2 GB') }],
+  ])('applies the 2 GB limit to ten chunks of %i bytes', async (chunkBytes, expected) => {
+    const device = startDownloadDevice();
+    device.source.estimatedChunkBytes = chunkBytes;
+    await device.addRegion({ tilesetIds: ['base', 'hillshade'] });
+    expect(await device.getRegion()).toMatchObject(expected);
+  });
+
+  test('resumes a refused update once free storage covers the changed chunks plus 200 MB', async () => {
+    const device = startDownloadDevice();
+    const id = await device.addRegion();
+    await device.publishMap((chunkId) => (chunkId === 'base/9/450/303' ? 'v2' : 'v1'));
+    device.storage.freeBytes = 200_000_999;
+    await queueRegion(device.runtime, id);
+    await device.runTimers(600_000);
+    expect((await device.getRegion()).state).toBe('failed');
+    device.storage.freeBytes = 200_001_000;
+    await device.runTimers(600_000);
+    expect((await device.getRegion()).state).toBe('ready');
+  });
+
+  test('keeps the update journal through a launch with a full disk, and replays it offline later', async () => {
+    const device = startDownloadDevice();
+    const id = await device.addRegion();
+    await device.publishMap((chunkId) => (chunkId === 'base/9/450/303' ? 'v2' : 'v1'));
+    device.storage.beforeChange = async (path) => {
+      if (path.endsWith('-second')) throw new Error('ENOSPC: no space left on device');
+    };
+    await queueRegion(device.runtime, id);
+    await device.runTimers();
+    device.setNetwork(false);
+    device.launchApp();
+    await device.runTimers();
+    device.storage.beforeChange = async () => undefined;
+    device.launchApp();
+    await device.runTimers();
+    await device.expectConsistentChunks();
+  });
+
+  test.each([
     [200_004_999, 'failed'],
     [200_005_000, 'ready'],
   ])('with freeBytes %i, a region of 5,000 bytes ends %s', async (freeBytes, state) => {

@@ -1,9 +1,10 @@
-import { listCorridorCells } from '@saltbush/core/offline/cells';
+import { getCellsCenter, listCorridorCells } from '@saltbush/core/offline/cells';
 import { MAPBOX_TILESET_ID } from '@saltbush/core/offline/mapbox-packs';
 import { describe, expect, test } from 'vitest';
 import { listStoredConditions } from '../../mobile/lib/conditions/repository';
 import { cancelDownload, deleteRegion, queueRegion } from '../../mobile/lib/offline/region-actions';
 import { saveEntitlements, saveProducts } from '../../mobile/lib/products/repository';
+import { replacePoiCommunity } from '../../mobile/lib/reviews/offline-store';
 import { CELLS, startDownloadDevice } from '../support/download-device';
 
 test('fetches shared chunks once, and keeps them when one of two overlapping regions is deleted', async () => {
@@ -17,6 +18,20 @@ test('fetches shared chunks once, and keeps them when one of two overlapping reg
   await deleteRegion(device.runtime, secondId);
   expect(device.storage.files.size).toBe(0);
   expect(await device.runtime.database.selectRows('SELECT * FROM offlineTracks')).toEqual([]);
+});
+
+test('deletes the downloaded reviews of the cells that no remaining region covers', async () => {
+  const device = startDownloadDevice();
+  const { database } = device.runtime;
+  const firstId = await device.addRegion({ cells: CELLS.slice(0, 2) });
+  await device.addRegion({ cells: CELLS.slice(1) });
+  const communities = CELLS.map((cell, index) => ({ poiId: `n${index}`, ...getCellsCenter([cell]) }));
+  await replacePoiCommunity(database, [], communities);
+  await deleteRegion(device.runtime, firstId);
+  expect(await database.selectRows('SELECT poiId FROM poiCommunity ORDER BY poiId')).toEqual([
+    { poiId: 'n1' },
+    { poiId: 'n2' },
+  ]);
 });
 
 test('marks a region outdated, then transfers only the changed chunk and drops the emptied one', async () => {

@@ -31,6 +31,7 @@ test('Offline Maps', async ({ page, backend }) => {
   await chooseArea(page, 'Tasmania');
   await getButton(page, 'Download').click();
   await expect(getVisibleText(page, 'Download failed')).toBeVisible();
+  await captureScreen(page, 'offline-error');
   backend.interceptRequests((request) => request.url.includes('/9/') && new Promise(() => undefined));
   await page.reload();
   await chooseArea(page, 'South Australia');
@@ -53,6 +54,31 @@ test('Offline Maps', async ({ page, backend }) => {
     await panMapTo(page, { lat: -31.55, lon }, zoom);
     await captureScreen(page, `map-offline-zoom-${zoom}`);
   }
+});
+
+test('Offline Maps while loading and after a server error', async ({ page }) => {
+  const stallRequest = () => undefined;
+  await page.route('**/offline/chunks/**', stallRequest);
+  await page.route('**/offline/manifest', stallRequest);
+  await page.goto('offline');
+  await chooseArea(page, 'Around Hawker');
+  await expect(getVisibleText(page, 'Estimating…')).toBeVisible();
+  await captureScreen(page, 'offline-picker-loading');
+
+  const json = {
+    code: 'service_unavailable',
+    message: 'The server is briefly unavailable. Try again in a moment.',
+  };
+  await page.route('**/offline/manifest', (route) => route.fulfill({ status: 503, json }));
+  await page.getByRole('switch', { name: 'Terrain' }).click();
+  await expect(getVisibleText(page, 'Size unknown')).toBeVisible();
+  await captureScreen(page, 'offline-picker-error');
+
+  await page.unroute('**/offline/manifest');
+  await getButton(page, 'Try again').click();
+  await getButton(page, 'Download').click();
+  await expect(getVisibleText(page, /^Downloading/)).toBeVisible();
+  await captureScreen(page, 'offline-loading');
 });
 
 test('Track detail', async ({ page, backend, context }) => {

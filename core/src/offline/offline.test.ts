@@ -8,7 +8,7 @@ import { createComplementPolygons } from './cell-geometry';
 import { getTileCorner, listCellsInBbox, listCorridorCells, toCellId } from './cells';
 import { CorruptChunkError, decodeChunk, encodeChunk } from './chunk-format';
 import { listChunkIds } from './chunk-ids';
-import { measureCorridorPercentage } from './route-coverage';
+import { findPendingRegion, measureCorridorPercentage } from './route-coverage';
 import { splitRegion } from './split-region';
 import { listInstalledCells, selectTileSource } from './tile-source';
 
@@ -104,3 +104,13 @@ test.each(['tiles/../../saltbush.db', '/etc/hosts', 'update-journal'])(
     await expect(decodeChunk(encoded, computeSha256)).rejects.toThrow(CorruptChunkError);
   },
 );
+
+test('reports an unfinished region only when it would complete an incomplete corridor', () => {
+  const region = { cells: [2, 3], downloadedAt: null };
+  const findRegion = (missingCells, percentage) =>
+    findPendingRegion({ cells: [1, 2], missingCells, percentage }, [region]);
+  expect(findRegion([2], 50)).toBe(region);
+  expect(findRegion([], 99)).toBe(region);
+  expect(findRegion([1, 2], 0)).toBeUndefined();
+  expect(findRegion([], 100)).toBeUndefined();
+});

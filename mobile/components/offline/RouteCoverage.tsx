@@ -4,6 +4,7 @@ import { TERRAIN_TILESET_IDS } from '@saltbush/core/map-style/tilesets';
 import { type CellId, CORRIDOR_RADIUS_M } from '@saltbush/core/offline/cells';
 import { describeStorageShortfall } from '@saltbush/core/offline/download-plan';
 import type { OfflineRegion } from '@saltbush/core/offline/region';
+import { findPendingRegion } from '@saltbush/core/offline/route-coverage';
 import { splitRegion } from '@saltbush/core/offline/split-region';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
@@ -102,15 +103,8 @@ export function RouteCoverageCard({ name, lines }: Props & { name: string }): Re
   const coverage = useRouteCoverage(lines);
   const regions = useRegions().data;
   if (!coverage || !regions) return null;
-  const { cells, missingCells, percentage } = coverage;
-  const corridor = new Set(cells);
-  const unfinishedRegions = regions.filter(
-    (region) => !region.downloadedAt && region.cells.some((cell) => corridor.has(cell)),
-  );
-  const pendingCells = new Set(unfinishedRegions.flatMap((region) => region.cells));
-  const pendingRegion = missingCells.every((cell) => pendingCells.has(cell))
-    ? unfinishedRegions.at(-1)
-    : undefined;
+  const { cells, percentage } = coverage;
+  const pendingRegion = findPendingRegion(coverage, regions);
   return (
     <Card padding="lg" gap="md">
       <Row gap="md">

@@ -94,9 +94,11 @@ export async function replayUpdateJournal(runtime: Runtime): Promise<void> {
     if (!encoded) return;
     try {
       await applyChunk(runtime, await decodeChunk<ChunkRows>(encoded, storage.computeSha256), encoded);
-    } finally {
-      await storage.deleteFiles([JOURNAL_PATH]);
+    } catch (error) {
+      // After any other error, such as a full disk, the next launch needs the journal.
+      if (!(error instanceof CorruptChunkError)) throw error;
     }
+    await storage.deleteFiles([JOURNAL_PATH]);
   });
 }
 

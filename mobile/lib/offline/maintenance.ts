@@ -17,7 +17,7 @@ export async function deleteExpiredRegions(runtime: Runtime): Promise<void> {
 
 export async function resumeAfterStorageShortfall(runtime: Runtime): Promise<void> {
   for (const { id, needsStorage, sizeBytes, progress } of await listRegions(runtime.database)) {
-    const remainingBytes = Math.max(1, sizeBytes * (1 - progress));
+    const remainingBytes = Math.max(1, Math.round(sizeBytes * (1 - progress)));
     if (needsStorage && !(await findStorageShortfall(runtime, remainingBytes)))
       await queueRegion(runtime, id);
   }

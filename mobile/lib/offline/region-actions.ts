@@ -1,8 +1,10 @@
+import { getCellBbox } from '@saltbush/core/offline/cells';
 import type { OfflineRegion, RegionRequest } from '@saltbush/core/offline/region';
+import { replacePoiCommunity } from '../reviews/offline-store';
 import type { Runtime } from '../runtime/runtime';
 import { removeUnreferencedChunks } from './chunk-installer';
 import { getDownloadQueue } from './download-queue';
-import { deleteRegionRow, insertRegion, updateRegion } from './region-repository';
+import { deleteRegionRow, insertRegion, listRegions, updateRegion } from './region-repository';
 
 /** Queues a new region and resolves to its id. */
 export async function addRegion(
@@ -26,11 +28,16 @@ export async function queueRegion(runtime: Runtime, id: string): Promise<void> {
   getDownloadQueue(runtime).requestPass();
 }
 
-/** Deletes the region, and the chunks that no other region uses. */
+/** Deletes the region, and the chunks and reviews that no other region uses. */
 export async function deleteRegion(runtime: Runtime, id: string): Promise<void> {
-  await deleteRegionRow(runtime.database, id);
+  const { database } = runtime;
+  const cells = (await listRegions(database)).find((region) => region.id === id)?.cells ?? [];
+  await deleteRegionRow(database, id);
   await getDownloadQueue(runtime).abortDownload(id);
   await removeUnreferencedChunks(runtime);
+  // Nothing refreshes these cells any more, so a review that is later rejected would stay visible.
+  const retainedCells = new Set((await listRegions(database)).flatMap((region) => region.cells));
+  await replacePoiCommunity(database, cells.filter((cell) => !retainedCells.has(cell)).map(getCellBbox), []);
 }
 
 /** Cancelling an update keeps the map; cancelling a first download discards it. */

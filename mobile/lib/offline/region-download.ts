@@ -80,6 +80,8 @@ async function attemptDownload(
 ): Promise<number> {
   const manifest = await fetchManifest(runtime, region, options.signal);
   const plan = planDownload(region, manifest, await listSettledChunks(runtime));
+  // Reported before any refusal, because resumeAfterStorageShortfall derives the missing bytes from it.
+  options.onProgress({ sizeBytes: plan.sizeBytes, progress: 1 - plan.missingBytes / (plan.sizeBytes || 1) });
   const refusal = await findDownloadRefusal(runtime, region, plan);
   if (refusal) throw refusal;
   await downloadChunks(runtime, plan, options);

@@ -19,12 +19,12 @@ function listFileNames() {
   return existsSync(directory) ? readdirSync(directory) : [];
 }
 
-/** A small JPEG whose header declares 12,000 x 9,000 pixels. */
-async function createOversizedJpeg() {
+/** A small JPEG whose header declares `width` x `height` pixels. */
+async function createOversizedJpeg(width, height) {
   const file = await createImage().jpeg().toBuffer();
   const frameOffset = file.indexOf(Buffer.from([0xff, 0xc0]));
-  file.writeUInt16BE(9000, frameOffset + 5);
-  file.writeUInt16BE(12_000, frameOffset + 7);
+  file.writeUInt16BE(height, frameOffset + 5);
+  file.writeUInt16BE(width, frameOffset + 7);
   return file;
 }
 
@@ -47,6 +47,12 @@ it('orients and downsizes a photo, strips its metadata and makes a thumbnail', a
   }
 });
 
+it('accepts a photo of exactly 25 MB and 100 megapixels', async () => {
+  const jpeg = await createImage(10_000, 10_000).jpeg({ optimiseCoding: false }).toBuffer();
+  const file = Buffer.concat([jpeg], 25_000_000);
+  expect((await server.uploadPhoto(account, { file })).statusCode).toBe(200);
+});
+
 it.each(['png', 'webp'])('accepts %s', async (format) => {
   const file = await createImage().toFormat(format).toBuffer();
   expect((await server.uploadPhoto(account, { file })).statusCode).toBe(200);
@@ -62,7 +68,12 @@ it.each([
     422,
     /damaged/,
   ],
-  ['108 megapixels', async () => ({ file: await createOversizedJpeg() }), 413, /100 megapixels/],
+  [
+    '100 megapixels and one row',
+    async () => ({ file: await createOversizedJpeg(10_000, 10_001) }),
+    413,
+    /100 megapixels/,
+  ],
   ['25 MB and one byte', () => ({ file: Buffer.alloc(25_000_001) }), 413, /25 MB/],
   ['no file', () => ({ file: null, poiId: 'n1' }), 400, /file/],
   ['lat without lon', () => ({ lat: -31 }), 400, /lon/],

@@ -6,6 +6,7 @@ import { getPoiKindLabel } from '@saltbush/core/pois/labels';
 import { providesService, SERVICE_KINDS } from '@saltbush/core/pois/services';
 import { parsePoiTags } from '@saltbush/core/pois/tags';
 import { sql } from 'kysely';
+import pLimit from 'p-limit';
 import type { StorageContext } from '../context';
 import type { Database } from '../database/connection';
 import { getMapTable, type MapStorage } from '../map-data/versions';
@@ -14,6 +15,8 @@ import { type CandidateRoad, chooseAccessRoad, selectCandidateRoads } from './ac
 import { createNearestFinder, type NamedPoint, type NearestFinder } from './nearest';
 
 const INSERT_BATCH_SIZE = 2000;
+/** An access road search is a sequence of small queries, so one search alone leaves the database mostly idle. */
+const CONCURRENT_SEARCH_COUNT = 4;
 
 interface SourceRow extends LatLon {
   id: string;
@@ -30,11 +33,13 @@ async function readSourceRows(database: Database, map: MapStorage): Promise<Sour
     SELECT id, name, category, kind, state, tags, ST_Y(geom) AS lat, ST_X(geom) AS lon,
       ${selectCandidateRoads(map)} AS candidate_roads
     FROM ${getMapTable(map, 'pois')} AS pois ORDER BY geom, id`.execute(database);
-  const sourceRows: SourceRow[] = [];
-  for (const { candidateRoads, ...row } of rows) {
-    sourceRows.push({ ...row, accessRoad: await chooseAccessRoad(database, map, row, candidateRoads) });
-  }
-  return sourceRows;
+  const limit = pLimit(CONCURRENT_SEARCH_COUNT);
+  return Promise.all(
+    rows.map(async ({ candidateRoads, ...row }) => ({
+      ...row,
+      accessRoad: await limit(chooseAccessRoad, database, map, row, candidateRoads),
+    })),
+  );
 }
 
 async function readTowns(database: Database, map: MapStorage): Promise<NamedPoint[]> {

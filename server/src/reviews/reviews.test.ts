@@ -128,6 +128,14 @@ it.each([
   expect(response.statusCode).toBe(400);
 });
 
+it('accepts 2,000 characters of review text, and names the limit at 2,001', async () => {
+  const poiId = server.allocatePoiId();
+  const submitText = (length) =>
+    server.submitReview(server.moderator, poiId, { rating: 4, text: 'é'.repeat(length) });
+  expect((await submitText(2000)).text).toHaveLength(2000);
+  expect((await submitText(2001)).message).toContain('2,000 characters');
+});
+
 it.each(['cursor=x', 'cursor=1e99_2027-01-01T00:00:00Z_x', 'limit=0', 'limit=101', 'order=random'])(
   'refuses %s with 400',
   async (query) => {
