@@ -51,16 +51,20 @@ export async function listQueueItems(
   database: Database,
   { kind, cursor, limit }: PageQuery & { kind?: SubmissionKind },
 ): Promise<Page<QueueItem>> {
+  // Selecting the ids first builds `subject` and `content` for one page, not for the whole queue.
+  const pageIds = sql`
+    SELECT id FROM ${QUEUE}
+    WHERE ${kind ? sql`kind = ${kind}` : sql.lit(true)}
+      AND ${cursor ? sql`(submitted_at, id) > (${cursor[1]}, ${cursor[2]})` : sql.lit(true)}
+    ORDER BY submitted_at, id LIMIT ${limit + 1}`;
   const { rows } = await sql<QueueItem>`
-    SELECT queue.id, kind, revision, submitted_at, subject, jsonb_strip_nulls(content) AS content, ${AUTHOR_NAME} AS author_name,
+    SELECT submissions.id, kind, revision, submitted_at, subject, jsonb_strip_nulls(content) AS content, ${AUTHOR_NAME} AS author_name,
       ARRAY(
-        SELECT DISTINCT reason FROM abuse_reports WHERE submission_id = queue.id AND revision = queue.revision
+        SELECT DISTINCT reason FROM abuse_reports WHERE submission_id = submissions.id AND revision = submissions.revision
         ORDER BY reason LIMIT 10
       ) AS report_reasons
-    FROM ${QUEUE} JOIN users ON users.id = author_id
-    WHERE ${kind ? sql`kind = ${kind}` : sql.lit(true)}
-      AND ${cursor ? sql`(submitted_at, queue.id) > (${cursor[1]}, ${cursor[2]})` : sql.lit(true)}
-    ORDER BY submitted_at, queue.id LIMIT ${limit + 1}`.execute(database);
+    FROM ${SUBMISSIONS} JOIN users ON users.id = author_id
+    WHERE submissions.id = ANY (ARRAY(${pageIds})) ORDER BY submitted_at, submissions.id`.execute(database);
   return createPage(rows, limit, ({ submittedAt, id }) => [0, submittedAt, id]);
 }
 

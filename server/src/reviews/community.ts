@@ -23,7 +23,10 @@ export async function listPoiCommunity(
       JOIN ${getMapTable(map, 'pois')}
         ON geom && ST_MakeEnvelope((bbox -> 0)::float8, (bbox -> 1)::float8, (bbox -> 2)::float8, (bbox -> 3)::float8, 4326)
     ) AS matches
-    WHERE id IN (SELECT poi_id FROM poi_ratings WHERE review_count > 0 UNION ALL SELECT poi_id FROM poi_verifications)
+    WHERE EXISTS (
+      SELECT FROM poi_ratings WHERE poi_id = matches.id AND review_count > 0
+      UNION ALL SELECT FROM poi_verifications WHERE poi_id = matches.id
+    )
     ORDER BY id`.execute(database);
   const communities = new Map<string, PoiCommunity>(
     rows.map(({ countsByRating, verified, ...poi }) => [
