@@ -22,8 +22,8 @@ const MAX_STRETCH_COUNT = 2000;
 
 type PoiSearch = (step: LineStep) => ServicePoi[];
 
-/** The index of the latest map version that was routed on. */
-let cachedIndex: { mapDirectory: string; searchPois: PoiSearch } | null = null;
+/** For each database, the index of the latest map version that was routed on. */
+const cachedIndexes = new WeakMap<Database, { mapDirectory: string; searchPois: PoiSearch }>();
 
 function createPoiSearch(pois: readonly ServicePoi[]): PoiSearch {
   if (pois.length === 0) return () => [];
@@ -71,11 +71,13 @@ export async function listRouteServices(
   line: readonly Position[],
   distanceM: number,
 ): Promise<RouteService[]> {
+  let cachedIndex = cachedIndexes.get(database);
   if (cachedIndex?.mapDirectory !== map.directory) {
     cachedIndex = {
       mapDirectory: map.directory,
       searchPois: createPoiSearch(await listServicePois(database, map)),
     };
+    cachedIndexes.set(database, cachedIndex);
   }
   const stretchM = Math.max(MIN_STRETCH_M, distanceM / MAX_STRETCH_COUNT);
   const nearestPasses = new Map<string, RouteService>();
