@@ -1,5 +1,6 @@
-import { findOrCreateUser, findUserByEmail } from '@saltbush/server/auth/users';
+import { findOrCreateUser, findUserByEmail, setUserRole } from '@saltbush/server/auth/users';
 import type { StorageContext } from '@saltbush/server/context';
+import { pushChanges } from '@saltbush/server/sync/push';
 
 export const TEST_LOGINS = [
   { email: 'traveller@saltbush.test', role: 'traveller', displayName: 'Test Traveller' },
@@ -7,9 +8,13 @@ export const TEST_LOGINS = [
 ] as const;
 
 export async function seedLogins(context: StorageContext): Promise<void> {
-  for (const { email, ...columns } of TEST_LOGINS) {
+  for (const { email, role, displayName } of TEST_LOGINS) {
     if (await findUserByEmail(context, email)) continue;
-    const { id } = await findOrCreateUser(context, email);
-    await context.database.updateTable('users').set(columns).where('id', '=', id).execute();
+    const { id, createdAt } = await findOrCreateUser(context, email);
+    await setUserRole(context, id, role);
+    const profile = { displayName, homeTown: null, vehicle: null, home: null, fuelRangeKm: null };
+    await pushChanges(context, id, {
+      profiles: [{ ...profile, id, updatedAt: createdAt, deleted: false, baseRevision: null }],
+    });
   }
 }

@@ -61,6 +61,12 @@ test('acceptance 3: a downloaded region renders offline, and outside it is blank
     await getButton(page, 'Delete').click();
     await expect(getVisibleText(page, /^0 MB$/)).toBeVisible();
   });
+
+  await test.step('the area picker opens on the country that the map was panned to', async () => {
+    await getButton(page, 'Download an area').click();
+    await expect(getVisibleText(page, /^\d{1,2} map squares/)).toBeVisible();
+    await expectRenderedFeature(page, { name: 'Marree' });
+  });
 });
 
 test('acceptance 4: offline, the explorer map cannot be downloaded and reads "Online only"', async ({

@@ -19,6 +19,8 @@ export interface MainMapState {
   selection: MapSelection | null;
   /** The latest place that the app asked the map to show. */
   cameraTarget: CameraTarget | null;
+  /** The centre of the view; null until the map has been drawn. */
+  center: LatLon | null;
   isFollowingPosition: boolean;
   isGuideBannerDismissed: boolean;
 }
@@ -27,6 +29,7 @@ export const getMainMapStore = defineSingleton(() =>
   createStore<MainMapState>(() => ({
     selection: null,
     cameraTarget: null,
+    center: null,
     isFollowingPosition: true,
     isGuideBannerDismissed: false,
   })),

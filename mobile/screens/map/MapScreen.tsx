@@ -64,6 +64,7 @@ export function MapScreen(): ReactElement {
           onViewportChange={(nextViewport) => {
             setViewport(nextViewport);
             saveViewport(nextViewport);
+            store.setState({ center: nextViewport.center });
           }}
           onUserPan={() => store.setState({ isFollowingPosition: false, cameraTarget: null })}
           onPress={(press) => setSelection(findPressedFeature(press))}

@@ -18,6 +18,7 @@ import { NamedAreaDialog } from '../../components/offline/NamedAreaDialog';
 import { SelectionBox } from '../../components/offline/SelectionBox';
 import { SheetHost } from '../../components/ui/SheetHost';
 import type { CameraTarget } from '../../lib/map/camera';
+import { getMainMapStore } from '../../lib/map/main-map-store';
 import { useMainCamera } from '../../lib/map/use-main-camera';
 import { usePositionOverlay } from '../../lib/map/use-position-overlay';
 import { getChosenAreaStore } from '../../lib/offline/chosen-area';
@@ -34,7 +35,9 @@ const TOOLBAR_HEIGHT = SPACING.md + SIZES.target;
 
 /** Where the Map tab is looking, fixed at the first render that knows it. */
 function useInitialTarget(): CameraTarget | null {
-  const { cameraTarget } = useMainCamera();
+  const { center } = getMainMapStore(useRuntime()).getState();
+  // The Map tab has no target once the traveller has panned it.
+  const cameraTarget = useMainCamera().cameraTarget ?? (center && { center });
   const [target, setTarget] = useState<CameraTarget | null>(null);
   if (!target && cameraTarget) {
     setTarget(

@@ -39,7 +39,8 @@ function toHttpError(error: FastifyError): HttpError {
 
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { statusCode, code, message, details } = toHttpError(error);
-  if (statusCode >= 500) request.log.error(error);
+  // A client that disconnects during a response, as a panning map does, is not a fault.
+  if (statusCode >= 500 && error.code !== 'ERR_STREAM_PREMATURE_CLOSE') request.log.error(error);
   // A handler may have set these for the response that it did not get to send.
   reply.removeHeader('content-encoding').removeHeader('etag').header('cache-control', 'no-store');
   reply
