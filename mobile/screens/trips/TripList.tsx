@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { RecordingBar } from '../../components/recording/RecordingBar';
 import { Card } from '../../components/ui/Card';
 import { Chip, HorizontalList } from '../../components/ui/Chip';
@@ -66,8 +65,9 @@ export function TripList({ trips, toolbar }: { trips: TripHeader[]; toolbar: Rea
       </HorizontalList>
     </Column>
   );
+  // Not FlashList: under another screen a browser measures its rows as 0 high, and it then mounts them all.
   return (
-    <FlashList
+    <FlatList
       data={matchingTrips}
       keyExtractor={(trip) => trip.id}
       renderItem={({ item }) => (
@@ -86,7 +86,7 @@ export function TripList({ trips, toolbar }: { trips: TripHeader[]; toolbar: Rea
           />
         ) : null
       }
-      maintainVisibleContentPosition={{ disabled: true }}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
