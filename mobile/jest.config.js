@@ -1,6 +1,5 @@
 const ES_MODULE_PACKAGES = [
   '@rnmapbox',
-  '@shopify/flash-list',
   '@mapbox',
   '@turf',
   'p-limit',
