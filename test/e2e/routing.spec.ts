@@ -119,6 +119,7 @@ test.describe('at a desk', () => {
     const closedRoad = planner.getByRole('button', { name: /^Moralana Scenic Drive/ });
     await page.goto('plan');
     await chooseStop(page, 1, 'Wilpena Pound Campground', 'Wilpena Pound Campground');
+    await expect(getStop(page, 1)).toContainText('Wilpena Pound Campground');
     await chooseStop(page, 2, 'Choose on the map');
     await clickMapAt(page, { lat: -31.48, lon: 138.39 });
     await expect(closedRoad).toBeVisible();

@@ -30,7 +30,11 @@ export async function startBackend(appEntry = 'mobile') {
   store?.registerRoutes(app);
   await registerWebApp(app, getProjectPath(`${appEntry}/dist/web`));
   let requestHook;
-  app.addHook('onRequest', async (request, reply) => requestHook?.(request, reply));
+  app.addHook('onRequest', async (request, reply) => {
+    await requestHook?.(request, reply);
+    // A delayed request can outlive its client and this server.
+    if (request.socket.destroyed) reply.hijack();
+  });
   await startListening(app, context.config);
 
   return {

@@ -12,7 +12,7 @@ import { ActionMenu, type MenuAction } from '../../components/ui/ActionMenu';
 interface Props {
   stop: RouteStop;
   stops: StopSlots;
-  onChange: (stops: StopSlots) => void;
+  onChange: (computeStops: (current: StopSlots) => StopSlots) => void;
   onClose: () => void;
 }
 
@@ -24,21 +24,26 @@ export function MapStopMenu({ stop, stops, onChange, onClose }: Props): ReactEle
         {
           title: 'Start here',
           icon: 'radio-button-on-outline',
-          onPress: () => onChange(replaceStop(stops, 0, stop)),
+          onPress: () => onChange((current) => replaceStop(current, 0, stop)),
         },
         {
           title: 'Route here',
           icon: 'flag-outline',
-          onPress: () => onChange(replaceStop(stops, stops.length - 1, stop)),
+          onPress: () => onChange((current) => replaceStop(current, current.length - 1, stop)),
         },
       ]
     : [
         {
           title: 'Stop here on the way',
           icon: 'git-commit-outline',
-          onPress: () => onChange(insertStop(stops, findCheapestInsertionIndex(stops, stop), stop)),
+          onPress: () =>
+            onChange((current) => insertStop(current, findCheapestInsertionIndex(current, stop), stop)),
         },
-        { title: 'Add as the last stop', icon: 'flag-outline', onPress: () => onChange([...stops, stop]) },
+        {
+          title: 'Add as the last stop',
+          icon: 'flag-outline',
+          onPress: () => onChange((current) => [...current, stop]),
+        },
       ];
   if (stop.kind === 'poi') {
     actions.push({

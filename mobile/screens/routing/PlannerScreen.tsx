@@ -54,15 +54,16 @@ export function PlannerScreen(): ReactElement | null {
     planner.updateOptions((options) => ({ stops: replaceStop(options.stops, stopIndex, stop) }));
   }
 
-  function setStopsFromMap(nextStops: StopSlots): void {
-    view.holdCamera(nextStops);
-    planner.updateOptions(() => ({ stops: nextStops }));
+  function updateStopsFromMap(computeStops: (current: StopSlots) => StopSlots): void {
+    view.holdCamera(computeStops(stops));
+    // `stops` lacks an edit that is still being stored, so the change applies to the stored draft.
+    planner.updateOptions((options) => ({ stops: computeStops(options.stops) }));
   }
 
   function handleMapStop(stop: RouteStop): void {
     playHaptic('selection');
     if (prompt?.mode !== 'map') return setPressedStop(stop);
-    setStopsFromMap(replaceStop(stops, prompt.stopIndex, stop));
+    updateStopsFromMap((current) => replaceStop(current, prompt.stopIndex, stop));
     closeMapPrompt();
   }
 
@@ -123,7 +124,7 @@ export function PlannerScreen(): ReactElement | null {
         <MapStopMenu
           stop={pressedStop}
           stops={stops}
-          onChange={setStopsFromMap}
+          onChange={updateStopsFromMap}
           onClose={() => setPressedStop(null)}
         />
       )}
