@@ -3,7 +3,11 @@ import { routeRefusalSchema, type RouteService } from '@saltbush/core/api/routin
 import { createStop, type Plan } from '@saltbush/core/routing/plan';
 import { getPlanLine } from '@saltbush/core/routing/plan-lines';
 import { suggestTripName } from '@saltbush/core/routing/plan-text';
-import { findInsertionIndexAt, insertStop } from '@saltbush/core/routing/stop-list';
+import {
+  findCheapestInsertionIndex,
+  findInsertionIndexAt,
+  insertStop,
+} from '@saltbush/core/routing/stop-list';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { RouteCoverageCard } from '../../components/offline/RouteCoverage';
@@ -73,9 +77,15 @@ export function PlannerResult({ planner, onFocus }: Props): ReactElement | null 
 
   function addServiceStop(service: RouteService): void {
     const stopIndex = findInsertionIndexAt(route?.legs ?? [], service.routeDistanceM);
-    feedback.showToast({ message: `${service.name} is now stop ${stopIndex + 1}` });
-    updateOptions(() => ({
-      stops: insertStop(stops, stopIndex, createStop('poi', service, service.name, service.poiId)),
+    const stop = createStop('poi', service, service.name, service.poiId);
+    feedback.showToast({ message: `${service.name} is now a stop` });
+    // After a second quick tap the draft has more stops than the route on screen, so `stopIndex` does not apply.
+    updateOptions(({ stops: current }) => ({
+      stops: insertStop(
+        current,
+        current.length === stops.length ? stopIndex : findCheapestInsertionIndex(current, stop),
+        stop,
+      ),
     }));
   }
 

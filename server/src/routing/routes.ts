@@ -27,6 +27,8 @@ export async function registerRoutingRoutes(
         body: routeRequestSchema,
         response: { 200: routeResponseSchema, 422: errorResponseSchema.extend(routeRefusalSchema.shape) },
       },
+      // Validating every coordinate on the way out takes a tenth of a 1,000 km request.
+      serializerCompiler: () => (response) => JSON.stringify(response),
     },
     async (request, reply) => {
       if (pendingCount >= MAX_PENDING_ROUTES) {

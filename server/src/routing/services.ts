@@ -35,7 +35,7 @@ function createPoiSearch(pois: readonly ServicePoi[]): PoiSearch {
       toLatLon(interpolatePosition(from, to, 0.5)),
       lengthM / 2 + CORRIDOR_RADIUS_M,
     );
-    return index.search(...bbox).flatMap((poiIndex) => pois[poiIndex] ?? []);
+    return index.search(...bbox).map((poiIndex) => pois[poiIndex] as ServicePoi);
   };
 }
 
