@@ -22,9 +22,7 @@ export function TravelSettings(): ReactElement {
         <ListRow
           icon={{ material: 'gas-station-outline' }}
           title="Fuel range"
-          subtitle={
-            fuelRangeKm ? `${formatInteger(fuelRangeKm)} km` : 'Get warned about long gaps between fuel'
-          }
+          subtitle={fuelRangeKm ? `${formatInteger(fuelRangeKm)} km` : 'For warnings about long gaps'}
           onPress={() => setEditedField('fuelRange')}
         />
       </RowGroup>
