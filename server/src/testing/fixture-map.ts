@@ -42,7 +42,7 @@ export function createFixtureEntities(features: readonly MapFeature[]): OsmEntit
   );
 }
 
-/** Imports hand-made features through the real importer. */
+/** Imports `features` through the real importer. */
 export async function importFixtureMap(
   context: StorageContext,
   features: readonly MapFeature[],
