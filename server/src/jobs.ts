@@ -1,4 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
+import { sql } from 'kysely';
 import PgBoss from 'pg-boss';
 import type { AppDependencies } from './app';
 import { purgeExpiredRateLimits } from './auth/rate-limit';
@@ -34,10 +35,16 @@ export async function startScheduledJobs(
 ): Promise<PgBoss> {
   const scheduler = new PgBoss({ db: { executeSql: (text, values) => context.pool.query(text, values) } });
   scheduler.on('error', (error) => logger.error(error));
-  await scheduler.start();
-  for (const { name, cron, run } of SCHEDULED_JOBS) {
-    await scheduler.createQueue(name);
-    await scheduler.schedule(name, cron);
+  await context.database.transaction().execute(async (transaction) => {
+    // Concurrent createQueue calls deadlock on a new database, so processes set up one at a time.
+    await sql`SELECT pg_advisory_xact_lock(hashtext('scheduler-setup'))`.execute(transaction);
+    await scheduler.start();
+    for (const { name, cron } of SCHEDULED_JOBS) {
+      await scheduler.createQueue(name);
+      await scheduler.schedule(name, cron);
+    }
+  });
+  for (const { name, run } of SCHEDULED_JOBS) {
     await scheduler.work(name, { pollingIntervalSeconds: 30 }, () =>
       run(context, receiptVerifiers).catch((error: unknown) => {
         logger.error(error, `Scheduled job ${name} failed`);

@@ -18,9 +18,13 @@ export async function startServerProcess(environment) {
       child = spawn(process.execPath, ['--import', 'tsx', 'server/src/main.ts'], {
         cwd: getProjectPath(''),
         env: { PATH: process.env.PATH, ...environment, PORT: String(port) },
-        stdio: 'ignore',
+        stdio: ['ignore', 'ignore', 'inherit'],
       });
-      await vi.waitFor(() => fetch(`${apiUrl}/health`), { timeout: 90_000, interval: 100 });
+      await vi.waitFor(() => server.isRunning() && fetch(`${apiUrl}/health`), {
+        timeout: 90_000,
+        interval: 100,
+      });
+      if (!server.isRunning()) throw new Error(`The server exited at startup with code ${child.exitCode}`);
     },
     async kill() {
       if (!server.isRunning()) return;

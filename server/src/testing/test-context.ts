@@ -5,6 +5,12 @@ import { readConfig } from '../config';
 import { openContext } from '../context';
 import { createTemporaryDatabase } from './databases';
 
+export async function closePool(pool) {
+  // pool.end() resolves before its sockets close, so dropping the database can still interrupt them.
+  pool.removeAllListeners('error').on('error', () => undefined);
+  await pool.end();
+}
+
 /**
  * A migrated temporary database and DATA_DIR, with a clock that `advanceTime` moves. `templateName` and
  * `dataDirectory` start it from prepared data; such a directory is shared and outlives the context.
@@ -38,9 +44,7 @@ export async function createTestContext({
     advanceTime: (durationMs) => void (clockOffsetMs += durationMs),
     removeData,
     async close() {
-      // pool.end() resolves before its sockets close, so dropping the database can still interrupt them.
-      context.pool.removeAllListeners('error').on('error', () => undefined);
-      await context.pool.end();
+      await closePool(context.pool);
       await removeData();
     },
   };
