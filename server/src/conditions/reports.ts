@@ -3,9 +3,9 @@ import { type Insertable, sql } from 'kysely';
 import type { StorageContext } from '../context';
 import type { Tables } from '../database/tables';
 import { HttpError } from '../http/errors';
-import { getMapTable, requireMapVersion } from '../map-data/versions';
+import { getMapStorage, getMapTable, requireMapVersion } from '../map-data/versions';
 import { createTrackNotFoundError, selectCurrentTrackId } from '../tracks/repository';
-import { selectRedrawnTrackId } from './track-matching';
+import { buildMatchStatement, selectRedrawnTrackId } from './track-matching';
 
 /** No time zone is further ahead of UTC than this. */
 const MAX_UTC_OFFSET_MS = 14 * 3_600_000;
@@ -52,17 +52,26 @@ export async function submitReport(
       'The date seen is in the future. Check the date on this device.',
     );
   }
-  await database
-    .insertInto('conditionReports')
-    .values({
-      ...request,
-      ...(await resolveReportedTrack(context, request)),
-      userId,
-      reportedAt: new Date(Math.min(nowMs, Date.parse(request.reportedAt))).toISOString(),
-      submittedAt: new Date(nowMs).toISOString(),
-    })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  const values = {
+    ...request,
+    ...(await resolveReportedTrack(context, request)),
+    userId,
+    reportedAt: new Date(Math.min(nowMs, Date.parse(request.reportedAt))).toISOString(),
+    submittedAt: new Date(nowMs).toISOString(),
+  };
+  await database.transaction().execute(async (transaction) => {
+    await transaction
+      .insertInto('conditionReports')
+      .values(values)
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    // The insert's lock excludes switchMapVersion, so a new version is either listed here or matches this report itself.
+    for (const { id } of await transaction.selectFrom('mapVersions').select('id').execute()) {
+      await buildMatchStatement(getMapStorage(context.config.dataDirectory, id), request.id).execute(
+        transaction,
+      );
+    }
+  });
   const report = await database
     .selectFrom('conditionReports')
     .selectAll()

@@ -1,7 +1,7 @@
 import type {
   ConditionQuery,
   MappedCondition,
-  TrackCondition,
+  Observation,
   TrackWithCondition,
 } from '@saltbush/core/api/conditions';
 import { type RawBuilder, sql } from 'kysely';
@@ -9,33 +9,35 @@ import type { Database } from '../database/connection';
 import { getMapTable, type MapStorage } from '../map-data/versions';
 import { selectBbox, selectPolylines } from '../tracks/geometry-sql';
 import { findTrack } from '../tracks/repository';
-import { matchReportsToTracks } from './track-matching';
 
-export interface CurrentCondition extends TrackCondition {
-  /** The track's ways in the map version that was queried. */
-  wayIds: number[];
+/** A subquery with the newest approved report of the track `trackId`. Order of arrival and of approval plays no part. */
+function selectNewestReport(map: MapStorage, trackId: RawBuilder<unknown>): RawBuilder<unknown> {
+  return sql`(
+    SELECT report.condition, report.note, report.observed_on, report.way_ids AS reported_way_ids
+    FROM condition_matches AS matched JOIN condition_reports AS report ON report.id = matched.report_id
+    WHERE matched.track_id = ${trackId} AND matched.map_version = ${map.id} AND report.status = 'approved'
+    ORDER BY report.observed_on DESC, report.reported_at DESC, report.condition = 'closed' DESC, report.id
+    LIMIT 1
+  )`;
 }
 
-/**
- * A subquery with the newest approved observation of each track, or of each track whose id `trackIdsQuery`
- * selects. Order of arrival and of approval plays no part.
- */
-function selectNewestReports(map: MapStorage, trackIdsQuery?: RawBuilder<unknown>): RawBuilder<unknown> {
+/** A scalar subquery with the current `Observation` of the track `trackId`, or null. */
+export function selectObservation(
+  map: MapStorage,
+  trackId: RawBuilder<unknown>,
+): RawBuilder<Observation | null> {
   return sql`(
-    SELECT report.*, track.name AS track_name, track.envelope, track.geom
-    FROM (
-      SELECT DISTINCT ON (matched.track_id COLLATE "C") matched.track_id,
-        report.condition, report.note, report.observed_on, report.way_ids AS reported_way_ids
-      FROM (
-        SELECT report_id, unnest(track_ids) AS track_id FROM condition_matches WHERE map_version = ${map.id}
-      ) AS matched
-      JOIN condition_reports AS report ON report.id = matched.report_id AND report.status = 'approved'
-      WHERE ${trackIdsQuery ? sql`matched.track_id IN (${trackIdsQuery})` : sql.lit(true)}
-      ORDER BY matched.track_id COLLATE "C", report.observed_on DESC, report.reported_at DESC,
-        report.condition = 'closed' DESC, report.id
-    ) AS report
-    JOIN ${getMapTable(map, 'tracks')} AS track ON track.id = report.track_id
+    SELECT json_build_object('condition', condition, 'note', note, 'observedOn', observed_on)
+    FROM ${selectNewestReport(map, trackId)} AS newest
   )`;
+}
+
+/** A query for the ids of the tracks that any approved report calls closed, including superseded ones. */
+export function selectClosureTrackIds(map: MapStorage): RawBuilder<unknown> {
+  return sql`
+    SELECT matched.track_id
+    FROM condition_matches AS matched JOIN condition_reports AS report ON report.id = matched.report_id
+    WHERE matched.map_version = ${map.id} AND report.status = 'approved' AND report.condition = 'closed'`;
 }
 
 /** A query for the ids of the tracks whose envelope meets one of `bboxes`. */
@@ -53,22 +55,8 @@ function selectTrackIdsByAlias(map: MapStorage, aliasIds: readonly string[]): Ra
   return sql`
     SELECT track_id FROM ${getMapTable(map, 'roads')} WHERE way_id = ANY (${wayIds}::bigint[])
     UNION ALL
-    SELECT unnest(track_ids) FROM condition_matches WHERE map_version = ${map.id} AND report_id IN (
-      SELECT id FROM condition_reports, unnest(way_ids) AS way_id WHERE way_id = ANY (${wayIds}::bigint[]))`;
-}
-
-/** The current condition of every track of `map` that has an approved report. */
-export async function listCurrentConditions(
-  database: Database,
-  map: MapStorage,
-): Promise<CurrentCondition[]> {
-  await matchReportsToTracks(database, map);
-  const { rows } = await sql<CurrentCondition>`
-    SELECT track_id, track_name, condition, note, observed_on,
-      (SELECT json_agg(way_id) FROM ${getMapTable(map, 'roads')} WHERE track_id = newest.track_id) AS way_ids
-    FROM ${selectNewestReports(map)} AS newest
-  `.execute(database);
-  return rows;
+    SELECT track_id FROM condition_matches WHERE map_version = ${map.id} AND report_id IN (
+      SELECT id FROM condition_reports WHERE way_ids && ${wayIds}::bigint[])`;
 }
 
 export async function listMappedConditions(
@@ -76,26 +64,25 @@ export async function listMappedConditions(
   map: MapStorage,
   { bboxes = [], trackIds = [] }: ConditionQuery,
 ): Promise<MappedCondition[]> {
-  await matchReportsToTracks(database, map);
   const roads = getMapTable(map, 'roads');
   const idsInBboxes = selectTrackIdsInBboxes(map, bboxes);
   const candidateIds =
     trackIds.length > 0 ? sql`${idsInBboxes} UNION ALL ${selectTrackIdsByAlias(map, trackIds)}` : idsInBboxes;
   const { rows } = await sql<MappedCondition>`
-    SELECT track_id, track_name, condition, note, observed_on, alias_ids,
-      ST_Y(newest.geom) AS lat, ST_X(newest.geom) AS lon, ${selectBbox(sql`envelope`)} AS bbox,
-      ${selectPolylines(sql`(SELECT ST_Collect(geom) FROM ${roads} WHERE track_id = newest.track_id)`)} AS polylines
-    FROM ${selectNewestReports(map, candidateIds)} AS newest, LATERAL (
+    SELECT track.id AS track_id, track.name AS track_name, condition, note, observed_on, alias_ids,
+      ST_Y(track.geom) AS lat, ST_X(track.geom) AS lon, ${selectBbox(sql`envelope`)} AS bbox,
+      ${selectPolylines(sql`(SELECT ST_Collect(geom) FROM ${roads} WHERE track_id = track.id)`)} AS polylines
+    FROM ${getMapTable(map, 'tracks')} AS track, LATERAL ${selectNewestReport(map, sql`track.id`)} AS newest, LATERAL (
       SELECT array_agg('w' || way_id) AS alias_ids,
         bool_or('w' || way_id = ANY (${trackIds}::text[])) AS is_requested
       FROM (
-        SELECT way_id FROM ${roads} WHERE track_id = newest.track_id
+        SELECT way_id FROM ${roads} WHERE track_id = track.id
         UNION ALL
         SELECT reported.way_id FROM unnest(reported_way_ids) AS reported (way_id)
         WHERE NOT EXISTS (SELECT FROM ${roads} WHERE way_id = reported.way_id)
       ) AS way
     ) AS aliases
-    WHERE is_requested OR track_id IN (${idsInBboxes})
+    WHERE track.id = ANY (ARRAY(${candidateIds})) AND (is_requested OR track.id IN (${idsInBboxes}))
   `.execute(database);
   return rows;
 }
@@ -107,14 +94,12 @@ export async function findTrackWithCondition(
 ): Promise<TrackWithCondition | null> {
   const track = await findTrack(database, map, id);
   if (!track) return null;
-  await matchReportsToTracks(database, map);
-  const { rows } = await sql<Pick<TrackCondition, 'condition' | 'observedOn'>>`
-    SELECT condition, observed_on FROM ${selectNewestReports(map, sql.val(track.id))} AS newest
-  `.execute(database);
-  const [report] = rows;
+  const { observation } = await database
+    .selectNoFrom(selectObservation(map, sql.val(track.id)).as('observation'))
+    .executeTakeFirstOrThrow();
   return {
     ...track,
-    condition: report?.condition ?? 'unknown',
-    conditionUpdatedAt: report ? new Date(report.observedOn).toISOString() : null,
+    condition: observation?.condition ?? 'unknown',
+    conditionUpdatedAt: observation && new Date(observation.observedOn).toISOString(),
   };
 }

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as waitMs } from 'node:timers/promises';
 import { findTrackCondition, isConditionOutOfDate } from '@saltbush/core/conditions/condition-rules';
 import { DAY_MS, formatIsoDate } from '@saltbush/core/format/dates';
 import { findNearestTrack } from '@saltbush/core/tracks/track-geometry';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { importFixtureMap } from '../testing/fixture-map';
 import { createTestServer } from '../testing/test-server';
-import { listCurrentConditions } from './repository';
 
 /** A way along latitude -31.5, between two hundredths of a degree east of 138.5. */
 function createWay(id, start, end, tags) {
@@ -176,14 +176,14 @@ test('keeps a closure through reimports that change the lowest way id, then ever
 
   // Way 30 becomes the tip of a long road, which must not inherit the closure.
   const highwayTags = { highway: 'primary', name: 'Outback Highway' };
-  const map = await importFixtureMap(server.context, [
+  await importFixtureMap(server.context, [
     createWay(10, -1, 0),
     createWay(20, 0, 2),
     createWay(30, 2, 3, highwayTags),
     createWay(40, 3, 40, highwayTags),
   ]);
-  expect(await listCurrentConditions(server.context.database, map)).toMatchObject([
-    { trackId: 'w10', condition: 'closed', wayIds: [10, 20] },
+  expect(await queryConditions()).toMatchObject([
+    { trackId: 'w10', condition: 'closed', aliasIds: ['w10', 'w20'] },
   ]);
   expect(await queryConditions({ trackIds: ['w20'] })).toMatchObject([{ trackId: 'w10' }]);
   expect(await queryConditions({ trackIds: ['w30'] })).toEqual([]);
@@ -195,4 +195,24 @@ test('keeps a closure through reimports that change the lowest way id, then ever
     trackId: 'w50',
     condition: 'caution',
   });
+});
+
+test('matches every report that arrives during a reimport to the new version', async () => {
+  let isImporting = true;
+  const reportIds = [];
+  async function sendReports() {
+    while (isImporting) {
+      reportIds.push((await sendReport({}, await server.createAccount())).json().id);
+      await waitMs(5);
+    }
+  }
+  const [map] = await Promise.all([
+    importFixtureMap(server.context, [createWay(70, 0, 3)]).finally(() => (isImporting = false)),
+    sendReports(),
+  ]);
+  const { rows } = await server.context.pool.query(
+    `SELECT report_id FROM condition_matches WHERE map_version = $1 AND track_id = 'w70' ORDER BY 1`,
+    [map.id],
+  );
+  expect(rows.map((row) => row.report_id)).toEqual(reportIds.sort());
 });

@@ -1,5 +1,4 @@
 import { type RawBuilder, sql } from 'kysely';
-import type { Database } from '../database/connection';
 import { getMapTable, type MapStorage } from '../map-data/versions';
 
 /** About 50 m: how far a redrawn way may lie from the point of a report. */
@@ -11,20 +10,20 @@ export function selectRedrawnTrackId(map: MapStorage): RawBuilder<unknown> {
   return sql`(
     SELECT road.track_id FROM ${getMapTable(map, 'roads')} AS road
     WHERE road.track_id IS NOT NULL AND road.name IS NOT DISTINCT FROM report.track_name
-      AND ST_DWithin(road.geom, ${point}, ${REDRAWN_WAY_RADIUS_DEG})
+      AND ST_DWithin(road.geom, ${point}, ${sql.lit(REDRAWN_WAY_RADIUS_DEG)})
     ORDER BY ST_Distance(road.geom, ${point}) LIMIT 1
   )`;
 }
 
 /**
- * Records which tracks of `map` each approved report describes, once per report and map version. A track's
- * id changes when a mapper splits, joins or replaces its ways, so a report follows its ways instead: to
- * each track that holds one of them and either kept the name or shares half of the length.
+ * A statement that records which tracks of `map` each report describes, or only the report `reportId`.
+ * A track's id changes when a mapper splits, joins or replaces its ways, so a report
+ * follows its ways instead: to each track that holds one and either kept the name or shares half the length.
  */
-export async function matchReportsToTracks(database: Database, map: MapStorage): Promise<void> {
-  await sql`
-    INSERT INTO condition_matches (map_version, report_id, track_ids)
-    SELECT ${map.id}, report.id, COALESCE(
+export function buildMatchStatement(map: MapStorage, reportId?: string): RawBuilder<unknown> {
+  return sql`
+    INSERT INTO condition_matches (map_version, report_id, track_id)
+    SELECT ${sql.lit(map.id)}, report.id, unnest(COALESCE(
       (
         SELECT array_agg(track.id)
         FROM (
@@ -35,13 +34,8 @@ export async function matchReportsToTracks(database: Database, map: MapStorage):
         WHERE track.name = report.track_name OR 2 * shared.length_m >= LEAST(track.length_m, report.length_m)
       ),
       ARRAY ${selectRedrawnTrackId(map)}
-    )
+    ))
     FROM condition_reports AS report
-    WHERE report.status = 'approved' AND NOT EXISTS (
-      SELECT FROM condition_matches WHERE report_id = report.id AND map_version = ${map.id}
-    )
-    ORDER BY report.id
-    FOR KEY SHARE OF report
-    ON CONFLICT DO NOTHING
-  `.execute(database);
+    WHERE ${reportId ? sql`report.id = ${reportId}` : sql.lit(true)}
+    ON CONFLICT DO NOTHING`;
 }

@@ -108,7 +108,7 @@ export async function importMap(context: StorageContext, options: ImportOptions)
     await removeUnregisteredVersions(context, session);
     try {
       const map = await buildMapVersion(context, session, options);
-      await switchMapVersion(session, map);
+      await switchMapVersion(context, session, map);
       return map;
     } finally {
       // A failed cleanup must not hide the import's own outcome.

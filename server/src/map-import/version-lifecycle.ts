@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { mkdir, rm } from 'node:fs/promises';
+import { buildMatchStatement } from '../conditions/track-matching';
 import type { StorageContext } from '../context';
 import { getMapStorage, type MapStorage, type MapVersion } from '../map-data/versions';
 import type { ImportSession } from './import-session';
@@ -31,14 +32,23 @@ export async function createMapStorage(context: StorageContext, session: ImportS
   return storage;
 }
 
-/** Makes `map` current. Its predecessor stays registered, for the requests that are still reading it. */
-export async function switchMapVersion(session: ImportSession, map: MapVersion): Promise<void> {
+/**
+ * Makes `map` current, with every condition report matched to its tracks. Its predecessor stays registered,
+ * for the requests that are still reading it.
+ */
+export async function switchMapVersion(
+  { database }: StorageContext,
+  session: ImportSession,
+  map: MapVersion,
+): Promise<void> {
   // The statements of one simple query share a transaction.
   await session.query(`
+    LOCK TABLE condition_reports IN SHARE MODE;
     DELETE FROM map_versions WHERE NOT is_current;
     UPDATE map_versions SET is_current = false;
     INSERT INTO map_versions (id, is_current, metadata)
-    VALUES (${session.escapeLiteral(map.id)}, true, ${session.escapeLiteral(JSON.stringify(map.metadata))})
+    VALUES (${session.escapeLiteral(map.id)}, true, ${session.escapeLiteral(JSON.stringify(map.metadata))});
+    ${buildMatchStatement(map).compile(database).sql}
   `);
 }
 

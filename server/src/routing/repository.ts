@@ -1,9 +1,11 @@
 import type { Bbox, LatLon, Position } from '@saltbush/core/api/common';
+import type { Observation } from '@saltbush/core/api/conditions';
 import type { RoadAccess } from '@saltbush/core/api/enums';
 import { type RouteSegment, type RouteService, serviceCategorySchema } from '@saltbush/core/api/routing';
 import { toLatLon } from '@saltbush/core/geo/distance';
 import { interpolatePosition } from '@saltbush/core/geo/line-steps';
 import { type RawBuilder, sql } from 'kysely';
+import { selectClosureTrackIds, selectObservation } from '../conditions/repository';
 import type { Database } from '../database/connection';
 import { getMapTable, type MapStorage } from '../map-data/versions';
 import type { PathEdge } from './engine';
@@ -26,6 +28,8 @@ export interface Section extends Pick<
   access: RoadAccess;
   speedKmh: number;
   hazards: Hazard[];
+  /** The current condition of its track. */
+  observation: Observation | null;
 }
 
 /** A section's nearest point to the stop at `stopIndex`. */
@@ -37,9 +41,12 @@ export interface SnapCandidate extends Section, LatLon {
 
 export type ServicePoi = Omit<RouteService, 'routeDistanceM' | 'offsetM'>;
 
-const SECTION_COLUMNS = sql`
-  section.id, way_id, speed_kmh, COALESCE(hazards, '[]') AS hazards, COALESCE(name, ref) AS name, track_id,
-  surface, is_surface_inferred, highway = 'ferry' AS is_ferry, access`;
+function selectSectionColumns(map: MapStorage): RawBuilder<unknown> {
+  return sql`
+    section.id, way_id, speed_kmh, COALESCE(hazards, '[]') AS hazards, COALESCE(name, ref) AS name, track_id,
+    surface, is_surface_inferred, highway = 'ferry' AS is_ferry, access,
+    ${selectObservation(map, sql`roads.track_id`)} AS observation`;
+}
 
 function joinRoads(map: MapStorage): RawBuilder<unknown> {
   return sql`${getMapTable(map, 'routing_sections')} AS section JOIN ${getMapTable(map, 'roads')} USING (way_id)`;
@@ -60,7 +67,7 @@ export async function listSections(
   sectionIds: number[],
 ): Promise<Section[]> {
   const { rows } = await sql<Section>`
-    SELECT ${SECTION_COLUMNS} FROM ${joinRoads(map)} WHERE section.id = ANY (${sectionIds}::integer[])
+    SELECT ${selectSectionColumns(map)} FROM ${joinRoads(map)} WHERE section.id = ANY (${sectionIds}::integer[])
   `.execute(database);
   return rows;
 }
@@ -89,7 +96,7 @@ export async function listSnapCandidates(
   maxComponentRank: number | null,
 ): Promise<SnapCandidate[]> {
   const { rows } = await sql<SnapCandidate>`
-    SELECT index AS stop_index, ${SECTION_COLUMNS}, component_rank,
+    SELECT index AS stop_index, ${selectSectionColumns(map)}, component_rank,
       ST_Y(nearest) AS lat, ST_X(nearest) / lon_scale AS lon
     FROM ${selectPoints(stops)} AS stop, cosd(ST_Y(point)) AS lon_scale,
       LATERAL (
@@ -105,18 +112,17 @@ export async function listSnapCandidates(
   return rows;
 }
 
-/** The sections in or near `bbox` that have a seasonal closure on any date, or belong to one of `wayIds`. */
+/** The sections in or near `bbox` that have a seasonal closure on any date, or were ever reported closed. */
 export async function listClosableSections(
   database: Database,
   map: MapStorage,
   bbox: Bbox,
-  wayIds: number[],
 ): Promise<(Section & { edgePositions: Position[] })[]> {
   const selection = sql`
-    SELECT ${SECTION_COLUMNS}, edge_positions FROM ${joinRoads(map)}
+    SELECT ${selectSectionColumns(map)}, edge_positions FROM ${joinRoads(map)}
     WHERE section.geom && ST_Expand(ST_MakeEnvelope(${sql.join(bbox)}, 4326), ${DETOUR_MARGIN_DEG}::float8)`;
   const { rows } = await sql<Section & { edgePositions: Position[] }>`
-    ${selection} AND hazards @? '$[*].closures[*]' UNION ALL ${selection} AND way_id = ANY (${wayIds}::bigint[])
+    ${selection} AND hazards @? '$[*].closures[*]' UNION ALL ${selection} AND track_id = ANY (ARRAY(${selectClosureTrackIds(map)}))
   `.execute(database);
   return rows;
 }

@@ -1,7 +1,6 @@
 import type { RouteRequest } from '@saltbush/core/api/routing';
 import type { Database } from '../database/connection';
 import type { MapVersion } from '../map-data/versions';
-import type { ClosureRules } from './closures';
 import type { RoadGraph } from './engine';
 
 /** The inputs of one route calculation. */
@@ -11,7 +10,7 @@ export interface RouteJob extends Pick<RouteRequest, 'stops' | 'profile'> {
   graph: RoadGraph;
   /** `YYYY-MM-DD` */
   departureDate: string;
-  rules: ClosureRules;
+  allowedClosureIds: string[];
   /** Aborted when the client disconnects. A native call cannot be cancelled, so it is checked between calls. */
   signal: AbortSignal;
 }

@@ -5,7 +5,7 @@ import { computeBbox } from '@saltbush/core/geo/bbox';
 import { measureDistanceM } from '@saltbush/core/geo/distance';
 import { sumDistanceM } from '@saltbush/core/routing/segments';
 import { HttpError } from '../http/errors';
-import { type Closure, deduplicateClosures } from './closures';
+import { type Closure, deduplicateClosures, findClosure } from './closures';
 import { listClosableSections } from './repository';
 import { describeStop, type RouteJob } from './route-job';
 import { snapStops } from './snap-stops';
@@ -46,14 +46,11 @@ function createClosedError(job: RouteJob, stopIndex: number, closures: Closure[]
 }
 
 /** Covers every closure around `stretches`, so that a flooded region takes one more search, not one per track. */
-async function listClosedPositions(
-  { database, map, rules }: RouteJob,
-  stretches: Stretch[],
-): Promise<Position[]> {
+async function listClosedPositions(job: RouteJob, stretches: Stretch[]): Promise<Position[]> {
   const bbox = computeBbox(stretches.flatMap(({ positions }) => positions));
-  const sections = bbox ? await listClosableSections(database, map, bbox, rules.reportedWayIds) : [];
+  const sections = bbox ? await listClosableSections(job.database, job.map, bbox) : [];
   return sections.flatMap((section) => {
-    const closure = rules.findClosure(section);
+    const closure = findClosure(job, section);
     if (!closure || closure.isAllowed) return [];
     return closure.gatePositions ?? section.edgePositions;
   });
@@ -81,7 +78,7 @@ async function routeLeg(job: RouteJob, ends: LegEnds): Promise<RoutedLeg | null>
   const excludedPositions = new Map<string, Position>();
   while (stretches) {
     const closures = deduplicateClosures(
-      stretches.flatMap((stretch) => job.rules.findClosure(stretch) ?? []),
+      stretches.flatMap((stretch) => findClosure(job, stretch) ?? []),
     ).filter((closure) => !closure.isAllowed);
     if (closures.length === 0) return { ...ends, stretches, avoidedClosures };
     avoidedClosures.push(...closures);

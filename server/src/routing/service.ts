@@ -3,11 +3,9 @@ import { isConditionOutOfDate } from '@saltbush/core/conditions/condition-rules'
 import { toPosition } from '@saltbush/core/geo/distance';
 import { measureLengthM } from '@saltbush/core/geo/line-steps';
 import { sumDistanceM } from '@saltbush/core/routing/segments';
-import { listCurrentConditions } from '../conditions/repository';
 import type { StorageContext } from '../context';
 import { requireMapVersion } from '../map-data/versions';
 import { assembleRoute } from './assemble-route';
-import { createClosureRules } from './closures';
 import { readElevationProfile } from './elevation-profile';
 import type { openRoadGraph } from './engine';
 import type { RouteJob } from './route-job';
@@ -30,19 +28,19 @@ export async function calculateRoute(
   const map = await requireMapVersion(context);
   const graph = await openGraph(map, profile);
   const departureDate = requestedDate ?? new Date(nowMs + AEST_OFFSET_MS).toISOString().slice(0, 10);
-  const rules = createClosureRules(
-    await listCurrentConditions(database, map),
-    departureDate,
-    allowedClosureIds,
-  );
-  const job: RouteJob = { database, map, graph, departureDate, rules, stops, profile, signal };
+  const job: RouteJob = { database, map, graph, departureDate, allowedClosureIds, stops, profile, signal };
 
   const routedLegs = await routeLegs(job);
   const route = assembleRoute(stops, routedLegs);
-  const unreportedSegments = route.segments.filter((segment) => {
-    const report = rules.findCondition(segment);
-    return segment.surface !== 'sealed' && (!report || isConditionOutOfDate(report.observedOn, nowMs));
-  });
+  const reportedTrackIds = new Set(
+    routedLegs
+      .flatMap((leg) => leg.stretches)
+      .filter(({ observation }) => observation && !isConditionOutOfDate(observation.observedOn, nowMs))
+      .map((stretch) => stretch.trackId),
+  );
+  const unreportedSegments = route.segments.filter(
+    ({ surface, trackId }) => surface !== 'sealed' && !reportedTrackIds.has(trackId),
+  );
   return {
     ...route,
     warnings: listWarnings(job, routedLegs, route.legs, nowMs),

@@ -3,6 +3,7 @@ import { formatDistance } from '@saltbush/core/format/units';
 import { measureDistanceM } from '@saltbush/core/geo/distance';
 import { ROADSIDE_DISTANCE_M } from '@saltbush/core/routing/plan-lines';
 import { HttpError } from '../http/errors';
+import { findClosure } from './closures';
 import { listSnapCandidates, type SnapCandidate } from './repository';
 import { describeStop, type RouteJob } from './route-job';
 
@@ -10,10 +11,10 @@ const MAX_SNAP_DISTANCE_M = 200_000;
 /** An on-road stop between a street and a fire trail is reached from the street. */
 const FOUR_WHEEL_DRIVE_PENALTY_M = 50;
 
-function getPenaltyM({ rules, profile }: RouteJob, candidate: SnapCandidate): number {
+function getPenaltyM(job: RouteJob, candidate: SnapCandidate): number {
   // A stop at the very start of a closed track is still reached from the open road beside it.
-  if (rules.findClosure(candidate)?.isAllowed === false) return ROADSIDE_DISTANCE_M;
-  return profile === 'onroad' && candidate.surface === '4wd' ? FOUR_WHEEL_DRIVE_PENALTY_M : 0;
+  if (findClosure(job, candidate)?.isAllowed === false) return ROADSIDE_DISTANCE_M;
+  return job.profile === 'onroad' && candidate.surface === '4wd' ? FOUR_WHEEL_DRIVE_PENALTY_M : 0;
 }
 
 async function findNearestRoads(job: RouteJob, maxComponentRank: number | null): Promise<SnapCandidate[]> {

@@ -4,7 +4,7 @@ import { formatDate } from '@saltbush/core/format/dates';
 import { formatCount, formatDistance } from '@saltbush/core/format/units';
 import { ROADSIDE_DISTANCE_M } from '@saltbush/core/routing/plan-lines';
 import { getRoadName, sumDistanceM } from '@saltbush/core/routing/segments';
-import { type Closure, deduplicateClosures } from './closures';
+import { type Closure, deduplicateClosures, findClosure } from './closures';
 import type { Hazard } from './hazards';
 import { describeStop, type RouteJob } from './route-job';
 import type { RoutedLeg } from './route-legs';
@@ -52,14 +52,15 @@ function listStopWarnings(job: RouteJob, legs: readonly RouteLeg[]): RouteWarnin
   );
 }
 
-function listCautionWarnings({ rules }: RouteJob, stretch: Stretch, nowMs: number): RouteWarning[] {
-  const report = rules.findCondition(stretch);
-  if (report?.condition !== 'caution') return [];
+function listCautionWarnings(stretch: Stretch, nowMs: number): RouteWarning[] {
+  const { observation, trackId } = stretch;
+  if (!trackId || observation?.condition !== 'caution') return [];
+  const { observedOn, note } = observation;
   const message = [
-    `Reported on ${formatDate(report.observedOn)}${report.note ? `: “${report.note}”` : '.'}`,
-    ...(isConditionOutOfDate(report.observedOn, nowMs) ? ['Condition may be out of date.'] : []),
+    `Reported on ${formatDate(observedOn)}${note ? `: “${note}”` : '.'}`,
+    ...(isConditionOutOfDate(observedOn, nowMs) ? ['Condition may be out of date.'] : []),
   ].join(' ');
-  return [{ code: 'caution', trackId: report.trackId, title: `Caution on ${getRoadName(stretch)}`, message }];
+  return [{ code: 'caution', trackId, title: `Caution on ${getRoadName(stretch)}`, message }];
 }
 
 function describeFourWheelDrive(stretches: readonly Stretch[]): string {
@@ -150,10 +151,10 @@ export function listWarnings(
 ): RouteWarning[] {
   const stretches = routedLegs.flatMap((leg) => leg.stretches);
   const closures = deduplicateClosures([
-    ...stretches.flatMap((stretch) => job.rules.findClosure(stretch) ?? []),
+    ...stretches.flatMap((stretch) => findClosure(job, stretch) ?? []),
     ...routedLegs.flatMap((leg) => leg.avoidedClosures),
   ]);
-  const cautions = stretches.flatMap((stretch) => listCautionWarnings(job, stretch, nowMs));
+  const cautions = stretches.flatMap((stretch) => listCautionWarnings(stretch, nowMs));
   return [
     ...closures.map(createClosureWarning),
     ...listStopWarnings(job, legs),

@@ -22,12 +22,14 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     CREATE INDEX ON condition_reports (user_id, reported_at);
     CREATE INDEX ON condition_reports (submitted_at) WHERE status = 'pending';
+    CREATE INDEX ON condition_reports USING gin (way_ids);
 
     CREATE TABLE condition_matches (
       map_version text NOT NULL REFERENCES map_versions ON DELETE CASCADE,
       report_id uuid NOT NULL REFERENCES condition_reports ON DELETE CASCADE,
-      track_ids text[] NOT NULL,
-      PRIMARY KEY (report_id, map_version)
+      track_id text NOT NULL,
+      PRIMARY KEY (track_id, map_version, report_id)
     );
+    CREATE INDEX ON condition_matches (report_id);
   `.execute(database);
 }
