@@ -76,6 +76,10 @@ const FEATURES = [
     ],
   },
   createNode({ natural: 'water' }, 'Cullyamurra Waterhole', -27.7, 140.84),
+  createNode({ tourism: 'viewpoint' }, 'East Bluff', -25.25, 126.51),
+  ...Array.from({ length: 20 }, (_value, index) =>
+    createNode({ tourism: 'viewpoint' }, `West Bluff ${100 + index}`, -25.7 + index / 20, 124.1),
+  ),
   createHouse('10', 138.421),
   createHouse('30', 138.423),
 ];
@@ -136,6 +140,9 @@ describe.each([
         'fuel nearest cooma',
         'fuel closest to cooma',
         'fuel 2630',
+        'fuel in 2630',
+        'fuel nsw',
+        'servos in New South Wales',
         'petrol station 2630',
         'fuel near -36.2, 149.1',
         'fuel near -36.2351, 149.1251',
@@ -170,6 +177,16 @@ describe.each([
   test('returns a track of several ways as one result with its whole extent', async () => {
     const { tracks } = await searchFromHawker('william creek rd');
     expect(tracks).toMatchObject([{ name: 'William Creek Road', bbox: [134.8, -29, 136.34, -28.907] }]);
+  });
+
+  test('limits a category to the state that follows it', async () => {
+    expect((await searchFromHawker('campsites wa')).pois).toMatchObject([{ name: '80 Mile Beach' }]);
+  });
+
+  test('ranks a lookout outside the cells around the origin before 20 farther ones inside them', async () => {
+    const { pois } = await runSearch({ q: 'lookout', near: '-25.25,125.49' });
+    expect(pois).toHaveLength(20);
+    expect(pois[0].name).toBe('East Bluff');
   });
 
   test('resolves a shared postcode to its most prominent town', async () => {

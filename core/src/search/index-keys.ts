@@ -1,5 +1,6 @@
 import type { LatLon } from '../api/common';
 import type { SearchRow } from '../api/search';
+import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '../geo/distance';
 import { expandWords, splitWords, tokenizeName } from './normalize';
 
 const CELLS_PER_DEGREE = 2;
@@ -18,8 +19,9 @@ interface IndexKeys {
   cell: number;
 }
 
-export function getKindToken(kind: string): string {
-  return `#${kind}`;
+/** Without `state`, the prefix that the tokens of every state share. */
+export function getKindToken(kind: string, state?: string | null): string {
+  return `#${kind}:${state ?? ''}`;
 }
 
 /** A town's whole name as one token, so that spacing does not matter. */
@@ -49,11 +51,19 @@ export function listCellsAround(origin: LatLon, ringCount: number): number[] {
   ];
 }
 
+/** Every position within this distance of `origin` lies in `listCellsAround(origin, ringCount)`. */
+export function getCoveredRadiusM(origin: LatLon, ringCount: number): number {
+  const extentDeg = ringCount / CELLS_PER_DEGREE;
+  return extentDeg * METRES_PER_DEGREE * Math.cos((Math.abs(origin.lat) + extentDeg) * RADIANS_PER_DEGREE);
+}
+
 export function computeIndexKeys(row: SearchRow): IndexKeys {
   const names = listNames(row);
   const isSettlement = row.group === 'towns' && SETTLEMENT_KINDS.includes(row.kind);
   const tokens = new Set([
-    ...(isSettlement || row.group === 'pois' ? [getKindToken(isSettlement ? 'town' : row.kind)] : []),
+    ...(isSettlement || row.group === 'pois'
+      ? [getKindToken(isSettlement ? 'town' : row.kind, row.state)]
+      : []),
     ...(row.group === 'towns' ? names.map((name) => getTownToken(splitWords(name))) : []),
     ...names.flatMap(tokenizeName),
   ]);

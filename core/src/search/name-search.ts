@@ -82,7 +82,7 @@ async function findReadings(index: SearchIndex, query: NameQuery): Promise<Match
 
   const category = splitCategory(words);
   if (category) {
-    const requiredTokens = category.kinds.map(getKindToken);
+    const requiredTokens = category.kinds.map((kind) => getKindToken(kind));
     matches.push(
       ...(await findByName(index, { words: category.otherWords, scope, allowsTypos, requiredTokens })),
     );
@@ -105,16 +105,18 @@ async function findNationalPark(
   return sortResults(matches.filter((match) => match.isExact).map(toResult))[0];
 }
 
-/** "cooma fuel", "fuel in cooma", "fuel 2630" and, with `allowsParks`, "camping in namadgi". */
+/** "cooma fuel", "fuel in cooma", "fuel 2630", "fuel nsw" and, with `allowsParks`, "camping in namadgi". */
 async function findCategoryInPlace(
   index: SearchIndex,
   query: NameQuery,
   allowsParks = false,
 ): Promise<SearchResult[]> {
   const { words, state, postcode } = splitQualifiers(query.words);
-  const category = splitCategory(postcode && findCategoryKinds(words) ? [...words, postcode] : words);
-  if (!category) return [];
   const scope = { ...query.scope, state };
+  const kinds = findCategoryKinds(words.at(-1) === 'in' ? words.slice(0, -1) : words);
+  if (kinds && !postcode) return findByKinds(index, kinds, scope, CATEGORY_SCORES.exact);
+  const category = splitCategory(postcode && kinds ? [...words, postcode] : words);
+  if (!category) return [];
   const [town] = query.allowsTypos
     ? await guessTowns(index, category.otherWords, scope)
     : (await findTownsNamed(index, [category.otherWords], scope)).flat();

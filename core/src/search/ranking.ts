@@ -22,7 +22,7 @@ export interface Scope {
   radiusM?: number;
   /** Distances well below this rank alike. */
   plateauM?: number;
-  /** A preference and not a filter, because the imported state borders are coarse. */
+  /** For names, a preference and not a filter, because the imported state borders are coarse. */
   state?: string;
 }
 

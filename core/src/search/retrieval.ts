@@ -1,9 +1,15 @@
 import type { SearchResult, SearchRow } from '../api/search';
-import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '../geo/distance';
+import { measureDistanceM, METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '../geo/distance';
 import { type Match, MAX_GROUP_SIZE, toResult } from './findings';
-import { getKindToken, listCellsAround } from './index-keys';
+import { getCoveredRadiusM, getKindToken, listCellsAround } from './index-keys';
 import { getPlateauM, rankRows, type Scope, scoreLocation } from './ranking';
-import { type CandidateQuery, createExactRange, type SearchIndex } from './search-index';
+import {
+  type CandidateQuery,
+  createExactRange,
+  createPrefixRange,
+  type SearchIndex,
+  type TokenRange,
+} from './search-index';
 import {
   addTypoPatterns,
   createTerms,
@@ -20,6 +26,7 @@ const ROW_LIMIT = 80;
 const CELL_RING_COUNTS = [1, 3];
 /** One letter matches a tenth of a city's names, so it starts with the origin's own cell. */
 const ONE_LETTER_RING_COUNTS = [0, ...CELL_RING_COUNTS];
+const CATEGORY_RING_COUNT = 2;
 const SUFFICIENT_ROW_COUNT = 5;
 const MAX_TERM_COUNT = 12;
 const MAX_TYPO_TERM_COUNT = 3;
@@ -122,31 +129,40 @@ export async function findByName(
   return rankRows(rows, terms, scope);
 }
 
-/** The rows that have one of `tokens`, nearest first, ignoring `scope.radiusM`. */
-export function findByTokens(
-  index: SearchIndex,
-  tokens: string[],
-  scope: Scope,
-  rowLimit = ROW_LIMIT,
-): Promise<SearchRow[]> {
-  const order = createOrder(scope, !scope.origin);
-  return index.findRows({
-    ranges: tokens.map(createExactRange),
-    cells: null,
-    filters: [],
-    order,
-    rowLimit,
-  });
+function createNearestQuery(ranges: TokenRange[], scope: Scope, rowLimit: number): CandidateQuery {
+  return { ranges, cells: null, filters: [], order: createOrder(scope, !scope.origin), rowLimit };
 }
 
-/** The nearest rows of `kinds`. With none in range it returns the nearest few, since outback fuel can be 300 km away. */
+/** The rows that have one of `tokens`, nearest first, ignoring `scope.radiusM`. */
+export function findByTokens(index: SearchIndex, tokens: string[], scope: Scope): Promise<SearchRow[]> {
+  return index.findRows(createNearestQuery(tokens.map(createExactRange), scope, ROW_LIMIT));
+}
+
+/** Reads the cells around the origin first, and every cell unless those provably hold the nearest rows. */
+async function findNearestRows(index: SearchIndex, ranges: TokenRange[], scope: Scope): Promise<SearchRow[]> {
+  const query = createNearestQuery(ranges, scope, MAX_GROUP_SIZE);
+  const { origin } = scope;
+  if (origin) {
+    const rows = await index.findRows({ ...query, cells: listCellsAround(origin, CATEGORY_RING_COUNT) });
+    const lastRow = rows[MAX_GROUP_SIZE - 1];
+    if (lastRow && measureDistanceM(origin, lastRow) <= getCoveredRadiusM(origin, CATEGORY_RING_COUNT))
+      return rows;
+  }
+  return index.findRows(query);
+}
+
+/**
+ * The nearest rows of `kinds`, within `scope.state` if it is set. With none in range it returns the nearest
+ * few, since outback fuel can be 300 km away.
+ */
 export async function findByKinds(
   index: SearchIndex,
   kinds: string[],
   scope: Scope,
   baseScore: number,
 ): Promise<SearchResult[]> {
-  const rows = await findByTokens(index, kinds.map(getKindToken), scope, MAX_GROUP_SIZE);
+  const ranges = kinds.map((kind) => createPrefixRange(getKindToken(kind, scope.state)));
+  const rows = await findNearestRows(index, ranges, scope);
   const rowsInRange = rows.filter((row) => scoreLocation(row, scope) !== null);
   return (rowsInRange.length > 0 ? rowsInRange : rows.slice(0, SUFFICIENT_ROW_COUNT)).map((row) =>
     toResult({ row, score: baseScore + (scoreLocation(row, { origin: scope.origin }) ?? 0) }),

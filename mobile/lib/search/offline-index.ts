@@ -1,7 +1,12 @@
 import type { LatLon } from '@saltbush/core/api/common';
 import type { SearchRow } from '@saltbush/core/api/search';
 import { computeIndexKeys, getKindToken } from '@saltbush/core/search/index-keys';
-import type { CandidateQuery, SearchIndex, TokenRange } from '@saltbush/core/search/search-index';
+import {
+  createPrefixRange,
+  type CandidateQuery,
+  type SearchIndex,
+  type TokenRange,
+} from '@saltbush/core/search/search-index';
 import type { SqlExecutor } from '../database/database';
 
 const INSERT_BATCH_SIZE = 2_000;
@@ -111,7 +116,8 @@ export function createOfflineIndex(executor: SqlExecutor): SearchIndex {
 
 export function listFuelStations(executor: SqlExecutor): Promise<(LatLon & { name: string })[]> {
   return executor.selectRows(
-    `SELECT lat, lon, rowJson ->> 'name' AS name FROM searchTokens JOIN searchRows USING (rowKey) WHERE token = ?`,
-    [getKindToken('fuel')],
+    `SELECT lat, lon, rowJson ->> 'name' AS name FROM searchTokens JOIN searchRows USING (rowKey)
+    WHERE token >= ? AND token < ?`,
+    createPrefixRange(getKindToken('fuel')),
   );
 }
