@@ -141,6 +141,7 @@ describe('two production processes on one database', { timeout: 240_000 }, () =>
     await waitMs(700);
     proxy.stop();
     await expect.poll(() => errorCodes.size, POLL_OPTIONS).toBeGreaterThan(0);
+    expect((await fetch(`${servers[0].apiUrl}/reachability`)).status).toBe(503);
     await proxy.start();
     isUnderLoad = false;
     await Promise.all(load);

@@ -5,6 +5,7 @@ import type { App } from './server';
 
 export function registerHealthRoutes(app: App, { database }: ServerContext): void {
   const options = { config: { rateLimit: false }, logLevel: 'warn' } as const;
+  const checkDatabase = (): Promise<unknown> => sql`SELECT 1`.execute(database);
   app.get(
     '/health',
     {
@@ -15,7 +16,7 @@ export function registerHealthRoutes(app: App, { database }: ServerContext): voi
       },
     },
     async () => {
-      await sql`SELECT 1`.execute(database);
+      await checkDatabase();
       return { status: 'ok' as const };
     },
   );
@@ -23,6 +24,10 @@ export function registerHealthRoutes(app: App, { database }: ServerContext): voi
   app.get(
     '/reachability',
     { ...options, schema: { summary: 'Connectivity probe; answers 204' } },
-    (_request, reply) => reply.status(204).header('cache-control', 'no-store').send(),
+    async (_request, reply) => {
+      // Without its database the server draws no tiles, so the app must fall back to its downloads.
+      await checkDatabase();
+      return reply.status(204).header('cache-control', 'no-store').send();
+    },
   );
 }
