@@ -1,9 +1,11 @@
 import { execFile } from 'node:child_process';
+import { existsSync } from 'node:fs';
 import { cp, mkdtemp, readFile, rm, symlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import packageLock from '../../package-lock.json';
 import { EXPO_CLI_PATH, EXPO_ENVIRONMENT, getProjectPath } from '../../scripts/expo-export';
 
 let projectDirectory;
@@ -23,17 +25,36 @@ beforeAll(async () => {
 });
 afterAll(() => rm(projectDirectory, { recursive: true, force: true }));
 
-test('the Android manifest requests exactly the permissions that the app uses', async () => {
-  const manifest = await readGeneratedFile('android/app/src/main/AndroidManifest.xml');
-  const permissions = [
-    ...manifest.matchAll(/<uses-permission android:name="android\.permission\.(\w+)"([^>]*)>/g),
-  ]
-    .filter(([, , attributes]) => !attributes.includes('tools:node="remove"'))
-    .map(([, name]) => name);
-  expect(permissions.sort()).toEqual([
+function listPermissions(manifest) {
+  return [
+    ...manifest.matchAll(/<uses-permission\s+android:name="(?:android\.permission\.)?([\w.]+)"([^>]*)>/g),
+  ].map(([, name, attributes]) => ({ name, isRemoved: attributes.includes('tools:node="remove"') }));
+}
+
+/** The manifests that Gradle merges into the app's, apart from those of Maven dependencies. */
+function readLibraryManifests() {
+  return Promise.all(
+    Object.keys(packageLock.packages)
+      .map((packagePath) => getProjectPath(path.join(packagePath, 'android/src/main/AndroidManifest.xml')))
+      .filter((manifestPath) => existsSync(manifestPath))
+      .map((manifestPath) => readFile(manifestPath, 'utf8')),
+  );
+}
+
+test('the Android manifests of the app and its libraries request exactly the permissions that the app uses', async () => {
+  const appPermissions = listPermissions(await readGeneratedFile('android/app/src/main/AndroidManifest.xml'));
+  const libraryPermissions = (await readLibraryManifests()).flatMap(listPermissions);
+  const names = new Set(
+    [...appPermissions, ...libraryPermissions].filter(({ isRemoved }) => !isRemoved).map(({ name }) => name),
+  );
+  for (const { name, isRemoved } of appPermissions) if (isRemoved) names.delete(name);
+  expect([...names].sort()).toEqual([
     'ACCESS_BACKGROUND_LOCATION',
     'ACCESS_COARSE_LOCATION',
     'ACCESS_FINE_LOCATION',
+    'ACCESS_NETWORK_STATE',
+    'ACCESS_WIFI_STATE',
+    'CAMERA',
     'FOREGROUND_SERVICE',
     'FOREGROUND_SERVICE_LOCATION',
     'INTERNET',
