@@ -10,6 +10,7 @@ export async function registerWebApp(app: App, webDirectory: string): Promise<vo
     root: webDirectory,
     serve: false,
     cacheControl: false,
+    preCompressed: true,
     dotfiles: 'allow',
   });
   const options = { schema: { hide: true }, config: { rateLimit: false }, logLevel: 'warn' } as const;

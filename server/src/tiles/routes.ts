@@ -7,8 +7,9 @@ import type { ServerContext } from '../context';
 import { HttpError } from '../http/errors';
 import type { App } from '../http/server';
 import { requireMapVersion } from '../map-data/versions';
-import { getTileContentType, readTile } from './read-tile';
+import { getTileContentType } from './read-tile';
 import { readStyleAsset } from './style-assets';
+import { readCachedTile } from './tile-cache';
 
 const UNLIMITED_ROUTE = { config: { rateLimit: false }, logLevel: 'warn' } as const;
 const ASSET_CONTENT_TYPES: Record<string, string> = {
@@ -62,7 +63,7 @@ export async function registerTileRoutes(app: App, context: ServerContext): Prom
           'cache-control': query.v === map.id ? 'public, max-age=31536000, immutable' : 'public, no-cache',
         });
         if (headers['if-none-match'] === etag) return reply.status(304).send();
-        const tile = await readTile(context, map, tilesetId, params.z, params.x, params.y);
+        const tile = await readCachedTile(context, map, tilesetId, params.z, params.x, params.y);
         if (!tile) return reply.status(204).send();
         return reply.type(await getTileContentType(map, tilesetId)).send(Buffer.from(tile));
       },
