@@ -47,6 +47,21 @@ export async function startBackend(appEntry = 'mobile') {
       app.inject({ method, url: path, payload: body, headers: { ...account?.headers, ...headers } }),
     /** `hook(request, reply)` runs before each request, to delay or fail it; undefined removes it. */
     interceptRequests: (hook) => void (requestHook = hook),
+    /** Holds the requests whose URL matches `pattern` until the returned function is called. */
+    holdRequests(pattern) {
+      let releaseRequests;
+      const release = new Promise((resolve) => (releaseRequests = resolve));
+      requestHook = (request) => pattern.test(request.url) && release;
+      return releaseRequests;
+    },
+    /** Answers 503 to the requests whose URL matches `pattern`. */
+    failRequests(pattern) {
+      const body = {
+        code: 'service_unavailable',
+        message: 'The server is briefly unavailable. Try again in a moment.',
+      };
+      requestHook = (request, reply) => pattern.test(request.url) && reply.status(503).send(body);
+    },
     async close() {
       await app.close();
       await inbox.close();

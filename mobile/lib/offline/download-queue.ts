@@ -1,6 +1,7 @@
 import { CorruptChunkError } from '@saltbush/core/offline/chunk-format';
 import { isRegionActive, type OfflineRegion } from '@saltbush/core/offline/region';
 import pLimit from 'p-limit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import { isTransientError } from '../api/errors';
 import { startOnlineTask } from '../api/online-task';
 import { describeError, isStorageFullError, UserFacingError } from '../feedback/errors';
@@ -14,6 +15,8 @@ const PROGRESS_INTERVAL_MS = 400;
 const CORRUPT_MESSAGE = 'The map arrived damaged. Check for a Wi-Fi sign-in page.';
 
 interface DownloadQueue {
+  /** `isStorageFull` is set while the disk is too full even to store a region's failure. */
+  store: StoreApi<{ isStorageFull: boolean }>;
   /** Downloads queued regions, one at a time, whenever there is a connection. */
   start: () => Unsubscribe;
   /** Looks for queued regions now, cutting short any backoff. */
@@ -67,6 +70,7 @@ async function runDownload(runtime: Runtime, region: OfflineRegion, signal: Abor
 }
 
 function createDownloadQueue(runtime: Runtime): DownloadQueue {
+  const store = createStore(() => ({ isStorageFull: false }));
   const runExclusively = pLimit(1);
   let active: { regionId: string; controller: AbortController; completion: Promise<unknown> } | null = null;
   let stopTask: Unsubscribe | null = null;
@@ -88,7 +92,11 @@ function createDownloadQueue(runtime: Runtime): DownloadQueue {
       await completion;
       active = null;
     }
-    if (errorsByRegion.size > 0) throw [...errorsByRegion.values()][0];
+    const errors = [...errorsByRegion.values()];
+    const storageError = errors.find(isStorageFullError);
+    if (storageError && !store.getState().isStorageFull) runtime.feedback.showError(storageError);
+    store.setState({ isStorageFull: storageError !== undefined });
+    if (errors.length > 0) throw errors[0];
   }
 
   function restartTask(): void {
@@ -97,9 +105,14 @@ function createDownloadQueue(runtime: Runtime): DownloadQueue {
   }
 
   return {
+    store,
     start() {
       restartTask();
+      const stopWatchingChunks = runtime.database.watchChanges((tableNames) => {
+        if (tableNames.has('offlineChunks')) store.setState({ isStorageFull: false });
+      });
       return () => {
+        stopWatchingChunks();
         stopTask?.();
         stopTask = null;
         active?.controller.abort();

@@ -1,8 +1,10 @@
+import { isStorageFullError } from '../../lib/feedback/errors';
 import { DatabaseInUseError, type SqlConnection } from '../../lib/services/sql-connection';
 import { openSqliteConnection } from '../common/sqlite';
 
 /** After a reload, the previous document releases its lock within this time. */
 const LOCK_TIMEOUT_MS = 2_000;
+const QUOTA_PROBE_BYTES = 4_000_000;
 
 let hasLock = false;
 
@@ -19,9 +21,28 @@ function acquireTabLock(): Promise<void> {
   });
 }
 
+/** expo-sqlite's browser build reports every failed write alike, so a trial write tells whether storage is full. */
+async function explainWriteError(error: unknown): Promise<never> {
+  try {
+    const directory = await navigator.storage.getDirectory();
+    const stream = await (await directory.getFileHandle('quota-probe', { create: true })).createWritable();
+    await stream.write(new Uint8Array(QUOTA_PROBE_BYTES));
+    await stream.abort();
+  } catch (probeError) {
+    if (isStorageFullError(probeError)) throw probeError;
+  }
+  throw error;
+}
+
 export async function openBrowserDatabase(): Promise<SqlConnection> {
   if (!hasLock) await acquireTabLock();
   // Asks the browser not to evict trips and maps when the disk runs low.
   void navigator.storage.persist();
-  return openSqliteConnection();
+  const connection = await openSqliteConnection();
+  return {
+    ...connection,
+    executeScript: (script) => connection.executeScript(script).catch(explainWriteError),
+    runStatement: (statement, parameters) =>
+      connection.runStatement(statement, parameters).catch(explainWriteError),
+  };
 }

@@ -2,6 +2,7 @@ import type { NamedArea } from '@saltbush/core/api/offline';
 import type { OfflineRegion } from '@saltbush/core/offline/region';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 import { NamedAreaRows } from '../../components/offline/NamedAreaRows';
 import { StorageCard } from '../../components/offline/StorageCard';
 import { Button } from '../../components/ui/Button';
@@ -14,6 +15,7 @@ import { StatePanel } from '../../components/ui/StatePanel';
 import { useConnectivity } from '../../lib/api/use-connectivity';
 import { useCurrentLocation } from '../../lib/location/use-current-location';
 import { getChosenAreaStore } from '../../lib/offline/chosen-area';
+import { getDownloadQueue } from '../../lib/offline/download-queue';
 import { useNamedAreas } from '../../lib/offline/use-named-areas';
 import { type RegionListing, useRegions } from '../../lib/offline/use-regions';
 import { useRuntime } from '../../lib/runtime/context';
@@ -67,7 +69,9 @@ function RegionList({ regions }: { regions: readonly RegionListing[] }): ReactEl
 
 export function OfflineMapsScreen(): ReactElement {
   const router = useRouter();
-  const areaStore = getChosenAreaStore(useRuntime());
+  const runtime = useRuntime();
+  const areaStore = getChosenAreaStore(runtime);
+  const isStorageFull = useStore(getDownloadQueue(runtime).store, (state) => state.isStorageFull);
   const { isOnline } = useConnectivity();
   const regions = useRegions();
 
@@ -85,6 +89,13 @@ export function OfflineMapsScreen(): ReactElement {
       }
     >
       <StorageCard />
+      {isStorageFull && (
+        <Notice
+          tone="error"
+          title="This device is out of storage"
+          message="Downloads carry on once you free some space."
+        />
+      )}
       {!isOnline && (
         <Notice
           icon="cloud-offline-outline"
