@@ -2,6 +2,8 @@ import { act, render, screen } from '@testing-library/react-native';
 import { Platform, Text, View } from 'react-native';
 import { MODAL_DISMISSAL_MS, ModalWindow } from './ModalWindow';
 
+jest.mock('../../lib/navigation/use-back-handler', () => ({ useBackHandler: jest.fn() }));
+
 const createWindow = (label) => (
   <ModalWindow key={label} label={label} onRequestClose={jest.fn()}>
     <Text>{label}</Text>

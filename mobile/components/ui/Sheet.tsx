@@ -10,7 +10,7 @@ import {
 } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useBackHandler } from '../../lib/navigation/use-back-handler';
+import { useScreenBackHandler } from '../../lib/navigation/use-back-handler';
 import { createThemedStyles, useIsWideLayout } from '../../lib/theme/theme';
 import { DURATIONS_MS, FLOATING_SHADOW, RADII, SIZES, SPACING } from '../../lib/theme/tokens';
 import { PanelHeader, type PanelHeaderProps } from './PanelHeader';
@@ -161,7 +161,7 @@ function DraggableSheet({
  * SheetHost above it. Text entry belongs in a FormDialog or a Screen, which avoid the keyboard.
  */
 export function Sheet({ ref, ...props }: Props): ReactElement {
-  useBackHandler(props.onClose);
+  useScreenBackHandler(props.onClose);
   return useIsWideLayout() ? <SidePanel {...props} /> : <DraggableSheet ref={ref} {...props} />;
 }
 

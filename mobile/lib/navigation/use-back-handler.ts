@@ -1,17 +1,16 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useRuntime } from '../runtime/context';
 
-/** While its screen is focused, Android's Back calls `onBack` instead of navigating. */
+/** Android's or the browser's Back calls `onBack` instead of navigating. The newest handler wins. */
 export function useBackHandler(onBack: (() => void) | undefined): void {
-  const isActive = useIsFocused() && onBack !== undefined;
+  const { interceptBack } = useRuntime().services;
+  const isActive = onBack !== undefined;
   const handleBack = useEffectEvent(() => onBack?.());
-  useEffect(() => {
-    if (!isActive || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handleBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isActive]);
+  useEffect(() => (isActive ? interceptBack(() => handleBack()) : undefined), [interceptBack, isActive]);
+}
+
+/** A Back handler that is inactive while another screen covers this one. */
+export function useScreenBackHandler(onBack: (() => void) | undefined): void {
+  useBackHandler(useIsFocused() ? onBack : undefined);
 }

@@ -1,6 +1,6 @@
 import type { Billing } from './billing';
 import type { ChunkStorage } from './chunk-storage';
-import type { DeviceStatus } from './device-status';
+import type { DeviceStatus, Unsubscribe } from './device-status';
 import type { FileTransfer } from './file-transfer';
 import type { ImageryPacks } from './imagery-packs';
 import type { LocationProvider } from './location-provider';
@@ -19,6 +19,9 @@ export interface TokenStorage {
 /** Opens the system's share sheet, or copies `text` where there is none. */
 export type ShareText = (text: string) => Promise<'shared' | 'copied' | 'cancelled'>;
 
+/** Until unsubscribed, the system's Back calls the newest `listener` instead of navigating. */
+export type InterceptBack = (listener: () => void) => Unsubscribe;
+
 /** Everything that differs between the phone, the browser and development. An entry point supplies it. */
 export interface Services {
   /** The backend's origin, without a trailing slash. */
@@ -30,6 +33,7 @@ export interface Services {
   deviceStatus: DeviceStatus;
   tokenStorage: TokenStorage;
   shareText: ShareText;
+  interceptBack: InterceptBack;
   fileTransfer: FileTransfer;
   locationProvider: LocationProvider;
   MapRenderer: MapRenderer;

@@ -2,6 +2,7 @@ import type { Unsubscribe } from '../../lib/services/device-status';
 import type { Services } from '../../lib/services/services';
 import { watchForeground } from '../common/foreground';
 import { createCommonServices } from '../common/services';
+import { createBackInterceptor } from './back-button';
 import { createChunkStorage } from './chunk-storage';
 import { openBrowserDatabase } from './database';
 import { createFileTransfer } from './file-transfer';
@@ -34,6 +35,7 @@ export function createBrowserServices(apiUrl = window.location.origin): Services
       deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
     },
     shareText,
+    interceptBack: createBackInterceptor(),
     fileTransfer: createFileTransfer(),
     locationProvider: createLocationProvider(),
     MapRenderer: MapLibreRenderer,

@@ -1,4 +1,4 @@
-import { Share } from 'react-native';
+import { BackHandler, Share } from 'react-native';
 import type { Services } from '../../lib/services/services';
 import { createCommonServices } from '../common/services';
 import { openSqliteConnection } from '../common/sqlite';
@@ -26,6 +26,13 @@ export function createNativeServices(apiUrl = process.env.EXPO_PUBLIC_API_URL): 
     tokenStorage: createTokenStorage(),
     shareText: async (message) =>
       (await Share.share({ message })).action === Share.sharedAction ? 'shared' : 'cancelled',
+    interceptBack(listener) {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        listener();
+        return true;
+      });
+      return () => subscription.remove();
+    },
     fileTransfer: createFileTransfer(),
     locationProvider: createLocationProvider(),
     MapRenderer: MapboxRenderer,

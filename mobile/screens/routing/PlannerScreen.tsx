@@ -6,7 +6,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import type { SheetHandle } from '../../components/ui/Sheet';
 import { SheetHost } from '../../components/ui/SheetHost';
 import { playHaptic } from '../../lib/feedback/haptics';
-import { useBackHandler } from '../../lib/navigation/use-back-handler';
+import { useScreenBackHandler } from '../../lib/navigation/use-back-handler';
 import { findPressedStop } from '../../lib/routing/pressed-stop';
 import { usePlanner } from '../../lib/routing/use-planner';
 import { useRuntime } from '../../lib/runtime/context';
@@ -38,7 +38,7 @@ export function PlannerScreen(): ReactElement | null {
   const sheetRef = useRef<SheetHandle>(null);
   const [prompt, setPrompt] = useState<StopPrompt | null>(null);
   const [pressedStop, setPressedStop] = useState<RouteStop | null>(null);
-  useBackHandler(prompt?.mode === 'map' ? closeMapPrompt : undefined);
+  useScreenBackHandler(prompt?.mode === 'map' ? closeMapPrompt : undefined);
 
   function openPrompt(stopIndex: number): void {
     if (stopIndex < LIMITS.routeStopCount) setPrompt({ stopIndex, mode: 'search' });

@@ -5,7 +5,7 @@ import type { MapProps } from '../../components/map/MapCanvas';
 import { IconButton } from '../../components/ui/IconButton';
 import { Column, Row } from '../../components/ui/Layout';
 import { Text } from '../../components/ui/Text';
-import { useBackHandler } from '../../lib/navigation/use-back-handler';
+import { useScreenBackHandler } from '../../lib/navigation/use-back-handler';
 import { createThemedStyles, useIsWideLayout } from '../../lib/theme/theme';
 import { RADII, SIZES, SPACING } from '../../lib/theme/tokens';
 
@@ -41,7 +41,7 @@ export function TripDetailLayout({
   const [isScrolled, setIsScrolled] = useState(false);
   const [isMapExpanded, setIsMapExpanded] = useState(false);
   const isMapFullScreen = isMapExpanded && !isWide;
-  useBackHandler(isMapFullScreen ? () => setIsMapExpanded(false) : undefined);
+  useScreenBackHandler(isMapFullScreen ? () => setIsMapExpanded(false) : undefined);
   const barStyle = [styles.bar, { height: barHeight, paddingTop: safeArea.top }];
 
   if (isMapFullScreen) {
