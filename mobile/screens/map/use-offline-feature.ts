@@ -1,12 +1,21 @@
 import { NOT_DOWNLOADED_LABEL } from '@saltbush/core/map-style/coverage-overlays';
+import { useDebounce } from 'use-debounce';
+import { useConnectivity } from '../../lib/api/use-connectivity';
 import { useOpenTab } from '../../lib/navigation/use-open-tab';
 import { useMapSource } from '../../lib/offline/use-map-source';
 import type { MapFeature, MapFeatureInput } from './map-feature';
 
+const LOADING_NOTICE_DELAY_MS = 2_000;
+
 /** Explains a blank map. The map's own labels cannot do that before a first download has brought the fonts. */
 export function useOfflineFeature({ viewport }: MapFeatureInput): MapFeature {
   const openTab = useOpenTab();
-  if (!useMapSource(viewport, 'touring')?.isViewportMasked) return {};
+  const sourceState = useMapSource(viewport, 'touring');
+  const isAwaitingServer = !useConnectivity().isResponsive && sourceState?.source.isLocal === false;
+  const [wasAwaitingServer] = useDebounce(isAwaitingServer, LOADING_NOTICE_DELAY_MS);
+  if (isAwaitingServer && wasAwaitingServer)
+    return { notice: { message: 'Loading the map on a slow connection…', icon: 'hourglass-outline' } };
+  if (!sourceState?.isViewportMasked) return {};
   return {
     notice: {
       message: NOT_DOWNLOADED_LABEL,
