@@ -4,7 +4,7 @@ import { formatCompassPoint, formatDistance, formatDuration } from '@saltbush/co
 import { formatBearing } from '@saltbush/core/routing/plan-text';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { RADII, SIZES, SPACING } from '../../lib/theme/tokens';
+import { MAX_FONT_SCALES, RADII, SIZES, SPACING } from '../../lib/theme/tokens';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { useFloatingStyles } from '../ui/IconButton';
@@ -15,7 +15,11 @@ import { Touchable } from '../ui/Touchable';
 
 /** Below this window height the fuel line is hidden while the off-route notice shows. */
 const MIN_FULL_HEIGHT = 440;
-const LINE_PROPS = { color: 'onAccent', numberOfLines: 1, maxFontSizeMultiplier: 1.15 } as const;
+const LINE_PROPS = {
+  color: 'onAccent',
+  numberOfLines: 1,
+  maxFontSizeMultiplier: MAX_FONT_SCALES.compact,
+} as const;
 
 function formatFuelLine({ fuelAhead, fuelBehind }: Progress): string {
   const ahead = fuelAhead ? `Fuel ${formatDistance(fuelAhead.distanceM)} ahead` : 'None known ahead';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { RADII, SIZES, SPACING } from '../../lib/theme/tokens';
+import { MAX_FONT_SCALES, RADII, SIZES, SPACING } from '../../lib/theme/tokens';
 import { Icon } from '../ui/Icon';
 import { useFloatingStyles } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -10,7 +10,12 @@ export function SearchPill({ isOnline, onPress }: { isOnline: boolean; onPress: 
   return (
     <Touchable aria-label="Search" onPress={onPress} style={[useFloatingStyles().surface, styles.pill]}>
       <Icon name="search-outline" color="onAccent" />
-      <Text color="onMapControlSecondary" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.label}>
+      <Text
+        color="onMapControlSecondary"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.control}
+        style={styles.label}
+      >
         {isOnline ? 'Search the map' : 'Search offline'}
       </Text>
       {!isOnline && <Icon name="cloud-offline-outline" size={20} color="onMapControlSecondary" />}

@@ -18,8 +18,8 @@ export function StorageCard(): ReactElement {
     usedBytes > 0 ? Math.max(MIN_VISIBLE_FRACTION, usedBytes / (usedBytes + (freeBytes ?? Infinity))) : 0;
   return (
     <Card padding="lg" gap="md">
-      <Row justify="space-between" gap="md">
-        <Column>
+      <Row align="flex-start" gap="md">
+        <Column fill>
           <Text variant="title">{usedBytes > 0 ? formatBytes(usedBytes) : '0 MB'}</Text>
           <Text variant="small" color="textSecondary">
             Maps on this device

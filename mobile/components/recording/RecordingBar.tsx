@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { RecordingSession } from '../../lib/recording/recording-session';
 import { useLiveFigures, useRecordingSession, useTogglePause } from '../../lib/recording/use-recording';
-import { RADII, SPACING } from '../../lib/theme/tokens';
+import { MAX_FONT_SCALES, RADII, SPACING } from '../../lib/theme/tokens';
 import { TRIP_STATE_BADGES } from '../trips/trip-states';
 import { Icon } from '../ui/Icon';
 import { IconButton, useFloatingStyles } from '../ui/IconButton';
@@ -26,12 +26,23 @@ interface FigureProps {
 function Figure({ value, label, isCompact, isLive }: FigureProps): ReactElement {
   return (
     <Column style={styles.figure}>
-      <Text variant={isCompact ? 'heading' : 'title'} color="onAccent" numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant={isCompact ? 'heading' : 'title'}
+        color="onAccent"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+      >
         {value}
       </Text>
       <Row gap="xs">
         {isLive && <Icon name="ellipse" size={10} color="recordingIndicator" />}
-        <Text variant="captionStrong" color="onMapControlSecondary" numberOfLines={1}>
+        <Text
+          variant="captionStrong"
+          color="onMapControlSecondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+        >
           {label}
         </Text>
       </Row>

@@ -2,7 +2,7 @@ import { OVERLAY_COLORS } from '@saltbush/core/map-style/marker-colors';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../lib/theme/theme';
-import { RADII } from '../../lib/theme/tokens';
+import { MAX_FONT_SCALES, RADII } from '../../lib/theme/tokens';
 import { Text } from '../ui/Text';
 
 interface Props {
@@ -16,7 +16,11 @@ export function StopNumber({ stopIndex, stopCount, isEmpty }: Props): ReactEleme
   const styles = useStyles();
   return (
     <View style={[styles.disc, stopIndex === stopCount - 1 && styles.last, isEmpty && styles.empty]}>
-      <Text variant="smallStrong" color={isEmpty ? 'textSecondary' : 'onAccent'} maxFontSizeMultiplier={1.2}>
+      <Text
+        variant="smallStrong"
+        color={isEmpty ? 'textSecondary' : 'onAccent'}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+      >
         {stopIndex + 1}
       </Text>
     </View>

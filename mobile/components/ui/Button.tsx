@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 import { createThemedStyles, useTheme } from '../../lib/theme/theme';
-import { RADII, SIZES, SPACING } from '../../lib/theme/tokens';
+import { MAX_FONT_SCALES, RADII, SIZES, SPACING } from '../../lib/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -57,7 +57,12 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={isLarge ? 24 : 20} color={color} />
       )}
-      <Text variant={isLarge ? 'subheading' : 'bodyStrong'} color={color} align="center">
+      <Text
+        variant={isLarge ? 'subheading' : 'bodyStrong'}
+        color={color}
+        align="center"
+        maxFontSizeMultiplier={MAX_FONT_SCALES.control}
+      >
         {label}
       </Text>
     </Touchable>

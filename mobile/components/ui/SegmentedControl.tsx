@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { playHaptic } from '../../lib/feedback/haptics';
 import { createThemedStyles } from '../../lib/theme/theme';
-import { RADII, SIZES, SPACING } from '../../lib/theme/tokens';
+import { MAX_FONT_SCALES, RADII, SIZES, SPACING } from '../../lib/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -39,7 +39,12 @@ export function SegmentedControl<Value extends string | number>({
             style={[styles.segment, isSelected && styles.selected]}
           >
             {option.icon && <Icon name={option.icon} size={18} color={color} />}
-            <Text variant="smallStrong" color={color} align="center">
+            <Text
+              variant="smallStrong"
+              color={color}
+              align="center"
+              maxFontSizeMultiplier={MAX_FONT_SCALES.control}
+            >
               {option.label}
             </Text>
           </Touchable>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../lib/theme/theme';
-import { RADII, SPACING } from '../../lib/theme/tokens';
+import { MAX_FONT_SCALES, RADII, SPACING } from '../../lib/theme/tokens';
 import { Text } from './Text';
 
 interface Props {
@@ -30,7 +30,12 @@ export function StatTile({ label, value, unit, variant = 'title' }: Props): Reac
           >{` ${unit}`}</Text>
         ) : null}
       </Text>
-      <Text variant="captionStrong" color="textSecondary" numberOfLines={1}>
+      <Text
+        variant="captionStrong"
+        color="textSecondary"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.control}
+      >
         {label}
       </Text>
     </View>

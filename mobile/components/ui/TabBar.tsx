@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { playHaptic } from '../../lib/feedback/haptics';
 import { createThemedStyles } from '../../lib/theme/theme';
-import { RADII, SIZES, SPACING } from '../../lib/theme/tokens';
+import { MAX_FONT_SCALES, RADII, SIZES, SPACING } from '../../lib/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -45,7 +45,12 @@ export function TabBar({ tabs, activeName, onSelect }: Props): ReactElement {
               style={[styles.tab, isCompact && styles.compactTab]}
             >
               <Icon name={icon} size={24} color={color} />
-              <Text variant="captionStrong" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+              <Text
+                variant="captionStrong"
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_FONT_SCALES.control}
+              >
                 {label}
               </Text>
               {isActive && <View style={styles.underline} />}

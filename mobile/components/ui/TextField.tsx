@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { createThemedStyles, useTheme } from '../../lib/theme/theme';
-import { RADII, SIZES, SPACING, TYPOGRAPHY } from '../../lib/theme/tokens';
+import { MAX_FONT_SCALES, RADII, SIZES, SPACING, TYPOGRAPHY } from '../../lib/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
@@ -45,6 +45,7 @@ export function TextField({
           aria-label={label}
           placeholderTextColor={colors.textTertiary}
           selectionColor={colors.accent}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.body}
           keyboardAppearance={colorScheme}
           {...inputProps}
           onFocus={(event) => {

@@ -18,6 +18,9 @@ export const FONT_FAMILIES = {
   condensedBold: 'BarlowCondensed-Bold',
 } as const;
 
+/** How far the system's text size may enlarge text, by the room that it has to grow. */
+export const MAX_FONT_SCALES = { body: 1.8, heading: 1.3, control: 1.3, compact: 1.15 } as const;
+
 export const TYPOGRAPHY = {
   /** Figures read at arm's length while driving. */
   hero: { fontFamily: FONT_FAMILIES.condensedBold, fontSize: 56, lineHeight: 62 },

@@ -20,7 +20,7 @@ import { useTextActions } from '../../lib/feedback/use-text-actions';
 import { NO_SIGNAL_MESSAGE } from '../../lib/location/location-tracker';
 import { useClock } from '../../lib/runtime/use-clock';
 import { useNearestTown } from '../../lib/search/use-nearest-town';
-import { SPACING } from '../../lib/theme/tokens';
+import { MAX_FONT_SCALES, SPACING } from '../../lib/theme/tokens';
 import { useNearestTrack } from '../../lib/tracks/use-nearest-track';
 import { useThreeWords } from '../../lib/words/use-three-words';
 import { CoordinatesCard, WordsCard } from './LocationCards';
@@ -69,6 +69,7 @@ export function LocationReport({
         <Text
           variant="small"
           color={hasNoSignal ? 'warning' : 'textSecondary'}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
           style={{ paddingRight: SPACING.sm }}
         >{`GPS fix ${formatAge(fix.t, nowMs)}`}</Text>
       }

@@ -11,7 +11,7 @@ import { WaypointDialog } from '../../components/waypoints/WaypointDialog';
 import { useCurrentLocation } from '../../lib/location/use-current-location';
 import { useRuntime } from '../../lib/runtime/context';
 import { createThemedStyles } from '../../lib/theme/theme';
-import { RADII, SPACING } from '../../lib/theme/tokens';
+import { MAX_FONT_SCALES, RADII, SPACING } from '../../lib/theme/tokens';
 import { useTrip } from '../../lib/trips/use-trips';
 
 type OpenDialog = { kind: 'photo' | 'note' } | { kind: 'waypoint'; point: LatLon };
@@ -28,7 +28,12 @@ function ActionButton({
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={useStyles().button}>
       <Icon name={icon} size={24} color="accentText" />
-      <Text variant="smallStrong" color="accentText" align="center">
+      <Text
+        variant="smallStrong"
+        color="accentText"
+        align="center"
+        maxFontSizeMultiplier={MAX_FONT_SCALES.control}
+      >
         {label}
       </Text>
     </Touchable>
