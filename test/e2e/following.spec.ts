@@ -1,7 +1,10 @@
 import { formatDistance } from '@saltbush/core/format/units';
+import { addApprovedReport } from '../../dev/seed/conditions/approved-report';
 import { getButton, getVisibleText } from '../support/app-actions';
 import { expect, test } from '../support/fixtures';
 import { expectRenderedFeature } from '../support/map-actions';
+import { getStatistic, pickPlace } from '../support/planner-actions';
+import { findPoi } from '../support/poi-actions';
 import { followWilpenaPlan, moveDeviceTo } from '../support/search-actions';
 
 test('follows an out-and-back plan through a restart, offline and beside a recording', async ({
@@ -38,4 +41,28 @@ test('follows an out-and-back plan through a restart, offline and beside a recor
   await getButton(panel, 'Finish').click();
   await expect(panel).toBeHidden();
   await expect(getButton(page, 'Record')).toBeHidden();
+});
+
+test('warns of a closure ahead, and resumes the plan after a side trip routed from Home', async ({
+  page,
+  backend,
+}) => {
+  await followWilpenaPlan(page, backend);
+  const panel = page.getByRole('region', { name: 'Active route' });
+  await expect(panel).toContainText('Wilpena Pound Campground');
+
+  await page.goto(`pois/${(await findPoi(backend, 'Brachina East Campground')).id}/navigate`);
+  await expect(getStatistic(page, 'Distance')).toHaveAccessibleName(/: [7-9]\d\.\d km$/);
+  await page.getByRole('radio', { name: 'Home' }).click();
+  await getButton(page, 'Set Home').click();
+  await pickPlace(page, '12 King William Street', '12 King William St Adelaide');
+  await expect(getStatistic(page, 'Distance')).toHaveAccessibleName(/: 4\d\d km$/);
+  await getButton(page, 'Start').click();
+  await expect(panel).toContainText('Brachina East Campground');
+
+  await addApprovedReport(backend.context, { trackName: 'Flinders Ranges Way', condition: 'closed' });
+  await panel.getByRole('button').click();
+  await getButton(page, 'Stop following').click();
+  await expect(panel).toContainText('Wilpena Pound Campground');
+  await expect(getVisibleText(page, /^Closed ahead – Flinders Ranges Way was reported closed/)).toBeVisible();
 });
