@@ -2,12 +2,14 @@ import { getButton, getVisibleText } from '../support/app-actions';
 import { expect, test } from '../support/fixtures';
 import { removeServerImagery, removeServerMap, selectBaseMap } from '../support/layer-actions';
 import { expectRenderedFeature, panMapTo } from '../support/map-actions';
-import { captureScreen } from '../support/screenshots';
+import { downloadArea, restartOffline } from '../support/offline-actions';
+import { captureScreen, captureWithText } from '../support/screenshots';
 
 test('layer picker and base maps', async ({ page, backend }) => {
   await page.goto('');
   await expectRenderedFeature(page, { name: 'Hawker' });
   await panMapTo(page, { lat: -31.63, lon: 138.6 }, 10);
+  await captureScreen(page, 'map-filled', { allSizes: true });
   await getButton(page, 'Layers').click();
   await captureScreen(page, 'layers-filled', { allSizes: true });
   await selectBaseMap(page, 'Explorer');
@@ -23,7 +25,7 @@ test('layer picker and base maps', async ({ page, backend }) => {
   await getButton(page, 'Layers').click();
   await getButton(page, 'Expand sheet').click();
   await expect(getVisibleText(page, 'this server has no imagery')).toBeVisible();
-  await captureScreen(page, 'layers-no-imagery');
+  await captureScreen(page, 'layers-empty');
   await getVisibleText(page, 'Reported closed').scrollIntoViewIfNeeded();
   await captureScreen(page, 'layers-legend');
 
@@ -31,4 +33,28 @@ test('layer picker and base maps', async ({ page, backend }) => {
   await page.reload();
   await expect(getVisibleText(page, 'No map on this server yet')).toBeVisible();
   await captureScreen(page, 'map-empty');
+});
+
+test('the map and the layer picker while loading, after a server error and offline', async ({
+  page,
+  backend,
+}) => {
+  async function captureMapAndPicker(state, expectedText) {
+    await captureWithText(page, `map-${state}`, expectedText);
+    await getButton(page, 'Layers').click();
+    await captureWithText(page, `layers-${state}`, 'Map layers');
+  }
+  const apiPattern = /^\/(?!app\/)/;
+  backend.holdRequests(apiPattern);
+  await page.goto('');
+  await captureMapAndPicker('loading', 'Loading the map');
+  backend.failRequests(apiPattern);
+  await page.reload();
+  await captureMapAndPicker('error', 'Not downloaded');
+
+  backend.interceptRequests(undefined);
+  await page.goto('offline');
+  await downloadArea(page, 'Around Hawker');
+  await restartOffline(page);
+  await captureMapAndPicker('offline', 'Guide only');
 });

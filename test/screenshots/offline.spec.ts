@@ -39,7 +39,7 @@ test('Offline Maps', async ({ page, backend }) => {
   await captureScreen(page, 'offline-picker-state');
   await getButton(page, 'Download').click();
   await expect(getVisibleText(page, 'Update available')).toBeVisible();
-  await captureScreen(page, 'offline', { allSizes: true });
+  await captureScreen(page, 'offline-filled', { allSizes: true });
 
   await restartOffline(page, 'offline');
   await expect(getVisibleText(page, 'Waiting for a connection')).toBeVisible();

@@ -1,3 +1,10 @@
 import { createPlaywrightConfig } from '../support/playwright-config';
 
-export default createPlaywrightConfig({ mapData: 'seed', timeout: 600_000 });
+export default createPlaywrightConfig({
+  mapData: 'seed',
+  timeout: 600_000,
+  projects: [
+    { name: 'screens', teardown: 'coverage' },
+    { name: 'coverage', testMatch: 'coverage.teardown.ts' },
+  ],
+});

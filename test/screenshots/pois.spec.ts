@@ -1,10 +1,9 @@
-import { HttpError } from '@saltbush/server/http/errors';
 import { renderLandscape } from '../../dev/seed/community/illustrations/landscape';
 import { getButton, getVisibleText } from '../support/app-actions';
 import { expect, test } from '../support/fixtures';
 import { expectRenderedFeature } from '../support/map-actions';
 import { choosePhotos, expectImageLoaded, fillReview, findPoi, signInAt } from '../support/poi-actions';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, captureWithText } from '../support/screenshots';
 
 async function captureAtSize(page, name, width, height) {
   const originalSize = page.viewportSize();
@@ -21,7 +20,7 @@ async function openPoi(page, backend, name) {
 test('POI Detail with photos, and its sheet', async ({ page, backend }) => {
   await openPoi(page, backend, 'Wilpena Pound Campground');
   await expectImageLoaded(getButton(page, 'Open gallery'));
-  await captureScreen(page, 'poi-detail', { allSizes: true });
+  await captureScreen(page, 'poi-filled', { allSizes: true });
   await captureAtSize(page, 'poi-detail-whole', 390, 3800);
   await getButton(page, 'Open photo 3').click();
   await captureScreen(page, 'poi-gallery');
@@ -34,20 +33,18 @@ test('POI Detail with photos, and its sheet', async ({ page, backend }) => {
 
 test('POI Detail without photos, and Navigate', async ({ page, backend }) => {
   await openPoi(page, backend, 'Youngoona Campground');
-  await captureScreen(page, 'poi-detail-map', { allSizes: true });
+  await captureScreen(page, 'poi-empty', { allSizes: true });
   await getButton(page, 'Navigate').click();
   await expect(page.getByRole('group', { name: /^Unsealed:/ })).toBeVisible();
   await captureScreen(page, 'poi-navigate', { allSizes: true });
 });
 
 test('POI Detail loading, failed and not found', async ({ page, backend }) => {
-  backend.interceptRequests((request) => request.url.startsWith('/pois/') && new Promise(() => undefined));
+  backend.holdRequests(/^\/pois\//);
   await page.goto('pois/n0');
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await captureScreen(page, 'poi-loading');
-  backend.interceptRequests((request) => {
-    if (request.url.startsWith('/pois/')) throw new HttpError(429, 'rate_limited', 'Try again in a minute.');
-  });
+  backend.failRequests(/^\/pois\//);
   await page.reload();
   await expect(getButton(page, 'Try again')).toBeVisible();
   await captureScreen(page, 'poi-error');
@@ -82,9 +79,16 @@ test('moderation queue', async ({ page, backend }) => {
   await signInAt(page, backend, 'contributions', await backend.createAccount({ role: 'moderator' }));
   await expect(getVisibleText(page, 'No reviews or photos yet')).toBeVisible();
   await captureScreen(page, 'contributions-empty');
+  backend.holdRequests(/^\/moderation/);
   await page.goto('moderation');
+  await captureWithText(page, 'moderation-loading', 'Reviews');
+  backend.failRequests(/^\/moderation/);
+  await page.reload();
+  await captureWithText(page, 'moderation-error', 'briefly unavailable');
+  backend.interceptRequests(undefined);
+  await getButton(page, 'Refresh').click();
   await expectImageLoaded(getButton(page, 'Enlarge photo'));
-  await captureScreen(page, 'moderation', { allSizes: true });
+  await captureScreen(page, 'moderation-filled', { allSizes: true });
   await page.getByRole('checkbox', { name: /^Photos/ }).click();
   await getButton(page, 'Reject').click();
   await page.getByRole('checkbox', { name: 'Wrong place' }).click();

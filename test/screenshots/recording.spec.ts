@@ -3,6 +3,7 @@ import { decodeTrackLines } from '@saltbush/core/tracks/track-geometry';
 import driveGeometry from '@saltbush/dev/seed/map/demo-drive.json' with { type: 'json' };
 import { getButton, getVisibleText, openTab } from '../support/app-actions';
 import { expect, test } from '../support/fixtures';
+import { restartOffline } from '../support/offline-actions';
 import {
   addNote,
   addTripPhoto,
@@ -10,8 +11,10 @@ import {
   readDistanceM,
   startRecording,
   submitTextDialog,
+  walkFrom,
 } from '../support/recording-actions';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, captureWithText } from '../support/screenshots';
+import { HAWKER } from '../support/sync-records';
 
 const LONG_NAME = 'Flinders Ranges, the Oodnadatta Track and home again through the Gawler Ranges!!';
 const ROUTE_GPX = `<gpx><rte><name>${LONG_NAME}</name><rtept lat="-31.8886" lon="138.4206"><name>Hawker</name></rtept>
@@ -31,14 +34,17 @@ function createTrackGpx() {
     <trk><name>Flinders at Easter</name><desc>Tyres down to 26 psi for the gorges.</desc><trkseg>${points.join('')}</trkseg></trk></gpx>`;
 }
 
-test.use({ appEntry: 'dev' });
+/** Withholds every later request to a worker, which leaves the device database without an answer. */
+function stallDatabase(page) {
+  return page.evaluate(() => void (Worker.prototype.postMessage = () => undefined));
+}
 
 test('trips', async ({ page }) => {
   await page.goto('trips');
   await expect(getButton(page, 'Create')).toBeVisible();
   await captureScreen(page, 'trips-empty');
   await importGpx(page, '<kml/>');
-  await captureScreen(page, 'trips-import-error');
+  await captureScreen(page, 'trips-error');
   await getButton(page, 'Create').click();
   await submitTextDialog(page, 'Trip name', 'Cape York', 'Create trip');
   await expect(getButton(page, 'Rename')).toBeVisible();
@@ -51,44 +57,75 @@ test('trips', async ({ page }) => {
   await importGpx(page, createTrackGpx());
   await expect(getButton(page, 'Rename')).toBeVisible();
   await expect(page.getByText('Trip imported')).toBeHidden();
-  await captureScreen(page, 'trip-detail', { allSizes: true });
+  await captureScreen(page, 'trip-filled', { allSizes: true });
   await addTripPhoto(page);
   await getVisibleText(page, 'Lunch stop').scrollIntoViewIfNeeded();
   await captureScreen(page, 'trip-detail-scrolled');
   await getButton(page, 'Back').click();
-  await captureScreen(page, 'trips', { allSizes: true });
+  await captureScreen(page, 'trips-filled', { allSizes: true });
+  await restartOffline(page, 'trips');
+  await captureWithText(page, 'trips-offline', 'Flinders at Easter');
+  await getButton(page, /Flinders at Easter/).click();
+  await captureWithText(page, 'trip-offline', 'Tyres down');
+  await page.context().setOffline(false);
+
+  await page.goto('trips');
+  await expect(getButton(page, /Flinders at Easter/)).toBeVisible();
+  await stallDatabase(page);
+  await getButton(page, /Flinders at Easter/).click();
+  await captureScreen(page, 'trip-loading');
+  await page.goto('account');
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+  await stallDatabase(page);
+  await openTab(page, 'Trips');
+  await captureScreen(page, 'trips-loading');
   await page.goto('trips/unknown');
   await expect(getButton(page, 'See your trips')).toBeVisible();
-  await captureScreen(page, 'trip-missing');
+  await captureScreen(page, 'trip-error');
 });
 
-test('recording', async ({ page }) => {
-  await page.goto('');
-  await startRecording(page);
-  await getButton(page, 'Dev controls').click();
-  await captureScreen(page, 'dev-controls');
-  await getButton(page, 'Walk 200 m').click();
-  await expect.poll(() => readDistanceM(page)).toBe(200);
-  await getButton(page, 'Dev controls').click();
-  await getButton(page, /^Drive Hawker/).click();
-  await expect.poll(() => readDistanceM(page)).toBeGreaterThan(3_000);
-  await getButton(page, 'Dev controls').click();
-  await getButton(page, 'Park').click();
-  await captureScreen(page, 'recording', { allSizes: true });
-  await addNote(page, 'Emus on the road');
-  await getButton(page, 'Back').click();
-  await expect(page.getByText('Note saved')).toBeHidden();
-  await captureScreen(page, 'map-recording', { allSizes: true });
-  await openTab(page, 'Trips');
-  await captureScreen(page, 'trips-recording');
+test('recording before it starts, before a fix, and offline', async ({ page, context }) => {
+  await context.setGeolocation(null);
+  await page.goto('recording');
+  await captureWithText(page, 'recording-empty', 'Not recording');
+  await getButton(page, 'Record').click();
+  await captureWithText(page, 'recording-loading', 'Waiting for GPS');
+  await context.setOffline(true);
+  await walkFrom(page, HAWKER, 200);
+  await captureScreen(page, 'recording-offline');
+});
 
-  await getButton(page, /Open controls/).click();
-  await getButton(page, 'Dev controls').click();
-  await page.getByRole('switch', { name: 'Lose the fix' }).click();
-  await page.getByRole('switch', { name: 'Go offline' }).click();
-  await page.getByRole('radio', { name: 'While using' }).click();
-  await getButton(page, 'Close').click();
-  await page.clock.setSystemTime(Date.now() + 61_000);
-  await expect(getVisibleText(page, 'No GPS signal')).toBeVisible();
-  await captureScreen(page, 'recording-no-signal');
+test.describe('with the simulated GPS', () => {
+  test.use({ appEntry: 'dev' });
+
+  test('recording', async ({ page }) => {
+    await page.goto('');
+    await startRecording(page);
+    await getButton(page, 'Dev controls').click();
+    await captureScreen(page, 'dev-controls');
+    await getButton(page, 'Walk 200 m').click();
+    await expect.poll(() => readDistanceM(page)).toBe(200);
+    await getButton(page, 'Dev controls').click();
+    await getButton(page, /^Drive Hawker/).click();
+    await expect.poll(() => readDistanceM(page)).toBeGreaterThan(3_000);
+    await getButton(page, 'Dev controls').click();
+    await getButton(page, 'Park').click();
+    await captureScreen(page, 'recording-filled', { allSizes: true });
+    await addNote(page, 'Emus on the road');
+    await getButton(page, 'Back').click();
+    await expect(page.getByText('Note saved')).toBeHidden();
+    await captureScreen(page, 'map-recording', { allSizes: true });
+    await openTab(page, 'Trips');
+    await captureScreen(page, 'trips-recording');
+
+    await getButton(page, /Open controls/).click();
+    await getButton(page, 'Dev controls').click();
+    await page.getByRole('switch', { name: 'Lose the fix' }).click();
+    await page.getByRole('switch', { name: 'Go offline' }).click();
+    await page.getByRole('radio', { name: 'While using' }).click();
+    await getButton(page, 'Close').click();
+    await page.clock.setSystemTime(Date.now() + 61_000);
+    await expect(getVisibleText(page, 'No GPS signal')).toBeVisible();
+    await captureScreen(page, 'recording-error');
+  });
 });

@@ -34,14 +34,12 @@ test('planner', async ({ page, backend }) => {
   await chooseStop(page, 1, 'Home');
   await pickPlace(page, '12 King William Street', '12 King William St Adelaide');
 
-  let releaseRoute;
-  const routeRelease = new Promise((resolve) => (releaseRoute = resolve));
-  backend.interceptRequests((request) => request.url === '/route' && routeRelease);
+  const releaseRoute = backend.holdRequests(/^\/route$/);
   await chooseStop(page, 2, 'Birdsville', 'Birdsville');
   await captureScreen(page, 'planner-loading');
   releaseRoute();
   await waitForRoute(page);
-  await captureScreen(page, 'planner', { allSizes: true });
+  await captureScreen(page, 'planner-filled', { allSizes: true });
 
   await getButton(page, 'Expand sheet').click();
   await expect(getButton(page, 'Collapse sheet')).toBeVisible();

@@ -1,6 +1,7 @@
+import { addApprovedReport } from '../../dev/seed/conditions/approved-report';
 import { getButton, getVisibleText } from '../support/app-actions';
 import { expect, test } from '../support/fixtures';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, captureWithText } from '../support/screenshots';
 import { followWilpenaPlan, getRow, moveDeviceTo, typeSearch } from '../support/search-actions';
 
 test('search and waypoints', async ({ page, context, backend }) => {
@@ -8,13 +9,16 @@ test('search and waypoints', async ({ page, context, backend }) => {
   await page.goto('search');
   await expect(getVisibleText(page, 'What you can find')).toBeVisible();
   await captureScreen(page, 'search-empty');
-  backend.interceptRequests((request) => request.url.startsWith('/search') && new Promise(() => undefined));
+  backend.holdRequests(/^\/search/);
   await typeSearch(page, 'wil');
   await captureScreen(page, 'search-loading');
+  backend.failRequests(/^\/search/);
+  await typeSearch(page, 'wilp');
+  await captureWithText(page, 'search-error', 'No matches');
   backend.interceptRequests(undefined);
   await typeSearch(page, 'wilpena');
   await expect(getRow(page, 'Wilpena Pound Campground')).toBeVisible();
-  await captureScreen(page, 'search-results', { allSizes: true });
+  await captureScreen(page, 'search-filled', { allSizes: true });
   await getButton(page, 'Clear search').click();
   await page.getByRole('checkbox', { name: 'Campsites' }).click();
   await page.getByRole('checkbox', { name: 'Near town' }).click();
@@ -45,16 +49,23 @@ test('My Location', async ({ page, context, openDevice }) => {
   await moveDeviceTo(page, [138.446, -31.862]);
   await page.goto('my-location');
   await expect(getVisibleText(page, 'of Hawker, SA')).toBeVisible();
-  await captureScreen(page, 'my-location', { allSizes: true });
+  await captureScreen(page, 'my-location-filled', { allSizes: true });
   await context.setOffline(true);
   await moveDeviceTo(page, [138.5, -31.8]);
   await expect(getVisibleText(page, '-31.80000')).toBeVisible();
   await captureScreen(page, 'my-location-offline');
 
+  const noFixPage = await openDevice({ geolocation: undefined });
+  await noFixPage.clock.install();
+  await noFixPage.goto('my-location');
+  await captureWithText(noFixPage, 'my-location-loading', 'Finding your position');
+  await noFixPage.clock.fastForward(61_000);
+  await captureWithText(noFixPage, 'my-location-error', 'No GPS signal');
+
   const deniedPage = await openDevice({ permissions: [] });
   await deniedPage.goto('my-location');
   await expect(getButton(deniedPage, 'Allow location')).toBeVisible();
-  await captureScreen(deniedPage, 'my-location-denied');
+  await captureScreen(deniedPage, 'my-location-empty');
 });
 
 test('following', async ({ page, backend }) => {
@@ -73,6 +84,12 @@ test('following', async ({ page, backend }) => {
   await moveDeviceTo(page, [lon + 0.01, lat]);
   await expect(getVisibleText(page, 'Off route')).toBeVisible();
   await captureScreen(page, 'following-off-route', { allSizes: true });
+  await moveDeviceTo(page, [lon, lat]);
+  await addApprovedReport(backend.context, { trackName: 'Flinders Ranges Way', condition: 'closed' });
+  await page.reload();
+  await captureWithText(page, 'following-closed', 'Closed ahead');
+  await moveDeviceTo(page, geometry.coordinates[legs[0].endIndex]);
+  await expect(panel).toContainText('Hawker');
   await moveDeviceTo(page, geometry.coordinates.at(-1));
   await expect(panel).toContainText('You’ve arrived');
   await captureScreen(page, 'following-arrived');

@@ -1,26 +1,15 @@
-import { HttpError } from '@saltbush/server/http/errors';
 import { getButton, getVisibleText, submitSignIn } from '../support/app-actions';
 import { expect, test } from '../support/fixtures';
 import { panMapTo } from '../support/map-actions';
-import { captureScreen } from '../support/screenshots';
+import { captureWithText } from '../support/screenshots';
 import { getProductCard, pressDevControl } from '../support/subscription-actions';
 
-async function captureWithText(page, name, text, options) {
-  await expect(getVisibleText(page, text).first()).toBeVisible();
-  await captureScreen(page, name, options);
-}
-
 test('subscriptions without a store', async ({ page, backend }) => {
-  let releaseRequests;
-  const released = new Promise((resolve) => (releaseRequests = resolve));
-  backend.interceptRequests(async ({ url }) => {
-    if (url !== '/products') return;
-    await released;
-    throw new HttpError(429, 'rate_limited', 'The server is busy. Try again in a minute.');
-  });
+  backend.holdRequests(/^\/products$/);
   await page.goto('subscriptions');
   await captureWithText(page, 'subscriptions-loading', 'Subscriptions');
-  releaseRequests();
+  backend.failRequests(/^\/products$/);
+  await page.reload();
   await captureWithText(page, 'subscriptions-error', 'That didn’t load');
 
   backend.interceptRequests(undefined);
@@ -37,7 +26,7 @@ test.describe('with the fake store', () => {
   test('subscriptions from purchase to expiry', async ({ page, backend }) => {
     test.slow();
     await page.goto('subscriptions');
-    await captureWithText(page, 'subscriptions', '$29.99', { allSizes: true });
+    await captureWithText(page, 'subscriptions-filled', '$29.99', { allSizes: true });
     const subscribeButton = getProductCard(page).getByRole('button', { name: 'Subscribe' });
     await subscribeButton.click();
     await submitSignIn(page, backend, 'buyer@example.com');

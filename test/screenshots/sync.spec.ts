@@ -1,26 +1,19 @@
 import { getButton, getVisibleText, openTab, signIn, submitSignIn } from '../support/app-actions';
 import { expect, test } from '../support/fixtures';
 import { submitTextDialog } from '../support/recording-actions';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, captureWithText } from '../support/screenshots';
 import { createSharedTrip } from '../support/shared-trip';
-
-/** Holds the requests whose URL matches `pattern` until the returned function is called. */
-function holdRequests(backend, pattern) {
-  let releaseRequests;
-  const gate = new Promise((resolve) => (releaseRequests = resolve));
-  backend.interceptRequests((request) => (pattern.test(request.url) ? gate : undefined));
-  return releaseRequests;
-}
+import { createTripWrite } from '../support/sync-records';
 
 test('Shared Trip', async ({ page, backend }) => {
   const { url } = await createSharedTrip(backend);
-  const releaseRequests = holdRequests(backend, /^\/shared\//);
+  const releaseRequests = backend.holdRequests(/^\/shared\//);
   await page.goto(url);
   await expect(page.getByRole('progressbar')).toBeVisible();
   await captureScreen(page, 'shared-trip-loading');
   releaseRequests();
   await expect(page.getByText('Last synced position')).toBeVisible();
-  await captureScreen(page, 'shared-trip', { allSizes: true });
+  await captureScreen(page, 'shared-trip-filled', { allSizes: true });
   await getButton(page, 'Expand sheet').click();
   await captureScreen(page, 'shared-trip-expanded');
   await page.getByText('Elder Range view').scrollIntoViewIfNeeded();
@@ -29,7 +22,7 @@ test('Shared Trip', async ({ page, backend }) => {
 
 test('Shared Trip before departure, unreachable and revoked', async ({ page, backend }) => {
   const name = 'The long way from Hawker to Brachina Gorge with the kids, the dog and the camper';
-  const { url, trip, account } = await createSharedTrip(backend, {
+  const { url, trip, account, pushRecords } = await createSharedTrip(backend, {
     name,
     state: 'planned',
     drivenFraction: 0,
@@ -45,11 +38,22 @@ test('Shared Trip before departure, unreachable and revoked', async ({ page, bac
   await expect(page.getByText('No connection')).toBeVisible();
   await captureScreen(page, 'shared-trip-offline');
 
+  backend.failRequests(/^\/shared\//);
+  await page.reload();
+  await captureWithText(page, 'shared-trip-error', 'briefly unavailable');
+
   backend.interceptRequests(undefined);
   await backend.sendRequest('DELETE', `/trips/${trip.id}/share`, { account });
   await getButton(page, 'Try again').click();
   await expect(page.getByText('Trip no longer shared')).toBeVisible();
   await captureScreen(page, 'shared-trip-revoked');
+
+  const emptyTrip = createTripWrite({ name: 'Cape York', notes: '' });
+  await pushRecords({ trips: [emptyTrip] });
+  await page.goto(
+    (await backend.sendRequest('POST', `/trips/${emptyTrip.id}/share`, { account })).json().url,
+  );
+  await captureWithText(page, 'shared-trip-empty', 'Cape York');
 });
 
 test('Share dialog for a new trip', async ({ page, context, backend }) => {
@@ -61,7 +65,7 @@ test('Share dialog for a new trip', async ({ page, context, backend }) => {
   await getButton(page, 'Sign in').click();
   await submitSignIn(page, backend, 'owner@example.com');
 
-  const releaseRequests = holdRequests(backend, /\/share$/);
+  const releaseRequests = backend.holdRequests(/\/share$/);
   await getButton(page, 'Share').click();
   await captureScreen(page, 'share-loading');
   releaseRequests();
