@@ -24,7 +24,7 @@ CREATE TABLE public.abuse_reports (
 CREATE TABLE public.condition_matches (
     map_version text NOT NULL,
     report_id uuid NOT NULL,
-    track_ids text[] NOT NULL
+    track_id text NOT NULL
 );
 CREATE TABLE public.condition_reports (
     id uuid NOT NULL,
@@ -247,46 +247,46 @@ CREATE TABLE public.write_receipts (
     write_revision bigint NOT NULL,
     conflict_copy_id uuid
 );
-INSERT INTO public.entitlements VALUES ('3a69e5bf-4b3e-48c2-ba25-af734045292f', '5709c6e7-2196-4ce3-90f9-89901eaef954', 'relief', '2027-01-07 23:14:54.444+00', '2099-01-01 00:00:00+00', NULL, NULL, NULL, '2027-01-07 23:14:54.444+00');
-INSERT INTO public.kysely_migration VALUES ('001-map-versions', '2027-01-07T23:14:49.826Z');
-INSERT INTO public.kysely_migration VALUES ('002-accounts', '2027-01-07T23:14:49.837Z');
-INSERT INTO public.kysely_migration VALUES ('003-products', '2027-01-07T23:14:49.848Z');
-INSERT INTO public.kysely_migration VALUES ('004-trips', '2027-01-07T23:14:49.887Z');
-INSERT INTO public.kysely_migration VALUES ('005-photos', '2027-01-07T23:14:49.898Z');
-INSERT INTO public.kysely_migration VALUES ('006-reviews', '2027-01-07T23:14:49.921Z');
-INSERT INTO public.kysely_migration VALUES ('007-conditions', '2027-01-07T23:14:49.960Z');
-INSERT INTO public.kysely_migration VALUES ('008-moderation', '2027-01-07T23:14:49.965Z');
+INSERT INTO public.entitlements VALUES ('0b264ee4-765e-43a0-9103-6ba615f7e222', '184187dd-f304-4346-9cb7-240cbd67672b', 'relief', '2027-01-08 02:23:03.391+00', '2099-01-01 00:00:00+00', NULL, NULL, NULL, '2027-01-08 02:23:03.391+00');
+INSERT INTO public.kysely_migration VALUES ('001-map-versions', '2027-01-08T02:23:00.275Z');
+INSERT INTO public.kysely_migration VALUES ('002-accounts', '2027-01-08T02:23:00.283Z');
+INSERT INTO public.kysely_migration VALUES ('003-products', '2027-01-08T02:23:00.295Z');
+INSERT INTO public.kysely_migration VALUES ('004-trips', '2027-01-08T02:23:00.325Z');
+INSERT INTO public.kysely_migration VALUES ('005-photos', '2027-01-08T02:23:00.329Z');
+INSERT INTO public.kysely_migration VALUES ('006-reviews', '2027-01-08T02:23:00.341Z');
+INSERT INTO public.kysely_migration VALUES ('007-conditions', '2027-01-08T02:23:00.347Z');
+INSERT INTO public.kysely_migration VALUES ('008-moderation', '2027-01-08T02:23:00.353Z');
 INSERT INTO public.kysely_migration_lock VALUES ('migration_lock', 0);
-INSERT INTO public.moderation_decisions VALUES ('4732704c-36cd-4528-90f9-d1daf23070ea', 1, 'review', '5709c6e7-2196-4ce3-90f9-89901eaef954', '211737b1-66b8-458c-ac51-8c9f60da16c3', 'approve', NULL, '2027-01-07 23:14:54.25+00');
-INSERT INTO public.photos VALUES ('46649661-d38a-4cee-92cc-16ffc88028f6', '5709c6e7-2196-4ce3-90f9-89901eaef954', NULL, NULL, 'c22aab23-54db-4138-953f-0a8fc52998e3', NULL, NULL, '2027-01-07 23:14:54.199+00', 'db575f9a8fe4f1330c9ca11669e8067d', 'pending', NULL, 7, false, '2027-01-07 23:14:54.199+00', '2027-01-07 23:14:54.199+00');
+INSERT INTO public.moderation_decisions VALUES ('12345ce6-f800-4ca2-b952-9ec6baacd87f', 1, 'review', '184187dd-f304-4346-9cb7-240cbd67672b', 'a794ebe0-d1ef-4433-9dc7-d719ec6bf081', 'approve', NULL, '2027-01-08 02:23:03.326+00');
+INSERT INTO public.photos VALUES ('389bf781-31e3-4f47-931d-0fbe5449c79e', '184187dd-f304-4346-9cb7-240cbd67672b', NULL, NULL, '42e33acb-ff13-496e-b186-1c6fd616e280', NULL, NULL, '2027-01-08 02:23:03.303+00', 'ff890eb5427e36f1d876a822f65a091b', 'pending', NULL, 7, false, '2027-01-08 02:23:03.303+00', '2027-01-08 02:23:03.303+00');
 INSERT INTO public.poi_ratings VALUES ('n1', 4, 1);
-INSERT INTO public.privacy_zones VALUES ('5709c6e7-2196-4ce3-90f9-89901eaef954', NULL, -31.88699535299538, 138.41595253627287);
+INSERT INTO public.privacy_zones VALUES ('184187dd-f304-4346-9cb7-240cbd67672b', NULL, -31.8872707021401, 138.42214550995706);
 INSERT INTO public.products VALUES ('relief', 'Map relief', '', 'relief.yearly', 'relief.yearly', '{"bbox": [138, -32.5, 139, -31], "maxZoom": 8, "minZoom": 6, "version": "0dd2b1fbf587e3df", "tileSizePx": 256, "attribution": "© Example Maps"}');
-INSERT INTO public.profiles VALUES ('5709c6e7-2196-4ce3-90f9-89901eaef954', '{"lat":-31.8886,"lon":138.4206,"label":"Hawker"}', 700, '2026-07-06 00:00:00+00', 1);
-INSERT INTO public.record_versions VALUES ('5709c6e7-2196-4ce3-90f9-89901eaef954', '5709c6e7-2196-4ce3-90f9-89901eaef954', 1, '{"displayName":"c8ce872f-672a-5164-88e6-bedcb544fc62","homeTown":"4f318e78-4c32-5a3e-8b89-105199b94481","vehicle":"8583fd76-81b6-5267-8dfa-5ecf187112cd","home":"1884ad39-413c-5689-a6f6-535a4e396723","fuelRangeKm":"a533c993-c10f-5619-b9d4-45d0cc34b049"}');
-INSERT INTO public.record_versions VALUES ('5709c6e7-2196-4ce3-90f9-89901eaef954', 'c22aab23-54db-4138-953f-0a8fc52998e3', 2, '{"name":"95e86f87-fa31-5c71-8b1b-e915b9e54398","notes":"fb1fe82d-cab0-5953-8044-6bc5238cd5e9","state":"9734a287-ec88-5e48-a813-220400301376","deleted":"73fd82dc-afb0-5adc-815c-853933169de3"}');
-INSERT INTO public.record_versions VALUES ('5709c6e7-2196-4ce3-90f9-89901eaef954', 'ee2c48ef-85ec-41bb-aa63-19d51ed08f86', 3, '{"name":"c07800bc-27bd-59bf-9046-678a89db93dc","note":"3d2ba235-902a-5d43-ba19-411205b172cd","lat":"a2e7d8b2-784b-5a60-a1d6-558474b49fbb","tripId":"0ec6cb5a-fadb-516e-8005-b7e48dde7aec","deleted":"73fd82dc-afb0-5adc-815c-853933169de3"}');
-INSERT INTO public.record_versions VALUES ('5709c6e7-2196-4ce3-90f9-89901eaef954', 'c22aab23-54db-4138-953f-0a8fc52998e3', 5, '{"id":"e4df1d57-9a74-5b7a-af23-da63f281b358"}');
-INSERT INTO public.record_versions VALUES ('5709c6e7-2196-4ce3-90f9-89901eaef954', 'c22aab23-54db-4138-953f-0a8fc52998e3', 6, '{"name":"95e86f87-fa31-5c71-8b1b-e915b9e54398","notes":"fb1fe82d-cab0-5953-8044-6bc5238cd5e9","state":"9734a287-ec88-5e48-a813-220400301376","deleted":"73fd82dc-afb0-5adc-815c-853933169de3"}');
-INSERT INTO public.recording_segments VALUES ('ba55a319-1081-4856-a257-692295209340', '5709c6e7-2196-4ce3-90f9-89901eaef954', 'c22aab23-54db-4138-953f-0a8fc52998e3', '2026-07-06 00:00:00+00', 5, 4);
-INSERT INTO public.reviews VALUES ('4732704c-36cd-4528-90f9-d1daf23070ea', 'n1', 'Camp 1', '5709c6e7-2196-4ce3-90f9-89901eaef954', 4, 'Shady', 'approved', NULL, 2, '2027-01-07 23:14:54.236+00', '2027-01-07 23:14:54.236+00');
-INSERT INTO public.revision_counters VALUES ('5709c6e7-2196-4ce3-90f9-89901eaef954', 7);
-INSERT INTO public.route_plans VALUES ('c22aab23-54db-4138-953f-0a8fc52998e3', '5709c6e7-2196-4ce3-90f9-89901eaef954', 'c22aab23-54db-4138-953f-0a8fc52998e3', '{"stops":[{"lat":-31.8886,"lon":138.4206,"kind":"town","label":"Hawker"},{"lat":-29.648,"lon":138.064,"kind":"town","label":"Marree"}],"profile":"onroad","departureDate":null,"allowedClosureIds":[],"distanceM":251462,"durationS":null,"unsealedM":null,"encodedGeometry":"","details":null}', DEFAULT, '2026-07-06 00:00:00+00', false, NULL, 5);
-INSERT INTO public.sessions VALUES ('1fae87cdc85401de61a5629202035f2d3efb78a41e08cde89abf76d13e89f946', '211737b1-66b8-458c-ac51-8c9f60da16c3', '2027-01-07 23:14:53.597+00');
-INSERT INTO public.sessions VALUES ('6f39fdfe22625724a96bc876ed30360fc5e8985d567582e5efd5fdcbe6889e32', '5709c6e7-2196-4ce3-90f9-89901eaef954', '2027-01-07 23:14:53.61+00');
-INSERT INTO public.track_blocks VALUES ('ba55a319-1081-4856-a257-692295209340', 0, 'v4Od4ATA9ZTQFKjKB8AMwD6AgJiXzc8BnDgAAAAAoB+YOAAAAACgH5w4AAAAAKAfnDgAAAAAoB8=', '{138.4206,-31.8886,138.4206,-31.8878805}', '{"statistics":{"pointCount":5,"distanceM":80.0048602279017,"durationS":4,"movingDurationS":4,"movingDistanceM":80.0048602279017,"ascentM":0,"startTimeMs":1783296000000,"endTimeMs":1783296004000,"lastPoint":{"lat":-31.8878805,"lon":138.4206,"altM":310.5,"accuracyM":4,"speedMps":20,"t":1783296004000},"referenceAltM":310.5},"blocks":[{"positions":[[138.4206,-31.8886],[138.4206,-31.88842],[138.4206,-31.88824],[138.4206,-31.88806],[138.4206,-31.88788]],"profile":[{"distanceM":0,"elevationM":311},{"distanceM":20,"elevationM":311},{"distanceM":40,"elevationM":311},{"distanceM":60,"elevationM":311},{"distanceM":80,"elevationM":311}]}]}');
-INSERT INTO public.trips VALUES ('c22aab23-54db-4138-953f-0a8fc52998e3', '5709c6e7-2196-4ce3-90f9-89901eaef954', 'Synced trip', 'Fuel & ice', 'planned', NULL, '0a9afac878aaf79f5164b3dce7292457', false, '2026-07-01 00:00:00+00', '2026-07-01 00:00:00+00', false, NULL, 6);
-INSERT INTO public.users VALUES ('211737b1-66b8-458c-ac51-8c9f60da16c3', '0c64fdf4-2936-4f51-b434-cc7ad633c48a@example.com', 'moderator', NULL, NULL, NULL, '2027-01-07 23:14:53.586+00');
-INSERT INTO public.users VALUES ('5709c6e7-2196-4ce3-90f9-89901eaef954', 'release@example.com', 'traveller', NULL, NULL, NULL, '2027-01-07 23:14:53.606+00');
-INSERT INTO public.waypoints VALUES ('ee2c48ef-85ec-41bb-aa63-19d51ed08f86', '5709c6e7-2196-4ce3-90f9-89901eaef954', 'c22aab23-54db-4138-953f-0a8fc52998e3', 'Creek camp', '', -31.8886, 138.4206, NULL, '2026-07-01 00:00:00+00', '2026-07-01 00:00:00+00', false, NULL, 3);
-INSERT INTO public.write_receipts VALUES ('5709c6e7-2196-4ce3-90f9-89901eaef954', '730317d8-cd71-5caf-9c70-196b07e6b4a1', 1, NULL);
-INSERT INTO public.write_receipts VALUES ('5709c6e7-2196-4ce3-90f9-89901eaef954', '87b022b6-252f-54f0-a0e7-22adc87ca65a', 2, NULL);
-INSERT INTO public.write_receipts VALUES ('5709c6e7-2196-4ce3-90f9-89901eaef954', 'ccc47ff0-7182-5b26-9aa5-183aeed3aa0a', 3, NULL);
-INSERT INTO public.write_receipts VALUES ('5709c6e7-2196-4ce3-90f9-89901eaef954', 'f0a3b620-c7e6-5887-8d7d-11136b34df98', 5, NULL);
+INSERT INTO public.profiles VALUES ('184187dd-f304-4346-9cb7-240cbd67672b', '{"lat":-31.8886,"lon":138.4206,"label":"Hawker"}', 700, '2026-07-06 00:00:00+00', 1);
+INSERT INTO public.record_versions VALUES ('184187dd-f304-4346-9cb7-240cbd67672b', '184187dd-f304-4346-9cb7-240cbd67672b', 1, '{"displayName":"c8ce872f-672a-5164-88e6-bedcb544fc62","homeTown":"4f318e78-4c32-5a3e-8b89-105199b94481","vehicle":"8583fd76-81b6-5267-8dfa-5ecf187112cd","home":"1884ad39-413c-5689-a6f6-535a4e396723","fuelRangeKm":"a533c993-c10f-5619-b9d4-45d0cc34b049"}');
+INSERT INTO public.record_versions VALUES ('184187dd-f304-4346-9cb7-240cbd67672b', '42e33acb-ff13-496e-b186-1c6fd616e280', 2, '{"name":"95e86f87-fa31-5c71-8b1b-e915b9e54398","notes":"fb1fe82d-cab0-5953-8044-6bc5238cd5e9","state":"9734a287-ec88-5e48-a813-220400301376","deleted":"73fd82dc-afb0-5adc-815c-853933169de3"}');
+INSERT INTO public.record_versions VALUES ('184187dd-f304-4346-9cb7-240cbd67672b', 'a9caf5b6-2164-4724-aab7-52fa33068a76', 3, '{"name":"c07800bc-27bd-59bf-9046-678a89db93dc","note":"3d2ba235-902a-5d43-ba19-411205b172cd","lat":"a2e7d8b2-784b-5a60-a1d6-558474b49fbb","tripId":"a1469322-0f68-52a4-a662-1ed647f663a4","deleted":"73fd82dc-afb0-5adc-815c-853933169de3"}');
+INSERT INTO public.record_versions VALUES ('184187dd-f304-4346-9cb7-240cbd67672b', '42e33acb-ff13-496e-b186-1c6fd616e280', 5, '{"id":"009eb11f-d8c4-5e5f-9b13-fb5d0dde7f57"}');
+INSERT INTO public.record_versions VALUES ('184187dd-f304-4346-9cb7-240cbd67672b', '42e33acb-ff13-496e-b186-1c6fd616e280', 6, '{"name":"95e86f87-fa31-5c71-8b1b-e915b9e54398","notes":"fb1fe82d-cab0-5953-8044-6bc5238cd5e9","state":"9734a287-ec88-5e48-a813-220400301376","deleted":"73fd82dc-afb0-5adc-815c-853933169de3"}');
+INSERT INTO public.recording_segments VALUES ('35d0cf86-6597-47de-8ecd-ba85dbeebb95', '184187dd-f304-4346-9cb7-240cbd67672b', '42e33acb-ff13-496e-b186-1c6fd616e280', '2026-07-06 00:00:00+00', 5, 4);
+INSERT INTO public.reviews VALUES ('12345ce6-f800-4ca2-b952-9ec6baacd87f', 'n1', 'Camp 1', '184187dd-f304-4346-9cb7-240cbd67672b', 4, 'Shady', 'approved', NULL, 2, '2027-01-08 02:23:03.316+00', '2027-01-08 02:23:03.316+00');
+INSERT INTO public.revision_counters VALUES ('184187dd-f304-4346-9cb7-240cbd67672b', 7);
+INSERT INTO public.route_plans VALUES ('42e33acb-ff13-496e-b186-1c6fd616e280', '184187dd-f304-4346-9cb7-240cbd67672b', '42e33acb-ff13-496e-b186-1c6fd616e280', '{"stops":[{"lat":-31.8886,"lon":138.4206,"kind":"town","label":"Hawker"},{"lat":-29.648,"lon":138.064,"kind":"town","label":"Marree"}],"profile":"onroad","departureDate":null,"allowedClosureIds":[],"distanceM":251462,"durationS":null,"unsealedM":null,"encodedGeometry":"","details":null}', DEFAULT, '2026-07-06 00:00:00+00', false, NULL, 5);
+INSERT INTO public.sessions VALUES ('ed927ba73159ddf9ae12398a88ef2b3931650e978baa40759c71ed7381d49911', 'a794ebe0-d1ef-4433-9dc7-d719ec6bf081', '2027-01-08 02:23:03.012+00');
+INSERT INTO public.sessions VALUES ('107470f44567504f7df9ca3dca4506e63b8c00c6055168f0da014df75375a989', '184187dd-f304-4346-9cb7-240cbd67672b', '2027-01-08 02:23:03.017+00');
+INSERT INTO public.track_blocks VALUES ('35d0cf86-6597-47de-8ecd-ba85dbeebb95', 0, 'v4Od4ATA9ZTQFKjKB8AMwD6AgJiXzc8BnDgAAAAAoB+YOAAAAACgH5w4AAAAAKAfnDgAAAAAoB8=', '{138.4206,-31.8886,138.4206,-31.8878805}', '{"statistics":{"pointCount":5,"distanceM":80.0048602279017,"durationS":4,"movingDurationS":4,"movingDistanceM":80.0048602279017,"ascentM":0,"startTimeMs":1783296000000,"endTimeMs":1783296004000,"lastPoint":{"lat":-31.8878805,"lon":138.4206,"altM":310.5,"accuracyM":4,"speedMps":20,"t":1783296004000},"referenceAltM":310.5},"blocks":[{"positions":[[138.4206,-31.8886],[138.4206,-31.88842],[138.4206,-31.88824],[138.4206,-31.88806],[138.4206,-31.88788]],"profile":[{"distanceM":0,"elevationM":311},{"distanceM":20,"elevationM":311},{"distanceM":40,"elevationM":311},{"distanceM":60,"elevationM":311},{"distanceM":80,"elevationM":311}]}]}');
+INSERT INTO public.trips VALUES ('42e33acb-ff13-496e-b186-1c6fd616e280', '184187dd-f304-4346-9cb7-240cbd67672b', 'Synced trip', 'Fuel & ice', 'planned', NULL, '12cdc578e2cfaa6c86c0d05edfb4d68b', false, '2026-07-01 00:00:00+00', '2026-07-01 00:00:00+00', false, NULL, 6);
+INSERT INTO public.users VALUES ('a794ebe0-d1ef-4433-9dc7-d719ec6bf081', 'a72403e4-7266-48b8-b0fc-6e300a52eef0@example.com', 'moderator', NULL, NULL, NULL, '2027-01-08 02:23:03.004+00');
+INSERT INTO public.users VALUES ('184187dd-f304-4346-9cb7-240cbd67672b', 'release@example.com', 'traveller', NULL, NULL, NULL, '2027-01-08 02:23:03.014+00');
+INSERT INTO public.waypoints VALUES ('a9caf5b6-2164-4724-aab7-52fa33068a76', '184187dd-f304-4346-9cb7-240cbd67672b', '42e33acb-ff13-496e-b186-1c6fd616e280', 'Creek camp', '', -31.8886, 138.4206, NULL, '2026-07-01 00:00:00+00', '2026-07-01 00:00:00+00', false, NULL, 3);
+INSERT INTO public.write_receipts VALUES ('184187dd-f304-4346-9cb7-240cbd67672b', '14593f99-c8d1-5be4-8314-a9ab3b5c6556', 1, NULL);
+INSERT INTO public.write_receipts VALUES ('184187dd-f304-4346-9cb7-240cbd67672b', 'b2b67dd7-2397-5f3f-88f8-6bd9273d2057', 2, NULL);
+INSERT INTO public.write_receipts VALUES ('184187dd-f304-4346-9cb7-240cbd67672b', '48525363-b617-53cf-ac5b-a2c9b350975a', 3, NULL);
+INSERT INTO public.write_receipts VALUES ('184187dd-f304-4346-9cb7-240cbd67672b', '8956d6df-21a4-5a0b-abd2-e05d54f86654', 5, NULL);
 ALTER TABLE ONLY public.abuse_reports
     ADD CONSTRAINT abuse_reports_pkey PRIMARY KEY (submission_id, revision, reporter_id);
 ALTER TABLE ONLY public.condition_matches
-    ADD CONSTRAINT condition_matches_pkey PRIMARY KEY (report_id, map_version);
+    ADD CONSTRAINT condition_matches_pkey PRIMARY KEY (track_id, map_version, report_id);
 ALTER TABLE ONLY public.condition_reports
     ADD CONSTRAINT condition_reports_pkey PRIMARY KEY (id);
 ALTER TABLE ONLY public.entitlements
@@ -349,8 +349,10 @@ ALTER TABLE ONLY public.write_receipts
     ADD CONSTRAINT write_receipts_pkey PRIMARY KEY (owner_id, write_id);
 CREATE INDEX abuse_reports_author_id_idx ON public.abuse_reports USING btree (author_id);
 CREATE INDEX abuse_reports_reporter_id_idx ON public.abuse_reports USING btree (reporter_id);
+CREATE INDEX condition_matches_report_id_idx ON public.condition_matches USING btree (report_id);
 CREATE INDEX condition_reports_submitted_at_idx ON public.condition_reports USING btree (submitted_at) WHERE (status = 'pending'::text);
 CREATE INDEX condition_reports_user_id_reported_at_idx ON public.condition_reports USING btree (user_id, reported_at);
+CREATE INDEX condition_reports_way_ids_idx ON public.condition_reports USING gin (way_ids);
 CREATE INDEX entitlements_user_id_product_id_idx ON public.entitlements USING btree (user_id, product_id);
 CREATE UNIQUE INDEX entitlements_web ON public.entitlements USING btree (user_id, product_id) WHERE (billing_provider IS NULL);
 CREATE UNIQUE INDEX map_versions_current ON public.map_versions USING btree (is_current) WHERE is_current;
