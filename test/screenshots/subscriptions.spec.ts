@@ -1,5 +1,5 @@
 import { getButton, getVisibleText, submitSignIn } from '../support/app-actions';
-import { expect, test } from '../support/fixtures';
+import { test } from '../support/fixtures';
 import { panMapTo } from '../support/map-actions';
 import { captureWithText } from '../support/screenshots';
 import { getProductCard, pressDevControl } from '../support/subscription-actions';

@@ -26,19 +26,14 @@ export const trackWithConditionSchema = trackSchema.extend({
 });
 export type TrackWithCondition = z.infer<typeof trackWithConditionSchema>;
 
-/** The newest approved observation of a track of the current map. */
-const trackConditionSchema = z.object({
+/** A track's newest approved observation, with its geometry so that a device can draw it over any map version. */
+export const mappedConditionSchema = z.object({
   trackId: osmIdSchema,
   trackName: z.string().nullable(),
   condition: conditionSchema,
   note: z.string(),
   /** The date on which the traveller saw the track. */
   observedOn: dateSchema,
-});
-export type TrackCondition = z.infer<typeof trackConditionSchema>;
-
-/** A condition with its track's geometry, so that a device can draw it over any version of the map. */
-export const mappedConditionSchema = trackConditionSchema.extend({
   ...latLonSchema.shape,
   /** Every id that the track can have in another map version, `trackId` included. */
   aliasIds: z.array(osmIdSchema),

@@ -2,6 +2,7 @@ import { formatDate } from '@saltbush/core/format/dates';
 import { type ReactElement, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSession } from '../../lib/auth/use-session';
+import { useBackHandler } from '../../lib/navigation/use-back-handler';
 import { type GalleryPhoto, getImageRequest, toImageSource } from '../../lib/photos/gallery-photo';
 import { useDeletePhoto } from '../../lib/photos/use-delete-photo';
 import { useRuntime } from '../../lib/runtime/context';
@@ -31,6 +32,7 @@ export function PhotoGallery({ isPrivate, onReport, initialIndex, onClose, ...pr
   const insets = useSafeAreaInsets();
   const backgroundColor = useTheme().colors.photoScrim;
   const deletePhoto = useDeletePhoto();
+  useBackHandler(onClose);
   // A snapshot, so that a refetch cannot put another photo under the Delete button.
   const [photos] = useState(props.photos);
   const [sources] = useState(() =>

@@ -2,7 +2,6 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { Image } from 'expo-image';
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
-import { useBackHandler } from '../../lib/navigation/use-back-handler';
 import type { PhotoViewerProps } from '../../lib/services/photo-viewer';
 import { createThemedStyles, useTheme } from '../../lib/theme/theme';
 import { RADII, SIZES, SPACING } from '../../lib/theme/tokens';
@@ -26,7 +25,6 @@ export function PhotoViewer({
   const swipeStartX = useRef(0);
   const moveBy = (step: number): void => setIndex(sources[index + step] ? index + step : index);
 
-  useBackHandler(onClose);
   const handleKeyDown = useEffectEvent((event: KeyboardEvent) =>
     moveBy(STEP_CONTROLS.find(({ key }) => key === event.key)?.step ?? 0),
   );

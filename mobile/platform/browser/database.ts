@@ -1,4 +1,3 @@
-import { isStorageFullError } from '../../lib/feedback/errors';
 import { DatabaseInUseError, type SqlConnection } from '../../lib/services/sql-connection';
 import { openSqliteConnection } from '../common/sqlite';
 
@@ -29,7 +28,7 @@ async function explainWriteError(error: unknown): Promise<never> {
     await stream.write(new Uint8Array(QUOTA_PROBE_BYTES));
     await stream.abort();
   } catch (probeError) {
-    if (isStorageFullError(probeError)) throw probeError;
+    if (probeError instanceof DOMException && probeError.name === 'QuotaExceededError') throw probeError;
   }
   throw error;
 }
