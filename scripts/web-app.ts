@@ -18,7 +18,8 @@ async function writeCompressedCopies(directory: string): Promise<void> {
 /** Builds the browser app of `project` for serving under /app/, and returns the output directory. */
 export async function buildWebApp(project: 'mobile' | 'dev'): Promise<string> {
   const outputDirectory = getProjectPath(`${project}/dist/web`);
-  await exportBundles(project, ['--platform', 'web', '--output-dir', outputDirectory], {
+  const minifyArguments = project === 'dev' ? ['--no-minify'] : [];
+  await exportBundles(project, ['--platform', 'web', '--output-dir', outputDirectory, ...minifyArguments], {
     WEB_BASE_PATH: '/app',
   });
   await generateServiceWorker(outputDirectory);

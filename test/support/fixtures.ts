@@ -24,11 +24,16 @@ export const test = baseTest.extend({
     expect(uncaughtErrors).toEqual([]);
   },
 
-  /** Opens a page in a separate browser context: another device, with its own storage. */
+  /** Opens a page in a separate browser context: another device, with its own storage. It cannot start offline. */
   async openDevice({ browser, baseURL }, use) {
     const contexts = [];
     await use(async (options = {}) => {
-      const context = await browser.newContext({ ...DEVICE_OPTIONS, baseURL, ...options });
+      const context = await browser.newContext({
+        ...DEVICE_OPTIONS,
+        baseURL,
+        serviceWorkers: 'block',
+        ...options,
+      });
       contexts.push(context);
       return context.newPage();
     });

@@ -14,7 +14,10 @@ function findChromium() {
 }
 
 export function getLaunchOptions() {
-  return { executablePath: findChromium(), args: ['--disable-quic', '--enable-unsafe-swiftshader'] };
+  return {
+    executablePath: findChromium(),
+    args: ['--disable-gpu', '--disable-quic', '--enable-unsafe-swiftshader'],
+  };
 }
 
 export const DEVICE_OPTIONS = {
