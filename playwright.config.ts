@@ -2,6 +2,8 @@ import { createPlaywrightConfig } from './test/support/playwright-config';
 
 export default createPlaywrightConfig({
   mapData: 'seed',
+  // The layout is the same, and the software renderer has a quarter of the pixels to draw.
+  deviceScaleFactor: 0.5,
   testDir: 'test/e2e',
   reporter: [['list'], ['json', { outputFile: 'test-results/e2e.json' }]],
 });

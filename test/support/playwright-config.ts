@@ -32,7 +32,7 @@ export const DEVICE_OPTIONS = {
 };
 
 /** `mapData` is 'seed' or 'real'. */
-export function createPlaywrightConfig({ mapData, ...overrides }) {
+export function createPlaywrightConfig({ mapData, deviceScaleFactor = 1, ...overrides }) {
   return defineConfig({
     globalSetup: fileURLToPath(new URL('global-setup.ts', import.meta.url)),
     outputDir: fileURLToPath(new URL('../../test-results/artifacts', import.meta.url)),
@@ -45,6 +45,7 @@ export function createPlaywrightConfig({ mapData, ...overrides }) {
     reporter: 'list',
     use: {
       ...DEVICE_OPTIONS,
+      deviceScaleFactor,
       contextOptions: { reducedMotion: DEVICE_OPTIONS.reducedMotion },
       launchOptions: getLaunchOptions(),
       actionTimeout: 30_000,

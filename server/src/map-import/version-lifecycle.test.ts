@@ -1,6 +1,6 @@
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { afterAll, beforeAll, expect, it, vi } from 'vitest';
+import { afterAll, beforeAll, expect, it, onTestFinished, vi } from 'vitest';
 import { writeOsmPbf } from '../osm/writer';
 import { createFixtureEntities } from '../testing/fixture-map';
 import { createTestServer } from '../testing/test-server';
@@ -57,7 +57,8 @@ it.each([
 });
 
 it('survives an interrupted import, then serialises two concurrent ones and keeps only their versions', async () => {
-  vi.spyOn(console, 'warn').mockImplementation(() => undefined);
+  const logWarning = vi.spyOn(console, 'warn').mockReturnValue();
+  onTestFinished(() => logWarning.mockRestore());
   const terminateSession = () =>
     server.context.pool.query(`
       SELECT pg_terminate_backend(pid) FROM pg_locks

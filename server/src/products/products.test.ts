@@ -16,7 +16,7 @@ beforeAll(async () => {
   vi.spyOn(console, 'log').mockReturnValue();
 });
 afterAll(async () => {
-  vi.unstubAllEnvs();
+  vi.unstubAllEnvs().restoreAllMocks();
   await server.close();
 });
 
