@@ -11,12 +11,29 @@ export async function startRecording(page) {
   await expect(page.getByText(/^GPS ±/)).toBeVisible();
 }
 
+/** A busy page receives only the latest of several positions, which the sampler would hold as a jump. */
+function waitForFix(page, latitude) {
+  return page.evaluate(
+    (expectedLatitude) =>
+      new Promise((resolve) => {
+        function handlePosition({ coords }) {
+          if (coords.latitude !== expectedLatitude) return;
+          navigator.geolocation.clearWatch(watchId);
+          resolve();
+        }
+        const watchId = navigator.geolocation.watchPosition(handlePosition, null, { maximumAge: Infinity });
+      }),
+    latitude,
+  );
+}
+
 /** Moves the browser's position in 20 m steps, and resolves to where it ends. */
 export async function walkFrom(page, start, distanceM, bearingDeg = 45) {
   let position = start;
   for (let walkedM = 0; walkedM < distanceM; walkedM += STEP_M) {
     position = offsetPoint(position, STEP_M, bearingDeg);
     await page.context().setGeolocation({ latitude: position.lat, longitude: position.lon, accuracy: 5 });
+    await waitForFix(page, position.lat);
     await page.waitForTimeout(200);
   }
   return position;
