@@ -13,6 +13,9 @@ const ES_MODULE_PACKAGES = [
   'fflate',
 ];
 
+// Jest has no UI runtime to send worklets to, and compiling them takes a third of a first run.
+const BABEL_PRESET = ['babel-preset-expo', { worklets: false, reanimated: false }];
+
 function createProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const [allowlist, ...otherPatterns] = preset.transformIgnorePatterns;
@@ -25,7 +28,7 @@ function createProject(platform) {
     transform: {
       '\\.[jt]sx?$': [
         'babel-jest',
-        { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
+        { presets: [BABEL_PRESET], caller: { name: 'metro', bundler: 'metro', platform } },
       ],
     },
     transformIgnorePatterns: [

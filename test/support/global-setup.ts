@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+import pLimit from 'p-limit';
 import { buildWebApp } from '../../scripts/web-app';
 import { prepareMapFixture } from './map-fixture';
 
@@ -6,9 +8,9 @@ export default async function setUpTests({ metadata: { mapData } }) {
   const projects =
     process.env.WEB_BUILDS?.split(',').filter(Boolean) ??
     (mapData === 'seed' ? ['mobile', 'dev'] : ['mobile']);
-  const [removeFixture] = await Promise.all([
-    prepareMapFixture(mapData),
-    ...projects.map((project) => buildWebApp(project)),
-  ]);
+  // With more tasks than cores, the long production export would be slowed and then finish alone.
+  const limit = pLimit(availableParallelism());
+  const builds = projects.map((project) => limit(buildWebApp, project));
+  const [removeFixture] = await Promise.all([limit(prepareMapFixture, mapData), ...builds]);
   return removeFixture;
 }
