@@ -28,7 +28,8 @@ interface Props {
   label: string;
   products: ProductListing[];
   selectedId: string;
-  hasImagery: boolean;
+  /** Disables the imagery cards and replaces their caption; null when they are usable. */
+  missingImageryCaption: string | null;
   onSelect: (product: ProductListing) => void;
 }
 
@@ -40,7 +41,13 @@ function CardGrid({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-export function BaseMapList({ label, products, selectedId, hasImagery, onSelect }: Props): ReactElement {
+export function BaseMapList({
+  label,
+  products,
+  selectedId,
+  missingImageryCaption,
+  onSelect,
+}: Props): ReactElement {
   const { apiUrl } = useRuntime().services;
   const { colorScheme } = useTheme();
   // A mouse cannot easily scroll sideways, so the side panel shows every card.
@@ -50,13 +57,13 @@ export function BaseMapList({ label, products, selectedId, hasImagery, onSelect 
       <CardList>
         {products.map((product) => {
           const card = INCLUDED_CARDS[product.kind];
-          const lacksImagery = isImageryProduct(product) && !hasImagery;
+          const lacksImagery = isImageryProduct(product) && missingImageryCaption !== null;
           const caption = card?.caption ?? (product.isLocked ? 'Locked' : 'Subscribed');
           return (
             <BaseMapCard
               key={product.id}
               name={product.name}
-              caption={lacksImagery ? 'No imagery' : caption}
+              caption={lacksImagery ? missingImageryCaption : caption}
               preview={card?.[colorScheme] ?? getProductPreviewUrl(apiUrl, product)}
               isSelected={product.id === selectedId}
               isLocked={product.isLocked}

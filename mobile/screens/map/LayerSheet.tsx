@@ -29,14 +29,20 @@ export function LayerSheet({ onClose }: { onClose: () => void }): ReactElement {
     updateChoice(() => ({ productId: id }));
   }
 
-  const listProps = { selectedId: selectedProduct.id, hasImagery, onSelect: selectProduct };
+  const hasServerAnswered = metadata !== null || isServerEmpty;
+  const imageryCaption = hasServerAnswered ? 'No imagery' : 'Needs signal';
+  const listProps = {
+    selectedId: selectedProduct.id,
+    missingImageryCaption: hasImagery ? null : imageryCaption,
+    onSelect: selectProduct,
+  };
   return (
     <Sheet title="Map layers" halfFraction={0.5} onClose={onClose}>
       <BaseMapList label="Base map" products={products.filter(({ included }) => included)} {...listProps} />
       {!hasImagery && (
         <Notice
           message={
-            metadata || isServerEmpty
+            hasServerAnswered
               ? 'Satellite and Hybrid are unavailable because this server has no imagery.'
               : 'Satellite and Hybrid need a connection the first time.'
           }
