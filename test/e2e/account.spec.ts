@@ -1,5 +1,6 @@
-import { getButton, getVisibleText, openTab, signIn } from '../support/app-actions';
+import { getButton, getVisibleText, openTab, signIn, submitSignIn } from '../support/app-actions';
 import { expect, test } from '../support/fixtures';
+import { startRecording } from '../support/recording-actions';
 
 const EMAIL = 'traveller@example.com';
 
@@ -34,6 +35,25 @@ test('a profile follows its account to a second device, until the account is del
   await page.reload();
   await expect(getVisibleText(page, 'You’ve been signed out')).toBeVisible();
   await expect(getVisibleText(page, '1,200 km')).toBeVisible();
+});
+
+test('during a recording, only the account that started it can sign in', async ({ page, backend }) => {
+  await page.goto('account');
+  await signIn(page, backend, EMAIL);
+  await getButton(page, 'Sign out').click();
+  await openTab(page, 'Map');
+  await startRecording(page);
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Account');
+  await getButton(page, 'Sign in').click();
+  await page.getByRole('textbox', { name: 'Email' }).fill('passenger@example.com');
+  await getButton(page, 'Email me a code').click();
+  await expect(getVisibleText(page, `A trip is being recorded for ${EMAIL}`)).toBeVisible();
+  expect(backend.inbox.messages.map((message) => message.to)).toEqual([EMAIL]);
+
+  await submitSignIn(page, backend, EMAIL);
+  await openTab(page, 'Map');
+  await expect(getButton(page, /^Recording.*Open controls/)).toBeVisible();
 });
 
 test('a second tab waits for the first to close, and an unknown link leads back to the app', async ({

@@ -1,7 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import { createCommunityServer } from '@saltbush/server/testing/community';
 import { expect, onTestFinished, test } from 'vitest';
-import { createSyncDevice } from '../support/sync-devices';
+import { createPhotoServices, createSyncDevice, startSyncServer, syncInOrder } from '../support/sync-devices';
 import {
   createPlanWrite,
   createPoints,
@@ -70,4 +70,36 @@ test('deleting an account leaves none of its rows or files on the server or the 
       `SELECT name FROM sqlite_master WHERE type = 'table'`,
     ),
   ).toEqual(['activeAccount']);
+});
+
+test('after a deletion on another device, signing in with the same email keeps this device’s trips', async () => {
+  const server = await startSyncServer();
+  onTestFinished(server.close);
+  const account = await server.createAccount();
+  const phone = await createSyncDevice(server, account, await createPhotoServices());
+  const tripId = await phone.createTrip('Before');
+  await phone.addPoints(tripId, createPoints(5));
+  await phone.addWaypoint(tripId, 'Big Red');
+  await phone.addPhoto(tripId);
+  await phone.runSync();
+  await server.sendRequest('POST', `/trips/${tripId}/share`, { account });
+  await phone.runSync();
+
+  await server.sendRequest('DELETE', '/account', { account });
+  await phone.addPoints(await phone.createTrip('Signed out'), createPoints(3));
+  await expect(phone.runSync()).rejects.toMatchObject({ status: 401 });
+  await phone.runtime.session.startSession(await server.createAccount());
+  expect(await phone.readTrips()).toEqual([]);
+
+  const newAccount = await server.createAccount({ email: account.user.email });
+  await phone.runtime.session.startSession(newAccount);
+  const desktop = await createSyncDevice(server, newAccount);
+  await syncInOrder(phone, desktop);
+
+  expect(await desktop.readTrips()).toMatchObject([
+    { name: 'Before', shareToken: null, points: createPoints(5), waypoints: [{ name: 'Big Red' }] },
+    { name: 'Signed out', points: createPoints(3) },
+  ]);
+  expect(await phone.readTrips()).toEqual(await desktop.readTrips());
+  expect(await desktop.database.selectRows('SELECT tripId FROM photos')).toEqual([{ tripId }]);
 });

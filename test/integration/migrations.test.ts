@@ -1,4 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
+import { assertNoForeignRecording } from '@saltbush/mobile/lib/auth/known-accounts';
 import { createTemporaryDatabase, runAdminStatement } from '@saltbush/server/testing/databases';
 import { createTestServer } from '@saltbush/server/testing/test-server';
 import { expect, onTestFinished, test } from 'vitest';
@@ -19,6 +20,9 @@ test.each(RELEASES)('the databases of release %s open whole and keep syncing', a
   const account = await server.createAccount({ email: 'release@example.com' });
   const device = await createSyncDevice(backend);
   device.connection.sqlite.exec(readFixture('device.sql'));
+  await expect(assertNoForeignRecording(device.database, 'other@example.com')).rejects.toThrow(
+    account.user.email,
+  );
   await device.runtime.session.startSession(account);
 
   const expected = JSON.parse(readFixture('expected.json'));

@@ -3,16 +3,15 @@ import { toCellId } from '@saltbush/core/offline/cells';
 import { addRegion } from '@saltbush/mobile/lib/offline/region-actions';
 import { listRegions } from '@saltbush/mobile/lib/offline/region-repository';
 import { startOfflineMaintenance } from '@saltbush/mobile/lib/offline/startup';
-import { addPhotos } from '@saltbush/mobile/lib/photos/add-photos';
 import { startSyncScheduler } from '@saltbush/mobile/lib/sync/startup';
-import { CAMPSITE_FEATURES, createImage } from '@saltbush/server/testing/community';
+import { CAMPSITE_FEATURES } from '@saltbush/server/testing/community';
 import { importFixtureMap } from '@saltbush/server/testing/fixture-map';
 import { createTestContext } from '@saltbush/server/testing/test-context';
 import { createTestAccount } from '@saltbush/server/testing/test-server';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { createMemoryChunkStorage } from '../support/memory-chunk-storage';
 import { startDatabaseProxy, startServerProcess } from '../support/server-process';
-import { createSyncDevice } from '../support/sync-devices';
+import { createPhotoServices, createSyncDevice } from '../support/sync-devices';
 import { createPoints } from '../support/sync-records';
 
 const POLL_OPTIONS = { timeout: 120_000, interval: 200 };
@@ -33,15 +32,9 @@ afterAll(async () => {
 });
 
 async function createDevice(server, account) {
-  const jpeg = await createImage().jpeg().toBuffer();
   return createSyncDevice(server, account, {
     chunkStorage: createMemoryChunkStorage(),
-    photoSource: { convertToJpeg: async (uri) => uri },
-    photoStorage: {
-      moveFile: async () => undefined,
-      readFile: async () => new Blob([jpeg]),
-      listFileNames: async () => [],
-    },
+    ...(await createPhotoServices()),
   });
 }
 
@@ -87,8 +80,7 @@ describe('two production processes on one database', { timeout: 240_000 }, () =>
   test('a photo upload is retried unaided after a kill and stored once', async () => {
     const account = await createTestAccount(storage.context);
     const phone = await createDevice(servers[0], account);
-    const target = { tripId: await phone.createTrip('Coward Springs') };
-    await addPhotos(phone.runtime, [{ uri: 'photo', width: 64, height: 48 }], { target, fix: null });
+    await phone.addPhoto(await phone.createTrip('Coward Springs'));
     const restart = killServerDuringRequest(phone, '/photos', 1);
     startBackgroundWork(phone);
     await restart;

@@ -10,9 +10,9 @@ import { saveTripPlan } from '@saltbush/mobile/lib/routing/plan-repository';
 import { purgeDeletedRows } from '@saltbush/mobile/lib/sync/purge';
 import { updateWaypoint } from '@saltbush/mobile/lib/waypoints/repository';
 import { purgeDeletedRecords } from '@saltbush/server/sync/purge';
-import sharp from 'sharp';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import {
+  createPhotoServices,
   createSyncDevice,
   runDuringNextRequest,
   startSyncServer,
@@ -30,13 +30,8 @@ beforeAll(async () => void (server = await startSyncServer()));
 afterAll(() => server.close());
 beforeEach(async () => {
   const account = await server.createAccount();
-  const image = sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } }).jpeg();
-  const photoStorage = {
-    listFileNames: async () => [],
-    readFile: async () => new Blob([await image.toBuffer()]),
-  };
   desk = await createSyncDevice(server, account);
-  phone = await createSyncDevice(server, account, { photoStorage });
+  phone = await createSyncDevice(server, account, await createPhotoServices());
   tripId = await desk.createTrip('Flinders loop', { notes: 'Day 1.' });
   await syncInOrder(desk, phone);
 });

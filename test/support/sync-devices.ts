@@ -1,3 +1,4 @@
+import { addPhotos } from '@saltbush/mobile/lib/photos/add-photos';
 import { readProfile } from '@saltbush/mobile/lib/profile/repository';
 import { readTripPlan } from '@saltbush/mobile/lib/routing/plan-repository';
 import { getTimestamp } from '@saltbush/mobile/lib/runtime/runtime';
@@ -11,12 +12,13 @@ import {
 } from '@saltbush/mobile/lib/trips/track-repository';
 import { createWaypoint, listWaypoints } from '@saltbush/mobile/lib/waypoints/repository';
 import { createTestDevice } from '@saltbush/mobile/testing/test-runtime';
+import { createImage } from '@saltbush/server/testing/community';
 import { createTestServer } from '@saltbush/server/testing/test-server';
 import { HAWKER, MONDAY } from './sync-records';
 
 /** The real server on a loopback port, with the interface of the in-memory fake. */
-export async function startSyncServer() {
-  const server = await createTestServer();
+export async function startSyncServer(options) {
+  const server = await createTestServer(options);
   return { ...server, fetch, apiUrl: await server.app.listen({ host: '127.0.0.1', port: 0 }) };
 }
 
@@ -78,6 +80,8 @@ export async function createSyncDevice(backend, account, services = {}) {
       await appendTrackPoints(device.database, { id, tripId, createdAt: MONDAY }, points);
       return id;
     },
+    addPhoto: (tripId) =>
+      addPhotos(device.runtime, [{ uri: 'photo', width: 64, height: 48 }], { target: { tripId }, fix: null }),
     readProfile: () => readProfile(device.database),
     /** The visible trips with all their content, ordered by name. */
     async readTrips() {
@@ -91,6 +95,19 @@ export async function createSyncDevice(backend, account, services = {}) {
   };
   if (account) await device.runtime.session.startSession(account);
   return device;
+}
+
+/** The services with which a device stores and uploads photos. Every file is the same small JPEG. */
+export async function createPhotoServices() {
+  const jpeg = await createImage().jpeg().toBuffer();
+  return {
+    photoSource: { convertToJpeg: async (uri) => uri },
+    photoStorage: {
+      moveFile: async () => undefined,
+      readFile: async () => new Blob([jpeg]),
+      listFileNames: async () => [],
+    },
+  };
 }
 
 export async function syncInOrder(...devices) {

@@ -1,8 +1,9 @@
 import { type Session, type User, userSchema } from '@saltbush/core/api/account';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Database } from '../database/database';
-import { claimLocalRows, deleteOwnedRows, LOCAL_OWNER_ID } from '../database/ownership';
+import { deleteOwnedRows, LOCAL_OWNER_ID } from '../database/ownership';
 import type { TokenStorage } from '../services/services';
+import { claimRows } from './known-accounts';
 
 export interface SessionState {
   /** Null while signed out, as is `user`. */
@@ -59,7 +60,7 @@ export function createSessionManager(database: Database, tokenStorage: TokenStor
       await clearSession({ hasExpired: false });
       await tokenStorage.writeToken(token);
       await database.runTransaction(async (transaction) => {
-        await claimLocalRows(transaction, user.id);
+        await claimRows(transaction, user);
         await transaction.runStatement(
           'UPDATE activeAccount SET accountId = ?, userJson = ?, isSignedIn = 1',
           [user.id, JSON.stringify(user)],

@@ -1,11 +1,15 @@
 import { sessionSchema } from '@saltbush/core/api/account';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useRuntime } from '../runtime/context';
+import { assertNoForeignRecording } from './known-accounts';
 
 export function useRequestSignInCode(): UseMutationResult<void, Error, { email: string }> {
-  const { api } = useRuntime();
+  const { api, database } = useRuntime();
   return useMutation({
-    mutationFn: (body) => api.requestNoContent('/auth/code', { body }),
+    async mutationFn(body) {
+      await assertNoForeignRecording(database, body.email);
+      await api.requestNoContent('/auth/code', { body });
+    },
     meta: { hasInlineError: true },
   });
 }

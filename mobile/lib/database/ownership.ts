@@ -17,15 +17,19 @@ async function listOwnedTables(executor: SqlExecutor): Promise<string[]> {
   return rows.map((row) => row.name);
 }
 
-/** Gives the signed-out rows to `ownerId`. Where it already has a row of the same key, such as its profile, that row stays. */
-export async function claimLocalRows(executor: SqlExecutor, ownerId: string): Promise<void> {
+/** Where `toOwnerId` already has a row of the same key, such as its profile, that row stays. */
+export async function transferOwnedRows(
+  executor: SqlExecutor,
+  fromOwnerId: string,
+  toOwnerId: string,
+): Promise<void> {
   for (const tableName of await listOwnedTables(executor)) {
     await executor.runStatement(`UPDATE OR IGNORE ${tableName} SET ownerId = ? WHERE ownerId = ?`, [
-      ownerId,
-      LOCAL_OWNER_ID,
+      toOwnerId,
+      fromOwnerId,
     ]);
   }
-  await deleteOwnedRows(executor, LOCAL_OWNER_ID);
+  await deleteOwnedRows(executor, fromOwnerId);
 }
 
 export async function deleteOwnedRows(executor: SqlExecutor, ownerId: string): Promise<void> {

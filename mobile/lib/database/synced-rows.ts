@@ -10,6 +10,10 @@ type ColumnValues = { updatedAt: string } & Record<string, SqlValue | boolean | 
 /** The SET clause that queues an existing row for sync. */
 export const MARK_EDITED_SQL = `editCount = editCount + 1, syncState = IIF(revision IS NULL, 'local', 'dirty')`;
 
+/** The SET clause that makes a row one that was never pushed. */
+export const MARK_UNSENT_SQL = `revision = NULL, syncState = 'local'`;
+export const MARK_PHOTO_UNSENT_SQL = `${MARK_UNSENT_SQL}, status = 'local', remoteKey = NULL, uploadError = NULL`;
+
 function splitColumns(values: ColumnValues): { names: string[]; parameters: SqlValue[] } {
   const entries = Object.entries(values).filter(([, value]) => value !== undefined);
   return {
