@@ -19,6 +19,12 @@ const revisionSchema = z.int().nonnegative();
 const seqSchema = z.int().nonnegative().max(LIMITS.tripPointCount);
 const cursorSchema = z.string().regex(/^\d{0,15}$/, 'Expected a cursor returned by an earlier sync request');
 
+const revisionRangeSchema = z.tuple([revisionSchema, revisionSchema]);
+/** The first and last revision, inclusive. */
+export type RevisionRange = z.infer<typeof revisionRangeSchema>;
+/** The revisions from `since` on that belong to no stored write. A device that holds one must send it again. */
+const skippedRangesSchema = z.array(revisionRangeSchema).optional();
+
 /** A profile's `id` is its user's id. */
 const profileRecordSchema = syncedRecordSchema.extend(profileSchema.shape);
 
@@ -33,6 +39,8 @@ export const WRITE_SCHEMAS = {
     ...baseShape,
     /** The device holds unsynced content for this trip, so it needs a conflict copy if the trip is deleted. */
     hasUnsyncedContent: z.boolean().optional(),
+    /** The version at `baseRevision` has a share link. */
+    isShared: z.boolean().optional(),
     /** With a deletion: the version of each content id that the device holds. See `TripContent`. */
     knownContent: z.record(idSchema, revisionSchema).optional(),
   }),
@@ -42,7 +50,7 @@ export const WRITE_SCHEMAS = {
 export type Collection = keyof typeof WRITE_SCHEMAS;
 export type Writes = { [Name in Collection]: z.infer<(typeof WRITE_SCHEMAS)[Name]> };
 /** The parts of a write that guide the merge and are not stored. */
-export type WriteMetadata = Pick<Writes['trips'], 'hasUnsyncedContent' | 'knownContent'> &
+export type WriteMetadata = Pick<Writes['trips'], 'hasUnsyncedContent' | 'isShared' | 'knownContent'> &
   Pick<Writes['profiles'], 'formerHomes'>;
 /** A record's parent comes before it. */
 export const COLLECTIONS = Object.keys(WRITE_SCHEMAS) as Collection[];
@@ -144,6 +152,7 @@ export const pushResponseSchema = z.object({
   /** The stored records that differ from what was pushed, and the conflict copies. */
   records: recordListsSchema,
   cursor: cursorSchema.optional(),
+  skippedRanges: skippedRangesSchema,
 });
 export type PushResponse = z.infer<typeof pushResponseSchema>;
 
@@ -152,6 +161,7 @@ export const pullResponseSchema = recordListsSchema.extend({
   photos: z.array(photoSchema),
   cursor: cursorSchema,
   hasMore: z.boolean(),
+  skippedRanges: skippedRangesSchema,
 });
 export type PullResponse = z.infer<typeof pullResponseSchema>;
 

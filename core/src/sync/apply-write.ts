@@ -31,16 +31,20 @@ async function executeWrite<Name extends Collection>(
   const {
     baseRevision,
     hasUnsyncedContent,
+    isShared,
     knownContent,
     formerHomes,
     ...fields
   }: Writes[Collection] & WriteMetadata = write;
   const stored = await findOwnedRecord(store, collection, write.id);
+  // A device is ahead of the server only after a restore, which can bring back a revoked link.
+  const isLinkRevoked = isShared === false && (baseRevision ?? 0) > (stored?.revision ?? Infinity);
   const incoming = {
     ownerId: store.ownerId,
     ...(collection === 'trips' && { createdAt: write.updatedAt, shareToken: null, conflictReason: null }),
     ...stored,
     ...fields,
+    ...(isLinkRevoked && { shareToken: null }),
   } as StoredRecords[Name];
   const base = stored && baseRevision !== null ? await store.findFieldHashes(write.id, baseRevision) : null;
   const pendingWrite = { writeId, incoming, stored, base, hasUnsyncedContent, knownContent, formerHomes };

@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { uploadQueuedPhotos } from '../photos/upload-queue';
 import { defineSingleton, getTimestamp, type Runtime } from '../runtime/runtime';
+import { LostWritesError } from './lost-writes';
 import { AccountChangedError, createSyncPass, type SyncPass } from './pass';
 import { pullPoints, pullRecords } from './pull';
 import { pushChanges } from './push';
@@ -53,7 +54,10 @@ export const getSyncEngine = defineSingleton((runtime): SyncEngine => {
     if (!pass) return;
     store.setState(({ activePassCount }) => ({ activePassCount: activePassCount + 1 }));
     try {
-      await runExclusively(syncRecords, runtime, pass);
+      await runExclusively(syncRecords, runtime, pass).catch((error: unknown) => {
+        if (!(error instanceof LostWritesError)) throw error;
+        return runExclusively(syncRecords, runtime, pass);
+      });
       if (!skipsPhotos) await uploadQueuedPhotos(runtime);
       const [serverError] = pass.serverErrors.values();
       if (serverError) throw serverError;

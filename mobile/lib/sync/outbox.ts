@@ -35,7 +35,7 @@ async function readKnownContent(transaction: SqlExecutor, tripId: string): Promi
 async function readMetadata(
   transaction: SqlExecutor,
   collection: Collection,
-  { recordId, deleted }: PendingRow,
+  { recordId, deleted, shareToken }: PendingRow,
 ): Promise<WriteMetadata> {
   if (collection === 'profiles') {
     const rows = await transaction.selectRows<{ homeJson: string }>(
@@ -47,7 +47,7 @@ async function readMetadata(
   if (collection !== 'trips') return {};
   return deleted
     ? readKnownContent(transaction, recordId)
-    : { hasUnsyncedContent: await hasUnsyncedContent(transaction, recordId) };
+    : { hasUnsyncedContent: await hasUnsyncedContent(transaction, recordId), isShared: shareToken !== null };
 }
 
 function readNextPendingRow(

@@ -9,6 +9,7 @@ import { decodePoints } from '@saltbush/core/sync/point-codec';
 import type { SqlExecutor } from '../database/database';
 import { applyPulledPhotos } from '../photos/repository';
 import { appendTrackPoints, type SegmentIdentity } from '../trips/track-repository';
+import { checkForLostWrites } from './lost-writes';
 import { readCursor, type SyncPass, writeCursor } from './pass';
 import { DEVICE_POINT_COUNT_SQL, HAS_LIVE_TRIP_SQL } from './pending';
 import { omitPurgedContent, storeServerRecords } from './store-records';
@@ -38,6 +39,7 @@ export async function pullRecords(pass: SyncPass): Promise<'complete' | 'postpon
       query: { since: await readCursor(pass) },
       timeoutMs: PULL_TIMEOUT_MS,
     });
+    await checkForLostWrites(pass, page.skippedRanges);
     const isComplete = await pass.runTransaction(async (transaction) => {
       if (await hasUnsentDeletion(transaction, ownerId)) return false;
       await storeServerRecords(pass, transaction, page);

@@ -3,6 +3,7 @@ import { type PushRequest, pushResponseSchema } from '@saltbush/core/api/sync';
 import { formatBytes } from '@saltbush/core/format/units';
 import { ApiError } from '../api/errors';
 import { applyPushResponse, applyRejection, type OutgoingItem } from './apply-results';
+import { checkForLostWrites } from './lost-writes';
 import { readCursor, type SyncPass } from './pass';
 
 const BASE_TIMEOUT_MS = 60_000;
@@ -28,6 +29,7 @@ async function postItems(pass: SyncPass, items: readonly OutgoingItem[]): Promis
   const sizeBytes = items.reduce((sum, item) => sum + item.payloadJson.length, 0);
   const timeoutMs = BASE_TIMEOUT_MS + sizeBytes / MIN_BYTES_PER_MS;
   const response = await pass.requestJson('/sync/push', pushResponseSchema, { body, timeoutMs });
+  await checkForLostWrites(pass, response.skippedRanges);
   await pass.runTransaction((transaction) => applyPushResponse(pass, transaction, items, response));
 }
 

@@ -11,6 +11,7 @@ import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 import { listPhotoChanges } from '../photos/repository';
 import { RECORD_REPOSITORIES } from '../trips/records';
+import { listSkippedRanges } from '../trips/revisions';
 import { readPoints } from '../trips/track-blocks';
 
 /** The size of each table's variable-length content. */
@@ -70,11 +71,12 @@ async function readPage(snapshot: Database, ownerId: string, afterRevision: numb
 }
 
 /** Reads one page from a single snapshot, so that a push committing meanwhile is either wholly seen or not at all. */
-export function pullChanges(database: Database, ownerId: string, since = ''): Promise<PullResponse> {
-  return database
+export async function pullChanges(database: Database, ownerId: string, since = ''): Promise<PullResponse> {
+  const page = await database
     .transaction()
     .setIsolationLevel('repeatable read')
     .execute((snapshot) => readPage(snapshot, ownerId, Number(since)));
+  return { ...page, skippedRanges: await listSkippedRanges(database, ownerId, Number(since)) };
 }
 
 /** Answers the leading `requestedRanges` until a page is full. An unknown segment is answered with no points. */

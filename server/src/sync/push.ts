@@ -1,7 +1,7 @@
 import type { PushRequest, PushResponse } from '@saltbush/core/api/sync';
 import { applyPush } from '@saltbush/core/sync/apply-push';
 import type { StorageContext } from '../context';
-import { lockOwner } from '../trips/revisions';
+import { listSkippedRanges, lockOwner } from '../trips/revisions';
 import { createSyncStore } from '../trips/sync-store';
 
 export function pushChanges(
@@ -11,6 +11,9 @@ export function pushChanges(
 ): Promise<PushResponse> {
   return database.transaction().execute(async (transaction) => {
     const latestRevision = await lockOwner(transaction, ownerId);
-    return applyPush(createSyncStore(transaction, ownerId, getTime()), request, latestRevision);
+    return {
+      ...(await applyPush(createSyncStore(transaction, ownerId, getTime()), request, latestRevision)),
+      skippedRanges: await listSkippedRanges(transaction, ownerId, Number(request.since ?? 0)),
+    };
   });
 }

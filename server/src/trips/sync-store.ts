@@ -1,11 +1,12 @@
 import { RETENTION_MS } from '@saltbush/core/api/sync';
 import { type PrivacyZone, protectsPoint } from '@saltbush/core/sharing/privacy-zones';
+import type { FieldHashes } from '@saltbush/core/sync/merge';
 import type { SyncStore, TripContent } from '@saltbush/core/sync/store';
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 import { ensurePrivacyZone } from './privacy-zones';
 import { RECORD_REPOSITORIES } from './records';
-import { allocateRevision } from './revisions';
+import { allocateRevision, listSkippedRanges } from './revisions';
 import { appendPoints } from './track-blocks';
 
 async function listTripContent(database: Database, tripId: string): Promise<TripContent[]> {
@@ -27,6 +28,29 @@ async function countTripPoints(database: Database, tripId: string): Promise<numb
   return pointCount ?? 0;
 }
 
+/** A `revision` that a restore lost resolves to the last version that the backup had, from which it descends. */
+async function findFieldHashes(
+  database: Database,
+  ownerId: string,
+  recordId: string,
+  revision: number,
+): Promise<FieldHashes | null> {
+  const versions = database
+    .selectFrom('recordVersions')
+    .select('fieldHashes')
+    .where((query) => query.and({ ownerId, recordId }));
+  const version = await versions.where('revision', '=', revision).executeTakeFirst();
+  if (version) return version.fieldHashes;
+  const [skippedRange] = await listSkippedRanges(database, ownerId, revision);
+  if (!skippedRange || revision < skippedRange[0]) return null;
+  const ancestor = await versions
+    .where('revision', '<', revision)
+    .orderBy('revision', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return ancestor?.fieldHashes ?? null;
+}
+
 /** `transaction` must hold the lock of `lockOwner`. */
 export function createSyncStore(transaction: Database, ownerId: string, now: Date): SyncStore {
   const purgeAt = new Date(now.getTime() + RETENTION_MS).toISOString();
@@ -42,14 +66,7 @@ export function createSyncStore(transaction: Database, ownerId: string, now: Dat
         record,
         'deleted' in record && record.deleted ? purgeAt : null,
       ),
-    async findFieldHashes(recordId, revision) {
-      const version = await transaction
-        .selectFrom('recordVersions')
-        .select('fieldHashes')
-        .where((query) => query.and({ ownerId, recordId, revision }))
-        .executeTakeFirst();
-      return version?.fieldHashes ?? null;
-    },
+    findFieldHashes: (recordId, revision) => findFieldHashes(transaction, ownerId, recordId, revision),
     async saveFieldHashes(recordId, revision, fieldHashes) {
       await transaction
         .insertInto('recordVersions')

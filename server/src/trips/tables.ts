@@ -1,7 +1,7 @@
 import type { Home } from '@saltbush/core/api/account';
 import type { Bbox } from '@saltbush/core/api/common';
 import type { SharedTrip } from '@saltbush/core/api/sharing';
-import type { StoredRecords } from '@saltbush/core/api/sync';
+import type { RevisionRange, StoredRecords } from '@saltbush/core/api/sync';
 import type { PrivacyZone } from '@saltbush/core/sharing/privacy-zones';
 import type { FieldHashes } from '@saltbush/core/sync/merge';
 import type { WriteReceipt } from '@saltbush/core/sync/store';
@@ -17,7 +17,12 @@ type PlanContent = NonNullable<SharedTrip['plan']>;
 
 declare module '../database/tables' {
   interface Tables {
-    revisionCounters: { ownerId: string; revision: number };
+    revisionCounters: {
+      ownerId: string;
+      revision: number;
+      databaseInstance: string | null;
+      skippedRanges: Generated<RevisionRange[]>;
+    };
     trips: StoredRecords['trips'] & Purgeable & { hidesStart: Generated<boolean> };
     waypoints: StoredRecords['waypoints'] & Purgeable;
     routePlans: Omit<StoredRecords['routePlans'], keyof PlanContent> &
