@@ -70,6 +70,18 @@ test('base maps and overlay switches apply, keep the camera and overlays, persis
   await expect(fallbackNotice).toBeHidden();
 });
 
+test('a mouse wheel reaches the end of a half-open sheet', async ({ page }) => {
+  await page.goto('');
+  await getButton(page, 'Layers').click();
+  const lastEntry = page.getByText('Reported closed');
+  await expect(lastEntry).not.toBeInViewport();
+  await getBaseMapCard(page, 'Touring').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 400);
+    await expect(lastEntry).toBeInViewport({ timeout: 500 });
+  }).toPass({ timeout: 30_000 });
+});
+
 test('a server with no imagery, and one with no map, each say so', async ({ page, backend }) => {
   await removeServerImagery(backend);
   await page.goto('');

@@ -102,6 +102,13 @@ function DraggableSheet({
     }
   }
 
+  // Until the sheet is full, its content ends below the screen. React Native's types lack this browser event.
+  const wheelProps = {
+    onWheel({ deltaX, deltaY }: { deltaX: number; deltaY: number }): void {
+      if (deltaY > Math.abs(deltaX) && position !== 'full' && !onExpand) moveTo('full');
+    },
+  };
+
   return (
     <View
       role="region"
@@ -126,7 +133,7 @@ function DraggableSheet({
             accessibilityRole="none"
             accessibilityLabel={null}
           >
-            <View style={styles.sheet}>
+            <View style={styles.sheet} {...wheelProps}>
               <Touchable
                 aria-label={position === 'full' ? 'Collapse sheet' : 'Expand sheet'}
                 hitSlop={SPACING.md}
