@@ -127,3 +127,12 @@ test('a 401 locks nothing; another account sees the product locked and makes not
   expect(await readListing()).toMatchObject({ isLocked: true, status: 'none' });
   expect(await listDeletableProductIds(runtime.database)).toEqual([]);
 });
+
+test('a new account for the same email sees the product locked, and its files get the 30 days', async () => {
+  await buyProduct();
+  await server.sendRequest('DELETE', '/account', { account });
+  await runtime.session.startSession(await server.createAccount({ email: account.user.email }));
+  await refreshCatalogue(runtime);
+  expect(await readListing()).toMatchObject({ isLocked: true, status: 'expired' });
+  expect(await listDeletableProductIds(runtime.database)).toEqual([]);
+});

@@ -5,7 +5,8 @@ import { LOCAL_OWNER_ID, transferOwnedRows } from '../database/ownership';
 import { MARK_PHOTO_UNSENT_SQL, MARK_UNSENT_SQL } from '../database/synced-rows';
 import { UserFacingError } from '../feedback/errors';
 
-const SERVER_STATE_TABLES = ['syncCursors', 'syncOutbox', 'syncRejections', 'serverSegments', 'entitlements'];
+/** Omits `entitlements`: without its rows, paid downloads would be deleted at once instead of after 30 days. */
+const SERVER_STATE_TABLES = ['syncCursors', 'syncOutbox', 'syncRejections', 'serverSegments'];
 
 /** Turns the rows of an account that the server no longer has into rows that were never synced. */
 async function clearServerState(transaction: SqlExecutor, ownerId: string): Promise<void> {
