@@ -32,7 +32,7 @@ test('Offline Maps', async ({ page, backend }) => {
   await getButton(page, 'Download').click();
   await expect(getVisibleText(page, 'Download failed')).toBeVisible();
   await captureScreen(page, 'offline-error');
-  backend.interceptRequests((request) => request.url.includes('/9/') && new Promise(() => undefined));
+  backend.holdRequests(/\/9\//);
   await page.reload();
   await chooseArea(page, 'South Australia');
   await expect(getButton(page, 'Download')).toBeEnabled();
