@@ -5,6 +5,8 @@ import { listQueuedReviews } from '@saltbush/mobile/lib/reviews/outbox';
 /** Reads a device and its account through the current repositories and API. */
 export async function readStoredState(device) {
   const getJson = (path) => device.runtime.api.requestRaw(path, (response) => response.json());
+  // Loading a dump is a restore, which adds a skipped range.
+  const { skippedRanges, ...records } = await getJson('/sync/pull');
   return {
     device: {
       trips: await device.readTrips(),
@@ -14,7 +16,7 @@ export async function readStoredState(device) {
       queuedReviews: await listQueuedReviews(device.database),
     },
     server: {
-      records: await getJson('/sync/pull'),
+      records,
       reviews: (await getJson('/account/reviews')).items,
       entitlementIds: (await getJson('/entitlements')).items.map(({ id }) => id),
     },
