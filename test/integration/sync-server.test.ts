@@ -33,6 +33,8 @@ async function countBlockedConnections() {
 
 test('a pull misses nothing when a later push tries to commit before an earlier one', async () => {
   const ownerId = account.user.id;
+  // An account's first pull creates its counter, so it would wait for the open transaction.
+  await pullPage();
   const transaction = await server.context.database.startTransaction().execute();
   const revision = await lockOwner(transaction, ownerId);
   await applyPush(

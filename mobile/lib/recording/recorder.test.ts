@@ -33,7 +33,7 @@ function createSession(runtime) {
   const user = {
     id: randomUUID(),
     displayName: 'Traveller',
-    email: 'a@example.com',
+    email: `${randomUUID()}@example.com`,
     homeTown: null,
     vehicle: null,
     role: 'traveller',
