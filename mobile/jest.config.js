@@ -1,5 +1,4 @@
 const ES_MODULE_PACKAGES = [
-  '@rnmapbox',
   '@mapbox',
   '@turf',
   'p-limit',
@@ -13,8 +12,8 @@ const ES_MODULE_PACKAGES = [
   'fflate',
 ];
 
-// Jest has no UI runtime to send worklets to, and compiling them takes a third of a first run.
-const BABEL_PRESET = ['babel-preset-expo', { worklets: false, reanimated: false }];
+// These libraries need none of Expo's Babel plugins, and Sucrase compiles them several times faster.
+const LIBRARY_FILE_PATTERN = `/node_modules/(react-native-|${ES_MODULE_PACKAGES.join('|')}).*\\.[jt]sx?$`;
 
 function createProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
@@ -26,13 +25,14 @@ function createProject(platform) {
     // Vitest runs the *.test.ts files, which import nothing native.
     testMatch: ['<rootDir>/**/*.test.tsx'],
     transform: {
+      [LIBRARY_FILE_PATTERN]: ['@sucrase/jest-plugin', { jsxRuntime: 'automatic' }],
       '\\.[jt]sx?$': [
         'babel-jest',
-        { presets: [BABEL_PRESET], caller: { name: 'metro', bundler: 'metro', platform } },
+        { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
       ],
     },
     transformIgnorePatterns: [
-      allowlist.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
+      allowlist.replace('(?!(', `(?!(@rnmapbox|${ES_MODULE_PACKAGES.join('|')}|`),
       ...otherPatterns,
     ],
     setupFilesAfterEnv: ['@rnmapbox/maps/setup-jest', '<rootDir>/testing/jest-setup.ts'],
