@@ -1,12 +1,17 @@
 import { setTimeout as waitMs } from 'node:timers/promises';
+import { POI_CATEGORY_COLORS } from '@saltbush/core/map-style/marker-colors';
 import { getButton, getVisibleText, openTab } from '../support/app-actions';
 import { expect, test } from '../support/fixtures';
-import { expectRenderedFeature, listRenderedFeatures, panMapTo } from '../support/map-actions';
+import { countPixels, expectRenderedFeature, listRenderedFeatures, panMapTo } from '../support/map-actions';
 import { downloadArea, restartOffline } from '../support/offline-actions';
+import { getLaunchOptions } from '../support/playwright-config';
 
 const HAWKER = { lat: -31.8886, lon: 138.4206 };
 const WILPENA = { lat: -31.526, lon: 138.604 };
 const MARREE = { lat: -29.648, lon: 138.064 };
+
+// Restores WebGL drawing, because this file checks the map's pixels.
+test.use({ launchOptions: getLaunchOptions() });
 
 test('acceptance 3: a downloaded region renders offline, and outside it is blank with "Not downloaded"', async ({
   page,
@@ -22,6 +27,7 @@ test('acceptance 3: a downloaded region renders offline, and outside it is blank
     await panMapTo(page, WILPENA, 12);
     await expectRenderedFeature(page, { name: 'Wangara Lookout', category: 'lookout' });
     await expectRenderedFeature(page, { name: 'Wilpena' });
+    await expect.poll(() => countPixels(page, POI_CATEGORY_COLORS.lookout)).toBeGreaterThan(5);
     await panMapTo(page, HAWKER, 10);
     await expectRenderedFeature(page, { name: 'Flinders Ranges Way' });
     await expect(getVisibleText(page, 'Not downloaded')).toBeHidden();

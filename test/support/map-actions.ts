@@ -1,4 +1,7 @@
 import { expect } from '@playwright/test';
+import sharp from 'sharp';
+
+const COLOR_TOLERANCE = 16;
 
 /** Returns a handle to the visible MapLibre map, found through the React ref that holds it. */
 async function getMapHandle(page) {
@@ -47,6 +50,21 @@ export async function expectRenderedFeature(page, properties) {
       message: `rendered feature ${JSON.stringify(properties)}`,
     })
     .toBe(true);
+}
+
+/** Counts the pixels of the page that have the `#RRGGBB` value `color`. */
+export async function countPixels(page, color) {
+  const pixels = await sharp(await page.screenshot())
+    .removeAlpha()
+    .raw()
+    .toBuffer();
+  const channels = Buffer.from(color.slice(1), 'hex');
+  let pixelCount = 0;
+  for (let offset = 0; offset < pixels.length; offset += channels.length) {
+    if (channels.every((value, index) => Math.abs(pixels[offset + index] - value) <= COLOR_TOLERANCE))
+      pixelCount++;
+  }
+  return pixelCount;
 }
 
 /** `{ button: 'right' }` is the browser's long press. */

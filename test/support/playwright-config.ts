@@ -20,10 +20,10 @@ function findChromium() {
   return executablePath;
 }
 
-export function getLaunchOptions() {
+export function getLaunchOptions(extraArguments = []) {
   return {
     executablePath: findChromium(),
-    args: ['--disable-gpu', '--disable-quic', '--enable-unsafe-swiftshader'],
+    args: ['--disable-gpu', '--disable-quic', '--enable-unsafe-swiftshader', ...extraArguments],
   };
 }
 
@@ -39,7 +39,7 @@ export const DEVICE_OPTIONS = {
 };
 
 /** `mapData` is 'seed' or 'real'. */
-export function createPlaywrightConfig({ mapData, deviceScaleFactor = 1, ...overrides }) {
+export function createPlaywrightConfig({ mapData, deviceScaleFactor = 1, browserArguments, ...overrides }) {
   return defineConfig({
     globalSetup: fileURLToPath(new URL('global-setup.ts', import.meta.url)),
     outputDir: fileURLToPath(new URL('../../test-results/artifacts', import.meta.url)),
@@ -54,7 +54,7 @@ export function createPlaywrightConfig({ mapData, deviceScaleFactor = 1, ...over
       ...DEVICE_OPTIONS,
       deviceScaleFactor,
       contextOptions: { reducedMotion: DEVICE_OPTIONS.reducedMotion },
-      launchOptions: getLaunchOptions(),
+      launchOptions: getLaunchOptions(browserArguments),
       actionTimeout: 30_000,
       screenshot: 'only-on-failure',
     },
