@@ -144,6 +144,7 @@ describe.each([
     ['10 George Street, William Creek', 'street_not_found', ['William Creek']],
     ['139.35, -25.9', 'outside_australia', []],
     ['fuel near 139.35, -25.9', 'outside_australia', []],
+    ['Hawker -31.89, 138.42, then -25.90, 139.35', 'invalid_coordinates', []],
   ])('explains %s with %s and does not guess', async (q, code, expectedNames) => {
     const response = await searchFromHawker(q);
     expect(response.notice.code).toBe(code);

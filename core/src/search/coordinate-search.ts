@@ -2,7 +2,9 @@ import { type Bbox, type LatLon, latLonSchema } from '../api/common';
 import type { SearchResult } from '../api/search';
 import { formatDecimalCoordinates } from '../format/units';
 import { AUSTRALIA_BBOX, containsPoint } from '../geo/bbox';
+import { findEmbeddedCoordinates } from './embedded-coordinates';
 import type { Findings } from './findings';
+import { parseCoordinatePair } from './parse-coordinates';
 
 /** The mainland; Lord Howe and Norfolk islands; Christmas and Cocos islands. */
 const AUSTRALIAN_AREAS: Bbox[] = [AUSTRALIA_BBOX, [158, -32, 169, -28], [96, -13, 106, -10]];
@@ -42,5 +44,13 @@ export function searchCoordinates(point: LatLon): Findings {
   }
   const message =
     'Those coordinates aren’t valid. Latitude goes up to 90 N or S, longitude to 180 E or W, and minutes and seconds stay under 60.';
+  return { results: [], notice: { code: 'invalid_coordinates', message } };
+}
+
+/** Returns null when `text` has no coordinates. */
+export function searchCoordinateText(text: string): Findings | null {
+  const point = parseCoordinatePair(text) ?? findEmbeddedCoordinates(text);
+  if (point !== 'ambiguous') return point && searchCoordinates(point);
+  const message = 'That doesn’t point to one exact spot. Paste only the coordinates of the place you want.';
   return { results: [], notice: { code: 'invalid_coordinates', message } };
 }

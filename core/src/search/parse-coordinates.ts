@@ -9,8 +9,6 @@ interface Angle {
 const LABELS_AND_UNITS =
   /\b(?:geo|gps|lat(?:itude)?|lng|lon(?:g(?:itude)?)?|deg(?:rees?)?|min(?:utes?)?|sec(?:onds?)?)\b|[°º˚'′’‘´`"″”“:=()[\]@*]|\.(?!\d)/g;
 const TOKEN = /[-+]?\d+(?:\.\d+)?|[nsew]|[,;/]|\S/g;
-/** A decimal pair inside other text, such as a shared message or a map link. */
-const EMBEDDED_PAIR = /(?:^|[^\d.])(-?\d{1,3}\.\d+)\s*(?:,|%2c)\s*(-?\d{1,3}\.\d+)/;
 /** Over a string with `0` for each number and `h` for each hemisphere letter, the two groups are the two angles. */
 const PAIR_SHAPES = [
   /^(h?0{1,3}h?),(h?0{1,3}h?),?$/,
@@ -59,7 +57,7 @@ function readPair(text: string): LatLon | null {
     : { lat: first.valueDeg, lon: second.valueDeg };
 }
 
-function normalizeText(text: string): string {
+export function normalizeCoordinateText(text: string): string {
   return text
     .toLowerCase()
     .replace(/[-−–—‐‑]\s*/g, '-')
@@ -71,16 +69,7 @@ function normalizeText(text: string): string {
  * pair. The values are as typed, not range-checked, so that the caller can suggest a correction.
  */
 export function parseCoordinatePair(text: string): LatLon | null {
-  const normalizedText = normalizeText(text);
+  const normalizedText = normalizeCoordinateText(text);
   // "2/33" and "12-14 s" are the start of an address.
   return /^\s*\d+\s*[/-]\s*\d+[a-z\s,]*$/.test(normalizedText) ? null : readPair(normalizedText);
-}
-
-/** Like `parseCoordinatePair`, but also finds a decimal pair inside other text. */
-export function parseCoordinates(text: string): LatLon | null {
-  const embeddedPair = EMBEDDED_PAIR.exec(normalizeText(text));
-  return (
-    parseCoordinatePair(text) ??
-    (embeddedPair && { lat: Number(embeddedPair[1]), lon: Number(embeddedPair[2]) })
-  );
 }

@@ -1,12 +1,15 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { LIMITS } from '../api/limits';
 import { formatDmsCoordinates, formatLocationText } from '../format/coordinates';
 import { formatDecimalCoordinates } from '../format/units';
 import { measureDistanceM } from '../geo/distance';
-import { searchCoordinates } from './coordinate-search';
-import { parseCoordinates } from './parse-coordinates';
+import { searchCoordinateText } from './coordinate-search';
 import { parseHouseNumber } from './parse-query';
 import { searchWaypoints } from './waypoint-search';
+
+const MAPS_URL = 'https://www.google.com/maps';
+const PLACE_PATH = '@-26.9012,134.2031,8z/data=!4m6!3m5!1s0x6a9a:0x1234!8m2!3d-25.9!4d139.35';
 
 test.each([
   '-25.9, 139.35',
@@ -26,14 +29,30 @@ test.each([
   'geo:-25.9,139.35',
   'Camp - -25.9000, 139.3500',
   'Camped at -25.9000, 139.3500 tonight.',
+  `Camped at -25.9, 139.35 ${MAPS_URL}?q=-25.90004%2C139.35003`,
+  `${MAPS_URL}/@-25.9,139.35,12z`,
+  `${MAPS_URL}/search/-25.9,+139.35?entry=tts`,
+  `${MAPS_URL}/place/Birdsville/${PLACE_PATH}!16s%2Fg%2F11k?entry=ttu`,
+  `${MAPS_URL}/place/25%C2%B054'00.0%22S+139%C2%B021'00.0%22E/${PLACE_PATH}`,
+  'https://maps.apple.com/?sll=-30.1,138.2&ll=-25.9,139.35&spn=0.05,0.08',
 ])('reads %s as -25.9, 139.35', (text) => {
-  expect(parseCoordinates(text)).toEqual({ lat: -25.9, lon: 139.35 });
+  expect(searchCoordinateText(text).results).toMatchObject([{ lat: -25.9, lon: 139.35 }]);
+});
+
+test('reads a truncated place link as its pin or not at all', () => {
+  const outcomes = new Set();
+  for (let nameLength = 70; nameLength < 140; nameLength++) {
+    const link = `${MAPS_URL}/place/${'a'.repeat(nameLength)}/${PLACE_PATH}?entry=ttu`;
+    const { results, notice } = searchCoordinateText(link.slice(0, LIMITS.searchTextLength));
+    outcomes.add(results[0]?.name ?? notice.code);
+  }
+  expect([...outcomes]).toEqual(['-25.90000, 139.35000', 'invalid_coordinates']);
 });
 
 test.each(['2/33', '2/33 e', '12-14', '2913', '80 mile beach', '33 west st', '7 east', ''])(
   'does not read "%s" as coordinates',
   (text) => {
-    expect(parseCoordinates(text)).toBeNull();
+    expect(searchCoordinateText(text)).toBeNull();
   },
 );
 
@@ -49,7 +68,7 @@ test('reads back every format that the app writes', () => {
         formatDmsCoordinates(point).join(' '),
         formatLocationText('Camp 2', point, 'one.two.six'),
       ]) {
-        expect(measureDistanceM(parseCoordinates(text), point)).toBeLessThan(2.3);
+        expect(measureDistanceM(searchCoordinateText(text).results[0], point)).toBeLessThan(2.3);
       }
     }),
     { seed: 1, numRuns: 500, examples: [[{ lat: -25.9999999, lon: 139.3333333 }]] },
@@ -64,8 +83,16 @@ test.each([
   ['S 25 74.0 E 139 21.0', 'invalid_coordinates', undefined],
   ['25.9 S 139.35 S', 'invalid_coordinates', undefined],
   ['-95, 200', 'invalid_coordinates', undefined],
+  ['From -34.92, 138.60 to -25.90, 139.35', 'invalid_coordinates', undefined],
+  [`${MAPS_URL}/dir/-34.92,138.60/Birdsville`, 'invalid_coordinates', undefined],
+  [`${MAPS_URL}/search/fuel/@-30.41,138.97,6z`, 'invalid_coordinates', undefined],
+  [
+    `${MAPS_URL}/place/Marree/data=!4m14!1m7!3m6!1s0x1:0x2!8m2!3d-25.9!4d139.35!3m5`,
+    'invalid_coordinates',
+    undefined,
+  ],
 ])('gives no result for %s, with notice %s', (text, code, suggestion) => {
-  const { results, notice } = searchCoordinates(parseCoordinates(text));
+  const { results, notice } = searchCoordinateText(text);
   expect({ results, code: notice.code, suggestion: notice.suggestion }).toEqual({
     results: [],
     code,

@@ -2,11 +2,11 @@ import { type LatLon, latLonSchema } from '../api/common';
 import type { SearchRequest, SearchResponse, SearchResult } from '../api/search';
 import type { DecodedWords } from '../api/words';
 import { searchAddress } from './address-search';
-import { createPointResult, searchCoordinates } from './coordinate-search';
+import { createPointResult, searchCoordinates, searchCoordinateText } from './coordinate-search';
 import { createResponse, type Findings, toResult } from './findings';
 import { NEAR_RADIUS_M, searchNames } from './name-search';
 import { splitWords } from './normalize';
-import { parseCoordinatePair, parseCoordinates } from './parse-coordinates';
+import { parseCoordinatePair } from './parse-coordinates';
 import { parseHouseNumber, parseThreeWords, splitNearClause, splitPastedText } from './parse-query';
 import type { Scope } from './ranking';
 import { findByName } from './retrieval';
@@ -19,7 +19,7 @@ interface SearchSource {
 }
 
 function parsePoint(text: string): LatLon | null {
-  return latLonSchema.safeParse(parseCoordinates(text)).data ?? null;
+  return latLonSchema.safeParse(parseCoordinatePair(text)).data ?? null;
 }
 
 async function searchThreeWords(
@@ -89,8 +89,8 @@ async function collectFindings(
     const findings = searchCoordinates(nearCoordinates);
     return findings.results[0] ? searchNearPlace(source, subjectText, findings.results[0]) : findings;
   }
-  const coordinates = parseCoordinates(text);
-  if (coordinates) return searchCoordinates(coordinates);
+  const coordinateFindings = searchCoordinateText(text);
+  if (coordinateFindings) return coordinateFindings;
 
   const placeName = townText || (nearPoint ? '' : near.trim());
   if (!placeName) return searchSubject(source, subjectText, scope);
