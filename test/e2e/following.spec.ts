@@ -3,7 +3,7 @@ import { addApprovedReport } from '../../dev/seed/conditions/approved-report';
 import { getButton, getVisibleText } from '../support/app-actions';
 import { expect, test } from '../support/fixtures';
 import { expectRenderedFeature } from '../support/map-actions';
-import { getStatistic, pickPlace } from '../support/planner-actions';
+import { getStatistic, pickPlace, setFuelRange } from '../support/planner-actions';
 import { findPoi } from '../support/poi-actions';
 import { followWilpenaPlan, moveDeviceTo } from '../support/search-actions';
 
@@ -57,6 +57,8 @@ test('warns of a closure ahead, and resumes the plan after a side trip routed fr
   await getButton(page, 'Set Home').click();
   await pickPlace(page, '12 King William Street', '12 King William St Adelaide');
   await expect(getStatistic(page, 'Distance')).toHaveAccessibleName(/: 4\d\d km$/);
+  await setFuelRange(page, '50');
+  await expect(getVisibleText(page, 'Beyond your fuel range')).toBeVisible();
   await getButton(page, 'Start').click();
   await expect(panel).toContainText('Brachina East Campground');
 

@@ -16,7 +16,7 @@ import { Text } from '../ui/Text';
 interface Props {
   stops: readonly RouteStop[];
   route: Route;
-  onFocus: (positions: Position[]) => void;
+  onFocus?: (positions: Position[]) => void;
 }
 
 /** The longest gap between fuel stops, where the bitumen ends, and how much of the route has no condition report. */
@@ -55,7 +55,7 @@ export function RouteFacts({ stops, route, onFocus }: Props): ReactElement {
                 : 'Unsealed from the start'
             }
             subtitle={`${formatDistance(unsealedRun.distanceM)} unsealed, starting on ${getRoadName(unsealedRun.segments[0])}${laterRuns.length > 0 ? `, then ${formatCount(laterRuns.length, 'more stretch', 'more stretches')}` : ''}.`}
-            onPress={() => onFocus(sliceGeometry(route, unsealedRun))}
+            onPress={onFocus && (() => onFocus(sliceGeometry(route, unsealedRun)))}
           />
         )}
         {route.unreportedM > 0 && (

@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
+import { RouteFacts } from '../../components/routing/RouteFacts';
 import { RouteSummary } from '../../components/routing/RouteSummary';
 import { RouteWarnings } from '../../components/routing/RouteWarnings';
+import { Column } from '../../components/ui/Layout';
 import { Notice } from '../../components/ui/Notice';
 import { isTransientError, NetworkError } from '../../lib/api/errors';
 import { describeError } from '../../lib/feedback/errors';
@@ -62,7 +64,12 @@ export function NavigateResult({
         error && <Notice tone="error" title="No route" message={describeError(error)} action={action} />
       )}
       <RouteSummary plan={plan} />
-      {plan.route && <RouteWarnings warnings={plan.route.warnings} />}
+      {plan.route && (
+        <Column gap="sm">
+          <RouteWarnings warnings={plan.route.warnings} />
+          <RouteFacts stops={plan.stops} route={plan.route} />
+        </Column>
+      )}
     </>
   );
 }

@@ -16,6 +16,7 @@ import { createPinOverlay } from '../../lib/map/point-overlays';
 import { useGoBack } from '../../lib/navigation/use-go-back';
 import { createRouteOverlays } from '../../lib/routing/route-overlays';
 import { useOpenPlanner } from '../../lib/routing/use-open-planner';
+import { useWarningSummary } from '../../lib/routing/use-warning-summary';
 import { NavigateResult } from './NavigateResult';
 import { usePoiRoute } from './use-poi-route';
 
@@ -54,7 +55,7 @@ export function NavigateScreen({ poi }: { poi: PoiDetails }): ReactElement {
   const { routeTo } = useOpenPlanner();
   const poiRoute = usePoiRoute(poi);
   const { plan, isLoading, originKind, setOriginKind } = poiRoute;
-  const warningCount = plan?.route?.warnings.length ?? 0;
+  const { warningCount } = useWarningSummary(plan);
   return (
     <SheetHost>
       <RoutePreviewMap poi={poi} plan={plan} />

@@ -1,6 +1,5 @@
 import type { Position } from '@saltbush/core/api/common';
 import { formatCount, formatDistance } from '@saltbush/core/format/units';
-import { exceedsFuelRange, findLongestFuelGap } from '@saltbush/core/routing/fuel';
 import { getPlanDistanceM } from '@saltbush/core/routing/plan';
 import { describeLegs, formatDrivingTime } from '@saltbush/core/routing/plan-text';
 import { truncateText } from '@saltbush/core/trips/names';
@@ -11,8 +10,8 @@ import { Badge } from '../../components/ui/Badge';
 import { Column } from '../../components/ui/Layout';
 import { Sheet, type SheetHandle } from '../../components/ui/Sheet';
 import { NetworkError } from '../../lib/api/errors';
-import { useProfile } from '../../lib/profile/use-profile';
 import type { Planner } from '../../lib/routing/use-planner';
+import { useWarningSummary } from '../../lib/routing/use-warning-summary';
 import { PlannerFooter } from './PlannerFooter';
 import { PlannerMenu } from './PlannerMenu';
 import { PlannerResult } from './PlannerResult';
@@ -39,17 +38,14 @@ function describeStatus({ plan, isLoading, trip, isSaved }: Planner): string {
 
 /** Stays in view while the warnings themselves are scrolled out of it. */
 function WarningBadge({ planner: { plan, isLoading, error } }: { planner: Planner }): ReactElement | null {
-  const { fuelRangeKm } = useProfile().profile;
+  const { warningCount, isShortOfFuel } = useWarningSummary(plan);
   if (error && !(error instanceof NetworkError))
     return <Badge tone="error" icon="alert-circle-outline" label="No route" />;
-  if (!plan?.route || isLoading) return null;
-  const isShortOfFuel = exceedsFuelRange(findLongestFuelGap(plan.stops, plan.route), fuelRangeKm);
-  const count = plan.route.warnings.length + Number(isShortOfFuel);
-  return count > 0 ? (
+  return warningCount > 0 && !isLoading ? (
     <Badge
       tone={isShortOfFuel ? 'error' : 'warning'}
       icon="warning-outline"
-      label={formatCount(count, 'warning')}
+      label={formatCount(warningCount, 'warning')}
     />
   ) : null;
 }

@@ -1,0 +1,11 @@
+import { exceedsFuelRange, findLongestFuelGap } from '@saltbush/core/routing/fuel';
+import type { Plan } from '@saltbush/core/routing/plan';
+import { useProfile } from '../profile/use-profile';
+
+/** `warningCount` is the route's warnings, plus one when `isShortOfFuel`. */
+export function useWarningSummary(plan: Plan | null): { warningCount: number; isShortOfFuel: boolean } {
+  const { fuelRangeKm } = useProfile().profile;
+  if (!plan?.route) return { warningCount: 0, isShortOfFuel: false };
+  const isShortOfFuel = exceedsFuelRange(findLongestFuelGap(plan.stops, plan.route), fuelRangeKm);
+  return { warningCount: plan.route.warnings.length + Number(isShortOfFuel), isShortOfFuel };
+}
