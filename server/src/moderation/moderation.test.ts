@@ -47,6 +47,26 @@ it('lists the queue oldest first, in pages and by kind', async () => {
   });
 });
 
+it('pages once through interleaved pending and reported items', async () => {
+  const expectedIds = [review.id];
+  for (const poiId of ['n2', 'n3', 'n4']) {
+    server.advanceTime(1);
+    expectedIds.push((await server.uploadPhoto(author, { poiId })).json().id);
+    server.advanceTime(1);
+    expectedIds.push((await server.submitReview(author, poiId, { rating: 3, text: '' })).id);
+  }
+  await server.sendDecision(review, 'approve');
+  await sendReport(await server.createAccount(), review);
+
+  const listedIds = [];
+  for (let cursorQuery = ''; cursorQuery !== null;) {
+    const page = await server.getJson(`/moderation/queue?limit=1${cursorQuery}`, server.moderator);
+    listedIds.push(...page.items.map(({ id }) => id));
+    cursorQuery = page.nextCursor && `&cursor=${page.nextCursor}`;
+  }
+  expect(listedIds).toEqual(expectedIds);
+});
+
 it('answers 401 signed out and 403 to a traveller', async () => {
   const requests = [
     ['GET', '/moderation/queue'],

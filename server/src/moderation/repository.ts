@@ -1,7 +1,7 @@
 import type { Page } from '@saltbush/core/api/common';
 import type { ModerationStatus } from '@saltbush/core/api/enums';
 import type { QueueCounts, QueueItem, SubmissionKind } from '@saltbush/core/api/moderation';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import { conditionModerationSource } from '../conditions/moderation';
 import type { Database } from '../database/connection';
 import { photoModerationSource } from '../photos/moderation';
@@ -16,23 +16,24 @@ export const MODERATION_SOURCES: Record<SubmissionKind, ModerationSource> = {
   condition: conditionModerationSource,
 };
 
-const SUBMISSIONS = sql`(${sql.join(
-  Object.values(MODERATION_SOURCES).map(
-    ({ kind, submissionsQuery }) => sql`
-      SELECT ${sql.lit(kind)} AS kind, id, author_id, status, revision::bigint, subject, content, submitted_at::timestamptz(3)
-      FROM (${submissionsQuery}) AS source`,
-  ),
-  sql` UNION ALL `,
-)}) AS submissions`;
+const joinUnionAll = (queries: RawBuilder<unknown>[]): RawBuilder<unknown> =>
+  sql.join(queries, sql` UNION ALL `);
+
+const SOURCE_QUERIES = Object.values(MODERATION_SOURCES).map(
+  ({ kind, submissionsQuery }) => sql`
+    SELECT ${sql.lit(kind)} AS kind, id, author_id, status, revision::bigint, subject, content, submitted_at
+    FROM (${submissionsQuery}) AS source`,
+);
+
+const SUBMISSIONS = sql`(${joinUnionAll(SOURCE_QUERIES)}) AS submissions`;
 
 const IS_REPORTED = sql`(status = 'approved' AND (id, revision) IN (SELECT submission_id, revision FROM abuse_reports))`;
 
-// The ANY condition lets each source look reported rows up by primary key.
-const QUEUE = sql`(
-  SELECT * FROM ${SUBMISSIONS} WHERE status = 'pending'
-  UNION ALL
-  SELECT * FROM ${SUBMISSIONS} WHERE id = ANY (ARRAY(SELECT submission_id FROM abuse_reports)) AND ${IS_REPORTED}
-) AS queue`;
+const QUEUE_QUERIES = [
+  ...SOURCE_QUERIES.map((query) => sql`${query} WHERE status = 'pending'`),
+  // The ANY condition lets each source look reported rows up by primary key.
+  sql`SELECT * FROM ${SUBMISSIONS} WHERE id = ANY (ARRAY(SELECT submission_id FROM abuse_reports)) AND ${IS_REPORTED}`,
+];
 
 interface Submission {
   kind: SubmissionKind;
@@ -51,12 +52,13 @@ export async function listQueueItems(
   database: Database,
   { kind, cursor, limit }: PageQuery & { kind?: SubmissionKind },
 ): Promise<Page<QueueItem>> {
-  // Selecting the ids first builds `subject` and `content` for one page, not for the whole queue.
-  const pageIds = sql`
-    SELECT id FROM ${QUEUE}
+  const selectPage = (query: RawBuilder<unknown>): RawBuilder<unknown> => sql`(
+    SELECT id, kind, submitted_at FROM (${query}) AS queue
     WHERE ${kind ? sql`kind = ${kind}` : sql.lit(true)}
       AND ${cursor ? sql`(submitted_at, id) > (${cursor[1]}, ${cursor[2]})` : sql.lit(true)}
-    ORDER BY submitted_at, id LIMIT ${limit + 1}`;
+    ORDER BY submitted_at, id LIMIT ${limit + 1})`;
+  // Each source reads one page of ids from its index, and `subject` and `content` are built for the merged page only.
+  const pageIds = sql`SELECT id FROM ${selectPage(joinUnionAll(QUEUE_QUERIES.map(selectPage)))} AS page`;
   const { rows } = await sql<QueueItem>`
     SELECT submissions.id, kind, revision, submitted_at, subject, jsonb_strip_nulls(content) AS content, ${AUTHOR_NAME} AS author_name,
       ARRAY(
@@ -70,7 +72,7 @@ export async function listQueueItems(
 
 export async function countQueueItems(database: Database): Promise<QueueCounts> {
   const { rows } = await sql<{ kind: SubmissionKind; count: number }>`
-    SELECT kind, count(*) FROM ${QUEUE} GROUP BY kind`.execute(database);
+    SELECT kind, count(*) FROM (${joinUnionAll(QUEUE_QUERIES)}) AS queue GROUP BY kind`.execute(database);
   const counts = { review: 0, photo: 0, condition: 0 };
   for (const { kind, count } of rows) counts[kind] = count;
   return counts;

@@ -18,6 +18,7 @@ export interface ModerationSource {
   /**
    * A SELECT of every record that moderators may act on, whatever its status, with the columns `id`,
    * `author_id`, `status`, `revision`, `submitted_at`, and the jsonb `subject` and `content` of `QueueItem`.
+   * `submitted_at` must be in whole milliseconds, which is the precision of a page cursor.
    */
   submissionsQuery: RawBuilder<unknown>;
   /** Sets the status and increases the revision. Resolves to false when the row is not at `change.revision`. */
