@@ -14,6 +14,11 @@ export const MARK_EDITED_SQL = `editCount = editCount + 1, syncState = IIF(revis
 export const MARK_UNSENT_SQL = `revision = NULL, syncState = 'local'`;
 export const MARK_PHOTO_UNSENT_SQL = `${MARK_UNSENT_SQL}, status = 'local', remoteKey = NULL, uploadError = NULL`;
 
+/** Each takes an owner's id. After them, the next sync rebuilds its outbox and pulls from the first revision. */
+export const RESET_SYNC_STATEMENTS = ['syncCursors', 'syncOutbox', 'syncRejections'].map(
+  (tableName) => `DELETE FROM ${tableName} WHERE ownerId = ?`,
+);
+
 function splitColumns(values: ColumnValues): { names: string[]; parameters: SqlValue[] } {
   const entries = Object.entries(values).filter(([, value]) => value !== undefined);
   return {

@@ -1,6 +1,6 @@
 import { COLLECTIONS, type RevisionRange } from '@saltbush/core/api/sync';
 import type { SqlExecutor } from '../database/database';
-import { MARK_EDITED_SQL, MARK_PHOTO_UNSENT_SQL } from '../database/synced-rows';
+import { MARK_EDITED_SQL, MARK_PHOTO_UNSENT_SQL, RESET_SYNC_STATEMENTS } from '../database/synced-rows';
 import type { SyncPass } from './pass';
 import { DEVICE_POINT_COUNT_SQL, IS_PENDING_SQL } from './pending';
 
@@ -24,7 +24,7 @@ const REQUEUE_STATEMENTS = [
 
 const RESET_STATEMENTS = [
   // Queued and rejected content may belong to a lost trip, so it is queued again after its trip.
-  ...['syncCursors', 'syncOutbox', 'syncRejections'].map((name) => `DELETE FROM ${name} WHERE ownerId = ?`),
+  ...RESET_SYNC_STATEMENTS,
   'UPDATE photos SET uploadError = NULL WHERE ownerId = ?',
   // Sending a segment's last point again makes the server report how many points it has.
   `UPDATE serverSegments SET pointCount = MAX(0, MIN(pointCount, ${DEVICE_POINT_COUNT_SQL}) - 1) WHERE ownerId = ?`,
