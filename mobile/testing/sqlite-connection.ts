@@ -9,14 +9,11 @@ const toBindings = (parameters) =>
 /** An SqlConnection on real SQLite. */
 export function openTestConnection(filePath = ':memory:') {
   const sqlite = new SqliteDatabase(filePath);
-  const statements = new Map();
-  const prepareStatement = (text) =>
-    statements.get(text) ?? statements.set(text, sqlite.prepare(text)).get(text);
   return {
     sqlite,
     executeScript: async (script) => void sqlite.exec(script),
     runStatement: async (statement, parameters) =>
-      prepareStatement(statement).run(toBindings(parameters)).changes,
-    selectRows: async (statement, parameters) => prepareStatement(statement).all(toBindings(parameters)),
+      sqlite.prepare(statement).run(toBindings(parameters)).changes,
+    selectRows: async (statement, parameters) => sqlite.prepare(statement).all(toBindings(parameters)),
   };
 }
