@@ -32,7 +32,9 @@ export async function downloadArea(page, areaName, { mapName = 'Touring', hasTer
 
 /** Cuts the connection once the service worker has cached the app, and starts the app again at `path`. */
 export async function restartOffline(page, path = '') {
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  // `controller` stays null on a page that was loading when the worker activated.
+  const readWorkerState = async () => (await navigator.serviceWorker.getRegistration())?.active?.state;
+  await expect.poll(() => page.evaluate(readWorkerState), { timeout: 30_000 }).toBe('activated');
   await page.context().setOffline(true);
   await page.goto(path);
 }
