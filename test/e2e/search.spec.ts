@@ -44,7 +44,7 @@ test('acceptance 12: offline, "campsite" near a town finds downloaded results wi
   await page.goto('offline');
   await downloadArea(page, 'Around Hawker', { hasTerrain: false });
 
-  backend.interceptRequests((request) => request.url.startsWith('/search') && new Promise(() => undefined));
+  backend.holdRequests(/^\/search/);
   await openTab(page, 'Map');
   await getButton(page, 'Search').click();
   await typeSearch(page, 'wilpena camp');
