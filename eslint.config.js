@@ -5,6 +5,11 @@ import typescriptEslint from 'typescript-eslint';
 // A directory imports only those listed before it.
 const APP_LAYERS = ['lib', 'components', 'screens', 'app', 'bootstrap'];
 const APP_FEATURES = [
+  'feedback',
+  'database',
+  'session',
+  'api',
+  'runtime',
   'auth',
   'settings',
   'profile',
@@ -42,7 +47,7 @@ const SERVER_FEATURES = [
   'products',
   'billing',
   'words',
-  'trips',
+  'sync-storage',
   'submissions',
   'photos',
   'tracks',

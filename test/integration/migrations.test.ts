@@ -1,5 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { assertNoForeignRecording } from '@saltbush/mobile/lib/auth/known-accounts';
+import { assertNoForeignRecording } from '@saltbush/mobile/lib/session/known-accounts';
 import { createTemporaryDatabase, runAdminStatement } from '@saltbush/server/testing/databases';
 import { createTestServer } from '@saltbush/server/testing/test-server';
 import { expect, onTestFinished, test } from 'vitest';

@@ -1,8 +1,8 @@
 import { DAY_MS } from '@saltbush/core/format/dates';
 import { applyPush } from '@saltbush/core/sync/apply-push';
 import { purgeDeletedRecords } from '@saltbush/server/sync/purge';
-import { lockOwner } from '@saltbush/server/trips/revisions';
-import { createSyncStore } from '@saltbush/server/trips/sync-store';
+import { lockOwner } from '@saltbush/server/sync-storage/revisions';
+import { createSyncStore } from '@saltbush/server/sync-storage/sync-store';
 import { createTestServer } from '@saltbush/server/testing/test-server';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import {

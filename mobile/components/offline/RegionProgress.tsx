@@ -1,6 +1,6 @@
 import { isRegionActive, type OfflineRegion } from '@saltbush/core/offline/region';
 import type { ReactElement } from 'react';
-import { useConnectivity } from '../../lib/api/use-connectivity';
+import { useConnectivity } from '../../lib/runtime/use-connectivity';
 import { useKeepAwake } from '../../lib/location/use-keep-awake';
 import { TONE_COLORS } from '../../lib/theme/colors';
 import { Column } from '../ui/Layout';

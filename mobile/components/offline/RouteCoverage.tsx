@@ -8,7 +8,7 @@ import { findPendingRegion } from '@saltbush/core/offline/route-coverage';
 import { splitRegion } from '@saltbush/core/offline/split-region';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useConnectivity } from '../../lib/api/use-connectivity';
+import { useConnectivity } from '../../lib/runtime/use-connectivity';
 import { fetchManifest } from '../../lib/offline/download-planner';
 import { addRegion, queueRegion } from '../../lib/offline/region-actions';
 import { useDownloadEstimate } from '../../lib/offline/use-download-estimate';

@@ -1,7 +1,7 @@
 import { formatCount } from '@saltbush/core/format/units';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
-import { useConnectivity } from '../../lib/api/use-connectivity';
+import { useConnectivity } from '../../lib/runtime/use-connectivity';
 import { useSession } from '../../lib/auth/use-session';
 import type { GalleryPhoto } from '../../lib/photos/gallery-photo';
 import { setUploadError } from '../../lib/photos/repository';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { NetworkError } from '../../lib/api/errors';
-import { useConnectivity } from '../../lib/api/use-connectivity';
+import { useConnectivity } from '../../lib/runtime/use-connectivity';
 import type { PoiPhotos } from '../../lib/photos/use-photos';
 import { RADII } from '../../lib/theme/tokens';
 import { describePhotoProblem } from '../photos/photo-status';

@@ -3,7 +3,7 @@ import type { ReviewOrder } from '@saltbush/core/api/reviews';
 import { useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { NetworkError } from '../../lib/api/errors';
-import { useDiscardGuard } from '../../lib/feedback/use-discard-guard';
+import { useDiscardGuard } from '../../lib/runtime/use-discard-guard';
 import { createDraftSetting } from '../../lib/reviews/outbox';
 import { usePoiReviews } from '../../lib/reviews/use-reviews';
 import { useSetting } from '../../lib/settings/use-setting';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTextActions } from '../../lib/feedback/use-text-actions';
+import { useTextActions } from '../../lib/runtime/use-text-actions';
 import { createThemedStyles } from '../../lib/theme/theme';
 import { RADII, SPACING } from '../../lib/theme/tokens';
 import { Button } from '../ui/Button';

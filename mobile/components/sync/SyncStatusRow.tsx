@@ -1,7 +1,7 @@
 import { formatAge } from '@saltbush/core/format/dates';
 import { formatCount } from '@saltbush/core/format/units';
 import type { ReactElement } from 'react';
-import { useConnectivity } from '../../lib/api/use-connectivity';
+import { useConnectivity } from '../../lib/runtime/use-connectivity';
 import { useSession } from '../../lib/auth/use-session';
 import { describeError } from '../../lib/feedback/errors';
 import { useClock } from '../../lib/runtime/use-clock';

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useDiscardGuard } from '../../lib/feedback/use-discard-guard';
+import { useDiscardGuard } from '../../lib/runtime/use-discard-guard';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 

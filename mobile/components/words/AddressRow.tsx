@@ -2,7 +2,7 @@ import type { LatLon } from '@saltbush/core/api/common';
 import { formatDmsCoordinates, formatLocationText, WORDS_LABEL } from '@saltbush/core/format/coordinates';
 import { formatDecimalCoordinates } from '@saltbush/core/format/units';
 import type { ReactElement } from 'react';
-import { useTextActions } from '../../lib/feedback/use-text-actions';
+import { useTextActions } from '../../lib/runtime/use-text-actions';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 

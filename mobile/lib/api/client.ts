@@ -1,6 +1,6 @@
 import { errorResponseSchema } from '@saltbush/core/api/common';
 import type { z } from 'zod';
-import type { SessionManager } from '../auth/session';
+import type { SessionManager } from '../session/session';
 import type { Services } from '../services/services';
 import type { Connectivity } from './connectivity';
 import { ApiError, NetworkError } from './errors';

@@ -1,7 +1,7 @@
 import { sessionSchema } from '@saltbush/core/api/account';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useRuntime } from '../runtime/context';
-import { assertNoForeignRecording } from './known-accounts';
+import { assertNoForeignRecording } from '../session/known-accounts';
 
 export function useRequestSignInCode(): UseMutationResult<void, Error, { email: string }> {
   const { api, database } = useRuntime();

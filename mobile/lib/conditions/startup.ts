@@ -1,4 +1,4 @@
-import { startOnlineTask } from '../api/online-task';
+import { startOnlineTask } from '../runtime/online-task';
 import type { Runtime } from '../runtime/runtime';
 import type { Unsubscribe } from '../services/device-status';
 import { syncReports } from './reports';

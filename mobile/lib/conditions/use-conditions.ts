@@ -1,6 +1,6 @@
 import type { ConditionQuery, MappedCondition } from '@saltbush/core/api/conditions';
 import { useQuery } from '@tanstack/react-query';
-import { useLocalQuery } from '../database/use-local-query';
+import { useLocalQuery } from '../runtime/use-local-query';
 import { useRuntime } from '../runtime/context';
 import { listStoredConditions, refreshConditions } from './repository';
 

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 import { z } from 'zod';
 import { useStore } from 'zustand';
-import { useLocalQuery } from '../database/use-local-query';
+import { useLocalQuery } from '../runtime/use-local-query';
 import { useCurrentLocation } from '../location/use-current-location';
 import { useRuntime } from '../runtime/context';
 import type { Viewport } from '../services/map-renderer';

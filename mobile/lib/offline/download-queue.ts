@@ -3,7 +3,7 @@ import { isRegionActive, type OfflineRegion } from '@saltbush/core/offline/regio
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { isTransientError } from '../api/errors';
-import { startOnlineTask } from '../api/online-task';
+import { startOnlineTask } from '../runtime/online-task';
 import { describeError, isStorageFullError, UserFacingError } from '../feedback/errors';
 import { defineSingleton, getTimestamp, type Runtime } from '../runtime/runtime';
 import type { Unsubscribe } from '../services/device-status';

@@ -3,7 +3,7 @@ import type { CellId } from '@saltbush/core/offline/cells';
 import { getDeviceTilesetIds } from '@saltbush/core/offline/mapbox-packs';
 import { listInstalledCells } from '@saltbush/core/offline/tile-source';
 import { useMemo } from 'react';
-import { useLocalQuery } from '../database/use-local-query';
+import { useLocalQuery } from '../runtime/use-local-query';
 import { useRuntime } from '../runtime/context';
 import { listInstalledChunks } from './chunk-repository';
 

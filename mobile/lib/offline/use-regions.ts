@@ -1,6 +1,6 @@
 import type { OfflineRegion } from '@saltbush/core/offline/region';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useLocalQuery } from '../database/use-local-query';
+import { useLocalQuery } from '../runtime/use-local-query';
 import { useProducts } from '../products/use-products';
 import { listRegions } from './region-repository';
 

@@ -1,8 +1,8 @@
 import { photoSchema } from '@saltbush/core/api/photos';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useConnectivity } from '../api/use-connectivity';
-import { useLocalQuery } from '../database/use-local-query';
+import { useConnectivity } from '../runtime/use-connectivity';
+import { useLocalQuery } from '../runtime/use-local-query';
 import { useRuntime } from '../runtime/context';
 import { usePagedQuery } from '../submissions/use-paged-query';
 import type { GalleryPhoto } from './gallery-photo';

@@ -1,7 +1,7 @@
 import { type Poi, poiSchema } from '@saltbush/core/api/pois';
 import { useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useLocalQuery } from '../database/use-local-query';
+import { useLocalQuery } from '../runtime/use-local-query';
 import { useRuntime } from '../runtime/context';
 import { COMMUNITY_QUERY_KEY } from '../submissions/use-paged-query';
 import { readOfflinePoi } from './offline-store';

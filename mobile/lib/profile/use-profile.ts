@@ -1,6 +1,6 @@
 import type { Profile } from '@saltbush/core/api/account';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useLocalQuery } from '../database/use-local-query';
+import { useLocalQuery } from '../runtime/use-local-query';
 import { useRuntime } from '../runtime/context';
 import { getTimestamp } from '../runtime/runtime';
 import { EMPTY_PROFILE, readProfile, updateProfile } from './repository';

@@ -2,7 +2,7 @@ import { type Review, type ReviewOrder, reviewSchema } from '@saltbush/core/api/
 import { sortReviews } from '@saltbush/core/reviews/order';
 import { type UseInfiniteQueryResult, useMutation } from '@tanstack/react-query';
 import { useSession } from '../auth/use-session';
-import { useLocalQuery } from '../database/use-local-query';
+import { useLocalQuery } from '../runtime/use-local-query';
 import { useRuntime } from '../runtime/context';
 import { COMMUNITY_QUERY_KEY, usePagedQuery } from '../submissions/use-paged-query';
 import { readOfflineReviews } from './offline-store';

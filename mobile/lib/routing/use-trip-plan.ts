@@ -1,6 +1,6 @@
 import type { Plan } from '@saltbush/core/routing/plan';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useLocalQuery } from '../database/use-local-query';
+import { useLocalQuery } from '../runtime/use-local-query';
 import { readTripPlan } from './plan-repository';
 
 export function useTripPlan(tripId: string | null): UseQueryResult<Plan | null> {

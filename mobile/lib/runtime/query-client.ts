@@ -1,7 +1,7 @@
 import { MutationCache, type Query, QueryClient } from '@tanstack/react-query';
 import type { Connectivity } from '../api/connectivity';
 import { ApiError } from '../api/errors';
-import type { SessionManager } from '../auth/session';
+import type { SessionManager } from '../session/session';
 import type { Database } from '../database/database';
 import type { Feedback } from '../feedback/feedback';
 

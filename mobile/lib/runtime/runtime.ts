@@ -1,7 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { type ApiClient, createApiClient } from '../api/client';
 import { type Connectivity, createConnectivity } from '../api/connectivity';
-import { createSessionManager, type SessionManager } from '../auth/session';
+import { createSessionManager, type SessionManager } from '../session/session';
 import { createDatabase, type Database } from '../database/database';
 import { createFeedback, type Feedback } from '../feedback/feedback';
 import type { Services } from '../services/services';

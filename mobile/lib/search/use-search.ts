@@ -2,8 +2,8 @@ import type { SearchRequest, SearchResponse } from '@saltbush/core/api/search';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useDebounce } from 'use-debounce';
-import { useConnectivity } from '../api/use-connectivity';
-import { useLocalQuery } from '../database/use-local-query';
+import { useConnectivity } from '../runtime/use-connectivity';
+import { useLocalQuery } from '../runtime/use-local-query';
 import { useRuntime } from '../runtime/context';
 import { searchDevice, searchServer } from './search-sources';
 

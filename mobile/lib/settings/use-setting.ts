@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { useLocalQuery } from '../database/use-local-query';
+import { useLocalQuery } from '../runtime/use-local-query';
 import { useRuntime } from '../runtime/context';
 import { readSetting, type Setting, updateSetting } from './settings';
 

@@ -1,5 +1,5 @@
 import { COLLECTIONS } from '@saltbush/core/api/sync';
-import { startOnlineTask } from '../api/online-task';
+import { startOnlineTask } from '../runtime/online-task';
 import type { Runtime } from '../runtime/runtime';
 import type { Unsubscribe } from '../services/device-status';
 import { getSyncEngine } from './engine';

@@ -1,7 +1,7 @@
 import { COLLECTIONS } from '@saltbush/core/api/sync';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
-import { useLocalQuery } from '../database/use-local-query';
+import { useLocalQuery } from '../runtime/use-local-query';
 import { useRuntime } from '../runtime/context';
 import { getSyncEngine, type SyncActivity } from './engine';
 import {

@@ -1,6 +1,6 @@
 import type { TrackSummary } from '@saltbush/core/trips/track-summary';
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useLocalQuery } from '../database/use-local-query';
+import { useLocalQuery } from '../runtime/use-local-query';
 import { useRuntime } from '../runtime/context';
 import { getTimestamp } from '../runtime/runtime';
 import {

@@ -1,5 +1,5 @@
 import { ApiError } from '../api/errors';
-import { startOnlineTask } from '../api/online-task';
+import { startOnlineTask } from '../runtime/online-task';
 import type { Runtime } from '../runtime/runtime';
 import type { Unsubscribe } from '../services/device-status';
 import { lookUpWords } from '../words/word-cache';

@@ -7,7 +7,7 @@ import { Column, Row } from '../../components/ui/Layout';
 import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
-import { useConnectivity } from '../../lib/api/use-connectivity';
+import { useConnectivity } from '../../lib/runtime/use-connectivity';
 import { useSession } from '../../lib/auth/use-session';
 import { playHaptic } from '../../lib/feedback/haptics';
 import { useGoBack } from '../../lib/navigation/use-go-back';

@@ -10,7 +10,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { Column, Row } from '../../components/ui/Layout';
 import { Notice, type NoticeProps } from '../../components/ui/Notice';
 import { useSheetInsets } from '../../components/ui/SheetHost';
-import { useConnectivity } from '../../lib/api/use-connectivity';
+import { useConnectivity } from '../../lib/runtime/use-connectivity';
 import { useCurrentLocation } from '../../lib/location/use-current-location';
 import { getMainMapStore } from '../../lib/map/main-map-store';
 import { useRuntime } from '../../lib/runtime/context';

@@ -1,6 +1,6 @@
 import { NOT_DOWNLOADED_LABEL } from '@saltbush/core/map-style/coverage-overlays';
 import { useDebounce } from 'use-debounce';
-import { useConnectivity } from '../../lib/api/use-connectivity';
+import { useConnectivity } from '../../lib/runtime/use-connectivity';
 import { useOpenTab } from '../../lib/navigation/use-open-tab';
 import { useMapSource } from '../../lib/offline/use-map-source';
 import type { MapFeature, MapFeatureInput } from './map-feature';

@@ -12,7 +12,7 @@ import { QueryContent } from '../../components/ui/QueryContent';
 import { Screen } from '../../components/ui/Screen';
 import { Section } from '../../components/ui/Section';
 import { StatePanel } from '../../components/ui/StatePanel';
-import { useConnectivity } from '../../lib/api/use-connectivity';
+import { useConnectivity } from '../../lib/runtime/use-connectivity';
 import { useCurrentLocation } from '../../lib/location/use-current-location';
 import { getChosenAreaStore } from '../../lib/offline/chosen-area';
 import { getDownloadQueue } from '../../lib/offline/download-queue';

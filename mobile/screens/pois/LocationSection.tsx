@@ -7,7 +7,7 @@ import type { IconName } from '../../components/ui/Icon';
 import { IconButton } from '../../components/ui/IconButton';
 import { ListRow } from '../../components/ui/ListRow';
 import { Section } from '../../components/ui/Section';
-import { useTextActions } from '../../lib/feedback/use-text-actions';
+import { useTextActions } from '../../lib/runtime/use-text-actions';
 import { PoiMap } from './PoiMap';
 
 const MAP_HEIGHT = 190;

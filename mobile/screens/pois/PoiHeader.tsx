@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/ui/IconButton';
 import { Row } from '../../components/ui/Layout';
 import { Text } from '../../components/ui/Text';
-import { useTextActions } from '../../lib/feedback/use-text-actions';
+import { useTextActions } from '../../lib/runtime/use-text-actions';
 import { useGoBack } from '../../lib/navigation/use-go-back';
 import { useRuntime } from '../../lib/runtime/context';
 import { createThemedStyles, useTheme } from '../../lib/theme/theme';

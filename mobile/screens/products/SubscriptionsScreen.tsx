@@ -12,7 +12,7 @@ import { Section } from '../../components/ui/Section';
 import { Skeleton, SkeletonRows } from '../../components/ui/Skeleton';
 import { StatePanel } from '../../components/ui/StatePanel';
 import { Text } from '../../components/ui/Text';
-import { useConnectivity } from '../../lib/api/use-connectivity';
+import { useConnectivity } from '../../lib/runtime/use-connectivity';
 import { useSession } from '../../lib/auth/use-session';
 import { describeError } from '../../lib/feedback/errors';
 import type { ProductListing } from '../../lib/products/repository';

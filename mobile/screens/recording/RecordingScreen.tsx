@@ -10,7 +10,7 @@ import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import { SkeletonRows } from '../../components/ui/Skeleton';
 import { StatePanel } from '../../components/ui/StatePanel';
-import { useLocalQuery } from '../../lib/database/use-local-query';
+import { useLocalQuery } from '../../lib/runtime/use-local-query';
 import { useKeepAwake } from '../../lib/location/use-keep-awake';
 import type { RecordingSession } from '../../lib/recording/recording-session';
 import { readActiveRecording } from '../../lib/recording/repository';

@@ -20,7 +20,7 @@ import { Column } from '../../components/ui/Layout';
 import type { NoticeProps } from '../../components/ui/Notice';
 import { SkeletonRows } from '../../components/ui/Skeleton';
 import { ApiError, isTransientError, NetworkError } from '../../lib/api/errors';
-import { useConnectivity } from '../../lib/api/use-connectivity';
+import { useConnectivity } from '../../lib/runtime/use-connectivity';
 import { describeError } from '../../lib/feedback/errors';
 import type { Planner } from '../../lib/routing/use-planner';
 import { useRuntime } from '../../lib/runtime/context';

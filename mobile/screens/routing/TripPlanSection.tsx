@@ -11,7 +11,7 @@ import { Notice } from '../../components/ui/Notice';
 import { QueryContent } from '../../components/ui/QueryContent';
 import { Section } from '../../components/ui/Section';
 import { SkeletonRows } from '../../components/ui/Skeleton';
-import { useConnectivity } from '../../lib/api/use-connectivity';
+import { useConnectivity } from '../../lib/runtime/use-connectivity';
 import { useShowOnMap } from '../../lib/map/use-show-on-map';
 import { useOpenPlanner } from '../../lib/routing/use-open-planner';
 import { useTripPlan } from '../../lib/routing/use-trip-plan';

@@ -11,7 +11,7 @@ import { Notice } from '../../components/ui/Notice';
 import { QueryContent } from '../../components/ui/QueryContent';
 import { Screen } from '../../components/ui/Screen';
 import { TextField } from '../../components/ui/TextField';
-import { useConnectivity } from '../../lib/api/use-connectivity';
+import { useConnectivity } from '../../lib/runtime/use-connectivity';
 import { playHaptic } from '../../lib/feedback/haptics';
 import { listResultSections } from '../../lib/search/result-sections';
 import { useRecentResults } from '../../lib/search/use-recent-results';

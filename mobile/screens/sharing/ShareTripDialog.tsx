@@ -13,7 +13,7 @@ import { SkeletonRows } from '../../components/ui/Skeleton';
 import { StatePanel } from '../../components/ui/StatePanel';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useSession } from '../../lib/auth/use-session';
-import { useTextActions } from '../../lib/feedback/use-text-actions';
+import { useTextActions } from '../../lib/runtime/use-text-actions';
 import { useTripPhotos } from '../../lib/photos/use-photos';
 import { useProfile } from '../../lib/profile/use-profile';
 import { useRuntime } from '../../lib/runtime/context';

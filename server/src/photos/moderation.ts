@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { ModerationSource } from '../submissions/moderation-source';
-import { allocateRevision } from '../trips/revisions';
+import { allocateRevision } from '../sync-storage/revisions';
 import { IS_PUBLISHABLE } from './repository';
 
 export const photoModerationSource: ModerationSource = {

@@ -11,9 +11,9 @@ import { commitRecord } from '@saltbush/core/sync/store';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { HttpError } from '../http/errors';
-import { listTripZones } from '../trips/privacy-zones';
-import { lockOwner } from '../trips/revisions';
-import { createSyncStore } from '../trips/sync-store';
+import { listTripZones } from '../sync-storage/privacy-zones';
+import { lockOwner } from '../sync-storage/revisions';
+import { createSyncStore } from '../sync-storage/sync-store';
 import { readSharedTrip, type TripRow } from './read-shared-trip';
 
 const TOKEN_BYTES = 16;

@@ -9,9 +9,9 @@ import { type Selectable, sql } from 'kysely';
 import type { Database } from '../database/connection';
 import type { Tables } from '../database/tables';
 import { listApprovedTripPhotos } from '../photos/repository';
-import { ensurePrivacyZone, listTripZones } from '../trips/privacy-zones';
-import { RECORD_REPOSITORIES } from '../trips/records';
-import { lockOwner } from '../trips/revisions';
+import { ensurePrivacyZone, listTripZones } from '../sync-storage/privacy-zones';
+import { RECORD_REPOSITORIES } from '../sync-storage/records';
+import { lockOwner } from '../sync-storage/revisions';
 
 export type TripRow = Selectable<Tables['trips']>;
 type BlockRow = Selectable<Tables['trackBlocks']>;

@@ -10,9 +10,9 @@ import { encodePoints } from '@saltbush/core/sync/point-codec';
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 import { listPhotoChanges } from '../photos/repository';
-import { RECORD_REPOSITORIES } from '../trips/records';
-import { listSkippedRanges } from '../trips/revisions';
-import { readPoints } from '../trips/track-blocks';
+import { RECORD_REPOSITORIES } from '../sync-storage/records';
+import { listSkippedRanges } from '../sync-storage/revisions';
+import { readPoints } from '../sync-storage/track-blocks';
 
 /** The size of each table's variable-length content. */
 const SIZE_EXPRESSIONS = {

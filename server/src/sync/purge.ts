@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { StorageContext } from '../context';
 import type { Database } from '../database/connection';
 import { deleteTripPhotos } from '../photos/repository';
-import { lockOwner } from '../trips/revisions';
+import { lockOwner } from '../sync-storage/revisions';
 
 const ORIGIN = { lat: 0, lon: 0 };
 const BLANK_STOP = createStop('point', ORIGIN);

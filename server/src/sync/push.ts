@@ -1,8 +1,8 @@
 import type { PushRequest, PushResponse } from '@saltbush/core/api/sync';
 import { applyPush } from '@saltbush/core/sync/apply-push';
 import type { StorageContext } from '../context';
-import { listSkippedRanges, lockOwner } from '../trips/revisions';
-import { createSyncStore } from '../trips/sync-store';
+import { listSkippedRanges, lockOwner } from '../sync-storage/revisions';
+import { createSyncStore } from '../sync-storage/sync-store';
 
 export function pushChanges(
   { database, getTime }: StorageContext,

@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { createTestDevice } from '../../testing/test-runtime';
-import { NetworkError } from './errors';
+import { NetworkError } from '../api/errors';
 import { startOnlineTask } from './online-task';
 
 beforeEach(() => void vi.useFakeTimers({ now: 0 }));

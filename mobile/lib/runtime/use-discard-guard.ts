@@ -1,4 +1,4 @@
-import { useRuntime } from '../runtime/context';
+import { useRuntime } from './context';
 
 /** Wraps `onClose` so that it asks first while `hasChanges`. */
 export function useDiscardGuard(hasChanges: boolean, onClose: () => void): () => void {

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { useRuntime } from '../runtime/context';
-import type { ConnectivityState } from './connectivity';
+import { useRuntime } from './context';
+import type { ConnectivityState } from '../api/connectivity';
 
 export function useConnectivity(): ConnectivityState {
   return useStore(

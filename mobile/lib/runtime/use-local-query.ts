@@ -1,6 +1,6 @@
 import { type QueryKey, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useRuntime } from '../runtime/context';
-import type { Database } from './database';
+import { useRuntime } from './context';
+import type { Database } from '../database/database';
 
 interface LocalQueryOptions<Data> {
   queryKey: QueryKey;

@@ -1,6 +1,6 @@
-import type { Runtime } from '../runtime/runtime';
+import type { Runtime } from './runtime';
 import type { Unsubscribe } from '../services/device-status';
-import { ApiError, NetworkError } from './errors';
+import { ApiError, NetworkError } from '../api/errors';
 
 const FIRST_RETRY_MS = 2_000;
 const MAX_RETRY_MS = 300_000;

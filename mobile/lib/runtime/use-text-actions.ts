@@ -1,5 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
-import { useRuntime } from '../runtime/context';
+import { useRuntime } from './context';
 
 interface TextActions {
   /** `description` names the text in the toast, as in "Link copied". */
