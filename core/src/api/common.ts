@@ -11,6 +11,8 @@ export const textSchema = z
 export const idSchema = z.guid();
 /** An id derived from an OpenStreetMap type and id, such as `n123`, `w45` or `r6`. */
 export const osmIdSchema = z.string().regex(/^[nwr]\d{1,16}$/);
+/** An OpenStreetMap id; `t` and a National Public Toilet Map id; or `u` and the id of the edit that added the POI. */
+export const poiIdSchema = z.string().regex(/^([nwrt]\d{1,16}|u[\da-f-]{36})$/);
 export const timestampSchema = z.iso
   .datetime({ offset: true })
   .refine((timestamp) => timestamp >= '1900' && timestamp < '9999', 'Year must be between 1900 and 9998');

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, latitudeSchema, longitudeSchema, osmIdSchema, timestampSchema } from './common';
+import { idSchema, latitudeSchema, longitudeSchema, poiIdSchema, timestampSchema } from './common';
 import { moderationStatusSchema } from './enums';
 
 /** The longest edge of each stored image. */
@@ -13,7 +13,7 @@ export const photoSchema = z.object({
   id: idSchema,
   ownerId: idSchema,
   authorName: z.string(),
-  poiId: osmIdSchema.nullable(),
+  poiId: poiIdSchema.nullable(),
   poiName: z.string().nullable(),
   tripId: idSchema.nullable(),
   lat: latitudeSchema.nullable(),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { latLonSchema, osmIdSchema } from './common';
+import { latLonSchema, poiIdSchema } from './common';
 import { poiCategorySchema, roadAccessSchema, surfaceSchema } from './enums';
 
 export const facilitySchema = z.enum([
@@ -31,7 +31,7 @@ export type FuelType = z.infer<typeof fuelTypeSchema>;
 
 /** `distanceM` and `bearingDeg` are measured in a straight line from the POI. */
 const nearbyPlaceSchema = latLonSchema.extend({
-  id: osmIdSchema,
+  id: poiIdSchema,
   name: z.string(),
   distanceM: z.number(),
   bearingDeg: z.number(),
@@ -52,7 +52,7 @@ export type AccessRoad = z.infer<typeof accessRoadSchema>;
 
 /** The part of a POI that is immutable within one map data version. */
 export const poiDetailsSchema = latLonSchema.extend({
-  id: osmIdSchema,
+  id: poiIdSchema,
   name: z.string(),
   category: poiCategorySchema,
   /** The category's label, or a more specific one such as "Rest area". */

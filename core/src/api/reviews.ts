@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, latLonSchema, osmIdSchema, textSchema, timestampSchema } from './common';
+import { idSchema, latLonSchema, poiIdSchema, textSchema, timestampSchema } from './common';
 import { moderationStatusSchema } from './enums';
 import { LIMITS } from './limits';
 import { poiReputationSchema } from './pois';
@@ -14,7 +14,7 @@ export type ReviewInput = z.infer<typeof reviewInputSchema>;
 
 export const reviewSchema = z.object({
   id: idSchema,
-  poiId: osmIdSchema,
+  poiId: poiIdSchema,
   poiName: z.string(),
   userId: idSchema,
   authorName: z.string(),
@@ -37,7 +37,7 @@ export type ReviewOrder = z.infer<typeof reviewOrderSchema>;
 /** The mutable public data of one POI, as stored with a downloaded region. */
 export const poiCommunitySchema = poiReputationSchema.extend({
   ...latLonSchema.shape,
-  poiId: osmIdSchema,
+  poiId: poiIdSchema,
   reviews: z.array(reviewSchema),
 });
 export type PoiCommunity = z.infer<typeof poiCommunitySchema>;
