@@ -1,10 +1,21 @@
 import { z } from 'zod';
-import { dateSchema, idSchema, latLonSchema, lineStringSchema, osmIdSchema, textSchema } from './common';
-import { poiCategorySchema, surfaceSchema } from './enums';
+import {
+  bboxSchema,
+  dateSchema,
+  idSchema,
+  latLonSchema,
+  lineStringSchema,
+  osmIdSchema,
+  textSchema,
+} from './common';
+import { difficultySchema, poiCategorySchema, surfaceSchema } from './enums';
 import { LIMITS } from './limits';
+import { routeWarningSchema, wordedWarningSchema } from './route-warnings';
 import { syncedRecordSchema } from './trips';
+import { vehicleFuelTypeSchema, vehicleSchema } from './vehicle';
 
 export const STOP_LABEL_LENGTH = 200;
+const AVOIDED_STRETCH_COUNT = 200;
 export const STOP_LIMIT_MESSAGE = `A route is limited to ${LIMITS.routeStopCount} stops`;
 
 const quantitySchema = z.int32().nonnegative();
@@ -22,7 +33,35 @@ function createStopsSchema<Stop extends z.ZodType>(stopSchema: Stop): z.ZodArray
 export const routeProfileSchema = z.enum(['onroad', 'offroad']);
 export type RouteProfile = z.infer<typeof routeProfileSchema>;
 
+export const avoidOptionSchema = z.enum(['unsealed', 'permit', 'water_crossing', 'ferry']);
+export type AvoidOption = z.infer<typeof avoidOptionSchema>;
+
+/** The part of a track inside `bbox`, or the whole track without one. */
+const avoidedStretchSchema = z.object({
+  trackId: osmIdSchema,
+  name: stopLabelSchema.nullish(),
+  bbox: bboxSchema.nullish(),
+});
+export type AvoidedStretch = z.infer<typeof avoidedStretchSchema>;
+
+/** The route uses these roads only where no other reaches a stop. */
+const avoidanceShape = {
+  avoid: z.array(avoidOptionSchema).max(20).optional(),
+  avoidedStretches: z
+    .array(avoidedStretchSchema)
+    .max(AVOIDED_STRETCH_COUNT, `A plan can avoid up to ${AVOIDED_STRETCH_COUNT} roads`)
+    .optional(),
+};
+
+const stopOptionsShape = {
+  /** Nights at this stop. The legs after it are driven that many days later. */
+  nightCount: z.int().min(0).max(365).optional(),
+  /** Overrides the route's profile for the leg that ends at this stop. */
+  profile: routeProfileSchema.optional(),
+};
+
 export const routeStopSchema = latLonSchema.extend({
+  ...stopOptionsShape,
   kind: z.enum(['home', 'location', 'poi', 'address', 'town', 'place', 'waypoint', 'point']),
   refId: textSchema.max(100).optional(),
   label: stopLabelSchema,
@@ -30,11 +69,13 @@ export const routeStopSchema = latLonSchema.extend({
 export type RouteStop = z.infer<typeof routeStopSchema>;
 
 export const routeRequestSchema = z.object({
-  stops: createStopsSchema(latLonSchema.extend({ label: stopLabelSchema.nullish() })),
+  stops: createStopsSchema(latLonSchema.extend({ ...stopOptionsShape, label: stopLabelSchema.nullish() })),
   profile: routeProfileSchema,
   /** Defaults to today. */
   departureDate: dateSchema.nullish(),
   allowedClosureIds: allowedClosureIdsSchema.optional(),
+  vehicle: vehicleSchema.nullish(),
+  ...avoidanceShape,
 });
 export type RouteRequest = z.infer<typeof routeRequestSchema>;
 
@@ -59,34 +100,14 @@ const routeSegmentSchema = z.object({
   surface: surfaceSchema,
   isSurfaceInferred: z.boolean(),
   isFerry: z.boolean(),
+  /** Null when unrated. Absent in plans of release 1.0. */
+  difficulty: difficultySchema.nullish(),
   distanceM: quantitySchema,
   durationS: quantitySchema,
   startIndex: quantitySchema,
   endIndex: quantitySchema,
 });
 export type RouteSegment = z.infer<typeof routeSegmentSchema>;
-
-const routeWarningSchema = z.object({
-  /** Listed, and returned, most serious first. */
-  code: z.enum([
-    'closure_ignored',
-    'closure_avoided',
-    'stop_outside_road_network',
-    'caution',
-    'seasonal_closure',
-    'permit_required',
-    'four_wheel_drive',
-    'access_unconfirmed',
-    'water_crossing',
-    'ferry',
-  ]),
-  title: textSchema,
-  message: textSchema,
-  trackId: osmIdSchema.optional(),
-  stopIndex: quantitySchema.optional(),
-  distanceM: quantitySchema.optional(),
-});
-export type RouteWarning = z.infer<typeof routeWarningSchema>;
 
 export const serviceCategorySchema = poiCategorySchema.extract([
   'fuel',
@@ -106,6 +127,8 @@ const routeServiceSchema = latLonSchema.extend({
   routeDistanceM: quantitySchema,
   /** Straight distance from the route. */
   offsetM: quantitySchema,
+  /** Fuels that a station is mapped as not selling. */
+  unsoldFuelTypes: z.array(vehicleFuelTypeSchema).optional(),
 });
 export type RouteService = z.infer<typeof routeServiceSchema>;
 
@@ -118,6 +141,8 @@ const routeDetailsSchema = z.object({
   elevationProfile: z.array(z.object({ distanceM: quantitySchema, elevationM: z.number().nullable() })),
   /** Unsealed distance that had no condition report from the last 30 days when the route was planned. */
   unreportedM: quantitySchema,
+  /** Unsealed distance with no difficulty rating. Absent in plans of release 1.0. */
+  unratedM: quantitySchema.optional(),
 });
 
 export const routeSchema = routeDetailsSchema.extend({
@@ -129,9 +154,11 @@ export const routeSchema = routeDetailsSchema.extend({
 });
 export type Route = z.infer<typeof routeSchema>;
 
-/** The server also lists each segment's OpenStreetMap ways, which the app does not store. */
+/** The server also lists each segment's OpenStreetMap ways and words each warning. The app stores neither. */
 export const routeResponseSchema = routeSchema.extend({
   segments: z.array(routeSegmentSchema.extend({ wayIds: z.array(z.int()) })),
+  warnings: z.array(wordedWarningSchema),
+  unratedM: quantitySchema,
 });
 export type RouteResponse = z.infer<typeof routeResponseSchema>;
 

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { findClosureOnDate, formatAnnualRange, parseSeasonalAccess } from './seasonal-access';
+import { findClosureOnDate, formatDateRange, parseSeasonalAccess } from './seasonal-access';
 
 const parseCondition = (value) => parseSeasonalAccess({ 'motor_vehicle:conditional': value });
 
@@ -13,7 +13,7 @@ it.each([
   ],
 ])('parses %s', (value, expected) => {
   const { closures, unparsedConditions } = parseCondition(value);
-  expect(closures.map(formatAnnualRange)).toEqual(expected);
+  expect(closures.map(formatDateRange)).toEqual(expected);
   expect(unparsedConditions).toEqual([]);
 });
 

@@ -1,15 +1,10 @@
+import type { DateRange } from '../api/route-warnings';
 import { DAY_MS } from '../format/dates';
 import { ACCESS_KEYS, parseAccessValue } from './access';
 import type { OsmTags } from './tags';
 
-/** A range that recurs every year. Both ends are inclusive `MM-DD`; `start > end` spans the new year. */
-export interface AnnualRange {
-  start: string;
-  end: string;
-}
-
 export interface SeasonalAccess {
-  closures: AnnualRange[];
+  closures: DateRange[];
   /** Restrictions that name no recurring dates, as tagged: `no @ wet`. */
   unparsedConditions: string[];
   /** The way has a `seasonal` or `dry_weather_only` tag, which gives no dates. */
@@ -46,7 +41,7 @@ function parseMonthDay(text: string, boundary: 'start' | 'end'): string | null {
   return [monthIndex + 1, day].map((part) => String(part).padStart(2, '0')).join('-');
 }
 
-function parseAnnualRange(text: string): AnnualRange | null {
+function parseAnnualRange(text: string): DateRange | null {
   const [startText = '', endText = startText, ...rest] = text.split(/[-–]/);
   const start = parseMonthDay(startText, 'start');
   const end = parseMonthDay(endText, 'end');
@@ -69,7 +64,7 @@ function listConditionalRules(tags: OsmTags): Map<string, boolean> {
 
 /** Reads `*:conditional` tags, such as `no @ (Dec 01-Mar 15)`, `seasonal`, and a barrier's `opening_hours`. */
 export function parseSeasonalAccess(tags: OsmTags): SeasonalAccess {
-  const closures: AnnualRange[] = [];
+  const closures: DateRange[] = [];
   const { barrier, opening_hours: openingHours = '24/7' } = tags;
   const unparsedConditions = barrier && openingHours !== '24/7' ? [`open ${openingHours}`] : [];
   for (const [rule, isClosure] of listConditionalRules(tags)) {
@@ -82,16 +77,21 @@ export function parseSeasonalAccess(tags: OsmTags): SeasonalAccess {
   return { closures, unparsedConditions, isSeasonal };
 }
 
+export function isAnnualRange({ start }: DateRange): boolean {
+  return start.length === 'MM-DD'.length;
+}
+
 /** Returns the closure that contains `date` (`YYYY-MM-DD`). */
-export function findClosureOnDate(closures: readonly AnnualRange[], date: string): AnnualRange | undefined {
-  const monthDay = date.slice(5, 10);
-  return closures.find(({ start, end }) =>
-    start <= end ? monthDay >= start && monthDay <= end : monthDay >= start || monthDay <= end,
-  );
+export function findClosureOnDate(closures: readonly DateRange[], date: string): DateRange | undefined {
+  return closures.find((range) => {
+    const { start, end } = range;
+    const day = date.slice(isAnnualRange(range) ? 5 : 0, 10);
+    return start <= end ? day >= start && day <= end : day >= start || day <= end;
+  });
 }
 
 /** The days from `date` to the next day of `range`: 0 inside it, and Infinity when none falls within a year. */
-export function countDaysUntilClosure(range: AnnualRange, date: string): number {
+export function countDaysUntilClosure(range: DateRange, date: string): number {
   const startMs = Date.parse(date);
   for (let dayCount = 0; dayCount <= LEAP_YEAR_DAY_COUNT; dayCount++) {
     if (findClosureOnDate([range], new Date(startMs + dayCount * DAY_MS).toISOString())) return dayCount;
@@ -99,9 +99,12 @@ export function countDaysUntilClosure(range: AnnualRange, date: string): number 
   return Infinity;
 }
 
-/** `1 December to 15 March` */
-export function formatAnnualRange({ start, end }: AnnualRange): string {
+/** `1 December to 15 March`, or `11 June 2027 to 29 October 2027` */
+export function formatDateRange({ start, end }: DateRange): string {
   return [...new Set([start, end])]
-    .map((monthDay) => `${Number(monthDay.slice(3))} ${MONTH_NAMES[Number(monthDay.slice(0, 2)) - 1]}`)
+    .map((date) => {
+      const [day, month, year] = date.split('-').reverse();
+      return [Number(day), MONTH_NAMES[Number(month) - 1], year].filter(Boolean).join(' ');
+    })
     .join(' to ');
 }

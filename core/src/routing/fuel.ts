@@ -1,5 +1,9 @@
+import type { FuelType, PoiDetails } from '../api/pois';
 import type { Route, RouteService, RouteStop } from '../api/routing';
+import type { VehicleFuelType } from '../api/vehicle';
 import { isSamePlace } from './plan';
+
+const PETROL_GRADES: FuelType[] = ['unleaded91', 'premium95', 'premium98', 'e10'];
 
 interface FuelGap {
   distanceM: number;
@@ -9,6 +13,16 @@ interface FuelGap {
   to: RouteService | null;
   /** `distanceM` counts the drive from the end back to `from`. */
   includesReturn: boolean;
+}
+
+/** An unmapped fuel may be sold, so it is not listed. Remote stations often sell one petrol grade only. */
+export function listUnsoldFuelTypes(fuelTypes: PoiDetails['fuelTypes']): VehicleFuelType[] {
+  const lacksPetrol =
+    fuelTypes.unleaded91 === false && !PETROL_GRADES.some((grade) => fuelTypes[grade] === true);
+  return [
+    ...(fuelTypes.diesel === false ? (['diesel'] as const) : []),
+    ...(lacksPetrol ? (['petrol'] as const) : []),
+  ];
 }
 
 /** The longest drive between mapped fuel stops. A route that ends neither at Home nor at its start must be driven back out. */

@@ -4,6 +4,7 @@ import { type Route, type RoutePlan, type RouteStop, STOP_LABEL_LENGTH } from '.
 import { formatDecimalCoordinates } from '../format/units';
 import { measureBearingDeg, measureDistanceM } from '../geo/distance';
 import { truncateText } from '../trips/names';
+import { omitDerivedText } from './warning-text';
 
 /** Two stops closer than this are the same place. */
 const SAME_PLACE_M = 50;
@@ -79,7 +80,8 @@ export function encodePlan(plan: Plan): PlanFields {
   const { stops, profile, departureDate, allowedClosureIds, route } = plan;
   const fields = { stops, profile, departureDate, allowedClosureIds, distanceM: getPlanDistanceM(plan) };
   if (!route) return { ...fields, durationS: null, unsealedM: null, encodedGeometry: '', details: null };
-  const { distanceM, durationS, unsealedM, geometry, ...details } = route;
+  const { distanceM, durationS, unsealedM, geometry, ...routeDetails } = route;
+  const details = { ...routeDetails, warnings: route.warnings.map(omitDerivedText) };
   return { ...fields, durationS, unsealedM, encodedGeometry: polyline.fromGeoJSON(geometry), details };
 }
 

@@ -20,6 +20,11 @@ export function sumDistanceM(items: readonly { distanceM: number }[]): number {
   return items.reduce((sum, item) => sum + item.distanceM, 0);
 }
 
+/** The unsealed distance whose difficulty is not mapped. */
+export function sumUnratedM(segments: readonly RouteSegment[]): number {
+  return sumDistanceM(segments.filter(({ surface, difficulty }) => surface !== 'sealed' && !difficulty));
+}
+
 export function groupSegments<Key>(
   segments: readonly RouteSegment[],
   getKey: (segment: RouteSegment) => Key,

@@ -12,14 +12,13 @@ export interface ClippedSegment {
   originalDistanceM: number;
 }
 
-/** The parts of `route.segments` outside `zones`, with indexes into `coordinates`, and the originals that enter a zone. */
+/** The parts of `route.segments` outside `zones`, with indexes into `coordinates`. */
 export function clipRoute(
   route: Route,
   zones: readonly PrivacyZone[],
-): { coordinates: Position[]; parts: ClippedSegment[]; cutSegments: RouteSegment[] } {
+): { coordinates: Position[]; parts: ClippedSegment[] } {
   const coordinates: Position[] = [];
   const parts: ClippedSegment[] = [];
-  const cutSegments: RouteSegment[] = [];
   let previousEndIndex = 0;
   let routeDistanceM = 0;
   for (const segment of route.segments) {
@@ -33,7 +32,6 @@ export function clipRoute(
 
     const ranges = findVisibleRanges(points, zones);
     const isCut = !ranges.some(([start, end]) => end - start === points.length);
-    if (isCut) cutSegments.push(segment);
     for (const [start, end] of ranges) {
       if (end - start < 2) continue;
       const startM = offsetsM[start] ?? 0;
@@ -53,7 +51,7 @@ export function clipRoute(
     previousEndIndex = Math.max(previousEndIndex, segment.endIndex);
     routeDistanceM += segment.distanceM;
   }
-  return { coordinates, parts, cutSegments };
+  return { coordinates, parts };
 }
 
 /** Converts distances along the original route, in ascending order, to the clipped one; null where hidden. */

@@ -1,13 +1,16 @@
 import { expect, test } from 'vitest';
 import { sharedPlanSchema } from '../api/sharing';
+import { createBboxAround } from '../geo/bbox';
 import { measureDistanceM, offsetPoint, toLatLon, toPosition } from '../geo/distance';
 import { createPlanOptions, createStop, encodePlan } from '../routing/plan';
 import { getPlanParts } from '../routing/plan-lines';
+import { describeWarning } from '../routing/warning-text';
 import { ZONE_RADIUS_M } from './privacy-zones';
 import { redactPlan } from './redact-plan';
 
 const HOME = { lat: -34.9, lon: 138.6 };
 const STEP_M = 200;
+const DATE = '2027-01-05';
 const getPoint = (distanceM) => offsetPoint(HOME, distanceM, 0);
 
 function createSegment(name, trackId, startM, endM) {
@@ -20,6 +23,17 @@ function createSegment(name, trackId, startM, endM) {
 
 function createService(name, routeDistanceM, point = getPoint(routeDistanceM)) {
   return { ...point, poiId: 'n1', name, town: null, category: 'fuel', routeDistanceM, offsetM: 0 };
+}
+
+function createAvoidedClosure(roadName, trackId, distanceM) {
+  const bbox = createBboxAround(getPoint(distanceM), 100);
+  return { code: 'closure_avoided', routeDistanceM: 0, trackId, roadName, observedOn: DATE, bbox };
+}
+
+function listMessages({ stops, route }) {
+  return route.warnings.map(
+    (warning) => describeWarning(warning, { stops, nowMs: Date.parse(DATE) }).message,
+  );
 }
 
 /** 20 km due north from HOME. */
@@ -43,20 +57,28 @@ const PLAN = {
       createSegment('Main North Road', 'w3', 2_000, 20_000),
     ],
     warnings: [
-      { code: 'closure_avoided', trackId: 'w9', title: 'Closure avoided', message: 'Secret Lane is closed.' },
+      createAvoidedClosure('Secret Lane', 'w9', 300),
+      createAvoidedClosure('Gorge Road', 'w4', 9_000),
+      { code: 'stop_outside_road_network', routeDistanceM: 0, stopIndex: 0, distanceM: 180 },
+      { code: 'caution', routeDistanceM: 400, trackId: 'w2', roadName: 'Secret Avenue', observedOn: DATE },
       {
-        code: 'stop_outside_road_network',
-        stopIndex: 0,
-        title: 'Road ends short',
-        message: '12 Secret Street',
+        code: 'caution',
+        routeDistanceM: 2_000,
+        trackId: 'w3',
+        roadName: 'Main North Road',
+        observedOn: DATE,
       },
-      { code: 'caution', trackId: 'w2', title: 'Caution on Secret Avenue', message: '' },
-      { code: 'caution', trackId: 'w3', title: 'Caution on Main North Road', message: '' },
       {
-        code: 'permit_required',
-        distanceM: 18_400,
-        title: 'Permit required',
-        message: 'Secret Street and Main North Road',
+        ...{ code: 'permit_required', routeDistanceM: 0, distanceM: 20_000 },
+        roads: [
+          { name: 'Secret Street', routeDistanceM: 0, distanceM: 400 },
+          { name: 'Secret Avenue', routeDistanceM: 400, distanceM: 1_600 },
+          { name: 'Main North Road', routeDistanceM: 2_000, distanceM: 18_000 },
+        ],
+      },
+      {
+        ...{ code: 'water_crossing', kind: 'ford', routeDistanceM: 0, distanceM: 400 },
+        roads: [{ name: 'Secret Street', routeDistanceM: 0, distanceM: 400, fordCount: 1 }],
       },
     ],
     services: [
@@ -87,9 +109,40 @@ test('removes every position, name, id and distance that lies in the zone', () =
     durationS: 1_840,
     legs: [{ distanceM: 18_400, startGapM: 0 }],
     services: [{ name: 'Roadhouse', routeDistanceM: 8_400 }],
-    warnings: [{ trackId: 'w3' }, { code: 'permit_required', message: 'Part of this route needs a permit.' }],
   });
   expect(plan.route.elevationProfile[0]).toEqual({ distanceM: 0, elevationM: 2 });
+});
+
+test('keeps the visible part of each warning, positioned along the clipped route', () => {
+  const plan = redactPlan(PLAN, [HOME]);
+  expect(listMessages(plan)).toEqual([
+    'This route goes around a closed road.',
+    'Gorge Road was reported closed on 5 Jan 2027, so this route goes around it.',
+    'Reported on 5 Jan 2027.',
+    'Arrange a permit for Main North Road and unnamed roads before you go.',
+  ]);
+  expect(plan.route.warnings.slice(2)).toMatchObject([
+    { routeDistanceM: 400 },
+    { routeDistanceM: 0, distanceM: 18_400 },
+  ]);
+});
+
+test('redacts the text-only warnings of release 1.0 and of unknown codes', () => {
+  const warnings = [
+    { code: 'closure_avoided', trackId: 'w9', title: 'Closure avoided', message: 'Secret Lane is closed.' },
+    { code: 'caution', trackId: 'w2', title: 'Caution on Secret Avenue', message: 'Potholes.' },
+    { code: 'caution', trackId: 'w3', title: 'Caution on Main North Road', message: 'Washouts.' },
+    { code: 'permit_required', title: 'Permit required', message: 'Secret Street and Main North Road' },
+    { code: 'bushfire', title: 'Bushfire', message: 'Near Secret Street.' },
+  ];
+  const plan = redactPlan({ ...PLAN, route: { ...PLAN.route, warnings } }, [HOME]);
+  expect(JSON.stringify(plan.route.warnings)).not.toMatch(/Secret|"w[29]"/);
+  expect(listMessages(plan)).toEqual([
+    'This route goes around a closed road.',
+    'Washouts.',
+    'Part of this route needs a permit.',
+    'There is a warning for part of this route. Check before you go.',
+  ]);
 });
 
 test('cuts a route that passes through a zone, and keeps the name of a long road', () => {

@@ -2,7 +2,7 @@ import type { LatLon, Position } from '../api/common';
 import type { RouteLeg, RouteSegment, RouteStop } from '../api/routing';
 import { measureBearingDeg, offsetPoint, toLatLon } from '../geo/distance';
 import { createStop, type Plan } from '../routing/plan';
-import { sumDistanceM } from '../routing/segments';
+import { sumDistanceM, sumUnratedM } from '../routing/segments';
 import { clipRoute } from './clip-route';
 import { findContainingZone, findVisibleRanges, type PrivacyZone, ZONE_RADIUS_M } from './privacy-zones';
 import { redactElevationProfile, redactServices } from './redact-route-details';
@@ -94,7 +94,7 @@ function touchesZones({ stops, route }: Plan, zones: readonly PrivacyZone[]): bo
 export function redactPlan(plan: Plan, zones: readonly PrivacyZone[]): Plan | null {
   if (!touchesZones(plan, zones)) return plan;
   const { route } = plan;
-  const { coordinates = [], parts = [], cutSegments = [] } = route ? clipRoute(route, zones) : {};
+  const { coordinates = [], parts = [] } = route ? clipRoute(route, zones) : {};
   const legs = listVisibleLegs(
     plan,
     parts.map((part) => part.segment),
@@ -115,6 +115,7 @@ export function redactPlan(plan: Plan, zones: readonly PrivacyZone[]): Plan | nu
   );
   if (!route || segments.length === 0) return { ...plan, stops, allowedClosureIds, route: null };
   const totals = sumSegments(segments);
+  const stopIndexes = plan.stops.map((stop) => stops.indexOf(stop));
   return {
     ...plan,
     stops,
@@ -124,14 +125,11 @@ export function redactPlan(plan: Plan, zones: readonly PrivacyZone[]): Plan | nu
       geometry: { type: 'LineString', coordinates },
       legs: createRouteLegs(legs, zones),
       segments,
-      warnings: redactWarnings(route.warnings, {
-        segments,
-        cutSegments,
-        stopIndexes: plan.stops.map((stop) => stops.indexOf(stop)),
-      }),
+      warnings: redactWarnings(route.warnings, { parts, stopIndexes }, zones),
       services: redactServices(route, parts, zones),
       elevationProfile: redactElevationProfile(route, parts),
       unreportedM: Math.min(route.unreportedM, totals.unsealedM),
+      ...(route.unratedM !== undefined && { unratedM: sumUnratedM(segments) }),
     },
   };
 }

@@ -1,46 +1,67 @@
-import type { RouteSegment, RouteWarning } from '../api/routing';
-
-/**
- * These codes summarise several roads, by name and total length. When one of the roads enters a zone,
- * the warning is reworded and not dropped, because a travelling companion needs it for the others.
- */
-const GENERAL_TEXTS: Partial<Record<RouteWarning['code'], Pick<RouteWarning, 'title' | 'message'>>> = {
-  permit_required: { title: 'Permit required', message: 'Part of this route needs a permit.' },
-  four_wheel_drive: { title: '4WD track', message: 'You need a four-wheel drive for part of this route.' },
-  access_unconfirmed: {
-    title: 'Access unconfirmed',
-    message: 'Part of this route may not be open to the public. Obey signs and gates.',
-  },
-  water_crossing: { title: 'Water on the route', message: 'Check the depth before you cross.' },
-  ferry: { title: 'Ferry', message: 'Check sailings and bookings.' },
-};
-
-/** Far above any real route's count. It bounds the name matching, since a plan is client data. */
-const MAX_WARNING_COUNT = 1_000;
+import type { RouteWarning, WarningRoad } from '../api/route-warnings';
+import { sumDistanceM } from '../routing/segments';
+import type { ClippedSegment } from './clip-route';
+import { intersectsZones, type PrivacyZone } from './privacy-zones';
 
 interface RedactedRoute {
-  segments: RouteSegment[];
-  cutSegments: RouteSegment[];
+  parts: readonly ClippedSegment[];
   /** The new index of each original stop, or -1 for a hidden one. */
-  stopIndexes: number[];
+  stopIndexes: readonly number[];
 }
 
+/** Segments and warnings round their distances separately, so a hidden road can overlap a visible one by this much. */
+const ROUNDING_TOLERANCE_M = 20;
+
+/** Converts a distance along the original route to the visible distance before it. */
+function createVisibleDistanceLookup(parts: readonly ClippedSegment[]): (distanceM: number) => number {
+  let totalM = 0;
+  const endDistancesM = parts.map((part) => (totalM += part.segment.distanceM));
+  return (distanceM) => {
+    // A binary search, because a plan is client data and can hold any number of warnings.
+    let [low, high] = [0, parts.length];
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if ((parts[middle]?.originalDistanceM ?? 0) <= distanceM) low = middle + 1;
+      else high = middle;
+    }
+    const part = parts[low - 1];
+    if (!part) return 0;
+    const remainingM = Math.max(0, part.originalDistanceM + part.segment.distanceM - distanceM);
+    return Math.round((endDistancesM[low - 1] ?? 0) - remainingM);
+  };
+}
+
+/** Keeps only the parameters that describe visible roads and stops, with positions along the clipped route. */
 export function redactWarnings(
   warnings: readonly RouteWarning[],
-  { segments, cutSegments, stopIndexes }: RedactedRoute,
+  { parts, stopIndexes }: RedactedRoute,
+  zones: readonly PrivacyZone[],
 ): RouteWarning[] {
-  const visibleTrackIds = new Set(segments.map((segment) => segment.trackId));
-  const cutNames = [...new Set(cutSegments.map((segment) => segment.name ?? 'unnamed'))];
-  return warnings.slice(0, MAX_WARNING_COUNT).flatMap((warning) => {
-    const { code, trackId, title, message } = warning;
-    // A track that the route avoids has no position here, so it may lie in a zone too.
-    if (trackId) return visibleTrackIds.has(trackId) ? warning : [];
+  const visibleTrackIds = new Set(parts.map((part) => part.segment.trackId));
+  const visibleNames = new Set(parts.map((part) => part.segment.name));
+  const getVisibleDistanceM = createVisibleDistanceLookup(parts);
+
+  function redactRoad(road: WarningRoad): WarningRoad[] {
+    const routeDistanceM = getVisibleDistanceM(road.routeDistanceM);
+    const distanceM = getVisibleDistanceM(road.routeDistanceM + road.distanceM) - routeDistanceM;
+    if (distanceM <= Math.min(ROUNDING_TOLERANCE_M, road.distanceM / 2)) return [];
+    return [{ ...road, name: visibleNames.has(road.name) ? road.name : null, routeDistanceM, distanceM }];
+  }
+
+  return warnings.flatMap((warning): RouteWarning | [] => {
+    const { code, kind, routeDistanceM, trackId, bbox } = warning;
+    const position = routeDistanceM !== undefined && { routeDistanceM: getVisibleDistanceM(routeDistanceM) };
+    if (code === 'closure_avoided')
+      return { ...(bbox && !intersectsZones(bbox, zones) ? warning : { code }), ...position };
+    if (trackId) return visibleTrackIds.has(trackId) ? { ...warning, ...position } : [];
     if (warning.stopIndex !== undefined) {
       const stopIndex = stopIndexes[warning.stopIndex] ?? -1;
-      return stopIndex < 0 ? [] : { ...warning, stopIndex };
+      return stopIndex < 0 ? [] : { code, stopIndex, distanceM: warning.distanceM, ...position };
     }
-    if (!cutNames.some((name) => title.includes(name) || message.includes(name))) return warning;
-    const text = GENERAL_TEXTS[code];
-    return text ? { code, ...text } : [];
+    // Stored text can name any road, so only the code is kept.
+    if (!warning.roads) return { code };
+    const roads = warning.roads.flatMap(redactRoad);
+    if (!roads[0]) return [];
+    return { code, kind, routeDistanceM: roads[0].routeDistanceM, distanceM: sumDistanceM(roads), roads };
   });
 }

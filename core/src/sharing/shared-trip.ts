@@ -29,7 +29,10 @@ function findLastPosition(blocks: TrackBlock[], zones: readonly PrivacyZone[]): 
 }
 
 function createSharedPlan(record: RoutePlan, zones: readonly PrivacyZone[]): SharedTrip['plan'] {
-  const plan = redactPlan(decodePlan(record), zones);
+  const { route, ...options } = decodePlan(record);
+  // The roads that the owner excluded are private.
+  const warnings = route?.warnings.filter((warning) => warning.kind !== 'avoided_stretch') ?? [];
+  const plan = redactPlan({ ...options, route: route && { ...route, warnings } }, zones);
   // The figures of an inconsistent plan can be out of range; the rest of its trip is still shown.
   return sharedPlanSchema.safeParse(plan && encodePlan(plan)).data ?? null;
 }

@@ -85,7 +85,7 @@ export function FollowingDialog({
         </>
       )}
       <Button label="Show whole route" icon="expand-outline" onPress={onShowRoute} />
-      {plan?.route && <RouteWarnings warnings={plan.route.warnings} />}
+      {plan?.route && <RouteWarnings stops={plan.stops} warnings={plan.route.warnings} />}
     </Dialog>
   );
 }

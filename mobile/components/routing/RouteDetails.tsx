@@ -36,7 +36,7 @@ export function RouteDetails({
   return (
     <Column gap="xl">
       <Section title="Before you go">
-        <RouteWarnings warnings={route.warnings} onToggleClosure={onToggleClosure} />
+        <RouteWarnings stops={stops} warnings={route.warnings} onToggleClosure={onToggleClosure} />
         <RouteFacts stops={stops} route={route} onFocus={onFocus} />
         {children}
         {isCollapsible && (

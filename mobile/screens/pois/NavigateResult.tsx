@@ -66,7 +66,7 @@ export function NavigateResult({
       <RouteSummary plan={plan} />
       {plan.route && (
         <Column gap="sm">
-          <RouteWarnings warnings={plan.route.warnings} />
+          <RouteWarnings stops={plan.stops} warnings={plan.route.warnings} />
           <RouteFacts stops={plan.stops} route={plan.route} />
         </Column>
       )}

@@ -63,7 +63,7 @@ export function SharedTripDetails({ trip, plan, onFocus }: Props): ReactElement 
           <Column gap="md">
             <RouteSummary plan={plan} />
             <StopList plan={plan} onPress={(stop) => onFocus([toPosition(stop)])} />
-            <RouteWarnings warnings={plan.route?.warnings ?? []} />
+            <RouteWarnings stops={plan.stops} warnings={plan.route?.warnings ?? []} />
           </Column>
         </Section>
       )}

@@ -27,7 +27,7 @@ function sumSegments(segments: readonly Segment[]): Totals {
 }
 
 function groupStretches(stretches: readonly Stretch[]): StretchRun[] {
-  const keys = ['trackId', 'name', 'surface', 'isSurfaceInferred', 'isFerry'] as const;
+  const keys = ['trackId', 'name', 'surface', 'isSurfaceInferred', 'isFerry', 'difficulty'] as const;
   const runs: StretchRun[] = [];
   for (const stretch of stretches) {
     const run = runs.at(-1);
@@ -39,7 +39,7 @@ function groupStretches(stretches: readonly Stretch[]): StretchRun[] {
 
 /** Appends the line of `run` to `coordinates`, which ends at its start. */
 function appendSegment(coordinates: Position[], legIndex: number, run: StretchRun): Segment {
-  const { name, trackId, surface, isSurfaceInferred, isFerry } = run[0];
+  const { name, trackId, surface, isSurfaceInferred, isFerry, difficulty } = run[0];
   const startIndex = coordinates.length - 1;
   const line = run.flatMap(({ positions }, index) => (index === 0 ? positions : positions.slice(1)));
   for (const position of simplifyLine(line, GEOMETRY_TOLERANCE_M).slice(1)) coordinates.push(position);
@@ -50,6 +50,7 @@ function appendSegment(coordinates: Position[], legIndex: number, run: StretchRu
     surface,
     isSurfaceInferred,
     isFerry,
+    difficulty,
     distanceM: Math.round(sumDistanceM(run)),
     durationS: Math.round(sumDurationS(run)),
     startIndex,

@@ -1,15 +1,11 @@
 import type { Position } from '@saltbush/core/api/common';
-import { formatDate } from '@saltbush/core/format/dates';
-import { findClosureOnDate, formatAnnualRange } from '@saltbush/core/roads/seasonal-access';
+import { findClosureOnDate } from '@saltbush/core/roads/seasonal-access';
+import type { ClosureCause } from '@saltbush/core/routing/list-warnings';
 import { getRoadName } from '@saltbush/core/routing/segments';
 import type { Section } from './repository';
 import type { RouteJob } from './route-job';
 
-export interface Closure {
-  trackId: string;
-  name: string;
-  /** Completes a sentence that starts with `name`. */
-  reason: string;
+export interface Closure extends ClosureCause {
   /** The traveller chose to plan through it. */
   isAllowed: boolean;
   /** Set when only the seasonal gates at these positions are closed, not the whole section. */
@@ -19,9 +15,9 @@ export interface Closure {
 function findClosureCause(
   { observation, hazards }: Section,
   departureDate: string,
-): Pick<Closure, 'reason' | 'gatePositions'> | null {
+): Pick<Closure, 'observedOn' | 'closedDates' | 'gatePositions'> | null {
   if (observation?.condition === 'closed') {
-    return { reason: `was reported closed on ${formatDate(observation.observedOn)}`, gatePositions: null };
+    return { observedOn: observation.observedOn, gatePositions: null };
   }
   const range = findClosureOnDate(
     hazards.flatMap((hazard) => hazard.closures),
@@ -32,7 +28,7 @@ function findClosureCause(
     .filter(({ closures }) => findClosureOnDate(closures, departureDate))
     .map((hazard) => hazard.position);
   return {
-    reason: `has a seasonal closure from ${formatAnnualRange(range)}`,
+    closedDates: range,
     gatePositions: positions.every((position) => position !== null) ? positions : null,
   };
 }
@@ -45,7 +41,12 @@ export function findClosure(
   const cause = findClosureCause(section, departureDate);
   if (!cause) return null;
   const trackId = section.trackId ?? `w${section.wayId}`;
-  return { ...cause, trackId, name: getRoadName(section), isAllowed: allowedClosureIds.includes(trackId) };
+  return {
+    ...cause,
+    trackId,
+    roadName: getRoadName(section),
+    isAllowed: allowedClosureIds.includes(trackId),
+  };
 }
 
 /** One closure per track. */

@@ -1,29 +1,25 @@
 import type { Position } from '@saltbush/core/api/common';
 import { classifyAccess, isFloodProne, isFord } from '@saltbush/core/roads/access';
+import type { Hazard } from '@saltbush/core/roads/hazards';
 import { parseSeasonalAccess, type SeasonalAccess } from '@saltbush/core/roads/seasonal-access';
 import type { OsmTags } from '@saltbush/core/roads/tags';
-
-/** What a way's tags, or those of a ford or an unlocked gate on it, give a route to warn about. */
-export interface Hazard extends SeasonalAccess {
-  /** Null when the hazard applies to the whole way. */
-  position: Position | null;
-  isFord: boolean;
-  isFloodProne: boolean;
-  needsPermit: boolean;
-}
+import { parseVehicleLimits } from '@saltbush/core/roads/vehicle-limits';
 
 function hasTimeRestriction({ closures, unparsedConditions, isSeasonal }: SeasonalAccess): boolean {
   return closures.length > 0 || unparsedConditions.length > 0 || isSeasonal;
 }
 
+/** Reads the tags of a way, with a null `position`, or of a passable node. Null when they hold no hazard. */
 export function parseHazard(tags: OsmTags, position: Position | null): Hazard | null {
   const seasonalAccess = parseSeasonalAccess(tags);
-  const flags = {
+  const attributes = {
     isFord: isFord(tags),
     isFloodProne: isFloodProne(tags),
     needsPermit: classifyAccess(tags) === 'permit',
+    isFence: position !== null && tags.barrier === 'fence',
+    limits: parseVehicleLimits(tags),
   };
-  return hasTimeRestriction(seasonalAccess) || Object.values(flags).includes(true)
-    ? { position, ...seasonalAccess, ...flags }
+  return hasTimeRestriction(seasonalAccess) || Object.values(attributes).some(Boolean)
+    ? { position, ...seasonalAccess, ...attributes }
     : null;
 }

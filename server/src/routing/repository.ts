@@ -9,7 +9,7 @@ import { selectClosureTrackIds, selectObservation } from '../conditions/reposito
 import type { Database } from '../database/connection';
 import { getMapTable, type MapStorage } from '../map-data/versions';
 import type { PathEdge } from './engine';
-import type { Hazard } from './hazards';
+import type { Hazard } from '@saltbush/core/roads/hazards';
 
 const CANDIDATE_COUNT = 12;
 /** Exceeds the largest distance over which a stop is snapped, at any Australian latitude. */
@@ -21,7 +21,7 @@ const TOWN_RADIUS_M = 10_000;
 /** A row of `routing_sections` with the attributes of its road. */
 export interface Section extends Pick<
   RouteSegment,
-  'name' | 'trackId' | 'surface' | 'isSurfaceInferred' | 'isFerry'
+  'name' | 'trackId' | 'surface' | 'isSurfaceInferred' | 'isFerry' | 'difficulty'
 > {
   id: number;
   wayId: number;
@@ -44,7 +44,7 @@ export type ServicePoi = Omit<RouteService, 'routeDistanceM' | 'offsetM'>;
 function selectSectionColumns(map: MapStorage): RawBuilder<unknown> {
   return sql`
     section.id, way_id, speed_kmh, COALESCE(hazards, '[]') AS hazards, COALESCE(name, ref) AS name, track_id,
-    surface, is_surface_inferred, highway = 'ferry' AS is_ferry, access,
+    surface, is_surface_inferred, difficulty, highway = 'ferry' AS is_ferry, access,
     ${selectObservation(map, sql`roads.track_id`)} AS observation`;
 }
 

@@ -14,9 +14,3 @@ export interface RouteJob extends Pick<RouteRequest, 'stops' | 'profile'> {
   /** Aborted when the client disconnects. A native call cannot be cancelled, so it is checked between calls. */
   signal: AbortSignal;
 }
-
-/** "stop 2 (Birdsville)", or "stop 2" without a label. */
-export function describeStop({ stops }: Pick<RouteJob, 'stops'>, stopIndex: number): string {
-  const label = stops[stopIndex]?.label;
-  return `stop ${stopIndex + 1}${label ? ` (${label})` : ''}`;
-}

@@ -1,13 +1,14 @@
-import type { LatLon, Position } from '@saltbush/core/api/common';
+import type { Bbox, LatLon, Position } from '@saltbush/core/api/common';
 import { LIMITS } from '@saltbush/core/api/limits';
 import { formatDistance } from '@saltbush/core/format/units';
 import { computeBbox } from '@saltbush/core/geo/bbox';
 import { measureDistanceM } from '@saltbush/core/geo/distance';
 import { sumDistanceM } from '@saltbush/core/routing/segments';
+import { describeClosure, describeStop } from '@saltbush/core/routing/warning-text';
 import { HttpError } from '../http/errors';
 import { type Closure, deduplicateClosures, findClosure } from './closures';
 import { listClosableSections } from './repository';
-import { describeStop, type RouteJob } from './route-job';
+import type { RouteJob } from './route-job';
 import { snapStops } from './snap-stops';
 import { loadStretches, type Stretch } from './stretches';
 
@@ -20,7 +21,7 @@ interface LegEnds {
 /** `from` and `to` are the stops' positions on the road network. */
 export interface RoutedLeg extends LegEnds {
   stretches: Stretch[];
-  avoidedClosures: Closure[];
+  avoidedClosures: (Closure & { bbox: Bbox })[];
 }
 
 export function assertDistanceLimit(distanceM: number): void {
@@ -33,11 +34,11 @@ export function assertDistanceLimit(distanceM: number): void {
 }
 
 function createClosedError(job: RouteJob, stopIndex: number, closures: Closure[]): HttpError {
-  const reasons = closures.map(({ name, reason }) => `${name} ${reason}.`).join(' ');
+  const reasons = closures.map((closure) => `${describeClosure(closure)}.`).join(' ');
   return new HttpError(
     422,
     'route_closed',
-    `${reasons} There is no open way to ${describeStop(job, stopIndex)}.`,
+    `${reasons} There is no open way to ${describeStop(job.stops, stopIndex)}.`,
     {
       stopIndex,
       closedTrackIds: closures.map((closure) => closure.trackId),
@@ -74,14 +75,18 @@ async function searchStretches(
  */
 async function routeLeg(job: RouteJob, ends: LegEnds): Promise<RoutedLeg | null> {
   let stretches = (await searchStretches(job, ends, false)) ?? (await searchStretches(job, ends, true));
-  const avoidedClosures: Closure[] = [];
+  const avoidedClosures: RoutedLeg['avoidedClosures'] = [];
   const excludedPositions = new Map<string, Position>();
   while (stretches) {
     const closures = deduplicateClosures(
       stretches.flatMap((stretch) => findClosure(job, stretch) ?? []),
     ).filter((closure) => !closure.isAllowed);
     if (closures.length === 0) return { ...ends, stretches, avoidedClosures };
-    avoidedClosures.push(...closures);
+    for (const closure of closures) {
+      const closedStretches = stretches.filter((stretch) => stretch.trackId === closure.trackId);
+      const bbox = computeBbox(closedStretches.flatMap(({ positions }) => positions));
+      if (bbox) avoidedClosures.push({ ...closure, bbox });
+    }
     const previousCount = excludedPositions.size;
     for (const position of await listClosedPositions(job, stretches))
       excludedPositions.set(position.join(), position);
@@ -113,7 +118,7 @@ export async function routeLegs(job: RouteJob): Promise<RoutedLeg[]> {
     // A connected road can be a one-way dead end, such as a lane that ends at a gate. Each stop is relocated at most once.
     const stopIndex = [legIndex + 1, legIndex].find((index) => !relocatedIndexes.has(index));
     if (stopIndex === undefined) {
-      const message = `No public road leads from ${describeStop(job, legIndex)} to ${describeStop(job, legIndex + 1)}.`;
+      const message = `No public road leads from ${describeStop(job.stops, legIndex)} to ${describeStop(job.stops, legIndex + 1)}.`;
       throw new HttpError(422, 'no_route', message, { stopIndex: legIndex + 1 });
     }
     relocatedIndexes.add(stopIndex);

@@ -2,16 +2,18 @@ import type { RouteRequest, RouteResponse } from '@saltbush/core/api/routing';
 import { isConditionOutOfDate } from '@saltbush/core/conditions/condition-rules';
 import { toPosition } from '@saltbush/core/geo/distance';
 import { measureLengthM } from '@saltbush/core/geo/line-steps';
-import { sumDistanceM } from '@saltbush/core/routing/segments';
+import { listWarnings } from '@saltbush/core/routing/list-warnings';
+import { sumDistanceM, sumUnratedM } from '@saltbush/core/routing/segments';
+import { describeWarning } from '@saltbush/core/routing/warning-text';
 import type { StorageContext } from '../context';
 import { requireMapVersion } from '../map-data/versions';
 import { assembleRoute } from './assemble-route';
+import { findClosure } from './closures';
 import { readElevationProfile } from './elevation-profile';
 import type { openRoadGraph } from './engine';
 import type { RouteJob } from './route-job';
 import { assertDistanceLimit, routeLegs } from './route-legs';
 import { listRouteServices } from './services';
-import { listWarnings } from './warnings';
 
 /** "Today" is the date in Australian Eastern Standard Time, whatever the server's time zone. */
 const AEST_OFFSET_MS = 10 * 3_600_000;
@@ -41,9 +43,18 @@ export async function calculateRoute(
   const unreportedSegments = route.segments.filter(
     ({ surface, trackId }) => surface !== 'sealed' && !reportedTrackIds.has(trackId),
   );
+  const drivenLegs = routedLegs.map(({ legIndex, stretches, avoidedClosures }) => ({
+    startGapM: 0,
+    endGapM: 0,
+    ...route.legs[legIndex],
+    date: departureDate,
+    stretches: stretches.map((stretch) => ({ ...stretch, ignoredClosure: findClosure(job, stretch) })),
+    avoidedClosures,
+  }));
   return {
     ...route,
-    warnings: listWarnings(job, routedLegs, route.legs, nowMs),
+    warnings: listWarnings(drivenLegs, {}).map((warning) => describeWarning(warning, { stops, nowMs })),
+    unratedM: sumUnratedM(route.segments),
     services: await listRouteServices(database, map, route.geometry.coordinates, route.distanceM),
     elevationProfile: await readElevationProfile(map, route.geometry.coordinates, route.distanceM),
     unreportedM: sumDistanceM(unreportedSegments),

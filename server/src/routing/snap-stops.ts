@@ -5,7 +5,8 @@ import { ROADSIDE_DISTANCE_M } from '@saltbush/core/routing/plan-lines';
 import { HttpError } from '../http/errors';
 import { findClosure } from './closures';
 import { listSnapCandidates, type SnapCandidate } from './repository';
-import { describeStop, type RouteJob } from './route-job';
+import { describeStop } from '@saltbush/core/routing/warning-text';
+import type { RouteJob } from './route-job';
 
 const MAX_SNAP_DISTANCE_M = 200_000;
 /** An on-road stop between a street and a fire trail is reached from the street. */
@@ -31,8 +32,8 @@ async function findNearestRoads(job: RouteJob, maxComponentRank: number | null):
     if (nearest) return nearest;
     const message =
       maxComponentRank === null
-        ? `There is no mapped public road within ${formatDistance(MAX_SNAP_DISTANCE_M)} of ${describeStop(job, stopIndex)}.`
-        : `No public road or car ferry connects ${describeStop(job, stopIndex)} with the rest of the route.`;
+        ? `There is no mapped public road within ${formatDistance(MAX_SNAP_DISTANCE_M)} of ${describeStop(job.stops, stopIndex)}.`
+        : `No public road or car ferry connects ${describeStop(job.stops, stopIndex)} with the rest of the route.`;
     throw new HttpError(422, 'no_route', message, { stopIndex });
   });
 }

@@ -1,6 +1,6 @@
 import type { Position } from '@saltbush/core/api/common';
 import { type Path, type PathEdge, POSITION_TOLERANCE_M } from './engine';
-import type { Hazard } from './hazards';
+import type { Hazard } from '@saltbush/core/roads/hazards';
 import { measureLengthM } from '@saltbush/core/geo/line-steps';
 import { listSections, matchEdges, type Section } from './repository';
 import type { RouteJob } from './route-job';

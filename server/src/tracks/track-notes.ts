@@ -1,6 +1,6 @@
 import { formatCount } from '@saltbush/core/format/units';
 import { classifyAccess, isFloodProne, isFord } from '@saltbush/core/roads/access';
-import { formatAnnualRange, parseSeasonalAccess } from '@saltbush/core/roads/seasonal-access';
+import { formatDateRange, parseSeasonalAccess } from '@saltbush/core/roads/seasonal-access';
 import type { OsmTags } from '@saltbush/core/roads/tags';
 
 export interface TrackHazards {
@@ -22,7 +22,7 @@ export function composeTrackNotes({
   const closures = seasons.flatMap((season) => season.closures);
   const crossingCount = fordCount + wayTags.filter(isFord).length;
   const notes = [
-    ...closures.map((range) => `Closed every year, ${formatAnnualRange(range)}`),
+    ...closures.map((range) => `Closed every year, ${formatDateRange(range)}`),
     ...seasons.flatMap((season) => season.unparsedConditions).map((rule) => `Restricted at times (${rule})`),
     closures.length === 0 && seasons.some((season) => season.isSeasonal) && 'Seasonal: may close in the wet',
     blockingBarrierCount > 0 &&

@@ -3,7 +3,7 @@ import type { OsmTags } from '@saltbush/core/roads/tags';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import { getMapTable, type MapStorage } from '../../map-data/versions';
-import type { Hazard } from '../hazards';
+import type { Hazard } from '@saltbush/core/roads/hazards';
 import type { Road } from './speeds';
 import type { Vertex } from './split-way';
 

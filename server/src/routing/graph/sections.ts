@@ -3,7 +3,8 @@ import { toLatLon } from '@saltbush/core/geo/distance';
 import type { Database } from '../../database/connection';
 import type { MapStorage } from '../../map-data/versions';
 import type { OsmNode } from '../../osm/types';
-import { type Hazard, parseHazard } from '../hazards';
+import type { Hazard } from '@saltbush/core/roads/hazards';
+import { parseHazard } from '../hazards';
 import { interpolatePosition } from '@saltbush/core/geo/line-steps';
 import {
   completeSectionTable,

@@ -1,0 +1,15 @@
+import type { Position } from '../api/common';
+import type { SeasonalAccess } from './seasonal-access';
+import type { VehicleLimits } from './vehicle-limits';
+
+/** What the tags of a way, or of a passable node on it, restrict or give a route to warn about. JSON-serialisable. */
+export interface Hazard extends SeasonalAccess {
+  /** Null when the hazard applies to the whole way. */
+  position: Position | null;
+  isFord: boolean;
+  isFloodProne: boolean;
+  needsPermit: boolean;
+  /** A fence is mapped across the road, which passes through a gap or a grid. */
+  isFence: boolean;
+  limits: VehicleLimits | null;
+}
