@@ -1,7 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type Profile, profileSchema } from '@saltbush/core/api/account';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useValidatedForm } from '../../lib/forms/use-validated-form';
 import { useUpdateProfile } from '../../lib/profile/use-profile';
 import { FormDialog } from '../ui/FormDialog';
 import { FormField } from '../ui/FormField';
@@ -9,17 +8,19 @@ import { FormField } from '../ui/FormField';
 const formSchema = profileSchema.pick({ displayName: true, vehicle: true, homeTown: true });
 
 export function ProfileDialog({ profile, onClose }: { profile: Profile; onClose: () => void }): ReactElement {
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: formSchema.parse(profile),
-  });
   const profileUpdate = useUpdateProfile();
+  const { control, submitForm, formState } = useValidatedForm({
+    schema: formSchema,
+    defaultValues: formSchema.parse(profile),
+    onSubmit: (_values, changes) => profileUpdate.mutate(changes, { onSuccess: onClose }),
+    onUnchanged: onClose,
+  });
   return (
     <FormDialog
       title="Edit profile"
       hasChanges={formState.isDirty}
       isSubmitting={profileUpdate.isPending}
-      onSubmit={handleSubmit((changes) => profileUpdate.mutate(changes, { onSuccess: onClose }))}
+      onSubmit={submitForm}
       onClose={onClose}
     >
       <FormField

@@ -1,10 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { signInVerifyRequestSchema } from '@saltbush/core/api/account';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useRequestSignInCode, useVerifySignInCode } from '../../lib/auth/use-sign-in';
 import { describeError } from '../../lib/feedback/errors';
+import { useValidatedForm } from '../../lib/forms/use-validated-form';
 import { useRuntime } from '../../lib/runtime/context';
 import { FONT_FAMILIES, SIZES, TYPOGRAPHY } from '../../lib/theme/tokens';
 import { Button } from '../ui/Button';
@@ -19,22 +18,23 @@ interface Props {
 
 export function CodeForm({ email, onChangeEmail, onSignedIn }: Props): ReactElement {
   const { feedback } = useRuntime();
-  const { control, handleSubmit, setError, reset } = useForm({
-    resolver: zodResolver(signInVerifyRequestSchema),
-    defaultValues: { email, code: '' },
-  });
   const verification = useVerifySignInCode();
   const codeRequest = useRequestSignInCode();
-  const onError = (error: Error): void => setError('code', { message: describeError(error) });
-  const submitForm = handleSubmit((values) =>
-    verification.mutate(values, { onSuccess: onSignedIn, onError }),
-  );
+  const { control, submitForm, setError, reset } = useValidatedForm({
+    schema: signInVerifyRequestSchema,
+    defaultValues: { email, code: '' },
+    onSubmit: (values): void => verification.mutate(values, { onSuccess: onSignedIn, onError: showError }),
+  });
+
+  function showError(error: Error): void {
+    setError('code', { message: describeError(error) });
+  }
 
   function requestNewCode(): void {
     codeRequest.mutate(
       { email },
       {
-        onError,
+        onError: showError,
         onSuccess() {
           reset();
           feedback.showToast({ message: 'New code sent', tone: 'success' });

@@ -1,9 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { signInCodeRequestSchema } from '@saltbush/core/api/account';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useRequestSignInCode } from '../../lib/auth/use-sign-in';
 import { describeError } from '../../lib/feedback/errors';
+import { useValidatedForm } from '../../lib/forms/use-validated-form';
 import { Button } from '../ui/Button';
 import { FormField } from '../ui/FormField';
 import { Column } from '../ui/Layout';
@@ -15,17 +14,16 @@ export function EmailForm({
   initialEmail: string;
   onCodeSent: (email: string) => void;
 }): ReactElement {
-  const { control, handleSubmit, setError } = useForm({
-    resolver: zodResolver(signInCodeRequestSchema),
-    defaultValues: { email: initialEmail },
-  });
   const codeRequest = useRequestSignInCode();
-  const submitForm = handleSubmit((values) =>
-    codeRequest.mutate(values, {
-      onSuccess: () => onCodeSent(values.email),
-      onError: (error) => setError('email', { message: describeError(error) }),
-    }),
-  );
+  const { control, submitForm, setError } = useValidatedForm({
+    schema: signInCodeRequestSchema,
+    defaultValues: { email: initialEmail },
+    onSubmit: (values): void =>
+      codeRequest.mutate(values, {
+        onSuccess: () => onCodeSent(values.email),
+        onError: (error) => setError('email', { message: describeError(error) }),
+      }),
+  });
   return (
     <Column gap="lg">
       <FormField

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { LatLon } from '@saltbush/core/api/common';
 import { conditionSchema, type Observation, observationSchema } from '@saltbush/core/api/conditions';
 import type { Track } from '@saltbush/core/api/tracks';
@@ -8,8 +7,9 @@ import { snapToTrack } from '@saltbush/core/tracks/track-geometry';
 import { getTrackTitle } from '@saltbush/core/tracks/track-labels';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller } from 'react-hook-form';
 import { queueReport } from '../../lib/conditions/reports';
+import { useValidatedForm } from '../../lib/forms/use-validated-form';
 import { useRuntime } from '../../lib/runtime/context';
 import { FormDialog } from '../ui/FormDialog';
 import { FormField } from '../ui/FormField';
@@ -35,10 +35,6 @@ interface Props {
 export function ConditionReportDialog({ track, point, onClose }: Props): ReactElement {
   const runtime = useRuntime();
   const [today] = useState(() => formatIsoDate(runtime.services.getTimeMs()));
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(observationSchema),
-    defaultValues: { condition: undefined, note: '', observedOn: today },
-  });
   const submission = useMutation({
     mutationFn: (observation: Observation) =>
       queueReport(runtime, {
@@ -55,6 +51,11 @@ export function ConditionReportDialog({ track, point, onClose }: Props): ReactEl
       onClose();
     },
   });
+  const { control, submitForm, formState } = useValidatedForm({
+    schema: observationSchema,
+    defaultValues: { condition: undefined, note: '', observedOn: today },
+    onSubmit: (observation) => submission.mutate(observation),
+  });
   return (
     <FormDialog
       title="Report condition"
@@ -62,7 +63,7 @@ export function ConditionReportDialog({ track, point, onClose }: Props): ReactEl
       submitLabel="Send report"
       hasChanges={formState.isDirty}
       isSubmitting={submission.isPending}
-      onSubmit={handleSubmit((observation) => submission.mutate(observation))}
+      onSubmit={submitForm}
       onClose={onClose}
     >
       <Controller

@@ -1,8 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { fuelRangeInputSchema } from '@saltbush/core/api/account';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { z } from 'zod';
+import { useValidatedForm } from '../../lib/forms/use-validated-form';
 import { useProfile, useUpdateProfile } from '../../lib/profile/use-profile';
 import { FormDialog } from '../ui/FormDialog';
 import { FormField } from '../ui/FormField';
@@ -13,12 +12,12 @@ const formSchema = z.object({ fuelRangeKm: fuelRangeInputSchema });
 export function FuelRangeDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { profile } = useProfile();
   const { mutate: updateProfile, isPending } = useUpdateProfile();
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(formSchema),
+  const { control, submitForm, formState } = useValidatedForm({
+    schema: formSchema,
     values: { fuelRangeKm: String(profile.fuelRangeKm ?? '') },
+    onSubmit: (_values, changes) => updateProfile(changes, { onSuccess: onClose }),
+    onUnchanged: onClose,
   });
-  const submitForm = (): void =>
-    void handleSubmit((changes) => updateProfile(changes, { onSuccess: onClose }))();
   return (
     <FormDialog
       title="Fuel range"

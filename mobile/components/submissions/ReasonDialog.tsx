@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { reasonInputSchema } from '@saltbush/core/api/moderation';
 import type { ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
+import { useValidatedForm } from '../../lib/forms/use-validated-form';
 import { Chip } from '../ui/Chip';
 import { FormDialog } from '../ui/FormDialog';
 import { FormField } from '../ui/FormField';
@@ -20,16 +20,17 @@ interface Props {
 
 /** Asks for a preset or typed reason, for a rejection or a report. */
 export function ReasonDialog({ onSubmit, ...props }: Props): ReactElement {
-  const { control, handleSubmit, setValue } = useForm({
-    resolver: zodResolver(reasonInputSchema),
+  const { control, submitForm, setValue } = useValidatedForm({
+    schema: reasonInputSchema,
     defaultValues: { reason: '' },
+    onSubmit: (values) => onSubmit(values.reason),
   });
   const reason = useWatch({ control, name: 'reason' });
   return (
     <FormDialog
       {...props}
       hasChanges={reason !== '' && !PRESET_REASONS.includes(reason)}
-      onSubmit={handleSubmit((values) => onSubmit(values.reason))}
+      onSubmit={submitForm}
     >
       <Row wrap gap="sm" style={{ rowGap: 0 }}>
         {PRESET_REASONS.map((preset) => (

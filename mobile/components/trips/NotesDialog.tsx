@@ -1,9 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { tripSchema } from '@saltbush/core/api/trips';
 import { appendTimestampedNote, applyNotesEdit } from '@saltbush/core/trips/notes';
 import { type ReactElement, useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { z } from 'zod';
+import { useValidatedForm } from '../../lib/forms/use-validated-form';
 import { useRuntime } from '../../lib/runtime/context';
 import { useUpdateTripNotes } from '../../lib/trips/use-trips';
 import { FormDialog } from '../ui/FormDialog';
@@ -36,9 +35,11 @@ export function NotesDialog({ tripId, notes, onClose }: Props): ReactElement {
   const [originalNotes] = useState(notes);
   const { title, label, rowCount, schema } = MODES[originalNotes === undefined ? 'add' : 'edit'];
   const { mutate: updateNotes, isPending } = useUpdateTripNotes(tripId);
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(schema),
+  const { control, submitForm, formState } = useValidatedForm({
+    schema,
     defaultValues: { text: originalNotes ?? '' },
+    onSubmit: saveText,
+    onUnchanged: onClose,
   });
 
   function saveText({ text }: { text: string }): void {
@@ -59,7 +60,7 @@ export function NotesDialog({ tripId, notes, onClose }: Props): ReactElement {
       title={title}
       hasChanges={formState.isDirty}
       isSubmitting={isPending}
-      onSubmit={() => void handleSubmit(saveText)()}
+      onSubmit={submitForm}
       onClose={onClose}
     >
       <FormField

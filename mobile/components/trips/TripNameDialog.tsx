@@ -1,7 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { tripSchema } from '@saltbush/core/api/trips';
 import type { ReactElement, ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useValidatedForm } from '../../lib/forms/use-validated-form';
 import { FormDialog } from '../ui/FormDialog';
 import { FormField } from '../ui/FormField';
 
@@ -13,19 +12,26 @@ interface Props {
   defaultName?: string;
   isSubmitting: boolean;
   onSubmit: (name: string) => void;
+  /** Called instead of `onSubmit` when the name is still `defaultName`. */
+  onUnchanged?: () => void;
   onClose: () => void;
   /** Shown under the name field, which then does not take the focus. */
   children?: ReactNode;
 }
 
-export function TripNameDialog({ defaultName = '', onSubmit, children, ...props }: Props): ReactElement {
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(nameFormSchema),
+export function TripNameDialog({
+  defaultName = '',
+  onSubmit,
+  onUnchanged,
+  children,
+  ...props
+}: Props): ReactElement {
+  const { control, submitForm, formState } = useValidatedForm({
+    schema: nameFormSchema,
     defaultValues: { name: defaultName },
+    onSubmit: ({ name }) => onSubmit(name),
+    onUnchanged,
   });
-  const submitForm = (): void => {
-    if (!props.isSubmitting) void handleSubmit(({ name }) => onSubmit(name))();
-  };
   return (
     <FormDialog {...props} hasChanges={formState.isDirty} onSubmit={submitForm}>
       <FormField

@@ -1,12 +1,12 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { LatLon } from '@saltbush/core/api/common';
 import { waypointSchema } from '@saltbush/core/api/waypoints';
 import { formatDateTime } from '@saltbush/core/format/dates';
 import { formatDecimalCoordinates } from '@saltbush/core/format/units';
 import { fitRecordName, truncateText } from '@saltbush/core/trips/names';
 import { type ReactElement, useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { playHaptic } from '../../lib/feedback/haptics';
+import { useValidatedForm } from '../../lib/forms/use-validated-form';
 import { useRuntime } from '../../lib/runtime/context';
 import { useTrips } from '../../lib/trips/use-trips';
 import { useSaveWaypoint, type WaypointDraft } from '../../lib/waypoints/use-waypoints';
@@ -32,24 +32,25 @@ export function WaypointDialog({ waypoint: initialWaypoint, onSaved, onClose }: 
     ...initialWaypoint,
     name: fitRecordName(initialWaypoint.name ?? `Waypoint ${formatDateTime(getTimeMs())}`),
   }));
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(waypointFormSchema),
+  const { mutate: saveWaypoint, isPending } = useSaveWaypoint();
+  const { control, submitForm, formState } = useValidatedForm({
+    schema: waypointFormSchema,
     defaultValues: { name: waypoint.name, note: waypoint.note ?? '', tripId: waypoint.tripId ?? null },
+    onSubmit: (values, changes) =>
+      saveWaypoint(waypoint.id ? { id: waypoint.id, changes } : { ...waypoint, ...values }, {
+        onSuccess: handleSaved,
+      }),
+    onUnchanged: waypoint.id ? onClose : undefined,
   });
   const { field: tripField } = useController({ control, name: 'tripId' });
   const trips = [...(useTrips().data ?? [])].sort(
     (first, second) => Number(second.id === waypoint.tripId) - Number(first.id === waypoint.tripId),
   );
-  const { mutate: saveWaypoint, isPending } = useSaveWaypoint();
 
   function handleSaved(id: string): void {
     playHaptic('success');
     onClose();
     onSaved?.(id);
-  }
-  function submitForm(): void {
-    if (!isPending)
-      void handleSubmit((values) => saveWaypoint({ ...waypoint, ...values }, { onSuccess: handleSaved }))();
   }
 
   return (

@@ -1,11 +1,11 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { PoiDetails } from '@saltbush/core/api/pois';
 import { type ReviewInput, reviewInputSchema } from '@saltbush/core/api/reviews';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { type Control, useForm } from 'react-hook-form';
+import { type Control } from 'react-hook-form';
 import { useDebouncedCallback } from 'use-debounce';
 import type { z } from 'zod';
+import { useValidatedForm } from '../forms/use-validated-form';
 import { useRuntime } from '../runtime/context';
 import { getTimestamp } from '../runtime/runtime';
 import { writeSetting } from '../settings/settings';
@@ -29,27 +29,9 @@ export function useReviewForm(
 ): ReviewForm {
   const runtime = useRuntime();
   const { database, feedback } = runtime;
-  const { control, handleSubmit, subscribe } = useForm({
-    resolver: zodResolver(reviewInputSchema),
-    // The traveller's existing review can arrive after they have started typing.
-    values: { rating: initialValues?.rating ?? 0, text: initialValues?.text ?? '' },
-    resetOptions: { keepDirtyValues: true },
-  });
-
   const saveDraft = useDebouncedCallback(({ rating, text = '' }: FormValues) => {
     void writeSetting(database, createDraftSetting(poi.id), { rating, text }).catch(feedback.showError);
   }, DRAFT_DELAY_MS);
-  useEffect(() => {
-    const unsubscribe = subscribe({
-      formState: { values: true },
-      callback: ({ values, name }) => void (name && saveDraft(values)),
-    });
-    return () => {
-      unsubscribe();
-      saveDraft.flush();
-    };
-  }, [subscribe, saveDraft]);
-
   const { mutate, isPending } = useMutation({
     async mutationFn(input: ReviewInput) {
       saveDraft.flush();
@@ -62,9 +44,22 @@ export function useReviewForm(
     },
     onSuccess: onQueued,
   });
-  return {
-    control,
-    submitReview: () => void handleSubmit((input) => mutate(input))(),
-    isSubmitting: isPending,
-  };
+  const { control, submitForm, subscribe } = useValidatedForm({
+    schema: reviewInputSchema,
+    // The traveller's existing review can arrive after they have started typing.
+    values: { rating: initialValues?.rating ?? 0, text: initialValues?.text ?? '' },
+    onSubmit: (input) => mutate(input),
+  });
+  useEffect(() => {
+    const unsubscribe = subscribe({
+      formState: { values: true },
+      callback: ({ values, name }) => void (name && saveDraft(values)),
+    });
+    return () => {
+      unsubscribe();
+      saveDraft.flush();
+    };
+  }, [subscribe, saveDraft]);
+
+  return { control, submitReview: submitForm, isSubmitting: isPending };
 }

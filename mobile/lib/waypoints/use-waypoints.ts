@@ -51,14 +51,20 @@ export function useDeleteWaypoint(): (waypoint: SavedWaypoint) => void {
 
 export type WaypointDraft = Omit<NewWaypoint, 'id'> & { id?: string };
 
-/** Creates a waypoint, or with an `id` edits its name, note and trip. Resolves to the id. */
-export function useSaveWaypoint(): UseMutationResult<string, Error, WaypointDraft> {
+interface WaypointEdit {
+  id: string;
+  changes: Partial<Pick<SavedWaypoint, 'name' | 'note' | 'tripId'>>;
+}
+
+/** Creates or edits a waypoint, and resolves to its id. */
+export function useSaveWaypoint(): UseMutationResult<string, Error, WaypointDraft | WaypointEdit> {
   const runtime = useRuntime();
   return useMutation({
-    async mutationFn(draft) {
-      const { id = runtime.services.createId(), name, note, tripId } = draft;
-      if (draft.id) await updateWaypoint(runtime.database, id, { name, note, tripId }, getTimestamp(runtime));
-      else await createWaypoint(runtime.database, { ...draft, id }, getTimestamp(runtime));
+    async mutationFn(input) {
+      const { id = runtime.services.createId() } = input;
+      if ('changes' in input)
+        await updateWaypoint(runtime.database, id, input.changes, getTimestamp(runtime));
+      else await createWaypoint(runtime.database, { ...input, id }, getTimestamp(runtime));
       return id;
     },
     onSuccess: () => runtime.feedback.showToast({ message: 'Waypoint saved', tone: 'success' }),

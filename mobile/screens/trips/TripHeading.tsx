@@ -47,6 +47,7 @@ export function TripHeading({
           defaultName={trip.name}
           isSubmitting={isPending}
           onSubmit={(name) => updateTrip({ name }, { onSuccess: closeDialog })}
+          onUnchanged={closeDialog}
           onClose={closeDialog}
         />
       )}
