@@ -30,6 +30,7 @@ const readMapState = (page) =>
 test('base maps and overlay switches apply, keep the camera and overlays, persist, and fall back offline', async ({
   page,
   context,
+  backend,
 }) => {
   await page.goto('');
   await expectRenderedFeature(page, { name: 'Hawker' });
@@ -60,7 +61,7 @@ test('base maps and overlay switches apply, keep the camera and overlays, persis
   expect(await listRenderedNames(page)).not.toContain('Castle Rock Lookout');
 
   const fallbackNotice = getVisibleText(page, 'Explorer needs a connection – showing Touring');
-  await downloadArea(page, 'Around Hawker');
+  await downloadArea(page, 'Around Hawker', { mapName: 'Hybrid' });
   await openTab(page, 'Map');
   await context.setOffline(true);
   await expect(fallbackNotice).toBeVisible();
@@ -68,6 +69,16 @@ test('base maps and overlay switches apply, keep the camera and overlays, persis
   await context.setOffline(false);
   await expect.poll(() => evaluateOnMap(page, (map) => Boolean(map.getLayer('paths')))).toBe(true);
   await expect(fallbackNotice).toBeHidden();
+
+  await test.step('downloaded imagery outlives the archive on the server', async () => {
+    await removeServerImagery(backend);
+    await page.reload();
+    await panMapTo(page, CAMERA_CENTER, 6);
+    await getButton(page, 'Layers').click();
+    await selectBaseMap(page, 'Hybrid');
+    const readRasterUrl = (map) => map.getStyle()?.sources.raster?.tiles[0];
+    await expect.poll(() => evaluateOnMap(page, readRasterUrl)).toMatch(/^downloaded:/);
+  });
 });
 
 test('a mouse wheel reaches the end of a half-open sheet', async ({ page }) => {

@@ -2,7 +2,13 @@ import { setTimeout as waitMs } from 'node:timers/promises';
 import { POI_CATEGORY_COLORS } from '@saltbush/core/map-style/marker-colors';
 import { getButton, getVisibleText, openTab } from '../support/app-actions';
 import { expect, test } from '../support/fixtures';
-import { countPixels, expectRenderedFeature, listRenderedFeatures, panMapTo } from '../support/map-actions';
+import {
+  countPixels,
+  evaluateOnMap,
+  expectRenderedFeature,
+  listRenderedFeatures,
+  panMapTo,
+} from '../support/map-actions';
 import { downloadArea, restartOffline } from '../support/offline-actions';
 import { getLaunchOptions } from '../support/playwright-config';
 
@@ -53,6 +59,17 @@ test('acceptance 3: a downloaded region renders offline, and outside it is blank
     await panMapTo(page, HAWKER, 7);
     await expectRenderedFeature(page, { name: 'Hawker' });
     expect(requestedUrls.filter((url) => /^\/(tiles|glyphs|sprites)\//.test(url))).toEqual([]);
+    backend.interceptRequests(undefined);
+  });
+
+  await test.step('when requests start to stall, the map switches to its download within 3 s', async () => {
+    const readTileUrl = () => evaluateOnMap(page, (map) => map.getStyle()?.sources.base?.tiles[0]);
+    await page.reload();
+    await panMapTo(page, HAWKER, 6);
+    await expect.poll(readTileUrl).toMatch(/^http:/);
+    backend.interceptRequests(() => waitMs(30_000, undefined, { ref: false }));
+    await evaluateOnMap(page, (map) => void map.setZoom(7));
+    await expect.poll(readTileUrl, { timeout: 3_000, intervals: [100] }).toMatch(/^downloaded:/);
     backend.interceptRequests(undefined);
   });
 

@@ -41,7 +41,32 @@ test('acceptance 11: past expiry a product is locked and its regions are hidden,
   await grantRelief(backend, account, 365);
   await page.context().setOffline(false);
   await getButton(getProductCard(page), 'Download').click();
+  await expect(page.getByRole('checkbox', { name: RELIEF_PRODUCT_NAME })).toBeChecked();
+  await page.goto('offline');
   await waitForRegionReady(page, AREA_NAME);
+
+  await test.step('signed out and online, the raster is read from the download at a low zoom', async () => {
+    await openTab(page, 'Map');
+    await getButton(page, 'Layers').click();
+    await getBaseMapCard(page, RELIEF_PRODUCT_NAME).click();
+    await openTab(page, 'Account');
+    await getButton(page, 'Sign out').click();
+    await openTab(page, 'Map');
+    await panMapTo(page, { lat: -31.68, lon: 138.5 }, 6);
+    const readTileUrls = (map) =>
+      ['base', 'raster'].map((id) => map.getStyle()?.sources[id]?.tiles[0]).join();
+    await expect.poll(() => evaluateOnMap(page, readTileUrls)).toMatch(/^http:.*,downloaded:/);
+  });
+
+  await test.step('a second account is told who downloaded the hidden map, and can delete it', async () => {
+    await openTab(page, 'Account');
+    await signIn(page, backend, 'second@example.com');
+    await openTab(page, 'Offline');
+    await expect(getVisibleText(page, 'Downloaded under another account')).toBeVisible();
+    await getButton(page, 'Delete 1 hidden map').click();
+    await getButton(page, 'Delete').click();
+    await expect(getVisibleText(page, /^0 MB$/)).toBeVisible();
+  });
 });
 
 test.describe('with the fake store', () => {

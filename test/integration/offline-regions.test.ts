@@ -34,7 +34,7 @@ test('deletes the downloaded reviews of the cells that no remaining region cover
   ]);
 });
 
-test('marks a region outdated, then transfers only the changed chunk and drops the emptied one', async () => {
+test('marks a region outdated, then transfers only the changed chunk and retains the unlisted one', async () => {
   const device = startDownloadDevice();
   const id = await device.addRegion();
   await device.publishMap((chunkId) => ({ 'base/9/450/303': 'v2', 'base/9/451/303': '' })[chunkId] ?? 'v1');
@@ -42,8 +42,58 @@ test('marks a region outdated, then transfers only the changed chunk and drops t
   await queueRegion(device.runtime, id);
   await device.runTimers();
   expect(device.source.requestedChunkIds.slice(5)).toEqual(['base/9/450/303']);
-  expect([...device.storage.files.keys()].filter((path) => path.includes('/451/'))).toEqual([]);
-  expect(await device.listCells()).toEqual(CELLS);
+  expect([...device.storage.files.keys()].filter((path) => path.includes('/451/'))).toHaveLength(3);
+  expect(await device.getRegion()).toMatchObject({ state: 'ready', retainedTilesetIds: ['base'] });
+  await device.expectConsistentChunks();
+});
+
+test('an update retains the terrain and imagery that the server dropped, until the server has them again', async () => {
+  const device = startDownloadDevice();
+  const id = await device.addRegion({ tilesetIds: ['base', 'contours', 'imagery'] });
+  const listSideFiles = () => [...device.storage.files].filter(([path]) => !path.startsWith('tiles/base'));
+  const initialFiles = listSideFiles();
+  await device.publishMap((chunkId) => (chunkId.startsWith('base/') ? 'v2' : ''));
+  await queueRegion(device.runtime, id);
+  await device.runTimers();
+  expect(listSideFiles()).toEqual(initialFiles);
+  expect(await device.getRegion()).toMatchObject({
+    state: 'ready',
+    retainedTilesetIds: ['contours', 'imagery'],
+  });
+  await device.publishMap();
+  expect(await device.getRegion()).toMatchObject({ state: 'outdated', retainedTilesetIds: [] });
+});
+
+test('retains every zoom of an area whose chunks hold no tracks after a reimport', async () => {
+  const device = startDownloadDevice();
+  await device.addRegion();
+  device.source.getTrackCount = () => 0;
+  await device.publishMap();
+  await device.addRegion();
+  expect(await device.getRegion()).toMatchObject({ state: 'ready', retainedTilesetIds: ['base'] });
+  expect(device.source.requestedChunkIds).toHaveLength(5);
+});
+
+test('an update marks ready the overlapping regions whose chunks it replaced', async () => {
+  const device = startDownloadDevice();
+  const id = await device.addRegion({ cells: CELLS.slice(0, 2) });
+  await device.addRegion({ name: 'Inside', cells: CELLS.slice(0, 1) });
+  await device.addRegion({ name: 'Across', cells: CELLS.slice(1) });
+  await device.publishMap();
+  await queueRegion(device.runtime, id);
+  await device.runTimers();
+  const regions = await Promise.all([0, 1, 2].map((index) => device.getRegion(index)));
+  expect(regions.map(({ state }) => state)).toEqual(['ready', 'ready', 'outdated']);
+});
+
+test('downloading an area again adds its new layers to the existing region', async () => {
+  const device = startDownloadDevice();
+  const id = await device.addRegion();
+  const tilesetIds = ['base', 'hillshade'];
+  expect(await device.addRegion({ name: 'Selected area', tilesetIds, cells: CELLS.toReversed() })).toBe(id);
+  expect(await device.addRegion({ cells: CELLS.slice(1) })).toBe(id);
+  expect(await device.getRegion()).toMatchObject({ name: 'Flinders', state: 'ready', tilesetIds });
+  expect(await device.listCells(tilesetIds)).toEqual(CELLS);
 });
 
 test('discards a cancelled first download, and keeps the map of a cancelled update', async () => {

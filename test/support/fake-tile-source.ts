@@ -48,6 +48,7 @@ export function encodeFakeChunk(id, fingerprint) {
 export function createFakeTileSource() {
   const source = {
     getFingerprint: (_chunkId) => 'v1',
+    getTrackCount: (_chunkId) => 1,
     estimatedChunkBytes: 1_000,
     conditions: [],
     requestedChunkIds: [],
@@ -74,7 +75,12 @@ export function createFakeTileSource() {
     if (path === '/offline/community') return createJsonResponse({ conditions: source.conditions, pois: [] });
     if (path === '/offline/manifest') {
       const chunks = listChunkIds(body.tilesetIds, body.cells)
-        .map((id) => ({ id, fingerprint: source.getFingerprint(id), sizeBytes: source.estimatedChunkBytes }))
+        .map((id) => ({
+          id,
+          fingerprint: source.getFingerprint(id),
+          sizeBytes: source.estimatedChunkBytes,
+          trackCount: source.getTrackCount(id),
+        }))
         .filter(({ fingerprint }) => fingerprint);
       return createJsonResponse({ formatVersion: CHUNK_FORMAT_VERSION, chunks });
     }

@@ -33,6 +33,8 @@ const manifestEntrySchema = z.object({
   fingerprint: z.string(),
   /** The estimated size on the device. */
   sizeBytes: z.number(),
+  /** The number of tracks in a cell's base chunk; absent where it is unknown. */
+  trackCount: z.number().nullish(),
 });
 export type ManifestEntry = z.infer<typeof manifestEntrySchema>;
 

@@ -59,6 +59,17 @@ describe('buildMapStyle', () => {
     expect(JSON.stringify(style)).not.toMatch(/http|mapbox:|\?v=/);
   });
 
+  it('reads only the raster from rasterSource, and draws Touring under a downloaded raster', () => {
+    const localSource = { rootUrl: 'file:///maps', isLocal: true };
+    const { sources } = buildStyle({ product: findProduct('slope'), rasterSource: localSource });
+    expect(sources.raster.tiles).toEqual(['file:///maps/tiles/product-slope/{z}/{x}/{y}']);
+    expect(sources.base.tiles[0]).toMatch(/^https:/);
+    const layerIds = listLayerIds({ product: findProduct('satellite'), source: localSource });
+    expect(layerIds.slice(0, layerIds.indexOf('raster'))).toEqual(
+      expect.arrayContaining(['contours', 'roads-4wd']),
+    );
+  });
+
   it('uses Mapbox only for the imagery of the phone', () => {
     expect(buildStyle({ product: findProduct('hybrid'), usesMapboxImagery: true }).sources.raster.url).toBe(
       'mapbox://mapbox.satellite',

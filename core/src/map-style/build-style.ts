@@ -28,13 +28,20 @@ export function getMapPalette(
   return (product.kind === 'explorer' ? EXPLORER_PALETTES : TOURING_PALETTES)[colorScheme];
 }
 
-/** A download may hold terrain that the server no longer has, and a missing local tile costs nothing. */
-function hasTerrain({ product, source, metadata }: StyleOptions): boolean {
-  const isTopographic = product.kind === 'touring' || product.kind === 'explorer';
-  return isTopographic && (source.isLocal || Boolean(metadata?.terrainBbox));
+function isTopographic({ product }: StyleOptions): boolean {
+  return product.kind === 'touring' || product.kind === 'explorer';
 }
 
-/** The vector ground is always drawn, so the map is not blank where a raster has no tiles. */
+/** A download may hold terrain that the server no longer has, and a missing local tile costs nothing. */
+function hasTerrain(options: StyleOptions): boolean {
+  return options.source.isLocal || (isTopographic(options) && Boolean(options.metadata?.terrainBbox));
+}
+
+function listVisibleSurfaces({ hiddenSurfaces }: StyleOptions): Surface[] {
+  return surfaceSchema.options.filter((surface) => !hiddenSurfaces.includes(surface));
+}
+
+/** Touring lies under a raster, so that the map continues where a download of the raster ends. */
 function listGroundLayers(options: StyleOptions, palette: MapPalette, hasRaster: boolean): LayerGroups {
   const { product, colorScheme } = options;
   const isExplorer = product.kind === 'explorer';
@@ -45,6 +52,9 @@ function listGroundLayers(options: StyleOptions, palette: MapPalette, hasRaster:
     createLandLayers(palette),
     hasTerrain(options) && createReliefLayers(palette, colorScheme, isExplorer ? 1.25 : 1),
     createWaterLayers(palette),
+    product.kind === 'satellite' &&
+      options.source.isLocal &&
+      createRoadLayers(palette, listVisibleSurfaces(options)),
     hasRaster && {
       id: 'raster',
       type: 'raster',
@@ -56,19 +66,19 @@ function listGroundLayers(options: StyleOptions, palette: MapPalette, hasRaster:
 
 /** Symbols of later layers are placed first, so they win collisions. */
 function listFeatureLayers(options: StyleOptions, palette: MapPalette): LayerGroups {
-  const { product, hiddenSurfaces, hiddenPoiCategories } = options;
+  const { product, hiddenPoiCategories } = options;
   const destinationLayers = createDestinationLayers(
     palette,
     poiCategorySchema.options.filter((category) => !hiddenPoiCategories.includes(category)),
   );
   if (product.kind === 'satellite') return [destinationLayers];
-  const surfaces = surfaceSchema.options.filter((surface) => !hiddenSurfaces.includes(surface));
+  const surfaces = listVisibleSurfaces(options);
   const isExplorer = product.kind === 'explorer';
   return [
     createReferenceLineLayers(palette),
     isExplorer && createPathLayer(palette),
     createRoadLayers(palette, surfaces),
-    hasTerrain(options) && createContourLabelLayer(palette),
+    hasTerrain(options) && isTopographic(options) && createContourLabelLayer(palette),
     createWaterwayLabelLayers(palette),
     isExplorer && createPathLabelLayers(palette),
     createStateLabelLayer(palette),

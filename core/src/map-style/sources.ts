@@ -20,6 +20,8 @@ interface Tileset extends ZoomRange {
 
 export interface SourceOptions {
   source: MapSource;
+  /** Where the imagery or paid raster is read; `source` by default. */
+  rasterSource?: MapSource;
   /** Null until the server has been reached, and when it has no map. */
   metadata: MapMetadata | null;
   product: Pick<MapProduct, 'id' | 'kind' | 'raster'>;
@@ -67,15 +69,16 @@ export function createRenderedSource(
 /** The imagery or paid raster that covers the ground; null for a map that has none. */
 export function createRasterSource({
   source,
+  rasterSource = source,
   metadata,
   product,
   usesMapboxImagery,
 }: SourceOptions): SourceSpecification | null {
-  if (product.raster) return createTileSource(source, getProductTilesetId(product.id), product.raster);
+  if (product.raster) return createTileSource(rasterSource, getProductTilesetId(product.id), product.raster);
   if (!isImageryProduct(product)) return null;
   if (usesMapboxImagery) return MAPBOX_SATELLITE;
   return metadata?.imagery
-    ? createTileSource(source, 'imagery', { ...metadata.imagery, version: metadata.version })
+    ? createTileSource(rasterSource, 'imagery', { ...metadata.imagery, version: metadata.version })
     : null;
 }
 

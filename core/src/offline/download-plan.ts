@@ -1,10 +1,14 @@
 import { LIMITS } from '../api/limits';
 import type { DownloadScope, ManifestEntry } from '../api/offline';
 import { formatBytes } from '../format/units';
-import { listChunkIds } from './chunk-ids';
+import type { CellId } from './cells';
+import { listChunkIds, parseChunkId } from './chunk-ids';
 
 /** Recorded on the device for a chunk that has no data, such as a cell of open sea. */
 export const EMPTY_FINGERPRINT = 'empty';
+
+/** A smaller drop in a chunk's track count is attributed to map edits, unless no track remains. */
+const MIN_LOST_TRACK_COUNT = 10;
 
 export interface DownloadPlan {
   /** The size of the whole region. */
@@ -12,33 +16,73 @@ export interface DownloadPlan {
   /** Chunks that the device lacks, or holds in another version. */
   missingChunks: ManifestEntry[];
   missingBytes: number;
-  /** Chunks without data that the device has not recorded as such. */
+  /** Chunks without data that the device has not recorded. */
   emptyChunkIds: string[];
+  /** Tilesets of which the device keeps chunks whose content the server no longer has. */
+  retainedTilesetIds: string[];
 }
 
 export function sumSizes(chunks: readonly Pick<ManifestEntry, 'sizeBytes'>[]): number {
   return chunks.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
 }
 
+type ChunksById = ReadonlyMap<string, ManifestEntry>;
+
+/**
+ * The base chunks under which the server has lost most of the tracks of `cells`. An extract that lacks an area
+ * still yields its chunks, because coasts and borders come from the backdrop.
+ */
+function findDepletedChunkIds(
+  cells: readonly CellId[],
+  listed: ChunksById,
+  installed: ChunksById,
+): Set<string> {
+  const totals = new Map<string, { installedCount: number; listedCount: number }>();
+  for (const cell of cells) {
+    const chunkIds = listChunkIds(['base'], [cell]);
+    const cellChunkId = chunkIds.at(-1)!;
+    const installedCount = installed.get(cellChunkId)?.trackCount ?? 0;
+    const entry = listed.get(cellChunkId);
+    const listedCount = entry ? (entry.trackCount ?? installedCount) : 0;
+    for (const id of chunkIds) {
+      const total = totals.get(id) ?? { installedCount: 0, listedCount: 0 };
+      total.installedCount += installedCount;
+      total.listedCount += listedCount;
+      totals.set(id, total);
+    }
+  }
+  const depletedIds = new Set<string>();
+  for (const [id, { installedCount, listedCount }] of totals) {
+    const toleratedLoss = listedCount === 0 ? 0 : Math.max(listedCount, MIN_LOST_TRACK_COUNT);
+    if (installedCount - listedCount > toleratedLoss) depletedIds.add(id);
+  }
+  return depletedIds;
+}
+
+/** An update never replaces content with its absence: a chunk that the server has dropped or depleted is retained. */
 export function planDownload(
   { tilesetIds, cells }: DownloadScope,
   manifest: readonly ManifestEntry[],
   installedChunks: readonly ManifestEntry[],
 ): DownloadPlan {
-  const installedById = new Map(installedChunks.map((chunk) => [chunk.id, chunk]));
-  const findCurrentCopy = (id: string, fingerprint: string): ManifestEntry | undefined => {
-    const chunk = installedById.get(id);
-    return chunk?.fingerprint === fingerprint ? chunk : undefined;
-  };
-  const listedIds = new Set(manifest.map(({ id }) => id));
-  const missingChunks = manifest.filter(({ id, fingerprint }) => !findCurrentCopy(id, fingerprint));
+  const listed = new Map(manifest.map((entry) => [entry.id, entry]));
+  const installed = new Map(installedChunks.map((chunk) => [chunk.id, chunk]));
+  const chunkIds = listChunkIds(tilesetIds, cells);
+  const depletedIds = findDepletedChunkIds(cells, listed, installed);
+  const isCurrent = ({ id }: ManifestEntry): boolean =>
+    installed.get(id)?.fingerprint === listed.get(id)?.fingerprint;
+  const retainedChunks = chunkIds
+    .flatMap((id) => (!listed.has(id) || depletedIds.has(id) ? (installed.get(id) ?? []) : []))
+    .filter((chunk) => chunk.fingerprint !== EMPTY_FINGERPRINT && !isCurrent(chunk));
+  const retainedIds = new Set(retainedChunks.map(({ id }) => id));
+  const missingChunks = manifest.filter((entry) => !isCurrent(entry) && !retainedIds.has(entry.id));
+  const currentChunks = manifest.filter(isCurrent).map(({ id }) => installed.get(id)!);
   return {
-    sizeBytes: sumSizes(manifest.map((entry) => findCurrentCopy(entry.id, entry.fingerprint) ?? entry)),
+    sizeBytes: sumSizes([...currentChunks, ...retainedChunks, ...missingChunks]),
     missingChunks,
     missingBytes: sumSizes(missingChunks),
-    emptyChunkIds: listChunkIds(tilesetIds, cells).filter(
-      (id) => !listedIds.has(id) && !findCurrentCopy(id, EMPTY_FINGERPRINT),
-    ),
+    emptyChunkIds: chunkIds.filter((id) => !listed.has(id) && !installed.has(id)),
+    retainedTilesetIds: [...new Set(retainedChunks.map(({ id }) => parseChunkId(id).tilesetId))],
   };
 }
 

@@ -8,6 +8,7 @@ import { createComplementPolygons } from './cell-geometry';
 import { getTileCorner, listCellsInBbox, listCorridorCells, toCellId } from './cells';
 import { CorruptChunkError, decodeChunk, encodeChunk } from './chunk-format';
 import { listChunkIds } from './chunk-ids';
+import { getBoxTitle } from './region';
 import { findPendingRegion, measureCorridorPercentage } from './route-coverage';
 import { splitRegion } from './split-region';
 import { listInstalledCells, selectTileSource } from './tile-source';
@@ -57,12 +58,37 @@ test.each([
 ])('a viewport %s a download with a %s connection uses %s tiles', (position, connection, expected) => {
   const cells = new Set(position === 'without' ? [] : listCellsInBbox(createBboxAround(HAWKER, 20_000)));
   const viewport = createBboxAround(HAWKER, position === 'inside' ? 10_000 : 300_000);
-  expect(
-    selectTileSource(viewport, cells, {
-      isOnline: connection !== 'offline',
-      isResponsive: connection === 'responsive',
-    }),
-  ).toBe(expected);
+  const { isLocal } = selectTileSource({
+    viewport,
+    productCells: cells,
+    touringCells: cells,
+    isOnline: connection !== 'offline',
+    isResponsive: connection === 'responsive',
+    isRasterServed: true,
+  });
+  expect(isLocal ? 'local' : 'remote').toBe(expected);
+});
+
+test.each([
+  [HAWKER, 300_000, { isLocal: false, isFallback: false }],
+  [HAWKER, 1_000, { isLocal: true, isFallback: false }],
+  [{ lat: -25, lon: 131 }, 1_000, { isLocal: false, isFallback: true }],
+])('with isRasterServed false, a viewport at %o of radius %i m selects %o', (center, radiusM, expected) => {
+  const cells = new Set(listCellsInBbox(createBboxAround(HAWKER, 20_000)));
+  const connection = { isOnline: true, isResponsive: true, isRasterServed: false };
+  const viewport = createBboxAround(center, radiusM);
+  expect(selectTileSource({ ...connection, viewport, productCells: cells, touringCells: cells })).toEqual(
+    expected,
+  );
+});
+
+test.each([
+  [20_000, /^Around Hawker$/],
+  [650_000, /^6\d\d km S of Hawker$/],
+])('names a box %i m south of its nearest town %s', (distanceM, expected) => {
+  const town = { kind: 'town', name: 'Hawker', bbox: createBboxAround(HAWKER, 50_000) };
+  const cells = listCellsInBbox(createBboxAround(offsetPoint(HAWKER, distanceM, 180), 30_000));
+  expect(getBoxTitle(cells, town)).toMatch(expected);
 });
 
 test('a cell counts as installed only with its low-zoom chunks and every required tileset', () => {

@@ -28,15 +28,36 @@ export function measureCoverage(viewport: Bbox, installedCells: ReadonlySet<Cell
   return coveredCount === (maxX - minX + 1) * (maxY - minY + 1) ? 'full' : 'partial';
 }
 
-/**
- * A style reads either from the device or from the server, never both. A slow server is used only by a
- * device with no downloads, so a weak connection never draws less than airplane mode does.
- */
-export function selectTileSource(
-  viewport: Bbox,
-  installedCells: ReadonlySet<CellId>,
-  { isOnline, isResponsive }: { isOnline: boolean; isResponsive: boolean },
-): 'local' | 'remote' {
-  if (measureCoverage(viewport, installedCells) === 'full') return 'local';
-  return isResponsive || (isOnline && installedCells.size === 0) ? 'remote' : 'local';
+interface SourceInput {
+  viewport: Bbox;
+  /** The cells in which the selected map is downloaded: a subset of `touringCells`. */
+  productCells: ReadonlySet<CellId>;
+  touringCells: ReadonlySet<CellId>;
+  isOnline: boolean;
+  isResponsive: boolean;
+  /** False when the server lacks the selected map's raster, or would refuse it without a session. */
+  isRasterServed: boolean;
+}
+
+interface SourceChoice {
+  /** The whole style reads from the device. */
+  isLocal: boolean;
+  /** Touring is drawn, because no raster of the selected map is available for the viewport. */
+  isFallback: boolean;
+}
+
+/** A slow server is used only by a device with no downloads, so a weak connection never draws less than airplane mode does. */
+export function selectTileSource({
+  viewport,
+  productCells,
+  touringCells,
+  isOnline,
+  isResponsive,
+  isRasterServed,
+}: SourceInput): SourceChoice {
+  const isServerUsable = isResponsive || (isOnline && touringCells.size === 0);
+  const isFallback =
+    !(isServerUsable && isRasterServed) && measureCoverage(viewport, productCells) === 'none';
+  const isCovered = measureCoverage(viewport, isFallback ? touringCells : productCells) === 'full';
+  return { isLocal: isCovered || !isServerUsable, isFallback };
 }

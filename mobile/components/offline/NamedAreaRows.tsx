@@ -1,6 +1,6 @@
 import { type NamedArea, TOWN_AREA_RADIUS_M } from '@saltbush/core/api/offline';
+import { getAreaTitle } from '@saltbush/core/offline/region';
 import type { ReactElement } from 'react';
-import { getAreaTitle } from '../../lib/offline/chosen-area';
 import { RowGroup } from '../ui/Card';
 import type { IconName } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';

@@ -6,12 +6,13 @@ import { TONE_COLORS } from '../../lib/theme/colors';
 import { Column } from '../ui/Layout';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
-import { getRegionStatus } from './region-status';
+import { describeRetainedContent, getRegionStatus } from './region-status';
 
-/** A region's state in words, with its progress bar or the reason it failed. */
+/** A region's state in words, with its progress bar, the reason it failed or the content that it retains. */
 export function RegionProgress({ region }: { region: OfflineRegion }): ReactElement {
   const { isOnline } = useConnectivity();
   const { label, tone } = getRegionStatus(region, isOnline);
+  const detail = region.state === 'failed' ? region.errorMessage : describeRetainedContent(region);
   // A locked phone suspends the app, and the download with it.
   useKeepAwake(region.state === 'downloading' && isOnline);
   return (
@@ -20,9 +21,9 @@ export function RegionProgress({ region }: { region: OfflineRegion }): ReactElem
         {label}
       </Text>
       {isRegionActive(region) && <ProgressBar label={`${region.name} download`} progress={region.progress} />}
-      {region.state === 'failed' && (
+      {detail !== null && (
         <Text variant="small" color="textSecondary">
-          {region.errorMessage}
+          {detail}
         </Text>
       )}
     </Column>

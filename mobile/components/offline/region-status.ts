@@ -1,4 +1,5 @@
 import { formatDate } from '@saltbush/core/format/dates';
+import { TERRAIN_TILESET_IDS } from '@saltbush/core/map-style/tilesets';
 import type { OfflineRegion } from '@saltbush/core/offline/region';
 import type { Tone } from '../../lib/theme/colors';
 
@@ -39,4 +40,15 @@ export function getRegionStatus(
       };
     }
   }
+}
+
+/** Null when the server still has everything that the region holds. */
+export function describeRetainedContent({ retainedTilesetIds }: OfflineRegion): string | null {
+  const names = retainedTilesetIds.map((id) => {
+    if (TERRAIN_TILESET_IDS.some((terrainId) => terrainId === id)) return 'terrain';
+    return id === 'imagery' ? 'imagery' : 'map';
+  });
+  if (names.length === 0) return null;
+  const subject = names.includes('map') ? 'map' : [...new Set(names)].join(' and ');
+  return `The server no longer has all of this area’s ${subject}. Your earlier download is kept.`;
 }

@@ -3,7 +3,8 @@ import type { Unsubscribe } from '../services/device-status';
 import type { Services } from '../services/services';
 import { runWithTimeout } from './timeout';
 
-const PROMPT_RESPONSE_MS = 4_000;
+/** Leaves the map 1 s to switch to its download within 3 s of a stalled request. */
+const PROMPT_RESPONSE_MS = 2_000;
 const PROBE_TIMEOUT_MS = 45_000;
 const ONLINE_PROBE_INTERVAL_MS = 30_000;
 const OFFLINE_PROBE_INTERVAL_MS = 5_000;

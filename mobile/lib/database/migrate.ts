@@ -2,9 +2,10 @@ import { UserFacingError } from '../feedback/errors';
 import type { SqlConnection } from '../services/sql-connection';
 import { INITIAL_SCHEMA } from './migrations/001-initial';
 import { KNOWN_ACCOUNTS_MIGRATION } from './migrations/002-known-accounts';
+import { RETAINED_TILESETS_MIGRATION } from './migrations/003-retained-tilesets';
 
 /** Append only: `PRAGMA user_version` is the number of scripts applied. */
-const MIGRATIONS = [INITIAL_SCHEMA, KNOWN_ACCOUNTS_MIGRATION];
+const MIGRATIONS = [INITIAL_SCHEMA, KNOWN_ACCOUNTS_MIGRATION, RETAINED_TILESETS_MIGRATION];
 
 /** Must run inside a transaction, so that a failed migration leaves the data as it was. */
 export async function applyMigrations(connection: SqlConnection): Promise<void> {

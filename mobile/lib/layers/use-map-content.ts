@@ -56,10 +56,11 @@ export function useMapContent(viewport: Viewport | null): MapContent | null {
   const { colorScheme } = useTheme();
   const options = baseMap && {
     source: baseMap.source,
+    rasterSource: baseMap.rasterSource,
     metadata: baseMap.isServerEmpty && !baseMap.source.isLocal ? null : baseMap.metadata,
     product: baseMap.product,
     usesMapboxImagery: baseMap.usesMapboxImagery,
-    revision: baseMap.source.isLocal ? baseMap.revision : 0,
+    revision: baseMap.rasterSource.isLocal ? baseMap.revision : 0,
     colorScheme,
     hiddenSurfaces,
     hiddenPoiCategories,

@@ -1,6 +1,6 @@
 import { type MapMetadata, mapMetadataSchema } from '@saltbush/core/api/map-data';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { ApiError } from '../api/errors';
 import { useRuntime } from '../runtime/context';
 import type { Setting } from '../settings/settings';
@@ -31,8 +31,13 @@ export function useServerMapMetadata(): MapMetadata | null | undefined {
 }
 
 interface MapMetadataState {
-  /** The server's latest answer, or the last one stored on this device. */
+  /**
+   * The server's latest answer, or the last one stored on this device. `imagery` outlives the server's archive,
+   * because it also describes downloaded tiles.
+   */
   metadata: MapMetadata | null;
+  /** False once the server has answered that it has no imagery. */
+  isImageryServed: boolean;
   isServerEmpty: boolean;
   /** Depends on the device database alone, never on a request. */
   isLoaded: boolean;
@@ -41,10 +46,21 @@ interface MapMetadataState {
 export function useMapMetadata(): MapMetadataState {
   const serverMetadata = useServerMapMetadata();
   const { value: storedMetadata, isLoaded, updateValue } = useSetting(METADATA_SETTING);
-  const storedVersion = storedMetadata?.version;
+  const metadata = useMemo(
+    () =>
+      serverMetadata
+        ? { ...serverMetadata, imagery: serverMetadata.imagery ?? storedMetadata?.imagery ?? null }
+        : storedMetadata,
+    [serverMetadata, storedMetadata],
+  );
+  const isUnsaved = isLoaded && metadata?.version !== storedMetadata?.version;
   useEffect(() => {
-    if (isLoaded && serverMetadata && serverMetadata.version !== storedVersion)
-      updateValue(() => serverMetadata);
-  }, [isLoaded, serverMetadata, storedVersion, updateValue]);
-  return { metadata: serverMetadata ?? storedMetadata, isServerEmpty: serverMetadata === null, isLoaded };
+    if (isUnsaved) updateValue(() => metadata);
+  }, [isUnsaved, metadata, updateValue]);
+  return {
+    metadata,
+    isImageryServed: Boolean((serverMetadata === undefined ? storedMetadata : serverMetadata)?.imagery),
+    isServerEmpty: serverMetadata === null,
+    isLoaded,
+  };
 }

@@ -9,7 +9,7 @@ import { defineSingleton, type Runtime } from '../runtime/runtime';
 import {
   deleteChunkRecord,
   listChunkPaths,
-  listInstalledChunks,
+  listCountedChunks,
   listRecordedChunks,
   markChunksInstalled,
   markChunkUninstalled,
@@ -75,7 +75,7 @@ export async function installChunk(
   });
 }
 
-/** Records `chunkIds` as downloaded and empty, removing whatever an older version of them held. */
+/** Records `chunkIds` as downloaded and empty, removing whatever an interrupted install left of them. */
 export async function installEmptyChunks(runtime: Runtime, chunkIds: readonly string[]): Promise<void> {
   const emptyIds = new Set(chunkIds);
   await getStorageLock(runtime)(async () => {
@@ -115,5 +115,5 @@ export async function removeUnreferencedChunks(runtime: Runtime): Promise<void> 
 
 /** Waits for any removal in progress, so that a download never relies on a chunk that is about to go. */
 export function listSettledChunks(runtime: Runtime): Promise<ManifestEntry[]> {
-  return getStorageLock(runtime)(() => listInstalledChunks(runtime.database));
+  return getStorageLock(runtime)(() => listCountedChunks(runtime.database));
 }

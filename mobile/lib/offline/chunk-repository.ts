@@ -5,6 +5,14 @@ export function listInstalledChunks(executor: SqlExecutor): Promise<ManifestEntr
   return executor.selectRows('SELECT * FROM offlineChunks WHERE fingerprint IS NOT NULL');
 }
 
+/** The installed chunks with the track counts that a download plan compares. */
+export function listCountedChunks(executor: SqlExecutor): Promise<ManifestEntry[]> {
+  return executor.selectRows(
+    `SELECT *, (SELECT count(*) FROM offlineTracks WHERE chunkId = offlineChunks.id) AS trackCount
+     FROM offlineChunks WHERE fingerprint IS NOT NULL`,
+  );
+}
+
 /** Every chunk that may have files or rows, unfinished ones included. */
 export function listRecordedChunks(
   executor: SqlExecutor,

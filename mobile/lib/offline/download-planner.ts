@@ -8,6 +8,7 @@ import {
 import {
   describeStorageShortfall,
   type DownloadPlan,
+  planDownload,
   REGION_TOO_LARGE_MESSAGE,
 } from '@saltbush/core/offline/download-plan';
 import {
@@ -16,9 +17,11 @@ import {
   MAPBOX_TILESET_ID,
   PACK_LIMIT_MESSAGE,
 } from '@saltbush/core/offline/mapbox-packs';
+import type { OfflineRegion } from '@saltbush/core/offline/region';
 import { UserFacingError } from '../feedback/errors';
 import type { Runtime } from '../runtime/runtime';
-import { listRegions } from './region-repository';
+import { listCountedChunks } from './chunk-repository';
+import { listRegions, updateRegion } from './region-repository';
 import { transferJson } from './transfer';
 
 export class StorageShortfallError extends UserFacingError {}
@@ -36,6 +39,28 @@ export async function fetchManifest(
   if (formatVersion !== CHUNK_FORMAT_VERSION)
     throw new UserFacingError('Update Saltbush to download the latest maps.');
   return tilesetIds.includes(MAPBOX_TILESET_ID) ? [...chunks, ...listPackEntries(cells)] : chunks;
+}
+
+/** Sets each idle region of `regions` to `ready` or `outdated`, by comparing its chunks with the server's. */
+export async function refreshRegionStates(
+  runtime: Runtime,
+  regions: readonly OfflineRegion[],
+): Promise<void> {
+  const { database } = runtime;
+  for (const region of regions) {
+    const { missingChunks, emptyChunkIds, retainedTilesetIds, sizeBytes } = planDownload(
+      region,
+      await fetchManifest(runtime, region),
+      await listCountedChunks(database),
+    );
+    const isOutdated = missingChunks.length + emptyChunkIds.length > 0;
+    await updateRegion(
+      database,
+      region.id,
+      { retainedTilesetIds, ...(isOutdated ? { state: 'outdated' } : { state: 'ready', sizeBytes }) },
+      ['ready', 'outdated'],
+    );
+  }
 }
 
 export async function findStorageShortfall(

@@ -7,7 +7,7 @@ import { startOnlineTask } from '../runtime/online-task';
 import { describeError, isStorageFullError, UserFacingError } from '../feedback/errors';
 import { defineSingleton, getTimestamp, type Runtime } from '../runtime/runtime';
 import type { Unsubscribe } from '../services/device-status';
-import { StorageShortfallError } from './download-planner';
+import { refreshRegionStates, StorageShortfallError } from './download-planner';
 import { downloadRegion } from './region-download';
 import { listRegions, type RegionChanges, updateRegion } from './region-repository';
 
@@ -56,8 +56,17 @@ async function runDownload(runtime: Runtime, region: OfflineRegion, signal: Abor
   }
 
   try {
-    const sizeBytes = await downloadRegion(runtime, region, { signal, onProgress });
-    await saveChanges({ state: 'ready', progress: 1, sizeBytes, downloadedAt: getTimestamp(runtime) });
+    const { sizeBytes, retainedTilesetIds } = await downloadRegion(runtime, region, { signal, onProgress });
+    await saveChanges({
+      state: 'ready',
+      progress: 1,
+      sizeBytes,
+      retainedTilesetIds,
+      downloadedAt: getTimestamp(runtime),
+    });
+    // Regions share chunks, so this download may have updated others. The periodic refresh repeats a failed check.
+    const outdatedRegions = (await listRegions(database)).filter(({ state }) => state === 'outdated');
+    refreshRegionStates(runtime, outdatedRegions).catch(console.warn);
   } catch (error) {
     if (signal.aborted) return;
     await saveChanges({ ...status, ...describeFailure(error) });

@@ -1,11 +1,9 @@
-import { planDownload } from '@saltbush/core/offline/download-plan';
 import { listDeletableProductIds } from '../products/repository';
 import type { Runtime } from '../runtime/runtime';
-import { listInstalledChunks } from './chunk-repository';
 import { refreshCommunityData } from './community-data';
-import { fetchManifest, findStorageShortfall } from './download-planner';
+import { findStorageShortfall, refreshRegionStates } from './download-planner';
 import { deleteRegion, queueRegion } from './region-actions';
-import { listRegions, updateRegion } from './region-repository';
+import { listRegions } from './region-repository';
 
 /** Deletes the regions of products whose retention period has ended by server time. */
 export async function deleteExpiredRegions(runtime: Runtime): Promise<void> {
@@ -25,19 +23,7 @@ export async function resumeAfterStorageShortfall(runtime: Runtime): Promise<voi
 
 /** Refreshes conditions and reviews in every downloaded region, then compares each with the server's map. */
 export async function refreshRegions(runtime: Runtime): Promise<void> {
-  const { database } = runtime;
-  const regions = (await listRegions(database)).filter(({ downloadedAt }) => downloadedAt);
+  const regions = (await listRegions(runtime.database)).filter(({ downloadedAt }) => downloadedAt);
   await refreshCommunityData(runtime, [...new Set(regions.flatMap(({ cells }) => cells))]);
-  for (const region of regions) {
-    const plan = planDownload(
-      region,
-      await fetchManifest(runtime, region),
-      await listInstalledChunks(database),
-    );
-    const isOutdated = plan.missingChunks.length + plan.emptyChunkIds.length > 0;
-    await updateRegion(database, region.id, { state: isOutdated ? 'outdated' : 'ready' }, [
-      'ready',
-      'outdated',
-    ]);
-  }
+  await refreshRegionStates(runtime, regions);
 }

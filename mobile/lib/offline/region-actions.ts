@@ -1,30 +1,44 @@
 import { getCellBbox } from '@saltbush/core/offline/cells';
-import type { OfflineRegion, RegionRequest } from '@saltbush/core/offline/region';
+import { findRepeatedRegion, type OfflineRegion, type RegionRequest } from '@saltbush/core/offline/region';
 import { replacePoiCommunity } from '../reviews/offline-store';
 import type { Runtime } from '../runtime/runtime';
 import { removeUnreferencedChunks } from './chunk-installer';
 import { getDownloadQueue } from './download-queue';
 import { deleteRegionRow, insertRegion, listRegions, updateRegion } from './region-repository';
 
-/** Queues a new region and resolves to its id. */
+const QUEUED_STATE = { state: 'queued', errorMessage: null, needsStorage: false } as const;
+
+/** Queues `request` and resolves to its region's id. A repeated request updates the existing region, adding any new layers. */
 export async function addRegion(
   runtime: Runtime,
   request: RegionRequest,
   estimatedBytes: number,
 ): Promise<string> {
-  const id = runtime.services.createId();
-  await insertRegion(runtime.database, { ...request, id, sizeBytes: estimatedBytes });
-  getDownloadQueue(runtime).requestPass();
+  const queue = getDownloadQueue(runtime);
+  const id = await runtime.database.runTransaction(async (transaction) => {
+    const existing = findRepeatedRegion(request, await listRegions(transaction));
+    if (!existing) {
+      const newId = runtime.services.createId();
+      await insertRegion(transaction, { ...request, id: newId, sizeBytes: estimatedBytes });
+      return newId;
+    }
+    await updateRegion(transaction, existing.id, {
+      ...QUEUED_STATE,
+      progress: 0,
+      tilesetIds: [...new Set([...existing.tilesetIds, ...request.tilesetIds])],
+    });
+    return existing.id;
+  });
+  // A download in progress read the previous tilesets, so it starts again.
+  await queue.abortDownload(id);
+  queue.requestPass();
   return id;
 }
 
 /** Retries a failed or waiting region, or updates an outdated one. */
 export async function queueRegion(runtime: Runtime, id: string): Promise<void> {
   await updateRegion(runtime.database, id, { progress: 0 }, ['outdated']);
-  await updateRegion(runtime.database, id, { state: 'queued', errorMessage: null, needsStorage: false }, [
-    'failed',
-    'outdated',
-  ]);
+  await updateRegion(runtime.database, id, QUEUED_STATE, ['failed', 'outdated']);
   getDownloadQueue(runtime).requestPass();
 }
 

@@ -77,7 +77,7 @@ async function attemptDownload(
   runtime: Runtime,
   region: OfflineRegion,
   options: AttemptOptions,
-): Promise<number> {
+): Promise<DownloadPlan> {
   const manifest = await fetchManifest(runtime, region, options.signal);
   const plan = planDownload(region, manifest, await listSettledChunks(runtime));
   // Reported before any refusal, because resumeAfterStorageShortfall derives the missing bytes from it.
@@ -87,7 +87,7 @@ async function attemptDownload(
   await downloadChunks(runtime, plan, options);
   await installEmptyChunks(runtime, plan.emptyChunkIds);
   await refreshCommunityData(runtime, region.cells, options.signal);
-  return planDownload(region, manifest, await listSettledChunks(runtime)).sizeBytes;
+  return planDownload(region, manifest, await listSettledChunks(runtime));
 }
 
 /** A corrupt response and a reimport on the server both call for a new manifest at once. */
@@ -95,12 +95,12 @@ function shouldRestart(error: unknown): boolean {
   return error instanceof CorruptChunkError || (error instanceof ApiError && error.code === 'chunk_outdated');
 }
 
-/** Installs whatever `region` lacks of the server's current map, and resolves to its installed size in bytes. */
+/** Installs whatever `region` lacks of the server's current map, and resolves to its completed plan. */
 export async function downloadRegion(
   runtime: Runtime,
   region: OfflineRegion,
   options: DownloadOptions,
-): Promise<number> {
+): Promise<DownloadPlan> {
   for (let attemptCount = 1; ; attemptCount++) {
     try {
       return await attemptDownload(runtime, region, { ...options, isRetry: attemptCount > 1 });

@@ -3,7 +3,11 @@ import type { OfflineRegion, RegionRequest, RegionState } from '@saltbush/core/o
 import type { SqlExecutor } from '../database/database';
 import { MAP_ZOOM_RANGE } from '../services/map-renderer';
 
-type RegionRow = Omit<OfflineRegion, 'tilesetIds' | 'cells' | 'bbox' | 'needsStorage'> & {
+type RegionRow = Omit<
+  OfflineRegion,
+  'tilesetIds' | 'cells' | 'bbox' | 'needsStorage' | 'retainedTilesetIds'
+> & {
+  retainedTilesetIdsJson: string;
   tilesetIdsJson: string;
   cellsJson: string;
   bboxJson: string;
@@ -13,20 +17,31 @@ type RegionRow = Omit<OfflineRegion, 'tilesetIds' | 'cells' | 'bbox' | 'needsSto
 export type RegionChanges = Partial<
   Pick<
     OfflineRegion,
-    'name' | 'sizeBytes' | 'state' | 'progress' | 'downloadedAt' | 'errorMessage' | 'needsStorage'
+    | 'name'
+    | 'sizeBytes'
+    | 'state'
+    | 'progress'
+    | 'downloadedAt'
+    | 'errorMessage'
+    | 'needsStorage'
+    | 'tilesetIds'
+    | 'retainedTilesetIds'
   >
 >;
 
 /** Every region, hidden ones included, oldest first. */
 export async function listRegions(executor: SqlExecutor): Promise<OfflineRegion[]> {
   const rows = await executor.selectRows<RegionRow>('SELECT * FROM offlineRegions ORDER BY rowid');
-  return rows.map(({ tilesetIdsJson, cellsJson, bboxJson, needsStorage, ...columns }) => ({
-    ...columns,
-    tilesetIds: JSON.parse(tilesetIdsJson),
-    cells: JSON.parse(cellsJson),
-    bbox: JSON.parse(bboxJson),
-    needsStorage: needsStorage === 1,
-  }));
+  return rows.map(
+    ({ tilesetIdsJson, retainedTilesetIdsJson, cellsJson, bboxJson, needsStorage, ...columns }) => ({
+      ...columns,
+      tilesetIds: JSON.parse(tilesetIdsJson),
+      retainedTilesetIds: JSON.parse(retainedTilesetIdsJson),
+      cells: JSON.parse(cellsJson),
+      bbox: JSON.parse(bboxJson),
+      needsStorage: needsStorage === 1,
+    }),
+  );
 }
 
 export async function insertRegion(
@@ -55,8 +70,13 @@ export async function updateRegion(
   changes: RegionChanges,
   fromStates?: readonly RegionState[],
 ): Promise<boolean> {
-  const assignments = Object.keys(changes).map((name) => `${name} = ?`);
-  const values = Object.values(changes).map((value) => (typeof value === 'boolean' ? Number(value) : value));
+  const assignments = Object.entries(changes).map(
+    ([name, value]) => `${name}${Array.isArray(value) ? 'Json' : ''} = ?`,
+  );
+  const values = Object.values(changes).map((value) => {
+    if (Array.isArray(value)) return JSON.stringify(value);
+    return typeof value === 'boolean' ? Number(value) : value;
+  });
   const stateCondition = fromStates ? `AND state IN (${fromStates.map(() => '?').join(', ')})` : '';
   const statement = `UPDATE offlineRegions SET ${assignments.join(', ')} WHERE id = ? ${stateCondition}`;
   return (await executor.runStatement(statement, [...values, id, ...(fromStates ?? [])])) > 0;

@@ -3,13 +3,12 @@ import { intersectsBbox } from '@saltbush/core/geo/bbox';
 import { TERRAIN_TILESET_IDS } from '@saltbush/core/map-style/tilesets';
 import { type CellId, getCellBbox, getCellsCenter } from '@saltbush/core/offline/cells';
 import { getDeviceTilesetIds } from '@saltbush/core/offline/mapbox-packs';
-import type { RegionRequest } from '@saltbush/core/offline/region';
+import { getAreaTitle, getBoxTitle, type RegionRequest } from '@saltbush/core/offline/region';
 import { useState } from 'react';
 import { useDebounce } from 'use-debounce';
 import type { ProductListing } from '../products/repository';
 import { useProducts } from '../products/use-products';
 import { useRuntime } from '../runtime/context';
-import { getAreaTitle } from './chosen-area';
 import { type DownloadEstimate, useDownloadEstimate } from './use-download-estimate';
 import { useNamedAreas } from './use-named-areas';
 
@@ -44,18 +43,20 @@ function describeMissingCoverage(
   return lacksImagery ? 'This server has no satellite imagery.' : null;
 }
 
-/** A drawn box is named after the town nearest to its middle. */
 function useAreaName(cells: CellId[], area: NamedArea | null): string {
   const center = area || cells.length > MAX_REGION_CELL_COUNT ? null : getCellsCenter(cells);
   const nearestTown = useNamedAreas('', center).data?.find(({ kind }) => kind === 'town');
-  const namesake = area ?? nearestTown;
-  return namesake ? getAreaTitle(namesake) : 'Selected area';
+  return area ? getAreaTitle(area) : getBoxTitle(cells, center ? nearestTown : undefined);
 }
 
 /** `cells` must keep its identity while it is unchanged. */
-export function useDownloadDraft(cells: CellId[], area: NamedArea | null): DownloadDraft {
+export function useDownloadDraft(
+  cells: CellId[],
+  area: NamedArea | null,
+  initialProductId = 'touring',
+): DownloadDraft {
   const hasMapboxImagery = useRuntime().services.imageryPacks !== null;
-  const [productId, setProductId] = useState('touring');
+  const [productId, setProductId] = useState(initialProductId);
   const [hasTerrain, setHasTerrain] = useState(true);
   const [settledCells] = useDebounce(cells, ESTIMATE_DELAY_MS);
   const product = useProducts().products.find(({ id }) => id === productId);

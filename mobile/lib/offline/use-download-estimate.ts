@@ -2,7 +2,7 @@ import type { DownloadScope, ManifestEntry } from '@saltbush/core/api/offline';
 import { type DownloadPlan, planDownload } from '@saltbush/core/offline/download-plan';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useRuntime } from '../runtime/context';
-import { listInstalledChunks } from './chunk-repository';
+import { listCountedChunks } from './chunk-repository';
 import { fetchManifest, findDownloadRefusal } from './download-planner';
 
 export interface DownloadEstimate extends DownloadPlan {
@@ -19,7 +19,7 @@ export function useDownloadEstimate(scope: DownloadScope | null): UseQueryResult
     queryFn: scope
       ? async ({ signal }) => {
           const manifest = await fetchManifest(runtime, scope, signal);
-          const plan = planDownload(scope, manifest, await listInstalledChunks(runtime.database));
+          const plan = planDownload(scope, manifest, await listCountedChunks(runtime.database));
           return {
             ...plan,
             manifest,

@@ -19,6 +19,8 @@ const LABEL_ZOOM_OFFSET = 2;
 
 export interface MapSourceState {
   source: MapSource;
+  /** The device, where the server cannot supply the map's raster; otherwise `source`. */
+  rasterSource: MapSource;
   /** The map to draw: the requested one, or touring where only that can be had without a good connection. */
   drawnProductId: string;
   /** Changes when a download finishes, so that a renderer can drop the tiles it has cached. */
@@ -55,43 +57,59 @@ function useDownloadRevision(): number | undefined {
   }).data?.revision;
 }
 
+/**
+ * Probes the server whenever the viewport needs other tiles of `productId`, so that the map notices stalled
+ * requests one probe after it makes them. A null `viewport` probes nothing.
+ */
+function useTileProbe(viewport: Viewport | null, productId: string): void {
+  const { connectivity } = useRuntime();
+  // Raster sources switch zoom half a level earlier than vector sources, and their tiles can be half the size.
+  const requestKey =
+    viewport &&
+    JSON.stringify([
+      productId,
+      getTileRange(viewport.bbox, Math.round(viewport.zoom) + 1),
+      Math.floor(viewport.zoom),
+    ]);
+  useEffect(() => {
+    if (requestKey) connectivity.requestProbe();
+  }, [requestKey, connectivity]);
+}
+
 /** Chooses between downloaded and remote tiles for `viewport`. Null until the downloads have been read. */
-export function useMapSource(viewport: Viewport | null, productId: string): MapSourceState | null {
-  const runtime = useRuntime();
-  const { apiUrl, chunkStorage } = runtime.services;
+export function useMapSource(
+  viewport: Viewport | null,
+  productId: string,
+  isRasterServed = true,
+): MapSourceState | null {
+  const { apiUrl, chunkStorage } = useRuntime().services;
   const connectivity = useConnectivity();
   const productCells = useInstalledCells(productId);
   const touringCells = useInstalledCells('touring');
   const revision = useDownloadRevision();
   const bbox = viewport?.bbox ?? AUSTRALIA_BBOX;
 
-  const isInView = (cells: ReadonlySet<CellId> | undefined): boolean =>
-    cells !== undefined && measureCoverage(bbox, cells) !== 'none';
-  const shouldFallBack =
-    !connectivity.isResponsive &&
-    !isInView(productCells) &&
-    (!connectivity.isOnline || Boolean(touringCells?.size));
-  const cells = shouldFallBack ? touringCells : productCells;
-
-  const prefersLocal = cells !== undefined && selectTileSource(bbox, cells, connectivity) === 'local';
+  const choice =
+    productCells &&
+    touringCells &&
+    selectTileSource({ ...connectivity, viewport: bbox, productCells, touringCells, isRasterServed });
+  const prefersLocal = choice?.isLocal ?? false;
   const [wasLocal] = useDebounce(prefersLocal, REMOTE_SWITCH_DELAY_MS);
-  const isLocal = prefersLocal || (wasLocal && Boolean(cells?.size));
   const isMasked = prefersLocal && !connectivity.isResponsive;
-  const overlays = useMaskOverlays(viewport, isMasked ? cells : undefined);
-  const rootUrl = isLocal ? chunkStorage.getRootUrl(revision ?? 0) : apiUrl;
-  const source = useMemo(() => ({ rootUrl, isLocal }), [rootUrl, isLocal]);
-  // Remote tiles now replace downloaded ones, so confirm that the last good probe still holds.
-  const isBypassingDownloads = !prefersLocal && isInView(touringCells);
-  useEffect(() => {
-    if (isBypassingDownloads) runtime.connectivity.requestProbe();
-  }, [isBypassingDownloads, runtime]);
+  const overlays = useMaskOverlays(viewport, isMasked ? touringCells : undefined);
+  const hasDownloadInView = touringCells !== undefined && measureCoverage(bbox, touringCells) !== 'none';
+  useTileProbe(!prefersLocal && hasDownloadInView ? viewport : null, productId);
 
-  if (!productCells || !touringCells || revision === undefined) return null;
+  if (!choice || revision === undefined) return null;
+  const localSource = { rootUrl: chunkStorage.getRootUrl(revision), isLocal: true };
+  const isLocal = prefersLocal || (wasLocal && touringCells.size > 0);
+  const source = isLocal ? localSource : { rootUrl: apiUrl, isLocal };
   return {
     source,
-    drawnProductId: shouldFallBack ? 'touring' : productId,
+    rasterSource: isRasterServed ? source : localSource,
+    drawnProductId: choice.isFallback ? 'touring' : productId,
     revision,
     overlays,
-    isViewportMasked: isMasked && !isInView(cells),
+    isViewportMasked: isMasked && !hasDownloadInView,
   };
 }

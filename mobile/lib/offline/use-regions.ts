@@ -1,6 +1,7 @@
 import type { OfflineRegion } from '@saltbush/core/offline/region';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useLocalQuery } from '../runtime/use-local-query';
+import type { ProductListing } from '../products/repository';
 import { useProducts } from '../products/use-products';
 import { listRegions } from './region-repository';
 
@@ -8,10 +9,18 @@ export interface RegionListing extends OfflineRegion {
   productName: string;
 }
 
+/** The regions of a product that the active account cannot use. */
+export interface HiddenRegionGroup {
+  productId: string;
+  /** Undefined when the server no longer offers it. */
+  product: ProductListing | undefined;
+  regions: OfflineRegion[];
+}
+
 interface RegionsQuery {
   /** Newest first, without the regions of locked products. */
   data: RegionListing[] | undefined;
-  hiddenCount: number;
+  hiddenGroups: HiddenRegionGroup[];
   error: unknown;
   refetch: () => unknown;
 }
@@ -24,10 +33,19 @@ export function useStoredRegions(): UseQueryResult<OfflineRegion[]> {
 export function useRegions(): RegionsQuery {
   const { products, isLoaded } = useProducts();
   const { data: regions, error, refetch } = useStoredRegions();
-  if (!regions || !isLoaded) return { data: undefined, hiddenCount: 0, error, refetch };
+  if (!regions || !isLoaded) return { data: undefined, hiddenGroups: [], error, refetch };
+  const findProduct = (productId: string): ProductListing | undefined =>
+    products.find(({ id }) => id === productId);
   const listings = regions.flatMap((region) => {
-    const product = products.find(({ id, isLocked }) => id === region.productId && !isLocked);
-    return product ? { ...region, productName: product.name } : [];
+    const product = findProduct(region.productId);
+    return product && !product.isLocked ? { ...region, productName: product.name } : [];
   });
-  return { data: listings.reverse(), hiddenCount: regions.length - listings.length, error, refetch };
+  const hiddenGroups = [...new Set(regions.map(({ productId }) => productId))]
+    .map((productId) => ({
+      productId,
+      product: findProduct(productId),
+      regions: regions.filter((region) => region.productId === productId),
+    }))
+    .filter(({ product }) => product?.isLocked ?? true);
+  return { data: listings.reverse(), hiddenGroups, error, refetch };
 }

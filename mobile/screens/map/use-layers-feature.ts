@@ -5,6 +5,7 @@ import { useDebounce } from 'use-debounce';
 import type { NoticeProps } from '../../components/ui/Notice';
 import { type BaseMap, TOURING_PRODUCT, useBaseMap } from '../../lib/layers/use-base-map';
 import { useLayerChoice } from '../../lib/layers/use-layer-choice';
+import { useConnectivity } from '../../lib/runtime/use-connectivity';
 import type { Viewport } from '../../lib/services/map-renderer';
 import type { MapFeature, MapFeatureInput } from './map-feature';
 
@@ -23,6 +24,7 @@ function findCoverageNotice(baseMap: BaseMap, viewport: Viewport): NoticeProps |
 export function useLayersFeature({ viewport }: MapFeatureInput): MapFeature {
   const router = useRouter();
   const baseMap = useBaseMap(viewport);
+  const { isOnline } = useConnectivity();
   const { updateChoice } = useLayerChoice();
   const isFallback = baseMap !== null && baseMap.product.id !== baseMap.selectedProduct.id;
   const [wasFallback] = useDebounce(isFallback, FALLBACK_NOTICE_DELAY_MS);
@@ -45,6 +47,16 @@ export function useLayersFeature({ viewport }: MapFeatureInput): MapFeature {
         message: `${chosenProduct.name} is locked – showing Touring`,
         icon: 'lock-closed-outline',
         action: { label: 'Unlock', onPress: () => router.push('/subscriptions') },
+        onDismiss: chooseTouring,
+      },
+    };
+  }
+  if (chosenProduct?.raster && isFallback && wasFallback && isOnline && !baseMap.isRasterServed) {
+    return {
+      notice: {
+        message: `Sign in to see ${chosenProduct.name} beyond your downloads`,
+        icon: 'person-outline',
+        action: { label: 'Sign in', onPress: () => router.push('/sign-in') },
         onDismiss: chooseTouring,
       },
     };

@@ -1,5 +1,6 @@
 import type { Bbox } from '@saltbush/core/api/common';
 import { MAX_REGION_CELL_COUNT } from '@saltbush/core/api/offline';
+import { containsPoint } from '@saltbush/core/geo/bbox';
 import { createCellSelectionOverlay } from '@saltbush/core/map-style/coverage-overlays';
 import {
   CELL_ZOOM,
@@ -33,11 +34,13 @@ import { DownloadSheet } from './DownloadSheet';
 const INITIAL_ZOOM = 7;
 const TOOLBAR_HEIGHT = SPACING.md + SIZES.target;
 
-/** Where the Map tab is looking, fixed at the first render that knows it. */
-function useInitialTarget(): CameraTarget | null {
+/** The Map tab's view, or `productBbox` when that view lies outside it. Fixed at the first render that knows it. */
+function useInitialTarget(productBbox: Bbox | undefined): CameraTarget | null {
   const { center } = getMainMapStore(useRuntime()).getState();
   // The Map tab has no target once the traveller has panned it.
-  const cameraTarget = useMainCamera().cameraTarget ?? (center && { center });
+  const mainTarget = useMainCamera().cameraTarget ?? (center && { center });
+  const cameraTarget =
+    productBbox && !(center && containsPoint(productBbox, center)) ? { bbox: productBbox } : mainTarget;
   const [target, setTarget] = useState<CameraTarget | null>(null);
   if (!target && cameraTarget) {
     setTarget(
@@ -50,10 +53,9 @@ function useInitialTarget(): CameraTarget | null {
 }
 
 export function AreaPickerScreen(): ReactElement {
-  const areaStore = getChosenAreaStore(useRuntime());
-  const { area } = useStore(areaStore);
+  const { area, product, selectArea } = useStore(getChosenAreaStore(useRuntime()));
   const topInset = useSafeAreaInsets().top + TOOLBAR_HEIGHT;
-  const initialTarget = useInitialTarget();
+  const initialTarget = useInitialTarget(product?.raster?.bbox);
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const [boxRange, setBoxRange] = useState<TileRange | null>(null);
   const [isSearching, setIsSearching] = useState(false);
@@ -69,11 +71,11 @@ export function AreaPickerScreen(): ReactElement {
     [cells],
   );
   const areaTarget = useMemo(() => area && { bbox: getCellsBbox(area.cells) ?? area.bbox }, [area]);
-  const draft = useDownloadDraft(cells, area);
+  const draft = useDownloadDraft(cells, area, product?.id);
 
   function switchToBox(): void {
     setHasLeftArea(true);
-    areaStore.setState({ area: null });
+    selectArea(null);
   }
 
   return (
@@ -104,7 +106,7 @@ export function AreaPickerScreen(): ReactElement {
           near={getCellsCenter(cells)}
           onClose={() => setIsSearching(false)}
           onSelect={(selectedArea) => {
-            areaStore.setState({ area: selectedArea });
+            selectArea(selectedArea);
             setIsSearching(false);
           }}
         />

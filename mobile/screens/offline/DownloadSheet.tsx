@@ -1,7 +1,7 @@
 import { formatBytes, formatCount } from '@saltbush/core/format/units';
 import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { Button } from '../../components/ui/Button';
 import { RowGroup } from '../../components/ui/Card';
 import { Chip, HorizontalList } from '../../components/ui/Chip';
@@ -82,7 +82,11 @@ export function DownloadSheet({
   isDrawing: boolean;
 }): ReactElement {
   const router = useRouter();
-  const { products } = useProducts();
+  const [initialProductId] = useState(draft.request.productId);
+  // The initial selection comes first, so that it is visible without scrolling.
+  const products = [...useProducts().products].sort(
+    (first, second) => Number(second.id === initialProductId) - Number(first.id === initialProductId),
+  );
   return (
     <Sheet
       title={draft.request.name}

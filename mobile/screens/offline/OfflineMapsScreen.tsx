@@ -1,6 +1,5 @@
 import type { NamedArea } from '@saltbush/core/api/offline';
 import type { OfflineRegion } from '@saltbush/core/offline/region';
-import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { NamedAreaRows } from '../../components/offline/NamedAreaRows';
@@ -14,12 +13,12 @@ import { Section } from '../../components/ui/Section';
 import { StatePanel } from '../../components/ui/StatePanel';
 import { useConnectivity } from '../../lib/runtime/use-connectivity';
 import { useCurrentLocation } from '../../lib/location/use-current-location';
-import { getChosenAreaStore } from '../../lib/offline/chosen-area';
+import { useOpenAreaPicker } from '../../lib/offline/chosen-area';
 import { getDownloadQueue } from '../../lib/offline/download-queue';
 import { useNamedAreas } from '../../lib/offline/use-named-areas';
 import { type RegionListing, useRegions } from '../../lib/offline/use-regions';
 import { useRuntime } from '../../lib/runtime/context';
-import { HiddenRegionsNotice } from './HiddenRegionsNotice';
+import { HiddenRegionsCard } from './HiddenRegionsCard';
 import { RegionRow } from './RegionRow';
 
 const SUGGESTION_COUNT = 4;
@@ -68,25 +67,17 @@ function RegionList({ regions }: { regions: readonly RegionListing[] }): ReactEl
 }
 
 export function OfflineMapsScreen(): ReactElement {
-  const router = useRouter();
   const runtime = useRuntime();
-  const areaStore = getChosenAreaStore(runtime);
+  const openPicker = useOpenAreaPicker();
   const isStorageFull = useStore(getDownloadQueue(runtime).store, (state) => state.isStorageFull);
   const { isOnline } = useConnectivity();
   const regions = useRegions();
-
-  function openPicker(area: NamedArea | null): void {
-    areaStore.setState({ area });
-    router.push('/download-area');
-  }
 
   return (
     <Screen
       title="Offline Maps"
       isTab
-      footer={
-        <Button variant="filled" icon="add" label="Download an area" onPress={() => openPicker(null)} />
-      }
+      footer={<Button variant="filled" icon="add" label="Download an area" onPress={() => openPicker()} />}
     >
       <StorageCard />
       {isStorageFull && (
@@ -102,12 +93,14 @@ export function OfflineMapsScreen(): ReactElement {
           message="You’re offline. Downloads carry on when you’re back in range."
         />
       )}
-      {regions.hiddenCount > 0 && <HiddenRegionsNotice regionCount={regions.hiddenCount} />}
+      {regions.hiddenGroups.map((group) => (
+        <HiddenRegionsCard key={group.productId} group={group} />
+      ))}
       <QueryContent query={regions}>
         {(listings) => (
           <>
             <RegionList regions={listings} />
-            {isOnline && <SuggestedAreas regions={listings} onSelect={openPicker} />}
+            {isOnline && <SuggestedAreas regions={listings} onSelect={(area) => openPicker({ area })} />}
           </>
         )}
       </QueryContent>

@@ -32,7 +32,10 @@ export function RegionRow({ region }: { region: RegionListing }): ReactElement {
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await runtime.feedback.requestConfirmation({
       title: `Delete ${region.name}?`,
-      message: 'You’ll need a connection to download it again. Your trips and other maps stay.',
+      message:
+        region.retainedTilesetIds.length > 0
+          ? 'The server no longer has all of it, so you can’t download it again. Your trips and other maps stay.'
+          : 'You’ll need a connection to download it again. Your trips and other maps stay.',
       confirmLabel: 'Delete',
       isDestructive: true,
     });

@@ -4,14 +4,11 @@ import { Button } from '../../components/ui/Button';
 import { Row } from '../../components/ui/Layout';
 import { useLayerChoice } from '../../lib/layers/use-layer-choice';
 import { useShowOnMap } from '../../lib/map/use-show-on-map';
-import { useOpenTab } from '../../lib/navigation/use-open-tab';
+import { useOpenAreaPicker } from '../../lib/offline/chosen-area';
 
-export function OwnedProductActions({
-  product: { id: productId, raster },
-}: {
-  product: MapProduct;
-}): ReactElement {
-  const openTab = useOpenTab();
+export function OwnedProductActions({ product }: { product: MapProduct }): ReactElement {
+  const { id: productId, raster } = product;
+  const openPicker = useOpenAreaPicker();
   const showOnMap = useShowOnMap();
   const { updateChoice } = useLayerChoice();
 
@@ -23,7 +20,7 @@ export function OwnedProductActions({
   return (
     <Row gap="sm">
       <Button label="Use map" icon="map-outline" fill onPress={showProduct} />
-      <Button label="Download" icon="cloud-download-outline" fill onPress={() => openTab('/offline')} />
+      <Button label="Download" icon="cloud-download-outline" fill onPress={() => openPicker({ product })} />
     </Row>
   );
 }

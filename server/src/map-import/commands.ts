@@ -1,11 +1,11 @@
-import type { Command } from 'commander';
+import { type Command, Option } from 'commander';
 import { runWithContext } from '../command-context';
 import { importMap } from './import-map';
+import { SIDE_INPUTS, type SideInputOptions } from './side-inputs';
 import { summariseMap } from './summary';
 
 interface CommandOptions {
-  elevation?: string;
-  imagery?: string;
+  drop?: string[];
   attribution?: string;
   skipTruncationCheck?: boolean;
 }
@@ -15,23 +15,28 @@ function printProgress(message: string): void {
 }
 
 export function registerMapImportCommands(program: Command): void {
-  program
+  const command = program
     .command('import-map <FILE.osm.pbf>')
-    .description('replace the map with an OpenStreetMap extract')
-    .option(
-      '--elevation <DIRECTORY>',
-      'SRTM tiles (.hgt or .hgt.zip) for hillshade, contours and route profiles',
+    .description('replace the map with an OpenStreetMap extract, keeping any input that is not given again');
+  const sourcePaths: SideInputOptions = {};
+  for (const { name, argument, description, optionKey } of SIDE_INPUTS)
+    command.option(`--${name} <${argument}>`, description, (value) => (sourcePaths[optionKey] = value));
+  command
+    .addOption(
+      new Option('--drop <INPUT...>', 'remove inputs that the current map has').choices(
+        SIDE_INPUTS.map(({ name }) => name),
+      ),
     )
-    .option('--imagery <FILE.pmtiles>', 'a raster archive for the satellite and hybrid maps in the browser')
     .option('--attribution <TEXT>', "the data credit shown on the map, in place of OpenStreetMap's")
     .option('--skip-truncation-check', 'import a complete file that is refused as truncated')
-    .action((pbfPath: string, { elevation, imagery, ...options }: CommandOptions) =>
+    .action((pbfPath: string, { drop, attribution, skipTruncationCheck }: CommandOptions) =>
       runWithContext(async (context) => {
         const map = await importMap(context, {
-          ...options,
+          ...sourcePaths,
           pbfPath,
-          elevationDirectory: elevation,
-          imageryPath: imagery,
+          droppedInputs: drop,
+          attribution,
+          skipTruncationCheck,
           onProgress: printProgress,
         });
         printProgress(`Map version ${map.id} is now being served`);

@@ -1,14 +1,12 @@
-import { copyFile } from 'node:fs/promises';
 import type { MapMetadata } from '@saltbush/core/api/map-data';
 import type { StorageContext } from '../context';
-import { getImageryPath, type MapStorage, type MapVersion } from '../map-data/versions';
+import type { MapVersion } from '../map-data/versions';
 import { buildChunkManifest } from '../offline/build-manifest';
 import { buildPoiDetails } from '../pois/build-details';
-import { openRasterArchive } from '../raster/archive';
 import { buildRoutingGraphs } from '../routing/build-graphs';
 import { buildSearchIndex } from '../search/build-index';
-import { importElevation } from '../terrain/import-elevation';
 import { type ImportSession, runSqlFile } from './import-session';
+import { importSideInputs, type SideInputOptions } from './side-inputs';
 import { stageBackdrop } from './stage-backdrop';
 import { checkExtractComplete, stageExtract } from './stage-extract';
 import {
@@ -18,12 +16,8 @@ import {
   switchMapVersion,
 } from './version-lifecycle';
 
-export interface ImportOptions {
+export interface ImportOptions extends SideInputOptions {
   pbfPath: string;
-  /** Holds SRTM tiles: .hgt or .hgt.zip. */
-  elevationDirectory?: string;
-  /** A raster PMTiles archive. */
-  imageryPath?: string;
   attribution?: string;
   skipTruncationCheck?: boolean;
   /** Called as each step starts. */
@@ -51,18 +45,12 @@ const DERIVED_DATA_STEPS = [
   ['Building the download manifest', buildChunkManifest],
 ] as const;
 
-async function importImagery(storage: MapStorage, imageryPath: string): Promise<MapMetadata['imagery']> {
-  const { minZoom, maxZoom, bbox, tileSizePx, attribution } = (await openRasterArchive(imageryPath)).header;
-  await copyFile(imageryPath, getImageryPath(storage));
-  return { minZoom, maxZoom, bbox, tileSizePx, attribution };
-}
-
 async function buildMapVersion(
   context: StorageContext,
   session: ImportSession,
   options: ImportOptions,
 ): Promise<MapVersion> {
-  const { pbfPath, elevationDirectory, imageryPath, onProgress = () => undefined } = options;
+  const { pbfPath, onProgress = () => undefined } = options;
   const storage = await createMapStorage(context, session);
   await runSqlFile(session, 'schema.sql');
   await runSqlFile(session, 'sql/staging.sql');
@@ -70,9 +58,7 @@ async function buildMapVersion(
   // The inputs that are quick to reject come first.
   onProgress('Checking the input files');
   if (!options.skipTruncationCheck) await checkExtractComplete(pbfPath);
-  const imagery = imageryPath ? await importImagery(storage, imageryPath) : null;
-  if (elevationDirectory) onProgress('Reading elevation');
-  const terrainBbox = elevationDirectory ? await importElevation(context, storage, elevationDirectory) : null;
+  const sideInputMetadata = await importSideInputs(context, storage, options, onProgress);
 
   await stageBackdrop(session);
   await stageExtract(session, pbfPath, onProgress);
@@ -86,8 +72,9 @@ async function buildMapVersion(
     version: storage.id,
     importedAt: context.getTime().toISOString(),
     attribution: options.attribution ?? DEFAULT_ATTRIBUTION,
-    terrainBbox,
-    imagery,
+    terrainBbox: null,
+    imagery: null,
+    ...sideInputMetadata,
   };
   const map = { ...storage, metadata };
   for (const [message, buildDerivedData] of DERIVED_DATA_STEPS) {

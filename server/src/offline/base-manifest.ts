@@ -85,13 +85,15 @@ function selectRecordSources(
 export async function insertBaseManifest(database: Database, map: MapStorage): Promise<void> {
   const sources = [
     selectTileSources(map),
-    selectTrackSources(map),
     selectRecordSources(map, 'search_rows', 'content', 'envelope'),
     selectRecordSources(map, 'poi_details', 'details', 'geom'),
   ];
   await sql`
     INSERT INTO ${getMapTable(map, 'chunk_manifest')}
-    SELECT 'base/' || path, md5(sum(hash)::text), ${sql.lit(BYTES_PER.chunk)} + sum(size_bytes)
-    FROM (${sql.join(sources, sql` UNION ALL `)}) AS sources GROUP BY path
+    SELECT 'base/' || path, md5(sum(hash)::text), ${sql.lit(BYTES_PER.chunk)} + sum(size_bytes), sum(track_count)
+    FROM (
+      SELECT *, 0 AS track_count FROM (${sql.join(sources, sql` UNION ALL `)}) AS other_sources
+      UNION ALL SELECT *, 1 FROM (${selectTrackSources(map)}) AS track_sources
+    ) AS sources GROUP BY path
   `.execute(database);
 }

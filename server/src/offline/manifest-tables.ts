@@ -23,7 +23,9 @@ async function measureDataExtent(database: Database, map: MapVersion): Promise<B
 export async function createManifestTables(database: Database, map: MapVersion): Promise<void> {
   const areaTable = getMapTable(map, 'chunk_areas');
   await sql`
-    CREATE TABLE ${getMapTable(map, 'chunk_manifest')} (id text PRIMARY KEY, fingerprint text NOT NULL, size_bytes bigint NOT NULL);
+    CREATE TABLE ${getMapTable(map, 'chunk_manifest')} (
+      id text PRIMARY KEY, fingerprint text NOT NULL, size_bytes bigint NOT NULL, track_count integer
+    );
     CREATE TABLE ${areaTable} (
       path text PRIMARY KEY, min_zoom integer NOT NULL, max_zoom integer, projected geometry NOT NULL, geom geometry NOT NULL
     )

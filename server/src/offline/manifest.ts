@@ -8,7 +8,12 @@ import { BASE_CHUNK_ID, describeStyleFiles } from './style-files';
 import { openTileset, type Tileset } from './tilesets';
 
 /** Adds what the server release contributes to a chunk, so that a release which changes it also outdates it. */
-async function completeEntry({ id, fingerprint, sizeBytes }: ManifestEntry): Promise<ManifestEntry> {
+async function completeEntry({
+  id,
+  fingerprint,
+  sizeBytes,
+  trackCount,
+}: ManifestEntry): Promise<ManifestEntry> {
   const style = id === BASE_CHUNK_ID ? await describeStyleFiles() : null;
   return {
     id,
@@ -17,6 +22,7 @@ async function completeEntry({ id, fingerprint, sizeBytes }: ManifestEntry): Pro
       .digest('hex')
       .slice(0, 16),
     sizeBytes: sizeBytes + (style?.sizeBytes ?? 0),
+    trackCount,
   };
 }
 

@@ -58,6 +58,7 @@ function requestChunk({ id, fingerprint }, options) {
 
 test('serves a cell with the same tiles as the tile endpoint, and its rows', async () => {
   const entry = (await fetchManifest())['base/9/452/303'];
+  expect(entry.trackCount).toBe(1);
   const [plain, compressed] = await Promise.all([
     requestChunk(entry),
     requestChunk(entry, { headers: { 'accept-encoding': 'gzip' } }),

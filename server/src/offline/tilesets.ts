@@ -17,7 +17,7 @@ import { readArchiveManifest } from './archive-manifest';
 const OVERVIEW_BBOX: Bbox = [60, -66, 180, 30];
 
 /** The map's background is land, so even the open sea needs tiles. */
-const OPEN_SEA_CHUNK = { fingerprint: 'sea', sizeBytes: 15_000 };
+const OPEN_SEA_CHUNK = { fingerprint: 'sea', sizeBytes: 15_000, trackCount: 0 };
 
 /** A source of chunks, whether rendered from the map data or read from an archive. */
 export interface Tileset extends ZoomRange {

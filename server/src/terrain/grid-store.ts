@@ -7,8 +7,12 @@ import { createOverview, decodeHgt, encodeHgt, type HeightGrid, OVERVIEW_SIZES }
 
 const CACHE_SIZE_BYTES = 256_000_000;
 
+export function getElevationDirectory(map: MapStorage): string {
+  return path.join(map.directory, 'elevation');
+}
+
 function getGridPath(map: MapStorage, name: string, overviewSize?: number): string {
-  return path.join(map.directory, 'elevation', `${name}-${overviewSize ?? 'full'}.hgt`);
+  return path.join(getElevationDirectory(map), `${name}-${overviewSize ?? 'full'}.hgt`);
 }
 
 async function readGridFile(filePath: string): Promise<{ grid: HeightGrid | null }> {

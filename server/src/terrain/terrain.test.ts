@@ -4,6 +4,7 @@ import { pointToTile } from '@mapbox/tilebelt';
 import { zipSync } from 'fflate';
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, it } from 'vitest';
+import { writeTestArchive } from '../products/testing/test-product';
 import { importFixtureMap } from '../testing/fixture-map';
 import { createTestServer } from '../testing/test-server';
 import { fetchTileFeatures, getTileUrl } from '../testing/vector-tiles';
@@ -83,4 +84,25 @@ it('refuses a tile of the wrong size, naming the file', async () => {
   await expect(importFixtureMap(server.context, [], { elevationDirectory })).rejects.toThrow(
     /S35E148.hgt as an SRTM tile: 1000 bytes/,
   );
+});
+
+it('inherits elevation and imagery through reimports, with equal fingerprints, until each is dropped', async () => {
+  const body = { tilesetIds: ['contours', 'imagery'], cells: [309 * 512 + 467, 303 * 512 + 452] };
+  const fetchChunks = async () =>
+    (await server.sendRequest('POST', '/offline/manifest', { body })).json().chunks;
+  const imageryPath = await writeTestArchive(server.context);
+  const { metadata } = await importFixtureMap(server.context, [], { imageryPath });
+  const initialChunks = await fetchChunks();
+  expect(new Set(initialChunks.map(({ id }) => id.split('/')[0]))).toEqual(new Set(body.tilesetIds));
+
+  // This import deletes the version that read the SRTM tiles.
+  const inheritingMap = await importFixtureMap(server.context, []);
+  expect(await readElevations(inheritingMap, [[148.5, -35.5]])).toEqual([3600]);
+  expect(await fetchChunks()).toEqual(initialChunks);
+
+  const reducedMap = await importFixtureMap(server.context, [], { droppedInputs: ['elevation'] });
+  expect(reducedMap.metadata).toMatchObject({ terrainBbox: null, imagery: metadata.imagery });
+  await expect(
+    importFixtureMap(server.context, [], { imageryPath, droppedInputs: ['imagery'] }),
+  ).rejects.toThrow('--imagery and --drop imagery');
 });
