@@ -1,13 +1,5 @@
 import { z } from 'zod';
-import {
-  bboxSchema,
-  dateSchema,
-  idSchema,
-  latLonSchema,
-  lineStringSchema,
-  osmIdSchema,
-  textSchema,
-} from './common';
+import { dateSchema, idSchema, latLonSchema, lineStringSchema, osmIdSchema, textSchema } from './common';
 import { difficultySchema, poiCategorySchema, surfaceSchema } from './enums';
 import { LIMITS } from './limits';
 import { routeWarningSchema, wordedWarningSchema } from './route-warnings';
@@ -19,6 +11,8 @@ const AVOIDED_STRETCH_COUNT = 200;
 export const STOP_LIMIT_MESSAGE = `A route is limited to ${LIMITS.routeStopCount} stops`;
 
 const quantitySchema = z.int32().nonnegative();
+/** An encoded polyline of precision 5. */
+const polylineSchema = z.string().regex(/^[?-~]*$/);
 const stopLabelSchema = textSchema.max(STOP_LABEL_LENGTH);
 /** The ids of closed tracks that the traveller chose to plan through. */
 const allowedClosureIdsSchema = z.array(osmIdSchema).max(1000);
@@ -36,11 +30,11 @@ export type RouteProfile = z.infer<typeof routeProfileSchema>;
 export const avoidOptionSchema = z.enum(['unsealed', 'permit', 'water_crossing', 'ferry']);
 export type AvoidOption = z.infer<typeof avoidOptionSchema>;
 
-/** The part of a track inside `bbox`, or the whole track without one. */
+/** The part of a track along `polyline`, or the whole track without one. */
 const avoidedStretchSchema = z.object({
   trackId: osmIdSchema,
   name: stopLabelSchema.nullish(),
-  bbox: bboxSchema.nullish(),
+  polyline: polylineSchema.max(200_000).optional(),
 });
 export type AvoidedStretch = z.infer<typeof avoidedStretchSchema>;
 
@@ -89,6 +83,8 @@ const routeLegSchema = z.object({
   /** Inclusive indexes into `geometry.coordinates`. */
   startIndex: quantitySchema,
   endIndex: quantitySchema,
+  /** The device had no roads for this leg, which has no distance or segments. The server never sets it. */
+  isUnrouted: z.boolean().optional(),
 });
 export type RouteLeg = z.infer<typeof routeLegSchema>;
 
@@ -183,8 +179,8 @@ export const routePlanSchema = syncedRecordSchema.extend({
   distanceM: quantitySchema,
   durationS: quantitySchema.nullable(),
   unsealedM: quantitySchema.nullable(),
-  /** The road geometry as an encoded polyline of precision 5; empty without `details`. */
-  encodedGeometry: z.string().regex(/^[?-~]*$/),
+  /** The road geometry; empty without `details`. */
+  encodedGeometry: polylineSchema,
   details: routeDetailsSchema.nullable(),
 });
 export type RoutePlan = z.infer<typeof routePlanSchema>;

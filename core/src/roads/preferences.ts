@@ -1,8 +1,5 @@
-import type { Position } from '../api/common';
-import type { AvoidedStretch, AvoidOption, RouteRequest, RouteSegment } from '../api/routing';
+import type { AvoidOption, RouteRequest, RouteSegment } from '../api/routing';
 import type { Vehicle } from '../api/vehicle';
-import { containsPoint } from '../geo/bbox';
-import { toLatLon } from '../geo/distance';
 import type { Hazard } from './hazards';
 
 /** A choice that gives way where no other road reaches a stop. */
@@ -31,7 +28,7 @@ const AVOID_RULES: Record<AvoidOption, (road: RatedRoad) => boolean> = {
   ferry: (road) => road.isFerry,
 };
 
-/** Omits `avoided_stretch`, which depends on a position: see `isAvoidedStretch`. */
+/** Omits `avoided_stretch`, which depends on the road's geometry. */
 export function listUnmetPreferences(
   road: RatedRoad,
   { vehicle, avoid = [] }: RoadPreferences,
@@ -40,17 +37,4 @@ export function listUnmetPreferences(
   if (vehicle && exceedsCapability(road, vehicle)) preferences.push('capability');
   if (vehicle && exceedsTowing(road, vehicle)) preferences.push('towing');
   return preferences;
-}
-
-/** True when the piece of the track `trackId` with the ends `from` and `to` lies in one of `stretches`. */
-export function isAvoidedStretch(
-  stretches: readonly AvoidedStretch[],
-  trackId: string | null,
-  from: Position,
-  to: Position,
-): boolean {
-  const midpoint = toLatLon([(from[0] + to[0]) / 2, (from[1] + to[1]) / 2]);
-  return stretches.some(
-    (stretch) => stretch.trackId === trackId && (!stretch.bbox || containsPoint(stretch.bbox, midpoint)),
-  );
 }

@@ -1,7 +1,8 @@
 import type { FuelType, PoiDetails } from '../api/pois';
 import type { Route, RouteService, RouteStop } from '../api/routing';
 import type { VehicleFuelType } from '../api/vehicle';
-import { isSamePlace } from './plan';
+import { getUnroutedLegs, isSamePlace } from './plan';
+import { sumDistanceM } from './segments';
 
 const PETROL_GRADES: FuelType[] = ['unleaded91', 'premium95', 'premium98', 'e10'];
 
@@ -25,20 +26,48 @@ export function listUnsoldFuelTypes(fuelTypes: PoiDetails['fuelTypes']): Vehicle
   ];
 }
 
-/** The longest drive between mapped fuel stops. A route that ends neither at Home nor at its start must be driven back out. */
+/** The straight length of each unrouted leg within `route`, and the road distance before it. */
+function listUnroutedSpans(
+  stops: readonly RouteStop[],
+  route: Route,
+): { routeDistanceM: number; distanceM: number }[] {
+  return getUnroutedLegs({ stops: stops.slice(0, route.legs.length + 1), route }).map(
+    ({ legIndex, distanceM }) => ({ routeDistanceM: sumDistanceM(route.legs.slice(0, legIndex)), distanceM }),
+  );
+}
+
+export function sellsFuel(
+  { category, unsoldFuelTypes }: RouteService,
+  fuelType?: VehicleFuelType | null,
+): boolean {
+  return category === 'fuel' && !(fuelType && unsoldFuelTypes?.includes(fuelType));
+}
+
+/**
+ * The longest drive between mapped stations that may sell `fuelType`. A route that ends neither at Home
+ * nor at its start must be driven back out.
+ */
 export function findLongestFuelGap(
   stops: readonly RouteStop[],
-  { services, distanceM, legs }: Route,
+  route: Route,
+  fuelType?: VehicleFuelType | null,
 ): FuelGap {
-  const lastStop = stops[legs.length];
+  const lastStop = stops[route.legs.length];
   const endsAway = lastStop?.kind !== 'home' && !isSamePlace(stops[0], lastStop);
-  const fuelStops = services.filter((service) => service.category === 'fuel');
+  const fuelStops = route.services.filter((service) => sellsFuel(service, fuelType));
+  const unroutedSpans = listUnroutedSpans(stops, route);
   const gaps = [null, ...fuelStops].map((from, index): FuelGap => {
     const to = fuelStops[index] ?? null;
     const startM = from ? from.routeDistanceM - from.offsetM : 0;
-    const endM = to ? to.routeDistanceM + to.offsetM : distanceM;
+    const endM = to ? to.routeDistanceM + to.offsetM : route.distanceM;
+    const unroutedM = sumDistanceM(
+      unroutedSpans.filter(
+        ({ routeDistanceM }) =>
+          routeDistanceM >= (from?.routeDistanceM ?? 0) && routeDistanceM <= (to?.routeDistanceM ?? Infinity),
+      ),
+    );
     const includesReturn = !to && endsAway;
-    return { from, to, includesReturn, distanceM: (endM - startM) * (includesReturn ? 2 : 1) };
+    return { from, to, includesReturn, distanceM: (endM - startM + unroutedM) * (includesReturn ? 2 : 1) };
   });
   return gaps.reduce((longest, gap) => (gap.distanceM > longest.distanceM ? gap : longest));
 }

@@ -10,10 +10,6 @@ function createStretch(name, fields) {
   return {
     ...{ name, trackId: 'w1', wayId: 1, surface: 'sealed', access: 'public', difficulty: null },
     ...{ distanceM: 10_000, durationS: 600, hazards: [], observation: null, ignoredClosure: null },
-    positions: [
-      [138, -31],
-      [138.1, -31],
-    ],
     ...fields,
   };
 }

@@ -1,11 +1,10 @@
-import type { Bbox, Position } from '../api/common';
+import type { Bbox } from '../api/common';
 import type { Observation } from '../api/conditions';
 import type { RoadAccess } from '../api/enums';
 import type { DateRange, RouteWarning, WarningCode, WarningRoad } from '../api/route-warnings';
 import { avoidOptionSchema, type RouteLeg, type RouteSegment } from '../api/routing';
 import type { Hazard } from '../roads/hazards';
 import {
-  isAvoidedStretch,
   listUnmetPreferences,
   type Preference,
   type RatedRoad,
@@ -33,7 +32,8 @@ export interface DrivenStretch
     Pick<RouteSegment, 'name' | 'trackId' | 'isSurfaceInferred' | 'distanceM' | 'durationS'> {
   wayId: number;
   access: RoadAccess;
-  positions: readonly Position[];
+  /** It lies in one of the plan's avoided stretches. */
+  isAvoided?: boolean;
   /** The current condition of its track. */
   observation: Pick<Observation, 'condition' | 'observedOn' | 'note'> | null;
   /** The closure that the traveller chose to plan through. */
@@ -74,9 +74,7 @@ function listPasses(legs: readonly DrivenLeg[], preferences: RoadPreferences): P
       for (const { isFord, position } of stretch.hazards)
         if (isFord) fordKeys.add(position?.join() ?? stretch.wayId);
       const unmetPreferences = listUnmetPreferences(stretch, preferences);
-      const [from, to] = [stretch.positions[0], stretch.positions.at(-1)];
-      if (from && to && isAvoidedStretch(preferences.avoidedStretches ?? [], stretch.trackId, from, to))
-        unmetPreferences.push('avoided_stretch');
+      if (stretch.isAvoided) unmetPreferences.push('avoided_stretch');
       passes.push({
         stretch,
         date,

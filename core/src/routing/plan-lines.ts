@@ -33,7 +33,7 @@ function getRoutedParts(
   return legs.flatMap((leg, legIndex) => {
     const [from, to] = [stops[legIndex], stops[legIndex + 1]];
     const [roadStart, roadEnd] = [coordinates[leg.startIndex], coordinates[leg.endIndex]];
-    if (!from || !to || !roadStart || !roadEnd) return [];
+    if (leg.isUnrouted || !from || !to || !roadStart || !roadEnd) return [];
     return [
       ...(leg.startGapM >= ROADSIDE_DISTANCE_M
         ? [createUnroutedPart(legIndex, from, toLatLon(roadStart))]
@@ -55,8 +55,11 @@ function getRoutedParts(
 export function getPlanParts(plan: PlanGeometry): PlanPart[] {
   const parts = plan.route ? getRoutedParts(plan.stops, plan.route) : [];
   for (const { legIndex, from, to } of getUnroutedLegs(plan)) {
-    const previousEnd = parts.at(-1)?.positions.at(-1);
-    parts.push(createUnroutedPart(legIndex, previousEnd ? toLatLon(previousEnd) : from, to));
+    const index = parts.findLastIndex((part) => part.legIndex < legIndex) + 1;
+    const [previousEnd, next] = [parts[index - 1]?.positions.at(-1), parts[index]];
+    const nextStart = next?.legIndex === legIndex + 1 ? next.positions[0] : undefined;
+    const start = previousEnd ? toLatLon(previousEnd) : from;
+    parts.splice(index, 0, createUnroutedPart(legIndex, start, nextStart ? toLatLon(nextStart) : to));
   }
   return parts;
 }

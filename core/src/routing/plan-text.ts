@@ -33,13 +33,11 @@ function describeTotals({
 
 /** One line per leg, in order. */
 export function describeLegs(plan: Pick<Plan, 'stops' | 'route'>): string[] {
-  return [
-    ...(plan.route?.legs.map(describeTotals) ?? []),
-    ...getUnroutedLegs(plan).map(
-      ({ distanceM, bearingDeg }) =>
-        `${formatDistance(distanceM)} · ${formatBearing(bearingDeg)} ${formatCompassPoint(bearingDeg)} · unrouted`,
-    ),
-  ];
+  const lines = plan.route?.legs.map(describeTotals) ?? [];
+  for (const { legIndex, distanceM, bearingDeg } of getUnroutedLegs(plan))
+    lines[legIndex] =
+      `${formatDistance(distanceM)} · ${formatBearing(bearingDeg)} ${formatCompassPoint(bearingDeg)} · unrouted`;
+  return lines;
 }
 
 export function suggestTripName(stops: readonly RouteStop[]): string {

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { LIMITS } from '../api/limits';
 import { findLongestElevationRun } from './elevation';
-import { describeFuelGap, findLongestFuelGap } from './fuel';
+import { describeFuelGap, findLongestFuelGap, listUnsoldFuelTypes } from './fuel';
 import { createPlanOptions, createStop, decodePlan, encodePlan } from './plan';
 import { getPlanLine, getPlanParts } from './plan-lines';
 import { describeLegs, suggestTripName } from './plan-text';
@@ -87,6 +87,21 @@ describe('a plan', () => {
     ]);
   });
 
+  test('keeps an unrouted leg before a routed one in travel order, and in the fuel gap', () => {
+    const emptyLeg = { distanceM: 0, durationS: 0, startIndex: 0, endIndex: 0, isUnrouted: true };
+    const segments = ROUTE.segments.map((segment) => ({ ...segment, legIndex: 1 }));
+    const partial = {
+      stops: [CAMP, HOME, TOWN],
+      route: { ...ROUTE, legs: [emptyLeg, ...ROUTE.legs], segments },
+    };
+    expect(getPlanLine(partial).map(([, lat]) => lat)).toEqual([-30, -32, -31.5, -31.1, -31]);
+    expect(describeLegs(partial)).toEqual([
+      '222 km · 180° S · unrouted',
+      '100 km · 1 h 30 min · 45.0 km unsealed',
+    ]);
+    expect(findLongestFuelGap(partial.stops, partial.route).distanceM).toBeCloseTo(2 * 322_390, -1);
+  });
+
   test('keeps 25,000 km with a vertex every 50 m within half of the request limit', () => {
     const coordinates = Array.from({ length: 500_000 }, (_value, index) => [
       135 + 15 * Math.cos(index / 30_000),
@@ -120,6 +135,24 @@ test.each([
   });
   expect([gap.distanceM / 1000, describeFuelGap(gap)]).toEqual([expectedKm, expectedText]);
 });
+
+test.each([
+  [{ diesel: false }, 'diesel', 100],
+  [{ diesel: false }, 'petrol', 50],
+  [{ diesel: false }, null, 50],
+  [{}, 'diesel', 50],
+  [{ unleaded91: false }, 'petrol', 100],
+  [{ unleaded91: false, premium95: true }, 'petrol', 50],
+])(
+  'a halfway station with fuels %j leaves a %s vehicle a gap of %i km',
+  (fuelTypes, fuelType, expectedKm) => {
+    const unsoldFuelTypes = listUnsoldFuelTypes(fuelTypes);
+    const services = [{ category: 'fuel', routeDistanceM: 50_000, offsetM: 0, unsoldFuelTypes }];
+    expect(findLongestFuelGap([CAMP, HOME], { ...ROUTE, services }, fuelType).distanceM).toBe(
+      expectedKm * 1000,
+    );
+  },
+);
 
 test('the bitumen ends at the first long unsealed run, not at a gravel driveway', () => {
   const segments = [

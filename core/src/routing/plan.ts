@@ -16,7 +16,7 @@ const DEFAULT_LABELS: Partial<Record<RouteStop['kind'], string>> = {
 /** What the traveller chooses. A null `departureDate` means today. */
 export type PlanOptions = Pick<RoutePlan, 'stops' | 'profile' | 'departureDate' | 'allowedClosureIds'>;
 
-/** `route` covers the first `route.legs.length` legs. Any later legs, or all without it, are unrouted. */
+/** A leg is unrouted when `route.legs` lacks it or marks it `isUnrouted`. */
 export interface Plan extends PlanOptions {
   route: Route | null;
 }
@@ -58,7 +58,8 @@ export function isSamePlace(first: LatLon | undefined, second: LatLon | undefine
 export function getUnroutedLegs({ stops, route }: Pick<Plan, 'stops' | 'route'>): UnroutedLeg[] {
   return stops.flatMap((from, legIndex) => {
     const to = stops[legIndex + 1];
-    if (!to || legIndex < (route?.legs.length ?? 0)) return [];
+    const leg = route?.legs[legIndex];
+    if (!to || (leg && !leg.isUnrouted)) return [];
     return {
       legIndex,
       from,

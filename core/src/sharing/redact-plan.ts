@@ -14,7 +14,7 @@ const EDGE_STEP_M = 100;
 interface VisibleLeg {
   from: RouteStop;
   to: RouteStop;
-  /** Absent for an unrouted leg. */
+  /** Absent for a leg after the end of the route. */
   original: RouteLeg | undefined;
   segments: RouteSegment[];
 }
@@ -75,6 +75,7 @@ function createRouteLegs(legs: VisibleLeg[], zones: readonly PrivacyZone[]): Rou
     const startIndex = segments[0]?.startIndex ?? endIndex;
     endIndex = segments.at(-1)?.endIndex ?? endIndex;
     return {
+      ...original,
       ...sumSegments(segments),
       startGapM: findContainingZone(zones, from) ? 0 : original.startGapM,
       endGapM: findContainingZone(zones, to) ? 0 : original.endGapM,
