@@ -54,8 +54,8 @@ test.each(Object.entries(EXPECTED_COUNTS))(
   },
 );
 
-test.each([5, 10])(
-  'replaying the Maroota ride with accuracyM %i reads within 4% of 19,874 m',
+test.each([5, 10, 15])(
+  'replaying the Maroota ride with accuracyM %i reads within 3% of 19,874 m',
   (accuracyM) => {
     const reader = new GpxReader();
     reader.readChunk(readRecording('au-maroota-strava.gpx'));
@@ -64,6 +64,6 @@ test.each([5, 10])(
       .segments.flat()
       .map((point) => ({ ...point, accuracyM, altitudeDatum: 'seaLevel' }));
     const { distanceM } = recordBatches([fixes], fixes[0].t);
-    expect(Math.abs(distanceM / 19_874 - 1)).toBeLessThan(0.04);
+    expect(Math.abs(distanceM / 19_874 - 1)).toBeLessThan(0.03);
   },
 );

@@ -1,6 +1,9 @@
 import type { LatLon } from '../api/common';
 import { getGeoidHeightM } from '../geo/geoid';
 
+/** An older fix is not the current position. A stationary browser repeats its position only every 10 s. */
+export const MAX_FIX_AGE_MS = 15_000;
+
 /** A position as a platform reports it. Unknown values are null, negative (iOS) or 0 (Android). */
 export interface RawFix extends LatLon {
   accuracyM: number | null;

@@ -11,7 +11,7 @@ import {
 import { DISPLAY_TOLERANCE_M, type TrackSummary } from '../trips/track-summary';
 import type { SampleRuns } from './sampler';
 
-const MAX_TAIL_VERTEX_COUNT = 500;
+const MAX_TAIL_VERTEX_COUNT = 200;
 
 /** A trip while it is recorded. A sample changes only the short `tail`, so the map rarely reloads `lines`. */
 export interface LiveTrack {

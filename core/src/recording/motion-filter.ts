@@ -1,45 +1,44 @@
 import type { LatLon } from '../api/common';
-import type { TrackSample } from '../api/trips';
-import { measureDistanceM, toLatLon, toPosition } from '../geo/distance';
-import { interpolatePosition } from '../geo/line-steps';
+import { measureDistanceM } from '../geo/distance';
 import type { LocationFix } from './fix';
+import {
+  createRestSample,
+  createRestState,
+  getRestRadiusM,
+  hasDeparted,
+  holdSample,
+  moveTowards,
+  type RestState,
+  type TimedSample,
+  updateTrend,
+} from './rest-detector';
 
 const SAMPLE_INTERVAL_MS = 5_000;
 const SAMPLE_DISTANCE_M = 10;
-const SMOOTHING_TIME_CONSTANT_MS = 6_000;
+/** Smoothing shortens corners, so its time constant is only as long as the measured jitter requires. */
+const SMOOTHING_TIME = { msPerJitterM: 4_000, maxJitterM: 1.5 };
+const JITTER_WEIGHT = 1 / 8;
 /** Smoothing suits dense fixes at walking speed. Above any of these it would cut corners. */
 const MAX_SMOOTHED = { intervalMs: 1_500, speedMps: 3, stepM: 7, lagM: 14 };
 const SETTLING_TIME = { minMs: 20_000, maxMs: 40_000, msPerAccuracyM: 4_000 };
-/** The stopping position counts as this many fixes, so that the mean does not follow a slow departure. */
-const INITIAL_REST_WEIGHT = 60;
-
-type TimedSample = TrackSample & { t: number };
-
-interface RestState {
-  /** What every sample repeats while at rest. */
-  position: LatLon & { altM: number | null };
-  /** The mean of the fixes since stopping: a better centre for detecting movement than any one fix. */
-  meanPosition: LatLon;
-  fixCount: number;
-}
+/** The worst accuracy at which a walk of about 100 m is certain to be recorded. */
+const MAX_WALK_ACCURACY_M = { atRest: 15, moving: 30 };
 
 export interface MotionState {
   lastFix: LocationFix;
+  /** At its smoothed position, even when it was held or was stored at the rest position. */
   lastSample: TimedSample;
   smoothedPosition: LatLon;
   /** Where and when the device last left the settling radius. */
   settlingOrigin: LatLon & { t: number };
   rest: RestState | null;
+  /** The moving average of each fix's distance from `predictedPosition`, which extends the step before it. */
+  jitter?: { meanM: number; predictedPosition: LatLon };
 }
 
 interface MotionStep {
   motion: MotionState;
-  sample: TrackSample | null;
-}
-
-/** Drift stays inside this radius; a fix beyond it means movement. */
-export function getRestRadiusM(fix: LocationFix): number {
-  return Math.max(19, 3 * fix.accuracyM);
+  samples: TimedSample[];
 }
 
 function getSettlingRadiusM(fix: LocationFix): number {
@@ -55,33 +54,32 @@ function getSettlingTimeMs({ accuracyM }: LocationFix): number {
   return Math.min(maxMs, Math.max(minMs, msPerAccuracyM * accuracyM));
 }
 
-function moveTowards(from: LatLon, to: LatLon, fraction: number): LatLon {
-  return toLatLon(interpolatePosition(toPosition(from), toPosition(to), fraction));
+function updateJitter(
+  { lastFix, jitter }: MotionState,
+  fix: LocationFix,
+): NonNullable<MotionState['jitter']> {
+  const meanM = jitter
+    ? jitter.meanM + JITTER_WEIGHT * (measureDistanceM(jitter.predictedPosition, fix) - jitter.meanM)
+    : SMOOTHING_TIME.maxJitterM;
+  return { meanM, predictedPosition: moveTowards(lastFix, fix, 2) };
 }
 
-function createRestState({ lat, lon }: LatLon, altM: number | null): RestState {
-  return { position: { lat, lon, altM }, meanPosition: { lat, lon }, fixCount: INITIAL_REST_WEIGHT };
-}
-
-function createRestSample(rest: RestState, { accuracyM, altM, t }: LocationFix): TimedSample {
-  return { ...rest.position, altM: rest.position.altM ?? altM, accuracyM, speedMps: 0, t };
-}
-
-function smoothPosition({ lastFix, smoothedPosition }: MotionState, fix: LocationFix): LatLon {
+function smoothPosition(
+  { lastFix, smoothedPosition }: MotionState,
+  fix: LocationFix,
+  jitterM: number,
+): LatLon {
   const intervalMs = fix.t - lastFix.t;
+  // When the receiver reports a walking speed, a long step is noise, which grows with `accuracyM`.
+  const noiseM = fix.speedMps === null ? 0 : fix.accuracyM;
   const isWalking =
     intervalMs < MAX_SMOOTHED.intervalMs &&
     (fix.speedMps ?? 0) < MAX_SMOOTHED.speedMps &&
-    measureDistanceM(lastFix, fix) < MAX_SMOOTHED.stepM &&
-    measureDistanceM(smoothedPosition, fix) < MAX_SMOOTHED.lagM;
-  const fraction = isWalking ? 1 - Math.exp(-intervalMs / SMOOTHING_TIME_CONSTANT_MS) : 1;
+    measureDistanceM(lastFix, fix) < MAX_SMOOTHED.stepM + noiseM &&
+    measureDistanceM(smoothedPosition, fix) < MAX_SMOOTHED.lagM + noiseM;
+  const timeConstantMs = SMOOTHING_TIME.msPerJitterM * Math.min(jitterM, SMOOTHING_TIME.maxJitterM);
+  const fraction = isWalking ? 1 - Math.exp(-intervalMs / timeConstantMs) : 1;
   return moveTowards(smoothedPosition, fix, fraction);
-}
-
-function updateRestState(rest: RestState, position: LatLon, fix: LocationFix): RestState | null {
-  if (measureDistanceM(rest.meanPosition, position) > getRestRadiusM(fix)) return null;
-  const fixCount = rest.fixCount + 1;
-  return { ...rest, fixCount, meanPosition: moveTowards(rest.meanPosition, position, 1 / fixCount) };
 }
 
 /** A segment starts at rest, with its first fix as its first sample. */
@@ -96,40 +94,59 @@ export function startMotion(fix: LocationFix): MotionStep {
       settlingOrigin: fix,
       rest,
     },
-    sample,
+    samples: [sample],
   };
 }
 
-/** Yields a sample every 5 s or 10 m, whichever comes first. */
+/** Yields a sample every 5 s or 10 m, whichever comes first. Those of a departure arrive once it is confirmed. */
 export function advanceMotion(previous: MotionState, fix: LocationFix): MotionStep {
-  const smoothedPosition = smoothPosition(previous, fix);
+  const jitter = updateJitter(previous, fix);
+  const smoothedPosition = smoothPosition(previous, fix, jitter.meanM);
   const isSettling =
     !previous.rest && measureDistanceM(previous.settlingOrigin, smoothedPosition) < getSettlingRadiusM(fix);
   const settlingOrigin = isSettling ? previous.settlingOrigin : { ...smoothedPosition, t: fix.t };
-  const rest =
+  const candidateRest =
     fix.t - settlingOrigin.t >= getSettlingTimeMs(fix)
       ? createRestState(smoothedPosition, fix.altM)
-      : previous.rest && updateRestState(previous.rest, smoothedPosition, fix);
+      : previous.rest && updateTrend(previous.rest, previous.lastFix, fix);
+  const rest = candidateRest && !hasDeparted(candidateRest, smoothedPosition, fix) ? candidateRest : null;
+  const departureSamples = rest ? [] : (candidateRest?.heldSamples ?? []);
 
   const elapsedMs = fix.t - previous.lastSample.t;
-  const distanceM = measureDistanceM(previous.lastSample, rest?.position ?? smoothedPosition);
-  const motion = { lastFix: fix, lastSample: previous.lastSample, smoothedPosition, settlingOrigin, rest };
-  if (elapsedMs < SAMPLE_INTERVAL_MS && distanceM < SAMPLE_DISTANCE_M) return { motion, sample: null };
+  const distanceM = measureDistanceM(previous.lastSample, smoothedPosition);
+  const motion = {
+    lastFix: fix,
+    lastSample: previous.lastSample,
+    smoothedPosition,
+    settlingOrigin,
+    rest,
+    jitter,
+  };
+  if (elapsedMs < SAMPLE_INTERVAL_MS && distanceM < SAMPLE_DISTANCE_M)
+    return { motion, samples: departureSamples };
 
-  const smoothedSpeedMps =
-    (1000 * measureDistanceM(previous.smoothedPosition, smoothedPosition)) / (fix.t - previous.lastFix.t);
-  // The first sample after a rest spans the whole rest radius, so its length would overstate the speed.
-  const speedMps = fix.speedMps ?? (previous.rest ? smoothedSpeedMps : (1000 * distanceM) / elapsedMs);
-  const sample = rest
-    ? createRestSample(rest, fix)
-    : { ...smoothedPosition, altM: fix.altM, accuracyM: fix.accuracyM, speedMps, t: fix.t };
-  return { motion: { ...motion, lastSample: sample }, sample };
+  const stepSpeedMps = (1000 * distanceM) / elapsedMs;
+  const { altM, accuracyM, t } = fix;
+  const lastSample = { ...smoothedPosition, altM, accuracyM, speedMps: fix.speedMps ?? stepSpeedMps, t };
+  const step = rest
+    ? holdSample(rest, lastSample, stepSpeedMps)
+    : { rest, samples: [...departureSamples, lastSample] };
+  return { motion: { ...motion, lastSample, rest: step.rest }, samples: step.samples };
 }
 
-/** The closing sample at time `t`, which adds the distance that smoothing lag or the rest radius excluded. */
-export function createFinalSample({ lastFix, lastSample, rest }: MotionState, t: number): TrackSample | null {
+/** The held samples, then a closing one at time `t` that adds the distance that smoothing lag excluded. */
+export function listFinalSamples({ lastFix, lastSample, rest }: MotionState, t: number): TimedSample[] {
   const isDrift = rest !== null && measureDistanceM(rest.position, lastFix) < getSettlingRadiusM(lastFix);
-  const sample = createRestSample(isDrift ? rest : createRestState(lastFix, lastFix.altM), lastFix);
-  if (t <= lastSample.t && measureDistanceM(lastSample, sample) < 1) return null;
-  return { ...sample, t: Math.max(t, lastSample.t + 1) };
+  const sample = createRestSample(createRestState(lastFix, lastFix.altM), lastFix);
+  const isRedundant = t <= lastSample.t && (isDrift || measureDistanceM(lastSample, sample) < 1);
+  const samples = [
+    ...(rest?.heldSamples ?? []),
+    ...(isRedundant ? [] : [{ ...sample, t: Math.max(t, lastSample.t + 1) }]),
+  ];
+  return isDrift ? samples.map((driftSample) => createRestSample(rest, driftSample)) : samples;
+}
+
+/** False when a short walk could be mistaken for drift. */
+export function canResolveWalk({ lastFix, rest }: MotionState): boolean {
+  return lastFix.accuracyM <= MAX_WALK_ACCURACY_M[rest ? 'atRest' : 'moving'];
 }

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { createDrive, createFix, createNoisyFixes, START_TIME_MS } from '../testing/gps-simulation';
 import { recordBatches } from '../testing/sampling';
+import { getMovingSpeedMps } from '../trips/statistics';
 import { normalizeFix } from './fix';
 
 const recordFixes = (fixes) => recordBatches([fixes], START_TIME_MS);
@@ -9,6 +10,34 @@ const listTimesS = ({ samples }) => samples.map(({ t }) => (t - START_TIME_MS) /
 const NOISE_MODELS = [10, 30, 60].flatMap((timeConstantS) =>
   [true, false].map((hasSpeed) => ({ timeConstantS, hasSpeed })),
 );
+
+const WALKING_SPEED_MPS = 5 / 3.6;
+/** The progress along a 50 m leg that starts `startS` into a walk at 5 km/h. */
+const getLegM = (timeS, startS) => Math.max(0, Math.min(50, WALKING_SPEED_MPS * (timeS - startS)));
+const SQUARE_WALK = {
+  durationS: 144,
+  accuracyM: 20,
+  getEastM: (timeS) => getLegM(timeS, 0) - getLegM(timeS, 72),
+  getNorthM: (timeS) => getLegM(timeS, 36) - getLegM(timeS, 108),
+};
+
+describe.each([true, false])('exact fixes, hasSpeed %s', (hasSpeed) => {
+  const model = { seed: 0, sigmaM: 0, timeConstantS: 30, hasSpeed };
+
+  test('a walk around a 50 m square reads 200 m when accuracyM is 20', () => {
+    expect(recordFixes(createNoisyFixes({ ...model, ...SQUARE_WALK })).distanceM).toBeCloseTo(200, -1.3);
+  });
+
+  test.each([5, 10, 20])(
+    'walking 50 m, standing 45 s and walking 50 m reads 5 km/h when accuracyM is %i',
+    (accuracyM) => {
+      const getEastM = (timeS) => getLegM(timeS, 0) + getLegM(timeS, 81);
+      const statistics = recordFixes(createNoisyFixes({ ...model, accuracyM, durationS: 117, getEastM }));
+      expect(statistics.distanceM).toBeCloseTo(100, 0);
+      expect(3.6 * getMovingSpeedMps(statistics)).toBeCloseTo(5, 0);
+    },
+  );
+});
 
 describe.each(NOISE_MODELS)('noise with τ $timeConstantS s, hasSpeed $hasSpeed', (model) => {
   test('12 parked hours add under 50 m, also after a drive', () => {
@@ -23,6 +52,19 @@ describe.each(NOISE_MODELS)('noise with τ $timeConstantS s, hasSpeed $hasSpeed'
     const getEastM = (timeS) => Math.min(600, 20 * timeS);
     const fixes = createNoisyFixes({ ...model, seed: 2, durationS: 43_200, getEastM });
     expect(recordFixes(fixes.map((fix) => ({ ...fix, accuracyM: 10 }))).distanceM - 600).toBeLessThan(50);
+  });
+
+  test('12 parked hours add under 50 m when accuracyM is 20 and σ is 10 m', () => {
+    const parked = { seed: 3, durationS: 43_200, accuracyM: 20, sigmaM: 10, getEastM: () => 0 };
+    expect(recordFixes(createNoisyFixes({ ...model, ...parked })).distanceM).toBeLessThan(50);
+  });
+
+  test('the median of 41 walks around a 50 m square is within 20 m of 200 m when accuracyM is 20', () => {
+    const distancesM = Array.from(
+      { length: 41 },
+      (_value, seed) => recordFixes(createNoisyFixes({ ...model, ...SQUARE_WALK, seed })).distanceM,
+    );
+    expect(Math.abs(distancesM.sort((first, second) => first - second)[20] - 200)).toBeLessThan(20);
   });
 
   test.each([1, 1.4].flatMap((speedMps) => [0, 40].map((standingS) => [speedMps, standingS])))(
@@ -47,7 +89,7 @@ test('samples every 5 s at rest and every 10 m at speed', () => {
   const driving = Array.from({ length: 11 }, (_value, timeS) =>
     createFix(timeS, 6 * timeS, 0, { speedMps: 6 }),
   );
-  expect(listTimesS(recordFixes(driving))).toEqual([0, 4, 6, 8, 10]);
+  expect(listTimesS(recordFixes(driving))).toEqual([0, 2, 4, 6, 8, 10]);
 });
 
 test('keeps sampling travel at 0.6 m/s when accuracyM is 10', () => {

@@ -1,13 +1,8 @@
 import type { TrackSample } from '../api/trips';
 import { measureDistanceM } from '../geo/distance';
-import type { LocationFix } from './fix';
-import {
-  advanceMotion,
-  createFinalSample,
-  getRestRadiusM,
-  type MotionState,
-  startMotion,
-} from './motion-filter';
+import { type LocationFix, MAX_FIX_AGE_MS } from './fix';
+import { advanceMotion, listFinalSamples, type MotionState, startMotion } from './motion-filter';
+import { getRestRadiusM } from './rest-detector';
 
 const MAX_ACCURACY_M = 50;
 const MAX_SPEED_MPS = 60;
@@ -20,7 +15,6 @@ const MAX_UNEXPLAINED_DISTANCE_M = 5_000;
 const CLOCK_SKEW_BATCH_COUNT = 3;
 const MAX_REDELIVERY_LAG_MS = 10_000;
 const NO_STALE_BATCHES = { count: 0, latestTimeMs: 0 };
-const MAX_FINAL_SAMPLE_DELAY_MS = 30_000;
 
 /** JSON-serialisable, so that a background task can continue where its previous run ended. */
 export interface SamplerState {
@@ -50,6 +44,10 @@ export function createSamplerState(startTimeMs: number): SamplerState {
   };
 }
 
+export function getLatestFixTimeMs({ minTimeMs }: SamplerState): number {
+  return minTimeMs - 1;
+}
+
 function isJump({ lastFix, rest }: MotionState, fix: LocationFix): boolean {
   const intervalS = Math.min(MAX_JUMP_INTERVAL_S, (fix.t - lastFix.t) / 1000);
   const limitM = rest ? getRestRadiusM(fix) : JUMP_ALLOWANCE_M + MAX_SPEED_MPS * intervalS;
@@ -64,24 +62,24 @@ function isDiscontinuity({ lastFix }: MotionState, fix: LocationFix): boolean {
   );
 }
 
-function closeSegment({ state, runs }: SamplerResult, endTimeMs = 0): void {
+/** A segment lasts until `timeMs`, but at most MAX_FIX_AGE_MS past its latest fix. */
+export function getSegmentEndTimeMs({ lastFix: { t } }: MotionState, timeMs: number): number {
+  return Math.max(t, Math.min(timeMs, t + MAX_FIX_AGE_MS));
+}
+
+function closeSegment({ state, runs }: SamplerResult, timeMs = 0): void {
   if (!state.motion) return;
-  const { t } = state.motion.lastFix;
-  const sample = createFinalSample(
-    state.motion,
-    Math.max(t, Math.min(endTimeMs, t + MAX_FINAL_SAMPLE_DELAY_MS)),
-  );
-  if (sample) runs.at(-1)?.push(sample);
+  runs.at(-1)?.push(...listFinalSamples(state.motion, getSegmentEndTimeMs(state.motion, timeMs)));
   runs.push([]);
   state.motion = null;
 }
 
 function acceptFix(result: SamplerResult, fix: LocationFix): void {
   const { state, runs } = result;
-  if (state.motion && isDiscontinuity(state.motion, fix)) closeSegment(result);
-  const { motion, sample } = state.motion ? advanceMotion(state.motion, fix) : startMotion(fix);
+  if (state.motion && isDiscontinuity(state.motion, fix)) closeSegment(result, fix.t);
+  const { motion, samples } = state.motion ? advanceMotion(state.motion, fix) : startMotion(fix);
   state.motion = motion;
-  if (sample) runs.at(-1)?.push(sample);
+  runs.at(-1)?.push(...samples);
 }
 
 function filterOutliers(result: SamplerResult, fix: LocationFix): void {

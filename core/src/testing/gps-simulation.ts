@@ -31,16 +31,27 @@ function createNormalGenerator(seed) {
   return () => Math.sqrt(-2 * Math.log(nextUniform())) * Math.cos(2 * Math.PI * nextUniform());
 }
 
-/** 1 Hz fixes along `getEastM(timeS)`, with Gauss-Markov error of σ 3 m per axis. */
-export function createNoisyFixes({ seed, durationS, timeConstantS, hasSpeed, getEastM }) {
+/** 1 Hz fixes along `getEastM(timeS)` and `getNorthM(timeS)`, with Gauss-Markov error of `sigmaM` per axis. */
+export function createNoisyFixes({
+  seed,
+  durationS,
+  timeConstantS,
+  hasSpeed,
+  getEastM,
+  getNorthM = (_timeS) => 0,
+  sigmaM = 3,
+  accuracyM = 5,
+}) {
   const nextNormal = createNormalGenerator(seed);
   const correlation = Math.exp(-1 / timeConstantS);
-  let errorsM = [3 * nextNormal(), 3 * nextNormal()];
+  let errorsM = [sigmaM * nextNormal(), sigmaM * nextNormal()];
   return Array.from({ length: durationS + 1 }, (_value, timeS) => {
     errorsM = errorsM.map(
-      (errorM) => correlation * errorM + 3 * Math.sqrt(1 - correlation ** 2) * nextNormal(),
+      (errorM) => correlation * errorM + sigmaM * Math.sqrt(1 - correlation ** 2) * nextNormal(),
     );
-    const speedMps = hasSpeed ? Math.abs(getEastM(timeS + 1) - getEastM(timeS) + 0.3 * nextNormal()) : null;
-    return createFix(timeS, getEastM(timeS) + errorsM[0], errorsM[1], { speedMps });
+    const [eastM, northM] = [getEastM(timeS), getNorthM(timeS)];
+    const trueSpeedMps = Math.hypot(getEastM(timeS + 1) - eastM, getNorthM(timeS + 1) - northM);
+    const speedMps = hasSpeed ? Math.abs(trueSpeedMps + 0.3 * nextNormal()) : null;
+    return createFix(timeS, eastM + errorsM[0], northM + errorsM[1], { speedMps, accuracyM });
   });
 }

@@ -16,5 +16,5 @@ export function recordBatches(batches, startTimeMs) {
   const { statistics } = summarizeTrack(
     segments.map((points) => extendSegmentSummary(createSegmentSummary(), points)),
   );
-  return { segments, samples: segments.flat(), distanceM: statistics.distanceM };
+  return { segments, samples: segments.flat(), ...statistics };
 }

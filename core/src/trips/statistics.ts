@@ -1,7 +1,7 @@
 import type { TrackSample, TrackStatistics } from '../api/trips';
 import { measureDistanceM } from '../geo/distance';
 
-const MIN_MOVING_SPEED_MPS = 0.4;
+export const MIN_MOVING_SPEED_MPS = 0.4;
 /** Height changes below this are GPS noise and add no ascent. */
 const ASCENT_THRESHOLD_M = 8;
 
@@ -26,14 +26,14 @@ export function createSegmentStatistics(): SegmentStatistics {
   return { ...EMPTY_STATISTICS, lastPoint: null, referenceAltM: null };
 }
 
-function addTime(statistics: SegmentStatistics, timeMs: number, stepM: number): void {
+function addTime(statistics: SegmentStatistics, timeMs: number, movingStepM: number): void {
   const stepS = Math.max(0, (timeMs - (statistics.endTimeMs ?? timeMs)) / 1000);
   statistics.durationS = (statistics.durationS ?? 0) + stepS;
   statistics.startTimeMs ??= timeMs;
   statistics.endTimeMs = Math.max(timeMs, statistics.endTimeMs ?? timeMs);
-  if (stepS > 0 && stepM / stepS >= MIN_MOVING_SPEED_MPS) {
+  if (stepS > 0 && movingStepM / stepS >= MIN_MOVING_SPEED_MPS) {
     statistics.movingDurationS += stepS;
-    statistics.movingDistanceM += stepM;
+    statistics.movingDistanceM += movingStepM;
   }
 }
 
@@ -47,8 +47,11 @@ function addAltitude(statistics: SegmentStatistics, altM: number): void {
 
 /** Mutates `statistics`, because it runs once per track point. */
 export function addPointToStatistics(statistics: SegmentStatistics, point: TrackSample): void {
-  const stepM = statistics.lastPoint ? measureDistanceM(statistics.lastPoint, point) : 0;
-  if (point.t !== null) addTime(statistics, point.t, stepM);
+  const { lastPoint } = statistics;
+  const stepM = lastPoint ? measureDistanceM(lastPoint, point) : 0;
+  // A step to or from a point at rest includes movement that filtering deferred, so its speed is overstated.
+  const touchesRest = lastPoint?.speedMps === 0 || point.speedMps === 0;
+  if (point.t !== null) addTime(statistics, point.t, touchesRest ? 0 : stepM);
   if (point.altM !== null) addAltitude(statistics, point.altM);
   statistics.pointCount += 1;
   statistics.distanceM += stepM;

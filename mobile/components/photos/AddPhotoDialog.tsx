@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { PhotoTarget } from '../../lib/photos/repository';
 import { useAddPhotos } from '../../lib/photos/use-add-photos';
+import { StaleFixNotice } from '../location/StaleFixNotice';
 import { RowGroup } from '../ui/Card';
 import { Dialog } from '../ui/Dialog';
 import { Column } from '../ui/Layout';
@@ -23,6 +24,7 @@ export function AddPhotoDialog({
       subtitle={'poiId' in target ? 'Everyone can see it once a moderator approves it.' : null}
       onClose={onClose}
     >
+      <StaleFixNotice />
       {progress ? (
         <Column gap="sm">
           <Text>{`Saving ${progress.completedCount + 1} of ${progress.totalCount}`}</Text>

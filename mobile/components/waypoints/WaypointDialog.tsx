@@ -14,6 +14,7 @@ import { Chip, HorizontalList } from '../ui/Chip';
 import { FormDialog } from '../ui/FormDialog';
 import { FormField } from '../ui/FormField';
 import { Column } from '../ui/Layout';
+import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 
 const TRIP_LABEL_LENGTH = 28;
@@ -22,11 +23,18 @@ const waypointFormSchema = waypointSchema.pick({ name: true, note: true, tripId:
 interface Props {
   /** A position with optional initial values, or a saved waypoint to edit. It is read once, when the dialog opens. */
   waypoint: LatLon & Partial<WaypointDraft>;
+  /** Why the position may be wrong. */
+  positionWarning?: string | null;
   onSaved?: (id: string) => void;
   onClose: () => void;
 }
 
-export function WaypointDialog({ waypoint: initialWaypoint, onSaved, onClose }: Props): ReactElement {
+export function WaypointDialog({
+  waypoint: initialWaypoint,
+  positionWarning,
+  onSaved,
+  onClose,
+}: Props): ReactElement {
   const { getTimeMs } = useRuntime().services;
   const [waypoint] = useState(() => ({
     ...initialWaypoint,
@@ -62,6 +70,7 @@ export function WaypointDialog({ waypoint: initialWaypoint, onSaved, onClose }: 
       onSubmit={submitForm}
       onClose={onClose}
     >
+      {positionWarning && <Notice tone="warning" icon="time-outline" message={positionWarning} />}
       <FormField
         control={control}
         name="name"

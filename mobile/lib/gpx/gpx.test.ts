@@ -46,7 +46,7 @@ test('exports GPX 1.1 in schema order, and reimports segments, route and "Fuel &
     state: 'completed',
     waypoints: [waypoint],
     plan: { stops },
-    pointCounts: [30, 20],
+    pointCounts: [31, 20],
   });
   expect(imported.track).toEqual(await readTrackSummary(database, tripId));
 });

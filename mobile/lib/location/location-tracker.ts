@@ -1,5 +1,7 @@
+import { formatDistance } from '@saltbush/core/format/units';
 import { measureBearingDeg, measureDistanceM } from '@saltbush/core/geo/distance';
-import { type LocationFix, normalizeFix, type RawFix } from '@saltbush/core/recording/fix';
+import { type LocationFix, MAX_FIX_AGE_MS, normalizeFix, type RawFix } from '@saltbush/core/recording/fix';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { defineSingleton, type Runtime } from '../runtime/runtime';
 import type { Unsubscribe } from '../services/device-status';
@@ -9,11 +11,16 @@ export const NO_SIGNAL_TIMEOUT_MS = 60_000;
 export const NO_SIGNAL_MESSAGE = 'No GPS signal – check the receiver or connect an external GPS';
 const MIN_HEADING_SPEED_MPS = 0.8;
 const MIN_HEADING_DISTANCE_M = 8;
+/** A moving fix is stale once its speed would have covered this distance, but not within MIN_STALE_DELAY_MS. */
+const STALE_DISTANCE_M = 100;
+const MIN_STALE_DELAY_MS = 4_000;
 
 export interface LocationState {
   /** Null until the platform has been asked. */
   access: LocationAccess | null;
   fix: LocationFix | null;
+  /** The device time at which `fix` arrived, once it is too old to be the current position; until then null. */
+  staleFixTimeMs: number | null;
   /** No fix has arrived for 60 s. */
   hasNoSignal: boolean;
 }
@@ -29,6 +36,22 @@ export function isPermissionGranted(access: LocationAccess | null): boolean {
   return access?.permission === 'whileUsing' || access?.permission === 'always';
 }
 
+/** "Your GPS position is 45 seconds old…", or null while the fix is current. */
+export function describeStaleFix(
+  { fix, staleFixTimeMs }: Pick<LocationState, 'fix' | 'staleFixTimeMs'>,
+  nowMs: number,
+): string | null {
+  if (!fix || staleFixTimeMs === null) return null;
+  const ageMs = Math.max(getStaleDelayMs(fix), nowMs - staleFixTimeMs);
+  const offsetM = ((fix.speedMps ?? 0) * ageMs) / 1000;
+  const offsetText = offsetM < STALE_DISTANCE_M ? '' : `, and may be ${formatDistance(offsetM)} behind you`;
+  return `Your GPS position is ${formatDistanceStrict(0, ageMs)} old${offsetText}.`;
+}
+
+function getStaleDelayMs({ speedMps }: LocationFix): number {
+  return Math.min(MAX_FIX_AGE_MS, Math.max(MIN_STALE_DELAY_MS, (1000 * STALE_DISTANCE_M) / (speedMps ?? 0)));
+}
+
 /** The direction of travel, since a compass is unreliable inside a vehicle. It is held while stopped. */
 function resolveHeadingDeg(previous: LocationFix | null, fix: LocationFix): number | null {
   if (fix.headingDeg !== null && (fix.speedMps ?? 0) >= MIN_HEADING_SPEED_MPS) return fix.headingDeg;
@@ -39,11 +62,17 @@ function resolveHeadingDeg(previous: LocationFix | null, fix: LocationFix): numb
 
 function createLocationTracker({ services, feedback }: Runtime): LocationTracker {
   const { locationProvider, deviceStatus } = services;
-  const store = createStore<LocationState>(() => ({ access: null, fix: null, hasNoSignal: false }));
+  const store = createStore<LocationState>(() => ({
+    access: null,
+    fix: null,
+    staleFixTimeMs: null,
+    hasNoSignal: false,
+  }));
   let observerCount = 0;
   let subscriptions: Unsubscribe[] = [];
   let stopWatchingFixes: Unsubscribe | null = null;
   let signalTimer: ReturnType<typeof setTimeout> | undefined;
+  let staleTimer: ReturnType<typeof setTimeout> | undefined;
   let isForeground = true;
 
   function resetSignalTimer(): void {
@@ -56,7 +85,10 @@ function createLocationTracker({ services, feedback }: Runtime): LocationTracker
     if (!fix) return;
     resetSignalTimer();
     const headingDeg = resolveHeadingDeg(store.getState().fix, fix);
-    store.setState({ fix: { ...fix, headingDeg }, hasNoSignal: false });
+    store.setState({ fix: { ...fix, headingDeg }, staleFixTimeMs: null, hasNoSignal: false });
+    const staleFixTimeMs = services.getTimeMs();
+    clearTimeout(staleTimer);
+    staleTimer = setTimeout(() => store.setState({ staleFixTimeMs }), getStaleDelayMs(fix));
   }
 
   function updateWatch(): void {
@@ -114,3 +146,11 @@ function createLocationTracker({ services, feedback }: Runtime): LocationTracker
 }
 
 export const getLocationTracker = defineSingleton(createLocationTracker);
+
+/** The latest fix, for an action that uses it once. A toast gives the age of a stale one. */
+export function takeLatestFix(runtime: Runtime): LocationFix | null {
+  const state = getLocationTracker(runtime).store.getState();
+  const message = describeStaleFix(state, runtime.services.getTimeMs());
+  if (message) runtime.feedback.showToast({ message });
+  return state.fix;
+}

@@ -1,7 +1,7 @@
 import type { LatLon } from '@saltbush/core/api/common';
 import { UserFacingError } from '../feedback/errors';
 import type { Runtime } from '../runtime/runtime';
-import { getLocationTracker, NO_SIGNAL_MESSAGE } from './location-tracker';
+import { getLocationTracker, NO_SIGNAL_MESSAGE, takeLatestFix } from './location-tracker';
 import { requestLocationAccess } from './request-access';
 
 /**
@@ -15,7 +15,8 @@ export async function requestPosition(runtime: Runtime): Promise<LatLon | null> 
   return new Promise<LatLon>((resolve, reject) => {
     const unsubscribe = store.subscribe(settlePromise);
     function settlePromise(): boolean {
-      const { fix, hasNoSignal } = store.getState();
+      const { hasNoSignal } = store.getState();
+      const fix = hasNoSignal ? null : takeLatestFix(runtime);
       if (hasNoSignal) reject(new UserFacingError(NO_SIGNAL_MESSAGE));
       else if (fix) resolve({ lat: fix.lat, lon: fix.lon });
       else return false;

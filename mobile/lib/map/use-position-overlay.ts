@@ -4,6 +4,6 @@ import { useCurrentLocation } from '../location/use-current-location';
 import { createPositionOverlay } from './point-overlays';
 
 export function usePositionOverlay(): MapOverlay {
-  const { fix, hasNoSignal } = useCurrentLocation();
-  return useMemo(() => createPositionOverlay(fix, hasNoSignal), [fix, hasNoSignal]);
+  const { fix, staleFixTimeMs } = useCurrentLocation();
+  return useMemo(() => createPositionOverlay(fix, staleFixTimeMs !== null), [fix, staleFixTimeMs]);
 }

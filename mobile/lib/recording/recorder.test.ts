@@ -1,5 +1,5 @@
 import { getLiveStatistics } from '@saltbush/core/recording/live-track';
-import { createDrive } from '@saltbush/core/testing/gps-simulation';
+import { createDrive, createFix } from '@saltbush/core/testing/gps-simulation';
 import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createRecordingDevice } from '../../testing/recording-device';
@@ -8,6 +8,7 @@ import { createTrip, listTrips, readTrip } from '../trips/repository';
 import { listSegments, readTrackSummary, readTripStatistics } from '../trips/track-repository';
 import { deleteTrip } from './delete-trip';
 import { getRecorder } from './recorder';
+import { computeLiveFigures } from './recording-session';
 import { moveActiveRecording } from './repository';
 import { startRecordingMonitor } from './startup';
 
@@ -74,6 +75,37 @@ test('neither draws nor counts 40 km driven while paused', async () => {
   expect(statistics).toMatchObject({ distanceM: expect.closeTo(400, 0), durationS: 20 });
   expect(lines).toHaveLength(2);
   expect(recorder.store.getState().track).toMatchObject({ lines: { length: 1 }, tail: { length: 11 } });
+});
+
+test.each([
+  ['Pause', ({ recorder }) => recorder.pauseRecording()],
+  ['a relaunch', ({ recorder }) => recorder.restoreRecording()],
+  ['a fix 20 minutes later', ({ deliverFixes }) => deliverFixes(createDrive(1_200, 2))],
+])(
+  'the duration holds 15 s after the last fix, and stays there after %s',
+  async (_description, interrupt) => {
+    const device = await startRecording(17);
+    const readDurationS = () =>
+      computeLiveFigures(device.recorder.store.getState(), device.clock.timeMs).durationS;
+    device.clock.timeMs += 10_000;
+    expect(readDurationS()).toBe(26);
+    device.clock.timeMs += 62_000;
+    expect(readDurationS()).toBe(31);
+    await interrupt(device);
+    expect(Math.floor(readDurationS())).toBeOneOf([31, 32]);
+  },
+);
+
+test('reports that ±20 m may miss a walk until the walk is detected', async () => {
+  const { recorder, clock, deliverFixes } = await startRecording(0);
+  const walk = Array.from({ length: 30 }, (_value, timeS) =>
+    createFix(timeS, 1.4 * timeS, 0, { accuracyM: 20 }),
+  );
+  const readSignal = () => computeLiveFigures(recorder.store.getState(), clock.timeMs).signal;
+  await deliverFixes(walk.slice(0, 5));
+  expect(readSignal()).toEqual({ accuracyM: 20, canResolveWalk: false });
+  await deliverFixes(walk.slice(5));
+  expect(readSignal()).toEqual({ accuracyM: 20, canResolveWalk: true });
 });
 
 test('commits fixes that arrive during a slow commit together', async () => {

@@ -53,7 +53,9 @@ class Recorder {
   /** At launch, continues an interrupted recording in a new segment. */
   restoreRecording(): Promise<void> {
     return this.runExclusively(async (session) => {
-      if (session) await this.loadTrack({ ...endSegment(session), lastFixTimeMs: this.getTimeMs() });
+      if (session) await this.saveOrDefer(endSegment(session, this.getTimeMs()));
+      const savedSession = this.store.getState();
+      if (savedSession) await this.loadTrack({ ...savedSession, lastFixTimeMs: this.getTimeMs() });
       if (session?.status === 'recording') await this.updates.startUpdates();
     });
   }
@@ -139,7 +141,7 @@ class Recorder {
     if (!recording) return null;
     const session = createSession(recording, this.getTimeMs());
     return this.getTimeMs() - recording.sampler.minTimeMs > MAX_PROCESS_GAP_MS
-      ? endSegment(session)
+      ? endSegment(session, this.getTimeMs())
       : session;
   }
 

@@ -1,13 +1,19 @@
-import type { LocationFix } from '@saltbush/core/recording/fix';
+import { type LocationFix, MAX_FIX_AGE_MS } from '@saltbush/core/recording/fix';
 import { extendLiveTrack, getLiveStatistics, type LiveTrack } from '@saltbush/core/recording/live-track';
+import { canResolveWalk } from '@saltbush/core/recording/motion-filter';
 import {
   finishSegment,
+  getLatestFixTimeMs,
+  getSegmentEndTimeMs,
   sampleFixes,
   type SampleRuns,
   type SamplerResult,
   type SamplerState,
 } from '@saltbush/core/recording/sampler';
 import type { RecordingStatus } from './repository';
+
+/** A larger rise in `clockOffsetMs` is a change of the device clock, not a late delivery. */
+const MAX_DELIVERY_DELAY_MS = 10_000;
 
 /** The active recording in memory. It is ahead of the database only by `unsavedRuns`. */
 export interface RecordingSession {
@@ -19,8 +25,8 @@ export interface RecordingSession {
   track: LiveTrack | null;
   /** Device time of the latest usable fix, or of starting to wait for one. */
   lastFixTimeMs: number;
-  /** Device time of the current segment's latest sample; null before its first. */
-  lastSampleTimeMs: number | null;
+  /** Device time minus GPS time, from the most promptly delivered fix. */
+  clockOffsetMs: number;
   hasNoSignal: boolean;
   /** The latest save failed, at this device time. */
   saveFailureTimeMs: number | null;
@@ -38,7 +44,7 @@ export function createSession(
     unsavedRuns: [[]],
     track: null,
     lastFixTimeMs: nowMs,
-    lastSampleTimeMs: null,
+    clockOffsetMs: 0,
     hasNoSignal: false,
     saveFailureTimeMs: null,
     isBatteryWarningVisible: false,
@@ -58,17 +64,20 @@ function applySamples(session: RecordingSession, { state, runs }: SamplerResult)
 
 export function addFixes(session: RecordingSession, fixes: LocationFix[], nowMs: number): RecordingSession {
   const result = sampleFixes(session.sampler, fixes);
-  const hasUsableFix = result.state.minTimeMs !== session.sampler.minTimeMs;
-  const hasSample = result.runs.some((samples) => samples.length > 0);
+  const extendedSession = applySamples(session, result);
+  if (result.state.minTimeMs === session.sampler.minTimeMs) return extendedSession;
+  const offsetMs = nowMs - getLatestFixTimeMs(result.state);
+  const delayMs = offsetMs - session.clockOffsetMs;
   return {
-    ...applySamples(session, result),
-    ...(hasUsableFix && { lastFixTimeMs: nowMs, hasNoSignal: false }),
-    ...(hasSample && { lastSampleTimeMs: nowMs }),
+    ...extendedSession,
+    lastFixTimeMs: nowMs,
+    hasNoSignal: false,
+    clockOffsetMs: delayMs > 0 && delayMs < MAX_DELIVERY_DELAY_MS ? session.clockOffsetMs : offsetMs,
   };
 }
 
-export function endSegment(session: RecordingSession, endTimeMs?: number): RecordingSession {
-  return { ...applySamples(session, finishSegment(session.sampler, endTimeMs)), lastSampleTimeMs: null };
+export function endSegment(session: RecordingSession, nowMs: number): RecordingSession {
+  return applySamples(session, finishSegment(session.sampler, nowMs - session.clockOffsetMs));
 }
 
 export interface LiveFigures {
@@ -76,25 +85,28 @@ export interface LiveFigures {
   durationS: number;
   speedMps: number | null;
   elevationM: number | null;
-  accuracyM: number | null;
+  /** Null without a current fix, as is `speedMps`. */
+  signal: { accuracyM: number; canResolveWalk: boolean } | null;
 }
 
-const MAX_SAMPLE_AGE_MS = 15_000;
-
-/** The duration keeps running between samples. Speed and accuracy are null without a recent sample. */
+/** `durationS` is what pausing at `nowMs` would store, so it never runs backwards. */
 export function computeLiveFigures(
-  { track, lastSampleTimeMs }: RecordingSession,
+  { track, sampler: { motion }, clockOffsetMs }: RecordingSession,
   nowMs: number,
 ): LiveFigures {
   const statistics = track && getLiveStatistics(track);
   const lastPoint = track?.segmentStatistics.lastPoint;
-  const sampleAgeMs = nowMs - (lastSampleTimeMs ?? nowMs);
-  const recentPoint = sampleAgeMs < MAX_SAMPLE_AGE_MS ? lastPoint : null;
+  const gpsTimeMs = nowMs - clockOffsetMs;
+  const unsampledMs = motion && lastPoint?.t ? getSegmentEndTimeMs(motion, gpsTimeMs) - lastPoint.t : 0;
+  const currentMotion = motion && gpsTimeMs - motion.lastFix.t < MAX_FIX_AGE_MS ? motion : null;
   return {
     distanceM: statistics?.distanceM ?? 0,
-    durationS: (statistics?.durationS ?? 0) + sampleAgeMs / 1000,
-    speedMps: recentPoint?.speedMps ?? null,
-    accuracyM: recentPoint?.accuracyM ?? null,
+    durationS: (statistics?.durationS ?? 0) + unsampledMs / 1000,
+    speedMps: currentMotion && (currentMotion.rest ? 0 : currentMotion.lastSample.speedMps),
     elevationM: lastPoint?.altM ?? null,
+    signal: currentMotion && {
+      accuracyM: currentMotion.lastFix.accuracyM,
+      canResolveWalk: canResolveWalk(currentMotion),
+    },
   };
 }

@@ -1,6 +1,6 @@
 import type { RouteStop } from '@saltbush/core/api/routing';
 import { createStop } from '@saltbush/core/routing/plan';
-import { getLocationTracker } from '../location/location-tracker';
+import { takeLatestFix } from '../location/location-tracker';
 import { useOpenTab } from '../navigation/use-open-tab';
 import { readProfile } from '../profile/repository';
 import { useRuntime } from '../runtime/context';
@@ -42,7 +42,7 @@ async function createDestinationDraft(
   destination: RouteStop,
   start?: RouteStop,
 ): Promise<Draft> {
-  const { fix } = getLocationTracker(runtime).store.getState();
+  const fix = start ? null : takeLatestFix(runtime);
   const { home } = await readProfile(runtime.database);
   return {
     ...EMPTY_DRAFT,

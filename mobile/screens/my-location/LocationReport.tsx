@@ -7,6 +7,7 @@ import { formatNameWithState } from '@saltbush/core/search/labels';
 import { getTrackTitle } from '@saltbush/core/tracks/track-labels';
 import type { ReactElement } from 'react';
 import { useDebounce } from 'use-debounce';
+import { StaleFixNotice } from '../../components/location/StaleFixNotice';
 import { Button } from '../../components/ui/Button';
 import { RowGroup } from '../../components/ui/Card';
 import { Column, Row } from '../../components/ui/Layout';
@@ -87,6 +88,7 @@ export function LocationReport({
       }
     >
       <Column gap="md">
+        {!hasNoSignal && <StaleFixNotice />}
         {hasNoSignal && <Notice tone="warning" title="Last known position" message={NO_SIGNAL_MESSAGE} />}
         {!isOnline && (
           <Notice

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { StaleFixNotice } from '../../components/location/StaleFixNotice';
 import { RouteFacts } from '../../components/routing/RouteFacts';
 import { RouteSummary } from '../../components/routing/RouteSummary';
 import { RouteWarnings } from '../../components/routing/RouteWarnings';
@@ -63,6 +64,7 @@ export function NavigateResult({
       ) : (
         error && <Notice tone="error" title="No route" message={describeError(error)} action={action} />
       )}
+      {originKind === 'location' && <StaleFixNotice />}
       <RouteSummary plan={plan} />
       {plan.route && (
         <Column gap="sm">

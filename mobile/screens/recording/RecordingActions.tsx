@@ -8,13 +8,14 @@ import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { WaypointDialog } from '../../components/waypoints/WaypointDialog';
+import { describeStaleFix } from '../../lib/location/location-tracker';
 import { useCurrentLocation } from '../../lib/location/use-current-location';
 import { useRuntime } from '../../lib/runtime/context';
 import { createThemedStyles } from '../../lib/theme/theme';
 import { MAX_FONT_SCALES, RADII, SPACING } from '../../lib/theme/tokens';
 import { useTrip } from '../../lib/trips/use-trips';
 
-type OpenDialog = { kind: 'photo' | 'note' } | { kind: 'waypoint'; point: LatLon };
+type OpenDialog = { kind: 'photo' | 'note' } | { kind: 'waypoint'; point: LatLon; warning: string | null };
 
 function ActionButton({
   label,
@@ -41,14 +42,16 @@ function ActionButton({
 }
 
 export function RecordingActions({ tripId }: { tripId: string }): ReactElement {
-  const { feedback } = useRuntime();
-  const { fix, hasNoSignal } = useCurrentLocation();
+  const { feedback, services } = useRuntime();
+  const location = useCurrentLocation();
   const { data: trip } = useTrip(tripId);
   const [dialog, setDialog] = useState<OpenDialog | null>(null);
   const closeDialog = (): void => setDialog(null);
 
   function openWaypointDialog(): void {
-    if (fix && !hasNoSignal) setDialog({ kind: 'waypoint', point: { lat: fix.lat, lon: fix.lon } });
+    const { fix, hasNoSignal } = location;
+    const warning = describeStaleFix(location, services.getTimeMs());
+    if (fix && !hasNoSignal) setDialog({ kind: 'waypoint', point: { lat: fix.lat, lon: fix.lon }, warning });
     else feedback.showToast({ message: 'No GPS position. Press and hold the map to place a waypoint.' });
   }
 
@@ -68,7 +71,11 @@ export function RecordingActions({ tripId }: { tripId: string }): ReactElement {
         </Row>
       )}
       {dialog?.kind === 'waypoint' && (
-        <WaypointDialog waypoint={{ ...dialog.point, tripId }} onClose={closeDialog} />
+        <WaypointDialog
+          waypoint={{ ...dialog.point, tripId }}
+          positionWarning={dialog.warning}
+          onClose={closeDialog}
+        />
       )}
       {dialog?.kind === 'photo' && <AddPhotoDialog target={{ tripId }} onClose={closeDialog} />}
       {dialog?.kind === 'note' && <NotesDialog tripId={tripId} onClose={closeDialog} />}

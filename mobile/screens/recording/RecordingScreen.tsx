@@ -25,13 +25,16 @@ import { RecordingActions } from './RecordingActions';
 import { RecordingMap } from './RecordingMap';
 
 function SignalBadge({ session }: { session: RecordingSession }): ReactElement {
-  const { accuracyM } = useLiveFigures(session);
+  const { signal } = useLiveFigures(session);
+  const accuracy = `±${Math.ceil(signal?.accuracyM ?? 0)} m`;
   return (
-    <Row padding="sm">
-      {accuracyM === null ? (
+    <Row padding="sm" style={{ flexShrink: 1 }}>
+      {!signal ? (
         <Badge tone="warning" icon="time-outline" label="Waiting for GPS" />
+      ) : signal.canResolveWalk ? (
+        <Badge tone="success" icon="navigate" label={`GPS ${accuracy}`} />
       ) : (
-        <Badge tone="success" icon="navigate" label={`GPS ±${Math.ceil(accuracyM)} m`} />
+        <Badge tone="warning" icon="navigate-outline" label={`GPS ${accuracy}, may miss a walk`} />
       )}
     </Row>
   );
