@@ -21,13 +21,17 @@ interface MailInbox {
 
 export const INBOX_PATH = '/dev/inbox';
 
-/** Starts an SMTP server on a free loopback port that keeps what it receives in memory. */
-export async function startMailInbox(onMessage?: (message: ReceivedMessage) => void): Promise<MailInbox> {
+/** Starts an SMTP server on a free loopback port that keeps what it receives in memory, or answers every recipient with `recipientError`. */
+export async function startMailInbox(
+  onMessage?: (message: ReceivedMessage) => void,
+  recipientError?: Error,
+): Promise<MailInbox> {
   const messages: ReceivedMessage[] = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 500,
+    onRcptTo: (_address, _session, callback) => callback(recipientError),
     onData(stream, { envelope }, callback) {
       simpleParser(stream).then(({ subject = '', text = '' }) => {
         const message = {

@@ -40,10 +40,11 @@ async function pushRecords(body) {
   expect(results.filter(({ status }) => status === 'rejected')).toEqual([]);
 }
 
-function setHome(point) {
+async function setHome(point) {
   const home = point && { ...point, label: 'Home' };
-  return pushRecords({
-    profiles: [createProfileWrite(account, { home, updatedAt: new Date().toISOString() })],
+  const baseRevision = (await readAsOwner('/sync/pull')).profiles[0]?.revision ?? null;
+  await pushRecords({
+    profiles: [createProfileWrite(account, { home, baseRevision, updatedAt: new Date().toISOString() })],
   });
 }
 
@@ -52,6 +53,7 @@ async function shareTrip(body, tripId = trip.id) {
   return `/shared/${token}`;
 }
 const viewTrip = async (path) => (await server.sendRequest('GET', path)).json();
+const readAsOwner = async (path) => (await server.sendRequest('GET', path, { account })).json();
 
 /** The distance from `point` to the nearest part of any drawn line. */
 function measureClearanceM(sharedTrip, point) {
@@ -181,6 +183,66 @@ test('hides a start recorded after sharing, with one centre for all trips from t
   expect(await viewTrip(await shareTrip())).toEqual(first);
   expect(measureClearanceM(await viewTrip(await shareTrip({ hideStart: false })), HAWKER)).toBeLessThan(2);
   expect(await viewTrip(await shareTrip({ hideStart: true }))).toEqual(first);
+});
+
+test.each([
+  [true, 1],
+  [false, 2],
+])(
+  'previews what viewers get with hideStart %s, for a trip that starts away from Home',
+  async (hideStart, waypointCount) => {
+    await setHome(offsetPoint(HAWKER, 90_000, 270));
+    await pushRecords({
+      waypoints: [HAWKER, FAR_POINT].map((point) => createWaypointWrite({ tripId: trip.id, ...point })),
+      trackPoints: [createPointBatch(trip.id, createPoints(501))],
+    });
+    const preview = await readAsOwner(`/trips/${trip.id}/share?hideStart=${hideStart}`);
+    expect(await readAsOwner(`/trips/${trip.id}/share`)).toMatchObject({ link: null, hidesStart: false });
+
+    const sharedTrip = await viewTrip(await shareTrip({ hideStart }));
+    expect(sharedTrip.waypoints).toHaveLength(waypointCount);
+    expect(sharedTrip.statistics.distanceM < 9_000).toBe(hideStart);
+    expect(preview).toMatchObject({ waypointCount, trackDistanceM: sharedTrip.statistics.distanceM });
+  },
+);
+
+test('switches off a former Home’s zone, lists the links that change, and reuses its centre', async () => {
+  const [hiddenStartTrip, distantTrip, privateTrip] = [1, 2, 3].map(() => createTripWrite());
+  await setHome(HAWKER);
+  await pushRecords({
+    trips: [hiddenStartTrip, distantTrip, privateTrip],
+    waypoints: [createWaypointWrite({ tripId: distantTrip.id, ...FAR_POINT })],
+    trackPoints: [trip, hiddenStartTrip, privateTrip].map(({ id }) =>
+      createPointBatch(id, createPoints(501)),
+    ),
+  });
+  const paths = [
+    await shareTrip(),
+    await shareTrip({ hideStart: true }, hiddenStartTrip.id),
+    await shareTrip({}, distantTrip.id),
+  ];
+  const viewTrips = () => Promise.all(paths.map(viewTrip));
+  const originalTrips = await viewTrips();
+  const [zone] = (await readAsOwner('/account/privacy-zones')).items;
+  const zonePath = `/account/privacy-zones/${zone.id}`;
+  const disableZone = async (caller) =>
+    (await server.sendRequest('PATCH', zonePath, { account: caller, body: { isEnabled: false } })).statusCode;
+  expect(zone).toMatchObject({ isEnabled: true, isCurrent: true });
+  expect((await readAsOwner(`${zonePath}/trips`)).items).toEqual([{ id: trip.id, name: trip.name }]);
+  expect(await disableZone(account)).toBe(409);
+
+  await setHome(null);
+  const headers = { 'if-none-match': (await server.sendRequest('GET', paths[0])).headers.etag };
+  expect(await disableZone(await server.createAccount())).toBe(404);
+  expect(await disableZone(account)).toBe(204);
+  expect((await server.sendRequest('GET', paths[0], { headers })).statusCode).toBe(200);
+  const [revealedTrip, ...otherTrips] = await viewTrips();
+  expect(measureClearanceM(revealedTrip, HAWKER)).toBeLessThan(2);
+  expect(otherTrips).toEqual(originalTrips.slice(1));
+
+  await setHome(HAWKER);
+  expect((await readAsOwner('/account/privacy-zones')).items).toEqual([zone]);
+  expect(await viewTrips()).toEqual(originalTrips);
 });
 
 test('saves a copy as a planned trip with the plan, waypoints and untimed tracks in order', async () => {

@@ -58,5 +58,8 @@ export const signInVerifyRequestSchema = z.object({
     .pipe(z.string().regex(/^\d{6}$/, 'Enter the 6 digits from the email')),
 });
 
+/** The `code` of a 401 for a token whose account was deleted. */
+export const ACCOUNT_DELETED_CODE = 'account_deleted';
+
 export const sessionSchema = z.object({ token: z.string(), user: userSchema });
 export type Session = z.infer<typeof sessionSchema>;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { latLonSchema, timestampSchema } from './common';
+import { idSchema, latLonSchema, timestampSchema } from './common';
 import { photoSchema } from './photos';
 import { routePlanSchema } from './routing';
 import { elevationSampleSchema, trackStatisticsSchema, tripSchema } from './trips';
@@ -10,6 +10,8 @@ export const NOT_SHARED_MESSAGE = 'Trip no longer shared';
 export const shareRequestSchema = z.object({
   /** Adds a privacy zone at the trip's start. When absent, the earlier choice stands. */
   hideStart: z.boolean().optional(),
+  /** The photos without a position that viewers may see. When absent, the earlier choice stands. */
+  includedPhotoIds: z.array(idSchema).optional(),
 });
 export type ShareRequest = z.infer<typeof shareRequestSchema>;
 
@@ -30,8 +32,26 @@ export const shareStatusSchema = z.object({
   waypointCount: z.int(),
   photoCount: z.int(),
   pendingPhotoCount: z.int(),
+  /** No zone can be applied to these, so they count above only when included. */
+  unlocatedPhotos: z.array(
+    photoSchema
+      .pick({ id: true, remoteKey: true, takenAt: true, status: true })
+      .extend({ isIncluded: z.boolean() }),
+  ),
+  /** The centres of the zones that apply to the trip. */
+  zones: z.array(latLonSchema),
 });
 export type ShareStatus = z.infer<typeof shareStatusSchema>;
+
+/** The privacy zone of a present or former Home. `lat` and `lon` are its centre. */
+const homeZoneSchema = latLonSchema.extend({ id: idSchema, isEnabled: z.boolean(), isCurrent: z.boolean() });
+export type HomeZone = z.infer<typeof homeZoneSchema>;
+export const homeZoneListSchema = z.object({ items: z.array(homeZoneSchema) });
+export const homeZoneUpdateSchema = homeZoneSchema.pick({ isEnabled: true });
+
+const zoneTripSchema = tripSchema.pick({ id: true, name: true });
+export type ZoneTrip = z.infer<typeof zoneTripSchema>;
+export const zoneTripListSchema = z.object({ items: z.array(zoneTripSchema) });
 
 export const sharedPlanSchema = routePlanSchema.omit({
   id: true,

@@ -25,13 +25,19 @@ export function findContainingZone(zones: readonly PrivacyZone[], point: LatLon)
   return zones.find((zone) => measureDistanceM(zone, point) <= ZONE_RADIUS_M);
 }
 
-/** An item without a position is kept. */
-export function omitHiddenItems<Item extends { lat: number | null; lon: number | null }>(
+export interface ShareableItem {
+  lat: number | null;
+  lon: number | null;
+  isIncluded?: boolean;
+}
+
+/** An item without a position may be from inside a zone, so it is kept only when `isIncluded`. */
+export function omitHiddenItems<Item extends ShareableItem>(
   items: readonly Item[],
   zones: readonly PrivacyZone[],
 ): Item[] {
-  return items.filter(
-    ({ lat, lon }) => lat === null || lon === null || !findContainingZone(zones, { lat, lon }),
+  return items.filter(({ lat, lon, isIncluded }) =>
+    lat === null || lon === null ? isIncluded : !findContainingZone(zones, { lat, lon }),
   );
 }
 

@@ -5,15 +5,16 @@ import type { RoutePlan } from '../api/routing';
 import { sharedPlanSchema, type SharedTrip, sharedTripSchema } from '../api/sharing';
 import type { Trip } from '../api/trips';
 import { decodePlan, encodePlan } from '../routing/plan';
-import { findContainingZone, omitHiddenItems, type PrivacyZone } from './privacy-zones';
+import { findContainingZone, omitHiddenItems, type PrivacyZone, type ShareableItem } from './privacy-zones';
 import { redactPlan } from './redact-plan';
 import { redactTracks, type TrackBlock } from './redact-tracks';
 
 /** Everything stored for a trip, private parts included. */
-interface TripSource extends Pick<SharedTrip, 'waypoints' | 'photos'> {
+interface TripSource extends Pick<SharedTrip, 'waypoints'> {
   trip: Trip;
   displayName: string | null;
   plan: RoutePlan | undefined;
+  photos: (SharedTrip['photos'][number] & ShareableItem)[];
   /** Ordered by segment, then by `firstSeq`. */
   trackBlocks: TrackBlock[];
 }

@@ -1,4 +1,5 @@
 import { createTransport } from 'nodemailer';
+import type { SMTPError } from 'nodemailer/lib/smtp-connection';
 import type { Config } from '../config';
 
 export interface Mailer {
@@ -16,5 +17,16 @@ export function createSmtpMailer({ smtpUrl, mailFrom }: Config): Mailer {
       socketTimeout: SMTP_TIMEOUT_MS,
     },
     { from: mailFrom },
+  );
+}
+
+/** SMTP replies for a malformed or unknown mailbox. */
+const BAD_MAILBOX_CODES = [501, 550, 551, 553];
+
+/** True when the SMTP server refused the recipient. Status 5.7.x is a relay policy, which the operator must fix. */
+export function isRecipientRejection(error: unknown): boolean {
+  const { command, responseCode = 0, response = '' } = error as SMTPError;
+  return (
+    command === 'RCPT TO' && BAD_MAILBOX_CODES.includes(responseCode) && !/^\d+[ -]5\.7\./.test(response)
   );
 }

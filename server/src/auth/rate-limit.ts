@@ -6,6 +6,10 @@ import { HttpError } from '../http/errors';
 
 const WINDOW_MS = 3_600_000;
 
+function hashSubject(subject: string): string {
+  return createHash('sha256').update(subject).digest('hex');
+}
+
 /** Counts one request for `subject` and throws 429 past `maxPerHour`. The count is shared by all processes. */
 export async function enforceHourlyLimit(
   { database, getTime }: StorageContext,
@@ -17,7 +21,7 @@ export async function enforceHourlyLimit(
   const { requestCount, expiresAt } = await database
     .insertInto('rateLimitWindows')
     .values({
-      key: createHash('sha256').update(subject).digest('hex'),
+      key: hashSubject(subject),
       requestCount: 1,
       expiresAt: new Date(now.getTime() + WINDOW_MS).toISOString(),
     })
@@ -37,6 +41,15 @@ export async function enforceHourlyLimit(
       `The limit is ${maxPerHour} tries an hour. Try again in ${remaining}.`,
     );
   }
+}
+
+/** Reverses one count of `enforceHourlyLimit`, for a request that had no effect. */
+export async function refundHourlyLimit({ database }: StorageContext, subject: string): Promise<void> {
+  await database
+    .updateTable('rateLimitWindows')
+    .set({ requestCount: sql`greatest(request_count - 1, 0)` })
+    .where('key', '=', hashSubject(subject))
+    .execute();
 }
 
 export async function purgeExpiredRateLimits({ database, getTime }: StorageContext): Promise<void> {

@@ -6,8 +6,8 @@ import {
 import type { ServerContext } from '../context';
 import { HttpError } from '../http/errors';
 import type { App } from '../http/server';
-import type { Mailer } from './mailer';
-import { enforceHourlyLimit } from './rate-limit';
+import { isRecipientRejection, type Mailer } from './mailer';
+import { enforceHourlyLimit, refundHourlyLimit } from './rate-limit';
 import { createSession, requireUser, revokeSession } from './sessions';
 import { CODE_LIFETIME_MINUTES, consumeSignInCode, issueSignInCode } from './sign-in-codes';
 import { findOrCreateUser } from './users';
@@ -23,23 +23,35 @@ export function registerAuthRoutes(app: App, context: ServerContext, mailer: Mai
     { schema: { summary: 'Email a sign-in code', body: signInCodeRequestSchema } },
     async (request, reply) => {
       const { email } = request.body;
-      await enforceHourlyLimit(context, `code-client:${request.ip}`, CODES_PER_CLIENT_PER_HOUR);
-      await enforceHourlyLimit(context, `code-email:${email}`, CODES_PER_EMAIL_PER_HOUR);
-      const code = await issueSignInCode(context, email);
-      try {
-        await mailer.sendMail({
-          to: email,
-          subject: `${code} is your Saltbush sign-in code`,
-          text: `Your Saltbush sign-in code is ${code}.\n\nIt works once and expires in ${CODE_LIFETIME_MINUTES} minutes. If you did not ask for it, ignore this email.\n`,
-        });
-      } catch (error) {
-        request.log.error(error);
-        throw new HttpError(
-          503,
-          'mail_unavailable',
-          'The email could not be sent. Try again in a few minutes.',
-        );
-      }
+      const clientSubject = `code-client:${request.ip}`;
+      const emailSubject = `code-email:${email}`;
+      await enforceHourlyLimit(context, clientSubject, CODES_PER_CLIENT_PER_HOUR);
+      await enforceHourlyLimit(context, emailSubject, CODES_PER_EMAIL_PER_HOUR);
+      await issueSignInCode(context, email, async (code) => {
+        try {
+          await mailer.sendMail({
+            to: email,
+            subject: `${code} is your Saltbush sign-in code`,
+            text: `Your Saltbush sign-in code is ${code}.\n\nIt works once and expires in ${CODE_LIFETIME_MINUTES} minutes. If you did not ask for it, ignore this email.\n`,
+          });
+        } catch (error) {
+          await refundHourlyLimit(context, emailSubject);
+          if (isRecipientRejection(error)) {
+            throw new HttpError(
+              400,
+              'email_rejected',
+              'That address can’t receive email. Check the address and try again.',
+            );
+          }
+          await refundHourlyLimit(context, clientSubject);
+          request.log.error(error);
+          throw new HttpError(
+            503,
+            'mail_unavailable',
+            'The email could not be sent. Try again in a few minutes.',
+          );
+        }
+      });
       return reply.status(204).send();
     },
   );

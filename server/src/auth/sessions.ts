@@ -1,8 +1,9 @@
 import { createHash, randomBytes } from 'node:crypto';
-import type { User } from '@saltbush/core/api/account';
+import { ACCOUNT_DELETED_CODE, type User } from '@saltbush/core/api/account';
 import { DAY_MS } from '@saltbush/core/format/dates';
 import type { FastifyRequest } from 'fastify';
 import type { StorageContext } from '../context';
+import type { Database } from '../database/connection';
 import { HttpError } from '../http/errors';
 import { toUser } from './users';
 
@@ -34,6 +35,17 @@ export async function createSession({ database, getTime }: StorageContext, userI
   return token;
 }
 
+async function createSessionError(database: Database, tokenHash: string): Promise<HttpError> {
+  const session = await database
+    .selectFrom('sessions')
+    .select('userId')
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
+  return session?.userId === null
+    ? new HttpError(401, ACCOUNT_DELETED_CODE, 'This account was deleted.')
+    : new HttpError(401, 'session_expired', 'Your session has ended. Sign in again.');
+}
+
 /** Returns null for a request without an Authorization header, and throws 401 for an invalid or expired token. */
 export async function findRequestUser(
   { database, getTime }: StorageContext,
@@ -50,7 +62,7 @@ export async function findRequestUser(
     .where('tokenHash', '=', tokenHash)
     .where('lastUsedAt', '>', getExpiryCutoff(now))
     .executeTakeFirst();
-  if (!row) throw new HttpError(401, 'session_expired', 'Your session has ended. Sign in again.');
+  if (!row) throw await createSessionError(database, tokenHash);
   if (now.getTime() - Date.parse(row.lastUsedAt) > RENEWAL_INTERVAL_MS) {
     await database
       .updateTable('sessions')

@@ -11,8 +11,12 @@ async function hashCode(code: string, salt: string): Promise<string> {
   return ((await promisify(scrypt)(code, salt, 32)) as Buffer).toString('hex');
 }
 
-/** Stores a new code for `email`, replacing any earlier one, and returns it. */
-export async function issueSignInCode({ database, getTime }: StorageContext, email: string): Promise<string> {
+/** Passes a new code to `sendCode`. It replaces the earlier code of `email` only if that resolves. */
+export async function issueSignInCode(
+  { database, getTime }: StorageContext,
+  email: string,
+  sendCode: (code: string) => Promise<void>,
+): Promise<void> {
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const salt = randomBytes(16).toString('hex');
   const values = {
@@ -21,12 +25,12 @@ export async function issueSignInCode({ database, getTime }: StorageContext, ema
     attemptCount: 0,
     expiresAt: new Date(getTime().getTime() + CODE_LIFETIME_MINUTES * 60_000).toISOString(),
   };
+  await sendCode(code);
   await database
     .insertInto('signInCodes')
     .values({ email, ...values })
     .onConflict((conflict) => conflict.column('email').doUpdateSet(values))
     .execute();
-  return code;
 }
 
 /** Deletes the code of `email` if it equals `code`; otherwise throws 400. */

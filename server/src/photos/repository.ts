@@ -8,9 +8,13 @@ import { createPage, type PageQuery } from '../submissions/pagination';
 
 type PhotoQuery = SelectQueryBuilder<Tables, 'photos' | 'users', Photo>;
 
-/** False for a photo that only its owner may see whatever its status: one of a trip that is not shared. */
-export const IS_PUBLISHABLE = sql<SqlBool>`(NOT photos.deleted AND (photos.trip_id IS NULL OR EXISTS (
-  SELECT FROM trips WHERE trips.id = photos.trip_id AND trips.share_token IS NOT NULL AND NOT trips.deleted)))`;
+/**
+ * False for a photo that only its owner may see whatever its status: one of a trip that is not shared, or a
+ * trip's photo that has no position and was not included.
+ */
+export const IS_PUBLISHABLE = sql<SqlBool>`(NOT photos.deleted AND (photos.trip_id IS NULL OR (
+  (photos.lat IS NOT NULL OR photos.is_included) AND EXISTS (
+  SELECT FROM trips WHERE trips.id = photos.trip_id AND trips.share_token IS NOT NULL AND NOT trips.deleted))))`;
 
 const IS_PUBLIC = sql<SqlBool>`(photos.status = 'approved' AND ${IS_PUBLISHABLE})`;
 
@@ -66,14 +70,6 @@ export function listPhotoChanges(
     .where('photos.revision', '>', afterRevision)
     .orderBy('photos.revision')
     .limit(limit)
-    .execute();
-}
-
-export function listApprovedTripPhotos(database: Database, tripId: string): Promise<Photo[]> {
-  return selectPhotos(database)
-    .where('photos.tripId', '=', tripId)
-    .where(IS_PUBLIC)
-    .orderBy('takenAt')
     .execute();
 }
 

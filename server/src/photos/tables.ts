@@ -7,6 +7,8 @@ declare module '../database/tables' {
     photos: Omit<Photo, 'authorName' | 'status' | 'deleted'> & {
       status: Generated<ModerationStatus>;
       deleted: Generated<boolean>;
+      /** The owner shares this photo although it has no position. */
+      isIncluded: Generated<boolean>;
     };
   }
 }

@@ -68,8 +68,8 @@ it('shows a POI photo to others only while it is approved', async () => {
 
 it('queues a trip’s photo once the trip is shared, and hides it when the share is revoked', async () => {
   const tripId = await server.createTrip(owner);
-  const photo = (await server.uploadPhoto(owner, { tripId })).json();
-  const rejectedPhoto = (await server.uploadPhoto(owner, { tripId })).json();
+  const photo = (await server.uploadPhoto(owner, { tripId, lat: -30.5, lon: 139.2 })).json();
+  const rejectedPhoto = (await server.uploadPhoto(owner, { tripId, lat: -30.5, lon: 139.2 })).json();
   await expectVisibleTo(photo, ['owner']);
   expect(await findQueueItem(photo)).toBeUndefined();
   expect((await server.sendDecision(photo, 'approve')).statusCode).toBe(404);
@@ -90,6 +90,31 @@ it('queues a trip’s photo once the trip is shared, and hides it when the share
 
   await server.sendRequest('DELETE', `/trips/${tripId}/share`, { account: owner });
   await expectVisibleTo(photo, ['owner']);
+});
+
+it('shows a shared trip’s photo without a position only while its owner includes it', async () => {
+  const tripId = await server.createTrip(owner);
+  const photo = (await server.uploadPhoto(owner, { tripId })).json();
+  const sharePath = `/trips/${tripId}/share`;
+  const shareTrip = async (body) =>
+    (await server.sendRequest('POST', sharePath, { account: owner, body })).json();
+  const { token } = await shareTrip();
+  await expectVisibleTo(photo, ['owner']);
+  expect(await findQueueItem(photo)).toBeUndefined();
+  expect(await server.getJson(sharePath, owner)).toMatchObject({
+    pendingPhotoCount: 0,
+    unlocatedPhotos: [{ id: photo.id, isIncluded: false }],
+  });
+
+  await shareTrip({ includedPhotoIds: [photo.id] });
+  await server.sendDecision(photo, 'approve');
+  await shareTrip({ hideStart: true });
+  await expectVisibleTo(photo, EVERYONE);
+  expect((await server.getJson(`/shared/${token}`)).photos).toMatchObject([{ id: photo.id }]);
+
+  await shareTrip({ includedPhotoIds: [] });
+  await expectVisibleTo(photo, ['owner']);
+  expect((await server.getJson(`/shared/${token}`)).photos).toEqual([]);
 });
 
 it('keeps a private trip’s photo private when it also names a POI', async () => {

@@ -1,5 +1,4 @@
 import { randomBytes } from 'node:crypto';
-import type { ModerationStatus } from '@saltbush/core/api/enums';
 import {
   formatShareUrl,
   type ShareLink,
@@ -11,19 +10,15 @@ import { commitRecord } from '@saltbush/core/sync/store';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { HttpError } from '../http/errors';
-import { listTripZones } from '../sync-storage/privacy-zones';
 import { lockOwner } from '../sync-storage/revisions';
 import { createSyncStore } from '../sync-storage/sync-store';
-import { readSharedTrip, type TripRow } from './read-shared-trip';
+import { loadShareableTrip } from './read-shared-trip';
+import { findHome, findOwnTrip, listTripPhotos, setIncludedPhotos, type TripRow } from './repository';
 
 const TOKEN_BYTES = 16;
 
 async function requireOwnTrip(database: Database, ownerId: string, tripId: string): Promise<TripRow> {
-  const trip = await database
-    .selectFrom('trips')
-    .selectAll()
-    .where((query) => query.and({ id: tripId, ownerId, deleted: false }))
-    .executeTakeFirst();
+  const trip = await findOwnTrip(database, ownerId, tripId);
   if (!trip) throw new HttpError(404, 'trip_not_found', 'This trip is not in your account.');
   return trip;
 }
@@ -38,10 +33,12 @@ function updateSharing(
   ownerId: string,
   tripId: string,
   computeChanges: (trip: TripRow) => Partial<TripRow>,
+  includedPhotoIds?: string[],
 ): Promise<Pick<TripRow, 'shareToken'>> {
   return database.transaction().execute(async (transaction) => {
     await lockOwner(transaction, ownerId);
     const trip = await requireOwnTrip(transaction, ownerId, tripId);
+    if (includedPhotoIds) await setIncludedPhotos(transaction, tripId, includedPhotoIds);
     const store = createSyncStore(transaction, ownerId, getTime());
     return commitRecord(store, 'trips', { ...trip, ...computeChanges(trip) });
   });
@@ -52,13 +49,19 @@ export async function shareTrip(
   context: ServerContext,
   ownerId: string,
   tripId: string,
-  { hideStart }: ShareRequest,
+  { hideStart, includedPhotoIds }: ShareRequest,
 ): Promise<ShareLink> {
   const newToken = randomBytes(TOKEN_BYTES).toString('hex');
-  const { shareToken } = await updateSharing(context, ownerId, tripId, (trip) => ({
-    shareToken: trip.shareToken ?? newToken,
-    hidesStart: hideStart ?? trip.hidesStart,
-  }));
+  const { shareToken } = await updateSharing(
+    context,
+    ownerId,
+    tripId,
+    (trip) => ({
+      shareToken: trip.shareToken ?? newToken,
+      hidesStart: hideStart ?? trip.hidesStart,
+    }),
+    includedPhotoIds,
+  );
   return toShareLink(context, shareToken ?? newToken);
 }
 
@@ -66,49 +69,29 @@ export async function revokeShare(context: ServerContext, ownerId: string, tripI
   await updateSharing(context, ownerId, tripId, () => ({ shareToken: null }));
 }
 
-/** `ownerRevision` changes whenever anything that a viewer sees does. */
-export function findTripByToken(
-  database: Database,
-  token: string,
-): Promise<(TripRow & { ownerRevision: number | null }) | undefined> {
-  return database
-    .selectFrom('trips')
-    .leftJoin('revisionCounters', 'revisionCounters.ownerId', 'trips.ownerId')
-    .selectAll('trips')
-    .select('revisionCounters.revision as ownerRevision')
-    .where((query) => query.and({ shareToken: token, deleted: false }))
-    .executeTakeFirst();
-}
-
+/** `hideStart` previews that choice without storing it. */
 export async function readShareStatus(
   context: ServerContext,
   ownerId: string,
   tripId: string,
+  hideStart?: boolean,
 ): Promise<ShareStatus> {
   const { database } = context;
   const trip = await requireOwnTrip(database, ownerId, tripId);
-  const { plan, statistics, waypoints } = await readSharedTrip(database, trip);
-  const profile = await database
-    .selectFrom('profiles')
-    .select('home')
-    .where('ownerId', '=', ownerId)
-    .executeTakeFirst();
-  const zones = await listTripZones(database, trip);
-  const photos = await database
-    .selectFrom('photos')
-    .select(['status', 'lat', 'lon'])
-    .where((query) => query.and({ tripId, deleted: false }))
-    .execute();
-  const countPhotos = (status: ModerationStatus): number =>
-    omitHiddenItems(photos, zones).filter((photo) => photo.status === status).length;
+  const hidesStart = hideStart ?? trip.hidesStart;
+  const { zones, redactTrip } = await loadShareableTrip(database, { ...trip, hidesStart });
+  const { plan, statistics, waypoints, photos: approvedPhotos } = redactTrip(zones);
+  const photos = await listTripPhotos(database, tripId);
   return {
     link: trip.shareToken ? toShareLink(context, trip.shareToken) : null,
-    hasHome: Boolean(profile?.home),
-    hidesStart: trip.hidesStart,
+    hasHome: (await findHome(database, ownerId)) !== null,
+    hidesStart,
     hasPlan: plan !== null,
     trackDistanceM: statistics.distanceM,
     waypointCount: waypoints.length,
-    photoCount: countPhotos('approved'),
-    pendingPhotoCount: countPhotos('pending'),
+    photoCount: approvedPhotos.length,
+    pendingPhotoCount: omitHiddenItems(photos, zones).filter(({ status }) => status === 'pending').length,
+    unlocatedPhotos: photos.filter(({ lat, status }) => lat === null && status !== 'rejected'),
+    zones,
   };
 }

@@ -5,27 +5,19 @@ import { intersectsZones, type PrivacyZone, protectsPoint } from '@saltbush/core
 import type { TrackBlock } from '@saltbush/core/sharing/redact-tracks';
 import { createSharedTrip } from '@saltbush/core/sharing/shared-trip';
 import { decodePoints } from '@saltbush/core/sync/point-codec';
-import { type Selectable, sql } from 'kysely';
+import { sql } from 'kysely';
 import type { Database } from '../database/connection';
-import type { Tables } from '../database/tables';
-import { listApprovedTripPhotos } from '../photos/repository';
-import { ensurePrivacyZone, listTripZones } from '../sync-storage/privacy-zones';
+import { ensurePrivacyZone, listTripZones, type StoredZone } from '../sync-storage/privacy-zones';
 import { RECORD_REPOSITORIES } from '../sync-storage/records';
 import { lockOwner } from '../sync-storage/revisions';
+import { type BlockRow, listTrackBlocks, listTripPhotos, type TripRow } from './repository';
 
-export type TripRow = Selectable<Tables['trips']>;
-type BlockRow = Selectable<Tables['trackBlocks']>;
-
-function listTrackBlocks(database: Database, tripId: string): Promise<BlockRow[]> {
-  return database
-    .selectFrom('trackBlocks')
-    .innerJoin('recordingSegments', 'recordingSegments.id', 'segmentId')
-    .selectAll('trackBlocks')
-    .where('tripId', '=', tripId)
-    .orderBy('createdAt')
-    .orderBy('segmentId')
-    .orderBy('firstSeq')
-    .execute();
+interface ShareableTrip {
+  /** The zones that apply to the trip. */
+  zones: StoredZone[];
+  hiddenStartPoints: LatLon[];
+  /** What viewers see under `zones`. */
+  redactTrip: (zones: readonly PrivacyZone[]) => SharedTrip;
 }
 
 function listStartPoints(plan: RoutePlan | undefined, blocks: BlockRow[]): LatLon[] {
@@ -35,7 +27,7 @@ function listStartPoints(plan: RoutePlan | undefined, blocks: BlockRow[]): LatLo
 }
 
 /** A trip can gain or change its start after it is shared, so missing zones are created when it is read. */
-async function resolveZones(database: Database, trip: TripRow, points: LatLon[]): Promise<PrivacyZone[]> {
+async function resolveZones(database: Database, trip: TripRow, points: LatLon[]): Promise<StoredZone[]> {
   const { id, ownerId } = trip;
   const zones = await listTripZones(database, trip);
   for (const point of points) {
@@ -49,19 +41,25 @@ async function resolveZones(database: Database, trip: TripRow, points: LatLon[])
   return zones;
 }
 
-export async function readSharedTrip(database: Database, trip: TripRow): Promise<SharedTrip> {
+export async function loadShareableTrip(database: Database, trip: TripRow): Promise<ShareableTrip> {
   const isInTrip = sql<boolean>`trip_id = ${trip.id} AND NOT deleted`;
   const [profile] = await RECORD_REPOSITORIES.profiles.listRecords(database, sql`id = ${trip.ownerId}`);
   const [plan] = await RECORD_REPOSITORIES.routePlans.listRecords(database, isInTrip);
   const waypoints = await RECORD_REPOSITORIES.waypoints.listRecords(database, isInTrip);
   waypoints.sort((first, second) => first.createdAt.localeCompare(second.createdAt));
-  const photos = await listApprovedTripPhotos(database, trip.id);
+  const photos = (await listTripPhotos(database, trip.id)).filter(({ status }) => status === 'approved');
   const blocks = await listTrackBlocks(database, trip.id);
-  // Zones are read last, so they are at least as new as the content that they hide.
-  const zones = await resolveZones(database, trip, trip.hidesStart ? listStartPoints(plan, blocks) : []);
-  const trackBlocks = blocks.map((block): TrackBlock =>
-    intersectsZones(block.bbox, zones) ? block : { ...block, encodedPoints: null },
-  );
+  const hiddenStartPoints = trip.hidesStart ? listStartPoints(plan, blocks) : [];
   const displayName = profile?.displayName ?? null;
-  return createSharedTrip({ trip, displayName, plan, waypoints, photos, trackBlocks }, zones);
+  return {
+    // Zones are read last, so they are at least as new as the content that they hide.
+    zones: await resolveZones(database, trip, hiddenStartPoints),
+    hiddenStartPoints,
+    redactTrip(zones) {
+      const trackBlocks = blocks.map((block): TrackBlock =>
+        intersectsZones(block.bbox, zones) ? block : { ...block, encodedPoints: null },
+      );
+      return createSharedTrip({ trip, displayName, plan, waypoints, photos, trackBlocks }, zones);
+    },
+  };
 }

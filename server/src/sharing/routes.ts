@@ -1,10 +1,13 @@
 import { idSchema } from '@saltbush/core/api/common';
 import {
+  homeZoneListSchema,
+  homeZoneUpdateSchema,
   NOT_SHARED_MESSAGE,
   sharedTripSchema,
   shareLinkSchema,
   shareRequestSchema,
   shareStatusSchema,
+  zoneTripListSchema,
 } from '@saltbush/core/api/sharing';
 import { deriveId } from '@saltbush/core/sync/merge';
 import { z } from 'zod';
@@ -12,9 +15,12 @@ import { requireUser } from '../auth/sessions';
 import type { ServerContext } from '../context';
 import { HttpError } from '../http/errors';
 import type { App } from '../http/server';
+import { disableCaching } from '../submissions/caching';
 import { registerAppLinkRoutes } from './app-links';
-import { findTripByToken, readShareStatus, revokeShare, shareTrip } from './links';
-import { readSharedTrip } from './read-shared-trip';
+import { listHomeZones, listZoneTrips, setZoneEnabled } from './home-zones';
+import { readShareStatus, revokeShare, shareTrip } from './links';
+import { loadShareableTrip } from './read-shared-trip';
+import { findTripByToken } from './repository';
 
 const params = z.object({ id: idSchema.toLowerCase() });
 
@@ -25,13 +31,14 @@ function registerOwnerRoutes(app: App, context: ServerContext): void {
       schema: {
         summary: 'A trip’s link, and what its viewers see',
         params,
+        querystring: z.object({ hideStart: z.stringbool().optional() }),
         response: { 200: shareStatusSchema },
       },
     },
     async (request, reply) => {
       const user = await requireUser(context, request);
       reply.header('cache-control', 'no-store');
-      return readShareStatus(context, user.id, request.params.id);
+      return readShareStatus(context, user.id, request.params.id, request.query.hideStart);
     },
   );
 
@@ -39,7 +46,7 @@ function registerOwnerRoutes(app: App, context: ServerContext): void {
     '/trips/:id/share',
     {
       schema: {
-        summary: 'Share a trip, or change whether its start is hidden',
+        summary: 'Share a trip, or change what its link shows',
         params,
         body: shareRequestSchema.nullish(),
         response: { 200: shareLinkSchema },
@@ -62,8 +69,51 @@ function registerOwnerRoutes(app: App, context: ServerContext): void {
   );
 }
 
+function registerZoneRoutes(app: App, context: ServerContext): void {
+  app.get(
+    '/account/privacy-zones',
+    {
+      onRequest: disableCaching,
+      schema: {
+        summary: 'The zones of the caller’s present and former Homes',
+        response: { 200: homeZoneListSchema },
+      },
+    },
+    async (request) => ({
+      items: await listHomeZones(context.database, (await requireUser(context, request)).id),
+    }),
+  );
+
+  app.get(
+    '/account/privacy-zones/:id/trips',
+    {
+      onRequest: disableCaching,
+      schema: {
+        summary: 'The shared trips of which a zone hides a part',
+        params,
+        response: { 200: zoneTripListSchema },
+      },
+    },
+    async (request) => {
+      const user = await requireUser(context, request);
+      return { items: await listZoneTrips(context.database, user.id, request.params.id) };
+    },
+  );
+
+  app.patch(
+    '/account/privacy-zones/:id',
+    { schema: { summary: 'Switch a former Home’s zone off or on', params, body: homeZoneUpdateSchema } },
+    async (request, reply) => {
+      const user = await requireUser(context, request);
+      await setZoneEnabled(context.database, user.id, request.params.id, request.body.isEnabled);
+      return reply.status(204).send();
+    },
+  );
+}
+
 export function registerSharingRoutes(app: App, context: ServerContext): void {
   registerOwnerRoutes(app, context);
+  registerZoneRoutes(app, context);
   registerAppLinkRoutes(app, process.env);
 
   app.get(
@@ -83,7 +133,8 @@ export function registerSharingRoutes(app: App, context: ServerContext): void {
       const etag = `W/"${deriveId(trip.id, trip.ownerRevision)}"`;
       reply.headers({ etag, 'cache-control': 'private, no-cache', 'x-robots-tag': 'noindex' });
       if (request.headers['if-none-match'] === etag) return reply.status(304).send();
-      return readSharedTrip(context.database, trip);
+      const { zones, redactTrip } = await loadShareableTrip(context.database, trip);
+      return redactTrip(zones);
     },
   );
 }

@@ -1,50 +1,64 @@
+import type { Generated, Selectable } from 'kysely';
 import { randomInt } from 'node:crypto';
 import type { LatLon } from '@saltbush/core/api/common';
 import type { Photo } from '@saltbush/core/api/photos';
-import {
-  createPrivacyZone,
-  omitHiddenItems,
-  type PrivacyZone,
-  protectsPoint,
-} from '@saltbush/core/sharing/privacy-zones';
+import { createPrivacyZone, findContainingZone, protectsPoint } from '@saltbush/core/sharing/privacy-zones';
 import { RecordRejection } from '@saltbush/core/sync/store';
 import type { Database } from '../database/connection';
+import type { Tables } from '../database/tables';
 
 const RANDOM_RANGE = 2 ** 32;
 const MAX_HOME_ZONE_COUNT = 1_000;
 
-function listOwnerZones(
-  database: Database,
-  ownerId: string,
-): Promise<(PrivacyZone & { tripId: string | null })[]> {
+type ZoneTables = {
+  privacyZones: Tables['privacyZones'] & { id: Generated<string>; isEnabled: Generated<boolean> };
+};
+export type StoredZone = Selectable<ZoneTables['privacyZones']>;
+
+export function listOwnerZones(database: Database, ownerId: string): Promise<StoredZone[]> {
   return database
+    .withTables<ZoneTables>()
     .selectFrom('privacyZones')
-    .select(['tripId', 'lat', 'lon'])
+    .selectAll()
     .where('ownerId', '=', ownerId)
+    .orderBy('id')
     .execute();
+}
+
+/** A disabled zone keeps its row, so that a later zone there has the same centre. */
+export function updateZoneEnabled(database: Database, id: string, isEnabled: boolean): Promise<StoredZone> {
+  return database
+    .withTables<ZoneTables>()
+    .updateTable('privacyZones')
+    .set({ isEnabled })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
 }
 
 /** A start's zone is kept while `hidesStart` is off, so that switching it on again yields the same centre. */
 export async function listTripZones(
   database: Database,
   trip: { id: string; ownerId: string; hidesStart: boolean },
-): Promise<PrivacyZone[]> {
+): Promise<StoredZone[]> {
   const zones = await listOwnerZones(database, trip.ownerId);
-  return zones.filter(({ tripId }) => tripId === null || (trip.hidesStart && tripId === trip.id));
+  return zones.filter(({ tripId, isEnabled }) =>
+    tripId === null ? isEnabled : trip.hidesStart && tripId === trip.id,
+  );
 }
 
 /** True when `photo` was taken inside a privacy zone of its trip. A POI's photo is published without its position. */
 export async function isPhotoHidden(
   database: Database,
-  photo: Pick<Photo, 'tripId' | 'poiId' | 'lat' | 'lon'>,
+  { tripId, poiId, lat, lon }: Pick<Photo, 'tripId' | 'poiId' | 'lat' | 'lon'>,
 ): Promise<boolean> {
-  if (!photo.tripId || photo.poiId) return false;
+  if (!tripId || poiId || lat === null || lon === null) return false;
   const trip = await database
     .selectFrom('trips')
     .select(['id', 'ownerId', 'hidesStart'])
-    .where('id', '=', photo.tripId)
+    .where('id', '=', tripId)
     .executeTakeFirst();
-  return !trip || omitHiddenItems([photo], await listTripZones(database, trip)).length === 0;
+  return !trip || findContainingZone(await listTripZones(database, trip), { lat, lon }) !== undefined;
 }
 
 /**
@@ -56,15 +70,21 @@ export async function ensurePrivacyZone(
   ownerId: string,
   tripId: string | null,
   point: LatLon,
-): Promise<PrivacyZone> {
+): Promise<StoredZone> {
   const ownerZones = await listOwnerZones(transaction, ownerId);
   const zones = ownerZones.filter((zone) => protectsPoint(zone, point));
-  const applicableZone = zones.find((zone) => [null, tripId].includes(zone.tripId));
+  const applicableZone = zones.find((zone) => zone.isEnabled && [null, tripId].includes(zone.tripId));
   if (applicableZone) return applicableZone;
+  const disabledZone = zones.find((zone) => zone.tripId === tripId);
+  if (disabledZone) return updateZoneEnabled(transaction, disabledZone.id, true);
   if (tripId === null && ownerZones.filter((zone) => zone.tripId === null).length >= MAX_HOME_ZONE_COUNT) {
     throw new RecordRejection('home_limit', 'An account is limited to 1,000 different Homes.');
   }
   const { lat, lon } = zones[0] ?? createPrivacyZone(point, () => randomInt(RANDOM_RANGE) / RANDOM_RANGE);
-  await transaction.insertInto('privacyZones').values({ ownerId, tripId, lat, lon }).execute();
-  return { lat, lon };
+  return transaction
+    .withTables<ZoneTables>()
+    .insertInto('privacyZones')
+    .values({ ownerId, tripId, lat, lon })
+    .returningAll()
+    .executeTakeFirstOrThrow();
 }

@@ -1,0 +1,86 @@
+import type { Home } from '@saltbush/core/api/account';
+import { type Selectable, sql } from 'kysely';
+import type { Database } from '../database/connection';
+import type { Tables } from '../database/tables';
+
+export type TripRow = Selectable<Tables['trips']>;
+export type BlockRow = Selectable<Tables['trackBlocks']>;
+
+export function findOwnTrip(
+  database: Database,
+  ownerId: string,
+  tripId: string,
+): Promise<TripRow | undefined> {
+  return database
+    .selectFrom('trips')
+    .selectAll()
+    .where((query) => query.and({ id: tripId, ownerId, deleted: false }))
+    .executeTakeFirst();
+}
+
+/** `ownerRevision` changes whenever anything that a viewer sees does. */
+export function findTripByToken(
+  database: Database,
+  token: string,
+): Promise<(TripRow & { ownerRevision: number | null }) | undefined> {
+  return database
+    .selectFrom('trips')
+    .leftJoin('revisionCounters', 'revisionCounters.ownerId', 'trips.ownerId')
+    .selectAll('trips')
+    .select('revisionCounters.revision as ownerRevision')
+    .where((query) => query.and({ shareToken: token, deleted: false }))
+    .executeTakeFirst();
+}
+
+export function listSharedTrips(database: Database, ownerId: string): Promise<TripRow[]> {
+  return database
+    .selectFrom('trips')
+    .selectAll()
+    .where((query) => query.and({ ownerId, deleted: false }))
+    .where('shareToken', 'is not', null)
+    .orderBy('createdAt', 'desc')
+    .execute();
+}
+
+export function listTrackBlocks(database: Database, tripId: string): Promise<BlockRow[]> {
+  return database
+    .selectFrom('trackBlocks')
+    .innerJoin('recordingSegments', 'recordingSegments.id', 'segmentId')
+    .selectAll('trackBlocks')
+    .where('tripId', '=', tripId)
+    .orderBy('createdAt')
+    .orderBy('segmentId')
+    .orderBy('firstSeq')
+    .execute();
+}
+
+export function listTripPhotos(database: Database, tripId: string): Promise<Selectable<Tables['photos']>[]> {
+  return database
+    .selectFrom('photos')
+    .selectAll()
+    .where((query) => query.and({ tripId, deleted: false }))
+    .orderBy('takenAt')
+    .orderBy('id')
+    .execute();
+}
+
+export async function setIncludedPhotos(
+  database: Database,
+  tripId: string,
+  photoIds: string[],
+): Promise<void> {
+  await database
+    .updateTable('photos')
+    .set({ isIncluded: sql<boolean>`id = ANY(${photoIds})` })
+    .where('tripId', '=', tripId)
+    .execute();
+}
+
+export async function findHome(database: Database, ownerId: string): Promise<Home | null> {
+  const profile = await database
+    .selectFrom('profiles')
+    .select('home')
+    .where('ownerId', '=', ownerId)
+    .executeTakeFirst();
+  return profile?.home ?? null;
+}
