@@ -10,6 +10,13 @@ const ES_MODULE_PACKAGES = [
   'pbf',
   'uuid',
   'fflate',
+  '@exodus',
+  'htmlparser2',
+  'domelementtype',
+  'domhandler',
+  'domutils',
+  'dom-serializer',
+  'entities',
 ];
 
 // These libraries need none of Expo's Babel plugins, and Sucrase compiles them several times faster.
