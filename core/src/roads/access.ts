@@ -59,10 +59,19 @@ export function classifyAccess(tags: OsmTags): RoadAccess {
   return findTaggedAccess(tags) ?? (tags.highway === 'track' ? 'unconfirmed' : 'public');
 }
 
-/** True when a node with these tags stops a car. */
+function isLockedOrPrivate(tags: OsmTags): boolean {
+  return tags.locked === 'yes' || findTaggedAccess(tags) === 'private';
+}
+
+/** True for a node that a public tertiary or larger road passes through, as at a gap in the dog fence. */
+export function isUnlockedFence(tags: OsmTags): boolean {
+  return tags.barrier === 'fence' && !isLockedOrPrivate(tags);
+}
+
+/** True when a node with these tags stops a car, unless it is an unlocked fence on a main road. */
 export function isBlockingBarrier(tags: OsmTags): boolean {
   if (!tags.barrier) return false;
-  if (tags.locked === 'yes' || findTaggedAccess(tags) === 'private') return true;
+  if (isLockedOrPrivate(tags)) return true;
   // On a bollard, a plain `access=yes` describes pedestrians.
   return hasTag(tags, 'barrier', FIXED_BARRIERS) && !findTaggedAccess(tags, ACCESS_KEYS.slice(0, -1));
 }

@@ -33,34 +33,32 @@ const SEALED_SURFACES = [
   'sealed',
   'chipseal',
   'concrete',
-  'concrete:lanes',
-  'concrete:plates',
+  'cement',
+  'tarmac',
   'paving_stones',
   'sett',
   'cobblestone',
+  'unhewn_cobblestone',
+  'brick',
   'bricks',
   'metal',
+  'metal_grid',
   'wood',
 ];
-const UNSEALED_SURFACES = [
-  'unpaved',
-  'unsealed',
-  'gravel',
-  'fine_gravel',
-  'pebblestone',
-  'compacted',
-  'dirt',
-  'earth',
-  'soil',
-  'clay',
-  'grass',
-  'ground',
-];
-const ROUGH_SURFACES = ['sand', 'dirt/sand', 'mud', 'rock'];
+const ROUGH_SURFACES = ['sand', 'mud', 'rock'];
 const ROUGH_GRADES = ['grade4', 'grade5'];
 const FIRM_GRADES = ['grade1', 'grade2', 'grade3'];
 const HARD_SMOOTHNESS = ['horrible', 'very_horrible', 'impassable'];
 const EASY_SMOOTHNESS = ['excellent', 'good', 'intermediate', 'bad'];
+
+/** The materials that `surface` names: `Asphalt;gravel`, `dirt/sand` or `concrete:plates`. */
+function listMaterials({ surface = '' }: OsmTags): string[] {
+  return surface
+    .toLowerCase()
+    .split(/[;,/]/)
+    .map((material) => material.replace(/:.*/, '').trim())
+    .filter(Boolean);
+}
 
 function findRoughDifficulty(tags: OsmTags): Difficulty | null {
   if (hasTag(tags, 'smoothness', HARD_SMOOTHNESS) || tags['4wd_only'] === 'extreme') return 'hard';
@@ -68,15 +66,16 @@ function findRoughDifficulty(tags: OsmTags): Difficulty | null {
     tags.smoothness === 'very_bad' ||
     tags['4wd_only'] === 'yes' ||
     hasTag(tags, 'tracktype', ROUGH_GRADES) ||
-    hasTag(tags, 'surface', ROUGH_SURFACES);
+    listMaterials(tags).some((material) => ROUGH_SURFACES.includes(material));
   return isMedium ? 'medium' : null;
 }
 
 function findTaggedSurface(tags: OsmTags): Surface | null {
   if (findRoughDifficulty(tags) || tags['4wd_only'] === 'recommended') return '4wd';
-  if (hasTag(tags, 'surface', SEALED_SURFACES)) return 'sealed';
-  if (hasTag(tags, 'surface', UNSEALED_SURFACES) || hasTag(tags, 'tracktype', FIRM_GRADES)) return 'unsealed';
-  return null;
+  const materials = listMaterials(tags);
+  if (materials.length === 0) return hasTag(tags, 'tracktype', FIRM_GRADES) ? 'unsealed' : null;
+  // An unrecognised material, such as `laterite`, must never read as bitumen.
+  return materials.every((material) => SEALED_SURFACES.includes(material)) ? 'sealed' : 'unsealed';
 }
 
 function inferSurface(highway: string, isUrban: boolean): Surface {

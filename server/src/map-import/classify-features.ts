@@ -1,5 +1,6 @@
-import { isBlockingBarrier, isFord } from '@saltbush/core/roads/access';
+import { isBlockingBarrier, isFord, isUnlockedFence } from '@saltbush/core/roads/access';
 import { hasTag, type OsmTags } from '@saltbush/core/roads/tags';
+import { getOpenSeasonTags, parseSeasonalAccess } from '../osm/conditional-access';
 
 type FeatureShape = 'point' | 'line' | 'area';
 
@@ -8,7 +9,7 @@ export interface FeatureClass {
   role: 'town' | 'poi' | 'place' | 'address' | 'road_node' | 'area' | 'line' | 'state';
   kind: string;
   /** Parsed tag values, which the SQL steps read by name. */
-  attributes?: Record<string, number | boolean | null>;
+  attributes?: Record<string, number | boolean | object | null>;
 }
 
 /** The first matching rule decides. Without a `kind`, the tag's value is the kind. */
@@ -126,7 +127,11 @@ const ATTRIBUTE_PARSERS: Partial<
 > = {
   town: (tags) => ({ population: parseQuantity(tags.population, 1e9) }),
   place: (tags) => ({ elevationM: parseElevationM(tags) }),
-  road_node: (tags) => ({ isBlocking: isBlockingBarrier(tags) }),
+  road_node: (tags) => ({
+    isBlocking: isBlockingBarrier(getOpenSeasonTags(tags)),
+    isUnlockedFence: isUnlockedFence(tags),
+    seasonalAccess: parseSeasonalAccess(tags),
+  }),
 };
 
 /** A closed way has the shape `area`, and can still be a `line`. */

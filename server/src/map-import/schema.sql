@@ -10,7 +10,8 @@ CREATE TABLE roads (
   surface text NOT NULL,
   is_surface_inferred boolean NOT NULL,
   difficulty text,
-  access text NOT NULL,
+  access text NOT NULL, -- in the open season
+  seasonal_access jsonb, -- a SeasonalAccess; null when access never varies
   is_urban boolean NOT NULL,
   track_id text,
   town text, -- the nearest town or suburb; named roads only
@@ -40,7 +41,8 @@ CREATE TABLE tracks (
 CREATE TABLE road_nodes (
   node_id bigint PRIMARY KEY,
   kind text NOT NULL, -- the OSM barrier value, or 'ford'
-  is_blocking boolean NOT NULL,
+  is_blocking boolean NOT NULL, -- in the open season
+  seasonal_access jsonb,
   tags jsonb NOT NULL,
   geom geometry(Point, 4326) NOT NULL
 );

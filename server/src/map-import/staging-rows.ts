@@ -2,6 +2,7 @@ import type { Position } from '@saltbush/core/api/common';
 import { classifyRoad } from '@saltbush/core/roads/classify';
 import { hasTag } from '@saltbush/core/roads/tags';
 import { OperatorError } from '../operator-error';
+import { getOpenSeasonTags, parseSeasonalAccess } from '../osm/conditional-access';
 import type { NodeIndex } from '../osm/node-index';
 import { formatOsmId, type OsmEntity, type OsmNode, type OsmRelation, type OsmWay } from '../osm/types';
 import { classifyFeature, type FeatureClass } from './classify-features';
@@ -71,14 +72,15 @@ export function createMemberWayRows(way: OsmWay, nodeIndex: NodeIndex): CopyRow[
 
 export function createRoadRows(way: OsmWay, nodeIndex: NodeIndex): CopyRow[] {
   const { id, tags } = way;
-  const road = classifyRoad(tags, false);
+  const road = classifyRoad(tags.highway ? getOpenSeasonTags(tags) : tags, false);
   const line = road && resolveLine(way, nodeIndex);
   if (!line) return [];
   checkPositiveId(way);
   const names = [tags.name?.trim() || null, tags.ref?.trim() || null];
   const surfaces = [road.surface, classifyRoad(tags, true)?.surface, road.isSurfaceInferred];
   const shape = [`{${line.nodeIds.join()}}`, line.geometry];
-  return [[id, ...names, road.highway, ...surfaces, road.difficulty, road.access, tags, ...shape]];
+  const access = [road.access, parseSeasonalAccess(tags)];
+  return [[id, ...names, road.highway, ...surfaces, road.difficulty, ...access, tags, ...shape]];
 }
 
 export function createRelationRows(relation: OsmRelation): CopyRow[] {

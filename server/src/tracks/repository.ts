@@ -19,7 +19,8 @@ async function selectTracks(
   const { rows } = await sql<Omit<Track, 'notes'> & TrackHazards>`
     SELECT track.id, track.name, track.surface, round(track.length_m) AS length_m, track.town,
       ${selectBbox(sql`track.envelope`)} AS bbox, ${selectPolylines(sql`lines`)} AS polylines,
-      is_surface_inferred, difficulty, surfaces, access_types, way_tags, node_tags, blocking_barrier_count, ford_count
+      is_surface_inferred, difficulty, surfaces, access_types, way_tags, node_tags, blocking_barrier_count, ford_count,
+      way_seasons || node_seasons AS seasons
     FROM ${getMapTable(map, 'tracks')} AS track, LATERAL (
       SELECT 2 * sum(length_m * is_surface_inferred::int) > sum(length_m) AS is_surface_inferred,
         CASE
@@ -30,21 +31,25 @@ async function selectTracks(
         array_agg(DISTINCT surface) AS surfaces,
         array_agg(DISTINCT access) AS access_types,
         json_agg(tags ORDER BY way_id) AS way_tags,
+        COALESCE(jsonb_agg(seasonal_access ORDER BY way_id) FILTER (WHERE seasonal_access IS NOT NULL), '[]') AS way_seasons,
         ST_Collect(geom ORDER BY way_id) AS lines
       FROM ${roads} WHERE track_id = track.id
     ) AS ways, LATERAL (
       SELECT count(*) FILTER (WHERE is_blocking) AS blocking_barrier_count,
         count(*) FILTER (WHERE kind = 'ford') AS ford_count,
-        COALESCE(json_agg(tags ORDER BY node_id) FILTER (WHERE NOT is_blocking), '[]') AS node_tags
+        COALESCE(json_agg(tags ORDER BY node_id) FILTER (WHERE NOT is_blocking), '[]') AS node_tags,
+        COALESCE(
+          jsonb_agg(seasonal_access ORDER BY node_id) FILTER (WHERE seasonal_access IS NOT NULL AND NOT is_blocking), '[]'
+        ) AS node_seasons
       FROM ${getMapTable(map, 'road_nodes')}
       WHERE node_id = ANY (ARRAY(SELECT unnest(node_ids) FROM ${roads} WHERE track_id = track.id))
     ) AS nodes
     WHERE ${condition}
     ORDER BY track.id
   `.execute(database);
-  return rows.map(({ wayTags, nodeTags, blockingBarrierCount, fordCount, ...track }) => ({
+  return rows.map(({ wayTags, nodeTags, seasons, blockingBarrierCount, fordCount, ...track }) => ({
     ...track,
-    notes: composeTrackNotes({ wayTags, nodeTags, blockingBarrierCount, fordCount }),
+    notes: composeTrackNotes({ wayTags, nodeTags, seasons, blockingBarrierCount, fordCount }),
   }));
 }
 

@@ -33,7 +33,7 @@ WITH clustered AS (
 )
 INSERT INTO roads
 SELECT way_id, name, ref, highway, CASE WHEN is_urban THEN urban_surface ELSE rural_surface END,
-  is_surface_inferred, difficulty, access, is_urban, 'w' || coalesce(first_way_id, way_id),
+  is_surface_inferred, difficulty, access, seasonal_access, is_urban, 'w' || coalesce(first_way_id, way_id),
   CASE WHEN name IS NOT NULL THEN (SELECT town.name FROM pg_temp.find_nearest_town(midpoint, true) AS town) END,
   pg_temp.find_state(midpoint), length_m, tags, node_ids, geom
 FROM staged_roads
@@ -71,9 +71,21 @@ CROSS JOIN coalesce(
 ANALYZE roads (way_id, track_id, highway, surface, access, is_urban), tracks (id, name, highway, is_urban);
 
 INSERT INTO road_nodes
-SELECT node_id, kind, (attributes -> 'isBlocking')::boolean, node.tags, node.geom
+SELECT node_id, kind, (attributes -> 'isBlocking')::boolean, nullif(attributes -> 'seasonalAccess', 'null'),
+  node.tags, node.geom
 FROM (SELECT unnest(node_ids) AS node_id FROM roads) AS vertex
 JOIN staged_features AS node ON role = 'road_node' AND substr(node.id, 2)::bigint = node_id
 ON CONFLICT DO NOTHING;
+
+-- A fence has a gap where a public tertiary or larger road continues on both sides of it.
+UPDATE road_nodes SET is_blocking = false
+WHERE node_id IN (
+  SELECT node_id
+  FROM roads, unnest(node_ids) WITH ORDINALITY AS vertex (node_id, number)
+  WHERE access = 'public' AND highway ~ '^(motorway|trunk|primary|secondary|tertiary)'
+    AND node_id IN (SELECT substr(id, 2)::bigint FROM staged_features WHERE attributes @> '{"isUnlockedFence": true}')
+  GROUP BY node_id
+  HAVING sum(CASE WHEN number IN (1, cardinality(node_ids)) THEN 1 ELSE 2 END) >= 2
+);
 
 INSERT INTO turn_restrictions SELECT * FROM staged_restrictions ON CONFLICT DO NOTHING;

@@ -13,6 +13,7 @@ CREATE TEMP TABLE staged_roads (
   is_surface_inferred boolean,
   difficulty text,
   access text,
+  seasonal_access jsonb,
   tags jsonb,
   node_ids bigint[],
   geom geometry,
