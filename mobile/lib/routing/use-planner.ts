@@ -1,4 +1,5 @@
 import type { Plan } from '@saltbush/core/routing/plan';
+import { omitDerivedText } from '@saltbush/core/routing/warning-text';
 import { hashKey } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useSetting } from '../settings/use-setting';
@@ -20,7 +21,7 @@ export interface Planner extends RouteState {
 }
 
 function hashRoute({ route }: Plan): string {
-  return hashKey([route?.legs, route?.warnings]);
+  return hashKey([route?.legs, route?.warnings.map(omitDerivedText)]);
 }
 
 /** The persisted draft and its route. */
