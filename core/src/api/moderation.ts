@@ -10,6 +10,7 @@ export const queueItemSchema = z.object({
   kind: submissionKindSchema,
   revision: z.int(),
   submittedAt: timestampSchema,
+  authorId: idSchema,
   authorName: z.string(),
   subject: z.object({ kind: z.enum(['poi', 'trip', 'track']), id: z.string(), name: z.string() }).nullable(),
   content: z.object({
@@ -37,3 +38,11 @@ export const decisionRequestSchema = z.object({
   revision: z.int().nonnegative(),
 });
 export type DecisionRequest = z.infer<typeof decisionRequestSchema>;
+
+export const suspensionSchema = z.object({
+  authorId: idSchema,
+  authorName: z.string(),
+  reason: z.string(),
+  suspendedAt: timestampSchema,
+});
+export type Suspension = z.infer<typeof suspensionSchema>;

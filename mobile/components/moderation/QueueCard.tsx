@@ -3,7 +3,7 @@ import { CONDITION_LABELS } from '@saltbush/core/conditions/condition-rules';
 import { formatDate } from '@saltbush/core/format/dates';
 import { useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { useDecision } from '../../lib/moderation/use-queue';
+import { useDecision, useSuspendAuthor } from '../../lib/moderation/use-queue';
 import { createThemedStyles } from '../../lib/theme/theme';
 import { RADII, SPACING } from '../../lib/theme/tokens';
 import { PhotoGallery } from '../photos/PhotoGallery';
@@ -13,6 +13,7 @@ import { ReasonDialog } from '../submissions/ReasonDialog';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import type { IconName } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
@@ -51,6 +52,36 @@ function SubmissionContent({ item }: { item: QueueItem }): ReactElement {
   );
 }
 
+const SUSPENSION_REASONS = ['Spam or advertising', 'Offensive posts', 'False reports'];
+
+function SuspendButton({ item }: { item: QueueItem }): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const { mutate: suspendAuthor, isPending } = useSuspendAuthor(item);
+  const title = `Suspend ${item.authorName}`;
+  const closeDialog = (): void => setIsOpen(false);
+  return (
+    <>
+      <IconButton
+        icon="person-remove-outline"
+        label={title}
+        variant="inset"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <ReasonDialog
+          title={title}
+          subtitle="They see your reason, and can’t post until reinstated."
+          presets={SUSPENSION_REASONS}
+          submitLabel="Suspend"
+          isSubmitting={isPending}
+          onSubmit={(reason) => suspendAuthor(reason, { onSuccess: closeDialog })}
+          onClose={closeDialog}
+        />
+      )}
+    </>
+  );
+}
+
 export function QueueCard({ item }: { item: QueueItem }): ReactElement {
   const styles = useStyles();
   const router = useRouter();
@@ -79,6 +110,7 @@ export function QueueCard({ item }: { item: QueueItem }): ReactElement {
         )}
         <SubmissionContent item={item} />
         <Row gap="sm">
+          <SuspendButton item={item} />
           <Button
             fill
             label="Reject"

@@ -6,6 +6,7 @@ import { useBackHandler } from '../../lib/navigation/use-back-handler';
 import { type GalleryPhoto, getImageRequest, toImageSource } from '../../lib/photos/gallery-photo';
 import { useDeletePhoto } from '../../lib/photos/use-delete-photo';
 import { useRuntime } from '../../lib/runtime/context';
+import type { PublicSubmission } from '../../lib/submissions/queries';
 import { useTheme } from '../../lib/theme/theme';
 import { SPACING } from '../../lib/theme/tokens';
 import { StatusBadge } from '../submissions/StatusBadge';
@@ -18,7 +19,7 @@ export interface GalleryProps {
   photos: readonly GalleryPhoto[];
   /** Hides moderation statuses, for a trip that is not shared. */
   isPrivate?: boolean;
-  onReport?: (photoId: string) => void;
+  onReport?: (submission: PublicSubmission) => void;
 }
 
 interface Props extends GalleryProps {
@@ -30,7 +31,11 @@ export function PhotoGallery({ isPrivate, onReport, initialIndex, onClose, ...pr
   const { PhotoViewer, apiUrl } = useRuntime().services;
   const { token } = useSession();
   const insets = useSafeAreaInsets();
-  const backgroundColor = useTheme().colors.photoScrim;
+  const barStyle = {
+    paddingLeft: insets.left + SPACING.lg,
+    paddingRight: insets.right + SPACING.lg,
+    backgroundColor: useTheme().colors.photoScrim,
+  };
   const deletePhoto = useDeletePhoto();
   useBackHandler(onClose);
   // A snapshot, so that a refetch cannot put another photo under the Delete button.
@@ -41,11 +46,7 @@ export function PhotoGallery({ isPrivate, onReport, initialIndex, onClose, ...pr
 
   function renderHeader(index: number): ReactElement {
     return (
-      <Row
-        justify="space-between"
-        padding="md"
-        style={{ paddingTop: insets.top + SPACING.md, paddingLeft: SPACING.lg, backgroundColor }}
-      >
+      <Row justify="space-between" padding="md" style={{ ...barStyle, paddingTop: insets.top + SPACING.md }}>
         <Text variant="heading" color="onAccent">{`${index + 1} of ${photos.length}`}</Text>
         <IconButton icon="close" label="Close" variant="floating" onPress={onClose} />
       </Row>
@@ -56,9 +57,14 @@ export function PhotoGallery({ isPrivate, onReport, initialIndex, onClose, ...pr
     const photo = photos[index];
     if (!photo) return null;
     const status = getNotableStatus(photo, isPrivate);
-    const runAction = photo.isOwn ? deletePhoto : onReport;
+    const { id, ownerId, authorName } = photo;
+    const reportPhoto =
+      onReport && ownerId && authorName
+        ? () => onReport({ id, author: { id: ownerId, name: authorName } })
+        : null;
+    const runAction = photo.isOwn ? () => deletePhoto(id) : reportPhoto;
     return (
-      <Row gap="md" padding="lg" style={{ paddingBottom: insets.bottom + SPACING.lg, backgroundColor }}>
+      <Row gap="md" padding="lg" style={{ ...barStyle, paddingBottom: insets.bottom + SPACING.lg }}>
         <Column fill>
           <Row gap="sm">
             <Text variant="bodyStrong" color="onAccent" numberOfLines={1}>
@@ -77,7 +83,7 @@ export function PhotoGallery({ isPrivate, onReport, initialIndex, onClose, ...pr
             variant="floating"
             onPress={() => {
               onClose();
-              runAction(photo.id);
+              runAction();
             }}
           />
         )}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { NetworkError } from '../../lib/api/errors';
 import { useConnectivity } from '../../lib/runtime/use-connectivity';
 import type { PoiPhotos } from '../../lib/photos/use-photos';
+import type { PublicSubmission } from '../../lib/submissions/queries';
 import { RADII } from '../../lib/theme/tokens';
 import { describePhotoProblem } from '../photos/photo-status';
 import { PhotoStrip, THUMBNAIL_SIZE } from '../photos/PhotoStrip';
@@ -14,7 +15,7 @@ import { Skeleton } from '../ui/Skeleton';
 
 interface Props extends PoiPhotos {
   onAdd: () => void;
-  onReport: (photoId: string) => void;
+  onReport: (submission: PublicSubmission) => void;
 }
 
 function GalleryState({ photos, query, onAdd }: Props): ReactElement | null {

@@ -1,5 +1,6 @@
 import type { Review } from '@saltbush/core/api/reviews';
 import type { ReactElement } from 'react';
+import type { PublicSubmission } from '../../lib/submissions/queries';
 import { createThemedStyles } from '../../lib/theme/theme';
 import { RADII, SPACING } from '../../lib/theme/tokens';
 import { Card } from '../ui/Card';
@@ -14,10 +15,10 @@ export function ReviewCard({
   onReport,
 }: {
   review: Review;
-  onReport: (reviewId: string) => void;
+  onReport: (submission: PublicSubmission) => void;
 }): ReactElement {
   const styles = useStyles();
-  const { id, authorName, authorVehicle } = review;
+  const { id, userId, authorName, authorVehicle } = review;
   return (
     <Card role="article" aria-label={`Review by ${authorName}`} padding="lg" gap="md">
       <Row gap="md">
@@ -36,7 +37,11 @@ export function ReviewCard({
             </Text>
           ) : null}
         </Column>
-        <Touchable aria-label="Report review" onPress={() => onReport(id)} style={styles.report}>
+        <Touchable
+          aria-label="Report review"
+          onPress={() => onReport({ id, author: { id: userId, name: authorName } })}
+          style={styles.report}
+        >
           <Icon name="flag-outline" size={18} color="textTertiary" />
         </Touchable>
       </Row>

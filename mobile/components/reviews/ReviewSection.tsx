@@ -7,6 +7,7 @@ import { useDiscardGuard } from '../../lib/runtime/use-discard-guard';
 import { createDraftSetting } from '../../lib/reviews/outbox';
 import { usePoiReviews } from '../../lib/reviews/use-reviews';
 import { useSetting } from '../../lib/settings/use-setting';
+import type { PublicSubmission } from '../../lib/submissions/queries';
 import { NextPageButton } from '../submissions/NextPageButton';
 import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
@@ -29,7 +30,7 @@ export function ReviewSection({
   onReport,
 }: {
   poi: Poi;
-  onReport: (reviewId: string) => void;
+  onReport: (submission: PublicSubmission) => void;
 }): ReactElement {
   const router = useRouter();
   const [order, setOrder] = useState<ReviewOrder>('newest');

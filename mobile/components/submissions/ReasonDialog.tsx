@@ -1,5 +1,5 @@
 import { reasonInputSchema } from '@saltbush/core/api/moderation';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useValidatedForm } from '../../lib/forms/use-validated-form';
 import { Chip } from '../ui/Chip';
@@ -16,10 +16,17 @@ interface Props {
   isSubmitting: boolean;
   onSubmit: (reason: string) => void;
   onClose: () => void;
+  presets?: readonly string[];
+  children?: ReactNode;
 }
 
-/** Asks for a preset or typed reason, for a rejection or a report. */
-export function ReasonDialog({ onSubmit, ...props }: Props): ReactElement {
+/** Asks for a preset or typed reason, for a rejection, a report or a suspension. */
+export function ReasonDialog({
+  onSubmit,
+  presets = PRESET_REASONS,
+  children,
+  ...props
+}: Props): ReactElement {
   const { control, submitForm, setValue } = useValidatedForm({
     schema: reasonInputSchema,
     defaultValues: { reason: '' },
@@ -27,13 +34,9 @@ export function ReasonDialog({ onSubmit, ...props }: Props): ReactElement {
   });
   const reason = useWatch({ control, name: 'reason' });
   return (
-    <FormDialog
-      {...props}
-      hasChanges={reason !== '' && !PRESET_REASONS.includes(reason)}
-      onSubmit={submitForm}
-    >
+    <FormDialog {...props} hasChanges={reason !== '' && !presets.includes(reason)} onSubmit={submitForm}>
       <Row wrap gap="sm" style={{ rowGap: 0 }}>
-        {PRESET_REASONS.map((preset) => (
+        {presets.map((preset) => (
           <Chip
             key={preset}
             label={preset}
@@ -48,6 +51,7 @@ export function ReasonDialog({ onSubmit, ...props }: Props): ReactElement {
         label="Reason"
         placeholder="Choose one above, or type your own"
       />
+      {children}
     </FormDialog>
   );
 }

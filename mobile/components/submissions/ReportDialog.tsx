@@ -1,33 +1,51 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useRuntime } from '../../lib/runtime/context';
+import { useBlockedAuthors } from '../../lib/submissions/blocked-authors';
+import { type PublicSubmission, useReportSubmission } from '../../lib/submissions/queries';
+import { Card } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
 import { ReasonDialog } from './ReasonDialog';
 
-/** Reports an approved review, photo or track condition. It needs a session. */
+/** Reports an approved item or blocks its author. It needs a session. */
 export function ReportDialog({
-  submissionId,
+  submission: { id, author },
   onClose,
 }: {
-  submissionId: string;
+  submission: PublicSubmission;
   onClose: () => void;
 }): ReactElement {
-  const { api, feedback } = useRuntime();
-  const { mutate: sendReport, isPending } = useMutation({
-    mutationFn: (reason: string) =>
-      api.requestNoContent(`/moderation/${submissionId}/report`, { body: { reason } }),
-    onSuccess() {
-      feedback.showToast({ message: 'Thanks. A moderator will take another look.', tone: 'success' });
-      onClose();
-    },
-  });
+  const { feedback } = useRuntime();
+  const { mutate: sendReport, isPending } = useReportSubmission(id);
+  const { blockAuthor, unblockAuthor } = useBlockedAuthors();
+
+  function handleBlock(): void {
+    blockAuthor(author);
+    onClose();
+    feedback.showToast({
+      message: `Blocked ${author.name}`,
+      action: { label: 'Undo', onPress: () => unblockAuthor(author.id) },
+    });
+  }
+
   return (
     <ReasonDialog
       title="What’s wrong with it?"
       subtitle="Only moderators see your report."
       submitLabel="Send report"
       isSubmitting={isPending}
-      onSubmit={sendReport}
+      onSubmit={(reason) => sendReport(reason, { onSuccess: onClose })}
       onClose={onClose}
-    />
+    >
+      <Card>
+        <ListRow
+          icon="ban-outline"
+          tone="error"
+          title={`Block ${author.name}`}
+          subtitle="Hides their reviews and photos from you. They aren’t told."
+          trailing={null}
+          onPress={handleBlock}
+        />
+      </Card>
+    </ReasonDialog>
   );
 }

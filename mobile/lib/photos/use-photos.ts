@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { useConnectivity } from '../runtime/use-connectivity';
 import { useLocalQuery } from '../runtime/use-local-query';
 import { useRuntime } from '../runtime/context';
+import { useBlockedAuthors } from '../submissions/blocked-authors';
 import { usePagedQuery } from '../submissions/use-paged-query';
 import type { GalleryPhoto } from './gallery-photo';
 import { applyPulledPhotos, listStoredPhotos, type PhotoFilter, type StoredPhoto } from './repository';
@@ -40,6 +41,7 @@ export interface PoiPhotos {
 export function usePoiPhotos(poiId: string | null): PoiPhotos {
   const { database, session } = useRuntime();
   const { isOnline } = useConnectivity();
+  const { blockedIds } = useBlockedAuthors();
   const storedPhotos = useStoredPhotos({ poiId });
   const query = usePagedQuery({
     path: poiId ? `/pois/${poiId}/photos` : '/account/photos',
@@ -57,7 +59,9 @@ export function usePoiPhotos(poiId: string | null): PoiPhotos {
     return [
       ...(storedPhotos ?? []).filter(({ id }) => !serverIds.has(id)),
       ...(query.data ?? []).map((photo) => ({ localUri: null, ...photo, ...storedById.get(photo.id) })),
-    ].filter(({ deleted, localUri }) => !deleted && (isOnline || localUri));
-  }, [storedPhotos, query.data, isOnline]);
+    ].filter(
+      ({ deleted, localUri, ownerId }) => !deleted && !blockedIds.has(ownerId) && (isOnline || localUri),
+    );
+  }, [storedPhotos, query.data, isOnline, blockedIds]);
   return { photos, query };
 }

@@ -4,6 +4,7 @@ import { type UseInfiniteQueryResult, useMutation } from '@tanstack/react-query'
 import { useSession } from '../auth/use-session';
 import { useLocalQuery } from '../runtime/use-local-query';
 import { useRuntime } from '../runtime/context';
+import { useBlockedAuthors } from '../submissions/blocked-authors';
 import { COMMUNITY_QUERY_KEY, usePagedQuery } from '../submissions/use-paged-query';
 import { readOfflineReviews } from './offline-store';
 import { listQueuedReviews, type QueuedReview, removeQueuedReview } from './outbox';
@@ -28,6 +29,7 @@ function useQueuedReviews(): QueuedReview[] {
 
 export function usePoiReviews(poiId: string, order: ReviewOrder = 'newest'): PoiReviews {
   const ownUserId = useSession().lastUser?.id;
+  const { blockedIds } = useBlockedAuthors();
   const queuedReview = useQueuedReviews().find((review) => review.poiId === poiId);
   const query = usePagedQuery({
     path: `/pois/${poiId}/reviews`,
@@ -43,7 +45,7 @@ export function usePoiReviews(poiId: string, order: ReviewOrder = 'newest'): Poi
   const reviews = query.data ?? sortReviews(downloadedReviews, order);
   return {
     ownReview: queuedReview ?? reviews.find(({ userId }) => userId === ownUserId),
-    reviews: reviews.filter(({ userId }) => userId !== ownUserId),
+    reviews: reviews.filter(({ userId }) => userId !== ownUserId && !blockedIds.has(userId)),
     query,
   };
 }

@@ -16,11 +16,13 @@ import { Section } from '../../components/ui/Section';
 import { Text } from '../../components/ui/Text';
 import { useSession } from '../../lib/auth/use-session';
 import { usePendingCount } from '../../lib/moderation/use-pending-count';
+import { useBlockedAuthors } from '../../lib/submissions/blocked-authors';
 import { TravelSettings } from './TravelSettings';
 
 export function AccountScreen(): ReactElement {
   const router = useRouter();
   const { user, hasExpired } = useSession();
+  const hasBlockedAuthors = useBlockedAuthors().authors.length > 0;
   const pendingCount = usePendingCount();
   return (
     <Screen title="Account" isTab>
@@ -64,6 +66,9 @@ export function AccountScreen(): ReactElement {
             title="Map subscriptions"
             onPress={() => router.push('/subscriptions')}
           />
+          {hasBlockedAuthors && (
+            <ListRow icon="ban-outline" title="Blocked travellers" onPress={() => router.push('/blocked')} />
+          )}
           <ListRow icon="ribbon-outline" title="Data credits" onPress={() => router.push('/credits')} />
         </RowGroup>
       </Section>

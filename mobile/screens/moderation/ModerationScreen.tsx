@@ -2,6 +2,7 @@ import { type SubmissionKind, submissionKindSchema } from '@saltbush/core/api/mo
 import { useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { QueueCard, SUBMISSION_KINDS } from '../../components/moderation/QueueCard';
+import { SuspensionList } from '../../components/moderation/SuspensionList';
 import { NextPageButton } from '../../components/submissions/NextPageButton';
 import { Chip, HorizontalList } from '../../components/ui/Chip';
 import { IconButton } from '../../components/ui/IconButton';
@@ -48,6 +49,7 @@ function Queue(): ReactElement {
         }
       </QueryContent>
       <NextPageButton label="Show more" query={query} />
+      <SuspensionList />
     </Column>
   );
 }

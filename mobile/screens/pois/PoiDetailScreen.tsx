@@ -16,6 +16,7 @@ import { ReportDialog } from '../../components/submissions/ReportDialog';
 import { Column, Row } from '../../components/ui/Layout';
 import { useShowOnMap } from '../../lib/map/use-show-on-map';
 import { usePoiPhotos } from '../../lib/photos/use-photos';
+import type { PublicSubmission } from '../../lib/submissions/queries';
 import { useSignedInAction } from '../../lib/submissions/use-signed-in-action';
 import { SIZES, SPACING } from '../../lib/theme/tokens';
 import { LocationSection } from './LocationSection';
@@ -28,7 +29,7 @@ const MAP_ZOOM = 13;
 /** The scroll offset, as a fraction of the hero's height, at which the title reaches the header. */
 const HEADER_THRESHOLD = 0.5;
 
-type OpenDialog = { kind: 'gallery' | 'addPhoto' } | { kind: 'report'; submissionId: string };
+type OpenDialog = { kind: 'gallery' | 'addPhoto' } | { kind: 'report'; submission: PublicSubmission };
 
 export function PoiDetailScreen({ poi }: { poi: Poi }): ReactElement {
   const router = useRouter();
@@ -48,8 +49,8 @@ export function PoiDetailScreen({ poi }: { poi: Poi }): ReactElement {
     showOnMap({ center: point, zoom: MAP_ZOOM }, { kind: 'poi', id: poi.id, point });
   const closeDialog = (): void => setDialog(null);
   const addPhoto = (): void => runSignedIn(() => setDialog({ kind: 'addPhoto' }));
-  const reportItem = (submissionId: string): void =>
-    runSignedIn(() => setDialog({ kind: 'report', submissionId }));
+  const reportItem = (submission: PublicSubmission): void =>
+    runSignedIn(() => setDialog({ kind: 'report', submission }));
   const openNearby = (kind: NearbyKind, place: NearbyPlace): void =>
     kind === 'town' ? showOnMap({ center: place, zoom: MAP_ZOOM }) : router.push(`/pois/${place.id}`);
 
@@ -113,7 +114,7 @@ export function PoiDetailScreen({ poi }: { poi: Poi }): ReactElement {
       {dialog?.kind === 'addPhoto' && (
         <AddPhotoDialog target={{ poiId: poi.id, poiName: poi.name }} onClose={closeDialog} />
       )}
-      {dialog?.kind === 'report' && <ReportDialog submissionId={dialog.submissionId} onClose={closeDialog} />}
+      {dialog?.kind === 'report' && <ReportDialog submission={dialog.submission} onClose={closeDialog} />}
     </Column>
   );
 }

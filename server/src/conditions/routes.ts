@@ -15,6 +15,7 @@ import type { App } from '../http/server';
 import { requireMapVersion } from '../map-data/versions';
 import { createTrackNotFoundError } from '../tracks/repository';
 import { disableCaching } from '../submissions/caching';
+import { requireAuthor } from '../submissions/posting-access';
 import { listOwnReports, submitReport } from './reports';
 import { findTrackWithCondition, listMappedConditions } from './repository';
 
@@ -66,7 +67,7 @@ export async function registerConditionRoutes(app: App, context: ServerContext):
       },
     },
     async (request) => {
-      const user = await requireUser(context, request);
+      const user = await requireAuthor(context, request);
       await enforceHourlyLimit(context, `condition-report:${user.id}`, MAX_REPORTS_PER_HOUR);
       return submitReport(context, user.id, request.body);
     },

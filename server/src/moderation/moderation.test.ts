@@ -135,3 +135,66 @@ it('answers a report of a pending item as it does one of an unknown id', async (
   expect(response.statusCode).toBe(404);
   expect(response.json()).toEqual((await sendReport(reporter, { id: randomUUID() })).json());
 });
+
+const sendSuspension = (method, { user }, account = server.moderator) =>
+  server.sendRequest(method, `/moderation/suspensions/${user.id}`, {
+    account,
+    body: method === 'PUT' ? { reason: 'Spam' } : undefined,
+  });
+
+it('answers 403 to each kind of post by a suspended author, and still stores their trip photos', async () => {
+  expect((await sendSuspension('PUT', author)).statusCode).toBe(204);
+  const responses = [
+    await server.sendRequest('POST', '/pois/n2/reviews', { account: author, body: { rating: 5 } }),
+    await server.uploadPhoto(author, { poiId: 'n2' }),
+    await server.sendRequest('POST', '/conditions/reports', {
+      account: author,
+      body: {
+        id: randomUUID(),
+        trackId: 'w1',
+        trackName: null,
+        lat: -31.5,
+        lon: 138.5,
+        condition: 'closed',
+        note: '',
+        observedOn: '2026-01-01',
+        reportedAt: '2026-01-01T00:00:00Z',
+      },
+    }),
+  ];
+  for (const response of responses) {
+    expect(response.statusCode).toBe(403);
+    expect(response.json()).toEqual({
+      code: 'author_suspended',
+      message: expect.stringContaining('Reason: Spam'),
+    });
+  }
+  expect((await server.uploadPhoto(author, { tripId: await server.createTrip(author) })).statusCode).toBe(
+    200,
+  );
+});
+
+it('keeps a suspended author’s pending items out of the queue until the suspension is deleted', async () => {
+  const [{ authorId }] = await server.listQueue();
+  await sendSuspension('PUT', { user: { id: authorId } });
+  await sendSuspension('PUT', author);
+  expect(await server.listQueue()).toEqual([]);
+  expect((await server.getJson('/moderation/counts', server.moderator)).review).toBe(0);
+  expect((await server.getJson('/moderation/suspensions', server.moderator)).items).toMatchObject([
+    { authorId: author.user.id, authorName: 'lowrange', reason: 'Spam' },
+  ]);
+
+  await sendSuspension('DELETE', author);
+  expect(await server.listQueue()).toMatchObject([{ id: review.id }]);
+  expect(await server.submitReview(author, 'n2', { rating: 5 })).toMatchObject({ status: 'pending' });
+});
+
+it('lets only a moderator suspend, and answers 409 for a moderator or an unknown authorId', async () => {
+  for (const method of ['PUT', 'DELETE'])
+    expect((await sendSuspension(method, author, author)).statusCode).toBe(403);
+  expect((await server.sendRequest('GET', '/moderation/suspensions', { account: author })).statusCode).toBe(
+    403,
+  );
+  expect((await sendSuspension('PUT', server.moderator)).statusCode).toBe(409);
+  expect((await sendSuspension('PUT', { user: { id: randomUUID() } })).statusCode).toBe(409);
+});

@@ -29,8 +29,11 @@ const SUBMISSIONS = sql`(${joinUnionAll(SOURCE_QUERIES)}) AS submissions`;
 
 const IS_REPORTED = sql`(status = 'approved' AND (id, revision) IN (SELECT submission_id, revision FROM abuse_reports))`;
 
+/** A suspended author's pending items wait outside the queue, and return when the suspension is lifted. */
+const IS_AWAITING_DECISION = sql`(status = 'pending' AND author_id NOT IN (SELECT author_id FROM author_suspensions))`;
+
 const QUEUE_QUERIES = [
-  ...SOURCE_QUERIES.map((query) => sql`${query} WHERE status = 'pending'`),
+  ...SOURCE_QUERIES.map((query) => sql`${query} WHERE ${IS_AWAITING_DECISION}`),
   // The ANY condition lets each source look reported rows up by primary key.
   sql`SELECT * FROM ${SUBMISSIONS} WHERE id = ANY (ARRAY(SELECT submission_id FROM abuse_reports)) AND ${IS_REPORTED}`,
 ];
@@ -60,7 +63,8 @@ export async function listQueueItems(
   // Each source reads one page of ids from its index, and `subject` and `content` are built for the merged page only.
   const pageIds = sql`SELECT id FROM ${selectPage(joinUnionAll(QUEUE_QUERIES.map(selectPage)))} AS page`;
   const { rows } = await sql<QueueItem>`
-    SELECT submissions.id, kind, revision, submitted_at, subject, jsonb_strip_nulls(content) AS content, ${AUTHOR_NAME} AS author_name,
+    SELECT submissions.id, kind, revision, submitted_at, subject, jsonb_strip_nulls(content) AS content,
+      author_id, ${AUTHOR_NAME} AS author_name,
       ARRAY(
         SELECT DISTINCT reason FROM abuse_reports WHERE submission_id = submissions.id AND revision = submissions.revision
         ORDER BY reason LIMIT 10

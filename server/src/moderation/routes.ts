@@ -5,18 +5,68 @@ import {
   queueItemSchema,
   reasonInputSchema,
   submissionKindSchema,
+  suspensionSchema,
 } from '@saltbush/core/api/moderation';
 import { requireModerator, requireUser } from '../auth/sessions';
 import type { ServerContext } from '../context';
 import type { App } from '../http/server';
 import { disableCaching } from '../submissions/caching';
 import { pageQuerySchema } from '../submissions/pagination';
+import { deleteSuspension, listSuspensions } from '../submissions/suspension-repository';
 import { countQueueItems, listQueueItems } from './repository';
-import { decideSubmission, reportSubmission } from './service';
+import { decideSubmission, reportSubmission, suspendAuthor } from './service';
 
 const params = queueItemSchema.pick({ id: true });
 
+function registerSuspensionRoutes(app: App, context: ServerContext): void {
+  const authorParams = suspensionSchema.pick({ authorId: true });
+
+  app.get(
+    '/moderation/suspensions',
+    {
+      onRequest: disableCaching,
+      schema: {
+        summary: 'Suspended authors, newest first (moderators)',
+        querystring: pageQuerySchema,
+        response: { 200: createPageSchema(suspensionSchema) },
+      },
+    },
+    async (request) => {
+      await requireModerator(context, request);
+      return listSuspensions(context.database, request.query);
+    },
+  );
+
+  app.put(
+    '/moderation/suspensions/:authorId',
+    {
+      schema: {
+        summary: 'Suspend an author from posting (moderators)',
+        params: authorParams,
+        body: reasonInputSchema,
+      },
+    },
+    async (request, reply) => {
+      const moderator = await requireModerator(context, request);
+      await suspendAuthor(context, moderator.id, request.params.authorId, request.body.reason);
+      return reply.status(204).send();
+    },
+  );
+
+  app.delete(
+    '/moderation/suspensions/:authorId',
+    { schema: { summary: 'Let a suspended author post again (moderators)', params: authorParams } },
+    async (request, reply) => {
+      await requireModerator(context, request);
+      await deleteSuspension(context.database, request.params.authorId);
+      return reply.status(204).send();
+    },
+  );
+}
+
 export function registerModerationRoutes(app: App, context: ServerContext): void {
+  registerSuspensionRoutes(app, context);
+
   app.get(
     '/moderation/queue',
     {

@@ -2,6 +2,7 @@ import type { DecisionRequest } from '@saltbush/core/api/moderation';
 import { enforceHourlyLimit } from '../auth/rate-limit';
 import type { StorageContext } from '../context';
 import { HttpError } from '../http/errors';
+import { saveSuspension } from '../submissions/suspension-repository';
 import { findSubmission, MODERATION_SOURCES } from './repository';
 
 const REPORTS_PER_USER_PER_HOUR = 30;
@@ -70,4 +71,18 @@ export async function reportSubmission(
       conflict.columns(['submissionId', 'revision', 'reporterId']).doUpdateSet({ reason }),
     )
     .execute();
+}
+
+/** Stops `authorId` from posting. Their approved items stay public, and their trips keep syncing. */
+export async function suspendAuthor(
+  { database, getTime }: StorageContext,
+  moderatorId: string,
+  authorId: string,
+  reason: string,
+): Promise<void> {
+  if (
+    !(await saveSuspension(database, { authorId, moderatorId, reason, suspendedAt: getTime().toISOString() }))
+  ) {
+    throw new HttpError(409, 'not_suspendable', 'That account is a moderator’s or no longer exists.');
+  }
 }

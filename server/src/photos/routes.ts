@@ -8,6 +8,7 @@ import type { ServerContext } from '../context';
 import type { App } from '../http/server';
 import { disableCaching } from '../submissions/caching';
 import { pageQuerySchema } from '../submissions/pagination';
+import { requireAuthor } from '../submissions/posting-access';
 import { getPhotoPath, ignoreMissingFile } from './files';
 import { listOwnPoiPhotos } from './repository';
 import { createPhotoNotFoundError, deletePhoto, requirePhotoAccess, savePhoto } from './service';
@@ -30,7 +31,11 @@ async function registerUploadRoute(scope: App, context: ServerContext): Promise<
         response: { 200: photoSchema },
       },
     },
-    async (request) => savePhoto(context, (await requireUser(context, request)).id, request.body),
+    async (request) => {
+      // A trip's photos are its owner's backup, which a suspension does not stop.
+      const owner = await (request.body.tripId ? requireUser : requireAuthor)(context, request);
+      return savePhoto(context, owner.id, request.body);
+    },
   );
 }
 

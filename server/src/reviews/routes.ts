@@ -8,6 +8,7 @@ import type { App } from '../http/server';
 import { disableCaching } from '../submissions/caching';
 import { pageQuerySchema } from '../submissions/pagination';
 import { requirePoiDetails } from '../submissions/poi-details';
+import { requireAuthor } from '../submissions/posting-access';
 import { deleteReview, listOwnReviews, listPoiReviews, saveReview } from './repository';
 
 export function registerReviewRoutes(app: App, context: ServerContext): void {
@@ -40,7 +41,7 @@ export function registerReviewRoutes(app: App, context: ServerContext): void {
       },
     },
     async (request) => {
-      const user = await requireUser(context, request);
+      const user = await requireAuthor(context, request);
       return saveReview(context, user.id, await requirePoiDetails(context, request.params.id), request.body);
     },
   );

@@ -1,0 +1,1 @@
+export { BlockedAuthorsScreen as default } from '../screens/moderation/BlockedAuthorsScreen';

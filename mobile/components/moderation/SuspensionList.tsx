@@ -1,0 +1,39 @@
+import { formatDate } from '@saltbush/core/format/dates';
+import type { ReactElement } from 'react';
+import { useLiftSuspension, useSuspensions } from '../../lib/moderation/use-queue';
+import { NextPageButton } from '../submissions/NextPageButton';
+import { Button } from '../ui/Button';
+import { RowGroup } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
+import { Section } from '../ui/Section';
+
+export function SuspensionList(): ReactElement | null {
+  const query = useSuspensions();
+  const { mutate: liftSuspension, isPending } = useLiftSuspension();
+  if (!query.data?.length) return null;
+  return (
+    <Section title="Suspended authors">
+      <RowGroup>
+        {query.data.map((suspension) => (
+          <ListRow
+            key={suspension.authorId}
+            icon="ban-outline"
+            tone="neutral"
+            title={suspension.authorName}
+            subtitle={`${formatDate(suspension.suspendedAt)} · ${suspension.reason}`}
+            accessory={
+              <Button
+                variant="text"
+                label="Reinstate"
+                accessibilityLabel={`Reinstate ${suspension.authorName}`}
+                disabled={isPending}
+                onPress={() => liftSuspension(suspension)}
+              />
+            }
+          />
+        ))}
+      </RowGroup>
+      <NextPageButton label="Show more authors" query={query} />
+    </Section>
+  );
+}
