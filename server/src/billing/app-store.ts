@@ -1,7 +1,7 @@
 import { decodeJwt, SignJWT } from 'jose';
 import { z } from 'zod';
 import { type Environment, parseEnvironment } from '../config';
-import { privateKeyFileSchema, requestStoreJson, storeUrlSchema } from './store-api';
+import { privateKeyFileSchema, requestStoreJson, StoreStatusError, storeUrlSchema } from './store-api';
 import type { ReceiptVerifier, StoreSubscription } from './store-subscription';
 
 const configSchema = z.object({
@@ -70,6 +70,22 @@ async function fetchStatuses(
   return requestStoreJson(url, { headers: { authorization: `Bearer ${token}` } }, isUnknownTransaction);
 }
 
+async function findStatuses(config: AppStoreConfig, transactionId: string): Promise<unknown> {
+  const { APP_STORE_API_URL: apiUrl, APP_STORE_SANDBOX_URL: sandboxUrl } = config;
+  const fetchSandboxStatuses = async (): Promise<unknown> =>
+    sandboxUrl ? fetchStatuses(config, sandboxUrl, transactionId) : null;
+  return fetchStatuses(config, apiUrl, transactionId).then(
+    (body) => body ?? fetchSandboxStatuses(),
+    async (error: unknown) => {
+      // Production answers 401 until the app's first release. That never shows that a receipt is false.
+      const body =
+        error instanceof StoreStatusError && error.status === 401 && (await fetchSandboxStatuses());
+      if (!body) throw error;
+      return body;
+    },
+  );
+}
+
 function toSubscription(item: z.infer<typeof lastTransactionSchema>): StoreSubscription | null {
   const { appAccountToken, originalPurchaseDate, expiresDate, revocationDate } = item.signedTransactionInfo;
   // A transaction id can be guessed, so only the account token shows whose purchase it is.
@@ -88,14 +104,11 @@ function toSubscription(item: z.infer<typeof lastTransactionSchema>): StoreSubsc
 /** Uses the App Store Server API's "Get All Subscription Statuses". */
 export function createAppStoreVerifier(environment: Environment): ReceiptVerifier {
   const config = parseEnvironment(configSchema, environment);
-  const { APP_STORE_API_URL: apiUrl, APP_STORE_SANDBOX_URL: sandboxUrl } = config;
   return {
     async findSubscription(receipt, storeProductId) {
       const transactionId = readTransactionId(receipt);
       if (!transactionId) return null;
-      const body =
-        (await fetchStatuses(config, apiUrl, transactionId)) ??
-        (sandboxUrl && (await fetchStatuses(config, sandboxUrl, transactionId)));
+      const body = await findStatuses(config, transactionId);
       if (!body) return null;
       const item = statusResponseSchema
         .parse(body)

@@ -21,6 +21,14 @@ function configureStores(environment) {
   Object.assign(receiptVerifiers, { apple: undefined, google: undefined }, createStoreVerifiers(environment));
 }
 
+function enableSandbox() {
+  const { environment } = stores;
+  configureStores({
+    ...environment,
+    APP_STORE_SANDBOX_URL: environment.APP_STORE_API_URL.replace('127.0.0.1', 'localhost'),
+  });
+}
+
 beforeAll(async () => {
   stores = await startMockStores();
   server = await createTestServer({ receiptVerifiers, logLevel: 'silent' });
@@ -28,7 +36,7 @@ beforeAll(async () => {
 });
 beforeEach(async () => {
   configureStores(stores.environment);
-  stores.state.failingPath = null;
+  Object.assign(stores.state, { failingPath: null, isAppReleased: true });
   await server.context.database.deleteFrom('entitlements').execute();
   account = await server.createAccount();
 });
@@ -166,12 +174,17 @@ describe('App Store', () => {
   test('accepts a sandbox purchase only when APP_STORE_SANDBOX_URL is set', async () => {
     const purchase = buyFromApple({ isSandbox: true });
     expect(await verifyPurchase(purchase)).toMatchObject({ code: 'receipt_refused' });
-    const { environment } = stores;
-    configureStores({
-      ...environment,
-      APP_STORE_SANDBOX_URL: environment.APP_STORE_API_URL.replace('127.0.0.1', 'localhost'),
-    });
+    enableSandbox();
     expect(await verifyPurchase(purchase)).toMatchObject({ state: 'active' });
+  });
+
+  test('tries the sandbox after production answers 401, and answers 503 for a receipt that it lacks', async () => {
+    stores.state.isAppReleased = false;
+    const purchase = buyFromApple({ isSandbox: true });
+    expect(await verifyPurchase(purchase)).toMatchObject({ code: 'store_unavailable' });
+    enableSandbox();
+    expect(await verifyPurchase(purchase)).toMatchObject({ state: 'active' });
+    expect(await verifyPurchase(buyFromApple())).toMatchObject({ code: 'store_unavailable' });
   });
 
   test('the scheduled check picks up a refund, its reversal and a renewal', async () => {

@@ -39,6 +39,16 @@ export const serviceAccountFileSchema = createParsedSchema(
   'expected the path of a readable service account key in JSON',
 );
 
+export class StoreStatusError extends Error {
+  constructor(
+    host: string,
+    readonly status: number,
+  ) {
+    // The path is left out because it holds the receipt.
+    super(`${host} answered with status ${status}`);
+  }
+}
+
 /** Resolves to the JSON body, or to null when `isMissing` accepts the response. Any other failure rejects. */
 export async function requestStoreJson(
   url: URL,
@@ -52,7 +62,6 @@ export async function requestStoreJson(
   });
   const body = await response.text();
   if (isMissing?.(response.status, body)) return null;
-  // The path is left out because it holds the receipt.
-  if (!response.ok) throw new Error(`${url.host} answered with status ${response.status}`);
+  if (!response.ok) throw new StoreStatusError(url.host, response.status);
   return JSON.parse(body || '{}');
 }

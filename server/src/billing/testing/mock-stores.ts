@@ -24,10 +24,12 @@ function registerAppStore(app, keys, state) {
       },
     );
     if (payload.bid !== APP_ID || protectedHeader.kid !== 'key-1') return reply.status(401).send();
+    // The sandbox is this server under its other host name.
+    const isSandbox = request.hostname === 'localhost';
+    if (!isSandbox && !state.isAppReleased) return reply.status(401).send();
     const record = state.appleSubscriptions.get(request.params.transactionId);
     if (record?.errorCode) return reply.status(404).send({ errorCode: record.errorCode });
-    // The sandbox is this server under its other host name.
-    if (!record || Boolean(record.isSandbox) !== (request.hostname === 'localhost'))
+    if (!record || Boolean(record.isSandbox) !== isSandbox)
       return reply.status(404).send({ errorCode: 4040010, errorMessage: 'Transaction id not found.' });
     const {
       status = 1,
@@ -98,6 +100,7 @@ export async function startMockStores() {
     googleSubscriptions: new Map(),
     voidedPurchases: [],
     failingPath: null,
+    isAppReleased: true,
   };
   const appleKeys = generateKeyPairSync('ec', { namedCurve: 'P-256' });
   const googleKeys = generateKeyPairSync('rsa', { modulusLength: 2048 });
