@@ -58,6 +58,7 @@ test('the Android manifests of the app and its libraries request exactly the per
     'FOREGROUND_SERVICE',
     'FOREGROUND_SERVICE_LOCATION',
     'INTERNET',
+    'POST_NOTIFICATIONS',
     // expo-image-picker needs the two storage permissions on Android 12 and earlier.
     'READ_EXTERNAL_STORAGE',
     'RECEIVE_BOOT_COMPLETED',
@@ -88,6 +89,7 @@ test('Info.plist enables background location and explains exactly the permission
     LocalNetwork: expect.stringContaining('Expo Dev Launcher'),
     LocationAlwaysAndWhenInUse: ownText,
     LocationWhenInUse: ownText,
+    Motion: ownText,
     PhotoLibrary: ownText,
   });
   expect(await readGeneratedFile('ios/Saltbush.xcodeproj/project.pbxproj')).toContain(
@@ -102,5 +104,76 @@ test('the iOS project handles the app scheme and universal links', async () => {
   );
   expect(await readGeneratedFile('ios/Saltbush/Saltbush.entitlements')).toContain(
     'applinks:maps.example.com',
+  );
+});
+
+test('the iOS project adopts the scene lifecycle', async () => {
+  expect(await readGeneratedFile('ios/Saltbush/Info.plist')).toContain(
+    '<key>UISceneDelegateClassName</key><string>EXExpoAppSceneDelegate</string>',
+  );
+  const appDelegate = await readGeneratedFile('ios/Saltbush/AppDelegate.swift');
+  expect(appDelegate).toContain('ExpoReactNativeFactoryProvider');
+  expect(appDelegate).not.toContain('startReactNative');
+});
+
+test('backups hold the database and exclude downloaded maps and the session token', async () => {
+  expect(await readGeneratedFile('ios/Saltbush/AppDelegate.swift')).toMatch(
+    /didFinishLaunchingWithOptions.*"maps".*isExcludedFromBackupKey\)\s+return super\.application/s,
+  );
+  const manifest = await readGeneratedFile('android/app/src/main/AndroidManifest.xml');
+  const listIncludedPaths = async (attribute, element) => {
+    const [, resourceName] = new RegExp(`android:${attribute}="@xml/(\\w+)"`).exec(manifest);
+    const xml = await readGeneratedFile(`android/app/src/main/res/xml/${resourceName}.xml`);
+    const [rules] = new RegExp(`<${element}>.*</${element}>`).exec(xml);
+    return [...rules.matchAll(/<include domain="(\w+)" path="(.*?)"/g)].map((match) =>
+      match.slice(1).join(':'),
+    );
+  };
+  expect(await listIncludedPaths('fullBackupContent', 'full-backup-content')).toEqual(['file:SQLite/']);
+  expect(await listIncludedPaths('dataExtractionRules', 'cloud-backup')).toEqual(['file:SQLite/']);
+  expect(await listIncludedPaths('dataExtractionRules', 'device-transfer')).toEqual([
+    'file:SQLite/',
+    'file:photos/',
+  ]);
+});
+
+test.each([
+  ['gpx', 'application/gpx+xml', 'com.topografix.gpx'],
+  ['kml', 'application/vnd.google-earth.kml+xml', 'com.google.earth.kml'],
+  ['kmz', 'application/vnd.google-earth.kmz', 'com.google.earth.kmz'],
+])('both platforms offer to open a .%s file', async (extension, mimeType, identifier) => {
+  expect(await readGeneratedFile('android/app/src/main/AndroidManifest.xml')).toContain(
+    `<data android:scheme="content" android:mimeType="${mimeType}"/>`,
+  );
+  const infoPlist = await readGeneratedFile('ios/Saltbush/Info.plist');
+  expect(infoPlist).toContain(`<key>LSItemContentTypes</key><array><string>${identifier}</string>`);
+  expect(infoPlist).toContain(`<key>public.filename-extension</key><array><string>${extension}</string>`);
+  expect(infoPlist).toContain('<key>LSSupportsOpeningDocumentsInPlace</key><false/>');
+});
+
+test.each(['mobile', 'dev'])(
+  '%s compiles expo-location from source, so that its patch applies',
+  async (workspace) => {
+    const { stdout } = await promisify(execFile)(
+      getProjectPath('node_modules/.bin/expo-modules-autolinking'),
+      ['resolve', '--platform', 'android', '--json'],
+      { cwd: getProjectPath(workspace) },
+    );
+    expect(JSON.parse(stdout).configuration).toEqual({ buildFromSource: ['expo-location'] });
+  },
+);
+
+test('the installed Android sources deliver fixes without JobScheduler and destroy the telemetry MapView', async () => {
+  const readSource = (packageName, sourcePath) =>
+    readFile(getProjectPath(`node_modules/${packageName}/android/src/main/java/${sourcePath}`), 'utf8');
+  const consumer = await readSource(
+    'expo-location',
+    'expo/modules/location/taskConsumers/LocationTaskConsumer.kt',
+  );
+  expect(consumer.match(/scheduleJob|executeTaskWithLocationBundles(?=\(data\))/g)).toEqual(
+    Array(2).fill('executeTaskWithLocationBundles'),
+  );
+  expect(await readSource('@rnmapbox/maps', 'com/rnmapbox/rnmbx/modules/RNMBXModule.kt')).toContain(
+    'dummyView.onDestroy()',
   );
 });

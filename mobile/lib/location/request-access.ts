@@ -1,6 +1,15 @@
+import { z } from 'zod';
 import type { Runtime } from '../runtime/runtime';
 import type { LocationAccess } from '../services/location-provider';
+import { readSetting, type Setting, writeSetting } from '../settings/settings';
 import { getLocationTracker, isPermissionGranted } from './location-tracker';
+
+const ALWAYS_REQUESTED_SETTING: Setting<boolean> = {
+  key: 'hasRequestedAlwaysLocation',
+  scope: 'device',
+  schema: z.boolean(),
+  defaultValue: false,
+};
 
 type Purpose = 'display' | 'recording';
 
@@ -55,9 +64,10 @@ export async function requestLocationAccess(runtime: Runtime, purpose: Purpose):
 }
 
 /** Explains background location before the system asks for it, which Google Play requires. */
-export async function offerBackgroundAccess(runtime: Runtime): Promise<void> {
+async function offerAlwaysPermission(runtime: Runtime): Promise<void> {
   const { refreshAccess } = getLocationTracker(runtime);
   if (!(await refreshAccess()).canRequestAlways) return;
+  if (await readSetting(runtime.database, ALWAYS_REQUESTED_SETTING)) return;
   const isConfirmed = await runtime.feedback.requestConfirmation({
     title: 'Record with the screen off?',
     message:
@@ -66,6 +76,15 @@ export async function offerBackgroundAccess(runtime: Runtime): Promise<void> {
     cancelLabel: 'Not now',
   });
   if (!isConfirmed) return;
+  await writeSetting(runtime.database, ALWAYS_REQUESTED_SETTING, true);
   await runtime.services.locationProvider.requestPermission('always');
+}
+
+/** Asks for the optional permissions of a background recording, which starts whatever the answers. */
+export async function offerBackgroundAccess(runtime: Runtime): Promise<void> {
+  const { refreshAccess } = getLocationTracker(runtime);
+  if ((await refreshAccess()).isNotificationBlocked)
+    await runtime.services.locationProvider.requestPermission('notifications');
+  await offerAlwaysPermission(runtime);
   await refreshAccess();
 }

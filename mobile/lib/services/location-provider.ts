@@ -7,8 +7,10 @@ export interface LocationAccess {
   isPrecise: boolean;
   /** False when location is switched off for the whole device. */
   isServiceEnabled: boolean;
-  /** The system has not yet asked whether to allow location in the background. */
+  /** Background location is undecided. iOS reports this again after each launch, although it asks only once. */
   canRequestAlways: boolean;
+  /** Android would hide the notification of a recording. */
+  isNotificationBlocked?: boolean;
 }
 
 /** Fixes for a recording, which continue in the background where the platform allows it. */
@@ -24,7 +26,7 @@ export interface LocationProvider {
   getAccess: () => Promise<LocationAccess>;
   /** Calls `listener` whenever the access may have changed. */
   watchAccess: (listener: () => void) => Unsubscribe;
-  requestPermission: (permission: 'whileUsing' | 'always') => Promise<void>;
+  requestPermission: (permission: 'whileUsing' | 'always' | 'notifications') => Promise<void>;
   /** Null where an app cannot open its settings, as in the browser. */
   openSettings: (() => Promise<void>) | null;
   /** Foreground fixes, for display. */

@@ -27,6 +27,8 @@ export interface MapPress {
 
 export interface MapRendererHandle {
   setCamera: (camera: Camera, durationMs: number) => void;
+  /** The number of vector features drawn in the whole view. */
+  countRenderedFeatures: () => Promise<number>;
 }
 
 export interface MapRendererProps {

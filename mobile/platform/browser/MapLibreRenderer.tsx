@@ -78,6 +78,7 @@ export function MapLibreRenderer(props: MapRendererProps): ReactElement {
           bearing: bearingDeg,
           duration: durationMs,
         }),
+      countRenderedFeatures: async () => mapRef.current?.queryRenderedFeatures().length ?? 0,
     }),
     [],
   );

@@ -1,8 +1,51 @@
 import { CircleLayer, FillLayer, LineLayer, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
 import type { MapOverlay, OverlayLayer } from '@saltbush/core/map-style/types';
-import { type ComponentProps, memo, type ReactElement } from 'react';
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+import { type ComponentProps, memo, type ReactElement, useEffect, useMemo, useState } from 'react';
 
 const LAYER_COMPONENTS = { circle: CircleLayer, fill: FillLayer, line: LineLayer, symbol: SymbolLayer };
+
+/** About 250 positions. iOS decodes a `shape` on the main thread, at up to 1 ms a position, and a `url` off it. */
+const MAX_INLINE_JSON_LENGTH = 10_000;
+
+let overlayDirectory: Directory | undefined;
+
+async function writeOverlayFile(json: string): Promise<File> {
+  if (!overlayDirectory) {
+    overlayDirectory = new Directory(Paths.cache, 'overlays');
+    // Left by the previous process.
+    if (overlayDirectory.exists) overlayDirectory.delete();
+  }
+  const file = new File(overlayDirectory, `${randomUUID()}.geojson`);
+  file.create({ intermediates: true });
+  file.write(json);
+  return file;
+}
+
+type SourceData = Pick<ComponentProps<typeof ShapeSource>, 'shape' | 'url'>;
+
+/** Null while the file of a large `data` is being written. */
+function useSourceData(data: MapOverlay['data']): SourceData | null {
+  const largeJson = useMemo(() => {
+    const json = JSON.stringify(data);
+    return json.length > MAX_INLINE_JSON_LENGTH ? json : null;
+  }, [data]);
+  const [writeResult, setWriteResult] = useState<{ json: string; url?: string } | null>(null);
+  useEffect(() => {
+    if (!largeJson) return;
+    const write = writeOverlayFile(largeJson).catch(console.warn);
+    void write.then((file) => setWriteResult({ json: largeJson, url: file?.uri }));
+    return () =>
+      void write.then((file) => {
+        setWriteResult(null);
+        if (file?.exists) file.delete();
+      });
+  }, [largeJson]);
+  if (largeJson && writeResult?.json !== largeJson) return null;
+  // On a full disk, a slow line is better than none.
+  return largeJson && writeResult?.url ? { url: writeResult.url } : { shape: data };
+}
 
 /** @rnmapbox/maps takes paint and layout properties in one object, with camelCase names. */
 function toLayerStyle({ paint, layout }: OverlayLayer): object {
@@ -24,9 +67,12 @@ export const MapboxOverlay = memo(function MapboxOverlay({
   data,
   layers,
   anchorLayerId,
-}: Props): ReactElement {
+}: Props): ReactElement | null {
+  const sourceData = useSourceData(data);
+  if (!sourceData) return null;
   return (
-    <ShapeSource id={id} shape={data}>
+    // Each URL gets its own source: iOS applies a source's loads in any order, and Android keeps an unset `shape`.
+    <ShapeSource key={sourceData.url} id={id} {...sourceData}>
       {layers.map((layer) => {
         // The four components differ only in the type of `style`.
         const Layer = LAYER_COMPONENTS[layer.type] as typeof LineLayer;

@@ -1,10 +1,12 @@
-import { Camera, MapView, SymbolLayer } from '@rnmapbox/maps';
+import { Camera, MapView, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
 import { createConditionOverlay } from '@saltbush/core/map-style/condition-overlay';
 import { createMaskOverlay } from '@saltbush/core/map-style/coverage-overlays';
 import { act, render, screen } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
 import { NativeModules } from 'react-native';
 import { createPositionOverlay } from '../../lib/map/point-overlays';
 import { createRouteOverlays } from '../../lib/routing/route-overlays';
+import { createTrackOverlay } from '../../lib/trips/track-overlay';
 import { createWaypointOverlay } from '../../lib/waypoints/waypoint-overlay';
 import { MapboxRenderer } from './MapboxRenderer';
 
@@ -16,7 +18,9 @@ const getStyleName = () => JSON.parse(getMapView().props.styleJSON).name;
 const getDefaultCenter = () => screen.UNSAFE_getByType(Camera.type).props.defaultSettings.centerCoordinate;
 const advanceTime = (durationMs) => act(() => jest.advanceTimersByTime(durationMs));
 
-async function renderMap(overrides = {}) {
+const emitStyleLoad = () => act(() => getMapView().props.onDidFinishLoadingStyle());
+
+async function renderMap({ isStyleLoaded = true, ...overrides } = {}) {
   const props = {
     mapStyle: createStyle('local'),
     overlays: [],
@@ -32,8 +36,9 @@ async function renderMap(overrides = {}) {
   render(<MapboxRenderer {...props} />);
   await act(async () => undefined);
   reportLayout();
-  const setStyle = (name) => screen.rerender(<MapboxRenderer {...props} mapStyle={createStyle(name)} />);
-  return { ...props, setStyle };
+  if (isStyleLoaded) emitStyleLoad();
+  const setProps = (changes) => screen.rerender(<MapboxRenderer {...props} {...changes} />);
+  return { ...props, setProps, setStyle: (name) => setProps({ mapStyle: createStyle(name) }) };
 }
 
 /** MapView mounts its children only once measured. */
@@ -84,6 +89,66 @@ test('ignores the default camera of a view that has not been shown', async () =>
   advanceTime(300);
   expect(onViewportChange).not.toHaveBeenCalled();
   expect(getDefaultCenter()).toEqual([138, -32]);
+});
+
+test('ignores a camera on the equator and applies the real one after each style load', async () => {
+  const { onViewportChange, setStyle } = await renderMap({ isStyleLoaded: false });
+  for (const nextStyleName of ['remote', 'local']) {
+    const updateCameraStop = NativeModules.RNMBXCameraModule.updateCameraStop.mockClear();
+    // Android keeps the longitude and drops the latitude, and that event can arrive on either side of the load.
+    emitCameraChange({ lon: 138, lat: -0.4, isGestureActive: false });
+    emitCameraChange({ lon: 138, lat: 0, isGestureActive: false });
+    advanceTime(300);
+    emitStyleLoad();
+    emitCameraChange({ lon: 138, lat: 0, isGestureActive: false });
+    expect(updateCameraStop.mock.calls.map(([, stop]) => stop)).toMatchObject([
+      { centerCoordinate: expect.stringContaining('[138,-32]'), zoom: 10 },
+    ]);
+    setStyle(nextStyleName);
+    reportLayout();
+  }
+  expect(onViewportChange).not.toHaveBeenCalled();
+});
+
+test('reports a correct initial camera once the style has loaded', async () => {
+  const { onViewportChange } = await renderMap({ isStyleLoaded: false });
+  emitCameraChange({ lon: 138, isGestureActive: false });
+  expect(onViewportChange).not.toHaveBeenCalled();
+  emitStyleLoad();
+  expect(onViewportChange.mock.calls).toMatchObject([[{ center: { lat: -32, lon: 138 } }]]);
+});
+
+function createLineOverlay(positionCount) {
+  const line = Array.from({ length: positionCount }, (_value, index) => [
+    138 + index / 7e4,
+    -32 - index / 7e4,
+  ]);
+  return createTrackOverlay('trip', [line]);
+}
+
+test('passes 20,000 positions as a file URL and 200 inline, and deletes the replaced file', async () => {
+  const [longOverlay, shortOverlay] = [20_000, 200].map(createLineOverlay);
+  const { setProps } = await renderMap({ overlays: [longOverlay] });
+  await act(async () => undefined);
+  const { url, shape } = screen.UNSAFE_getByType(ShapeSource).props;
+  expect(shape).toBeUndefined();
+  expect(JSON.parse(await new File(url).text())).toEqual(longOverlay.data);
+
+  setProps({ overlays: [shortOverlay] });
+  await act(async () => undefined);
+  expect(screen.UNSAFE_getByType(ShapeSource).props.shape).toBe(shortOverlay.data);
+  expect(new File(url).exists).toBe(false);
+});
+
+test('passes a large overlay inline when its file cannot be written', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+  jest.spyOn(File.prototype, 'write').mockImplementationOnce(() => {
+    throw new Error('ENOSPC');
+  });
+  const overlay = createLineOverlay(1_000);
+  await renderMap({ overlays: [overlay] });
+  await act(async () => undefined);
+  expect(screen.UNSAFE_getByType(ShapeSource).props.shape).toBe(overlay.data);
 });
 
 test('reports every frame of a pinch as a zoom, and a later drag as a pan', async () => {

@@ -9,6 +9,7 @@ import {
   MAP_TOUCH_RADIUS,
   MAP_ZOOM_RANGE,
   type MapRendererProps,
+  type Viewport,
 } from '../../lib/services/map-renderer';
 import { classifyGesture, toCameraStop, toViewport } from './mapbox-camera';
 import { initializeMapbox } from './mapbox-setup';
@@ -61,6 +62,8 @@ export function MapboxRenderer({
   useAuthorizationHeader(props.authorization);
   const mapViewRef = useRef<MapView>(null);
   const cameraRef = useRef<MapboxCamera>(null);
+  const loadedViewRef = useRef<MapView>(null);
+  const deferredViewportRef = useRef<Viewport>(null);
   const [restoredCamera, setRestoredCamera] = useState(props.initialCamera);
   const [isMoving, setIsMoving] = useState(false);
   // A pan is what switches between downloaded and remote tiles, and a remount would end that pan.
@@ -80,8 +83,36 @@ export function MapboxRenderer({
     { maxWait: MAX_SETTLE_DELAY_MS },
   );
 
+  function moveCamera(camera: Camera, durationMs: number): void {
+    cameraRef.current?.setCamera({
+      ...toCameraStop(camera),
+      animationMode: durationMs > 0 ? 'easeTo' : 'moveTo',
+      animationDuration: durationMs,
+    });
+  }
+
+  /** Android applies `defaultSettings` before the style loads, and can land on the equator (rnmapbox/maps#4273). */
+  function handleStyleLoad(): void {
+    loadedViewRef.current = mapViewRef.current;
+    moveCamera(restoredCamera, 0);
+    // A camera that was already right sends no further event.
+    if (deferredViewportRef.current) props.onViewportChange(deferredViewportRef.current);
+    deferredViewportRef.current = null;
+  }
+
+  function handleIdle(state: MapState): void {
+    if (loadedViewRef.current !== mapViewRef.current) handleStyleLoad();
+    // iOS can apply the initial camera before it starts sending camera events.
+    const viewport = toViewport(state);
+    if (viewport) props.onViewportChange(viewport);
+  }
+
   function handleCameraChange(state: MapState): void {
     const viewport = toViewport(state);
+    if (loadedViewRef.current !== mapViewRef.current) {
+      deferredViewportRef.current = viewport;
+      return;
+    }
     if (!viewport) return;
     setIsMoving(true);
     settleCamera(viewport);
@@ -89,20 +120,14 @@ export function MapboxRenderer({
     props.onViewportChange(viewport);
   }
 
-  useImperativeHandle(
-    ref,
-    () => ({
-      setCamera(camera, durationMs) {
-        setRestoredCamera(camera);
-        cameraRef.current?.setCamera({
-          ...toCameraStop(camera),
-          animationMode: durationMs > 0 ? 'easeTo' : 'moveTo',
-          animationDuration: durationMs,
-        });
-      },
-    }),
-    [],
-  );
+  useImperativeHandle(ref, () => ({
+    setCamera(camera, durationMs) {
+      setRestoredCamera(camera);
+      moveCamera(camera, durationMs);
+    },
+    countRenderedFeatures: async () =>
+      (await mapViewRef.current?.queryRenderedFeaturesInRect([], [], []))?.features.length ?? 0,
+  }));
 
   if (!isInitialized) return null;
   return (
@@ -124,11 +149,8 @@ export function MapboxRenderer({
       logoPosition={{ left: insets.left + 8, bottom: insets.bottom + 28 }}
       attributionPosition={{ right: insets.right + 4, bottom: insets.bottom + 28 }}
       onCameraChanged={handleCameraChange}
-      // iOS can apply the initial camera before it starts sending camera events.
-      onMapIdle={(state) => {
-        const viewport = toViewport(state);
-        if (viewport) props.onViewportChange(viewport);
-      }}
+      onDidFinishLoadingStyle={handleStyleLoad}
+      onMapIdle={handleIdle}
       onLongPress={({ geometry }) => props.onLongPress(toLatLon(geometry.coordinates as Position))}
       onPress={async ({ geometry, properties: { screenPointX, screenPointY } }) => {
         const collection = await mapViewRef.current?.queryRenderedFeaturesInRect(

@@ -1,6 +1,6 @@
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
-import { Linking, Platform } from 'react-native';
+import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import type {
   LocationAccess,
   LocationProvider,
@@ -36,6 +36,15 @@ const TASK_OPTIONS: Location.LocationTaskOptions = {
   },
 };
 
+const NOTIFICATION_PERMISSION = 'android.permission.POST_NOTIFICATIONS';
+/** Android 13. */
+const NOTIFICATION_PERMISSION_API_LEVEL = 33;
+
+async function canPostNotifications(): Promise<boolean> {
+  const needsPermission = Platform.OS === 'android' && Platform.Version >= NOTIFICATION_PERMISSION_API_LEVEL;
+  return !needsPermission || PermissionsAndroid.check(NOTIFICATION_PERMISSION);
+}
+
 async function getAccess(): Promise<LocationAccess> {
   const [foreground, background, isServiceEnabled] = await Promise.all([
     Location.getForegroundPermissionsAsync(),
@@ -50,6 +59,7 @@ async function getAccess(): Promise<LocationAccess> {
     isPrecise: foreground.ios?.accuracy !== 'reduced' && foreground.android?.accuracy !== 'coarse',
     isServiceEnabled,
     canRequestAlways: background.status === Location.PermissionStatus.UNDETERMINED,
+    isNotificationBlocked: !(await canPostNotifications()),
   };
 }
 
@@ -74,7 +84,8 @@ export function createLocationProvider(): LocationProvider {
     getAccess,
     watchAccess: (listener) => watchForeground((isForeground) => isForeground && listener()),
     async requestPermission(permission) {
-      if (permission === 'always') await Location.requestBackgroundPermissionsAsync();
+      if (permission === 'notifications') await PermissionsAndroid.request(NOTIFICATION_PERMISSION);
+      else if (permission === 'always') await Location.requestBackgroundPermissionsAsync();
       else await Location.requestForegroundPermissionsAsync();
     },
     openSettings: () => Linking.openSettings(),

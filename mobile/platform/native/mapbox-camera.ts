@@ -6,7 +6,7 @@ import { getMetresPerPixel } from '@saltbush/core/geo/mercator';
 import { type Camera, MAP_TOUCH_RADIUS, type Viewport } from '../../lib/services/map-renderer';
 
 const ZOOM_TOLERANCE = 0.01;
-const LONGITUDE_TOLERANCE_DEG = 1e-6;
+const ORIGIN_TOLERANCE_DEG = 1e-6;
 
 export function toCameraStop({ center, zoom, bearingDeg }: Camera): {
   centerCoordinate: Position;
@@ -18,12 +18,13 @@ export function toCameraStop({ center, zoom, bearingDeg }: Camera): {
 
 /**
  * Null without `bounds`, which Android omits if it fails to compute them, and for Mapbox's default camera
- * at longitude 0, which a view that remounts on a hidden screen keeps until that screen is shown.
+ * at longitude 0, which a view that remounts on a hidden screen keeps until that screen is shown. Also null
+ * at latitude 0, where Android leaves a camera that was set before the style loaded.
  */
 export function toViewport({ properties: { center, bounds, zoom, heading } }: MapState): Viewport | null {
   const point = toLatLon(center as Position);
   const bbox = bounds && computeBbox([bounds.sw, bounds.ne] as Position[]);
-  if (!bbox || Math.abs(point.lon) < LONGITUDE_TOLERANCE_DEG) return null;
+  if (!bbox || Math.min(Math.abs(point.lon), Math.abs(point.lat)) < ORIGIN_TOLERANCE_DEG) return null;
   return { center: point, zoom, bearingDeg: heading, bbox };
 }
 

@@ -3,7 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import * as Location from 'expo-location';
 import { shareAsync } from 'expo-sharing';
 import { defineTask } from 'expo-task-manager';
-import { Linking, Platform } from 'react-native';
+import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import { createGpxExport } from '../../lib/gpx/export-gpx';
 import { importGpxFile } from '../../lib/gpx/import-gpx';
 import { offerBackgroundAccess, requestLocationAccess } from '../../lib/location/request-access';
@@ -125,12 +125,33 @@ test.each([
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
 });
 
-test('accepts "while using", and explains "always" before requesting it', async () => {
+test('accepts "while using", and explains and requests "always" once across launches', async () => {
   Location.getForegroundPermissionsAsync.mockResolvedValue(GRANTED);
   const runtime = launchProcess();
   const titles = confirmPrompts(runtime);
   expect(await requestLocationAccess(runtime, 'recording')).toBe(true);
   await offerBackgroundAccess(runtime);
   expect(titles).toEqual(['Record with the screen off?']);
+
+  // As on iOS, the background status is still "undetermined" in the next process.
+  const nextRuntime = launchProcess();
+  const nextTitles = confirmPrompts(nextRuntime);
+  await offerBackgroundAccess(nextRuntime);
+  expect(nextTitles).toEqual([]);
   expect(Location.requestBackgroundPermissionsAsync).toHaveBeenCalledTimes(1);
+  expect(await nextRuntime.services.locationProvider.getAccess()).toMatchObject({ permission: 'whileUsing' });
 });
+
+test.each([32, 33])(
+  'requests POST_NOTIFICATIONS only on Android from API level 33: level %i',
+  async (apiLevel) => {
+    Location.getForegroundPermissionsAsync.mockResolvedValue(GRANTED);
+    Location.getBackgroundPermissionsAsync.mockResolvedValue(GRANTED);
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
+    jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(false);
+    const request = jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('denied');
+    await offerBackgroundAccess(launchProcess());
+    const isExpected = Platform.OS === 'android' && apiLevel === 33;
+    expect(request.mock.calls).toEqual(isExpected ? [['android.permission.POST_NOTIFICATIONS']] : []);
+  },
+);
