@@ -84,7 +84,7 @@ describe.each([
     [['finke river'], { kind: 'river' }],
     [['cullyamurra'], { kind: 'waterhole' }],
     [
-      ['-25.9,139.35,15z', 'Camp near 80 Mile Beach -25.90000, 139.35000'],
+      ['-25.9,139.35,15z', 'bogged near -25.9 139.35', 'Camp near 80 Mile Beach -25.90000, 139.35000'],
       { kind: 'coordinates', lat: -25.9 },
     ],
     [['dump point', 'Dump points'], { category: 'dump_point' }],

@@ -1,6 +1,7 @@
 import { SEARCH_GROUPS } from '@saltbush/core/api/search';
-import { sortResults } from '@saltbush/core/search/findings';
+import { sortResults } from '@saltbush/core/search/scored-results';
 
+/** An array value is sent as a comma-separated list. */
 export async function requestSearch(server, query) {
   const response = await server.sendRequest('GET', `/search?${new URLSearchParams(query)}`);
   if (response.statusCode !== 200)

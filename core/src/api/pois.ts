@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { latLonSchema, poiIdSchema } from './common';
+import { dateSchema, latLonSchema, poiIdSchema } from './common';
 import { poiCategorySchema, roadAccessSchema, surfaceSchema } from './enums';
 
 export const facilitySchema = z.enum([
@@ -29,6 +29,25 @@ export const fuelTypeSchema = z.enum([
 ]);
 export type FuelType = z.infer<typeof fuelTypeSchema>;
 
+export const poiFilterSchema = z.enum([
+  'free',
+  'dogs',
+  'toilets',
+  'water',
+  'showers',
+  'caravans',
+  'diesel',
+  'topRated',
+]);
+export type PoiFilter = z.infer<typeof poiFilterSchema>;
+
+/** The values that search can select by. An absent key means unknown. */
+export const poiFactsSchema = z.partialRecord(
+  z.enum([...poiFilterSchema.options, 'dumpPoint', 'lpg']),
+  z.boolean(),
+);
+export type PoiFacts = z.infer<typeof poiFactsSchema>;
+
 /** `distanceM` and `bearingDeg` are measured in a straight line from the POI. */
 const nearbyPlaceSchema = latLonSchema.extend({
   id: poiIdSchema,
@@ -50,11 +69,13 @@ const accessRoadSchema = z.object({
 });
 export type AccessRoad = z.infer<typeof accessRoadSchema>;
 
-/** The part of a POI that is immutable within one map data version. */
+/** A POI without its ratings. `isClosed` and `confirmedOn` come only from travellers' edits. */
 export const poiDetailsSchema = latLonSchema.extend({
   id: poiIdSchema,
   name: z.string(),
   category: poiCategorySchema,
+  /** The category, or a more specific kind such as `rest_area`. Absent in a map that release 1.0 imported. */
+  kind: z.string().optional(),
   /** The category's label, or a more specific one such as "Rest area". */
   kindLabel: z.string(),
   /** Empty outside the three-word grid. */
@@ -78,10 +99,18 @@ export const poiDetailsSchema = latLonSchema.extend({
   /** Null when no road is mapped nearby. Its `access` is private when a barrier or private road cuts it off. */
   accessRoad: accessRoadSchema.nullable(),
   nearby: z.partialRecord(nearbyKindSchema, nearbyPlaceSchema),
+  /** The distance to each separately mapped facility that is close enough to serve a camp. */
+  facilityDistancesM: z.partialRecord(facilitySchema, z.number()).optional(),
+  /** The park, reserve or forest that contains the POI. */
+  parkName: z.string().optional(),
+  hasToiletMapData: z.boolean().optional(),
+  isClosed: z.boolean().optional(),
+  /** By field of `PoiChanges`, the date of the latest edit that set it. */
+  confirmedOn: z.record(z.string(), dateSchema).optional(),
 });
 export type PoiDetails = z.infer<typeof poiDetailsSchema>;
 
-export const poiReputationSchema = z.object({
+export const poiRatingSummarySchema = z.object({
   verified: z.boolean(),
   /** 0 when `ratingCount` is 0. */
   ratingAvg: z.number(),
@@ -89,9 +118,9 @@ export const poiReputationSchema = z.object({
   /** Approved review counts; index 0 is one star. */
   ratingDistribution: z.array(z.int()).length(5),
 });
-export type PoiReputation = z.infer<typeof poiReputationSchema>;
+export type PoiRatingSummary = z.infer<typeof poiRatingSummarySchema>;
 
-export const poiSchema = poiDetailsSchema.extend({ ...poiReputationSchema.shape, photoCount: z.int() });
+export const poiSchema = poiDetailsSchema.extend({ ...poiRatingSummarySchema.shape, photoCount: z.int() });
 export type Poi = z.infer<typeof poiSchema>;
 
 export const poiParamsSchema = z.object({ id: z.string().regex(/^[\w-]{1,64}$/) });

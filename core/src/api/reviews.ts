@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idSchema, latLonSchema, poiIdSchema, textSchema, timestampSchema } from './common';
 import { moderationStatusSchema } from './enums';
 import { LIMITS } from './limits';
-import { poiReputationSchema } from './pois';
+import { poiRatingSummarySchema } from './pois';
 
 const RATING_MESSAGE = 'Choose from 1 to 5 stars';
 
@@ -35,7 +35,7 @@ export const reviewOrderSchema = z.enum(['newest', 'highest', 'lowest']);
 export type ReviewOrder = z.infer<typeof reviewOrderSchema>;
 
 /** The mutable public data of one POI, as stored with a downloaded region. */
-export const poiCommunitySchema = poiReputationSchema.extend({
+export const poiCommunitySchema = poiRatingSummarySchema.extend({
   ...latLonSchema.shape,
   poiId: poiIdSchema,
   reviews: z.array(reviewSchema),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { bboxSchema, type LatLon, latLonSchema, textSchema } from './common';
 import { poiCategorySchema } from './enums';
 import { LIMITS } from './limits';
+import { poiFactsSchema, poiFilterSchema } from './pois';
 
 export const SEARCH_GROUPS = ['towns', 'tracks', 'pois', 'places'] as const;
 export type SearchGroup = (typeof SEARCH_GROUPS)[number];
@@ -22,13 +23,19 @@ export const searchResultSchema = latLonSchema.extend({
   trackIds: z.array(z.string()).optional(),
   /** The house number is not mapped, so the position is an estimate on the street. */
   isApproximate: z.boolean().optional(),
+  facts: poiFactsSchema.optional(),
+  /** Absent for a POI without approved reviews. */
+  ratingAvg: z.number().optional(),
+  isClosed: z.boolean().optional(),
+  /** The POI fails none of the response's `filters`, but its value for at least one is unknown. */
+  isUnconfirmed: z.boolean().optional(),
   /** Higher is better. Comparable between the groups of one response. */
   score: z.number().optional(),
 });
 export type SearchResult = z.infer<typeof searchResultSchema>;
 
 /** One row of the search index, on the server and in offline chunks. */
-export interface SearchRow extends Omit<SearchResult, 'isApproximate' | 'score'> {
+export interface SearchRow extends Omit<SearchResult, 'isApproximate' | 'isUnconfirmed' | 'score'> {
   /** A row ranks level with one of half its prominence at half its distance. A street has 1. */
   prominence: number;
   /** Other names, brands and postcodes. */
@@ -37,10 +44,25 @@ export interface SearchRow extends Omit<SearchResult, 'isApproximate' | 'score'>
   sections?: (LatLon & { town: string })[];
   /** Mapped house numbers separated by spaces, and their positions as an encoded polyline. */
   houses?: { numbers: string; polyline: string };
+  /** On the device, the row as downloaded, when ratings or edits have been applied to this one. */
+  mappedRow?: SearchRow;
 }
 
 export const SEARCH_LIMIT_MESSAGE = `Search text is limited to ${LIMITS.searchTextLength} characters`;
 const searchTextSchema = textSchema.max(LIMITS.searchTextLength, SEARCH_LIMIT_MESSAGE);
+
+const splitList = (text: string): string[] => text.split(',').flatMap((item) => item.trim() || []);
+
+/** A query parameter of the form "west,south,east,north". */
+export const bboxParameterSchema = z
+  .string()
+  .transform((text): unknown => splitList(text).map(Number))
+  .pipe(
+    bboxSchema.refine(
+      ([west, south, east, north]) => west <= east && south <= north,
+      'Expected west,south,east,north',
+    ),
+  );
 
 export const searchRequestSchema = z.object({
   q: searchTextSchema,
@@ -50,6 +72,17 @@ export const searchRequestSchema = z.object({
   origin: searchTextSchema
     .optional()
     .describe('"lat,lon" of the caller; chooses between towns that share the name in `near`'),
+  filters: z
+    .string()
+    .transform((text): unknown => splitList(text))
+    .pipe(z.array(poiFilterSchema))
+    .optional()
+    .describe(
+      `Any of ${poiFilterSchema.options.join(',')}. diesel applies to a search for fuel, and the rest to camps`,
+    ),
+  bbox: bboxParameterSchema
+    .optional()
+    .describe('"west,south,east,north"; limits the POIs to that area, and returns up to 200'),
 });
 export type SearchRequest = z.infer<typeof searchRequestSchema>;
 
@@ -76,5 +109,9 @@ export const searchResponseSchema = z.object({
   /** The town or place that `near` or the text named. */
   near: searchResultSchema.nullable(),
   notice: searchNoticeSchema.nullable(),
+  /** The POI kinds that the text named, as "servo" names `fuel`. */
+  kinds: z.array(z.string()),
+  /** The filters that were applied, from the text and from the request. */
+  filters: z.array(poiFilterSchema),
 });
 export type SearchResponse = z.infer<typeof searchResponseSchema>;

@@ -1,3 +1,4 @@
+import { fromLatLon } from 'utm';
 import type { LatLon } from '../api/common';
 import { measureBearingDeg, measureDistanceM } from '../geo/distance';
 import { formatCompassPoint, formatDecimalCoordinates, formatDistance } from './units';
@@ -16,6 +17,12 @@ function formatAngle(angleDeg: number, hemisphere: string): string {
 /** Latitude and longitude in degrees, minutes and seconds: `31° 53' 19.0" S`. */
 export function formatDmsCoordinates({ lat, lon }: LatLon): [string, string] {
   return [formatAngle(lat, lat < 0 ? 'S' : 'N'), formatAngle(lon, lon < 0 ? 'W' : 'E')];
+}
+
+/** The MGA (UTM) zone and latitude band, easting and northing: `55H 693000 6093000`. */
+export function formatGridReference({ lat, lon }: LatLon): string {
+  const { zoneNum, zoneLetter, easting, northing } = fromLatLon(lat, lon);
+  return `${zoneNum}${zoneLetter} ${Math.round(easting)} ${Math.round(northing)}`;
 }
 
 /** Text for copying and sharing. It always has coordinates, because only Saltbush can decode the words. */

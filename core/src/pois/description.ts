@@ -10,7 +10,7 @@ import { formatInteger } from '../format/units';
 import { hasVehicleAccess } from './access';
 import { FACILITY_LABELS } from './labels';
 
-type PoiFacts = Pick<
+type DescribedFields = Pick<
   PoiDetails,
   'kindLabel' | 'state' | 'facilities' | 'fuelTypes' | 'hasFee' | 'accessRoad' | 'nearby'
 >;
@@ -52,7 +52,7 @@ export function composePoiTitle(kindLabel: string, town: NearbyPlace | undefined
 }
 
 /** States known facts only: an unknown value produces no sentence. */
-export function composePoiDescription(facts: PoiFacts): string {
+export function composePoiDescription(facts: DescribedFields): string {
   const { kindLabel, state, facilities, fuelTypes, hasFee, accessRoad, nearby } = facts;
   const available = facilitySchema.options.filter((facility) => facilities[facility]);
   const unavailable = facilitySchema.options.filter((facility) => facilities[facility] === false);

@@ -1,13 +1,8 @@
-import type { PoiCategory } from '../api/enums';
 import { type Facility, facilitySchema, type FuelType, fuelTypeSchema, type PoiDetails } from '../api/pois';
-import { POI_CATEGORY_LABELS } from '../format/labels';
 
-const OTHER_KIND_LABELS: Partial<Record<string, string>> = {
-  rest_area: 'Rest area',
-  toilets: 'Toilets',
-  picnic_site: 'Picnic area',
-  hut: 'Hut',
-  hospital: 'Hospital',
+export const TOILET_MAP_CREDIT = {
+  title: 'National Public Toilet Map',
+  licence: '© Commonwealth of Australia, CC BY 3.0 AU',
 };
 
 export const FACILITY_LABELS: Record<Facility, string> = {
@@ -45,23 +40,26 @@ const CAMPING_FACILITIES: Facility[] = [
   'caravans',
 ];
 
-/** The facilities that travellers look for in each category, listed even when unknown. */
-const EXPECTED_FACILITIES: Partial<Record<PoiCategory, Facility[]>> = {
+/** The facilities that travellers look for at each kind of POI, listed even when unknown. */
+const EXPECTED_FACILITIES: Partial<Record<string, Facility[]>> = {
   campsite: [...CAMPING_FACILITIES, 'campfires'],
   caravan_park: [...CAMPING_FACILITIES, 'dumpPoint'],
+  rest_area: ['toilets', 'drinkingWater', 'picnicTables'],
 };
 
 const EXPECTED_FUEL_TYPES: FuelType[] = ['diesel', 'unleaded91', 'premium95', 'lpg'];
 
-/** `kind` is the `pois.kind` column. */
-export function getPoiKindLabel(category: PoiCategory, kind: string): string {
-  if (category === 'water') return 'Drinking water';
-  return OTHER_KIND_LABELS[kind] ?? POI_CATEGORY_LABELS[category].singular;
-}
-
-export function listRelevantFacilities({ category, facilities }: PoiDetails): Facility[] {
+export function listRelevantFacilities({
+  category,
+  kind = category,
+  facilities,
+  facilityDistancesM = {},
+}: PoiDetails): Facility[] {
   return facilitySchema.options.filter(
-    (facility) => facility in facilities || EXPECTED_FACILITIES[category]?.includes(facility),
+    (facility) =>
+      facility in facilities ||
+      facility in facilityDistancesM ||
+      EXPECTED_FACILITIES[kind]?.includes(facility),
   );
 }
 

@@ -104,13 +104,19 @@ function formatOpeningHours(value: string): string {
     .trim();
 }
 
+/** For a POI without a `fee` tag. */
+function inferFee(charge: string | null, name = ''): boolean | null {
+  if (charge && /[1-9]/.test(charge)) return true;
+  return /\bfree ?camp/i.test(name) ? false : null;
+}
+
 export function parsePoiTags(tags: Tags): TagFacts {
   // Mappers also put the amount in `fee` itself.
   const charge = tags.charge ?? (tags.fee && /\$|AUD/.test(tags.fee) ? tags.fee : null);
   return {
     facilities: parseFlags(tags, FACILITY_KEYS),
     fuelTypes: parseFlags(tags, FUEL_KEYS),
-    hasFee: parseFlag(tags.fee) ?? (charge && /[1-9]/.test(charge) ? true : null),
+    hasFee: parseFlag(tags.fee) ?? inferFee(charge, tags.name),
     charge,
     openingHours: tags.opening_hours ? formatOpeningHours(tags.opening_hours) : null,
     phone: getFirstValue(tags.phone ?? tags['contact:phone']),

@@ -1,5 +1,5 @@
 import type { SearchResult } from '../api/search';
-import type { Findings, Match } from './findings';
+import type { ScoredResults, Match } from './scored-results';
 import { locateHouse } from './house-position';
 import { formatNameWithState } from './labels';
 import { findInTowns } from './name-search';
@@ -57,7 +57,7 @@ export async function searchAddress(
   houseNumber: string,
   streetText: string,
   baseScope: Scope,
-): Promise<Findings> {
+): Promise<ScoredResults> {
   const { words, state, postcode } = splitQualifiers(splitWords(streetText));
   const scope = { ...baseScope, state };
   const streetWords = words.slice(0, countStreetWords(streetText, words));

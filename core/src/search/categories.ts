@@ -3,6 +3,7 @@ import { listTypoVariants } from './terms';
 
 const MIN_INEXACT_LENGTH = 4;
 const MAX_PHRASE_LENGTH = 24;
+const MAX_PHRASE_WORD_COUNT = 3;
 
 /** The search text that lists settlements by distance. */
 export const NEAREST_TOWN_QUERY = 'nearest town';
@@ -14,7 +15,7 @@ const PHRASES_BY_KINDS: [kinds: string[], phrases: string[]][] = [
   ],
   [
     ['campsite', 'caravan_park'],
-    ['camp', 'camping', 'free camp', 'free camping', 'bush camping'],
+    ['camping', 'camp', 'bush camping', 'camp spot', 'camping spot'],
   ],
   [['caravan_park'], ['caravan park', 'caravan', 'van park', 'holiday park', 'tourist park']],
   [['dump_point'], ['dump point', 'dump station', 'dump']],
@@ -30,6 +31,46 @@ const PHRASES_BY_KINDS: [kinds: string[], phrases: string[]][] = [
   [['picnic_site'], ['picnic', 'picnic area', 'picnic site']],
   [['hut'], ['hut']],
   [['hospital'], ['hospital']],
+  [
+    ['repairs', 'tyres'],
+    [
+      'repair',
+      'car repair',
+      'vehicle repair',
+      'mechanic',
+      'tyre',
+      'tire',
+      'tyre repair',
+      'tyre shop',
+      'repairs and tyre',
+    ],
+  ],
+  [['groceries'], ['grocery', 'groceries', 'grocery store', 'supermarket', 'general store', 'food']],
+  [['gas'], ['gas', 'lpg', 'gas bottle', 'gas refill', 'gas swap']],
+  [['pub'], ['pub']],
+  [['police'], ['police', 'police station']],
+  [
+    ['clinic', 'hospital'],
+    ['doctor', 'medical'],
+  ],
+  [['clinic'], ['clinic', 'medical centre', 'health centre', 'health clinic', 'nursing post']],
+  [['pharmacy'], ['pharmacy', 'pharmacies', 'chemist']],
+  [['showers'], ['shower', 'public shower', 'hot shower']],
+  [
+    ['visitor_centre'],
+    [
+      'visitor centre',
+      'visitor center',
+      'visitors centre',
+      'visitor information',
+      'information centre',
+      'info centre',
+      'tourist information',
+    ],
+  ],
+  [['phone'], ['phone', 'public phone', 'payphone', 'pay phone', 'phone box', 'telephone']],
+  [['boat_ramp'], ['boat ramp', 'boatramp']],
+  [['airstrip'], ['airstrip', 'air strip', 'airfield', 'aerodrome', 'airport']],
   [['town'], [NEAREST_TOWN_QUERY, 'closest town']],
 ];
 const KINDS_BY_PHRASE = new Map(
@@ -47,6 +88,18 @@ export function findCategoryKinds(words: readonly string[]): string[] | undefine
   return KINDS_BY_PHRASE.get(phrase) ?? KINDS_BY_PHRASE.get(phrase.replace(/^(nearest|closest) /, ''));
 }
 
+/** A phrase for which `findCategoryKinds` returns `kinds`. */
+export function getCategoryPhrase(kinds: readonly string[]): string | undefined {
+  return PHRASES_BY_KINDS.find(([candidates]) => candidates.join() === kinds.join())?.[1][0];
+}
+
+/** The length of the longest category phrase that starts at `start`; 0 when none does. */
+export function measureCategoryPhrase(words: readonly string[], start: number): number {
+  let length = Math.min(MAX_PHRASE_WORD_COUNT, words.length - start);
+  while (length > 0 && !findCategoryKinds(words.slice(start, start + length))) length--;
+  return length;
+}
+
 /** The kinds of a category phrase that is unfinished or has one typo. */
 export function guessCategoryKinds(words: readonly string[]): string[] | undefined {
   const text = words.join(' ');
@@ -62,7 +115,7 @@ export function splitCategory(words: readonly string[]): { kinds: string[]; othe
   const prepositionIndex = words.slice(0, -1).findIndex((word) => word === 'in' || word === 'at');
   const subjectKinds = prepositionIndex > 0 && findCategoryKinds(words.slice(0, prepositionIndex));
   if (subjectKinds) return { kinds: subjectKinds, otherWords: words.slice(prepositionIndex + 1) };
-  for (let length = Math.min(3, words.length - 1); length > 0; length--) {
+  for (let length = Math.min(MAX_PHRASE_WORD_COUNT, words.length - 1); length > 0; length--) {
     const trailingKinds = findCategoryKinds(words.slice(-length));
     if (trailingKinds) return { kinds: trailingKinds, otherWords: words.slice(0, -length) };
     const leadingKinds = findCategoryKinds(words.slice(0, length));

@@ -1,17 +1,9 @@
-import { type Bbox, type LatLon, latLonSchema } from '../api/common';
+import { type LatLon, latLonSchema } from '../api/common';
 import type { SearchResult } from '../api/search';
 import { formatDecimalCoordinates } from '../format/units';
-import { AUSTRALIA_BBOX, containsPoint } from '../geo/bbox';
-import { findEmbeddedCoordinates } from './embedded-coordinates';
-import type { Findings } from './findings';
+import { findEmbeddedCoordinates, isInAustralia } from './embedded-coordinates';
+import type { ScoredResults } from './scored-results';
 import { parseCoordinatePair } from './parse-coordinates';
-
-/** The mainland; Lord Howe and Norfolk islands; Christmas and Cocos islands. */
-const AUSTRALIAN_AREAS: Bbox[] = [AUSTRALIA_BBOX, [158, -32, 169, -28], [96, -13, 106, -10]];
-
-function isInAustralia(point: LatLon): boolean {
-  return AUSTRALIAN_AREAS.some((bbox) => containsPoint(bbox, point));
-}
 
 export function createPointResult(
   kind: 'coordinates' | 'words',
@@ -22,7 +14,7 @@ export function createPointResult(
 }
 
 /** A pair that lies in Australia only once swapped or negated yields a suggestion and no result. */
-export function searchCoordinates(point: LatLon): Findings {
+export function searchCoordinates(point: LatLon): ScoredResults {
   if (isInAustralia(point))
     return { results: [createPointResult('coordinates', formatDecimalCoordinates(point), point)] };
   const [first, second] = [Math.abs(point.lat), Math.abs(point.lon)];
@@ -43,12 +35,12 @@ export function searchCoordinates(point: LatLon): Findings {
     };
   }
   const message =
-    'Those coordinates aren’t valid. Latitude goes up to 90 N or S, longitude to 180 E or W, and minutes and seconds stay under 60.';
+    'Those coordinates aren’t valid. Latitude goes up to 90 N or S, longitude to 180 E or W, and minutes and seconds stay under 60. A grid reference needs its zone, as in 55H 693000 6093000.';
   return { results: [], notice: { code: 'invalid_coordinates', message } };
 }
 
 /** Returns null when `text` has no coordinates. */
-export function searchCoordinateText(text: string): Findings | null {
+export function searchCoordinateText(text: string): ScoredResults | null {
   const point = parseCoordinatePair(text) ?? findEmbeddedCoordinates(text);
   if (point !== 'ambiguous') return point && searchCoordinates(point);
   const message = 'That doesn’t point to one exact spot. Paste only the coordinates of the place you want.';

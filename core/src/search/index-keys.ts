@@ -1,4 +1,5 @@
 import type { LatLon } from '../api/common';
+import { type PoiFacts, type PoiFilter, poiFilterSchema } from '../api/pois';
 import type { SearchRow } from '../api/search';
 import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '../geo/distance';
 import { expandWords, splitWords, tokenizeName } from './normalize';
@@ -12,6 +13,14 @@ const NATIONWIDE_PROMINENCE = 20;
 const MAX_TOKEN_LENGTH = 50;
 const MAX_TOKEN_COUNT = 40;
 const SETTLEMENT_KINDS = ['city', 'town', 'village', 'hamlet'];
+/** A POI that has one of these facts is also found under the kind, as a camp with toilets is under "toilets". */
+const KINDS_BY_FACT: [fact: keyof PoiFacts, kind: string][] = [
+  ['toilets', 'toilets'],
+  ['water', 'water'],
+  ['showers', 'showers'],
+  ['dumpPoint', 'dump_point'],
+  ['lpg', 'gas'],
+];
 
 /** What both databases index a row by. */
 interface IndexKeys {
@@ -22,6 +31,10 @@ interface IndexKeys {
 /** Without `state`, the prefix that the tokens of every state share. */
 export function getKindToken(kind: string, state?: string | null): string {
   return `#${kind}:${state ?? ''}`;
+}
+
+export function getFactToken(filter: PoiFilter, value: boolean): string {
+  return `${value ? '+' : '-'}${filter}`;
 }
 
 /** A town's whole name as one token, so that spacing does not matter. */
@@ -57,13 +70,24 @@ export function getCoveredRadiusM(origin: LatLon, ringCount: number): number {
   return extentDeg * METRES_PER_DEGREE * Math.cos((Math.abs(origin.lat) + extentDeg) * RADIANS_PER_DEGREE);
 }
 
+/** A closed POI has none, so it is found only by its name. */
+function listPoiTokens({ kind, state, facts = {}, isClosed }: SearchRow): string[] {
+  if (isClosed) return [];
+  return [
+    getKindToken(kind, state),
+    ...KINDS_BY_FACT.flatMap(([fact, factKind]) => (facts[fact] ? getKindToken(factKind, state) : [])),
+    ...poiFilterSchema.options.flatMap((filter) =>
+      facts[filter] === undefined ? [] : getFactToken(filter, facts[filter]),
+    ),
+  ];
+}
+
 export function computeIndexKeys(row: SearchRow): IndexKeys {
   const names = listNames(row);
   const isSettlement = row.group === 'towns' && SETTLEMENT_KINDS.includes(row.kind);
   const tokens = new Set([
-    ...(isSettlement || row.group === 'pois'
-      ? [getKindToken(isSettlement ? 'town' : row.kind, row.state)]
-      : []),
+    ...(isSettlement ? [getKindToken('town', row.state)] : []),
+    ...(row.group === 'pois' ? listPoiTokens(row) : []),
     ...(row.group === 'towns' ? names.map((name) => getTownToken(splitWords(name))) : []),
     ...names.flatMap(tokenizeName),
   ]);

@@ -1,7 +1,7 @@
 import type { SearchResult } from '../api/search';
 import { WORDS_LABEL } from '../format/coordinates';
 import { formatDistance } from '../format/units';
-import { getPoiKindLabel } from '../pois/labels';
+import { getPoiKindLabel } from '../pois/kinds';
 
 const KIND_LABELS: Record<string, string> = {
   sealed: 'Sealed road',
@@ -14,7 +14,7 @@ const KIND_LABELS: Record<string, string> = {
 
 /** "Salt lake" for the kind `salt_lake`. */
 export function getKindLabel({ kind, category }: Pick<SearchResult, 'kind' | 'category'>): string {
-  if (category) return getPoiKindLabel(category, kind);
+  if (category) return getPoiKindLabel(kind);
   return KIND_LABELS[kind] ?? kind.charAt(0).toUpperCase() + kind.slice(1).replace(/_/g, ' ');
 }
 

@@ -1,10 +1,11 @@
 import type { SearchResult } from '../api/search';
 import { findCategoryKinds, guessCategoryKinds, splitCategory } from './categories';
-import { type Match, sortResults, toResult } from './findings';
+import { parseFilterPhrase } from './filter-phrases';
 import { getKindToken } from './index-keys';
 import { splitQualifiers } from './parse-query';
 import type { Scope } from './ranking';
 import { findByKinds, findByName, type NameQuery } from './retrieval';
+import { type Match, type ScoredResults, sortResults, toResult } from './scored-results';
 import { createExactRange, type SearchIndex } from './search-index';
 import { findTownsNamed, guessTowns, splitTrailingTown, type TownSplit } from './towns';
 
@@ -110,52 +111,77 @@ async function findCategoryInPlace(
   index: SearchIndex,
   query: NameQuery,
   allowsParks = false,
-): Promise<SearchResult[]> {
+): Promise<ScoredResults | null> {
   const { words, state, postcode } = splitQualifiers(query.words);
   const scope = { ...query.scope, state };
   const kinds = findCategoryKinds(words.at(-1) === 'in' ? words.slice(0, -1) : words);
   if (kinds && !postcode) return findByKinds(index, kinds, scope, CATEGORY_SCORES.exact);
   const category = splitCategory(postcode && kinds ? [...words, postcode] : words);
-  if (!category) return [];
+  if (!category) return null;
   const [town] = query.allowsTypos
     ? await guessTowns(index, category.otherWords, scope)
     : (await findTownsNamed(index, [category.otherWords], scope)).flat();
   const origin = town ?? (allowsParks && (await findNationalPark(index, category.otherWords, scope)));
-  return origin
-    ? findByKinds(index, category.kinds, { origin, radiusM: NEAR_RADIUS_M }, CATEGORY_SCORES.inPlace)
-    : [];
+  const townScope = origin && { ...query.scope, origin, radiusM: NEAR_RADIUS_M };
+  return townScope ? findByKinds(index, category.kinds, townScope, CATEGORY_SCORES.inPlace) : null;
 }
 
-/** Searches names and categories. Spelling is corrected only when the words as typed find little. */
+/** "free camps", "dog friendly camping in namadgi". Returns null when `words` are not a filtered category. */
+async function findFilteredCategory(
+  index: SearchIndex,
+  { words, scope }: NameQuery,
+): Promise<ScoredResults | null> {
+  const phrase = parseFilterPhrase(words);
+  if (!phrase) return null;
+  const query = { words: phrase.words, scope: { ...scope, typedFilters: phrase.filters } };
+  const category = await findCategoryInPlace(index, query, true);
+  if (!category) return null;
+  // "Dog Camp" can be a name. "Free Camp" is the name of many camps, none of which is the one sought.
+  const names = phrase.filters.includes('free') ? [] : await findByName(index, { words, scope });
+  const namedResults = names
+    .filter((match) => match.isExact)
+    .map((match) => toResult({ ...match, score: CATEGORY_SCORES.exact + match.score }));
+  return { ...category, results: [...category.results, ...namedResults] };
+}
+
+/** Searches names and categories. Spelling is corrected only when the words as typed have few matches. */
 export async function searchNames(
   index: SearchIndex,
   words: readonly string[],
   scope: Scope,
-): Promise<SearchResult[]> {
+): Promise<ScoredResults> {
   const query = { words, scope };
+  const filteredCategory = await findFilteredCategory(index, query);
+  if (filteredCategory) return filteredCategory;
   const kinds = findCategoryKinds(words);
   if (kinds) {
     const otherMatches = (await findByName(index, query)).filter(({ row }) => row.group !== 'pois');
-    return [
-      ...(await findByKinds(index, kinds, scope, CATEGORY_SCORES.exact)),
-      ...otherMatches.map(toResult),
-    ];
+    const category = await findByKinds(index, kinds, scope, CATEGORY_SCORES.exact);
+    return { ...category, results: [...category.results, ...otherMatches.map(toResult)] };
   }
 
   const matches = await findReadings(index, query);
-  const categoryResults = await findCategoryInPlace(index, query, !hasExactMatch(matches));
-  const results = [...matches.map(toResult), ...categoryResults];
+  // The saved filters never hide a place that is sought by its whole name.
+  const categoryQuery = hasExactMatch(matches) ? { words, scope: { ...scope, savedFilters: [] } } : query;
+  let category = await findCategoryInPlace(index, categoryQuery, !hasExactMatch(matches));
+  const results = [...matches.map(toResult), ...(category?.results ?? [])];
   const guessedKinds = guessCategoryKinds(words);
-  if (guessedKinds) results.push(...(await findByKinds(index, guessedKinds, scope, CATEGORY_SCORES.guessed)));
+  if (guessedKinds) {
+    const guessScope = { ...scope, savedFilters: [] };
+    results.push(...(await findByKinds(index, guessedKinds, guessScope, CATEGORY_SCORES.guessed)).results);
+  }
   // Several words rarely match by accident, as the start of one misspelt word can.
   const sufficientCount =
     words.length > 1 && matches.some((match) => !('town' in match)) ? 1 : SUFFICIENT_MATCH_COUNT;
   const isSufficient =
-    hasExactMatch(matches) || categoryResults.length > 0 || matches.length >= sufficientCount;
-  if (isSufficient || words.join('').length < MIN_TYPO_QUERY_LENGTH) return results;
+    hasExactMatch(matches) || Boolean(category?.results.length) || matches.length >= sufficientCount;
+  if (isSufficient || words.join('').length < MIN_TYPO_QUERY_LENGTH) return { ...category, results };
 
   const typoQuery = { ...query, allowsTypos: true };
-  if (results.length === 0) results.push(...(await findCategoryInPlace(index, typoQuery)));
+  if (results.length === 0) {
+    category = await findCategoryInPlace(index, typoQuery);
+    results.push(...(category?.results ?? []));
+  }
   const corrections = await Promise.all([findReadings(index, typoQuery), findRespaced(index, query)]);
-  return results.concat(corrections.flat().map(toResult));
+  return { ...category, results: results.concat(corrections.flat().map(toResult)) };
 }

@@ -1,4 +1,5 @@
 import type { LatLon } from '../api/common';
+import { listGridReferences } from './grid-reference';
 
 /** One half of a coordinate pair as typed. */
 interface Angle {
@@ -8,7 +9,8 @@ interface Angle {
 
 const LABELS_AND_UNITS =
   /\b(?:geo|gps|lat(?:itude)?|lng|lon(?:g(?:itude)?)?|deg(?:rees?)?|min(?:utes?)?|sec(?:onds?)?)\b|[°º˚'′’‘´`"″”“:=()[\]@*]|\.(?!\d)/g;
-const TOKEN = /[-+]?\d+(?:\.\d+)?|[nsew]|[,;/]|\S/g;
+const DECIMAL_COMMA = /(\d+),(\d+)/g;
+const TOKEN = /[-+]?\d+(?:\.\d+)?|[a-z]+|\S/g;
 /** Over a string with `0` for each number and `h` for each hemisphere letter, the two groups are the two angles. */
 const PAIR_SHAPES = [
   /^(h?0{1,3}h?),(h?0{1,3}h?),?$/,
@@ -19,9 +21,10 @@ const PAIR_SHAPES = [
   /^(h?000)(000)$/,
 ];
 
-function getTokenShape(token: string): string {
+/** `0` for a number, `h` for a hemisphere letter, `,` for a separator and `?` for anything else. */
+export function getTokenShape(token: string): string {
   if (/\d/.test(token)) return '0';
-  if ('nsew'.includes(token)) return 'h';
+  if (/^[nsew]$/.test(token)) return 'h';
   return ',;/'.includes(token) ? ',' : '?';
 }
 
@@ -40,12 +43,20 @@ function readAngle(tokens: string[]): Angle {
   };
 }
 
-function readPair(text: string): LatLon | null {
-  const tokens =
+/** `text` must be normalised. */
+export function tokenizeCoordinates(text: string): string[] {
+  return (
     text
       .replace(/(north|south|east|west)\b/g, (word) => word.charAt(0))
+      // The last letter of "it's" is not a hemisphere.
+      .replace(/([a-z])['’]s\b/g, '$1s')
       .replace(LABELS_AND_UNITS, ' ')
-      .match(TOKEN) ?? [];
+      .match(TOKEN) ?? []
+  );
+}
+
+/** Returns null unless `tokens` are exactly two angles. */
+export function readPair(tokens: string[]): LatLon | null {
   const shape = tokens.map(getTokenShape).join('');
   const firstShape = PAIR_SHAPES.map((pattern) => pattern.exec(shape)?.[1]).find(Boolean);
   if (!firstShape) return null;
@@ -57,19 +68,23 @@ function readPair(text: string): LatLon | null {
     : { lat: first.valueDeg, lon: second.valueDeg };
 }
 
+/** A comma between digits is a decimal comma when the text has exactly two, and no decimal point. */
 export function normalizeCoordinateText(text: string): string {
-  return text
-    .toLowerCase()
-    .replace(/[-−–—‐‑]\s*/g, '-')
-    .replace(/^\s*(-?\d+),(\d+)[,;\s]+(-?\d+),(\d+)\s*$/, '$1.$2, $3.$4');
+  const lowerText = text.toLowerCase().replace(/[-−–—‐‑]\s*/g, '-');
+  const hasDecimalCommas = lowerText.match(DECIMAL_COMMA)?.length === 2 && !/\d\.\d/.test(lowerText);
+  return hasDecimalCommas ? lowerText.replace(DECIMAL_COMMA, '$1.$2') : lowerText;
 }
 
 /**
- * Reads decimal degrees, degrees and decimal minutes, or DMS. Returns null unless all of `text` is a coordinate
- * pair. The values are as typed, not range-checked, so that the caller can suggest a correction.
+ * Reads decimal degrees, degrees and decimal minutes, DMS or a grid reference. Returns null unless `text`
+ * is one position. The values are as typed, not range-checked, so that the caller can suggest a correction.
  */
 export function parseCoordinatePair(text: string): LatLon | null {
   const normalizedText = normalizeCoordinateText(text);
+  const [gridPoint, otherGridPoint] = listGridReferences(normalizedText);
+  if (gridPoint) return otherGridPoint ? null : gridPoint;
   // "2/33" and "12-14 s" are the start of an address.
-  return /^\s*\d+\s*[/-]\s*\d+[a-z\s,]*$/.test(normalizedText) ? null : readPair(normalizedText);
+  return /^\s*\d+\s*[/-]\s*\d+[a-z\s,]*$/.test(normalizedText)
+    ? null
+    : readPair(tokenizeCoordinates(normalizedText));
 }

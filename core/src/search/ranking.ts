@@ -1,7 +1,8 @@
-import type { LatLon } from '../api/common';
+import type { Bbox, LatLon } from '../api/common';
+import type { PoiFilter } from '../api/pois';
 import type { SearchResult, SearchRow } from '../api/search';
 import { measureDistanceM } from '../geo/distance';
-import type { Match } from './findings';
+import type { Match } from './scored-results';
 import { listNames } from './index-keys';
 import { tokenizeName } from './normalize';
 import { type Pattern, removeStopWords, type Term } from './terms';
@@ -24,6 +25,12 @@ export interface Scope {
   plateauM?: number;
   /** For names, a preference and not a filter, because the imported state borders are coarse. */
   state?: string;
+  /** Limits a search by category to this area. */
+  bbox?: Bbox;
+  /** The filters of the request, which apply only to the categories that they suit. */
+  savedFilters?: readonly PoiFilter[];
+  /** The filters in the text, which apply to any category. */
+  typedFilters?: readonly PoiFilter[];
 }
 
 type TextMatch = Omit<Match, 'row'>;

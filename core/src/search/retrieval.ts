@@ -1,8 +1,16 @@
-import type { SearchResult, SearchRow } from '../api/search';
+import { poiFilterSchema } from '../api/pois';
+import type { SearchRow } from '../api/search';
 import { measureDistanceM, METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '../geo/distance';
-import { type Match, MAX_GROUP_SIZE, toResult } from './findings';
-import { getCoveredRadiusM, getKindToken, listCellsAround } from './index-keys';
+import { listApplicableFilters, matchFilters } from '../pois/filters';
+import { getCoveredRadiusM, getFactToken, getKindToken, listCellsAround } from './index-keys';
 import { getPlateauM, rankRows, type Scope, scoreLocation } from './ranking';
+import {
+  type Match,
+  MAX_AREA_POI_COUNT,
+  MAX_GROUP_SIZE,
+  type ScoredResults,
+  toResult,
+} from './scored-results';
 import {
   type CandidateQuery,
   createExactRange,
@@ -139,32 +147,58 @@ export function findByTokens(index: SearchIndex, tokens: string[], scope: Scope)
 }
 
 /** Reads the cells around the origin first, and every cell unless those provably hold the nearest rows. */
-async function findNearestRows(index: SearchIndex, ranges: TokenRange[], scope: Scope): Promise<SearchRow[]> {
-  const query = createNearestQuery(ranges, scope, MAX_GROUP_SIZE);
-  const { origin } = scope;
+async function findNearestRows(
+  index: SearchIndex,
+  query: CandidateQuery,
+  { origin, radiusM = Infinity, bbox }: Scope,
+): Promise<SearchRow[]> {
   if (origin) {
     const rows = await index.findRows({ ...query, cells: listCellsAround(origin, CATEGORY_RING_COUNT) });
-    const lastRow = rows[MAX_GROUP_SIZE - 1];
-    if (lastRow && measureDistanceM(origin, lastRow) <= getCoveredRadiusM(origin, CATEGORY_RING_COUNT))
-      return rows;
+    const lastRow = rows[query.rowLimit - 1];
+    const requiredRadiusM = Math.min(
+      lastRow ? measureDistanceM(origin, lastRow) : Infinity,
+      bbox ? radiusM : Infinity,
+    );
+    if (requiredRadiusM <= getCoveredRadiusM(origin, CATEGORY_RING_COUNT)) return rows;
   }
   return index.findRows(query);
 }
 
 /**
- * The nearest rows of `kinds`, within `scope.state` if it is set. With none in range it returns the nearest
- * few, since outback fuel can be 300 km away.
+ * The nearest rows of `kinds` that pass the filters, and the nearest that are not known to fail them, within
+ * `scope.state` if it is set. With none in range it returns the nearest few, since outback fuel can be 300 km away.
  */
 export async function findByKinds(
   index: SearchIndex,
   kinds: string[],
   scope: Scope,
   baseScore: number,
-): Promise<SearchResult[]> {
+): Promise<ScoredResults> {
+  const applicableFilters = listApplicableFilters(kinds);
+  const filters = poiFilterSchema.options.filter(
+    (filter) =>
+      scope.typedFilters?.includes(filter) ||
+      (scope.savedFilters?.includes(filter) && applicableFilters.includes(filter)),
+  );
+  const listFactTokens = (value: boolean): string[] =>
+    filters.map((filter) => `"${getFactToken(filter, value)}"`);
   const ranges = kinds.map((kind) => createPrefixRange(getKindToken(kind, scope.state)));
-  const rows = await findNearestRows(index, ranges, scope);
-  const rowsInRange = rows.filter((row) => scoreLocation(row, scope) !== null);
-  return (rowsInRange.length > 0 ? rowsInRange : rows.slice(0, SUFFICIENT_ROW_COUNT)).map((row) =>
+  const query = createNearestQuery(ranges, scope, scope.bbox ? MAX_AREA_POI_COUNT : MAX_GROUP_SIZE);
+  const possibleRows = await findNearestRows(index, { ...query, exclusions: listFactTokens(false) }, scope);
+  const confirmedRows = possibleRows.every(({ facts }) => matchFilters(facts, filters))
+    ? []
+    : await findNearestRows(
+        index,
+        { ...query, filters: listFactTokens(true).map((token) => [token]) },
+        scope,
+      );
+  const rowsInRange = [...possibleRows, ...confirmedRows].filter((row) => scoreLocation(row, scope) !== null);
+  const rows =
+    rowsInRange.length > 0
+      ? rowsInRange
+      : [possibleRows, confirmedRows].flatMap((list) => list.slice(0, SUFFICIENT_ROW_COUNT));
+  const results = rows.map((row) =>
     toResult({ row, score: baseScore + (scoreLocation(row, { origin: scope.origin }) ?? 0) }),
   );
+  return { results, kinds, filters };
 }

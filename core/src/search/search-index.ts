@@ -10,6 +10,8 @@ export interface CandidateQuery {
   cells: number[] | null;
   /** A row's tokens, as a JSON array, must contain one substring from each list. */
   filters: string[][];
+  /** A row's tokens must contain none of these substrings. */
+  exclusions?: string[];
   /**
    * Rows come in ascending order of ((Δlat × latScale)² + (Δlon × lonScale)² + 1) / weight². The weight is 1
    * unless `isWeighted`; then it is the prominence, doubled where the token equals the start of its range.

@@ -1,5 +1,5 @@
 import type { SearchResult } from '../api/search';
-import { sortResults, toResult } from './findings';
+import { sortResults, toResult } from './scored-results';
 import { computeIndexKeys, getTownToken } from './index-keys';
 import { splitQualifiers } from './parse-query';
 import { type Scope, scoreLocation } from './ranking';

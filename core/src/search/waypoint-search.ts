@@ -1,6 +1,6 @@
 import type { SearchResult } from '../api/search';
 import type { Waypoint } from '../api/waypoints';
-import { MAX_GROUP_SIZE, sortResults } from './findings';
+import { MAX_GROUP_SIZE, sortResults } from './scored-results';
 import { splitWords } from './normalize';
 import { matchName, type Scope, scoreLocation } from './ranking';
 import { addTypoPatterns, createTerms, listTypoProbes } from './terms';

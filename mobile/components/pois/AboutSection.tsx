@@ -5,13 +5,14 @@ import { Linking } from 'react-native';
 import { useRuntime } from '../../lib/runtime/context';
 import { RowGroup } from '../ui/Card';
 import { Icon } from '../ui/Icon';
+import { POI_CATEGORY_ICONS } from '../ui/IconTile';
 import { Column } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 
 export function AboutSection({ poi }: { poi: PoiDetails }): ReactElement {
-  const { description, accessRoad, charge, openingHours, phone, website, operator } = poi;
+  const { description, accessRoad, charge, openingHours, phone, website, operator, parkName } = poi;
   const { feedback } = useRuntime();
   const openUrl = (url: string): void =>
     void Linking.openURL(url).catch(() =>
@@ -23,6 +24,14 @@ export function AboutSection({ poi }: { poi: PoiDetails }): ReactElement {
         <Column padding="lg">
           <Text>{description}</Text>
         </Column>
+        {parkName && (
+          <ListRow
+            icon={POI_CATEGORY_ICONS.national_park}
+            tone="neutral"
+            title={`In ${parkName}`}
+            subtitle="Its rules on dogs, fires and bookings apply"
+          />
+        )}
         {accessRoad && (
           <ListRow icon={{ material: 'road-variant' }} tone="neutral" {...describeAccessRoad(accessRoad)} />
         )}

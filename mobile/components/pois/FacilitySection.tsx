@@ -1,4 +1,5 @@
 import { type Facility, type PoiDetails } from '@saltbush/core/api/pois';
+import { formatDistance } from '@saltbush/core/format/units';
 import {
   FACILITY_LABELS,
   FUEL_TYPE_LABELS,
@@ -16,7 +17,7 @@ import { Column } from '../ui/Layout';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 
-const FACILITY_ICONS: Record<Facility, IconName> = {
+export const FACILITY_ICONS: Record<Facility, IconName> = {
   toilets: { material: 'toilet' },
   drinkingWater: POI_CATEGORY_ICONS.water,
   showers: { material: 'shower-head' },
@@ -43,17 +44,21 @@ interface TileProps {
   icon: IconName;
   label: string;
   isAvailable: boolean | undefined;
+  /** Replaces "Yes", "No" or "Unknown". */
+  detail?: string;
 }
 
 function AvailabilityTile({
   icon,
   label,
   isAvailable,
+  detail,
   columnCount,
 }: TileProps & { columnCount: number }): ReactElement {
   const styles = useStyles();
   const state = isAvailable === undefined ? 'unknown' : isAvailable ? 'yes' : 'no';
-  const { text, color } = STATES[state];
+  const { color } = STATES[state];
+  const text = detail ?? STATES[state].text;
   return (
     <Column
       role="group"
@@ -69,7 +74,7 @@ function AvailabilityTile({
       <Text variant="captionStrong" align="center">
         {label}
       </Text>
-      <Text variant="caption" color={color}>
+      <Text variant="caption" color={color} align="center">
         {text}
       </Text>
     </Column>
@@ -102,6 +107,18 @@ function AvailabilityGrid({ title, tiles }: { title: string; tiles: TileProps[] 
   );
 }
 
+function createFacilityTile({ facilities, facilityDistancesM }: PoiDetails, facility: Facility): TileProps {
+  const tile = {
+    icon: FACILITY_ICONS[facility],
+    label: FACILITY_LABELS[facility],
+    isAvailable: facilities[facility],
+  };
+  const distanceM = facilityDistancesM?.[facility];
+  return tile.isAvailable === undefined && distanceM !== undefined
+    ? { ...tile, isAvailable: true, detail: `mapped ${formatDistance(distanceM)} away` }
+    : tile;
+}
+
 /** Fuel types and facilities, each as yes, no or unknown. */
 export function FacilitySection({ poi }: { poi: PoiDetails }): ReactElement {
   return (
@@ -116,11 +133,7 @@ export function FacilitySection({ poi }: { poi: PoiDetails }): ReactElement {
       />
       <AvailabilityGrid
         title="Facilities"
-        tiles={listRelevantFacilities(poi).map((facility) => ({
-          icon: FACILITY_ICONS[facility],
-          label: FACILITY_LABELS[facility],
-          isAvailable: poi.facilities[facility],
-        }))}
+        tiles={listRelevantFacilities(poi).map((facility) => createFacilityTile(poi, facility))}
       />
     </>
   );

@@ -1,5 +1,6 @@
 import type { Poi } from '@saltbush/core/api/pois';
 import { formatDate } from '@saltbush/core/format/dates';
+import { TOILET_MAP_CREDIT } from '@saltbush/core/pois/labels';
 import type { ReactElement } from 'react';
 import { useSession } from '../../lib/auth/use-session';
 import { useMapMetadata } from '../../lib/map-data/use-map-metadata';
@@ -16,6 +17,8 @@ export function SourceSection({ poi }: { poi: Poi }): ReactElement {
   const { mutate: setVerified, isPending, variables } = useSetVerified(poi.id);
   const sentences = [
     metadata && `${metadata.attribution}, imported ${formatDate(metadata.importedAt)}.`,
+    poi.hasToiletMapData &&
+      `Includes data from the ${TOILET_MAP_CREDIT.title}, ${TOILET_MAP_CREDIT.licence}.`,
     poi.verified && 'Checked by a Saltbush moderator.',
     'Details change, so check ahead before you rely on fuel or water.',
   ];

@@ -1,4 +1,4 @@
-import type { PoiReputation } from '@saltbush/core/api/pois';
+import type { PoiRatingSummary } from '@saltbush/core/api/pois';
 import { formatCount } from '@saltbush/core/format/units';
 import type { ReactElement } from 'react';
 import { Card } from '../ui/Card';
@@ -8,9 +8,9 @@ import { Text } from '../ui/Text';
 import { Stars } from './Stars';
 
 export function RatingSummary({
-  reputation: { ratingAvg, ratingCount, ratingDistribution },
+  summary: { ratingAvg, ratingCount, ratingDistribution },
 }: {
-  reputation: PoiReputation;
+  summary: PoiRatingSummary;
 }): ReactElement {
   const rows = ratingDistribution.map((count, index) => ({ rating: index + 1, count })).reverse();
   return (

@@ -41,7 +41,7 @@ export function ReviewSection({
   const loadError = poi.ratingCount > 0 && !query.data ? query.error : null;
   return (
     <Section title="Reviews">
-      {poi.ratingCount > 0 && <RatingSummary reputation={poi} />}
+      {poi.ratingCount > 0 && <RatingSummary summary={poi} />}
       {draft ? (
         <Notice
           tone="accent"

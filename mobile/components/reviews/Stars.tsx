@@ -1,5 +1,5 @@
 import { formatCount } from '@saltbush/core/format/units';
-import { RATINGS } from '@saltbush/core/pois/reputation';
+import { RATINGS } from '@saltbush/core/pois/rating-summary';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { StarIcon, type StarIconProps, StarRatingDisplay } from 'react-native-star-rating-widget';

@@ -22,7 +22,7 @@ const KIND_ICONS: Record<string, IconName> = {
 
 export function ResultIcon({ result: { category, kind, group } }: { result: SearchResult }): ReactElement {
   return category ? (
-    <CategoryIcon category={category} size={ICON_SIZE} />
+    <CategoryIcon category={category} kind={kind} size={ICON_SIZE} />
   ) : (
     <IconTile icon={KIND_ICONS[kind] ?? GROUP_ICONS[group]} size={ICON_SIZE} />
   );

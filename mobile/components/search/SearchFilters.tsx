@@ -4,7 +4,7 @@ import { POI_CATEGORY_LABELS } from '@saltbush/core/format/labels';
 import type { ReactElement } from 'react';
 import { Chip, HorizontalList } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';
-import { POI_CATEGORY_ICONS } from '../ui/IconTile';
+import { getPoiKindIcon } from '../ui/IconTile';
 import { Column } from '../ui/Layout';
 import { TextField } from '../ui/TextField';
 
@@ -16,6 +16,15 @@ const CHIP_CATEGORIES: PoiCategory[] = [
   'dump_point',
   'lookout',
   'national_park',
+];
+/** Each label is also the text that searches for its kind. */
+const KIND_CHIPS: { kind: string; label: string }[] = [
+  ...CHIP_CATEGORIES.map((kind) => ({ kind, label: POI_CATEGORY_LABELS[kind].plural })),
+  { kind: 'toilets', label: 'Public toilets' },
+  { kind: 'groceries', label: 'Groceries' },
+  { kind: 'repairs', label: 'Repairs and tyres' },
+  { kind: 'pub', label: 'Pubs' },
+  { kind: 'clinic', label: 'Medical' },
 ];
 
 export interface SearchInput {
@@ -55,14 +64,13 @@ export function SearchFilters({
             onPress={() => onChange({ usesMapArea: !usesMapArea, townText: null })}
           />
         )}
-        {CHIP_CATEGORIES.map((category) => {
-          const label = POI_CATEGORY_LABELS[category].plural;
+        {KIND_CHIPS.map(({ kind, label }) => {
           const isSelected = text.trim().toLowerCase() === label.toLowerCase();
           return (
             <Chip
-              key={category}
+              key={kind}
               label={label}
-              icon={POI_CATEGORY_ICONS[category]}
+              icon={getPoiKindIcon(kind)}
               isSelected={isSelected}
               onPress={() => onChange({ text: isSelected ? '' : label })}
             />

@@ -1,5 +1,6 @@
 import type { PoiCategory } from '@saltbush/core/api/enums';
 import { POI_CATEGORY_COLORS } from '@saltbush/core/map-style/marker-colors';
+import { getPoiCategory, type PoiKind } from '@saltbush/core/pois/kinds';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type Tone, TONE_COLORS } from '../../lib/theme/colors';
@@ -17,6 +18,31 @@ export const POI_CATEGORY_ICONS: Record<PoiCategory, IconName> = {
   water: { material: 'water' },
   other: { material: 'map-marker' },
 };
+
+const OTHER_KIND_ICONS: Partial<Record<string, IconName>> = {
+  toilets: { material: 'toilet' },
+  rest_area: { material: 'parking' },
+  showers: { material: 'shower-head' },
+  picnic_site: { material: 'table-picnic' },
+  hut: { material: 'home-variant' },
+  repairs: { material: 'car-wrench' },
+  tyres: { material: 'tire' },
+  groceries: { material: 'cart' },
+  gas: { material: 'propane-tank' },
+  pub: { material: 'glass-mug-variant' },
+  police: { material: 'police-badge' },
+  hospital: { material: 'hospital' },
+  clinic: { material: 'stethoscope' },
+  pharmacy: { material: 'pill' },
+  visitor_centre: { material: 'information-variant' },
+  phone: { material: 'phone' },
+  boat_ramp: { material: 'sail-boat' },
+  airstrip: { material: 'airplane' },
+} satisfies Record<Exclude<PoiKind, PoiCategory>, IconName>;
+
+export function getPoiKindIcon(kind: string): IconName {
+  return OTHER_KIND_ICONS[kind] ?? POI_CATEGORY_ICONS[getPoiCategory(kind)];
+}
 
 interface Props {
   icon: IconName;
@@ -38,9 +64,11 @@ export function IconTile({ icon, tone = 'accent', size = 36, isRound }: Props): 
 /** A disc in the category's map colour. */
 export function CategoryIcon({
   category,
+  kind = category,
   size = 36,
 }: {
   category: PoiCategory;
+  kind?: string;
   size?: number;
 }): ReactElement {
   return (
@@ -51,7 +79,7 @@ export function CategoryIcon({
         { width: size, height: size, backgroundColor: POI_CATEGORY_COLORS[category] },
       ]}
     >
-      <Icon name={POI_CATEGORY_ICONS[category]} size={Math.round(size * 0.56)} color="onAccent" />
+      <Icon name={getPoiKindIcon(kind)} size={Math.round(size * 0.56)} color="onAccent" />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import type { PoiCategory } from '@saltbush/core/api/enums';
 import { buildMapStyle, type StyleOptions } from '@saltbush/core/map-style/build-style';
 import { createEmptyStyle } from '@saltbush/core/map-style/empty-style';
 import { formatAttribution } from '@saltbush/core/map-style/sources';
@@ -50,7 +51,10 @@ function useStyledMap(
 }
 
 /** The traveller's chosen layers, from downloaded or remote tiles. It waits on no request. */
-export function useMapContent(viewport: Viewport | null): MapContent | null {
+export function useMapContent(
+  viewport: Viewport | null,
+  replacedPoiCategories: readonly PoiCategory[] = [],
+): MapContent | null {
   const baseMap = useBaseMap(viewport);
   const { hiddenSurfaces, hiddenPoiCategories } = useLayerChoice().choice;
   const { colorScheme } = useTheme();
@@ -63,7 +67,7 @@ export function useMapContent(viewport: Viewport | null): MapContent | null {
     revision: baseMap.rasterSource.isLocal ? baseMap.revision : 0,
     colorScheme,
     hiddenSurfaces,
-    hiddenPoiCategories,
+    hiddenPoiCategories: [...new Set([...hiddenPoiCategories, ...replacedPoiCategories])],
   };
   return useStyledMap(options, baseMap?.overlays);
 }

@@ -1,5 +1,5 @@
 import { type Poi, type PoiDetails, poiSchema } from '@saltbush/core/api/pois';
-import { computeReputation } from '@saltbush/core/pois/reputation';
+import { computeRatingSummary } from '@saltbush/core/pois/rating-summary';
 import type { SqlExecutor } from '../database/database';
 
 export async function installPoiRows(
@@ -25,6 +25,6 @@ export async function readOfflinePoi(executor: SqlExecutor, poiId: string): Prom
     [poiId],
   );
   if (!row) return null;
-  const reputation: object = row.communityJson ? JSON.parse(row.communityJson) : computeReputation({}, false);
-  return poiSchema.parse({ ...reputation, ...JSON.parse(row.detailsJson), photoCount: 0 });
+  const summary: object = row.communityJson ? JSON.parse(row.communityJson) : computeRatingSummary({}, false);
+  return poiSchema.parse({ ...summary, ...JSON.parse(row.detailsJson), photoCount: 0 });
 }

@@ -78,11 +78,12 @@ async function countTokens(executor: SqlExecutor, ranges: TokenRange[], limit: n
 
 async function findRows(
   executor: SqlExecutor,
-  { ranges, cells, filters, order, rowLimit }: CandidateQuery,
+  { ranges, cells, filters, exclusions = [], order, rowLimit }: CandidateQuery,
 ): Promise<SearchRow[]> {
   const conditions = filters.map(
     (substrings) => `(${substrings.map(() => 'instr(tokensJson, ?)').join(' OR ')})`,
   );
+  conditions.push(...exclusions.map(() => 'NOT instr(tokensJson, ?)'));
   // CROSS JOIN fixes the join order, so each range is one index seek.
   const rows = await executor.selectRows<{ rowJson: string }>(
     `WITH ${RANGES_SQL}
@@ -99,8 +100,9 @@ async function findRows(
       JSON.stringify(ranges),
       ...[order.lat, order.latScale, order.lon, order.lonScale],
       ...(cells ? [JSON.stringify(cells)] : []),
-      filters.length > 0 ? MAX_FILTERED_ROW_COUNT : rowLimit,
+      conditions.length > 0 ? MAX_FILTERED_ROW_COUNT : rowLimit,
       ...filters.flat(),
+      ...exclusions,
       rowLimit,
     ],
   );

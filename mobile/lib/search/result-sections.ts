@@ -15,7 +15,19 @@ const GROUP_TITLES: Record<SearchGroup, string> = {
 
 export interface ResultSection {
   title: string;
+  description?: string;
   results: SearchResult[];
+}
+
+function splitByConfirmation(pois: SearchResult[]): ResultSection[] {
+  return [
+    { title: 'Matches', results: pois.filter(({ isUnconfirmed }) => !isUnconfirmed) },
+    {
+      title: 'Not confirmed',
+      description: 'These might suit, but nobody has said so yet.',
+      results: pois.filter(({ isUnconfirmed }) => isUnconfirmed),
+    },
+  ];
 }
 
 /** The traveller's own waypoints, then each group in the order of its best result. */
@@ -25,10 +37,14 @@ export function listResultSections(
   position: LatLon | null,
 ): ResultSection[] {
   const scope = response.near ? { origin: response.near, radiusM: NEAR_RADIUS_M } : { origin: position };
-  const groups = SEARCH_GROUPS.map((group) => ({
-    title: GROUP_TITLES[group],
-    results: response[group],
-  })).sort((first, second) => (second.results[0]?.score ?? 0) - (first.results[0]?.score ?? 0));
+  const getBestScore = (group: SearchGroup): number => response[group][0]?.score ?? 0;
+  const groups = [...SEARCH_GROUPS]
+    .sort((first, second) => getBestScore(second) - getBestScore(first))
+    .flatMap((group) =>
+      group === 'pois' && response.filters.length > 0
+        ? splitByConfirmation(response.pois)
+        : { title: GROUP_TITLES[group], results: response[group] },
+    );
   const waypointResults = searchWaypoints(waypoints, splitNearClause(request.q).subjectText, scope);
   return [{ title: 'Your waypoints', results: waypointResults }, ...groups].filter(
     ({ results }) => results.length > 0,

@@ -33,5 +33,6 @@ export function searchServer(
   request: SearchRequest,
   signal?: AbortSignal,
 ): Promise<SearchResponse> {
-  return api.requestJson('/search', searchResponseSchema, { query: request, signal });
+  const query = { ...request, filters: request.filters?.join() || undefined, bbox: request.bbox?.join() };
+  return api.requestJson('/search', searchResponseSchema, { query, signal });
 }

@@ -5,6 +5,7 @@ import { useDebounce } from 'use-debounce';
 import { useConnectivity } from '../runtime/use-connectivity';
 import { useLocalQuery } from '../runtime/use-local-query';
 import { useRuntime } from '../runtime/context';
+import { COMMUNITY_QUERY_KEY } from '../submissions/use-paged-query';
 import { searchDevice, searchServer } from './search-sources';
 
 const TYPING_DELAY_MS = 150;
@@ -23,6 +24,8 @@ interface SearchState {
   /** `data` answers the current request. */
   isCurrent: boolean;
   isWaitingForServer: boolean;
+  /** The device is online, but the request failed. */
+  hasServerFailed: boolean;
   error: unknown;
   refetch: () => unknown;
 }
@@ -36,9 +39,9 @@ export function useSearch(latestRequest: SearchRequest | null): SearchState {
   const [outcome, setOutcome] = useState<SearchOutcome>();
 
   const server = useQuery({
-    queryKey: ['search', request],
+    queryKey: [...COMMUNITY_QUERY_KEY, 'search', request],
     queryFn: ({ signal }) => request && searchServer(api, request, signal),
-    enabled: isOnline,
+    enabled: isOnline && request !== null,
     retry: false,
   });
   const serverResponse = isOnline ? server.data : null;
@@ -50,7 +53,7 @@ export function useSearch(latestRequest: SearchRequest | null): SearchState {
     queryKey: ['search', request],
     tableNames: ['searchRows', 'wordAddresses'],
     read: async (database) => request && searchDevice(database, request),
-    enabled: needsDevice,
+    enabled: needsDevice && request !== null,
   });
 
   const response = serverResponse ?? (needsDevice ? device.data : null);
@@ -69,7 +72,8 @@ export function useSearch(latestRequest: SearchRequest | null): SearchState {
     data: error ? undefined : outcome,
     isCurrent: request === latestRequest && Boolean(response),
     isWaitingForServer: server.isFetching,
+    hasServerFailed: isOnline && server.isError && !server.isFetching,
     error,
-    refetch: device.refetch,
+    refetch: () => Promise.all([device.refetch(), isOnline && server.refetch()]),
   };
 }

@@ -1,3 +1,4 @@
+import type { Bbox } from '@saltbush/core/api/common';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -18,6 +19,7 @@ import { MAP_ZOOM_RANGE } from '../../lib/services/map-renderer';
 import { useIsWideLayout } from '../../lib/theme/theme';
 import { SIZES, SPACING } from '../../lib/theme/tokens';
 import { FollowingPanel } from './FollowingPanel';
+import { MapSearchBar } from './MapSearchBar';
 import { RecordControl } from './RecordControl';
 
 /** Clears the scale bar and an attribution of two lines. */
@@ -26,11 +28,12 @@ const MIN_HEIGHT_FOR_ZOOM_BUTTONS = 600;
 
 interface Props {
   mapBearingDeg: number;
+  viewBbox: Bbox | undefined;
   notice: NoticeProps | null;
   updateCamera: MapHandle['updateCamera'];
 }
 
-export function MapControls({ mapBearingDeg, notice, updateCamera }: Props): ReactElement {
+export function MapControls({ mapBearingDeg, viewBbox, notice, updateCamera }: Props): ReactElement {
   const router = useRouter();
   const runtime = useRuntime();
   const store = getMainMapStore(runtime);
@@ -102,6 +105,7 @@ export function MapControls({ mapBearingDeg, notice, updateCamera }: Props): Rea
           />
           <SearchPill isOnline={isOnline} onPress={() => router.push('/search')} />
         </Row>
+        <MapSearchBar viewBbox={viewBbox} />
         {notice && <Notice {...notice} isFloating />}
         <View style={styles.spacer}>{!isWide && !selection && buttons}</View>
         {/* Hidden, not unmounted, under a sheet: these keep the screen awake and may have a dialog open. */}

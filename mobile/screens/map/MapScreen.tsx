@@ -33,7 +33,7 @@ export function MapScreen(): ReactElement {
   const mapRef = useRef<MapHandle>(null);
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const { isLoaded, cameraTarget, saveViewport } = useMainCamera();
-  const { overlays, notice } = useMapFeatures({ viewport, selection });
+  const { overlays, notice, hiddenPoiCategories } = useMapFeatures({ viewport, selection });
   const routePanelPadding = useRoutePanelPadding();
 
   function setSelection(nextSelection: MapSelection | null): void {
@@ -58,6 +58,7 @@ export function MapScreen(): ReactElement {
           accessibilityLabel="Map"
           cameraTarget={cameraTarget}
           overlays={overlays}
+          hiddenPoiCategories={hiddenPoiCategories}
           insets={{ top: top + SPACING.md + SIZES.drivingTarget, left, right }}
           cameraPadding={selection ? undefined : routePanelPadding}
           isRotatable
@@ -73,6 +74,7 @@ export function MapScreen(): ReactElement {
       )}
       <MapControls
         mapBearingDeg={viewport?.bearingDeg ?? 0}
+        viewBbox={viewport?.bbox}
         notice={notice}
         updateCamera={(computeChanges) => mapRef.current?.updateCamera(computeChanges)}
       />

@@ -25,7 +25,7 @@ export function PoiSheet({ id, onClose }: { id: string; onClose: () => void }): 
     <Sheet
       title={poi.name}
       subtitle={[poi.kindLabel, poi.town, poi.verified && 'Verified'].filter(Boolean).join(' · ')}
-      leading={<CategoryIcon category={poi.category} size={44} />}
+      leading={<CategoryIcon category={poi.category} kind={poi.kind} size={44} />}
       halfFraction={0.63}
       onExpand={openDetail}
       onClose={onClose}

@@ -1,3 +1,4 @@
+import type { PoiCategory } from '@saltbush/core/api/enums';
 import type { MapOverlay } from '@saltbush/core/map-style/types';
 import type { NoticeProps } from '../../components/ui/Notice';
 import type { MapSelection } from '../../lib/map/main-map-store';
@@ -11,6 +12,8 @@ export interface MapFeatureInput {
 /** What one feature adds to the Map tab. */
 export interface MapFeature {
   overlays?: readonly MapOverlay[];
+  /** The categories whose base map markers `overlays` replace. */
+  hiddenPoiCategories?: readonly PoiCategory[];
   /** The Map tab shows one notice at a time. */
   notice?: NoticeProps | null;
 }

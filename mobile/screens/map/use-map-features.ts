@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import type { NoticeProps } from '../../components/ui/Notice';
 import { createPinOverlay } from '../../lib/map/point-overlays';
 import { usePositionOverlay } from '../../lib/map/use-position-overlay';
-import type { MapFeatureInput } from './map-feature';
+import type { MapFeature, MapFeatureInput } from './map-feature';
 import { useConditionsFeature } from './use-conditions-feature';
 import { useFollowingFeature } from './use-following-feature';
 import { useGuideBanner } from './use-guide-banner';
@@ -11,11 +11,12 @@ import { useLayersFeature } from './use-layers-feature';
 import { useOfflineFeature } from './use-offline-feature';
 import { useProductsFeature } from './use-products-feature';
 import { useRecordingFeature } from './use-recording-feature';
+import { useResultsFeature } from './use-results-feature';
 import { useSearchFeature } from './use-search-feature';
 import { useWaypointsFeature } from './use-waypoints-feature';
 
 /** Collects every feature's overlays in drawing order, and picks the most urgent notice. */
-export function useMapFeatures(input: MapFeatureInput): {
+export function useMapFeatures(input: MapFeatureInput): Pick<MapFeature, 'hiddenPoiCategories'> & {
   overlays: MapOverlay[];
   notice: NoticeProps | null;
 } {
@@ -26,6 +27,7 @@ export function useMapFeatures(input: MapFeatureInput): {
   const conditions = useConditionsFeature(input);
   const waypoints = useWaypointsFeature(input);
   const search = useSearchFeature(input);
+  const results = useResultsFeature(input);
   const products = useProductsFeature();
   const droppedPoint = input.selection?.kind === 'point' ? input.selection.point : null;
   const pinOverlay = useMemo(() => createPinOverlay('dropped-pin', droppedPoint), [droppedPoint]);
@@ -37,10 +39,22 @@ export function useMapFeatures(input: MapFeatureInput): {
     offline.notice ??
     layers.notice ??
     conditions.notice ??
+    results.notice ??
     products.notice;
   const guideBanner = useGuideBanner(!urgentNotice && !input.selection);
-  const featureOverlays = [offline, layers, search, following, conditions, recording, waypoints].flatMap(
-    (feature) => feature.overlays ?? [],
-  );
-  return { overlays: [...featureOverlays, pinOverlay, positionOverlay], notice: urgentNotice ?? guideBanner };
+  const featureOverlays = [
+    offline,
+    layers,
+    results,
+    search,
+    following,
+    conditions,
+    recording,
+    waypoints,
+  ].flatMap((feature) => feature.overlays ?? []);
+  return {
+    overlays: [...featureOverlays, pinOverlay, positionOverlay],
+    notice: urgentNotice ?? guideBanner,
+    hiddenPoiCategories: results.hiddenPoiCategories,
+  };
 }

@@ -1,5 +1,5 @@
 import type { LatLon } from '@saltbush/core/api/common';
-import { formatDmsCoordinates, WORDS_LABEL } from '@saltbush/core/format/coordinates';
+import { formatDmsCoordinates, formatGridReference, WORDS_LABEL } from '@saltbush/core/format/coordinates';
 import { formatDecimalCoordinates } from '@saltbush/core/format/units';
 import type { ReactElement } from 'react';
 import { Card, RowGroup } from '../../components/ui/Card';
@@ -29,6 +29,14 @@ export function CoordinatesCard({ point }: { point: LatLon }): ReactElement {
           </Text>
         </Column>
       ))}
+      <Row padding="lg" justify="space-between" gap="sm" wrap role="group" aria-label="Grid reference">
+        <Text variant="overline" color="textSecondary">
+          Grid (MGA)
+        </Text>
+        <Text variant="heading" selectable>
+          {formatGridReference(point)}
+        </Text>
+      </Row>
     </RowGroup>
   );
 }

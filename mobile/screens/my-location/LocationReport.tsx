@@ -25,7 +25,7 @@ import { MAX_FONT_SCALES, SPACING } from '../../lib/theme/tokens';
 import { useNearestTrack } from '../../lib/tracks/use-nearest-track';
 import { useThreeWords } from '../../lib/words/use-three-words';
 import { CoordinatesCard, WordsCard } from './LocationCards';
-import { useSteadyPoint } from './use-steady-point';
+import { useThrottledPosition } from './use-throttled-position';
 
 /** Figures that change every second cannot be read aloud. */
 const REFRESH_INTERVAL_MS = 5_000;
@@ -39,7 +39,7 @@ export function LocationReport({
   hasNoSignal: boolean;
 }): ReactElement {
   const [fix] = useDebounce(latestFix, REFRESH_INTERVAL_MS, { leading: true, maxWait: REFRESH_INTERVAL_MS });
-  const point = useSteadyPoint(fix);
+  const point = useThrottledPosition(fix);
   const nowMs = useClock(REFRESH_INTERVAL_MS);
   const { isOnline } = useConnectivity();
   const { copyText, shareText } = useTextActions();

@@ -1,9 +1,10 @@
 import type { LatLon } from '@saltbush/core/api/common';
-import type { SearchNotice, SearchResult } from '@saltbush/core/api/search';
+import type { SearchNotice, SearchResponse, SearchResult } from '@saltbush/core/api/search';
 import { formatNameWithState } from '@saltbush/core/search/labels';
 import type { ReactElement } from 'react';
 import { ResultGroup } from '../../components/search/ResultGroup';
-import { Column } from '../../components/ui/Layout';
+import { Button } from '../../components/ui/Button';
+import { Column, Row } from '../../components/ui/Layout';
 import { Notice } from '../../components/ui/Notice';
 import { SkeletonRows } from '../../components/ui/Skeleton';
 import { StatePanel } from '../../components/ui/StatePanel';
@@ -20,11 +21,18 @@ const NOTICE_TITLES: Record<SearchNotice['code'], string> = {
   possible_words: 'No matches',
   street_not_found: 'Street not found',
 };
+const COORDINATE_NOTICE_CODES: (SearchNotice['code'] | undefined)[] = [
+  'invalid_coordinates',
+  'outside_australia',
+];
 
 interface Props {
   outcome: SearchOutcome;
   sections: ResultSection[];
   isWaitingForServer: boolean;
+  /** Set when the server failed to answer while online. */
+  onRetry?: () => void;
+  onShowOnMap?: () => void;
   position: LatLon | null;
   /** Set while the search is centred on the map's area. */
   mapCenter: LatLon | null;
@@ -32,7 +40,25 @@ interface Props {
   onSuggestion: (text: string) => void;
 }
 
-function NoResults({ outcome: { response, isFromDevice }, onSuggestion }: Props): ReactElement {
+function getAdvice({ filters, kinds, near }: SearchResponse): string {
+  if (filters.length > 0) return 'Turn off a filter to see more places.';
+  if (kinds.length > 0) return 'None is mapped yet.';
+  return near ? 'Check the spelling, or search without the town.' : 'Check the spelling, or try fewer words.';
+}
+
+function NoResults({ outcome: { response, isFromDevice }, onSuggestion, onRetry }: Props): ReactElement {
+  // Coordinates are parsed alike on both sides. Anything else may be missing only from the downloads.
+  if (onRetry && !COORDINATE_NOTICE_CODES.includes(response.notice?.code)) {
+    return (
+      <StatePanel
+        icon="alert-circle-outline"
+        tone="error"
+        title="Search didn’t answer"
+        message="Saltbush couldn’t run this search, and your downloaded maps have no match."
+        action={{ label: 'Try again', variant: 'outlined', onPress: onRetry }}
+      />
+    );
+  }
   if (response.notice) {
     const { code, message, suggestion } = response.notice;
     const action = suggestion
@@ -48,15 +74,14 @@ function NoResults({ outcome: { response, isFromDevice }, onSuggestion }: Props)
       />
     );
   }
-  const advice = response.near
-    ? 'Check the spelling, or search without the town.'
-    : 'Check the spelling, or try fewer words.';
+  const advice = getAdvice(response);
   const message = isFromDevice ? `Nothing in your downloaded maps matches. ${advice}` : advice;
   return <StatePanel icon="search-outline" tone="neutral" title="No matches" message={message} />;
 }
 
 export function SearchResults(props: Props): ReactElement {
-  const { outcome, sections, isWaitingForServer, position, mapCenter, onSelect } = props;
+  const { outcome, sections, isWaitingForServer, position, mapCenter, onSelect, onRetry, onShowOnMap } =
+    props;
   const { near, notice } = outcome.response;
   if (sections.length === 0)
     return outcome.isFromDevice && isWaitingForServer ? <SkeletonRows /> : <NoResults {...props} />;
@@ -67,13 +92,34 @@ export function SearchResults(props: Props): ReactElement {
       {notice && notice.code !== 'invalid_words' && notice.code !== 'possible_words' && (
         <Notice tone="warning" message={notice.message} />
       )}
-      {originName && (
-        <Text variant="small" color="textSecondary">{`Straight-line distances from ${originName}`}</Text>
+      {onRetry && (
+        <Notice
+          tone="warning"
+          message="Search didn’t answer – showing downloaded results"
+          action={{ label: 'Try again', onPress: onRetry }}
+        />
       )}
-      {sections.map(({ title, results }, index) => (
+      {outcome.isFromDevice && isWaitingForServer && (
+        <Notice icon="time-outline" message="Still searching – showing downloaded results" />
+      )}
+      {(originName || onShowOnMap) && (
+        <Row gap="md">
+          <Column fill>
+            {originName && (
+              <Text
+                variant="small"
+                color="textSecondary"
+              >{`Straight-line distances from ${originName}`}</Text>
+            )}
+          </Column>
+          {onShowOnMap && <Button label="Show on map" icon="map-outline" onPress={onShowOnMap} />}
+        </Row>
+      )}
+      {sections.map(({ title, description, results }, index) => (
         <ResultGroup
           key={`${title}:${outcome.request.q}`}
           title={title}
+          description={description}
           results={results}
           origin={near ?? mapCenter ?? position}
           previewCount={sections.length > 1 ? PREVIEW_COUNTS[index === 0 ? 'first' : 'other'] : undefined}

@@ -1,6 +1,6 @@
 import type { LatLon } from '@saltbush/core/api/common';
 import type { SearchResult } from '@saltbush/core/api/search';
-import { MAX_GROUP_SIZE } from '@saltbush/core/search/findings';
+import { MAX_GROUP_SIZE } from '@saltbush/core/search/scored-results';
 import { toWaypointResult } from '@saltbush/core/search/waypoint-search';
 import type { ReactElement } from 'react';
 import { ResultGroup } from '../../components/search/ResultGroup';
@@ -17,11 +17,16 @@ const SEARCH_HINTS: ListRowProps[] = [
     title: 'Tracks, places and towns',
     subtitle: '“Oodnadatta Track”, “fuel near Cooma”',
   },
+  {
+    icon: { material: 'tent' },
+    title: 'Camps that suit you',
+    subtitle: '“free dog friendly camp”, “camping with showers”',
+  },
   { icon: 'home', title: 'Street addresses', subtitle: 'Number, street and suburb' },
   {
     icon: { material: 'crosshairs-gps' },
     title: 'Coordinates or Saltbush words',
-    subtitle: '“-25.9, 139.35”, “lantern.quick.bulb”',
+    subtitle: '“-25.9, 139.35”, “55H 693000 6093000”, “lantern.quick.bulb”',
   },
 ];
 

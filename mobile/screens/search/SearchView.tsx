@@ -1,18 +1,23 @@
 import { LIMITS } from '@saltbush/core/api/limits';
 import { SEARCH_LIMIT_MESSAGE, type SearchResult } from '@saltbush/core/api/search';
 import { formatDecimalCoordinates } from '@saltbush/core/format/units';
+import { listApplicableFilters } from '@saltbush/core/pois/filters';
+import { getCategoryPhrase } from '@saltbush/core/search/categories';
+import { formatFilterPhrase } from '@saltbush/core/search/filter-phrases';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { Keyboard, ScrollView, StyleSheet, type TextInput } from 'react-native';
+import { FilterChips } from '../../components/search/FilterChips';
 import { SearchFilters, type SearchInput } from '../../components/search/SearchFilters';
 import type { MenuAction } from '../../components/ui/ActionMenu';
 import { IconButton } from '../../components/ui/IconButton';
-import { Column } from '../../components/ui/Layout';
+import { Column, Row } from '../../components/ui/Layout';
 import { Notice } from '../../components/ui/Notice';
 import { QueryContent } from '../../components/ui/QueryContent';
 import { Screen } from '../../components/ui/Screen';
 import { TextField } from '../../components/ui/TextField';
 import { useConnectivity } from '../../lib/runtime/use-connectivity';
 import { playHaptic } from '../../lib/feedback/haptics';
+import { usePoiFilters } from '../../lib/search/poi-filters';
 import { listResultSections } from '../../lib/search/result-sections';
 import { useRecentResults } from '../../lib/search/use-recent-results';
 import { useSearch } from '../../lib/search/use-search';
@@ -26,11 +31,13 @@ interface Props {
   title: string;
   shortcuts: readonly MenuAction[];
   onSelect: (result: SearchResult) => void;
+  /** Offered for a search by category. `text` repeats that search without its town. */
+  onShowOnMap?: (text: string, pois: SearchResult[]) => void;
   onBack?: () => void;
 }
 
 /** The search page, shared by the Search screen and the place picker. */
-export function SearchView({ title, shortcuts, onSelect, onBack }: Props): ReactElement {
+export function SearchView({ title, shortcuts, onSelect, onShowOnMap, onBack }: Props): ReactElement {
   const fieldRef = useRef<TextInput>(null);
   const [input, setInput] = useState<SearchInput>({ text: '', townText: null, usesMapArea: false });
   const changeInput = (changes: Partial<SearchInput>): void =>
@@ -39,6 +46,8 @@ export function SearchView({ title, shortcuts, onSelect, onBack }: Props): React
   const { position, mapCenter } = useSearchOrigin();
   const { addRecentResult } = useRecentResults();
   const waypoints = useWaypoints().data;
+  const filterControls = usePoiFilters(input.text, (value) => changeInput({ text: value }));
+  const { savedFilters, typedFilters } = filterControls;
 
   const areaCenter = input.usesMapArea || !position ? mapCenter : null;
   const origin = areaCenter ?? position;
@@ -46,15 +55,23 @@ export function SearchView({ title, shortcuts, onSelect, onBack }: Props): React
   const request = useMemo(
     () =>
       text || townText
-        ? { q: text, near: townText, origin: origin ? formatDecimalCoordinates(origin) : undefined }
+        ? {
+            q: text,
+            near: townText,
+            origin: origin ? formatDecimalCoordinates(origin) : undefined,
+            filters: savedFilters,
+          }
         : null,
-    [text, townText, origin],
+    [text, townText, origin, savedFilters],
   );
   const search = useSearch(request);
   const sections = useMemo(
     () => (search.data ? listResultSections(search.data, waypoints ?? [], origin) : []),
     [search.data, waypoints, origin],
   );
+  const { kinds = [], pois = [] } = search.data?.response ?? {};
+  const applicableFilters = listApplicableFilters(kinds);
+  const categoryPhrase = pois.length > 0 && getCategoryPhrase(kinds);
 
   function selectResult(result: SearchResult | undefined): void {
     if (!result) return;
@@ -100,10 +117,15 @@ export function SearchView({ title, shortcuts, onSelect, onBack }: Props): React
         contentContainerStyle={styles.content}
       >
         <SearchFilters input={input} canUseMapArea={Boolean(position && mapCenter)} onChange={changeInput} />
+        {applicableFilters.length + typedFilters.length > 0 && (
+          <Row wrap gap="sm" role="group" aria-label="Filters" style={styles.filters}>
+            <FilterChips filters={applicableFilters} controls={filterControls} />
+          </Row>
+        )}
         {input.text.length >= LIMITS.searchTextLength && (
           <Notice tone="warning" message={SEARCH_LIMIT_MESSAGE} />
         )}
-        {(search.data?.isFromDevice ?? !isOnline) && (
+        {!isOnline && (
           <Notice
             icon="cloud-offline-outline"
             tone="warning"
@@ -117,6 +139,12 @@ export function SearchView({ title, shortcuts, onSelect, onBack }: Props): React
                 outcome={outcome}
                 sections={sections}
                 isWaitingForServer={search.isWaitingForServer}
+                onRetry={search.hasServerFailed ? search.refetch : undefined}
+                onShowOnMap={
+                  onShowOnMap && categoryPhrase
+                    ? () => onShowOnMap(formatFilterPhrase(categoryPhrase, typedFilters), pois)
+                    : undefined
+                }
                 position={position}
                 mapCenter={areaCenter}
                 onSelect={selectResult}
@@ -139,5 +167,6 @@ export function SearchView({ title, shortcuts, onSelect, onBack }: Props): React
 
 const styles = StyleSheet.create({
   field: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  filters: { rowGap: 0, marginTop: -SPACING.sm },
   content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg, paddingTop: 0 },
 });

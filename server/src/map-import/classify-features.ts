@@ -32,6 +32,16 @@ const POI_RULES: KindRule[] = [
   ['tourism', ['picnic_site']],
   ['tourism', ['wilderness_hut', 'alpine_hut'], 'hut'],
   ['shelter_type', ['basic_hut'], 'hut'],
+  ['shop', ['car_repair', 'truck_repair'], 'repairs'],
+  ['shop', ['tyres', 'gas']],
+  ['amenity', ['pub', 'police', 'pharmacy']],
+  ['shop', ['supermarket', 'convenience', 'general'], 'groceries'],
+  ['amenity', ['clinic', 'doctors'], 'clinic'],
+  ['amenity', ['shower'], 'showers'],
+  ['information', ['office', 'visitor_centre'], 'visitor_centre'],
+  ['amenity', ['telephone'], 'phone'],
+  ['leisure', ['slipway'], 'boat_ramp'],
+  ['aeroway', ['aerodrome', 'airstrip'], 'airstrip'],
 ];
 
 const PLACE_RULES: KindRule[] = [

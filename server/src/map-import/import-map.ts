@@ -1,4 +1,5 @@
 import type { MapMetadata } from '@saltbush/core/api/map-data';
+import { TOILET_MAP_CREDIT } from '@saltbush/core/pois/labels';
 import type { StorageContext } from '../context';
 import type { MapVersion } from '../map-data/versions';
 import { buildChunkManifest } from '../offline/build-manifest';
@@ -9,6 +10,7 @@ import { type ImportSession, runSqlFile } from './import-session';
 import { importSideInputs, type SideInputOptions } from './side-inputs';
 import { stageBackdrop } from './stage-backdrop';
 import { checkExtractComplete, stageExtract } from './stage-extract';
+import { stageToiletMap } from './stage-toilet-map';
 import {
   acquireImportLock,
   createMapStorage,
@@ -31,7 +33,8 @@ const SQL_STEPS = [
   ['Assembling areas', 'areas'],
   ['Building states and towns', 'gazetteer'],
   ['Building roads and tracks', 'roads'],
-  ['Building POIs, places and addresses', 'points'],
+  ['Building POIs', 'pois'],
+  ['Building places and addresses', 'points'],
   ['Generalising land and water', 'tile-areas'],
   ['Generalising roads and rivers', 'tile-lines'],
   ['Ranking labels and POIs', 'tile-points'],
@@ -61,6 +64,7 @@ async function buildMapVersion(
   const sideInputMetadata = await importSideInputs(context, storage, options, onProgress);
 
   await stageBackdrop(session);
+  const hasToiletMap = await stageToiletMap(session, storage);
   await stageExtract(session, pbfPath, onProgress);
   for (const [message, fileName] of SQL_STEPS) {
     onProgress(message);
@@ -71,7 +75,8 @@ async function buildMapVersion(
   const metadata: MapMetadata = {
     version: storage.id,
     importedAt: context.getTime().toISOString(),
-    attribution: options.attribution ?? DEFAULT_ATTRIBUTION,
+    attribution:
+      (options.attribution ?? DEFAULT_ATTRIBUTION) + (hasToiletMap ? `, ${TOILET_MAP_CREDIT.title}` : ''),
     terrainBbox: null,
     imagery: null,
     ...sideInputMetadata,

@@ -14,12 +14,15 @@ import { OperatorError } from '../operator-error';
 import { openRasterArchive } from '../raster/archive';
 import { getElevationDirectory } from '../terrain/grid-store';
 import { importElevation } from '../terrain/import-elevation';
+import { getToiletMapPath, storeToiletMap } from './stage-toilet-map';
 
 export interface SideInputOptions {
   /** Holds SRTM tiles: .hgt or .hgt.zip. */
   elevationDirectory?: string;
   /** A raster PMTiles archive. */
   imageryPath?: string;
+  /** The National Public Toilet Map as CSV. */
+  toiletMapPath?: string;
   /** Names of the side inputs that the new version does not inherit. */
   droppedInputs?: readonly string[];
 }
@@ -57,6 +60,17 @@ export const SIDE_INPUTS: readonly SideInput[] = [
     },
     getStoredPath: getImageryPath,
     metadataKey: 'imagery',
+  },
+  {
+    name: 'toilet-map',
+    argument: 'FILE.csv',
+    description: 'the National Public Toilet Map, whose toilets and dump points join the POIs',
+    optionKey: 'toiletMapPath',
+    async importSource(_context, map, sourcePath) {
+      await storeToiletMap(map, sourcePath);
+      return {};
+    },
+    getStoredPath: getToiletMapPath,
   },
   {
     name: 'elevation',

@@ -1,22 +1,22 @@
 import type { LatLon } from '@saltbush/core/api/common';
 import type { PoiCategory } from '@saltbush/core/api/enums';
-import type { AccessRoad, PoiDetails } from '@saltbush/core/api/pois';
+import type { PoiDetails } from '@saltbush/core/api/pois';
 import { composePoiDescription, composePoiTitle } from '@saltbush/core/pois/description';
-import { getPoiKindLabel } from '@saltbush/core/pois/labels';
-import { providesService, SERVICE_KINDS } from '@saltbush/core/pois/services';
+import { computePoiFacts } from '@saltbush/core/pois/filters';
+import { getPoiKindLabel, NATIONWIDE_POI_KINDS } from '@saltbush/core/pois/kinds';
 import { parsePoiTags } from '@saltbush/core/pois/tags';
 import { sql } from 'kysely';
 import pLimit from 'p-limit';
 import type { StorageContext } from '../context';
 import type { Database } from '../database/connection';
 import { getMapTable, type MapStorage } from '../map-data/versions';
-import { encodeWords } from '../words/codec';
-import { type CandidateRoad, chooseAccessRoad, selectCandidateRoads } from './access-roads';
-import { createNearestFinder, type NamedPoint, type NearestFinder } from './nearest';
+import { createAccessRoadChooser } from './access-roads';
+import { createNearestFinder, type NearestFinder } from './nearest';
+import { createServiceFinder, listSettlements, readSiteDetails } from './surroundings';
 
-const INSERT_BATCH_SIZE = 2000;
-/** An access road search is a sequence of small queries, so one search alone leaves the database mostly idle. */
-const CONCURRENT_SEARCH_COUNT = 4;
+const BATCH_SIZE = 500;
+/** Each batch alternates between the database and this process, so several keep both busy. */
+const CONCURRENT_BATCH_COUNT = 4;
 
 interface SourceRow extends LatLon {
   id: string;
@@ -25,76 +25,86 @@ interface SourceRow extends LatLon {
   kind: string;
   state: string | null;
   tags: Partial<Record<string, string>>;
-  accessRoad: AccessRoad | null;
 }
 
-async function readSourceRows(database: Database, map: MapStorage): Promise<SourceRow[]> {
-  const { rows } = await sql<Omit<SourceRow, 'accessRoad'> & { candidateRoads: CandidateRoad[] }>`
-    SELECT id, name, category, kind, state, tags, ST_Y(geom) AS lat, ST_X(geom) AS lon,
-      ${selectCandidateRoads(map)} AS candidate_roads
-    FROM ${getMapTable(map, 'pois')} AS pois ORDER BY geom, id`.execute(database);
-  const limit = pLimit(CONCURRENT_SEARCH_COUNT);
-  return Promise.all(
-    rows.map(async ({ candidateRoads, ...row }) => ({
-      ...row,
-      accessRoad: await limit(chooseAccessRoad, database, map, row, candidateRoads),
-    })),
-  );
-}
-
-async function readTowns(database: Database, map: MapStorage): Promise<NamedPoint[]> {
-  const { rows } = await sql<NamedPoint>`
-    SELECT id, name, ST_Y(geom) AS lat, ST_X(geom) AS lon FROM ${getMapTable(map, 'towns')}
-    WHERE kind IN ('city', 'town', 'village', 'hamlet') ORDER BY id`.execute(database);
-  return rows;
-}
-
-function createDetails({ name, kind, tags, ...row }: SourceRow, findTown: NearestFinder): PoiDetails {
-  const town = findTown(row);
-  const facts = {
-    ...row,
-    ...parsePoiTags(tags),
-    kindLabel: getPoiKindLabel(row.category, kind),
-    nearby: { town },
-  };
+/** The fields that depend on other POIs and on roads are left empty. */
+function createDetails(
+  { id, name, category, kind, state, tags, lat, lon }: SourceRow,
+  findTown: NearestFinder,
+): PoiDetails {
+  const town = findTown({ id, lat, lon });
+  const kindLabel = getPoiKindLabel(kind);
   return {
-    ...facts,
-    name: name ?? tags.brand ?? composePoiTitle(facts.kindLabel, town),
-    description: tags.description ?? composePoiDescription(facts),
-    threeWords: encodeWords(row) ?? '',
+    id,
+    name: name ?? tags.brand ?? composePoiTitle(kindLabel, town),
+    category,
+    kind,
+    kindLabel,
+    lat,
+    lon,
+    state,
     town: town?.name ?? '',
+    nearby: { town },
+    description: tags.description ?? '',
+    threeWords: '',
+    accessRoad: null,
+    hasToiletMapData: 'ref:toiletmap' in tags || undefined,
+    ...parsePoiTags(tags),
   };
 }
 
-/** A private POI is never offered as the nearest source of anything. */
-function addNearbyServices(pois: PoiDetails[]): void {
-  const publicPois = pois.filter(({ restriction }) => restriction !== 'private');
-  for (const kind of SERVICE_KINDS) {
-    const findNearest = createNearestFinder(publicPois.filter((poi) => providesService(poi, kind)));
-    for (const poi of pois) poi.nearby[kind] = findNearest(poi);
-  }
+async function insertDetails(database: Database, map: MapStorage, pois: PoiDetails[]): Promise<void> {
+  // JSON text has no raw line feed, and splitting on one is cheaper than parsing an array of documents.
+  const joinDocuments = (documents: object[]): string =>
+    documents.map((document) => JSON.stringify(document)).join('\n');
+  await sql`
+    INSERT INTO ${getMapTable(map, 'poi_details')}
+    SELECT id, kind = ANY (${NATIONWIDE_POI_KINDS}), details::json, facts::json, geom
+    FROM unnest(
+      ${pois.map(({ id }) => id)}::text[],
+      string_to_array(${joinDocuments(pois)}, chr(10)),
+      string_to_array(${joinDocuments(pois.map((poi) => computePoiFacts(poi)))}, chr(10))
+    ) AS batch (id, details, facts)
+    CROSS JOIN LATERAL (SELECT kind, geom FROM ${getMapTable(map, 'pois')} WHERE id = batch.id OFFSET 0) AS poi
+  `.execute(database);
 }
 
 /** Precomputes `poi_details`, so that opening a POI reads one row. The tables of schema.sql must be indexed. */
 export async function buildPoiDetails({ database }: StorageContext, map: MapStorage): Promise<void> {
-  const findTown = createNearestFinder(await readTowns(database, map));
-  const pois = (await readSourceRows(database, map)).map((row) => createDetails(row, findTown));
-  addNearbyServices(pois);
-
   const table = getMapTable(map, 'poi_details');
   await sql`
     CREATE TABLE ${table} (
-      id text PRIMARY KEY,
+      id text NOT NULL,
       is_nationwide boolean NOT NULL,
       details json NOT NULL,
+      facts json NOT NULL,
       geom geometry(Point, 4326) NOT NULL
     )`.execute(database);
-  for (let offset = 0; offset < pois.length; offset += INSERT_BATCH_SIZE) {
-    await sql`
-      INSERT INTO ${table}
-      SELECT id, kind IN ('fuel', 'hospital'), details, geom
-      FROM json_array_elements(${JSON.stringify(pois.slice(offset, offset + INSERT_BATCH_SIZE))}) AS details
-      JOIN ${getMapTable(map, 'pois')} ON id = details ->> 'id'`.execute(database);
+  const findTown = createNearestFinder(await listSettlements(database, map, sql`ORDER BY id`));
+  const { rows } = await sql<SourceRow>`
+    SELECT id, name, category, kind, state, tags, ST_Y(geom) AS lat, ST_X(geom) AS lon
+    FROM ${getMapTable(map, 'pois')} ORDER BY geom, id`.execute(database);
+  const pois = rows.map((row) => createDetails(row, findTown));
+  const findServices = createServiceFinder(pois);
+  const chooseAccessRoad = createAccessRoadChooser(database, map);
+
+  async function completeBatch(batch: PoiDetails[]): Promise<void> {
+    const sites = await readSiteDetails(database, map, batch, chooseAccessRoad);
+    for (const [index, poi] of batch.entries()) {
+      const { nearby, facilityDistancesM } = findServices(poi);
+      Object.assign(poi.nearby, nearby);
+      Object.assign(poi, sites[index], { facilityDistancesM });
+      poi.description ||= composePoiDescription(poi);
+    }
+    await insertDetails(database, map, batch);
   }
-  await sql`CREATE INDEX ON ${table} USING gist (geom); ANALYZE ${table}`.execute(database);
+  const limit = pLimit(CONCURRENT_BATCH_COUNT);
+  await Promise.all(
+    Array.from({ length: Math.ceil(pois.length / BATCH_SIZE) }, (_value, index) =>
+      limit(completeBatch, pois.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE)),
+    ),
+  ).finally(() => limit.clearQueue());
+  await sql`ALTER TABLE ${table} ADD PRIMARY KEY (id); CREATE INDEX ON ${table} USING gist (geom); ANALYZE ${table} (id, is_nationwide, geom)`.execute(
+    database,
+  );
 }

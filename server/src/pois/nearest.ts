@@ -4,8 +4,11 @@ import { measureBearingDeg, measureDistanceM } from '@saltbush/core/geo/distance
 import { projectToWorld } from '@saltbush/core/geo/mercator';
 import Flatbush from 'flatbush';
 
-/** Mercator distance orders neighbours only approximately, so several are measured on the sphere. */
-const CANDIDATE_COUNT = 4;
+/** Beyond this, Mercator distance orders neighbours only approximately, so several are measured on the sphere. */
+const EXACT_ORDER_DISTANCE_M = 20_000;
+const DISTANT_CANDIDATE_COUNT = 4;
+/** Small nodes suit nearest-neighbour search, which queues every child of each node that it visits. */
+const NODE_SIZE = 4;
 
 export type NamedPoint = Omit<NearbyPlace, 'distanceM' | 'bearingDeg'>;
 export type NearestFinder = (origin: LatLon & { id: string }) => NearbyPlace | undefined;
@@ -13,7 +16,7 @@ export type NearestFinder = (origin: LatLon & { id: string }) => NearbyPlace | u
 /** The returned function finds the nearest of `points` other than `origin` itself. */
 export function createNearestFinder(points: readonly NamedPoint[]): NearestFinder {
   if (points.length === 0) return () => undefined;
-  const spatialIndex = new Flatbush(points.length);
+  const spatialIndex = new Flatbush(points.length, NODE_SIZE);
   for (const point of points) {
     const { x, y } = projectToWorld(point);
     spatialIndex.add(x, y);
@@ -22,11 +25,14 @@ export function createNearestFinder(points: readonly NamedPoint[]): NearestFinde
 
   return (origin) => {
     const { x, y } = projectToWorld(origin);
-    const [nearest] = spatialIndex
-      .neighbors(x, y, CANDIDATE_COUNT)
-      .flatMap((index) => points[index] ?? [])
-      .filter(({ id }) => id !== origin.id)
-      .sort((first, second) => measureDistanceM(origin, first) - measureDistanceM(origin, second));
+    const findAmong = (candidateCount: number): NamedPoint | undefined =>
+      spatialIndex
+        .neighbors(x, y, candidateCount, Infinity, (index) => points[index]?.id !== origin.id)
+        .map((index) => points[index] as NamedPoint)
+        .sort((first, second) => measureDistanceM(origin, first) - measureDistanceM(origin, second))[0];
+    let nearest = findAmong(1);
+    if (nearest && measureDistanceM(origin, nearest) > EXACT_ORDER_DISTANCE_M)
+      nearest = findAmong(DISTANT_CANDIDATE_COUNT);
     if (!nearest) return undefined;
     const { id, name, lat, lon } = nearest;
     const distanceM = Math.round(measureDistanceM(origin, nearest));

@@ -1,37 +1,35 @@
-import type { Poi, PoiReputation } from '@saltbush/core/api/pois';
-import { computeReputation } from '@saltbush/core/pois/reputation';
+import type { Poi, PoiRatingSummary } from '@saltbush/core/api/pois';
+import { computeRatingSummary } from '@saltbush/core/pois/rating-summary';
 import { type RawBuilder, sql } from 'kysely';
 import type { StorageContext } from '../context';
 import type { Database } from '../database/connection';
 import { countPublicPoiPhotos } from '../photos/repository';
 import { requirePoiDetails } from '../submissions/poi-details';
 
-export interface ReputationColumns {
+export interface RatingColumns {
   countsByRating: Record<number, number>;
   verified: boolean;
 }
 
-/** The select list of `ReputationColumns` for the POI id that `poiId` evaluates to. */
-export function selectReputationColumns(poiId: RawBuilder<unknown>): RawBuilder<unknown> {
+/** The select list of `RatingColumns` for the POI id that `poiId` evaluates to. */
+export function selectRatingColumns(poiId: RawBuilder<unknown>): RawBuilder<unknown> {
   return sql`
     (SELECT COALESCE(json_object_agg(rating, review_count), '{}') FROM poi_ratings WHERE poi_id = ${poiId}) AS counts_by_rating,
     EXISTS (SELECT FROM poi_verifications WHERE poi_id = ${poiId}) AS verified`;
 }
 
-async function readReputation(database: Database, poiId: string): Promise<PoiReputation> {
-  const { rows } = await sql<ReputationColumns>`SELECT ${selectReputationColumns(sql.val(poiId))}`.execute(
-    database,
-  );
-  return computeReputation(rows[0]?.countsByRating ?? {}, rows[0]?.verified ?? false);
+async function readRatingSummary(database: Database, poiId: string): Promise<PoiRatingSummary> {
+  const { rows } = await sql<RatingColumns>`SELECT ${selectRatingColumns(sql.val(poiId))}`.execute(database);
+  return computeRatingSummary(rows[0]?.countsByRating ?? {}, rows[0]?.verified ?? false);
 }
 
 export async function requirePoi(context: StorageContext, poiId: string): Promise<Poi> {
-  const [details, reputation, photoCount] = await Promise.all([
+  const [details, summary, photoCount] = await Promise.all([
     requirePoiDetails(context, poiId),
-    readReputation(context.database, poiId),
+    readRatingSummary(context.database, poiId),
     countPublicPoiPhotos(context.database, poiId),
   ]);
-  return { ...details, ...reputation, photoCount };
+  return { ...details, ...summary, photoCount };
 }
 
 export async function setPoiVerified(

@@ -1,10 +1,10 @@
 import type { Bbox, LatLon } from '@saltbush/core/api/common';
 import type { PoiCommunity } from '@saltbush/core/api/reviews';
-import { computeReputation } from '@saltbush/core/pois/reputation';
+import { computeRatingSummary } from '@saltbush/core/pois/rating-summary';
 import { sql } from 'kysely';
 import type { StorageContext } from '../context';
 import { getMapTable, type MapStorage } from '../map-data/versions';
-import { type ReputationColumns, selectReputationColumns } from '../pois/repository';
+import { type RatingColumns, selectRatingColumns } from '../pois/repository';
 import { listRecentReviews } from './repository';
 
 const RECENT_REVIEW_COUNT = 5;
@@ -15,8 +15,8 @@ export async function listPoiCommunity(
   map: MapStorage,
   bboxes: readonly Bbox[],
 ): Promise<PoiCommunity[]> {
-  const { rows } = await sql<ReputationColumns & LatLon & { poiId: string }>`
-    SELECT id AS poi_id, lat, lon, ${selectReputationColumns(sql`matches.id`)}
+  const { rows } = await sql<RatingColumns & LatLon & { poiId: string }>`
+    SELECT id AS poi_id, lat, lon, ${selectRatingColumns(sql`matches.id`)}
     FROM (
       SELECT DISTINCT id, ST_Y(geom) AS lat, ST_X(geom) AS lon
       FROM jsonb_array_elements(${JSON.stringify(bboxes)}) AS bbox
@@ -31,7 +31,7 @@ export async function listPoiCommunity(
   const communities = new Map<string, PoiCommunity>(
     rows.map(({ countsByRating, verified, ...poi }) => [
       poi.poiId,
-      { ...poi, ...computeReputation(countsByRating, verified), reviews: [] },
+      { ...poi, ...computeRatingSummary(countsByRating, verified), reviews: [] },
     ]),
   );
   for (const review of await listRecentReviews(database, [...communities.keys()], RECENT_REVIEW_COUNT)) {

@@ -1,6 +1,7 @@
 import polyline from '@mapbox/polyline';
 import type { SearchRow } from '@saltbush/core/api/search';
 import { getKindLabel } from '@saltbush/core/search/labels';
+import { getPoiProminence } from '@saltbush/core/search/poi-rows';
 import { refineWaterKind } from '@saltbush/core/search/water-kinds';
 import { type RawBuilder, sql } from 'kysely';
 import type { StorageContext } from '../context';
@@ -12,6 +13,7 @@ import { buildPlaceQuery, buildPoiQuery, buildRoadQuery, buildTownQuery } from '
 const CURSOR_BATCH_SIZE = 2_000;
 /** A sealed urban road below this length is a street; every other named road is a track. */
 const MAX_STREET_LENGTH_M = 15_000;
+const PLACE_PROMINENCE = 3;
 const TOWN_PROMINENCE: Record<string, number> = {
   city: 300,
   town: 100,
@@ -45,12 +47,10 @@ async function* streamSources<Source>(
     yield Object.fromEntries(Object.entries(row).filter(([, value]) => value !== null)) as Source;
 }
 
-function getPointProminence({ group, kind, category, name, population = 0 }: PointSource): number {
+function getPointProminence({ group, kind, name, population = 0 }: PointSource): number {
   if (group === 'towns')
     return Math.round((TOWN_PROMINENCE[kind] ?? 5) * (1 + Math.log10(1 + population) / 10));
-  if (kind === 'national_park') return 30;
-  if (name === undefined || category === 'other') return 1.5;
-  return kind === 'campsite' || kind === 'caravan_park' ? 4 : 3;
+  return group === 'pois' ? getPoiProminence(kind, name !== undefined) : PLACE_PROMINENCE;
 }
 
 function createPointRow(source: PointSource): SearchRow {
@@ -94,7 +94,7 @@ async function* streamSearchRows(database: Database, map: MapStorage): AsyncGene
     yield createRoadRow(source);
 }
 
-/** Derives the search tables from the imported tables of `map`. */
+/** Derives the search tables from the imported tables of `map` and its `poi_details`. */
 export async function buildSearchIndex({ database }: StorageContext, map: MapStorage): Promise<void> {
   await writeSearchTables(database, map, streamSearchRows(database, map));
 }

@@ -1,11 +1,11 @@
 import type { SearchRow } from '@saltbush/core/api/search';
+import { NATIONWIDE_POI_KINDS } from '@saltbush/core/pois/kinds';
 import { computeIndexKeys } from '@saltbush/core/search/index-keys';
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 import { getMapTable, type MapStorage } from '../map-data/versions';
 
 const INSERT_BATCH_SIZE = 5_000;
-const NATIONWIDE_POI_KINDS = ['fuel', 'hospital'];
 
 async function insertRows(database: Database, map: MapStorage, rows: readonly SearchRow[]): Promise<void> {
   const records = rows.map((row) => ({

@@ -25,7 +25,14 @@ export function createPostgresIndex(database: Database, map: MapStorage): Search
     return rows[0]?.counts ?? [];
   }
 
-  async function findRows({ ranges, cells, filters, order, rowLimit }: CandidateQuery): Promise<SearchRow[]> {
+  async function findRows({
+    ranges,
+    cells,
+    filters,
+    exclusions = [],
+    order,
+    rowLimit,
+  }: CandidateQuery): Promise<SearchRow[]> {
     const weight = order.isWeighted ? sql`prominence * (1 + (token = low)::integer)` : sql`1`;
     const conditions = filters.map(
       (substrings) =>
@@ -34,6 +41,7 @@ export function createPostgresIndex(database: Database, map: MapStorage): Search
           sql` OR `,
         )})`,
     );
+    conditions.push(...exclusions.map((substring) => sql`AND strpos(tokens, ${substring}) = 0`));
     // OFFSET 0 keeps each lateral subquery an index look-up. The planner cannot estimate these ranges and would hash whole tables.
     const { rows } = await sql<{ content: SearchRow }>`
       SELECT content FROM (

@@ -26,8 +26,9 @@ export function buildTownQuery(map: MapStorage): RawBuilder<unknown> {
 export function buildPoiQuery(map: MapStorage): RawBuilder<unknown> {
   return sql`
     SELECT id, 'pois' AS "group", coalesce(name, tags ->> 'brand') AS name, kind, category, town, state,
-      ${LAT} AS lat, ${LON} AS lon, ${ALIASES} AS aliases
-    FROM ${getMapTable(map, 'pois')}`;
+      ${LAT} AS lat, ${LON} AS lon, ${ALIASES} AS aliases, facts
+    FROM ${getMapTable(map, 'pois')}
+    LEFT JOIN (SELECT id, facts FROM ${getMapTable(map, 'poi_details')} WHERE facts::text <> '{}') AS details USING (id)`;
 }
 
 /** One row for the many ways of a river, and none for a place that is also a POI or a town. */

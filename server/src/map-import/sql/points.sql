@@ -1,13 +1,3 @@
-INSERT INTO pois
-SELECT feature.id, feature.name,
-  CASE WHEN kind IN ('rest_area', 'toilets', 'picnic_site', 'hut', 'hospital') THEN 'other' ELSE kind END,
-  kind, town.name, town.id, pg_temp.find_state(location), tags, location
-FROM shaped_features AS feature
-CROSS JOIN ST_PointOnSurface(geom) AS location
-LEFT JOIN pg_temp.find_nearest_town(location, false) AS town ON true
-WHERE role = 'poi' AND NOT ST_IsEmpty(location)
-ON CONFLICT DO NOTHING;
-
 -- A river is many ways, and a lake may be both a node and an area. The largest part stands for them all.
 WITH shaped AS MATERIALIZED (
   SELECT * FROM shaped_features WHERE role = 'place'

@@ -60,7 +60,11 @@ WITH candidates AS MATERIALIZED (
     ('fuel', 1, 5, 12, 12, 7), ('campsite', 2, 6, 9, 11, 6), ('national_park', 3, 7, 10, 11, 4),
     ('caravan_park', 4, 7, 10, 11, 3), ('hospital', 5, 8, 11, 12, 2), ('water', 6, 8, 13, 15, 2),
     ('dump_point', 7, 8, 11, 12, 2), ('lookout', 8, 8, 11, 12, 3), ('hut', 9, 10, 12, 14, 3),
-    ('rest_area', 10, 9, 12, 14, 3), ('picnic_site', 11, 11, 13, 15, 2), ('toilets', 12, 11, 13, 15, 2)
+    ('rest_area', 10, 9, 12, 14, 3), ('picnic_site', 11, 11, 13, 15, 2), ('toilets', 12, 11, 13, 15, 2),
+    ('groceries', 13, 10, 13, 15, 2), ('pub', 14, 9, 13, 15, 2), ('repairs', 15, 11, 14, 16, 2), ('tyres', 16, 11, 14, 16, 2),
+    ('police', 17, 11, 13, 14, 2), ('clinic', 18, 10, 13, 16, 2), ('pharmacy', 19, 12, 14, 16, 2),
+    ('visitor_centre', 20, 11, 13, 14, 2), ('gas', 21, 12, 14, 15, 2), ('showers', 22, 12, 14, 16, 2),
+    ('boat_ramp', 23, 11, 13, 14, 2), ('airstrip', 24, 9, 11, 12, 2), ('phone', 25, 11, 14, 16, 2)
   ) AS rule (kind, rank, first_zoom, rural_zoom, urban_zoom, max_cell_count) USING (kind)
   LEFT JOIN area_sizes USING (id)
   CROSS JOIN ST_Transform(geom, 3857) AS projected
