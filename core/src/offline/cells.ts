@@ -76,6 +76,11 @@ export function listCellsInBbox(bbox: Bbox): CellId[] {
   return listCellsInRange(getTileRange(bbox, CELL_ZOOM));
 }
 
+export function getPointCell({ lat, lon }: LatLon): CellId {
+  const { minX, minY } = getTileRange([lon, lat, lon, lat], CELL_ZOOM);
+  return toCellId(minX, minY);
+}
+
 /** Yields the vertices of `line` and points between them, about CORRIDOR_STEP_M apart as the map draws it. */
 function* sampleLine(line: readonly Position[]): Generator<LatLon> {
   let previous: LatLon | null = null;
@@ -95,8 +100,11 @@ function* sampleLine(line: readonly Position[]): Generator<LatLon> {
   }
 }
 
-/** Every cell within CORRIDOR_RADIUS_M of `lines`, in order of travel. */
-export function listCorridorCells(lines: readonly (readonly Position[])[]): CellId[] {
+/** Every cell within `radiusM` of `lines`, in order of travel. */
+export function listCorridorCells(
+  lines: readonly (readonly Position[])[],
+  radiusM = CORRIDOR_RADIUS_M,
+): CellId[] {
   const cells = new Set<CellId>();
   let center: LatLon | null = null;
   for (const line of lines) {
@@ -104,7 +112,7 @@ export function listCorridorCells(lines: readonly (readonly Position[])[]): Cell
       if (center && measureDistanceM(center, point) < CORRIDOR_STEP_M / 2) continue;
       center = point;
       // No point of the line is further than CORRIDOR_STEP_M from a centre.
-      const bbox = createBboxAround(center, CORRIDOR_RADIUS_M + CORRIDOR_STEP_M);
+      const bbox = createBboxAround(center, radiusM + CORRIDOR_STEP_M);
       for (const cell of listCellsInBbox(bbox)) cells.add(cell);
     }
   }

@@ -4,7 +4,8 @@ import { UNITS_PER_DEGREE } from './types';
 
 const MISSING_LAT = 0x7fffffff;
 
-function sortDistinct(idBatches: Float64Array[]): Float64Array {
+/** Consumes `idBatches`. */
+export function sortIds(idBatches: Float64Array[]): Float64Array {
   const ids = new Float64Array(idBatches.reduce((count, batch) => count + batch.length, 0));
   let offset = 0;
   // Emptying the list lets each batch be collected.
@@ -12,7 +13,10 @@ function sortDistinct(idBatches: Float64Array[]): Float64Array {
     ids.set(batch, offset);
     offset += batch.length;
   }
-  ids.sort();
+  return ids.sort();
+}
+
+function removeRepeats(ids: Float64Array): Float64Array {
   let distinctCount = 0;
   for (let index = 0; index < ids.length; index++) {
     if (index === 0 || ids[index] !== ids[index - 1]) ids[distinctCount++] = ids[index]!;
@@ -20,38 +24,14 @@ function sortDistinct(idBatches: Float64Array[]): Float64Array {
   return ids.subarray(0, distinctCount);
 }
 
-/** The coordinates of a fixed set of nodes, in typed arrays of about 16 bytes a node. Ids may reach 2^53. */
-export class NodeIndex {
-  private readonly ids: Float64Array;
-  private readonly lats: Int32Array;
-  private readonly lons: Int32Array;
+export class SortedIds {
   private previousIndex = 0;
 
-  /** Consumes `idBatches`. */
-  constructor(idBatches: Float64Array[]) {
-    this.ids = sortDistinct(idBatches);
-    this.lats = new Int32Array(this.ids.length).fill(MISSING_LAT);
-    this.lons = new Int32Array(this.ids.length);
-  }
+  /** `ids` are ascending and distinct. */
+  constructor(readonly ids: Float64Array) {}
 
-  /** Stores the nodes that belong to the set and ignores the others. */
-  storeNodes({ ids, lats, lons }: OsmBlock['nodeColumns']): void {
-    ids.forEach((id, column) => {
-      const index = this.findIndex(id);
-      if (index < 0) return;
-      this.lats[index] = lats[column]!;
-      this.lons[index] = lons[column]!;
-    });
-  }
-
-  /** Returns null for a node that the file does not hold. */
-  getPosition(id: number): Position | null {
-    const index = this.findIndex(id);
-    if (index < 0 || this.lats[index] === MISSING_LAT) return null;
-    return [this.lons[index]! / UNITS_PER_DEGREE, this.lats[index]! / UNITS_PER_DEGREE];
-  }
-
-  private findIndex(id: number): number {
+  /** Returns -1 for an absent id. */
+  findIndex(id: number): number {
     const { ids, previousIndex } = this;
     // Successive ids are usually neighbours, which spares most of the binary search.
     const isNearPrevious = ids[previousIndex - 1]! < id && id <= ids[previousIndex + 1]!;
@@ -64,5 +44,37 @@ export class NodeIndex {
     }
     this.previousIndex = low;
     return ids[low] === id ? low : -1;
+  }
+}
+
+/** The coordinates of a fixed set of nodes, in typed arrays of about 16 bytes a node. Ids may reach 2^53. */
+export class NodeIndex {
+  private readonly ids: SortedIds;
+  private readonly lats: Int32Array;
+  private readonly lons: Int32Array;
+
+  /** Consumes `idBatches`. */
+  constructor(idBatches: Float64Array[]) {
+    const ids = removeRepeats(sortIds(idBatches));
+    this.ids = new SortedIds(ids);
+    this.lats = new Int32Array(ids.length).fill(MISSING_LAT);
+    this.lons = new Int32Array(ids.length);
+  }
+
+  /** Stores the nodes that belong to the set and ignores the others. */
+  storeNodes({ ids, lats, lons }: OsmBlock['nodeColumns']): void {
+    ids.forEach((id, column) => {
+      const index = this.ids.findIndex(id);
+      if (index < 0) return;
+      this.lats[index] = lats[column]!;
+      this.lons[index] = lons[column]!;
+    });
+  }
+
+  /** Returns null for a node that the file does not hold. */
+  getPosition(id: number): Position | null {
+    const index = this.ids.findIndex(id);
+    if (index < 0 || this.lats[index] === MISSING_LAT) return null;
+    return [this.lons[index]! / UNITS_PER_DEGREE, this.lats[index]! / UNITS_PER_DEGREE];
   }
 }

@@ -1,22 +1,17 @@
 import { errorResponseSchema } from '@saltbush/core/api/common';
 import { routeRefusalSchema, routeRequestSchema, routeResponseSchema } from '@saltbush/core/api/routing';
+import type { FastifyReply } from 'fastify';
 import type { ServerContext } from '../context';
 import { HttpError } from '../http/errors';
 import type { App } from '../http/server';
-import { openRoadGraph } from './engine';
-import { calculateRoute } from './service';
-import { loadValhalla } from './valhalla';
+import { calculateRoute, startRoutingPool } from './service';
 
 /** Per process, counting requests that are running and those that wait for the engine. */
 export const MAX_PENDING_ROUTES = 64;
 
-export async function registerRoutingRoutes(
-  app: App,
-  context: ServerContext,
-  openGraph = openRoadGraph,
-): Promise<void> {
-  const valhalla = await loadValhalla();
-  if ('unavailableReason' in valhalla) app.log.warn(valhalla.unavailableReason);
+export function registerRoutingRoutes(app: App, context: ServerContext): void {
+  // A thread takes about a second to load, which the first route should not wait for.
+  app.addHook('onListen', async () => void startRoutingPool());
   let pendingCount = 0;
 
   app.post(
@@ -27,8 +22,6 @@ export async function registerRoutingRoutes(
         body: routeRequestSchema,
         response: { 200: routeResponseSchema, 422: errorResponseSchema.extend(routeRefusalSchema.shape) },
       },
-      // Validating every coordinate on the way out takes a tenth of a 1,000 km request.
-      serializerCompiler: () => (response) => JSON.stringify(response),
     },
     async (request, reply) => {
       if (pendingCount >= MAX_PENDING_ROUTES) {
@@ -39,12 +32,12 @@ export async function registerRoutingRoutes(
         );
       }
       const controller = new AbortController();
-      reply.raw.once('close', () =>
-        controller.abort(new HttpError(499, 'request_cancelled', 'The request was cancelled.')),
-      );
+      reply.raw.once('close', () => controller.abort());
       pendingCount++;
       try {
-        return await calculateRoute(context, openGraph, request.body, controller.signal);
+        const json = await calculateRoute(context, request.body, controller.signal);
+        // Fastify sends a string with a content type as it is, without the response schema.
+        return (reply as FastifyReply).type('application/json').send(json);
       } finally {
         pendingCount--;
       }

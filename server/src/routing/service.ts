@@ -1,62 +1,90 @@
-import type { RouteRequest, RouteResponse } from '@saltbush/core/api/routing';
-import { isConditionOutOfDate } from '@saltbush/core/conditions/condition-rules';
-import { toPosition } from '@saltbush/core/geo/distance';
-import { measureLengthM } from '@saltbush/core/geo/line-steps';
-import { listWarnings } from '@saltbush/core/routing/list-warnings';
-import { sumDistanceM, sumUnratedM } from '@saltbush/core/routing/segments';
-import { describeWarning } from '@saltbush/core/routing/warning-text';
+import { availableParallelism } from 'node:os';
+import { serialize } from 'node:v8';
+import type { RouteRequest } from '@saltbush/core/api/routing';
+import { LRUCache } from 'lru-cache';
+import { Piscina } from 'piscina';
 import type { StorageContext } from '../context';
-import { requireMapVersion } from '../map-data/versions';
-import { assembleRoute } from './assemble-route';
-import { findClosure } from './closures';
-import { readElevationProfile } from './elevation-profile';
-import type { openRoadGraph } from './engine';
-import type { RouteJob } from './route-job';
-import { assertDistanceLimit, routeLegs } from './route-legs';
-import { listRouteServices } from './services';
+import { HttpError } from '../http/errors';
+import { type MapStorage, requireMapVersion } from '../map-data/versions';
+import { listGraphFiles } from './graph-files';
+import { listRestrictions, listServicePois, readRestrictionRevision } from './repository';
+import type { RouteTask, RouteTaskResult, Snapshot } from './worker';
 
-/** "Today" is the date in Australian Eastern Standard Time, whatever the server's time zone. */
-const AEST_OFFSET_MS = 10 * 3_600_000;
+/** Each thread keeps its own graph files, and one core is left for tiles and sync. */
+const MAX_THREAD_COUNT = Math.max(1, Math.min(4, availableParallelism() - 1));
+/** A search yields between time slices, so a short route does not wait for a long plan on the same thread. */
+const TASKS_PER_THREAD = 2;
+const IDLE_TIMEOUT_MS = 600_000;
+const SNAPSHOT_COUNT = 8;
 
+let pool: Piscina<RouteTask, RouteTaskResult> | undefined;
+
+const snapshots = new LRUCache<string, Snapshot, () => Promise<unknown>>({
+  max: SNAPSHOT_COUNT,
+  // A read that is evicted while in flight must still resolve.
+  ignoreFetchAbort: true,
+  async fetchMethod(key, _staleValue, { context: readValue }) {
+    const serialised = serialize(await readValue());
+    const bytes = new Uint8Array(new SharedArrayBuffer(serialised.length));
+    bytes.set(serialised);
+    return { key, bytes };
+  },
+});
+
+/** One pool serves the process. Its idle threads do not keep the process alive. */
+export function startRoutingPool(): Piscina<RouteTask, RouteTaskResult> {
+  return (pool ??= new Piscina({
+    filename: new URL('./worker-entry.js', import.meta.url).href,
+    execArgv: [],
+    minThreads: 1,
+    maxThreads: MAX_THREAD_COUNT,
+    concurrentTasksPerWorker: TASKS_PER_THREAD,
+    idleTimeout: IDLE_TIMEOUT_MS,
+  }));
+}
+
+async function readFileIds(map: MapStorage): Promise<Set<string>> {
+  const entries = await listGraphFiles(map);
+  if (entries) return new Set(entries.map((entry) => entry.id));
+  throw new HttpError(
+    503,
+    'routing_unavailable',
+    'This server can’t calculate routes until its map is imported again.',
+  );
+}
+
+/** Resolves to a `RouteResponse` as JSON. */
 export async function calculateRoute(
   context: StorageContext,
-  openGraph: typeof openRoadGraph,
-  { stops, profile, departureDate: requestedDate, allowedClosureIds = [] }: RouteRequest,
+  request: RouteRequest,
   signal: AbortSignal,
-): Promise<RouteResponse> {
+): Promise<string> {
   const { database } = context;
+  // Piscina's own cancellation would end the thread, and its cached graph files with it.
+  const abortFlag = new Int32Array(new SharedArrayBuffer(Int32Array.BYTES_PER_ELEMENT));
+  signal.addEventListener('abort', () => Atomics.store(abortFlag, 0, 1));
+  const [map, restrictionRevision] = await Promise.all([
+    requireMapVersion(context),
+    readRestrictionRevision(database),
+  ]);
+  const getSnapshot = (name: string, readValue: () => Promise<unknown>): Promise<Snapshot> =>
+    snapshots.forceFetch(`${map.directory}:${name}`, { context: readValue });
+  const [fileIds, restrictions, services] = await Promise.all([
+    getSnapshot('files', () => readFileIds(map)),
+    getSnapshot(`restrictions:${restrictionRevision}`, () => listRestrictions(database, map)),
+    getSnapshot('services', () => listServicePois(database, map)),
+  ]);
   const nowMs = context.getTime().getTime();
-  assertDistanceLimit(measureLengthM(stops.map(toPosition)));
-  const map = await requireMapVersion(context);
-  const graph = await openGraph(map, profile);
-  const departureDate = requestedDate ?? new Date(nowMs + AEST_OFFSET_MS).toISOString().slice(0, 10);
-  const job: RouteJob = { database, map, graph, departureDate, allowedClosureIds, stops, profile, signal };
-
-  const routedLegs = await routeLegs(job);
-  const route = assembleRoute(stops, routedLegs);
-  const reportedTrackIds = new Set(
-    routedLegs
-      .flatMap((leg) => leg.stretches)
-      .filter(({ observation }) => observation && !isConditionOutOfDate(observation.observedOn, nowMs))
-      .map((stretch) => stretch.trackId),
-  );
-  const unreportedSegments = route.segments.filter(
-    ({ surface, trackId }) => surface !== 'sealed' && !reportedTrackIds.has(trackId),
-  );
-  const drivenLegs = routedLegs.map(({ legIndex, stretches, avoidedClosures }) => ({
-    startGapM: 0,
-    endGapM: 0,
-    ...route.legs[legIndex],
-    date: departureDate,
-    stretches: stretches.map((stretch) => ({ ...stretch, ignoredClosure: findClosure(job, stretch) })),
-    avoidedClosures,
-  }));
-  return {
-    ...route,
-    warnings: listWarnings(drivenLegs, {}).map((warning) => describeWarning(warning, { stops, nowMs })),
-    unratedM: sumUnratedM(route.segments),
-    services: await listRouteServices(database, map, route.geometry.coordinates, route.distanceM),
-    elevationProfile: await readElevationProfile(map, route.geometry.coordinates, route.distanceM),
-    unreportedM: sumDistanceM(unreportedSegments),
-  };
+  const result = await startRoutingPool().run({
+    request,
+    nowMs,
+    map,
+    fileIds,
+    restrictions,
+    services,
+    abortFlag,
+  });
+  if ('json' in result) return result.json;
+  const { code, message, details } = result.refusal;
+  throw new HttpError(code === 'request_cancelled' ? 499 : 422, code, message, details);
 }

@@ -19,8 +19,8 @@ function createClearanceVertex(barrier: Vertex, neighbour: Vertex): Vertex {
 }
 
 /**
- * Cuts the blocking barriers out of a way. Tagging them `access=no` is not enough: a stop that snaps to
- * the barrier's node can be entered from one side and left from the other.
+ * Cuts the blocking barriers out of a way. Marking their nodes is not enough: a stop that snaps to
+ * the barrier's node could be entered from one side and left from the other.
  */
 export function splitAtBarriers(
   vertices: readonly Vertex[],
@@ -39,13 +39,10 @@ export function splitAtBarriers(
   return sections.filter((section) => section.length >= 2);
 }
 
-/** Adds a vertex on each side of a seasonal gate, so that closing the gate excludes only a few metres of road. */
-export function isolateGates(
-  vertices: readonly Vertex[],
-  isSeasonalGate: (vertex: Vertex) => boolean,
-): Vertex[] {
+/** Adds a vertex on each side of a ford or a restricted gate, so that its hazard covers only a few metres of road. */
+export function isolateHazards(vertices: readonly Vertex[], isHazard: (vertex: Vertex) => boolean): Vertex[] {
   return vertices.flatMap((vertex, index) => {
-    if (!isSeasonalGate(vertex)) return vertex;
+    if (!isHazard(vertex)) return vertex;
     const [before, after] = [vertices[index - 1], vertices[index + 1]].map(
       (neighbour) => neighbour && createClearanceVertex(vertex, neighbour),
     );

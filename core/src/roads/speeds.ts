@@ -1,5 +1,5 @@
-import { classifyRoad, type RoadClass } from '@saltbush/core/roads/classify';
-import type { OsmTags } from '@saltbush/core/roads/tags';
+import { classifyRoad, type RoadClass } from './classify';
+import type { OsmTags } from './tags';
 
 /** A row of the `roads` table. */
 export interface Road extends RoadClass {

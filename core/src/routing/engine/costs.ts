@@ -1,0 +1,61 @@
+import type { RouteProfile } from '../../api/routing';
+import type { GraphCell } from './graph-cell';
+import { BEARING_COUNT, EDGE_FLAGS, type RoadRecord, TURN_FLAGS } from './graph-format';
+
+// A cost is in weighted seconds. Request options only add to these, which keeps the landmark bounds valid.
+
+export const KMH_PER_MPS = 3.6;
+const MIN_WEIGHT_KMH = 10;
+const MAX_WEIGHT_KMH = 100;
+export const MIN_COST_PER_M = KMH_PER_MPS / MAX_WEIGHT_KMH;
+const ONROAD_SPEED_FACTORS = { sealed: 1, unsealed: 0.75, '4wd': 0.5 };
+const ONROAD_FOUR_WHEEL_DRIVE_FACTOR = 10;
+
+/** One metre outweighs 25,000 km of highway, so a route has the least possible distance of roads to avoid. */
+export const AVOIDED_COST_PER_M = 1e6;
+/** Outweighs any distance of roads to avoid, so a destination-only road is never a through route by choice. */
+export const DESTINATION_ENTRY_COST = 1e13;
+/** Leaving the core for a side street, which keeps a city route on main roads. */
+export const CORE_EXIT_COST = 30;
+/** The only U-turn that a route makes between stops is at a dead end. */
+export const U_TURN_COST = 600;
+const GIVE_WAY_COST = 3;
+/** By clockwise change of bearing. Traffic drives on the left, so a right turn crosses it. */
+const TURN_COSTS = [0, 0, 3, 6, 7, 8, 12, 20, 20, 20, 8, 4, 3, 3, 1, 0];
+
+const { destinationOnly: DESTINATION_ONLY, hasTurnBans: HAS_TURN_BANS } = EDGE_FLAGS;
+const { isBackboneIntersection: IS_BACKBONE_INTERSECTION, givesWay: GIVES_WAY } = TURN_FLAGS;
+
+export function getProfileCostPerM(
+  { surface, speedKmh, offroadWeightKmh }: Pick<RoadRecord, 'surface' | 'speedKmh' | 'offroadWeightKmh'>,
+  profile: RouteProfile,
+): number {
+  const weightKmh = profile === 'onroad' ? speedKmh * ONROAD_SPEED_FACTORS[surface] : offroadWeightKmh;
+  const factor = profile === 'onroad' && surface === '4wd' ? ONROAD_FOUR_WHEEL_DRIVE_FACTOR : 1;
+  return (factor * KMH_PER_MPS) / Math.max(MIN_WEIGHT_KMH, Math.min(MAX_WEIGHT_KMH, weightKmh));
+}
+
+/** The key in `turnBans` of the turn between two arcs that leave one node. */
+export function getTurnKey(approachArc: number, exitArc: number): number {
+  return approachArc * 2 ** 24 + exitArc;
+}
+
+/** Both arcs leave one node: the vehicle arrives against `approachArc` and drives on along `exitArc`. */
+export function getTurnCost({ header, columns }: GraphCell, approachArc: number, exitArc: number): number {
+  const approach = approachArc >> 1;
+  const exit = exitArc >> 1;
+  const flags = columns.edgeFlags[approach]!;
+  if (flags & HAS_TURN_BANS && columns.turnBans.includes(getTurnKey(approachArc, exitArc))) return Infinity;
+  let cost = columns.edgeFlags[exit]! & ~flags & DESTINATION_ONLY ? DESTINATION_ENTRY_COST : 0;
+  if (exit >= header.coreEdgeCount && approach < header.coreEdgeCount) cost += CORE_EXIT_COST;
+  const turn = columns.arcTurns[approachArc]!;
+  // The backbone omits intersections with local streets, so passing one is free in the cell's own file too.
+  const isFree =
+    turn === 0 ||
+    (!(turn & IS_BACKBONE_INTERSECTION) &&
+      approach < header.backboneEdgeCount &&
+      exit < header.backboneEdgeCount);
+  if (isFree) return cost;
+  const angle = (columns.arcTurns[exitArc]! - turn + BEARING_COUNT / 2) & (BEARING_COUNT - 1);
+  return cost + TURN_COSTS[angle]! + (turn & GIVES_WAY ? GIVE_WAY_COST : 0);
+}

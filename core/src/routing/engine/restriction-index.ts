@@ -1,0 +1,211 @@
+import Flatbush from 'flatbush';
+import type { Bbox, Position } from '../../api/common';
+import { computeBbox, createBboxAround } from '../../geo/bbox';
+import { measureDistanceM, toLatLon } from '../../geo/distance';
+import { projectOntoStep } from '../../geo/line-steps';
+import type { TimeSlice } from '../../scheduling/time-slice';
+import type { EdgePoint, GraphCell } from './graph-cell';
+import { BLOCK_EDGE_COUNT } from './graph-format';
+import type { RoadRestriction } from './routing-data';
+
+const POINT_RADIUS_M = 50;
+/** The ends of a match are exact road positions on one line, and the other may be simplified by 20 m. */
+const END_TOLERANCE_M = 25;
+/** Between its ends both lines may be simplified, and a known track may have been redrawn. */
+const INTERIOR_TOLERANCE_M = { anyTrack: 45, knownTrack: 250 };
+/** The least distance along a section's line for each metre of a road that runs along it, and not across it. */
+const MIN_ALIGNMENT = 0.7;
+/** Rounding can put the end of a section this far onto the next road. */
+const MIN_PARTIAL_LENGTH_M = 3;
+
+/** The part of an edge that a restriction covers. */
+export interface RestrictionMatch {
+  restriction: RoadRestriction;
+  fromM: number;
+  toM: number;
+  /** 1 or -1 when it applies only with or only against the direction of the edge; otherwise 0. */
+  direction: number;
+}
+
+const NO_MATCHES: readonly RestrictionMatch[] = [];
+
+function padBbox([west, south, east, north]: Bbox, paddingM: number): Bbox {
+  const southWest = createBboxAround({ lon: west, lat: south }, paddingM);
+  const northEast = createBboxAround({ lon: east, lat: north }, paddingM);
+  return [southWest[0], southWest[1], northEast[2], northEast[3]];
+}
+
+/** The position of a point restriction, or one line of a section. */
+class RestrictionGeometry {
+  private steps: { index: Flatbush; distancesM: number[] } | undefined;
+  private readonly endPoints = new WeakMap<GraphCell, EdgePoint[]>();
+  readonly radiusM: number;
+
+  constructor(
+    private readonly restriction: RoadRestriction,
+    readonly line: readonly Position[],
+  ) {
+    const { extent } = restriction;
+    this.radiusM = extent.kind === 'point' ? (extent.radiusM ?? POINT_RADIUS_M) : END_TOLERANCE_M;
+  }
+
+  isNear(bbox: Bbox): boolean {
+    return this.line.length === 1 || this.getSteps().index.collides(...padBbox(bbox, this.radiusM));
+  }
+
+  matchEdge(cell: GraphCell, edge: number): RestrictionMatch[] {
+    if (!this.isEligible(cell, edge)) return [];
+    const { restriction } = this;
+    const endsM = this.listEndPoints(cell).flatMap((point) => (point.edge === edge ? point.alongM : []));
+    if (restriction.extent.kind === 'point')
+      return endsM.map((alongM) => ({ restriction, fromM: alongM - 1, toM: alongM + 1, direction: 0 }));
+    const lengthM = cell.columns.edgeLengthsM[edge]!;
+    const boundsM = [0, ...endsM, lengthM].sort((first, second) => first - second);
+    return boundsM.slice(1).flatMap((toM, index) => {
+      const fromM = boundsM[index]!;
+      return toM - fromM < Math.min(lengthM, MIN_PARTIAL_LENGTH_M)
+        ? []
+        : this.matchInterval(cell, edge, fromM, toM);
+    });
+  }
+
+  private isEligible(cell: GraphCell, edge: number): boolean {
+    return this.restriction.extent.trackIds?.includes(cell.getTrackId(edge)) ?? true;
+  }
+
+  /** Where the ends of `line` lie on the roads of `cell`. */
+  private listEndPoints(cell: GraphCell): EdgePoint[] {
+    const { extent } = this.restriction;
+    const isEligible = (edge: number): boolean => this.isEligible(cell, edge);
+    const points =
+      this.endPoints.get(cell) ??
+      [...new Set([this.line[0]!, this.line.at(-1)!])]
+        .map(toLatLon)
+        .flatMap((point): EdgePoint[] =>
+          extent.kind === 'point' && extent.radiusM
+            ? cell
+                .listBlocksNear(point, this.radiusM)
+                .flatMap(({ block }) => cell.projectOntoBlock(block, point, this.radiusM, isEligible))
+            : (cell.findNearestRoad({ point, maxScoreM: this.radiusM, isEligible })?.points ?? []),
+        );
+    this.endPoints.set(cell, points);
+    return points;
+  }
+
+  private matchInterval(cell: GraphCell, edge: number, fromM: number, toM: number): RestrictionMatch[] {
+    const { restriction } = this;
+    const { extent } = restriction;
+    const locateEnds = (insetM: number, toleranceM: number): number[] => {
+      const shape = cell.sliceShape(edge, fromM + insetM, toM - insetM);
+      return [shape[0]!, shape.at(-1)!].map((position) => this.locateM(position, toleranceM));
+    };
+    if (locateEnds(0, END_TOLERANCE_M).some(Number.isNaN)) return [];
+    const quarterM = (toM - fromM) / 4;
+    const [firstM, secondM] = locateEnds(
+      quarterM,
+      INTERIOR_TOLERANCE_M[extent.trackIds ? 'knownTrack' : 'anyTrack'],
+    );
+    const alignment = (secondM! - firstM!) / (2 * quarterM);
+    const direction = extent.kind === 'section' && extent.isDirected ? Math.sign(alignment) : 0;
+    return Math.abs(alignment) >= MIN_ALIGNMENT ? [{ restriction, fromM, toM, direction }] : [];
+  }
+
+  /** The distance along `line` of its nearest point to `position`; NaN when that is beyond `toleranceM`. */
+  private locateM(position: Position, toleranceM: number): number {
+    const { index, distancesM } = this.getSteps();
+    const point = toLatLon(position);
+    let nearest = { alongM: NaN, offsetM: toleranceM };
+    for (const step of index.search(...createBboxAround(point, toleranceM))) {
+      const { fraction, offsetM } = projectOntoStep(point, this.line[step]!, this.line[step + 1]!);
+      const alongM = distancesM[step]! * (1 - fraction) + distancesM[step + 1]! * fraction;
+      if (offsetM < nearest.offsetM) nearest = { alongM, offsetM };
+    }
+    return nearest.alongM;
+  }
+
+  private getSteps(): NonNullable<RestrictionGeometry['steps']> {
+    if (this.steps) return this.steps;
+    const [index, distancesM] = [new Flatbush(this.line.length - 1), [0]];
+    this.line.slice(1).forEach((to, step) => {
+      const from = this.line[step]!;
+      index.add(
+        Math.min(from[0], to[0]),
+        Math.min(from[1], to[1]),
+        Math.max(from[0], to[0]),
+        Math.max(from[1], to[1]),
+      );
+      distancesM.push(distancesM[step]! + measureDistanceM(toLatLon(from), toLatLon(to)));
+    });
+    index.finish();
+    return (this.steps = { index, distancesM });
+  }
+}
+
+interface CellMatches {
+  /** By block. */
+  geometries: (RestrictionGeometry[] | undefined)[];
+  byEdge: Map<number, RestrictionMatch[]>;
+}
+
+/** Matches restrictions to an edge when a search first reaches it, so those away from a route cost nothing. */
+export class RestrictionIndex {
+  private readonly trackMatches = new Map<number, RestrictionMatch[]>();
+  private readonly geometries: RestrictionGeometry[] = [];
+  private geometryIndex: Flatbush | null = null;
+  private readonly cellMatches = new WeakMap<GraphCell, CellMatches>();
+
+  static async create(restrictions: readonly RoadRestriction[], slice: TimeSlice): Promise<RestrictionIndex> {
+    const index = new RestrictionIndex();
+    for (const restriction of restrictions) {
+      index.addRestriction(restriction);
+      if (slice.isExpired()) await slice.yieldToEventLoop();
+    }
+    if (index.geometries.length === 0) return index;
+    index.geometryIndex = new Flatbush(index.geometries.length);
+    for (const { line, radiusM } of index.geometries) {
+      index.geometryIndex.add(...padBbox(computeBbox(line)!, radiusM));
+      if (slice.isExpired()) await slice.yieldToEventLoop();
+    }
+    index.geometryIndex.finish();
+    return index;
+  }
+
+  listMatches(cell: GraphCell, edge: number): readonly RestrictionMatch[] {
+    const trackMatches = this.trackMatches.get(cell.columns.edgeTracks[edge]!) ?? NO_MATCHES;
+    if (this.geometryIndex === null) return trackMatches;
+    let cached = this.cellMatches.get(cell);
+    if (!cached) {
+      cached = { geometries: new Array(cell.columns.blockOffsets.length), byEdge: new Map() };
+      this.cellMatches.set(cell, cached);
+    }
+    const block = Math.floor(edge / BLOCK_EDGE_COUNT);
+    const geometries = (cached.geometries[block] ??= this.listGeometries(cell.getBlockBbox(block)));
+    if (geometries.length === 0) return trackMatches;
+    let matches = cached.byEdge.get(edge);
+    if (!matches) {
+      matches = [...trackMatches, ...geometries.flatMap((geometry) => geometry.matchEdge(cell, edge))];
+      cached.byEdge.set(edge, matches);
+    }
+    return matches;
+  }
+
+  private listGeometries(bbox: Bbox): RestrictionGeometry[] {
+    return this.geometryIndex!.search(...bbox)
+      .sort((first, second) => first - second)
+      .map((index) => this.geometries[index]!)
+      .filter((geometry) => geometry.isNear(bbox));
+  }
+
+  private addRestriction(restriction: RoadRestriction): void {
+    const { extent } = restriction;
+    if (extent.kind === 'track') {
+      const match = { restriction, fromM: 0, toM: Infinity, direction: 0 };
+      for (const track of extent.trackIds.map((trackId) => Number(trackId.slice(1))))
+        this.trackMatches.set(track, [...(this.trackMatches.get(track) ?? []), match]);
+      return;
+    }
+    const lines =
+      extent.kind === 'point' ? [[extent.position]] : extent.lines.filter((line) => line.length >= 2);
+    for (const line of lines) this.geometries.push(new RestrictionGeometry(restriction, line));
+  }
+}

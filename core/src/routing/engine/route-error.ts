@@ -1,0 +1,10 @@
+/** A refusal whose `message` the app may show to the traveller. Only a device gives `no_road_data`. */
+export class RouteError extends Error {
+  constructor(
+    readonly code: 'no_route' | 'route_closed' | 'route_too_long' | 'no_road_data' | 'request_cancelled',
+    message: string,
+    readonly details: { stopIndex?: number; closedTrackIds?: string[] } = {},
+  ) {
+    super(message);
+  }
+}

@@ -1,0 +1,117 @@
+import type { LatLon } from '../../api/common';
+import { computeBbox, mergeBboxes } from '../../geo/bbox';
+import { toLatLon } from '../../geo/distance';
+import type { DrivenLeg } from '../list-warnings';
+import { getRoadName } from '../segments';
+import { describeClosure, describeStop } from '../warning-text';
+import { findPath, type PathQuery } from './find-path';
+import type { Closure, LegRules } from './leg-rules';
+import { RouteError } from './route-error';
+import type { RouteJob } from './route-job';
+import { listServicePasses, type ServicePass } from './services';
+import type { SnappedStop } from './snap-stops';
+import { type PathPiece, readStretches, splitPath, type Stretch } from './stretches';
+
+/** Plain data that depends only on the leg's ends and rules, and not on its index in a route. */
+export interface RoutedLeg extends Pick<DrivenLeg, 'date' | 'avoidedClosures'> {
+  /** The stops' positions on the road network. */
+  from: LatLon;
+  to: LatLon;
+  stretches: Stretch[];
+  servicePasses: ServicePass[];
+  /** The roads are not downloaded, so the leg is a straight line without stretches. */
+  isUnrouted?: boolean;
+}
+
+interface Obstacles {
+  /** The ends of each unbroken run of closed, avoided or over-limit road. */
+  points: LatLon[];
+  closures: DrivenLeg['avoidedClosures'];
+  /** Roads with a signed limit that the vehicle exceeds. */
+  limitedRoadNames: string[];
+}
+
+async function findObstacles(
+  { slice }: RouteJob,
+  pieces: readonly PathPiece[],
+  rules: LegRules,
+): Promise<Obstacles> {
+  const points: LatLon[] = [];
+  const closures = new Map<string, Closure & Obstacles['closures'][number]>();
+  const limitedRoadNames = new Set<string>();
+  let isInRun = false;
+  for (const piece of pieces) {
+    const { cell, edge, fromM, toM, matches } = piece;
+    const isLimited = rules.exceedsSignedLimit(cell.getRecord(edge));
+    const closure = rules.findClosure(piece, matches);
+    const wasInRun = isInRun;
+    isInRun =
+      isLimited ||
+      closure?.isAllowed === false ||
+      matches.some((match) => match.restriction.effect === 'avoided');
+    if (!isInRun) continue;
+    const shape = cell.sliceShape(edge, fromM, toM);
+    if (wasInRun) points.pop();
+    else points.push(toLatLon(shape[0]!));
+    points.push(toLatLon(shape.at(-1)!));
+    if (isLimited) limitedRoadNames.add(getRoadName({ ...cell.getRecord(edge), name: cell.getName(edge) }));
+    if (closure?.isAllowed === false) {
+      const bbox = mergeBboxes([closures.get(closure.trackId)?.bbox, computeBbox(shape)])!;
+      closures.set(closure.trackId, { ...closure, bbox });
+    }
+    if (slice.isExpired()) await slice.yieldToEventLoop();
+  }
+  return { points, closures: [...closures.values()], limitedRoadNames: [...limitedRoadNames] };
+}
+
+function createRefusal(
+  { request: { stops }, data }: RouteJob,
+  stopIndex: number,
+  obstacles: Obstacles,
+): RouteError {
+  const { closures, limitedRoadNames } = obstacles;
+  const destination = describeStop(stops, stopIndex) + (data.hasBackbone ? '' : ' on the downloaded roads');
+  if (closures.length > 0) {
+    const reasons = closures.map((closure) => `${describeClosure(closure)}.`).join(' ');
+    const closedTrackIds = closures.map((closure) => closure.trackId);
+    return new RouteError('route_closed', `${reasons} There is no open way to ${destination}.`, {
+      stopIndex,
+      closedTrackIds,
+    });
+  }
+  const message = limitedRoadNames[0]
+    ? `${limitedRoadNames[0]} has a height, weight or towing limit that your vehicle exceeds. There is no other open way to ${destination}.`
+    : `No public road leads from ${describeStop(stops, stopIndex - 1)} to ${destination}.`;
+  return new RouteError('no_route', message, { stopIndex });
+}
+
+/**
+ * The first search ignores closures and signed limits, which reveals the ones that matter; a second one goes around
+ * them. Null when no downloaded roads join the stops, and the backbone could.
+ */
+export async function routeLeg(
+  job: RouteJob,
+  legIndex: number,
+  from: SnappedStop,
+  to: SnappedStop,
+): Promise<RoutedLeg | null> {
+  const rules = job.legRules[legIndex]!;
+  const findPieces = async (obstacles?: PathQuery['obstacles']): Promise<PathPiece[] | null> => {
+    const path = await findPath(job, { from, to, rules, obstacles });
+    return path && splitPath(job, path.traversals, rules);
+  };
+  const directPieces = await findPieces();
+  if (!directPieces && !job.data.hasBackbone) return null;
+  const obstacles = await findObstacles(job, directPieces ?? [], rules);
+  const pieces = obstacles.points.length > 0 ? await findPieces(obstacles.points) : directPieces;
+  if (!pieces) throw createRefusal(job, legIndex + 1, obstacles);
+  const stretches = await readStretches(job, pieces, rules);
+  return {
+    from: from.position,
+    to: to.position,
+    date: rules.date,
+    stretches,
+    avoidedClosures: obstacles.closures,
+    servicePasses: await listServicePasses(job, stretches),
+  };
+}

@@ -1,0 +1,107 @@
+import { LIMITS } from '../../api/limits';
+import type { AvoidedStretch, RouteRequest, RouteResponse } from '../../api/routing';
+import { formatDistance } from '../../format/units';
+import { toPosition } from '../../geo/distance';
+import { measureLengthM } from '../../geo/line-steps';
+import { startTimeSlice, type TimeSlice } from '../../scheduling/time-slice';
+import { decodeTrackLines } from '../../tracks/track-geometry';
+import { sumDistanceM } from '../segments';
+import { assembleRoute } from './assemble-route';
+import { GraphStore } from './graph-store';
+import { listLegRules } from './leg-rules';
+import { RestrictionIndex } from './restriction-index';
+import { RouteError } from './route-error';
+import type { RouteJob } from './route-job';
+import { type RoutedLeg, routeLeg } from './route-leg';
+import type { RoadRestriction, RoutingData, RoutingOptions } from './routing-data';
+import { snapStops } from './snap-stops';
+
+const DEFAULT_CACHE_BYTES = 48_000_000;
+
+export interface Router {
+  /** Rejects with a RouteError when there is no route. */
+  calculateRoute: (request: RouteRequest, options: RoutingOptions) => Promise<RouteResponse>;
+  /** For a caller that runs `snapStops`, `routeLeg` and `assembleRoute` itself. */
+  startJob: (request: RouteRequest, options: RoutingOptions) => Promise<RouteJob>;
+}
+
+function assertDistanceLimit(distanceM: number): void {
+  if (distanceM <= LIMITS.routeDistanceM) return;
+  const message = `A route is limited to ${formatDistance(LIMITS.routeDistanceM)}. Split it into two plans.`;
+  throw new RouteError('route_too_long', message);
+}
+
+function startCancellableSlice(signal: RoutingOptions['signal']): TimeSlice {
+  const { isExpired, yieldToEventLoop } = startTimeSlice();
+  const assertNotAborted = (): void => {
+    if (signal?.aborted) throw new RouteError('request_cancelled', 'The request was cancelled.');
+  };
+  assertNotAborted();
+  return { isExpired, yieldToEventLoop: () => yieldToEventLoop().then(assertNotAborted) };
+}
+
+/** A stretch is matched by geometry alone, because a later map can give its track another id. */
+function toAvoidedRestriction({ trackId, polyline }: AvoidedStretch): RoadRestriction {
+  return {
+    effect: 'avoided',
+    extent: polyline
+      ? { kind: 'section', lines: decodeTrackLines({ polylines: [polyline] }) }
+      : { kind: 'track', trackIds: [trackId] },
+  };
+}
+
+async function routeLegs(job: RouteJob): Promise<RoutedLeg[]> {
+  const snappedStops = await snapStops(job);
+  const positions = job.request.stops.map((stop, stopIndex) => snappedStops[stopIndex]?.position ?? stop);
+  const legs: RoutedLeg[] = [];
+  let distanceM = 0;
+  for (const [legIndex, { date }] of job.legRules.entries()) {
+    const [from, to] = [snappedStops[legIndex], snappedStops[legIndex + 1]];
+    const leg = (from && to ? await routeLeg(job, legIndex, from, to) : null) ?? {
+      from: positions[legIndex]!,
+      to: positions[legIndex + 1]!,
+      date,
+      stretches: [],
+      avoidedClosures: [],
+      servicePasses: [],
+      isUnrouted: true,
+    };
+    legs.push(leg);
+    assertDistanceLimit((distanceM += sumDistanceM(leg.stretches)));
+  }
+  return legs;
+}
+
+/** A router keeps up to `maxCacheBytes` of graph files, so replace it when the files of `data` change. */
+export function createRouter(data: RoutingData, maxCacheBytes = DEFAULT_CACHE_BYTES): Router {
+  const store = new GraphStore(data.readGraphFile, maxCacheBytes);
+  const sharedIndexes = new WeakMap<readonly RoadRestriction[], RestrictionIndex>();
+
+  async function startJob(
+    request: RouteRequest,
+    { nowMs, signal, restrictions = [] }: RoutingOptions,
+  ): Promise<RouteJob> {
+    const sharedRestrictions = await data.listRestrictions();
+    const slice = startCancellableSlice(signal);
+    const sharedIndex =
+      sharedIndexes.get(sharedRestrictions) ?? (await RestrictionIndex.create(sharedRestrictions, slice));
+    sharedIndexes.set(sharedRestrictions, sharedIndex);
+    const ownRestrictions = [...restrictions, ...(request.avoidedStretches ?? []).map(toAvoidedRestriction)];
+    const indexes = [sharedIndex];
+    if (ownRestrictions.length > 0) indexes.push(await RestrictionIndex.create(ownRestrictions, slice));
+    return { request, nowMs, data, store, slice, legRules: listLegRules(request, indexes, nowMs) };
+  }
+
+  return {
+    startJob,
+    async calculateRoute(request, options) {
+      assertDistanceLimit(measureLengthM(request.stops.map(toPosition)));
+      const job = await startJob(request, options);
+      const legs = await routeLegs(job);
+      const unroutedCount = legs.filter((leg) => leg.isUnrouted).length;
+      if (unroutedCount >= (options.allowsUnroutedLegs ? legs.length : 1))
+        throw new RouteError('no_road_data', 'The roads for this route are not downloaded.');
+      return assembleRoute(job, legs);
+    },
+  };
+}

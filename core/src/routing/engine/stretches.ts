@@ -1,0 +1,118 @@
+import type { Position } from '../../api/common';
+import type { DrivenStretch } from '../list-warnings';
+import { KMH_PER_MPS } from './costs';
+import type { GraphCell } from './graph-cell';
+import type { RoadRecord } from './graph-format';
+import type { LegRules, Traversal } from './leg-rules';
+import type { RestrictionMatch } from './restriction-index';
+import type { RouteJob } from './route-job';
+import type { RoadRestriction } from './routing-data';
+
+/** An unbroken drive along one way, with the same attributes and restrictions throughout. */
+export interface Stretch extends DrivenStretch {
+  positions: Position[];
+  restrictions: RoadRestriction[];
+}
+
+/** A traversal that each of `matches` covers entirely. */
+export interface PathPiece extends Traversal {
+  matches: RestrictionMatch[];
+}
+
+/** Cuts `path` where restrictions start and end, and drops the traversals of no length. */
+export async function splitPath(
+  { slice }: RouteJob,
+  path: readonly Traversal[],
+  rules: LegRules,
+): Promise<PathPiece[]> {
+  const pieces: PathPiece[] = [];
+  for (const traversal of path) {
+    const { cell, edge, fromM, toM } = traversal;
+    if (fromM === toM) continue;
+    if (slice.isExpired()) await slice.yieldToEventLoop();
+    const matches = rules.listMatches(traversal);
+    if (matches.length === 0) {
+      pieces.push({ cell, edge, fromM, toM, matches });
+      continue;
+    }
+    const cutsM = matches
+      .flatMap((match) => [match.fromM, match.toM])
+      .filter((cutM) => (cutM - fromM) * (toM - cutM) > 0);
+    const boundsM = [...new Set([fromM, ...cutsM, toM])].sort(
+      (first, second) => (first - second) * (toM - fromM),
+    );
+    boundsM.slice(1).forEach((endM, index) => {
+      const piece = { cell, edge, fromM: boundsM[index]!, toM: endM };
+      pieces.push({ ...piece, matches: rules.listMatches(piece) });
+    });
+  }
+  return pieces;
+}
+
+/** The most serious of `restrictions`. One that lets the vehicle through with conditions is a caution. */
+function findObservation(restrictions: readonly RoadRestriction[], today: string): Stretch['observation'] {
+  const reported = restrictions.filter(({ effect }) => effect !== 'avoided');
+  const restriction = reported.find(({ effect }) => effect !== 'open') ?? reported[0];
+  if (!restriction) return null;
+  const { effect, observedOn = today, note = '' } = restriction;
+  return { condition: effect === 'open' || effect === 'closed' ? effect : 'caution', observedOn, note };
+}
+
+function createStretch(piece: PathPiece, rules: LegRules, wayId: number, start: Position): Stretch {
+  const { cell, edge, matches } = piece;
+  const { surface, isSurfaceInferred, difficulty, isFerry, access, hazards } = cell.getRecord(edge);
+  const restrictions = matches.map((match) => match.restriction);
+  return {
+    name: cell.getName(edge),
+    trackId: cell.getTrackId(edge),
+    wayId,
+    surface,
+    isSurfaceInferred,
+    difficulty,
+    isFerry,
+    access,
+    hazards,
+    positions: [start],
+    distanceM: 0,
+    durationS: 0,
+    restrictions,
+    isAvoided: restrictions.some(({ effect }) => effect === 'avoided'),
+    observation: restrictions.length > 0 ? findObservation(restrictions, rules.today) : null,
+    ignoredClosure: rules.findClosure(piece, matches),
+  };
+}
+
+/** The cell's own file has exact shapes and way ids for the edges of `cell`, if it is of the same version. */
+async function findDetailedCell({ store }: RouteJob, cell: GraphCell): Promise<GraphCell> {
+  const detailed = await store.readDetailedCell(cell.header.id);
+  return detailed?.header.backboneChecksum === cell.header.backboneChecksum ? detailed : cell;
+}
+
+export async function readStretches(
+  job: RouteJob,
+  pieces: readonly PathPiece[],
+  rules: LegRules,
+): Promise<Stretch[]> {
+  const stretches: Stretch[] = [];
+  let previous: { piece: PathPiece; detailed: GraphCell; record: RoadRecord; stretch: Stretch } | undefined;
+  for (const piece of pieces) {
+    const { cell, edge, fromM, toM, matches } = piece;
+    const detailed = previous?.piece.cell === cell ? previous.detailed : await findDetailedCell(job, cell);
+    const positions = detailed.sliceShape(edge, fromM, toM);
+    const record = cell.getRecord(edge);
+    const wayId = detailed.getWayId(edge);
+    const isContinued =
+      previous?.record === record &&
+      previous.stretch.wayId === wayId &&
+      previous.piece.matches.length + matches.length === 0;
+    const stretch =
+      previous && isContinued ? previous.stretch : createStretch(piece, rules, wayId, positions[0]!);
+    if (!isContinued) stretches.push(stretch);
+    for (let index = 1; index < positions.length; index++) stretch.positions.push(positions[index]!);
+    stretch.distanceM += Math.abs(toM - fromM);
+    stretch.durationS = (stretch.distanceM / record.speedKmh) * KMH_PER_MPS;
+    previous = { piece, detailed, record, stretch };
+    if (job.slice.isExpired()) await job.slice.yieldToEventLoop();
+  }
+  return stretches;
+}

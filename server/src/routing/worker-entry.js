@@ -1,0 +1,6 @@
+import { register } from 'tsx/esm/api';
+
+// A worker thread does not inherit the TypeScript loader of the main thread.
+register();
+
+export default (await import('./worker.ts')).runRouteTask;
