@@ -1,17 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_DISPLAY_NAME, type Session } from '@saltbush/core/api/account';
+import { photoSchema } from '@saltbush/core/api/photos';
 import { formatShareUrl, NOT_SHARED_MESSAGE, type SharedTrip } from '@saltbush/core/api/sharing';
 import {
   pointsRequestSchema,
   pullQuerySchema,
   type PullResponse,
+  pullResponseSchema,
   pushRequestSchema,
+  pushResponseSchema,
   type StoredRecords,
   SYNC_PAGE,
 } from '@saltbush/core/api/sync';
 import { summarizePoints } from '@saltbush/core/sharing/redact-tracks';
 import { createSharedTrip } from '@saltbush/core/sharing/shared-trip';
 import { applyPush } from '@saltbush/core/sync/apply-push';
+import { COLLECTIONS } from '@saltbush/core/sync/collections';
+import { resolveLiveTrip } from '@saltbush/core/sync/conflict-copies';
 import { encodePoints } from '@saltbush/core/sync/point-codec';
 import { commitRecord } from '@saltbush/core/sync/store';
 import { ZodError } from 'zod';
@@ -23,34 +28,50 @@ interface FakeBackend {
   fetch: (url: string, init?: RequestInit) => Promise<Response>;
 }
 
+const RECORD_KINDS = [...COLLECTIONS, 'segments', 'photos'] as const;
+
 function createErrorResponse(status: number, code: string, message: string): Response {
   return Response.json({ code, message }, { status });
 }
 
 function readPullPage(store: MemorySyncStore, afterRevision: number, pageSize: number): PullResponse {
-  const revisions = (['profiles', 'trips', 'waypoints', 'routePlans', 'segments'] as const)
-    .flatMap((collection) => store.listRecords(collection).map((record) => record.revision))
-    .filter((revision) => revision > afterRevision)
-    .sort((first, second) => first - second);
-  const lastRevision = revisions.slice(0, pageSize).at(-1) ?? afterRevision;
-  const isInPage = ({ revision }: { revision: number }): boolean =>
-    revision > afterRevision && revision <= lastRevision;
-  const content = {
-    waypoints: store.listRecords('waypoints').filter(isInPage),
-    routePlans: store.listRecords('routePlans').filter(isInPage),
-    segments: store.listRecords('segments').filter(isInPage),
-  };
-  const parentIds = Object.values(content).flatMap((records) => records.map((record) => record.tripId));
-  return {
-    ...content,
-    profiles: store.listRecords('profiles').filter(isInPage),
-    trips: store
-      .listRecords('trips')
-      .filter((trip) => isInPage(trip) || (trip.revision > lastRevision && parentIds.includes(trip.id))),
-    photos: [],
+  const changes = RECORD_KINDS.flatMap((name) => store.listRecords(name))
+    .filter(({ revision }) => revision > afterRevision)
+    .sort((first, second) => first.revision - second.revision);
+  const page = changes.slice(0, pageSize);
+  const lastRevision = page.at(-1)?.revision ?? afterRevision;
+  const laterParents = store
+    .listRecords('trips')
+    .filter(({ id, revision }) => revision > lastRevision && page.some(({ tripId }) => tripId === id));
+  const sentRecords = new Set([...page, ...laterParents]);
+  const lists = RECORD_KINDS.map((name) => [
+    name,
+    store.listRecords(name).filter((record) => sentRecords.has(record)),
+  ]);
+  return pullResponseSchema.parse({
+    ...Object.fromEntries(lists),
     cursor: String(lastRevision),
-    hasMore: revisions.length > pageSize,
-  };
+    hasMore: changes.length > pageSize,
+  });
+}
+
+/** Stores the record of a trip's photo and discards its file. */
+async function handlePhotoUpload(store: MemorySyncStore, form: FormData): Promise<Response> {
+  const id = String(form.get('id'));
+  const trip = store.listRecords('trips').find((record) => record.id === form.get('tripId'));
+  if (!trip) return createErrorResponse(404, 'trip_not_found', 'That trip is not in your account.');
+  const takenAt = form.get('takenAt');
+  const photo =
+    (await store.findRecord('photos', id)) ??
+    photoSchema.parse({
+      ...{ id, remoteKey: id, ownerId: store.ownerId, authorName: DEFAULT_DISPLAY_NAME, status: 'pending' },
+      ...{ poiId: null, poiName: null, lat: null, lon: null, rejectionReason: null, deleted: false },
+      ...{ takenAt, createdAt: takenAt, updatedAt: takenAt },
+      tripId: (await resolveLiveTrip({ store }, trip)).id,
+      revision: store.allocateRevision(),
+    });
+  store.savePhoto(photo);
+  return Response.json(photo);
 }
 
 function readSharedTrip(store: MemorySyncStore, trip: StoredRecords['trips']): SharedTrip {
@@ -59,11 +80,11 @@ function readSharedTrip(store: MemorySyncStore, trip: StoredRecords['trips']): S
     .listRecords('segments')
     .filter(isInTrip)
     .sort((first, second) => first.createdAt.localeCompare(second.createdAt))
-    .map(({ id }) => store.getPoints(id))
-    .map((points) => ({
+    .map(({ id, deviceId }) => ({
+      deviceId,
       firstSeq: 0,
-      summary: summarizePoints(points),
-      encodedPoints: encodePoints(points),
+      summary: summarizePoints(store.getPoints(id)),
+      encodedPoints: encodePoints(store.getPoints(id)),
     }));
   return createSharedTrip(
     {
@@ -100,11 +121,16 @@ async function handleOwnerRequest(
   const route = `${request.method} ${pathname}`;
   const sharedTripId = /^(?:POST|DELETE) \/trips\/(.+)\/share$/.exec(route)?.[1];
   if (sharedTripId) return handleShareRequest(store, request, sharedTripId);
+  const deletedPhoto = store.listRecords('photos').find(({ id }) => route === `DELETE /account/photos/${id}`);
+  if (deletedPhoto) store.savePhoto({ ...deletedPhoto, deleted: true, revision: store.allocateRevision() });
+  if (route.startsWith('DELETE /account/photos/')) return new Response(null, { status: 204 });
   switch (route) {
-    case 'POST /sync/push':
-      return Response.json(
-        await applyPush(store, pushRequestSchema.parse(await request.json()), store.getRevision()),
-      );
+    case 'POST /photos':
+      return handlePhotoUpload(store, await request.formData());
+    case 'POST /sync/push': {
+      const response = await applyPush(store, pushRequestSchema.parse(await request.json()));
+      return Response.json(pushResponseSchema.parse(response));
+    }
     case 'GET /sync/pull': {
       const { since = '' } = pullQuerySchema.parse(Object.fromEntries(searchParams));
       return Response.json(readPullPage(store, Number(since), pageSize));
@@ -123,15 +149,9 @@ async function handleOwnerRequest(
   }
 }
 
-/** Push, pull and sharing in memory, on the same rules in core as the server. `pageSize` is the records per pull. */
+/** Sync, photo records and sharing in memory, on the same rules in core as the server. `pageSize` is the records per pull. */
 export function createFakeBackend(pageSize: number = SYNC_PAGE.recordCount): FakeBackend {
-  const records: RecordMaps = {
-    profiles: new Map(),
-    trips: new Map(),
-    waypoints: new Map(),
-    routePlans: new Map(),
-    segments: new Map(),
-  };
+  const records = Object.fromEntries(RECORD_KINDS.map((name) => [name, new Map()])) as RecordMaps;
   /** By owner id, which is also the session token. */
   const stores = new Map<string, MemorySyncStore>();
   let previousResponse: Promise<unknown> = Promise.resolve();

@@ -69,7 +69,7 @@ test('deleting an account leaves none of its rows or files on the server or the 
       device.database.selectRows,
       `SELECT name FROM sqlite_master WHERE type = 'table'`,
     ),
-  ).toEqual(['activeAccount']);
+  ).toEqual(['activeAccount', 'syncDevice']);
 });
 
 test('after a deletion on another device, signing in with the same email keeps this device’s trips', async () => {

@@ -1,8 +1,7 @@
 import { DAY_MS } from '@saltbush/core/format/dates';
 import { applyPush } from '@saltbush/core/sync/apply-push';
 import { purgeDeletedRecords } from '@saltbush/server/sync/purge';
-import { lockOwner } from '@saltbush/server/sync-storage/revisions';
-import { createSyncStore } from '@saltbush/server/sync-storage/sync-store';
+import { withSyncStore } from '@saltbush/server/sync-storage/sync-store';
 import { createTestServer } from '@saltbush/server/testing/test-server';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import {
@@ -36,11 +35,8 @@ test('a pull misses nothing when a later push tries to commit before an earlier 
   // An account's first pull creates its counter, so it would wait for the open transaction.
   await pullPage();
   const transaction = await server.context.database.startTransaction().execute();
-  const revision = await lockOwner(transaction, ownerId);
-  await applyPush(
-    createSyncStore(transaction, ownerId, new Date()),
-    { trips: [createTripWrite({ name: 'Slow' })] },
-    revision,
+  await withSyncStore(transaction, ownerId, new Date(), (store) =>
+    applyPush(store, { trips: [createTripWrite({ name: 'Slow' })] }),
   );
 
   const laterPush = pushRecords({ trips: [createTripWrite({ name: 'Fast' })] });
@@ -134,6 +130,41 @@ test('purges content 30 days after the server received the deletion, leaving bla
     segments: [],
     routePlans: [],
   });
+});
+
+test('erases versions and receipts after 180 days, after which a repeated write loses nothing', async () => {
+  const countRows = async (tableName) =>
+    (await server.context.pool.query(`SELECT FROM ${tableName} WHERE owner_id = $1`, [account.user.id]))
+      .rowCount;
+  const countHistoryRows = async () => [
+    await countRows('record_versions'),
+    await countRows('write_receipts'),
+  ];
+  const trip = createTripWrite({ notes: 'First' });
+  const [{ revision }] = (await pushRecords({ trips: [trip] })).results;
+  await pushRecords({ trips: [{ ...trip, notes: 'Second', baseRevision: revision }] });
+  server.advanceTime(179 * DAY_MS);
+  await purgeDeletedRecords(server.context);
+  expect(await countHistoryRows()).toEqual([1, 2]);
+
+  server.advanceTime(2 * DAY_MS);
+  await purgeDeletedRecords(server.context);
+  expect(await countHistoryRows()).toEqual([0, 0]);
+  account = await server.createAccount({ email: account.user.email });
+  await pushRecords({ trips: [trip] });
+  const { trips } = await pullPage();
+  expect(trips.map(({ id, notes }) => [id === trip.id, notes]).sort()).toEqual([
+    [false, 'First'],
+    [true, 'Second'],
+  ]);
+});
+
+test('stores 5,000 waypoints from one push, once when the push is repeated', async () => {
+  const waypoints = Array.from({ length: 5_000 }, () => createWaypointWrite());
+  const { results } = await pushRecords({ waypoints });
+  expect(results.map(({ revision }) => revision)).toEqual(waypoints.map((_waypoint, index) => index + 1));
+  expect((await pushRecords({ waypoints })).results).toEqual(results);
+  expect((await pullPage('4999')).waypoints).toMatchObject([{ id: waypoints.at(-1).id }]);
 });
 
 test('the OpenAPI document describes the sync and sharing endpoints', async () => {

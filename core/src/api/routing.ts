@@ -4,6 +4,7 @@ import { difficultySchema, poiCategorySchema, surfaceSchema } from './enums';
 import { LIMITS } from './limits';
 import { routeWarningSchema, wordedWarningSchema } from './route-warnings';
 import { syncedRecordSchema } from './trips';
+import { createEnumWithFallback } from './unknown-values';
 import { vehicleFuelTypeSchema, vehicleSchema } from './vehicle';
 
 export const STOP_LABEL_LENGTH = 200;
@@ -56,7 +57,10 @@ const stopOptionsShape = {
 
 export const routeStopSchema = latLonSchema.extend({
   ...stopOptionsShape,
-  kind: z.enum(['home', 'location', 'poi', 'address', 'town', 'place', 'waypoint', 'point']),
+  kind: createEnumWithFallback(
+    ['home', 'location', 'poi', 'address', 'town', 'place', 'waypoint', 'point'],
+    'point',
+  ),
   refId: textSchema.max(100).optional(),
   label: stopLabelSchema,
 });

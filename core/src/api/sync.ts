@@ -1,12 +1,10 @@
 import { z } from 'zod';
 import { DAY_MS } from '../format/dates';
-import { profileSchema } from './account';
+import { type Collection, COLLECTIONS, DEFINITIONS, mapCollections } from '../sync/collections';
 import { idSchema, latLonSchema, timestampSchema } from './common';
 import { LIMITS } from './limits';
-import { photoSchema } from './photos';
-import { routePlanSchema } from './routing';
-import { recordNameSchema, syncedRecordSchema, tripSchema } from './trips';
-import { waypointSchema } from './waypoints';
+import { type Photo, photoSchema } from './photos';
+import { recordNameSchema, revisionSchema, tripSchema } from './trips';
 
 /** A page at these sizes crosses a 20 kbit/s link in about half a minute. One larger record travels alone. */
 export const SYNC_PAGE = { recordCount: 200, recordBytes: 64_000, pointCount: 5_000 } as const;
@@ -15,7 +13,6 @@ export const RETENTION_MS = 30 * DAY_MS;
 export const MAX_FORMER_HOME_COUNT = 100;
 const MAX_PUSHED_RECORD_COUNT = 5_000;
 
-const revisionSchema = z.int().nonnegative();
 const seqSchema = z.int().nonnegative().max(LIMITS.tripPointCount);
 const cursorSchema = z.string().regex(/^\d{0,15}$/, 'Expected a cursor returned by an earlier sync request');
 
@@ -25,35 +22,42 @@ export type RevisionRange = z.infer<typeof revisionRangeSchema>;
 /** The revisions from `since` on that belong to no stored write. A device that holds one must send it again. */
 const skippedRangesSchema = z.array(revisionRangeSchema).optional();
 
-/** A profile's `id` is its user's id. */
-const profileRecordSchema = syncedRecordSchema.extend(profileSchema.shape);
-
-const baseShape = { baseRevision: revisionSchema.nullable() };
-export const WRITE_SCHEMAS = {
-  profiles: profileRecordSchema.extend({
-    ...baseShape,
+const writeSchema = z.object({
+  id: idSchema,
+  updatedAt: timestampSchema,
+  baseRevision: revisionSchema.nullable(),
+  /** When each merge group was last edited. A group that is absent was edited at `updatedAt`. */
+  editedAt: z.record(z.string(), timestampSchema).optional(),
+});
+const recordingStateSchema = tripSchema.shape.state.extract(['recording', 'paused']);
+const METADATA_SHAPES = {
+  profiles: {
     /** Homes that were replaced before they were synced. Each still gets a privacy zone. */
     formerHomes: z.array(latLonSchema).max(MAX_FORMER_HOME_COUNT).optional(),
-  }),
-  trips: tripSchema.partial({ createdAt: true }).extend({
-    ...baseShape,
+  },
+  trips: {
     /** The device holds unsynced content for this trip, so it needs a conflict copy if the trip is deleted. */
     hasUnsyncedContent: z.boolean().optional(),
     /** The version at `baseRevision` has a share link. */
     isShared: z.boolean().optional(),
-    /** With a deletion: the version of each content id that the device holds. See `TripContent`. */
+    /** With a deletion: the version of each content id that the device holds. See `TRIP_CONTENT`. */
     knownContent: z.record(idSchema, revisionSchema).optional(),
-  }),
-  waypoints: waypointSchema.extend(baseShape),
-  routePlans: routePlanSchema.extend(baseShape),
+    /** Present while the device that pushes is recording into this trip. */
+    recordingState: recordingStateSchema.optional(),
+  },
 };
-export type Collection = keyof typeof WRITE_SCHEMAS;
-export type Writes = { [Name in Collection]: z.infer<(typeof WRITE_SCHEMAS)[Name]> };
 /** The parts of a write that guide the merge and are not stored. */
-export type WriteMetadata = Pick<Writes['trips'], 'hasUnsyncedContent' | 'isShared' | 'knownContent'> &
-  Pick<Writes['profiles'], 'formerHomes'>;
-/** A record's parent comes before it. */
-export const COLLECTIONS = Object.keys(WRITE_SCHEMAS) as Collection[];
+export type WriteMetadata = z.infer<
+  z.ZodObject<typeof METADATA_SHAPES.profiles & typeof METADATA_SHAPES.trips>
+>;
+/** It also holds any of its collection's fields. */
+export type Write = z.infer<typeof writeSchema> & WriteMetadata;
+
+export const WRITE_SCHEMAS = mapCollections((name) => {
+  const schema: z.ZodObject = DEFINITIONS[name].schema;
+  const shape = { ...writeSchema.shape, ...Reflect.get(METADATA_SHAPES, name) };
+  return schema.partial().extend(shape) as unknown as z.ZodType<Write> & { shape: object };
+});
 
 /** `points` is in the format of core/sync/point-codec. */
 const pointRangeSchema = z.object({ segmentId: idSchema, firstSeq: seqSchema, points: z.string() });
@@ -62,55 +66,60 @@ export type PointRange = z.infer<typeof pointRangeSchema>;
 export const pointBatchSchema = pointRangeSchema.extend({ tripId: idSchema, createdAt: timestampSchema });
 export type PointBatch = z.infer<typeof pointBatchSchema>;
 
-const conflictReasonSchema = z.enum(['edited', 'plan_edited', 'deleted', 'restored']);
-export type ConflictReason = z.infer<typeof conflictReasonSchema>;
+const segmentSchema = z.object({
+  id: idSchema,
+  ownerId: idSchema,
+  revision: revisionSchema,
+  tripId: idSchema,
+  createdAt: timestampSchema,
+  pointCount: z.int(),
+});
 
-const serverShape = { ownerId: idSchema, revision: revisionSchema };
-const STORED_SCHEMAS = {
-  profiles: profileRecordSchema.extend(serverShape),
-  trips: tripSchema.extend({
-    ...serverShape,
-    shareToken: z.string().nullable(),
-    /** Set on a conflict copy until it is renamed. */
-    conflictReason: conflictReasonSchema.nullable(),
-  }),
-  waypoints: waypointSchema.extend(serverShape),
-  routePlans: routePlanSchema.extend(serverShape),
-  segments: z.object({
-    ...serverShape,
-    id: idSchema,
-    tripId: idSchema,
-    createdAt: timestampSchema,
-    pointCount: z.int(),
-  }),
+/** A record of any collection, as the server stores it. Responses omit `editedAt`, `isPurged` and `recorders`. */
+export interface StoredRecord extends Pick<Write, 'id' | 'updatedAt' | 'editedAt'> {
+  ownerId: string;
+  revision: number;
+  deleted: boolean;
+  tripId?: string | null;
+  /** The content of this deleted trip has been erased. */
+  isPurged?: true;
+  /** The devices that are recording into this trip. */
+  recorders?: { deviceId: string; state: z.infer<typeof recordingStateSchema>; updatedAt: string }[];
+}
+
+type StoredSchemas = { [Name in Collection]: (typeof DEFINITIONS)[Name]['storedSchema'] };
+export type StoredRecords = { [Name in Collection]: z.infer<StoredSchemas[Name]> & StoredRecord } & {
+  /** `deviceId` is the device that recorded the segment. */
+  segments: z.infer<typeof segmentSchema> & { deviceId?: string | null };
+  photos: Omit<Photo, 'authorName'>;
 };
-export type StoredRecords = { [Name in keyof typeof STORED_SCHEMAS]: z.infer<(typeof STORED_SCHEMAS)[Name]> };
 
 const recordListsSchema = z.object({
-  profiles: z.array(STORED_SCHEMAS.profiles),
-  trips: z.array(STORED_SCHEMAS.trips),
-  waypoints: z.array(STORED_SCHEMAS.waypoints),
-  routePlans: z.array(STORED_SCHEMAS.routePlans),
-  segments: z.array(STORED_SCHEMAS.segments),
+  ...(mapCollections((name) => z.array(DEFINITIONS[name].storedSchema)) as {
+    [Name in Collection]: z.ZodArray<StoredSchemas[Name]>;
+  }),
+  segments: z.array(segmentSchema),
 });
-export type RecordLists = { [Name in keyof StoredRecords]: StoredRecords[Name][] };
+export type RecordLists = z.infer<typeof recordListsSchema>;
 
-/** An item that fails `schema` passes here, and gets a `rejected` result of its own. */
+/** Items pass here unparsed, so that an invalid one gets a `rejected` result of its own. `schema` documents them. */
 function createPushListSchema(schema: z.ZodType): z.ZodOptional<z.ZodArray<z.ZodType>> {
   return z
-    .array(z.union([schema, z.unknown()]))
+    .array(z.union([z.unknown(), schema]))
     .max(MAX_PUSHED_RECORD_COUNT, 'A push is limited to 5,000 records of each kind')
     .optional();
 }
 
 export const pushRequestSchema = z.object({
-  profiles: createPushListSchema(WRITE_SCHEMAS.profiles),
-  trips: createPushListSchema(WRITE_SCHEMAS.trips),
-  waypoints: createPushListSchema(WRITE_SCHEMAS.waypoints),
-  routePlans: createPushListSchema(WRITE_SCHEMAS.routePlans),
+  ...mapCollections((name) => createPushListSchema(WRITE_SCHEMAS[name])),
   trackPoints: createPushListSchema(pointBatchSchema),
   /** Names the conflict copy of a trip that the server has already purged. */
   tripNames: z.record(idSchema, recordNameSchema).optional(),
+  /** Distinguishes the devices that record into one trip. */
+  deviceId: z
+    .string()
+    .regex(/^[\w-]{1,64}$/)
+    .optional(),
   /** The device's pull cursor, which the response advances past the device's own writes when it can. */
   since: cursorSchema.optional(),
 });

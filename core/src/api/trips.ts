@@ -9,6 +9,8 @@ export const syncedRecordSchema = z.object({
   deleted: z.boolean(),
 });
 
+export const revisionSchema = z.int().nonnegative();
+
 export const recordNameSchema = textSchema
   .trim()
   .min(1, 'Enter a name')
@@ -21,6 +23,17 @@ export const tripSchema = syncedRecordSchema.extend({
   createdAt: timestampSchema,
 });
 export type Trip = z.infer<typeof tripSchema>;
+
+const conflictReasonSchema = z.enum(['edited', 'plan_edited', 'deleted', 'restored']);
+export type ConflictReason = z.infer<typeof conflictReasonSchema>;
+
+export const tripServerShape = {
+  shareToken: z.string().nullable(),
+  /** Set on a conflict copy until it is renamed. */
+  conflictReason: conflictReasonSchema.nullable(),
+  /** The trip was restored after its purge. A device that holds its content up to this revision sends it again. */
+  purgedRevision: revisionSchema.optional(),
+};
 
 /** One sample of a recording segment. `seq` counts from 0 within its segment, without gaps. */
 export interface TrackPoint {

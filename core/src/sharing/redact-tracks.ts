@@ -13,6 +13,8 @@ import { findVisibleRanges, type PrivacyZone } from './privacy-zones';
 /** Consecutive points of a segment. Each block after a segment's first repeats the previous block's last point. */
 export interface TrackBlock {
   firstSeq: number;
+  /** The device that recorded the block, where known. */
+  deviceId?: string | null;
   summary: SegmentSummary;
   /** May be null only when no zone touches the block, which is then used without decoding. */
   encodedPoints: string | null;

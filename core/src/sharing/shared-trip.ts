@@ -3,6 +3,7 @@ import { DEFAULT_DISPLAY_NAME } from '../api/account';
 import type { Position } from '../api/common';
 import type { RoutePlan } from '../api/routing';
 import { sharedPlanSchema, type SharedTrip, sharedTripSchema } from '../api/sharing';
+import type { StoredRecord } from '../api/sync';
 import type { Trip } from '../api/trips';
 import { decodePlan, encodePlan } from '../routing/plan';
 import { findContainingZone, omitHiddenItems, type PrivacyZone, type ShareableItem } from './privacy-zones';
@@ -11,7 +12,7 @@ import { redactTracks, type TrackBlock } from './redact-tracks';
 
 /** Everything stored for a trip, private parts included. */
 interface TripSource extends Pick<SharedTrip, 'waypoints'> {
-  trip: Trip;
+  trip: Trip & Pick<StoredRecord, 'recorders'>;
   displayName: string | null;
   plan: RoutePlan | undefined;
   photos: (SharedTrip['photos'][number] & ShareableItem)[];
@@ -43,6 +44,13 @@ export function createSharedTrip(source: TripSource, zones: readonly PrivacyZone
   const { trip, plan, trackBlocks } = source;
   const { lines, statistics, elevationProfile } = redactTracks(trackBlocks, zones);
   const isUnderway = trip.state === 'recording' || trip.state === 'paused';
+  // A device that has stopped recording no longer gives the trip's position.
+  const liveBlocks = trackBlocks.filter(
+    ({ deviceId }) =>
+      !deviceId ||
+      !trip.recorders?.length ||
+      trip.recorders.some((recorder) => recorder.deviceId === deviceId),
+  );
   return sharedTripSchema.parse({
     ...trip,
     ownerName: source.displayName || DEFAULT_DISPLAY_NAME,
@@ -52,7 +60,7 @@ export function createSharedTrip(source: TripSource, zones: readonly PrivacyZone
     elevationProfile,
     waypoints: omitHiddenItems(source.waypoints, zones),
     photos: omitHiddenItems(source.photos, zones),
-    lastPosition: isUnderway ? findLastPosition(trackBlocks, zones) : null,
+    lastPosition: isUnderway ? findLastPosition(liveBlocks, zones) : null,
   } satisfies SharedTrip);
 }
 

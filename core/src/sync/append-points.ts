@@ -16,7 +16,7 @@ function parsePoints(encoded: string): TrackSample[] {
 
 /** Stores the points whose `seq` the segment lacks. A segment of a deleted trip moves whole to a conflict copy. */
 export async function appendPointBatch(context: PushContext, batch: PointBatch): Promise<PointResult> {
-  const { store } = context;
+  const { store, deviceId = null } = context;
   const { segmentId: id, firstSeq } = batch;
   const points = parsePoints(batch.points);
   const requestedTrip = await requireOwnedTrip(store, batch.tripId);
@@ -40,8 +40,16 @@ export async function appendPointBatch(context: PushContext, batch: PointBatch):
     tripId: (await resolveLiveTrip(context, targetTrip)).id,
     pointCount: pointCount + newPoints.length,
   };
-  const revision = await store.allocateRevision();
-  await store.saveRecord('segments', { id, ownerId: store.ownerId, createdAt, revision, ...changes });
+  const revision = store.allocateRevision();
+  store.saveRecord('segments', {
+    id,
+    ownerId: store.ownerId,
+    createdAt,
+    deviceId,
+    ...segment,
+    revision,
+    ...changes,
+  });
   await store.appendPoints(id, newPoints);
   return { ...result, ...changes, status: changes.tripId === tripId ? 'applied' : 'moved' };
 }

@@ -1,75 +1,116 @@
-import type { Collection, StoredRecords, WriteMetadata, WriteResult, Writes } from '../api/sync';
-import { deriveId } from './merge';
-import { resolvePlanWrite, resolveProfileWrite, resolveWaypointWrite } from './resolve-content';
+import type { z } from 'zod';
+import type { StoredRecord, StoredRecords, Write, WriteResult } from '../api/sync';
+import { type Collection, type ConflictPolicy, DEFINITIONS, pickFields } from './collections';
+import { deriveId, type FieldHashes, hashFields, listChangedGroups, listDifferingGroups } from './merge';
+import { resolveProfileWrite, resolveRecordWrite, resolveSingletonWrite } from './resolve-content';
 import { resolveTripWrite } from './resolve-trip';
 import {
   commitRecord,
   findOwnedRecord,
   type PendingWrite,
   type PushContext,
-  registerVersion,
+  RecordRejection,
   type Resolution,
+  type SyncStore,
   type WriteReceipt,
 } from './store';
 
-const RESOLVERS: {
-  [Name in Collection]: (context: PushContext, write: PendingWrite<Name>) => Promise<Resolution<Name>>;
-} = {
-  profiles: resolveProfileWrite,
-  trips: resolveTripWrite,
-  waypoints: resolveWaypointWrite,
-  routePlans: resolvePlanWrite,
-};
+const RESOLVERS: Record<ConflictPolicy, (context: PushContext, write: PendingWrite) => Promise<Resolution>> =
+  {
+    discard: resolveProfileWrite,
+    copyTrip: (context, write) => resolveTripWrite(context, write as PendingWrite<StoredRecords['trips']>),
+    copyRecord: resolveRecordWrite,
+    copyParent: resolveSingletonWrite,
+  };
 
-async function executeWrite<Name extends Collection>(
+export function requireValid<Item>({ data, error }: z.ZodSafeParseResult<Item>): Item {
+  if (!error) return data;
+  const [issue] = error.issues;
+  throw new RecordRejection('invalid_record', `${issue?.path.join('.') || 'record'}: ${issue?.message}`);
+}
+
+/** A field that `write` omits keeps its stored value. In a new record it takes its default. */
+function createIncomingRecord(
+  { ownerId }: SyncStore,
+  collection: Collection,
+  write: Write,
+  stored: StoredRecord | undefined,
+): StoredRecord {
+  const { schema, columns } = DEFINITIONS[collection];
+  const fields = pickFields(write, Object.keys(schema.shape));
+  const record = stored
+    ? { ...stored, ...fields }
+    : {
+        ...Object.fromEntries(Object.keys(columns).map((name) => [name, null])),
+        ...requireValid<object>(schema.safeParse({ createdAt: write.updatedAt, ...fields })),
+      };
+  const editTimes = listDifferingGroups(collection, stored ?? {}, record).map((name) => [
+    name,
+    write.editedAt?.[name] ?? write.updatedAt,
+  ]);
+  return {
+    ...record,
+    ownerId,
+    editedAt: { ...stored?.editedAt, ...Object.fromEntries(editTimes) },
+  } as StoredRecord;
+}
+
+async function findBase(
+  store: SyncStore,
+  collection: Collection,
+  { baseRevision }: Write,
+  stored: StoredRecord | undefined,
+): Promise<FieldHashes | null> {
+  if (!stored || baseRevision === null) return null;
+  return baseRevision === stored.revision
+    ? hashFields(collection, stored)
+    : store.findFieldHashes(collection, stored, baseRevision);
+}
+
+async function executeWrite(
   context: PushContext,
-  collection: Name,
-  write: Writes[Name],
+  collection: Collection,
+  write: Write,
   writeId: string,
 ): Promise<WriteReceipt> {
   const { store } = context;
-  const {
-    baseRevision,
-    hasUnsyncedContent,
-    isShared,
-    knownContent,
-    formerHomes,
-    ...fields
-  }: Writes[Collection] & WriteMetadata = write;
+  const { conflictPolicy, storedSchema } = DEFINITIONS[collection];
   const stored = await findOwnedRecord(store, collection, write.id);
-  // A device is ahead of the server only after a restore, which can bring back a revoked link.
-  const isLinkRevoked = isShared === false && (baseRevision ?? 0) > (stored?.revision ?? Infinity);
-  const incoming = {
-    ownerId: store.ownerId,
-    ...(collection === 'trips' && { createdAt: write.updatedAt, shareToken: null, conflictReason: null }),
-    ...stored,
-    ...fields,
-    ...(isLinkRevoked && { shareToken: null }),
-  } as StoredRecords[Name];
-  const base = stored && baseRevision !== null ? await store.findFieldHashes(write.id, baseRevision) : null;
-  const pendingWrite = { writeId, incoming, stored, base, hasUnsyncedContent, knownContent, formerHomes };
-  const { record, conflictCopyId = null } = await RESOLVERS[collection](context, pendingWrite);
+  const incoming = createIncomingRecord(store, collection, write, stored);
+  const base = await findBase(store, collection, write, stored);
+  const isRestore = Boolean(
+    base &&
+    stored?.deleted &&
+    !incoming.deleted &&
+    listChangedGroups(collection, incoming, base).includes('deleted'),
+  );
+  const copyId = deriveId(writeId, store.getRevision());
+  const pendingWrite = { ...write, collection, incoming, stored, base, isRestore, copyId };
+  const { record, conflictCopyId = null } = await RESOLVERS[conflictPolicy](context, pendingWrite);
 
-  // The pushed version gets a revision even when it is not what is stored: the device may have edited it since.
-  const writeRevision = await registerVersion(store, collection, incoming);
-  if (record && Object.entries(incoming).every(([name, value]) => Reflect.get(record, name) === value)) {
-    await store.saveRecord(collection, { ...record, revision: writeRevision });
-  } else if (record) {
-    await commitRecord(store, collection, record);
+  let writeRevision: number;
+  const fieldNames = Object.keys(storedSchema.shape);
+  if (record && fieldNames.every((name) => Reflect.get(record, name) === Reflect.get(incoming, name))) {
+    writeRevision = (await commitRecord(store, collection, record)).revision;
+  } else {
+    // The pushed version gets a revision although it is not stored: the device may have edited it since.
+    writeRevision = store.allocateRevision();
+    store.saveFieldHashes(collection, write.id, writeRevision, hashFields(collection, incoming));
+    if (record) await commitRecord(store, collection, record);
   }
   const receipt = { writeId, writeRevision, conflictCopyId };
-  await store.saveReceipt(receipt);
+  store.saveReceipt(receipt);
   return receipt;
 }
 
-/** Applies `write` once: a repetition reports the first outcome with the record's current revision. */
-export async function applyWrite<Name extends Collection>(
+/** Applies `write` once: a repetition of `writeId` reports the first outcome with the record's current revision. */
+export async function applyWrite(
   context: PushContext,
-  collection: Name,
-  write: Writes[Name],
+  collection: Collection,
+  write: Write,
+  writeId: string,
 ): Promise<WriteResult> {
   const { store } = context;
-  const writeId = deriveId(store.ownerId, collection, write);
   const { writeRevision, conflictCopyId } =
     (await store.findReceipt(writeId)) ?? (await executeWrite(context, collection, write, writeId));
   const revision = (await store.findRecord(collection, write.id))?.revision ?? writeRevision;

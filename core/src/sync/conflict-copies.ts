@@ -1,13 +1,18 @@
-import type { ConflictReason, StoredRecords } from '../api/sync';
+import type { StoredRecord, StoredRecords } from '../api/sync';
+import type { ConflictReason } from '../api/trips';
 import { fitRecordName } from '../trips/names';
+import type { Collection } from './collections';
 import { deriveId } from './merge';
-import { commitRecord, type PushContext, RecordRejection, type SyncStore, type TripContent } from './store';
+import { commitRecord, type PushContext, RecordRejection, type SyncStore } from './store';
 
 type StoredTrip = StoredRecords['trips'];
-type StoredPlan = StoredRecords['routePlans'];
 
 export function formatConflictCopyName(name: string): string {
   return fitRecordName(name, ' (conflict copy)');
+}
+
+export function endRecordings(trip: StoredTrip): StoredTrip {
+  return { ...trip, state: trip.state === 'planned' ? 'planned' : 'completed', recorders: undefined };
 }
 
 export function createTripCopy(
@@ -17,13 +22,13 @@ export function createTripCopy(
   conflictReason: ConflictReason,
 ): Promise<StoredTrip> {
   return commitRecord(store, 'trips', {
-    ...source,
+    ...endRecordings(source),
     id,
     name: formatConflictCopyName(source.name),
-    // No device is recording into a new copy.
-    state: source.state === 'planned' ? 'planned' : 'completed',
     deleted: false,
     shareToken: null,
+    isPurged: undefined,
+    purgedRevision: undefined,
     conflictReason,
   });
 }
@@ -32,14 +37,10 @@ export function createTripCopy(
  * Returns the one conflict copy that collects what reaches the deleted trip `source.id`, creating it
  * from `source` if needed. When that copy was deleted too, the id derived from it is used next.
  */
-export async function ensureRecoveryTrip(
-  store: SyncStore,
-  source: StoredTrip,
-  conflictReason: ConflictReason = 'deleted',
-): Promise<StoredTrip> {
+export async function ensureRecoveryTrip(store: SyncStore, source: StoredTrip): Promise<StoredTrip> {
   for (let id = deriveId(store.ownerId, source.id); ; id = deriveId(store.ownerId, id)) {
     const trip = await store.findRecord('trips', id);
-    if (!trip) return createTripCopy(store, id, source, conflictReason);
+    if (!trip) return createTripCopy(store, id, source, 'deleted');
     if (!trip.deleted && trip.ownerId === store.ownerId) return trip;
   }
 }
@@ -62,36 +63,19 @@ export async function resolveLiveTrip(
     : trip;
 }
 
-/** Stores `plan` in `trip`, or in a conflict copy of `trip` when it has a plan. Returns the id of the trip used. */
-export async function preservePlan(
+/**
+ * Stores `record`, of which a trip has one, in `trip`, or in a conflict copy of `trip` when that has its own.
+ * Returns the id of the trip used.
+ */
+export async function preserveSingleton(
   store: SyncStore,
-  plan: StoredPlan,
+  collection: Collection,
+  record: StoredRecord,
   trip: StoredTrip,
   copyId: string,
 ): Promise<string> {
-  const hasPlan = trip.id === plan.tripId || (await store.findRecord('routePlans', trip.id));
-  const { id } = hasPlan ? await createTripCopy(store, copyId, trip, 'plan_edited') : trip;
-  await commitRecord(store, 'routePlans', { ...plan, id, tripId: id });
+  const isOccupied = trip.id === record.tripId || (await store.findRecord(collection, trip.id));
+  const { id } = isOccupied ? await createTripCopy(store, copyId, trip, 'plan_edited') : trip;
+  await commitRecord(store, collection, { ...record, id, tripId: id });
   return id;
-}
-
-export async function moveTripContent(
-  store: SyncStore,
-  { collection, id }: TripContent,
-  trip: StoredTrip,
-): Promise<void> {
-  if (collection === 'photos') return store.movePhoto(id, trip.id);
-  const record = await store.findRecord(collection, id);
-  if (!record) return;
-  if ('pointCount' in record) {
-    await store.saveRecord('segments', {
-      ...record,
-      tripId: trip.id,
-      revision: await store.allocateRevision(),
-    });
-  } else if ('stops' in record) {
-    await preservePlan(store, record, trip, deriveId(trip.id, await store.allocateRevision()));
-  } else {
-    await commitRecord(store, 'waypoints', { ...record, tripId: trip.id });
-  }
 }

@@ -1,20 +1,10 @@
 import { v5 as createUuidV5 } from 'uuid';
-import { profileSchema } from '../api/account';
-import { routePlanSchema } from '../api/routing';
-import type { Collection } from '../api/sync';
+import type { StoredRecord } from '../api/sync';
+import { type Collection, DEFINITIONS, pickFields } from './collections';
 
 const ID_NAMESPACE = '7b0c6f0e-5a52-4d0b-9d55-3c1f0a8e64b2';
 
-/** Each group of fields changes, merges and conflicts as one value, named after its first field. */
-const FIELD_GROUPS: Record<Collection, string[][]> = {
-  profiles: Object.keys(profileSchema.shape).map((name) => [name]),
-  trips: [['name'], ['notes'], ['state'], ['deleted']],
-  waypoints: [['name'], ['note'], ['lat', 'lon'], ['tripId'], ['deleted']],
-  // A plan's geometry and figures are computed from its stops, so mixing two plans would be meaningless.
-  routePlans: [Object.keys(routePlanSchema.shape).filter((name) => name !== 'updatedAt')],
-};
-
-/** One version of a record, reduced to a hash per field group. */
+/** One version of a record, reduced to a hash per merge group. */
 export type FieldHashes = Record<string, string>;
 
 /** A UUID that depends only on `values`. */
@@ -22,53 +12,99 @@ export function deriveId(...values: unknown[]): string {
   return createUuidV5(JSON.stringify(values), ID_NAMESPACE);
 }
 
-function readFields(record: object, names: string[]): [name: string, value: unknown][] {
-  return names.map((name) => [name, Reflect.get(record, name)]);
+/** Omits an optional field that is absent or at its default, so that adding one to a schema changes no hash. */
+function readGroup(collection: Collection, record: object, names: string[]): [string, unknown][] {
+  const { defaults } = DEFINITIONS[collection];
+  return names
+    .map((name): [string, unknown] => [name, Reflect.get(record, name)])
+    .filter(
+      ([name, value = defaults[name]]) =>
+        !(name in defaults) || JSON.stringify(value) !== JSON.stringify(defaults[name]),
+    );
 }
 
-/** A missing field hashes as null. */
+/** A missing required field hashes as null. */
 export function hashFields(collection: Collection, record: object): FieldHashes {
   return Object.fromEntries(
-    FIELD_GROUPS[collection].map((names) => [names[0], deriveId(readFields(record, names))]),
+    DEFINITIONS[collection].mergeGroups.flatMap((names) => {
+      const entries = readGroup(collection, record, names);
+      return entries.length > 0 ? [[names[0], deriveId(entries)]] : [];
+    }),
   );
 }
 
 /** With an unknown `base`, every group counts as changed. */
-export function listChangedFields(hashes: FieldHashes, base: FieldHashes | null): string[] {
-  return Object.keys(hashes).filter((name) => hashes[name] !== base?.[name]);
+export function listChangedGroups(
+  collection: Collection,
+  record: object,
+  base: FieldHashes | null,
+): string[] {
+  const groupNames = DEFINITIONS[collection].mergeGroups.map(([name = '']) => name);
+  if (!base) return groupNames;
+  const hashes = hashFields(collection, record);
+  return groupNames.filter((name) => hashes[name] !== base[name]);
+}
+
+export function listDifferingGroups(collection: Collection, first: object, second: object): string[] {
+  const formatGroup = (record: object, names: string[]): string =>
+    JSON.stringify(readGroup(collection, record, names));
+  return DEFINITIONS[collection].mergeGroups
+    .filter((names) => formatGroup(first, names) !== formatGroup(second, names))
+    .map(([name = '']) => name);
+}
+
+function getEditTimeMs(record: StoredRecord, groupName: string): number {
+  return Date.parse(record.editedAt?.[groupName] ?? record.updatedAt);
+}
+
+/** Returns `target` with the values and edit times of `groupNames` from `source`. */
+function copyGroups<Value extends StoredRecord>(
+  collection: Collection,
+  target: Value,
+  source: Value,
+  groupNames: string[],
+): Value {
+  const { mergeGroups, derivedFields = {} } = DEFINITIONS[collection];
+  const result = {
+    ...target,
+    ...pickFields(source, mergeGroups.filter(([name = '']) => groupNames.includes(name)).flat()),
+    editedAt: { ...target.editedAt, ...pickFields(source.editedAt ?? {}, groupNames) },
+  };
+  for (const [name, groupName = ''] of Object.entries(derivedFields)) {
+    const values = [source, target]
+      .filter((record) => !listDifferingGroups(collection, record, result).includes(groupName))
+      .map((record) => Reflect.get(record, name));
+    Reflect.set(result, name, values.find(Boolean) ?? values[0]);
+  }
+  return result;
 }
 
 /**
- * Three-way merge. A field that one side changed since `base` takes that side's value. A field that both
- * changed to different values goes to the newer `updatedAt`, or to `stored` on a tie, and the other
- * side is returned as `loser`.
+ * Three-way merge. A group that one side changed since `base` takes that side's value. A group that both
+ * changed to different values goes to the side that edited it later, or to `stored` on a tie. `loser`
+ * holds every value that was displaced.
  */
-export function mergeRecords<Value extends { updatedAt: string }>(
+export function mergeRecords<Value extends StoredRecord>(
   collection: Collection,
   base: FieldHashes | null,
   stored: Value,
   incoming: Value,
 ): { merged: Value; loser: Value | null } {
-  const storedHashes = hashFields(collection, stored);
-  const incomingHashes = hashFields(collection, incoming);
-  const storedChanges = listChangedFields(storedHashes, base);
-  if (storedChanges.length === 0) return { merged: { ...stored, ...incoming }, loser: null };
+  const storedChanges = listChangedGroups(collection, stored, base);
+  if (storedChanges.length === 0) return { merged: incoming, loser: null };
 
-  const isIncomingNewer = Date.parse(incoming.updatedAt) > Date.parse(stored.updatedAt);
-  const [newer, older] = isIncomingNewer ? [incoming, stored] : [stored, incoming];
-  const changes = listChangedFields(incomingHashes, base).filter(
-    (name) => incomingHashes[name] !== storedHashes[name],
-  );
-  const conflicts = changes.filter((name) => storedChanges.includes(name));
-  const acceptedNames = FIELD_GROUPS[collection]
-    .filter(([name = '']) => changes.includes(name) && (isIncomingNewer || !conflicts.includes(name)))
-    .flat();
-  return {
-    merged: {
-      ...stored,
-      ...Object.fromEntries(readFields(incoming, acceptedNames)),
-      updatedAt: newer.updatedAt,
-    },
-    loser: conflicts.length > 0 ? older : null,
+  const differences = listDifferingGroups(collection, stored, incoming);
+  const changes = listChangedGroups(collection, incoming, base).filter((name) => differences.includes(name));
+  const isAccepted = (name: string): boolean =>
+    !storedChanges.includes(name) || getEditTimeMs(incoming, name) > getEditTimeMs(stored, name);
+  const merged = {
+    ...copyGroups(collection, stored, incoming, changes.filter(isAccepted)),
+    updatedAt: incoming.updatedAt > stored.updatedAt ? incoming.updatedAt : stored.updatedAt,
   };
+  const conflicts = changes.filter(
+    (name) => storedChanges.includes(name) && !DEFINITIONS[collection].transientFields?.includes(name),
+  );
+  if (conflicts.length === 0) return { merged, loser: null };
+  if (conflicts.every(isAccepted)) return { merged, loser: stored };
+  return { merged, loser: copyGroups(collection, incoming, stored, conflicts.filter(isAccepted)) };
 }

@@ -1,79 +1,89 @@
-import type { StoredRecords } from '../api/sync';
-import { formatConflictCopyName, preservePlan, requireOwnedTrip, resolveLiveTrip } from './conflict-copies';
-import { hashFields, listChangedFields, mergeRecords } from './merge';
+import type { LatLon } from '../api/common';
+import type { StoredRecord } from '../api/sync';
+import { DEFINITIONS } from './collections';
+import {
+  formatConflictCopyName,
+  preserveSingleton,
+  requireOwnedTrip,
+  resolveLiveTrip,
+} from './conflict-copies';
+import { hashFields, listChangedGroups, mergeRecords } from './merge';
 import { commitRecord, type PendingWrite, type PushContext, RecordRejection, type Resolution } from './store';
 
-type StoredWaypoint = StoredRecords['waypoints'];
+/** Checks the record's trip, and gives each Home in the record a privacy zone. */
+async function prepareWrite(
+  { store }: PushContext,
+  { collection, incoming, formerHomes = [] }: PendingWrite,
+): Promise<void> {
+  if (incoming.tripId) await requireOwnedTrip(store, incoming.tripId);
+  const definition: { listHomes?(record: object): LatLon[] } = DEFINITIONS[collection];
+  for (const home of [...formerHomes, ...(definition.listHomes?.(incoming) ?? [])]) {
+    await store.ensureHomeZone(home);
+  }
+}
 
 /** A new device's profile merges against an empty one, so its blank fields erase nothing. */
-export async function resolveProfileWrite(
-  { store }: PushContext,
-  { incoming, stored, base, formerHomes = [] }: PendingWrite<'profiles'>,
-): Promise<Resolution<'profiles'>> {
-  for (const home of [...formerHomes, incoming.home]) if (home) await store.ensureHomeZone(home);
+export async function resolveProfileWrite(context: PushContext, write: PendingWrite): Promise<Resolution> {
+  const { collection, incoming, stored, base } = write;
+  await prepareWrite(context, write);
   const merged = stored
-    ? mergeRecords('profiles', base ?? hashFields('profiles', {}), stored, incoming).merged
+    ? mergeRecords(collection, base ?? hashFields(collection, {}), stored, incoming).merged
     : incoming;
   return { record: { ...merged, deleted: false } };
 }
 
-async function attachToLiveTrip(context: PushContext, waypoint: StoredWaypoint): Promise<StoredWaypoint> {
-  if (waypoint.tripId === null || waypoint.deleted) return waypoint;
-  const trip = await resolveLiveTrip(context, await requireOwnedTrip(context.store, waypoint.tripId));
-  return { ...waypoint, tripId: trip.id };
+async function attachToLiveTrip(context: PushContext, record: StoredRecord): Promise<StoredRecord> {
+  if (!record.tripId || record.deleted) return record;
+  const trip = await resolveLiveTrip(context, await requireOwnedTrip(context.store, record.tripId));
+  return { ...record, tripId: trip.id };
 }
 
-function mergeWaypoints({ incoming, stored, base }: PendingWrite<'waypoints'>): {
-  merged?: StoredWaypoint;
-  loser?: StoredWaypoint | null;
+function mergeWithDeletion({ collection, incoming, stored, base, isRestore }: PendingWrite): {
+  merged?: StoredRecord;
+  loser?: StoredRecord | null;
 } {
   if (!stored) return { merged: incoming };
-  // A change of `tripId` alone does not conflict with a deletion, since sync itself moves waypoints.
-  const findEdit = (waypoint: StoredWaypoint): StoredWaypoint | null => {
-    const changes = listChangedFields(hashFields('waypoints', waypoint), base);
-    return !waypoint.deleted && changes.some((name) => name !== 'tripId') ? waypoint : null;
-  };
-  if (stored.deleted) return { loser: findEdit(incoming) };
+  // A change of `tripId` alone does not conflict with a deletion, since sync itself moves records.
+  const findEdit = (record: StoredRecord): StoredRecord | null =>
+    !record.deleted && listChangedGroups(collection, record, base).some((name) => name !== 'tripId')
+      ? record
+      : null;
+  if (stored.deleted && !isRestore) return { loser: findEdit(incoming) };
   if (incoming.deleted) return { merged: incoming, loser: findEdit(stored) };
-
-  const { merged, loser } = mergeRecords('waypoints', base, stored, incoming);
-  // threeWords derives from the position, so it follows the position and never conflicts.
-  const labelled = [incoming, stored].find(
-    ({ lat, lon, threeWords }) => threeWords && lat === merged.lat && lon === merged.lon,
-  );
-  return { merged: { ...merged, threeWords: labelled?.threeWords ?? null }, loser };
+  return mergeRecords(collection, base, stored, incoming);
 }
 
-export async function resolveWaypointWrite(
-  context: PushContext,
-  write: PendingWrite<'waypoints'>,
-): Promise<Resolution<'waypoints'>> {
-  const { incoming, base, writeId } = write;
-  if (incoming.tripId !== null) await requireOwnedTrip(context.store, incoming.tripId);
-  const { merged, loser } = mergeWaypoints(write);
-  const isEdited = listChangedFields(hashFields('waypoints', incoming), base).length > 0;
+/** The `copyRecord` policy. */
+export async function resolveRecordWrite(context: PushContext, write: PendingWrite): Promise<Resolution> {
+  const { collection, incoming, base, copyId } = write;
+  await prepareWrite(context, write);
+  const { merged, loser } = mergeWithDeletion(write);
+  const isEdited = listChangedGroups(collection, incoming, base).length > 0;
   const record = merged && isEdited ? await attachToLiveTrip(context, merged) : merged;
   if (!loser) return { record };
-  const copy = { ...loser, id: writeId, name: formatConflictCopyName(loser.name) };
-  await commitRecord(context.store, 'waypoints', await attachToLiveTrip(context, copy));
-  return { record, conflictCopyId: writeId };
+  const copy = { ...loser, id: copyId, name: formatConflictCopyName(Reflect.get(loser, 'name')) };
+  await commitRecord(context.store, collection, await attachToLiveTrip(context, copy));
+  return { record, conflictCopyId: copyId };
 }
 
-/** A plan shares its trip's id, so `deleted` is an ordinary field: a trip can be planned again. */
-export async function resolvePlanWrite(
-  context: PushContext,
-  { incoming, stored, base, writeId }: PendingWrite<'routePlans'>,
-): Promise<Resolution<'routePlans'>> {
+/** The `copyParent` policy. `deleted` is an ordinary field here, so that a trip can be planned again. */
+export async function resolveSingletonWrite(context: PushContext, write: PendingWrite): Promise<Resolution> {
+  const { collection, incoming, stored, base, copyId } = write;
   if (incoming.id !== incoming.tripId) {
     throw new RecordRejection('invalid_record', 'id: Expected the value of tripId');
   }
+  await prepareWrite(context, write);
   const trip = await requireOwnedTrip(context.store, incoming.tripId);
-  for (const stop of incoming.stops) if (stop.kind === 'home') await context.store.ensureHomeZone(stop);
   const { merged, loser } = stored
-    ? mergeRecords('routePlans', base, stored, incoming)
+    ? mergeRecords(collection, base, stored, incoming)
     : { merged: incoming, loser: null };
-  const [record, displaced] = trip.deleted ? [undefined, incoming] : [merged, loser];
+  // A deleted trip takes the record too, so that every device agrees if the trip is restored.
+  const record = trip.isPurged ? undefined : merged;
+  const displaced = trip.deleted ? incoming : loser;
   if (!displaced || displaced.deleted) return { record };
   const liveTrip = await resolveLiveTrip(context, trip);
-  return { record, conflictCopyId: await preservePlan(context.store, displaced, liveTrip, writeId) };
+  return {
+    record,
+    conflictCopyId: await preserveSingleton(context.store, collection, displaced, liveTrip, copyId),
+  };
 }

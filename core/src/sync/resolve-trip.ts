@@ -1,83 +1,142 @@
-import type { StoredRecords } from '../api/sync';
+import { RETENTION_MS, type StoredRecord, type StoredRecords } from '../api/sync';
+import { type Attachment, type Collection, DEFINITIONS, isCollection, TRIP_CONTENT } from './collections';
 import {
   createTripCopy,
+  endRecordings,
   ensureRecoveryTrip,
   formatConflictCopyName,
-  moveTripContent,
+  preserveSingleton,
 } from './conflict-copies';
-import { type FieldHashes, hashFields, listChangedFields, mergeRecords } from './merge';
+import { deriveId, type FieldHashes, listChangedGroups, listDifferingGroups, mergeRecords } from './merge';
 import { commitRecord, type PendingWrite, type PushContext, type Resolution, type SyncStore } from './store';
 
 type StoredTrip = StoredRecords['trips'];
-type TripWrite = PendingWrite<'trips'>;
+type TripWrite = PendingWrite<StoredTrip>;
 
-function listTextChanges(trip: StoredTrip, base: FieldHashes | null): ('name' | 'notes')[] {
-  const changes = listChangedFields(hashFields('trips', trip), base);
-  return (['name', 'notes'] as const).filter((name) => changes.includes(name));
+interface TripContent {
+  collection: Collection | Attachment;
+  record: StoredRecord;
 }
 
-/** Stores the name and notes of `source` in `recoveryTrip` if that overwrites nothing, else in a new copy `copyId`. */
-async function preserveText(
+const MAX_RECORDER_COUNT = 10;
+
+function listEdits(trip: StoredTrip, base: FieldHashes | null): string[] {
+  return listChangedGroups('trips', trip, base).filter((name) => name !== 'state' && name !== 'deleted');
+}
+
+/** The live content of `tripId` that differs from the versions in `knownContent`. */
+async function listUnseenContent(
+  store: SyncStore,
+  tripId: string,
+  knownContent: Record<string, number>,
+): Promise<TripContent[]> {
+  const content: TripContent[] = [];
+  for (const { collection, versionField } of TRIP_CONTENT) {
+    for (const record of (await store.listTripRecords(collection, tripId)) as StoredRecord[]) {
+      const knownVersion = knownContent[record.id] ?? -1;
+      if (record.deleted || (versionField ? Reflect.get(record, versionField) : 0) <= knownVersion) continue;
+      // Restoring a trip gives its records new revisions without changing them.
+      if (isCollection(collection) && knownVersion >= 0) {
+        const base = await store.findFieldHashes(collection, record, knownVersion);
+        if (listChangedGroups(collection, record, base).length === 0) continue;
+      }
+      content.push({ collection, record });
+    }
+  }
+  return content;
+}
+
+/** Gives each of `content` a new revision in `trip`, which may be the trip that it is in. */
+async function moveContent(store: SyncStore, content: TripContent[], trip: StoredTrip): Promise<void> {
+  for (const { collection, record } of content) {
+    if (!isCollection(collection)) {
+      await store.moveAttachment(collection, record.id, trip.id);
+    } else if (DEFINITIONS[collection].conflictPolicy === 'copyParent' && record.tripId !== trip.id) {
+      await preserveSingleton(store, collection, record, trip, deriveId(trip.id, store.getRevision()));
+    } else {
+      await commitRecord(store, collection, { ...record, tripId: trip.id });
+    }
+  }
+}
+
+/** Stores the edits of `source` in `recoveryTrip` if that overwrites nothing, else in a new copy `copyId`. */
+async function preserveEdits(
   store: SyncStore,
   source: StoredTrip,
   recoveryTrip: StoredTrip,
   copyId: string,
 ): Promise<void> {
-  const hasName = recoveryTrip.name === formatConflictCopyName(source.name);
-  if (!hasName || !source.notes.startsWith(recoveryTrip.notes)) {
+  const { notes, state } = recoveryTrip;
+  const comparable = { ...source, name: formatConflictCopyName(source.name), notes, state };
+  if (listDifferingGroups('trips', comparable, recoveryTrip).length > 0 || !source.notes.startsWith(notes)) {
     await createTripCopy(store, copyId, source, 'deleted');
-  } else if (source.notes !== recoveryTrip.notes) {
+  } else if (source.notes !== notes) {
     await commitRecord(store, 'trips', { ...recoveryTrip, notes: source.notes });
   }
 }
 
-/** The id stays deleted. What the device added moves to a conflict copy, and so does everything after an undo. */
-async function resolveWriteToDeletedTrip(store: SyncStore, write: TripWrite): Promise<Resolution<'trips'>> {
-  const { incoming, base, writeId, hasUnsyncedContent } = write;
-  if (incoming.deleted) return {};
-  const isUndo = base !== null && base.deleted !== hashFields('trips', incoming).deleted;
-  const hasTextChanges = listTextChanges(incoming, base).length > 0;
-  if (!isUndo && !hasTextChanges && !hasUnsyncedContent) return {};
-
-  const recoveryTrip = await ensureRecoveryTrip(store, incoming, isUndo ? 'restored' : 'deleted');
-  if (hasTextChanges || isUndo) await preserveText(store, incoming, recoveryTrip, writeId);
-  for (const content of isUndo ? await store.listTripContent(incoming.id) : []) {
-    await moveTripContent(store, content, recoveryTrip);
-  }
+/** The device had not seen the deletion, so the trip stays deleted and what the device added moves to a conflict copy. */
+async function resolveWriteToDeletedTrip(store: SyncStore, write: TripWrite): Promise<Resolution> {
+  const { incoming, base, copyId, hasUnsyncedContent } = write;
+  const hasEdits = listEdits(incoming, base).length > 0;
+  if (incoming.deleted || !(hasEdits || hasUnsyncedContent)) return {};
+  const recoveryTrip = await ensureRecoveryTrip(store, incoming);
+  if (hasEdits) await preserveEdits(store, incoming, recoveryTrip, copyId);
   return { conflictCopyId: recoveryTrip.id };
 }
 
 /** A deletion covers only what its device had seen; whatever another device synced first moves to a conflict copy. */
 async function resolveDeletion(
   store: SyncStore,
-  { incoming, base, writeId, knownContent }: TripWrite,
+  { incoming, base, copyId, knownContent }: TripWrite,
   stored: StoredTrip,
-): Promise<Resolution<'trips'>> {
-  const record = { ...incoming, shareToken: null };
-  const hasUnseenText = listTextChanges(stored, base).some((name) => stored[name] !== incoming[name]);
-  const unseenContent = knownContent
-    ? (await store.listTripContent(stored.id)).filter(({ id, version }) => version > (knownContent[id] ?? -1))
-    : [];
-  if (!hasUnseenText && unseenContent.length === 0) return { record };
+): Promise<Resolution> {
+  const record: StoredTrip = { ...endRecordings(incoming), shareToken: null };
+  const differences = listDifferingGroups('trips', stored, incoming);
+  const hasUnseenEdits = listEdits(stored, base).some((name) => differences.includes(name));
+  const unseenContent = knownContent ? await listUnseenContent(store, stored.id, knownContent) : [];
+  if (!hasUnseenEdits && unseenContent.length === 0) return { record };
 
   const recoveryTrip = await ensureRecoveryTrip(store, stored);
-  if (hasUnseenText) await preserveText(store, stored, recoveryTrip, writeId);
-  for (const content of unseenContent) await moveTripContent(store, content, recoveryTrip);
+  if (hasUnseenEdits) await preserveEdits(store, stored, recoveryTrip, copyId);
+  await moveContent(store, unseenContent, recoveryTrip);
   return { record, conflictCopyId: recoveryTrip.id };
 }
 
-export async function resolveTripWrite(
-  { store }: PushContext,
-  write: TripWrite,
-): Promise<Resolution<'trips'>> {
-  const { incoming, stored, base, writeId } = write;
-  if (!stored) return { record: incoming };
-  if (stored.deleted) return resolveWriteToDeletedTrip(store, write);
+/** A trip is underway until every device that records into it has stopped, or has been silent for RETENTION_MS. */
+function applyRecorders({ deviceId }: PushContext, write: TripWrite, trip: StoredTrip): StoredTrip {
+  const { recordingState, incoming } = write;
+  const recorders = (trip.recorders ?? []).filter(
+    (recorder) =>
+      recorder.deviceId !== deviceId &&
+      Date.parse(incoming.updatedAt) - Date.parse(recorder.updatedAt) < RETENTION_MS,
+  );
+  if (deviceId && recordingState)
+    recorders.push({ deviceId, state: recordingState, updatedAt: incoming.updatedAt });
+  if (recorders.length === 0 && !trip.recorders?.length) return trip;
+  const recorder = recorders.find(({ state }) => state === 'recording') ?? recorders[0];
+  return { ...trip, recorders: recorders.slice(-MAX_RECORDER_COUNT), state: recorder?.state ?? 'completed' };
+}
+
+export async function resolveTripWrite(context: PushContext, write: TripWrite): Promise<Resolution> {
+  const { store } = context;
+  const { incoming, stored, base, isRestore, copyId } = write;
+  if (!stored) return { record: applyRecorders(context, write, incoming) };
+  if (stored.deleted && !isRestore) return resolveWriteToDeletedTrip(store, write);
   if (incoming.deleted) return resolveDeletion(store, write, stored);
 
   const { merged, loser } = mergeRecords('trips', base, stored, incoming);
-  const record = merged.name === stored.name ? merged : { ...merged, conflictReason: null };
+  // A device is ahead of the server only after a restore from backup, which can bring back a revoked link.
+  const isLinkRevoked = write.isShared === false && (write.baseRevision ?? 0) > stored.revision;
+  const record: StoredTrip = {
+    ...applyRecorders(context, write, merged),
+    ...(merged.name !== stored.name && { conflictReason: null }),
+    ...(isLinkRevoked && { shareToken: null }),
+    ...(stored.isPurged && { isPurged: undefined, purgedRevision: store.getRevision() }),
+  };
+  // New revisions deliver the content to a device that has purged its own copy.
+  if (isRestore) await moveContent(store, await listUnseenContent(store, record.id, {}), record);
   if (!loser) return { record };
-  await createTripCopy(store, writeId, loser, 'edited');
-  return { record, conflictCopyId: writeId };
+  await createTripCopy(store, copyId, loser, 'edited');
+  return { record, conflictCopyId: copyId };
 }

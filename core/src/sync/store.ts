@@ -1,6 +1,7 @@
 import type { LatLon } from '../api/common';
-import type { Collection, StoredRecords, WriteMetadata } from '../api/sync';
+import type { StoredRecord, StoredRecords, Write } from '../api/sync';
 import type { TrackSample } from '../api/trips';
+import type { Attachment, Collection } from './collections';
 import { type FieldHashes, hashFields } from './merge';
 
 /** The outcome of a write, kept so that repeating the write changes nothing. */
@@ -10,33 +11,33 @@ export interface WriteReceipt {
   conflictCopyId: string | null;
 }
 
-/** `version` is the revision of a waypoint or plan, the point count of a segment, and 0 for a photo. */
-export interface TripContent {
-  collection: 'waypoints' | 'routePlans' | 'segments' | 'photos';
-  id: string;
-  version: number;
-}
-
 /** One owner's server-side storage, within a transaction that excludes the owner's other writers. */
 export interface SyncStore {
   ownerId: string;
-  allocateRevision: () => Promise<number>;
+  getRevision: () => number;
+  allocateRevision: () => number;
+  /** Loads records and receipts in bulk, so that finding them needs no further query. */
+  prefetchWrites?: (collection: Collection, recordIds: string[], writeIds: string[]) => Promise<void>;
   /** Also finds the records of other owners. */
   findRecord: <Name extends keyof StoredRecords>(
     collection: Name,
     id: string,
   ) => Promise<StoredRecords[Name] | undefined>;
-  saveRecord: <Name extends keyof StoredRecords>(
+  listTripRecords: <Name extends keyof StoredRecords>(
     collection: Name,
-    record: StoredRecords[Name],
-  ) => Promise<void>;
-  findFieldHashes: (recordId: string, revision: number) => Promise<FieldHashes | null>;
-  saveFieldHashes: (recordId: string, revision: number, hashes: FieldHashes) => Promise<void>;
+    tripId: string,
+  ) => Promise<StoredRecords[Name][]>;
+  saveRecord: <Name extends Collection | 'segments'>(collection: Name, record: StoredRecords[Name]) => void;
+  moveAttachment: (collection: Attachment, id: string, tripId: string) => Promise<void>;
+  /** Finds a version of `stored` other than its current one. */
+  findFieldHashes: (
+    collection: Collection,
+    stored: StoredRecord,
+    revision: number,
+  ) => Promise<FieldHashes | null>;
+  saveFieldHashes: (collection: Collection, recordId: string, revision: number, hashes: FieldHashes) => void;
   findReceipt: (writeId: string) => Promise<WriteReceipt | undefined>;
-  saveReceipt: (receipt: WriteReceipt) => Promise<void>;
-  /** Omits deleted content. */
-  listTripContent: (tripId: string) => Promise<TripContent[]>;
-  movePhoto: (photoId: string, tripId: string) => Promise<void>;
+  saveReceipt: (receipt: WriteReceipt) => void;
   countTripPoints: (tripId: string) => Promise<number>;
   appendPoints: (segmentId: string, points: TrackSample[]) => Promise<void>;
   ensureHomeZone: (home: LatLon) => Promise<void>;
@@ -45,20 +46,25 @@ export interface SyncStore {
 export interface PushContext {
   store: SyncStore;
   tripNames?: Record<string, string>;
+  deviceId?: string;
 }
 
-/** One pushed record beside the stored one. `incoming` has the stored record's server-owned fields. */
-export interface PendingWrite<Name extends Collection> extends WriteMetadata {
-  writeId: string;
-  incoming: StoredRecords[Name];
-  stored: StoredRecords[Name] | undefined;
+/** One pushed record beside the stored one. `incoming` has the stored value of each field that the push omitted. */
+export interface PendingWrite<Value extends StoredRecord = StoredRecord> extends Write {
+  collection: Collection;
+  incoming: Value;
+  stored: Value | undefined;
   /** The version that the device edited; null for a new record or an unknown `baseRevision`. */
   base: FieldHashes | null;
+  /** The device saw the record deleted and undeleted it. */
+  isRestore: boolean;
+  /** An unused id for a conflict copy. */
+  copyId: string;
 }
 
-export interface Resolution<Name extends Collection> {
+export interface Resolution {
   /** Absent when the stored record stays as it is. */
-  record?: StoredRecords[Name];
+  record?: StoredRecord;
   conflictCopyId?: string;
 }
 
@@ -83,23 +89,16 @@ export async function findOwnedRecord<Name extends keyof StoredRecords>(
   return record;
 }
 
-/** Allocates a revision for this version of `record`, so that a later write can name it as its base. */
-export async function registerVersion(
+/** Stores `record` at a new revision. The version that it replaces is kept as a base for later writes. */
+export async function commitRecord<Value extends StoredRecord>(
   store: SyncStore,
   collection: Collection,
-  record: { id: string },
-): Promise<number> {
-  const revision = await store.allocateRevision();
-  await store.saveFieldHashes(record.id, revision, hashFields(collection, record));
-  return revision;
-}
-
-export async function commitRecord<Name extends Collection>(
-  store: SyncStore,
-  collection: Name,
-  record: StoredRecords[Name],
-): Promise<StoredRecords[Name]> {
-  const committed = { ...record, revision: await registerVersion(store, collection, record) };
-  await store.saveRecord(collection, committed);
+  record: Value,
+): Promise<Value> {
+  const previous = await store.findRecord(collection, record.id);
+  if (previous)
+    store.saveFieldHashes(collection, record.id, previous.revision, hashFields(collection, previous));
+  const committed = { ...record, revision: store.allocateRevision() };
+  store.saveRecord(collection, committed as StoredRecord as StoredRecords[Collection]);
   return committed;
 }

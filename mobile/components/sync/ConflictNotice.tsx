@@ -1,4 +1,4 @@
-import type { ConflictReason } from '@saltbush/core/api/sync';
+import type { ConflictReason } from '@saltbush/core/api/trips';
 import type { ReactElement } from 'react';
 import { useDismissConflict, useSyncNow, useTripSyncStatus } from '../../lib/sync/use-sync';
 import { Notice } from '../ui/Notice';
@@ -34,7 +34,8 @@ export function ConflictNotice({ tripId }: { tripId: string }): ReactElement {
         <Notice
           tone="warning"
           icon="git-branch-outline"
-          {...EXPLANATIONS[status.conflictReason]}
+          // A newer server can give a reason that this release doesn't know.
+          {...(EXPLANATIONS[status.conflictReason] ?? EXPLANATIONS.edited)}
           onDismiss={dismissal.mutate}
         />
       )}

@@ -1,9 +1,10 @@
 import { errorResponseSchema } from '@saltbush/core/api/common';
+import { parseKnownValues } from '@saltbush/core/api/unknown-values';
 import type { z } from 'zod';
 import type { SessionManager } from '../session/session';
 import type { Services } from '../services/services';
 import type { Connectivity } from './connectivity';
-import { ApiError, NetworkError } from './errors';
+import { ApiError, NetworkError, UpdateRequiredError } from './errors';
 import { runWithTimeout } from './timeout';
 
 /** Long enough for a satellite or fringe 3G link that takes 30 s to answer. */
@@ -21,6 +22,7 @@ export interface RequestOptions {
 
 /** Every method sends the session token, signs out on 401, and rejects with ApiError or NetworkError. */
 export interface ApiClient {
+  /** Skips the values that this release doesn't know; see `parseKnownValues`. */
   requestJson: <Output>(path: string, schema: z.ZodType<Output>, options?: RequestOptions) => Promise<Output>;
   /** For endpoints that answer 204. */
   requestNoContent: (path: string, options: RequestOptions) => Promise<void>;
@@ -82,8 +84,14 @@ export function createApiClient(
 
   return {
     requestRaw,
-    requestJson: (path, schema, options) =>
-      requestRaw(path, async (response) => schema.parse(await response.json()), options),
+    async requestJson(path, schema, options) {
+      const { data, error } = parseKnownValues(
+        schema,
+        await requestRaw(path, (response) => response.json(), options),
+      );
+      if (error) throw new UpdateRequiredError(error);
+      return data;
+    },
     requestNoContent: (path, options) =>
       requestRaw(
         path,

@@ -1,4 +1,4 @@
-import { UserFacingError } from '../feedback/errors';
+import { UPDATE_REQUIRED_MESSAGE, UserFacingError } from '../feedback/errors';
 
 /** The server answered with `{code, message, ...details}`. */
 export class ApiError extends UserFacingError {
@@ -19,6 +19,11 @@ export class NetworkError extends UserFacingError {
   constructor(cause?: unknown) {
     super('Can’t reach Saltbush. Check your connection and try again.', { cause });
   }
+}
+
+/** The server's answer is in a form that this release cannot read. Callers fall back as they do offline. */
+export class UpdateRequiredError extends NetworkError {
+  override message = UPDATE_REQUIRED_MESSAGE;
 }
 
 /** True when the same request may succeed later. */

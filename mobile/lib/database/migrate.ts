@@ -3,9 +3,15 @@ import type { SqlConnection } from '../services/sql-connection';
 import { INITIAL_SCHEMA } from './migrations/001-initial';
 import { KNOWN_ACCOUNTS_MIGRATION } from './migrations/002-known-accounts';
 import { RETAINED_TILESETS_MIGRATION } from './migrations/003-retained-tilesets';
+import { SYNCED_COLLECTIONS_MIGRATION } from './migrations/004-synced-collections';
 
 /** Append only: `PRAGMA user_version` is the number of scripts applied. */
-const MIGRATIONS = [INITIAL_SCHEMA, KNOWN_ACCOUNTS_MIGRATION, RETAINED_TILESETS_MIGRATION];
+const MIGRATIONS = [
+  INITIAL_SCHEMA,
+  KNOWN_ACCOUNTS_MIGRATION,
+  RETAINED_TILESETS_MIGRATION,
+  SYNCED_COLLECTIONS_MIGRATION,
+];
 
 /** Must run inside a transaction, so that a failed migration leaves the data as it was. */
 export async function applyMigrations(connection: SqlConnection): Promise<void> {

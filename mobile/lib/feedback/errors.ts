@@ -3,6 +3,8 @@ import { ZodError } from 'zod';
 /** An error whose message is written for the traveller. */
 export class UserFacingError extends Error {}
 
+export const UPDATE_REQUIRED_MESSAGE = 'This needs a newer Saltbush. Update the app to continue.';
+
 const STORAGE_FULL = /disk is full|SQLITE_FULL|quota|ENOSPC|no space left|out of space|enough space/i;
 
 export function isStorageFullError(error: unknown): boolean {

@@ -1,50 +1,17 @@
-import { type RoutePlan, routePlanSchema, type RouteStop } from '@saltbush/core/api/routing';
+import { routePlanSchema, type RouteStop } from '@saltbush/core/api/routing';
 import { decodePlan, encodePlan, type Plan } from '@saltbush/core/routing/plan';
 import { ApiError, NetworkError } from '../api/errors';
 import type { SqlExecutor } from '../database/database';
 import { ACTIVE_OWNER_SQL } from '../database/ownership';
-import { insertSyncedRow, updateSyncedRow } from '../database/synced-rows';
+import { insertSyncedRow, parseRow, type Row, updateSyncedRow } from '../database/synced-rows';
 import { getTimestamp, type Runtime } from '../runtime/runtime';
 import { fetchRoute } from './fetch-route';
 
-type PlanColumns = Omit<RoutePlan, 'stops' | 'allowedClosureIds' | 'details' | 'deleted'> & {
-  deleted: number;
-  stopsJson: string;
-  allowedClosureIdsJson: string;
-  detailsJson: string | null;
-};
-
 const TRIP_PLAN_SQL = `FROM routePlans WHERE id = ? AND ownerId = ${ACTIVE_OWNER_SQL} AND NOT deleted`;
 
-export function toPlanRecord(row: PlanColumns): RoutePlan {
-  return routePlanSchema.parse({
-    ...row,
-    deleted: Boolean(row.deleted),
-    stops: JSON.parse(row.stopsJson),
-    allowedClosureIds: JSON.parse(row.allowedClosureIdsJson),
-    details: row.detailsJson && JSON.parse(row.detailsJson),
-  });
-}
-
-export function toPlanColumns({
-  deleted,
-  stops,
-  allowedClosureIds,
-  details,
-  ...fields
-}: RoutePlan): PlanColumns {
-  return {
-    ...fields,
-    deleted: Number(deleted),
-    stopsJson: JSON.stringify(stops),
-    allowedClosureIdsJson: JSON.stringify(allowedClosureIds),
-    detailsJson: details && JSON.stringify(details),
-  };
-}
-
 export async function readTripPlan(executor: SqlExecutor, tripId: string): Promise<Plan | null> {
-  const row = await executor.selectRow<PlanColumns>(`SELECT * ${TRIP_PLAN_SQL}`, [tripId]);
-  return row && decodePlan(toPlanRecord(row));
+  const row = await executor.selectRow<Row>(`SELECT * ${TRIP_PLAN_SQL}`, [tripId]);
+  return row && decodePlan(parseRow('routePlans', row));
 }
 
 /** Creates or replaces the one plan of the trip `tripId`. */
@@ -54,12 +21,16 @@ export async function saveTripPlan(
   plan: Plan,
   updatedAt: string,
 ): Promise<void> {
-  const columns = toPlanColumns(
-    routePlanSchema.parse({ ...encodePlan(plan), id: tripId, tripId, updatedAt, deleted: false }),
-  );
+  const record = routePlanSchema.parse({
+    ...encodePlan(plan),
+    id: tripId,
+    tripId,
+    updatedAt,
+    deleted: false,
+  });
   await executor.runTransaction(async (transaction) => {
-    const isUpdated = await updateSyncedRow(transaction, 'routePlans', tripId, columns);
-    if (!isUpdated) await insertSyncedRow(transaction, 'routePlans', columns);
+    const isUpdated = await updateSyncedRow(transaction, 'routePlans', tripId, record);
+    if (!isUpdated) await insertSyncedRow(transaction, 'routePlans', record);
   });
 }
 

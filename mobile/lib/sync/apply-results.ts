@@ -1,10 +1,16 @@
-import type { PointResult, PushResponse, RecordLists, Rejection, WriteResult } from '@saltbush/core/api/sync';
+import type {
+  PointResult,
+  PushResponse,
+  Rejection,
+  StoredRecord,
+  WriteResult,
+} from '@saltbush/core/api/sync';
+import { mapCollections } from '@saltbush/core/sync/collections';
 import type { SqlExecutor } from '../database/database';
 import { type SyncPass, writeCursor } from './pass';
 import { IS_PENDING_SQL } from './pending';
 import { recoverUnsyncedContent } from './recover-content';
-import { ROW_MAPPINGS } from './row-mapping';
-import { storeServerRecords } from './store-records';
+import { type ServerRecords, storeServerRecords } from './store-records';
 
 /** One write or point batch on its way to the server. */
 export interface OutgoingItem {
@@ -45,8 +51,7 @@ async function applyWriteResult(
   { collection, writeRevision }: WriteResult,
 ): Promise<void> {
   await transaction.runStatement(
-    `UPDATE ${collection} SET revision = ?, syncState = IIF(editCount = ?, 'synced', 'dirty')
-     WHERE ${ROW_MAPPINGS[collection].idColumn} = ?`,
+    `UPDATE ${collection} SET revision = ?, syncState = IIF(editCount = ?, 'synced', 'dirty') WHERE id = ?`,
     [writeRevision, editCount, recordId],
   );
   if (collection === 'profiles') {
@@ -70,17 +75,16 @@ async function applyPointResult(
 }
 
 /** Another device's edit must not enter a trip deleted during the push, whose deletion would report it as seen. */
-async function omitDeletedTripContent(transaction: SqlExecutor, records: RecordLists): Promise<RecordLists> {
+async function omitDeletedTripContent(
+  transaction: SqlExecutor,
+  records: ServerRecords,
+): Promise<ServerRecords> {
   const trips = await transaction.selectRows<{ id: string }>(
     `SELECT id FROM trips WHERE deleted AND ${IS_PENDING_SQL}`,
   );
-  const isVisible = ({ tripId }: { tripId: string | null }): boolean =>
-    !trips.some(({ id }) => id === tripId);
-  return {
-    ...records,
-    waypoints: records.waypoints.filter(isVisible),
-    routePlans: records.routePlans.filter(isVisible),
-  };
+  return mapCollections((name) =>
+    records[name]?.filter(({ tripId }: StoredRecord) => !trips.some(({ id }) => id === tripId)),
+  );
 }
 
 /** `response.results` is in the order of `items`. */

@@ -17,7 +17,7 @@ export interface SyncActivity {
 }
 
 interface SyncOptions {
-  /** Also sends rejected records again, and deletions within their undo window. */
+  /** Also sends rejected records again. */
   isManual?: boolean;
   skipsPhotos?: boolean;
 }
@@ -30,8 +30,6 @@ interface SyncEngine {
 
 async function syncRecords(runtime: Runtime, pass: SyncPass): Promise<void> {
   const { ownerId } = pass;
-  if (pass.isManual)
-    await runtime.database.runStatement('DELETE FROM syncRejections WHERE ownerId = ?', [ownerId]);
   for (let round = 0; round === 0 || (pass.needsAnotherRound && round < MAX_ROUND_COUNT); round++) {
     pass.needsAnotherRound = false;
     await pushChanges(pass);
@@ -50,10 +48,12 @@ export const getSyncEngine = defineSingleton((runtime): SyncEngine => {
   const runExclusively = pLimit(1);
 
   async function runSync({ isManual = false, skipsPhotos = false }: SyncOptions = {}): Promise<void> {
-    const pass = createSyncPass(runtime, isManual);
+    const pass = createSyncPass(runtime);
     if (!pass) return;
     store.setState(({ activePassCount }) => ({ activePassCount: activePassCount + 1 }));
     try {
+      if (isManual)
+        await runtime.database.runStatement('DELETE FROM syncRejections WHERE ownerId = ?', [pass.ownerId]);
       await runExclusively(syncRecords, runtime, pass).catch((error: unknown) => {
         if (!(error instanceof LostWritesError)) throw error;
         return runExclusively(syncRecords, runtime, pass);

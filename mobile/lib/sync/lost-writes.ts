@@ -1,8 +1,10 @@
-import { COLLECTIONS, type RevisionRange } from '@saltbush/core/api/sync';
+import type { RevisionRange } from '@saltbush/core/api/sync';
+import { type Collection, COLLECTIONS } from '@saltbush/core/sync/collections';
 import type { SqlExecutor } from '../database/database';
 import { MARK_EDITED_SQL, MARK_PHOTO_UNSENT_SQL, RESET_SYNC_STATEMENTS } from '../database/synced-rows';
+import type { SqlValue } from '../services/sql-connection';
 import type { SyncPass } from './pass';
-import { DEVICE_POINT_COUNT_SQL, IS_PENDING_SQL } from './pending';
+import { IS_PENDING_SQL } from './pending';
 
 /** The server was restored from a backup. Its lost writes are queued again, and the pass must restart. */
 export class LostWritesError extends Error {}
@@ -12,22 +14,31 @@ function formatIsSkippedSql(revisionSql: string): string {
   return `ownerId = ? AND EXISTS (SELECT 1 FROM json_each(?) WHERE ${revisionSql} BETWEEN value ->> 0 AND value ->> 1)`;
 }
 
-/** A record keeps its lost revision as its base, from which the server finds the version that it replaced. */
-const REQUEUE_STATEMENTS = [
-  ...COLLECTIONS.map(
-    (tableName) =>
-      `UPDATE ${tableName} SET ${MARK_EDITED_SQL} WHERE NOT ${IS_PENDING_SQL} AND ${formatIsSkippedSql('revision')}`,
-  ),
-  `UPDATE photos SET ${MARK_PHOTO_UNSENT_SQL} WHERE (deleted OR fileName IS NOT NULL) AND ${formatIsSkippedSql('revision')}`,
-  `DELETE FROM syncCursors WHERE ${formatIsSkippedSql('CAST(cursor AS INTEGER)')}`,
-];
+/**
+ * Queues the rows of `collections`, and the photos, that match `conditionSql`, and resolves to their number.
+ * A record keeps its revision as its base, from which the server finds the version that it replaced.
+ */
+export async function requeueRows(
+  transaction: SqlExecutor,
+  collections: Collection[],
+  conditionSql: string,
+  parameters: SqlValue[],
+): Promise<number> {
+  let rowCount = 0;
+  for (const statement of [
+    ...collections.map((name) => `UPDATE ${name} SET ${MARK_EDITED_SQL} WHERE NOT ${IS_PENDING_SQL}`),
+    `UPDATE photos SET ${MARK_PHOTO_UNSENT_SQL} WHERE (deleted OR fileName IS NOT NULL)`,
+  ]) {
+    rowCount += await transaction.runStatement(`${statement} AND ${conditionSql}`, parameters);
+  }
+  return rowCount;
+}
 
 const RESET_STATEMENTS = [
   // Queued and rejected content may belong to a lost trip, so it is queued again after its trip.
   ...RESET_SYNC_STATEMENTS,
   'UPDATE photos SET uploadError = NULL WHERE ownerId = ?',
-  // Sending a segment's last point again makes the server report how many points it has.
-  `UPDATE serverSegments SET pointCount = MAX(0, MIN(pointCount, ${DEVICE_POINT_COUNT_SQL}) - 1) WHERE ownerId = ?`,
+  'UPDATE serverSegments SET needsConfirmation = 1 WHERE ownerId = ?',
 ];
 
 async function requeueLostWrites(
@@ -35,10 +46,11 @@ async function requeueLostWrites(
   ownerId: string,
   skippedRanges: RevisionRange[],
 ): Promise<boolean> {
-  let changeCount = 0;
-  for (const statement of REQUEUE_STATEMENTS) {
-    changeCount += await transaction.runStatement(statement, [ownerId, JSON.stringify(skippedRanges)]);
-  }
+  const parameters = [ownerId, JSON.stringify(skippedRanges)];
+  const deleteCursorSql = `DELETE FROM syncCursors WHERE ${formatIsSkippedSql('CAST(cursor AS INTEGER)')}`;
+  const changeCount =
+    (await requeueRows(transaction, COLLECTIONS, formatIsSkippedSql('revision'), parameters)) +
+    (await transaction.runStatement(deleteCursorSql, parameters));
   if (changeCount === 0) return false;
   for (const statement of RESET_STATEMENTS) await transaction.runStatement(statement, [ownerId]);
   return true;

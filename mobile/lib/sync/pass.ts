@@ -1,3 +1,4 @@
+import { COLLECTIONS } from '@saltbush/core/sync/collections';
 import type { ApiClient } from '../api/client';
 import type { Database, SqlExecutor } from '../database/database';
 import { ACTIVE_OWNER_SQL } from '../database/ownership';
@@ -13,8 +14,6 @@ export interface SyncPass {
   getTimeMs: () => number;
   requestJson: ApiClient['requestJson'];
   runTransaction: Database['runTransaction'];
-  /** A user-initiated pass does not wait for the undo window. */
-  isManual: boolean;
   /** Applying a response queued more to push. */
   needsAnotherRound: boolean;
   /** By record id, the 500 responses to single records, which stay queued while the other records are sent. */
@@ -22,10 +21,7 @@ export interface SyncPass {
 }
 
 /** Returns null while signed out. */
-export function createSyncPass(
-  { api, database, session, services }: Runtime,
-  isManual: boolean,
-): SyncPass | null {
+export function createSyncPass({ api, database, session, services }: Runtime): SyncPass | null {
   const ownerId = session.store.getState().user?.id;
   if (!ownerId) return null;
   const assertOwner = (currentId: string | undefined): void => {
@@ -45,23 +41,24 @@ export function createSyncPass(
         assertOwner((await transaction.selectRow<{ id: string }>(`SELECT ${ACTIVE_OWNER_SQL} AS id`))?.id);
         return action(transaction);
       }),
-    isManual,
     needsAnotherRound: false,
     serverErrors: new Map(),
   };
 }
 
+/** A release with more collections pulls from the start, since the release before it skipped their records. */
 export async function readCursor({ database, ownerId }: SyncPass): Promise<string> {
   const row = await database.selectRow<{ cursor: string }>(
-    'SELECT cursor FROM syncCursors WHERE ownerId = ?',
-    [ownerId],
+    'SELECT cursor FROM syncCursors WHERE ownerId = ? AND collectionNames = ?',
+    [ownerId, COLLECTIONS.join()],
   );
   return row?.cursor ?? '';
 }
 
 export async function writeCursor(transaction: SqlExecutor, ownerId: string, cursor: string): Promise<void> {
   await transaction.runStatement(
-    'INSERT INTO syncCursors (ownerId, cursor) VALUES (?, ?) ON CONFLICT (ownerId) DO UPDATE SET cursor = excluded.cursor',
-    [ownerId, cursor],
+    `INSERT INTO syncCursors (ownerId, cursor, collectionNames) VALUES (?, ?, ?)
+     ON CONFLICT DO UPDATE SET cursor = excluded.cursor, collectionNames = excluded.collectionNames`,
+    [ownerId, cursor, COLLECTIONS.join()],
   );
 }

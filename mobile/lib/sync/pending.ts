@@ -1,21 +1,31 @@
+import { CHILD_COLLECTIONS, type Collection, DEFINITIONS } from '@saltbush/core/sync/collections';
 import type { SqlExecutor } from '../database/database';
 
 export const IS_PENDING_SQL = `syncState IN ('local', 'dirty')`;
+
+/** A deleted row that was never pushed needs no push, unless another device can have pushed the same id. */
+export function formatNeedsPushSql(collection: Collection): string {
+  const hasSharedId = DEFINITIONS[collection].conflictPolicy === 'copyParent';
+  return hasSharedId ? IS_PENDING_SQL : `${IS_PENDING_SQL} AND NOT (deleted AND revision IS NULL)`;
+}
 
 /** For a row of `recordingSegments`. */
 export const SERVER_POINT_COUNT_SQL = `IFNULL(
   (SELECT pointCount FROM serverSegments WHERE serverSegments.id = recordingSegments.id), 0)`;
 
+export const IS_SEGMENT_PENDING_SQL = `NOT EXISTS (SELECT 1 FROM serverSegments
+  WHERE serverSegments.id = recordingSegments.id AND serverSegments.pointCount >= recordingSegments.pointCount
+    AND NOT needsConfirmation)`;
+
 /** For a row of `serverSegments`. */
 export const DEVICE_POINT_COUNT_SQL = `IFNULL(
   (SELECT pointCount FROM recordingSegments WHERE recordingSegments.id = serverSegments.id), 0)`;
 
-/** `(ownerId, tripId, deleted)` for each waypoint, plan, photo and segment with changes that the server lacks. */
+/** `(ownerId, tripId, deleted)` for each piece of trip content with changes that the server lacks. */
 export const PENDING_CONTENT_SQL = `(
-  SELECT ownerId, tripId, deleted FROM waypoints WHERE ${IS_PENDING_SQL} AND NOT (deleted AND revision IS NULL)
-  UNION ALL SELECT ownerId, tripId, deleted FROM routePlans WHERE ${IS_PENDING_SQL}
+  ${CHILD_COLLECTIONS.map((name) => `SELECT ownerId, tripId, deleted FROM ${name} WHERE ${formatNeedsPushSql(name)}`).join(' UNION ALL ')}
   UNION ALL SELECT ownerId, tripId, deleted FROM photos WHERE ${IS_PENDING_SQL}
-  UNION ALL SELECT ownerId, tripId, 0 FROM recordingSegments WHERE pointCount > ${SERVER_POINT_COUNT_SQL})`;
+  UNION ALL SELECT ownerId, tripId, 0 FROM recordingSegments WHERE ${IS_SEGMENT_PENDING_SQL})`;
 
 /**
  * Content waits until the server has its trip. The content of a trip deleted here is never sent, because

@@ -2,7 +2,6 @@ import {
   type PointRange,
   type PointsRequest,
   pointsResponseSchema,
-  pullResponseSchema,
   SYNC_PAGE,
 } from '@saltbush/core/api/sync';
 import { decodePoints } from '@saltbush/core/sync/point-codec';
@@ -12,6 +11,7 @@ import { appendTrackPoints, type SegmentIdentity } from '../trips/track-reposito
 import { checkForLostWrites } from './lost-writes';
 import { readCursor, type SyncPass, writeCursor } from './pass';
 import { DEVICE_POINT_COUNT_SQL, HAS_LIVE_TRIP_SQL } from './pending';
+import { storablePullSchema } from './responses';
 import { omitPurgedContent, storeServerRecords } from './store-records';
 
 /** A page can be one plan of several megabytes. */
@@ -35,7 +35,7 @@ async function hasUnsentDeletion(
 export async function pullRecords(pass: SyncPass): Promise<'complete' | 'postponed'> {
   const { database, ownerId } = pass;
   while (!(await hasUnsentDeletion(database, ownerId))) {
-    const page = await pass.requestJson('/sync/pull', pullResponseSchema, {
+    const page = await pass.requestJson('/sync/pull', storablePullSchema, {
       query: { since: await readCursor(pass) },
       timeoutMs: PULL_TIMEOUT_MS,
     });

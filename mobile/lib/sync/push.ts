@@ -1,12 +1,13 @@
-import { type Collection, type PointBatch, SYNC_PAGE } from '@saltbush/core/api/sync';
+import { type PointBatch, SYNC_PAGE } from '@saltbush/core/api/sync';
+import { type Collection, COLLECTIONS, DEFINITIONS } from '@saltbush/core/sync/collections';
 import { encodePoints } from '@saltbush/core/sync/point-codec';
 import type { SqlExecutor } from '../database/database';
 import { readTrackPoints } from '../trips/track-repository';
 import type { OutgoingItem } from './apply-results';
-import { enqueuePendingRows, readOutboxPage } from './outbox';
 import type { SyncPass } from './pass';
-import { HAS_LIVE_TRIP_SQL, SERVER_POINT_COUNT_SQL } from './pending';
+import { HAS_LIVE_TRIP_SQL, IS_SEGMENT_PENDING_SQL, SERVER_POINT_COUNT_SQL } from './pending';
 import { sendItems } from './send-items';
+import { enqueuePendingRows, readOutboxPage } from './write-queue';
 
 async function flushOutbox(pass: SyncPass): Promise<void> {
   for (let page = await readOutboxPage(pass); page.length > 0; page = await readOutboxPage(pass)) {
@@ -21,14 +22,14 @@ async function pushCollection(pass: SyncPass, collection: Collection): Promise<v
   }
 }
 
-/** The newest segment goes first, because it carries the position that a shared trip shows. */
+/** The newest segment goes first, because it carries the position that a shared trip shows. A batch may be empty. */
 async function readPointPage(
   { ownerId, serverErrors }: SyncPass,
   transaction: SqlExecutor,
 ): Promise<{ items: OutgoingItem[]; isFull: boolean }> {
   const segments = await transaction.selectRows<Omit<PointBatch, 'points'>>(
-    `SELECT id AS segmentId, tripId, createdAt, ${SERVER_POINT_COUNT_SQL} AS firstSeq FROM recordingSegments
-     WHERE ownerId = ? AND pointCount > firstSeq AND ${HAS_LIVE_TRIP_SQL}
+    `SELECT id AS segmentId, tripId, createdAt, MIN(pointCount, ${SERVER_POINT_COUNT_SQL}) AS firstSeq FROM recordingSegments
+     WHERE ownerId = ? AND ${IS_SEGMENT_PENDING_SQL} AND ${HAS_LIVE_TRIP_SQL}
        AND id NOT IN (SELECT recordId FROM syncRejections UNION ALL SELECT value FROM json_each(?))
      ORDER BY createdAt DESC LIMIT ?`,
     [ownerId, JSON.stringify([...serverErrors.keys()]), SYNC_PAGE.recordCount],
@@ -55,11 +56,10 @@ async function pushPoints(pass: SyncPass): Promise<void> {
   }
 }
 
-/** Unanswered writes go first. Plans go last: one can be megabytes, and it can be planned again. */
+/** Unanswered writes go first. */
 export async function pushChanges(pass: SyncPass): Promise<void> {
   await flushOutbox(pass);
-  for (const collection of ['profiles', 'trips', 'waypoints'] as const)
-    await pushCollection(pass, collection);
+  for (const name of COLLECTIONS) if (!DEFINITIONS[name].isLarge) await pushCollection(pass, name);
   await pushPoints(pass);
-  await pushCollection(pass, 'routePlans');
+  for (const name of COLLECTIONS) if (DEFINITIONS[name].isLarge) await pushCollection(pass, name);
 }

@@ -1,8 +1,9 @@
+import { CHILD_COLLECTIONS, DEFINITIONS } from '@saltbush/core/sync/collections';
 import type { SqlExecutor } from '../database/database';
 import { MARK_EDITED_SQL } from '../database/synced-rows';
 import { moveActiveRecording, readActiveRecording } from '../recording/repository';
 import { readTrip, updateTrip } from '../trips/repository';
-import { IS_PENDING_SQL, SERVER_POINT_COUNT_SQL } from './pending';
+import { IS_PENDING_SQL, IS_SEGMENT_PENDING_SQL } from './pending';
 
 /**
  * Moves what only this device holds out of a trip that was deleted elsewhere, into its conflict copy.
@@ -19,29 +20,26 @@ export async function recoverUnsyncedContent(
   if (recording?.tripId === tripId) {
     await moveActiveRecording(transaction, tripId, copyId);
     await updateTrip(transaction, copyId, { state: recording.status }, timestamp);
-    // Sending its last point again makes the server move the active segment, even if no more are recorded.
-    await transaction.runStatement(
-      'UPDATE serverSegments SET pointCount = MAX(0, pointCount - 1) WHERE id = ?',
-      [recording.segmentId],
-    );
+    // The server then moves the active segment, even if no more points are recorded.
+    await transaction.runStatement('UPDATE serverSegments SET needsConfirmation = 1 WHERE id = ?', [
+      recording.segmentId,
+    ]);
   }
-  for (const tableName of ['waypoints', 'photos']) {
-    await transaction.runStatement(
-      `UPDATE ${tableName} SET tripId = ?, ${MARK_EDITED_SQL} WHERE tripId = ? AND ${IS_PENDING_SQL} AND NOT deleted`,
+  const moveRows = (tableName: string, conditionSql: string, assignmentsSql = ''): Promise<number> =>
+    transaction.runStatement(
+      `UPDATE OR REPLACE ${tableName} SET tripId = copyId ${assignmentsSql} FROM (SELECT ? AS copyId)
+       WHERE tripId = ? AND ${conditionSql}`,
       [copyId, tripId],
     );
+  await moveRows('recordingSegments', IS_SEGMENT_PENDING_SQL);
+  await moveRows('syncRejections', `collection = 'trackPoints'`);
+  for (const name of [...CHILD_COLLECTIONS, 'photos' as const]) {
+    if (name !== 'photos' && DEFINITIONS[name].conflictPolicy === 'copyParent') {
+      const isRejectedSql = `id IN (SELECT recordId FROM syncRejections WHERE collection = '${name}')`;
+      await moveRows(name, isRejectedSql, ', id = copyId, revision = NULL');
+    } else {
+      await moveRows(name, `${IS_PENDING_SQL} AND NOT deleted`, `, ${MARK_EDITED_SQL}`);
+      await moveRows('syncRejections', `collection = '${name}'`);
+    }
   }
-  await transaction.runStatement(
-    `UPDATE recordingSegments SET tripId = ? WHERE tripId = ? AND pointCount > ${SERVER_POINT_COUNT_SQL}`,
-    [copyId, tripId],
-  );
-  await transaction.runStatement(
-    `UPDATE OR REPLACE routePlans SET id = ?, tripId = ?, revision = NULL
-     WHERE id = ? AND id IN (SELECT recordId FROM syncRejections WHERE collection = 'routePlans')`,
-    [copyId, copyId, tripId],
-  );
-  await transaction.runStatement(
-    `UPDATE syncRejections SET tripId = ? WHERE tripId = ? AND collection != 'routePlans'`,
-    [copyId, tripId],
-  );
 }

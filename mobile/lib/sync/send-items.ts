@@ -1,10 +1,11 @@
 import { LIMITS } from '@saltbush/core/api/limits';
-import { type PushRequest, pushResponseSchema } from '@saltbush/core/api/sync';
+import type { PushRequest } from '@saltbush/core/api/sync';
 import { formatBytes } from '@saltbush/core/format/units';
 import { ApiError } from '../api/errors';
 import { applyPushResponse, applyRejection, type OutgoingItem } from './apply-results';
 import { checkForLostWrites } from './lost-writes';
 import { readCursor, type SyncPass } from './pass';
+import { storablePushSchema } from './responses';
 
 const BASE_TIMEOUT_MS = 60_000;
 /** The timeout allows for a link as slow as 16 kbit/s. */
@@ -23,12 +24,13 @@ async function postItems(pass: SyncPass, items: readonly OutgoingItem[]): Promis
   );
   const body: PushRequest = {
     since: await readCursor(pass),
+    deviceId: (await pass.database.selectRow<{ id: string }>('SELECT id FROM syncDevice'))?.id,
     tripNames: Object.fromEntries(trips.map(({ id, name }) => [id, name])),
   };
   for (const { collection, payloadJson } of items) (body[collection] ??= []).push(JSON.parse(payloadJson));
   const sizeBytes = items.reduce((sum, item) => sum + item.payloadJson.length, 0);
   const timeoutMs = BASE_TIMEOUT_MS + sizeBytes / MIN_BYTES_PER_MS;
-  const response = await pass.requestJson('/sync/push', pushResponseSchema, { body, timeoutMs });
+  const response = await pass.requestJson('/sync/push', storablePushSchema, { body, timeoutMs });
   await checkForLostWrites(pass, response.skippedRanges);
   await pass.runTransaction((transaction) => applyPushResponse(pass, transaction, items, response));
 }

@@ -1,14 +1,13 @@
-import { COLLECTIONS } from '@saltbush/core/api/sync';
+import { COLLECTIONS } from '@saltbush/core/sync/collections';
 import { startOnlineTask } from '../runtime/online-task';
 import type { Runtime } from '../runtime/runtime';
 import type { Unsubscribe } from '../services/device-status';
 import { getSyncEngine } from './engine';
-import { UNDO_WINDOW_MS } from './outbox';
 import { purgeDeletedRows } from './purge';
 
 const EDIT_DELAY_MS = 1_000;
-/** Batches a recording's points, and outlasts the undo window of a deletion. */
-const BATCH_DELAY_MS = UNDO_WINDOW_MS + 5_000;
+/** Batches a recording's points. */
+const BATCH_DELAY_MS = 20_000;
 const POLL_INTERVAL_MS = 60_000;
 
 export function startSyncScheduler(runtime: Runtime): Unsubscribe {

@@ -1,17 +1,10 @@
-import { COLLECTIONS, type ConflictReason, type Rejection } from '@saltbush/core/api/sync';
+import type { Rejection } from '@saltbush/core/api/sync';
+import type { ConflictReason } from '@saltbush/core/api/trips';
+import { COLLECTIONS, DEFINITIONS } from '@saltbush/core/sync/collections';
 import type { SqlExecutor } from '../database/database';
 import { ACTIVE_OWNER_SQL } from '../database/ownership';
 import type { SyncState } from '../database/synced-rows';
-import { DEVICE_POINT_COUNT_SQL, IS_PENDING_SQL, PENDING_CONTENT_SQL } from './pending';
-import { ROW_MAPPINGS } from './row-mapping';
-
-const REJECTION_SUBJECTS: Record<Rejection['collection'], string> = {
-  profiles: 'Your profile',
-  trips: 'A trip',
-  waypoints: 'A waypoint',
-  routePlans: 'A route plan',
-  trackPoints: 'Part of a track',
-};
+import { DEVICE_POINT_COUNT_SQL, formatNeedsPushSql, IS_PENDING_SQL, PENDING_CONTENT_SQL } from './pending';
 
 /** A rejection lapses when its record is edited or its trip is deleted. */
 const CURRENT_REJECTIONS_SQL = `
@@ -19,8 +12,7 @@ const CURRENT_REJECTIONS_SQL = `
   WHERE ownerId = ${ACTIVE_OWNER_SQL}
     AND NOT EXISTS (SELECT 1 FROM trips WHERE id = rejection.tripId AND deleted)
     AND editCount = CASE collection ${COLLECTIONS.map(
-      (name) =>
-        `WHEN '${name}' THEN (SELECT editCount FROM ${name} WHERE ${ROW_MAPPINGS[name].idColumn} = recordId)`,
+      (name) => `WHEN '${name}' THEN (SELECT editCount FROM ${name} WHERE id = recordId)`,
     ).join(' ')} ELSE 0 END`;
 
 export interface TripSyncStatus {
@@ -42,7 +34,9 @@ async function readRejectionMessage(executor: SqlExecutor, tripId: string | null
     `${CURRENT_REJECTIONS_SQL} AND (? IS NULL OR tripId = ?) LIMIT 1`,
     [tripId, tripId],
   );
-  return row && `${REJECTION_SUBJECTS[row.collection]} is on this device only. ${row.message}`;
+  if (!row) return null;
+  const subject = row.collection === 'trackPoints' ? 'Part of a track' : DEFINITIONS[row.collection].label;
+  return `${subject} is on this device only. ${row.message}`;
 }
 
 export async function readTripSyncStatus(
@@ -65,10 +59,12 @@ export async function readTripSyncStatus(
 
 export async function readAccountSyncStatus(executor: SqlExecutor): Promise<AccountSyncStatus> {
   const isOwned = `ownerId = ${ACTIVE_OWNER_SQL}`;
+  const rootCounts = COLLECTIONS.filter((name) => !DEFINITIONS[name].parent).map(
+    (name) => `(SELECT COUNT(*) FROM ${name} WHERE ${isOwned} AND ${formatNeedsPushSql(name)})`,
+  );
   const row = await executor.selectRow<Omit<AccountSyncStatus, 'rejectionMessage'>>(
     `SELECT (SELECT syncedAt FROM syncCursors WHERE ${isOwned}) AS syncedAt,
-       (SELECT COUNT(*) FROM profiles WHERE ${isOwned} AND ${IS_PENDING_SQL})
-       + (SELECT COUNT(*) FROM trips WHERE ${isOwned} AND ${IS_PENDING_SQL} AND NOT (deleted AND revision IS NULL))
+       ${rootCounts.join(' + ')}
        + (SELECT COUNT(*) FROM ${PENDING_CONTENT_SQL} WHERE ${isOwned}
             AND NOT EXISTS (SELECT 1 FROM trips WHERE id = tripId AND trips.deleted)) AS pendingCount`,
   );

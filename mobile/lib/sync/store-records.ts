@@ -1,25 +1,40 @@
-import type { Collection, RecordLists, StoredRecords } from '@saltbush/core/api/sync';
+import type { RecordLists, StoredRecord, StoredRecords } from '@saltbush/core/api/sync';
+import {
+  CHILD_COLLECTIONS,
+  type Collection,
+  COLLECTIONS,
+  DEFINITIONS,
+} from '@saltbush/core/sync/collections';
 import type { SqlExecutor } from '../database/database';
-import { MARK_EDITED_SQL } from '../database/synced-rows';
+import { MARK_EDITED_SQL, toRow } from '../database/synced-rows';
+import { requeueRows } from './lost-writes';
 import type { SyncPass } from './pass';
 import { hasUnsyncedContent, IS_PENDING_SQL } from './pending';
-import { ROW_MAPPINGS } from './row-mapping';
+
+export type ServerRecords = Partial<Record<Collection, StoredRecord[]> & Pick<RecordLists, 'segments'>>;
 
 /** A pending row keeps its edits and its base revision: its push merges it and returns the result. */
-async function upsertRecord<Name extends Collection>(
+async function storeRecord(
   transaction: SqlExecutor,
-  collection: Name,
-  record: StoredRecords[Name],
+  collection: Collection,
+  record: StoredRecord,
   syncState = 'synced',
 ): Promise<void> {
-  const { idColumn, toRow } = ROW_MAPPINGS[collection];
-  const row = { ...toRow(record), syncState };
+  const row = { ...toRow(collection, record), syncState };
   const names = Object.keys(row);
-  await transaction.runStatement(
+  const changeCount = await transaction.runStatement(
     `INSERT INTO ${collection} (${names.join(', ')}) VALUES (${names.map(() => '?').join(', ')})
-     ON CONFLICT (${idColumn}) DO UPDATE SET ${names.map((name) => `${name} = excluded.${name}`).join(', ')}
+     ON CONFLICT DO UPDATE SET ${names.map((name) => `${name} = excluded.${name}`).join(', ')}
      WHERE NOT ${IS_PENDING_SQL}`,
     Object.values(row),
+  );
+  if (changeCount > 0 || !DEFINITIONS[collection].parent) return;
+  // A pending row follows the server into a conflict copy: left in the deleted trip, it would never be pushed.
+  const { id, revision, tripId = null } = record;
+  await transaction.runStatement(
+    `UPDATE ${collection} SET tripId = ? WHERE id = ? AND IFNULL(revision, 0) < ? AND EXISTS (
+       SELECT 1 FROM trips WHERE (trips.id = ? AND conflictReason IS NOT NULL) OR (trips.id = tripId AND trips.deleted))`,
+    [tripId, id, revision, tripId],
   );
 }
 
@@ -28,37 +43,41 @@ async function storeTrip(
   transaction: SqlExecutor,
   trip: StoredRecords['trips'],
 ): Promise<void> {
-  // The tombstone would hide unsynced content, so the trip is pushed instead, which yields a conflict copy for it.
-  if (trip.deleted && (await hasUnsyncedContent(transaction, trip.id))) {
-    const changeCount = await transaction.runStatement(
-      `UPDATE trips SET ${MARK_EDITED_SQL} WHERE id = ? AND NOT deleted`,
-      [trip.id],
+  const { id, deleted, purgedRevision } = trip;
+  // A tombstone would hide unsynced content, so the trip is pushed instead, which yields a conflict copy for it.
+  // A push also tells the server that this device is still recording into a trip that another has completed.
+  const needsPush = deleted
+    ? await hasUnsyncedContent(transaction, id)
+    : trip.state === 'completed' &&
+      (await transaction.selectRow('SELECT 1 FROM activeRecording WHERE tripId = ?', [id]));
+  let queuedCount = needsPush
+    ? await transaction.runStatement(`UPDATE trips SET ${MARK_EDITED_SQL} WHERE id = ? AND NOT deleted`, [id])
+    : 0;
+  if (purgedRevision && !deleted) {
+    queuedCount += await requeueRows(transaction, CHILD_COLLECTIONS, 'tripId = ? AND revision <= ?', [
+      id,
+      purgedRevision,
+    ]);
+    queuedCount += await transaction.runStatement(
+      'UPDATE serverSegments SET needsConfirmation = 1 WHERE tripId = ?',
+      [id],
     );
-    pass.needsAnotherRound ||= changeCount > 0;
   }
-  await upsertRecord(transaction, 'trips', trip, trip.conflictReason ? 'conflict' : 'synced');
+  pass.needsAnotherRound ||= queuedCount > 0;
+  await storeRecord(transaction, 'trips', trip, trip.conflictReason ? 'conflict' : 'synced');
   // These belong to the server, so they apply to a pending row too.
   await transaction.runStatement('UPDATE trips SET shareToken = ?, conflictReason = ? WHERE id = ?', [
     trip.shareToken,
     trip.conflictReason,
-    trip.id,
+    id,
   ]);
-}
-
-async function storeWaypoint(transaction: SqlExecutor, waypoint: StoredRecords['waypoints']): Promise<void> {
-  await upsertRecord(transaction, 'waypoints', waypoint);
-  // A pending row follows the server into a conflict copy: left in the deleted trip, it would never be pushed.
-  await transaction.runStatement(
-    `UPDATE waypoints SET tripId = ? WHERE id = ? AND ${IS_PENDING_SQL} AND IFNULL(revision, 0) < ? AND EXISTS (
-       SELECT 1 FROM trips WHERE (trips.id = ? AND conflictReason IS NOT NULL) OR (trips.id = tripId AND trips.deleted))`,
-    [waypoint.tripId, waypoint.id, waypoint.revision, waypoint.tripId],
-  );
 }
 
 async function storeSegment(transaction: SqlExecutor, segment: StoredRecords['segments']): Promise<void> {
   const { id, ownerId, tripId, createdAt, pointCount } = segment;
   await transaction.runStatement(
-    'INSERT OR REPLACE INTO serverSegments (id, ownerId, tripId, createdAt, pointCount) VALUES (?, ?, ?, ?, ?)',
+    `INSERT INTO serverSegments (id, ownerId, tripId, createdAt, pointCount) VALUES (?, ?, ?, ?, ?)
+     ON CONFLICT DO UPDATE SET tripId = excluded.tripId, pointCount = excluded.pointCount`,
     [id, ownerId, tripId, createdAt, pointCount],
   );
   await transaction.runStatement(
@@ -69,7 +88,7 @@ async function storeSegment(transaction: SqlExecutor, segment: StoredRecords['se
 }
 
 /** The server sends a trip before its content, so an absent trip is one that this device has purged. */
-export async function omitPurgedContent<Content extends { tripId: string | null }>(
+export async function omitPurgedContent<Content extends { tripId?: string | null }>(
   transaction: SqlExecutor,
   records: readonly Content[],
 ): Promise<Content[]> {
@@ -79,23 +98,21 @@ export async function omitPurgedContent<Content extends { tripId: string | null 
     [JSON.stringify(records.map((record) => record.tripId))],
   );
   const tripIds = new Set([null, ...trips.map((trip) => trip.id)]);
-  return records.filter((record) => tripIds.has(record.tripId));
+  return records.filter((record) => tripIds.has(record.tripId ?? null));
 }
 
 export async function storeServerRecords(
   pass: SyncPass,
   transaction: SqlExecutor,
-  { profiles = [], trips = [], waypoints = [], routePlans = [], segments = [] }: Partial<RecordLists>,
+  records: ServerRecords,
 ): Promise<void> {
-  for (const profile of profiles) await upsertRecord(transaction, 'profiles', profile);
-  for (const trip of trips) await storeTrip(pass, transaction, trip);
-  for (const waypoint of await omitPurgedContent(transaction, waypoints)) {
-    await storeWaypoint(transaction, waypoint);
+  for (const collection of COLLECTIONS) {
+    for (const record of await omitPurgedContent(transaction, records[collection] ?? [])) {
+      if (collection === 'trips') await storeTrip(pass, transaction, record as StoredRecords['trips']);
+      else await storeRecord(transaction, collection, record);
+    }
   }
-  for (const plan of await omitPurgedContent(transaction, routePlans)) {
-    await upsertRecord(transaction, 'routePlans', plan);
-  }
-  for (const segment of await omitPurgedContent(transaction, segments)) {
+  for (const segment of await omitPurgedContent(transaction, records.segments ?? [])) {
     await storeSegment(transaction, segment);
   }
 }

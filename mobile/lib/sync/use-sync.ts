@@ -1,4 +1,4 @@
-import { COLLECTIONS } from '@saltbush/core/api/sync';
+import { COLLECTIONS } from '@saltbush/core/sync/collections';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { useLocalQuery } from '../runtime/use-local-query';

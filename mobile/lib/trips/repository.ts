@@ -14,7 +14,6 @@ export type TripChanges = Partial<Pick<Trip, 'name' | 'notes' | 'state' | 'delet
 
 const HEADER_COLUMNS = 'id, name, state, createdAt, updatedAt, shareToken, syncState';
 const IS_VISIBLE_SQL = `ownerId = ${ACTIVE_OWNER_SQL} AND NOT deleted`;
-const tripChangesSchema = tripSchema.partial();
 
 export async function createTrip(
   executor: SqlExecutor,
@@ -31,7 +30,7 @@ export async function updateTrip(
   changes: TripChanges,
   updatedAt: string,
 ): Promise<void> {
-  await updateSyncedRow(executor, 'trips', tripId, { ...tripChangesSchema.parse(changes), updatedAt });
+  await updateSyncedRow(executor, 'trips', tripId, { ...changes, updatedAt });
 }
 
 /** Resolves to null for a trip that is deleted or belongs to another account. */

@@ -8,8 +8,6 @@ export type NewWaypoint = Pick<Waypoint, 'id' | 'name' | 'lat' | 'lon'> &
   Partial<Pick<Waypoint, 'tripId' | 'note' | 'threeWords' | 'createdAt'>>;
 type WaypointChanges = Partial<Pick<Waypoint, 'name' | 'note' | 'tripId' | 'deleted'>>;
 
-const waypointChangesSchema = waypointSchema.partial();
-
 /** The active account's waypoints, without those of deleted trips. */
 const SELECT_VISIBLE_SQL = `
   SELECT id, tripId, name, note, lat, lon, threeWords, createdAt, updatedAt FROM waypoints
@@ -44,7 +42,7 @@ export async function updateWaypoint(
   changes: WaypointChanges,
   updatedAt: string,
 ): Promise<void> {
-  await updateSyncedRow(executor, 'waypoints', id, { ...waypointChangesSchema.parse(changes), updatedAt });
+  await updateSyncedRow(executor, 'waypoints', id, { ...changes, updatedAt });
 }
 
 export function readWaypoint(executor: SqlExecutor, id: string): Promise<SavedWaypoint | null> {

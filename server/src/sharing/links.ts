@@ -6,14 +6,21 @@ import {
   type ShareStatus,
 } from '@saltbush/core/api/sharing';
 import { omitHiddenItems } from '@saltbush/core/sharing/privacy-zones';
+import { requireOwnedTrip } from '@saltbush/core/sync/conflict-copies';
 import { commitRecord } from '@saltbush/core/sync/store';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { HttpError } from '../http/errors';
-import { lockOwner } from '../sync-storage/revisions';
-import { createSyncStore } from '../sync-storage/sync-store';
+import { withSyncStore } from '../sync-storage/sync-store';
 import { loadShareableTrip } from './read-shared-trip';
-import { findHome, findOwnTrip, listTripPhotos, setIncludedPhotos, type TripRow } from './repository';
+import {
+  findHome,
+  findOwnTrip,
+  listTripPhotos,
+  setIncludedPhotos,
+  type TripRow,
+  updateTripRow,
+} from './repository';
 
 const TOKEN_BYTES = 16;
 
@@ -35,13 +42,14 @@ function updateSharing(
   computeChanges: (trip: TripRow) => Partial<TripRow>,
   includedPhotoIds?: string[],
 ): Promise<Pick<TripRow, 'shareToken'>> {
-  return database.transaction().execute(async (transaction) => {
-    await lockOwner(transaction, ownerId);
-    const trip = await requireOwnTrip(transaction, ownerId, tripId);
-    if (includedPhotoIds) await setIncludedPhotos(transaction, tripId, includedPhotoIds);
-    const store = createSyncStore(transaction, ownerId, getTime());
-    return commitRecord(store, 'trips', { ...trip, ...computeChanges(trip) });
-  });
+  return database.transaction().execute((transaction) =>
+    withSyncStore(transaction, ownerId, getTime(), async (store) => {
+      const trip = await requireOwnTrip(transaction, ownerId, tripId);
+      if (includedPhotoIds) await setIncludedPhotos(transaction, tripId, includedPhotoIds);
+      await updateTripRow(transaction, tripId, computeChanges(trip));
+      return commitRecord(store, 'trips', await requireOwnedTrip(store, trip.id));
+    }),
+  );
 }
 
 /** A trip that is already shared keeps its link. */

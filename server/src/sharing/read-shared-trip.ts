@@ -8,7 +8,7 @@ import { decodePoints } from '@saltbush/core/sync/point-codec';
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 import { ensurePrivacyZone, listTripZones, type StoredZone } from '../sync-storage/privacy-zones';
-import { RECORD_REPOSITORIES } from '../sync-storage/records';
+import { listRecords } from '../sync-storage/records';
 import { lockOwner } from '../sync-storage/revisions';
 import { type BlockRow, listTrackBlocks, listTripPhotos, type TripRow } from './repository';
 
@@ -43,9 +43,10 @@ async function resolveZones(database: Database, trip: TripRow, points: LatLon[])
 
 export async function loadShareableTrip(database: Database, trip: TripRow): Promise<ShareableTrip> {
   const isInTrip = sql<boolean>`trip_id = ${trip.id} AND NOT deleted`;
-  const [profile] = await RECORD_REPOSITORIES.profiles.listRecords(database, sql`id = ${trip.ownerId}`);
-  const [plan] = await RECORD_REPOSITORIES.routePlans.listRecords(database, isInTrip);
-  const waypoints = await RECORD_REPOSITORIES.waypoints.listRecords(database, isInTrip);
+  const [record = trip] = await listRecords(database, 'trips', sql`id = ${trip.id}`);
+  const [profile] = await listRecords(database, 'profiles', sql`id = ${trip.ownerId}`);
+  const [plan] = await listRecords(database, 'routePlans', isInTrip);
+  const waypoints = await listRecords(database, 'waypoints', isInTrip);
   waypoints.sort((first, second) => first.createdAt.localeCompare(second.createdAt));
   const photos = (await listTripPhotos(database, trip.id)).filter(({ status }) => status === 'approved');
   const blocks = await listTrackBlocks(database, trip.id);
@@ -59,7 +60,7 @@ export async function loadShareableTrip(database: Database, trip: TripRow): Prom
       const trackBlocks = blocks.map((block): TrackBlock =>
         intersectsZones(block.bbox, zones) ? block : { ...block, encodedPoints: null },
       );
-      return createSharedTrip({ trip, displayName, plan, waypoints, photos, trackBlocks }, zones);
+      return createSharedTrip({ trip: record, displayName, plan, waypoints, photos, trackBlocks }, zones);
     },
   };
 }

@@ -4,7 +4,7 @@ import type { Database } from '../database/connection';
 import type { Tables } from '../database/tables';
 
 export type TripRow = Selectable<Tables['trips']>;
-export type BlockRow = Selectable<Tables['trackBlocks']>;
+export type BlockRow = Selectable<Tables['trackBlocks']> & Pick<Tables['recordingSegments'], 'deviceId'>;
 
 export function findOwnTrip(
   database: Database,
@@ -16,6 +16,14 @@ export function findOwnTrip(
     .selectAll()
     .where((query) => query.and({ id: tripId, ownerId, deleted: false }))
     .executeTakeFirst();
+}
+
+export async function updateTripRow(
+  database: Database,
+  tripId: string,
+  changes: Partial<TripRow>,
+): Promise<void> {
+  await database.updateTable('trips').set(changes).where('id', '=', tripId).execute();
 }
 
 /** `ownerRevision` changes whenever anything that a viewer sees does. */
@@ -47,6 +55,7 @@ export function listTrackBlocks(database: Database, tripId: string): Promise<Blo
     .selectFrom('trackBlocks')
     .innerJoin('recordingSegments', 'recordingSegments.id', 'segmentId')
     .selectAll('trackBlocks')
+    .select('deviceId')
     .where('tripId', '=', tripId)
     .orderBy('createdAt')
     .orderBy('segmentId')

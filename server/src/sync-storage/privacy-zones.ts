@@ -1,4 +1,4 @@
-import type { Generated, Selectable } from 'kysely';
+import type { Selectable } from 'kysely';
 import { randomInt } from 'node:crypto';
 import type { LatLon } from '@saltbush/core/api/common';
 import type { Photo } from '@saltbush/core/api/photos';
@@ -10,14 +10,10 @@ import type { Tables } from '../database/tables';
 const RANDOM_RANGE = 2 ** 32;
 const MAX_HOME_ZONE_COUNT = 1_000;
 
-type ZoneTables = {
-  privacyZones: Tables['privacyZones'] & { id: Generated<string>; isEnabled: Generated<boolean> };
-};
-export type StoredZone = Selectable<ZoneTables['privacyZones']>;
+export type StoredZone = Selectable<Tables['privacyZones']>;
 
 export function listOwnerZones(database: Database, ownerId: string): Promise<StoredZone[]> {
   return database
-    .withTables<ZoneTables>()
     .selectFrom('privacyZones')
     .selectAll()
     .where('ownerId', '=', ownerId)
@@ -28,7 +24,6 @@ export function listOwnerZones(database: Database, ownerId: string): Promise<Sto
 /** A disabled zone keeps its row, so that a later zone there has the same centre. */
 export function updateZoneEnabled(database: Database, id: string, isEnabled: boolean): Promise<StoredZone> {
   return database
-    .withTables<ZoneTables>()
     .updateTable('privacyZones')
     .set({ isEnabled })
     .where('id', '=', id)
@@ -82,7 +77,6 @@ export async function ensurePrivacyZone(
   }
   const { lat, lon } = zones[0] ?? createPrivacyZone(point, () => randomInt(RANDOM_RANGE) / RANDOM_RANGE);
   return transaction
-    .withTables<ZoneTables>()
     .insertInto('privacyZones')
     .values({ ownerId, tripId, lat, lon })
     .returningAll()

@@ -1,92 +1,100 @@
 import type { StoredRecords } from '@saltbush/core/api/sync';
-import { type Expression, type Insertable, sql, type SqlBool } from 'kysely';
+import {
+  type Collection,
+  DEFINITIONS,
+  getTableName,
+  isCollection,
+  pickExtraFields,
+  pickFields,
+} from '@saltbush/core/sync/collections';
+import { type Expression, type Kysely, sql, type SqlBool } from 'kysely';
 import type { Database } from '../database/connection';
-import type { Tables } from '../database/tables';
 import { HttpError } from '../http/errors';
 
-interface RecordRepository<Value> {
-  /** Oldest revision first. */
-  listRecords: (database: Database, condition: Expression<SqlBool>) => Promise<Value[]>;
-  saveRecord: (transaction: Database, record: Value, purgeAt: string | null) => Promise<void>;
+type Row = Record<string, unknown>;
+
+/** PostgreSQL takes 65,535 parameters in one statement. */
+const INSERT_ROW_COUNT = 1_000;
+
+/** For statements whose table and columns come from a collection's definition. */
+export function toUntypedDatabase(database: Database): Kysely<Record<string, Row>> {
+  return database as unknown as Kysely<Record<string, Row>>;
 }
 
-type RecordTable = 'trips' | 'waypoints' | 'routePlans' | 'recordingSegments';
+export function splitIntoBatches<Item>(items: Item[]): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / INSERT_ROW_COUNT) }, (_value, index) =>
+    items.slice(index * INSERT_ROW_COUNT, (index + 1) * INSERT_ROW_COUNT),
+  );
+}
 
-async function upsertRow(
+export function toRow(collection: Collection, fields: object): Row {
+  const { columns } = DEFINITIONS[collection];
+  const row = pickFields(fields, Object.keys(columns));
+  for (const name in row) if (columns[name] === 'json') row[name] &&= JSON.stringify(row[name]);
+  return {
+    ...row,
+    extraFields: JSON.stringify(pickExtraFields(collection, fields)),
+    sizeBytes: Buffer.byteLength(JSON.stringify({ ...fields, editedAt: undefined })),
+  };
+}
+
+/** Oldest revision first. */
+export async function listRecords<Name extends keyof StoredRecords>(
+  database: Database,
+  collection: Name,
+  condition: Expression<SqlBool>,
+): Promise<StoredRecords[Name][]> {
+  const rows = await toUntypedDatabase(database)
+    .selectFrom<string>(getTableName(collection))
+    .selectAll()
+    .where(condition)
+    .orderBy('revision')
+    .execute();
+  if (!isCollection(collection)) return rows as StoredRecords[Name][];
+  const { columns, defaults } = DEFINITIONS[collection];
+  return rows.map((row) => ({
+    ...defaults,
+    ...Object(row.extraFields),
+    ...pickFields(row, Object.keys(columns)),
+  }));
+}
+
+/** `records` have distinct ids. `purgeAt` applies to those that are deleted. */
+export async function saveRecords(
   transaction: Database,
-  table: RecordTable,
-  row: { [Table in RecordTable]: Insertable<Tables[Table]> }[RecordTable],
+  collection: Collection | 'segments',
+  records: { deleted?: boolean; id: string }[],
+  purgeAt: string,
 ): Promise<void> {
-  const { numInsertedOrUpdatedRows } = await transaction
-    .insertInto(table)
-    .values(row)
-    .onConflict((conflict) =>
-      conflict.column('id').doUpdateSet(row).where(`${table}.ownerId`, '=', row.ownerId),
-    )
-    .executeTakeFirstOrThrow();
-  // Another account committed the same id after this transaction checked it. A retry rejects that record alone.
-  if (!numInsertedOrUpdatedRows) throw new HttpError(409, 'id_conflict', `The id ${row.id} is in use.`);
+  const tableName: string = getTableName(collection);
+  for (const batch of splitIntoBatches(records)) {
+    const rows = batch.map((record): Row =>
+      isCollection(collection)
+        ? { ...toRow(collection, record), purgeAt: record.deleted ? purgeAt : null }
+        : record,
+    );
+    const assignments = Object.keys(rows[0] ?? {}).map((name) => [name, sql.ref(`excluded.${name}`)]);
+    const { numInsertedOrUpdatedRows } = await toUntypedDatabase(transaction)
+      .insertInto(tableName)
+      .values(rows)
+      .onConflict((conflict) =>
+        conflict
+          .column('id')
+          .doUpdateSet(Object.fromEntries(assignments))
+          .whereRef(`${tableName}.ownerId`, '=', 'excluded.ownerId'),
+      )
+      .executeTakeFirstOrThrow();
+    // Another account committed the same id after this transaction checked it. A retry rejects that record alone.
+    if (Number(numInsertedOrUpdatedRows) < rows.length) {
+      throw new HttpError(409, 'id_conflict', `An id in ${collection} is in use.`);
+    }
+  }
+  if (collection !== 'profiles') return;
+  for (const { id, displayName, homeTown, vehicle } of records as StoredRecords['profiles'][]) {
+    await transaction
+      .updateTable('users')
+      .set({ displayName, homeTown, vehicle })
+      .where('id', '=', id)
+      .execute();
+  }
 }
-
-export const RECORD_REPOSITORIES: { [Name in keyof StoredRecords]: RecordRepository<StoredRecords[Name]> } = {
-  profiles: {
-    listRecords: (database, condition) =>
-      database
-        .selectFrom('profiles')
-        .innerJoin('users', 'users.id', 'ownerId')
-        .selectAll('profiles')
-        .select(['id', 'displayName', 'homeTown', 'vehicle', sql.lit(false).as('deleted')])
-        .where(condition)
-        .execute(),
-    async saveRecord(transaction, { id, displayName, homeTown, vehicle, deleted, ...row }) {
-      await transaction
-        .updateTable('users')
-        .set({ displayName, homeTown, vehicle })
-        .where('id', '=', id)
-        .execute();
-      await transaction
-        .insertInto('profiles')
-        .values(row)
-        .onConflict((conflict) => conflict.column('ownerId').doUpdateSet(row))
-        .execute();
-    },
-  },
-  trips: {
-    async listRecords(database, condition) {
-      const rows = await database
-        .selectFrom('trips')
-        .selectAll()
-        .where(condition)
-        .orderBy('revision')
-        .execute();
-      return rows.map(({ purgeAt, hidesStart, ...trip }) => trip);
-    },
-    saveRecord: (transaction, trip, purgeAt) => upsertRow(transaction, 'trips', { ...trip, purgeAt }),
-  },
-  waypoints: {
-    listRecords: (database, condition) =>
-      database.selectFrom('waypoints').selectAll().where(condition).orderBy('revision').execute(),
-    saveRecord: (transaction, waypoint, purgeAt) =>
-      upsertRow(transaction, 'waypoints', { ...waypoint, purgeAt }),
-  },
-  routePlans: {
-    async listRecords(database, condition) {
-      const rows = await database
-        .selectFrom('routePlans')
-        .selectAll()
-        .where(condition)
-        .orderBy('revision')
-        .execute();
-      return rows.map(({ content, purgeAt, sizeBytes, ...columns }) => ({ ...columns, ...content }));
-    },
-    saveRecord(transaction, { id, ownerId, tripId, updatedAt, deleted, revision, ...content }, purgeAt) {
-      const columns = { id, ownerId, tripId, updatedAt, deleted, revision, purgeAt };
-      return upsertRow(transaction, 'routePlans', { ...columns, content: JSON.stringify(content) });
-    },
-  },
-  segments: {
-    listRecords: (database, condition) =>
-      database.selectFrom('recordingSegments').selectAll().where(condition).orderBy('revision').execute(),
-    saveRecord: (transaction, segment) => upsertRow(transaction, 'recordingSegments', segment),
-  },
-};

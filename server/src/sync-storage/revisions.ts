@@ -14,7 +14,11 @@ const DATABASE_INSTANCE = sql<string>`
 const IS_SAME_INSTANCE = sql`revision_counters.database_instance = excluded.database_instance`;
 const LAST_SKIPPED_REVISION = sql`greatest(revision_counters.revision, (extract(epoch FROM now()) * 1000)::bigint)`;
 
-async function advanceCounter(transaction: Database, ownerId: string, increment: number): Promise<number> {
+export async function advanceCounter(
+  transaction: Database,
+  ownerId: string,
+  increment: number,
+): Promise<number> {
   const { revision } = await transaction
     .insertInto('revisionCounters')
     .values({ ownerId, revision: increment, databaseInstance: DATABASE_INSTANCE })

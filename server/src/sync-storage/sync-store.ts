@@ -1,100 +1,164 @@
-import { RETENTION_MS } from '@saltbush/core/api/sync';
+import { RETENTION_MS, type StoredRecord, type StoredRecords } from '@saltbush/core/api/sync';
 import { type PrivacyZone, protectsPoint } from '@saltbush/core/sharing/privacy-zones';
-import type { FieldHashes } from '@saltbush/core/sync/merge';
-import type { SyncStore, TripContent } from '@saltbush/core/sync/store';
+import { type Collection, COLLECTIONS, getTableName } from '@saltbush/core/sync/collections';
+import { type FieldHashes, hashFields } from '@saltbush/core/sync/merge';
+import type { SyncStore, WriteReceipt } from '@saltbush/core/sync/store';
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
+import type { Tables } from '../database/tables';
 import { ensurePrivacyZone } from './privacy-zones';
-import { RECORD_REPOSITORIES } from './records';
-import { allocateRevision, listSkippedRanges } from './revisions';
+import { listRecords, saveRecords, splitIntoBatches } from './records';
+import { advanceCounter, listSkippedRanges, lockOwner } from './revisions';
 import { appendPoints } from './track-blocks';
 
-async function listTripContent(database: Database, tripId: string): Promise<TripContent[]> {
-  const { rows } = await sql<TripContent>`
-    SELECT 'waypoints' AS collection, id, revision AS version FROM waypoints WHERE trip_id = ${tripId} AND NOT deleted
-    UNION ALL SELECT 'routePlans', id, revision FROM route_plans WHERE trip_id = ${tripId} AND NOT deleted
-    UNION ALL SELECT 'segments', id, point_count FROM recording_segments WHERE trip_id = ${tripId}
-    UNION ALL SELECT 'photos', id, 0 FROM photos WHERE trip_id = ${tripId} AND NOT deleted
-  `.execute(database);
-  return rows;
-}
-
-async function countTripPoints(database: Database, tripId: string): Promise<number> {
-  const { pointCount } = await database
-    .selectFrom('recordingSegments')
-    .select(({ fn }) => fn.sum<number | null>('pointCount').as('pointCount'))
-    .where('tripId', '=', tripId)
-    .executeTakeFirstOrThrow();
-  return pointCount ?? 0;
-}
+type RecordKind = keyof StoredRecords;
 
 /** A `revision` that a restore lost resolves to the last version that the backup had, from which it descends. */
 async function findFieldHashes(
   database: Database,
-  ownerId: string,
-  recordId: string,
+  collection: Collection,
+  stored: StoredRecord,
   revision: number,
 ): Promise<FieldHashes | null> {
-  const versions = database
+  const { ownerId, id: recordId } = stored;
+  const version = await database
     .selectFrom('recordVersions')
-    .select('fieldHashes')
-    .where((query) => query.and({ ownerId, recordId }));
-  const version = await versions.where('revision', '=', revision).executeTakeFirst();
-  if (version) return version.fieldHashes;
-  const [skippedRange] = await listSkippedRanges(database, ownerId, revision);
-  if (!skippedRange || revision < skippedRange[0]) return null;
-  const ancestor = await versions
-    .where('revision', '<', revision)
+    .select(['revision', 'fieldHashes'])
+    .where((query) => query.and({ ownerId, recordId, collection }))
+    .where('revision', '<=', revision)
     .orderBy('revision', 'desc')
     .limit(1)
     .executeTakeFirst();
-  return ancestor?.fieldHashes ?? null;
+  if (version?.revision === revision) return version.fieldHashes;
+  const [skippedRange] = await listSkippedRanges(database, ownerId, revision);
+  if (!skippedRange || revision < skippedRange[0]) return null;
+  return stored.revision < revision ? hashFields(collection, stored) : (version?.fieldHashes ?? null);
 }
 
-/** `transaction` must hold the lock of `lockOwner`. */
-export function createSyncStore(transaction: Database, ownerId: string, now: Date): SyncStore {
+/**
+ * Locks the owner and runs `action` on a store that caches reads and buffers writes, so that a push costs a few
+ * statements whatever its size. `action` must allocate revisions only through the store.
+ */
+export async function withSyncStore<Result>(
+  transaction: Database,
+  ownerId: string,
+  now: Date,
+  action: (store: SyncStore) => Promise<Result>,
+): Promise<Result> {
+  const initialRevision = await lockOwner(transaction, ownerId);
+  const createdAt = now.toISOString();
   const purgeAt = new Date(now.getTime() + RETENTION_MS).toISOString();
+  /** By collection name plus id. In both caches, undefined means known to be absent. */
+  const records = new Map<string, StoredRecords[RecordKind] | undefined>();
+  const receipts = new Map<string, WriteReceipt | undefined>();
+  const unsavedRecords = new Map([...COLLECTIONS, 'segments' as const].map((name) => [name, new Map()]));
+  const unsavedVersions: Tables['recordVersions'][] = [];
+  const unsavedReceipts: Tables['writeReceipts'][] = [];
   const homeZones: PrivacyZone[] = [];
-  return {
+  let revision = initialRevision;
+
+  /** Precedes each statement that reads or references records without the cache. */
+  async function flushRecords(): Promise<void> {
+    for (const [collection, unsaved] of unsavedRecords) {
+      await saveRecords(transaction, collection, [...unsaved.values()], purgeAt);
+      unsaved.clear();
+    }
+  }
+
+  async function loadRecords(collection: RecordKind, ids: string[]): Promise<void> {
+    const missingIds = ids.filter((id) => !records.has(collection + id));
+    if (missingIds.length === 0) return;
+    const rows = await listRecords(transaction, collection, sql`id = ANY(${missingIds})`);
+    for (const id of missingIds) records.set(collection + id, undefined);
+    for (const record of rows) records.set(collection + record.id, record);
+  }
+
+  async function loadReceipts(writeIds: string[]): Promise<void> {
+    const missingIds = writeIds.filter((id) => !receipts.has(id));
+    if (missingIds.length === 0) return;
+    const rows = await transaction
+      .selectFrom('writeReceipts')
+      .selectAll()
+      .where(sql<boolean>`owner_id = ${ownerId} AND write_id = ANY(${missingIds})`)
+      .execute();
+    for (const id of missingIds) receipts.set(id, undefined);
+    for (const receipt of rows) receipts.set(receipt.writeId, receipt);
+  }
+
+  const result = await action({
     ownerId,
-    allocateRevision: () => allocateRevision(transaction, ownerId),
-    findRecord: async (collection, id) =>
-      (await RECORD_REPOSITORIES[collection].listRecords(transaction, sql`id = ${id}`))[0],
-    saveRecord: (collection, record) =>
-      RECORD_REPOSITORIES[collection].saveRecord(
-        transaction,
-        record,
-        'deleted' in record && record.deleted ? purgeAt : null,
-      ),
-    findFieldHashes: (recordId, revision) => findFieldHashes(transaction, ownerId, recordId, revision),
-    async saveFieldHashes(recordId, revision, fieldHashes) {
-      await transaction
-        .insertInto('recordVersions')
-        .values({ ownerId, recordId, revision, fieldHashes })
-        .execute();
+    getRevision: () => revision,
+    allocateRevision: () => ++revision,
+    async prefetchWrites(collection, recordIds, writeIds) {
+      await loadRecords(collection, recordIds);
+      await loadReceipts(writeIds);
     },
-    findReceipt: (writeId) =>
-      transaction
-        .selectFrom('writeReceipts')
-        .selectAll()
-        .where((query) => query.and({ ownerId, writeId }))
-        .executeTakeFirst(),
-    async saveReceipt(receipt) {
-      await transaction
-        .insertInto('writeReceipts')
-        .values({ ownerId, ...receipt })
-        .execute();
+    async findRecord<Name extends RecordKind>(collection: Name, id: string) {
+      await loadRecords(collection, [id]);
+      return records.get(collection + id) as StoredRecords[Name] | undefined;
     },
-    listTripContent: (tripId) => listTripContent(transaction, tripId),
-    async movePhoto(photoId, tripId) {
-      const revision = await allocateRevision(transaction, ownerId);
-      await transaction.updateTable('photos').set({ tripId, revision }).where('id', '=', photoId).execute();
+    async listTripRecords(collection, tripId) {
+      await flushRecords();
+      const rows = await listRecords(transaction, collection, sql`trip_id = ${tripId}`);
+      for (const record of rows) records.set(collection + record.id, record);
+      return rows;
     },
-    countTripPoints: (tripId) => countTripPoints(transaction, tripId),
-    appendPoints: (segmentId, points) => appendPoints(transaction, segmentId, points),
+    saveRecord(collection, record) {
+      records.set(collection + record.id, record);
+      unsavedRecords.get(collection)?.set(record.id, record);
+    },
+    async moveAttachment(collection, id, tripId) {
+      await flushRecords();
+      records.delete(collection + id);
+      const changes = { tripId, revision: ++revision };
+      await transaction.updateTable(getTableName(collection)).set(changes).where('id', '=', id).execute();
+    },
+    findFieldHashes: async (collection, stored, baseRevision) =>
+      unsavedVersions.find((version) => version.revision === baseRevision && version.recordId === stored.id)
+        ?.fieldHashes ?? findFieldHashes(transaction, collection, stored, baseRevision),
+    saveFieldHashes: (collection, recordId, versionRevision, fieldHashes) =>
+      unsavedVersions.push({
+        ownerId,
+        collection,
+        recordId,
+        revision: versionRevision,
+        fieldHashes,
+        createdAt,
+      }),
+    findReceipt: (writeId) => loadReceipts([writeId]).then(() => receipts.get(writeId)),
+    saveReceipt(receipt) {
+      receipts.set(receipt.writeId, receipt);
+      unsavedReceipts.push({ ...receipt, ownerId, createdAt });
+    },
+    async countTripPoints(tripId) {
+      await flushRecords();
+      const { pointCount } = await transaction
+        .selectFrom('recordingSegments')
+        .select(({ fn }) => fn.sum<number | null>('pointCount').as('pointCount'))
+        .where('tripId', '=', tripId)
+        .executeTakeFirstOrThrow();
+      return pointCount ?? 0;
+    },
+    appendPoints: (segmentId, points) =>
+      flushRecords().then(() => appendPoints(transaction, segmentId, points)),
     async ensureHomeZone(home) {
       if (homeZones.some((zone) => protectsPoint(zone, home))) return;
       homeZones.push(await ensurePrivacyZone(transaction, ownerId, null, home));
     },
-  };
+  });
+
+  await flushRecords();
+  for (const rows of splitIntoBatches(unsavedVersions)) {
+    // Release 1.0 stored a version when it became current, so one may exist when it is replaced.
+    await transaction
+      .insertInto('recordVersions')
+      .values(rows)
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  }
+  for (const rows of splitIntoBatches(unsavedReceipts)) {
+    await transaction.insertInto('writeReceipts').values(rows).execute();
+  }
+  if (revision > initialRevision) await advanceCounter(transaction, ownerId, revision - initialRevision);
+  return result;
 }

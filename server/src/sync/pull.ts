@@ -2,27 +2,18 @@ import {
   type PointRange,
   type PointsRequest,
   type PullResponse,
-  type StoredRecords,
+  type StoredRecord,
   SYNC_PAGE,
 } from '@saltbush/core/api/sync';
+import { COLLECTIONS, getTableName, isCollection } from '@saltbush/core/sync/collections';
 import { takePage } from '@saltbush/core/sync/page';
 import { encodePoints } from '@saltbush/core/sync/point-codec';
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 import { listPhotoChanges } from '../photos/repository';
-import { RECORD_REPOSITORIES } from '../sync-storage/records';
+import { listRecords } from '../sync-storage/records';
 import { listSkippedRanges } from '../sync-storage/revisions';
 import { readPoints } from '../sync-storage/track-blocks';
-
-/** The size of each table's variable-length content. */
-const SIZE_EXPRESSIONS = {
-  profiles: sql`0`,
-  trips: sql`octet_length(notes)`,
-  waypoints: sql`octet_length(note)`,
-  routePlans: sql`size_bytes`,
-  recordingSegments: sql`0`,
-  photos: sql`0`,
-};
 
 async function findPageEnd(
   snapshot: Database,
@@ -30,9 +21,9 @@ async function findPageEnd(
   afterRevision: number,
 ): Promise<{ lastRevision: number; hasMore: boolean }> {
   const order = sql`ORDER BY revision LIMIT ${SYNC_PAGE.recordCount + 1}`;
-  const queries = Object.entries(SIZE_EXPRESSIONS).map(
-    ([table, size]) => sql`(
-      SELECT revision, ${size} AS size_bytes FROM ${sql.table(table)}
+  const queries = [...COLLECTIONS, 'segments' as const, 'photos' as const].map(
+    (name) => sql`(
+      SELECT revision, ${isCollection(name) ? sql`size_bytes` : sql`0`} AS size_bytes FROM ${sql.table(getTableName(name))}
       WHERE owner_id = ${ownerId} AND revision > ${afterRevision} ${order}
     )`,
   );
@@ -46,28 +37,18 @@ async function findPageEnd(
 async function readPage(snapshot: Database, ownerId: string, afterRevision: number): Promise<PullResponse> {
   const { lastRevision, hasMore } = await findPageEnd(snapshot, ownerId, afterRevision);
   const isInPage = sql<boolean>`owner_id = ${ownerId} AND revision > ${afterRevision} AND revision <= ${lastRevision}`;
-  const listChanges = <Name extends keyof StoredRecords>(collection: Name): Promise<StoredRecords[Name][]> =>
-    RECORD_REPOSITORIES[collection].listRecords(snapshot, isInPage);
   const photos = await listPhotoChanges(snapshot, ownerId, afterRevision, SYNC_PAGE.recordCount);
-  const content = {
-    waypoints: await listChanges('waypoints'),
-    routePlans: await listChanges('routePlans'),
-    segments: await listChanges('segments'),
+  const lists: Record<string, Pick<StoredRecord, 'id' | 'tripId'>[]> = {
     photos: photos.filter((photo) => photo.revision <= lastRevision),
   };
+  for (const name of [...COLLECTIONS, 'segments' as const]) {
+    if (name !== 'trips') lists[name] = await listRecords(snapshot, name, isInPage);
+  }
   // A trip edited after its content belongs to a later page. It is also sent now, so that no record precedes its parent.
-  const parentIds = Object.values(content).flatMap((records) => records.map((record) => record.tripId));
-  const trips = await RECORD_REPOSITORIES.trips.listRecords(
-    snapshot,
-    sql`(${isInPage}) OR (id = ANY(${parentIds}) AND revision > ${lastRevision})`,
-  );
-  return {
-    profiles: await listChanges('profiles'),
-    trips,
-    ...content,
-    cursor: String(lastRevision),
-    hasMore,
-  };
+  const parentIds = Object.values(lists).flatMap((records) => records.map((record) => record.tripId));
+  const isParent = sql`id = ANY(${parentIds}) AND revision > ${lastRevision}`;
+  const trips = await listRecords(snapshot, 'trips', sql`(${isInPage}) OR (${isParent})`);
+  return { ...lists, trips, cursor: String(lastRevision), hasMore } as object as PullResponse;
 }
 
 /** Reads one page from a single snapshot, so that a push committing meanwhile is either wholly seen or not at all. */

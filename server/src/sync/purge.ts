@@ -1,61 +1,73 @@
-import { createPlanOptions, createStop, encodePlan } from '@saltbush/core/routing/plan';
-import { sql } from 'kysely';
+import { DAY_MS } from '@saltbush/core/format/dates';
+import {
+  type Collection,
+  COLLECTIONS,
+  DEFINITIONS,
+  getTableName,
+  isCollection,
+  TRIP_CONTENT,
+} from '@saltbush/core/sync/collections';
+import { type Expression, sql } from 'kysely';
 import type { StorageContext } from '../context';
 import type { Database } from '../database/connection';
-import { deleteTripPhotos } from '../photos/repository';
+import { toRow, toUntypedDatabase } from '../sync-storage/records';
 import { lockOwner } from '../sync-storage/revisions';
 
-const ORIGIN = { lat: 0, lon: 0 };
-const BLANK_STOP = createStop('point', ORIGIN);
-const BLANK_PLAN = encodePlan({ ...createPlanOptions([BLANK_STOP, BLANK_STOP]), route: null });
-const BLANK_WAYPOINT = { ...ORIGIN, name: 'Deleted waypoint', note: '', threeWords: null, tripId: null };
+/** A write from a device that was away for longer merges without a base, which loses nothing but can make a copy. */
+const HISTORY_RETENTION_MS = 180 * DAY_MS;
 
-async function purgeOwnerRecords(transaction: Database, ownerId: string, now: string): Promise<void> {
+/** Returns the ids of the records that `condition` selected. */
+async function writeTombstones(
+  transaction: Database,
+  collection: Collection,
+  condition: Expression<boolean>,
+): Promise<unknown[]> {
+  const rows = await toUntypedDatabase(transaction)
+    .updateTable<string>(collection)
+    .set({ ...toRow(collection, { ...DEFINITIONS[collection].tombstone, deleted: true }), purgeAt: null })
+    .where(condition)
+    .returning('id')
+    .execute();
+  return rows.map(({ id }) => id);
+}
+
+async function purgeOwnerRecords(transaction: Database, ownerId: string, now: Date): Promise<void> {
   await lockOwner(transaction, ownerId);
   const isDue = sql<boolean>`owner_id = ${ownerId} AND purge_at <= ${now}`;
-  const trips = await transaction
-    .updateTable('trips')
-    .set({ name: 'Deleted trip', notes: '', purgeAt: null })
-    .where(isDue)
-    .returning('id')
-    .execute();
-  const tripIds = trips.map((trip) => trip.id);
-  const isInPurgedTrip = sql<boolean>`trip_id = ANY(${tripIds})`;
+  const isInDueTrip = sql<boolean>`trip_id IN (SELECT id FROM trips WHERE ${isDue})`;
+  const idLists: unknown[][] = [];
 
-  for (const table of ['recordingSegments', 'routePlans', 'privacyZones'] as const) {
-    await transaction.deleteFrom(table).where(isInPurgedTrip).execute();
+  await transaction.deleteFrom('privacyZones').where(isInDueTrip).execute();
+  for (const { collection } of TRIP_CONTENT) {
+    // A record that can move between trips needs its own tombstone. `purgeOrphanedPhotoFiles` removes photo files.
+    if (isCollection(collection) && DEFINITIONS[collection].conflictPolicy === 'copyRecord') {
+      idLists.push(await writeTombstones(transaction, collection, isInDueTrip));
+    } else {
+      await sql`DELETE FROM ${sql.table(getTableName(collection))} WHERE ${isInDueTrip}`.execute(transaction);
+    }
   }
-  await deleteTripPhotos(transaction, tripIds);
-  const waypoints = await transaction
-    .updateTable('waypoints')
-    .set({ ...BLANK_WAYPOINT, deleted: true, purgeAt: null })
-    .where(sql<boolean>`(${isDue}) OR ${isInPurgedTrip}`)
-    .returning('id')
-    .execute();
-  await transaction
-    .updateTable('routePlans')
-    .set({ content: JSON.stringify(BLANK_PLAN), purgeAt: null })
-    .where(isDue)
-    .execute();
+  for (const collection of COLLECTIONS) idLists.push(await writeTombstones(transaction, collection, isDue));
   await transaction
     .deleteFrom('recordVersions')
-    .where('ownerId', '=', ownerId)
-    .where(sql<boolean>`record_id = ANY(${[...tripIds, ...waypoints.map((waypoint) => waypoint.id)]})`)
+    .where(sql<boolean>`owner_id = ${ownerId} AND record_id = ANY(${idLists.flat()})`)
     .execute();
 }
 
 /**
- * Erases the content of records whose deletion the server received 30 days ago. A blank tombstone
- * remains, so that a device that was away for longer still learns of the deletion and cannot undo it.
+ * Erases the content of records whose deletion the server received 30 days ago, and expired versions and
+ * receipts. A blank tombstone remains, so that a device that was away for longer still learns of the deletion.
  */
 export async function purgeDeletedRecords({ database, getTime }: StorageContext): Promise<void> {
-  const now = getTime().toISOString();
-  const { rows } = await sql<{ ownerId: string }>`
-    SELECT owner_id FROM trips WHERE purge_at <= ${now}
-    UNION SELECT owner_id FROM waypoints WHERE purge_at <= ${now}
-    UNION SELECT owner_id FROM route_plans WHERE purge_at <= ${now}
-  `.execute(database);
+  const now = getTime();
+  const queries = COLLECTIONS.map(
+    (name) => sql`SELECT owner_id FROM ${sql.table(name)} WHERE purge_at <= ${now}`,
+  );
+  const { rows } = await sql<{ ownerId: string }>`${sql.join(queries, sql` UNION `)}`.execute(database);
   for (const { ownerId } of rows) {
     await database.transaction().execute((transaction) => purgeOwnerRecords(transaction, ownerId, now));
+  }
+  const cutoff = new Date(now.getTime() - HISTORY_RETENTION_MS).toISOString();
+  for (const tableName of ['recordVersions', 'writeReceipts'] as const) {
+    await database.deleteFrom(tableName).where('createdAt', '<', cutoff).execute();
   }
 }

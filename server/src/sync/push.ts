@@ -1,19 +1,16 @@
 import type { PushRequest, PushResponse } from '@saltbush/core/api/sync';
 import { applyPush } from '@saltbush/core/sync/apply-push';
 import type { StorageContext } from '../context';
-import { listSkippedRanges, lockOwner } from '../sync-storage/revisions';
-import { createSyncStore } from '../sync-storage/sync-store';
+import { listSkippedRanges } from '../sync-storage/revisions';
+import { withSyncStore } from '../sync-storage/sync-store';
 
 export function pushChanges(
   { database, getTime }: StorageContext,
   ownerId: string,
   request: PushRequest,
 ): Promise<PushResponse> {
-  return database.transaction().execute(async (transaction) => {
-    const latestRevision = await lockOwner(transaction, ownerId);
-    return {
-      ...(await applyPush(createSyncStore(transaction, ownerId, getTime()), request, latestRevision)),
-      skippedRanges: await listSkippedRanges(transaction, ownerId, Number(request.since ?? 0)),
-    };
-  });
+  return database.transaction().execute(async (transaction) => ({
+    ...(await withSyncStore(transaction, ownerId, getTime(), (store) => applyPush(store, request))),
+    skippedRanges: await listSkippedRanges(transaction, ownerId, Number(request.since ?? 0)),
+  }));
 }
