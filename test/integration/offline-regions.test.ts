@@ -2,7 +2,14 @@ import { getCellsCenter, listCorridorCells } from '@saltbush/core/offline/cells'
 import { MAPBOX_TILESET_ID } from '@saltbush/core/offline/mapbox-packs';
 import { describe, expect, test } from 'vitest';
 import { listStoredConditions } from '../../mobile/lib/conditions/repository';
-import { cancelDownload, deleteRegion, queueRegion } from '../../mobile/lib/offline/region-actions';
+import { readBackboneStatus } from '../../mobile/lib/offline/backbone';
+import {
+  cancelDownload,
+  deleteRegion,
+  downloadBackbone,
+  queueRegion,
+  removeBackbone,
+} from '../../mobile/lib/offline/region-actions';
 import { saveEntitlements, saveProducts } from '../../mobile/lib/products/repository';
 import { replacePoiCommunity } from '../../mobile/lib/reviews/offline-store';
 import { CELLS, startDownloadDevice } from '../support/download-device';
@@ -172,6 +179,55 @@ test('deletes a product region only once server time is 30 days past expiry', as
   expect(await device.listCells(['base', 'product-relief'])).toEqual(CELLS);
   await receiveServerTime('2027-02-01T00:00:00.000Z');
   expect([await device.getRegion(), device.storage.files.size]).toEqual([undefined, 0]);
+});
+
+describe('the backbone', () => {
+  const BACKBONE_CHUNK_IDS = ['backbone/6/52/36', 'backbone/6/58/38'];
+  const readStatus = (device) => readBackboneStatus(device.runtime.database);
+  const countFiles = (device) =>
+    [...device.storage.files.keys()].filter((path) => path.includes('backbone')).length;
+
+  test('comes once with the first region, updates apart from it, and goes with the last', async () => {
+    const device = startDownloadDevice();
+    device.source.backboneChunkIds = BACKBONE_CHUNK_IDS;
+    const ids = [await device.addRegion(), await device.addRegion({ name: 'Hawker', cells: CELLS.slice(1) })];
+    expect(device.source.requestedChunkIds.slice(5)).toEqual(BACKBONE_CHUNK_IDS);
+
+    await device.publishMap((chunkId) => (chunkId === BACKBONE_CHUNK_IDS[0] ? 'v2' : 'v1'));
+    expect((await device.getRegion()).state).toBe('ready');
+    expect(await readStatus(device)).toMatchObject({ isInstalled: true, download: { state: 'outdated' } });
+    await downloadBackbone(device.runtime);
+    await device.runTimers();
+    expect(device.source.requestedChunkIds.slice(7)).toEqual(BACKBONE_CHUNK_IDS.slice(0, 1));
+
+    await deleteRegion(device.runtime, ids[0]);
+    expect(countFiles(device)).toBe(6);
+    await deleteRegion(device.runtime, ids[1]);
+    expect(countFiles(device)).toBe(0);
+  });
+
+  test('stays removed through later downloads, until it is asked for', async () => {
+    const device = startDownloadDevice();
+    device.source.backboneChunkIds = BACKBONE_CHUNK_IDS;
+    await device.addRegion();
+    await removeBackbone(device.runtime);
+    await device.addRegion({ name: 'Hawker', cells: CELLS.slice(1) });
+    expect([countFiles(device), await device.listCells()]).toEqual([0, CELLS]);
+    await downloadBackbone(device.runtime);
+    await device.runTimers();
+    expect((await readStatus(device)).isInstalled).toBe(true);
+  });
+
+  test('comes with the update of a region that was downloaded before the server had one', async () => {
+    const device = startDownloadDevice();
+    const id = await device.addRegion();
+    expect((await readStatus(device)).isInstalled).toBe(false);
+    device.source.backboneChunkIds = BACKBONE_CHUNK_IDS;
+    await device.publishMap();
+    await queueRegion(device.runtime, id);
+    await device.runTimers();
+    expect((await readStatus(device)).isInstalled).toBe(true);
+  });
 });
 
 describe('Mapbox imagery', () => {

@@ -51,6 +51,7 @@ export function createFakeTileSource() {
     getTrackCount: (_chunkId) => 1,
     estimatedChunkBytes: 1_000,
     conditions: [],
+    backboneChunkIds: [],
     requestedChunkIds: [],
     /** Runs before every request; a response that it returns is sent instead. */
     interceptRequest: async (_path) => undefined,
@@ -73,8 +74,11 @@ export function createFakeTileSource() {
     if (interceptedResponse) return interceptedResponse;
     if (path === '/reachability') return createResponse([], 204);
     if (path === '/offline/community') return createJsonResponse({ conditions: source.conditions, pois: [] });
+    if (path === '/conditions/query')
+      return createJsonResponse({ items: source.conditions, nextCursor: null });
     if (path === '/offline/manifest') {
       const chunks = listChunkIds(body.tilesetIds, body.cells)
+        .filter((id) => !id.startsWith('backbone/') || source.backboneChunkIds.includes(id))
         .map((id) => ({
           id,
           fingerprint: source.getFingerprint(id),

@@ -47,6 +47,8 @@ export const conditionPageSchema = createPageSchema(mappedConditionSchema);
 export const conditionQuerySchema = z.object({
   bboxes: z.array(bboxSchema).max(CONDITION_QUERY_LIMITS.bboxCount).default([]),
   trackIds: z.array(osmIdSchema).max(CONDITION_QUERY_LIMITS.trackCount).default([]),
+  /** Leaves out the tracks whose condition is open. */
+  excludesOpen: z.boolean().optional(),
 });
 export type ConditionQuery = z.input<typeof conditionQuerySchema>;
 

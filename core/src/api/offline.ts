@@ -18,7 +18,7 @@ const cellsSchema = z
 
 export const chunkTilesetIdSchema = z
   .string()
-  .regex(/^(base|contours|hillshade|imagery|product-[a-z0-9_-]{1,40})$/);
+  .regex(/^(base|backbone|contours|hillshade|imagery|product-[a-z0-9_-]{1,40})$/);
 
 export const manifestRequestSchema = z.object({
   tilesetIds: z.array(chunkTilesetIdSchema).min(1).max(8),

@@ -1,6 +1,12 @@
-import { CELL_ZOOM, type CellId, getCellTile, type TileCoordinates } from './cells';
+import type { Bbox } from '../api/common';
+import { CELL_ZOOM, type CellId, getCellTile, getTileRange, type TileCoordinates } from './cells';
 
 const PARENT_ZOOM = 6;
+
+/** The nationwide roads: one chunk for each parent tile, whichever cells are requested. */
+export const BACKBONE_TILESET_ID = 'backbone';
+/** From the Cocos Islands to Norfolk Island. */
+const BACKBONE_BBOX: Bbox = [96, -44, 168, -9];
 
 /**
  * A chunk holds its root tile and that tile's descendants, down to the next root zoom. A cell therefore
@@ -31,8 +37,19 @@ function getAncestorChunkId(tilesetId: string, { z, x, y }: TileCoordinates, roo
   return formatChunkId({ tilesetId, z: rootZoom, x: x >> (z - rootZoom), y: y >> (z - rootZoom) });
 }
 
+function listBackboneChunkIds(): string[] {
+  const { minX, minY, maxX, maxY } = getTileRange(BACKBONE_BBOX, PARENT_ZOOM);
+  const chunkIds: string[] = [];
+  for (let x = minX; x <= maxX; x++) {
+    for (let y = minY; y <= maxY; y++)
+      chunkIds.push(formatChunkId({ tilesetId: BACKBONE_TILESET_ID, z: PARENT_ZOOM, x, y }));
+  }
+  return chunkIds;
+}
+
 /** The chunks that draw `cells` at every zoom: the low zooms first, then each cell's in the order given. */
 export function listChunkIds(tilesetIds: readonly string[], cells: readonly CellId[]): string[] {
+  if (tilesetIds[0] === BACKBONE_TILESET_ID) return listBackboneChunkIds();
   const chunkIds = CHUNK_ROOT_ZOOMS.flatMap((rootZoom) =>
     cells.flatMap((cell) =>
       tilesetIds.map((tilesetId) => getAncestorChunkId(tilesetId, getCellTile(cell), rootZoom)),

@@ -81,7 +81,8 @@ export function planDownload(
     sizeBytes: sumSizes([...currentChunks, ...retainedChunks, ...missingChunks]),
     missingChunks,
     missingBytes: sumSizes(missingChunks),
-    emptyChunkIds: chunkIds.filter((id) => !listed.has(id) && !installed.has(id)),
+    // An empty chunk only marks a cell as downloaded, and the backbone has no cells.
+    emptyChunkIds: chunkIds.filter((id) => cells.length > 0 && !listed.has(id) && !installed.has(id)),
     retainedTilesetIds: [...new Set(retainedChunks.map(({ id }) => parseChunkId(id).tilesetId))],
   };
 }

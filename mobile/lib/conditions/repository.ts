@@ -11,12 +11,17 @@ const MATCHES_QUERY_SQL = `
     SELECT 1 FROM json_each(?) AS box
     WHERE east >= box.value ->> 0 AND north >= box.value ->> 1
       AND west <= box.value ->> 2 AND south <= box.value ->> 3
+      AND NOT (? AND conditionJson ->> 'condition' = 'open')
   ) OR EXISTS (
     SELECT 1 FROM json_each(aliasIdsJson) AS alias WHERE alias.value IN (SELECT value FROM json_each(?))
   )`;
 
-function toParameters({ bboxes = [], trackIds = [] }: ConditionQuery): string[] {
-  return [JSON.stringify(bboxes), JSON.stringify(trackIds)];
+function toParameters({
+  bboxes = [],
+  trackIds = [],
+  excludesOpen = false,
+}: ConditionQuery): (string | number)[] {
+  return [JSON.stringify(bboxes), Number(excludesOpen), JSON.stringify(trackIds)];
 }
 
 export async function listStoredConditions(

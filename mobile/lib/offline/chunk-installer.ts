@@ -16,7 +16,7 @@ import {
   saveChunkPaths,
 } from './chunk-repository';
 import { removeChunkRows, replaceChunkRows } from './chunk-rows';
-import { listRegions } from './region-repository';
+import { listDownloads } from './region-repository';
 
 /** Holds the encoded chunk while it replaces an older version. */
 const JOURNAL_PATH = 'update-journal';
@@ -104,7 +104,7 @@ export async function replayUpdateJournal(runtime: Runtime): Promise<void> {
 
 export async function removeUnreferencedChunks(runtime: Runtime): Promise<void> {
   await getStorageLock(runtime)(async () => {
-    const regions = await listRegions(runtime.database);
+    const regions = await listDownloads(runtime.database);
     const referencedIds = new Set(
       regions.flatMap(({ tilesetIds, cells }) => listChunkIds(tilesetIds, cells)),
     );

@@ -9,7 +9,7 @@ import { defineSingleton, getTimestamp, type Runtime } from '../runtime/runtime'
 import type { Unsubscribe } from '../services/device-status';
 import { refreshRegionStates, StorageShortfallError } from './download-planner';
 import { downloadRegion } from './region-download';
-import { listRegions, type RegionChanges, updateRegion } from './region-repository';
+import { listDownloads, type RegionChanges, updateRegion } from './region-repository';
 
 const PROGRESS_INTERVAL_MS = 400;
 const CORRUPT_MESSAGE = 'The map arrived damaged. Check for a Wi-Fi sign-in page.';
@@ -65,7 +65,7 @@ async function runDownload(runtime: Runtime, region: OfflineRegion, signal: Abor
       downloadedAt: getTimestamp(runtime),
     });
     // Regions share chunks, so this download may have updated others. The periodic refresh repeats a failed check.
-    const outdatedRegions = (await listRegions(database)).filter(({ state }) => state === 'outdated');
+    const outdatedRegions = (await listDownloads(database)).filter(({ state }) => state === 'outdated');
     refreshRegionStates(runtime, outdatedRegions).catch(console.warn);
   } catch (error) {
     if (signal.aborted) return;
@@ -88,7 +88,7 @@ function createDownloadQueue(runtime: Runtime): DownloadQueue {
   async function runPass(): Promise<void> {
     const errorsByRegion = new Map<string, unknown>();
     while (stopTask) {
-      const regions = await listRegions(runtime.database);
+      const regions = await listDownloads(runtime.database);
       const region = regions.find(
         (candidate) => isRegionActive(candidate) && !errorsByRegion.has(candidate.id),
       );

@@ -3,7 +3,7 @@ import type { Runtime } from '../runtime/runtime';
 import { refreshCommunityData } from './community-data';
 import { findStorageShortfall, refreshRegionStates } from './download-planner';
 import { deleteRegion, queueRegion } from './region-actions';
-import { listRegions } from './region-repository';
+import { listDownloads, listRegions } from './region-repository';
 
 /** Deletes the regions of products whose retention period has ended by server time. */
 export async function deleteExpiredRegions(runtime: Runtime): Promise<void> {
@@ -14,7 +14,7 @@ export async function deleteExpiredRegions(runtime: Runtime): Promise<void> {
 }
 
 export async function resumeAfterStorageShortfall(runtime: Runtime): Promise<void> {
-  for (const { id, needsStorage, sizeBytes, progress } of await listRegions(runtime.database)) {
+  for (const { id, needsStorage, sizeBytes, progress } of await listDownloads(runtime.database)) {
     const remainingBytes = Math.max(1, Math.round(sizeBytes * (1 - progress)));
     if (needsStorage && !(await findStorageShortfall(runtime, remainingBytes)))
       await queueRegion(runtime, id);
@@ -23,7 +23,7 @@ export async function resumeAfterStorageShortfall(runtime: Runtime): Promise<voi
 
 /** Refreshes conditions and reviews in every downloaded region, then compares each with the server's map. */
 export async function refreshRegions(runtime: Runtime): Promise<void> {
-  const regions = (await listRegions(runtime.database)).filter(({ downloadedAt }) => downloadedAt);
+  const regions = (await listDownloads(runtime.database)).filter(({ downloadedAt }) => downloadedAt);
   await refreshCommunityData(runtime, [...new Set(regions.flatMap(({ cells }) => cells))]);
   await refreshRegionStates(runtime, regions);
 }

@@ -1,12 +1,23 @@
 import { getCellBbox } from '@saltbush/core/offline/cells';
 import { findRepeatedRegion, type OfflineRegion, type RegionRequest } from '@saltbush/core/offline/region';
+import type { SqlExecutor } from '../database/database';
 import { replacePoiCommunity } from '../reviews/offline-store';
 import type { Runtime } from '../runtime/runtime';
+import { writeSetting } from '../settings/settings';
+import { BACKBONE_DECLINED_SETTING, BACKBONE_REQUEST, readBackboneStatus } from './backbone';
 import { removeUnreferencedChunks } from './chunk-installer';
 import { getDownloadQueue } from './download-queue';
-import { deleteRegionRow, insertRegion, listRegions, updateRegion } from './region-repository';
+import { BACKBONE_ID, deleteRegionRow, insertRegion, listRegions, updateRegion } from './region-repository';
 
 const QUEUED_STATE = { state: 'queued', errorMessage: null, needsStorage: false } as const;
+
+async function queueDueBackbone(executor: SqlExecutor): Promise<void> {
+  await executor.runTransaction(async (transaction) => {
+    if (!(await readBackboneStatus(transaction)).isDue) return;
+    await deleteRegionRow(transaction, BACKBONE_ID);
+    await insertRegion(transaction, { ...BACKBONE_REQUEST, id: BACKBONE_ID, sizeBytes: 0 });
+  });
+}
 
 /** Queues `request` and resolves to its region's id. A repeated request updates the existing region, adding any new layers. */
 export async function addRegion(
@@ -29,6 +40,7 @@ export async function addRegion(
     });
     return existing.id;
   });
+  await queueDueBackbone(runtime.database);
   // A download in progress read the previous tilesets, so it starts again.
   await queue.abortDownload(id);
   queue.requestPass();
@@ -39,19 +51,35 @@ export async function addRegion(
 export async function queueRegion(runtime: Runtime, id: string): Promise<void> {
   await updateRegion(runtime.database, id, { progress: 0 }, ['outdated']);
   await updateRegion(runtime.database, id, QUEUED_STATE, ['failed', 'outdated']);
+  await queueDueBackbone(runtime.database);
   getDownloadQueue(runtime).requestPass();
 }
 
-/** Deletes the region, and the chunks and reviews that no other region uses. */
+/** Deletes the region, and the chunks and reviews that no other region uses. The backbone goes with the last region. */
 export async function deleteRegion(runtime: Runtime, id: string): Promise<void> {
   const { database } = runtime;
-  const cells = (await listRegions(database)).find((region) => region.id === id)?.cells ?? [];
-  await deleteRegionRow(database, id);
-  await getDownloadQueue(runtime).abortDownload(id);
+  const regions = await listRegions(database);
+  const cells = regions.find((region) => region.id === id)?.cells ?? [];
+  const isLast = regions.every((region) => region.id === id);
+  for (const deletedId of isLast ? [BACKBONE_ID, id] : [id]) {
+    await deleteRegionRow(database, deletedId);
+    await getDownloadQueue(runtime).abortDownload(deletedId);
+  }
   await removeUnreferencedChunks(runtime);
   // Nothing refreshes these cells any more, so a review that is later rejected would stay visible.
   const retainedCells = new Set((await listRegions(database)).flatMap((region) => region.cells));
   await replacePoiCommunity(database, cells.filter((cell) => !retainedCells.has(cell)).map(getCellBbox), []);
+}
+
+/** Downloads, retries or updates the backbone. */
+export async function downloadBackbone(runtime: Runtime): Promise<void> {
+  await writeSetting(runtime.database, BACKBONE_DECLINED_SETTING, false);
+  await queueRegion(runtime, BACKBONE_ID);
+}
+
+export async function removeBackbone(runtime: Runtime): Promise<void> {
+  await deleteRegion(runtime, BACKBONE_ID);
+  await writeSetting(runtime.database, BACKBONE_DECLINED_SETTING, true);
 }
 
 /** Cancelling an update keeps the map; cancelling a first download discards it. */

@@ -29,8 +29,10 @@ export type RegionChanges = Partial<
   >
 >;
 
-/** Every region, hidden ones included, oldest first. */
-export async function listRegions(executor: SqlExecutor): Promise<OfflineRegion[]> {
+export const BACKBONE_ID = 'backbone';
+
+/** Every region and the backbone, oldest first. */
+export async function listDownloads(executor: SqlExecutor): Promise<OfflineRegion[]> {
   const rows = await executor.selectRows<RegionRow>('SELECT * FROM offlineRegions ORDER BY rowid');
   return rows.map(
     ({ tilesetIdsJson, retainedTilesetIdsJson, cellsJson, bboxJson, needsStorage, ...columns }) => ({
@@ -42,6 +44,11 @@ export async function listRegions(executor: SqlExecutor): Promise<OfflineRegion[
       needsStorage: needsStorage === 1,
     }),
   );
+}
+
+/** Every region, hidden ones included, oldest first. */
+export async function listRegions(executor: SqlExecutor): Promise<OfflineRegion[]> {
+  return (await listDownloads(executor)).filter(({ id }) => id !== BACKBONE_ID);
 }
 
 export async function insertRegion(

@@ -10,8 +10,10 @@ import { Sheet } from '../../components/ui/Sheet';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { Text } from '../../components/ui/Text';
 import { useOpenTab } from '../../lib/navigation/use-open-tab';
+import { BACKBONE_REQUEST, useBackboneStatus } from '../../lib/offline/backbone';
 import { addRegion } from '../../lib/offline/region-actions';
 import type { DownloadDraft } from '../../lib/offline/use-download-draft';
+import { useDownloadEstimate } from '../../lib/offline/use-download-estimate';
 import { useFreeStorage } from '../../lib/offline/use-free-storage';
 import { useProducts } from '../../lib/products/use-products';
 import { useRuntime } from '../../lib/runtime/context';
@@ -61,6 +63,15 @@ function describeSelection({ request, estimate }: DownloadDraft, isDrawing: bool
       ? `${formatBytes(sharedBytes)} already on this device`
       : isDrawing && 'drag the map or the corners';
   return [formatCount(request.cells.length, 'map square'), hint].filter(Boolean).join(' · ');
+}
+
+function BackboneNote(): ReactElement | null {
+  const sizeBytes = useDownloadEstimate(useBackboneStatus()?.isDue ? BACKBONE_REQUEST : null).data?.sizeBytes;
+  return sizeBytes ? (
+    <Text variant="small" color="textSecondary">
+      Also brings nationwide roads for offline routes: {formatBytes(sizeBytes)} more.
+    </Text>
+  ) : null;
 }
 
 /** A side panel has the height to wrap, and a mouse cannot swipe. */
@@ -116,6 +127,7 @@ export function DownloadSheet({
             onValueChange={draft.setHasTerrain}
           />
         </RowGroup>
+        <BackboneNote />
       </Column>
     </Sheet>
   );

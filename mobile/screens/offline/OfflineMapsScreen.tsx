@@ -18,6 +18,7 @@ import { getDownloadQueue } from '../../lib/offline/download-queue';
 import { useNamedAreas } from '../../lib/offline/use-named-areas';
 import { type RegionListing, useRegions } from '../../lib/offline/use-regions';
 import { useRuntime } from '../../lib/runtime/context';
+import { BackboneSection } from './BackboneSection';
 import { HiddenRegionsCard } from './HiddenRegionsCard';
 import { RegionRow } from './RegionRow';
 
@@ -100,6 +101,7 @@ export function OfflineMapsScreen(): ReactElement {
         {(listings) => (
           <>
             <RegionList regions={listings} />
+            {listings.length + regions.hiddenGroups.length > 0 && <BackboneSection />}
             {isOnline && <SuggestedAreas regions={listings} onSelect={(area) => openPicker({ area })} />}
           </>
         )}

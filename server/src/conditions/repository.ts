@@ -62,7 +62,7 @@ function selectTrackIdsByAlias(map: MapStorage, aliasIds: readonly string[]): Ra
 export async function listMappedConditions(
   database: Database,
   map: MapStorage,
-  { bboxes = [], trackIds = [] }: ConditionQuery,
+  { bboxes = [], trackIds = [], excludesOpen = false }: ConditionQuery,
 ): Promise<MappedCondition[]> {
   const roads = getMapTable(map, 'roads');
   const idsInBboxes = selectTrackIdsInBboxes(map, bboxes);
@@ -83,6 +83,7 @@ export async function listMappedConditions(
       ) AS way
     ) AS aliases
     WHERE track.id = ANY (ARRAY(${candidateIds})) AND (is_requested OR track.id IN (${idsInBboxes}))
+      AND NOT (${excludesOpen} AND condition = 'open')
   `.execute(database);
   return rows;
 }
