@@ -56,6 +56,24 @@ describe('a weak connection', () => {
     await device.expectConsistentChunks();
   });
 
+  test('times out and retries when a body neither settles nor reacts to its signal', async () => {
+    let isBodyStuck = true;
+    const device = startDownloadDevice({
+      async fetch(url, init) {
+        await Promise.resolve();
+        const response = await device.source.fetch(url, init);
+        const stuckBody = { getReader: () => ({ read: waitForever }) };
+        return isBodyStuck && url.includes('/chunks/') ? { ...response, body: stuckBody } : response;
+      },
+    });
+    await device.addRegion();
+    isBodyStuck = false;
+    await device.runTimers(STALL_TIMEOUT_MS - 1_000);
+    expect((await device.getRegion()).state).toBe('downloading');
+    await device.runTimers(10_000);
+    expect((await device.getRegion()).state).toBe('ready');
+  });
+
   test('resumes after a dropped connection and a restart without fetching a chunk twice', async () => {
     const device = startDownloadDevice();
     device.source.interceptRequest = async (path) => {

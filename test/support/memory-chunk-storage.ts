@@ -15,6 +15,7 @@ export function createMemoryChunkStorage() {
       }
     },
     readFile: async (path) => files.get(path) ?? null,
+    hasFile: async (path) => files.has(path),
     async deleteFiles(paths) {
       for (const path of paths) {
         await storage.beforeChange(path);

@@ -31,9 +31,22 @@ export type Position = z.infer<typeof positionSchema>;
 export const bboxSchema = z.tuple([longitudeSchema, latitudeSchema, longitudeSchema, latitudeSchema]);
 export type Bbox = z.infer<typeof bboxSchema>;
 
+function isPosition(value: unknown): boolean {
+  if (!Array.isArray(value) || value.length !== 2) return false;
+  const lon: unknown = value[0];
+  const lat: unknown = value[1];
+  return typeof lon === 'number' && typeof lat === 'number' && Math.abs(lon) <= 180 && Math.abs(lat) <= 90;
+}
+
 export const lineStringSchema = z.object({
   type: z.literal('LineString'),
-  coordinates: z.array(positionSchema),
+  // Without a JIT, `z.array(positionSchema)` takes 0.25 s on a route across the country.
+  coordinates: z
+    .custom<Position[]>(
+      (value) => Array.isArray(value) && value.every(isPosition),
+      'Expected [lon, lat] positions',
+    )
+    .meta({ type: 'array', items: { type: 'array', items: { type: 'number' }, minItems: 2, maxItems: 2 } }),
 });
 
 export const errorResponseSchema = z.looseObject({ code: z.string(), message: z.string() });

@@ -1,9 +1,9 @@
 import polyline from '@mapbox/polyline';
 import type { LatLon, Position } from '../api/common';
-import { toLatLon } from '../geo/distance';
-import { listLineSteps, measureLengthM } from '../geo/line-steps';
+import { measureDistanceM, toLatLon } from '../geo/distance';
 import type { Plan } from '../routing/plan';
 import { getPlanLine, getPlanParts } from '../routing/plan-lines';
+import { startTimeSlice } from '../scheduling/time-slice';
 import type { TrackSummary } from '../trips/track-summary';
 
 /** A stretch of a course. An unrouted part is a straight line that says nothing about where to drive. */
@@ -33,7 +33,11 @@ export interface Course {
   fuelStops: CourseMarker[];
 }
 
-function joinParts(parts: readonly CoursePart[]): Omit<Course, 'stops' | 'fuelStops'> {
+/** Reading the clock costs as much as an edge does. */
+const SLICE_CHECK_INTERVAL = 500;
+
+async function joinParts(parts: readonly CoursePart[]): Promise<Omit<Course, 'stops' | 'fuelStops'>> {
+  const slice = startTimeSlice();
   const line = {
     positions: parts[0]?.positions.slice(0, 1) ?? [],
     distancesM: [0],
@@ -42,8 +46,23 @@ function joinParts(parts: readonly CoursePart[]): Omit<Course, 'stops' | 'fuelSt
   };
   let [lengthM, durationS, unroutedM] = [0, 0, 0];
   for (const { positions, distanceM, secondsPerMetre, isUnrouted } of parts) {
-    for (const { to, lengthM: stepM } of listLineSteps(positions, distanceM ?? measureLengthM(positions))) {
-      line.positions.push(to);
+    const edgeLengthsM: number[] = [];
+    let lineLengthM = 0;
+    let from: LatLon | undefined;
+    for (const { 0: lon, 1: lat } of positions) {
+      if (edgeLengthsM.length % SLICE_CHECK_INTERVAL === 0 && slice.isExpired())
+        await slice.yieldToEventLoop();
+      const to = { lat, lon };
+      const edgeM = from ? measureDistanceM(from, to) : 0;
+      edgeLengthsM.push(edgeM);
+      lineLengthM += edgeM;
+      from = to;
+    }
+    // A simplified line is shorter than its road.
+    const scale = (distanceM ?? lineLengthM) / (lineLengthM || 1);
+    for (let index = 1; index < positions.length; index++) {
+      const stepM = (edgeLengthsM[index] as number) * scale;
+      line.positions.push(positions[index] as Position);
       line.distancesM.push((lengthM += stepM));
       line.durationsS.push((durationS += stepM * secondsPerMetre));
       line.unroutedDistancesM.push((unroutedM += isUnrouted ? stepM : 0));
@@ -52,9 +71,9 @@ function joinParts(parts: readonly CoursePart[]): Omit<Course, 'stops' | 'fuelSt
   return { ...line, lengthM };
 }
 
-export function createPlanCourse(plan: Plan): Course {
+export async function createPlanCourse(plan: Plan): Promise<Course> {
   const parts = getPlanParts(plan);
-  const line = joinParts(
+  const line = await joinParts(
     parts.length === 0
       ? [{ positions: getPlanLine(plan), secondsPerMetre: 0, isUnrouted: true }]
       : parts.map(({ positions, distanceM, segment }) => ({
@@ -98,8 +117,11 @@ export function createTrackSnapshot({ lines, statistics }: TrackSummary): {
 }
 
 /** The gap that a pause left between two of `lines` is unrouted. */
-export function createTrackCourse(lines: readonly Position[][], secondsPerMetre: number): Course {
-  const line = joinParts(
+export async function createTrackCourse(
+  lines: readonly Position[][],
+  secondsPerMetre: number,
+): Promise<Course> {
+  const line = await joinParts(
     lines.flatMap((positions, index) => [
       {
         positions: [...(lines[index - 1]?.slice(-1) ?? []), ...positions.slice(0, 1)],

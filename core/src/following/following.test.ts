@@ -57,8 +57,8 @@ function createDriver(course, initialAlongM = 0) {
   return { moveTo, driveBetween };
 }
 
-test('counts down an out-and-back route and arrives only at its end', () => {
-  const { driveBetween } = createDriver(createOutAndBackCourse());
+test('counts down an out-and-back route and arrives only at its end', async () => {
+  const { driveBetween } = createDriver(await createOutAndBackCourse());
   const samples = [...driveBetween(0, 20_000), ...driveBetween(19_950, 0)];
   samples.forEach(({ remainingM }, index) =>
     expect(Math.abs(remainingM - (40_000 - index * 50))).toBeLessThan(120),
@@ -74,8 +74,8 @@ test('counts down an out-and-back route and arrives only at its end', () => {
   expect(samples.some((sample) => sample.offRoute)).toBe(false);
 });
 
-test('stays on the outward leg after reversing 200 m, and moves to the return leg after an early U-turn', () => {
-  const { driveBetween } = createDriver(createOutAndBackCourse());
+test('stays on the outward leg after reversing 200 m, and moves to the return leg after an early U-turn', async () => {
+  const { driveBetween } = createDriver(await createOutAndBackCourse());
   driveBetween(0, 8_000);
   expect(driveBetween(8_000, 7_800).at(-1).remainingM).toEqual(closeToM(32_200));
   expect(driveBetween(7_800, 7_000).at(-1).remainingM).toEqual(closeToM(7_000));
@@ -86,14 +86,14 @@ test.each([
   [9_900, 30_000],
   [29_900, 10_000],
   [18_000, 10_000],
-])('resumes at the 10 km mark from saved progress of %d m with %d m left', (savedAlongM, expectedM) => {
-  expect(createDriver(createOutAndBackCourse(), savedAlongM).moveTo(10_000).remainingM).toEqual(
+])('resumes at the 10 km mark from saved progress of %d m with %d m left', async (savedAlongM, expectedM) => {
+  expect(createDriver(await createOutAndBackCourse(), savedAlongM).moveTo(10_000).remainingM).toEqual(
     closeToM(expectedM),
   );
 });
 
-test('reports the way back from 150 m off the route until within 80 m', () => {
-  const { moveTo } = createDriver(createOutAndBackCourse());
+test('reports the way back from 150 m off the route until within 80 m', async () => {
+  const { moveTo } = createDriver(await createOutAndBackCourse());
   expect(moveTo(1_000, 120).offRoute).toBeNull();
   expect(moveTo(1_000, 400).offRoute).toEqual({
     distanceM: closeToM(400),
@@ -103,8 +103,8 @@ test('reports the way back from 150 m off the route until within 80 m', () => {
   expect(moveTo(1_000, 40)).toMatchObject({ offRoute: null, remainingM: closeToM(39_000) });
 });
 
-test('gives an unrouted leg a direct distance and bearing, no time and no off-route notice', () => {
-  const course = createPlanCourse({
+test('gives an unrouted leg a direct distance and bearing, no time and no off-route notice', async () => {
+  const course = await createPlanCourse({
     ...createPlanOptions([createStop('location', START), createStop('point', getPoint(10_000))]),
     route: null,
   });
@@ -119,8 +119,8 @@ test('gives an unrouted leg a direct distance and bearing, no time and no off-ro
   expect(moveTo(10_000, 20).hasArrived).toBe(true);
 });
 
-test('follows a recorded track in reverse, with its fuel and its pause', () => {
-  const course = createTrackCourse([createLine(0, 10_000), createLine(12_000, 30_000)], 0.1);
+test('follows a recorded track in reverse, with its fuel and its pause', async () => {
+  const course = await createTrackCourse([createLine(0, 10_000), createLine(12_000, 30_000)], 0.1);
   const fuelStops = locateFuelStops(course, [
     { ...getPoint(4_000, 500), name: 'Store' },
     { ...getPoint(15_000, 9_000), name: 'Distant' },
@@ -135,20 +135,20 @@ test('follows a recorded track in reverse, with its fuel and its pause', () => {
   });
 });
 
-test('arrives at once when every stop is the same place', () => {
-  const course = createPlanCourse({
+test('arrives at once when every stop is the same place', async () => {
+  const course = await createPlanCourse({
     ...createPlanOptions([createStop('home', START), createStop('home', START)]),
     route: null,
   });
   expect(createDriver(course).moveTo(0)).toMatchObject({ remainingM: closeToM(0), hasArrived: true });
 });
 
-test('considers only nearby edges of a 100,000-vertex course', () => {
+test('considers only nearby edges of a 100,000-vertex course', async () => {
   const line = Array.from({ length: 100_000 }, (_value, index) => [
     120 + index * 0.0002,
     -25 + Math.sin(index / 50) * 0.01,
   ]);
-  const projections = indexCourse(createTrackCourse([line], 0)).listNearest(
+  const projections = indexCourse(await createTrackCourse([line], 0)).listNearest(
     { lon: line[70_000][0], lat: line[70_000][1] },
     50,
   );

@@ -7,11 +7,11 @@ export const AUSTRALIA_BBOX: Bbox = [112, -44, 154, -9];
 /** Returns null when `positions` is empty. */
 export function computeBbox(positions: Iterable<Position>): Bbox | null {
   const bbox: Bbox = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const [lon, lat] of positions) {
-    bbox[0] = Math.min(bbox[0], lon);
-    bbox[1] = Math.min(bbox[1], lat);
-    bbox[2] = Math.max(bbox[2], lon);
-    bbox[3] = Math.max(bbox[3], lat);
+  for (const { 0: lon, 1: lat } of positions) {
+    if (lon < bbox[0]) bbox[0] = lon;
+    if (lat < bbox[1]) bbox[1] = lat;
+    if (lon > bbox[2]) bbox[2] = lon;
+    if (lat > bbox[3]) bbox[3] = lat;
   }
   return bbox[0] === Infinity ? null : bbox;
 }

@@ -14,6 +14,7 @@ import { splitRegion } from './split-region';
 import { listInstalledCells, selectTileSource } from './tile-source';
 
 const HAWKER = { lat: -31.8886, lon: 138.4206 };
+const computeSha256 = async (bytes) => new Uint8Array(await crypto.subtle.digest('SHA-256', bytes));
 const createNumber = (min, max) => fc.double({ min, max, noNaN: true });
 const pointArbitrary = fc.record({ lat: createNumber(-43, -11), lon: createNumber(113, 153) });
 
@@ -122,7 +123,6 @@ test('splits a corridor of 4 GB into consecutive regions below the limit', () =>
 test.each(['tiles/../../saltbush.db', '/etc/hosts', 'update-journal'])(
   'refuses a chunk with the path %s',
   async (path) => {
-    const computeSha256 = async (bytes) => new Uint8Array(await crypto.subtle.digest('SHA-256', bytes));
     const encoded = await encodeChunk(
       { id: 'base/0/0/0', files: [{ path, bytes: Uint8Array.of(1) }] },
       computeSha256,
@@ -130,6 +130,20 @@ test.each(['tiles/../../saltbush.db', '/etc/hosts', 'update-journal'])(
     await expect(decodeChunk(encoded, computeSha256)).rejects.toThrow(CorruptChunkError);
   },
 );
+
+test('decodes rows that span many pages in their original order', async () => {
+  const pois = Array.from({ length: 20_000 }, (_value, index) => ({
+    id: `n${index}`,
+    name: `Uluṟu ⛺ ${index}`,
+  }));
+  const chunk = {
+    id: 'base/0/0/0',
+    fingerprint: 'v1',
+    rows: { pois, tracks: [] },
+    files: [{ path: 'tiles/base/0/0/0', bytes: Uint8Array.of(1) }],
+  };
+  expect(await decodeChunk(await encodeChunk(chunk, computeSha256), computeSha256)).toEqual(chunk);
+});
 
 test('reports an unfinished region only when it would complete an incomplete corridor', () => {
   const region = { cells: [2, 3], downloadedAt: null };

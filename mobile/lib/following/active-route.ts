@@ -8,6 +8,7 @@ import { locateFuelStops } from '@saltbush/core/following/course-index';
 import { OVERLAY_COLORS } from '@saltbush/core/map-style/marker-colors';
 import type { MapOverlay, OverlayLayer } from '@saltbush/core/map-style/types';
 import { decodePlan, type Plan } from '@saltbush/core/routing/plan';
+import { startTimeSlice } from '@saltbush/core/scheduling/time-slice';
 import { decodeTrackLines } from '@saltbush/core/tracks/track-geometry';
 import type { SqlExecutor } from '../database/database';
 import { readTripPlan } from '../routing/plan-repository';
@@ -46,9 +47,11 @@ async function readForwardRoute(
   source: FollowSource,
   isReversed: boolean,
 ): Promise<Omit<ActiveRoute, 'isReversed'> | null> {
+  const slice = startTimeSlice();
   if (source.kind === 'track') {
     const lines = decodeTrackLines(source);
-    const course = createTrackCourse(lines, source.secondsPerMetre);
+    if (slice.isExpired()) await slice.yieldToEventLoop();
+    const course = await createTrackCourse(lines, source.secondsPerMetre);
     const lineOverlay = { ...createTrackOverlay('followed-track', lines), layers: TRACK_LAYERS };
     return {
       course,
@@ -57,9 +60,10 @@ async function readForwardRoute(
     };
   }
   const plan = source.kind === 'plan' ? await readTripPlan(executor, source.tripId) : decodePlan(source.plan);
+  if (slice.isExpired()) await slice.yieldToEventLoop();
   return (
     plan && {
-      course: createPlanCourse(plan),
+      course: await createPlanCourse(plan),
       plan,
       overlays: createRouteOverlays(plan, orderForTravel(plan.stops, isReversed)),
     }

@@ -2,6 +2,7 @@ import type { Position } from '@saltbush/core/api/common';
 import { type CourseFix, type CoursePosition, createCourseMatcher } from '@saltbush/core/following/matcher';
 import { computeProgress, type Progress } from '@saltbush/core/following/progress';
 import { toPosition } from '@saltbush/core/geo/distance';
+import { startTimeSlice } from '@saltbush/core/scheduling/time-slice';
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { defineSingleton, type Runtime } from '../runtime/runtime';
@@ -46,6 +47,7 @@ function createRouteFollower(runtime: Runtime): RouteFollower {
   /** Runs `saveChange` and then loads the route. No progress is saved meanwhile, since it would belong to the old course. */
   function reloadRoute(saveChange?: (state: FollowingState) => Promise<void>): Promise<void> {
     return enqueue(async () => {
+      const slice = startTimeSlice();
       await saveChange?.(store.getState());
       const source = await readSetting(database, SOURCE_SETTING);
       const { isReversed, alongM } = await readSetting(database, SESSION_SETTING);
@@ -55,6 +57,7 @@ function createRouteFollower(runtime: Runtime): RouteFollower {
           : null;
       const route =
         source && savedPlan?.version !== null ? await readActiveRoute(database, source, isReversed) : null;
+      if (slice.isExpired()) await slice.yieldToEventLoop();
       savedAlongM = alongM;
       matchFix = route && createCourseMatcher(route.course, alongM);
       store.setState({ route, progress: null });

@@ -4,6 +4,19 @@ import { installPoiRows, removePoiRows } from '../pois/offline-store';
 import { installSearchRows, removeSearchRows } from '../search/offline-index';
 import { installTrackRows, removeTrackRows } from '../tracks/offline-store';
 
+/** Serialising a batch blocks the UI, and awaiting its statement lets the UI run. */
+const BATCH_ROW_COUNT = 500;
+
+async function installInBatches<Row>(
+  transaction: SqlExecutor,
+  chunkId: string,
+  rows: readonly Row[],
+  installRows: (transaction: SqlExecutor, chunkId: string, rows: readonly Row[]) => Promise<void>,
+): Promise<void> {
+  for (let start = 0; start < rows.length; start += BATCH_ROW_COUNT)
+    await installRows(transaction, chunkId, rows.slice(start, start + BATCH_ROW_COUNT));
+}
+
 export async function removeChunkRows(transaction: SqlExecutor, chunkId: string): Promise<void> {
   await removeSearchRows(transaction, chunkId);
   await removePoiRows(transaction, chunkId);
@@ -17,6 +30,6 @@ export async function replaceChunkRows(
 ): Promise<void> {
   await removeChunkRows(transaction, chunkId);
   await installSearchRows(transaction, chunkId, rows.searchRows);
-  await installPoiRows(transaction, chunkId, rows.pois);
-  await installTrackRows(transaction, chunkId, rows.tracks);
+  await installInBatches(transaction, chunkId, rows.pois, installPoiRows);
+  await installInBatches(transaction, chunkId, rows.tracks, installTrackRows);
 }

@@ -48,6 +48,16 @@ async function readBody(
   return body;
 }
 
+/** On iOS, a body that fails before its first read never settles, and expo/fetch then ignores the signal too. */
+function raceAbort<Result>(promise: Promise<Result>, signal: AbortSignal): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const rejectAborted = (): void => reject(new Error('The signal aborted while the body was being read'));
+    if (signal.aborted) rejectAborted();
+    signal.addEventListener('abort', rejectAborted);
+    promise.then(resolve, reject);
+  });
+}
+
 function transfer<Output>(
   api: ApiClient,
   path: string,
@@ -59,11 +69,15 @@ function transfer<Output>(
       reportActivity();
       onProgress?.(receivedBytes);
     };
-    return api.requestRaw(path, async (response) => parseBody(await readBody(response, handleProgress)), {
-      body,
-      signal,
-      timeoutMs: MAX_TIMEOUT_MS,
-    });
+    return api.requestRaw(
+      path,
+      async (response) => parseBody(await raceAbort(readBody(response, handleProgress), signal)),
+      {
+        body,
+        signal,
+        timeoutMs: MAX_TIMEOUT_MS,
+      },
+    );
   }, outerSignal);
 }
 

@@ -9,7 +9,8 @@ import {
 } from '@saltbush/core/search/search-index';
 import type { SqlExecutor } from '../database/database';
 
-const INSERT_BATCH_SIZE = 2_000;
+/** Computing a batch's index keys blocks the UI. */
+const INSERT_BATCH_SIZE = 200;
 /** Testing a filter reads the row, so only this many of the best tokens are tested. */
 const MAX_FILTERED_ROW_COUNT = 5_000;
 const RANGES_SQL = `ranges AS MATERIALIZED (SELECT key AS position, value ->> 0 AS low, value ->> 1 AS high FROM json_each(?))`;

@@ -1,4 +1,4 @@
-import { createStore, delMany, get, setMany } from 'idb-keyval';
+import { createStore, delMany, get, promisifyRequest, setMany } from 'idb-keyval';
 import { addProtocol, AJAXError } from 'maplibre-gl';
 import type { ChunkStorage } from '../../lib/services/chunk-storage';
 import { computeSha256 } from '../common/sha256';
@@ -27,6 +27,7 @@ export function createChunkStorage(): ChunkStorage {
         store,
       ),
     readFile,
+    hasFile: async (path) => (await store('readonly', (files) => promisifyRequest(files.count(path)))) > 0,
     deleteFiles: (paths) => delMany([...paths], store),
     async getFreeBytes() {
       const { quota = 0, usage = 0 } = await navigator.storage.estimate();
