@@ -1,14 +1,14 @@
+import { deleteTrip } from '@saltbush/mobile/lib/recording/delete-trip';
 import { randomUUID } from 'node:crypto';
 import { measureDistanceM, offsetPoint } from '@saltbush/core/geo/distance';
 import { projectOntoStep } from '@saltbush/core/geo/line-steps';
 import { decodeTracks } from '@saltbush/core/sharing/shared-trip';
-import { saveTripCopy } from '@saltbush/mobile/lib/sharing/shared-trip';
+import { copySharedTrip } from '@saltbush/mobile/lib/sharing/shared-trip';
 import { createHttpServer } from '@saltbush/server/http/server';
 import { writePhotoFiles } from '@saltbush/server/photos/files';
 import { registerAppLinkRoutes } from '@saltbush/server/sharing/app-links';
-import { createTestServer } from '@saltbush/server/testing/test-server';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
-import { createSyncDevice } from '../support/sync-devices';
+import { createSyncDevice, startSyncServer } from '../support/sync-devices';
 import {
   createPlanWrite,
   createPointBatch,
@@ -27,7 +27,7 @@ const FAR_POINT = offsetPoint(HAWKER, 30_000, 90);
 let server;
 let account;
 let trip;
-beforeAll(async () => void (server = await createTestServer()));
+beforeAll(async () => void (server = await startSyncServer()));
 afterAll(() => server.close());
 beforeEach(async () => {
   account = await server.createAccount();
@@ -53,6 +53,8 @@ async function shareTrip(body, tripId = trip.id) {
   return `/shared/${token}`;
 }
 const viewTrip = async (path) => (await server.sendRequest('GET', path)).json();
+const copyTrip = (device, path, allowsDuplicate = false) =>
+  copySharedTrip(device.runtime, path.split('/').at(-1), { allowsDuplicate });
 const readAsOwner = async (path) => (await server.sendRequest('GET', path, { account })).json();
 
 /** The distance from `point` to the nearest part of any drawn line. */
@@ -256,7 +258,7 @@ test('saves a copy as a planned trip with the plan, waypoints and untimed tracks
     ),
   });
   const device = await createSyncDevice(server);
-  await saveTripCopy(device.runtime, await viewTrip(await shareTrip()));
+  await copyTrip(device, await shareTrip());
   const points = segments.flat().map(({ lat }) => ({ lat: expect.closeTo(lat, 4), t: null }));
   expect(await device.readTrips()).toMatchObject([
     {
@@ -269,6 +271,38 @@ test('saves a copy as a planned trip with the plan, waypoints and untimed tracks
     },
   ]);
 });
+
+test('reports an earlier copy, also after its renaming, and saves another only on request', async () => {
+  const device = await createSyncDevice(server);
+  const path = await shareTrip();
+  const { tripId } = await copyTrip(device, path);
+  await device.updateTrip(tripId, { name: 'Renamed' });
+  expect(await copyTrip(device, path)).toEqual({ kind: 'duplicate', tripId, name: 'Renamed' });
+  expect(await device.readTrips()).toHaveLength(1);
+  await copyTrip(device, path, true);
+  expect(await device.readTrips()).toHaveLength(2);
+});
+
+test.each([
+  ['online', null, 404, 'no longer works'],
+  ['offline', () => Promise.reject(new TypeError('fetch failed')), 200, 'works until'],
+])(
+  'deleting a shared trip %s reports whether its link still works',
+  async (_description, interceptor, expectedStatus, expectedText) => {
+    const path = await shareTrip();
+    const device = await createSyncDevice(server, account, { locationProvider: {} });
+    await device.runSync();
+    device.interceptor = interceptor;
+    await deleteTrip(device.runtime, trip.id);
+    expect(await device.readTrips()).toEqual([]);
+    expect((await server.sendRequest('GET', path)).statusCode).toBe(expectedStatus);
+    expect(device.runtime.feedback.store.getState().toast.message).toContain(expectedText);
+
+    device.interceptor = null;
+    await device.runSync();
+    expect((await server.sendRequest('GET', path)).statusCode).toBe(404);
+  },
+);
 
 test('answers 304 until the trip changes, and 404 to a malformed token', async () => {
   const path = await shareTrip();

@@ -48,6 +48,8 @@ export const emailSchema = z
   .toLowerCase()
   .pipe(z.email('Enter an email address, like name@example.com').max(254, 'That email address is too long'));
 
+export const CODE_LIFETIME_MINUTES = 10;
+
 export const signInCodeRequestSchema = z.object({ email: emailSchema });
 
 export const signInVerifyRequestSchema = z.object({

@@ -29,3 +29,11 @@ it('does not geotag an older photo with the current fix', () => {
 it('ignores a fix that is ten minutes old', () => {
   expect(resolveCaptureDetails({}, { ...FIX, t: NOW_MS - 600_000 }, NOW_MS).lat).toBeNull();
 });
+
+it.each([
+  [{}, null],
+  [{ DateTimeOriginal: '2027:07:01 09:00:00', OffsetTimeOriginal: '+00:00' }, null],
+  [{ DateTimeOriginal: '2027:07:01 03:59:00', OffsetTimeOriginal: '+00:00' }, -31.5],
+])('gives a library image with EXIF %j the latitude %s', (exif, expectedLat) => {
+  expect(resolveCaptureDetails(exif, FIX, NOW_MS, true).lat).toBe(expectedLat);
+});

@@ -33,15 +33,20 @@ function readExifTimeMs({ DateTimeOriginal: dateTime, OffsetTimeOriginal: offset
   return timeMs > 0 ? timeMs : null;
 }
 
-/** Uses the image's own time and position where it has them, and otherwise `nowMs` and `fix`. */
+/**
+ * Uses the image's own time and position where it has them, and otherwise `nowMs` and `fix`. A library image
+ * without a time may have been taken anywhere, such as at Home, so it never takes `fix`.
+ */
 export function resolveCaptureDetails(
   exif: Exif,
   fix: (LatLon & { t: number }) | null,
   nowMs: number,
+  isFromLibrary = false,
 ): CaptureDetails {
-  const takenAtMs = Math.min(readExifTimeMs(exif) ?? nowMs, nowMs);
-  const position =
-    readExifPosition(exif) ?? (fix && Math.abs(takenAtMs - fix.t) <= MAX_FIX_OFFSET_MS ? fix : null);
+  const capturedAtMs = readExifTimeMs(exif) ?? (isFromLibrary ? null : nowMs);
+  const isFixConcurrent = fix && capturedAtMs && Math.abs(capturedAtMs - fix.t) <= MAX_FIX_OFFSET_MS;
+  const position = readExifPosition(exif) ?? (isFixConcurrent ? fix : null);
+  const takenAtMs = Math.min(capturedAtMs ?? nowMs, nowMs);
   return {
     lat: position?.lat ?? null,
     lon: position?.lon ?? null,

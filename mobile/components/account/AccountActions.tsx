@@ -1,15 +1,31 @@
 import type { User } from '@saltbush/core/api/account';
-import type { ReactElement } from 'react';
-import { useDeleteAccount, useSignOut } from '../../lib/account/use-account-actions';
+import { type ReactElement, useState } from 'react';
+import { useDeleteAccount } from '../../lib/account/queries';
+import { useSession } from '../../lib/auth/use-session';
 import { useRuntime } from '../../lib/runtime/context';
 import { RowGroup } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
+import { SignOutDialog } from './SignOutDialog';
 
-export function AccountActions({ user }: { user: User }): ReactElement {
+function SignOutRow({ email }: { email: string }): ReactElement {
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <ListRow
+        icon="log-out-outline"
+        tone="neutral"
+        title="Sign out"
+        trailing={null}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && <SignOutDialog email={email} onClose={() => setIsConfirming(false)} />}
+    </>
+  );
+}
+
+function DeleteAccountRow({ user }: { user: User }): ReactElement {
   const { feedback } = useRuntime();
-  const signOut = useSignOut();
-  const deletion = useDeleteAccount();
-  const rowProps = { trailing: null, disabled: signOut.isPending || deletion.isPending };
+  const deletion = useDeleteAccount(user.id);
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await feedback.requestConfirmation({
@@ -18,25 +34,29 @@ export function AccountActions({ user }: { user: User }): ReactElement {
       confirmLabel: 'Delete for good',
       isDestructive: true,
     });
-    if (isConfirmed) deletion.mutate(user.id);
+    if (isConfirmed) deletion.mutate();
   }
 
   return (
+    <ListRow
+      icon="trash-outline"
+      tone="error"
+      title="Delete account"
+      trailing={null}
+      disabled={deletion.isPending}
+      onPress={confirmDeletion}
+    />
+  );
+}
+
+/** Sign out is also offered after a 401, since the account's data is then still visible. */
+export function AccountActions(): ReactElement | null {
+  const { user, lastUser, deletionState } = useSession();
+  if (!lastUser || deletionState) return null;
+  return (
     <RowGroup>
-      <ListRow
-        {...rowProps}
-        icon="log-out-outline"
-        tone="neutral"
-        title="Sign out"
-        onPress={signOut.mutate}
-      />
-      <ListRow
-        {...rowProps}
-        icon="trash-outline"
-        tone="error"
-        title="Delete account"
-        onPress={() => void confirmDeletion()}
-      />
+      <SignOutRow email={lastUser.email} />
+      {user && <DeleteAccountRow user={user} />}
     </RowGroup>
   );
 }

@@ -1,7 +1,7 @@
-import { signInVerifyRequestSchema } from '@saltbush/core/api/account';
+import { CODE_LIFETIME_MINUTES, signInVerifyRequestSchema } from '@saltbush/core/api/account';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useRequestSignInCode, useVerifySignInCode } from '../../lib/auth/use-sign-in';
+import { type PendingSignIn, useRequestSignInCode, useVerifySignInCode } from '../../lib/auth/queries';
 import { describeError } from '../../lib/feedback/errors';
 import { useValidatedForm } from '../../lib/forms/use-validated-form';
 import { useRuntime } from '../../lib/runtime/context';
@@ -13,17 +13,18 @@ import { Column, Row } from '../ui/Layout';
 interface Props {
   email: string;
   onChangeEmail: () => void;
-  onSignedIn: () => void;
+  /** Receives null when the session has started. */
+  onVerified: (pendingSignIn: PendingSignIn | null) => void;
 }
 
-export function CodeForm({ email, onChangeEmail, onSignedIn }: Props): ReactElement {
+export function CodeForm({ email, onChangeEmail, onVerified }: Props): ReactElement {
   const { feedback } = useRuntime();
   const verification = useVerifySignInCode();
   const codeRequest = useRequestSignInCode();
   const { control, submitForm, setError, reset } = useValidatedForm({
     schema: signInVerifyRequestSchema,
     defaultValues: { email, code: '' },
-    onSubmit: (values): void => verification.mutate(values, { onSuccess: onSignedIn, onError: showError }),
+    onSubmit: (values): void => verification.mutate(values, { onSuccess: onVerified, onError: showError }),
   });
 
   function showError(error: Error): void {
@@ -49,11 +50,11 @@ export function CodeForm({ email, onChangeEmail, onSignedIn }: Props): ReactElem
         control={control}
         name="code"
         label="6-digit code"
-        hint="It expires in 10 minutes."
+        hint={`It expires in ${CODE_LIFETIME_MINUTES} minutes.`}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        onSubmitEditing={() => void submitForm()}
+        onSubmitEditing={submitForm}
         style={styles.code}
       />
       <Button label="Sign in" variant="filled" isBusy={verification.isPending} onPress={submitForm} />

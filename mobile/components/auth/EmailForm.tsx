@@ -1,6 +1,6 @@
 import { signInCodeRequestSchema } from '@saltbush/core/api/account';
 import type { ReactElement } from 'react';
-import { useRequestSignInCode } from '../../lib/auth/use-sign-in';
+import { useRequestSignInCode } from '../../lib/auth/queries';
 import { describeError } from '../../lib/feedback/errors';
 import { useValidatedForm } from '../../lib/forms/use-validated-form';
 import { Button } from '../ui/Button';
@@ -37,7 +37,7 @@ export function EmailForm({
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="send"
-        onSubmitEditing={() => void submitForm()}
+        onSubmitEditing={submitForm}
       />
       <Button label="Email me a code" variant="filled" isBusy={codeRequest.isPending} onPress={submitForm} />
     </Column>

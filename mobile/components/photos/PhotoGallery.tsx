@@ -1,10 +1,16 @@
 import { formatDate } from '@saltbush/core/format/dates';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSession } from '../../lib/auth/use-session';
 import { useBackHandler } from '../../lib/navigation/use-back-handler';
-import { type GalleryPhoto, getImageRequest, toImageSource } from '../../lib/photos/gallery-photo';
+import {
+  type GalleryPhoto,
+  getImageRequest,
+  isOwnTripPhoto,
+  toImageSource,
+} from '../../lib/photos/gallery-photo';
 import { useDeletePhoto } from '../../lib/photos/use-delete-photo';
+import { useDownloadedPhoto } from '../../lib/photos/use-downloaded-photo';
 import { useRuntime } from '../../lib/runtime/context';
 import type { PublicSubmission } from '../../lib/submissions/queries';
 import { useTheme } from '../../lib/theme/theme';
@@ -27,6 +33,15 @@ interface Props extends GalleryProps {
   onClose: () => void;
 }
 
+function FullSizeDownload({ photo }: { photo: GalleryPhoto }): ReactElement | null {
+  const { isMissing, isError } = useDownloadedPhoto(photo, 'full');
+  return isMissing ? (
+    <Text variant="small" color="onMapControlSecondary">
+      {isError ? 'Full size needs a connection' : 'Loading full size…'}
+    </Text>
+  ) : null;
+}
+
 export function PhotoGallery({ isPrivate, onReport, initialIndex, onClose, ...props }: Props): ReactElement {
   const { PhotoViewer, apiUrl } = useRuntime().services;
   const { token } = useSession();
@@ -38,10 +53,19 @@ export function PhotoGallery({ isPrivate, onReport, initialIndex, onClose, ...pr
   };
   const deletePhoto = useDeletePhoto();
   useBackHandler(onClose);
-  // A snapshot, so that a refetch cannot put another photo under the Delete button.
-  const [photos] = useState(props.photos);
-  const [sources] = useState(() =>
-    photos.map((photo) => toImageSource(getImageRequest(photo, 'full', apiUrl, token))),
+  // The order is fixed, so that a refetch cannot put another photo under the Delete button.
+  const [initialPhotos] = useState(props.photos);
+  const photos = useMemo(() => {
+    const currentPhotos = new Map(props.photos.map((photo) => [photo.id, photo]));
+    return initialPhotos.map((photo) => currentPhotos.get(photo.id) ?? photo);
+  }, [initialPhotos, props.photos]);
+  // A trip photo shows as its thumbnail until FullSizeDownload has stored it.
+  const sources = useMemo(
+    () =>
+      photos.map((photo) =>
+        toImageSource(getImageRequest(photo, isOwnTripPhoto(photo) ? 'thumbnail' : 'full', apiUrl, token)),
+      ),
+    [photos, apiUrl, token],
   );
 
   function renderHeader(index: number): ReactElement {
@@ -75,6 +99,7 @@ export function PhotoGallery({ isPrivate, onReport, initialIndex, onClose, ...pr
           <Text variant="small" color="onMapControlSecondary">
             {[formatDate(photo.takenAt), status && describePhotoProblem(photo)].filter(Boolean).join(' · ')}
           </Text>
+          <FullSizeDownload photo={photo} />
         </Column>
         {runAction && (
           <IconButton

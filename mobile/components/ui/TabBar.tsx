@@ -15,6 +15,8 @@ export interface TabDefinition {
   name: string;
   label: string;
   icon: IconName;
+  /** Draws a dot on the icon, and is appended to the accessible name. */
+  alertText?: string;
 }
 
 interface Props {
@@ -29,14 +31,14 @@ export function TabBar({ tabs, activeName, onSelect }: Props): ReactElement {
   return (
     <View style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {tabs.map(({ name, label, icon }) => {
+        {tabs.map(({ name, label, icon, alertText }) => {
           const isActive = name === activeName;
           const color = isActive ? 'accentText' : 'textSecondary';
           return (
             <Touchable
               key={name}
               role="tab"
-              aria-label={label}
+              aria-label={alertText ? `${label}, ${alertText}` : label}
               aria-selected={isActive}
               onPress={() => {
                 playHaptic('selection');
@@ -44,7 +46,10 @@ export function TabBar({ tabs, activeName, onSelect }: Props): ReactElement {
               }}
               style={[styles.tab, isCompact && styles.compactTab]}
             >
-              <Icon name={icon} size={24} color={color} />
+              <View>
+                <Icon name={icon} size={24} color={color} />
+                {alertText ? <View style={styles.alertDot} /> : null}
+              </View>
               <Text
                 variant="captionStrong"
                 color={color}
@@ -74,6 +79,17 @@ const useStyles = createThemedStyles((colors) => ({
     paddingBottom: SPACING.xs,
   },
   compactTab: { minHeight: SIZES.target, flexDirection: 'row', gap: 6 },
+  alertDot: {
+    position: 'absolute',
+    top: -1,
+    right: -5,
+    width: 13,
+    height: 13,
+    borderRadius: RADII.round,
+    borderWidth: 2,
+    borderColor: colors.card,
+    backgroundColor: colors.error,
+  },
   underline: {
     position: 'absolute',
     bottom: 4,

@@ -74,7 +74,8 @@ export function createApiClient(
         options.signal,
       );
     } catch (error) {
-      if (error instanceof ApiError && error.status === 401 && token) await session.expireSession(token);
+      if (error instanceof ApiError && error.status === 401 && token)
+        await session.expireSession(token, error.code);
       if (error instanceof ApiError || options.signal?.aborted) throw error;
       // While offline the probe is already on a timer.
       if (connectivity.store.getState().isOnline) connectivity.requestProbe();

@@ -4,6 +4,7 @@ import { INITIAL_SCHEMA } from './migrations/001-initial';
 import { KNOWN_ACCOUNTS_MIGRATION } from './migrations/002-known-accounts';
 import { RETAINED_TILESETS_MIGRATION } from './migrations/003-retained-tilesets';
 import { SYNCED_COLLECTIONS_MIGRATION } from './migrations/004-synced-collections';
+import { ACCOUNT_STATE_MIGRATION } from './migrations/005-account-state';
 
 /** Append only: `PRAGMA user_version` is the number of scripts applied. */
 const MIGRATIONS = [
@@ -11,6 +12,7 @@ const MIGRATIONS = [
   KNOWN_ACCOUNTS_MIGRATION,
   RETAINED_TILESETS_MIGRATION,
   SYNCED_COLLECTIONS_MIGRATION,
+  ACCOUNT_STATE_MIGRATION,
 ];
 
 /** Must run inside a transaction, so that a failed migration leaves the data as it was. */

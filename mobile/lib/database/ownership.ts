@@ -1,18 +1,24 @@
 import type { SqlExecutor } from './database';
 
-/** The `ownerId` of rows written before the first sign-in. */
+/** The `ownerId` of rows written while signed out. The next sign-in claims them. */
 export const LOCAL_OWNER_ID = 'local';
 
 /**
- * SQL for the id of the account whose rows are visible: the last one signed in, else LOCAL_OWNER_ID.
- * Every table with an `ownerId` column is written and filtered with it.
+ * SQL for the owner whose rows are visible: the account that is signed in or whose session expired, else
+ * LOCAL_OWNER_ID. Every table with an `ownerId` column is written and filtered with it.
  */
 export const ACTIVE_OWNER_SQL = '(SELECT accountId FROM activeAccount)';
 
-async function listOwnedTables(executor: SqlExecutor): Promise<string[]> {
+/** SQL for the owner whose paid maps are unlocked: the last account to sign in, also after it signs out. */
+export const ENTITLED_OWNER_SQL = '(SELECT entitledOwnerId FROM activeAccount)';
+
+/** The tables that have `ownerId` and `columnName`, parents first. A new table needs no registration. */
+async function listOwnedTables(executor: SqlExecutor, columnName = 'ownerId'): Promise<string[]> {
   const rows = await executor.selectRows<{ name: string }>(
     `SELECT tables.name FROM sqlite_master AS tables, pragma_table_info(tables.name) AS columns
-     WHERE tables.type = 'table' AND columns.name = 'ownerId'`,
+     WHERE tables.type = 'table' AND columns.name = 'ownerId'
+       AND ? IN (SELECT name FROM pragma_table_info(tables.name))`,
+    [columnName],
   );
   return rows.map((row) => row.name);
 }
@@ -32,8 +38,21 @@ export async function transferOwnedRows(
   await deleteOwnedRows(executor, fromOwnerId);
 }
 
-export async function deleteOwnedRows(executor: SqlExecutor, ownerId: string): Promise<void> {
+/** Transfers a trip with every row that names it. */
+export async function transferTrip(executor: SqlExecutor, tripId: string, toOwnerId: string): Promise<void> {
+  await executor.runStatement('UPDATE trips SET ownerId = ? WHERE id = ?', [toOwnerId, tripId]);
+  for (const tableName of await listOwnedTables(executor, 'tripId')) {
+    await executor.runStatement(`UPDATE ${tableName} SET ownerId = ? WHERE tripId = ?`, [toOwnerId, tripId]);
+  }
+}
+
+export async function deleteOwnedRows(
+  executor: SqlExecutor,
+  ownerId: string,
+  retainedTableNames: readonly string[] = [],
+): Promise<void> {
   for (const tableName of (await listOwnedTables(executor)).reverse()) {
-    await executor.runStatement(`DELETE FROM ${tableName} WHERE ownerId = ?`, [ownerId]);
+    if (!retainedTableNames.includes(tableName))
+      await executor.runStatement(`DELETE FROM ${tableName} WHERE ownerId = ?`, [ownerId]);
   }
 }

@@ -3,10 +3,12 @@ import { createTrackSnapshot } from '@saltbush/core/following/course';
 import { encodePlan, type Plan } from '@saltbush/core/routing/plan';
 import { z } from 'zod';
 import type { SqlExecutor } from '../database/database';
+import { ACTIVE_OWNER_SQL, LOCAL_OWNER_ID } from '../database/ownership';
 import { UserFacingError } from '../feedback/errors';
 import { readTripPlan } from '../routing/plan-repository';
 import type { Runtime } from '../runtime/runtime';
 import { readSetting, type Setting, updateSetting, writeSetting } from '../settings/settings';
+import { readTrip } from '../trips/repository';
 import { readTrackSummary } from '../trips/track-repository';
 
 /** A trip's saved plan, a trip's recorded track, the planner's unsaved `draft`, or a temporary `route` to a POI. */
@@ -91,6 +93,33 @@ export async function saveFollowTarget(
     await writeSetting(transaction, SOURCE_SETTING, next?.source ?? null);
     await writeSetting(transaction, SESSION_SETTING, next?.session ?? SESSION_SETTING.defaultValue);
   });
+}
+
+/** Replaces a reference to a trip's plan with a copy of the plan. */
+async function detachSource(
+  executor: SqlExecutor,
+  source: FollowSource | null,
+): Promise<FollowSource | null> {
+  if (source?.kind !== 'plan') return source;
+  const plan = (await readTrip(executor, source.tripId)) && (await readTripPlan(executor, source.tripId));
+  return plan && { kind: 'draft', plan: encodePlan(plan) };
+}
+
+/** Moves what the active account follows to the signed-out owner, so that it continues after signing out. */
+export async function releaseFollowing(transaction: SqlExecutor): Promise<void> {
+  const source = await detachSource(transaction, await readSetting(transaction, SOURCE_SETTING));
+  const suspended = await readSetting(transaction, SUSPENDED_SETTING);
+  const suspendedSource = suspended && (await detachSource(transaction, suspended.source));
+  await writeSetting(transaction, SOURCE_SETTING, source);
+  await writeSetting(
+    transaction,
+    SUSPENDED_SETTING,
+    suspended && suspendedSource && { ...suspended, source: suspendedSource },
+  );
+  await transaction.runStatement(
+    `UPDATE OR REPLACE settings SET ownerId = ? WHERE ownerId = ${ACTIVE_OWNER_SQL} AND key IN (?, ?, ?)`,
+    [LOCAL_OWNER_ID, SOURCE_SETTING.key, SESSION_SETTING.key, SUSPENDED_SETTING.key],
+  );
 }
 
 export function updateSession(executor: SqlExecutor, changes: Partial<FollowSession>): Promise<void> {

@@ -15,6 +15,7 @@ const photoRequestSchema = z.object({
   target: photoTargetSchema,
   /** Geotags images that have no position of their own. */
   fix: latLonSchema.extend({ t: z.number() }).nullable(),
+  isFromLibrary: z.boolean().optional(),
 });
 export type PhotoRequest = z.infer<typeof photoRequestSchema>;
 
@@ -49,7 +50,7 @@ async function convertImage(
 export async function addPhotos(
   runtime: Runtime,
   images: readonly PickedImage[],
-  { target, fix }: PhotoRequest,
+  { target, fix, isFromLibrary }: PhotoRequest,
   onProgress?: (completedCount: number) => void,
 ): Promise<void> {
   const { services, feedback } = runtime;
@@ -61,7 +62,7 @@ export async function addPhotos(
       const jpegUri = await convertImage(services.photoSource, image);
       await storePhoto(runtime, jpegUri, {
         ...target,
-        ...resolveCaptureDetails(image.exif ?? {}, fix, nowMs),
+        ...resolveCaptureDetails(image.exif ?? {}, fix, nowMs, isFromLibrary),
       });
     } catch (error) {
       errors.push(error);

@@ -1,8 +1,11 @@
+import type { PhotoSize } from '@saltbush/core/api/photos';
 import type { CaptureDetails } from '@saltbush/core/photos/capture-details';
 import pLimit from 'p-limit';
 import { insertSyncedRow, updateSyncedRow } from '../database/synced-rows';
 import { defineSingleton, getTimestamp, type Runtime } from '../runtime/runtime';
-import { listReferencedFileNames, type PhotoTarget } from './repository';
+import { listReferencedFileNames, type PhotoTarget, setPhotoFileName, type StoredPhoto } from './repository';
+
+const DOWNLOAD_TIMEOUT_MS = 300_000;
 
 /** A new file precedes its row, so the orphan sweep must not run between the two writes. */
 const getFileMutex = defineSingleton(() => pLimit(1));
@@ -19,6 +22,31 @@ export function storePhoto(
     await services.photoStorage.moveFile(jpegUri, fileName);
     await insertSyncedRow(database, 'photos', { ...columns, id, fileName, updatedAt: getTimestamp(runtime) });
   });
+}
+
+/** Resolves to the stored file's name. */
+export async function downloadPhoto(
+  runtime: Runtime,
+  { id, remoteKey }: Pick<StoredPhoto, 'id' | 'remoteKey'>,
+  size: PhotoSize,
+): Promise<string> {
+  const jpegBytes = await runtime.api.requestRaw(
+    `/photos/${remoteKey}`,
+    (response) => {
+      const contentType = response.headers.get('content-type');
+      // A captive portal answers 200 with a page.
+      if (contentType !== 'image/jpeg')
+        throw new Error(`Expected content-type image/jpeg, received ${contentType}`);
+      return response.arrayBuffer();
+    },
+    { query: { size }, timeoutMs: DOWNLOAD_TIMEOUT_MS },
+  );
+  const fileName = `${id}.${size}.jpg`;
+  await getFileMutex(runtime)(async () => {
+    await runtime.services.photoStorage.writeFile(fileName, jpegBytes);
+    await setPhotoFileName(runtime.database, id, size, fileName);
+  });
+  return fileName;
 }
 
 /** Deletes the files that no row references, as after an account deletion or a purge. */

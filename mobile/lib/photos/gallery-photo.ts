@@ -3,11 +3,14 @@ import type { ImageSource } from '../services/photo-viewer';
 import type { StoredPhoto } from './repository';
 
 /** A photo from the device or from the server, as the gallery shows it. */
-export interface GalleryPhoto extends Partial<Omit<StoredPhoto, 'fileName' | 'deleted'>> {
+export interface GalleryPhoto extends Partial<
+  Omit<StoredPhoto, 'fileName' | 'thumbnailFileName' | 'deleted'>
+> {
   id: string;
   takenAt: string;
   remoteKey: string | null;
   localUri?: string | null;
+  thumbnailUri?: string | null;
   authorName?: string;
   /** The device has its row, so the traveller can delete it. */
   isOwn?: boolean;
@@ -18,13 +21,23 @@ interface ImageRequest {
   token: string | null;
 }
 
+export function isOwnTripPhoto({ isOwn, tripId }: GalleryPhoto): boolean {
+  return Boolean(isOwn && tripId);
+}
+
+export function getLocalUri({ localUri, thumbnailUri }: GalleryPhoto, size: PhotoSize): string | null {
+  return localUri ?? (size === 'thumbnail' ? thumbnailUri : null) ?? null;
+}
+
 /** Prefers the device's file. The session token is sent only for a photo that may not be public. */
 export function getImageRequest(
-  { localUri, remoteKey, status, tripId }: GalleryPhoto,
+  photo: GalleryPhoto,
   size: PhotoSize,
   apiUrl: string,
   token: string | null,
 ): ImageRequest {
+  const { remoteKey, status, tripId } = photo;
+  const localUri = getLocalUri(photo, size);
   if (localUri) return { uri: localUri, token: null };
   return {
     uri: `${apiUrl}/photos/${remoteKey}?size=${size}`,

@@ -1,5 +1,5 @@
 import { idSchema, osmIdSchema } from '@saltbush/core/api/common';
-import type { Photo } from '@saltbush/core/api/photos';
+import type { Photo, PhotoSize } from '@saltbush/core/api/photos';
 import { z } from 'zod';
 import type { SqlExecutor } from '../database/database';
 import { ACTIVE_OWNER_SQL } from '../database/ownership';
@@ -18,12 +18,15 @@ export interface StoredPhoto extends Pick<
   'id' | 'ownerId' | 'tripId' | 'poiId' | 'poiName' | 'lat' | 'lon' | 'takenAt' | 'rejectionReason'
 > {
   fileName: string | null;
+  /** Of a photo added on another device. */
+  thumbnailFileName: string | null;
   remoteKey: string | null;
   status: Photo['status'] | 'local' | 'uploading';
   uploadError: string | null;
   deleted: number;
 }
 
+const FILE_NAME_COLUMNS: Record<PhotoSize, string> = { full: 'fileName', thumbnail: 'thumbnailFileName' };
 const SERVER_COLUMNS = [
   'id',
   'ownerId',
@@ -97,10 +100,24 @@ export async function markDeletionSynced(executor: SqlExecutor, id: string): Pro
   await executor.runStatement(`UPDATE photos SET syncState = 'synced' WHERE id = ?`, [id]);
 }
 
+export async function setPhotoFileName(
+  executor: SqlExecutor,
+  id: string,
+  size: PhotoSize,
+  fileName: string,
+): Promise<void> {
+  await executor.runStatement(`UPDATE photos SET ${FILE_NAME_COLUMNS[size]} = ? WHERE id = ?`, [
+    fileName,
+    id,
+  ]);
+}
+
 /** The files in use by any account on this device. */
 export async function listReferencedFileNames(executor: SqlExecutor): Promise<string[]> {
   const rows = await executor.selectRows<{ fileName: string }>(
-    'SELECT fileName FROM photos WHERE fileName IS NOT NULL AND NOT deleted',
+    Object.values(FILE_NAME_COLUMNS)
+      .map((column) => `SELECT ${column} AS fileName FROM photos WHERE ${column} IS NOT NULL AND NOT deleted`)
+      .join(' UNION ALL '),
   );
   return rows.map(({ fileName }) => fileName);
 }

@@ -7,8 +7,7 @@ import { useRuntime } from '../runtime/context';
 import type { Runtime } from '../runtime/runtime';
 import type { PhotoOrigin } from '../services/photo-source';
 import { writeSetting } from '../settings/settings';
-import { readTrip } from '../trips/repository';
-import { addPhotos, OPEN_PHOTO_REQUEST, type PhotoRequest } from './add-photos';
+import { addPhotos, OPEN_PHOTO_REQUEST } from './add-photos';
 import type { PhotoTarget } from './repository';
 
 const PICKER_ERRORS: Record<PhotoOrigin, string> = {
@@ -33,28 +32,6 @@ async function ensureCameraAccess({ services, feedback }: Runtime): Promise<bool
   return false;
 }
 
-/** A library image may come from anywhere, so it takes the current position only during a recording. */
-async function shouldGeotag(
-  { database }: Runtime,
-  target: PhotoTarget,
-  origin: PhotoOrigin,
-): Promise<boolean> {
-  if (origin === 'camera') return true;
-  const trip = 'tripId' in target ? await readTrip(database, target.tripId) : null;
-  return trip?.state === 'recording' || trip?.state === 'paused';
-}
-
-/** Resolves to whether the request's images are geotagged. */
-async function saveOpenRequest(
-  runtime: Runtime,
-  { target, fix }: PhotoRequest,
-  origin: PhotoOrigin,
-): Promise<boolean> {
-  const isGeotagged = await shouldGeotag(runtime, target, origin);
-  await writeSetting(runtime.database, OPEN_PHOTO_REQUEST, { target, fix: isGeotagged ? fix : null });
-  return isGeotagged;
-}
-
 /** Watches the position while mounted. `onAdded` is not called when the picker is cancelled. */
 export function useAddPhotos(target: PhotoTarget, onAdded?: () => void): PhotoAdder {
   const runtime = useRuntime();
@@ -66,18 +43,16 @@ export function useAddPhotos(target: PhotoTarget, onAdded?: () => void): PhotoAd
   const { mutate: pickPhotos } = useMutation({
     async mutationFn(origin: PhotoOrigin) {
       if (origin === 'camera' && !(await ensureCameraAccess(runtime))) return;
+      const request = { target, isFromLibrary: origin === 'library' };
       // The picker does not wait for the database: a browser opens one only shortly after a tap.
-      const [images, isGeotagged] = await Promise.all([
+      const [images] = await Promise.all([
         runtime.services.photoSource.pickImages(origin).catch((cause: unknown) => {
           throw new UserFacingError(PICKER_ERRORS[origin], { cause });
         }),
-        saveOpenRequest(runtime, { target, fix: latestFix.current }, origin),
+        writeSetting(runtime.database, OPEN_PHOTO_REQUEST, { ...request, fix: latestFix.current }),
       ]);
-      await addPhotos(
-        runtime,
-        images,
-        { target, fix: isGeotagged ? latestFix.current : null },
-        (completedCount) => setProgress({ completedCount, totalCount: images.length }),
+      await addPhotos(runtime, images, { ...request, fix: latestFix.current }, (completedCount) =>
+        setProgress({ completedCount, totalCount: images.length }),
       );
       await writeSetting(runtime.database, OPEN_PHOTO_REQUEST, null);
       if (images.length > 0) onAdded?.();

@@ -20,6 +20,7 @@ function useStoredPhotos(filter: PhotoFilter): (StoredPhoto & GalleryPhoto)[] | 
           ...photo,
           isOwn: true,
           localUri: photo.fileName && (await photoStorage.getFileUri(photo.fileName)),
+          thumbnailUri: photo.thumbnailFileName && (await photoStorage.getFileUri(photo.thumbnailFileName)),
         })),
       ),
   }).data;

@@ -13,7 +13,7 @@ import {
   type SubscriptionStatus,
 } from '@saltbush/core/products/access';
 import type { SqlExecutor } from '../database/database';
-import { ACTIVE_OWNER_SQL } from '../database/ownership';
+import { ENTITLED_OWNER_SQL } from '../database/ownership';
 
 export const PRODUCT_TABLE_NAMES = ['products', 'entitlements'] as const;
 
@@ -44,7 +44,9 @@ export async function readCatalogue(executor: SqlExecutor): Promise<Catalogue> {
   );
   return {
     paidProducts: rows.map(({ productJson }) => mapProductSchema.parse(JSON.parse(productJson))),
-    entitlements: await executor.selectRows(`SELECT * FROM entitlements WHERE ownerId = ${ACTIVE_OWNER_SQL}`),
+    entitlements: await executor.selectRows(
+      `SELECT * FROM entitlements WHERE ownerId = ${ENTITLED_OWNER_SQL}`,
+    ),
   };
 }
 

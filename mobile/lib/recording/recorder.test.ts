@@ -3,6 +3,7 @@ import { createDrive, createFix } from '@saltbush/core/testing/gps-simulation';
 import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createRecordingDevice } from '../../testing/recording-device';
+import { signOut } from '../account/sign-out';
 import { getTimestamp } from '../runtime/runtime';
 import { createTrip, listTrips, readTrip } from '../trips/repository';
 import { listSegments, readTrackSummary, readTripStatistics } from '../trips/track-repository';
@@ -263,4 +264,17 @@ test('deleting the active trip stops the recording, and Undo restores it whole',
   runtime.feedback.store.getState().toast.action.onPress();
   expect(await listTrips(database)).toMatchObject([{ id: tripId, state: 'completed' }]);
   expect(await listPointCounts()).toEqual([5]);
+});
+
+test.each([
+  [false, [13]],
+  [true, [8]],
+])('keeps recording through a sign-out with removesData %s', async (removesData, expectedCounts) => {
+  const { runtime, recorder, database, deliverFixes, listPointCounts } = await startRecording(5);
+  runtime.services.photoStorage = { listFileNames: async () => [] };
+  await runtime.session.startSession(createSession(runtime));
+  await signOut(runtime, { removesData });
+  await deliverFixes(createDrive(5, 8));
+  expect(await listPointCounts(recorder.store.getState().tripId)).toEqual(expectedCounts);
+  expect(await listTrips(database)).toHaveLength(removesData ? 1 : 0);
 });

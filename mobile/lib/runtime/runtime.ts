@@ -22,7 +22,7 @@ export interface Runtime {
 
 export function createRuntime(services: Services): Runtime {
   const database = createDatabase(services.openDatabase);
-  const session = createSessionManager(database, services.tokenStorage);
+  const session = createSessionManager(database, services);
   const connectivity = createConnectivity(services);
   const feedback = createFeedback();
   return {

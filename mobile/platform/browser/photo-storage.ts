@@ -12,6 +12,7 @@ export function createPhotoStorage(): PhotoStorage {
       await set(fileName, await (await fetch(sourceUri)).blob(), store);
       URL.revokeObjectURL(sourceUri);
     },
+    writeFile: (fileName, jpegBytes) => set(fileName, new Blob([jpegBytes], { type: 'image/jpeg' }), store),
     async getFileUri(fileName) {
       const blob = objectUrls.has(fileName) ? null : await readFile(fileName);
       if (blob) objectUrls.set(fileName, URL.createObjectURL(blob));

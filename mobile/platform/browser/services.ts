@@ -5,6 +5,7 @@ import { createCommonServices } from '../common/services';
 import { createBackInterceptor } from './back-button';
 import { createChunkStorage } from './chunk-storage';
 import { openBrowserDatabase } from './database';
+import { addExifReader } from './exif';
 import { createFileTransfer } from './file-transfer';
 import { createLocationProvider } from './location-provider';
 import { MapLibreRenderer } from './MapLibreRenderer';
@@ -24,8 +25,9 @@ function watchNetwork(listener: (hasNetwork: boolean) => void): Unsubscribe {
 }
 
 export function createBrowserServices(apiUrl = window.location.origin): Services {
+  const commonServices = createCommonServices();
   return {
-    ...createCommonServices(),
+    ...commonServices,
     apiUrl,
     openDatabase: openBrowserDatabase,
     deviceStatus: { watchNetwork, watchForeground },
@@ -41,6 +43,7 @@ export function createBrowserServices(apiUrl = window.location.origin): Services
     MapRenderer: MapLibreRenderer,
     chunkStorage: createChunkStorage(),
     imageryPacks: null,
+    photoSource: addExifReader(commonServices.photoSource),
     photoStorage: createPhotoStorage(),
     PhotoViewer,
   };

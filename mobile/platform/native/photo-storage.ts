@@ -16,6 +16,11 @@ export function createPhotoStorage(): PhotoStorage {
       getDirectory().create({ idempotent: true });
       await new File(sourceUri).move(new File(getDirectory(), fileName));
     },
+    async writeFile(fileName, jpegBytes) {
+      const file = new File(getDirectory(), fileName);
+      file.create({ intermediates: true, overwrite: true });
+      file.write(new Uint8Array(jpegBytes));
+    },
     getFileUri: async (fileName) => findFile(fileName)?.uri ?? null,
     // Expo's fetch accepts an expo-file-system File as a multipart value, and rejects `{uri}` objects.
     readFile: async (fileName) => findFile(fileName),

@@ -21,7 +21,7 @@ import { TravelSettings } from './TravelSettings';
 
 export function AccountScreen(): ReactElement {
   const router = useRouter();
-  const { user, hasExpired } = useSession();
+  const { user } = useSession();
   const hasBlockedAuthors = useBlockedAuthors().authors.length > 0;
   const pendingCount = usePendingCount();
   return (
@@ -46,7 +46,7 @@ export function AccountScreen(): ReactElement {
           </RowGroup>
         </Column>
       ) : (
-        <SignInCard hasExpired={hasExpired} onSignIn={() => router.push('/sign-in')} />
+        <SignInCard onSignIn={() => router.push('/sign-in')} />
       )}
       <Section title="Trip planning">
         <TravelSettings />
@@ -75,7 +75,7 @@ export function AccountScreen(): ReactElement {
       <Section title="Theme">
         <ThemePicker />
       </Section>
-      {user && <AccountActions user={user} />}
+      <AccountActions />
       <Text variant="caption" color="textTertiary" align="center">
         Saltbush {Constants.expoConfig?.version}
       </Text>

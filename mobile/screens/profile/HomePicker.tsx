@@ -2,8 +2,10 @@ import type { Home } from '@saltbush/core/api/account';
 import { createStop } from '@saltbush/core/routing/plan';
 import { createStopFromResult } from '@saltbush/core/search/result-stop';
 import type { ReactElement } from 'react';
+import type { MenuAction } from '../../components/ui/ActionMenu';
 import { requestPosition } from '../../lib/location/request-position';
 import { updateProfile } from '../../lib/profile/repository';
+import { useProfile } from '../../lib/profile/use-profile';
 import { useRuntime } from '../../lib/runtime/context';
 import { getTimestamp } from '../../lib/runtime/runtime';
 import { PlacePicker } from '../search/PlacePicker';
@@ -16,6 +18,7 @@ interface Props {
 
 export function HomePicker({ onSaved, onClose }: Props): ReactElement {
   const runtime = useRuntime();
+  const savedHome = useProfile().profile.home;
   const { showError, showToast } = runtime.feedback;
 
   async function saveHome({ lat, lon, label }: Home): Promise<void> {
@@ -30,6 +33,18 @@ export function HomePicker({ onSaved, onClose }: Props): ReactElement {
     if (position) await saveHome(createStop('point', position));
   }
 
+  async function removeHome(): Promise<void> {
+    await updateProfile(runtime.database, { home: null }, getTimestamp(runtime));
+    showToast({ message: 'Home removed. Its privacy zone stays on.' });
+  }
+
+  const removeAction: MenuAction = {
+    title: 'Remove Home',
+    subtitle: savedHome?.label,
+    icon: 'trash-outline',
+    tone: 'error',
+    onPress: () => void removeHome().catch(showError),
+  };
   return (
     <PlacePicker
       title="Where is Home?"
@@ -40,6 +55,7 @@ export function HomePicker({ onSaved, onClose }: Props): ReactElement {
           icon: 'locate-outline',
           onPress: () => void saveCurrentPosition().catch(showError),
         },
+        ...(savedHome ? [removeAction] : []),
       ]}
       onSelect={(result) => void saveHome(createStopFromResult(result)).catch(showError)}
       onClose={onClose}

@@ -10,6 +10,7 @@ import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import { SkeletonRows } from '../../components/ui/Skeleton';
 import { StatePanel } from '../../components/ui/StatePanel';
+import { useRuntime } from '../../lib/runtime/context';
 import { useLocalQuery } from '../../lib/runtime/use-local-query';
 import { useKeepAwake } from '../../lib/location/use-keep-awake';
 import type { RecordingSession } from '../../lib/recording/recording-session';
@@ -21,6 +22,7 @@ import {
   useStopRecording,
   useTogglePause,
 } from '../../lib/recording/use-recording';
+import { readTrip } from '../../lib/trips/repository';
 import { RecordingActions } from './RecordingActions';
 import { RecordingMap } from './RecordingMap';
 
@@ -107,8 +109,16 @@ export function RecordingScreen(): ReactElement {
   const router = useRouter();
   const session = useRecordingSession();
   const { mutate: stopRecording, isPending: isStopping, data: completedTripId } = useStopRecording();
-  // dismissTo returns to a Trip Detail beneath this screen, and otherwise replaces this screen.
-  const openTrip = (tripId: string | null): void => void (tripId && router.dismissTo(`/trips/${tripId}`));
+  const { database, feedback } = useRuntime();
+
+  async function openTrip(tripId: string | null): Promise<void> {
+    if (!tripId) return;
+    // dismissTo returns to a Trip Detail beneath this screen, and otherwise replaces this screen.
+    if (await readTrip(database, tripId)) return router.dismissTo(`/trips/${tripId}`);
+    feedback.showToast({ message: 'Trip saved for the account that started it', tone: 'success' });
+    router.dismissTo('/');
+  }
+
   if (session) {
     const onStop = (): void => stopRecording(undefined, { onSuccess: openTrip });
     return <ActiveRecording session={session} isStopping={isStopping} onStop={onStop} />;

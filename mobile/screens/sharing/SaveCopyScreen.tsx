@@ -1,39 +1,44 @@
-import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
+import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { SkeletonRows } from '../../components/ui/Skeleton';
-import { ErrorPanel } from '../../components/ui/StatePanel';
+import { ErrorPanel, StatePanel } from '../../components/ui/StatePanel';
 import { useRuntime } from '../../lib/runtime/context';
-import { fetchSharedTrip, saveTripCopy } from '../../lib/sharing/shared-trip';
+import { useCopySharedTrip } from '../../lib/sharing/queries';
 import { NotSharedPanel } from './NotSharedPanel';
 
 /** A route of its own, because saving needs the device database, which the Shared Trip screen must not open. */
 export function SaveCopyScreen({ token }: { token: string }): ReactElement {
-  const runtime = useRuntime();
+  const { feedback } = useRuntime();
   const router = useRouter();
-  const {
-    mutate,
-    data: tripId,
-    error,
-  } = useMutation({
-    meta: { hasInlineError: true },
-    async mutationFn() {
-      const trip = await fetchSharedTrip(runtime.api, token);
-      return trip && saveTripCopy(runtime, trip);
-    },
-  });
-  useEffect(() => mutate(), [mutate]);
+  const { mutate: copyTrip, data: outcome, error, variables } = useCopySharedTrip(token);
+  useEffect(() => copyTrip({ allowsDuplicate: false }), [copyTrip]);
   useEffect(() => {
-    if (!tripId) return;
-    runtime.feedback.showToast({ message: 'Saved to your trips', tone: 'success' });
-    router.replace(`/trips/${tripId}`);
-  }, [tripId, router, runtime]);
+    if (outcome?.kind !== 'saved') return;
+    feedback.showToast({ message: 'Saved to your trips', tone: 'success' });
+    router.replace(`/trips/${outcome.tripId}`);
+  }, [outcome, router, feedback]);
 
+  if (outcome?.kind === 'duplicate') {
+    return (
+      <Screen
+        title="Save a copy"
+        footer={<Button label="Save another copy" onPress={() => copyTrip({ allowsDuplicate: true })} />}
+      >
+        <StatePanel
+          icon="albums-outline"
+          title="Already in your trips"
+          message={`You already have “${outcome.name}”. Another copy would bring any changes made since.`}
+          action={{ label: 'Open my trip', onPress: () => router.replace(`/trips/${outcome.tripId}`) }}
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen title="Save a copy">
-      {error && <ErrorPanel error={error} onRetry={mutate} />}
-      {!error && (tripId === null ? <NotSharedPanel /> : <SkeletonRows />)}
+      {error && <ErrorPanel error={error} onRetry={() => copyTrip(variables)} />}
+      {!error && (outcome?.kind === 'notShared' ? <NotSharedPanel /> : <SkeletonRows />)}
     </Screen>
   );
 }

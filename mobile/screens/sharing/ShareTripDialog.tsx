@@ -1,9 +1,11 @@
 import { DEFAULT_DISPLAY_NAME } from '@saltbush/core/api/account';
-import { formatShareUrl } from '@saltbush/core/api/sharing';
+import { formatShareUrl, type ShareRequest, type ShareStatus } from '@saltbush/core/api/sharing';
+import { omitHiddenItems } from '@saltbush/core/sharing/privacy-zones';
 import { useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { ShareLinkField } from '../../components/sharing/ShareLinkField';
 import { ShareSummary } from '../../components/sharing/ShareSummary';
+import { UnlocatedPhotoPicker } from '../../components/sharing/UnlocatedPhotoPicker';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Dialog } from '../../components/ui/Dialog';
@@ -17,7 +19,7 @@ import { useTextActions } from '../../lib/runtime/use-text-actions';
 import { useTripPhotos } from '../../lib/photos/use-photos';
 import { useProfile } from '../../lib/profile/use-profile';
 import { useRuntime } from '../../lib/runtime/context';
-import { useTripSharing } from '../../lib/sharing/use-trip-sharing';
+import { useRevokeShare, useShareStatus, useShareTrip } from '../../lib/sharing/queries';
 import type { StoredTrip } from '../../lib/trips/repository';
 import { useTrip } from '../../lib/trips/use-trips';
 
@@ -29,14 +31,73 @@ const SYNCING_PLACEHOLDER = (
   </>
 );
 
-function SignedInDialog({ trip, onClose }: { trip: StoredTrip; onClose: () => void }): ReactElement {
-  const { services, feedback } = useRuntime();
-  const { statusQuery, shareMutation, revokeMutation } = useTripSharing(trip.id);
-  const { shareText } = useTextActions();
+interface OptionsProps {
+  trip: StoredTrip;
+  status: ShareStatus;
+  /** The choices that `status` may not reflect yet. */
+  request: ShareRequest;
+  onChange: (changes: ShareRequest) => void;
+}
+
+function ShareOptions({ trip, status, request, onChange }: OptionsProps): ReactElement {
   const { profile } = useProfile();
   const photos = useTripPhotos(trip.id);
-  const [startChoice, setStartChoice] = useState(true);
-  const status = statusQuery.data;
+  const { unlocatedPhotos, zones } = status;
+  const {
+    hideStart = status.hidesStart,
+    includedPhotoIds = unlocatedPhotos.filter(({ isIncluded }) => isIncluded).map(({ id }) => id),
+  } = request;
+  const queuedPositions = photos
+    .filter(({ remoteKey }) => !remoteKey)
+    .map(({ lat = null, lon = null }) => ({ lat, lon }));
+  return (
+    <>
+      <ShareSummary
+        status={status}
+        ownerName={profile.displayName ?? DEFAULT_DISPLAY_NAME}
+        isCompleted={trip.state === 'completed'}
+        includedPhotoIds={includedPhotoIds}
+        queuedPhotoCount={omitHiddenItems(queuedPositions, zones).length}
+      />
+      {status.hasHome && (
+        <Notice
+          tone="success"
+          icon="shield-checkmark-outline"
+          message="Everything within 1 km of Home stays hidden."
+        />
+      )}
+      <Card>
+        <SwitchRow
+          title="Hide where the trip starts"
+          subtitle="Leaves out everything within 1 km, in case it’s someone’s home."
+          value={hideStart}
+          onValueChange={(value) => onChange({ hideStart: value })}
+        />
+      </Card>
+      {unlocatedPhotos.length > 0 && (
+        <UnlocatedPhotoPicker
+          photos={unlocatedPhotos.map(
+            (photo) => photos.find(({ id }) => id === photo.id) ?? { ...photo, tripId: trip.id },
+          )}
+          includedIds={includedPhotoIds}
+          onChange={(ids) => onChange({ includedPhotoIds: ids })}
+        />
+      )}
+    </>
+  );
+}
+
+function SignedInDialog({ trip, onClose }: { trip: StoredTrip; onClose: () => void }): ReactElement {
+  const { services, feedback } = useRuntime();
+  const { shareText } = useTextActions();
+  const [draft, setDraft] = useState<ShareRequest>({ hideStart: true });
+  const statusQuery = useShareStatus(trip.id, trip.shareToken ? undefined : draft.hideStart);
+  const shareMutation = useShareTrip(trip.id);
+  const revokeMutation = useRevokeShare(trip.id);
+  // After a failed refresh, the earlier status may no longer be what viewers see.
+  const status = statusQuery.isError ? undefined : statusQuery.data;
+  const request = trip.shareToken ? (shareMutation.isPending ? shareMutation.variables : {}) : draft;
+  const saveRequest = trip.shareToken ? shareMutation.mutate : setDraft;
   // The stored token lets a link be sent without signal, and revoked without waiting for a sync.
   const url = trip.shareToken && (status?.link?.url ?? formatShareUrl(services.apiUrl, trip.shareToken));
 
@@ -65,8 +126,8 @@ function SignedInDialog({ trip, onClose }: { trip: StoredTrip; onClose: () => vo
         variant="filled"
         icon="link"
         label="Create link"
-        isBusy={shareMutation.isPending}
-        onPress={() => shareMutation.mutate(status.hasHome ? {} : { hideStart: startChoice })}
+        isBusy={shareMutation.isPending || statusQuery.isPlaceholderData}
+        onPress={() => shareMutation.mutate(draft)}
       />
     )
   );
@@ -74,34 +135,14 @@ function SignedInDialog({ trip, onClose }: { trip: StoredTrip; onClose: () => vo
   return (
     <Dialog title={TITLE} subtitle={trip.name} onClose={onClose} footer={footer}>
       {url ? <ShareLinkField url={url} /> : null}
-      <QueryContent query={statusQuery} placeholder={SYNCING_PLACEHOLDER}>
+      <QueryContent query={{ ...statusQuery, data: status }} placeholder={SYNCING_PLACEHOLDER}>
         {(loadedStatus) => (
-          <>
-            <ShareSummary
-              status={loadedStatus}
-              ownerName={profile.displayName ?? DEFAULT_DISPLAY_NAME}
-              isCompleted={trip.state === 'completed'}
-              queuedPhotoCount={photos.filter((photo) => !photo.remoteKey).length}
-            />
-            {loadedStatus.hasHome && (
-              <Notice
-                tone="success"
-                icon="shield-checkmark-outline"
-                message="Everything within 1 km of Home stays hidden."
-              />
-            )}
-            {(!loadedStatus.hasHome || (Boolean(url) && loadedStatus.hidesStart)) && (
-              <Card>
-                <SwitchRow
-                  title="Hide where the trip starts"
-                  subtitle="Leaves out everything within 1 km, in case it’s where you live."
-                  value={url ? loadedStatus.hidesStart : startChoice}
-                  disabled={shareMutation.isPending}
-                  onValueChange={url ? (hideStart) => shareMutation.mutate({ hideStart }) : setStartChoice}
-                />
-              </Card>
-            )}
-          </>
+          <ShareOptions
+            trip={trip}
+            status={loadedStatus}
+            request={request}
+            onChange={(changes) => saveRequest({ ...request, ...changes })}
+          />
         )}
       </QueryContent>
     </Dialog>

@@ -17,7 +17,7 @@ import { SkeletonRows } from '../../components/ui/Skeleton';
 import { ErrorPanel } from '../../components/ui/StatePanel';
 import type { CameraTarget } from '../../lib/map/camera';
 import { useOpenTab } from '../../lib/navigation/use-open-tab';
-import { useSharedTrip } from '../../lib/sharing/use-shared-trip';
+import { useSharedTrip } from '../../lib/sharing/queries';
 import { useSharedTripMap } from '../../lib/sharing/use-shared-trip-map';
 import { createFocusTarget } from '../routing/use-planner-view';
 import { NotSharedPanel } from './NotSharedPanel';

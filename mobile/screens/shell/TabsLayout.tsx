@@ -2,7 +2,9 @@ import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, View } from 'react-native';
+import { DeletedAccountPrompt } from '../../components/account/SessionNotice';
 import { TabBar, type TabDefinition } from '../../components/ui/TabBar';
+import { useSession } from '../../lib/auth/use-session';
 import { useTheme } from '../../lib/theme/theme';
 
 const TABS: TabDefinition[] = [
@@ -20,25 +22,32 @@ function TabScene({ children }: { children: ReactNode }): ReactElement {
 }
 
 export function TabsLayout(): ReactElement {
+  const { hasExpired } = useSession();
+  const tabs = TABS.map((tab) =>
+    tab.name === 'account' && hasExpired ? { ...tab, alertText: 'session ended' } : tab,
+  );
   return (
-    <Tabs
-      screenOptions={{
-        headerShown: false,
-        title: 'Saltbush',
-        sceneStyle: { backgroundColor: useTheme().colors.background },
-      }}
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
-      tabBar={({ state, navigation }) => (
-        <TabBar
-          tabs={TABS}
-          activeName={state.routes[state.index]?.name}
-          onSelect={(name) => navigation.navigate(name)}
-        />
-      )}
-    >
-      {TABS.map(({ name }) => (
-        <Tabs.Screen key={name} name={name} />
-      ))}
-    </Tabs>
+    <>
+      <Tabs
+        screenOptions={{
+          headerShown: false,
+          title: 'Saltbush',
+          sceneStyle: { backgroundColor: useTheme().colors.background },
+        }}
+        screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+        tabBar={({ state, navigation }) => (
+          <TabBar
+            tabs={tabs}
+            activeName={state.routes[state.index]?.name}
+            onSelect={(name) => navigation.navigate(name)}
+          />
+        )}
+      >
+        {TABS.map(({ name }) => (
+          <Tabs.Screen key={name} name={name} />
+        ))}
+      </Tabs>
+      <DeletedAccountPrompt />
+    </>
   );
 }

@@ -1,3 +1,4 @@
+import { startTokenRevocation } from '../../lib/auth/retired-token';
 import { startUserRefresh } from '../../lib/auth/user-refresh';
 import { startConditionOutbox } from '../../lib/conditions/startup';
 import { startOfflineMaintenance } from '../../lib/offline/startup';
@@ -14,6 +15,7 @@ import { startWaypointWordLookup } from '../../lib/waypoints/startup';
 const BACKGROUND_TASKS = [
   startRecordingMonitor,
   startUserRefresh,
+  startTokenRevocation,
   startEntitlementMonitor,
   startOfflineMaintenance,
   startPhotoRecovery,

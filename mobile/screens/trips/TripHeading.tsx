@@ -1,6 +1,7 @@
 import type { TrackStatistics } from '@saltbush/core/api/trips';
 import { formatTripDates } from '@saltbush/core/trips/format';
 import { type ReactElement, useState } from 'react';
+import { SharedBadge } from '../../components/sharing/SharedBadge';
 import { TripSyncBadge } from '../../components/sync/TripSyncBadge';
 import { TRIP_STATE_BADGES } from '../../components/trips/trip-states';
 import { TripNameDialog } from '../../components/trips/TripNameDialog';
@@ -39,6 +40,7 @@ export function TripHeading({
       <Row gap="xs" wrap>
         <Badge {...TRIP_STATE_BADGES[recording?.tripId === trip.id ? recording.status : trip.state]} />
         <TripSyncBadge tripId={trip.id} />
+        <SharedBadge shareToken={trip.shareToken} />
       </Row>
       {isRenaming && (
         <TripNameDialog

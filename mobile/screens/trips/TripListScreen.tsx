@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { SessionNotice } from '../../components/account/SessionNotice';
 import { TripNameDialog } from '../../components/trips/TripNameDialog';
 import { Button } from '../../components/ui/Button';
 import { Column, Row } from '../../components/ui/Layout';
@@ -35,6 +36,7 @@ export function TripListScreen(): ReactElement {
   const createAction = { label: 'Create', icon: 'add', onPress: () => setIsCreating(true) } as const;
   const toolbar = (
     <Column gap="sm">
+      <SessionNotice />
       <Row gap="sm">
         <Button label="Waypoints" icon="flag-outline" fill onPress={() => router.push('/waypoints')} />
         <Button

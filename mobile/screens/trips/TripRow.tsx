@@ -4,6 +4,7 @@ import { formatTripDates } from '@saltbush/core/trips/format';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { RouteCoverageBadge } from '../../components/offline/RouteCoverage';
+import { SharedBadge } from '../../components/sharing/SharedBadge';
 import { TripSyncBadge } from '../../components/sync/TripSyncBadge';
 import { TRIP_STATE_BADGES } from '../../components/trips/trip-states';
 import { TripThumbnail } from '../../components/trips/TripThumbnail';
@@ -48,6 +49,7 @@ export function TripRow({
       <Row gap="xs" wrap style={{ marginTop: SPACING.xs }}>
         {!hasLiveFigures && <Badge {...TRIP_STATE_BADGES[trip.state]} />}
         <TripSyncBadge tripId={trip.id} />
+        <SharedBadge shareToken={trip.shareToken} />
         {geometry?.plan && trip.state !== 'completed' && <RouteCoverageBadge lines={geometry.planLines} />}
       </Row>
     </ListRow>

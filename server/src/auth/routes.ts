@@ -1,4 +1,5 @@
 import {
+  CODE_LIFETIME_MINUTES,
   sessionSchema,
   signInCodeRequestSchema,
   signInVerifyRequestSchema,
@@ -9,7 +10,7 @@ import type { App } from '../http/server';
 import { isRecipientRejection, type Mailer } from './mailer';
 import { enforceHourlyLimit, refundHourlyLimit } from './rate-limit';
 import { createSession, requireUser, revokeSession } from './sessions';
-import { CODE_LIFETIME_MINUTES, consumeSignInCode, issueSignInCode } from './sign-in-codes';
+import { consumeSignInCode, issueSignInCode } from './sign-in-codes';
 import { findOrCreateUser } from './users';
 
 const CODES_PER_EMAIL_PER_HOUR = 6;

@@ -1,9 +1,9 @@
 import { randomBytes, randomInt, scrypt } from 'node:crypto';
 import { promisify } from 'node:util';
+import { CODE_LIFETIME_MINUTES } from '@saltbush/core/api/account';
 import type { StorageContext } from '../context';
 import { HttpError } from '../http/errors';
 
-export const CODE_LIFETIME_MINUTES = 10;
 const MAX_ATTEMPTS = 5;
 
 /** A code has only a million values, so it takes a slow hash. */
