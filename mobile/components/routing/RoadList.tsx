@@ -17,7 +17,7 @@ import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { PagedRows } from './PagedRows';
-import { SURFACE_COLORS } from './SurfaceBar';
+import { SURFACE_COLORS } from '../tracks/SurfaceBar';
 
 function RoadRow({ road, onPress }: { road: SegmentGroup<string>; onPress: () => void }): ReactElement {
   const { colors } = useTheme();

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { Badge } from '../ui/Badge';
 import { Column, Row } from '../ui/Layout';
 import { StatTile } from '../ui/StatTile';
-import { SurfaceBar } from './SurfaceBar';
+import { SurfaceBar } from '../tracks/SurfaceBar';
 
 function DurationTile({ durationS }: { durationS: number }): ReactElement {
   const text = formatDrivingTime(durationS);

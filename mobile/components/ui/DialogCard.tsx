@@ -4,11 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../lib/theme/theme';
 import { RADII, SPACING } from '../../lib/theme/tokens';
 import { Row } from './Layout';
-import { PanelHeader } from './PanelHeader';
+import { PanelHeader, type PanelHeaderProps } from './PanelHeader';
 
-export interface DialogProps {
-  title: string;
-  subtitle?: string | null;
+export interface DialogProps extends PanelHeaderProps {
   onClose: () => void;
   /** Buttons, laid out in a row. */
   footer?: ReactNode;
@@ -16,7 +14,7 @@ export interface DialogProps {
 }
 
 /** The scrim and card of a dialog, filling the modal window that holds it. */
-export function DialogCard({ title, subtitle, onClose, footer, children }: DialogProps): ReactElement {
+export function DialogCard({ footer, children, ...header }: DialogProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -27,7 +25,7 @@ export function DialogCard({ title, subtitle, onClose, footer, children }: Dialo
           { marginTop: insets.top + SPACING.md, marginBottom: insets.bottom + SPACING.md },
         ]}
       >
-        <PanelHeader title={title} subtitle={subtitle} onClose={onClose} />
+        <PanelHeader {...header} />
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
@@ -37,7 +35,7 @@ export function DialogCard({ title, subtitle, onClose, footer, children }: Dialo
           </Row>
         ) : null}
       </View>
-      <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <Pressable accessible={false} tabIndex={-1} onPress={header.onClose} style={StyleSheet.absoluteFill} />
     </KeyboardAvoidingView>
   );
 }

@@ -2,7 +2,7 @@ import type { Position } from '@saltbush/core/api/common';
 import type { RouteService } from '@saltbush/core/api/routing';
 import { toPosition } from '@saltbush/core/geo/distance';
 import { OVERLAY_COLORS } from '@saltbush/core/map-style/marker-colors';
-import { MAP_FONTS, type MapOverlay, type OverlayLayer } from '@saltbush/core/map-style/types';
+import type { MapOverlay, OverlayLayer } from '@saltbush/core/map-style/types';
 import type { Feature } from 'geojson';
 import { MARKER_LABEL_STYLE } from './route-overlays';
 
@@ -22,7 +22,7 @@ const SERVICE_LAYERS: OverlayLayer[] = [
     minzoom: 4,
     layout: {
       ...MARKER_LABEL_STYLE.layout,
-      'text-font': [MAP_FONTS.regular],
+      'text-size': 12,
       'text-radial-offset': 1.2,
       'text-optional': true,
       'icon-image': ['concat', 'poi-', ['get', 'category']],

@@ -60,14 +60,14 @@ export const MARKER_LABEL_STYLE: Pick<Extract<OverlayLayer, { type: 'symbol' }>,
   layout: {
     'text-field': ['get', 'label'],
     'text-font': [MAP_FONTS.bold],
-    'text-size': 12,
+    'text-size': 13,
     'text-variable-anchor': ['left', 'right'],
     'text-radial-offset': 1.5,
     'text-justify': 'auto',
   },
   paint: {
-    'text-color': OVERLAY_COLORS.ring,
-    'text-halo-color': OVERLAY_COLORS.routeCasing,
+    'text-color': OVERLAY_COLORS.label,
+    'text-halo-color': OVERLAY_COLORS.ring,
     'text-halo-width': 2,
   },
 };

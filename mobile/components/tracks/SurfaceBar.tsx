@@ -1,8 +1,7 @@
 import { type Surface, surfaceSchema } from '@saltbush/core/api/enums';
-import type { RouteSegment } from '@saltbush/core/api/routing';
 import { SURFACE_LABELS } from '@saltbush/core/format/labels';
 import { formatDistance } from '@saltbush/core/format/units';
-import { groupSegments, sumDistanceM } from '@saltbush/core/routing/segments';
+import { sumDistanceM } from '@saltbush/core/routing/segments';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../../lib/theme/colors';
@@ -17,24 +16,38 @@ export const SURFACE_COLORS: Record<Surface, ColorName> = {
   '4wd': 'surfaceFourWheelDrive',
 };
 
-/** The route's surfaces in travel order, with the total of each. Ferry crossings are left out. */
-export function SurfaceBar({ segments }: { segments: readonly RouteSegment[] }): ReactElement | null {
+interface SurfaceRun {
+  surface: Surface;
+  distanceM: number;
+}
+
+/** A route's or track's surfaces in travel order, with the total of each. Ferry crossings are left out. */
+export function SurfaceBar({
+  segments,
+}: {
+  segments: readonly (SurfaceRun & { isFerry?: boolean })[];
+}): ReactElement | null {
   const { colors } = useTheme();
-  const roadSegments = segments.filter((segment) => !segment.isFerry);
-  if (roadSegments.length === 0) return null;
+  const runs: SurfaceRun[] = [];
+  for (const { surface, distanceM } of segments.filter((segment) => !segment.isFerry)) {
+    const run = runs.at(-1);
+    if (run?.surface === surface) run.distanceM += distanceM;
+    else runs.push({ surface, distanceM });
+  }
+  if (runs.length === 0) return null;
   return (
     <Column gap="sm">
       <Row aria-hidden align="stretch" style={styles.bar}>
-        {groupSegments(roadSegments, (segment) => segment.surface).map(({ key, startIndex, distanceM }) => (
+        {runs.map(({ surface, distanceM }, index) => (
           <View
-            key={startIndex}
-            style={{ flexGrow: distanceM, backgroundColor: colors[SURFACE_COLORS[key]] }}
+            key={index}
+            style={{ flexGrow: distanceM, backgroundColor: colors[SURFACE_COLORS[surface]] }}
           />
         ))}
       </Row>
       <Row wrap style={styles.legend}>
         {surfaceSchema.options.map((surface) => {
-          const distanceM = sumDistanceM(roadSegments.filter((segment) => segment.surface === surface));
+          const distanceM = sumDistanceM(runs.filter((run) => run.surface === surface));
           return (
             distanceM > 0 && (
               <Row key={surface} gap="xs">
