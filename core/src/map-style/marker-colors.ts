@@ -18,6 +18,7 @@ export const OVERLAY_COLORS = {
   unrouted: '#6B7280',
   recording: '#C4552A',
   selection: '#AD5A33',
+  highlight: '#FFE11A',
   position: '#2563EB',
   ring: '#FFFFFF',
   label: '#111412',
@@ -33,4 +34,5 @@ export const SYMBOL_COLORS = {
   shieldText: '#FFE680',
   restriction: '#B3372F',
   ford: '#2C7DB0',
+  mediumRating: '#1565C0',
 } as const;

@@ -16,7 +16,7 @@ export interface SpriteImage {
 const MAKI = '@mapbox/maki/icons';
 const TEMAKI = '@rapideditor/temaki/icons';
 const { ring, position, selection } = OVERLAY_COLORS;
-const { ink, peak, shield, restriction, ford } = SYMBOL_COLORS;
+const { ink, peak, shield, restriction, ford, mediumRating } = SYMBOL_COLORS;
 
 /** By image name. A POI's image is `poi-<kind>`, and every category is also a kind. */
 const PICTOGRAM_DISCS: Record<string, [iconId: string, color: string, sizePx?: number]> = {
@@ -72,6 +72,11 @@ function drawShield(characterCount: number): SpriteImage {
   };
 }
 
+function drawRating(pathData: string, color: string): SpriteImage {
+  const content = `<path d="${pathData}" fill="${color}" stroke="${ring}" stroke-width="1.4" stroke-linejoin="round"/>`;
+  return { width: 16, height: 16, content };
+}
+
 const TOWN_DOT = `<circle cx="6" cy="6" r="4.2" fill="${ring}" stroke="${ink}" stroke-width="1.7"/>`;
 
 const DRAWN_IMAGES: Record<string, SpriteImage> = {
@@ -88,6 +93,8 @@ const DRAWN_IMAGES: Record<string, SpriteImage> = {
     height: 8,
     content: `<circle cx="4" cy="4" r="2.7" fill="${peak}" stroke="${ring}" stroke-width="0.9"/>`,
   },
+  'rating-medium': drawRating('M3 3h10v10H3Z', mediumRating),
+  'rating-hard': drawRating('M8 0.8 15.2 8 8 15.2 0.8 8Z', ink),
   pin: {
     width: 30,
     height: 40,
