@@ -81,6 +81,7 @@ function readSharedTrip(store: MemorySyncStore, trip: StoredRecords['trips']): S
     .filter(isInTrip)
     .sort((first, second) => first.createdAt.localeCompare(second.createdAt))
     .map(({ id, deviceId }) => ({
+      segmentId: id,
       deviceId,
       firstSeq: 0,
       summary: summarizePoints(store.getPoints(id)),
@@ -93,6 +94,7 @@ function readSharedTrip(store: MemorySyncStore, trip: StoredRecords['trips']): S
       displayName: store.listRecords('profiles')[0]?.displayName ?? null,
       plan: store.listRecords('routePlans').find(isInTrip),
       waypoints: store.listRecords('waypoints').filter((waypoint) => isInTrip(waypoint) && !waypoint.deleted),
+      lineRecords: store.listRecords('tripLines').filter((line) => isInTrip(line) && !line.deleted),
       photos: [],
     },
     store.zones,

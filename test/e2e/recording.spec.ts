@@ -4,7 +4,7 @@ import { expect, test } from '../support/fixtures';
 import { expectRenderedFeature, panMapTo } from '../support/map-actions';
 import {
   addNote,
-  importGpx,
+  importTripFile,
   readDistanceM,
   startRecording,
   submitTextDialog,
@@ -58,9 +58,9 @@ test('acceptance 2: a 200 m walk becomes a completed trip of 200 m ±20 m, which
   const content = await readFile(await download.path(), 'utf8');
   await getButton(page, 'Back').click();
   await openTab(page, 'Trips');
-  await importGpx(page, content.slice(0, -30));
+  await importTripFile(page, content.slice(0, -30));
   await expect(page.getByRole('alert')).toContainText('cut short');
-  await importGpx(page, content);
+  await importTripFile(page, content);
   await expect(getVisibleText(page, 'Fuel & Ice <24h>')).toBeVisible();
   expect(await readDistanceM(page)).toBe(distanceM);
 });

@@ -7,7 +7,7 @@ import { restartOffline } from '../support/offline-actions';
 import {
   addNote,
   addTripPhoto,
-  importGpx,
+  importTripFile,
   readDistanceM,
   startRecording,
   submitTextDialog,
@@ -43,18 +43,18 @@ test('trips', async ({ page }) => {
   await page.goto('trips');
   await expect(getButton(page, 'Create')).toBeVisible();
   await captureScreen(page, 'trips-empty');
-  await importGpx(page, '<kml/>');
+  await importTripFile(page, '<kml/>');
   await captureScreen(page, 'trips-error');
   await getButton(page, 'Create').click();
   await submitTextDialog(page, 'Trip name', 'Cape York', 'Create trip');
   await expect(getButton(page, 'Rename')).toBeVisible();
   await captureScreen(page, 'trip-empty');
   await getButton(page, 'Back').click();
-  await importGpx(page, ROUTE_GPX);
+  await importTripFile(page, ROUTE_GPX);
   await expect(getButton(page, 'Rename')).toBeVisible();
   await captureScreen(page, 'trip-planned');
   await getButton(page, 'Back').click();
-  await importGpx(page, createTrackGpx());
+  await importTripFile(page, createTrackGpx());
   await expect(getButton(page, 'Rename')).toBeVisible();
   await expect(page.getByText('Trip imported')).toBeHidden();
   await captureScreen(page, 'trip-filled', { allSizes: true });

@@ -78,7 +78,7 @@ export async function addTripPhoto(page) {
 }
 
 /** From the Trips tab. */
-export async function importGpx(page, content) {
-  const file = { name: 'trip.gpx', mimeType: 'application/gpx+xml', buffer: Buffer.from(content) };
-  await chooseFile(page, getButton(page, 'Import GPX'), file);
+export async function importTripFile(page, content, name = 'trip.gpx') {
+  const file = { name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) };
+  await chooseFile(page, getButton(page, 'Import file'), file);
 }

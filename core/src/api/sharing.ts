@@ -2,7 +2,13 @@ import { z } from 'zod';
 import { idSchema, latLonSchema, timestampSchema } from './common';
 import { photoSchema } from './photos';
 import { routePlanSchema } from './routing';
-import { elevationSampleSchema, trackStatisticsSchema, tripSchema } from './trips';
+import {
+  elevationSampleSchema,
+  trackDaySchema,
+  trackStatisticsSchema,
+  tripLineSchema,
+  tripSchema,
+} from './trips';
 import { waypointSchema } from './waypoints';
 
 export const NOT_SHARED_MESSAGE = 'Trip no longer shared';
@@ -29,6 +35,7 @@ export const shareStatusSchema = z.object({
   hidesStart: z.boolean(),
   hasPlan: z.boolean(),
   trackDistanceM: z.number(),
+  lineCount: z.int().default(0),
   waypointCount: z.int(),
   photoCount: z.int(),
   pendingPhotoCount: z.int(),
@@ -64,12 +71,32 @@ export const sharedPlanSchema = routePlanSchema.omit({
 export const sharedTripSchema = tripSchema.pick({ name: true, notes: true, state: true }).extend({
   ownerName: z.string(),
   plan: sharedPlanSchema.nullable(),
-  /** Encoded polylines of precision 5. */
+  /** What was driven, as encoded polylines of precision 5. */
   encodedTracks: z.array(z.string()),
+  days: z.array(trackDaySchema).default([]),
+  /** Lines to follow. */
+  lines: z
+    .array(
+      tripLineSchema
+        .pick({ id: true, name: true, note: true })
+        .extend({ encodedTracks: z.array(z.string()), distanceM: z.number() }),
+    )
+    .default([]),
   statistics: trackStatisticsSchema,
   elevationProfile: z.array(elevationSampleSchema),
   waypoints: z.array(
-    waypointSchema.pick({ id: true, name: true, note: true, lat: true, lon: true, threeWords: true }),
+    waypointSchema.pick({
+      id: true,
+      name: true,
+      note: true,
+      lat: true,
+      lon: true,
+      threeWords: true,
+      type: true,
+      altM: true,
+      createdAt: true,
+      hasTime: true,
+    }),
   ),
   photos: z.array(photoSchema.pick({ id: true, remoteKey: true, takenAt: true, lat: true, lon: true })),
   /** Present only while the trip is recording or paused. */

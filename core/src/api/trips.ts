@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, textSchema, timestampSchema } from './common';
+import { dateSchema, idSchema, latLonSchema, textSchema, timestampSchema } from './common';
 import { LIMITS } from './limits';
 
 /** The fields that every synced record carries. */
@@ -35,6 +35,20 @@ export const tripServerShape = {
   purgedRevision: revisionSchema.optional(),
 };
 
+export const NOTE_LENGTH = 10_000;
+export const recordNoteSchema = textSchema.max(NOTE_LENGTH, 'A note is limited to 10,000 characters');
+
+/** Names some of a trip's segments: a line to follow when they have no times, and otherwise a recorded track. */
+export const tripLineSchema = syncedRecordSchema.extend({
+  tripId: idSchema,
+  name: recordNameSchema,
+  note: recordNoteSchema,
+  segmentIds: z.array(idSchema.toLowerCase()).max(LIMITS.importedSegmentCount),
+  /** Hides the segments. It is not `deleted`, because points only append, so the record must last as long as they do. */
+  isRemoved: z.boolean(),
+});
+export type TripLine = z.infer<typeof tripLineSchema>;
+
 /** One sample of a recording segment. `seq` counts from 0 within its segment, without gaps. */
 export interface TrackPoint {
   seq: number;
@@ -68,3 +82,14 @@ export type TrackStatistics = z.infer<typeof trackStatisticsSchema>;
 
 export const elevationSampleSchema = z.object({ distanceM: z.number(), elevationM: z.number() });
 export type ElevationSample = z.infer<typeof elevationSampleSchema>;
+
+/** One recorded day, from solar midnight to solar midnight. */
+export const trackDaySchema = z.object({
+  date: dateSchema,
+  distanceM: z.number(),
+  movingDurationS: z.number(),
+  end: latLonSchema,
+  /** Indexes into the trip's recorded lines. */
+  lineIndexes: z.array(z.int()),
+});
+export type TrackDay = z.infer<typeof trackDaySchema>;

@@ -17,6 +17,7 @@ export const OVERLAY_COLORS = {
   routeCasing: '#06456B',
   unrouted: '#6B7280',
   recording: '#C4552A',
+  line: '#A13FD4',
   selection: '#AD5A33',
   highlight: '#FFE11A',
   position: '#2563EB',

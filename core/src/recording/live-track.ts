@@ -8,7 +8,8 @@ import {
   type SegmentStatistics,
   sumStatistics,
 } from '../trips/statistics';
-import { DISPLAY_TOLERANCE_M, type TrackSummary } from '../trips/track-summary';
+import { DISPLAY_TOLERANCE_M } from '../trips/track-sections';
+import type { TrackSummary } from '../trips/track-summary';
 import type { SampleRuns } from './sampler';
 
 const MAX_TAIL_VERTEX_COUNT = 200;
@@ -21,7 +22,10 @@ export interface LiveTrack {
   tail: Position[];
 }
 
-export function createLiveTrack({ statistics, lines }: TrackSummary): LiveTrack {
+export function createLiveTrack({
+  statistics,
+  lines,
+}: Pick<TrackSummary, 'statistics' | 'lines'>): LiveTrack {
   return { earlierStatistics: statistics, segmentStatistics: createSegmentStatistics(), lines, tail: [] };
 }
 
@@ -34,11 +38,7 @@ function mergeTail({ lines, tail }: LiveTrack): Position[][] {
 }
 
 function startSegment(track: LiveTrack): LiveTrack {
-  return createLiveTrack({
-    statistics: getLiveStatistics(track),
-    lines: mergeTail(track),
-    elevationProfile: [],
-  });
+  return createLiveTrack({ statistics: getLiveStatistics(track), lines: mergeTail(track) });
 }
 
 function addSample(track: LiveTrack, sample: TrackSample): LiveTrack {

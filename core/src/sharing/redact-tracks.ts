@@ -1,56 +1,72 @@
 import type { TrackSample } from '../api/trips';
 import { decodePoints } from '../sync/point-codec';
-import { sumStatistics } from '../trips/statistics';
-import {
-  createSegmentSummary,
-  extendSegmentSummary,
-  type SegmentSummary,
-  summarizeTrack,
-  type TrackSummary,
-} from '../trips/track-summary';
+import { groupSegments, type LineRecord, type SegmentGroups } from '../trips/lines';
+import { createSections, type TrackSection } from '../trips/track-sections';
 import { findVisibleRanges, type PrivacyZone } from './privacy-zones';
+
+export interface BlockSummary {
+  sections: TrackSection[];
+  lastPoint: TrackSample | null;
+}
 
 /** Consecutive points of a segment. Each block after a segment's first repeats the previous block's last point. */
 export interface TrackBlock {
+  segmentId: string;
   firstSeq: number;
   /** The device that recorded the block, where known. */
   deviceId?: string | null;
-  summary: SegmentSummary;
+  summary: BlockSummary;
   /** May be null only when no zone touches the block, which is then used without decoding. */
   encodedPoints: string | null;
 }
 
-export function summarizePoints(points: readonly TrackSample[]): SegmentSummary {
-  return extendSegmentSummary(createSegmentSummary(), points);
+export interface BlockSegment {
+  id: string;
+  isTimed: boolean;
+  blocks: TrackBlock[];
 }
 
-/** Mutates `run`. `next` starts at the last point of `run`. */
-function extendRun(run: SegmentSummary, next: SegmentSummary): void {
-  const offsetM = Math.round(run.statistics.distanceM);
-  for (const { positions, profile } of next.blocks) {
-    const shiftedProfile = profile.map((sample) => ({ ...sample, distanceM: sample.distanceM + offsetM }));
-    run.blocks.push({ positions, profile: shiftedProfile });
+export function summarizePoints(points: readonly TrackSample[]): BlockSummary {
+  return { sections: createSections(points), lastPoint: points.at(-1) ?? null };
+}
+
+/** `blocks` are ordered by segment, then by `firstSeq`. */
+export function groupBlocks(
+  blocks: readonly TrackBlock[],
+  records: readonly LineRecord[],
+): SegmentGroups<BlockSegment> {
+  const segments = new Map<string, BlockSegment>();
+  for (const block of blocks) {
+    const segment = segments.get(block.segmentId) ?? { id: block.segmentId, isTimed: false, blocks: [] };
+    segment.blocks.push(block);
+    segment.isTimed ||= block.summary.sections.some(({ outline }) => outline.dayNumber !== null);
+    segments.set(segment.id, segment);
   }
-  const total = sumStatistics([run.statistics, next.statistics]);
-  run.statistics = { ...next.statistics, ...total, pointCount: total.pointCount - 1 };
+  return groupSegments([...segments.values()], records);
 }
 
-/** The statistics also exclude the zones: a hidden length would locate Home along the streets inside one. */
-export function redactTracks(blocks: readonly TrackBlock[], zones: readonly PrivacyZone[]): TrackSummary {
-  const runs: SegmentSummary[] = [];
-  for (const { firstSeq, summary, encodedPoints } of blocks) {
+/**
+ * The unbroken runs of `segments` outside `zones`. Their statistics also exclude the zones: a hidden length
+ * would locate Home along the streets inside one.
+ */
+export function listVisibleRuns(
+  segments: readonly BlockSegment[],
+  zones: readonly PrivacyZone[],
+): TrackSection[][] {
+  const runs: TrackSection[][] = [];
+  for (const { firstSeq, summary, encodedPoints } of segments.flatMap((segment) => segment.blocks)) {
     const points = encodedPoints === null ? null : decodePoints(encodedPoints);
     const parts = points
       ? findVisibleRanges(points, zones).map(([start, end]) => ({
           start,
-          summary: summarizePoints(points.slice(start, end)),
+          sections: createSections(points.slice(start, end)),
         }))
-      : [{ start: 0, summary }];
-    for (const part of parts) {
-      const continuedRun = firstSeq > 0 && part.start === 0 ? runs.at(-1) : undefined;
-      if (continuedRun) extendRun(continuedRun, part.summary);
-      else runs.push({ ...part.summary, blocks: [...part.summary.blocks] });
+      : [{ start: 0, sections: summary.sections }];
+    for (const { start, sections } of parts) {
+      const continuedRun = firstSeq > 0 && start === 0 ? runs.at(-1) : undefined;
+      if (continuedRun) continuedRun.push(...sections);
+      else runs.push([...sections]);
     }
   }
-  return summarizeTrack(runs);
+  return runs;
 }

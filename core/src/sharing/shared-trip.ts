@@ -5,17 +5,22 @@ import type { RoutePlan } from '../api/routing';
 import { sharedPlanSchema, type SharedTrip, sharedTripSchema } from '../api/sharing';
 import type { StoredRecord } from '../api/sync';
 import type { Trip } from '../api/trips';
+import type { Waypoint } from '../api/waypoints';
 import { decodePlan, encodePlan } from '../routing/plan';
+import type { LineRecord, NamedLine } from '../trips/lines';
+import { chooseDetailLevels, summarizeTrack } from '../trips/track-summary';
 import { findContainingZone, omitHiddenItems, type PrivacyZone, type ShareableItem } from './privacy-zones';
 import { redactPlan } from './redact-plan';
-import { redactTracks, type TrackBlock } from './redact-tracks';
+import { type BlockSegment, groupBlocks, listVisibleRuns, type TrackBlock } from './redact-tracks';
 
 /** Everything stored for a trip, private parts included. */
-interface TripSource extends Pick<SharedTrip, 'waypoints'> {
+interface TripSource {
   trip: Trip & Pick<StoredRecord, 'recorders'>;
   displayName: string | null;
   plan: RoutePlan | undefined;
   photos: (SharedTrip['photos'][number] & ShareableItem)[];
+  waypoints: Waypoint[];
+  lineRecords: LineRecord[];
   /** Ordered by segment, then by `firstSeq`. */
   trackBlocks: TrackBlock[];
 }
@@ -23,42 +28,88 @@ interface TripSource extends Pick<SharedTrip, 'waypoints'> {
 /** A hidden last point yields null, since an earlier one would show the traveller where they no longer are. */
 function findLastPosition(blocks: TrackBlock[], zones: readonly PrivacyZone[]): SharedTrip['lastPosition'] {
   const point = blocks
-    .map((block) => block.summary.statistics.lastPoint)
+    .map((block) => block.summary.lastPoint)
     .reduce((latest, candidate) => ((candidate?.t ?? -1) >= (latest?.t ?? 0) ? candidate : latest), null);
   if (!point?.t || findContainingZone(zones, point)) return null;
   const position = { lat: point.lat, lon: point.lon, recordedAt: new Date(point.t).toISOString() };
   return sharedTripSchema.shape.lastPosition.safeParse(position).data ?? null;
 }
 
-function createSharedPlan(record: RoutePlan, zones: readonly PrivacyZone[]): SharedTrip['plan'] {
+function createSharedPlan(
+  record: RoutePlan,
+  waypoints: readonly Waypoint[],
+  zones: readonly PrivacyZone[],
+): SharedTrip['plan'] {
   const { route, ...options } = decodePlan(record);
   // The roads that the owner excluded are private.
   const warnings = route?.warnings.filter((warning) => warning.kind !== 'avoided_stretch') ?? [];
-  const plan = redactPlan({ ...options, route: route && { ...route, warnings } }, zones);
+  const stops = options.stops.map((stop, index) =>
+    waypoints.some(({ id, isPrivate }) => isPrivate && id === stop.refId)
+      ? { ...stop, kind: 'point' as const, label: `Stop ${index + 1}`, refId: undefined }
+      : stop,
+  );
+  const plan = redactPlan({ ...options, stops, route: route && { ...route, warnings } }, zones);
   // The figures of an inconsistent plan can be out of range; the rest of its trip is still shown.
   return sharedPlanSchema.safeParse(plan && encodePlan(plan)).data ?? null;
 }
 
+function encodeTracks(lines: Position[][]): string[] {
+  return lines.map((coordinates) => polyline.fromGeoJSON({ type: 'LineString', coordinates }));
+}
+
+/** The lines share one vertex budget. One that lies wholly inside the zones is left out, name included. */
+function createSharedLines(
+  lines: NamedLine<BlockSegment>[],
+  zones: readonly PrivacyZone[],
+): SharedTrip['lines'] {
+  const runsByLine = lines.map((line) => listVisibleRuns(line.segments, zones));
+  const [lineLevel] = chooseDetailLevels(runsByLine.flat(2).map((section) => section.outline)).lineLevels;
+  return lines.flatMap(({ id, name, note }, index) => {
+    const track = summarizeTrack(runsByLine[index] ?? [], lineLevel);
+    if (track.lines.length === 0) return [];
+    return {
+      id,
+      name,
+      note,
+      encodedTracks: encodeTracks(track.lines),
+      distanceM: track.statistics.distanceM,
+    };
+  });
+}
+
 /** Parsing the result strips every field that the public schema does not name. */
 export function createSharedTrip(source: TripSource, zones: readonly PrivacyZone[]): SharedTrip {
-  const { trip, plan, trackBlocks } = source;
-  const { lines, statistics, elevationProfile } = redactTracks(trackBlocks, zones);
+  const { trip, plan, waypoints } = source;
+  const { recordedSegments, namedLines } = groupBlocks(source.trackBlocks, source.lineRecords);
+  const { lines, statistics, elevationProfile, days } = summarizeTrack(
+    listVisibleRuns(recordedSegments, zones),
+  );
   const isUnderway = trip.state === 'recording' || trip.state === 'paused';
   // A device that has stopped recording no longer gives the trip's position.
-  const liveBlocks = trackBlocks.filter(
-    ({ deviceId }) =>
-      !deviceId ||
-      !trip.recorders?.length ||
-      trip.recorders.some((recorder) => recorder.deviceId === deviceId),
-  );
+  const liveBlocks = recordedSegments
+    .flatMap((segment) => segment.blocks)
+    .filter(
+      ({ deviceId }) =>
+        !deviceId ||
+        !trip.recorders?.length ||
+        trip.recorders.some((recorder) => recorder.deviceId === deviceId),
+    );
   return sharedTripSchema.parse({
     ...trip,
     ownerName: source.displayName || DEFAULT_DISPLAY_NAME,
-    plan: plan && !plan.deleted ? createSharedPlan(plan, zones) : null,
-    encodedTracks: lines.map((coordinates) => polyline.fromGeoJSON({ type: 'LineString', coordinates })),
+    plan: plan && !plan.deleted ? createSharedPlan(plan, waypoints, zones) : null,
+    encodedTracks: encodeTracks(lines),
+    days,
+    lines: createSharedLines(
+      namedLines.filter((line) => !line.isRecorded),
+      zones,
+    ),
     statistics,
     elevationProfile,
-    waypoints: omitHiddenItems(source.waypoints, zones),
+    waypoints: omitHiddenItems(
+      waypoints.filter((waypoint) => !waypoint.isPrivate),
+      zones,
+    ),
     photos: omitHiddenItems(source.photos, zones),
     lastPosition: isUnderway ? findLastPosition(liveBlocks, zones) : null,
   } satisfies SharedTrip);

@@ -2,7 +2,13 @@ import { z } from 'zod';
 import { profileSchema } from '../api/account';
 import { idSchema, type LatLon } from '../api/common';
 import { routePlanSchema } from '../api/routing';
-import { revisionSchema, syncedRecordSchema, tripSchema, tripServerShape } from '../api/trips';
+import {
+  revisionSchema,
+  syncedRecordSchema,
+  tripLineSchema,
+  tripSchema,
+  tripServerShape,
+} from '../api/trips';
 import { waypointSchema } from '../api/waypoints';
 import { createPlanOptions, createStop, encodePlan } from '../routing/plan';
 
@@ -148,6 +154,16 @@ export const DEFINITIONS = {
     derivedFields: { threeWords: 'lat' },
     tombstone: { ...ORIGIN, name: 'Deleted waypoint', note: '', threeWords: null, tripId: null },
     label: 'A waypoint',
+  }),
+  tripLines: defineCollection({
+    schema: tripLineSchema,
+    columns: { tripId: 'scalar', name: 'scalar', note: 'scalar', segmentIds: 'json', isRemoved: 'boolean' },
+    parent: 'trips',
+    conflictPolicy: 'copyRecord',
+    // A copy would have no segments of its own.
+    transientFields: ['name', 'note', 'isRemoved'],
+    tombstone: { name: 'Deleted line', note: '', segmentIds: [], isRemoved: true },
+    label: 'A line',
   }),
   routePlans: defineCollection({
     schema: routePlanSchema,

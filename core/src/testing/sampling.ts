@@ -1,6 +1,6 @@
 import { normalizeFix } from '../recording/fix';
 import { createSamplerState, finishSegment, sampleFixes } from '../recording/sampler';
-import { createSegmentSummary, extendSegmentSummary, summarizeTrack } from '../trips/track-summary';
+import { extendStatistics, sumStatistics } from '../trips/statistics';
 
 /** Samples `batches` of raw fixes from Record to Stop. */
 export function recordBatches(batches, startTimeMs) {
@@ -13,8 +13,6 @@ export function recordBatches(batches, startTimeMs) {
   for (const fixes of batches) applyResult(sampleFixes(state, fixes.map(normalizeFix).filter(Boolean)));
   applyResult(finishSegment(state));
   const segments = runs.filter((samples) => samples.length > 0);
-  const { statistics } = summarizeTrack(
-    segments.map((points) => extendSegmentSummary(createSegmentSummary(), points)),
-  );
+  const statistics = sumStatistics(segments.map((points) => extendStatistics(points)));
   return { segments, samples: segments.flat(), ...statistics };
 }

@@ -1,3 +1,5 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import type { TrackStatistics } from '../api/trips';
 import { formatDate } from '../format/dates';
 import { formatInteger, type Quantity } from '../format/units';
@@ -32,4 +34,9 @@ export function formatTripDates(createdAt: string, statistics?: TrackStatistics)
     .match(/ \S+/g)
     ?.reduceRight((suffix, part) => (endDate.endsWith(part + suffix) ? part + suffix : suffix), '');
   return `${startDate.replace(sharedSuffix ?? '', '')} – ${endDate}`;
+}
+
+/** "Day 2 · Sat 4 Apr". */
+export function formatDayLabel({ ordinal, date }: { ordinal: number; date: string }): string {
+  return `Day ${ordinal} · ${format(parseISO(date), 'EEE d MMM')}`;
 }

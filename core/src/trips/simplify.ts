@@ -5,7 +5,6 @@ import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '../geo/distance';
 
 /** Douglas-Peucker is quadratic and recursive at worst, so it runs on windows of this many vertices. */
 const WINDOW_SIZE = 2_000;
-const INITIAL_TOLERANCE_M = 4;
 
 /** Removes vertices that lie within `toleranceM` of the remaining line. Both ends are kept. */
 export function simplifyLine(line: readonly Position[], toleranceM: number): Position[] {
@@ -19,16 +18,6 @@ export function simplifyLine(line: readonly Position[], toleranceM: number): Pos
     for (const { position } of kept.slice(1)) simplified.push(position);
   }
   return simplified;
-}
-
-/** Simplifies until at most `maxVertexCount` vertices remain, not counting the ends of each line. */
-export function limitVertexCount(lines: Position[][], maxVertexCount: number): Position[][] {
-  let result = lines;
-  const countVertices = (): number => result.reduce((count, line) => count + Math.max(0, line.length - 2), 0);
-  for (let toleranceM = INITIAL_TOLERANCE_M; countVertices() > maxVertexCount; toleranceM *= 2) {
-    result = result.map((line) => simplifyLine(line, toleranceM));
-  }
-  return result;
 }
 
 /** Keeps both ends, and the lowest and highest sample in each of `bucketCount` equal stretches. */

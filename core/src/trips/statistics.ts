@@ -58,6 +58,15 @@ export function addPointToStatistics(statistics: SegmentStatistics, point: Track
   statistics.lastPoint = point;
 }
 
+/** Mutates and returns `statistics`. */
+export function extendStatistics(
+  points: readonly TrackSample[],
+  statistics = createSegmentStatistics(),
+): SegmentStatistics {
+  for (const point of points) addPointToStatistics(statistics, point);
+  return statistics;
+}
+
 function combineKnown(
   first: number | null,
   second: number | null,

@@ -1,87 +1,123 @@
 import type { Position } from '../api/common';
-import type { ElevationSample, TrackSample, TrackStatistics } from '../api/trips';
-import { roundToPlaces } from './precision';
-import { downsampleProfile, limitVertexCount, simplifyLine } from './simplify';
-import {
-  addPointToStatistics,
-  createSegmentStatistics,
-  type SegmentStatistics,
-  sumStatistics,
-} from './statistics';
+import type { ElevationSample, TrackDay, TrackStatistics } from '../api/trips';
+import { toLatLon } from '../geo/distance';
+import { formatDayNumber } from './days';
+import { downsampleProfile } from './simplify';
+import { sumStatistics } from './statistics';
+import { DETAIL_LEVELS, type SectionDetail, type SectionOutline, type TrackSection } from './track-sections';
 
-export const DISPLAY_TOLERANCE_M = 2;
-const BLOCK_VERTEX_COUNT = 100;
-const BLOCK_PROFILE_BUCKET_COUNT = 6;
-const MAX_LINE_VERTEX_COUNT = 100_000;
 const PROFILE_BUCKET_COUNT = 150;
+const MAX_READ_BUCKET_COUNT = 1_500;
+/**
+ * A map's coarsest level stays inside the distance at which following reports "off route", and its
+ * latest stretch keeps full detail for retracing.
+ */
+const VERTEX_BUDGETS = {
+  map: { vertexCount: 17_000, maxLevel: 3, latestVertexCount: 3_000 },
+  thumbnail: { vertexCount: 300, maxLevel: 4, latestVertexCount: 0 },
+};
+export type TrackUsage = keyof typeof VERTEX_BUDGETS;
 
-/** A stretch of a segment as it is drawn. Only the last block grows; a full one is simplified once. */
-interface DisplayBlock {
-  positions: Position[];
-  /** Distances count from the start of the segment. */
-  profile: ElevationSample[];
-}
-
-export interface SegmentSummary {
-  statistics: SegmentStatistics;
-  blocks: DisplayBlock[];
-}
-
-/** What a screen shows of a trip's recordings. */
+/** What a screen shows of some segments. */
 export interface TrackSummary {
   statistics: TrackStatistics;
-  /** One line for each segment that has two or more distinct positions. */
+  /** One line for each day of each segment, if it has two or more distinct positions. */
   lines: Position[][];
   elevationProfile: ElevationSample[];
+  /** In date order. */
+  days: TrackDay[];
 }
 
-export function createSegmentSummary(): SegmentSummary {
-  return { statistics: createSegmentStatistics(), blocks: [] };
+export interface DrawnSection extends SectionOutline, SectionDetail {
+  /** It starts at the last point of the section before it. */
+  isContinuation: boolean;
 }
 
-function appendEmptyBlock(blocks: DisplayBlock[]): DisplayBlock {
-  const block = { positions: [], profile: [] };
-  blocks.push(block);
-  return block;
+/** The index in DETAIL_LEVELS of each section's line, and of every section's profile. */
+export function chooseDetailLevels(
+  outlines: readonly SectionOutline[],
+  usage: TrackUsage = 'map',
+): { lineLevels: number[]; profileLevel: number } {
+  const { vertexCount, maxLevel, latestVertexCount } = VERTEX_BUDGETS[usage];
+  const countVertices = (level: number): number =>
+    outlines.reduce((count, { vertexCounts }) => count + (vertexCounts[level] ?? 0), 0);
+  let level = 0;
+  while (level < maxLevel && countVertices(level) > vertexCount) level += 1;
+  let laterVertexCount = countVertices(0);
+  const lineLevels = outlines.map(({ vertexCounts: [finestCount = 0] }) => {
+    const isLatest = laterVertexCount <= latestVertexCount;
+    laterVertexCount -= finestCount;
+    return isLatest ? 0 : level;
+  });
+  const profileLevel = DETAIL_LEVELS.findIndex(
+    ({ profileBucketCount }) =>
+      profileBucketCount === 1 || profileBucketCount * outlines.length <= MAX_READ_BUCKET_COUNT,
+  );
+  return { lineLevels, profileLevel };
 }
 
-/** Mutates and returns `summary`. Only its last block is read, so earlier blocks may be omitted. */
-export function extendSegmentSummary(summary: SegmentSummary, points: Iterable<TrackSample>): SegmentSummary {
-  const { statistics, blocks } = summary;
-  let block = blocks.at(-1) ?? appendEmptyBlock(blocks);
-  for (const point of points) {
-    const isRepeated = point.lat === statistics.lastPoint?.lat && point.lon === statistics.lastPoint.lon;
-    addPointToStatistics(statistics, point);
-    if (isRepeated) continue;
-    block.positions.push([roundToPlaces(point.lon, 6), roundToPlaces(point.lat, 6)]);
-    if (point.altM !== null) {
-      block.profile.push({ distanceM: Math.round(statistics.distanceM), elevationM: Math.round(point.altM) });
-    }
-    if (block.positions.length >= BLOCK_VERTEX_COUNT) {
-      block.positions = simplifyLine(block.positions, DISPLAY_TOLERANCE_M);
-      block.profile = downsampleProfile(block.profile, BLOCK_PROFILE_BUCKET_COUNT);
-      block = appendEmptyBlock(blocks);
-    }
-  }
-  return summary;
-}
-
-export function summarizeTrack(segments: readonly SegmentSummary[]): TrackSummary {
-  const lines = segments.map(({ blocks }) => blocks.flatMap((block) => block.positions));
-  const profile: ElevationSample[] = [];
-  let offsetM = 0;
-  for (const { statistics, blocks } of segments) {
-    for (const { distanceM, elevationM } of blocks.flatMap((block) => block.profile)) {
-      profile.push({ distanceM: offsetM + distanceM, elevationM });
-    }
-    offsetM += Math.round(statistics.distanceM);
-  }
-  return {
-    statistics: sumStatistics(segments.map((segment) => segment.statistics)),
-    lines: limitVertexCount(
-      lines.filter((line) => line.length > 1),
-      MAX_LINE_VERTEX_COUNT,
-    ),
-    elevationProfile: downsampleProfile(profile, PROFILE_BUCKET_COUNT),
+function addToDay(
+  days: Map<number, TrackDay & { endTimeMs: number }>,
+  section: DrawnSection,
+): TrackDay | null {
+  const { dayNumber, statistics, positions } = section;
+  if (dayNumber === null) return null;
+  const arrival = { end: toLatLon(positions.at(-1) ?? [0, 0]), endTimeMs: statistics.endTimeMs ?? 0 };
+  const day = days.get(dayNumber) ?? {
+    ...arrival,
+    date: formatDayNumber(dayNumber),
+    distanceM: 0,
+    movingDurationS: 0,
+    lineIndexes: [],
   };
+  days.set(dayNumber, day);
+  day.distanceM += statistics.distanceM;
+  day.movingDurationS += statistics.movingDurationS;
+  return Object.assign(day, arrival.endTimeMs > day.endTimeMs && arrival);
+}
+
+export function assembleTrack(sections: readonly DrawnSection[]): TrackSummary {
+  const lines: Position[][] = [];
+  const profile: ElevationSample[] = [];
+  const days = new Map<number, TrackDay & { endTimeMs: number }>();
+  let line: Position[] = [];
+  let offsetM = 0;
+  sections.forEach((section, index) => {
+    const day = addToDay(days, section);
+    if (!section.isContinuation || section.dayNumber !== sections[index - 1]?.dayNumber) {
+      line = section.positions.slice(0, 1);
+    }
+    if (line.length === 1 && section.positions.length > 1) {
+      day?.lineIndexes.push(lines.length);
+      lines.push(line);
+    }
+    line.push(...section.positions.slice(1));
+    for (const { distanceM, elevationM } of section.profile)
+      profile.push({ distanceM: offsetM + distanceM, elevationM });
+    offsetM += Math.round(section.statistics.distanceM);
+  });
+  const statistics = sumStatistics(sections.map((section) => section.statistics));
+  const repeatedPointCount = sections.filter((section) => section.isContinuation).length;
+  return {
+    statistics: { ...statistics, pointCount: statistics.pointCount - repeatedPointCount },
+    lines,
+    elevationProfile: downsampleProfile(profile, PROFILE_BUCKET_COUNT),
+    days: [...days].sort(([first], [second]) => first - second).map(([, { endTimeMs, ...day }]) => day),
+  };
+}
+
+/** Each of `runs` is the consecutive sections of one unbroken line. `lineLevel` overrides the level of detail. */
+export function summarizeTrack(runs: readonly (readonly TrackSection[])[], lineLevel?: number): TrackSummary {
+  const sections = runs.flatMap((run) =>
+    run.map((section, index) => ({ ...section, isContinuation: index > 0 })),
+  );
+  const { lineLevels, profileLevel } = chooseDetailLevels(sections.map((section) => section.outline));
+  return assembleTrack(
+    sections.map(({ outline, details, isContinuation }, index) => ({
+      ...outline,
+      isContinuation,
+      positions: details[lineLevel ?? lineLevels[index] ?? 0]?.positions ?? [],
+      profile: details[profileLevel]?.profile ?? [],
+    })),
+  );
 }

@@ -22,7 +22,7 @@ export function ShareSummary({
   includedPhotoIds,
   queuedPhotoCount,
 }: Props): ReactElement {
-  const { hasPlan, trackDistanceM, waypointCount } = status;
+  const { hasPlan, trackDistanceM, lineCount, waypointCount } = status;
   const photoCounts = {
     approved: status.photoCount,
     pending: status.pendingPhotoCount + queuedPhotoCount,
@@ -40,6 +40,7 @@ export function ShareSummary({
           ['document-text-outline', `The trip’s name and notes, shared by “${ownerName}”`],
           hasPlan && ['trail-sign-outline', 'The planned route and its stops'],
           trackDistanceM > 0 && ['analytics-outline', `${formatDistance(trackDistanceM)} of recorded track`],
+          lineCount > 0 && ['git-commit-outline', `${formatCount(lineCount, 'line')} to follow`],
           waypointCount > 0 && ['flag-outline', formatCount(waypointCount, 'waypoint')],
           photoCounts.approved > 0 && ['images-outline', formatCount(photoCounts.approved, 'photo')],
           photoCounts.pending > 0 && [

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { PagedRows } from '../routing/PagedRows';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
+import { WAYPOINT_ICONS } from '../waypoints/waypoint-icons';
 
 type SharedWaypoint = SharedTrip['waypoints'][number];
 
@@ -19,7 +20,12 @@ export function SharedWaypointList({ waypoints, onPress }: Props): ReactElement 
       items={waypoints}
       itemsLabel="waypoints"
       renderRow={(waypoint) => (
-        <ListRow key={waypoint.id} icon="flag" title={waypoint.name} onPress={() => onPress(waypoint)}>
+        <ListRow
+          key={waypoint.id}
+          icon={WAYPOINT_ICONS[waypoint.type]}
+          title={waypoint.name}
+          onPress={() => onPress(waypoint)}
+        >
           {waypoint.note ? (
             <Text variant="small" color="textSecondary">
               {waypoint.note}

@@ -8,6 +8,7 @@ const nameFormSchema = tripSchema.pick({ name: true });
 
 interface Props {
   title: string;
+  label?: string;
   submitLabel: string;
   defaultName?: string;
   isSubmitting: boolean;
@@ -20,6 +21,7 @@ interface Props {
 }
 
 export function TripNameDialog({
+  label = 'Trip name',
   defaultName = '',
   onSubmit,
   onUnchanged,
@@ -37,7 +39,7 @@ export function TripNameDialog({
       <FormField
         control={control}
         name="name"
-        label="Trip name"
+        label={label}
         placeholder="Flinders Ranges at Easter"
         autoFocus={!children}
         selectTextOnFocus

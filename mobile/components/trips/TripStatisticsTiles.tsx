@@ -8,15 +8,22 @@ import { StatTile } from '../ui/StatTile';
 
 const UNKNOWN = { value: 'Unknown' };
 
-export function TripStatisticsTiles({ statistics }: { statistics: TrackStatistics }): ReactElement {
-  const { distanceM, durationS, ascentM } = statistics;
+interface Props {
+  statistics: TrackStatistics;
+  /** In place of the whole duration. */
+  showsMovingTime?: boolean;
+}
+
+export function TripStatisticsTiles({ statistics, showsMovingTime }: Props): ReactElement {
+  const { distanceM, ascentM } = statistics;
+  const durationS = showsMovingTime ? statistics.movingDurationS : statistics.durationS;
   const speedMps = getMovingSpeedMps(statistics);
   return (
     <Column gap="sm">
       <Row gap="sm">
         <StatTile label="Distance" {...toDistanceQuantity(distanceM)} />
         <StatTile
-          label="Duration"
+          label={showsMovingTime ? 'Moving time' : 'Duration'}
           {...(durationS === null ? UNKNOWN : { value: formatDuration(durationS) })}
         />
       </Row>

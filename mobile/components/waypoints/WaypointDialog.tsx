@@ -1,24 +1,35 @@
 import type { LatLon } from '@saltbush/core/api/common';
-import { waypointSchema } from '@saltbush/core/api/waypoints';
+import { waypointSchema, waypointTypeSchema } from '@saltbush/core/api/waypoints';
 import { formatDateTime } from '@saltbush/core/format/dates';
 import { formatDecimalCoordinates } from '@saltbush/core/format/units';
 import { fitRecordName, truncateText } from '@saltbush/core/trips/names';
+import { WAYPOINT_TYPES } from '@saltbush/core/trips/waypoint-types';
 import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { playHaptic } from '../../lib/feedback/haptics';
 import { useValidatedForm } from '../../lib/forms/use-validated-form';
 import { useRuntime } from '../../lib/runtime/context';
+import { SPACING } from '../../lib/theme/tokens';
 import { useTrips } from '../../lib/trips/use-trips';
 import { useSaveWaypoint, type WaypointDraft } from '../../lib/waypoints/use-waypoints';
+import { Card } from '../ui/Card';
 import { Chip, HorizontalList } from '../ui/Chip';
 import { FormDialog } from '../ui/FormDialog';
 import { FormField } from '../ui/FormField';
-import { Column } from '../ui/Layout';
+import { Column, Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
+import { SwitchRow } from '../ui/SwitchRow';
 import { Text } from '../ui/Text';
+import { WAYPOINT_ICONS } from './waypoint-icons';
 
 const TRIP_LABEL_LENGTH = 28;
-const waypointFormSchema = waypointSchema.pick({ name: true, note: true, tripId: true });
+const waypointFormSchema = waypointSchema.pick({
+  name: true,
+  note: true,
+  tripId: true,
+  type: true,
+  isPrivate: true,
+});
 
 interface Props {
   /** A position with optional initial values, or a saved waypoint to edit. It is read once, when the dialog opens. */
@@ -43,7 +54,13 @@ export function WaypointDialog({
   const { mutate: saveWaypoint, isPending } = useSaveWaypoint();
   const { control, submitForm, formState } = useValidatedForm({
     schema: waypointFormSchema,
-    defaultValues: { name: waypoint.name, note: waypoint.note ?? '', tripId: waypoint.tripId ?? null },
+    defaultValues: {
+      name: waypoint.name,
+      note: waypoint.note ?? '',
+      tripId: waypoint.tripId ?? null,
+      type: waypoint.type ?? 'other',
+      isPrivate: waypoint.isPrivate ?? false,
+    },
     onSubmit: (values, changes) =>
       saveWaypoint(waypoint.id ? { id: waypoint.id, changes } : { ...waypoint, ...values }, {
         onSuccess: handleSaved,
@@ -51,6 +68,8 @@ export function WaypointDialog({
     onUnchanged: waypoint.id ? onClose : undefined,
   });
   const { field: tripField } = useController({ control, name: 'tripId' });
+  const { field: typeField } = useController({ control, name: 'type' });
+  const { field: privacyField } = useController({ control, name: 'isPrivate' });
   const trips = [...(useTrips().data ?? [])].sort(
     (first, second) => Number(second.id === waypoint.tripId) - Number(first.id === waypoint.tripId),
   );
@@ -80,6 +99,17 @@ export function WaypointDialog({
         returnKeyType="done"
         onSubmitEditing={submitForm}
       />
+      <Row wrap role="group" aria-label="Type" style={{ columnGap: SPACING.sm }}>
+        {waypointTypeSchema.options.map((type) => (
+          <Chip
+            key={type}
+            label={WAYPOINT_TYPES[type].label}
+            icon={WAYPOINT_ICONS[type]}
+            isSelected={typeField.value === type}
+            onPress={() => typeField.onChange(type)}
+          />
+        ))}
+      </Row>
       <FormField
         control={control}
         name="note"
@@ -103,6 +133,16 @@ export function WaypointDialog({
             ))}
           </HorizontalList>
         </Column>
+      )}
+      {tripField.value !== null && (
+        <Card>
+          <SwitchRow
+            title="Keep out of shares"
+            subtitle="Tracks and routes to it still show"
+            value={privacyField.value ?? false}
+            onValueChange={privacyField.onChange}
+          />
+        </Card>
       )}
     </FormDialog>
   );

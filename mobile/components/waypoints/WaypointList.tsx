@@ -3,12 +3,14 @@ import { type ReactElement, useState } from 'react';
 import type { SavedWaypoint } from '../../lib/waypoints/repository';
 import { useDeleteWaypoint } from '../../lib/waypoints/use-waypoints';
 import { ActionMenu } from '../ui/ActionMenu';
+import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { Column } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
+import { WAYPOINT_ICONS } from './waypoint-icons';
 import { WaypointDialog } from './WaypointDialog';
 
 const PAGE_SIZE = 50;
@@ -33,10 +35,11 @@ export function WaypointList({ waypoints, initialCount = 8, onPress }: Props): R
         {waypoints.slice(0, visibleCount).map((waypoint) => (
           <ListRow
             key={waypoint.id}
-            icon="flag"
+            icon={WAYPOINT_ICONS[waypoint.type]}
             title={waypoint.name}
             subtitle={waypoint.note}
             onPress={() => onPress(waypoint)}
+            trailing={waypoint.isPrivate && <Badge label="Private" icon="eye-off-outline" />}
             accessory={
               <IconButton
                 icon="ellipsis-horizontal"

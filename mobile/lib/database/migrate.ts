@@ -5,6 +5,7 @@ import { KNOWN_ACCOUNTS_MIGRATION } from './migrations/002-known-accounts';
 import { RETAINED_TILESETS_MIGRATION } from './migrations/003-retained-tilesets';
 import { SYNCED_COLLECTIONS_MIGRATION } from './migrations/004-synced-collections';
 import { ACCOUNT_STATE_MIGRATION } from './migrations/005-account-state';
+import { TRIP_LINES_MIGRATION } from './migrations/006-trip-lines';
 
 /** Append only: `PRAGMA user_version` is the number of scripts applied. */
 const MIGRATIONS = [
@@ -13,6 +14,7 @@ const MIGRATIONS = [
   RETAINED_TILESETS_MIGRATION,
   SYNCED_COLLECTIONS_MIGRATION,
   ACCOUNT_STATE_MIGRATION,
+  TRIP_LINES_MIGRATION,
 ];
 
 /** Must run inside a transaction, so that a failed migration leaves the data as it was. */

@@ -98,7 +98,10 @@ test('applies edits to the followed plan, and ends when its trip is deleted', as
 
 test('resumes on the return leg of an out-and-back track after a restart', async () => {
   const { device, database, follower } = await createDeviceWithTrip();
-  const points = [...listFixes(0), ...listFixes(0).reverse()].map((fix) => ({ ...fix, t: null }));
+  const points = [...listFixes(0), ...listFixes(0).reverse()].map((fix, index) => ({
+    ...fix,
+    t: 60_000 * (index + 1),
+  }));
   await appendTrackPoints(
     database,
     { id: crypto.randomUUID(), tripId: TRIP_ID, createdAt: getTimestamp(1) },

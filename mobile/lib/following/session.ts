@@ -9,11 +9,11 @@ import { readTripPlan } from '../routing/plan-repository';
 import type { Runtime } from '../runtime/runtime';
 import { readSetting, type Setting, updateSetting, writeSetting } from '../settings/settings';
 import { readTrip } from '../trips/repository';
-import { readTrackSummary } from '../trips/track-repository';
+import { readTrackSummary, type TrackFilter } from '../trips/track-repository';
 
-/** A trip's saved plan, a trip's recorded track, the planner's unsaved `draft`, or a temporary `route` to a POI. */
+/** A trip's saved plan, a trip's recorded track or named line, the planner's unsaved `draft`, or a temporary `route` to a POI. */
 export type FollowTarget =
-  { kind: 'plan' | 'track'; tripId: string } | { kind: 'draft' | 'route'; plan: Plan };
+  ({ kind: 'plan' | 'track'; tripId: string } & TrackFilter) | { kind: 'draft' | 'route'; plan: Plan };
 
 // A saved plan is read live, so that edits apply. A track is copied, because it may be the one being recorded.
 const sourceSchema = z.discriminatedUnion('kind', [
@@ -61,7 +61,7 @@ async function createSource(executor: SqlExecutor, target: FollowTarget): Promis
       throw new UserFacingError('This trip has no plan to follow.');
     return { kind: 'plan', tripId: target.tripId };
   }
-  const summary = await readTrackSummary(executor, target.tripId);
+  const summary = await readTrackSummary(executor, target.tripId, target);
   if (summary.lines.length === 0) throw new UserFacingError('This trip has no recorded track to follow yet.');
   return { kind: 'track', ...createTrackSnapshot(summary) };
 }

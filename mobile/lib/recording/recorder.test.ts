@@ -6,7 +6,7 @@ import { createRecordingDevice } from '../../testing/recording-device';
 import { signOut } from '../account/sign-out';
 import { getTimestamp } from '../runtime/runtime';
 import { createTrip, listTrips, readTrip } from '../trips/repository';
-import { listSegments, readTrackSummary, readTripStatistics } from '../trips/track-repository';
+import { listSegments, readTrackSummary } from '../trips/track-repository';
 import { deleteTrip } from './delete-trip';
 import { getRecorder } from './recorder';
 import { computeLiveFigures } from './recording-session';
@@ -218,7 +218,7 @@ test('completes a trip at 2,000,000 points and continues in a new one', async ()
   await setPointCount(database, 1_999_997);
   await recorder.restoreRecording();
   await deliverFixes(createDrive(5, 6));
-  expect((await readTripStatistics(database, tripId)).pointCount).toBe(2_000_000);
+  expect((await readTrackSummary(database, tripId)).statistics.pointCount).toBe(2_000_000);
   expect(await listTrips(database)).toMatchObject([
     { state: 'recording' },
     { id: tripId, state: 'completed' },
@@ -230,7 +230,7 @@ test('applies the 2,000,000-point limit in a background process', async () => {
   const { database, tripId, deliverFixes, restart } = await startRecording(5);
   await setPointCount(database, 1_999_997);
   await deliverFixes(createDrive(5, 6), restart());
-  expect((await readTripStatistics(database, tripId)).pointCount).toBe(2_000_000);
+  expect((await readTrackSummary(database, tripId)).statistics.pointCount).toBe(2_000_000);
   expect(await listTrips(database)).toHaveLength(2);
 });
 
@@ -254,7 +254,7 @@ test('follows its segment into a conflict copy', async () => {
   await moveActiveRecording(database, tripId, copyId);
   await deliverFixes(createDrive(5, 6));
   expect(await recorder.stopRecording()).toBe(copyId);
-  expect((await readTripStatistics(database, copyId)).distanceM).toBeCloseTo(200, 0);
+  expect((await readTrackSummary(database, copyId)).statistics.distanceM).toBeCloseTo(200, 0);
 });
 
 test('deleting the active trip stops the recording, and Undo restores it whole', async () => {

@@ -71,6 +71,7 @@ export function insertActiveRecording(
     } else {
       const name = `Trip on ${formatDate(timestamp)}`;
       await createTrip(transaction, { id: tripId, name, state: 'recording' }, timestamp);
+      await transaction.runStatement('UPDATE trips SET generatedName = name WHERE id = ?', [tripId]);
     }
     await transaction.runStatement(
       `INSERT INTO activeRecording (id, ownerId, tripId, segmentId, status, samplerJson)

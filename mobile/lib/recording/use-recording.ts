@@ -8,7 +8,9 @@ import { playHaptic } from '../feedback/haptics';
 import { offerBackgroundAccess, requestLocationAccess } from '../location/request-access';
 import { useRuntime } from '../runtime/context';
 import { useClock } from '../runtime/use-clock';
+import type { TripHeader } from '../trips/repository';
 import { createTrackOverlay } from '../trips/track-overlay';
+import { deleteTrip } from './delete-trip';
 import { getRecorder } from './recorder';
 import { computeLiveFigures, type LiveFigures, type RecordingSession } from './recording-session';
 
@@ -72,4 +74,23 @@ export function useTogglePause(): UseMutationResult<void, Error, void> {
 export function useStopRecording(): UseMutationResult<string | null, Error, void> {
   const recorder = getRecorder(useRuntime());
   return useMutation({ mutationFn: () => recorder.stopRecording(), onSuccess: () => playHaptic('impact') });
+}
+
+/** Asks first. `onDeleting` runs once the traveller agrees, before the trip disappears. */
+export function useDeleteTrip(onDeleting?: () => void): UseMutationResult<void, Error, TripHeader> {
+  const runtime = useRuntime();
+  return useMutation({
+    async mutationFn({ id, name }) {
+      const isActive = getRecorder(runtime).store.getState()?.tripId === id;
+      const isConfirmed = await runtime.feedback.requestConfirmation({
+        title: isActive ? 'Stop and delete this trip?' : 'Delete this trip?',
+        message: `“${name}” goes with its tracks, waypoints, photos and notes. You can restore it from Recently deleted for 30 days.`,
+        confirmLabel: 'Delete',
+        isDestructive: true,
+      });
+      if (!isConfirmed) return;
+      onDeleting?.();
+      await deleteTrip(runtime, id);
+    },
+  });
 }

@@ -9,8 +9,8 @@ import { ApiError } from '../api/errors';
 import { saveTripPlan } from '../routing/plan-repository';
 import { getTimestamp, type Runtime } from '../runtime/runtime';
 import { readSetting, type Setting, writeSetting } from '../settings/settings';
+import { listTrackWrites } from '../trips/line-repository';
 import { createTrip, listTrips } from '../trips/repository';
-import { insertSegments } from '../trips/track-repository';
 import { createWaypoint } from '../waypoints/repository';
 
 export type CopyOutcome =
@@ -45,7 +45,12 @@ function saveTripCopy(runtime: Runtime, token: string, trip: SharedTrip): Promis
   const { createId } = runtime.services;
   const tripId = createId();
   const timestamp = getTimestamp(runtime);
-  const segments = decodeTracks(trip).map((line) => line.map(toLatLon).map(toUntimedSample));
+  const lines = [{ name: trip.name, note: '', encodedTracks: trip.encodedTracks }, ...trip.lines]
+    .filter((line) => line.encodedTracks.length > 0)
+    .map((line) => ({
+      ...line,
+      segments: decodeTracks(line).map((positions) => positions.map(toLatLon).map(toUntimedSample)),
+    }));
   // Waypoints are ordered by createdAt.
   const getOrderedTimestamp = (index: number): string =>
     new Date(Date.parse(timestamp) + index).toISOString();
@@ -53,9 +58,14 @@ function saveTripCopy(runtime: Runtime, token: string, trip: SharedTrip): Promis
     await createTrip(transaction, { id: tripId, name: trip.name, notes: trip.notes }, timestamp);
     if (trip.plan) await saveTripPlan(transaction, tripId, decodePlan(trip.plan), timestamp);
     for (const [index, waypoint] of trip.waypoints.entries()) {
-      await createWaypoint(transaction, { ...waypoint, id: createId(), tripId }, getOrderedTimestamp(index));
+      const createdAt = getOrderedTimestamp(index);
+      await createWaypoint(
+        transaction,
+        { ...waypoint, id: createId(), tripId, createdAt, hasTime: false },
+        createdAt,
+      );
     }
-    await insertSegments(transaction, tripId, segments, { timestamp, createId });
+    for (const write of listTrackWrites(tripId, lines, { timestamp, createId })) await write(transaction);
     await writeSetting(transaction, createCopySetting(token), tripId);
     return tripId;
   });

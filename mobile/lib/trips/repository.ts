@@ -1,3 +1,4 @@
+import { RETENTION_MS } from '@saltbush/core/api/sync';
 import { type Trip, tripSchema } from '@saltbush/core/api/trips';
 import type { SqlExecutor } from '../database/database';
 import { ACTIVE_OWNER_SQL } from '../database/ownership';
@@ -14,6 +15,8 @@ export type TripChanges = Partial<Pick<Trip, 'name' | 'notes' | 'state' | 'delet
 
 const HEADER_COLUMNS = 'id, name, state, createdAt, updatedAt, shareToken, syncState';
 const IS_VISIBLE_SQL = `ownerId = ${ACTIVE_OWNER_SQL} AND NOT deleted`;
+const POINT_COUNT_SQL = '(SELECT total(pointCount) FROM recordingSegments WHERE tripId = trips.id)';
+const HAS_GENERATED_NAME_SQL = `${IS_VISIBLE_SQL} AND state = 'completed' AND name = generatedName`;
 
 export async function createTrip(
   executor: SqlExecutor,
@@ -51,4 +54,38 @@ export function listTrips(executor: SqlExecutor): Promise<TripHeader[]> {
   return executor.selectRows(
     `SELECT ${HEADER_COLUMNS} FROM trips WHERE ${IS_VISIBLE_SQL} ORDER BY createdAt DESC, id`,
   );
+}
+
+/** The trips that can still be restored, last deleted first. `updatedAt` is the time of the deletion. */
+export function listDeletedTrips(executor: SqlExecutor, nowMs: number): Promise<TripHeader[]> {
+  return executor.selectRows(
+    `SELECT ${HEADER_COLUMNS} FROM trips
+     WHERE ownerId = ${ACTIVE_OWNER_SQL} AND deleted AND updatedAt >= ? AND extraFieldsJson ->> 'isPurged' IS NOT TRUE
+     ORDER BY updatedAt DESC, id`,
+    [new Date(nowMs - RETENTION_MS).toISOString()],
+  );
+}
+
+/** Completed recordings that the traveller has not named, and that have grown since they were last named. */
+export async function listTripsToName(executor: SqlExecutor): Promise<string[]> {
+  const rows = await executor.selectRows<{ id: string }>(
+    `SELECT id FROM trips WHERE ${HAS_GENERATED_NAME_SQL} AND namedPointCount != ${POINT_COUNT_SQL}`,
+  );
+  return rows.map(({ id }) => id);
+}
+
+/** Does nothing if the traveller has renamed the trip meanwhile. */
+export function saveGeneratedName(
+  executor: SqlExecutor,
+  tripId: string,
+  name: string,
+  updatedAt: string,
+): Promise<void> {
+  return executor.runTransaction(async (transaction) => {
+    const changeCount = await transaction.runStatement(
+      `UPDATE trips SET generatedName = ?, namedPointCount = ${POINT_COUNT_SQL} WHERE id = ? AND ${HAS_GENERATED_NAME_SQL}`,
+      [name, tripId],
+    );
+    if (changeCount > 0) await updateTrip(transaction, tripId, { name }, updatedAt);
+  });
 }

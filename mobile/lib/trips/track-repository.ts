@@ -1,14 +1,12 @@
 import type { TrackPoint, TrackSample, TrackStatistics } from '@saltbush/core/api/trips';
+import { startTimeSlice, type TimeSlice } from '@saltbush/core/scheduling/time-slice';
+import { groupSegments, type LineRecord, type SegmentGroups } from '@saltbush/core/trips/lines';
 import { roundSample } from '@saltbush/core/trips/precision';
-import { sumStatistics } from '@saltbush/core/trips/statistics';
-import {
-  createSegmentSummary,
-  extendSegmentSummary,
-  type SegmentSummary,
-  summarizeTrack,
-  type TrackSummary,
-} from '@saltbush/core/trips/track-summary';
+import { extendStatistics, sumStatistics } from '@saltbush/core/trips/statistics';
+import { SECTION_STEP_COUNT } from '@saltbush/core/trips/track-sections';
+import { assembleTrack, type TrackSummary } from '@saltbush/core/trips/track-summary';
 import type { SqlExecutor } from '../database/database';
+import { listOutdatedSegments, readSections, saveSections, type SectionOptions } from './section-repository';
 
 const PAGE_SIZE = 10_000;
 
@@ -19,21 +17,23 @@ export interface SegmentIdentity {
   createdAt: string;
 }
 
-/** The summary holds only the segment's last block, whose index is `blockIndex`. */
-async function readSegmentEnd(
+export interface StoredSegment extends SegmentIdentity {
+  pointCount: number;
+  statistics: TrackStatistics;
+  isTimed: boolean;
+}
+
+export function readTrackPoints(
   executor: SqlExecutor,
   segmentId: string,
-): Promise<{ summary: SegmentSummary; blockIndex: number }> {
-  const row = await executor.selectRow<{ statisticsJson: string; blockIndex: number; blockJson: string }>(
-    `SELECT statisticsJson, blockIndex, blockJson FROM displayBlocks JOIN recordingSegments ON id = segmentId
-     WHERE segmentId = ? ORDER BY blockIndex DESC LIMIT 1`,
-    [segmentId],
+  firstSeq: number,
+  maxPointCount = PAGE_SIZE,
+): Promise<TrackPoint[]> {
+  return executor.selectRows(
+    `SELECT seq, lat, lon, altM, accuracyM, speedMps, t FROM trackPoints
+     WHERE segmentId = ? AND seq >= ? ORDER BY seq LIMIT ?`,
+    [segmentId, firstSeq, maxPointCount],
   );
-  if (!row) return { summary: createSegmentSummary(), blockIndex: 0 };
-  return {
-    summary: { statistics: JSON.parse(row.statisticsJson), blocks: [JSON.parse(row.blockJson)] },
-    blockIndex: row.blockIndex,
-  };
 }
 
 async function appendPage(
@@ -41,9 +41,11 @@ async function appendPage(
   { id, tripId, createdAt }: SegmentIdentity,
   points: readonly TrackSample[],
 ): Promise<void> {
-  const { summary, blockIndex } = await readSegmentEnd(transaction, id);
-  const firstSeq = summary.statistics.pointCount;
-  const { statistics, blocks } = extendSegmentSummary(summary, points);
+  const row = await transaction.selectRow<{ statisticsJson: string }>(
+    'SELECT statisticsJson FROM recordingSegments WHERE id = ?',
+    [id],
+  );
+  const statistics = extendStatistics(points, row ? JSON.parse(row.statisticsJson) : undefined);
   // The owner is the trip's: a recording continues after another account signs in.
   await transaction.runStatement(
     `INSERT INTO recordingSegments (id, tripId, ownerId, createdAt, pointCount, statisticsJson)
@@ -63,18 +65,40 @@ async function appendPage(
     `INSERT INTO trackPoints (segmentId, seq, lat, lon, altM, accuracyM, speedMps, t)
      SELECT ?, ? + key, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5
      FROM json_each(?)`,
-    [id, firstSeq, JSON.stringify(rows)],
+    [id, statistics.pointCount - points.length, JSON.stringify(rows)],
   );
-  await transaction.runStatement(
-    `INSERT OR REPLACE INTO displayBlocks (segmentId, blockIndex, blockJson)
-     SELECT ?, ? + key, value FROM json_each(?)`,
-    [id, blockIndex, JSON.stringify(blocks)],
-  );
+}
+
+/** Builds the missing sections of `segmentIds` while `shouldBuild(remainingStepCount)`. Resolves to whether all are built. */
+async function buildSections(
+  transaction: SqlExecutor,
+  segmentIds: readonly string[],
+  shouldBuild: (remainingStepCount: number) => boolean,
+): Promise<boolean> {
+  for (const { id, pointCount, firstSeq } of await listOutdatedSegments(transaction, segmentIds)) {
+    for (let seq = firstSeq, isBuilt = false; !isBuilt;) {
+      if (!shouldBuild(pointCount - 1 - seq)) return false;
+      const points = await readTrackPoints(transaction, id, seq, SECTION_STEP_COUNT + 1);
+      isBuilt = points.length <= SECTION_STEP_COUNT || seq + points.length >= pointCount;
+      seq = await saveSections(transaction, id, seq, points);
+    }
+  }
+  return true;
+}
+
+/** Builds each segment's last section, or all of those stored by an earlier release, in short transactions. */
+async function completeSections(executor: SqlExecutor, segmentIds: readonly string[]): Promise<void> {
+  for (let isComplete = false; !isComplete;) {
+    let slice: TimeSlice | undefined;
+    isComplete = await executor.runTransaction((transaction) =>
+      buildSections(transaction, segmentIds, () => !(slice ??= startTimeSlice()).isExpired()),
+    );
+  }
 }
 
 /**
  * Appends `points` after the segment's last point, creating the segment if needed, and updates its
- * statistics and display line. The cost does not depend on how many points the segment has.
+ * statistics and its full sections. The cost does not depend on how many points the segment has.
  */
 export function appendTrackPoints(
   executor: SqlExecutor,
@@ -85,61 +109,77 @@ export function appendTrackPoints(
     for (let start = 0; start < points.length; start += PAGE_SIZE) {
       await appendPage(transaction, segment, points.slice(start, start + PAGE_SIZE).map(roundSample));
     }
+    await buildSections(transaction, [segment.id], (stepCount) => stepCount >= SECTION_STEP_COUNT);
   });
 }
 
-/** Stores each of `segments` as a new segment. Their `createdAt` values ascend to `timestamp`, which preserves their order. */
-export async function insertSegments(
-  transaction: SqlExecutor,
-  tripId: string,
-  segments: readonly TrackSample[][],
-  { timestamp, createId }: { timestamp: string; createId: () => string },
-): Promise<void> {
-  for (const [index, points] of segments.entries()) {
-    const createdAt = new Date(Date.parse(timestamp) - segments.length + index).toISOString();
-    await appendTrackPoints(transaction, { id: createId(), tripId, createdAt }, points);
-  }
+/** Includes the segments of removed lines, which stay until they are purged. */
+export async function listSegments(executor: SqlExecutor, tripId: string): Promise<StoredSegment[]> {
+  const rows = await executor.selectRows<SegmentIdentity & { pointCount: number; statisticsJson: string }>(
+    `SELECT id, tripId, createdAt, pointCount, statisticsJson FROM recordingSegments
+     WHERE tripId = ? ORDER BY createdAt, id`,
+    [tripId],
+  );
+  return rows.map(({ statisticsJson, ...segment }) => {
+    const statistics: TrackStatistics = JSON.parse(statisticsJson);
+    return { ...segment, statistics, isTimed: statistics.durationS !== null };
+  });
 }
 
-export function listSegments(
+export async function readSegmentGroups(
   executor: SqlExecutor,
   tripId: string,
-): Promise<(SegmentIdentity & { pointCount: number })[]> {
-  return executor.selectRows(
-    'SELECT id, tripId, createdAt, pointCount FROM recordingSegments WHERE tripId = ? ORDER BY createdAt, id',
+): Promise<SegmentGroups<StoredSegment>> {
+  const rows = await executor.selectRows<Omit<LineRecord, 'segmentIds'> & { segmentIdsJson: string }>(
+    'SELECT id, name, note, isRemoved, segmentIdsJson FROM tripLines WHERE tripId = ? AND NOT deleted ORDER BY updatedAt, id',
     [tripId],
+  );
+  return groupSegments(
+    await listSegments(executor, tripId),
+    rows.map(({ segmentIdsJson, ...record }) => ({ ...record, segmentIds: JSON.parse(segmentIdsJson) })),
   );
 }
 
-export function readTrackPoints(
+/** With `date`, only that day of `segments`. */
+export async function summarizeSegments(
   executor: SqlExecutor,
-  segmentId: string,
-  firstSeq: number,
-  maxPointCount = PAGE_SIZE,
-): Promise<TrackPoint[]> {
-  return executor.selectRows(
-    `SELECT seq, lat, lon, altM, accuracyM, speedMps, t FROM trackPoints
-     WHERE segmentId = ? AND seq >= ? ORDER BY seq LIMIT ?`,
-    [segmentId, firstSeq, maxPointCount],
-  );
+  segments: readonly StoredSegment[],
+  options: SectionOptions = {},
+): Promise<TrackSummary> {
+  if (segments.length === 0) return assembleTrack([]);
+  const segmentIds = segments.map(({ id }) => id);
+  // On a full disk the trip still opens, without the latest stretch of its line.
+  await completeSections(executor, segmentIds).catch(console.warn);
+  const summary = assembleTrack(await readSections(executor, segmentIds, options));
+  return options.date
+    ? summary
+    : { ...summary, statistics: sumStatistics(segments.map((segment) => segment.statistics)) };
 }
 
-export async function readTripStatistics(executor: SqlExecutor, tripId: string): Promise<TrackStatistics> {
-  const rows = await executor.selectRows<{ statisticsJson: string }>(
-    'SELECT statisticsJson FROM recordingSegments WHERE tripId = ?',
-    [tripId],
-  );
-  return sumStatistics(rows.map((row) => JSON.parse(row.statisticsJson)));
+/** One named line, or one recorded day. An empty filter means everything that was driven. */
+export interface TrackFilter {
+  lineId?: string;
+  date?: string;
 }
 
-export async function readTrackSummary(executor: SqlExecutor, tripId: string): Promise<TrackSummary> {
-  const rows = await executor.selectRows<{ statisticsJson: string; blocksJson: string }>(
-    `SELECT statisticsJson,
-       (SELECT '[' || group_concat(blockJson, ',' ORDER BY blockIndex) || ']' FROM displayBlocks WHERE segmentId = id) AS blocksJson
-     FROM recordingSegments WHERE tripId = ? ORDER BY createdAt, id`,
-    [tripId],
-  );
-  return summarizeTrack(
-    rows.map((row) => ({ statistics: JSON.parse(row.statisticsJson), blocks: JSON.parse(row.blocksJson) })),
+export async function readTrackSummary(
+  executor: SqlExecutor,
+  tripId: string,
+  { lineId, date }: TrackFilter = {},
+): Promise<TrackSummary> {
+  const { recordedSegments, namedLines } = await readSegmentGroups(executor, tripId);
+  const segments = lineId ? namedLines.find((line) => line.id === lineId)?.segments : recordedSegments;
+  return summarizeSegments(executor, segments ?? [], { date });
+}
+
+/** `lineVersion` changes whenever a line is added, renamed or removed. */
+export function readTrackVersion(
+  executor: SqlExecutor,
+  tripId: string,
+): Promise<{ pointCount: number; lineVersion: string } | null> {
+  return executor.selectRow(
+    `SELECT (SELECT total(pointCount) FROM recordingSegments WHERE tripId = ?) AS pointCount,
+       (SELECT total(editCount) || ' ' || total(revision) FROM tripLines WHERE tripId = ?) AS lineVersion`,
+    [tripId, tripId],
   );
 }

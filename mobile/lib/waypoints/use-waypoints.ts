@@ -9,6 +9,7 @@ import {
   readWaypoint,
   type SavedWaypoint,
   updateWaypoint,
+  type WaypointChanges,
 } from './repository';
 
 const TABLE_NAMES = ['waypoints', 'trips'];
@@ -53,7 +54,7 @@ export type WaypointDraft = Omit<NewWaypoint, 'id'> & { id?: string };
 
 interface WaypointEdit {
   id: string;
-  changes: Partial<Pick<SavedWaypoint, 'name' | 'note' | 'tripId'>>;
+  changes: WaypointChanges;
 }
 
 /** Creates or edits a waypoint, and resolves to its id. */

@@ -8,7 +8,8 @@ const WAYPOINT_LAYERS: OverlayLayer[] = [
     id: 'waypoints',
     type: 'symbol',
     layout: {
-      'icon-image': 'waypoint',
+      // A sprite sheet downloaded by release 1.0 has only the plain image.
+      'icon-image': ['coalesce', ['image', ['get', 'image']], ['image', 'waypoint']],
       'icon-size': ['interpolate', ['linear'], ['zoom'], 4, 0.6, 9, 1],
       'icon-allow-overlap': true,
       'text-field': ['step', ['zoom'], '', 8, ['get', 'name']],
@@ -27,7 +28,7 @@ const WAYPOINT_LAYERS: OverlayLayer[] = [
 ];
 
 export function createWaypointOverlay(
-  waypoints: readonly Pick<Waypoint, 'id' | 'name' | 'lat' | 'lon'>[],
+  waypoints: readonly Pick<Waypoint, 'id' | 'name' | 'type' | 'lat' | 'lon'>[],
 ): MapOverlay {
   return {
     id: 'waypoints',
@@ -36,7 +37,11 @@ export function createWaypointOverlay(
       type: 'FeatureCollection',
       features: waypoints.map((waypoint) => ({
         type: 'Feature',
-        properties: { waypointId: waypoint.id, name: waypoint.name },
+        properties: {
+          waypointId: waypoint.id,
+          name: waypoint.name,
+          image: waypoint.type === 'other' ? 'waypoint' : `waypoint-${waypoint.type}`,
+        },
         geometry: { type: 'Point', coordinates: toPosition(waypoint) },
       })),
     },

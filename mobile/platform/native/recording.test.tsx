@@ -4,14 +4,14 @@ import * as Location from 'expo-location';
 import { shareAsync } from 'expo-sharing';
 import { defineTask } from 'expo-task-manager';
 import { Linking, PermissionsAndroid, Platform } from 'react-native';
-import { createGpxExport } from '../../lib/gpx/export-gpx';
-import { importGpxFile } from '../../lib/gpx/import-gpx';
+import { createTripFiles } from '../../lib/trip-files/export-trip';
+import { getTripImporter } from '../../lib/trip-files/trip-importer';
 import { offerBackgroundAccess, requestLocationAccess } from '../../lib/location/request-access';
 import { getRecorder } from '../../lib/recording/recorder';
 import { connectLocationTask } from '../../lib/recording/startup';
 import { createRuntime } from '../../lib/runtime/runtime';
 import { listTrips } from '../../lib/trips/repository';
-import { listSegments, readTrackPoints, readTripStatistics } from '../../lib/trips/track-repository';
+import { listSegments, readTrackPoints, readTrackSummary } from '../../lib/trips/track-repository';
 import { eraseDevice } from '../../testing/device-directory';
 import { createNativeServices } from './services';
 
@@ -92,17 +92,17 @@ test('records through the location task with no UI across restarts, then exports
   const runtime = launchProcess();
   const { database, services } = runtime;
   const segments = await listSegments(database, tripId);
-  const statistics = await readTripStatistics(database, tripId);
+  const statistics = (await readTrackSummary(database, tripId)).statistics;
   expect(await listTrips(database)).toMatchObject([{ id: tripId, state: 'completed' }]);
   expect(segments).toMatchObject([{ pointCount: 500 }, { pointCount: 5 }]);
   expect(statistics.distanceM).toBeCloseTo(503 * 20, 0);
   // Task heights are ellipsoidal, and the geoid is above the ellipsoid at Marree.
   expect((await readTrackPoints(database, segments[0].id, 0))[0].altM).toBeLessThan(55);
 
-  await services.fileTransfer.exportFile(await createGpxExport(database, tripId));
+  await services.fileTransfer.exportFile((await createTripFiles(database, tripId, 'gpx'))[0]);
   getDocumentAsync.mockResolvedValue({ assets: [{ name: 'trip.gpx', uri: shareAsync.mock.lastCall[0] }] });
-  const [importedId] = await importGpxFile(runtime, await services.fileTransfer.pickFile());
-  expect(await readTripStatistics(database, importedId)).toEqual(statistics);
+  const importedId = await getTripImporter(runtime).importFile(await services.fileTransfer.pickFile());
+  expect((await readTrackSummary(database, importedId)).statistics).toEqual(statistics);
 });
 
 const GRANTED = { status: 'granted', granted: true };

@@ -1,6 +1,8 @@
 import { formatOffset } from '@saltbush/core/format/coordinates';
 import { formatDate } from '@saltbush/core/format/dates';
+import { formatInteger } from '@saltbush/core/format/units';
 import { createStop } from '@saltbush/core/routing/plan';
+import { WAYPOINT_TYPES } from '@saltbush/core/trips/waypoint-types';
 import { useRouter } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 import { Button } from '../../components/ui/Button';
@@ -11,6 +13,7 @@ import { Row } from '../../components/ui/Layout';
 import { ListRow } from '../../components/ui/ListRow';
 import { Sheet } from '../../components/ui/Sheet';
 import { Text } from '../../components/ui/Text';
+import { WAYPOINT_ICONS } from '../../components/waypoints/waypoint-icons';
 import { WaypointDialog } from '../../components/waypoints/WaypointDialog';
 import { AddressRow } from '../../components/words/AddressRow';
 import { useCurrentLocation } from '../../lib/location/use-current-location';
@@ -31,13 +34,18 @@ export function WaypointSheet({ id, onClose }: { id: string; onClose: () => void
   }, [waypoint, onClose]);
   if (!waypoint) return null;
 
-  const { name, note, threeWords, createdAt } = waypoint;
+  const { name, note, threeWords, createdAt, type, altM } = waypoint;
+  const facts = [
+    type === 'other' ? `Saved ${formatDate(createdAt)}` : WAYPOINT_TYPES[type].label,
+    altM !== null && `${formatInteger(altM)} m high`,
+    fix && `${formatOffset(fix, waypoint)} of you`,
+  ];
   return (
     <>
       <Sheet
         title={name}
-        subtitle={`Saved ${formatDate(createdAt)}${fix ? ` · ${formatOffset(fix, waypoint)} of you` : ''}`}
-        leading={<IconTile icon="flag" size={40} />}
+        subtitle={facts.filter(Boolean).join(' · ')}
+        leading={<IconTile icon={WAYPOINT_ICONS[type]} size={40} />}
         halfFraction={0.5}
         onClose={onClose}
         footer={

@@ -2,7 +2,7 @@ import type { Position } from '@saltbush/core/api/common';
 import type { SharedTrip } from '@saltbush/core/api/sharing';
 import { toPosition } from '@saltbush/core/geo/distance';
 import type { Plan } from '@saltbush/core/routing/plan';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { PhotoStrip } from '../../components/photos/PhotoStrip';
 import { RoadList } from '../../components/routing/RoadList';
 import { RouteSummary } from '../../components/routing/RouteSummary';
@@ -28,9 +28,11 @@ interface Props {
   trip: SharedTrip;
   plan: Plan | null;
   onFocus: (positions: Position[]) => void;
+  /** Shown under the figures. */
+  children: ReactNode;
 }
 
-export function SharedTripDetails({ trip, plan, onFocus }: Props): ReactElement {
+export function SharedTripDetails({ trip, plan, onFocus, children }: Props): ReactElement {
   const { state, lastPosition, statistics, elevationProfile, photos, notes, waypoints } = trip;
   const hasTrack = statistics.distanceM > 0;
   return (
@@ -47,7 +49,10 @@ export function SharedTripDetails({ trip, plan, onFocus }: Props): ReactElement 
           {hasTrack && <TripStatisticsTiles statistics={statistics} />}
         </Column>
       )}
-      {!lastPosition && !hasTrack && !plan && <Notice message={NO_TRACK_MESSAGES[state]} />}
+      {!lastPosition && !hasTrack && !plan && trip.lines.length === 0 && (
+        <Notice message={NO_TRACK_MESSAGES[state]} />
+      )}
+      {children}
       {photos.length > 0 && (
         <Section title="Photos">
           <PhotoStrip photos={photos} />

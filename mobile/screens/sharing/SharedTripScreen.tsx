@@ -22,6 +22,7 @@ import { useSharedTripMap } from '../../lib/sharing/use-shared-trip-map';
 import { createFocusTarget } from '../routing/use-planner-view';
 import { NotSharedPanel } from './NotSharedPanel';
 import { SharedTripDetails } from './SharedTripDetails';
+import { type SelectedPart, SharedTripParts } from './SharedTripParts';
 
 const MAX_OVERVIEW_ZOOM = 14;
 
@@ -43,13 +44,19 @@ interface ViewProps {
 function SharedTripView({ trip, isOutdated, onSaveCopy }: ViewProps): ReactElement {
   const openTab = useOpenTab();
   const sheetRef = useRef<SheetHandle>(null);
-  const { plan, overlays, bbox } = useSharedTripMap(trip);
+  const [selectedPart, setSelectedPart] = useState<SelectedPart | null>(null);
+  const { plan, recordedLines, overlays, bbox } = useSharedTripMap(trip, selectedPart);
   const wholeTrip = { bbox, maxZoom: MAX_OVERVIEW_ZOOM };
   const [cameraTarget, setCameraTarget] = useState<CameraTarget>(wholeTrip);
 
   function focusPositions(positions: Position[]): void {
     setCameraTarget(createFocusTarget(positions));
     sheetRef.current?.moveTo('half');
+  }
+  function selectPart(part: SelectedPart | null): void {
+    setSelectedPart(part);
+    if (part) focusPositions(part.lines.flat());
+    else setCameraTarget({ ...wholeTrip });
   }
   return (
     <SheetHost>
@@ -59,10 +66,7 @@ function SharedTripView({ trip, isOutdated, onSaveCopy }: ViewProps): ReactEleme
         overlays={overlays}
         insets={{ top: useSafeAreaInsets().top + SHARED_MAP_CONTROLS_HEIGHT }}
       />
-      <SharedMapControls
-        onOpenApp={() => openTab('/')}
-        onShowTrip={() => setCameraTarget({ ...wholeTrip })}
-      />
+      <SharedMapControls onOpenApp={() => openTab('/')} onShowTrip={() => selectPart(null)} />
       <Sheet
         ref={sheetRef}
         title={trip.name}
@@ -83,7 +87,15 @@ function SharedTripView({ trip, isOutdated, onSaveCopy }: ViewProps): ReactEleme
             message="Can’t refresh just now. This is the trip as it last loaded."
           />
         )}
-        <SharedTripDetails trip={trip} plan={plan} onFocus={focusPositions} />
+        <SharedTripDetails trip={trip} plan={plan} onFocus={focusPositions}>
+          <SharedTripParts
+            trip={trip}
+            recordedLines={recordedLines}
+            openKey={selectedPart?.key}
+            onSelect={selectPart}
+            onFocus={focusPositions}
+          />
+        </SharedTripDetails>
       </Sheet>
     </SheetHost>
   );

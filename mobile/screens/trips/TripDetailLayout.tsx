@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MapProps } from '../../components/map/MapCanvas';
@@ -16,6 +16,8 @@ export type MapLayoutProps = Pick<MapProps, 'isInteractive' | 'insets'>;
 
 interface Props {
   title: string;
+  /** Identifies the content. Each value keeps its own scroll position. */
+  viewKey: string;
   onBack: () => void;
   renderMap: (props: MapLayoutProps) => ReactNode;
   renderActions: (variant: 'floating' | 'plain') => ReactNode;
@@ -26,6 +28,7 @@ interface Props {
 /** A map that scrolls away above the content and can be expanded, or that sits beside it in the wide layout. */
 export function TripDetailLayout({
   title,
+  viewKey,
   onBack,
   renderMap,
   renderActions,
@@ -42,6 +45,11 @@ export function TripDetailLayout({
   const [isMapExpanded, setIsMapExpanded] = useState(false);
   const isMapFullScreen = isMapExpanded && !isWide;
   useScreenBackHandler(isMapFullScreen ? () => setIsMapExpanded(false) : undefined);
+  const scrollRef = useRef<ScrollView>(null);
+  const scrollOffsets = useRef(new Map<string, number>());
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: scrollOffsets.current.get(viewKey) ?? 0, animated: false });
+  }, [viewKey]);
   const barStyle = [styles.bar, { height: barHeight, paddingTop: safeArea.top }];
 
   if (isMapFullScreen) {
@@ -71,14 +79,14 @@ export function TripDetailLayout({
           {renderActions(buttonVariant)}
         </Row>
         <ScrollView
+          ref={scrollRef}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           scrollEventThrottle={32}
-          onScroll={({ nativeEvent }) =>
-            setIsScrolled(
-              nativeEvent.contentOffset.y > Math.max(SIZES.target, heroHeight - barHeight - RADII.sheet),
-            )
-          }
+          onScroll={({ nativeEvent: { contentOffset } }) => {
+            scrollOffsets.current.set(viewKey, contentOffset.y);
+            setIsScrolled(contentOffset.y > Math.max(SIZES.target, heroHeight - barHeight - RADII.sheet));
+          }}
         >
           <View style={{ height: heroHeight }}>
             {!isWide &&

@@ -1,6 +1,6 @@
 import type { TrackStatistics } from '@saltbush/core/api/trips';
 import { formatTripDates } from '@saltbush/core/trips/format';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { SharedBadge } from '../../components/sharing/SharedBadge';
 import { TripSyncBadge } from '../../components/sync/TripSyncBadge';
 import { TRIP_STATE_BADGES } from '../../components/trips/trip-states';
@@ -12,6 +12,29 @@ import { Text } from '../../components/ui/Text';
 import { useActiveRecording } from '../../lib/recording/use-recording';
 import type { StoredTrip } from '../../lib/trips/repository';
 import { useUpdateTrip } from '../../lib/trips/use-trips';
+
+interface TitleBlockProps {
+  overline: string;
+  title: string;
+  /** Icon buttons. */
+  children: ReactNode;
+}
+
+export function TitleBlock({ overline, title, children }: TitleBlockProps): ReactElement {
+  return (
+    <Row gap="sm" align="flex-start">
+      <Column fill>
+        <Text variant="overline" color="accentText">
+          {overline}
+        </Text>
+        <Text variant={title.length > 40 ? 'title' : 'display'} role="heading">
+          {title}
+        </Text>
+      </Column>
+      <Row>{children}</Row>
+    </Row>
+  );
+}
 
 export function TripHeading({
   trip,
@@ -26,17 +49,9 @@ export function TripHeading({
   const closeDialog = (): void => setIsRenaming(false);
   return (
     <Column gap="xs">
-      <Row gap="sm" align="flex-start">
-        <Column fill>
-          <Text variant="overline" color="accentText">
-            {formatTripDates(trip.createdAt, statistics)}
-          </Text>
-          <Text variant={trip.name.length > 40 ? 'title' : 'display'} role="heading">
-            {trip.name}
-          </Text>
-        </Column>
+      <TitleBlock overline={formatTripDates(trip.createdAt, statistics)} title={trip.name}>
         <IconButton icon="pencil" label="Rename" variant="inset" onPress={() => setIsRenaming(true)} />
-      </Row>
+      </TitleBlock>
       <Row gap="xs" wrap>
         <Badge {...TRIP_STATE_BADGES[recording?.tripId === trip.id ? recording.status : trip.state]} />
         <TripSyncBadge tripId={trip.id} />

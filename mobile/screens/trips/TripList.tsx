@@ -18,8 +18,14 @@ const STATE_FILTERS = [
 ] as const;
 const MIN_TRIP_COUNT_FOR_SEARCH = 12;
 
+interface Props {
+  trips: TripHeader[];
+  toolbar: ReactNode;
+  footer: ReactElement | null;
+}
+
 /** The trip being recorded, then the others. Only the rows in view read their plan and track. */
-export function TripList({ trips, toolbar }: { trips: TripHeader[]; toolbar: ReactNode }): ReactElement {
+export function TripList({ trips, toolbar, footer }: Props): ReactElement {
   const recording = useActiveRecording();
   const [stateFilter, setStateFilter] = useState<TripHeader['state'] | null>(null);
   const [searchText, setSearchText] = useState('');
@@ -76,6 +82,7 @@ export function TripList({ trips, toolbar }: { trips: TripHeader[]; toolbar: Rea
         </Card>
       )}
       ListHeaderComponent={header}
+      ListFooterComponent={footer}
       ListEmptyComponent={
         stateFilter || nameFilter ? (
           <StatePanel

@@ -1,36 +1,42 @@
-import { useRouter } from 'expo-router';
+import { useNavigation, useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 import { SessionNotice } from '../../components/account/SessionNotice';
 import { TripNameDialog } from '../../components/trips/TripNameDialog';
 import { Button } from '../../components/ui/Button';
 import { Column, Row } from '../../components/ui/Layout';
-import { Notice } from '../../components/ui/Notice';
 import { QueryContent } from '../../components/ui/QueryContent';
 import { Screen } from '../../components/ui/Screen';
 import { StatePanel } from '../../components/ui/StatePanel';
-import { describeError } from '../../lib/feedback/errors';
-import { useImportGpx } from '../../lib/gpx/use-gpx';
 import { useRuntime } from '../../lib/runtime/context';
 import { SPACING } from '../../lib/theme/tokens';
-import { useCreateTrip, useTrips } from '../../lib/trips/use-trips';
+import { getTripImporter } from '../../lib/trip-files/trip-importer';
+import { useCreateTrip, useDeletedTrips, useTrips } from '../../lib/trips/use-trips';
+import { ImportStatus } from './ImportStatus';
 import { TripList } from './TripList';
 
 export function TripListScreen(): ReactElement {
   const router = useRouter();
-  const { services, feedback } = useRuntime();
+  const navigation = useNavigation();
+  const runtime = useRuntime();
+  const { services, feedback } = runtime;
   const tripsQuery = useTrips();
   const creation = useCreateTrip();
-  const gpxImport = useImportGpx();
+  const deletedCount = useDeletedTrips().data?.length ?? 0;
+  const importer = getTripImporter(runtime);
+  const isImporting = useStore(importer.store, ({ progress }) => progress !== null);
   const [isCreating, setIsCreating] = useState(false);
 
-  function openTrip(tripId: string | undefined): void {
+  function openTrip(tripId: string): void {
     setIsCreating(false);
     router.push(`/trips/${tripId}`);
   }
   async function importFile(): Promise<void> {
     const file = await services.fileTransfer.pickFile();
-    if (file) gpxImport.mutate(file, { onSuccess: ([tripId]) => openTrip(tripId) });
+    const tripId = file && (await importer.importFile(file));
+    // A long import must not pull the traveller back from another screen.
+    if (tripId && navigation.isFocused()) openTrip(tripId);
   }
 
   const createAction = { label: 'Create', icon: 'add', onPress: () => setIsCreating(true) } as const;
@@ -40,23 +46,25 @@ export function TripListScreen(): ReactElement {
       <Row gap="sm">
         <Button label="Waypoints" icon="flag-outline" fill onPress={() => router.push('/waypoints')} />
         <Button
-          label="Import GPX"
+          label="Import file"
           icon="document-attach-outline"
           fill
-          isBusy={gpxImport.isPending}
+          isBusy={isImporting}
           onPress={() => void importFile().catch(feedback.showError)}
         />
       </Row>
-      {gpxImport.error && (
-        <Notice
-          tone="error"
-          title="Nothing was imported"
-          message={describeError(gpxImport.error)}
-          onDismiss={gpxImport.reset}
-        />
-      )}
+      <ImportStatus />
     </Column>
   );
+  const deletedLink =
+    deletedCount > 0 ? (
+      <Button
+        variant="text"
+        icon="trash-outline"
+        label={`Recently deleted (${deletedCount})`}
+        onPress={() => router.push('/deleted-trips')}
+      />
+    ) : null;
   const trips = tripsQuery.data ?? [];
   return (
     <Screen
@@ -66,7 +74,7 @@ export function TripListScreen(): ReactElement {
       actions={trips.length > 0 && <Button {...createAction} variant="filled" />}
     >
       {trips.length > 0 ? (
-        <TripList trips={trips} toolbar={toolbar} />
+        <TripList trips={trips} toolbar={toolbar} footer={deletedLink} />
       ) : (
         <ScrollView contentContainerStyle={styles.content}>
           {toolbar}
@@ -80,6 +88,7 @@ export function TripListScreen(): ReactElement {
               />
             )}
           </QueryContent>
+          {deletedLink}
         </ScrollView>
       )}
       {isCreating && (

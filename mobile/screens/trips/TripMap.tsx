@@ -6,7 +6,11 @@ import { TravelMap } from '../../components/layers/TravelMap';
 import { createPhotoOverlay } from '../../lib/photos/photo-overlay';
 import { useTripPhotos } from '../../lib/photos/use-photos';
 import { createRouteOverlays } from '../../lib/routing/route-overlays';
-import { createTrackEndsOverlay, createTrackOverlay } from '../../lib/trips/track-overlay';
+import {
+  createTrackEndsOverlay,
+  createTripTrackOverlays,
+  type TrackHighlight,
+} from '../../lib/trips/track-overlay';
 import { useWaypoints } from '../../lib/waypoints/use-waypoints';
 import { createWaypointOverlay } from '../../lib/waypoints/waypoint-overlay';
 import type { MapLayoutProps } from './TripDetailLayout';
@@ -15,37 +19,49 @@ import type { TripGeometry } from './use-trip-geometry';
 interface Props extends MapLayoutProps {
   tripId: string;
   geometry: TripGeometry;
+  /** The camera fits the content again when this changes. */
+  viewKey: string;
+  highlight: TrackHighlight | null;
 }
 
-export function TripMap({ tripId, geometry: { plan, track }, ...layoutProps }: Props): ReactElement {
+export function TripMap({
+  tripId,
+  geometry: { plan, track, lineSummary },
+  viewKey,
+  highlight,
+  ...layoutProps
+}: Props): ReactElement {
   const { data: waypoints } = useWaypoints(tripId);
   const photos = useTripPhotos(tripId);
-  const [hasUserPanned, setHasUserPanned] = useState(false);
+  const [pannedViewKey, setPannedViewKey] = useState<string | null>(null);
+  if (pannedViewKey !== null && pannedViewKey !== viewKey) setPannedViewKey(null);
   const overlays = useMemo(
     () => [
-      ...createRouteOverlays(plan),
-      createTrackOverlay('trip-track', track.lines),
-      createTrackEndsOverlay(track.lines),
+      ...createRouteOverlays(highlight ? null : plan),
+      ...createTripTrackOverlays('trip', track.lines, lineSummary.lines, highlight),
+      createTrackEndsOverlay(highlight?.lines ?? track.lines),
       createPhotoOverlay(photos),
       createWaypointOverlay(waypoints ?? []),
     ],
-    [plan, track.lines, photos, waypoints],
+    [plan, track.lines, lineSummary.lines, highlight, photos, waypoints],
   );
   const cameraTarget = useMemo(() => {
-    const bbox = mergeBboxes([
-      plan && getPlanBbox(plan),
-      ...track.lines.map(computeBbox),
-      computeBbox((waypoints ?? []).map(toPosition)),
-    ]);
+    const bbox =
+      computeBbox(highlight?.lines.flat() ?? []) ??
+      mergeBboxes([
+        plan && getPlanBbox(plan),
+        ...[...track.lines, ...lineSummary.lines].map(computeBbox),
+        computeBbox((waypoints ?? []).map(toPosition)),
+      ]);
     return bbox && { bbox };
-  }, [plan, track.lines, waypoints]);
+  }, [plan, track.lines, lineSummary.lines, highlight, waypoints]);
   return (
     <TravelMap
       {...layoutProps}
       accessibilityLabel="Map of this trip"
-      cameraTarget={hasUserPanned ? null : cameraTarget}
+      cameraTarget={pannedViewKey ? null : cameraTarget}
       overlays={overlays}
-      onUserPan={() => setHasUserPanned(true)}
+      onUserPan={() => setPannedViewKey(viewKey)}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { formatDistance, formatDuration } from '@saltbush/core/format/units';
+import { formatCount, formatDistance, formatDuration } from '@saltbush/core/format/units';
 import { getPlanDistanceM } from '@saltbush/core/routing/plan';
 import { formatTripDates } from '@saltbush/core/trips/format';
 import { useRouter } from 'expo-router';
@@ -13,10 +13,15 @@ import { Row } from '../../components/ui/Layout';
 import { ListRow } from '../../components/ui/ListRow';
 import { SPACING } from '../../lib/theme/tokens';
 import type { TripHeader } from '../../lib/trips/repository';
+import { TripMenu } from './TripMenu';
 import { type TripGeometry, useTripGeometry } from './use-trip-geometry';
 
-function listFigures({ plan, track: { statistics } }: TripGeometry): string[] {
-  if (statistics.pointCount === 0) return plan ? [formatDistance(getPlanDistanceM(plan))] : [];
+function listFigures({ plan, namedLines, lineSummary, track: { statistics } }: TripGeometry): string[] {
+  if (statistics.pointCount === 0) {
+    if (plan) return [formatDistance(getPlanDistanceM(plan))];
+    if (namedLines.length > 1) return [formatCount(namedLines.length, 'line')];
+    return namedLines.length > 0 ? [formatDistance(lineSummary.statistics.distanceM)] : [];
+  }
   return [
     formatDistance(statistics.distanceM),
     ...(statistics.durationS ? [formatDuration(statistics.durationS)] : []),
@@ -32,17 +37,20 @@ export function TripRow({
   hasLiveFigures?: boolean;
 }): ReactElement {
   const router = useRouter();
-  const { data: geometry } = useTripGeometry(trip.id);
-  const isPlan = geometry?.track.lines.length === 0;
+  const { data: geometry } = useTripGeometry(trip.id, 'thumbnail');
   const figures = geometry && !hasLiveFigures ? listFigures(geometry) : [];
   return (
     <ListRow
       title={trip.name}
       subtitle={[formatTripDates(trip.createdAt, geometry?.track.statistics), ...figures].join(' · ')}
       leading={
-        <TripThumbnail lines={(isPlan ? geometry.planLines : geometry?.track.lines) ?? []} isPlan={isPlan} />
+        geometry?.track.lines.length === 0 ? (
+          <TripThumbnail lines={geometry.plannedLines} kind={geometry.plan ? 'route' : 'line'} />
+        ) : (
+          <TripThumbnail lines={geometry?.track.lines ?? []} kind="recording" />
+        )
       }
-      trailing={null}
+      accessory={<TripMenu trip={trip} label={`Options for ${trip.name}`} />}
       minHeight={78}
       onPress={() => router.push(`/trips/${trip.id}`)}
     >
@@ -50,7 +58,9 @@ export function TripRow({
         {!hasLiveFigures && <Badge {...TRIP_STATE_BADGES[trip.state]} />}
         <TripSyncBadge tripId={trip.id} />
         <SharedBadge shareToken={trip.shareToken} />
-        {geometry?.plan && trip.state !== 'completed' && <RouteCoverageBadge lines={geometry.planLines} />}
+        {geometry && geometry.plannedLines.length > 0 && trip.state !== 'completed' && (
+          <RouteCoverageBadge lines={geometry.plannedLines} />
+        )}
       </Row>
     </ListRow>
   );

@@ -8,7 +8,7 @@ import { Text } from '../../components/ui/Text';
 import { WaypointList } from '../../components/waypoints/WaypointList';
 import { useShowOnMap } from '../../lib/map/use-show-on-map';
 import type { StoredTrip } from '../../lib/trips/repository';
-import { useWaypoints } from '../../lib/waypoints/use-waypoints';
+import type { SavedWaypoint } from '../../lib/waypoints/repository';
 
 const NOTES_PREVIEW_LENGTH = 700;
 const WAYPOINT_ZOOM = 14;
@@ -37,10 +37,8 @@ export function TripNotesSection({ trip: { id, notes } }: { trip: StoredTrip }):
   );
 }
 
-export function TripWaypointsSection({ tripId }: { tripId: string }): ReactElement | null {
+export function TripWaypointsSection({ waypoints }: { waypoints: SavedWaypoint[] }): ReactElement {
   const showOnMap = useShowOnMap();
-  const { data: waypoints } = useWaypoints(tripId);
-  if (!waypoints) return null;
   return (
     <Section title="Waypoints">
       {waypoints.length > 0 ? (

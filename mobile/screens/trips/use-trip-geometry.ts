@@ -1,35 +1,37 @@
 import type { Position } from '@saltbush/core/api/common';
 import type { Plan } from '@saltbush/core/routing/plan';
 import { getPlanLine } from '@saltbush/core/routing/plan-lines';
-import type { TrackSummary } from '@saltbush/core/trips/track-summary';
+import type { TrackUsage } from '@saltbush/core/trips/track-summary';
 import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 import { useTripPlan } from '../../lib/routing/use-trip-plan';
-import { useTrackSummary } from '../../lib/trips/use-trips';
+import { type TripTracks, useTripTracks } from '../../lib/trips/use-trips';
 
-export interface TripGeometry {
+export interface TripGeometry extends TripTracks {
   plan: Plan | null;
-  /** Empty without a plan. */
-  planLines: Position[][];
-  track: TrackSummary;
+  /** The plan's line and the lines to follow. */
+  plannedLines: Position[][];
 }
 
-/** A trip's plan and recordings, in the shape of a query. */
-export function useTripGeometry(tripId: string): {
-  data: TripGeometry | undefined;
-  error: unknown;
-  refetch: () => unknown;
-} {
+/** A trip's plan, lines and recordings, in the shape of a query. */
+export function useTripGeometry(
+  tripId: string,
+  usage: TrackUsage,
+): { data: TripGeometry | undefined; error: unknown; refetch: () => unknown } {
   const planQuery = useTripPlan(tripId);
-  const trackQuery = useTrackSummary(tripId, useIsFocused());
-  const [plan, track] = [planQuery.data, trackQuery.data];
-  const planLines = useMemo(() => (plan ? [getPlanLine(plan)] : []), [plan]);
+  const tracksQuery = useTripTracks(tripId, usage, useIsFocused());
+  const [plan, tracks] = [planQuery.data, tracksQuery.data];
+  const linesToFollow = tracks?.lineSummary.lines;
+  const plannedLines = useMemo(
+    () => [...(plan ? [getPlanLine(plan)] : []), ...(linesToFollow ?? [])],
+    [plan, linesToFollow],
+  );
   return {
     data: useMemo(
-      () => (plan !== undefined && track ? { plan, planLines, track } : undefined),
-      [plan, planLines, track],
+      () => (plan !== undefined && tracks ? { ...tracks, plan, plannedLines } : undefined),
+      [plan, plannedLines, tracks],
     ),
-    error: planQuery.error ?? trackQuery.error,
-    refetch: () => Promise.all([planQuery.refetch(), trackQuery.refetch()]),
+    error: planQuery.error ?? tracksQuery.error,
+    refetch: () => Promise.all([planQuery.refetch(), tracksQuery.refetch()]),
   };
 }

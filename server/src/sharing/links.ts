@@ -88,7 +88,7 @@ export async function readShareStatus(
   const trip = await requireOwnTrip(database, ownerId, tripId);
   const hidesStart = hideStart ?? trip.hidesStart;
   const { zones, redactTrip } = await loadShareableTrip(database, { ...trip, hidesStart });
-  const { plan, statistics, waypoints, photos: approvedPhotos } = redactTrip(zones);
+  const { plan, statistics, lines, waypoints, photos: approvedPhotos } = redactTrip(zones);
   const photos = await listTripPhotos(database, tripId);
   return {
     link: trip.shareToken ? toShareLink(context, trip.shareToken) : null,
@@ -96,6 +96,7 @@ export async function readShareStatus(
     hidesStart,
     hasPlan: plan !== null,
     trackDistanceM: statistics.distanceM,
+    lineCount: lines.length,
     waypointCount: waypoints.length,
     photoCount: approvedPhotos.length,
     pendingPhotoCount: omitHiddenItems(photos, zones).filter(({ status }) => status === 'pending').length,

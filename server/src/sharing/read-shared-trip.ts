@@ -2,9 +2,10 @@ import type { LatLon } from '@saltbush/core/api/common';
 import type { RoutePlan } from '@saltbush/core/api/routing';
 import type { SharedTrip } from '@saltbush/core/api/sharing';
 import { intersectsZones, type PrivacyZone, protectsPoint } from '@saltbush/core/sharing/privacy-zones';
-import type { TrackBlock } from '@saltbush/core/sharing/redact-tracks';
+import { groupBlocks, type TrackBlock } from '@saltbush/core/sharing/redact-tracks';
 import { createSharedTrip } from '@saltbush/core/sharing/shared-trip';
 import { decodePoints } from '@saltbush/core/sync/point-codec';
+import type { LineRecord } from '@saltbush/core/trips/lines';
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 import { ensurePrivacyZone, listTripZones, type StoredZone } from '../sync-storage/privacy-zones';
@@ -20,10 +21,18 @@ interface ShareableTrip {
   redactTrip: (zones: readonly PrivacyZone[]) => SharedTrip;
 }
 
-function listStartPoints(plan: RoutePlan | undefined, blocks: BlockRow[]): LatLon[] {
-  return [plan?.stops[0], decodePoints(blocks[0]?.encodedPoints ?? '')[0]].filter(
-    (point) => point !== undefined,
+/** The starts of the plan, of the recording and of the first line to follow. */
+function listStartPoints(
+  plan: RoutePlan | undefined,
+  blocks: BlockRow[],
+  lineRecords: LineRecord[],
+): LatLon[] {
+  const { recordedSegments, namedLines } = groupBlocks(blocks, lineRecords);
+  const firstSegments = [recordedSegments[0], namedLines.find((line) => !line.isRecorded)?.segments[0]];
+  const firstPoints = firstSegments.map(
+    (segment) => decodePoints(segment?.blocks[0]?.encodedPoints ?? '')[0],
   );
+  return [plan?.stops[0], ...firstPoints].filter((point) => point !== undefined);
 }
 
 /** A trip can gain or change its start after it is shared, so missing zones are created when it is read. */
@@ -50,7 +59,8 @@ export async function loadShareableTrip(database: Database, trip: TripRow): Prom
   waypoints.sort((first, second) => first.createdAt.localeCompare(second.createdAt));
   const photos = (await listTripPhotos(database, trip.id)).filter(({ status }) => status === 'approved');
   const blocks = await listTrackBlocks(database, trip.id);
-  const hiddenStartPoints = trip.hidesStart ? listStartPoints(plan, blocks) : [];
+  const lineRecords = await listRecords(database, 'tripLines', isInTrip);
+  const hiddenStartPoints = trip.hidesStart ? listStartPoints(plan, blocks, lineRecords) : [];
   const displayName = profile?.displayName ?? null;
   return {
     // Zones are read last, so they are at least as new as the content that they hide.
@@ -60,7 +70,10 @@ export async function loadShareableTrip(database: Database, trip: TripRow): Prom
       const trackBlocks = blocks.map((block): TrackBlock =>
         intersectsZones(block.bbox, zones) ? block : { ...block, encodedPoints: null },
       );
-      return createSharedTrip({ trip: record, displayName, plan, waypoints, photos, trackBlocks }, zones);
+      return createSharedTrip(
+        { trip: record, displayName, plan, waypoints, photos, lineRecords, trackBlocks },
+        zones,
+      );
     },
   };
 }

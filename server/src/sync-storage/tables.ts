@@ -1,10 +1,10 @@
 import type { Bbox } from '@saltbush/core/api/common';
 import type { RevisionRange, StoredRecords } from '@saltbush/core/api/sync';
 import type { PrivacyZone } from '@saltbush/core/sharing/privacy-zones';
+import type { BlockSummary } from '@saltbush/core/sharing/redact-tracks';
 import type { Collection, ColumnName } from '@saltbush/core/sync/collections';
 import type { FieldHashes } from '@saltbush/core/sync/merge';
 import type { WriteReceipt } from '@saltbush/core/sync/store';
-import type { SegmentSummary } from '@saltbush/core/trips/track-summary';
 import type { Generated, JSONColumnType } from 'kysely';
 
 /** Only required fields have columns; `listRecords` returns the others too. */
@@ -28,6 +28,7 @@ declare module '../database/tables' {
     profiles: RecordTable<'profiles'>;
     trips: RecordTable<'trips'> & { hidesStart: Generated<boolean> };
     waypoints: RecordTable<'waypoints'>;
+    tripLines: RecordTable<'tripLines'>;
     routePlans: RecordTable<'routePlans'>;
     recordingSegments: StoredRecords['segments'];
     trackBlocks: {
@@ -35,7 +36,7 @@ declare module '../database/tables' {
       firstSeq: number;
       encodedPoints: string;
       bbox: Bbox;
-      summary: JSONColumnType<SegmentSummary>;
+      summary: JSONColumnType<BlockSummary>;
     };
     /** A zone without a trip is a Home's, present or former, and applies to all of the owner's trips. */
     privacyZones: PrivacyZone & {

@@ -1,0 +1,1 @@
+export { DeletedTripsScreen as default } from '../screens/trips/DeletedTripsScreen';

@@ -1,0 +1,148 @@
+import { DAY_MS } from '@saltbush/core/format/dates';
+import { measureDistanceM, offsetPoint, toLatLon } from '@saltbush/core/geo/distance';
+import { createPlanOptions, createStop } from '@saltbush/core/routing/plan';
+import { decodeTracks } from '@saltbush/core/sharing/shared-trip';
+import { toUntimedSample } from '@saltbush/core/trips/untimed-sample';
+import { getRouteFollower } from '@saltbush/mobile/lib/following/route-follower';
+import { saveTripPlan } from '@saltbush/mobile/lib/routing/plan-repository';
+import { copySharedTrip, fetchSharedTrip } from '@saltbush/mobile/lib/sharing/shared-trip';
+import { updateLine } from '@saltbush/mobile/lib/trips/line-repository';
+import { listDeletedTrips } from '@saltbush/mobile/lib/trips/repository';
+import { readSegmentGroups, readTrackSummary } from '@saltbush/mobile/lib/trips/track-repository';
+import { listWaypoints, updateWaypoint } from '@saltbush/mobile/lib/waypoints/repository';
+import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { createSyncDevice, startSyncServer, syncInOrder } from '../support/sync-devices';
+import { createPoints, HAWKER } from '../support/sync-records';
+
+let server;
+let account;
+let desk;
+let phone;
+let tripId;
+beforeAll(async () => void (server = await startSyncServer()));
+afterAll(() => server.close());
+beforeEach(async () => {
+  account = await server.createAccount();
+  desk = await createSyncDevice(server, account);
+  phone = await createSyncDevice(server, account);
+  tripId = await desk.createTrip('Flinders loop');
+});
+
+/** An untimed segment without a record, as release 1.0 stored an imported line. It runs north from Hawker. */
+const addLine = (pointCount) => desk.addPoints(tripId, createPoints(pointCount).map(toUntimedSample));
+const listLines = async (device, id = tripId) => (await readSegmentGroups(device.database, id)).namedLines;
+
+async function editLine(device, lineId, changes) {
+  const line = (await listLines(device)).find(({ id }) => id === lineId);
+  await updateLine(device.database, tripId, line, changes, device.getTimestamp());
+}
+
+async function shareTrip(body) {
+  await desk.runSync();
+  const { token } = (await server.sendRequest('POST', `/trips/${tripId}/share`, { account, body })).json();
+  return { token, ...(await fetchSharedTrip(phone.runtime.api, token)) };
+}
+
+test('an untimed segment is a line with the same id, which can be followed and adds no distance travelled', async () => {
+  const lineId = await addLine(21);
+  await desk.addPoints(tripId, createPoints(11));
+  await syncInOrder(desk, phone);
+  expect(await listLines(phone)).toMatchObject([{ id: lineId, name: 'Line 1', isRecorded: false }]);
+  expect((await readTrackSummary(phone.database, tripId)).statistics.distanceM).toBeCloseTo(200, 0);
+  const follower = getRouteFollower(phone.runtime);
+  await follower.startFollowing({ kind: 'track', tripId, lineId }, false);
+  expect(follower.store.getState().route.course.lengthM).toBeCloseTo(400, -1);
+});
+
+test('of two offline renames the later wins, and no copy is made', async () => {
+  const lineId = await addLine(21);
+  await syncInOrder(desk, phone);
+  await editLine(desk, lineId, { name: 'Earlier' });
+  phone.advanceTime(1_000);
+  await editLine(phone, lineId, { name: 'Later' });
+  await syncInOrder(phone, desk, phone);
+  for (const device of [desk, phone]) {
+    expect(await listLines(device)).toMatchObject([{ id: lineId, name: 'Later' }]);
+    expect(await device.database.selectRows('SELECT id FROM tripLines')).toHaveLength(1);
+  }
+});
+
+test('a line removed before its first sync is on no other device and in no share', async () => {
+  await editLine(desk, await addLine(21), { isRemoved: true });
+  expect(await shareTrip()).toMatchObject({ lines: [], encodedTracks: [] });
+  await phone.runSync();
+  expect(await listLines(phone)).toEqual([]);
+});
+
+test('privacy zones cut a line and hide one that lies inside them; a saved copy keeps its name', async () => {
+  await editLine(desk, await addLine(501), { name: 'Old coach road' });
+  await editLine(desk, await addLine(11), { name: 'Driveway' });
+  const sharedTrip = await shareTrip({ hideStart: true });
+  expect(sharedTrip).toMatchObject({ lines: [{ name: 'Old coach road' }], statistics: { distanceM: 0 } });
+  const hiddenM = measureDistanceM(HAWKER, toLatLon(decodeTracks(sharedTrip.lines[0])[0][0]));
+  expect(hiddenM).toBeGreaterThan(1_000);
+  expect(sharedTrip.lines[0].distanceM).toBeCloseTo(10_000 - hiddenM, -1);
+
+  const viewer = await createSyncDevice(server, null);
+  const copy = await copySharedTrip(viewer.runtime, sharedTrip.token, { allowsDuplicate: false });
+  expect(await listLines(viewer, copy.tripId)).toMatchObject([{ name: 'Old coach road' }]);
+});
+
+test('a shared trip’s days cover only what lies outside its zones', async () => {
+  const returnPoints = createPoints(501).map((point, index, points) => ({
+    ...points.at(-1 - index),
+    t: point.t + DAY_MS,
+  }));
+  await desk.addPoints(tripId, [...createPoints(501), ...returnPoints]);
+  const { days, statistics } = await shareTrip({ hideStart: true });
+  expect(days).toMatchObject([
+    { date: '2026-07-06', lineIndexes: [0] },
+    { date: '2026-07-07', lineIndexes: [1] },
+  ]);
+  expect(days[0].distanceM + days[1].distanceM).toBeCloseTo(statistics.distanceM);
+  expect(days[1].distanceM).toBeLessThan(9_000);
+  expect(measureDistanceM(HAWKER, days[1].end)).toBeGreaterThan(1_000);
+});
+
+test('a private waypoint syncs with its type, and a share names it neither as a waypoint nor as a stop', async () => {
+  const id = await desk.addWaypoint(tripId, 'Secret waterhole');
+  await updateWaypoint(desk.database, id, { type: 'water', isPrivate: true }, desk.getTimestamp());
+  await updateWaypoint(
+    desk.database,
+    await desk.addWaypoint(tripId, 'Grid'),
+    { type: 'gate' },
+    desk.getTimestamp(),
+  );
+  const stops = [
+    createStop('point', offsetPoint(HAWKER, 9_000, 0)),
+    createStop('waypoint', HAWKER, 'Secret waterhole', id),
+  ];
+  await saveTripPlan(
+    desk.database,
+    tripId,
+    { ...createPlanOptions(stops), route: null },
+    desk.getTimestamp(),
+  );
+  const sharedTrip = await shareTrip();
+  expect(sharedTrip.waypoints).toMatchObject([{ name: 'Grid', type: 'gate' }]);
+  expect(JSON.stringify(sharedTrip)).not.toContain('Secret');
+  await phone.runSync();
+  expect(await listWaypoints(phone.database, tripId)).toContainEqual(
+    expect.objectContaining({ id, type: 'water', isPrivate: true }),
+  );
+});
+
+test('Recently deleted lists a trip on every device for 30 days, and it is restored with its lines', async () => {
+  await editLine(desk, await addLine(21), { name: 'Old coach road' });
+  await desk.runSync();
+  await desk.updateTrip(tripId, { deleted: true });
+  await syncInOrder(desk, phone);
+  const listAfterDays = (dayCount) => listDeletedTrips(phone.database, Date.now() + dayCount * DAY_MS);
+  expect(await listAfterDays(29)).toMatchObject([{ id: tripId, name: 'Flinders loop' }]);
+  expect(await listAfterDays(31)).toEqual([]);
+
+  await phone.updateTrip(tripId, { deleted: false });
+  await syncInOrder(phone, desk);
+  expect(await listAfterDays(0)).toEqual([]);
+  expect(await listLines(phone)).toMatchObject([{ name: 'Old coach road', segments: [{ pointCount: 21 }] }]);
+});
