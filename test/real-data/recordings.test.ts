@@ -1,7 +1,7 @@
-import { GpxReader } from '@saltbush/core/gpx/reader';
 import { recordBatches } from '@saltbush/core/testing/sampling';
-import { importGpxContent } from '@saltbush/mobile/testing/gpx-files';
+import { readTripFile } from '@saltbush/core/trip-files/read-trip-file';
 import { createTestDevice } from '@saltbush/mobile/testing/test-runtime';
+import { exportText, importContent } from '@saltbush/mobile/testing/trip-files';
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { getRealDataPath } from '../support/map-fixture';
@@ -11,7 +11,8 @@ const EXPECTED_COUNTS = {
   'au-sunny-corner-locus-planned.gpx': {
     pointCount: 685,
     waypointCount: 31,
-    distanceM: expect.closeTo(24_260, -1),
+    distanceM: 0,
+    lineKm: expect.closeTo(24.26),
     durationMin: null,
   },
   'au-confest-garmin.gpx': { pointCount: 184, distanceM: expect.closeTo(2_387, -1) },
@@ -21,25 +22,61 @@ const EXPECTED_COUNTS = {
   'gpxpy-track-with-empty-segment.gpx': { pointCount: 9 },
   'gpxpy-unicode_with_bom.gpx': { waypointCount: 1 },
 };
+const EXPECTED_TRIP_FILES = {
+  'basecamp-rpt.gpx': {
+    name: 'Fort Ross Run',
+    lineCount: 1,
+    lineKm: expect.closeTo(314.3, 1),
+    waypointCount: 8,
+  },
+  'gaia.gpx': { lineCount: 1, pointCount: 1_368, lineKm: expect.closeTo(120.9, 1) },
+  'au-alps-gpsvisualizer.gpx': {
+    lineCount: 38,
+    pointCount: 18_252,
+    waypointCount: 220,
+    lineKm: expect.closeTo(682.6, 1),
+  },
+  'au-lap.gpx': { lineCount: 6, segmentCount: 8, lineKm: expect.closeTo(9_697.6, 1), distanceM: 0 },
+  'au-mymaps-lines.kml': { lineCount: 85, waypointCount: 127 },
+  'au-trip.kmz': { lineCount: 0, waypointCount: 78 },
+  'opentracks.kml': { name: 'Wurmlinger Kapelle', pointCount: 2, durationMin: 184 },
+  'au-high-country.geojson': { lineCount: 211, firstLineName: 'Upper Goulburn 4WD Tour' },
+};
 const ACCENTED_NAME = 'Uluṟu café';
 
 const readRecording = (fileName) => readFileSync(getRealDataPath(`recordings/${fileName}`));
 
-async function countImport(content) {
-  const [{ name, track, waypoints, plan, pointCounts }] = await importGpxContent(
-    createTestDevice().runtime,
-    content,
-  );
-  const { durationS } = track.statistics;
+async function countImport(content, runtime = createTestDevice().runtime) {
+  const { id, name, track, waypoints, plan, pointCounts, lines } = await importContent(runtime, content);
+  const { distanceM, durationS } = track.statistics;
   return {
-    ...track.statistics,
+    id,
     name,
+    distanceM,
     durationMin: durationS && Math.round(durationS / 60),
+    pointCount: pointCounts.reduce((sum, count) => sum + count, 0),
     segmentCount: pointCounts.length,
     waypointCount: waypoints.length,
     stopCount: plan?.stops.length,
+    lineCount: lines.length,
+    lineKm: lines.reduce((sum, line) => sum + line.distanceM / 1000, 0),
+    firstLineName: lines[0]?.name,
   };
 }
+
+test.each(Object.entries(EXPECTED_TRIP_FILES))(
+  'imports %s, and again from its GPX and KML exports',
+  async (fileName, expected) => {
+    const { runtime } = createTestDevice();
+    const counts = await countImport(readFileSync(getRealDataPath(`trip-files/${fileName}`)), runtime);
+    expect(counts).toMatchObject(expected);
+    for (const format of ['gpx', 'kml']) {
+      expect(await countImport(await exportText(runtime.database, counts.id, format))).toMatchObject(
+        expected,
+      );
+    }
+  },
+);
 
 test.each(Object.entries(EXPECTED_COUNTS))(
   'imports %s, also with a byte-order mark, CRLF or an accented name',
@@ -56,12 +93,10 @@ test.each(Object.entries(EXPECTED_COUNTS))(
 
 test.each([5, 10, 15])(
   'replaying the Maroota ride with accuracyM %i reads within 3% of 19,874 m',
-  (accuracyM) => {
-    const reader = new GpxReader();
-    reader.readChunk(readRecording('au-maroota-strava.gpx'));
-    const fixes = reader
-      .finishDocument()
-      .segments.flat()
+  async (accuracyM) => {
+    const { tracks } = await readTripFile(readRecording('au-maroota-strava.gpx'), '', async () => {});
+    const fixes = tracks[0].segments
+      .flat()
       .map((point) => ({ ...point, accuracyM, altitudeDatum: 'seaLevel' }));
     const { distanceM } = recordBatches([fixes], fixes[0].t);
     expect(Math.abs(distanceM / 19_874 - 1)).toBeLessThan(0.03);
