@@ -7,6 +7,7 @@ import { registerConditionRoutes } from './conditions/routes';
 import type { ServerContext } from './context';
 import { registerHealthRoutes } from './http/health';
 import { type App, createHttpServer } from './http/server';
+import { registerLegalRoutes } from './legal/routes';
 import { registerModerationRoutes } from './moderation/routes';
 import { registerOfflineRoutes } from './offline/routes';
 import { registerPhotoRoutes } from './photos/routes';
@@ -44,6 +45,7 @@ const ROUTE_REGISTRARS = [
   registerSharingRoutes,
   registerModerationRoutes,
   registerAccountRoutes,
+  registerLegalRoutes,
 ];
 
 export async function createApp({

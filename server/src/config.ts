@@ -30,6 +30,8 @@ const environmentSchema = z.object({
     .default('loopback')
     .transform((text) => text.trim().split(/\s*,\s*/))
     .pipe(z.array(proxyAddressSchema)),
+  OPERATOR_NAME: z.string().trim().optional(),
+  OPERATOR_CONTACT: z.string().trim().optional(),
 });
 
 export interface StorageConfig {
@@ -47,6 +49,8 @@ export interface Config extends StorageConfig {
   rateLimitPerMinute: number;
   /** Addresses or CIDR ranges whose X-Forwarded-For header identifies the client. */
   trustedProxies: string[];
+  /** Shown on the legal pages. */
+  operator: { name?: string; contact?: string };
 }
 
 /** Parses variables with `schema`, treating an empty value as unset. The error names each invalid variable. */
@@ -80,6 +84,7 @@ export function readConfig(environment: Environment): Config {
     mailFrom: values.MAIL_FROM,
     rateLimitPerMinute: values.RATE_LIMIT_PER_MINUTE,
     trustedProxies: values.TRUSTED_PROXIES,
+    operator: { name: values.OPERATOR_NAME, contact: values.OPERATOR_CONTACT },
   };
 }
 
