@@ -4,10 +4,12 @@ import { listChunkIds, parseChunkId } from '@saltbush/core/offline/chunk-ids';
 import type { ChunkRows } from '@saltbush/core/offline/chunk-rows';
 import { EMPTY_FINGERPRINT } from '@saltbush/core/offline/download-plan';
 import { MAPBOX_TILESET_ID } from '@saltbush/core/offline/mapbox-packs';
+import { startTimeSlice } from '@saltbush/core/scheduling/time-slice';
 import pLimit from 'p-limit';
 import { defineSingleton, type Runtime } from '../runtime/runtime';
 import {
   deleteChunkRecord,
+  listChunkEndPaths,
   listChunkPaths,
   listCountedChunks,
   listRecordedChunks,
@@ -16,10 +18,12 @@ import {
   saveChunkPaths,
 } from './chunk-repository';
 import { removeChunkRows, replaceChunkRows } from './chunk-rows';
-import { listDownloads } from './region-repository';
+import { listDownloads, updateRegion } from './region-repository';
 
 /** Holds the encoded chunk while it replaces an older version. */
 const JOURNAL_PATH = 'update-journal';
+
+const MISSING_FILES_MESSAGE = 'This map is no longer on this device. Backups don’t include maps.';
 
 /** Serialises every change to the stored chunks. */
 const getStorageLock = defineSingleton(() => pLimit(1));
@@ -37,7 +41,7 @@ async function applyChunk(
 
   await saveChunkPaths(database, id, [...paths, ...obsoletePaths]);
   if (previousPaths.length > 0) await storage.writeFiles([{ path: JOURNAL_PATH, bytes: encoded }]);
-  await storage.writeFiles(files);
+  await storage.writeFiles(files, { isFirstInstall: previousPaths.length === 0 });
   await storage.deleteFiles(obsoletePaths);
   await database.runTransaction(async (transaction) => {
     if (rows) await replaceChunkRows(transaction, id, rows);
@@ -110,6 +114,50 @@ export async function removeUnreferencedChunks(runtime: Runtime): Promise<void> 
     );
     for (const { id } of await listRecordedChunks(runtime.database))
       if (!referencedIds.has(id)) await removeChunk(runtime, id);
+  });
+}
+
+/** Files go missing by whole directories. An interrupted update can lack one end of its paths, so both are tested. */
+async function findMissingChunkIds({ database, services }: Runtime): Promise<Set<string>> {
+  const { chunkStorage, imageryPacks } = services;
+  const chunks = await listChunkEndPaths(database);
+  const missingIds = new Set<string>();
+  const slice = startTimeSlice();
+  for (const { id, firstPath, lastPath } of chunks) {
+    if (slice.isExpired()) await slice.yieldToEventLoop();
+    if (!firstPath || !lastPath) continue;
+    if (!(await chunkStorage.hasFile(firstPath)) && !(await chunkStorage.hasFile(lastPath)))
+      missingIds.add(id);
+  }
+  const packChunks = chunks.filter(({ id }) => parseChunkId(id).tilesetId === MAPBOX_TILESET_ID);
+  if (missingIds.size > 0 && packChunks.length > 0) {
+    const packNames = new Set(await imageryPacks?.listPackNames());
+    for (const { id } of packChunks) if (!packNames.has(id)) missingIds.add(id);
+  }
+  return missingIds;
+}
+
+/** A backup restores the database without the maps. Each affected download then fails, so that Retry fetches it. */
+export async function failMissingDownloads(runtime: Runtime): Promise<void> {
+  await getStorageLock(runtime)(async () => {
+    const missingIds = await findMissingChunkIds(runtime);
+    if (missingIds.size === 0) return;
+    await runtime.database.runTransaction(async (transaction) => {
+      for (const id of missingIds) await markChunkUninstalled(transaction, id);
+      for (const { id, tilesetIds, cells } of await listDownloads(transaction)) {
+        if (!listChunkIds(tilesetIds, cells).some((chunkId) => missingIds.has(chunkId))) continue;
+        await updateRegion(transaction, id, { progress: 0, downloadedAt: null });
+        await updateRegion(transaction, id, { state: 'failed', errorMessage: MISSING_FILES_MESSAGE }, [
+          'ready',
+          'outdated',
+          'failed',
+        ]);
+      }
+    });
+    runtime.feedback.showToast({
+      message: 'Some maps need downloading again. See Offline Maps.',
+      tone: 'error',
+    });
   });
 }
 

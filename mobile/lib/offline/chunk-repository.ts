@@ -1,4 +1,5 @@
 import type { ManifestEntry } from '@saltbush/core/api/offline';
+import { CELL_ZOOM } from '@saltbush/core/offline/cells';
 import type { SqlExecutor } from '../database/database';
 
 export function listInstalledChunks(executor: SqlExecutor): Promise<ManifestEntry[]> {
@@ -18,6 +19,29 @@ export function listRecordedChunks(
   executor: SqlExecutor,
 ): Promise<{ id: string; fingerprint: string | null }[]> {
   return executor.selectRows('SELECT id, fingerprint FROM offlineChunks');
+}
+
+/** The first and last path of each installed chunk, which are null for a chunk without files. */
+export function listChunkEndPaths(
+  executor: SqlExecutor,
+): Promise<{ id: string; firstPath: string | null; lastPath: string | null }[]> {
+  return executor.selectRows(
+    `SELECT id, pathsJson ->> '$[0]' AS firstPath, pathsJson ->> '$[#-1]' AS lastPath
+     FROM offlineChunks JOIN offlineChunkFiles ON chunkId = id WHERE fingerprint IS NOT NULL`,
+  );
+}
+
+/** The installed cell of the base map with the most data, and the position of one of its POIs if it has any. */
+export function findLargestCellChunk(
+  executor: SqlExecutor,
+): Promise<{ id: string; lat: number | null; lon: number | null } | null> {
+  return executor.selectRow(
+    `SELECT chunk.id, detailsJson ->> 'lat' AS lat, detailsJson ->> 'lon' AS lon
+     FROM (SELECT id FROM offlineChunks WHERE id LIKE ? AND fingerprint IS NOT NULL AND sizeBytes > 0
+           ORDER BY sizeBytes DESC LIMIT 1) AS chunk
+     LEFT JOIN offlinePois ON chunkId = chunk.id LIMIT 1`,
+    [`base/${CELL_ZOOM}/%`],
+  );
 }
 
 export async function listChunkPaths(executor: SqlExecutor, chunkId: string): Promise<string[]> {

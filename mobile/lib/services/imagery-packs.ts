@@ -20,6 +20,7 @@ export interface PackRequest {
 export interface ImageryPacks {
   /** Resolves once the download has started. Rejects when a pack of that name exists. */
   createPack: (request: PackRequest) => Promise<void>;
+  listPackNames: () => Promise<string[]>;
   /** Stops the pack's download, if any, and deletes it. Ignores an unknown `name`. */
   deletePack: (name: string) => Promise<void>;
 }

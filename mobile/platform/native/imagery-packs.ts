@@ -31,6 +31,10 @@ export function createImageryPacks(): ImageryPacks {
         (_pack, error) => onError(error.message),
       );
     },
+    async listPackNames() {
+      await initializeMapbox();
+      return (await Mapbox.offlineManager.getPacks()).map(({ name }) => name);
+    },
     async deletePack(name) {
       await initializeMapbox();
       Mapbox.offlineManager.unsubscribe(name);

@@ -3,7 +3,7 @@ import { getCellBbox, toCellId } from '@saltbush/core/offline/cells';
 import { getDeviceTilesetIds } from '@saltbush/core/offline/mapbox-packs';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { renderHook, waitFor } from '@testing-library/react-native';
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { createFakeTileSource } from '../../../test/support/fake-tile-source';
 import { addRegion, deleteRegion, queueRegion } from '../../lib/offline/region-actions';
 import { listRegions } from '../../lib/offline/region-repository';
@@ -90,7 +90,7 @@ test('serves a downloaded region from file:// after an offline restart, then upd
   expect(tile.parentDirectory.list()).toEqual([]);
 });
 
-test('downloads satellite imagery as a Mapbox pack with bounds in north-east, south-west order', async () => {
+function mockPackDownloads() {
   const createPack = jest
     .spyOn(Mapbox.offlineManager, 'createPack')
     .mockImplementation(async (_options, onProgress) =>
@@ -102,6 +102,11 @@ test('downloads satellite imagery as a Mapbox pack with bounds in north-east, so
       }),
     );
   jest.spyOn(Mapbox.offlineManager, 'deletePack').mockResolvedValue();
+  return createPack.mockClear();
+}
+
+test('downloads satellite imagery as a Mapbox pack with bounds in north-east, south-west order', async () => {
+  const createPack = mockPackDownloads();
   const runtime = launchApp();
   await downloadCell(runtime, 'hybrid');
   const [west, south, east, north] = getCellBbox(CELL).map((degrees) => expect.closeTo(degrees, 2));
@@ -113,4 +118,39 @@ test('downloads satellite imagery as a Mapbox pack with bounds in north-east, so
   ]);
   expect(source.requestedChunkIds.filter((id) => !id.startsWith('base/'))).toEqual([]);
   expect((await listRegions(runtime.database))[0].sizeBytes).toBeGreaterThan(9e6);
+});
+
+test('fails a region whose files a backup left out, and downloads its tiles and pack again on retry', async () => {
+  const createPack = mockPackDownloads();
+  const id = await downloadCell(launchApp(), 'hybrid');
+  new Directory(Paths.document, 'maps').delete();
+  jest.spyOn(Mapbox.offlineManager, 'getPacks').mockResolvedValue([]);
+
+  const runtime = launchApp();
+  await waitForState(runtime, 'failed');
+  expect(await listRegions(runtime.database)).toMatchObject([
+    { downloadedAt: null, errorMessage: expect.stringContaining('no longer on this device') },
+  ]);
+  await queueRegion(runtime, id);
+  await waitForState(runtime, 'ready');
+  expect(await new File(Paths.document, 'maps/tiles/base/9/452/303-first').text()).toBe('v1');
+  expect(createPack).toHaveBeenCalledTimes(2);
+});
+
+test('makes at most two file system calls for each tile of a first install', async () => {
+  const { chunkStorage } = launchApp().services;
+  const files = [0, 1, 2, 3].flatMap((depth) =>
+    Array.from({ length: 4 ** depth }, (_value, index) => ({
+      path: `tiles/base/${9 + depth}/${index >> depth}/${index % 2 ** depth}`,
+      bytes: Uint8Array.of(depth, index),
+    })),
+  );
+  const spies = [
+    ...['create', 'write', 'move', 'delete'].map((name) => jest.spyOn(File.prototype, name)),
+    jest.spyOn(Directory.prototype, 'create'),
+    ...[File, Directory].map(({ prototype }) => jest.spyOn(prototype, 'exists', 'get')),
+  ];
+  await chunkStorage.writeFiles(files, { isFirstInstall: true });
+  expect(spies.flatMap((spy) => spy.mock.calls).length).toBeLessThanOrEqual(2 * files.length);
+  for (const { path, bytes } of files) expect(await chunkStorage.readFile(path)).toEqual(bytes);
 });
