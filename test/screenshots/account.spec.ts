@@ -47,8 +47,6 @@ test('account and sign-in', async ({ page, context, backend }) => {
   await context.setOffline(true);
   await captureScreen(page, 'account-offline');
   await context.setOffline(false);
-  await getButton(page, 'Data credits').click();
-  await captureScreen(page, 'credits');
   await page.goto('no/such/page');
   await expect(page.getByText('Page not found')).toBeVisible();
   await captureScreen(page, 'not-found');

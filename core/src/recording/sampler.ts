@@ -4,7 +4,7 @@ import { type LocationFix, MAX_FIX_AGE_MS } from './fix';
 import { advanceMotion, listFinalSamples, type MotionState, startMotion } from './motion-filter';
 import { getRestRadiusM } from './rest-detector';
 
-const MAX_ACCURACY_M = 50;
+export const MAX_ACCURACY_M = 50;
 const MAX_SPEED_MPS = 60;
 const JUMP_ALLOWANCE_M = 40;
 const MAX_JUMP_INTERVAL_S = 5;

@@ -5,7 +5,7 @@ import { formatAttribution } from '@saltbush/core/map-style/sources';
 import type { MapOverlay, MapStyle } from '@saltbush/core/map-style/types';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
-import { useServerMapMetadata } from '../map-data/use-map-metadata';
+import { useMapMetadata, useServerMapMetadata } from '../map-data/use-map-metadata';
 import { useRuntime } from '../runtime/context';
 import type { Viewport } from '../services/map-renderer';
 import { useTheme } from '../theme/theme';
@@ -72,15 +72,30 @@ export function useMapContent(
   return useStyledMap(options, baseMap?.overlays);
 }
 
-/** The touring map from the server. It must not open SQLite, because share links use it. */
-export function useOnlineMapContent(): MapContent | null {
+function useTouringMap({ source, metadata }: Pick<StyleOptions, 'source' | 'metadata'>): MapContent | null {
   return useStyledMap({
     ...DEFAULT_LAYER_CHOICE,
-    source: { rootUrl: useRuntime().services.apiUrl, isLocal: false },
-    metadata: useServerMapMetadata() ?? null,
+    source,
+    metadata,
     product: TOURING_PRODUCT,
     usesMapboxImagery: false,
     revision: 0,
     colorScheme: useTheme().colorScheme,
+  });
+}
+
+/** The touring map from downloaded files alone, whatever the connection. */
+export function useDownloadedMapContent(): MapContent | null {
+  return useTouringMap({
+    source: { rootUrl: useRuntime().services.chunkStorage.getRootUrl(0), isLocal: true },
+    metadata: useMapMetadata().metadata,
+  });
+}
+
+/** The touring map from the server. It must not open SQLite, because share links use it. */
+export function useOnlineMapContent(): MapContent | null {
+  return useTouringMap({
+    source: { rootUrl: useRuntime().services.apiUrl, isLocal: false },
+    metadata: useServerMapMetadata() ?? null,
   });
 }

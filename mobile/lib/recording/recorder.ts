@@ -1,12 +1,13 @@
 import { normalizeFix, type RawFix } from '@saltbush/core/recording/fix';
 import { createLiveTrack, extendLiveTrack } from '@saltbush/core/recording/live-track';
-import { createSamplerState } from '@saltbush/core/recording/sampler';
+import { createSamplerState, getLatestFixTimeMs, MAX_ACCURACY_M } from '@saltbush/core/recording/sampler';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { UserFacingError } from '../feedback/errors';
 import { defineSingleton, type Runtime } from '../runtime/runtime';
 import type { RecordingUpdates } from '../services/location-provider';
 import { readTrackSummary } from '../trips/track-repository';
+import { createGapTracker, type GapTracker } from './fix-gaps';
 import { addFixes, createSession, endSegment, type RecordingSession } from './recording-session';
 import {
   insertActiveRecording,
@@ -27,6 +28,7 @@ class Recorder {
   private readonly runtime: Runtime;
   private readonly updates: RecordingUpdates;
   private readonly getTimeMs: () => number;
+  private readonly gapTracker: GapTracker;
   private readonly queuedFixes: RawFix[][] = [];
   private isLoaded = false;
 
@@ -34,6 +36,7 @@ class Recorder {
     this.runtime = runtime;
     this.updates = runtime.services.locationProvider.recordingUpdates;
     this.getTimeMs = runtime.services.getTimeMs;
+    this.gapTracker = createGapTracker(runtime.database);
   }
 
   /** Records into `existingTripId`, or into a new trip. */
@@ -45,6 +48,7 @@ class Recorder {
       // Updates start first, so that a refusal leaves no trip. If the insert fails, the next fix stops them.
       await this.updates.startUpdates();
       const tripId = await insertActiveRecording(this.runtime, sampler, existingTripId);
+      await this.gapTracker.resetGap(this.getTimeMs());
       const newSession = createSession({ tripId, status: 'recording', sampler }, this.getTimeMs());
       await this.loadTrack({ ...newSession, isBatteryWarningVisible: true });
     });
@@ -70,6 +74,10 @@ class Recorder {
       if (session?.status !== 'recording') return this.updates.stopUpdates();
       const fixes = batches.flat().flatMap((rawFix) => normalizeFix(rawFix) ?? []);
       await this.saveOrDefer(addFixes(session, fixes, this.getTimeMs()));
+      await this.trackFixTimes(
+        session,
+        fixes.filter(({ accuracyM }) => accuracyM <= MAX_ACCURACY_M).map(({ t }) => t),
+      );
     });
   }
 
@@ -136,6 +144,10 @@ class Recorder {
     });
   }
 
+  private async trackFixTimes({ status, sampler }: RecordingSession, timesMs: number[]): Promise<void> {
+    if (status === 'recording') await this.gapTracker.trackFixTimes(getLatestFixTimeMs(sampler), timesMs);
+  }
+
   private async readSession(): Promise<RecordingSession | null> {
     const recording = await readActiveRecording(this.runtime.database);
     if (!recording) return null;
@@ -160,6 +172,7 @@ class Recorder {
     } finally {
       // Updates that fail to stop here are stopped by their next fix.
       await this.updates.stopUpdates().catch(console.warn);
+      await this.trackFixTimes(session, [this.getTimeMs()]);
     }
   }
 

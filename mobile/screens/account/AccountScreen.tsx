@@ -1,5 +1,4 @@
 import { formatInteger } from '@saltbush/core/format/units';
-import Constants from 'expo-constants';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AccountActions } from '../../components/account/AccountActions';
@@ -13,7 +12,6 @@ import { Column } from '../../components/ui/Layout';
 import { ListRow } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';
 import { Section } from '../../components/ui/Section';
-import { Text } from '../../components/ui/Text';
 import { useSession } from '../../lib/auth/use-session';
 import { usePendingCount } from '../../lib/moderation/use-pending-count';
 import { useBlockedAuthors } from '../../lib/submissions/blocked-authors';
@@ -69,16 +67,20 @@ export function AccountScreen(): ReactElement {
           {hasBlockedAuthors && (
             <ListRow icon="ban-outline" title="Blocked travellers" onPress={() => router.push('/blocked')} />
           )}
-          <ListRow icon="ribbon-outline" title="Data credits" onPress={() => router.push('/credits')} />
         </RowGroup>
       </Section>
       <Section title="Theme">
         <ThemePicker />
       </Section>
+      <RowGroup>
+        <ListRow
+          icon="information-circle-outline"
+          title="About"
+          subtitle="Device check, privacy and data credits"
+          onPress={() => router.push('/about')}
+        />
+      </RowGroup>
       <AccountActions />
-      <Text variant="caption" color="textTertiary" align="center">
-        Saltbush {Constants.expoConfig?.version}
-      </Text>
     </Screen>
   );
 }

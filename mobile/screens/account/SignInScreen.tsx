@@ -18,6 +18,7 @@ import { playHaptic } from '../../lib/feedback/haptics';
 import { useGoBack } from '../../lib/navigation/use-go-back';
 import type { Setting } from '../../lib/settings/settings';
 import { useSetting } from '../../lib/settings/use-setting';
+import { LegalLinks } from '../about/LegalLinks';
 
 /** Stored, because a phone can reload the app while the traveller reads the email. */
 const CODE_REQUEST_SETTING: Setting<{ email: string; expiresAtMs: number } | null> = {
@@ -108,6 +109,12 @@ export function SignInScreen(): ReactElement {
             onRecipientChange={saveRecipient}
           />
         )}
+        <Column>
+          <Text variant="small" color="textSecondary" align="center">
+            By signing in you agree to the terms.
+          </Text>
+          <LegalLinks />
+        </Column>
       </Column>
     </Screen>
   );

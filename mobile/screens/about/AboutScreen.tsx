@@ -1,23 +1,29 @@
 import { formatDate } from '@saltbush/core/format/dates';
-import { openURL } from 'expo-linking';
+import Constants from 'expo-constants';
+import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
+import { BrandMark } from '../../components/ui/BrandMark';
 import { RowGroup } from '../../components/ui/Card';
+import { Column, Row } from '../../components/ui/Layout';
 import { ListRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import { Section } from '../../components/ui/Section';
+import { Text } from '../../components/ui/Text';
 import { useMapMetadata } from '../../lib/map-data/use-map-metadata';
 import { useRuntime } from '../../lib/runtime/context';
+import { LegalLinks } from './LegalLinks';
 
 const OSM_LICENCE_URL = 'https://www.openstreetmap.org/copyright';
 
-export function CreditsScreen(): ReactElement {
+function DataCredits(): ReactElement {
   const { services, feedback } = useRuntime();
   const { metadata } = useMapMetadata();
   const imageryCredit = services.imageryPacks ? '© Mapbox © Maxar' : metadata?.imagery?.attribution;
   return (
-    <Screen title="Data credits">
-      <Section title="Map">
+    <>
+      <Section title="Data credits">
         <RowGroup>
           {metadata && (
             <ListRow
@@ -30,7 +36,7 @@ export function CreditsScreen(): ReactElement {
             icon="people-outline"
             title="OpenStreetMap"
             subtitle="Its data is © OpenStreetMap contributors, under the Open Database License."
-            onPress={() => void openURL(OSM_LICENCE_URL).catch(feedback.showError)}
+            onPress={() => Linking.openURL(OSM_LICENCE_URL).catch(feedback.showError)}
           />
           <ListRow
             icon="earth-outline"
@@ -62,6 +68,33 @@ export function CreditsScreen(): ReactElement {
           />
         </RowGroup>
       </Section>
+    </>
+  );
+}
+
+export function AboutScreen(): ReactElement {
+  const router = useRouter();
+  return (
+    <Screen title="About">
+      <Row gap="lg">
+        <BrandMark size={64} />
+        <Column fill>
+          <Text variant="heading">Saltbush</Text>
+          <Text variant="small" color="textSecondary">{`Version ${Constants.expoConfig?.version}`}</Text>
+        </Column>
+      </Row>
+      <Column gap="xs">
+        <RowGroup>
+          <ListRow
+            icon="checkmark-done-outline"
+            title="Check this device"
+            subtitle="Test maps, GPS and recording before you leave."
+            onPress={() => router.push('/device-check')}
+          />
+        </RowGroup>
+        <LegalLinks />
+      </Column>
+      <DataCredits />
       <Notice
         tone="warning"
         message="Any map can be wrong or out of date. Obey signs and gates, and check conditions locally."

@@ -1,0 +1,1 @@
+export { DeviceCheckScreen as default } from '../screens/about/DeviceCheckScreen';
