@@ -10,8 +10,9 @@ test('a profile follows its account to a second device, until the account is del
   openDevice,
 }) => {
   await page.goto('account');
-  await page.getByRole('button', { name: /^Fuel range/ }).click();
-  await page.getByRole('textbox').fill('1,200 km');
+  await page.getByRole('button', { name: /^My vehicle/ }).click();
+  await page.getByRole('button', { name: /^Height, weight and fuel/ }).click();
+  await page.getByRole('textbox', { name: 'Range in kilometres' }).fill('1,200 km');
   await getButton(page, 'Save').click();
   await signIn(page, backend, EMAIL);
   await getButton(page, 'Edit profile').click();
@@ -26,15 +27,15 @@ test('a profile follows its account to a second device, until the account is del
   await desktop.goto('account');
   await signIn(desktop, backend, EMAIL);
   await expect(getVisibleText(desktop, 'Dust & <b>Ruts</b>')).toBeVisible();
-  await expect(getVisibleText(desktop, '1,200 km')).toBeVisible();
+  await expect(getVisibleText(desktop, '1,200 km range')).toBeVisible();
   await getButton(desktop, 'Delete account').click();
   await getButton(desktop, 'Delete for good').click();
   await expect(getVisibleText(desktop, 'Travelling signed out')).toBeVisible();
-  await expect(getVisibleText(desktop, '1,200 km')).toBeHidden();
+  await expect(getVisibleText(desktop, '1,200 km range')).toBeHidden();
 
   await page.reload();
   await expect(getVisibleText(page, 'You’ve been signed out')).toBeVisible();
-  await expect(getVisibleText(page, '1,200 km')).toBeVisible();
+  await expect(getVisibleText(page, '1,200 km range')).toBeVisible();
 });
 
 test('during a recording, only the account that started it can sign in', async ({ page, backend }) => {

@@ -2,12 +2,13 @@ import { createPlanOptions, createStop, getUnroutedLegs } from '@saltbush/core/r
 import { importFixtureMap } from '@saltbush/server/testing/fixture-map';
 import { createTestServer } from '@saltbush/server/testing/test-server';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
-import { fetchRoute, resolveDepartureDate } from '../../mobile/lib/routing/fetch-route';
+import { findRoute, resolveDepartureDate } from '../../mobile/lib/routing/find-route';
 import { addStopToTripPlan, readTripPlan } from '../../mobile/lib/routing/plan-repository';
 import { saveDraftToTrip } from '../../mobile/lib/routing/save-draft';
 import { getTimestamp } from '../../mobile/lib/runtime/runtime';
 import { createTrip } from '../../mobile/lib/trips/repository';
 import { createTestDevice } from '../../mobile/testing/test-runtime';
+import { createMemoryChunkStorage } from '../support/memory-chunk-storage';
 
 const [SOUTH, MIDDLE, NORTH] = [-32, -31.5, -31].map((lat) => createStop('point', { lat, lon: 138 }));
 let server;
@@ -36,10 +37,10 @@ async function addTrip(runtime) {
 }
 
 async function createDeviceWithPlan(stops = [SOUTH, MIDDLE]) {
-  const { runtime } = createTestDevice({ apiUrl });
+  const { runtime } = createTestDevice({ apiUrl, chunkStorage: createMemoryChunkStorage() });
   const trip = await addTrip(runtime);
   const options = createPlanOptions(stops);
-  const plan = { ...options, route: await fetchRoute(runtime, options) };
+  const plan = { ...options, route: await findRoute(runtime, options) };
   await saveDraftToTrip(runtime, plan, trip);
   return { runtime, trip, plan, readPlan: () => readTripPlan(runtime.database, trip.id) };
 }
@@ -91,6 +92,22 @@ test('adding a stop offline keeps the saved roads and adds an unrouted leg', asy
   expect(await addStopToTripPlan(runtime, trip.id, NORTH)).toBe('unrouted');
   expect((await readPlan()).route).toEqual(plan.route);
   expect(getUnroutedLegs(await readPlan())).toMatchObject([{ from: MIDDLE, to: NORTH }]);
+});
+
+test('adding a stop changes nothing when it is cancelled during routing, or repeats a place', async () => {
+  const { runtime, trip, plan, readPlan } = await createDeviceWithPlan();
+  const camp = createStop('poi', NORTH, 'Creek Camp', 'n1');
+  const controller = new AbortController();
+  vi.spyOn(runtime.services, 'fetch').mockImplementationOnce((url, init) => {
+    controller.abort();
+    return fetch(url, init);
+  });
+  expect(await addStopToTripPlan(runtime, trip.id, camp, controller.signal)).toBe('cancelled');
+  expect(await readPlan()).toEqual(plan);
+
+  const outcomes = await Promise.all([0, 1].map(() => addStopToTripPlan(runtime, trip.id, camp)));
+  expect(outcomes.sort()).toEqual(['duplicate', 'routed']);
+  expect((await readPlan()).stops).toEqual([SOUTH, MIDDLE, camp]);
 });
 
 test('a 51st stop is refused by name and changes nothing', async () => {

@@ -1,5 +1,13 @@
 import { z } from 'zod';
-import { dateSchema, idSchema, latLonSchema, lineStringSchema, osmIdSchema, textSchema } from './common';
+import {
+  dateSchema,
+  idSchema,
+  latLonSchema,
+  lineStringSchema,
+  osmIdSchema,
+  textSchema,
+  timestampSchema,
+} from './common';
 import { difficultySchema, poiCategorySchema, surfaceSchema } from './enums';
 import { LIMITS } from './limits';
 import { routeWarningSchema, wordedWarningSchema } from './route-warnings';
@@ -39,14 +47,10 @@ const avoidedStretchSchema = z.object({
 });
 export type AvoidedStretch = z.infer<typeof avoidedStretchSchema>;
 
-/** The route uses these roads only where no other reaches a stop. */
-const avoidanceShape = {
-  avoid: z.array(avoidOptionSchema).max(20).optional(),
-  avoidedStretches: z
-    .array(avoidedStretchSchema)
-    .max(AVOIDED_STRETCH_COUNT, `A plan can avoid up to ${AVOIDED_STRETCH_COUNT} roads`)
-    .optional(),
-};
+const avoidSchema = z.array(avoidOptionSchema).max(20);
+const avoidedStretchesSchema = z
+  .array(avoidedStretchSchema)
+  .max(AVOIDED_STRETCH_COUNT, `A plan can avoid up to ${AVOIDED_STRETCH_COUNT} roads`);
 
 const stopOptionsShape = {
   /** Nights at this stop. The legs after it are driven that many days later. */
@@ -73,7 +77,9 @@ export const routeRequestSchema = z.object({
   departureDate: dateSchema.nullish(),
   allowedClosureIds: allowedClosureIdsSchema.optional(),
   vehicle: vehicleSchema.nullish(),
-  ...avoidanceShape,
+  /** These and `avoidedStretches` are used only where no other road reaches a stop. */
+  avoid: avoidSchema.optional(),
+  avoidedStretches: avoidedStretchesSchema.optional(),
 });
 export type RouteRequest = z.infer<typeof routeRequestSchema>;
 
@@ -143,6 +149,8 @@ const routeDetailsSchema = z.object({
   unreportedM: quantitySchema,
   /** Unsealed distance with no difficulty rating. Absent in plans of release 1.0. */
   unratedM: quantitySchema.optional(),
+  /** Present when a device calculated the route on downloaded roads. The server never sets it. */
+  deviceData: z.object({ closuresUpdatedAt: timestampSchema.nullable() }).optional(),
 });
 
 export const routeSchema = routeDetailsSchema.extend({
@@ -169,16 +177,23 @@ export const routeRefusalSchema = z.object({
   closedTrackIds: z.array(osmIdSchema).optional(),
 });
 
+/** What the traveller chooses. A null `departureDate` means today. */
+export const planOptionsSchema = z.object({
+  stops: createStopsSchema(routeStopSchema),
+  profile: routeProfileSchema,
+  departureDate: dateSchema.nullable(),
+  allowedClosureIds: allowedClosureIdsSchema,
+  avoid: avoidSchema.default([]),
+  avoidedStretches: avoidedStretchesSchema.default([]),
+});
+
 /**
  * A trip's saved plan; `id` equals `tripId`. Its fields describe one another, so sync merges it whole.
  * A plan of straight legs has null `details`, `durationS` and `unsealedM`. Read it with `decodePlan`.
  */
 export const routePlanSchema = syncedRecordSchema.extend({
   tripId: idSchema,
-  stops: createStopsSchema(routeStopSchema),
-  profile: routeProfileSchema,
-  departureDate: dateSchema.nullable(),
-  allowedClosureIds: allowedClosureIdsSchema,
+  ...planOptionsSchema.shape,
   /** Road distance plus the straight length of any unrouted legs. */
   distanceM: quantitySchema,
   durationS: quantitySchema.nullable(),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const capabilitySchema = z.enum([
+const capabilitySchema = z.enum([
   'two_wheel_drive',
   'all_wheel_drive',
   'four_wheel_drive',
@@ -8,18 +8,19 @@ export const capabilitySchema = z.enum([
 ]);
 export type Capability = z.infer<typeof capabilitySchema>;
 
-export const towingSchema = z.enum(['none', 'camper', 'caravan']);
+const towingSchema = z.enum(['none', 'camper', 'caravan']);
 export type Towing = z.infer<typeof towingSchema>;
 
 export const vehicleFuelTypeSchema = z.enum(['diesel', 'petrol']);
 export type VehicleFuelType = z.infer<typeof vehicleFuelTypeSchema>;
 
-/** An absent field sets no limit. `heightM` and `weightKg` are of the whole combination. */
-export const vehicleSchema = z.object({
-  capability: capabilitySchema.nullish(),
-  towing: towingSchema.nullish(),
-  heightM: z.number().positive().max(10).nullish(),
-  weightKg: z.number().positive().max(200_000).nullish(),
-  fuelType: vehicleFuelTypeSchema.nullish(),
-});
+/** A null field sets no limit. `heightM` and `weightKg` are of the whole combination. */
+export const vehicleShape = {
+  capability: capabilitySchema.nullable().default(null),
+  towing: towingSchema.nullable().default(null),
+  heightM: z.number().positive().max(10).nullable().default(null),
+  weightKg: z.number().positive().max(200_000).nullable().default(null),
+  fuelType: vehicleFuelTypeSchema.nullable().default(null),
+};
+export const vehicleSchema = z.object(vehicleShape).partial();
 export type Vehicle = z.infer<typeof vehicleSchema>;

@@ -1,6 +1,8 @@
 import polyline from '@mapbox/polyline';
 import type { LatLon, Position } from '../api/common';
+import type { VehicleFuelType } from '../api/vehicle';
 import { measureDistanceM, toLatLon } from '../geo/distance';
+import { sellsFuel } from '../routing/fuel';
 import type { Plan } from '../routing/plan';
 import { getPlanLine, getPlanParts } from '../routing/plan-lines';
 import { startTimeSlice } from '../scheduling/time-slice';
@@ -71,7 +73,7 @@ async function joinParts(parts: readonly CoursePart[]): Promise<Omit<Course, 'st
   return { ...line, lengthM };
 }
 
-export async function createPlanCourse(plan: Plan): Promise<Course> {
+export async function createPlanCourse(plan: Plan, fuelType?: VehicleFuelType | null): Promise<Course> {
   const parts = getPlanParts(plan);
   const line = await joinParts(
     parts.length === 0
@@ -91,7 +93,7 @@ export async function createPlanCourse(plan: Plan): Promise<Course> {
     alongM: parts.reduce((sum, part) => sum + (part.legIndex < stopIndex ? part.distanceM : 0), 0),
   }));
   const fuelStops = (plan.route?.services ?? [])
-    .filter(({ category }) => category === 'fuel')
+    .filter((service) => sellsFuel(service, fuelType))
     .map(({ lat, lon, name, routeDistanceM }) => {
       // routeDistanceM leaves out unrouted parts.
       let [roadM, unroutedM] = [0, 0];

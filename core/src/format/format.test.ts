@@ -1,5 +1,5 @@
 import { afterEach, expect, test, vi } from 'vitest';
-import { fuelRangeInputSchema } from '../api/account';
+import { vehicleFormSchema } from '../api/account';
 import { formatDate, formatDateTime } from './dates';
 import { formatBytes, formatCompassPoint, formatDistance, formatDuration } from './units';
 
@@ -55,13 +55,21 @@ test.each([
 });
 
 test.each([
-  [' 650 ', 650],
-  ['1,200 km', 1200],
-  ['800KM', 800],
-  ['', null],
-  ['far', undefined],
-  ['65,5', undefined],
-  ['9000', undefined],
-])('reads a fuel range of "%s" as %s', (text, expected) => {
-  expect(fuelRangeInputSchema.safeParse(text).data).toBe(expected);
+  ['fuelRangeKm', ' 650 ', 650],
+  ['fuelRangeKm', '1,200 km', 1200],
+  ['fuelRangeKm', '800KMS', 800],
+  ['fuelRangeKm', '', null],
+  ['fuelRangeKm', 'far', undefined],
+  ['fuelRangeKm', '65,5', undefined],
+  ['fuelRangeKm', '9000', undefined],
+  ['heightM', '2,8', 2.8],
+  ['heightM', '3.1 Metres', 3.1],
+  ['heightM', '2950 mm', 2.95],
+  ['heightM', '295', undefined],
+  ['heightM', '3 ft', undefined],
+  ['weightKg', '5,800 kg', 5800],
+  ['weightKg', '4.5t', 4500],
+  ['weightKg', '4.5', undefined],
+])('reads %s typed as "%s" as %s', (name, text, expected) => {
+  expect(vehicleFormSchema.shape[name].safeParse(text).data).toBe(expected);
 });

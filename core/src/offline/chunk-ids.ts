@@ -37,6 +37,11 @@ function getAncestorChunkId(tilesetId: string, { z, x, y }: TileCoordinates, roo
   return formatChunkId({ tilesetId, z: rootZoom, x: x >> (z - rootZoom), y: y >> (z - rootZoom) });
 }
 
+/** The path, in a chunk and on the device, of the routing graph of the tile `fileId`: "9/467/309". */
+export function getRoadFilePath(fileId: string): string {
+  return `roads/${fileId}`;
+}
+
 function listBackboneChunkIds(): string[] {
   const { minX, minY, maxX, maxY } = getTileRange(BACKBONE_BBOX, PARENT_ZOOM);
   const chunkIds: string[] = [];

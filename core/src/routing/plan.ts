@@ -1,10 +1,17 @@
 import polyline from '@mapbox/polyline';
+import type { z } from 'zod';
 import type { LatLon, Position } from '../api/common';
-import { type Route, type RoutePlan, type RouteStop, STOP_LABEL_LENGTH } from '../api/routing';
+import {
+  type planOptionsSchema,
+  type Route,
+  type RouteLeg,
+  type RoutePlan,
+  type RouteStop,
+  STOP_LABEL_LENGTH,
+} from '../api/routing';
 import { formatDecimalCoordinates } from '../format/units';
 import { measureBearingDeg, measureDistanceM } from '../geo/distance';
 import { truncateText } from '../trips/names';
-import { omitDerivedText } from './warning-text';
 
 /** Two stops closer than this are the same place. */
 const SAME_PLACE_M = 50;
@@ -13,8 +20,7 @@ const DEFAULT_LABELS: Partial<Record<RouteStop['kind'], string>> = {
   location: 'Current location',
 };
 
-/** What the traveller chooses. A null `departureDate` means today. */
-export type PlanOptions = Pick<RoutePlan, 'stops' | 'profile' | 'departureDate' | 'allowedClosureIds'>;
+export type PlanOptions = z.infer<typeof planOptionsSchema>;
 
 /** A leg is unrouted when `route.legs` lacks it or marks it `isUnrouted`. */
 export interface Plan extends PlanOptions {
@@ -48,7 +54,29 @@ export function createStop(
 }
 
 export function createPlanOptions(stops: RouteStop[]): PlanOptions {
-  return { stops, profile: 'onroad', departureDate: null, allowedClosureIds: [] };
+  return {
+    stops,
+    profile: 'onroad',
+    departureDate: null,
+    allowedClosureIds: [],
+    avoid: [],
+    avoidedStretches: [],
+  };
+}
+
+/** Drops every other field of a plan, a draft or a record. */
+export function pickPlanOptions(source: PlanOptions): PlanOptions {
+  const { stops, profile, departureDate, allowedClosureIds, avoid, avoidedStretches } = source;
+  return { stops, profile, departureDate, allowedClosureIds, avoid, avoidedStretches };
+}
+
+function isRouted(leg: RouteLeg | undefined): boolean {
+  return leg !== undefined && !leg.isUnrouted;
+}
+
+/** True when `route` lacks the roads of a leg that `plan` has them for. */
+export function losesRoutedLegs(plan: Pick<Plan, 'route'>, route: Route | null): boolean {
+  return Boolean(plan.route?.legs.some((leg, legIndex) => isRouted(leg) && !isRouted(route?.legs[legIndex])));
 }
 
 export function isSamePlace(first: LatLon | undefined, second: LatLon | undefined): boolean {
@@ -58,8 +86,7 @@ export function isSamePlace(first: LatLon | undefined, second: LatLon | undefine
 export function getUnroutedLegs({ stops, route }: Pick<Plan, 'stops' | 'route'>): UnroutedLeg[] {
   return stops.flatMap((from, legIndex) => {
     const to = stops[legIndex + 1];
-    const leg = route?.legs[legIndex];
-    if (!to || (leg && !leg.isUnrouted)) return [];
+    if (!to || isRouted(route?.legs[legIndex])) return [];
     return {
       legIndex,
       from,
@@ -78,22 +105,14 @@ export function getPlanDistanceM(plan: Pick<Plan, 'stops' | 'route'>): number {
 }
 
 export function encodePlan(plan: Plan): PlanFields {
-  const { stops, profile, departureDate, allowedClosureIds, route } = plan;
-  const fields = { stops, profile, departureDate, allowedClosureIds, distanceM: getPlanDistanceM(plan) };
+  const { route } = plan;
+  const fields = { ...pickPlanOptions(plan), distanceM: getPlanDistanceM(plan) };
   if (!route) return { ...fields, durationS: null, unsealedM: null, encodedGeometry: '', details: null };
-  const { distanceM, durationS, unsealedM, geometry, ...routeDetails } = route;
-  const details = { ...routeDetails, warnings: route.warnings.map(omitDerivedText) };
+  const { distanceM, durationS, unsealedM, geometry, ...details } = route;
   return { ...fields, durationS, unsealedM, encodedGeometry: polyline.fromGeoJSON(geometry), details };
 }
 
-export function decodePlan({
-  stops,
-  profile,
-  departureDate,
-  allowedClosureIds,
-  details,
-  ...fields
-}: PlanFields): Plan {
+export function decodePlan({ details, ...fields }: PlanFields): Plan {
   const route: Route | null = details && {
     ...details,
     distanceM: details.legs.reduce((sum, leg) => sum + leg.distanceM, 0),
@@ -104,5 +123,5 @@ export function decodePlan({
       coordinates: polyline.toGeoJSON(fields.encodedGeometry).coordinates as Position[],
     },
   };
-  return { stops, profile, departureDate, allowedClosureIds, route };
+  return { ...pickPlanOptions(fields), route };
 }

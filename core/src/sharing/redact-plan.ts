@@ -91,9 +91,7 @@ function touchesZones({ stops, route }: Plan, zones: readonly PrivacyZone[]): bo
   return end - start < points.length || stops.some((stop) => findContainingZone(zones, stop));
 }
 
-/** Returns a valid plan that holds nothing from inside `zones`, or null when the whole plan lies inside them. */
-export function redactPlan(plan: Plan, zones: readonly PrivacyZone[]): Plan | null {
-  if (!touchesZones(plan, zones)) return plan;
+function clipPlan(plan: Plan, zones: readonly PrivacyZone[]): Plan | null {
   const { route } = plan;
   const { coordinates = [], parts = [] } = route ? clipRoute(route, zones) : {};
   const legs = listVisibleLegs(
@@ -133,4 +131,17 @@ export function redactPlan(plan: Plan, zones: readonly PrivacyZone[]): Plan | nu
       ...(route.unratedM !== undefined && { unratedM: sumUnratedM(segments) }),
     },
   };
+}
+
+/**
+ * Returns a valid plan that holds nothing from inside `zones`, or null when the whole plan lies inside them. The
+ * roads that its owner avoids are always private, as is the time when their device last had a signal.
+ */
+export function redactPlan(plan: Plan, zones: readonly PrivacyZone[]): Plan | null {
+  const publicPlan = { ...plan, avoidedStretches: [] };
+  if (plan.route) {
+    const { deviceData, warnings, ...route } = plan.route;
+    publicPlan.route = { ...route, warnings: warnings.filter(({ kind }) => kind !== 'avoided_stretch') };
+  }
+  return touchesZones(publicPlan, zones) ? clipPlan(publicPlan, zones) : publicPlan;
 }

@@ -1,7 +1,8 @@
 import type { Position } from '@saltbush/core/api/common';
-import type { Route } from '@saltbush/core/api/routing';
+import type { AvoidedStretch, Route } from '@saltbush/core/api/routing';
 import { SURFACE_LABELS } from '@saltbush/core/format/labels';
 import { formatDistance } from '@saltbush/core/format/units';
+import { createAvoidedStretch } from '@saltbush/core/routing/avoided-stretches';
 import { formatRouteKilometre } from '@saltbush/core/routing/plan-text';
 import {
   getRoadName,
@@ -13,13 +14,22 @@ import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../lib/theme/theme';
 import { RADII } from '../../lib/theme/tokens';
+import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { PagedRows } from './PagedRows';
 import { SURFACE_COLORS } from '../tracks/SurfaceBar';
 
-function RoadRow({ road, onPress }: { road: SegmentGroup<string>; onPress: () => void }): ReactElement {
+function RoadRow({
+  road,
+  onPress,
+  onAvoid,
+}: {
+  road: SegmentGroup<string>;
+  onPress: () => void;
+  onAvoid?: () => void;
+}): ReactElement {
   const { colors } = useTheme();
   const [segment] = road.segments;
   const isAssumed = road.segments.every(({ isSurfaceInferred }) => isSurfaceInferred);
@@ -39,6 +49,16 @@ function RoadRow({ road, onPress }: { road: SegmentGroup<string>; onPress: () =>
         />
       }
       trailing={<Text variant="smallStrong">{formatDistance(road.distanceM)}</Text>}
+      accessory={
+        onAvoid && (
+          <IconButton
+            variant="inset"
+            icon="ban-outline"
+            label={`Avoid this road: ${getRoadName(segment)}`}
+            onPress={onAvoid}
+          />
+        )
+      }
       onPress={onPress}
     />
   );
@@ -47,9 +67,11 @@ function RoadRow({ road, onPress }: { road: SegmentGroup<string>; onPress: () =>
 export function RoadList({
   route,
   onFocus,
+  onAvoid,
 }: {
   route: Route;
   onFocus: (positions: Position[]) => void;
+  onAvoid?: (stretch: AvoidedStretch) => void;
 }): ReactElement | null {
   const roads = useMemo(
     () => groupSegments(route.segments, (segment) => `${segment.surface} ${getRoadName(segment)}`),
@@ -61,9 +83,28 @@ export function RoadList({
       <PagedRows
         items={roads}
         itemsLabel="roads"
-        renderRow={(road) => (
-          <RoadRow key={road.startIndex} road={road} onPress={() => onFocus(sliceGeometry(route, road))} />
-        )}
+        renderRow={(road) => {
+          const { trackId } = road.segments[0];
+          return (
+            <RoadRow
+              key={road.startIndex}
+              road={road}
+              onPress={() => onFocus(sliceGeometry(route, road))}
+              onAvoid={
+                onAvoid && trackId
+                  ? () =>
+                      onAvoid(
+                        createAvoidedStretch(
+                          trackId,
+                          getRoadName(road.segments[0]),
+                          sliceGeometry(route, road),
+                        ),
+                      )
+                  : undefined
+              }
+            />
+          );
+        }}
       />
     </Section>
   );

@@ -1,5 +1,5 @@
 import type { Position } from '@saltbush/core/api/common';
-import type { Route, RouteService, RouteStop } from '@saltbush/core/api/routing';
+import type { AvoidedStretch, Route, RouteService, RouteStop } from '@saltbush/core/api/routing';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Layout';
@@ -19,6 +19,7 @@ interface Props {
   onFocus: (positions: Position[]) => void;
   onAddStop?: (service: RouteService) => void;
   onToggleClosure?: (trackId: string) => void;
+  onAvoid?: (stretch: AvoidedStretch) => void;
   /** Shown after the warnings. */
   children?: ReactNode;
 }
@@ -30,6 +31,7 @@ export function RouteDetails({
   onFocus,
   onAddStop,
   onToggleClosure,
+  onAvoid,
   children,
 }: Props): ReactElement {
   const [isExpanded, setIsExpanded] = useState(!isCollapsible);
@@ -50,7 +52,7 @@ export function RouteDetails({
       {isExpanded && (
         <>
           <ServiceList services={route.services} stops={stops} onFocus={onFocus} onAddStop={onAddStop} />
-          <RoadList route={route} onFocus={onFocus} />
+          <RoadList route={route} onFocus={onFocus} onAvoid={onAvoid} />
           <RouteElevation route={route} />
         </>
       )}

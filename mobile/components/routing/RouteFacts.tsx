@@ -6,7 +6,7 @@ import { formatRouteKilometre } from '@saltbush/core/routing/plan-text';
 import { getRoadName, listUnsealedRuns, sliceGeometry } from '@saltbush/core/routing/segments';
 import { type ReactElement, useState } from 'react';
 import { useProfile } from '../../lib/profile/use-profile';
-import { FuelRangeDialog } from '../profile/FuelRangeDialog';
+import { VehicleDetailsDialog } from '../profile/VehicleDetailsDialog';
 import { RowGroup } from '../ui/Card';
 import { POI_CATEGORY_ICONS } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
@@ -19,11 +19,11 @@ interface Props {
   onFocus?: (positions: Position[]) => void;
 }
 
-/** The longest gap between fuel stops, where the bitumen ends, and how much of the route has no condition report. */
+/** The longest gap between fuel stops, where the bitumen ends, and how much of the route is unrated or has no report. */
 export function RouteFacts({ stops, route, onFocus }: Props): ReactElement {
-  const { fuelRangeKm } = useProfile().profile;
+  const { fuelRangeKm, fuelType } = useProfile().profile;
   const [isEditingRange, setIsEditingRange] = useState(false);
-  const fuelGap = findLongestFuelGap(stops, route);
+  const fuelGap = findLongestFuelGap(stops, route, fuelType);
   const [unsealedRun, ...laterRuns] = listUnsealedRuns(route.segments);
   return (
     <>
@@ -58,6 +58,13 @@ export function RouteFacts({ stops, route, onFocus }: Props): ReactElement {
             onPress={onFocus && (() => onFocus(sliceGeometry(route, unsealedRun)))}
           />
         )}
+        {route.unratedM ? (
+          <ListRow
+            icon="speedometer-outline"
+            title={`${formatDistance(route.unratedM)} is unrated`}
+            subtitle="The map doesn’t say how rough these unsealed roads are."
+          />
+        ) : null}
         {route.unreportedM > 0 && (
           <ListRow
             icon="help-circle-outline"
@@ -66,7 +73,7 @@ export function RouteFacts({ stops, route, onFocus }: Props): ReactElement {
           />
         )}
       </RowGroup>
-      {isEditingRange && <FuelRangeDialog onClose={() => setIsEditingRange(false)} />}
+      {isEditingRange && <VehicleDetailsDialog onClose={() => setIsEditingRange(false)} />}
     </>
   );
 }

@@ -36,9 +36,10 @@ interface Props {
   onAddStop?: (service: RouteService) => void;
 }
 
-function describeService({ routeDistanceM, town, offsetM }: RouteService): string {
+function describeService({ routeDistanceM, town, offsetM, unsoldFuelTypes = [] }: RouteService): string {
   const offset = offsetM >= MIN_SHOWN_OFFSET_M && `${formatDistance(offsetM)} off route`;
-  return [formatRouteKilometre(routeDistanceM), town, offset].filter(Boolean).join(' · ');
+  const unsoldFuel = unsoldFuelTypes.length > 0 && `no ${unsoldFuelTypes.join(' or ')}`;
+  return [formatRouteKilometre(routeDistanceM), town, offset, unsoldFuel].filter(Boolean).join(' · ');
 }
 
 export function ServiceList({ services, stops, onFocus, onAddStop }: Props): ReactElement {

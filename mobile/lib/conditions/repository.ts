@@ -35,6 +35,16 @@ export async function listStoredConditions(
   return rows.map(({ conditionJson }) => JSON.parse(conditionJson) as MappedCondition);
 }
 
+/** Every stored condition, without its geometry. */
+export async function listStoredObservations(
+  executor: SqlExecutor,
+): Promise<Omit<MappedCondition, 'polylines'>[]> {
+  const rows = await executor.selectRows<{ conditionJson: string }>(
+    `SELECT json_remove(conditionJson, '$.polylines') AS conditionJson FROM trackConditions ORDER BY trackId`,
+  );
+  return rows.map(({ conditionJson }) => JSON.parse(conditionJson));
+}
+
 /** Stores the server's answer to `query`, and drops the stored conditions that it no longer lists. */
 export async function replaceConditions(
   executor: SqlExecutor,

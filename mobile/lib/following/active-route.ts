@@ -11,6 +11,7 @@ import { decodePlan, type Plan } from '@saltbush/core/routing/plan';
 import { startTimeSlice } from '@saltbush/core/scheduling/time-slice';
 import { decodeTrackLines } from '@saltbush/core/tracks/track-geometry';
 import type { SqlExecutor } from '../database/database';
+import { readProfile } from '../profile/repository';
 import { readTripPlan } from '../routing/plan-repository';
 import { createRouteOverlays } from '../routing/route-overlays';
 import { listFuelStations } from '../search/offline-index';
@@ -63,7 +64,7 @@ async function readForwardRoute(
   if (slice.isExpired()) await slice.yieldToEventLoop();
   return (
     plan && {
-      course: await createPlanCourse(plan),
+      course: await createPlanCourse(plan, (await readProfile(executor)).fuelType),
       plan,
       overlays: createRouteOverlays(plan, orderForTravel(plan.stops, isReversed)),
     }

@@ -1,19 +1,24 @@
 import { type Profile, profileSchema } from '@saltbush/core/api/account';
+import { parseKnownValues } from '@saltbush/core/api/unknown-values';
 import type { SqlExecutor } from '../database/database';
 import { ACTIVE_OWNER_SQL } from '../database/ownership';
-import { parseRow, type Row, updateSyncedRow } from '../database/synced-rows';
+import { type Row, toStoredFields, updateSyncedRow } from '../database/synced-rows';
 
-export const EMPTY_PROFILE: Profile = {
+export const EMPTY_PROFILE: Profile = profileSchema.parse({
   displayName: null,
   homeTown: null,
   vehicle: null,
   home: null,
   fuelRangeKm: null,
-};
+});
 
 export async function readProfile(executor: SqlExecutor): Promise<Profile> {
   const row = await executor.selectRow<Row>(`SELECT * FROM profiles WHERE ownerId = ${ACTIVE_OWNER_SQL}`);
-  return row ? profileSchema.parse(parseRow('profiles', row)) : EMPTY_PROFILE;
+  if (!row) return EMPTY_PROFILE;
+  // Not `parseRow`: a profile's id is its owner's, which is no UUID while signed out.
+  const { data, error } = parseKnownValues(profileSchema, toStoredFields('profiles', row));
+  if (error) throw error;
+  return data;
 }
 
 /** Blank text is stored as null. */

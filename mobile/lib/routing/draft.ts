@@ -1,22 +1,30 @@
 import { idSchema } from '@saltbush/core/api/common';
 import { LIMITS } from '@saltbush/core/api/limits';
-import { routePlanSchema, routeStopSchema, STOP_LIMIT_MESSAGE } from '@saltbush/core/api/routing';
-import { createPlanOptions, type PlanOptions } from '@saltbush/core/routing/plan';
+import {
+  type AvoidedStretch,
+  planOptionsSchema,
+  routeStopSchema,
+  STOP_LIMIT_MESSAGE,
+} from '@saltbush/core/api/routing';
+import { addAvoidedStretch, removeAvoidedStretch } from '@saltbush/core/routing/avoided-stretches';
+import { createPlanOptions, pickPlanOptions, type PlanOptions } from '@saltbush/core/routing/plan';
 import { hashKey } from '@tanstack/react-query';
 import { z } from 'zod';
-import type { Setting } from '../settings/settings';
+import type { SqlExecutor } from '../database/database';
+import type { Runtime } from '../runtime/runtime';
+import { readSetting, type Setting, writeSetting } from '../settings/settings';
+import { readTripPlan } from './plan-repository';
 
-const draftSchema = routePlanSchema
-  .pick({ profile: true, departureDate: true, allowedClosureIds: true })
-  .extend({
-    stops: z.array(routeStopSchema.nullable()).min(2).max(LIMITS.routeStopCount, STOP_LIMIT_MESSAGE),
-    /** The trip whose plan is being edited. */
-    tripId: idSchema.nullable(),
-    /** Until this is set, the planner shows the trip's saved plan, which sync or another screen may change. */
-    isEdited: z.boolean(),
-  });
+const draftSchema = planOptionsSchema.extend({
+  stops: z.array(routeStopSchema.nullable()).min(2).max(LIMITS.routeStopCount, STOP_LIMIT_MESSAGE),
+  /** The trip whose plan is being edited. */
+  tripId: idSchema.nullable(),
+  /** Until this is set, the planner shows the trip's saved plan, which sync or another screen may change. */
+  isEdited: z.boolean(),
+});
 export type Draft = z.infer<typeof draftSchema>;
 export type DraftOptions = Pick<Draft, keyof PlanOptions>;
+export type DraftUpdate = (options: DraftOptions) => Partial<DraftOptions>;
 
 export const EMPTY_DRAFT: Draft = {
   ...createPlanOptions([]),
@@ -32,15 +40,41 @@ export const DRAFT_SETTING: Setting<Draft> = {
   defaultValue: EMPTY_DRAFT,
 };
 
-export function toPlanOptions({
-  stops,
-  profile,
-  departureDate,
-  allowedClosureIds,
-}: DraftOptions): PlanOptions {
-  return { stops: stops.filter((stop) => stop !== null), profile, departureDate, allowedClosureIds };
+export function toPlanOptions(options: DraftOptions): PlanOptions {
+  return pickPlanOptions({ ...options, stops: options.stops.filter((stop) => stop !== null) });
 }
 
 export function hashPlanOptions(options: DraftOptions): string {
   return hashKey([toPlanOptions(options)]);
+}
+
+/** The first edit of a trip's draft starts from that trip's saved plan. */
+export async function updateDraft(executor: SqlExecutor, computeChanges: DraftUpdate): Promise<void> {
+  await executor.runTransaction(async (transaction) => {
+    const stored = await readSetting(transaction, DRAFT_SETTING);
+    const savedPlan =
+      stored.tripId && !stored.isEdited ? await readTripPlan(transaction, stored.tripId) : null;
+    const current = savedPlan ? { ...stored, ...toPlanOptions(savedPlan) } : stored;
+    await writeSetting(transaction, DRAFT_SETTING, {
+      ...current,
+      ...computeChanges(current),
+      isEdited: true,
+    });
+  });
+}
+
+/** Excludes `stretch` from the planner's plan, and offers to undo that. */
+export async function avoidStretch({ database, feedback }: Runtime, stretch: AvoidedStretch): Promise<void> {
+  const updateStretches = (computeStretches: typeof addAvoidedStretch): Promise<void> =>
+    updateDraft(database, ({ avoidedStretches }) => ({
+      avoidedStretches: computeStretches(avoidedStretches, stretch),
+    }));
+  await updateStretches(addAvoidedStretch);
+  feedback.showToast({
+    message: `This plan now avoids ${stretch.name}`,
+    action: {
+      label: 'Undo',
+      onPress: () => void updateStretches(removeAvoidedStretch).catch(feedback.showError),
+    },
+  });
 }

@@ -1,11 +1,19 @@
 import { routePlanSchema, type RouteStop } from '@saltbush/core/api/routing';
-import { decodePlan, encodePlan, type Plan } from '@saltbush/core/routing/plan';
+import {
+  decodePlan,
+  encodePlan,
+  getUnroutedLegs,
+  losesRoutedLegs,
+  pickPlanOptions,
+  type Plan,
+} from '@saltbush/core/routing/plan';
+import { hashKey } from '@tanstack/react-query';
 import { ApiError, NetworkError } from '../api/errors';
 import type { SqlExecutor } from '../database/database';
 import { ACTIVE_OWNER_SQL } from '../database/ownership';
 import { insertSyncedRow, parseRow, type Row, updateSyncedRow } from '../database/synced-rows';
 import { getTimestamp, type Runtime } from '../runtime/runtime';
-import { fetchRoute } from './fetch-route';
+import { findRoute } from './find-route';
 
 const TRIP_PLAN_SQL = `FROM routePlans WHERE id = ? AND ownerId = ${ACTIVE_OWNER_SQL} AND NOT deleted`;
 
@@ -35,32 +43,33 @@ export async function saveTripPlan(
 }
 
 /**
- * Appends `stop` to a trip's plan, then reroutes the plan. When no route is available the saved roads
- * are kept and the new leg stays unrouted. A trip without a plan is left unchanged.
+ * Appends `stop` to a trip's plan and reroutes it. When no route is available the saved roads are kept and the
+ * new leg stays unrouted. Nothing changes once `signal` aborts, or when the trip has no plan or has that place.
  */
 export async function addStopToTripPlan(
   runtime: Runtime,
   tripId: string,
   stop: RouteStop,
-): Promise<'routed' | 'unrouted' | 'noPlan'> {
+  signal?: AbortSignal,
+): Promise<'routed' | 'unrouted' | 'noPlan' | 'duplicate' | 'cancelled'> {
   const saved = await readTripPlan(runtime.database, tripId);
   if (!saved) return 'noPlan';
+  if (stop.refId && saved.stops.some(({ refId }) => refId === stop.refId)) return 'duplicate';
   const plan = { ...saved, stops: [...saved.stops, stop] };
-  const savedAt = getTimestamp(runtime);
-  await saveTripPlan(runtime.database, tripId, plan, savedAt);
-
-  const route = await fetchRoute(runtime, plan).catch((error: unknown) => {
-    if (error instanceof ApiError || error instanceof NetworkError) return null;
+  const newRoute = await findRoute(runtime, plan, signal).catch((error: unknown) => {
+    if (signal?.aborted || error instanceof ApiError || error instanceof NetworkError) return null;
     throw error;
   });
-  if (!route) return 'unrouted';
-  return runtime.database.runTransaction(async (transaction) => {
-    const current = await transaction.selectRow<{ updatedAt: string }>(`SELECT updatedAt ${TRIP_PLAN_SQL}`, [
-      tripId,
-    ]);
-    // An edit made during the request takes precedence.
-    if (current?.updatedAt !== savedAt) return 'unrouted';
-    await saveTripPlan(transaction, tripId, { ...plan, route }, getTimestamp(runtime));
-    return 'routed';
+  if (signal?.aborted) return 'cancelled';
+  if (!losesRoutedLegs(saved, newRoute)) plan.route = newRoute;
+
+  const isSaved = await runtime.database.runTransaction(async (transaction) => {
+    const current = await readTripPlan(transaction, tripId);
+    if (!current || hashKey([pickPlanOptions(current)]) !== hashKey([pickPlanOptions(saved)])) return false;
+    await saveTripPlan(transaction, tripId, plan, getTimestamp(runtime));
+    return true;
   });
+  // The plan was edited during the request, so the stop is added to the edited one.
+  if (!isSaved) return addStopToTripPlan(runtime, tripId, stop, signal);
+  return getUnroutedLegs(plan).at(-1)?.to === stop ? 'unrouted' : 'routed';
 }

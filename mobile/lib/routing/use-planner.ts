@@ -1,11 +1,11 @@
-import type { Plan } from '@saltbush/core/routing/plan';
-import { omitDerivedText } from '@saltbush/core/routing/warning-text';
+import { losesRoutedLegs, type Plan } from '@saltbush/core/routing/plan';
 import { hashKey } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
+import { useRuntime } from '../runtime/context';
 import { useSetting } from '../settings/use-setting';
 import type { StoredTrip } from '../trips/repository';
 import { useTrip } from '../trips/use-trips';
-import { DRAFT_SETTING, type DraftOptions, toPlanOptions } from './draft';
+import { DRAFT_SETTING, type DraftOptions, type DraftUpdate, toPlanOptions, updateDraft } from './draft';
 import { type RouteState, useRoute } from './use-route';
 import { useTripPlan } from './use-trip-plan';
 
@@ -13,7 +13,7 @@ import { useTripPlan } from './use-trip-plan';
 export interface Planner extends RouteState {
   isLoaded: boolean;
   options: DraftOptions;
-  updateOptions: (computeChanges: (options: DraftOptions) => Partial<DraftOptions>) => void;
+  updateOptions: (computeChanges: DraftUpdate) => void;
   /** The trip that the draft saves to. */
   trip: StoredTrip | null;
   /** `plan` is what `trip` already holds. */
@@ -21,20 +21,29 @@ export interface Planner extends RouteState {
 }
 
 function hashRoute({ route }: Plan): string {
-  return hashKey([route?.legs, route?.warnings.map(omitDerivedText)]);
+  return hashKey([route?.legs, route?.warnings]);
+}
+
+/**
+ * A saved route stands until a newer one has all its legs, so a weak signal never hides it. The device replaces
+ * it only with a different route, because the device has no elevation data and only the downloaded camps.
+ */
+function keepsSavedRoute(saved: Plan, latest: Plan | null): boolean {
+  if (losesRoutedLegs(saved, latest?.route ?? null)) return true;
+  return latest?.route?.deviceData !== undefined && hashRoute(latest) === hashRoute(saved);
 }
 
 /** The persisted draft and its route. */
 export function usePlanner(): Planner {
-  const { value: draft, isLoaded, updateValue } = useSetting(DRAFT_SETTING);
+  const { database, feedback } = useRuntime();
+  const { value: draft, isLoaded } = useSetting(DRAFT_SETTING);
   const trip = useTrip(draft.tripId ?? '').data ?? null;
   const savedPlan = useTripPlan(draft.tripId).data;
   const uneditedPlan = trip && !draft.isEdited ? savedPlan : null;
   const options: DraftOptions = uneditedPlan ?? draft;
 
   const routeState = useRoute(useMemo(() => toPlanOptions(options), [options]));
-  // A saved route stands until the server returns a newer one, so a weak signal never hides it.
-  const hasOnlySavedRoute = Boolean(uneditedPlan?.route) && !routeState.plan?.route;
+  const hasOnlySavedRoute = uneditedPlan ? keepsSavedRoute(uneditedPlan, routeState.plan) : false;
   const currentPlan = (hasOnlySavedRoute ? uneditedPlan : routeState.plan) ?? null;
   const isLoading = routeState.isLoading && !hasOnlySavedRoute;
   const [plan, setPlan] = useState<Plan | null>(null);
@@ -48,11 +57,6 @@ export function usePlanner(): Planner {
     options,
     trip,
     isSaved: Boolean(!isLoading && plan && uneditedPlan && hashRoute(plan) === hashRoute(uneditedPlan)),
-    updateOptions: (computeChanges) =>
-      updateValue((stored) => {
-        const current =
-          stored.isEdited || !uneditedPlan ? stored : { ...stored, ...toPlanOptions(uneditedPlan) };
-        return { ...current, ...computeChanges(current), isEdited: true };
-      }),
+    updateOptions: (computeChanges) => void updateDraft(database, computeChanges).catch(feedback.showError),
   };
 }

@@ -1,10 +1,11 @@
-import { toPosition } from '@saltbush/core/geo/distance';
+import { vehicleSchema } from '@saltbush/core/api/vehicle';
 import type { Plan, PlanOptions } from '@saltbush/core/routing/plan';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { isTransientError } from '../api/errors';
+import { useProfile } from '../profile/use-profile';
 import { useRuntime } from '../runtime/context';
-import { fetchRoute } from './fetch-route';
+import { findRoute } from './find-route';
 
 export const ROUTE_QUERY_KEY = 'route';
 
@@ -17,19 +18,19 @@ export interface RouteState {
   retry: () => void;
 }
 
-/** Routes `options`, which must be memoised, on each change and again on reconnecting. */
+/** Renaming a stop does not change the route. */
+function omitStopLabels(options: PlanOptions): object {
+  return { ...options, stops: options.stops.map(({ label, kind, refId, ...stop }) => stop) };
+}
+
+/** Routes `options`, which must be memoised, on each change to them or to the vehicle, and on reconnecting. */
 export function useRoute(options: PlanOptions | null): RouteState {
   const runtime = useRuntime();
+  const { profile, isLoaded } = useProfile();
   const routable = options && options.stops.length >= 2 ? options : null;
   const { data, error, isFetching, refetch } = useQuery({
-    queryKey: [
-      ROUTE_QUERY_KEY,
-      routable?.stops.map(toPosition),
-      routable?.profile,
-      routable?.departureDate,
-      routable?.allowedClosureIds,
-    ],
-    queryFn: routable ? ({ signal }) => fetchRoute(runtime, routable, signal) : skipToken,
+    queryKey: [ROUTE_QUERY_KEY, routable && omitStopLabels(routable), vehicleSchema.parse(profile)],
+    queryFn: routable && isLoaded ? ({ signal }) => findRoute(runtime, routable, signal) : skipToken,
     // A cached route could predate a closure.
     gcTime: 0,
   });
@@ -38,7 +39,7 @@ export function useRoute(options: PlanOptions | null): RouteState {
   const plan = useMemo(() => routable && { ...routable, route }, [routable, route]);
   return {
     plan,
-    isLoading: isFetching && !route,
+    isLoading: isLoaded ? isFetching && !route : routable !== null,
     error: route || isFetching ? null : error,
     retry: () => void refetch(),
   };

@@ -4,8 +4,8 @@ import { useProfile } from '../profile/use-profile';
 
 /** `warningCount` is the route's warnings, plus one when `isShortOfFuel`. */
 export function useWarningSummary(plan: Plan | null): { warningCount: number; isShortOfFuel: boolean } {
-  const { fuelRangeKm } = useProfile().profile;
+  const { fuelRangeKm, fuelType } = useProfile().profile;
   if (!plan?.route) return { warningCount: 0, isShortOfFuel: false };
-  const isShortOfFuel = exceedsFuelRange(findLongestFuelGap(plan.stops, plan.route), fuelRangeKm);
+  const isShortOfFuel = exceedsFuelRange(findLongestFuelGap(plan.stops, plan.route, fuelType), fuelRangeKm);
   return { warningCount: plan.route.warnings.length + Number(isShortOfFuel), isShortOfFuel };
 }

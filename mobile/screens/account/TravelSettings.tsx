@@ -1,6 +1,6 @@
-import { formatInteger } from '@saltbush/core/format/units';
+import { formatVehicleFigures, formatVehicleType } from '@saltbush/core/roads/vehicle-text';
 import { type ReactElement, useState } from 'react';
-import { FuelRangeDialog } from '../../components/profile/FuelRangeDialog';
+import { getVehicleIcon, VehicleDialog } from '../../components/profile/VehicleDialog';
 import { PrivacyZonesDialog } from '../../components/sharing/PrivacyZonesDialog';
 import { RowGroup } from '../../components/ui/Card';
 import { ListRow } from '../../components/ui/ListRow';
@@ -9,9 +9,12 @@ import { useProfile } from '../../lib/profile/use-profile';
 import { HomePicker } from '../profile/HomePicker';
 
 export function TravelSettings(): ReactElement {
-  const { home, fuelRangeKm } = useProfile().profile;
+  const { profile } = useProfile();
+  const vehicleSummary = [formatVehicleType(profile) ?? profile.vehicle, formatVehicleFigures(profile)]
+    .filter(Boolean)
+    .join(' · ');
   const { user } = useSession();
-  const [editedField, setEditedField] = useState<'home' | 'privacyZones' | 'fuelRange' | null>(null);
+  const [editedField, setEditedField] = useState<'home' | 'privacyZones' | 'vehicle' | null>(null);
   const closeEditor = (): void => setEditedField(null);
   return (
     <>
@@ -19,7 +22,7 @@ export function TravelSettings(): ReactElement {
         <ListRow
           icon="home-outline"
           title="Home"
-          subtitle={home?.label ?? 'Where your routes start'}
+          subtitle={profile.home?.label ?? 'Where your routes start'}
           onPress={() => setEditedField('home')}
         />
         {user && (
@@ -31,15 +34,15 @@ export function TravelSettings(): ReactElement {
           />
         )}
         <ListRow
-          icon={{ material: 'gas-station-outline' }}
-          title="Fuel range"
-          subtitle={fuelRangeKm ? `${formatInteger(fuelRangeKm)} km` : 'For warnings about long gaps'}
-          onPress={() => setEditedField('fuelRange')}
+          icon={getVehicleIcon(profile)}
+          title="My vehicle"
+          subtitle={vehicleSummary || 'For routes that fit it, and fuel warnings'}
+          onPress={() => setEditedField('vehicle')}
         />
       </RowGroup>
       {editedField === 'home' && <HomePicker onClose={closeEditor} />}
       {editedField === 'privacyZones' && <PrivacyZonesDialog onClose={closeEditor} />}
-      {editedField === 'fuelRange' && <FuelRangeDialog onClose={closeEditor} />}
+      {editedField === 'vehicle' && <VehicleDialog onClose={closeEditor} />}
     </>
   );
 }

@@ -6,6 +6,7 @@ import { useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { ConditionReportDialog } from '../../components/conditions/ConditionReportDialog';
 import { ConditionSummary } from '../../components/conditions/ConditionSummary';
+import { AvoidTrackButton } from '../../components/routing/AvoidTrackButton';
 import { TrackFacts } from '../../components/tracks/TrackFacts';
 import { Button } from '../../components/ui/Button';
 import { IconTile } from '../../components/ui/IconTile';
@@ -67,6 +68,7 @@ export function TrackSheet({
             <Column gap="md">
               <ConditionSummary track={loadedTrack} />
               <TrackFacts track={loadedTrack} />
+              <AvoidTrackButton track={loadedTrack} />
             </Column>
           )}
         </QueryContent>

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { StaleFixNotice } from '../../components/location/StaleFixNotice';
+import { DeviceRouteNotice } from '../../components/routing/DeviceRouteNotice';
 import { RouteFacts } from '../../components/routing/RouteFacts';
 import { RouteSummary } from '../../components/routing/RouteSummary';
 import { RouteWarnings } from '../../components/routing/RouteWarnings';
@@ -58,7 +59,7 @@ export function NavigateResult({
         <Notice
           icon="cloud-offline-outline"
           title="Routing needs a connection"
-          message="This is a straight line, not a road."
+          message="These roads aren’t downloaded, so this is a straight line."
           action={action}
         />
       ) : (
@@ -66,6 +67,7 @@ export function NavigateResult({
       )}
       {originKind === 'location' && <StaleFixNotice />}
       <RouteSummary plan={plan} />
+      <DeviceRouteNotice route={plan.route} onRefresh={retry} />
       {plan.route && (
         <Column gap="sm">
           <RouteWarnings stops={plan.stops} warnings={plan.route.warnings} />

@@ -1,9 +1,6 @@
-import { formatInteger } from '@saltbush/core/format/units';
 import { type ReactElement, useState } from 'react';
-import { FuelRangeDialog } from '../../components/profile/FuelRangeDialog';
 import { ActionMenu, type MenuAction } from '../../components/ui/ActionMenu';
 import { IconButton } from '../../components/ui/IconButton';
-import { POI_CATEGORY_ICONS } from '../../components/ui/IconTile';
 import { useProfile } from '../../lib/profile/use-profile';
 import { useOpenPlanner } from '../../lib/routing/use-open-planner';
 import type { Planner } from '../../lib/routing/use-planner';
@@ -11,9 +8,9 @@ import { HomePicker } from '../profile/HomePicker';
 import { SavePlanDialog } from './SavePlanDialog';
 
 export function PlannerMenu({ planner: { plan, trip, isLoading } }: { planner: Planner }): ReactElement {
-  const { home, fuelRangeKm } = useProfile().profile;
+  const { home } = useProfile().profile;
   const { startNewPlan } = useOpenPlanner();
-  const [dialog, setDialog] = useState<'menu' | 'home' | 'fuelRange' | 'save' | null>(null);
+  const [dialog, setDialog] = useState<'menu' | 'home' | 'save' | null>(null);
   const closeDialog = (): void => setDialog(null);
 
   const actions: MenuAction[] = [
@@ -23,12 +20,6 @@ export function PlannerMenu({ planner: { plan, trip, isLoading } }: { planner: P
       subtitle: home?.label ?? 'Not set',
       icon: 'home-outline',
       onPress: () => setDialog('home'),
-    },
-    {
-      title: 'Fuel range',
-      subtitle: fuelRangeKm === null ? 'Not set' : `${formatInteger(fuelRangeKm)} km`,
-      icon: POI_CATEGORY_ICONS.fuel,
-      onPress: () => setDialog('fuelRange'),
     },
   ];
   if (trip && plan && !isLoading)
@@ -48,7 +39,6 @@ export function PlannerMenu({ planner: { plan, trip, isLoading } }: { planner: P
       />
       {dialog === 'menu' && <ActionMenu title="Planner options" actions={actions} onClose={closeDialog} />}
       {dialog === 'home' && <HomePicker onClose={closeDialog} />}
-      {dialog === 'fuelRange' && <FuelRangeDialog onClose={closeDialog} />}
       {dialog === 'save' && plan && <SavePlanDialog plan={plan} onClose={closeDialog} />}
     </>
   );

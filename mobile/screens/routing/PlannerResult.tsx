@@ -11,6 +11,7 @@ import {
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { RouteCoverageCard } from '../../components/offline/RouteCoverage';
+import { DeviceRouteNotice } from '../../components/routing/DeviceRouteNotice';
 import { NewClosureNotices } from '../../components/routing/NewClosureNotices';
 import { RouteDetails } from '../../components/routing/RouteDetails';
 import { RouteNotice } from '../../components/routing/RouteNotice';
@@ -22,6 +23,7 @@ import { SkeletonRows } from '../../components/ui/Skeleton';
 import { ApiError, isTransientError, NetworkError } from '../../lib/api/errors';
 import { useConnectivity } from '../../lib/runtime/use-connectivity';
 import { describeError } from '../../lib/feedback/errors';
+import { avoidStretch } from '../../lib/routing/draft';
 import type { Planner } from '../../lib/routing/use-planner';
 import { useRuntime } from '../../lib/runtime/context';
 
@@ -40,7 +42,7 @@ function describeFailure({ plan, error, retry, updateOptions }: Planner, isOnlin
       action: retryAction,
       message: plan?.route
         ? 'This route may not reflect recent closures.'
-        : 'These legs are straight lines until you’re back online.',
+        : 'These roads aren’t downloaded, so the legs are straight lines until you’re back online.',
     };
   }
   const closedTrackIds =
@@ -69,7 +71,8 @@ function PlanCoverage({ plan, name }: { plan: Plan; name: string }): ReactElemen
 }
 
 export function PlannerResult({ planner, onFocus }: Props): ReactElement | null {
-  const { feedback } = useRuntime();
+  const runtime = useRuntime();
+  const { feedback } = runtime;
   const { isOnline } = useConnectivity();
   const { plan, trip, isLoading, error, retry, updateOptions } = planner;
   if (!plan) return isLoading ? <SkeletonRows rowCount={3} /> : null;
@@ -101,6 +104,7 @@ export function PlannerResult({ planner, onFocus }: Props): ReactElement | null 
       {error && <RouteNotice {...describeFailure(planner, isOnline)} />}
       {(!error || isTransientError(error)) && <NewClosureNotices plan={plan} onReroute={retry} />}
       <RouteSummary plan={plan} />
+      <DeviceRouteNotice route={route} onRefresh={retry} />
       {route ? (
         <RouteDetails
           stops={stops}
@@ -108,6 +112,7 @@ export function PlannerResult({ planner, onFocus }: Props): ReactElement | null 
           onFocus={onFocus}
           onAddStop={addServiceStop}
           onToggleClosure={toggleClosure}
+          onAvoid={(stretch) => void avoidStretch(runtime, stretch).catch(feedback.showError)}
         >
           {coverage}
         </RouteDetails>

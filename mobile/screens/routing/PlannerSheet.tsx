@@ -73,7 +73,7 @@ export function PlannerSheet({ ref, planner, onChooseStop, onFocus }: Props): Re
           onChoose={onChooseStop}
           onChange={(computeStops) => updateOptions(({ stops }) => ({ stops: computeStops(stops) }))}
         />
-        <RouteOptions options={options} onChange={(changes) => updateOptions(() => changes)} />
+        <RouteOptions options={options} onChange={updateOptions} />
       </Column>
       <PlannerResult planner={planner} onFocus={onFocus} />
     </Sheet>

@@ -1,5 +1,6 @@
 import { getUnroutedLegs, type Plan } from '@saltbush/core/routing/plan';
 import type { ReactElement } from 'react';
+import { DeviceRouteNotice } from '../../components/routing/DeviceRouteNotice';
 import { NewClosureNotices } from '../../components/routing/NewClosureNotices';
 import { RouteDetails } from '../../components/routing/RouteDetails';
 import { RouteSummary } from '../../components/routing/RouteSummary';
@@ -11,24 +12,23 @@ import { Notice } from '../../components/ui/Notice';
 import { QueryContent } from '../../components/ui/QueryContent';
 import { Section } from '../../components/ui/Section';
 import { SkeletonRows } from '../../components/ui/Skeleton';
-import { useConnectivity } from '../../lib/runtime/use-connectivity';
 import { useShowOnMap } from '../../lib/map/use-show-on-map';
 import { useOpenPlanner } from '../../lib/routing/use-open-planner';
 import { useTripPlan } from '../../lib/routing/use-trip-plan';
 import { createFocusTarget } from './use-planner-view';
 
 function SavedPlan({ plan, onEdit }: { plan: Plan; onEdit: () => void }): ReactElement {
-  const { isOnline } = useConnectivity();
   const showOnMap = useShowOnMap();
   const { stops, route } = plan;
   return (
     <Column gap="lg">
       <NewClosureNotices plan={plan} onReroute={onEdit} />
       <RouteSummary plan={plan} />
+      <DeviceRouteNotice route={route} onRefresh={onEdit} />
       {getUnroutedLegs(plan).length > 0 && (
         <Notice
-          message={`Unrouted legs are straight lines, not roads.${isOnline ? '' : ' Route them when you have a connection.'}`}
-          action={isOnline ? { label: 'Route them now', onPress: onEdit } : undefined}
+          message="Unrouted legs are straight lines, not roads."
+          action={{ label: 'Route them now', onPress: onEdit }}
         />
       )}
       <StopList plan={plan} />

@@ -10,6 +10,7 @@ import type { MapVersion } from '../map-data/versions';
 import { listNationwidePoiRows, listPoiRows } from '../pois/chunk-rows';
 import { listNationwideSearchRows, listSearchRows } from '../search/chunk-rows';
 import { listTracks } from '../tracks/repository';
+import { readRoadFiles } from './road-chunks';
 import { BASE_CHUNK_ID, readStyleFiles } from './style-files';
 import type { Tileset } from './tilesets';
 
@@ -66,7 +67,7 @@ export async function buildChunk(
   tileset: Tileset,
   { id, fingerprint }: ManifestEntry,
 ): Promise<Uint8Array> {
-  const files = await readTileFiles(tileset, parseChunkId(id));
+  const files = [...(await readTileFiles(tileset, parseChunkId(id))), ...(await readRoadFiles(map, id))];
   if (id === BASE_CHUNK_ID) files.push(...(await readStyleFiles()));
   return encodeChunk(
     { id, fingerprint, files, rows: await readRows(context, map, id) },

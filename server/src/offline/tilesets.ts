@@ -3,7 +3,7 @@ import type { ManifestEntry } from '@saltbush/core/api/offline';
 import { AUSTRALIA_BBOX, intersectsBbox } from '@saltbush/core/geo/bbox';
 import { RENDERED_TILESETS, type RenderedTilesetId, type ZoomRange } from '@saltbush/core/map-style/tilesets';
 import { getTileBbox } from '@saltbush/core/offline/cells';
-import { getTileChunkId, parseChunkId } from '@saltbush/core/offline/chunk-ids';
+import { BACKBONE_TILESET_ID, getTileChunkId, parseChunkId } from '@saltbush/core/offline/chunk-ids';
 import { sql } from 'kysely';
 import type { StorageContext } from '../context';
 import { getImageryPath, getMapTable, type MapVersion } from '../map-data/versions';
@@ -43,6 +43,15 @@ function isOffshoreChunk(chunkId: string): boolean {
   );
 }
 
+async function listRecordedEntries(
+  { database }: StorageContext,
+  map: MapVersion,
+  chunkIds: readonly string[],
+): Promise<ManifestEntry[]> {
+  const query = sql<ManifestEntry>`SELECT * FROM ${getMapTable(map, 'chunk_manifest')} WHERE id = ANY (${chunkIds})`;
+  return (await query.execute(database)).rows;
+}
+
 function createRenderedTileset(
   context: StorageContext,
   map: MapVersion,
@@ -53,8 +62,7 @@ function createRenderedTileset(
     bbox: OVERVIEW_BBOX,
     readTile: (z, x, y) => readTile(context, map, tilesetId, z, x, y),
     async listEntries(chunkIds) {
-      const query = sql<ManifestEntry>`SELECT * FROM ${getMapTable(map, 'chunk_manifest')} WHERE id = ANY (${chunkIds})`;
-      const { rows } = await query.execute(context.database);
+      const rows = await listRecordedEntries(context, map, chunkIds);
       if (tilesetId !== 'base') return rows;
       const recordedIds = new Set(rows.map(({ id }) => id));
       const offshoreIds = chunkIds.filter((id) => !recordedIds.has(id) && isOffshoreChunk(id));
@@ -89,6 +97,11 @@ export async function openTileset(
       product &&
       createArchiveTileset(await openProductArchive(context, product), tilesetId, product.raster.version)
     );
+  }
+  // The backbone has no tiles, so its zoom range is empty.
+  if (tilesetId === BACKBONE_TILESET_ID) {
+    const listEntries: Tileset['listEntries'] = (chunkIds) => listRecordedEntries(context, map, chunkIds);
+    return { minZoom: 1, maxZoom: 0, bbox: OVERVIEW_BBOX, readTile: async () => null, listEntries };
   }
   if (tilesetId !== 'imagery') return createRenderedTileset(context, map, tilesetId as RenderedTilesetId);
   return (
