@@ -10,6 +10,7 @@ const APP_FEATURES = [
   'session',
   'api',
   'runtime',
+  'outbox',
   'auth',
   'settings',
   'profile',

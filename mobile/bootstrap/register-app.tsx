@@ -5,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { connectLocationTask } from '../lib/recording/startup';
 import { createRuntime } from '../lib/runtime/runtime';
 import type { Services } from '../lib/services/services';
+import { getSyncLauncher } from '../lib/sync/startup';
 import { AppProviders } from './AppProviders';
 
 const routeContext = require.context('../app', true, /\.tsx$/);
@@ -13,7 +14,8 @@ const routeContext = require.context('../app', true, /\.tsx$/);
 export function registerApp(services: Services, overlay?: ReactNode): void {
   const runtime = createRuntime(services);
   // The system can start the process only to deliver locations, in which case React never mounts.
-  connectLocationTask(runtime);
+  connectLocationTask(runtime, getSyncLauncher(runtime).pushRecordedPoints);
+  runtime.connectivity.startMonitoring();
 
   function AppRoot(): ReactElement {
     return (

@@ -5,7 +5,7 @@ import { startPhotoRecovery } from '@saltbush/mobile/lib/photos/startup';
 import { uploadQueuedPhotos } from '@saltbush/mobile/lib/photos/upload-queue';
 import { installPoiRows, readOfflinePoi, removePoiRows } from '@saltbush/mobile/lib/pois/offline-store';
 import { readOfflineReviews, replacePoiCommunity } from '@saltbush/mobile/lib/reviews/offline-store';
-import { listQueuedReviews, queueReview, sendQueuedReviews } from '@saltbush/mobile/lib/reviews/outbox';
+import { queueReview, reviewOutbox } from '@saltbush/mobile/lib/reviews/outbox';
 import { writeSetting } from '@saltbush/mobile/lib/settings/settings';
 import { createTestDevice } from '@saltbush/mobile/testing/test-runtime';
 import { listPoiRows } from '@saltbush/server/pois/chunk-rows';
@@ -112,7 +112,7 @@ it('sends nothing of one account as another, and keeps its files until it is rem
   onResponse = () => runtime.session.startSession(otherAccount);
   await uploadQueuedPhotos(runtime);
   await uploadQueuedPhotos(runtime);
-  await sendQueuedReviews(runtime);
+  await reviewOutbox.sendItems(runtime);
   await deleteOrphanedPhotoFiles(runtime);
   expect([
     await listServerItems('photos', otherAccount),
@@ -139,20 +139,28 @@ it('adds the photo of a picker that outlived the process, with the fix saved bef
 it('sends a queued review once after a lost response', async () => {
   await addReview();
   dropNextResponse();
-  await expect(sendQueuedReviews(runtime)).rejects.toThrow('Can’t reach');
-  await sendQueuedReviews(runtime);
+  await expect(reviewOutbox.sendItems(runtime)).rejects.toThrow('Can’t reach');
+  await reviewOutbox.sendItems(runtime);
   expect(await listServerItems('reviews')).toMatchObject([{ rating: 4, revision: 1 }]);
-  expect(await listQueuedReviews(runtime.database)).toEqual([]);
+  expect(await reviewOutbox.listItems(runtime.database)).toEqual([]);
+});
+
+it('withdraws a review that was deleted during its request', async () => {
+  await addReview({ text: 'Regretted' });
+  const [review] = await reviewOutbox.listItems(runtime.database);
+  onResponse = () => reviewOutbox.cancelItem(runtime.database, review);
+  await reviewOutbox.sendItems(runtime);
+  expect([await listServerItems('reviews'), await reviewOutbox.listItems(runtime.database)]).toEqual([[], []]);
 });
 
 it('sends an edit made during a request, and keeps the text of a refused review', async () => {
   await addReview({ poiId: 'n999', text: 'Refused' });
-  await sendQueuedReviews(runtime);
+  await reviewOutbox.sendItems(runtime);
   await addReview({ text: 'First' });
   onResponse = () => addReview({ text: 'Second' });
-  await sendQueuedReviews(runtime);
+  await reviewOutbox.sendItems(runtime);
   expect(await listServerItems('reviews')).toMatchObject([{ text: 'Second' }]);
-  expect(await listQueuedReviews(runtime.database)).toMatchObject([
+  expect(await reviewOutbox.listItems(runtime.database)).toMatchObject([
     { text: 'Refused', sendError: 'This place is not on the map.' },
   ]);
 });

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@saltbush/core/format/dates';
 import { purchaseProduct, restorePurchases } from '@saltbush/mobile/lib/products/purchases';
-import { resubmitReceipts } from '@saltbush/mobile/lib/products/receipts';
+import { receiptOutbox } from '@saltbush/mobile/lib/products/receipts';
 import { refreshCatalogue } from '@saltbush/mobile/lib/products/refresh';
 import { listDeletableProductIds, listProducts } from '@saltbush/mobile/lib/products/repository';
 import { createBilling } from '@saltbush/mobile/platform/common/billing';
@@ -66,7 +66,7 @@ test('cancelled, refused and pending purchases leave the product locked; restore
   expect(await buyProduct()).toBe('cancelled');
   purchaseOutcomeStore.setState('refused');
   await expect(buyProduct()).rejects.toMatchObject({ code: 'receipt_refused' });
-  expect(await runtime.database.selectRows('SELECT * FROM unverifiedReceipts')).toEqual([]);
+  expect(await runtime.database.selectRows('SELECT * FROM outbox')).toEqual([]);
   purchaseOutcomeStore.setState('pending');
   expect(await buyProduct()).toBe('pending');
   expect(await readListing()).toMatchObject({ isLocked: true });
@@ -84,7 +84,7 @@ test('a receipt that could not be sent is verified after a restart', async () =>
   expect(await buyProduct()).toBe('unconfirmed');
   runtime = device.restart();
   await runtime.session.restoreSession();
-  await resubmitReceipts(runtime);
+  await receiptOutbox.sendItems(runtime);
   expect(await readListing()).toMatchObject({ isLocked: false });
 });
 

@@ -1,9 +1,12 @@
 import { decodeTracks } from '@saltbush/core/sharing/shared-trip';
 import { measureDistanceM, toLatLon } from '@saltbush/core/geo/distance';
+import { createDrive, START_TIME_MS } from '@saltbush/core/testing/gps-simulation';
 import { NetworkError } from '@saltbush/mobile/lib/api/errors';
 import { updateProfile } from '@saltbush/mobile/lib/profile/repository';
 import { saveTripPlan } from '@saltbush/mobile/lib/routing/plan-repository';
-import { startSyncScheduler } from '@saltbush/mobile/lib/sync/startup';
+import { getRecorder } from '@saltbush/mobile/lib/recording/recorder';
+import { connectLocationTask } from '@saltbush/mobile/lib/recording/startup';
+import { getSyncLauncher, startSyncScheduler } from '@saltbush/mobile/lib/sync/startup';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { createFakeBackend } from '../../dev/server/fake-backend';
 import { createSyncDevice, dropResponse, runDuringNextRequest, syncInOrder } from '../support/sync-devices';
@@ -156,6 +159,27 @@ test('a Home that was replaced before it ever synced stays hidden in a shared tr
   const { token } = await requestJson(`/trips/${tripId}/share`, 'POST');
   const [[firstPosition]] = decodeTracks(await requestJson(`/shared/${token}`));
   expect(measureDistanceM(HAWKER, toLatLon(firstPosition))).toBeGreaterThan(999);
+});
+
+test('the location task pushes the live position in a process with no screen and suspended timers', async () => {
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+  let timeMs = START_TIME_MS;
+  const recordingUpdates = { startUpdates: async () => undefined, setHandler: vi.fn() };
+  phone = await createSyncDevice(backend, account, { getTimeMs: () => timeMs, locationProvider: { recordingUpdates } });
+  await getRecorder(phone.runtime).startRecording();
+
+  const runtime = phone.createRuntime();
+  connectLocationTask(runtime, getSyncLauncher(runtime).pushRecordedPoints);
+  phone.interceptor = vi.fn((sendRequest) => sendRequest());
+  for (const fix of createDrive(0, 100)) {
+    timeMs = fix.t;
+    await recordingUpdates.setHandler.mock.lastCall[0]([fix]);
+  }
+  const [{ state, points }] = await readServerTrips();
+  expect(state).toBe('recording');
+  expect(timeMs - points.at(-1).t).toBeLessThanOrEqual(35_000);
+  const pullCount = phone.interceptor.mock.calls.filter(([, { url }]) => url.includes('/pull')).length;
+  expect(pullCount).toBeLessThanOrEqual((timeMs - START_TIME_MS) / 30_000 + 1);
 });
 
 test('the scheduler retries with backoff, then follows edits, recorded points and deletions', async () => {

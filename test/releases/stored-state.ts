@@ -1,6 +1,6 @@
 import { listRegions } from '@saltbush/mobile/lib/offline/region-repository';
 import { readActiveRecording } from '@saltbush/mobile/lib/recording/repository';
-import { listQueuedReviews } from '@saltbush/mobile/lib/reviews/outbox';
+import { reviewOutbox } from '@saltbush/mobile/lib/reviews/outbox';
 
 /** Reads a device and its account through the current repositories and API. */
 export async function readStoredState(device) {
@@ -13,7 +13,7 @@ export async function readStoredState(device) {
       profile: await device.readProfile(),
       regions: await listRegions(device.database),
       activeRecording: await readActiveRecording(device.database),
-      queuedReviews: await listQueuedReviews(device.database),
+      queuedReviews: await reviewOutbox.listItems(device.database),
     },
     server: {
       records,

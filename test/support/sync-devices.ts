@@ -61,8 +61,9 @@ export async function createSyncDevice(backend, account, services = {}) {
     },
     getTimestamp: () => getTimestamp(device.runtime),
     runSync: (options = { isManual: true }) => getSyncEngine(device.runtime).runSync(options),
+    createRuntime: testDevice.restart,
     async restart() {
-      device.runtime = testDevice.restart();
+      device.runtime = device.createRuntime();
       await device.runtime.session.restoreSession();
     },
     async createTrip(name, fields = {}) {

@@ -2,12 +2,15 @@ import {
   type ConditionReport,
   conditionReportPageSchema,
   type ConditionReportRequest,
+  conditionReportRequestSchema,
   conditionReportSchema,
 } from '@saltbush/core/api/conditions';
-import { ApiError, isTransientError } from '../api/errors';
 import type { SqlExecutor } from '../database/database';
 import { ACTIVE_OWNER_SQL } from '../database/ownership';
+import { defineOutbox } from '../outbox/outbox';
+import { startOnlineTask } from '../runtime/online-task';
 import { getTimestamp, type Runtime } from '../runtime/runtime';
+import type { Unsubscribe } from '../services/device-status';
 
 /** A `local` report waits to be sent; a `failed` one was refused by the server, for `rejectionReason`. */
 export interface OwnReport extends Omit<ConditionReport, 'status'> {
@@ -16,62 +19,58 @@ export interface OwnReport extends Omit<ConditionReport, 'status'> {
 
 const COLUMN_NAMES = conditionReportSchema.keyof().options;
 
-/** Writes nothing for an unchanged report, because each write schedules another pass of the outbox. */
-async function saveReports(
-  executor: SqlExecutor,
-  reports: readonly OwnReport[],
-  ownerId: string | null = null,
-): Promise<void> {
+async function saveReports(executor: SqlExecutor, reports: ConditionReport[], ownerId: string): Promise<void> {
   await executor.runStatement(
     `INSERT INTO conditionReports (ownerId, ${COLUMN_NAMES.join(', ')})
-     SELECT IFNULL(?, ${ACTIVE_OWNER_SQL}), ${COLUMN_NAMES.map((name) => `value ->> '${name}'`).join(', ')} FROM json_each(?) WHERE true
+     SELECT ${ACTIVE_OWNER_SQL}, ${COLUMN_NAMES.map((name) => `value ->> '${name}'`).join(', ')} FROM json_each(?) 
+     WHERE ? = ${ACTIVE_OWNER_SQL}
      ON CONFLICT DO UPDATE SET status = excluded.status, rejectionReason = excluded.rejectionReason
      WHERE status <> excluded.status`,
-    [ownerId, JSON.stringify(reports)],
+    [JSON.stringify(reports), ownerId],
   );
 }
 
-/** The active account's reports, newest first. */
-export function listOwnReports(executor: SqlExecutor): Promise<(OwnReport & { ownerId: string })[]> {
-  return executor.selectRows(
-    `SELECT * FROM conditionReports WHERE ownerId = ${ACTIVE_OWNER_SQL} ORDER BY reportedAt DESC`,
-  );
+export const reportOutbox = defineOutbox({
+  kind: 'conditionReport',
+  schema: conditionReportRequestSchema,
+  getKey: ({ id }) => id,
+  async send({ runtime, api, ownerId }, body) {
+    const report = await api.requestJson('/conditions/reports', conditionReportSchema, { body });
+    await saveReports(runtime.database, [report], ownerId);
+  },
+});
+
+/** The active account's sent and unsent reports, newest first. */
+export async function listOwnReports(executor: SqlExecutor): Promise<OwnReport[]> {
+  const queuedReports = await reportOutbox.listItems(executor);
+  const reports = await executor.selectRows<OwnReport>(`SELECT * FROM conditionReports WHERE ownerId = ${ACTIVE_OWNER_SQL}`);
+  for (const { sendError, ...report } of queuedReports) {
+    if (reports.some(({ id }) => id === report.id)) continue;
+    reports.push({ ...report, status: sendError ? 'failed' : 'local', rejectionReason: sendError });
+  }
+  return reports.sort((first, second) => Date.parse(second.reportedAt) - Date.parse(first.reportedAt));
 }
 
 /** Saves a report on the device. It is sent when there is a connection. */
-export async function queueReport(
-  runtime: Runtime,
-  report: Omit<ConditionReportRequest, 'id' | 'reportedAt'>,
-): Promise<void> {
+export function queueReport(runtime: Runtime, report: Omit<ConditionReportRequest, 'id' | 'reportedAt'>): Promise<void> {
   const id = runtime.services.createId();
-  await saveReports(runtime.database, [
-    { ...report, id, reportedAt: getTimestamp(runtime), status: 'local', rejectionReason: null },
-  ]);
-}
-
-async function sendReport({ api }: Runtime, report: OwnReport): Promise<OwnReport> {
-  try {
-    return await api.requestJson('/conditions/reports', conditionReportSchema, { body: report });
-  } catch (error) {
-    if (!(error instanceof ApiError) || error.status === 401 || isTransientError(error)) throw error;
-    return { ...report, status: 'failed', rejectionReason: error.message };
-  }
-}
-
-/** Learns the outcome of pending reports, then sends the queued ones. */
-export async function syncReports(runtime: Runtime): Promise<void> {
-  const reports = await listOwnReports(runtime.database);
-  if (reports.some(({ status }) => status === 'pending')) await refreshOwnReports(runtime);
-  for (const { ownerId, ...report } of reports.reverse()) {
-    // The account can change between requests, and a report must go out under its author's session.
-    if (report.status !== 'local' || runtime.session.store.getState().user?.id !== ownerId) continue;
-    await saveReports(runtime.database, [await sendReport(runtime, report)], ownerId);
-  }
+  return reportOutbox.enqueueItem(runtime.database, { ...report, id, reportedAt: getTimestamp(runtime) });
 }
 
 /** Fetches the moderation status of the account's reports, those from its other devices included. */
 export async function refreshOwnReports({ api, database, session }: Runtime): Promise<void> {
-  const { token, user } = session.store.getState();
+  const { user } = session.store.getState();
   const { items } = await api.requestJson('/conditions/reports', conditionReportPageSchema);
-  if (user && session.store.getState().token === token) await saveReports(database, items, user.id);
+  if (user) await saveReports(database, items, user.id);
+}
+
+/** Learns the outcome of pending reports while there is signal. */
+export function startReportRefresh(runtime: Runtime): Unsubscribe {
+  return startOnlineTask(runtime, {
+    requiresSession: true,
+    async run() {
+      const reports = await listOwnReports(runtime.database);
+      if (reports.some(({ status }) => status === 'pending')) await refreshOwnReports(runtime);
+    },
+  });
 }

@@ -15,7 +15,7 @@ export function useOwnReports(): OwnReport[] | undefined {
   });
   return useLocalQuery({
     queryKey: ['conditionReports'],
-    tableNames: ['conditionReports'],
+    tableNames: ['conditionReports', 'outbox'],
     read: listOwnReports,
   }).data;
 }

@@ -1,7 +1,8 @@
 import type { MapProduct } from '@saltbush/core/api/products';
 import { UserFacingError } from '../feedback/errors';
 import type { Runtime } from '../runtime/runtime';
-import { isReceiptRefusal, submitReceipt } from './receipts';
+import { isRefusal } from '../submissions/refusal';
+import { receiptOutbox } from './receipts';
 import { refreshCatalogue } from './refresh';
 import { readCatalogue } from './repository';
 
@@ -19,12 +20,12 @@ export async function purchaseProduct(
   if (!storeProductId) return 'unavailable';
   const result = await purchase(storeProductId, accountId);
   if (result.outcome !== 'purchased') return result.outcome;
-  const entitlement = await submitReceipt(runtime, {
+  const entitlement = await receiptOutbox.submitItem(runtime, {
     billingProvider,
     productId: product.id,
     receipt: result.receipt,
   }).catch((error: unknown) => {
-    if (isReceiptRefusal(error)) throw error;
+    if (isRefusal(error)) throw error;
     return null;
   });
   if (!entitlement) return 'unconfirmed';
@@ -42,7 +43,7 @@ export async function restorePurchases(runtime: Runtime, accountId: string): Pro
   const submissions = (await restore(accountId)).flatMap(({ storeProductId, receipt }) =>
     paidProducts
       .filter(({ storeProductIds }) => storeProductIds[billingProvider] === storeProductId)
-      .map(({ id }) => submitReceipt(runtime, { billingProvider, productId: id, receipt })),
+      .map(({ id }) => receiptOutbox.submitItem(runtime, { billingProvider, productId: id, receipt })),
   );
   await Promise.allSettled(submissions);
   return (await Promise.all(submissions)).filter(({ state }) => state === 'active').length;

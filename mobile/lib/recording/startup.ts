@@ -6,10 +6,11 @@ import { getRecorder } from './recorder';
 const WATCHDOG_INTERVAL_MS = 1_000;
 
 /** Runs before React mounts, and does not open the database until a fix arrives. */
-export function connectLocationTask(runtime: Runtime): void {
-  runtime.services.locationProvider.recordingUpdates.setHandler((fixes) =>
-    getRecorder(runtime).handleFixes(fixes),
-  );
+export function connectLocationTask(runtime: Runtime, onFixesSaved?: () => Promise<void>): void {
+  runtime.services.locationProvider.recordingUpdates.setHandler(async (fixes) => {
+    await getRecorder(runtime).handleFixes(fixes);
+    await onFixesSaved?.().catch(console.warn);
+  });
 }
 
 /** Restores an interrupted recording, then watches for lost signal, failed saves and changes to its trip. */

@@ -7,7 +7,7 @@ import { useRuntime } from '../runtime/context';
 import { useBlockedAuthors } from '../submissions/blocked-authors';
 import { COMMUNITY_QUERY_KEY, usePagedQuery } from '../submissions/use-paged-query';
 import { readOfflineReviews } from './offline-store';
-import { listQueuedReviews, type QueuedReview, removeQueuedReview } from './outbox';
+import { type QueuedReview, reviewOutbox } from './outbox';
 
 const PAGE_SIZE = 5;
 
@@ -22,7 +22,7 @@ interface PoiReviews {
 
 function useQueuedReviews(): QueuedReview[] {
   return (
-    useLocalQuery({ queryKey: ['reviewOutbox'], tableNames: ['reviewOutbox'], read: listQueuedReviews })
+    useLocalQuery({ queryKey: ['reviewOutbox'], tableNames: ['outbox'], read: reviewOutbox.listItems })
       .data ?? []
   );
 }
@@ -74,7 +74,7 @@ export function useDeleteReview(): (review: OwnReview) => void {
       if (!isConfirmed) return;
       await ('id' in review
         ? api.requestNoContent(`/account/reviews/${review.id}`, { method: 'DELETE' })
-        : removeQueuedReview(database, review));
+        : reviewOutbox.cancelItem(database, review));
     },
     onSettled: () => queryClient.invalidateQueries({ queryKey: COMMUNITY_QUERY_KEY }),
   }).mutate;

@@ -1,9 +1,10 @@
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { AccountChangedError } from '../api/account-client';
 import { uploadQueuedPhotos } from '../photos/upload-queue';
 import { defineSingleton, getTimestamp, type Runtime } from '../runtime/runtime';
 import { LostWritesError } from './lost-writes';
-import { AccountChangedError, createSyncPass, type SyncPass } from './pass';
+import { createSyncPass, type SyncPass } from './pass';
 import { pullPoints, pullRecords } from './pull';
 import { pushChanges } from './push';
 
@@ -12,6 +13,8 @@ const MAX_ROUND_COUNT = 3;
 
 export interface SyncActivity {
   activePassCount: number;
+  /** The device time at which the latest pass began. */
+  startTimeMs: number;
   /** Why the latest pass failed; null after a success. */
   error: unknown;
 }
@@ -43,14 +46,14 @@ async function syncRecords(runtime: Runtime, pass: SyncPass): Promise<void> {
 }
 
 export const getSyncEngine = defineSingleton((runtime): SyncEngine => {
-  const store = createStore<SyncActivity>(() => ({ activePassCount: 0, error: null }));
+  const store = createStore<SyncActivity>(() => ({ activePassCount: 0, startTimeMs: 0, error: null }));
   // Photos upload outside this mutex, so that a long upload delays no edit or position.
   const runExclusively = pLimit(1);
 
   async function runSync({ isManual = false, skipsPhotos = false }: SyncOptions = {}): Promise<void> {
     const pass = createSyncPass(runtime);
     if (!pass) return;
-    store.setState(({ activePassCount }) => ({ activePassCount: activePassCount + 1 }));
+    store.setState(({ activePassCount }) => ({ activePassCount: activePassCount + 1, startTimeMs: pass.getTimeMs() }));
     try {
       if (isManual)
         await runtime.database.runStatement('DELETE FROM syncRejections WHERE ownerId = ?', [pass.ownerId]);

@@ -1,18 +1,15 @@
 import { COLLECTIONS } from '@saltbush/core/sync/collections';
-import type { ApiClient } from '../api/client';
+import { AccountChangedError, type AccountClient, createAccountClient } from '../api/account-client';
 import type { Database, SqlExecutor } from '../database/database';
 import { ACTIVE_OWNER_SQL } from '../database/ownership';
 import type { Runtime } from '../runtime/runtime';
-
-/** The account that a pass began with is no longer the signed-in one. */
-export class AccountChangedError extends Error {}
 
 /** One run of sync for one account. It sends nothing as, and writes nothing into, any other account. */
 export interface SyncPass {
   ownerId: string;
   database: Pick<Database, 'selectRow' | 'selectRows'>;
   getTimeMs: () => number;
-  requestJson: ApiClient['requestJson'];
+  requestJson: AccountClient['requestJson'];
   runTransaction: Database['runTransaction'];
   /** Applying a response queued more to push. */
   needsAnotherRound: boolean;
@@ -21,24 +18,19 @@ export interface SyncPass {
 }
 
 /** Returns null while signed out. */
-export function createSyncPass({ api, database, session, services }: Runtime): SyncPass | null {
+export function createSyncPass(runtime: Runtime): SyncPass | null {
+  const { database, session, services } = runtime;
   const ownerId = session.store.getState().user?.id;
   if (!ownerId) return null;
-  const assertOwner = (currentId: string | undefined): void => {
-    if (currentId !== ownerId) throw new AccountChangedError(`Account ${ownerId} is no longer active`);
-  };
   return {
     ownerId,
     database,
     getTimeMs: services.getTimeMs,
-    // The client reads the token synchronously, so the check and the request see the same session.
-    async requestJson(path, schema, options) {
-      assertOwner(session.store.getState().user?.id);
-      return api.requestJson(path, schema, options);
-    },
+    requestJson: createAccountClient(runtime, ownerId).requestJson,
     runTransaction: (action) =>
       database.runTransaction(async (transaction) => {
-        assertOwner((await transaction.selectRow<{ id: string }>(`SELECT ${ACTIVE_OWNER_SQL} AS id`))?.id);
+        const isActive = await transaction.selectRow(`SELECT 1 WHERE ? = ${ACTIVE_OWNER_SQL}`, [ownerId]);
+        if (!isActive) throw new AccountChangedError(`Account ${ownerId} is no longer active`);
         return action(transaction);
       }),
     needsAnotherRound: false,

@@ -35,7 +35,6 @@ export function RootLayout(): ReactElement | null {
   const areFontsReady = useBundledFonts();
   const [isLaunchedStandalone] = useState(STANDALONE_ROUTES.includes(useSegments().join('/')));
   const { data: isStarted } = useStartup(false);
-  useEffect(() => runtime.connectivity.startMonitoring(), [runtime]);
   useEffect(() => (isStarted ? startBackgroundTasks(runtime) : undefined), [isStarted, runtime]);
 
   if (!areFontsReady) return null;
