@@ -1,26 +1,35 @@
 import { saveTripPlan } from '@saltbush/mobile/lib/routing/plan-repository';
 import { NetworkError } from '@saltbush/mobile/lib/api/errors';
+import { insertSyncedRow } from '@saltbush/mobile/lib/database/synced-rows';
+import { deletePhoto } from '@saltbush/mobile/lib/photos/files';
+import { listStoredPhotos } from '@saltbush/mobile/lib/photos/repository';
+import { updateProfile } from '@saltbush/mobile/lib/profile/repository';
 import { readAccountSyncStatus } from '@saltbush/mobile/lib/sync/status';
 import { listSegments } from '@saltbush/mobile/lib/trips/track-repository';
 import { updateWaypoint } from '@saltbush/mobile/lib/waypoints/repository';
 import fc from 'fast-check';
-import { expect, test, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { createFakeBackend } from '../../dev/server/fake-backend';
-import { createSyncDevice, dropResponse, syncInOrder } from '../support/sync-devices';
-import { createPoints, createStraightPlan } from '../support/sync-records';
+import { createPhotoServices, createSyncDevice, dropResponse, syncInOrder } from '../support/sync-devices';
+import { createPoints, createStraightPlan, MONDAY } from '../support/sync-records';
 
 const PULL_PAGE_SIZE = 2;
-const SEED = 20_260_706;
+const SEEDS = [20_260_706, 1, 2];
+/** By device index. A profile conflict keeps no copy, so each device edits a field of its own. */
+const PROFILE_FIELDS = ['displayName', 'homeTown', 'vehicle'];
+
+const photoServices = await createPhotoServices();
 
 vi.setConfig({ testTimeout: 240_000 });
 
-/** Each edit writes a unique marker, and each point has a unique `t`. */
+/** Each edit writes a unique marker, each point has a unique `t` and each photo a unique `takenAt`. */
 function listMarkers(value) {
-  return JSON.stringify(value ?? null).match(/#\d+#|"t":\d+/g) ?? [];
+  return JSON.stringify(value ?? null).match(/#\d+#|"t":\d+|"takenAt":"[^"]+"/g) ?? [];
 }
 
 /**
- * The model: a marker must survive unless a traveller removed it while it was on their screen.
+ * The model: a marker must survive unless a traveller removed it while it was on their screen,
+ * and it is visible only to its owner: the account that wrote it, or else the next one on its device.
  * Each edit takes the device, one of its visible trips, and the model.
  */
 const EDITS = {
@@ -34,13 +43,29 @@ const EDITS = {
   changeState: (device, trip) =>
     device.updateTrip(trip.id, { state: trip.state === 'paused' ? 'completed' : 'paused' }),
   deleteTrip(device, trip, model) {
-    model.allowLoss(trip);
-    device.deletedTripId = trip.id;
+    model.deletions.push({ trip, device, owner: device.owner, isUndone: false });
     return device.updateTrip(trip.id, { deleted: true });
   },
-  async undoDeletion(device) {
-    if (device.deletedTripId) await device.updateTrip(device.deletedTripId, { deleted: false });
-    device.deletedTripId = null;
+  async restoreTrip(device, _trip, model) {
+    const deletion = model.deletions.findLast((candidate) => candidate.device === device && !candidate.isUndone);
+    if (deletion?.owner !== device.owner) return;
+    deletion.isUndone = true;
+    await device.updateTrip(deletion.trip.id, { deleted: false });
+  },
+  async editProfile(device, _trip, model) {
+    model.allowLoss((await device.readProfile())[device.profileField]);
+    await updateProfile(device.database, { [device.profileField]: model.createMarker() }, device.getTimestamp());
+  },
+  addPhoto(device, trip, model) {
+    const takenAt = new Date(Date.parse(MONDAY) + model.markers.length).toISOString();
+    model.markers.push(...listMarkers({ takenAt }));
+    const photo = { id: crypto.randomUUID(), tripId: trip.id, fileName: 'a.jpg', takenAt, updatedAt: takenAt };
+    return insertSyncedRow(device.database, 'photos', photo);
+  },
+  async deletePhoto(device, trip, model) {
+    const photo = (await listStoredPhotos(device.database, { tripId: trip.id })).find(({ deleted }) => !deleted);
+    model.allowLoss(photo);
+    if (photo) await deletePhoto(device.runtime, photo.id);
   },
   savePlan(device, trip, model) {
     model.allowLoss(trip.plan);
@@ -78,9 +103,28 @@ function sortByMarkers(records) {
   return records.toSorted((first, second) => getKey(first).localeCompare(getKey(second)));
 }
 
+/** A null `account` signs out. While signed out, the device itself is the owner. */
+async function switchAccount(device, account, model) {
+  await device.runtime.session.endSession();
+  device.owner = account ?? device;
+  if (!account) return;
+  await device.runtime.session.startSession(account);
+  for (const [marker, owner] of model.owners) if (owner === device) model.owners.set(marker, account);
+}
+
+/** Also checks that nothing of another owner is visible. */
+async function readVisibleState(device, model) {
+  const state = { trips: await device.readTrips(), profile: await device.readProfile() };
+  expect(listMarkers(state).filter((marker) => model.owners.get(marker) !== device.owner)).toEqual([]);
+  return state;
+}
+
 async function applyEdit(device, { editName, tripIndex }, model) {
-  const trips = sortByMarkers(await device.readTrips());
-  await EDITS[trips.length > 0 ? editName : 'createTrip'](device, trips[tripIndex % trips.length], model);
+  if (editName === 'switchAccount') return switchAccount(device, model.accounts[tripIndex] ?? null, model);
+  const trips = sortByMarkers((await readVisibleState(device, model)).trips);
+  const needsTrip = trips.length === 0 && !['restoreTrip', 'editProfile'].includes(editName);
+  await EDITS[needsTrip ? 'createTrip' : editName](device, trips[tripIndex % trips.length], model);
+  for (const marker of model.markers.slice(model.owners.size)) model.owners.set(marker, device.owner);
 }
 
 async function runFaultySync(device, { fault, requestIndex, concurrentEdit, isManual }, model) {
@@ -114,20 +158,60 @@ function createStepsArbitrary(editNames, deviceCount) {
   return fc.array(fc.tuple(fc.nat(deviceCount - 1), action), { maxLength: 80, size: 'max' });
 }
 
-/** Runs `steps`, then syncs without faults, and checks convergence and the model. Returns the final trips. */
+function createModel(accounts) {
+  const removedMarkers = [];
+  const model = {
+    accounts,
+    markers: [],
+    owners: new Map(),
+    deletions: [],
+    createMarker: () => model.markers[model.markers.push(`#${model.markers.length}#`) - 1],
+    allowLoss: (value) => removedMarkers.push(...listMarkers(value)),
+    listRequiredMarkers(account) {
+      // A restored trip must be whole, unless another device deleted it too.
+      const deletions = model.deletions.filter(
+        ({ trip, device, isUndone }) =>
+          !isUndone || model.deletions.some((other) => other.trip.id === trip.id && other.device !== device),
+      );
+      const optionalMarkers = [...removedMarkers, ...listMarkers(deletions.map(({ trip }) => trip))];
+      return model.markers.filter((marker) => model.owners.get(marker) === account && !optionalMarkers.includes(marker));
+    },
+  };
+  return model;
+}
+
+/** Syncs `devices` as `account` without faults, and checks convergence and the model. Returns the final trips. */
+async function checkAccount(devices, newDevice, account, model) {
+  for (const device of [...devices, newDevice]) await switchAccount(device, account, model);
+  // A pull can release more to push, so that takes rounds. `newDevice` shows the server's final state.
+  await syncInOrder(...devices, ...devices, ...devices, ...devices, newDevice);
+
+  const state = await readVisibleState(newDevice, model);
+  for (const device of devices) {
+    expect(await readVisibleState(device, model)).toEqual(state);
+    expect(await readAccountSyncStatus(device.database)).toMatchObject({
+      pendingCount: 0,
+      rejectionMessage: null,
+    });
+  }
+  const survivors = listMarkers(state);
+  expect(model.listRequiredMarkers(account).filter((marker) => !survivors.includes(marker))).toEqual([]);
+  const uniqueMarkers = listMarkers(state.trips.map(({ points, photos }) => [points, photos]));
+  expect(uniqueMarkers).toEqual([...new Set(uniqueMarkers)]);
+  return state.trips;
+}
+
+/** Returns the final trips of both accounts. */
 async function runScenario(steps) {
   const backend = createFakeBackend(PULL_PAGE_SIZE);
-  const account = backend.createAccount();
-  const devices = await Promise.all([0, 1, 2, 3].map(() => createSyncDevice(backend, account)));
-  const removedMarkers = new Set();
-  const model = {
-    markers: [],
-    createMarker: () => model.markers[model.markers.push(`#${model.markers.length}#`) - 1],
-    allowLoss: (value) => listMarkers(value).forEach((marker) => removedMarkers.add(marker)),
-  };
-  const activeDevices = devices.slice(0, 3);
-  await EDITS.createTrip(devices[0], null, model);
-  await syncInOrder(...activeDevices);
+  const model = createModel([backend.createAccount(), backend.createAccount()]);
+  const [newDevice, ...devices] = await Promise.all([0, 1, 2, 3].map(() => createSyncDevice(backend, null, photoServices)));
+  for (const [index, device] of devices.entries()) {
+    device.profileField = PROFILE_FIELDS[index];
+    await switchAccount(device, model.accounts[0], model);
+  }
+  await applyEdit(devices[0], { editName: 'createTrip' }, model);
+  await syncInOrder(...devices);
 
   for (const [deviceIndex, { edit, sync, clockStepHours = 0, isRestart }] of steps) {
     const device = devices[deviceIndex];
@@ -137,42 +221,29 @@ async function runScenario(steps) {
     if (sync) await runFaultySync(device, sync, model);
     if (isRestart) await device.restart();
   }
-  // A pull can release more to push, so that takes rounds. The fourth device shows the server's final state.
-  await syncInOrder(...activeDevices, ...activeDevices, ...activeDevices, ...devices);
-
-  const trips = await devices[3].readTrips();
-  for (const device of activeDevices) {
-    expect(await device.readTrips()).toEqual(trips);
-    expect(await readAccountSyncStatus(device.database)).toMatchObject({
-      pendingCount: 0,
-      rejectionMessage: null,
-    });
-  }
-  const survivors = listMarkers(trips);
-  expect(
-    model.markers.filter((marker) => !removedMarkers.has(marker) && !survivors.includes(marker)),
-  ).toEqual([]);
-  const pointMarkers = listMarkers(trips.map((trip) => trip.points));
-  expect(pointMarkers).toEqual([...new Set(pointMarkers)]);
+  const trips = [];
+  for (const account of model.accounts) trips.push(...(await checkAccount(devices, newDevice, account, model)));
   return trips;
 }
 
-test('three devices converge and lose nothing through edits, deletions, skewed clocks, lost responses and restarts', async () => {
-  await fc.assert(
-    fc.asyncProperty(
-      createStepsArbitrary(Object.keys(EDITS), 3),
-      async (steps) => void (await runScenario(steps)),
-    ),
-    { seed: SEED, numRuns: 80 },
-  );
-});
+describe.each(SEEDS)('seed %i', (seed) => {
+  test.each([
+    ['of one account converge and lose nothing through edits, deletions, skewed clocks and lost responses', []],
+    ['that sign out and switch between two accounts give each record to its owner alone', ['switchAccount', 'switchAccount']],
+  ])('three devices %s', async (_title, sessionEditNames) => {
+    const stepsArbitrary = createStepsArbitrary([...Object.keys(EDITS), ...sessionEditNames], 3);
+    await fc.assert(
+      fc.asyncProperty(stepsArbitrary, async (steps) => void (await runScenario(steps))),
+      { seed, numRuns: 15 },
+    );
+  });
 
-test('a device never conflicts with itself', async () => {
-  const editNames = Object.keys(EDITS).filter((name) => name !== 'undoDeletion');
-  await fc.assert(
-    fc.asyncProperty(createStepsArbitrary(editNames, 1), async (steps) => {
-      expect(JSON.stringify(await runScenario(steps))).not.toContain('conflict copy');
-    }),
-    { seed: SEED, numRuns: 20 },
-  );
+  test('a device never conflicts with itself', async () => {
+    await fc.assert(
+      fc.asyncProperty(createStepsArbitrary([...Object.keys(EDITS), 'switchAccount'], 1), async (steps) => {
+        expect(JSON.stringify(await runScenario(steps))).not.toContain('conflict copy');
+      }),
+      { seed, numRuns: 7 },
+    );
+  });
 });

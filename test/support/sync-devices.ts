@@ -1,4 +1,5 @@
 import { addPhotos } from '@saltbush/mobile/lib/photos/add-photos';
+import { listStoredPhotos } from '@saltbush/mobile/lib/photos/repository';
 import { readProfile } from '@saltbush/mobile/lib/profile/repository';
 import { readTripPlan } from '@saltbush/mobile/lib/routing/plan-repository';
 import { getTimestamp } from '@saltbush/mobile/lib/runtime/runtime';
@@ -35,6 +36,9 @@ async function readTripContent(database, tripId) {
     waypoints: (await listWaypoints(database, id)).toSorted((first, second) =>
       first.id.localeCompare(second.id),
     ),
+    photos: (await listStoredPhotos(database, { tripId: id }))
+      .filter((photo) => !photo.deleted)
+      .map(({ takenAt }) => ({ takenAt })),
     points: pointLists.flat().map(({ seq, ...point }) => point),
   };
 }

@@ -76,9 +76,11 @@ async function preserveEdits(
 }
 
 /** The device had not seen the deletion, so the trip stays deleted and what the device added moves to a conflict copy. */
-async function resolveWriteToDeletedTrip(store: SyncStore, write: TripWrite): Promise<Resolution> {
+async function resolveWriteToDeletedTrip(store: SyncStore, write: TripWrite, stored: StoredTrip): Promise<Resolution> {
   const { incoming, base, copyId, hasUnsyncedContent } = write;
   const hasEdits = listEdits(incoming, base).length > 0;
+  // Edits that precede a second deletion are kept for a restore.
+  if (incoming.deleted && hasEdits && !stored.isPurged) return { record: endRecordings(mergeRecords('trips', base, stored, incoming).merged) };
   if (incoming.deleted || !(hasEdits || hasUnsyncedContent)) return {};
   const recoveryTrip = await ensureRecoveryTrip(store, incoming);
   if (hasEdits) await preserveEdits(store, incoming, recoveryTrip, copyId);
