@@ -150,7 +150,10 @@ it('withdraws a review that was deleted during its request', async () => {
   const [review] = await reviewOutbox.listItems(runtime.database);
   onResponse = () => reviewOutbox.cancelItem(runtime.database, review);
   await reviewOutbox.sendItems(runtime);
-  expect([await listServerItems('reviews'), await reviewOutbox.listItems(runtime.database)]).toEqual([[], []]);
+  expect([await listServerItems('reviews'), await reviewOutbox.listItems(runtime.database)]).toEqual([
+    [],
+    [],
+  ]);
 });
 
 it('sends an edit made during a request, and keeps the text of a refused review', async () => {

@@ -47,69 +47,103 @@ test.each(RELEASES)('the databases of release %s open whole and keep syncing', a
   expect(summariseTrips(await newDevice.readTrips())).toEqual(summariseTrips(expected.device.trips));
 });
 
-test.each(RELEASES)('dirty rows and unanswered writes of release %s merge with later edits', async (release) => {
-  const { server, backend, account, device, expected } = await loadRelease(release);
-  const { records } = expected.server;
-  const [[trip], [waypoint], [plan]] = [records.trips, records.waypoints, records.routePlans];
-  const { sqlite } = device.connection;
-  const queueWrite = (collection, { ownerId, revision, ...write }) =>
-    sqlite
-      .prepare('INSERT INTO syncOutbox VALUES (?, ?, ?, ?, 1, ?)')
-      .run(collection, write.id, ownerId, trip.id, JSON.stringify(write));
-  // The server applied the waypoint's first write and holds its receipt. The plan's write never arrived.
-  queueWrite('waypoints', { ...waypoint, baseRevision: null });
-  queueWrite('routePlans', { ...plan, profile: 'offroad', baseRevision: plan.revision });
-  sqlite.exec(`
+test.each(RELEASES)(
+  'dirty rows and unanswered writes of release %s merge with later edits',
+  async (release) => {
+    const { server, backend, account, device, expected } = await loadRelease(release);
+    const { records } = expected.server;
+    const [[trip], [waypoint], [plan]] = [records.trips, records.waypoints, records.routePlans];
+    const { sqlite } = device.connection;
+    const queueWrite = (collection, { ownerId, revision, ...write }) =>
+      sqlite
+        .prepare('INSERT INTO syncOutbox VALUES (?, ?, ?, ?, 1, ?)')
+        .run(collection, write.id, ownerId, trip.id, JSON.stringify(write));
+    // The server applied the waypoint's first write and holds its receipt. The plan's write never arrived.
+    queueWrite('waypoints', { ...waypoint, baseRevision: null });
+    queueWrite('routePlans', { ...plan, profile: 'offroad', baseRevision: plan.revision });
+    sqlite.exec(`
     UPDATE waypoints SET note = 'Firewood', revision = NULL, syncState = 'local', editCount = 2;
     UPDATE routePlans SET profile = 'offroad', syncState = 'dirty';
     UPDATE trips SET notes = 'Before the update', syncState = 'dirty' WHERE id = '${trip.id}';
     UPDATE profiles SET fuelRangeKm = 900, syncState = 'dirty'`);
 
-  const otherDevice = await createSyncDevice(backend, account);
-  await otherDevice.runSync();
-  await otherDevice.updateTrip(trip.id, { name: 'Renamed' });
-  await updateWaypoint(otherDevice.database, waypoint.id, { name: 'River camp' }, otherDevice.getTimestamp());
-  await updateProfile(otherDevice.database, { homeTown: 'Quorn' }, otherDevice.getTimestamp());
-  const page = await (await server.sendRequest('GET', '/sync/pull', { account })).json();
-  const { rows: versions } = await server.context.pool.query('SELECT * FROM record_versions');
-  for (const { collection, revision, field_hashes: storedHashes } of versions) {
-    expect(COLLECTIONS).toContain(collection);
-    const record = page[collection].find((candidate) => candidate.revision === revision);
-    if (record) expect(hashFields(collection, record)).toMatchObject(storedHashes);
-  }
-  await otherDevice.runSync();
+    const otherDevice = await createSyncDevice(backend, account);
+    await otherDevice.runSync();
+    await otherDevice.updateTrip(trip.id, { name: 'Renamed' });
+    await updateWaypoint(
+      otherDevice.database,
+      waypoint.id,
+      { name: 'River camp' },
+      otherDevice.getTimestamp(),
+    );
+    await updateProfile(otherDevice.database, { homeTown: 'Quorn' }, otherDevice.getTimestamp());
+    const page = await (await server.sendRequest('GET', '/sync/pull', { account })).json();
+    const { rows: versions } = await server.context.pool.query('SELECT * FROM record_versions');
+    for (const { collection, revision, field_hashes: storedHashes } of versions) {
+      expect(COLLECTIONS).toContain(collection);
+      const record = page[collection].find((candidate) => candidate.revision === revision);
+      if (record) expect(hashFields(collection, record)).toMatchObject(storedHashes);
+    }
+    await otherDevice.runSync();
 
-  await device.runtime.session.startSession(account);
-  const editedPlan = { ...(await readTripPlan(device.database, trip.id)), departureDate: '2027-05-01' };
-  await saveTripPlan(device.database, trip.id, editedPlan, device.getTimestamp());
-  await device.runSync();
-  await otherDevice.runSync();
-  expect(await otherDevice.readTrips()).toMatchObject([
-    {
-      name: 'Renamed',
-      notes: 'Before the update',
-      shareToken: trip.shareToken,
-      plan: { profile: 'offroad', departureDate: '2027-05-01' },
-      waypoints: [{ name: 'River camp', note: 'Firewood' }],
-    },
-    { name: 'Unsynced recording', state: 'recording' },
-  ]);
-  expect(await otherDevice.readProfile()).toMatchObject({ ...expected.device.profile, fuelRangeKm: 900, homeTown: 'Quorn' });
-  expect(await device.readProfile()).toEqual(await otherDevice.readProfile());
-});
+    await device.runtime.session.startSession(account);
+    const editedPlan = { ...(await readTripPlan(device.database, trip.id)), departureDate: '2027-05-01' };
+    await saveTripPlan(device.database, trip.id, editedPlan, device.getTimestamp());
+    await device.runSync();
+    await otherDevice.runSync();
+    expect(await otherDevice.readTrips()).toMatchObject([
+      {
+        name: 'Renamed',
+        notes: 'Before the update',
+        shareToken: trip.shareToken,
+        plan: { profile: 'offroad', departureDate: '2027-05-01' },
+        waypoints: [{ name: 'River camp', note: 'Firewood' }],
+      },
+      { name: 'Unsynced recording', state: 'recording' },
+    ]);
+    expect(await otherDevice.readProfile()).toMatchObject({
+      ...expected.device.profile,
+      fuelRangeKm: 900,
+      homeTown: 'Quorn',
+    });
+    expect(await device.readProfile()).toEqual(await otherDevice.readProfile());
+  },
+);
 
 test('the unsent condition reports and receipts of release 1.0.1 move to the outbox', async () => {
   const { connection, database } = await createSyncDevice({});
   connection.sqlite.exec(readFileSync(new URL('1.0.1/device.sql', RELEASES_URL), 'utf8'));
-  const reports = [['local', null], ['failed', 'No such track'], ['pending', null]].map(([status, rejectionReason], index) => ({
-    ...{ id: crypto.randomUUID(), trackId: 'w1', trackName: null, lat: -31.8886123, lon: 138.4206, condition: 'closed' },
-    ...{ note: 'Washed "out"', observedOn: '2026-07-01', reportedAt: `2026-07-0${9 - index}T00:00:00.000Z`, status, rejectionReason },
+  const reports = [
+    ['local', null],
+    ['failed', 'No such track'],
+    ['pending', null],
+  ].map(([status, rejectionReason], index) => ({
+    ...{
+      id: crypto.randomUUID(),
+      trackId: 'w1',
+      trackName: null,
+      lat: -31.8886123,
+      lon: 138.4206,
+      condition: 'closed',
+    },
+    ...{
+      note: 'Washed "out"',
+      observedOn: '2026-07-01',
+      reportedAt: `2026-07-0${9 - index}T00:00:00.000Z`,
+      status,
+      rejectionReason,
+    },
   }));
   const receipt = { billingProvider: 'apple', productId: 'relief', receipt: 'signed' };
-  for (const [tableName, row] of [...reports.map((report) => ['conditionReports', report]), ['unverifiedReceipts', receipt]]) {
+  for (const [tableName, row] of [
+    ...reports.map((report) => ['conditionReports', report]),
+    ['unverifiedReceipts', receipt],
+  ]) {
     const names = Object.keys(row);
     connection.sqlite
-      .prepare(`INSERT INTO ${tableName} (ownerId, ${names}) SELECT accountId, ${names.map(() => '?')} FROM activeAccount`)
+      .prepare(
+        `INSERT INTO ${tableName} (ownerId, ${names}) SELECT accountId, ${names.map(() => '?')} FROM activeAccount`,
+      )
       .run(Object.values(row));
   }
   expect(await listOwnReports(database)).toMatchObject(reports);

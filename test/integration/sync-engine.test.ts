@@ -165,7 +165,10 @@ test('the location task pushes the live position in a process with no screen and
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
   let timeMs = START_TIME_MS;
   const recordingUpdates = { startUpdates: async () => undefined, setHandler: vi.fn() };
-  phone = await createSyncDevice(backend, account, { getTimeMs: () => timeMs, locationProvider: { recordingUpdates } });
+  phone = await createSyncDevice(backend, account, {
+    getTimeMs: () => timeMs,
+    locationProvider: { recordingUpdates },
+  });
   await getRecorder(phone.runtime).startRecording();
 
   const runtime = phone.createRuntime();

@@ -47,23 +47,37 @@ const EDITS = {
     return device.updateTrip(trip.id, { deleted: true });
   },
   async restoreTrip(device, _trip, model) {
-    const deletion = model.deletions.findLast((candidate) => candidate.device === device && !candidate.isUndone);
+    const deletion = model.deletions.findLast(
+      (candidate) => candidate.device === device && !candidate.isUndone,
+    );
     if (deletion?.owner !== device.owner) return;
     deletion.isUndone = true;
     await device.updateTrip(deletion.trip.id, { deleted: false });
   },
   async editProfile(device, _trip, model) {
     model.allowLoss((await device.readProfile())[device.profileField]);
-    await updateProfile(device.database, { [device.profileField]: model.createMarker() }, device.getTimestamp());
+    await updateProfile(
+      device.database,
+      { [device.profileField]: model.createMarker() },
+      device.getTimestamp(),
+    );
   },
   addPhoto(device, trip, model) {
     const takenAt = new Date(Date.parse(MONDAY) + model.markers.length).toISOString();
     model.markers.push(...listMarkers({ takenAt }));
-    const photo = { id: crypto.randomUUID(), tripId: trip.id, fileName: 'a.jpg', takenAt, updatedAt: takenAt };
+    const photo = {
+      id: crypto.randomUUID(),
+      tripId: trip.id,
+      fileName: 'a.jpg',
+      takenAt,
+      updatedAt: takenAt,
+    };
     return insertSyncedRow(device.database, 'photos', photo);
   },
   async deletePhoto(device, trip, model) {
-    const photo = (await listStoredPhotos(device.database, { tripId: trip.id })).find(({ deleted }) => !deleted);
+    const photo = (await listStoredPhotos(device.database, { tripId: trip.id })).find(
+      ({ deleted }) => !deleted,
+    );
     model.allowLoss(photo);
     if (photo) await deletePhoto(device.runtime, photo.id);
   },
@@ -174,7 +188,9 @@ function createModel(accounts) {
           !isUndone || model.deletions.some((other) => other.trip.id === trip.id && other.device !== device),
       );
       const optionalMarkers = [...removedMarkers, ...listMarkers(deletions.map(({ trip }) => trip))];
-      return model.markers.filter((marker) => model.owners.get(marker) === account && !optionalMarkers.includes(marker));
+      return model.markers.filter(
+        (marker) => model.owners.get(marker) === account && !optionalMarkers.includes(marker),
+      );
     },
   };
   return model;
@@ -205,7 +221,9 @@ async function checkAccount(devices, newDevice, account, model) {
 async function runScenario(steps) {
   const backend = createFakeBackend(PULL_PAGE_SIZE);
   const model = createModel([backend.createAccount(), backend.createAccount()]);
-  const [newDevice, ...devices] = await Promise.all([0, 1, 2, 3].map(() => createSyncDevice(backend, null, photoServices)));
+  const [newDevice, ...devices] = await Promise.all(
+    [0, 1, 2, 3].map(() => createSyncDevice(backend, null, photoServices)),
+  );
   for (const [index, device] of devices.entries()) {
     device.profileField = PROFILE_FIELDS[index];
     await switchAccount(device, model.accounts[0], model);
@@ -222,14 +240,21 @@ async function runScenario(steps) {
     if (isRestart) await device.restart();
   }
   const trips = [];
-  for (const account of model.accounts) trips.push(...(await checkAccount(devices, newDevice, account, model)));
+  for (const account of model.accounts)
+    trips.push(...(await checkAccount(devices, newDevice, account, model)));
   return trips;
 }
 
 describe.each(SEEDS)('seed %i', (seed) => {
   test.each([
-    ['of one account converge and lose nothing through edits, deletions, skewed clocks and lost responses', []],
-    ['that sign out and switch between two accounts give each record to its owner alone', ['switchAccount', 'switchAccount']],
+    [
+      'of one account converge and lose nothing through edits, deletions, skewed clocks and lost responses',
+      [],
+    ],
+    [
+      'that sign out and switch between two accounts give each record to its owner alone',
+      ['switchAccount', 'switchAccount'],
+    ],
   ])('three devices %s', async (_title, sessionEditNames) => {
     const stepsArbitrary = createStepsArbitrary([...Object.keys(EDITS), ...sessionEditNames], 3);
     await fc.assert(

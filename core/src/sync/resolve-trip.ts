@@ -76,11 +76,16 @@ async function preserveEdits(
 }
 
 /** The device had not seen the deletion, so the trip stays deleted and what the device added moves to a conflict copy. */
-async function resolveWriteToDeletedTrip(store: SyncStore, write: TripWrite, stored: StoredTrip): Promise<Resolution> {
+async function resolveWriteToDeletedTrip(
+  store: SyncStore,
+  write: TripWrite,
+  stored: StoredTrip,
+): Promise<Resolution> {
   const { incoming, base, copyId, hasUnsyncedContent } = write;
   const hasEdits = listEdits(incoming, base).length > 0;
   // Edits that precede a second deletion are kept for a restore.
-  if (incoming.deleted && hasEdits && !stored.isPurged) return { record: endRecordings(mergeRecords('trips', base, stored, incoming).merged) };
+  if (incoming.deleted && hasEdits && !stored.isPurged)
+    return { record: endRecordings(mergeRecords('trips', base, stored, incoming).merged) };
   if (incoming.deleted || !(hasEdits || hasUnsyncedContent)) return {};
   const recoveryTrip = await ensureRecoveryTrip(store, incoming);
   if (hasEdits) await preserveEdits(store, incoming, recoveryTrip, copyId);
@@ -124,7 +129,7 @@ export async function resolveTripWrite(context: PushContext, write: TripWrite): 
   const { store } = context;
   const { incoming, stored, base, isRestore, copyId } = write;
   if (!stored) return { record: applyRecorders(context, write, incoming) };
-  if (stored.deleted && !isRestore) return resolveWriteToDeletedTrip(store, write);
+  if (stored.deleted && !isRestore) return resolveWriteToDeletedTrip(store, write, stored);
   if (incoming.deleted) return resolveDeletion(store, write, stored);
 
   const { merged, loser } = mergeRecords('trips', base, stored, incoming);

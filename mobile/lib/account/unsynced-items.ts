@@ -18,9 +18,13 @@ const COUNTED_ROWS = [
     condition: `tripId IS NULL AND ${formatNeedsPushSql('waypoints')}`,
   },
   { noun: 'place photo', tableName: 'photos', condition: `tripId IS NULL AND ${IS_PENDING_SQL}` },
-  { noun: 'review', tableName: 'reviewOutbox', condition: 'true' },
-  { noun: 'condition report', tableName: 'conditionReports', condition: `status = 'local'` },
-  { noun: 'map purchase', tableName: 'unverifiedReceipts', condition: 'true' },
+  { noun: 'review', tableName: 'outbox', condition: `kind = 'review'` },
+  {
+    noun: 'condition report',
+    tableName: 'outbox',
+    condition: `kind = 'conditionReport' AND sendError IS NULL`,
+  },
+  { noun: 'map purchase', tableName: 'outbox', condition: `kind = 'receipt'` },
 ];
 
 export const UNSYNCED_TABLE_NAMES = [

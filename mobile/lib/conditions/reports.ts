@@ -19,7 +19,11 @@ export interface OwnReport extends Omit<ConditionReport, 'status'> {
 
 const COLUMN_NAMES = conditionReportSchema.keyof().options;
 
-async function saveReports(executor: SqlExecutor, reports: ConditionReport[], ownerId: string): Promise<void> {
+async function saveReports(
+  executor: SqlExecutor,
+  reports: ConditionReport[],
+  ownerId: string,
+): Promise<void> {
   await executor.runStatement(
     `INSERT INTO conditionReports (ownerId, ${COLUMN_NAMES.join(', ')})
      SELECT ${ACTIVE_OWNER_SQL}, ${COLUMN_NAMES.map((name) => `value ->> '${name}'`).join(', ')} FROM json_each(?) 
@@ -43,7 +47,9 @@ export const reportOutbox = defineOutbox({
 /** The active account's sent and unsent reports, newest first. */
 export async function listOwnReports(executor: SqlExecutor): Promise<OwnReport[]> {
   const queuedReports = await reportOutbox.listItems(executor);
-  const reports = await executor.selectRows<OwnReport>(`SELECT * FROM conditionReports WHERE ownerId = ${ACTIVE_OWNER_SQL}`);
+  const reports = await executor.selectRows<OwnReport>(
+    `SELECT * FROM conditionReports WHERE ownerId = ${ACTIVE_OWNER_SQL}`,
+  );
   for (const { sendError, ...report } of queuedReports) {
     if (reports.some(({ id }) => id === report.id)) continue;
     reports.push({ ...report, status: sendError ? 'failed' : 'local', rejectionReason: sendError });
@@ -52,7 +58,10 @@ export async function listOwnReports(executor: SqlExecutor): Promise<OwnReport[]
 }
 
 /** Saves a report on the device. It is sent when there is a connection. */
-export function queueReport(runtime: Runtime, report: Omit<ConditionReportRequest, 'id' | 'reportedAt'>): Promise<void> {
+export function queueReport(
+  runtime: Runtime,
+  report: Omit<ConditionReportRequest, 'id' | 'reportedAt'>,
+): Promise<void> {
   const id = runtime.services.createId();
   return reportOutbox.enqueueItem(runtime.database, { ...report, id, reportedAt: getTimestamp(runtime) });
 }

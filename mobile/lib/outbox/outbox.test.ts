@@ -13,7 +13,10 @@ const outbox = defineOutbox({
 
 function createAccount(token) {
   const details = { displayName: token, homeTown: null, vehicle: null, createdAt: new Date().toISOString() };
-  return { token, user: { id: crypto.randomUUID(), email: `${token}@example.com`, role: 'traveller', ...details } };
+  return {
+    token,
+    user: { id: crypto.randomUUID(), email: `${token}@example.com`, role: 'traveller', ...details },
+  };
 }
 
 const ACCOUNT = createAccount('first');
@@ -33,7 +36,8 @@ beforeEach(async () => {
   for (const id of ['a', 'b']) await outbox.enqueueItem(runtime.database, { id });
 });
 
-const respondWith = (status) => () => Response.json({ code: 'failed', message: `Status ${status}` }, { status });
+const respondWith = (status) => () =>
+  Response.json({ code: 'failed', message: `Status ${status}` }, { status });
 const dropRequest = () => Promise.reject(new TypeError('No signal'));
 const cancelItem = (id) => outbox.cancelItem(runtime.database, { id });
 

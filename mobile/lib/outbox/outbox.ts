@@ -76,7 +76,10 @@ export function defineOutbox<Payload, Result>(
     async saveRefusal({ database, feedback }, { id }, error) {
       if (isUnlisted) feedback.showError(error);
       await database.runStatement('UPDATE outbox SET sendError = ? WHERE id = ?', [error.message, id]);
-      await database.runStatement('DELETE FROM outbox WHERE id = ? AND (isCancelled OR ?)', [id, Number(isUnlisted)]);
+      await database.runStatement('DELETE FROM outbox WHERE id = ? AND (isCancelled OR ?)', [
+        id,
+        Number(isUnlisted),
+      ]);
     },
   });
 
@@ -94,15 +97,20 @@ export function defineOutbox<Payload, Result>(
       const { database } = runtime;
       const row = await database.runTransaction(async (transaction) => {
         await enqueueItem(transaction, payload);
-        return transaction.selectRow<OutboxRow>(`SELECT * FROM outbox WHERE ${HAS_KEY_SQL}`, [kind, getKey(payload)]);
+        return transaction.selectRow<OutboxRow>(`SELECT * FROM outbox WHERE ${HAS_KEY_SQL}`, [
+          kind,
+          getKey(payload),
+        ]);
       });
       const { id, ownerId } = row as OutboxRow;
       const deleteRow = (): Promise<number> => database.runStatement('DELETE FROM outbox WHERE id = ?', [id]);
       return getMutex(runtime)(async () => {
-        const result = await send(createSendContext(runtime, ownerId), payload).catch(async (error: unknown) => {
-          if (isRefusal(error)) await deleteRow();
-          throw error;
-        });
+        const result = await send(createSendContext(runtime, ownerId), payload).catch(
+          async (error: unknown) => {
+            if (isRefusal(error)) await deleteRow();
+            throw error;
+          },
+        );
         await deleteRow();
         return result;
       });
@@ -122,7 +130,9 @@ export function defineOutbox<Payload, Result>(
           [...parameters, JSON.stringify(payload)],
         );
         await transaction.runStatement(`UPDATE outbox SET isCancelled = 1 WHERE ${HAS_KEY_SQL}`, parameters);
-        await transaction.runStatement('DELETE FROM outbox WHERE isCancelled AND (NOT isAttempted OR sendError IS NOT NULL)');
+        await transaction.runStatement(
+          'DELETE FROM outbox WHERE isCancelled AND (NOT isAttempted OR sendError IS NOT NULL)',
+        );
       }),
     startSending: (runtime) =>
       startOnlineTask(runtime, {

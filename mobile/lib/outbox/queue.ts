@@ -37,7 +37,9 @@ export function createSendContext(runtime: Runtime, ownerId: string): SendContex
  * - Cancellation: a request in flight completes, and the item is then retracted like one that was delivered.
  * - Change of account: an item is sent only as its owner, and waits while anyone else is signed in.
  */
-export function defineQueue<Item extends { id: string; ownerId: string }>(storage: QueueStorage<Item>): Queue {
+export function defineQueue<Item extends { id: string; ownerId: string }>(
+  storage: QueueStorage<Item>,
+): Queue {
   const getMutex = defineSingleton(() => pLimit(1));
 
   async function drainQueue(runtime: Runtime): Promise<void> {

@@ -13,7 +13,10 @@ import {
 const UPLOAD_TIMEOUT_MS = 300_000;
 const FORM_FIELDS = ['id', 'tripId', 'poiId', 'lat', 'lon', 'takenAt'] as const;
 
-async function uploadPhoto({ runtime: { database, services }, api }: SendContext, photo: StoredPhoto): Promise<void> {
+async function uploadPhoto(
+  { runtime: { database, services }, api }: SendContext,
+  photo: StoredPhoto,
+): Promise<void> {
   await markPhotoUploading(database, photo.id);
   const file = photo.fileName ? await services.photoStorage.readFile(photo.fileName) : null;
   if (!file) return setUploadError(database, photo.id, 'The photo’s file is no longer on this device.');

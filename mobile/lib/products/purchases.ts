@@ -20,14 +20,16 @@ export async function purchaseProduct(
   if (!storeProductId) return 'unavailable';
   const result = await purchase(storeProductId, accountId);
   if (result.outcome !== 'purchased') return result.outcome;
-  const entitlement = await receiptOutbox.submitItem(runtime, {
-    billingProvider,
-    productId: product.id,
-    receipt: result.receipt,
-  }).catch((error: unknown) => {
-    if (isRefusal(error)) throw error;
-    return null;
-  });
+  const entitlement = await receiptOutbox
+    .submitItem(runtime, {
+      billingProvider,
+      productId: product.id,
+      receipt: result.receipt,
+    })
+    .catch((error: unknown) => {
+      if (isRefusal(error)) throw error;
+      return null;
+    });
   if (!entitlement) return 'unconfirmed';
   if (entitlement.state !== 'active')
     throw new UserFacingError(`The store reports this subscription as ${entitlement.state}.`);

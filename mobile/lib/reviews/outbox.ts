@@ -30,7 +30,9 @@ export const reviewOutbox = defineOutbox({
   },
   async retract({ runtime, api, ownerId }, { poiId, rating, text }) {
     const { items } = await api.requestJson(`/pois/${poiId}/reviews`, createPageSchema(reviewSchema));
-    const review = items.find((item) => item.userId === ownerId && item.rating === rating && item.text === text);
+    const review = items.find(
+      (item) => item.userId === ownerId && item.rating === rating && item.text === text,
+    );
     if (review) await api.requestNoContent(`/account/reviews/${review.id}`, { method: 'DELETE' });
     await runtime.queryClient.invalidateQueries({ queryKey: COMMUNITY_QUERY_KEY });
   },

@@ -53,7 +53,10 @@ export const getSyncEngine = defineSingleton((runtime): SyncEngine => {
   async function runSync({ isManual = false, skipsPhotos = false }: SyncOptions = {}): Promise<void> {
     const pass = createSyncPass(runtime);
     if (!pass) return;
-    store.setState(({ activePassCount }) => ({ activePassCount: activePassCount + 1, startTimeMs: pass.getTimeMs() }));
+    store.setState(({ activePassCount }) => ({
+      activePassCount: activePassCount + 1,
+      startTimeMs: pass.getTimeMs(),
+    }));
     try {
       if (isManual)
         await runtime.database.runStatement('DELETE FROM syncRejections WHERE ownerId = ?', [pass.ownerId]);

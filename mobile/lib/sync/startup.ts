@@ -63,11 +63,19 @@ export const getSyncLauncher = defineSingleton((runtime): SyncLauncher => {
 
   async function pushRecordedPoints(): Promise<void> {
     await startSync();
-    const isDue = Math.abs(runtime.services.getTimeMs() - store.getState().startTimeMs) >= TASK_PUSH_INTERVAL_MS;
+    const isDue =
+      Math.abs(runtime.services.getTimeMs() - store.getState().startTimeMs) >= TASK_PUSH_INTERVAL_MS;
     if (!isDue || taskPass || !runtime.session.store.getState().user) return;
-    if (!(await runtime.database.selectRow(`SELECT 1 FROM recordingSegments WHERE ${IS_SEGMENT_PENDING_SQL} LIMIT 1`))) return;
+    if (
+      !(await runtime.database.selectRow(
+        `SELECT 1 FROM recordingSegments WHERE ${IS_SEGMENT_PENDING_SQL} LIMIT 1`,
+      ))
+    )
+      return;
     // The engine's store holds any failure, and a later fix retries.
-    const pass = (taskPass ??= Promise.allSettled([runSync({ skipsPhotos: true })]).then(() => (taskPass = undefined)));
+    const pass = (taskPass ??= Promise.allSettled([runSync({ skipsPhotos: true })]).then(
+      () => (taskPass = undefined),
+    ));
     await new Promise<void>((resolve) => {
       const timer = setTimeout(resolve, TASK_WAIT_MS);
       void pass.then(() => clearTimeout(timer)).then(resolve);

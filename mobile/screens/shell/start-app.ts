@@ -1,15 +1,16 @@
 import { startTokenRevocation } from '../../lib/auth/retired-token';
 import { startUserRefresh } from '../../lib/auth/user-refresh';
-import { startConditionOutbox } from '../../lib/conditions/startup';
+import { reportOutbox, startReportRefresh } from '../../lib/conditions/reports';
 import { startOfflineMaintenance } from '../../lib/offline/startup';
 import { startPhotoRecovery } from '../../lib/photos/startup';
+import { receiptOutbox } from '../../lib/products/receipts';
 import { startEntitlementMonitor } from '../../lib/products/startup';
 import { startRecordingMonitor } from '../../lib/recording/startup';
-import { startReviewOutbox } from '../../lib/reviews/startup';
+import { reviewOutbox } from '../../lib/reviews/outbox';
 import type { Runtime } from '../../lib/runtime/runtime';
 import type { Unsubscribe } from '../../lib/services/device-status';
 import { restoreThemePreference } from '../../lib/settings/theme-setting';
-import { startSyncScheduler } from '../../lib/sync/startup';
+import { getSyncLauncher } from '../../lib/sync/startup';
 import { startWaypointWordLookup } from '../../lib/waypoints/startup';
 
 const BACKGROUND_TASKS = [
@@ -19,9 +20,10 @@ const BACKGROUND_TASKS = [
   startEntitlementMonitor,
   startOfflineMaintenance,
   startPhotoRecovery,
-  startSyncScheduler,
-  startReviewOutbox,
-  startConditionOutbox,
+  receiptOutbox.startSending,
+  reviewOutbox.startSending,
+  reportOutbox.startSending,
+  startReportRefresh,
   startWaypointWordLookup,
 ];
 
@@ -29,7 +31,7 @@ const BACKGROUND_TASKS = [
 export async function restoreDeviceState(runtime: Runtime): Promise<void> {
   await restoreThemePreference(runtime);
   // A keychain failure must not keep a traveller from their maps; the token is read again at the next launch.
-  await runtime.session.restoreSession().catch(runtime.feedback.showError);
+  await getSyncLauncher(runtime).startSync().catch(runtime.feedback.showError);
 }
 
 export function startBackgroundTasks(runtime: Runtime): Unsubscribe {
