@@ -119,6 +119,10 @@ function sortByMarkers(records) {
 
 /** A null `account` signs out. While signed out, the device itself is the owner. */
 async function switchAccount(device, account, model) {
+  device.profileValues.set(device.owner, (await device.readProfile())[device.profileField]);
+  // A field set while signed out replaces the account's value.
+  if (device.owner === device && device.profileValues.get(device))
+    model.allowLoss(device.profileValues.get(account));
   await device.runtime.session.endSession();
   device.owner = account ?? device;
   if (!account) return;
@@ -224,8 +228,8 @@ async function runScenario(steps) {
   const [newDevice, ...devices] = await Promise.all(
     [0, 1, 2, 3].map(() => createSyncDevice(backend, null, photoServices)),
   );
-  for (const [index, device] of devices.entries()) {
-    device.profileField = PROFILE_FIELDS[index];
+  for (const [index, device] of [...devices, newDevice].entries()) {
+    Object.assign(device, { profileField: PROFILE_FIELDS[index], profileValues: new Map() });
     await switchAccount(device, model.accounts[0], model);
   }
   await applyEdit(devices[0], { editName: 'createTrip' }, model);

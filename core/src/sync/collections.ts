@@ -106,7 +106,8 @@ const BLANK_STOP = createStop('point', ORIGIN);
 /** Every synced collection, parents first. Each has a table of its name on the device and on the server. */
 export const DEFINITIONS = {
   profiles: defineCollection({
-    schema: syncedRecordSchema.extend(profileSchema.shape),
+    // A profile written while signed out has an id that is not a UUID.
+    schema: syncedRecordSchema.extend({ ...profileSchema.shape, id: z.string() }),
     columns: {
       displayName: 'scalar',
       homeTown: 'scalar',
