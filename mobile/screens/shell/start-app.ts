@@ -11,6 +11,8 @@ import type { Runtime } from '../../lib/runtime/runtime';
 import type { Unsubscribe } from '../../lib/services/device-status';
 import { restoreThemePreference } from '../../lib/settings/theme-setting';
 import { getSyncLauncher } from '../../lib/sync/startup';
+import { startImportCleanup } from '../../lib/trip-files/trip-importer';
+import { startRecordingNamer } from '../../lib/trip-places/recording-names';
 import { startWaypointWordLookup } from '../../lib/waypoints/startup';
 
 const BACKGROUND_TASKS = [
@@ -25,6 +27,8 @@ const BACKGROUND_TASKS = [
   reportOutbox.startSending,
   startReportRefresh,
   startWaypointWordLookup,
+  startRecordingNamer,
+  startImportCleanup,
 ];
 
 /** Opens the device database and loads what the first frame needs. */
