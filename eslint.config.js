@@ -139,6 +139,19 @@ export default defineConfig(
   { files: ['**/*.config.{js,cjs}'], languageOptions: { globals: { __dirname: 'readonly' } } },
   // Playwright fixtures call a function named `use`, which is not React's.
   { files: ['test/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  {
+    files: ['mobile/**'],
+    ignores: ['mobile/lib/forms/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ImportSpecifier[imported.name="useForm"]',
+          message: 'Use useValidatedForm, which guards submission.',
+        },
+      ],
+    },
+  },
   forbidImports(['core/**'], ['node:*', 'react', 'react-native', 'expo*', '@saltbush/*']),
   forbidImports(['server/**'], ['@saltbush/mobile', '@saltbush/dev', '**/dev/**']),
   forbidImports(['mobile/**'], ['node:*', '@saltbush/server', '@saltbush/dev', '**/dev/**']),

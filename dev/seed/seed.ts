@@ -6,6 +6,7 @@ import { buildSampleMap } from './map/build-map';
 import { readSeedData } from './map/seed-data';
 import { seedMap } from './map/seed-map';
 import { seedProducts } from './products/seed-products';
+import { seedSharing } from './sharing/seed-sharing';
 
 /** Imports the sample map and adds the sample content. Every step can be repeated. */
 export async function seedSampleData(context: StorageContext): Promise<void> {
@@ -15,4 +16,5 @@ export async function seedSampleData(context: StorageContext): Promise<void> {
   await seedMap(context, sampleMap);
   await seedCommunity(context);
   await seedConditions(context);
+  await seedSharing(context);
 }

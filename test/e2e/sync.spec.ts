@@ -1,6 +1,8 @@
+import { createImage } from '@saltbush/server/testing/community';
 import { getButton, getVisibleText, openTab, signIn, submitSignIn } from '../support/app-actions';
 import { expect, test } from '../support/fixtures';
 import { expectRenderedFeature } from '../support/map-actions';
+import { choosePhotos, createPhotoFile } from '../support/poi-actions';
 import {
   addNote,
   addTripPhoto,
@@ -16,6 +18,19 @@ async function expectLoadedPhoto(page) {
   const image = getButton(page, /^Open photo 1/).locator('img');
   await image.scrollIntoViewIfNeeded();
   await expect.poll(() => image.evaluate((element) => element.naturalWidth)).toBeGreaterThan(0);
+}
+
+async function createGeotaggedFile() {
+  const image = createImage(400, 300).withExif({
+    IFD2: { DateTimeOriginal: '2026:06:30 17:30:00', OffsetTimeOriginal: '+09:30' },
+    IFD3: {
+      GPSLatitudeRef: 'S',
+      GPSLatitude: '25/1 54/1 0/1',
+      GPSLongitudeRef: 'E',
+      GPSLongitude: '139/1 21/1 0/1',
+    },
+  });
+  return { name: 'birdsville.jpg', mimeType: 'image/jpeg', buffer: await image.jpeg().toBuffer() };
 }
 
 test('acceptance 6: a trip recorded offline with a photo and a note syncs at sign-in and appears on a second device', async ({
@@ -50,6 +65,10 @@ test('acceptance 6: a trip recorded offline with a photo and a note syncs at sig
   await expect(getVisibleText(secondDevice, 'Washout at the second creek')).toBeVisible();
   expect(await readDistanceM(secondDevice)).toBe(distanceM);
   await expectLoadedPhoto(secondDevice);
+
+  backend.failRequests(/^\/photos\//);
+  await secondDevice.reload();
+  await expectLoadedPhoto(secondDevice);
 });
 
 test('acceptance 9: a shared trip opens read-only when signed out, and its link ends on revocation', async ({
@@ -65,8 +84,23 @@ test('acceptance 9: a shared trip opens read-only when signed out, and its link 
   await submitSignIn(page, backend, 'owner@example.com');
   await getButton(page, 'Add notes').click();
   await submitTextDialog(page, 'Notes', 'Desert Parks Pass');
+  await getButton(page, 'Add photo').click();
+  await choosePhotos(page, [await createPhotoFile(400, 300), await createGeotaggedFile()]);
+  await expect
+    .poll(() =>
+      backend.context.database
+        .selectFrom('photos')
+        .selectAll()
+        .where('tripId', 'is not', null)
+        .orderBy('takenAt')
+        .execute(),
+    )
+    .toMatchObject([{ lat: -25.9, lon: 139.35, takenAt: '2026-06-30T08:00:00.000Z' }, { lat: null }]);
   await getButton(page, 'Share').click();
   await expect(page.getByRole('switch', { name: 'Hide where the trip starts' })).toBeChecked();
+  await expect(page.getByText('1 photo awaiting approval')).toBeVisible();
+  await page.getByRole('checkbox', { name: 'Share photo 1' }).click();
+  await expect(page.getByText('2 photos awaiting approval')).toBeVisible();
   await getButton(page, 'Create link').click();
   await getButton(page, 'Copy link').click();
   await expect(page.getByText('Link copied')).toBeVisible();

@@ -2,8 +2,9 @@ import { createPlanOptions, createStop, getUnroutedLegs } from '@saltbush/core/r
 import { importFixtureMap } from '@saltbush/server/testing/fixture-map';
 import { createTestServer } from '@saltbush/server/testing/test-server';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { updateDraft } from '../../mobile/lib/routing/draft';
 import { findRoute, resolveDepartureDate } from '../../mobile/lib/routing/find-route';
-import { addStopToTripPlan, readTripPlan } from '../../mobile/lib/routing/plan-repository';
+import { addStopToTripPlan, readTripPlan, saveTripPlan } from '../../mobile/lib/routing/plan-repository';
 import { saveDraftToTrip } from '../../mobile/lib/routing/save-draft';
 import { getTimestamp } from '../../mobile/lib/runtime/runtime';
 import { createTrip } from '../../mobile/lib/trips/repository';
@@ -77,6 +78,19 @@ test('saving over the plan of a trip that is not being edited asks first', async
   const result = saveDraftToTrip(runtime, { ...plan, profile: 'offroad' }, trip);
   await answerConfirmation(runtime, 'Replace this trip’s plan?', false);
   expect([await result, await readPlan()]).toEqual([false, plan]);
+});
+
+test('saving an edit asks first only when the trip’s plan changed during it', async () => {
+  const { runtime, trip, plan, readPlan } = await createDeviceWithPlan();
+  await updateDraft(runtime.database, () => ({ profile: 'offroad' }));
+  expect(await saveDraftToTrip(runtime, { ...plan, profile: 'offroad' }, trip)).toBe(true);
+
+  await updateDraft(runtime.database, () => ({ profile: 'onroad' }));
+  const syncedPlan = { ...plan, departureDate: '2027-07-01' };
+  await saveTripPlan(runtime.database, trip.id, syncedPlan, getTimestamp(runtime));
+  const result = saveDraftToTrip(runtime, plan, trip);
+  await answerConfirmation(runtime, 'Replace this trip’s plan?', false);
+  expect([await result, await readPlan()]).toEqual([false, syncedPlan]);
 });
 
 test('adding a stop to a trip reroutes its plan', async () => {

@@ -247,6 +247,19 @@ test('switches off a former Home’s zone, lists the links that change, and reus
   expect(await viewTrips()).toEqual(originalTrips);
 });
 
+test('leaves a zone off when an older plan that starts at that Home is edited', async () => {
+  const plan = createStraightPlan('Marree');
+  plan.stops[0].kind = 'home';
+  await pushRecords({ routePlans: [createPlanWrite(trip.id, plan)] });
+  const [{ id }] = (await readAsOwner('/account/privacy-zones')).items;
+  await server.sendRequest('PATCH', `/account/privacy-zones/${id}`, { account, body: { isEnabled: false } });
+  const [{ revision: baseRevision }] = (await readAsOwner('/sync/pull')).routePlans;
+  await pushRecords({
+    routePlans: [createPlanWrite(trip.id, plan, { baseRevision, departureDate: '2027-05-01' })],
+  });
+  expect((await readAsOwner('/account/privacy-zones')).items).toMatchObject([{ id, isEnabled: false }]);
+});
+
 test('saves a copy as a planned trip with the plan, waypoints and untimed tracks in order', async () => {
   const plan = createStraightPlan('Marree');
   const segments = [createPoints(2), createPoints(2, 100)];

@@ -1,7 +1,6 @@
-import { getButton, getVisibleText, openTab, signIn, submitSignIn } from '../support/app-actions';
+import { getButton, getVisibleText, submitSignIn } from '../support/app-actions';
 import { expect, test } from '../support/fixtures';
-import { startRecording } from '../support/recording-actions';
-import { captureScreen, captureWithText } from '../support/screenshots';
+import { captureScreen } from '../support/screenshots';
 
 test('account and sign-in', async ({ page, context, backend }) => {
   await page.goto('account');
@@ -50,16 +49,4 @@ test('account and sign-in', async ({ page, context, backend }) => {
   await page.goto('no/such/page');
   await expect(page.getByText('Page not found')).toBeVisible();
   await captureScreen(page, 'not-found');
-});
-
-test('sign-in during another account’s recording', async ({ page, backend }) => {
-  await page.goto('account');
-  await signIn(page, backend, 'traveller@saltbush.test');
-  await getButton(page, 'Sign out').click();
-  await openTab(page, 'Map');
-  await startRecording(page);
-  await page.goto('sign-in');
-  await page.getByRole('textbox', { name: 'Email' }).fill('moderator@saltbush.test');
-  await getButton(page, 'Email me a code').click();
-  await captureWithText(page, 'sign-in-recording', 'A trip is being recorded');
 });

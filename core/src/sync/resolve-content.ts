@@ -10,15 +10,18 @@ import {
 import { hashFields, listChangedGroups, mergeRecords } from './merge';
 import { commitRecord, type PendingWrite, type PushContext, RecordRejection, type Resolution } from './store';
 
-/** Checks the record's trip, and gives each Home in the record a privacy zone. */
+/** Checks the record's trip, and gives each Home that is new to the record a privacy zone. */
 async function prepareWrite(
   { store }: PushContext,
-  { collection, incoming, formerHomes = [] }: PendingWrite,
+  { collection, incoming, stored, formerHomes = [] }: PendingWrite,
 ): Promise<void> {
   if (incoming.tripId) await requireOwnedTrip(store, incoming.tripId);
   const definition: { listHomes?(record: object): LatLon[] } = DEFINITIONS[collection];
+  const storedHomes = (stored && definition.listHomes?.(stored)) ?? [];
   for (const home of [...formerHomes, ...(definition.listHomes?.(incoming) ?? [])]) {
-    await store.ensureHomeZone(home);
+    // A stored Home has its zone, which the owner may have switched off since.
+    if (!storedHomes.some(({ lat, lon }) => lat === home.lat && lon === home.lon))
+      await store.ensureHomeZone(home);
   }
 }
 

@@ -1,8 +1,10 @@
 import type { User } from '@saltbush/core/api/account';
 import { useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
+import { useStore } from 'zustand';
 import { useResolveDeletedAccount } from '../../lib/account/queries';
 import { useSession } from '../../lib/auth/use-session';
+import { useRuntime } from '../../lib/runtime/context';
 import { DeletedCopyChoices } from '../auth/ClaimQuestions';
 import { Dialog } from '../ui/Dialog';
 import { Notice } from '../ui/Notice';
@@ -26,9 +28,14 @@ function DeletedAccountDialog({ user, onClose }: { user: User; onClose: () => vo
 /** Opens once per launch until the traveller decides, and can be closed, since they may be driving. */
 export function DeletedAccountPrompt(): ReactElement | null {
   const { lastUser, deletionState } = useSession();
-  const [dismissedUserId, setDismissedUserId] = useState<string>();
-  if (!lastUser || deletionState !== 'reported' || dismissedUserId === lastUser.id) return null;
-  return <DeletedAccountDialog user={lastUser} onClose={() => setDismissedUserId(lastUser.id)} />;
+  const hasOpenDialog = useStore(useRuntime().feedback.store, ({ dialogIds }) => dialogIds.length > 0);
+  const [prompt, setPrompt] = useState<{ userId: string; isOpen: boolean }>();
+  if (!lastUser || deletionState !== 'reported') return null;
+  // iOS cannot present a modal window beside another.
+  if (prompt?.userId !== lastUser.id && !hasOpenDialog) setPrompt({ userId: lastUser.id, isOpen: true });
+  return prompt?.userId === lastUser.id && prompt.isOpen ? (
+    <DeletedAccountDialog user={lastUser} onClose={() => setPrompt({ ...prompt, isOpen: false })} />
+  ) : null;
 }
 
 /** Shown from a 401 until the traveller signs in or out. */

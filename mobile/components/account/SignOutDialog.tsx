@@ -49,8 +49,8 @@ export function SignOutDialog({ email, onClose }: { email: string; onClose: () =
       />
       <Card>
         <SwitchRow
-          title="Remove my data from this device"
-          subtitle="For a device that you share or are passing on."
+          title="Remove my data"
+          subtitle="Erases it from this device only."
           value={removesData}
           disabled={!isSuccess}
           onValueChange={setRemovesData}

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { type PendingSignIn, useStartSession } from '../../lib/auth/queries';
+import { useRuntime } from '../../lib/runtime/context';
 import type { ClaimChoices } from '../../lib/session/known-accounts';
 import { RowGroup } from '../ui/Card';
 import { IconList, type IconListItem } from '../ui/IconList';
@@ -14,6 +15,18 @@ export function DeletedCopyChoices({
   keepHint: string;
   onChoose: (isKept: boolean) => void;
 }): ReactElement {
+  const { feedback } = useRuntime();
+
+  async function confirmErasure(): Promise<void> {
+    const isConfirmed = await feedback.requestConfirmation({
+      title: 'Erase this copy?',
+      message: 'It may be the last copy of these trips, and any recording stops. This can’t be undone.',
+      confirmLabel: 'Erase for good',
+      isDestructive: true,
+    });
+    if (isConfirmed) onChoose(false);
+  }
+
   return (
     <RowGroup>
       <ListRow
@@ -26,8 +39,8 @@ export function DeletedCopyChoices({
         icon="trash-outline"
         tone="error"
         title="Erase this copy"
-        subtitle="Any recording stops. This can’t be undone."
-        onPress={() => onChoose(false)}
+        subtitle="Nothing of the account remains."
+        onPress={confirmErasure}
       />
     </RowGroup>
   );

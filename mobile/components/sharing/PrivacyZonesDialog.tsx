@@ -17,7 +17,7 @@ function describeEffects({ isCurrent }: HomeZone, trips: ZoneTrip[]): string {
   const linkEffect =
     trips.length > 0
       ? [
-          `${formatCount(trips.length, 'link')} will show what it now hides:`,
+          `What this zone hides will show in ${formatCount(trips.length, 'link')}:`,
           ...trips.map(({ name }) => `• ${name}`),
         ].join('\n')
       : 'It hides nothing in your links today.';

@@ -26,7 +26,10 @@ export function DialogCard({ footer, children, ...header }: DialogProps): ReactE
         ]}
       >
         <PanelHeader {...header} />
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, Boolean(footer) && styles.contentAboveFooter]}
+        >
           {children}
         </ScrollView>
         {footer ? (
@@ -59,5 +62,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingTop: 2, paddingBottom: SPACING.lg },
-  footer: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  contentAboveFooter: { paddingBottom: SPACING.xs },
+  footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.lg },
 }));

@@ -21,6 +21,8 @@ const draftSchema = planOptionsSchema.extend({
   tripId: idSchema.nullable(),
   /** Until this is set, the planner shows the trip's saved plan, which sync or another screen may change. */
   isEdited: z.boolean(),
+  /** `hashPlanOptions` of the trip's plan when the edits began; null if it had none. */
+  baseHash: z.string().nullable().default(null),
 });
 export type Draft = z.infer<typeof draftSchema>;
 export type DraftOptions = Pick<Draft, keyof PlanOptions>;
@@ -31,6 +33,7 @@ export const EMPTY_DRAFT: Draft = {
   stops: [null, null],
   tripId: null,
   isEdited: false,
+  baseHash: null,
 };
 
 export const DRAFT_SETTING: Setting<Draft> = {
@@ -54,7 +57,9 @@ export async function updateDraft(executor: SqlExecutor, computeChanges: DraftUp
     const stored = await readSetting(transaction, DRAFT_SETTING);
     const savedPlan =
       stored.tripId && !stored.isEdited ? await readTripPlan(transaction, stored.tripId) : null;
-    const current = savedPlan ? { ...stored, ...toPlanOptions(savedPlan) } : stored;
+    const current = savedPlan
+      ? { ...stored, ...toPlanOptions(savedPlan), baseHash: hashPlanOptions(savedPlan) }
+      : stored;
     await writeSetting(transaction, DRAFT_SETTING, {
       ...current,
       ...computeChanges(current),

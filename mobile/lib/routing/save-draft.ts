@@ -6,20 +6,22 @@ import { readSetting, writeSetting } from '../settings/settings';
 import { DRAFT_SETTING, hashPlanOptions, toPlanOptions } from './draft';
 import { readTripPlan, saveTripPlan } from './plan-repository';
 
-function describeReplacement(tripName: string, losesRoads: boolean): Confirmation {
+function describeReplacement(tripName: string, losesRoads: boolean, isOutdated: boolean): Confirmation {
   return {
     title: losesRoads ? 'Replace the route with straight legs?' : 'Replace this trip’s plan?',
     message: losesRoads
       ? `“${tripName}” has a routed plan. Its roads, warnings and fuel stops will be removed until you route it again.`
-      : `“${tripName}” already has a plan.`,
+      : isOutdated
+        ? `The plan of “${tripName}” has changed since you began editing it. Yours will replace those changes.`
+        : `“${tripName}” already has a plan.`,
     confirmLabel: 'Replace',
     isDestructive: true,
   };
 }
 
 /**
- * Saves `plan` to `trip` and links the draft to it. It asks before replacing another trip's plan, or a
- * routed plan with straight legs, and resolves to false when the traveller declines.
+ * Saves `plan` to `trip` and links the draft to it. It asks before replacing another trip's plan, a plan that
+ * changed during the edit, or a routed plan with straight legs, and resolves to false when the traveller declines.
  */
 export async function saveDraftToTrip(
   runtime: Runtime,
@@ -30,8 +32,16 @@ export async function saveDraftToTrip(
   const existingPlan = await readTripPlan(database, trip.id);
   const draft = await readSetting(database, DRAFT_SETTING);
   const losesRoads = Boolean(existingPlan?.route) && !plan.route;
-  const needsConfirmation = losesRoads || (existingPlan !== null && draft.tripId !== trip.id);
-  if (needsConfirmation && !(await feedback.requestConfirmation(describeReplacement(trip.name, losesRoads))))
+  const isOutdated =
+    existingPlan !== null &&
+    draft.tripId === trip.id &&
+    draft.isEdited &&
+    draft.baseHash !== hashPlanOptions(existingPlan);
+  const needsConfirmation = losesRoads || isOutdated || (existingPlan !== null && draft.tripId !== trip.id);
+  if (
+    needsConfirmation &&
+    !(await feedback.requestConfirmation(describeReplacement(trip.name, losesRoads, isOutdated)))
+  )
     return false;
 
   const savedPlan = { ...plan, stops: renameLocationStops(plan.stops) };
@@ -43,6 +53,7 @@ export async function saveDraftToTrip(
       ...(isEdited ? draft : toPlanOptions(savedPlan)),
       tripId: trip.id,
       isEdited,
+      baseHash: hashPlanOptions(savedPlan),
     });
   });
   return true;
