@@ -20,6 +20,11 @@ export async function waitForRegionReady(page, regionName) {
   });
 }
 
+/** Expects the Offline tab with one region, whose row is the other one that reads "Ready". */
+export async function waitForBackboneReady(page) {
+  await expect(getVisibleText(page, /^Ready · /)).toHaveCount(2, { timeout: DOWNLOAD_TIMEOUT_MS });
+}
+
 /** Downloads a named area from any tab, and ends on the Offline tab. Terrain is slow to render, so it is opt-in. */
 export async function downloadArea(page, areaName, { mapName = 'Touring', hasTerrain = false } = {}) {
   await chooseArea(page, areaName);

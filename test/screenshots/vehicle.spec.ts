@@ -1,0 +1,53 @@
+import { getButton, getVisibleText, openTab } from '../support/app-actions';
+import { expect, test } from '../support/fixtures';
+import { clickMapAt, panMapTo } from '../support/map-actions';
+import { downloadArea, restartOffline, waitForBackboneReady } from '../support/offline-actions';
+import { planRouteTo, waitForRoute } from '../support/planner-actions';
+import { captureScreen } from '../support/screenshots';
+
+const MORALANA_SCENIC_DRIVE = { lat: -31.645, lon: 138.52 };
+
+test.setTimeout(600_000);
+
+test('vehicle and offline routing', async ({ page }) => {
+  await page.goto('offline');
+  await downloadArea(page, 'Around Hawker');
+  await waitForBackboneReady(page);
+  await captureScreen(page, 'vehicle-backbone');
+
+  await restartOffline(page, 'plan');
+  await planRouteTo(page, 'Brachina East Campground');
+  await captureScreen(page, 'vehicle-device-route', { allSizes: true });
+
+  await getButton(page, 'My vehicle').click();
+  await page.getByRole('radio', { name: '4WD + caravan' }).click();
+  await getButton(page, '4WD + caravan').click();
+  await captureScreen(page, 'vehicle-presets', { allSizes: true });
+  await page.getByRole('button', { name: /^Height, weight and fuel/ }).click();
+  await page.getByRole('textbox', { name: 'Height in metres' }).fill('310');
+  await page.getByRole('radio', { name: 'Diesel' }).click();
+  await getButton(page, 'Save').click();
+  await captureScreen(page, 'vehicle-details');
+  await page.getByRole('textbox', { name: 'Height in metres' }).fill('3.1');
+  await getButton(page, 'Save').click();
+
+  await openTab(page, 'Map');
+  await panMapTo(page, MORALANA_SCENIC_DRIVE, 12);
+  await clickMapAt(page, MORALANA_SCENIC_DRIVE);
+  await getButton(page, 'Expand sheet').click();
+  await captureScreen(page, 'vehicle-avoid-track');
+  await getButton(page, 'Avoid this road').click();
+  await getButton(page, 'Avoiding 1 road').click();
+  await page.getByRole('switch', { name: 'Unsealed roads' }).click();
+  await captureScreen(page, 'vehicle-avoid');
+  await getButton(page, 'Done').click();
+  await waitForRoute(page);
+  await getButton(page, 'Expand sheet').click();
+  await expect(getVisibleText(page, /^Can’t avoid .* of unsealed road/)).toBeVisible();
+  await captureScreen(page, 'vehicle-unavoidable');
+  await page
+    .getByRole('button', { name: /^Avoid this road: Brachina/ })
+    .first()
+    .focus();
+  await captureScreen(page, 'vehicle-roads');
+});
