@@ -15,8 +15,10 @@ test('vehicle and offline routing', async ({ page }) => {
   await waitForBackboneReady(page);
   await captureScreen(page, 'vehicle-backbone');
 
-  await restartOffline(page, 'plan');
+  await openTab(page, 'Plan');
   await planRouteTo(page, 'Brachina East Campground');
+  await restartOffline(page, 'plan');
+  await waitForRoute(page);
   await captureScreen(page, 'vehicle-device-route', { allSizes: true });
 
   await getButton(page, 'My vehicle').click();

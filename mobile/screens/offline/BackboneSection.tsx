@@ -45,7 +45,7 @@ export function BackboneSection(): ReactElement | null {
         <ListRow
           icon={{ material: 'road-variant' }}
           title={BACKBONE_REQUEST.name}
-          subtitle={`For detours beyond your maps${sizeBytes ? ` · ${formatBytes(sizeBytes)}` : ''}`}
+          subtitle={`For long detours${sizeBytes ? ` · ${formatBytes(sizeBytes)}` : ''}`}
           minHeight={70}
           accessory={
             <>
