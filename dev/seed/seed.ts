@@ -6,6 +6,7 @@ import { buildSampleMap } from './map/build-map';
 import { readSeedData } from './map/seed-data';
 import { seedMap } from './map/seed-map';
 import { seedProducts } from './products/seed-products';
+import { seedTrips } from './seed-trips';
 import { seedSharing } from './sharing/seed-sharing';
 
 /** Imports the sample map and adds the sample content. Every step can be repeated. */
@@ -15,6 +16,7 @@ export async function seedSampleData(context: StorageContext): Promise<void> {
   await seedProducts(context, sampleMap.sampleHeight);
   await seedMap(context, sampleMap);
   await seedCommunity(context);
+  await seedTrips(context, sampleMap.sampleHeight);
   await seedConditions(context);
   await seedSharing(context);
 }

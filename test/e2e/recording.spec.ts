@@ -4,6 +4,7 @@ import { expect, test } from '../support/fixtures';
 import { expectRenderedFeature, panMapTo } from '../support/map-actions';
 import {
   addNote,
+  deleteTrip,
   importTripFile,
   readDistanceM,
   startRecording,
@@ -26,10 +27,16 @@ test('acceptance 1: a fresh Trip List shows its empty state and Create; a trip c
   await getButton(page, 'Add notes').click();
   await submitTextDialog(page, 'Notes', 'Desert Parks Pass');
 
-  await getButton(page, 'Trip options').click();
-  await getButton(page, 'Delete trip').click();
+  await deleteTrip(page, 'Trip options');
   await expect(page.getByText('No trips yet – plan or record one')).toBeVisible();
   await getButton(page, 'Undo').click();
+  await deleteTrip(page, 'Options for Simpson crossing');
+  await expect(page.getByText('No trips yet – plan or record one')).toBeVisible();
+  await page.reload();
+  await getButton(page, 'Recently deleted (1)').click();
+  await expect(page.getByText(/30 days left/)).toBeVisible();
+  await getButton(page, 'Restore Simpson crossing').click();
+  await getButton(page, 'See your trips').click();
   await getButton(page, /Simpson crossing.*Planned/).click();
   await expect(getVisibleText(page, 'Desert Parks Pass')).toBeVisible();
 });
@@ -46,6 +53,7 @@ test('acceptance 2: a 200 m walk becomes a completed trip of 200 m ±20 m, which
   await walkFrom(page, HAWKER, 200);
   await getButton(page, 'Stop').click();
   await expect(getVisibleText(page, 'Completed')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Around Hawker' })).toBeVisible();
   const distanceM = await readDistanceM(page);
   expect(Math.abs(distanceM - 200)).toBeLessThanOrEqual(20);
   await expectRenderedFeature(page, { layerId: 'trip-track-line' });
@@ -63,6 +71,39 @@ test('acceptance 2: a 200 m walk becomes a completed trip of 200 m ±20 m, which
   await importTripFile(page, content);
   await expect(getVisibleText(page, 'Fuel & Ice <24h>')).toBeVisible();
   expect(await readDistanceM(page)).toBe(distanceM);
+});
+
+test('a trip shows one day on the map, and its line can be renamed, followed and removed', async ({
+  page,
+  backend,
+}) => {
+  await page.goto('trips');
+  await signIn(page, backend, 'traveller@saltbush.test');
+  await openTab(page, 'Trips');
+  await getButton(page, /^Hawker to Blinman.* km/).click();
+  await getButton(page, /^Day 2.*Ended at Brachina East Campground.*2 notes/s).click();
+  await expect(getVisibleText(page, 'Rock-wallabies')).toBeVisible();
+  await expect(getVisibleText(page, 'Emus')).toBeHidden();
+  await expectRenderedFeature(page, { layerId: 'waypoints', name: 'Site by the creek' });
+  await page.goBack();
+
+  await getButton(page, /^Parachilna Gorge/).click();
+  await expectRenderedFeature(page, { layerId: 'trip-lines-line' });
+  await expect(getButton(page, 'Download maps for this route')).toBeVisible();
+  await getButton(page, 'Rename line').click();
+  await submitTextDialog(page, 'Name', 'Gorge road');
+  await getButton(page, 'Follow').click();
+  await getButton(page, 'Follow “Gorge road”').click();
+  await panMapTo(page, { lat: -31.094, lon: 138.678 }, 10);
+  await expectRenderedFeature(page, { layerId: 'followed-track-line' });
+
+  await openTab(page, 'Trips');
+  await getButton(page, /^Hawker to Blinman/).click();
+  await getButton(page, /^Gorge road/).click();
+  await getButton(page, 'Remove line').click();
+  await getButton(page, 'Remove').click();
+  await expect(getVisibleText(page, 'Day by day')).toBeVisible();
+  await expect(getVisibleText(page, 'Lines to follow')).toBeHidden();
 });
 
 test('a recording survives a reload, skips a pause, and reports 60 s without a fix', async ({

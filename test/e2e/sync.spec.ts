@@ -55,13 +55,13 @@ test('acceptance 6: a trip recorded offline with a photo and a note syncs at sig
   await signIn(page, backend, 'two-devices@example.com');
   await expect(getVisibleText(page, 'Up to date')).toBeVisible();
   await openTab(page, 'Trips');
-  await expect(getButton(page, /Trip on.*Synced/)).toBeVisible();
+  await expect(getButton(page, /Around Hawker.*Synced/)).toBeVisible();
 
   const secondDevice = await openDevice();
   await secondDevice.goto('account');
   await signIn(secondDevice, backend, 'two-devices@example.com');
   await openTab(secondDevice, 'Trips');
-  await getButton(secondDevice, /Trip on.*Synced/).click();
+  await getButton(secondDevice, /Around Hawker.*Synced/).click();
   await expect(getVisibleText(secondDevice, 'Washout at the second creek')).toBeVisible();
   expect(await readDistanceM(secondDevice)).toBe(distanceM);
   await expectLoadedPhoto(secondDevice);

@@ -1,12 +1,13 @@
 import { measureDistanceM, toLatLon } from '@saltbush/core/geo/distance';
 import { decodeTrackLines } from '@saltbush/core/tracks/track-geometry';
 import driveGeometry from '@saltbush/dev/seed/map/demo-drive.json' with { type: 'json' };
-import { getButton, getVisibleText, openTab } from '../support/app-actions';
+import { getButton, getVisibleText, openTab, signIn } from '../support/app-actions';
 import { expect, test } from '../support/fixtures';
 import { restartOffline } from '../support/offline-actions';
 import {
   addNote,
   addTripPhoto,
+  deleteTrip,
   importTripFile,
   readDistanceM,
   startRecording,
@@ -65,14 +66,14 @@ test('trips', async ({ page }) => {
   await captureScreen(page, 'trips-filled', { allSizes: true });
   await restartOffline(page, 'trips');
   await captureWithText(page, 'trips-offline', 'Flinders at Easter');
-  await getButton(page, /Flinders at Easter/).click();
+  await getButton(page, /^Flinders at Easter/).click();
   await captureWithText(page, 'trip-offline', 'Tyres down');
   await page.context().setOffline(false);
 
   await page.goto('trips');
-  await expect(getButton(page, /Flinders at Easter/)).toBeVisible();
+  await expect(getButton(page, /^Flinders at Easter/)).toBeVisible();
   await stallDatabase(page);
-  await getButton(page, /Flinders at Easter/).click();
+  await getButton(page, /^Flinders at Easter/).click();
   await captureScreen(page, 'trip-loading');
   await page.goto('account');
   await expect(getButton(page, 'Sign in')).toBeVisible();
@@ -84,6 +85,52 @@ test('trips', async ({ page }) => {
   await captureScreen(page, 'trip-error');
 });
 
+test('days, lines and Recently deleted', async ({ page, backend }) => {
+  await page.goto('trips');
+  await signIn(page, backend, 'traveller@saltbush.test');
+  await openTab(page, 'Trips');
+  await getButton(page, /^Hawker to Blinman.* km/).click();
+  await expect(getButton(page, /^Day 3.*Ended at Blinman/s)).toBeAttached();
+  await captureScreen(page, 'trip-long');
+  await getButton(page, /^Parachilna Gorge/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'trip-days');
+  await getButton(page, /^Day 2/).click();
+  await captureWithText(page, 'trip-day', 'Moving time', { allSizes: true });
+  await getButton(page, 'Options for Rock hole').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'trip-day-scrolled');
+  await getButton(page, 'Options for Rock hole').click();
+  await getButton(page, 'Edit').click();
+  await captureWithText(page, 'waypoint-dialog', 'Keep out of shares');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Whole trip').click();
+  await getButton(page, /^Parachilna Gorge/).click();
+  await captureWithText(page, 'trip-line', 'Length');
+  await getButton(page, 'Whole trip').click();
+
+  await getButton(page, 'Share').click();
+  const [response] = await Promise.all([
+    page.waitForResponse(
+      (candidate) => candidate.request().method() === 'POST' && candidate.url().endsWith('/share'),
+    ),
+    getButton(page, 'Create link').click(),
+  ]);
+  await page.goto((await response.json()).url);
+  await getButton(page, /^Day 2/).click();
+  await getButton(page, /^Day 2/).evaluate((row) => row.scrollIntoView({ block: 'nearest' }));
+  await captureScreen(page, 'shared-trip-day', { allSizes: true });
+
+  await page.goto('trips');
+  await deleteTrip(page, 'Options for Hawker to Blinman');
+  await importTripFile(
+    page,
+    `<gpx><trk><trkseg>${'<trkpt lat="-30" lon="138"/>'.repeat(1_000_000)}</trkseg></trk></gpx>`,
+    'Big lap.gpx',
+  );
+  await captureWithText(page, 'trips-importing', 'Importing Big lap.gpx');
+  await page.goto('deleted-trips');
+  await captureWithText(page, 'trips-deleted', 'days left');
+});
+
 test('recording before it starts, before a fix, and offline', async ({ page, context }) => {
   await context.setGeolocation(null);
   await page.goto('recording');
@@ -93,6 +140,18 @@ test('recording before it starts, before a fix, and offline', async ({ page, con
   await context.setOffline(true);
   await walkFrom(page, HAWKER, 200);
   await captureScreen(page, 'recording-offline');
+  await context.setGeolocation({
+    latitude: HAWKER.lat + 0.0013,
+    longitude: HAWKER.lon + 0.0015,
+    accuracy: 35,
+  });
+  await captureWithText(page, 'recording-weak-signal', 'may miss a walk');
+  await context.setGeolocation(null);
+  await getButton(page, 'Add photo').click();
+  await expect(getVisibleText(page, 'seconds old')).toBeVisible({ timeout: 30_000 });
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Add waypoint').click();
+  await captureWithText(page, 'waypoint-stale-position', 'seconds old');
 });
 
 test.describe('with the simulated GPS', () => {

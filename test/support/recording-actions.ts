@@ -82,3 +82,9 @@ export async function importTripFile(page, content, name = 'trip.gpx') {
   const file = { name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) };
   await chooseFile(page, getButton(page, 'Import file'), file);
 }
+
+export async function deleteTrip(page, menuLabel) {
+  await getButton(page, menuLabel).click();
+  await getButton(page, 'Delete trip').click();
+  await getButton(page, 'Delete').click();
+}

@@ -1,6 +1,6 @@
 import type { LatLon } from '../api/common';
-import { formatOffset } from '../format/coordinates';
-import { measureDistanceM } from '../geo/distance';
+import { formatCompassPoint, formatInteger } from '../format/units';
+import { measureBearingDeg, measureDistanceM } from '../geo/distance';
 import { fitRecordName } from './names';
 
 const TOWN_RADIUS_M = 5_000;
@@ -21,7 +21,9 @@ export async function describePlace(
   if (town && measureDistanceM(town, point) <= TOWN_RADIUS_M) return town.name;
   const camp = await findNearest('camp');
   if (camp && measureDistanceM(camp, point) <= CAMP_RADIUS_M) return camp.name;
-  return town ? `${formatOffset(town, point)} of ${town.name}` : null;
+  if (!town) return null;
+  const direction = formatCompassPoint(measureBearingDeg(town, point));
+  return `${formatInteger(measureDistanceM(town, point) / 1000)} km ${direction} of ${town.name}`;
 }
 
 /** `farthest` is the place farthest from `start`, which names a round trip. */
