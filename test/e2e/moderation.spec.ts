@@ -30,11 +30,13 @@ async function decideOldestItem(page, queuedCount, reason) {
   const cards = page.getByRole('article', { name: 'by test_author' });
   await getButton(page, 'Refresh').click();
   await expect(cards).toHaveCount(queuedCount);
-  await getButton(cards.first(), reason ? 'Reject' : 'Approve').click();
+  await getButton(cards.first(), reason ? /^(Reject|Remove)$/ : 'Approve').click();
   if (reason) {
     await page.getByRole('checkbox', { name: reason }).click();
-    await getButton(page.getByRole('dialog'), 'Reject').click();
+    await getButton(page.getByRole('dialog'), /^(Reject|Remove)$/).click();
   }
+  await expect(getButton(cards.first(), 'Undo')).toBeVisible();
+  await getButton(page, 'Refresh').click();
   await expect(cards).toHaveCount(queuedCount - 1);
 }
 
@@ -69,6 +71,25 @@ test('acceptance 7: a review is "Pending" to its author only, until a moderator 
     await submitSignIn(page, backend, author.user.email);
     await getButton(page, 'Submit review').click();
     await expectPublishedOnApproval(4, MARKUP_TEXT);
+  });
+
+  await test.step('a signed-out draft on another device shows the review that it would replace', async () => {
+    const otherPage = await openDevice();
+    await otherPage.goto(`${poiPath}/review`);
+    await fillReview(otherPage, 2, 'From the tablet');
+    await getButton(otherPage, 'Sign in to submit').click();
+    await submitSignIn(otherPage, backend, author.user.email);
+    await expect(otherPage.getByRole('article', { name: 'Your earlier review' })).toContainText(MARKUP_TEXT);
+    await expect(otherPage.getByRole('textbox', { name: 'Your review' })).toHaveValue('From the tablet');
+  });
+
+  await test.step('opening Edit without typing leaves no draft', async () => {
+    await getButton(page, 'Edit review').click();
+    await expect(getButton(page, 'Submit review')).toBeDisabled();
+    await getButton(page, 'Back').click();
+    await page.reload();
+    await expect(ownReview).toContainText('Published');
+    await expect(getVisibleText(page, 'unfinished review')).toBeHidden();
   });
 
   await test.step('a review written offline is sent on reconnecting and moderated again', async () => {
@@ -129,6 +150,8 @@ test('acceptance 7: photos of a POI and of a shared trip are public only once ap
     const imageUrl = await viewerPage.getByRole('img', { name: 'Photo 1 of 1' }).getAttribute('src');
     const image = await (await viewerPage.request.get(imageUrl)).body();
     expect(await sharp(image).metadata()).toMatchObject({ format: 'jpeg', width: 2048, height: 512 });
+    // The first row of the PNG is transparent.
+    expect((await sharp(image).raw().toBuffer())[2]).toBeGreaterThan(240);
 
     await page.reload();
     await expect(getVisibleText(page, 'Reason: Wrong place')).toBeVisible();

@@ -1,8 +1,9 @@
 import { getButton, getVisibleText } from '../support/app-actions';
 import { expect, test } from '../support/fixtures';
-import { clickMapAt, panMapTo } from '../support/map-actions';
+import { clickMapAt, expectRenderedFeature, listRenderedFeatures, panMapTo } from '../support/map-actions';
 import { downloadArea, restartOffline } from '../support/offline-actions';
 import { findPoi, signInAt } from '../support/poi-actions';
+import { getRow, typeSearch } from '../support/search-actions';
 
 test('a tap on a campsite leads to its details, a trip and following', async ({ page, backend }) => {
   const poi = await findPoi(backend, 'Brachina East Campground');
@@ -52,7 +53,7 @@ test('a downloaded POI shows its rating, reviews and a live straight leg offline
   ]) {
     await expect(getVisibleText(page, text)).toBeVisible();
   }
-  await expect(page.getByRole('group', { name: 'Toilets: Yes' })).toBeVisible();
+  await expect(getButton(page, 'Toilets: Yes')).toBeVisible();
   await expect(page.getByRole('article')).toHaveCount(5);
   await page.getByRole('radio', { name: 'Lowest' }).click();
   await expect(page.getByRole('article').first().getByRole('img')).toHaveAccessibleName('3 out of 5 stars');
@@ -64,4 +65,45 @@ test('a downloaded POI shows its rating, reviews and a live straight leg offline
   await expect(page.getByRole('group', { name: 'Bearing: 0° N' })).toBeVisible();
   await getButton(page, 'Start unrouted').click();
   await expect(page.getByRole('region', { name: 'Active route' })).toBeVisible();
+});
+
+test('a camp added offline is pending to its author, then matches filters in the list and on the map', async ({
+  page,
+  backend,
+  openDevice,
+}) => {
+  const point = { lat: -31.815, lon: 138.376 };
+  await signInAt(page, backend, 'contributions', await backend.createAccount());
+  await page.goto('');
+  await panMapTo(page, point, 14);
+  await page.context().setOffline(true);
+  await clickMapAt(page, point, { button: 'right' });
+  await getRow(page, 'Add a place here').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Windmill Flat');
+  await page.getByRole('checkbox', { name: 'Dogs' }).click();
+  await page.getByRole('radio', { name: 'Free' }).click();
+  await getButton(page, 'Add place').click();
+  const ownEdit = page.getByRole('article', { name: 'Your new place' });
+  await expect(ownEdit).toContainText('Not sent yet');
+  await page.context().setOffline(false);
+  await expect(ownEdit).toContainText('Pending');
+
+  const moderatorPage = await openDevice();
+  await signInAt(moderatorPage, backend, 'moderation', await backend.createAccount({ role: 'moderator' }));
+  const card = moderatorPage.getByRole('article', { name: 'New place (campsite)' });
+  for (const label of ['Approve', 'Undo', 'Approve']) await getButton(card, label).click();
+  await expect(card).toContainText('Approved');
+  await moderatorPage.goto('search');
+  await typeSearch(moderatorPage, 'free camping near Hawker');
+  await expect(moderatorPage.getByRole('checkbox', { name: 'Free' })).toBeChecked();
+  await moderatorPage.getByRole('checkbox', { name: 'Dogs' }).click();
+  await expect(getRow(moderatorPage, 'Windmill Flat')).toContainText('Free');
+  await getButton(moderatorPage, 'Show on map').click();
+  await panMapTo(moderatorPage, { lat: -31.87, lon: 138.54 }, 10);
+  await getButton(moderatorPage, 'Search this area').click();
+  await expectRenderedFeature(moderatorPage, { layerId: 'search-results', name: 'Old Quarry Bush Camp' });
+  const paidCamp = { name: 'Willow Waters Campground' };
+  expect(await listRenderedFeatures(moderatorPage)).not.toContainEqual(expect.objectContaining(paidCamp));
+  await getButton(moderatorPage, 'Clear results').click();
+  await expectRenderedFeature(moderatorPage, paidCamp);
 });

@@ -58,7 +58,9 @@ test('deleting an account leaves none of its rows or files on the server or the 
   await device.runtime.api.requestNoContent('/account', { method: 'DELETE' });
   await device.runtime.session.removeAccount(account.user.id);
 
-  expect(await listServerTables()).toEqual([...tablesWithoutAccount, 'poi_ratings'].sort());
+  expect(await listServerTables()).toEqual(
+    [...tablesWithoutAccount, 'poi_ratings', 'community_search_rows'].sort(),
+  );
   expect((await server.getJson('/pois/n1')).ratingCount).toBe(0);
   expect(await server.context.database.selectFrom('users').select('id').execute()).toEqual([
     { id: server.moderator.user.id },

@@ -5,7 +5,7 @@ import { startPhotoRecovery } from '@saltbush/mobile/lib/photos/startup';
 import { uploadQueuedPhotos } from '@saltbush/mobile/lib/photos/upload-queue';
 import { installPoiRows, readOfflinePoi, removePoiRows } from '@saltbush/mobile/lib/pois/offline-store';
 import { readOfflineReviews, replacePoiCommunity } from '@saltbush/mobile/lib/reviews/offline-store';
-import { queueReview, reviewOutbox } from '@saltbush/mobile/lib/reviews/outbox';
+import { queueReview, reviewOutbox, sentReviews } from '@saltbush/mobile/lib/reviews/outbox';
 import { writeSetting } from '@saltbush/mobile/lib/settings/settings';
 import { createTestDevice } from '@saltbush/mobile/testing/test-runtime';
 import { listPoiRows } from '@saltbush/server/pois/chunk-rows';
@@ -156,11 +156,47 @@ it('withdraws a review that was deleted during its request', async () => {
   ]);
 });
 
+it('restores the earlier text when an edit is deleted during its request', async () => {
+  const earlier = await server.submitReview(account, 'n1', { rating: 5, text: 'Earlier' });
+  await addReview({ text: 'Regretted', seenVersions: [earlier], replacedReview: earlier });
+  const [review] = await reviewOutbox.listItems(runtime.database);
+  onResponse = () => reviewOutbox.cancelItem(runtime.database, review);
+  await reviewOutbox.sendItems(runtime);
+  expect(await listServerItems('reviews')).toMatchObject([{ rating: 5, text: 'Earlier' }]);
+});
+
+it.each([
+  ['no review', []],
+  ['an older review', [{ rating: 3, text: 'Older' }]],
+])('keeps both texts when the author of a queued review had seen %s', async (_description, seenVersions) => {
+  await addReview({ text: 'Written offline', seenVersions });
+  await server.submitReview(account, 'n1', { rating: 5, text: 'Written elsewhere' });
+  await reviewOutbox.sendItems(runtime);
+  expect(await listServerItems('reviews')).toMatchObject([{ text: 'Written elsewhere', revision: 1 }]);
+  expect(await reviewOutbox.listItems(runtime.database)).toMatchObject([
+    { text: 'Written offline', sendError: expect.stringContaining('already have a different review') },
+  ]);
+});
+
+it('stores the account’s reviews on the device as they are sent, edited elsewhere and deleted', async () => {
+  await addReview({ text: 'Sent' });
+  await reviewOutbox.sendItems(runtime);
+  expect(await sentReviews.listItems(runtime.database, 'n1')).toMatchObject([
+    { text: 'Sent', status: 'pending' },
+  ]);
+  const { id } = await server.submitReview(account, 'n1', { rating: 2, text: 'Edited' });
+  await sentReviews.refreshItems(runtime);
+  expect(await sentReviews.listItems(runtime.database)).toMatchObject([{ text: 'Edited' }]);
+  await server.sendRequest('DELETE', `/account/reviews/${id}`, { account });
+  await sentReviews.refreshItems(runtime);
+  expect(await sentReviews.listItems(runtime.database)).toEqual([]);
+});
+
 it('sends an edit made during a request, and keeps the text of a refused review', async () => {
   await addReview({ poiId: 'n999', text: 'Refused' });
   await reviewOutbox.sendItems(runtime);
   await addReview({ text: 'First' });
-  onResponse = () => addReview({ text: 'Second' });
+  onResponse = () => addReview({ text: 'Second', seenVersions: [{ rating: 4, text: 'First' }] });
   await reviewOutbox.sendItems(runtime);
   expect(await listServerItems('reviews')).toMatchObject([{ text: 'Second' }]);
   expect(await reviewOutbox.listItems(runtime.database)).toMatchObject([

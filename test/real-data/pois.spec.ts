@@ -33,7 +33,7 @@ for (const name of ['Mount Clear Campground', 'Cotter Flat']) {
     await page.setViewportSize({ width: 390, height: 2300 });
     await page.goto(`pois/${poi.id}`);
     await expect(getVisibleText(page, poi.description)).toBeVisible();
-    await expect(page.getByRole('group', { name: /: Unknown$/ }).first()).toBeVisible();
+    await expect(page.getByRole('button', { name: /: Unknown$/ }).first()).toBeVisible();
     await expectRenderedFeature(page, { layerId: 'poi-pin' });
     await captureScreen(page, `real-poi-${poi.id}`);
   });

@@ -39,6 +39,20 @@ test('POI Detail without photos, and Navigate', async ({ page, backend }) => {
   await captureScreen(page, 'poi-navigate', { allSizes: true });
 });
 
+test('answering, correcting and adding a place', async ({ page, backend }) => {
+  await openPoi(page, backend, 'Hookina Creek Campground');
+  await getButton(page, 'No').click();
+  await expect(page.getByRole('group', { name: 'Are there showers?' })).toBeVisible();
+  await captureAtSize(page, 'poi-edited', 390, 2300);
+  await getButton(page, /^Suggest a correction/).click();
+  await captureScreen(page, 'poi-correction');
+  await page.goto('add-place?lat=-31.7635&lon=138.338');
+  await captureWithText(page, 'add-place', 'Already on the map?', { allSizes: true });
+  await page.getByRole('textbox', { name: 'Name' }).fill('Windmill Flat');
+  await getButton(page, 'Add place').click();
+  await captureWithText(page, 'add-place-pending', 'Not sent yet');
+});
+
 test('POI Detail loading, failed and not found', async ({ page, backend }) => {
   backend.holdRequests(/^\/pois\//);
   await page.goto('pois/n0');
@@ -89,11 +103,15 @@ test('moderation queue', async ({ page, backend }) => {
   await getButton(page, 'Refresh').click();
   await expectImageLoaded(getButton(page, 'Enlarge photo'));
   await captureScreen(page, 'moderation-filled', { allSizes: true });
+  await page.getByRole('checkbox', { name: /^Places/ }).click();
+  await captureWithText(page, 'moderation-correction', '$10 a night');
   await page.getByRole('checkbox', { name: /^Photos/ }).click();
   await getButton(page, 'Reject').click();
   await page.getByRole('checkbox', { name: 'Wrong place' }).click();
   await captureScreen(page, 'moderation-reject');
   await getButton(page.getByRole('dialog'), 'Reject').click();
+  await captureWithText(page, 'moderation-decided', 'Undo');
+  await getButton(page, 'Refresh').click();
   await expect(getVisibleText(page, 'Nothing waiting')).toBeVisible();
   await captureScreen(page, 'moderation-empty');
   await page.context().setOffline(true);

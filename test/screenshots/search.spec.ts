@@ -1,6 +1,7 @@
 import { addApprovedReport } from '../../dev/seed/conditions/approved-report';
 import { getButton, getVisibleText } from '../support/app-actions';
 import { expect, test } from '../support/fixtures';
+import { expectRenderedFeature } from '../support/map-actions';
 import { captureScreen, captureWithText } from '../support/screenshots';
 import { followWilpenaPlan, getRow, moveDeviceTo, typeSearch } from '../support/search-actions';
 
@@ -14,7 +15,7 @@ test('search and waypoints', async ({ page, context, backend }) => {
   await captureScreen(page, 'search-loading');
   backend.failRequests(/^\/search/);
   await typeSearch(page, 'wilp');
-  await captureWithText(page, 'search-error', 'No matches');
+  await captureWithText(page, 'search-error', 'Search didn’t answer');
   backend.interceptRequests(undefined);
   await typeSearch(page, 'wilpena');
   await expect(getRow(page, 'Wilpena Pound Campground')).toBeVisible();
@@ -43,6 +44,15 @@ test('search and waypoints', async ({ page, context, backend }) => {
   await captureScreen(page, 'search-offline');
   await getRow(page, 'Waypoints').click();
   await captureScreen(page, 'waypoints');
+});
+
+test('filters in the list and on the map', async ({ page }) => {
+  await page.goto('search');
+  await typeSearch(page, 'free dog friendly camping near Hawker');
+  await captureWithText(page, 'search-filters', 'Not confirmed', { allSizes: true });
+  await getButton(page, 'Show on map').click();
+  await expectRenderedFeature(page, { layerId: 'search-results' });
+  await captureScreen(page, 'search-map');
 });
 
 test('My Location', async ({ page, context, openDevice }) => {

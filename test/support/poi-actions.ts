@@ -1,15 +1,18 @@
-import { requireMapVersion } from '@saltbush/server/map-data/versions';
-import { selectPoiDetails } from '@saltbush/server/submissions/poi-details';
+import { getMapTable, requireMapVersion } from '@saltbush/server/map-data/versions';
+import { listPoiDetails } from '@saltbush/server/submissions/poi-details';
 import { createImage } from '@saltbush/server/testing/community';
 import { expect } from '@playwright/test';
 import { sql } from 'kysely';
 import { getButton, submitSignIn } from './app-actions';
 
+const TRANSPARENT_ROW_COUNT = 40;
+
 export async function findPoi({ context }, name) {
-  const [poi] = await selectPoiDetails(
+  const map = await requireMapVersion(context);
+  const [poi] = await listPoiDetails(
     context.database,
-    await requireMapVersion(context),
-    sql`details ->> 'name' = ${name}`,
+    map,
+    sql`SELECT id FROM ${getMapTable(map, 'poi_details')} WHERE details ->> 'name' = ${name}`,
   );
   if (!poi) throw new Error(`The map has no POI with name "${name}"`);
   return poi;
@@ -31,7 +34,10 @@ export async function createPhotoFile(width, height) {
   return {
     name: 'photo.png',
     mimeType: 'image/png',
-    buffer: await createImage(width, height).png().toBuffer(),
+    buffer: await createImage(width, height - TRANSPARENT_ROW_COUNT)
+      .extend({ top: TRANSPARENT_ROW_COUNT, background: 'transparent' })
+      .png()
+      .toBuffer(),
   };
 }
 

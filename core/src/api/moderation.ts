@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { idSchema, textSchema, timestampSchema } from './common';
+import { poiChangesSchema } from './poi-edits';
 
-export const submissionKindSchema = z.enum(['review', 'photo', 'condition']);
+export const submissionKindSchema = z.enum(['review', 'photo', 'condition', 'place']);
 export type SubmissionKind = z.infer<typeof submissionKindSchema>;
 
 export const queueItemSchema = z.object({
@@ -19,9 +20,18 @@ export const queueItemSchema = z.object({
     remoteKey: z.string().optional(),
     condition: z.enum(['open', 'caution', 'closed']).optional(),
     observedOn: z.string().optional(),
+    visitedMonth: z.string().optional(),
+    authorVehicle: z.string().optional(),
+    changes: poiChangesSchema.optional(),
+    /** The present values of the POI that `changes` corrects. */
+    previousValues: poiChangesSchema.optional(),
+    /** The kind of the POI that `changes` adds. */
+    poiKind: z.string().optional(),
   }),
   /** Not empty when travellers reported the item after its approval. */
   reportReasons: z.array(z.string()),
+  /** The text that was reported, when the author has edited it since. */
+  reportedText: z.string().nullable(),
 });
 export type QueueItem = z.infer<typeof queueItemSchema>;
 
@@ -38,6 +48,8 @@ export const decisionRequestSchema = z.object({
   revision: z.int().nonnegative(),
 });
 export type DecisionRequest = z.infer<typeof decisionRequestSchema>;
+
+export const revisionSchema = decisionRequestSchema.pick({ revision: true });
 
 export const suspensionSchema = z.object({
   authorId: idSchema,

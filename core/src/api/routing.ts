@@ -5,6 +5,7 @@ import {
   latLonSchema,
   lineStringSchema,
   osmIdSchema,
+  poiIdSchema,
   textSchema,
   timestampSchema,
 } from './common';
@@ -125,7 +126,7 @@ export const serviceCategorySchema = poiCategorySchema.extract([
 
 /** A POI near the route. It appears once each time the route passes it. */
 const routeServiceSchema = latLonSchema.extend({
-  poiId: osmIdSchema,
+  poiId: poiIdSchema,
   name: textSchema,
   town: textSchema.nullable(),
   category: serviceCategorySchema,

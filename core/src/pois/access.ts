@@ -54,7 +54,8 @@ export function describeAccessRoad(road: AccessRoad): { title: string; subtitle:
 }
 
 /** What could stop a traveller at the entrance, if anything is known to. */
-export function getAccessWarning({ restriction, accessRoad }: PoiDetails): string | null {
+export function getAccessWarning({ isClosed, restriction, accessRoad }: PoiDetails): string | null {
+  if (isClosed) return 'This place has closed for good.';
   if (restriction) return RESTRICTION_WARNINGS[restriction];
   if (accessRoad && isAccessBlocked(accessRoad)) return `${ENCLOSED_ROAD_NOTE}.`;
   return accessRoad?.access === 'permit' ? 'You need a permit to drive the road in.' : null;

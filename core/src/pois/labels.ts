@@ -68,3 +68,8 @@ export function listRelevantFuelTypes({ category, fuelTypes }: PoiDetails): Fuel
     (type) => type in fuelTypes || (category === 'fuel' && EXPECTED_FUEL_TYPES.includes(type)),
   );
 }
+
+/** The facilities and fuel types to ask about when a POI of `kind` is added. */
+export function listExpectedFlags(kind: string): (Facility | FuelType)[] {
+  return kind === 'fuel' ? EXPECTED_FUEL_TYPES : (EXPECTED_FACILITIES[kind] ?? []);
+}

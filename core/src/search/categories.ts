@@ -88,9 +88,12 @@ export function findCategoryKinds(words: readonly string[]): string[] | undefine
   return KINDS_BY_PHRASE.get(phrase) ?? KINDS_BY_PHRASE.get(phrase.replace(/^(nearest|closest) /, ''));
 }
 
-/** A phrase for which `findCategoryKinds` returns `kinds`. */
+/** A phrase for which `findCategoryKinds` returns `kinds`, or else a list that has the first of them. */
 export function getCategoryPhrase(kinds: readonly string[]): string | undefined {
-  return PHRASES_BY_KINDS.find(([candidates]) => candidates.join() === kinds.join())?.[1][0];
+  const entry =
+    PHRASES_BY_KINDS.find(([candidates]) => candidates.join() === kinds.join()) ??
+    PHRASES_BY_KINDS.find(([candidates]) => candidates.includes(kinds[0] ?? ''));
+  return entry?.[1][0];
 }
 
 /** The length of the longest category phrase that starts at `start`; 0 when none does. */

@@ -1,4 +1,4 @@
-import { poiFilterSchema } from '../api/pois';
+import { type PoiFilter, poiFilterSchema } from '../api/pois';
 import type { SearchRow } from '../api/search';
 import { measureDistanceM, METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '../geo/distance';
 import { listApplicableFilters, matchFilters } from '../pois/filters';
@@ -164,6 +164,23 @@ async function findNearestRows(
   return index.findRows(query);
 }
 
+/** The nearest rows of `query` that pass every one of `filters`. A rare fact is scanned in place of the kinds. */
+async function findConfirmedRows(
+  index: SearchIndex,
+  query: CandidateQuery,
+  filters: PoiFilter[],
+  scope: Scope,
+): Promise<SearchRow[]> {
+  const tokens = filters.map((filter) => getFactToken(filter, true));
+  const factFilters = tokens.map((token) => [`"${token}"`]);
+  const factRanges = tokens.map(createExactRange);
+  const counts = await index.countTokens(factRanges, SCAN_LIMIT);
+  const rarestRange = factRanges[counts.indexOf(Math.min(...counts, SCAN_LIMIT - 1))];
+  if (!rarestRange) return findNearestRows(index, { ...query, filters: factFilters }, scope);
+  const kindFilter = query.ranges.map(([kindToken]) => `"${kindToken}`);
+  return index.findRows({ ...query, ranges: [rarestRange], filters: [kindFilter, ...factFilters] });
+}
+
 /**
  * The nearest rows of `kinds` that pass the filters, and the nearest that are not known to fail them, within
  * `scope.state` if it is set. With none in range it returns the nearest few, since outback fuel can be 300 km away.
@@ -180,18 +197,16 @@ export async function findByKinds(
       scope.typedFilters?.includes(filter) ||
       (scope.savedFilters?.includes(filter) && applicableFilters.includes(filter)),
   );
-  const listFactTokens = (value: boolean): string[] =>
-    filters.map((filter) => `"${getFactToken(filter, value)}"`);
   const ranges = kinds.map((kind) => createPrefixRange(getKindToken(kind, scope.state)));
   const query = createNearestQuery(ranges, scope, scope.bbox ? MAX_AREA_POI_COUNT : MAX_GROUP_SIZE);
-  const possibleRows = await findNearestRows(index, { ...query, exclusions: listFactTokens(false) }, scope);
+  const possibleRows = await findNearestRows(
+    index,
+    { ...query, exclusions: filters.map((filter) => `"${getFactToken(filter, false)}"`) },
+    scope,
+  );
   const confirmedRows = possibleRows.every(({ facts }) => matchFilters(facts, filters))
     ? []
-    : await findNearestRows(
-        index,
-        { ...query, filters: listFactTokens(true).map((token) => [token]) },
-        scope,
-      );
+    : await findConfirmedRows(index, query, filters, scope);
   const rowsInRange = [...possibleRows, ...confirmedRows].filter((row) => scoreLocation(row, scope) !== null);
   const rows =
     rowsInRange.length > 0

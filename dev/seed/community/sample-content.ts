@@ -1,4 +1,5 @@
 import type { PoiCategory } from '@saltbush/core/api/enums';
+import type { PoiEditInput } from '@saltbush/core/api/poi-edits';
 import type { ReviewInput } from '@saltbush/core/api/reviews';
 import type { Scene } from './illustrations/landscape';
 
@@ -19,7 +20,31 @@ export const SAMPLE_AUTHORS = [
   { displayName: 'no_fixed_plans', vehicle: 'Everest' },
 ];
 
-export const SAMPLE_REVIEWS: Partial<Record<PoiCategory, ReviewInput[]>> = {
+export type SampleReview = Pick<ReviewInput, 'rating' | 'text'>;
+
+/** Each corrects the POI named `poiName`, or adds one of `kind`. */
+export const SAMPLE_EDITS: (Pick<PoiEditInput, 'kind' | 'changes'> & {
+  poiName?: string;
+  isPending?: true;
+})[] = [
+  { poiName: 'Hookina Creek Campground', changes: { hasFee: false, dogs: true, caravans: true } },
+  {
+    kind: 'campsite',
+    changes: {
+      name: 'Old Quarry Bush Camp',
+      position: { lat: -31.842, lon: 138.462 },
+      hasFee: false,
+      dogs: true,
+    },
+  },
+  {
+    poiName: 'Hawker Overflow Campground',
+    changes: { hasFee: true, charge: '$10 a night' },
+    isPending: true,
+  },
+];
+
+export const SAMPLE_REVIEWS: Partial<Record<PoiCategory, SampleReview[]>> = {
   campsite: [
     {
       rating: 5,

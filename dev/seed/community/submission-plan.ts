@@ -1,16 +1,15 @@
 import { poiCategorySchema } from '@saltbush/core/api/enums';
 import type { DecisionRequest } from '@saltbush/core/api/moderation';
 import type { PoiDetails } from '@saltbush/core/api/pois';
-import type { ReviewInput } from '@saltbush/core/api/reviews';
 import type { Scene } from './illustrations/landscape';
-import { SAMPLE_REVIEWS, SAMPLE_SCENES } from './sample-content';
+import { SAMPLE_REVIEWS, SAMPLE_SCENES, type SampleReview } from './sample-content';
 
 /** Gets every sample review and scene of its category. */
 const FEATURED_POI_NAME = 'Wilpena Pound Campground';
 /** Of each category. The rest have no photo, so they show the map hero. */
 const ILLUSTRATED_POI_COUNT = 4;
 
-type Content = ReviewInput | Scene;
+type Content = SampleReview | Scene;
 type Outcome = Omit<DecisionRequest, 'revision'> | null;
 
 export interface PlannedSubmission {

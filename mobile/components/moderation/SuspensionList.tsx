@@ -1,6 +1,6 @@
 import { formatDate } from '@saltbush/core/format/dates';
 import type { ReactElement } from 'react';
-import { useLiftSuspension, useSuspensions } from '../../lib/moderation/use-queue';
+import { useLiftSuspension, useSuspensions } from '../../lib/moderation/queries';
 import { NextPageButton } from '../submissions/NextPageButton';
 import { Button } from '../ui/Button';
 import { RowGroup } from '../ui/Card';

@@ -1,5 +1,6 @@
 import { formatCount } from '@saltbush/core/format/units';
 import { useMutation } from '@tanstack/react-query';
+import { useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useConnectivity } from '../../lib/runtime/use-connectivity';
 import { useSession } from '../../lib/auth/use-session';
@@ -14,7 +15,8 @@ import { ProgressBar } from '../ui/ProgressBar';
 /** The upload progress of those `photos` that the server does not have yet, with a retry action. */
 export function UploadStatus({ photos }: { photos: readonly GalleryPhoto[] }): ReactElement | null {
   const runtime = useRuntime();
-  const { token } = useSession();
+  const { token, lastUser } = useSession();
+  const router = useRouter();
   const { isOnline } = useConnectivity();
   const failedPhotos = photos.filter(({ uploadError }) => uploadError);
   const { mutate: retryUploads } = useMutation({
@@ -27,7 +29,16 @@ export function UploadStatus({ photos }: { photos: readonly GalleryPhoto[] }): R
   const [batchSize, setBatchSize] = useState(queuedCount);
   if (queuedCount > batchSize || (queuedCount === 0 && batchSize > 0)) setBatchSize(queuedCount);
 
-  if (!token || queuedCount === 0) return null;
+  if (!lastUser || queuedCount === 0) return null;
+  if (!token) {
+    return (
+      <Notice
+        icon="cloud-upload-outline"
+        message={`${formatCount(queuedCount, 'photo')} will upload once you sign in.`}
+        action={{ label: 'Sign in', onPress: () => router.push('/sign-in') }}
+      />
+    );
+  }
   if (!isOnline) {
     return (
       <Notice

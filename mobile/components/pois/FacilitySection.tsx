@@ -1,13 +1,16 @@
-import { type Facility, type PoiDetails } from '@saltbush/core/api/pois';
+import { type Facility, type FuelType, type PoiDetails } from '@saltbush/core/api/pois';
 import { formatDistance } from '@saltbush/core/format/units';
+import { isUnapprovedPoi } from '@saltbush/core/pois/edits';
 import {
   FACILITY_LABELS,
   FUEL_TYPE_LABELS,
   listRelevantFacilities,
   listRelevantFuelTypes,
 } from '@saltbush/core/pois/labels';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import { isAwaitingDecision } from '../../lib/pois/own-edits';
+import { useOwnEdits } from '../../lib/pois/queries';
 import { createThemedStyles } from '../../lib/theme/theme';
 import { RADII, SPACING } from '../../lib/theme/tokens';
 import { Card } from '../ui/Card';
@@ -16,6 +19,8 @@ import { POI_CATEGORY_ICONS } from '../ui/IconTile';
 import { Column } from '../ui/Layout';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { FacilityQuestion } from './FacilityQuestion';
 
 export const FACILITY_ICONS: Record<Facility, IconName> = {
   toilets: { material: 'toilet' },
@@ -40,7 +45,10 @@ const STATES = {
   unknown: { text: 'Unknown', color: 'textTertiary' },
 } as const;
 
+type Field = Facility | FuelType;
+
 interface TileProps {
+  field: Field;
   icon: IconName;
   label: string;
   isAvailable: boolean | undefined;
@@ -54,18 +62,17 @@ function AvailabilityTile({
   isAvailable,
   detail,
   columnCount,
-}: TileProps & { columnCount: number }): ReactElement {
+  onPress,
+}: TileProps & { columnCount: number; onPress: () => void }): ReactElement {
   const styles = useStyles();
   const state = isAvailable === undefined ? 'unknown' : isAvailable ? 'yes' : 'no';
   const { color } = STATES[state];
   const text = detail ?? STATES[state].text;
   return (
-    <Column
-      role="group"
-      accessible
+    <Touchable
+      onPress={onPress}
       aria-label={`${label}: ${text}`}
-      align="center"
-      style={{ width: `${Math.floor(100 / columnCount)}%` }}
+      style={{ alignItems: 'center', width: `${Math.floor(100 / columnCount)}%` }}
     >
       <Column align="center" justify="center" style={[styles.disc, styles[state]]}>
         <Icon name={icon} size={26} color={isAvailable ? color : 'textTertiary'} />
@@ -77,11 +84,21 @@ function AvailabilityTile({
       <Text variant="caption" color={color} align="center">
         {text}
       </Text>
-    </Column>
+    </Touchable>
   );
 }
 
-function AvailabilityGrid({ title, tiles }: { title: string; tiles: TileProps[] }): ReactElement | null {
+function AvailabilityGrid({
+  title,
+  tiles,
+  onSelect,
+  children,
+}: {
+  title: string;
+  tiles: TileProps[];
+  onSelect: (field: Field) => void;
+  children: ReactNode;
+}): ReactElement | null {
   const styles = useStyles();
   const [maxColumnCount, setMaxColumnCount] = useState(4);
   if (tiles.length === 0) return null;
@@ -100,15 +117,22 @@ function AvailabilityGrid({ title, tiles }: { title: string; tiles: TileProps[] 
         }
       >
         {sortedTiles.map((tile) => (
-          <AvailabilityTile key={tile.label} {...tile} columnCount={columnCount} />
+          <AvailabilityTile
+            key={tile.label}
+            {...tile}
+            columnCount={columnCount}
+            onPress={() => onSelect(tile.field)}
+          />
         ))}
       </Card>
+      {children}
     </Section>
   );
 }
 
 function createFacilityTile({ facilities, facilityDistancesM }: PoiDetails, facility: Facility): TileProps {
   const tile = {
+    field: facility,
     icon: FACILITY_ICONS[facility],
     label: FACILITY_LABELS[facility],
     isAvailable: facilities[facility],
@@ -119,22 +143,51 @@ function createFacilityTile({ facilities, facilityDistancesM }: PoiDetails, faci
     : tile;
 }
 
-/** Fuel types and facilities, each as yes, no or unknown. */
+/** Fuel types and facilities, each as yes, no or unknown, with a question about an unknown or tapped one. */
 export function FacilitySection({ poi }: { poi: PoiDetails }): ReactElement {
+  const [selectedField, setSelectedField] = useState<Field | null>(null);
+  const [skippedFields, setSkippedFields] = useState<Field[]>([]);
+  const pendingEdits = useOwnEdits(poi.id)?.filter(isAwaitingDecision) ?? [];
+  const markPending = (tile: TileProps): TileProps =>
+    pendingEdits.some(({ changes }) => tile.field in changes)
+      ? { ...tile, detail: `${STATES[tile.isAvailable ? 'yes' : 'no'].text} · Pending` }
+      : tile;
+  const grids: Record<string, TileProps[]> = {
+    'Fuel types': listRelevantFuelTypes(poi).map((field) => ({
+      field,
+      icon: POI_CATEGORY_ICONS.fuel,
+      label: FUEL_TYPE_LABELS[field],
+      isAvailable: poi.fuelTypes[field],
+    })),
+    Facilities: listRelevantFacilities(poi).map((facility) => createFacilityTile(poi, facility)),
+  };
+  const unknownTile = Object.values(grids)
+    .flat()
+    .find(({ field, isAvailable }) => isAvailable === undefined && !skippedFields.includes(field));
+  const askedField = isUnapprovedPoi(poi) ? undefined : (selectedField ?? unknownTile?.field);
   return (
     <>
-      <AvailabilityGrid
-        title="Fuel types"
-        tiles={listRelevantFuelTypes(poi).map((type) => ({
-          icon: POI_CATEGORY_ICONS.fuel,
-          label: FUEL_TYPE_LABELS[type],
-          isAvailable: poi.fuelTypes[type],
-        }))}
-      />
-      <AvailabilityGrid
-        title="Facilities"
-        tiles={listRelevantFacilities(poi).map((facility) => createFacilityTile(poi, facility))}
-      />
+      {Object.entries(grids).map(([title, tiles]) => (
+        <AvailabilityGrid
+          key={title}
+          title={title}
+          tiles={tiles.map(markPending)}
+          onSelect={setSelectedField}
+        >
+          {askedField && tiles.some(({ field }) => field === askedField) && (
+            <FacilityQuestion
+              key={askedField}
+              poi={poi}
+              field={askedField}
+              onAnswer={() => setSelectedField(askedField)}
+              onNext={() => {
+                setSkippedFields([...skippedFields, askedField]);
+                setSelectedField(null);
+              }}
+            />
+          )}
+        </AvailabilityGrid>
+      ))}
     </>
   );
 }

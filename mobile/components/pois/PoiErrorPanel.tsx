@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { NetworkError } from '../../lib/api/errors';
-import type { PoiQuery } from '../../lib/pois/use-poi';
-import { isRefusal } from '../../lib/submissions/refusal';
+import type { PoiQuery } from '../../lib/pois/queries';
+import { isPermanentError } from '../../lib/submissions/permanent-error';
 import { ErrorPanel, StatePanel } from '../ui/StatePanel';
 
 export function PoiErrorPanel({ query: { error, refetch } }: { query: PoiQuery }): ReactElement {
@@ -16,7 +16,7 @@ export function PoiErrorPanel({ query: { error, refetch } }: { query: PoiQuery }
       />
     );
   }
-  return isRefusal(error) ? (
+  return isPermanentError(error) ? (
     <StatePanel
       icon="location-outline"
       tone="neutral"

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { NetworkError } from '../../lib/api/errors';
 import { useConnectivity } from '../../lib/runtime/use-connectivity';
 import type { PoiPhotos } from '../../lib/photos/use-photos';
@@ -13,6 +13,9 @@ import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
 import { Skeleton } from '../ui/Skeleton';
 
+/** The request continues after this, and its photos replace the notice. */
+const RESPONSE_TIMEOUT_MS = 4_000;
+
 interface Props extends PoiPhotos {
   onAdd: () => void;
   onReport: (submission: PublicSubmission) => void;
@@ -20,7 +23,12 @@ interface Props extends PoiPhotos {
 
 function GalleryState({ photos, query, onAdd }: Props): ReactElement | null {
   const { isOnline } = useConnectivity();
-  if (!isOnline || query.error instanceof NetworkError) {
+  const [isOverdue, setIsOverdue] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsOverdue(query.isPending), query.isPending ? RESPONSE_TIMEOUT_MS : 0);
+    return () => clearTimeout(timer);
+  }, [query.isPending]);
+  if (!isOnline || query.error instanceof NetworkError || (isOverdue && query.isPending)) {
     return <Notice icon="cloud-offline-outline" message="Photos need a connection" />;
   }
   if (query.error) {

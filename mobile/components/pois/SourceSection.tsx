@@ -1,10 +1,11 @@
 import type { Poi } from '@saltbush/core/api/pois';
 import { formatDate } from '@saltbush/core/format/dates';
+import { isAddedPoi, isUnapprovedPoi } from '@saltbush/core/pois/edits';
 import { TOILET_MAP_CREDIT } from '@saltbush/core/pois/labels';
 import type { ReactElement } from 'react';
 import { useSession } from '../../lib/auth/use-session';
 import { useMapMetadata } from '../../lib/map-data/use-map-metadata';
-import { useSetVerified } from '../../lib/pois/use-poi';
+import { useSetVerified } from '../../lib/pois/queries';
 import { Card } from '../ui/Card';
 import { Section } from '../ui/Section';
 import { SwitchRow } from '../ui/SwitchRow';
@@ -16,6 +17,7 @@ export function SourceSection({ poi }: { poi: Poi }): ReactElement {
   const { metadata } = useMapMetadata();
   const { mutate: setVerified, isPending, variables } = useSetVerified(poi.id);
   const sentences = [
+    isAddedPoi(poi.id) && 'Added by a traveller.',
     metadata && `${metadata.attribution}, imported ${formatDate(metadata.importedAt)}.`,
     poi.hasToiletMapData &&
       `Includes data from the ${TOILET_MAP_CREDIT.title}, ${TOILET_MAP_CREDIT.licence}.`,
@@ -27,7 +29,7 @@ export function SourceSection({ poi }: { poi: Poi }): ReactElement {
       <Text variant="small" color="textSecondary">
         {sentences.filter(Boolean).join(' ')}
       </Text>
-      {isModerator && (
+      {isModerator && !isUnapprovedPoi(poi) && (
         <Card>
           <SwitchRow
             title="Verified"

@@ -1,5 +1,5 @@
 import type { Review } from '@saltbush/core/api/reviews';
-import { formatDate } from '@saltbush/core/format/dates';
+import { formatDate, formatMonth } from '@saltbush/core/format/dates';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { SPACING } from '../../lib/theme/tokens';
@@ -20,9 +20,9 @@ function estimateLineCount(text: string, charactersPerLine: number): number {
 
 /** Stars, date and text. A long text shows four lines and "More". */
 export function ReviewBody({
-  review: { rating, text, submittedAt },
+  review: { rating, text, submittedAt, visitedMonth },
 }: {
-  review: Pick<Review, 'rating' | 'text' | 'submittedAt'>;
+  review: Pick<Review, 'rating' | 'text' | 'submittedAt' | 'visitedMonth'>;
 }): ReactElement {
   const window = useWindowDimensions();
   const [width, setWidth] = useState(window.width);
@@ -33,7 +33,7 @@ export function ReviewBody({
       <Row gap="sm">
         <Stars rating={rating} />
         <Text variant="small" color="textTertiary">
-          {formatDate(submittedAt)}
+          {visitedMonth ? `Visited ${formatMonth(visitedMonth)}` : formatDate(submittedAt)}
         </Text>
       </Row>
       {text ? (

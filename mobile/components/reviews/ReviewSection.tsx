@@ -1,11 +1,12 @@
 import type { Poi } from '@saltbush/core/api/pois';
 import type { ReviewOrder } from '@saltbush/core/api/reviews';
+import { isSameReview } from '@saltbush/core/reviews/versions';
 import { useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { NetworkError } from '../../lib/api/errors';
 import { useDiscardGuard } from '../../lib/runtime/use-discard-guard';
 import { createDraftSetting } from '../../lib/reviews/outbox';
-import { usePoiReviews } from '../../lib/reviews/use-reviews';
+import { useOwnReviews, usePoiReviews } from '../../lib/reviews/queries';
 import { useSetting } from '../../lib/settings/use-setting';
 import type { PublicSubmission } from '../../lib/submissions/queries';
 import { NextPageButton } from '../submissions/NextPageButton';
@@ -34,7 +35,8 @@ export function ReviewSection({
 }): ReactElement {
   const router = useRouter();
   const [order, setOrder] = useState<ReviewOrder>('newest');
-  const { ownReview, reviews, query } = usePoiReviews(poi.id, order);
+  const { reviews, query } = usePoiReviews(poi.id, order);
+  const ownReview = useOwnReviews(poi.id)?.current[0];
   const { value: draft, updateValue: updateDraft } = useSetting(createDraftSetting(poi.id));
   const discardDraft = useDiscardGuard(Boolean(draft?.text), () => updateDraft(() => null));
   const openForm = (): void => router.push(`/pois/${poi.id}/review`);
@@ -42,7 +44,7 @@ export function ReviewSection({
   return (
     <Section title="Reviews">
       {poi.ratingCount > 0 && <RatingSummary summary={poi} />}
-      {draft ? (
+      {draft && !(ownReview && isSameReview(draft, ownReview)) ? (
         <Notice
           tone="accent"
           icon="create-outline"

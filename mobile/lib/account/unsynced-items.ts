@@ -19,6 +19,7 @@ const COUNTED_ROWS = [
   },
   { noun: 'place photo', tableName: 'photos', condition: `tripId IS NULL AND ${IS_PENDING_SQL}` },
   { noun: 'review', tableName: 'outbox', condition: `kind = 'review'` },
+  { noun: 'place edit', tableName: 'outbox', condition: `kind = 'poiEdit'` },
   {
     noun: 'condition report',
     tableName: 'outbox',

@@ -6,6 +6,7 @@ import { RETAINED_TILESETS_MIGRATION } from './migrations/003-retained-tilesets'
 import { SYNCED_COLLECTIONS_MIGRATION } from './migrations/004-synced-collections';
 import { ACCOUNT_STATE_MIGRATION } from './migrations/005-account-state';
 import { TRIP_LINES_MIGRATION } from './migrations/006-trip-lines';
+import { OWN_SUBMISSIONS_MIGRATION } from './migrations/007-own-submissions';
 
 /** Append only: `PRAGMA user_version` is the number of scripts applied. */
 const MIGRATIONS = [
@@ -15,6 +16,7 @@ const MIGRATIONS = [
   SYNCED_COLLECTIONS_MIGRATION,
   ACCOUNT_STATE_MIGRATION,
   TRIP_LINES_MIGRATION,
+  OWN_SUBMISSIONS_MIGRATION,
 ];
 
 /** Must run inside a transaction, so that a failed migration leaves the data as it was. */

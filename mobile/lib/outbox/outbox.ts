@@ -4,7 +4,7 @@ import { ACTIVE_OWNER_SQL } from '../database/ownership';
 import { startOnlineTask } from '../runtime/online-task';
 import type { Runtime } from '../runtime/runtime';
 import type { Unsubscribe } from '../services/device-status';
-import { isRefusal } from '../submissions/refusal';
+import { isPermanentError } from '../submissions/permanent-error';
 import { createSendContext, defineQueue, type SendContext } from './queue';
 
 interface OutboxRow {
@@ -107,7 +107,7 @@ export function defineOutbox<Payload, Result>(
       return getMutex(runtime)(async () => {
         const result = await send(createSendContext(runtime, ownerId), payload).catch(
           async (error: unknown) => {
-            if (isRefusal(error)) await deleteRow();
+            if (isPermanentError(error)) await deleteRow();
             throw error;
           },
         );

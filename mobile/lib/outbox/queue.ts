@@ -3,7 +3,7 @@ import { AccountChangedError, type AccountClient, createAccountClient } from '..
 import { ApiError } from '../api/errors';
 import type { SqlExecutor } from '../database/database';
 import { defineSingleton, type Runtime } from '../runtime/runtime';
-import { isRefusal } from '../submissions/refusal';
+import { isPermanentError } from '../submissions/permanent-error';
 
 export interface SendContext {
   runtime: Runtime;
@@ -51,7 +51,7 @@ export function defineQueue<Item extends { id: string; ownerId: string }>(
         await storage.sendItem(createSendContext(runtime, item.ownerId), item);
       } catch (error) {
         if (error instanceof AccountChangedError) return;
-        if (isRefusal(error)) await storage.saveRefusal(runtime, item, error);
+        if (isPermanentError(error)) await storage.saveRefusal(runtime, item, error);
         else if (error instanceof ApiError && ![401, 429].includes(error.status)) itemError = error;
         else throw error;
       }

@@ -1,4 +1,4 @@
-import { idSchema, osmIdSchema } from '@saltbush/core/api/common';
+import { idSchema, poiIdSchema } from '@saltbush/core/api/common';
 import type { Photo, PhotoSize } from '@saltbush/core/api/photos';
 import { z } from 'zod';
 import type { SqlExecutor } from '../database/database';
@@ -6,7 +6,7 @@ import { ACTIVE_OWNER_SQL } from '../database/ownership';
 
 export const photoTargetSchema = z.union([
   z.object({ tripId: idSchema }),
-  z.object({ poiId: osmIdSchema, poiName: z.string() }),
+  z.object({ poiId: poiIdSchema, poiName: z.string() }),
 ]);
 export type PhotoTarget = z.infer<typeof photoTargetSchema>;
 

@@ -1,6 +1,7 @@
 import { photoSchema } from '@saltbush/core/api/photos';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { useSession } from '../auth/use-session';
 import { useConnectivity } from '../runtime/use-connectivity';
 import { useLocalQuery } from '../runtime/use-local-query';
 import { useRuntime } from '../runtime/context';
@@ -11,13 +12,16 @@ import { applyPulledPhotos, listStoredPhotos, type PhotoFilter, type StoredPhoto
 
 function useStoredPhotos(filter: PhotoFilter): (StoredPhoto & GalleryPhoto)[] | undefined {
   const { photoStorage } = useRuntime().services;
+  const isSignedIn = Boolean(useSession().token);
   return useLocalQuery({
-    queryKey: ['photos', filter],
+    queryKey: ['photos', filter, isSignedIn],
     tableNames: ['photos'],
     read: async (database) =>
       Promise.all(
         (await listStoredPhotos(database, filter)).map(async (photo) => ({
           ...photo,
+          // An upload that a 401 interrupted waits for the next sign-in.
+          status: photo.status === 'uploading' && !isSignedIn ? 'local' : photo.status,
           isOwn: true,
           localUri: photo.fileName && (await photoStorage.getFileUri(photo.fileName)),
           thumbnailUri: photo.thumbnailFileName && (await photoStorage.getFileUri(photo.thumbnailFileName)),

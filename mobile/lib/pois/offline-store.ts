@@ -1,11 +1,94 @@
-import { type Poi, type PoiDetails, poiSchema } from '@saltbush/core/api/pois';
+import type { Bbox } from '@saltbush/core/api/common';
+import type { EditMarker } from '@saltbush/core/api/poi-edits';
+import { type Poi, type PoiDetails, type PoiRatingSummary, poiSchema } from '@saltbush/core/api/pois';
+import type { PoiCommunity } from '@saltbush/core/api/reviews';
 import { serviceCategorySchema } from '@saltbush/core/api/routing';
+import type { SearchRow } from '@saltbush/core/api/search';
 import { type CellId, getCellsBbox, getPointCell } from '@saltbush/core/offline/cells';
 import { listChunkIds } from '@saltbush/core/offline/chunk-ids';
+import {
+  applyPoiEdits,
+  listEditMarkers,
+  listNearbyServiceIds,
+  type PoiRecord,
+  removeWithdrawnServices,
+} from '@saltbush/core/pois/edits';
 import { computeRatingSummary } from '@saltbush/core/pois/rating-summary';
 import { startTimeSlice } from '@saltbush/core/scheduling/time-slice';
+import { computeIndexKeys } from '@saltbush/core/search/index-keys';
+import { createCommunityRow } from '@saltbush/core/search/poi-rows';
 import type { SqlExecutor } from '../database/database';
+import type { SqlValue } from '../services/sql-connection';
 
+const REINDEX_BATCH_SIZE = 200;
+/** `poiCommunity` has each POI's mapped position, from which a correction may have moved it. */
+const MOVE_MARGIN_DEG = 0.1;
+const ID_LIST_SQL = 'SELECT value AS poiId FROM json_each(?)';
+const EDITED_IDS_SQL = `SELECT poiId FROM poiCommunity WHERE communityJson ->> '$.edits[0]' IS NOT NULL`;
+
+type OfflineRecord = PoiRecord & { summary: PoiRatingSummary };
+
+/** `idsSql` selects `poiId`. A POI can be in the base chunk and in its cell's chunk; the one installed last is used. */
+async function listRecords(
+  executor: SqlExecutor,
+  idsSql: string,
+  parameters: SqlValue[] = [],
+): Promise<OfflineRecord[]> {
+  const rows = await executor.selectRows<{
+    poiId: string;
+    detailsJson: string | null;
+    communityJson: string | null;
+  }>(
+    `SELECT poiId, json_remove(communityJson, '$.reviews') AS communityJson,
+       (SELECT detailsJson FROM offlinePois WHERE id = requested.poiId ORDER BY rowid DESC LIMIT 1) AS detailsJson
+     FROM (${idsSql}) AS requested LEFT JOIN poiCommunity USING (poiId)`,
+    parameters,
+  );
+  return rows.map(({ poiId, detailsJson, communityJson }) => {
+    const community = JSON.parse(communityJson ?? 'null') as PoiCommunity | null;
+    return {
+      id: poiId,
+      mapped: JSON.parse(detailsJson ?? 'null') as PoiDetails | null,
+      // Release 1.0 stored no `edits`.
+      edits: community?.edits ?? [],
+      summary: community ?? computeRatingSummary({}, false),
+    };
+  });
+}
+
+async function reindexBatch(executor: SqlExecutor, poiIds: readonly string[]): Promise<void> {
+  const parameters = [JSON.stringify(poiIds)];
+  const rowsSql = `searchRows WHERE sourceId IN (SELECT 'pois:' || value FROM json_each(?))`;
+  const storedRows = await executor.selectRows<{ rowJson: string }>(
+    `SELECT rowJson FROM ${rowsSql}`,
+    parameters,
+  );
+  const mappedRows = new Map(
+    storedRows
+      .map(({ rowJson }) => JSON.parse(rowJson) as SearchRow)
+      .map((row) => [row.id, row.mappedRow ?? row]),
+  );
+  const entries = (await listRecords(executor, ID_LIST_SQL, parameters)).flatMap((record) => {
+    const poi = applyPoiEdits(record);
+    const mappedRow = record.mapped ? mappedRows.get(record.id) : undefined;
+    const row = poi && { ...createCommunityRow(poi, record.summary, mappedRow), mappedRow };
+    return row ? { ...computeIndexKeys(row), row } : [];
+  });
+  await executor.runStatement(`DELETE FROM ${rowsSql}`, parameters);
+  await executor.runStatement(
+    `INSERT INTO searchRows (sourceId, cell, tokensJson, rowJson)
+     SELECT 'pois:' || (value ->> '$.row.id'), value ->> 'cell', value -> 'tokens', value -> 'row' FROM json_each(?)`,
+    [JSON.stringify(entries)],
+  );
+}
+
+/** Rewrites the search row of each of `poiIds` with its stored rating and edits. */
+export async function reindexPois(executor: SqlExecutor, poiIds: readonly string[]): Promise<void> {
+  for (let start = 0; start < poiIds.length; start += REINDEX_BATCH_SIZE)
+    await reindexBatch(executor, poiIds.slice(start, start + REINDEX_BATCH_SIZE));
+}
+
+/** The search rows of `rows` must already be installed. */
 export async function installPoiRows(
   executor: SqlExecutor,
   chunkId: string,
@@ -15,21 +98,65 @@ export async function installPoiRows(
     `INSERT OR REPLACE INTO offlinePois (id, chunkId, detailsJson) SELECT value ->> 'id', ?, value FROM json_each(?)`,
     [chunkId, JSON.stringify(rows)],
   );
+  const communityRows = await executor.selectRows<{ poiId: string }>(
+    `SELECT poiId FROM poiCommunity WHERE poiId IN (${ID_LIST_SQL})`,
+    [JSON.stringify(rows.map(({ id }) => id))],
+  );
+  await reindexPois(
+    executor,
+    communityRows.map(({ poiId }) => poiId),
+  );
 }
 
 export async function removePoiRows(executor: SqlExecutor, chunkId: string): Promise<void> {
   await executor.runStatement('DELETE FROM offlinePois WHERE chunkId = ?', [chunkId]);
 }
 
-/** The POIs of `cells` that may serve a route. Fuel is in the nationwide chunk, so it needs no downloaded cell. */
+/** Those of `poiIds` that travellers have added or corrected, closed ones included. */
+export async function listEditedPois(
+  executor: SqlExecutor,
+  poiIds: readonly string[],
+): Promise<PoiDetails[]> {
+  const records = await listRecords(executor, `${EDITED_IDS_SQL} AND poiId IN (${ID_LIST_SQL})`, [
+    JSON.stringify(poiIds),
+  ]);
+  return records.flatMap((record) => applyPoiEdits(record) ?? []);
+}
+
+function listEditedRecords(
+  executor: SqlExecutor,
+  [west, south, east, north]: Bbox,
+): Promise<OfflineRecord[]> {
+  const idsSql = `${EDITED_IDS_SQL} AND lat BETWEEN ? AND ? AND lon BETWEEN ? AND ?`;
+  const margin = MOVE_MARGIN_DEG;
+  return listRecords(executor, idsSql, [south - margin, north + margin, west - margin, east + margin]);
+}
+
+export async function listOfflineEditMarkers(executor: SqlExecutor, bbox: Bbox): Promise<EditMarker[]> {
+  return (await listEditedRecords(executor, bbox)).flatMap(listEditMarkers);
+}
+
+export async function readOfflinePoi(executor: SqlExecutor, poiId: string): Promise<Poi | null> {
+  const [record] = await listRecords(executor, 'SELECT ? AS poiId', [poiId]);
+  const details = record && applyPoiEdits(record);
+  if (!details) return null;
+  const editedNeighbors = await listEditedPois(executor, listNearbyServiceIds(details));
+  return poiSchema.parse({
+    ...record.summary,
+    ...removeWithdrawnServices(details, editedNeighbors),
+    photoCount: 0,
+  });
+}
+
+/** The POIs of `cells` that may serve a route, as edited. Fuel is in the nationwide chunk, so it needs no downloaded cell. */
 export async function listServicePois(
   executor: SqlExecutor,
   cells: readonly CellId[],
 ): Promise<PoiDetails[]> {
   const bbox = getCellsBbox(cells);
   if (!bbox) return [];
-  const rows = await executor.selectRows<{ detailsJson: string; lat: number; lon: number }>(
-    `SELECT detailsJson, detailsJson ->> 'lat' AS lat, detailsJson ->> 'lon' AS lon, max(rowid) FROM offlinePois
+  const rows = await executor.selectRows<{ id: string; detailsJson: string; lat: number; lon: number }>(
+    `SELECT id, detailsJson, detailsJson ->> 'lat' AS lat, detailsJson ->> 'lon' AS lon, max(rowid) FROM offlinePois
      WHERE chunkId IN (SELECT value FROM json_each(?)) AND lon >= ? AND lat >= ? AND lon <= ? AND lat <= ?
        AND (detailsJson ->> 'category' IN (SELECT value FROM json_each(?))
          OR detailsJson ->> '$.facilities.drinkingWater' OR detailsJson ->> '$.facilities.dumpPoint')
@@ -37,23 +164,15 @@ export async function listServicePois(
     [JSON.stringify(listChunkIds(['base'], cells)), ...bbox, JSON.stringify(serviceCategorySchema.options)],
   );
   const cellSet = new Set(cells);
+  const editedPois = (await listEditedRecords(executor, bbox)).flatMap(
+    (record) => applyPoiEdits(record) ?? [],
+  );
+  const editedIds = new Set(editedPois.map(({ id }) => id));
   const slice = startTimeSlice();
-  const pois: PoiDetails[] = [];
+  const pois = editedPois.filter((poi) => cellSet.has(getPointCell(poi)));
   for (const row of rows) {
-    if (cellSet.has(getPointCell(row))) pois.push(JSON.parse(row.detailsJson));
+    if (cellSet.has(getPointCell(row)) && !editedIds.has(row.id)) pois.push(JSON.parse(row.detailsJson));
     if (slice.isExpired()) await slice.yieldToEventLoop();
   }
   return pois;
-}
-
-/** A POI can be in the base chunk and in its cell's chunk; the one installed last is used. */
-export async function readOfflinePoi(executor: SqlExecutor, poiId: string): Promise<Poi | null> {
-  const row = await executor.selectRow<{ detailsJson: string; communityJson: string | null }>(
-    `SELECT detailsJson, communityJson FROM offlinePois LEFT JOIN poiCommunity ON poiId = id
-     WHERE id = ? ORDER BY offlinePois.rowid DESC LIMIT 1`,
-    [poiId],
-  );
-  if (!row) return null;
-  const summary: object = row.communityJson ? JSON.parse(row.communityJson) : computeRatingSummary({}, false);
-  return poiSchema.parse({ ...summary, ...JSON.parse(row.detailsJson), photoCount: 0 });
 }

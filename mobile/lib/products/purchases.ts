@@ -1,7 +1,7 @@
 import type { MapProduct } from '@saltbush/core/api/products';
 import { UserFacingError } from '../feedback/errors';
 import type { Runtime } from '../runtime/runtime';
-import { isRefusal } from '../submissions/refusal';
+import { isPermanentError } from '../submissions/permanent-error';
 import { receiptOutbox } from './receipts';
 import { refreshCatalogue } from './refresh';
 import { readCatalogue } from './repository';
@@ -27,7 +27,7 @@ export async function purchaseProduct(
       receipt: result.receipt,
     })
     .catch((error: unknown) => {
-      if (isRefusal(error)) throw error;
+      if (isPermanentError(error)) throw error;
       return null;
     });
   if (!entitlement) return 'unconfirmed';

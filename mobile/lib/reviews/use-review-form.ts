@@ -1,22 +1,39 @@
 import type { PoiDetails } from '@saltbush/core/api/pois';
-import { type ReviewInput, reviewInputSchema } from '@saltbush/core/api/reviews';
+import {
+  MAX_SEEN_VERSION_COUNT,
+  type Review,
+  type ReviewInput,
+  reviewInputSchema,
+} from '@saltbush/core/api/reviews';
+import { isSameReview, isSameVersion, type ReviewVersion } from '@saltbush/core/reviews/versions';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { type Control } from 'react-hook-form';
+import { useEffect, useState } from 'react';
+import { type Control, useWatch } from 'react-hook-form';
 import { useDebouncedCallback } from 'use-debounce';
 import type { z } from 'zod';
 import { useValidatedForm } from '../forms/use-validated-form';
 import { useRuntime } from '../runtime/context';
 import { getTimestamp } from '../runtime/runtime';
 import { writeSetting } from '../settings/settings';
-import { createDraftSetting, queueReview } from './outbox';
+import { createDraftSetting, queueReview, type ReviewDraft } from './outbox';
+import type { OwnReview } from './queries';
 
 const DRAFT_DELAY_MS = 400;
+const EMPTY_REVIEW: ReviewInput = { rating: 0, text: '', visitedMonth: null };
 
-type FormValues = z.input<typeof reviewInputSchema>;
+export interface ReviewSources {
+  /** As stored when the form opened. */
+  draft: ReviewDraft | null;
+  /** The traveller's queued review, or else `sentReview`. Either can arrive after they have started typing. */
+  ownReview: OwnReview | undefined;
+  sentReview: Review | undefined;
+}
 
 interface ReviewForm {
-  control: Control<FormValues, unknown, ReviewInput>;
+  control: Control<z.input<typeof reviewInputSchema>, unknown, ReviewInput>;
+  values: ReviewInput;
+  /** The reviews that submitting replaces and the form has never held. The screen must show them. */
+  unseenReviews: OwnReview[];
   submitReview: () => void;
   isSubmitting: boolean;
 }
@@ -24,15 +41,26 @@ interface ReviewForm {
 /** Saves each change as a draft, and puts a submitted review in the outbox. */
 export function useReviewForm(
   poi: PoiDetails,
-  initialValues: ReviewInput | undefined,
+  { draft, ownReview, sentReview }: ReviewSources,
   onQueued: () => void,
 ): ReviewForm {
   const runtime = useRuntime();
   const { database, feedback } = runtime;
-  const saveDraft = useDebouncedCallback(({ rating, text = '' }: FormValues) => {
-    void writeSetting(database, createDraftSetting(poi.id), { rating, text }).catch(feedback.showError);
+  const [seenVersions, setSeenVersions] = useState<ReviewVersion[]>(
+    () => draft?.seenVersions ?? (ownReview && 'seenVersions' in ownReview ? ownReview.seenVersions : []),
+  );
+  const queuedReviews = ownReview && 'sendError' in ownReview ? [ownReview] : [];
+  const storedReviews = sentReview ? [sentReview, ...queuedReviews] : queuedReviews;
+  const unseenReviews = storedReviews.filter(
+    (review) => !seenVersions.some((version) => isSameVersion(version, review)),
+  );
+  const addSeenVersions = (reviews: ReviewVersion[]): ReviewVersion[] =>
+    [...reviews, ...seenVersions].slice(0, MAX_SEEN_VERSION_COUNT);
+
+  const saveDraft = useDebouncedCallback((nextDraft: ReviewDraft | null) => {
+    void writeSetting(database, createDraftSetting(poi.id), nextDraft).catch(feedback.showError);
   }, DRAFT_DELAY_MS);
-  const { mutate, isPending } = useMutation({
+  const { mutate, isPending, isSuccess } = useMutation({
     async mutationFn(input: ReviewInput) {
       saveDraft.flush();
       await queueReview(database, {
@@ -40,26 +68,28 @@ export function useReviewForm(
         poiId: poi.id,
         poiName: poi.name,
         submittedAt: getTimestamp(runtime),
+        seenVersions: addSeenVersions(storedReviews),
+        replacedReview: sentReview ?? null,
       });
     },
     onSuccess: onQueued,
   });
-  const { control, submitForm, subscribe } = useValidatedForm({
+  const initial = draft ?? ownReview ?? EMPTY_REVIEW;
+  const { control, submitForm } = useValidatedForm({
     schema: reviewInputSchema,
-    // The traveller's existing review can arrive after they have started typing.
-    values: { rating: initialValues?.rating ?? 0, text: initialValues?.text ?? '' },
+    values: { rating: initial.rating, text: initial.text, visitedMonth: initial.visitedMonth },
     onSubmit: (input) => mutate(input),
   });
-  useEffect(() => {
-    const unsubscribe = subscribe({
-      formState: { values: true },
-      callback: ({ values, name }) => void (name && saveDraft(values)),
-    });
-    return () => {
-      unsubscribe();
-      saveDraft.flush();
-    };
-  }, [subscribe, saveDraft]);
+  const { rating = 0, text = '', visitedMonth = null } = useWatch({ control });
+  const values = { rating, text, visitedMonth };
 
-  return { control, submitReview: submitForm, isSubmitting: isPending };
+  const shownReview = unseenReviews.find((review) => isSameVersion(review, values));
+  if (shownReview) setSeenVersions(addSeenVersions([shownReview]));
+  const needsDraft = !isSuccess && !isSameReview(values, ownReview ?? EMPTY_REVIEW);
+  useEffect(() => {
+    saveDraft(needsDraft ? { rating, text, visitedMonth, seenVersions } : null);
+  }, [saveDraft, needsDraft, rating, text, visitedMonth, seenVersions]);
+  useEffect(() => () => saveDraft.flush(), [saveDraft]);
+
+  return { control, values, unseenReviews, submitReview: submitForm, isSubmitting: isPending };
 }

@@ -1,4 +1,5 @@
 import { routePlanSchema, type RouteStop } from '@saltbush/core/api/routing';
+import { updateRouteServices } from '@saltbush/core/routing/engine/routing-data';
 import {
   decodePlan,
   encodePlan,
@@ -12,14 +13,23 @@ import { ApiError, NetworkError } from '../api/errors';
 import type { SqlExecutor } from '../database/database';
 import { ACTIVE_OWNER_SQL } from '../database/ownership';
 import { insertSyncedRow, parseRow, type Row, updateSyncedRow } from '../database/synced-rows';
+import { listEditedPois } from '../pois/offline-store';
 import { getTimestamp, type Runtime } from '../runtime/runtime';
 import { findRoute } from './find-route';
 
 const TRIP_PLAN_SQL = `FROM routePlans WHERE id = ? AND ownerId = ${ACTIVE_OWNER_SQL} AND NOT deleted`;
 
+/** The route's services leave out any that travellers have closed or withdrawn since it was calculated. */
 export async function readTripPlan(executor: SqlExecutor, tripId: string): Promise<Plan | null> {
   const row = await executor.selectRow<Row>(`SELECT * ${TRIP_PLAN_SQL}`, [tripId]);
-  return row && decodePlan(parseRow('routePlans', row));
+  const plan = row && decodePlan(parseRow('routePlans', row));
+  if (!plan?.route) return plan;
+  const { services } = plan.route;
+  const editedPois = await listEditedPois(
+    executor,
+    services.map(({ poiId }) => poiId),
+  );
+  return { ...plan, route: { ...plan.route, services: updateRouteServices(services, editedPois) } };
 }
 
 /** Creates or replaces the one plan of the trip `tripId`. */

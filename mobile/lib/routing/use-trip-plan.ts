@@ -6,7 +6,7 @@ import { readTripPlan } from './plan-repository';
 export function useTripPlan(tripId: string | null): UseQueryResult<Plan | null> {
   return useLocalQuery({
     queryKey: ['tripPlan', tripId],
-    tableNames: ['routePlans'],
+    tableNames: ['routePlans', 'poiCommunity'],
     read: async (database) => (tripId ? readTripPlan(database, tripId) : null),
   });
 }

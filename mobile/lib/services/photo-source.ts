@@ -15,6 +15,9 @@ export interface PhotoSource {
   pickImages: (origin: PhotoOrigin) => Promise<PickedImage[]>;
   /** The result of a picker during which Android ended the app's process. */
   recoverImages: () => Promise<PickedImage[]>;
-  /** Resolves to the URI of a temporary JPEG. `size` gives one dimension; null keeps the image's own. */
+  /**
+   * Resolves to the URI of a temporary JPEG or, on a phone, of a WebP when the image may be transparent. `size`
+   * gives one dimension; null keeps the image's own.
+   */
   convertToJpeg: (uri: string, size: { width: number } | { height: number } | null) => Promise<string>;
 }

@@ -13,8 +13,8 @@ interface PagedQueryOptions<Item> {
   itemSchema: z.ZodType<Item>;
   /** Shows the previous items while a changed `query` loads. */
   keepsPreviousItems?: boolean;
-  /** Runs on each page before it is returned. */
-  onItems?: (items: Item[]) => Promise<void>;
+  /** Runs on each page before it is returned. `viewerId` is the account that requested it. */
+  onItems?: (items: Item[], request: { isFirstPage: boolean; viewerId: string | undefined }) => Promise<void>;
 }
 
 /** A cursor-paginated list from the server. `data` holds the items of every page loaded. */
@@ -25,16 +25,17 @@ export function usePagedQuery<Item>({
   keepsPreviousItems,
   onItems,
 }: PagedQueryOptions<Item>): UseInfiniteQueryResult<Item[]> {
-  const { api } = useRuntime();
+  const { api, session } = useRuntime();
   return useInfiniteQuery({
     queryKey: [...COMMUNITY_QUERY_KEY, path, query],
     initialPageParam: null as string | null,
     async queryFn({ pageParam: cursor, signal }) {
+      const viewerId = session.store.getState().user?.id;
       const page = await api.requestJson(path, createPageSchema(itemSchema), {
         query: { ...query, cursor },
         signal,
       });
-      await onItems?.(page.items);
+      await onItems?.(page.items, { isFirstPage: cursor === null, viewerId });
       return page;
     },
     getNextPageParam: (page) => page.nextCursor,

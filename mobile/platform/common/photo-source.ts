@@ -10,6 +10,7 @@ import { Platform } from 'react-native';
 import type { PhotoSource } from '../../lib/services/photo-source';
 
 const JPEG_QUALITY = 0.82;
+const TRANSPARENT_FORMAT_URI = /\.(png|gif|webp)$/i;
 /** The iOS picker resolves before its dismissal ends, and a modal closed under it meanwhile stays on screen. */
 const PICKER_DISMISSAL_MS = 700;
 
@@ -34,8 +35,15 @@ export function createPhotoSource(): PhotoSource {
     },
     async convertToJpeg(uri, size) {
       const context = ImageManipulator.manipulate(uri);
-      const image = await (size ? context.resize(size) : context).renderAsync();
-      const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+      let image = await (size ? context.resize(size) : context).renderAsync();
+      // JPEG encoders turn transparency black. Only the browser can draw a background; elsewhere the server does.
+      if (Platform.OS === 'web') {
+        const { width, height } = image;
+        image.release();
+        image = await context.extent({ width, height, backgroundColor: 'white' }).renderAsync();
+      }
+      const format = TRANSPARENT_FORMAT_URI.test(uri) ? SaveFormat.WEBP : SaveFormat.JPEG;
+      const result = await image.saveAsync({ format, compress: JPEG_QUALITY });
       // Each holds a decoded bitmap, and a selection can have hundreds of photos.
       context.release();
       image.release();

@@ -1,4 +1,5 @@
 import { formatDate } from '@saltbush/core/format/dates';
+import { TOILET_MAP_CREDIT } from '@saltbush/core/pois/labels';
 import Constants from 'expo-constants';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -43,6 +44,13 @@ function DataCredits(): ReactElement {
             title="Coast and state borders"
             subtitle="Natural Earth, public domain."
           />
+          {metadata?.attribution.includes(TOILET_MAP_CREDIT.title) && (
+            <ListRow
+              icon={{ material: 'toilet' }}
+              title={TOILET_MAP_CREDIT.title}
+              subtitle={`${TOILET_MAP_CREDIT.licence}.`}
+            />
+          )}
           {metadata?.terrainBbox && (
             <ListRow
               icon="triangle-outline"

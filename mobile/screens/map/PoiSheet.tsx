@@ -6,7 +6,7 @@ import { CategoryIcon } from '../../components/ui/IconTile';
 import { Row } from '../../components/ui/Layout';
 import { Sheet } from '../../components/ui/Sheet';
 import { SkeletonRows } from '../../components/ui/Skeleton';
-import { usePoi } from '../../lib/pois/use-poi';
+import { usePoi } from '../../lib/pois/queries';
 import { PoiPreview } from '../pois/PoiPreview';
 
 export function PoiSheet({ id, onClose }: { id: string; onClose: () => void }): ReactElement {

@@ -5,6 +5,7 @@ import { createStop } from '@saltbush/core/routing/plan';
 import { WAYPOINT_TYPES } from '@saltbush/core/trips/waypoint-types';
 import { useRouter } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
+import { AddPlaceRow } from '../../components/pois/AddPlaceRow';
 import { Button } from '../../components/ui/Button';
 import { RowGroup } from '../../components/ui/Card';
 import { IconButton } from '../../components/ui/IconButton';
@@ -72,6 +73,7 @@ export function WaypointSheet({ id, onClose }: { id: string; onClose: () => void
           {trip && (
             <ListRow title={trip.name} subtitle="Trip" onPress={() => router.push(`/trips/${trip.id}`)} />
           )}
+          <AddPlaceRow point={waypoint} name={name} kind={type} />
         </RowGroup>
       </Sheet>
       {isEditing && <WaypointDialog waypoint={waypoint} onClose={() => setIsEditing(false)} />}

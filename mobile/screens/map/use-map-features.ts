@@ -5,6 +5,7 @@ import { createPinOverlay } from '../../lib/map/point-overlays';
 import { usePositionOverlay } from '../../lib/map/use-position-overlay';
 import type { MapFeature, MapFeatureInput } from './map-feature';
 import { useConditionsFeature } from './use-conditions-feature';
+import { useEditsFeature } from './use-edits-feature';
 import { useFollowingFeature } from './use-following-feature';
 import { useGuideBanner } from './use-guide-banner';
 import { useLayersFeature } from './use-layers-feature';
@@ -28,6 +29,7 @@ export function useMapFeatures(input: MapFeatureInput): Pick<MapFeature, 'hidden
   const waypoints = useWaypointsFeature(input);
   const search = useSearchFeature(input);
   const results = useResultsFeature(input);
+  const edits = useEditsFeature(input, results.hiddenPoiCategories);
   const products = useProductsFeature();
   const droppedPoint = input.selection?.kind === 'point' ? input.selection.point : null;
   const pinOverlay = useMemo(() => createPinOverlay('dropped-pin', droppedPoint), [droppedPoint]);
@@ -45,6 +47,7 @@ export function useMapFeatures(input: MapFeatureInput): Pick<MapFeature, 'hidden
   const featureOverlays = [
     offline,
     layers,
+    edits,
     results,
     search,
     following,

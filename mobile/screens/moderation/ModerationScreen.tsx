@@ -12,13 +12,13 @@ import { Screen } from '../../components/ui/Screen';
 import { StatePanel } from '../../components/ui/StatePanel';
 import { useSession } from '../../lib/auth/use-session';
 import { useQueueCounts } from '../../lib/moderation/use-pending-count';
-import { useQueue } from '../../lib/moderation/use-queue';
+import { useModerationQueue } from '../../lib/moderation/queries';
 import { useRuntime } from '../../lib/runtime/context';
 import { COMMUNITY_QUERY_KEY } from '../../lib/submissions/use-paged-query';
 
 function Queue(): ReactElement {
   const [selectedKind, setSelectedKind] = useState<SubmissionKind | null>(null);
-  const query = useQueue(selectedKind);
+  const query = useModerationQueue(selectedKind);
   const counts = useQueueCounts();
   return (
     <Column gap="md" style={{ flexGrow: 1 }}>

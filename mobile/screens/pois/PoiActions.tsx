@@ -1,4 +1,5 @@
 import type { PoiDetails } from '@saltbush/core/api/pois';
+import { isUnapprovedPoi } from '@saltbush/core/pois/edits';
 import { useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { Button } from '../../components/ui/Button';
@@ -43,12 +44,16 @@ export function PoiActions({ poi, onAddPhoto }: { poi: PoiDetails; onAddPhoto: (
       />
       <Row gap="sm" align="stretch">
         <ActionTile icon="add-circle-outline" label="Add to trip" onPress={() => setIsAddingToTrip(true)} />
-        <ActionTile
-          icon="star-outline"
-          label="Write review"
-          onPress={() => router.push(`/pois/${poi.id}/review`)}
-        />
-        <ActionTile icon="camera-outline" label="Add photo" onPress={onAddPhoto} />
+        {!isUnapprovedPoi(poi) && (
+          <>
+            <ActionTile
+              icon="star-outline"
+              label="Write review"
+              onPress={() => router.push(`/pois/${poi.id}/review`)}
+            />
+            <ActionTile icon="camera-outline" label="Add photo" onPress={onAddPhoto} />
+          </>
+        )}
       </Row>
       {isAddingToTrip && <AddToTripDialog poi={poi} onClose={() => setIsAddingToTrip(false)} />}
     </Column>

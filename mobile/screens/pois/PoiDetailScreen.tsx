@@ -1,4 +1,5 @@
 import type { NearbyKind, NearbyPlace, Poi } from '@saltbush/core/api/pois';
+import { isUnapprovedPoi } from '@saltbush/core/pois/edits';
 import { useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -6,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AddPhotoDialog } from '../../components/photos/AddPhotoDialog';
 import { PhotoGallery } from '../../components/photos/PhotoGallery';
 import { AboutSection } from '../../components/pois/AboutSection';
+import { CorrectionSection } from '../../components/pois/CorrectionSection';
 import { FacilitySection } from '../../components/pois/FacilitySection';
 import { KeyFacts } from '../../components/pois/KeyFacts';
 import { NearbySection } from '../../components/pois/NearbySection';
@@ -44,6 +46,7 @@ export function PoiDetailScreen({ poi }: { poi: Poi }): ReactElement {
   const photoCount = query.isPending || query.hasNextPage ? poi.photoCount : publicPhotos.length;
   const heroKind = photoCount > 0 ? 'photo' : 'map';
 
+  const isPublic = !isUnapprovedPoi(poi);
   const point = { lat: poi.lat, lon: poi.lon };
   const showPoiOnMap = (): void =>
     showOnMap({ center: point, zoom: MAP_ZOOM }, { kind: 'poi', id: poi.id, point });
@@ -57,6 +60,7 @@ export function PoiDetailScreen({ poi }: { poi: Poi }): ReactElement {
   const summary = (
     <Column gap="lg">
       <PoiActions poi={poi} onAddPhoto={addPhoto} />
+      {!isPublic && <CorrectionSection poi={poi} />}
       <KeyFacts poi={poi} />
     </Column>
   );
@@ -94,9 +98,12 @@ export function PoiDetailScreen({ poi }: { poi: Poi }): ReactElement {
             {!hasTwoColumns && summary}
             <FacilitySection poi={poi} />
             <AboutSection poi={poi} />
-            <PoiPhotoSection photos={photos} query={query} onAdd={addPhoto} onReport={reportItem} />
+            {isPublic && <CorrectionSection poi={poi} />}
+            {isPublic && (
+              <PoiPhotoSection photos={photos} query={query} onAdd={addPhoto} onReport={reportItem} />
+            )}
             {!hasTwoColumns && location}
-            <ReviewSection poi={poi} onReport={reportItem} />
+            {isPublic && <ReviewSection poi={poi} onReport={reportItem} />}
             {!hasTwoColumns && surroundings}
           </Column>
           {hasTwoColumns && (

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { PoiErrorPanel } from '../../components/pois/PoiErrorPanel';
 import { Screen } from '../../components/ui/Screen';
 import { Skeleton, SkeletonRows } from '../../components/ui/Skeleton';
-import { usePoi } from '../../lib/pois/use-poi';
+import { usePoi } from '../../lib/pois/queries';
 import { RADII } from '../../lib/theme/tokens';
 
 /** The loading and error states of every screen that is about one POI. */

@@ -1,15 +1,19 @@
 import { LIMITS } from '@saltbush/core/api/limits';
 import type { PoiDetails } from '@saltbush/core/api/pois';
-import type { ReviewInput } from '@saltbush/core/api/reviews';
+import { formatIsoDate, formatMonth } from '@saltbush/core/format/dates';
 import { formatInteger } from '@saltbush/core/format/units';
+import { isSameReview } from '@saltbush/core/reviews/versions';
 import { useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
+import { ReviewBody } from '../../components/reviews/ReviewBody';
 import { StarInput } from '../../components/reviews/Stars';
 import { describeRejection } from '../../components/submissions/StatusBadge';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
+import { Chip, HorizontalList } from '../../components/ui/Chip';
 import { FormField } from '../../components/ui/FormField';
+import { Column } from '../../components/ui/Layout';
 import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
@@ -17,34 +21,55 @@ import { useSession } from '../../lib/auth/use-session';
 import { playHaptic } from '../../lib/feedback/haptics';
 import { useProfile } from '../../lib/profile/use-profile';
 import { createDraftSetting } from '../../lib/reviews/outbox';
-import { useReviewForm } from '../../lib/reviews/use-review-form';
-import { usePoiReviews } from '../../lib/reviews/use-reviews';
+import { type ReviewSources, useReviewForm } from '../../lib/reviews/use-review-form';
+import { useOwnReviews, usePoiReviews } from '../../lib/reviews/queries';
 import { useRuntime } from '../../lib/runtime/context';
 import { useSetting } from '../../lib/settings/use-setting';
 
 const RATING_LABELS = ['Tap a star to rate', 'Avoid', 'Not great', 'All right', 'Very good', 'Outstanding'];
+const VISIT_MONTH_COUNT = 24;
 
-function ReviewForm({ poi, draft }: { poi: PoiDetails; draft: ReviewInput | null }): ReactElement {
+/** The months that can be chosen, newest first, with `selectedMonth` even when it is older. */
+function listVisitMonths(nowMs: number, selectedMonth: string | null): string[] {
+  const now = new Date(nowMs);
+  const months = Array.from({ length: VISIT_MONTH_COUNT }, (_value, index) =>
+    formatIsoDate(new Date(now.getFullYear(), now.getMonth() - index)).slice(0, 7),
+  );
+  return selectedMonth && !months.includes(selectedMonth) ? [selectedMonth, ...months] : months;
+}
+
+function ReviewForm({ poi, ...sources }: { poi: PoiDetails } & ReviewSources): ReactElement {
+  const { draft, ownReview, sentReview } = sources;
   const router = useRouter();
-  const { feedback, connectivity } = useRuntime();
+  const { feedback, connectivity, services } = useRuntime();
   const { user } = useSession();
   const { profile } = useProfile();
-  const { ownReview } = usePoiReviews(poi.id);
   const [initialDraft] = useState(draft);
-  const { control, submitReview, isSubmitting } = useReviewForm(poi, initialDraft ?? ownReview, () => {
-    const nextStep = connectivity.store.getState().isOnline
-      ? 'Others will see it once it’s approved.'
-      : 'It will be sent when you’re back online.';
-    playHaptic('success');
-    feedback.showToast({ message: `Review saved. ${nextStep}`, tone: 'success' });
-    if (router.canGoBack()) router.back();
-    else router.replace(`/pois/${poi.id}`);
-  });
+  const { control, values, unseenReviews, submitReview, isSubmitting } = useReviewForm(
+    poi,
+    { ...sources, draft: initialDraft },
+    () => {
+      const nextStep = connectivity.store.getState().isOnline
+        ? 'Others will see it once it’s approved.'
+        : 'It will be sent when you’re back online.';
+      playHaptic('success');
+      feedback.showToast({ message: `Review saved. ${nextStep}`, tone: 'success' });
+      if (router.canGoBack()) router.back();
+      else router.replace(`/pois/${poi.id}`);
+    },
+  );
   const { field: rating, fieldState } = useController({ control, name: 'rating' });
-  const text = useWatch({ control, name: 'text' }) ?? '';
-  const sentReview = ownReview && 'id' in ownReview ? ownReview : null;
-  const isUnchanged = sentReview?.rating === rating.value && sentReview.text === text.trim();
+  const { field: visitedMonth } = useController({ control, name: 'visitedMonth' });
+  const { text } = values;
   const authorName = profile.displayName ?? user?.displayName;
+  // Submitting the same text again is how a changed name or vehicle reaches a moderator.
+  const isUnchanged =
+    sentReview &&
+    ownReview &&
+    'id' in ownReview &&
+    isSameReview(sentReview, values) &&
+    sentReview.authorName === authorName &&
+    sentReview.authorVehicle === (profile.vehicle || null);
 
   return (
     <Screen
@@ -70,6 +95,15 @@ function ReviewForm({ poi, draft }: { poi: PoiDetails; draft: ReviewInput | null
           message={describeRejection(sentReview.rejectionReason)}
         />
       )}
+      {unseenReviews.map((review) => (
+        <Card key={review.submittedAt} role="article" aria-label="Your earlier review" padding="lg" gap="md">
+          <Notice
+            tone="warning"
+            message="You’ve already reviewed this place. Submitting replaces what you wrote:"
+          />
+          <ReviewBody review={review} />
+        </Card>
+      ))}
       <Card padding="lg" gap="xs" align="center">
         <Text variant="heading" align="center">
           {poi.name}
@@ -92,6 +126,21 @@ function ReviewForm({ poi, draft }: { poi: PoiDetails; draft: ReviewInput | null
         multiline
         style={{ minHeight: 170 }}
       />
+      <Column role="group" aria-label="Month of your visit">
+        <Text variant="smallStrong" color="textSecondary">
+          When were you there? (optional)
+        </Text>
+        <HorizontalList>
+          {listVisitMonths(services.getTimeMs(), values.visitedMonth).map((month) => (
+            <Chip
+              key={month}
+              label={formatMonth(month)}
+              isSelected={month === values.visitedMonth}
+              onPress={() => visitedMonth.onChange(month === values.visitedMonth ? null : month)}
+            />
+          ))}
+        </HorizontalList>
+      </Column>
       <Notice
         message={
           user
@@ -105,5 +154,11 @@ function ReviewForm({ poi, draft }: { poi: PoiDetails; draft: ReviewInput | null
 
 export function ReviewScreen({ poi }: { poi: PoiDetails }): ReactElement | null {
   const { value: draft, isLoaded } = useSetting(createDraftSetting(poi.id));
-  return isLoaded ? <ReviewForm poi={poi} draft={draft} /> : null;
+  const ownReviews = useOwnReviews(poi.id);
+  // The first page of reviews brings the traveller's own up to date.
+  usePoiReviews(poi.id);
+  if (!isLoaded || !ownReviews) return null;
+  return (
+    <ReviewForm poi={poi} draft={draft} ownReview={ownReviews.current[0]} sentReview={ownReviews.sent[0]} />
+  );
 }

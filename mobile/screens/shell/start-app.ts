@@ -3,10 +3,11 @@ import { startUserRefresh } from '../../lib/auth/user-refresh';
 import { reportOutbox, startReportRefresh } from '../../lib/conditions/reports';
 import { startOfflineMaintenance } from '../../lib/offline/startup';
 import { startPhotoRecovery } from '../../lib/photos/startup';
+import { editOutbox, sentEdits } from '../../lib/pois/own-edits';
 import { receiptOutbox } from '../../lib/products/receipts';
 import { startEntitlementMonitor } from '../../lib/products/startup';
 import { startRecordingMonitor } from '../../lib/recording/startup';
-import { reviewOutbox } from '../../lib/reviews/outbox';
+import { reviewOutbox, sentReviews } from '../../lib/reviews/outbox';
 import type { Runtime } from '../../lib/runtime/runtime';
 import type { Unsubscribe } from '../../lib/services/device-status';
 import { restoreThemePreference } from '../../lib/settings/theme-setting';
@@ -24,6 +25,9 @@ const BACKGROUND_TASKS = [
   startPhotoRecovery,
   receiptOutbox.startSending,
   reviewOutbox.startSending,
+  sentReviews.startRefreshing,
+  editOutbox.startSending,
+  sentEdits.startRefreshing,
   reportOutbox.startSending,
   startReportRefresh,
   startWaypointWordLookup,

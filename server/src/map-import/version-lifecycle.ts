@@ -2,7 +2,8 @@ import { randomBytes } from 'node:crypto';
 import { mkdir, rm } from 'node:fs/promises';
 import { buildMatchStatement } from '../conditions/track-matching';
 import type { StorageContext } from '../context';
-import { getMapStorage, type MapStorage, type MapVersion } from '../map-data/versions';
+import { findMapVersion, getMapStorage, type MapStorage, type MapVersion } from '../map-data/versions';
+import { buildSuccessionStatements } from '../pois/succession';
 import type { ImportSession } from './import-session';
 
 const LOCK_KEY = `hashtext('map-import')`;
@@ -33,14 +34,16 @@ export async function createMapStorage(context: StorageContext, session: ImportS
 }
 
 /**
- * Makes `map` current, with every condition report matched to its tracks. Its predecessor stays registered,
- * for the requests that are still reading it.
+ * Makes `map` current, with every condition report matched to its tracks and every review to its POIs.
+ * Its predecessor stays registered, for the requests that are still reading it.
  */
 export async function switchMapVersion(
-  { database }: StorageContext,
+  context: StorageContext,
   session: ImportSession,
   map: MapVersion,
 ): Promise<void> {
+  const { database } = context;
+  const previous = await findMapVersion(context);
   // The statements of one simple query share a transaction.
   await session.query(`
     LOCK TABLE condition_reports IN SHARE MODE;
@@ -48,6 +51,7 @@ export async function switchMapVersion(
     UPDATE map_versions SET is_current = false;
     INSERT INTO map_versions (id, is_current, metadata)
     VALUES (${session.escapeLiteral(map.id)}, true, ${session.escapeLiteral(JSON.stringify(map.metadata))});
+    ${previous ? buildSuccessionStatements(previous, map).compile(database).sql : ''}
     ${buildMatchStatement(map).compile(database).sql}
   `);
 }

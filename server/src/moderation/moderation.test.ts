@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { DEFAULT_DISPLAY_NAME } from '@saltbush/core/api/account';
 import { afterAll, afterEach, beforeAll, beforeEach, expect, it } from 'vitest';
 import { createCommunityServer } from '../testing/community';
 
@@ -44,6 +45,7 @@ it('lists the queue oldest first, in pages and by kind', async () => {
     review: 2,
     photo: 1,
     condition: 0,
+    place: 0,
   });
 });
 
@@ -128,6 +130,72 @@ it.each([
     expect(await server.getJson('/pois/n1')).toMatchObject({ ratingCount });
   },
 );
+
+it('keeps the report and the reported text when the author edits the review', async () => {
+  await server.sendDecision(review, 'approve');
+  await sendReport(await server.createAccount(), review);
+  await server.submitReview(author, 'n1', { rating: 4, text: 'Shady!' });
+  expect(await server.listQueue()).toMatchObject([
+    { content: { text: 'Shady!' }, reportReasons: ['Offensive'], reportedText: 'Shady' },
+  ]);
+});
+
+const sendUndo = ({ id, revision }, account = server.moderator) =>
+  server.sendRequest('POST', `/moderation/${id}/undo`, { account, body: { revision } });
+
+it.each(['review', 'photo'])('undoes the approval of a %s once, and only for a moderator', async (kind) => {
+  const item = kind === 'review' ? review : (await server.uploadPhoto(author, { poiId: 'n1' })).json();
+  await server.sendDecision(item, 'approve');
+  expect((await sendUndo(item, author)).statusCode).toBe(403);
+  const { revision } = (await sendUndo(item)).json();
+  expect(await server.listQueue(`&kind=${kind}`)).toMatchObject([{ id: item.id, revision }]);
+  expect(await server.getJson('/pois/n1')).toMatchObject({ ratingCount: 0, photoCount: 0 });
+  expect((await sendUndo(item)).statusCode).toBe(409);
+});
+
+it('restores a removed review with its report on undo, and answers 409 once the author has edited it', async () => {
+  await server.sendDecision(review, 'approve');
+  await sendReport(await server.createAccount(), review);
+  const [reported] = await server.listQueue();
+  await server.sendDecision(reported, 'reject');
+  await sendUndo(reported);
+  const [restored] = await server.listQueue();
+  expect(restored.reportReasons).toEqual(['Offensive']);
+  expect((await server.getJson('/pois/n1')).ratingCount).toBe(1);
+
+  await server.sendDecision(restored, 'reject');
+  await server.submitReview(author, 'n1', { rating: 1, text: 'Unmoderated' });
+  expect((await sendUndo(restored)).statusCode).toBe(409);
+  expect((await server.getJson('/pois/n1/reviews')).items).toEqual([]);
+});
+
+it('publishes a changed name and vehicle only after moderation, and hides cleared ones at once', async () => {
+  const setProfile = (displayName, vehicle) =>
+    server.context.database
+      .updateTable('users')
+      .set({ displayName, vehicle })
+      .where('id', '=', author.user.id)
+      .execute();
+  const readAuthors = async () => [
+    ...(await server.getJson('/pois/n1/reviews')).items.flatMap(({ authorName, authorVehicle }) => [
+      authorName,
+      authorVehicle,
+    ]),
+    ...(await server.getJson('/pois/n1/photos')).items.map(({ authorName }) => authorName),
+  ];
+  await server.sendDecision(review, 'approve');
+  await server.sendDecision((await server.uploadPhoto(author, { poiId: 'n1' })).json(), 'approve');
+  await setProfile('Saltbush Moderator', 'Cheap tyres');
+  expect(await readAuthors()).toEqual(['lowrange', null, 'lowrange']);
+
+  await server.submitReview(author, 'n1', { rating: 4, text: 'Shady' });
+  const [item] = await server.listQueue();
+  expect(item).toMatchObject({ authorName: 'Saltbush Moderator', content: { authorVehicle: 'Cheap tyres' } });
+  await server.sendDecision(item, 'approve');
+  expect(await readAuthors()).toEqual(['Saltbush Moderator', 'Cheap tyres', 'lowrange']);
+  await setProfile(null, null);
+  expect(await readAuthors()).toEqual([DEFAULT_DISPLAY_NAME, null, DEFAULT_DISPLAY_NAME]);
+});
 
 it('answers a report of a pending item as it does one of an unknown id', async () => {
   const reporter = await server.createAccount();

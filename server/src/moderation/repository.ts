@@ -1,10 +1,12 @@
 import type { Page } from '@saltbush/core/api/common';
 import type { ModerationStatus } from '@saltbush/core/api/enums';
 import type { QueueCounts, QueueItem, SubmissionKind } from '@saltbush/core/api/moderation';
-import { type RawBuilder, sql } from 'kysely';
+import { type Insertable, type RawBuilder, sql } from 'kysely';
 import { conditionModerationSource } from '../conditions/moderation';
 import type { Database } from '../database/connection';
+import type { Tables } from '../database/tables';
 import { photoModerationSource } from '../photos/moderation';
+import { poiEditModerationSource } from '../pois/edit-repository';
 import { reviewModerationSource } from '../reviews/moderation';
 import { AUTHOR_NAME } from '../submissions/author';
 import type { ModerationSource } from '../submissions/moderation-source';
@@ -14,6 +16,7 @@ export const MODERATION_SOURCES: Record<SubmissionKind, ModerationSource> = {
   review: reviewModerationSource,
   photo: photoModerationSource,
   condition: conditionModerationSource,
+  place: poiEditModerationSource,
 };
 
 const joinUnionAll = (queries: RawBuilder<unknown>[]): RawBuilder<unknown> =>
@@ -27,7 +30,7 @@ const SOURCE_QUERIES = Object.values(MODERATION_SOURCES).map(
 
 const SUBMISSIONS = sql`(${joinUnionAll(SOURCE_QUERIES)}) AS submissions`;
 
-const IS_REPORTED = sql`(status = 'approved' AND (id, revision) IN (SELECT submission_id, revision FROM abuse_reports))`;
+const OPEN_REPORTS = sql`abuse_reports WHERE closed_revision IS NULL`;
 
 /** A suspended author's pending items wait outside the queue, and return when the suspension is lifted. */
 const IS_AWAITING_DECISION = sql`(status = 'pending' AND author_id NOT IN (SELECT author_id FROM author_suspensions))`;
@@ -35,7 +38,7 @@ const IS_AWAITING_DECISION = sql`(status = 'pending' AND author_id NOT IN (SELEC
 const QUEUE_QUERIES = [
   ...SOURCE_QUERIES.map((query) => sql`${query} WHERE ${IS_AWAITING_DECISION}`),
   // The ANY condition lets each source look reported rows up by primary key.
-  sql`SELECT * FROM ${SUBMISSIONS} WHERE id = ANY (ARRAY(SELECT submission_id FROM abuse_reports)) AND ${IS_REPORTED}`,
+  sql`SELECT * FROM ${SUBMISSIONS} WHERE id = ANY (ARRAY(SELECT submission_id FROM ${OPEN_REPORTS})) AND status = 'approved'`,
 ];
 
 interface Submission {
@@ -43,11 +46,14 @@ interface Submission {
   authorId: string;
   status: ModerationStatus;
   revision: number;
+  text: string | null;
 }
 
 export async function findSubmission(database: Database, id: string): Promise<Submission | undefined> {
   const { rows } = await sql<Submission>`
-    SELECT kind, author_id, status, revision FROM ${SUBMISSIONS} WHERE id = ${id}`.execute(database);
+    SELECT kind, author_id, status, revision, content ->> 'text' AS text FROM ${SUBMISSIONS} WHERE id = ${id}`.execute(
+    database,
+  );
   return rows[0];
 }
 
@@ -64,11 +70,11 @@ export async function listQueueItems(
   const pageIds = sql`SELECT id FROM ${selectPage(joinUnionAll(QUEUE_QUERIES.map(selectPage)))} AS page`;
   const { rows } = await sql<QueueItem>`
     SELECT submissions.id, kind, revision, submitted_at, subject, jsonb_strip_nulls(content) AS content,
-      author_id, ${AUTHOR_NAME} AS author_name,
-      ARRAY(
-        SELECT DISTINCT reason FROM abuse_reports WHERE submission_id = submissions.id AND revision = submissions.revision
-        ORDER BY reason LIMIT 10
-      ) AS report_reasons
+      author_id, COALESCE(NULLIF(content ->> 'authorName', ''), ${AUTHOR_NAME}) AS author_name,
+      ARRAY(SELECT DISTINCT reason FROM ${OPEN_REPORTS} AND submission_id = submissions.id ORDER BY reason LIMIT 10) AS report_reasons,
+      (
+        SELECT reported_text FROM ${OPEN_REPORTS} AND submission_id = submissions.id AND reported_text <> content ->> 'text' LIMIT 1
+      ) AS reported_text
     FROM ${SUBMISSIONS} JOIN users ON users.id = author_id
     WHERE submissions.id = ANY (ARRAY(${pageIds})) ORDER BY submitted_at, submissions.id`.execute(database);
   return createPage(rows, limit, ({ submittedAt, id }) => [0, submittedAt, id]);
@@ -77,7 +83,56 @@ export async function listQueueItems(
 export async function countQueueItems(database: Database): Promise<QueueCounts> {
   const { rows } = await sql<{ kind: SubmissionKind; count: number }>`
     SELECT kind, count(*) FROM (${joinUnionAll(QUEUE_QUERIES)}) AS queue GROUP BY kind`.execute(database);
-  const counts = { review: 0, photo: 0, condition: 0 };
+  const counts = Object.fromEntries(Object.keys(MODERATION_SOURCES).map((kind) => [kind, 0])) as QueueCounts;
   for (const { kind, count } of rows) counts[kind] = count;
   return counts;
+}
+
+/** Logs `decision`, and closes the reports that it answers. */
+export async function insertDecision(
+  transaction: Database,
+  decision: Insertable<Tables['moderationDecisions']>,
+): Promise<void> {
+  await transaction
+    .updateTable('abuseReports')
+    .set({ closedRevision: decision.revision })
+    .where('submissionId', '=', decision.submissionId)
+    .where('closedRevision', 'is', null)
+    .execute();
+  await transaction.insertInto('moderationDecisions').values(decision).execute();
+}
+
+/** Marks the decision on `revision` as undone, reopens its reports, and resolves to it. */
+export async function revokeDecision(
+  transaction: Database,
+  submissionId: string,
+  revision: number,
+  undoneAt: string,
+): Promise<Tables['moderationDecisions'] | undefined> {
+  await transaction
+    .updateTable('abuseReports')
+    .set({ closedRevision: null })
+    .where('submissionId', '=', submissionId)
+    .where('closedRevision', '=', revision)
+    .execute();
+  return transaction
+    .updateTable('moderationDecisions')
+    .set({ undoneAt })
+    .where('submissionId', '=', submissionId)
+    .where('revision', '=', revision)
+    .returningAll()
+    .executeTakeFirst();
+}
+
+export async function saveReport(
+  database: Database,
+  report: Insertable<Tables['abuseReports']>,
+): Promise<void> {
+  await database
+    .insertInto('abuseReports')
+    .values(report)
+    .onConflict((conflict) =>
+      conflict.columns(['submissionId', 'revision', 'reporterId']).doUpdateSet({ reason: report.reason }),
+    )
+    .execute();
 }

@@ -4,6 +4,7 @@ import {
   queueCountsSchema,
   queueItemSchema,
   reasonInputSchema,
+  revisionSchema,
   submissionKindSchema,
   suspensionSchema,
 } from '@saltbush/core/api/moderation';
@@ -13,8 +14,8 @@ import type { App } from '../http/server';
 import { disableCaching } from '../submissions/caching';
 import { pageQuerySchema } from '../submissions/pagination';
 import { deleteSuspension, listSuspensions } from '../submissions/suspension-repository';
-import { countQueueItems, listQueueItems } from './repository';
-import { decideSubmission, reportSubmission, suspendAuthor } from './service';
+import { countQueueItems } from './repository';
+import { decideSubmission, listQueue, reportSubmission, suspendAuthor, undoDecision } from './service';
 
 const params = queueItemSchema.pick({ id: true });
 
@@ -79,7 +80,7 @@ export function registerModerationRoutes(app: App, context: ServerContext): void
     },
     async (request) => {
       await requireModerator(context, request);
-      return listQueueItems(context.database, request.query);
+      return listQueue(context, request.query);
     },
   );
 
@@ -111,6 +112,23 @@ export function registerModerationRoutes(app: App, context: ServerContext): void
       const moderator = await requireModerator(context, request);
       await decideSubmission(context, moderator.id, request.params.id, request.body);
       return reply.status(204).send();
+    },
+  );
+
+  app.post(
+    '/moderation/:id/undo',
+    {
+      schema: {
+        summary:
+          'Undo the decision that was made on `revision`, and get the item’s new revision (moderators)',
+        params,
+        body: revisionSchema,
+        response: { 200: revisionSchema },
+      },
+    },
+    async (request) => {
+      await requireModerator(context, request);
+      return undoDecision(context, request.params.id, request.body.revision);
     },
   );
 

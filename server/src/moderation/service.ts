@@ -1,14 +1,29 @@
-import type { DecisionRequest } from '@saltbush/core/api/moderation';
+import type { Page } from '@saltbush/core/api/common';
+import type { DecisionRequest, QueueItem } from '@saltbush/core/api/moderation';
+import { getPoiValues } from '@saltbush/core/pois/edits';
 import { enforceHourlyLimit } from '../auth/rate-limit';
 import type { StorageContext } from '../context';
 import { HttpError } from '../http/errors';
+import { requireMapVersion } from '../map-data/versions';
+import { listPoiDetails } from '../submissions/poi-details';
 import { saveSuspension } from '../submissions/suspension-repository';
-import { findSubmission, MODERATION_SOURCES } from './repository';
+import {
+  findSubmission,
+  insertDecision,
+  listQueueItems,
+  MODERATION_SOURCES,
+  revokeDecision,
+  saveReport,
+} from './repository';
 
 const REPORTS_PER_USER_PER_HOUR = 30;
 
 function createNotFoundError(): HttpError {
   return new HttpError(404, 'submission_not_found', 'That item is no longer available.');
+}
+
+function createChangedError(): HttpError {
+  return new HttpError(409, 'submission_changed', 'This item was edited or decided after you loaded it.');
 }
 
 /** Applies and logs a decision. Throws 409 unless `revision` is the submission's current one. */
@@ -37,15 +52,66 @@ export function decideSubmission(
         decidedAt,
         ...outcome,
       }));
-    if (!isApplied) {
-      throw new HttpError(409, 'submission_changed', 'This item was edited or decided after you loaded it.');
-    }
-    await transaction.deleteFrom('abuseReports').where('submissionId', '=', id).execute();
-    await transaction
-      .insertInto('moderationDecisions')
-      .values({ submissionId: id, revision, kind, authorId, moderatorId, decision, reason, decidedAt })
-      .execute();
+    if (!isApplied) throw createChangedError();
+    await insertDecision(transaction, {
+      submissionId: id,
+      revision,
+      kind,
+      authorId,
+      moderatorId,
+      decision,
+      reason,
+      decidedAt,
+      previousStatus: submission.status,
+      nextRevision: (await findSubmission(transaction, id))?.revision,
+    });
   });
+}
+
+/**
+ * Returns the item that was decided at `revision` to the queue, with its reports, and resolves to its new
+ * revision. Throws 409 when it has changed since that decision.
+ */
+export function undoDecision(
+  { database, getTime }: StorageContext,
+  id: string,
+  revision: number,
+): Promise<{ revision: number }> {
+  const decidedAt = getTime().toISOString();
+  return database.transaction().execute(async (transaction) => {
+    const decision = await revokeDecision(transaction, id, revision, decidedAt);
+    const isApplied =
+      decision?.nextRevision &&
+      (decision.previousStatus === 'pending' || decision.previousStatus === 'approved') &&
+      (await MODERATION_SOURCES[decision.kind].updateStatus(transaction, {
+        id,
+        authorId: decision.authorId,
+        revision: decision.nextRevision,
+        status: decision.previousStatus,
+        rejectionReason: null,
+        decidedAt,
+      }));
+    const submission = isApplied && (await findSubmission(transaction, id));
+    if (!submission) throw createChangedError();
+    return { revision: submission.revision };
+  });
+}
+
+/** A page of the queue. Each correction of a POI comes with that POI's present values. */
+export async function listQueue(
+  context: StorageContext,
+  query: Parameters<typeof listQueueItems>[1],
+): Promise<Page<QueueItem>> {
+  const page = await listQueueItems(context.database, query);
+  const corrections = page.items.filter(({ content }) => content.changes && !content.poiKind);
+  if (corrections.length === 0) return page;
+  const poiIds = corrections.flatMap(({ subject }) => subject?.id ?? []);
+  const pois = await listPoiDetails(context.database, await requireMapVersion(context), poiIds);
+  for (const { subject, content } of corrections) {
+    const poi = pois.find(({ id }) => id === subject?.id);
+    content.previousValues = poi && getPoiValues(poi);
+  }
+  return page;
 }
 
 /** Returns an approved item to the queue. It stays public meanwhile, so that no traveller can hide content alone. */
@@ -58,19 +124,15 @@ export async function reportSubmission(
   await enforceHourlyLimit(context, `abuse-report:${reporterId}`, REPORTS_PER_USER_PER_HOUR);
   const submission = await findSubmission(context.database, id);
   if (submission?.status !== 'approved') throw createNotFoundError();
-  await context.database
-    .insertInto('abuseReports')
-    .values({
-      submissionId: id,
-      revision: submission.revision,
-      authorId: submission.authorId,
-      reporterId,
-      reason,
-    })
-    .onConflict((conflict) =>
-      conflict.columns(['submissionId', 'revision', 'reporterId']).doUpdateSet({ reason }),
-    )
-    .execute();
+  const { revision, authorId, text: reportedText } = submission;
+  await saveReport(context.database, {
+    submissionId: id,
+    revision,
+    authorId,
+    reporterId,
+    reason,
+    reportedText,
+  });
 }
 
 /** Stops `authorId` from posting. Their approved items stay public, and their trips keep syncing. */

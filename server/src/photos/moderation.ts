@@ -10,7 +10,7 @@ export const photoModerationSource: ModerationSource = {
       CASE WHEN poi_id IS NOT NULL THEN jsonb_build_object('kind', 'poi', 'id', poi_id, 'name', poi_name)
         ELSE (SELECT jsonb_build_object('kind', 'trip', 'id', id, 'name', name) FROM trips WHERE id = photos.trip_id)
       END AS subject,
-      jsonb_build_object('remoteKey', remote_key) AS content
+      jsonb_build_object('remoteKey', remote_key, 'authorName', submitted_name) AS content
     FROM photos WHERE ${IS_PUBLISHABLE}`,
   async updateStatus(transaction, { id, authorId, revision, status, rejectionReason, decidedAt }) {
     const nextRevision = await allocateRevision(transaction, authorId);

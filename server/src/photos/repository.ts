@@ -3,7 +3,7 @@ import type { Photo } from '@saltbush/core/api/photos';
 import { type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import type { Database } from '../database/connection';
 import type { Tables } from '../database/tables';
-import { AUTHOR_NAME } from '../submissions/author';
+import { SUBMITTED_NAME } from '../submissions/author';
 import { createPage, type PageQuery } from '../submissions/pagination';
 
 type PhotoQuery = SelectQueryBuilder<Tables, 'photos' | 'users', Photo>;
@@ -23,7 +23,7 @@ function selectPhotos(database: Database): PhotoQuery {
     .selectFrom('photos')
     .innerJoin('users', 'users.id', 'photos.ownerId')
     .selectAll('photos')
-    .select(AUTHOR_NAME.as('authorName'));
+    .select(SUBMITTED_NAME.as('authorName'));
 }
 
 async function readNewestPage(query: PhotoQuery, { cursor, limit }: PageQuery): Promise<Page<Photo>> {

@@ -32,6 +32,7 @@ function insertPhoto({ database, getTime }: StorageContext, photo: NewPhoto): Pr
         ...photo,
         tripId,
         revision,
+        submittedName: transaction.selectFrom('users').select('displayName').where('id', '=', photo.ownerId),
         takenAt: photo.takenAt ?? createdAt,
         createdAt,
         updatedAt: createdAt,
@@ -46,11 +47,11 @@ async function storeUpload(
   ownerId: string,
   { file, ...fields }: UploadForm & { id: string },
 ): Promise<Photo | undefined> {
-  const poiName = fields.poiId ? (await requirePoiDetails(context, fields.poiId)).name : null;
+  const poi = fields.poiId ? await requirePoiDetails(context, fields.poiId) : null;
   const key = { ownerId, remoteKey: randomBytes(16).toString('hex') };
   await writePhotoFiles(context, key, await renderPhotoImages(file));
   try {
-    await insertPhoto(context, { ...fields, ...key, poiName });
+    await insertPhoto(context, { ...fields, ...key, poiId: poi?.id, poiName: poi?.name ?? null });
   } catch (error) {
     // After any other error the commit may have succeeded, so the files are left to the orphan purge.
     if (error instanceof HttpError) await deletePhotoFiles(context, key);

@@ -5,6 +5,7 @@ import type { Generated } from 'kysely';
 declare module '../database/tables' {
   interface Tables {
     photos: Omit<Photo, 'authorName' | 'status' | 'deleted'> & {
+      submittedName: string | null;
       status: Generated<ModerationStatus>;
       deleted: Generated<boolean>;
       /** The owner shares this photo although it has no position. */

@@ -1,9 +1,19 @@
 import type { Bbox } from '@saltbush/core/api/common';
 import type { PoiDetails } from '@saltbush/core/api/pois';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { StorageContext } from '../context';
-import type { MapStorage } from '../map-data/versions';
-import { selectPoiDetails } from '../submissions/poi-details';
+import type { Database } from '../database/connection';
+import { getMapTable, type MapStorage } from '../map-data/versions';
+
+async function selectPoiDetails(
+  database: Database,
+  map: MapStorage,
+  condition: RawBuilder<unknown>,
+): Promise<PoiDetails[]> {
+  const { rows } = await sql<{ details: PoiDetails }>`
+    SELECT details FROM ${getMapTable(map, 'poi_details')} WHERE ${condition} ORDER BY id`.execute(database);
+  return rows.map(({ details }) => details);
+}
 
 export function listPoiRows(
   { database }: StorageContext,

@@ -1,10 +1,13 @@
 import type { Poi, PoiRatingSummary } from '@saltbush/core/api/pois';
+import { listNearbyServiceIds, removeWithdrawnServices } from '@saltbush/core/pois/edits';
 import { computeRatingSummary } from '@saltbush/core/pois/rating-summary';
 import { type RawBuilder, sql } from 'kysely';
 import type { StorageContext } from '../context';
 import type { Database } from '../database/connection';
+import { requireMapVersion } from '../map-data/versions';
 import { countPublicPoiPhotos } from '../photos/repository';
-import { requirePoiDetails } from '../submissions/poi-details';
+import { listPoiDetails, requirePoiDetails } from '../submissions/poi-details';
+import { selectEditedPoiIds } from './edit-repository';
 
 export interface RatingColumns {
   countsByRating: Record<number, number>;
@@ -24,12 +27,14 @@ async function readRatingSummary(database: Database, poiId: string): Promise<Poi
 }
 
 export async function requirePoi(context: StorageContext, poiId: string): Promise<Poi> {
-  const [details, summary, photoCount] = await Promise.all([
-    requirePoiDetails(context, poiId),
-    readRatingSummary(context.database, poiId),
-    countPublicPoiPhotos(context.database, poiId),
+  const { database } = context;
+  const [details, map] = await Promise.all([requirePoiDetails(context, poiId), requireMapVersion(context)]);
+  const [editedNeighbors, summary, photoCount] = await Promise.all([
+    listPoiDetails(database, map, selectEditedPoiIds(sql`poi_id = ANY (${listNearbyServiceIds(details)})`)),
+    readRatingSummary(database, details.id),
+    countPublicPoiPhotos(database, details.id),
   ]);
-  return { ...details, ...summary, photoCount };
+  return { ...removeWithdrawnServices(details, editedNeighbors), ...summary, photoCount };
 }
 
 export async function setPoiVerified(

@@ -1,16 +1,79 @@
 import { createPageSchema } from '@saltbush/core/api/common';
 import { photoSchema } from '@saltbush/core/api/photos';
+import { editMarkerListSchema, poiEditInputSchema, poiEditSchema } from '@saltbush/core/api/poi-edits';
 import { poiParamsSchema, poiSchema } from '@saltbush/core/api/pois';
-import { findRequestUser, requireModerator } from '../auth/sessions';
+import { bboxParameterSchema } from '@saltbush/core/api/search';
+import { z } from 'zod';
+import { findRequestUser, requireModerator, requireUser } from '../auth/sessions';
 import type { ServerContext } from '../context';
 import type { App } from '../http/server';
+import { requireMapVersion } from '../map-data/versions';
 import { listPoiPhotos } from '../photos/repository';
 import { disableCaching } from '../submissions/caching';
 import { pageQuerySchema } from '../submissions/pagination';
 import { requirePoiDetails } from '../submissions/poi-details';
+import { requireAuthor } from '../submissions/posting-access';
+import { listMarkersInBbox, listOwnPoiEdits } from './edit-repository';
+import { savePoiEdit, withdrawPoiEdit } from './edit-service';
 import { requirePoi, setPoiVerified } from './repository';
 
+function registerEditRoutes(app: App, context: ServerContext): void {
+  app.post(
+    '/poi-edits',
+    {
+      schema: {
+        summary: 'Add a POI, or correct one, pending moderation',
+        body: poiEditInputSchema,
+        response: { 200: poiEditSchema },
+      },
+    },
+    async (request) => savePoiEdit(context, (await requireAuthor(context, request)).id, request.body),
+  );
+
+  app.get(
+    '/poi-edits/markers',
+    {
+      onRequest: disableCaching,
+      schema: {
+        summary: 'The POIs in an area that travellers have added, moved, renamed or closed',
+        querystring: z.object({ bbox: bboxParameterSchema }),
+        response: { 200: editMarkerListSchema },
+      },
+    },
+    async ({ query }) => ({
+      items: await listMarkersInBbox(context.database, await requireMapVersion(context), query.bbox),
+    }),
+  );
+
+  app.get(
+    '/account/poi-edits',
+    {
+      onRequest: disableCaching,
+      schema: {
+        summary: 'The caller’s edits of POIs, newest first',
+        querystring: pageQuerySchema,
+        response: { 200: createPageSchema(poiEditSchema) },
+      },
+    },
+    async (request) =>
+      listOwnPoiEdits(context.database, (await requireUser(context, request)).id, request.query),
+  );
+
+  app.delete(
+    '/account/poi-edits/:id',
+    {
+      schema: { summary: 'Withdraw an edit that is not approved', params: poiEditSchema.pick({ id: true }) },
+    },
+    async (request, reply) => {
+      await withdrawPoiEdit(context, (await requireUser(context, request)).id, request.params.id);
+      return reply.status(204).send();
+    },
+  );
+}
+
 export function registerPoiRoutes(app: App, context: ServerContext): void {
+  registerEditRoutes(app, context);
+
   app.get(
     '/pois/:id',
     {

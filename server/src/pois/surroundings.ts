@@ -1,16 +1,24 @@
 import type { LatLon } from '@saltbush/core/api/common';
+import type { PoiSurroundings } from '@saltbush/core/api/poi-edits';
 import type { Facility, PoiDetails } from '@saltbush/core/api/pois';
 import { CAMP_KINDS } from '@saltbush/core/pois/kinds';
 import { providesService, SERVICE_KINDS } from '@saltbush/core/pois/services';
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../database/connection';
 import { getMapTable, type MapStorage } from '../map-data/versions';
+import { listPoiDetails } from '../submissions/poi-details';
 import { encodeWords } from '../words/codec';
-import { type AccessRoadChooser, type CandidateRoad, selectCandidateRoads } from './access-roads';
+import {
+  type AccessRoadChooser,
+  type CandidateRoad,
+  createAccessRoadChooser,
+  selectCandidateRoads,
+} from './access-roads';
 import { createNearestFinder, type NamedPoint } from './nearest';
 
 /** A facility this close to a camp's centre serves that camp. */
 const ON_SITE_DISTANCE_M = 200;
+const NEIGHBOR_COUNT = 20;
 const FACILITY_KINDS: [Facility, kind: string][] = [
   ['toilets', 'toilets'],
   ['drinkingWater', 'water'],
@@ -18,7 +26,7 @@ const FACILITY_KINDS: [Facility, kind: string][] = [
   ['dumpPoint', 'dump_point'],
 ];
 
-export type Neighbor = NamedPoint & Pick<PoiDetails, 'kind' | 'category' | 'facilities' | 'restriction'>;
+type Neighbor = NamedPoint & Pick<PoiDetails, 'kind' | 'category' | 'facilities' | 'restriction'>;
 type Subject = LatLon & Pick<PoiDetails, 'id' | 'category'>;
 type SiteDetails = Pick<PoiDetails, 'threeWords' | 'accessRoad' | 'parkName'>;
 
@@ -90,4 +98,38 @@ export async function readSiteDetails(
     });
   }
   return sites;
+}
+
+/** What the import computes for every POI, for one that a traveller has added or moved. */
+export async function readSurroundings(
+  database: Database,
+  map: MapStorage,
+  subject: Subject,
+): Promise<PoiSurroundings> {
+  const byDistance = sql`ORDER BY geom <-> ST_SetSRID(ST_MakePoint(${subject.lon}, ${subject.lat}), 4326)`;
+  const selectNearest = (condition: RawBuilder<unknown>): RawBuilder<unknown> =>
+    sql`(SELECT id FROM ${getMapTable(map, 'pois')} WHERE ${condition} ${byDistance} LIMIT ${NEIGHBOR_COUNT})`;
+  const neighborIds = sql.join(
+    [sql.lit(true), ...SERVICE_KINDS.map((kind) => sql`kind = ${kind}`)].map(selectNearest),
+    sql` UNION ALL `,
+  );
+  const [neighbors, towns, [site], states] = await Promise.all([
+    listPoiDetails(database, map, neighborIds),
+    listSettlements(database, map, sql`${byDistance} LIMIT ${NEIGHBOR_COUNT}`),
+    readSiteDetails(database, map, [subject], createAccessRoadChooser(database, map)),
+    sql<{ code: string }>`SELECT code FROM ${getMapTable(map, 'states')} ${byDistance} LIMIT 1`.execute(
+      database,
+    ),
+  ]);
+  const town = createNearestFinder(towns)(subject);
+  const { nearby, facilityDistancesM } = createServiceFinder(neighbors.filter(({ isClosed }) => !isClosed))(
+    subject,
+  );
+  return {
+    ...(site as SiteDetails),
+    town: town?.name ?? '',
+    state: states.rows[0]?.code ?? null,
+    nearby: { town, ...nearby },
+    facilityDistancesM,
+  };
 }

@@ -1,12 +1,12 @@
 import type { Page } from '@saltbush/core/api/common';
 import type { PoiDetails } from '@saltbush/core/api/pois';
-import type { Review, ReviewInput, ReviewOrder } from '@saltbush/core/api/reviews';
+import type { Review, ReviewOrder, ReviewRequest } from '@saltbush/core/api/reviews';
 import { getReviewRank } from '@saltbush/core/reviews/order';
 import { type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import type { StorageContext } from '../context';
 import type { Database } from '../database/connection';
 import type { Tables } from '../database/tables';
-import { AUTHOR_NAME } from '../submissions/author';
+import { SUBMITTED_NAME, SUBMITTED_VEHICLE } from '../submissions/author';
 import { createPage, type PageQuery } from '../submissions/pagination';
 
 type ReviewQuery = SelectQueryBuilder<Tables, 'reviews' | 'users', Review>;
@@ -19,7 +19,7 @@ function selectReviews(database: Database): ReviewQuery {
     .selectFrom('reviews')
     .innerJoin('users', 'users.id', 'reviews.userId')
     .selectAll('reviews')
-    .select([AUTHOR_NAME.as('authorName'), 'users.vehicle as authorVehicle']);
+    .select([SUBMITTED_NAME.as('authorName'), SUBMITTED_VEHICLE.as('authorVehicle')]);
 }
 
 async function readPage(
@@ -85,15 +85,29 @@ export function listRecentReviews(
     .execute();
 }
 
-/** Creates the user's review or replaces it as pending. Unchanged content, as in a retry, changes nothing. */
+/**
+ * Creates the user's review or replaces it as pending, and resolves to the stored review. Unchanged content, as
+ * in a retry, changes nothing; nor is a review replaced that equals none of `seenVersions`.
+ */
 export function saveReview(
   { database, getTime }: StorageContext,
   userId: string,
   poi: Pick<PoiDetails, 'id' | 'name'>,
-  { rating, text }: ReviewInput,
+  { seenVersions, ...input }: ReviewRequest,
 ): Promise<Review> {
-  const content = { rating, text, poiName: poi.name, submittedAt: getTime().toISOString() };
+  const isChanged = sql<SqlBool>`
+    (reviews.rating, reviews.text, reviews.visited_month, reviews.submitted_name, reviews.submitted_vehicle) IS DISTINCT FROM
+    (excluded.rating, excluded.text, excluded.visited_month, excluded.submitted_name, excluded.submitted_vehicle)`;
+  const isSeen = seenVersions
+    ? sql<SqlBool>`${JSON.stringify([input, ...seenVersions])}::jsonb @> jsonb_build_array(jsonb_build_object('rating', reviews.rating, 'text', reviews.text))`
+    : sql.lit(true);
   return database.transaction().execute(async (transaction) => {
+    const profile = await transaction
+      .selectFrom('users')
+      .select(['displayName as submittedName', 'vehicle as submittedVehicle'])
+      .where('id', '=', userId)
+      .executeTakeFirstOrThrow();
+    const content = { ...input, ...profile, poiName: poi.name, submittedAt: getTime().toISOString() };
     await transaction
       .insertInto('reviews')
       .values({ ...content, userId, poiId: poi.id, createdAt: content.submittedAt })
@@ -106,7 +120,8 @@ export function saveReview(
             rejectionReason: null,
             revision: sql`reviews.revision + 1`,
           })
-          .where(sql<SqlBool>`(reviews.rating, reviews.text) <> (excluded.rating, excluded.text)`),
+          .where(isChanged)
+          .where(isSeen),
       )
       .execute();
     return selectReviews(transaction)

@@ -1,6 +1,6 @@
 import { createPageSchema } from '@saltbush/core/api/common';
 import { poiParamsSchema } from '@saltbush/core/api/pois';
-import { reviewInputSchema, reviewOrderSchema, reviewSchema } from '@saltbush/core/api/reviews';
+import { reviewOrderSchema, reviewRequestSchema, reviewSchema } from '@saltbush/core/api/reviews';
 import { findRequestUser, requireUser } from '../auth/sessions';
 import type { ServerContext } from '../context';
 import { HttpError } from '../http/errors';
@@ -36,13 +36,25 @@ export function registerReviewRoutes(app: App, context: ServerContext): void {
       schema: {
         summary: 'Submit the caller’s review of a POI, replacing any earlier one',
         params: poiParamsSchema,
-        body: reviewInputSchema,
+        body: reviewRequestSchema,
         response: { 200: reviewSchema },
       },
     },
     async (request) => {
       const user = await requireAuthor(context, request);
-      return saveReview(context, user.id, await requirePoiDetails(context, request.params.id), request.body);
+      const { body } = request;
+      const review = await saveReview(
+        context,
+        user.id,
+        await requirePoiDetails(context, request.params.id),
+        body,
+      );
+      if (review.rating === body.rating && review.text === body.text) return review;
+      throw new HttpError(
+        409,
+        'review_changed',
+        'You already have a different review of this place. Choose Edit to see both.',
+      );
     },
   );
 

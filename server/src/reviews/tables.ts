@@ -6,6 +6,8 @@ declare module '../database/tables' {
   interface Tables {
     reviews: Omit<Review, 'id' | 'authorName' | 'authorVehicle' | 'status' | 'revision'> & {
       id: Generated<string>;
+      submittedName: string | null;
+      submittedVehicle: string | null;
       status: Generated<ModerationStatus>;
       revision: Generated<number>;
     };

@@ -1,7 +1,7 @@
 import type { SearchRow } from '@saltbush/core/api/search';
 import { NATIONWIDE_POI_KINDS } from '@saltbush/core/pois/kinds';
 import { computeIndexKeys } from '@saltbush/core/search/index-keys';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../database/connection';
 import { getMapTable, type MapStorage } from '../map-data/versions';
 
@@ -21,6 +21,14 @@ async function insertRows(database: Database, map: MapStorage, rows: readonly Se
     FROM json_to_recordset(${JSON.stringify(records)}::json)
       AS (cell integer, tokens json, content json, nationwide boolean, parts text[], bbox float8[])
   `.execute(database);
+}
+
+/** A query, without a WHERE clause, for the rows of `search_tokens` that index `search_rows`. */
+export function selectTokenRows(map: MapStorage): RawBuilder<unknown> {
+  return sql`
+    SELECT token COLLATE "C", row_key, cell, lat, lon, prominence, tokens
+    FROM ${getMapTable(map, 'search_rows')}, json_to_record(content) AS fields (lat float8, lon float8, prominence float8),
+      json_array_elements_text(tokens::json) AS token`;
 }
 
 /** Creates the search tables in the schema of `map` and fills them with `rows`. */
@@ -51,10 +59,7 @@ export async function writeSearchTables(
 
   await sql`
     CREATE TABLE ${tokenTable} AS
-    SELECT token COLLATE "C", row_key, cell, lat, lon, prominence, tokens
-    FROM ${rowTable}, json_to_record(content) AS fields (lat float8, lon float8, prominence float8),
-      json_array_elements_text(tokens::json) AS token
-    ORDER BY 1, cell;
+    ${selectTokenRows(map)} ORDER BY 1, cell;
     -- Counts and typo probes read this deduplicated index, which is small enough to stay cached.
     CREATE INDEX ON ${tokenTable} (token);
     CREATE INDEX ON ${tokenTable} (token) INCLUDE (row_key, lat, lon, prominence, tokens);

@@ -5,6 +5,7 @@ import type { ServerContext } from '../context';
 import type { App } from '../http/server';
 import { findMapVersion } from '../map-data/versions';
 import { decodeWords } from '../words/codec';
+import { refreshCommunityRows } from './community-rows';
 import { createPostgresIndex } from './postgres-index';
 
 /** Coordinates and three-word addresses work before the first import. */
@@ -24,7 +25,7 @@ export function registerSearchRoutes(app: App, context: ServerContext): void {
       },
     },
     async (request) => {
-      const map = await findMapVersion(context);
+      const [map] = await Promise.all([findMapVersion(context), refreshCommunityRows(context)]);
       return runSearch(
         { index: map ? createPostgresIndex(context.database, map) : EMPTY_INDEX, decodeWords },
         request.query,

@@ -1,3 +1,4 @@
+import type { ModerationStatus } from '@saltbush/core/api/enums';
 import type { SubmissionKind } from '@saltbush/core/api/moderation';
 import type { RawBuilder } from 'kysely';
 import type { Database } from '../database/connection';
@@ -7,7 +8,8 @@ interface StatusChange {
   authorId: string;
   /** The revision that the moderator saw. */
   revision: number;
-  status: 'approved' | 'rejected';
+  /** `pending` when a decision is undone. */
+  status: ModerationStatus;
   rejectionReason: string | null;
   decidedAt: string;
 }
@@ -18,7 +20,8 @@ export interface ModerationSource {
   /**
    * A SELECT of every record that moderators may act on, whatever its status, with the columns `id`,
    * `author_id`, `status`, `revision`, `submitted_at`, and the jsonb `subject` and `content` of `QueueItem`.
-   * `submitted_at` must be in whole milliseconds, which is the precision of a page cursor.
+   * `submitted_at` must be in whole milliseconds, which is the precision of a page cursor. A record that
+   * is published under a stored name gives that name as `content.authorName`.
    */
   submissionsQuery: RawBuilder<unknown>;
   /** Sets the status and increases the revision. Resolves to false when the row is not at `change.revision`. */

@@ -74,7 +74,7 @@ export function getBackboneFileId(cell: CellId): string {
 
 /** One entry for each service that `poi` offers the public. */
 export function toServicePois(poi: PoiDetails): ServicePoi[] {
-  if (poi.restriction === 'private') return [];
+  if (poi.isClosed || poi.restriction === 'private') return [];
   const { id: poiId, name, lat, lon } = poi;
   const town = (poi.nearby.town?.distanceM ?? Infinity) < TOWN_RADIUS_M ? poi.town : null;
   return serviceCategorySchema.options
@@ -95,6 +95,28 @@ export function toServicePois(poi: PoiDetails): ServicePoi[] {
         ...(unsoldFuelTypes.length > 0 && { unsoldFuelTypes }),
       };
     });
+}
+
+/** `mapped` with the services of each of `editedPois` in place of that POI's own. */
+export function mergeEditedServices(
+  mapped: readonly ServicePoi[],
+  editedPois: readonly PoiDetails[],
+): ServicePoi[] {
+  const editedIds = new Set(editedPois.map(({ id }) => id));
+  return [...mapped.filter(({ poiId }) => !editedIds.has(poiId)), ...editedPois.flatMap(toServicePois)];
+}
+
+/** The services of a saved route as `editedPois` now provide them. It adds none. */
+export function updateRouteServices(
+  services: readonly RouteService[],
+  editedPois: readonly PoiDetails[],
+): RouteService[] {
+  const editedServices = new Map(editedPois.map((poi) => [poi.id, toServicePois(poi)]));
+  return services.flatMap((service) => {
+    const { poiId, category, offsetM, routeDistanceM } = service;
+    const replacements = editedServices.get(poiId)?.filter((edited) => edited.category === category);
+    return replacements?.map((edited) => ({ ...edited, offsetM, routeDistanceM })) ?? service;
+  });
 }
 
 export function toRoadRestriction({

@@ -201,3 +201,13 @@ picnicSites:
 huts:
   Mayo Hut: -31.755 138.408
   Yanyanna Hut: -31.403 138.596
+pubs:
+  Blinman Hotel: near Blinman
+  Cradock Hotel: near Cradock
+groceries:
+  Blinman General Store: near Blinman
+  Quorn General Store: near Quorn
+repairs:
+  Leigh Creek Motors: near Leigh Creek
+toilets:
+  Hookina Creek Toilets: -31.7623 138.3362

@@ -1,7 +1,7 @@
 import { ApiError, isTransientError } from '../api/errors';
 
 /** True when the server refused the content itself, so that sending it again would fail too. */
-export function isRefusal(error: unknown): error is ApiError {
+export function isPermanentError(error: unknown): error is ApiError {
   return (
     error instanceof ApiError &&
     error.status !== 401 &&

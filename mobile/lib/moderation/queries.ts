@@ -1,0 +1,82 @@
+import {
+  type DecisionRequest,
+  type QueueItem,
+  queueItemSchema,
+  revisionSchema,
+  type SubmissionKind,
+  type Suspension,
+  suspensionSchema,
+} from '@saltbush/core/api/moderation';
+import { type UseInfiniteQueryResult, useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import { ApiError } from '../api/errors';
+import { useRuntime } from '../runtime/context';
+import { COMMUNITY_QUERY_KEY, usePagedQuery } from '../submissions/use-paged-query';
+
+const QUEUE_PATH = '/moderation/queue';
+
+export function useModerationQueue(kind: SubmissionKind | null): UseInfiniteQueryResult<QueueItem[]> {
+  return usePagedQuery({ path: QUEUE_PATH, query: { kind }, itemSchema: queueItemSchema });
+}
+
+type Decision = Omit<DecisionRequest, 'revision'>;
+
+interface DecisionControls {
+  /** The decision that this card has made and can undo. */
+  decision: Decision['decision'] | null;
+  isPending: boolean;
+  /** Null undoes `decision`. */
+  sendDecision: UseMutationResult<void, Error, Decision | null>['mutate'];
+}
+
+/**
+ * A decided item stays in the loaded queue, so that no other card moves under the moderator's finger. The queue
+ * reloads after an error, so that an edited item shows its new content.
+ */
+export function useDecision({ id, revision: loadedRevision }: QueueItem): DecisionControls {
+  const { api, queryClient } = useRuntime();
+  const [revision, setRevision] = useState(loadedRevision);
+  const [decision, setDecision] = useState<DecisionControls['decision']>(null);
+  const { mutate: sendDecision, isPending } = useMutation({
+    async mutationFn(request: Decision | null) {
+      const options = { body: { ...request, revision } };
+      if (request) await api.requestNoContent(`/moderation/${id}`, options);
+      else setRevision((await api.requestJson(`/moderation/${id}/undo`, revisionSchema, options)).revision);
+      setDecision(request?.decision ?? null);
+    },
+    onSettled: (_result, error) =>
+      queryClient.invalidateQueries({
+        queryKey: COMMUNITY_QUERY_KEY,
+        predicate: ({ queryKey }) => error instanceof ApiError || !queryKey.includes(QUEUE_PATH),
+      }),
+  });
+  return { decision, isPending, sendDecision };
+}
+
+export function useSuspensions(): UseInfiniteQueryResult<Suspension[]> {
+  return usePagedQuery({ path: '/moderation/suspensions', itemSchema: suspensionSchema });
+}
+
+export function useSuspendAuthor({
+  authorId,
+  authorName,
+}: QueueItem): UseMutationResult<void, Error, string> {
+  const { api, feedback, queryClient } = useRuntime();
+  return useMutation({
+    mutationFn: (reason) =>
+      api.requestNoContent(`/moderation/suspensions/${authorId}`, { method: 'PUT', body: { reason } }),
+    onSuccess: () => feedback.showToast({ message: `Suspended ${authorName}`, tone: 'success' }),
+    onSettled: () => queryClient.invalidateQueries({ queryKey: COMMUNITY_QUERY_KEY }),
+  });
+}
+
+export function useLiftSuspension(): UseMutationResult<void, Error, Suspension> {
+  const { api, feedback, queryClient } = useRuntime();
+  return useMutation({
+    mutationFn: ({ authorId }) =>
+      api.requestNoContent(`/moderation/suspensions/${authorId}`, { method: 'DELETE' }),
+    onSuccess: (_result, { authorName }) =>
+      feedback.showToast({ message: `${authorName} can post again`, tone: 'success' }),
+    onSettled: () => queryClient.invalidateQueries({ queryKey: COMMUNITY_QUERY_KEY }),
+  });
+}
