@@ -1,6 +1,6 @@
 import { addCommunityHelpers } from '@saltbush/server/testing/community';
 import sharp from 'sharp';
-import { getButton, getVisibleText, submitSignIn } from '../support/app-actions';
+import { getButton, getVisibleText, signIn, submitSignIn } from '../support/app-actions';
 import { expect, test } from '../support/fixtures';
 import {
   choosePhotos,
@@ -183,4 +183,44 @@ test('acceptance 7: photos of a POI and of a shared trip are public only once ap
     await sendRequest('DELETE', `/trips/${tripId}/share`, { account: author });
     expect(await viewerPage.evaluate(async (url) => (await fetch(url)).status, cachedUrl)).toBe(404);
   });
+});
+
+test('a traveller blocks an author, and a moderator suspends and reinstates them', async ({
+  page,
+  backend,
+  openDevice,
+}) => {
+  const { moderatorPage, viewerPage, author, poiPath } = await setUpParticipants(backend, openDevice);
+  const server = await addCommunityHelpers(backend);
+  const submitReview = async (poiName) =>
+    server.submitReview(author, (await findPoi(backend, poiName)).id, { rating: 1, text: 'Buy our tyres' });
+  await server.sendDecision(await submitReview('Hawker Motors'), 'approve');
+  const review = page.getByRole('article', { name: 'Review by test_author' });
+
+  await page.goto(poiPath);
+  await getButton(page, 'Report review').click();
+  await submitSignIn(page, backend, 'viewer@example.com');
+  await page.getByRole('button', { name: 'Block test_author' }).click();
+  await expect(page.getByText('Buy our tyres')).toBeHidden();
+  await page.goto('account');
+  await getButton(page, 'Sync now').click();
+  await expect(getVisibleText(page, 'Up to date')).toBeVisible();
+  await viewerPage.goto('account');
+  await signIn(viewerPage, backend, 'viewer@example.com');
+  await expect(getButton(viewerPage, 'Blocked travellers')).toBeVisible();
+  await getButton(page, 'Blocked travellers').click();
+  await getButton(page, 'Unblock test_author').click();
+  await expect(getVisibleText(page, 'Nobody is blocked')).toBeVisible();
+  await page.goto(poiPath);
+  await expect(review).toBeVisible();
+
+  await submitReview('Wilpena Pound Campground');
+  await getButton(moderatorPage, 'Refresh').click();
+  await getButton(moderatorPage, 'Suspend test_author').first().click();
+  await moderatorPage.getByRole('checkbox', { name: 'Spam or advertising' }).click();
+  await getButton(moderatorPage, 'Suspend').click();
+  await expect(getButton(moderatorPage, 'Reinstate test_author')).toBeVisible();
+  expect(await submitReview('Aroona Campground')).toMatchObject({ code: 'author_suspended' });
+  await getButton(moderatorPage, 'Reinstate test_author').click();
+  await expect(moderatorPage.getByRole('article', { name: 'Review by test_author' })).toBeVisible();
 });

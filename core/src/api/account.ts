@@ -13,6 +13,10 @@ export type Home = z.infer<typeof homeSchema>;
 const FUEL_RANGE_MESSAGE = 'Enter a range between 50 and 5,000 km';
 const fuelRangeKmSchema = z.int(FUEL_RANGE_MESSAGE).min(50, FUEL_RANGE_MESSAGE).max(5000, FUEL_RANGE_MESSAGE);
 
+const authorSchema = z.object({ id: idSchema, name: shortTextSchema });
+export type Author = z.infer<typeof authorSchema>;
+export const MAX_BLOCKED_AUTHOR_COUNT = 500;
+
 /** The traveller's editable details. They are stored on the device first and synced like any record. */
 export const profileSchema = z.object({
   displayName: shortTextSchema.nullable(),
@@ -21,6 +25,7 @@ export const profileSchema = z.object({
   home: homeSchema.nullable(),
   fuelRangeKm: fuelRangeKmSchema.nullable(),
   ...vehicleShape,
+  blockedAuthors: z.array(authorSchema).max(MAX_BLOCKED_AUTHOR_COUNT).nullable().default(null),
 });
 export type Profile = z.infer<typeof profileSchema>;
 

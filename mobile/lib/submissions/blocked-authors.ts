@@ -1,35 +1,38 @@
-import { idSchema } from '@saltbush/core/api/common';
+import { type Author, MAX_BLOCKED_AUTHOR_COUNT } from '@saltbush/core/api/account';
+import { useMutation } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { z } from 'zod';
-import type { Setting } from '../settings/settings';
-import { useSetting } from '../settings/use-setting';
-
-const authorSchema = z.object({ id: idSchema, name: z.string() });
-export type Author = z.infer<typeof authorSchema>;
-
-/** On the device, so that a block takes effect offline and covers downloaded reviews. */
-const BLOCKED_AUTHORS_SETTING: Setting<Author[]> = {
-  key: 'blockedAuthors',
-  scope: 'account',
-  schema: z.array(authorSchema),
-  defaultValue: [],
-};
+import { UserFacingError } from '../feedback/errors';
+import { readProfile, updateProfile } from '../profile/repository';
+import { useProfile } from '../profile/use-profile';
+import { useRuntime } from '../runtime/context';
+import { getTimestamp } from '../runtime/runtime';
 
 interface BlockedAuthors {
   authors: Author[];
-  /** Every list of other travellers' content leaves these authors out. */
+  /** Every list of other travellers' content leaves these authors out, so a block also covers downloaded reviews. */
   blockedIds: ReadonlySet<string>;
   blockAuthor: (author: Author) => void;
   unblockAuthor: (authorId: string) => void;
 }
 
 export function useBlockedAuthors(): BlockedAuthors {
-  const { value: authors, updateValue } = useSetting(BLOCKED_AUTHORS_SETTING);
+  const runtime = useRuntime();
+  const { blockedAuthors } = useProfile().profile;
+  const { mutate: saveBlock } = useMutation({
+    mutationFn: ({ authorId, blockedAuthor }: { authorId: string; blockedAuthor?: Author }) =>
+      runtime.database.runTransaction(async (transaction) => {
+        const others =
+          (await readProfile(transaction)).blockedAuthors?.filter(({ id }) => id !== authorId) ?? [];
+        const authors = blockedAuthor ? [blockedAuthor, ...others] : others;
+        if (authors.length > MAX_BLOCKED_AUTHOR_COUNT)
+          throw new UserFacingError(`You can block up to ${MAX_BLOCKED_AUTHOR_COUNT} travellers.`);
+        await updateProfile(transaction, { blockedAuthors: authors }, getTimestamp(runtime));
+      }),
+  });
   return {
-    authors,
-    blockedIds: useMemo(() => new Set(authors.map(({ id }) => id)), [authors]),
-    blockAuthor: (author) =>
-      updateValue((current) => [author, ...current.filter(({ id }) => id !== author.id)]),
-    unblockAuthor: (authorId) => updateValue((current) => current.filter(({ id }) => id !== authorId)),
+    authors: blockedAuthors ?? [],
+    blockedIds: useMemo(() => new Set(blockedAuthors?.map(({ id }) => id)), [blockedAuthors]),
+    blockAuthor: (author) => saveBlock({ authorId: author.id, blockedAuthor: author }),
+    unblockAuthor: (authorId) => saveBlock({ authorId }),
   };
 }

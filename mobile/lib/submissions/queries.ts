@@ -1,6 +1,6 @@
+import type { Author } from '@saltbush/core/api/account';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useRuntime } from '../runtime/context';
-import type { Author } from './blocked-authors';
 
 /** Another traveller's approved item. */
 export interface PublicSubmission {

@@ -50,7 +50,7 @@ it for up to two hours after a sign-in attempt.</p>
 <h2>With an account, we keep</h2>
 <ul>
 <li>Your email address, to send you sign-in codes.</li>
-<li>Your profile: name, home town, vehicle, Home address and trip-planning settings.</li>
+<li>Your profile: name, home town, vehicle, Home address, trip-planning settings and who you’ve blocked.</li>
 <li>Your trips, to back them up and sync them: recorded positions and times, plans, dates, notes, imported lines,
 waypoints, photos with their time and position, and any emergency details you enter.</li>
 <li>What you contribute: reviews, photos, places, corrections, track reports with their position, and reports of other
