@@ -38,6 +38,7 @@ const APP_FEATURES = [
   'sharing',
   'moderation',
   'account',
+  'device-check',
 ];
 const SERVER_FEATURES = [
   'osm',

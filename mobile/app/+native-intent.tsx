@@ -1,5 +1,5 @@
 import { toRoutePath } from '../lib/navigation/link-path';
 
-export function redirectSystemPath({ path }: { path: string }): string {
-  return toRoutePath(path);
+export function redirectSystemPath({ path, initial }: { path: string; initial: boolean }): string | null {
+  return toRoutePath(path, initial);
 }

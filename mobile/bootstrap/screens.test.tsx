@@ -1,6 +1,8 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
-import { act, renderRouter, screen } from 'expo-router/testing-library';
+import { File, Paths } from 'expo-file-system';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { Linking, Platform } from 'react-native';
 import { createRuntime } from '../lib/runtime/runtime';
 import { createTrip } from '../lib/trips/repository';
 import { createNativeServices } from '../platform/native/services';
@@ -28,12 +30,15 @@ const ROUTES = [
   ['(tabs)/account', '/account', 'Travelling signed out'],
   ['+not-found', '/no/such/page', 'Page not found'],
   ['about', '/about', 'OpenStreetMap'],
+  ['add-place', '/add-place?lat=-31.5&lon=138.6', 'Add a place'],
   ['blocked', '/blocked', 'Nobody is blocked'],
   ['contributions', '/contributions', 'My reviews and photos'],
+  ['deleted-trips', '/deleted-trips', 'Recently deleted'],
   ['device-check', '/device-check', 'A test tile was saved and read back'],
   ['download-area', '/download-area', 'Download'],
   ['moderation', '/moderation', 'Moderation queue'],
   ['my-location', '/my-location', 'My Location'],
+  ['pois/[id]/correct', '/pois/n1/correct', 'isn’t downloaded'],
   ['pois/[id]/index', '/pois/n1', 'isn’t downloaded'],
   ['pois/[id]/navigate', '/pois/n1/navigate', 'isn’t downloaded'],
   ['pois/[id]/review', '/pois/n1/review', 'isn’t downloaded'],
@@ -64,9 +69,21 @@ test('lists every route file', () => {
   expect(ROUTES.map(([name]) => name).sort()).toEqual(routeNames.sort());
 });
 
-test.each(ROUTES)('renders %s on the native services', async (_name, initialUrl, expectedText) => {
-  eraseDevice();
-  const runtime = createRuntime({
+async function settleScreen() {
+  for (let pass = 0; pass < 4; pass++) {
+    await act(async () => {
+      reportLayouts();
+      await jest.advanceTimersByTimeAsync(100);
+    });
+  }
+}
+
+let runtime;
+beforeEach(eraseDevice);
+afterEach(() => runtime?.queryClient.clear());
+
+async function launchApp(initialUrl) {
+  runtime = createRuntime({
     ...createNativeServices(),
     fetch: () => Promise.reject(new TypeError('Network request failed')),
   });
@@ -75,14 +92,41 @@ test.each(ROUTES)('renders %s on the native services', async (_name, initialUrl,
     initialUrl,
     wrapper: ({ children }) => <AppProviders runtime={runtime}>{children}</AppProviders>,
   });
-  for (let pass = 0; pass < 4; pass++) {
-    await act(async () => {
-      reportLayouts();
-      await jest.advanceTimersByTimeAsync(100);
-    });
-  }
+  await settleScreen();
+}
+
+test.each(ROUTES)('renders %s on the native services', async (_name, initialUrl, expectedText) => {
+  await launchApp(initialUrl);
   expect(screen.queryAllByText('Saltbush hit a problem').length).toBe(0);
   expect(screen.getAllByText(expectedText, { exact: false })).not.toEqual([]);
   screen.unmount();
-  runtime.queryClient.clear();
+});
+
+/** Writes a GPX file where the platform puts one that another app opens, and returns its URL. */
+function deliverFile(name) {
+  const directoryUrl = Platform.OS === 'ios' ? `${Paths.document.uri}Documents/Inbox` : 'content://mail';
+  const url = `${directoryUrl}/${encodeURIComponent(name)}`;
+  new File(url).create({ intermediates: true });
+  new File(url).write('<gpx><wpt lat="-25.88" lon="139.05"><name>Crest</name></wpt></gpx>');
+  return url;
+}
+
+test('imports a file that another app opens, at launch and while running', async () => {
+  const launchUrl = deliverFile('Big Red.gpx');
+  Linking.getInitialURL.mockResolvedValue(launchUrl);
+  Linking.addEventListener.mockClear();
+  await launchApp('/trips');
+  fireEvent.press(screen.getByText('Import'));
+  await settleScreen();
+  expect(screen.getPathname()).toMatch(/^\/trips\/./);
+  expect(screen.getAllByText('Big Red')).not.toEqual([]);
+  expect(new File(launchUrl).exists).toBe(Platform.OS === 'android');
+
+  const url = deliverFile('Little Red.gpx');
+  for (const [, listener] of Linking.addEventListener.mock.calls) await act(async () => listener({ url }));
+  await settleScreen();
+  fireEvent.press(screen.getByText('Import'));
+  await settleScreen();
+  expect(screen.getAllByText('Little Red')).not.toEqual([]);
+  screen.unmount();
 });

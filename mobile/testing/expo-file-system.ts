@@ -7,7 +7,9 @@ import { getDeviceDirectory } from './device-directory';
 
 class Entry {
   constructor(...segments) {
-    const [first, ...rest] = segments.map((segment) => segment.uri ?? segment);
+    const [uri, ...rest] = segments.map((segment) => segment.uri ?? segment);
+    // Android's content providers are directories here.
+    const first = uri.replace(/^content:\//, () => `file://${encodeURI(getDeviceDirectory('content'))}`);
     if (!first.startsWith('file://')) throw new Error(`Expected a file:// URI, received ${first}`);
     this.path = path.resolve(path.join(decodeURI(first.slice('file://'.length)), ...rest));
   }

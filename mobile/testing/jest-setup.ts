@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import { Linking } from 'react-native';
 import { eraseDevice } from './device-directory';
 
 process.env.EXPO_PUBLIC_API_URL = 'https://api.saltbush.test';
@@ -21,7 +22,17 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+// The library takes Node's Buffer, which phones lack, as a sign that TextDecoder is native.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  const library = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  globalThis.Buffer = Buffer;
+  return library;
+});
 jest.mock('expo-sqlite', () => jest.requireActual('./expo-sqlite'));
 jest.mock('expo-file-system', () => jest.requireActual('./expo-file-system'));
 
+// React Native's own mock returns undefined instead of a promise.
+beforeEach(() => void Linking.getInitialURL.mockResolvedValue(null));
 afterAll(eraseDevice);

@@ -28,6 +28,12 @@ test('acceptance 3: a downloaded region renders offline, and outside it is blank
   await expect(getVisibleText(page, 'No maps downloaded')).toBeVisible();
   await downloadArea(page, 'Around Hawker');
 
+  await test.step('the device check draws a downloaded tile with no connection', async () => {
+    await restartOffline(page, 'device-check');
+    await expect(page.getByRole('group', { name: 'Offline map' })).toContainText('drawn from your downloads');
+    await expect(page.getByRole('group', { name: 'Map storage' })).toContainText('was saved and read back');
+  });
+
   await test.step('an area never viewed renders after a cold start offline', async () => {
     await restartOffline(page);
     await panMapTo(page, WILPENA, 12);

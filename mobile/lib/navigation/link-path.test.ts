@@ -9,3 +9,7 @@ test.each([
 ])('opens %s at %s', (link, expected) => {
   expect(toRoutePath(link)).toBe(expected);
 });
+
+test.each(['file:///Documents/Inbox/a.gpx', 'content://media/12'])('routes %s only at launch', (link) => {
+  expect([toRoutePath(link, true), toRoutePath(link, false)]).toEqual(['/trips', null]);
+});

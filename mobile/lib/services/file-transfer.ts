@@ -1,3 +1,5 @@
+import type { Unsubscribe } from './device-status';
+
 export interface PickedFile {
   name: string;
   sizeBytes: number;
@@ -16,4 +18,11 @@ export interface FileTransfer {
   pickFile: () => Promise<PickedFile | null>;
   /** Opens the share sheet on the phone, and downloads in the browser. */
   exportFile: (file: ExportedFile) => Promise<void>;
+  /** Reports each file that another app opens in this one, including at launch. Absent in the browser. */
+  watchOpenedFiles?: (listener: (file: PickedFile) => void) => Unsubscribe;
+}
+
+/** The system delivers an opened file as a link with one of these schemes. */
+export function isFileUrl(url: string): boolean {
+  return /^(file|content):/.test(url);
 }

@@ -1,7 +1,18 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import type { FileTransfer } from '../../lib/services/file-transfer';
+import { Linking } from 'react-native';
+import { type FileTransfer, isFileUrl, type PickedFile } from '../../lib/services/file-transfer';
+
+function openFile(url: string): PickedFile {
+  const file = new File(url);
+  // iOS never empties the inbox, and includes it in backups.
+  if (/^file:.*\/Documents\/Inbox\//.test(url) && file.exists)
+    file.moveSync(Paths.cache, { overwrite: true });
+  // A content URI can end in an id, or in an encoded path such as "primary%3ADownload%2FBig%20Red.gpx".
+  const name = /[^/:]+\.\w+$/.exec(decodeURIComponent(url))?.[0] ?? 'Shared file';
+  return { name, sizeBytes: file.size, readBytes: () => file.bytes() };
+}
 
 export function createFileTransfer(): FileTransfer {
   return {
@@ -11,6 +22,14 @@ export function createFileTransfer(): FileTransfer {
       if (!asset) return null;
       const file = new File(asset.uri);
       return { name: asset.name, sizeBytes: file.size, readBytes: () => file.bytes() };
+    },
+    watchOpenedFiles(listener) {
+      const handleUrl = async (url: string | null): Promise<void> => {
+        if (url && isFileUrl(url)) listener(openFile(url));
+      };
+      Linking.getInitialURL().then(handleUrl).catch(console.warn);
+      const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url).catch(console.warn));
+      return () => subscription.remove();
     },
     async exportFile({ name, mimeType, chunks }) {
       // The receiving app may read the file after shareAsync resolves, so it is kept until the next export.

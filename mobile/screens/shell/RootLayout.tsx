@@ -6,6 +6,7 @@ import { Column } from '../../components/ui/Layout';
 import { useRuntime } from '../../lib/runtime/context';
 import { useTheme } from '../../lib/theme/theme';
 import { useBundledFonts } from '../../lib/theme/use-fonts';
+import { useOpenedFiles } from '../../lib/trip-files/use-opened-files';
 import { startBackgroundTasks } from './start-app';
 import { StartupGate, useStartup } from './StartupGate';
 
@@ -13,6 +14,7 @@ import { StartupGate, useStartup } from './StartupGate';
 const STANDALONE_ROUTES = ['shared/[token]', '+not-found'];
 
 function RootStack(): ReactElement {
+  useOpenedFiles();
   return (
     <Stack
       screenOptions={{
