@@ -3,18 +3,15 @@ import { createPlanOptions } from '@saltbush/core/routing/plan';
 import { sliceGeometry } from '@saltbush/core/routing/segments';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { NetworkError } from '../../mobile/lib/api/errors';
-import { readBackboneStatus } from '../../mobile/lib/offline/backbone';
-import { getDownloadQueue } from '../../mobile/lib/offline/download-queue';
-import { addRegion, deleteRegion, removeBackbone } from '../../mobile/lib/offline/region-actions';
+import { deleteRegion, removeBackbone } from '../../mobile/lib/offline/region-actions';
 import { updateProfile } from '../../mobile/lib/profile/repository';
 import { findRoute, SLOW_RESPONSE_MS } from '../../mobile/lib/routing/find-route';
 import { addStopToTripPlan, readTripPlan, saveTripPlan } from '../../mobile/lib/routing/plan-repository';
 import { getTimestamp } from '../../mobile/lib/runtime/runtime';
 import { createTrip } from '../../mobile/lib/trips/repository';
-import { createTestDevice } from '../../mobile/testing/test-runtime';
 import { CAMP, CAMP_REGION, ROADHOUSE, START } from '../support/detour-map';
 import { startDetourServer } from '../support/detour-server';
-import { createMemoryChunkStorage } from '../support/memory-chunk-storage';
+import { createDownloadedDevice } from '../support/downloaded-device';
 import { createSyncDevice } from '../support/sync-devices';
 
 const TO_CAMP = createPlanOptions([START, CAMP]);
@@ -27,27 +24,7 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-/** A device with CAMP_REGION and the backbone. `sendRouteRequest` stands between it and POST /route. */
-async function createDownloadedDevice() {
-  const device = createTestDevice({
-    apiUrl: server.apiUrl,
-    chunkStorage: createMemoryChunkStorage(),
-    fetch: (url, init) => (url.endsWith('/route') ? device.sendRouteRequest : fetch)(url, init),
-  });
-  const stopQueue = getDownloadQueue(device.runtime).start();
-  const regionId = await addRegion(device.runtime, CAMP_REGION, 0);
-  await vi.waitUntil(async () => (await readBackboneStatus(device.runtime.database)).isInstalled, 60_000);
-  stopQueue();
-  return Object.assign(device, {
-    regionId,
-    sendRouteRequest: fetch,
-    restartOffline() {
-      const runtime = device.restart();
-      runtime.connectivity.store.setState({ isOnline: false });
-      return runtime;
-    },
-  });
-}
+const createDevice = () => createDownloadedDevice(server.apiUrl, CAMP_REGION);
 
 test.each([
   [{}, 'Ridge Road'],
@@ -55,7 +32,7 @@ test.each([
 ])(
   'offline, vehicle %j gets the route of the server, by %s outside the download',
   async (vehicle, detourName) => {
-    const device = await createDownloadedDevice();
+    const device = await createDevice();
     await updateProfile(device.runtime.database, vehicle, getTimestamp(device.runtime));
     const options = { ...TO_ROADHOUSE, avoid: ['unsealed'] };
     const expected = await findRoute(device.runtime, options);
@@ -100,7 +77,7 @@ test('an avoided stretch is kept by a synced plan, and left out of its share lin
 });
 
 test('without the backbone a leg beyond the download is unrouted, and without any map the request fails', async () => {
-  const device = await createDownloadedDevice();
+  const device = await createDevice();
   const runtime = device.restartOffline();
   const options = createPlanOptions([{ ...CAMP, lon: 138.3 }, CAMP, ROADHOUSE]);
   const listUnroutedFlags = async () =>
@@ -114,7 +91,7 @@ test('without the backbone a leg beyond the download is unrouted, and without an
 });
 
 test('the device refuses a stop on a closed track, and plans through it when allowed', async () => {
-  const runtime = (await createDownloadedDevice()).restartOffline();
+  const runtime = (await createDevice()).restartOffline();
   const options = createPlanOptions([START, { ...START, lon: 138.2 }]);
   const error = await findRoute(runtime, options).catch((reason) => reason);
   expect(error).toMatchObject({ status: 422, code: 'route_closed' });
@@ -126,7 +103,7 @@ test.each([
   ['fails', async () => Response.json({ code: 'internal', message: 'Failed' }, { status: 500 })],
   ['never answers', () => new Promise(() => undefined)],
 ])('the device routes when the server %s', async (_description, sendRouteRequest) => {
-  const device = Object.assign(await createDownloadedDevice(), { sendRouteRequest });
+  const device = Object.assign(await createDevice(), { sendRouteRequest });
   vi.useFakeTimers({ shouldAdvanceTime: true });
   onTestFinished(() => vi.useRealTimers());
   const route = findRoute(device.runtime, TO_CAMP);
@@ -135,7 +112,7 @@ test.each([
 });
 
 test('a slow answer from the server is awaited when the device lacks a leg', async () => {
-  const device = await createDownloadedDevice();
+  const device = await createDevice();
   await removeBackbone(device.runtime);
   device.sendRouteRequest = async (url, init) => {
     await new Promise((resolve) => setTimeout(resolve, SLOW_RESPONSE_MS + 500));
@@ -149,7 +126,7 @@ test('a slow answer from the server is awaited when the device lacks a leg', asy
 });
 
 test('adding a stop to a trip offline routes its leg on the device', async () => {
-  const device = await createDownloadedDevice();
+  const device = await createDevice();
   const [tripId, timestamp] = [device.runtime.services.createId(), getTimestamp(device.runtime)];
   await createTrip(device.runtime.database, { id: tripId, name: 'Detour' }, timestamp);
   const plan = { ...TO_CAMP, route: await findRoute(device.runtime, TO_CAMP) };

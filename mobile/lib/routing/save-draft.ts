@@ -1,4 +1,4 @@
-import type { Plan } from '@saltbush/core/routing/plan';
+import { getUnroutedLegs, losesRoutedLegs, type Plan } from '@saltbush/core/routing/plan';
 import { renameLocationStops } from '@saltbush/core/routing/stop-list';
 import type { Confirmation } from '../feedback/feedback';
 import { getTimestamp, type Runtime } from '../runtime/runtime';
@@ -31,7 +31,7 @@ export async function saveDraftToTrip(
   const { database, feedback } = runtime;
   const existingPlan = await readTripPlan(database, trip.id);
   const draft = await readSetting(database, DRAFT_SETTING);
-  const losesRoads = Boolean(existingPlan?.route) && !plan.route;
+  const losesRoads = existingPlan !== null && getUnroutedLegs(plan).length > 0 && losesRoutedLegs(existingPlan, plan.route);
   const isOutdated =
     existingPlan !== null &&
     draft.tripId === trip.id &&

@@ -1,10 +1,12 @@
+import type { Route } from '@saltbush/core/api/routing';
 import { vehicleSchema } from '@saltbush/core/api/vehicle';
-import type { Plan, PlanOptions } from '@saltbush/core/routing/plan';
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { losesRoutedLegs, type Plan, type PlanOptions } from '@saltbush/core/routing/plan';
+import { type QueryFunctionContext, skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { isTransientError } from '../api/errors';
 import { useProfile } from '../profile/use-profile';
 import { useRuntime } from '../runtime/context';
+import type { Runtime } from '../runtime/runtime';
 import { findRoute } from './find-route';
 
 export const ROUTE_QUERY_KEY = 'route';
@@ -23,6 +25,17 @@ function omitStopLabels(options: PlanOptions): object {
   return { ...options, stops: options.stops.map(({ label, kind, refId, ...stop }) => stop) };
 }
 
+/** A refresh that the server does not answer must not replace its route with a partial one from the device. */
+async function refreshRoute(
+  runtime: Runtime,
+  options: PlanOptions,
+  { client, queryKey, signal }: QueryFunctionContext,
+): Promise<Route> {
+  const route = await findRoute(runtime, options, signal);
+  const previous = client.getQueryData<Route>(queryKey);
+  return previous && losesRoutedLegs({ route: previous }, route) ? previous : route;
+}
+
 /** Routes `options`, which must be memoised, on each change to them or to the vehicle, and on reconnecting. */
 export function useRoute(options: PlanOptions | null): RouteState {
   const runtime = useRuntime();
@@ -30,7 +43,7 @@ export function useRoute(options: PlanOptions | null): RouteState {
   const routable = options && options.stops.length >= 2 ? options : null;
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: [ROUTE_QUERY_KEY, routable && omitStopLabels(routable), vehicleSchema.parse(profile)],
-    queryFn: routable && isLoaded ? ({ signal }) => findRoute(runtime, routable, signal) : skipToken,
+    queryFn: routable && isLoaded ? (context) => refreshRoute(runtime, routable, context) : skipToken,
     // A cached route could predate a closure.
     gcTime: 0,
   });
