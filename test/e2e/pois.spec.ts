@@ -43,6 +43,11 @@ test('a downloaded POI shows its rating, reviews and a live straight leg offline
   await expect(getVisibleText(page, 'Checked by a Saltbush moderator')).toBeVisible();
   await page.goto('offline');
   await downloadArea(page, 'Around Hawker');
+  // Navigate then starts where the device has no roads.
+  await getButton(page, 'Remove nationwide roads').click();
+  await getButton(page, 'Remove').click();
+  await expect(getButton(page, 'Download nationwide roads')).toBeVisible();
+  await page.context().setGeolocation({ latitude: -29.648, longitude: 138.064, accuracy: 5 });
 
   await restartOffline(page, `pois/${poi.id}`);
   for (const text of [

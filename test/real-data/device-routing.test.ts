@@ -33,6 +33,11 @@ test.each([
     const options = { ...createPlanOptions(stops), profile };
     const response = await server.sendRequest('POST', '/route', { body: { ...options, vehicle } });
     const { geometry, legs, services, warnings } = response.json();
-    expect(await findRoute(offlineRuntime, options)).toMatchObject({ geometry, legs, services, warnings: warnings.map(omitDerivedText) });
+    expect(await findRoute(offlineRuntime, options)).toMatchObject({
+      geometry,
+      legs,
+      services,
+      warnings: warnings.map(omitDerivedText),
+    });
   }
 });

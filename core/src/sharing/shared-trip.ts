@@ -40,15 +40,7 @@ function createSharedPlan(
   waypoints: readonly Waypoint[],
   zones: readonly PrivacyZone[],
 ): SharedTrip['plan'] {
-  const { route, ...options } = decodePlan(record);
-  // The roads that the owner excluded are private.
-  const warnings = route?.warnings.filter((warning) => warning.kind !== 'avoided_stretch') ?? [];
-  const stops = options.stops.map((stop, index) =>
-    waypoints.some(({ id, isPrivate }) => isPrivate && id === stop.refId)
-      ? { ...stop, kind: 'point' as const, label: `Stop ${index + 1}`, refId: undefined }
-      : stop,
-  );
-  const plan = redactPlan({ ...options, stops, route: route && { ...route, warnings } }, zones);
+  const plan = redactPlan(decodePlan(record), zones);
   // The figures of an inconsistent plan can be out of range; the rest of its trip is still shown.
   return sharedPlanSchema.safeParse(plan && encodePlan(plan)).data ?? null;
 }

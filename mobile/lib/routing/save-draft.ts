@@ -31,7 +31,8 @@ export async function saveDraftToTrip(
   const { database, feedback } = runtime;
   const existingPlan = await readTripPlan(database, trip.id);
   const draft = await readSetting(database, DRAFT_SETTING);
-  const losesRoads = existingPlan !== null && getUnroutedLegs(plan).length > 0 && losesRoutedLegs(existingPlan, plan.route);
+  const losesRoads =
+    existingPlan !== null && getUnroutedLegs(plan).length > 0 && losesRoutedLegs(existingPlan, plan.route);
   const isOutdated =
     existingPlan !== null &&
     draft.tripId === trip.id &&
