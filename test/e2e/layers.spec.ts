@@ -84,13 +84,30 @@ test('base maps and overlay switches apply, keep the camera and overlays, persis
 test('a mouse wheel reaches the end of a half-open sheet', async ({ page }) => {
   await page.goto('');
   await getButton(page, 'Layers').click();
-  const lastEntry = page.getByText('Reported closed');
+  const lastEntry = page.getByRole('switch').last();
   await expect(lastEntry).not.toBeInViewport();
   await getBaseMapCard(page, 'Touring').hover();
   await expect(async () => {
     await page.mouse.wheel(0, 400);
     await expect(lastEntry).toBeInViewport({ timeout: 500 });
   }).toPass({ timeout: 30_000 });
+});
+
+test('the planner has zoom buttons, layers and the legend, and draws its route under the labels', async ({
+  page,
+}) => {
+  await page.goto('');
+  await openTab(page, 'Plan');
+  await panMapTo(page, CAMERA_CENTER, 10);
+  await getButton(page, 'Zoom in').click();
+  await expect.poll(() => evaluateOnMap(page, (map) => map.getZoom())).toBe(11);
+  const expectedOrder = ['roads-sealed', 'route-sealed', 'road-labels', 'pois', 'route-stop'];
+  const layerIds = await evaluateOnMap(page, (map) => map.getLayersOrder());
+  expect(layerIds.filter((id) => expectedOrder.includes(id))).toEqual(expectedOrder);
+  await getButton(page, 'Layers').click();
+  await getButton(page, 'Legend').click();
+  await page.getByRole('checkbox', { name: 'Land' }).click();
+  await expect(getVisibleText(page, 'Aboriginal land')).toBeVisible();
 });
 
 test('a server with no imagery, and one with no map, each say so', async ({ page, backend }) => {

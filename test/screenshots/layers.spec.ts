@@ -26,8 +26,10 @@ test('layer picker and base maps', async ({ page, backend }) => {
   await getButton(page, 'Expand sheet').click();
   await expect(getVisibleText(page, 'this server has no imagery')).toBeVisible();
   await captureScreen(page, 'layers-empty');
-  await getVisibleText(page, 'Reported closed').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'layers-legend');
+  await getButton(page, 'Legend').click();
+  await captureScreen(page, 'layers-legend', { allSizes: true });
+  await page.getByRole('checkbox', { name: 'Land' }).click();
+  await captureScreen(page, 'layers-legend-land');
 
   await removeServerMap(backend);
   await page.reload();

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { bboxSchema, type LatLon, latLonSchema, textSchema } from './common';
-import { poiCategorySchema } from './enums';
+import { difficultySchema, poiCategorySchema } from './enums';
 import { LIMITS } from './limits';
 import { poiFactsSchema, poiFilterSchema } from './pois';
 
@@ -21,6 +21,8 @@ export const searchResultSchema = latLonSchema.extend({
   bbox: bboxSchema.optional(),
   lengthM: z.number().optional(),
   trackIds: z.array(z.string()).optional(),
+  /** Present on the tracks that a search for 4WD tracks lists; null when no part is rated. */
+  difficulty: difficultySchema.nullish(),
   /** The house number is not mapped, so the position is an estimate on the street. */
   isApproximate: z.boolean().optional(),
   facts: poiFactsSchema.optional(),

@@ -94,10 +94,12 @@ describe('buildMapStyle', () => {
         [palette.mainRoad, palette.mainRoadCasing],
         [palette.minorRoad, palette.minorRoadCasing],
         [palette.unsealed],
+        [palette.throughRoad, palette.throughRoadCasing],
         [palette.fourWheelDrive],
+        [palette.hardTrack],
       ];
-      const opaqueGrounds = [palette.land, palette.nationalPark, palette.urban].filter((color) =>
-        color.startsWith('#'),
+      const opaqueGrounds = [palette.land, palette.nationalPark, palette.stateForest, palette.urban].filter(
+        (color) => color.startsWith('#'),
       );
       for (const ground of opaqueGrounds) {
         for (const colors of roadSymbols)

@@ -2,7 +2,13 @@ import { type PoiCategory, poiCategorySchema, type Surface, surfaceSchema } from
 import { createDestinationLayers } from './destination-layers';
 import type { StyleLayer } from './expressions';
 import { createLandLayers, createReferenceLineLayers, createWaterLayers } from './ground-layers';
-import { createPathLabelLayers, createRoadLabelLayers, createWaterwayLabelLayers } from './line-label-layers';
+import {
+  createDistanceLayers,
+  createPathLabelLayers,
+  createRoadLabelLayers,
+  createWaterwayLabelLayers,
+} from './line-label-layers';
+import { LABEL_BOUNDARY_LAYER } from './overlay-order';
 import { EXPLORER_PALETTES, IMAGERY_PALETTE, type MapPalette, TOURING_PALETTES } from './palette';
 import { createDistrictLayer, createPlaceLayers, createStateLabelLayer } from './point-layers';
 import { createPathLayer, createRoadLayers } from './road-layers';
@@ -71,7 +77,7 @@ function listFeatureLayers(options: StyleOptions, palette: MapPalette): LayerGro
     palette,
     poiCategorySchema.options.filter((category) => !hiddenPoiCategories.includes(category)),
   );
-  if (product.kind === 'satellite') return [destinationLayers];
+  if (product.kind === 'satellite') return [LABEL_BOUNDARY_LAYER, destinationLayers];
   const surfaces = listVisibleSurfaces(options);
   const isExplorer = product.kind === 'explorer';
   return [
@@ -79,11 +85,14 @@ function listFeatureLayers(options: StyleOptions, palette: MapPalette): LayerGro
     isExplorer && createPathLayer(palette),
     createRoadLayers(palette, surfaces),
     hasTerrain(options) && isTopographic(options) && createContourLabelLayer(palette),
+    LABEL_BOUNDARY_LAYER,
     createWaterwayLabelLayers(palette),
     isExplorer && createPathLabelLayers(palette),
     createStateLabelLayer(palette),
     createDistrictLayer(palette),
     createPlaceLayers(palette),
+    // A figure would float beside a hidden road.
+    options.hiddenSurfaces.length === 0 && createDistanceLayers(palette),
     createRoadLabelLayers(palette, surfaces),
     destinationLayers,
   ];

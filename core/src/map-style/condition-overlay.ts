@@ -11,9 +11,8 @@ const REPEATED_SYMBOL_MIN_ZOOM = 10;
 
 const SYMBOL_LAYOUT: Extract<OverlayLayer, { type: 'symbol' }>['layout'] = {
   'icon-image': ['concat', 'condition-', ['get', 'condition']],
-  // A report must not displace the name of a town.
-  'icon-ignore-placement': true,
-  'icon-allow-overlap': true,
+  'icon-padding': 0,
+  'symbol-sort-key': ['match', ['get', 'condition'], 'closed', 0, 'caution', 1, 2],
 };
 
 const LAYERS: OverlayLayer[] = [
@@ -33,10 +32,7 @@ const LAYERS: OverlayLayer[] = [
     type: 'symbol',
     filter: ['>=', ['zoom'], ['coalesce', ['get', 'symbolMinZoom'], REPEATED_SYMBOL_MIN_ZOOM]],
     maxzoom: REPEATED_SYMBOL_MIN_ZOOM,
-    layout: {
-      ...SYMBOL_LAYOUT,
-      'symbol-sort-key': ['match', ['get', 'condition'], 'closed', 2, 'caution', 1, 0],
-    },
+    layout: SYMBOL_LAYOUT,
     paint: { 'icon-opacity': ['case', ['get', 'isOutOfDate'], 0.6, 1] },
   },
   {
@@ -46,7 +42,7 @@ const LAYERS: OverlayLayer[] = [
     minzoom: REPEATED_SYMBOL_MIN_ZOOM,
     layout: {
       'symbol-placement': 'line',
-      'symbol-spacing': 260,
+      'symbol-spacing': 170,
       ...SYMBOL_LAYOUT,
       'icon-rotation-alignment': 'viewport',
     },
@@ -59,7 +55,7 @@ function getSymbolMinZoom({ bbox: [west, south, east, north] }: MappedCondition)
   return Math.round(Math.log2(32 / Math.max(east - west, north - south, 0.001)));
 }
 
-/** Marks each reported track by colour and symbol. A report older than 30 days is faded. */
+/** Marks each reported track by colour, and by a symbol wherever no label is in the way. A report older than 30 days is faded. */
 export function createConditionOverlay(conditions: readonly MappedCondition[], nowMs: number): MapOverlay {
   const features = conditions.flatMap((entry): Feature[] => {
     const { trackId, trackName, condition, observedOn } = entry;
@@ -79,5 +75,10 @@ export function createConditionOverlay(conditions: readonly MappedCondition[], n
       },
     ];
   });
-  return { id: 'conditions', layers: LAYERS, data: { type: 'FeatureCollection', features } };
+  return {
+    id: 'conditions',
+    layers: LAYERS,
+    placement: 'under_labels',
+    data: { type: 'FeatureCollection', features },
+  };
 }

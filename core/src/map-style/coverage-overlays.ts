@@ -42,7 +42,8 @@ export function createMaskOverlay(cells: ReadonlySet<CellId>, colorScheme: Color
       paint: { 'line-color': colors.outline, 'line-width': 1 },
     },
   ];
-  return createOverlay('download-mask', layers, [createComplementPolygons(cells), createCellOutline(cells)]);
+  const geometries = [createComplementPolygons(cells), createCellOutline(cells)];
+  return { ...createOverlay('download-mask', layers, geometries), placement: 'cover' };
 }
 
 /** Labels every second tile of `range` at `zoom` whose middle row lies outside `cells`. */

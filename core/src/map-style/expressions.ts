@@ -26,12 +26,14 @@ export function interpolateByZoom(stops: Record<number, number | string | Expres
   return ['interpolate', ['linear'], ['zoom'], ...pairs] as Expression;
 }
 
+/** `property` is a feature property's name, or an expression that derives one. */
 export function selectByProperty<Value extends string | number>(
-  name: string,
+  property: string | Expression,
   cases: Record<string, Value>,
   fallback: Value,
 ): Expression {
-  return ['match', ['get', name], ...Object.entries(cases).flat(), fallback] as unknown as Expression;
+  const input = typeof property === 'string' ? ['get', property] : property;
+  return ['match', input, ...Object.entries(cases).flat(), fallback] as unknown as Expression;
 }
 
 export function createLabelPaint(

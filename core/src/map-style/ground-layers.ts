@@ -7,6 +7,22 @@ import {
   type StyleLayer,
 } from './expressions';
 import type { MapPalette } from './palette';
+import type { LineSample } from './types';
+
+/** Land tenures differ in outline as well as tint, because they decide dogs, camping and permits. */
+export const AREA_SAMPLES = {
+  national_park: { fill: 'nationalPark', outline: { color: 'parkLine', width: 2 } },
+  reserve: { fill: 'reserve', outline: { color: 'parkLine', width: 0.9 } },
+  state_forest: { fill: 'stateForest', outline: { color: 'stateForestLine', width: 1.6, dashes: [5, 2] } },
+  aboriginal_land: {
+    fill: 'aboriginalLand',
+    outline: { color: 'aboriginalLandLine', width: 2, dashes: [1, 1.2] },
+  },
+  water: { fill: 'water', outline: { color: 'waterLine', width: 1 } },
+  salt_lake: { fill: 'saltLake', outline: { color: 'waterLine', width: 1.1, dashes: [4, 2.5] } },
+} satisfies Record<string, { fill: keyof MapPalette; outline: LineSample }>;
+
+const TENURE_KINDS = ['reserve', 'state_forest', 'national_park', 'aboriginal_land'] as const;
 
 /** Large polygons arrive in pieces, and antialiasing would draw the cuts between them. */
 function createFillLayer(
@@ -24,6 +40,24 @@ function createFillLayer(
   };
 }
 
+function createTenureOutlineLayer(palette: MapPalette, kind: (typeof TENURE_KINDS)[number]): StyleLayer {
+  const { color, width, dashes }: LineSample = AREA_SAMPLES[kind].outline;
+  return {
+    id: `${kind.replace('_', '-')}-outlines`,
+    type: 'line',
+    ...selectBaseLayer('outlines'),
+    minzoom: 5,
+    filter: matchProperty('kind', [kind]),
+    layout: { 'line-join': 'round' },
+    paint: {
+      'line-color': palette[color],
+      'line-opacity': 0.55,
+      'line-width': interpolateByZoom({ 5: width * 0.4, 12: width, 14: width * 1.5 }),
+      ...(dashes && { 'line-dasharray': dashes }),
+    },
+  };
+}
+
 /** What lies under the hillshade. */
 export function createLandLayers(palette: MapPalette): StyleLayer[] {
   const { forest, wetland, sand } = palette;
@@ -31,25 +65,15 @@ export function createLandLayers(palette: MapPalette): StyleLayer[] {
     createFillLayer('urban', 'landcover', palette.urban, ['urban']),
     createFillLayer('town-parks', 'landcover', palette.townPark, ['park']),
     createFillLayer('reserves', 'parks', palette.reserve, ['reserve']),
+    createFillLayer('state-forests', 'parks', palette.stateForest, ['state_forest']),
     createFillLayer('national-parks', 'parks', palette.nationalPark, ['national_park']),
+    createFillLayer('aboriginal-land', 'parks', palette.aboriginalLand, ['aboriginal_land']),
     createFillLayer('landcover', 'landcover', selectByProperty('kind', { wetland, sand }, forest), [
       'forest',
       'wetland',
       'sand',
     ]),
-    {
-      id: 'park-outlines',
-      type: 'line',
-      ...selectBaseLayer('outlines'),
-      minzoom: 5,
-      filter: matchProperty('kind', ['national_park', 'reserve']),
-      layout: { 'line-join': 'round' },
-      paint: {
-        'line-color': palette.parkLine,
-        'line-opacity': 0.5,
-        'line-width': interpolateByZoom({ 5: 0.5, 10: 1.2, 14: 3 }),
-      },
-    },
+    ...TENURE_KINDS.map((kind) => createTenureOutlineLayer(palette, kind)),
   ];
 }
 
@@ -92,7 +116,7 @@ export function createWaterLayers(palette: MapPalette): StyleLayer[] {
       paint: {
         'line-color': palette.waterLine,
         'line-width': interpolateByZoom({ 3: 0.5, 10: 1.1 }),
-        'line-dasharray': [4, 2.5],
+        'line-dasharray': AREA_SAMPLES.salt_lake.outline.dashes,
       },
     },
   ];

@@ -16,8 +16,8 @@ export type SymbolLayout = SymbolLayerSpecification['layout'];
 
 const REGION_KINDS = ['desert', 'mountain_range', 'sea'];
 const WATER_KINDS = ['lake', 'bay', 'wetland', 'sea', 'spring', 'waterfall'];
-const PARK_KINDS = ['reserve', 'forest'];
-const AREA_KINDS = [...PARK_KINDS, 'lake', 'bay', 'wetland', 'island'];
+const PARK_KINDS = ['reserve', 'forest', 'state_forest'];
+const AREA_KINDS = [...PARK_KINDS, 'aboriginal_land', 'lake', 'bay', 'wetland', 'island'];
 export const DISTRICT_KINDS = ['suburb', 'locality'];
 
 export const BESIDE_ICON: SymbolLayout = {
@@ -77,6 +77,8 @@ export function createPlaceLayers(palette: MapPalette): StyleLayer[] {
     palette.waterLabel,
     matchProperty('kind', PARK_KINDS),
     palette.parkLabel,
+    matchProperty('kind', ['aboriginal_land']),
+    palette.aboriginalLandLabel,
     palette.landformLabel,
   ]);
   const createPlaceLayer = (id: string, filter: Expression, layout: SymbolLayout): StyleLayer =>

@@ -14,6 +14,9 @@ export const RENDERED_TILESETS = {
   tint: { minZoom: 5, maxZoom: 10, contentType: 'image/webp' },
 } as const satisfies Record<string, ZoomRange & { contentType: string }>;
 
+/** Rural roads are named on straight baselines up to this zoom, and along their own lines after it. */
+export const MAX_BASELINE_ZOOM = 14;
+
 export type RenderedTilesetId = keyof typeof RENDERED_TILESETS;
 /** The tilesets of a map data version. */
 export const MAP_TILESET_IDS = ['base', 'contours', 'hillshade', 'tint', 'imagery'] as const;

@@ -6,6 +6,7 @@ import type {
   SymbolLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
 import type { FeatureCollection } from 'geojson';
+import type { MapPalette } from './palette';
 
 export type MapStyle = StyleSpecification;
 export type ColorScheme = 'light' | 'dark';
@@ -14,6 +15,13 @@ export type ColorScheme = 'light' | 'dark';
 export interface MapSource {
   rootUrl: string;
   isLocal: boolean;
+}
+
+/** One stroke of a map symbol. `dashes` are multiples of `width`. */
+export interface LineSample {
+  color: keyof MapPalette;
+  width: number;
+  dashes?: number[];
 }
 
 type WithoutSource<Layer> = Layer extends unknown ? Omit<Layer, 'source' | 'source-layer'> : never;
@@ -30,6 +38,11 @@ export interface MapOverlay {
   id: string;
   data: FeatureCollection;
   layers: readonly OverlayLayer[];
+  /**
+   * By default line layers go under the base map's labels and markers, and other layers over them. `cover` hides
+   * the labels, so it also lifts the lines of later overlays over them.
+   */
+  placement?: 'under_labels' | 'cover';
 }
 
 /** Font stack names have no spaces, because they are also directory names in `file://` URLs. */

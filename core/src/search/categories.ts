@@ -71,6 +71,20 @@ const PHRASES_BY_KINDS: [kinds: string[], phrases: string[]][] = [
   [['phone'], ['phone', 'public phone', 'payphone', 'pay phone', 'phone box', 'telephone']],
   [['boat_ramp'], ['boat ramp', 'boatramp']],
   [['airstrip'], ['airstrip', 'air strip', 'airfield', 'aerodrome', 'airport']],
+  [
+    ['touring_track'],
+    [
+      '4wd track',
+      '4wd',
+      '4wd trail',
+      '4x4 track',
+      '4x4',
+      '4x4 trail',
+      'four wheel drive track',
+      'off road track',
+      'offroad track',
+    ],
+  ],
   [['town'], [NEAREST_TOWN_QUERY, 'closest town']],
 ];
 const KINDS_BY_PHRASE = new Map(

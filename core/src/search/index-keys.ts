@@ -87,6 +87,7 @@ export function computeIndexKeys(row: SearchRow): IndexKeys {
   const isSettlement = row.group === 'towns' && SETTLEMENT_KINDS.includes(row.kind);
   const tokens = new Set([
     ...(isSettlement ? [getKindToken('town', row.state)] : []),
+    ...(row.difficulty === undefined ? [] : [getKindToken('touring_track', row.state)]),
     ...(row.group === 'pois' ? listPoiTokens(row) : []),
     ...(row.group === 'towns' ? names.map((name) => getTownToken(splitWords(name))) : []),
     ...names.flatMap(tokenizeName),

@@ -2,6 +2,7 @@ import type { SearchResult } from '../api/search';
 import { WORDS_LABEL } from '../format/coordinates';
 import { formatDistance } from '../format/units';
 import { getPoiKindLabel } from '../pois/kinds';
+import { formatDifficulty } from '../tracks/track-labels';
 
 const KIND_LABELS: Record<string, string> = {
   sealed: 'Sealed road',
@@ -25,11 +26,15 @@ export function formatNameWithState({ name, state }: Pick<SearchResult, 'name' |
 
 /** "Campsite · Hawker, SA": what tells same-named results apart. */
 export function describeResult(result: SearchResult): string {
-  const { group, lengthM, town, state, isApproximate } = result;
+  const { group, lengthM, town, state, isApproximate, difficulty } = result;
   const kindLabel = isApproximate ? 'Approximate' : getKindLabel(result);
   const summary = group === 'tracks' && lengthM ? `${kindLabel}, ${formatDistance(lengthM)}` : kindLabel;
   // An unnamed POI is already titled with its kind.
-  return [summary, [town, state].filter(Boolean).join(', ')]
+  return [
+    summary,
+    difficulty !== undefined && formatDifficulty(difficulty),
+    [town, state].filter(Boolean).join(', '),
+  ]
     .filter((part) => part && part !== result.name)
     .join(' · ');
 }

@@ -1,6 +1,7 @@
 import type { Difficulty, RoadAccess, Surface } from '../api/enums';
-import type { Track } from '../api/tracks';
+import type { Track, TrackEnd, TrackObstruction } from '../api/tracks';
 import { SURFACE_LABELS } from '../format/labels';
+import { formatDistance } from '../format/units';
 
 const UNNAMED_TITLES: Record<Surface, string> = {
   sealed: 'Unnamed road',
@@ -22,6 +23,18 @@ const ACCESS_RESTRICTIONS: { access: RoadAccess; whole: string; partial: string 
   },
 ];
 
+const OBSTRUCTION_LABELS: Record<TrackObstruction['kind'], { cause: string; explanation: string }> = {
+  locked_gate: { cause: 'behind a locked gate', explanation: 'Every way in has a locked gate or barrier.' },
+  private_road: { cause: 'cut off by private roads', explanation: 'Every way in is closed to the public.' },
+  unconnected: { cause: 'not joined to a public road', explanation: 'The map shows no way to drive there.' },
+};
+
+const END_LABELS = {
+  locked_gate: 'Locked gate or barrier',
+  private_road: 'No public access beyond',
+  dead_end: 'Dead end',
+};
+
 export function getTrackTitle({ name, surface }: Pick<Track, 'name' | 'surface'>): string {
   return name ?? UNNAMED_TITLES[surface];
 }
@@ -42,4 +55,22 @@ export function listSurfaceNotes({ surface, surfaces, isSurfaceInferred }: Track
     .filter((other) => other !== surface)
     .map((other) => `${SURFACE_LABELS[other]} in places`);
   return isSurfaceInferred ? [...notes, 'Surface estimated from the type of road'] : notes;
+}
+
+/** Why the map mutes all or part of a track that is not private itself; null when a public road leads to all of it. */
+export function describeObstruction({
+  obstruction,
+  durationS,
+}: Track): { title: string; explanation: string } | null {
+  if (!obstruction) return null;
+  const { cause, explanation } = OBSTRUCTION_LABELS[obstruction.kind];
+  const subject = durationS === undefined ? 'This track' : formatDistance(obstruction.lengthM);
+  return { title: `${subject} is ${cause}`, explanation };
+}
+
+export function describeTrackEnd({ kind, road }: TrackEnd, track: Pick<Track, 'name'>): string {
+  if (kind !== 'road') return END_LABELS[kind];
+  if (!road?.name)
+    return `Joins an ${UNNAMED_TITLES[road?.surface ?? 'sealed'].replace('Unnamed', 'unnamed')}`;
+  return road.name === track.name ? `Joins another part of ${road.name}` : `Joins ${road.name}`;
 }

@@ -3,6 +3,7 @@ import { AUSTRALIA_BBOX } from '@saltbush/core/geo/bbox';
 import type { MapOverlay, MapStyle } from '@saltbush/core/map-style/types';
 import { type ReactElement, type Ref, useImperativeHandle, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useThrottledCallback } from 'use-debounce';
 import { createStore } from 'zustand/vanilla';
 import { useSession } from '../../lib/auth/use-session';
@@ -79,6 +80,9 @@ export function MapCanvas({
     [insets, bottomPadding, leftPadding],
   );
 
+  const { colors } = useTheme();
+  // Only a map that reaches the top of the screen has a top inset.
+  const statusBarHeight = Math.min(top, useSafeAreaInsets().top);
   const [size, setSize] = useState<MapSize | null>(null);
   const [viewportStore] = useState(() => createStore<Viewport | null>(() => null));
   const { rendererRef, updateCamera, releaseTarget } = useCameraControl({
@@ -97,7 +101,7 @@ export function MapCanvas({
     <View
       style={[
         StyleSheet.absoluteFill,
-        { backgroundColor: useTheme().colors.inset, pointerEvents: isInteractive ? 'auto' : 'none' },
+        { backgroundColor: colors.inset, pointerEvents: isInteractive ? 'auto' : 'none' },
       ]}
       onLayout={({
         nativeEvent: {
@@ -132,9 +136,16 @@ export function MapCanvas({
           onLongPress={(point) => props.onLongPress?.(point)}
         />
       )}
+      <View
+        style={[styles.statusBarScrim, { height: statusBarHeight, backgroundColor: colors.mapCaption }]}
+      />
       {content && !props.isCaptionHidden && (
         <MapCaption viewportStore={viewportStore} attribution={content.attribution} insets={insets} />
       )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  statusBarScrim: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+});

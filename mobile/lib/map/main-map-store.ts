@@ -23,15 +23,33 @@ export interface MainMapState {
   center: LatLon | null;
   isFollowingPosition: boolean;
   isGuideBannerDismissed: boolean;
+  setSelection: (selection: MapSelection | null) => void;
+  toggleLayerPicker: () => void;
+  followPosition: () => void;
+  /** Leaves the camera where the traveller pans it. */
+  releaseCamera: () => void;
+  setCenter: (center: LatLon) => void;
 }
 
 export const getMainMapStore = defineSingleton(() =>
-  createStore<MainMapState>(() => ({
+  createStore<MainMapState>((setState) => ({
     selection: null,
     cameraTarget: null,
     center: null,
     isFollowingPosition: true,
     isGuideBannerDismissed: false,
+    setSelection: (selection) =>
+      setState(
+        // Centring the point keeps it clear of the sheet that opens.
+        selection && 'point' in selection
+          ? { selection, cameraTarget: { center: selection.point }, isFollowingPosition: false }
+          : { selection, cameraTarget: null },
+      ),
+    toggleLayerPicker: () =>
+      setState(({ selection }) => ({ selection: selection?.kind === 'layers' ? null : { kind: 'layers' } })),
+    followPosition: () => setState({ isFollowingPosition: true, cameraTarget: null }),
+    releaseCamera: () => setState({ isFollowingPosition: false, cameraTarget: null }),
+    setCenter: (center) => setState({ center }),
   })),
 );
 

@@ -1,3 +1,4 @@
+import type { Bbox } from '@saltbush/core/api/common';
 import { AUSTRALIA_BBOX } from '@saltbush/core/geo/bbox';
 import { createMaskLabelOverlay, createMaskOverlay } from '@saltbush/core/map-style/coverage-overlays';
 import type { MapOverlay, MapSource } from '@saltbush/core/map-style/types';
@@ -29,6 +30,11 @@ export interface MapSourceState {
   overlays: readonly MapOverlay[];
   /** The mask covers the whole viewport. */
   isViewportMasked: boolean;
+}
+
+function widenBbox([west, south, east, north]: Bbox): Bbox {
+  const margin = (east - west) / 2;
+  return [west - margin, south - margin, east + margin, north + margin];
 }
 
 function useMaskOverlays(viewport: Viewport | null, cells: ReadonlySet<CellId> | undefined): MapOverlay[] {
@@ -96,7 +102,9 @@ export function useMapSource(
   const prefersLocal = choice?.isLocal ?? false;
   const [wasLocal] = useDebounce(prefersLocal, REMOTE_SWITCH_DELAY_MS);
   const isMasked = prefersLocal && !connectivity.isResponsive;
-  const overlays = useMaskOverlays(viewport, isMasked ? touringCells : undefined);
+  // The mask lifts routes over the labels, so it is left out until a pan could reveal it.
+  const isNearEdge = touringCells !== undefined && measureCoverage(widenBbox(bbox), touringCells) !== 'full';
+  const overlays = useMaskOverlays(viewport, isMasked && isNearEdge ? touringCells : undefined);
   const hasDownloadInView = touringCells !== undefined && measureCoverage(bbox, touringCells) !== 'none';
   useTileProbe(!prefersLocal && hasDownloadInView ? viewport : null, productId);
 

@@ -1,4 +1,5 @@
 import { type Track, trackSchema } from '@saltbush/core/api/tracks';
+import { interpolateByZoom } from '@saltbush/core/map-style/expressions';
 import { OVERLAY_COLORS } from '@saltbush/core/map-style/marker-colors';
 import type { MapOverlay, OverlayLayer } from '@saltbush/core/map-style/types';
 import { decodeTrackLines } from '@saltbush/core/tracks/track-geometry';
@@ -43,6 +44,18 @@ function toFeature(track: Track): Feature {
   };
 }
 
+function createHighlightLayer(id: string, color: string, casingWidth: number): OverlayLayer {
+  return {
+    id,
+    type: 'line',
+    layout: { 'line-cap': 'round', 'line-join': 'round' },
+    paint: {
+      'line-color': color,
+      'line-width': interpolateByZoom({ 7: 2.5 + casingWidth, 14: 5 + casingWidth, 17: 9 + casingWidth }),
+    },
+  };
+}
+
 /** Highlights the whole length of each track in `trackIds`. */
 export function useTrackHighlight(overlayId: string, trackIds: readonly string[]): MapOverlay {
   const runtime = useRuntime();
@@ -52,12 +65,8 @@ export function useTrackHighlight(overlayId: string, trackIds: readonly string[]
   });
   const layers = useMemo(
     (): OverlayLayer[] => [
-      {
-        id: overlayId,
-        type: 'line',
-        layout: { 'line-cap': 'round', 'line-join': 'round' },
-        paint: { 'line-color': OVERLAY_COLORS.selection, 'line-width': 12, 'line-opacity': 0.45 },
-      },
+      createHighlightLayer(`${overlayId}-casing`, OVERLAY_COLORS.label, 3),
+      createHighlightLayer(overlayId, OVERLAY_COLORS.highlight, 0),
     ],
     [overlayId],
   );

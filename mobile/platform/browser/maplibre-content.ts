@@ -1,3 +1,4 @@
+import { findLoweredLayers, insertLayers, isLayerLowered } from '@saltbush/core/map-style/overlay-order';
 import type { MapOverlay, MapStyle } from '@saltbush/core/map-style/types';
 import type { GeoJSONSource, Map as MapLibreMap, StyleSpecification } from 'maplibre-gl';
 
@@ -7,16 +8,19 @@ export interface MapContent {
 }
 
 export function composeStyle({ mapStyle, overlays }: MapContent): StyleSpecification {
+  const listOverlayLayers = (isLowered: boolean): object[] =>
+    overlays.flatMap(({ id, layers }, index) =>
+      layers
+        .filter((layer) => isLayerLowered(layer, findLoweredLayers(overlays, index)) === isLowered)
+        .map((layer) => ({ ...layer, source: id })),
+    );
   return {
     ...mapStyle,
     sources: {
       ...mapStyle.sources,
       ...Object.fromEntries(overlays.map(({ id, data }) => [id, { type: 'geojson', data }])),
     },
-    layers: [
-      ...mapStyle.layers,
-      ...overlays.flatMap(({ id, layers }) => layers.map((layer) => ({ ...layer, source: id }))),
-    ],
+    layers: insertLayers(mapStyle, listOverlayLayers(true), listOverlayLayers(false)),
   } as StyleSpecification;
 }
 

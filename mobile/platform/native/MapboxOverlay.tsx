@@ -1,4 +1,5 @@
 import { CircleLayer, FillLayer, LineLayer, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
+import { isLayerLowered, type LoweredLayers } from '@saltbush/core/map-style/overlay-order';
 import type { MapOverlay, OverlayLayer } from '@saltbush/core/map-style/types';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
@@ -57,9 +58,13 @@ function toLayerStyle({ paint, layout }: OverlayLayer): object {
   );
 }
 
+/** Names the anchor's twin under the base map's labels. */
+export const LOWERED_ANCHOR_SUFFIX = '-lowered';
+
 interface Props extends MapOverlay {
   /** An invisible style layer that fixes this overlay's position in the drawing order. */
   anchorLayerId: string;
+  loweredLayers: LoweredLayers;
 }
 
 export const MapboxOverlay = memo(function MapboxOverlay({
@@ -67,6 +72,7 @@ export const MapboxOverlay = memo(function MapboxOverlay({
   data,
   layers,
   anchorLayerId,
+  loweredLayers,
 }: Props): ReactElement | null {
   const sourceData = useSourceData(data);
   if (!sourceData) return null;
@@ -76,11 +82,13 @@ export const MapboxOverlay = memo(function MapboxOverlay({
       {layers.map((layer) => {
         // The four components differ only in the type of `style`.
         const Layer = LAYER_COMPONENTS[layer.type] as typeof LineLayer;
+        const belowLayerId =
+          anchorLayerId + (isLayerLowered(layer, loweredLayers) ? LOWERED_ANCHOR_SUFFIX : '');
         return (
           <Layer
-            key={layer.id}
+            key={`${layer.id}:${belowLayerId}`}
             id={layer.id}
-            belowLayerID={anchorLayerId}
+            belowLayerID={belowLayerId}
             style={toLayerStyle(layer)}
             filter={layer.filter as ComponentProps<typeof LineLayer>['filter']}
             minZoomLevel={layer.minzoom ?? 0}

@@ -1,6 +1,7 @@
-import { Camera, MapView, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
+import { Camera, LineLayer, MapView, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
 import { createConditionOverlay } from '@saltbush/core/map-style/condition-overlay';
 import { createMaskOverlay } from '@saltbush/core/map-style/coverage-overlays';
+import { LABEL_BOUNDARY_LAYER } from '@saltbush/core/map-style/overlay-order';
 import { act, render, screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { NativeModules } from 'react-native';
@@ -172,9 +173,19 @@ test('converts overlay styles and inserts each overlay below its own anchor', as
   });
   expect(screen.UNSAFE_getAllByType(SymbolLayer).at(-1).props).toMatchObject({
     sourceID: 'position',
-    belowLayerID: JSON.parse(getMapView().props.styleJSON).layers[5].id,
+    belowLayerID: 'overlay-anchor-5',
     style: { iconImage: 'heading-cone', iconRotationAlignment: 'map' },
   });
+});
+
+test('inserts route lines under the label boundary and waypoints over it', async () => {
+  const mapStyle = { version: 8, sources: {}, layers: [LABEL_BOUNDARY_LAYER] };
+  await renderMap({ mapStyle, overlays: [...createRouteOverlays(null), createWaypointOverlay([])] });
+  const layerIds = JSON.parse(getMapView().props.styleJSON).layers.map(({ id }) => id);
+  const getAnchorId = (type) => screen.UNSAFE_getAllByType(type).at(-1).props.belowLayerID;
+  const boundaryIndex = layerIds.indexOf(LABEL_BOUNDARY_LAYER.id);
+  expect(layerIds.slice(0, boundaryIndex)).toContain(getAnchorId(LineLayer));
+  expect(layerIds.slice(boundaryIndex)).toContain(getAnchorId(SymbolLayer));
 });
 
 test('restricts the session token to URLs under urlPrefix', async () => {

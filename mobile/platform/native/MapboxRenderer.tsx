@@ -1,6 +1,11 @@
 import Mapbox, { Camera as MapboxCamera, type MapState, MapView } from '@rnmapbox/maps';
 import type { Position } from '@saltbush/core/api/common';
 import { toLatLon } from '@saltbush/core/geo/distance';
+import {
+  findLoweredLayers,
+  insertLayers,
+  LABEL_BOUNDARY_LAYER,
+} from '@saltbush/core/map-style/overlay-order';
 import { type ReactElement, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
@@ -13,14 +18,17 @@ import {
 } from '../../lib/services/map-renderer';
 import { classifyGesture, toCameraStop, toViewport } from './mapbox-camera';
 import { initializeMapbox } from './mapbox-setup';
-import { MapboxOverlay } from './MapboxOverlay';
+import { LOWERED_ANCHOR_SUFFIX, MapboxOverlay } from './MapboxOverlay';
 
 // Mapbox stacks layers in the order they mount, so each overlay is inserted below an anchor of its own.
-const ANCHOR_LAYERS = Array.from({ length: 32 }, (_value, index) => ({
-  id: `overlay-anchor-${index}`,
-  type: 'background',
-  layout: { visibility: 'none' },
-}));
+const ANCHOR_COUNT = 32;
+
+function createAnchorLayers(suffix: string): object[] {
+  return Array.from({ length: ANCHOR_COUNT }, (_value, index) => ({
+    ...LABEL_BOUNDARY_LAYER,
+    id: `overlay-anchor-${index}${suffix}`,
+  }));
+}
 
 /** The camera has settled after this long without a change. `onMapIdle` would also wait for tiles to load. */
 const SETTLE_DELAY_MS = 300;
@@ -70,7 +78,11 @@ export function MapboxRenderer({
   const [appliedStyle, setAppliedStyle] = useState(mapStyle);
   if (!isMoving && appliedStyle !== mapStyle) setAppliedStyle(mapStyle);
   const styleJson = useMemo(
-    () => JSON.stringify({ ...appliedStyle, layers: [...appliedStyle.layers, ...ANCHOR_LAYERS] }),
+    () =>
+      JSON.stringify({
+        ...appliedStyle,
+        layers: insertLayers(appliedStyle, createAnchorLayers(LOWERED_ANCHOR_SUFFIX), createAnchorLayers('')),
+      }),
     [appliedStyle],
   );
 
@@ -179,7 +191,8 @@ export function MapboxRenderer({
         <MapboxOverlay
           key={`${overlay.id}:${index}`}
           {...overlay}
-          anchorLayerId={`overlay-anchor-${Math.min(index, ANCHOR_LAYERS.length - 1)}`}
+          anchorLayerId={`overlay-anchor-${Math.min(index, ANCHOR_COUNT - 1)}`}
+          loweredLayers={findLoweredLayers(overlays, index)}
         />
       ))}
     </MapView>

@@ -1,10 +1,13 @@
 import { getMapPalette } from '@saltbush/core/map-style/build-style';
 import { useRouter } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ComponentType, type ReactElement, type ReactNode, useState } from 'react';
 import { BaseMapList } from '../../components/layers/BaseMapList';
 import { MapLegend } from '../../components/layers/MapLegend';
 import { OverlaySwitches } from '../../components/layers/OverlaySwitches';
+import { Button } from '../../components/ui/Button';
+import { IconButton } from '../../components/ui/IconButton';
 import { Notice } from '../../components/ui/Notice';
+import type { PanelHeaderProps } from '../../components/ui/PanelHeader';
 import { Section } from '../../components/ui/Section';
 import { Sheet } from '../../components/ui/Sheet';
 import { playHaptic } from '../../lib/feedback/haptics';
@@ -14,14 +17,29 @@ import type { ProductListing } from '../../lib/products/repository';
 import { useProducts } from '../../lib/products/use-products';
 import { useTheme } from '../../lib/theme/theme';
 
-export function LayerSheet({ onClose }: { onClose: () => void }): ReactElement {
+interface Props {
+  onClose: () => void;
+  /** A Dialog, on a screen that has a sheet of its own. */
+  Panel?: ComponentType<
+    PanelHeaderProps & { onClose: () => void; halfFraction: number; children: ReactNode }
+  >;
+}
+
+/** The Layer picker, which leads to the legend. */
+export function LayerSheet({ onClose, Panel = Sheet }: Props): ReactElement {
+  const [isLegendOpen, setIsLegendOpen] = useState(false);
   const { selectedProduct, hasImagery, metadata, isServerEmpty } = useBaseMapSelection();
   const router = useRouter();
   const { products } = useProducts();
   const { updateChoice } = useLayerChoice();
   const palette = getMapPalette(selectedProduct, useTheme().colorScheme);
   const paidProducts = products.filter(({ included }) => !included);
-  const openSubscriptions = (): void => router.push('/subscriptions');
+
+  function openSubscriptions(): void {
+    // A dialog would stay above the next screen.
+    if (Panel !== Sheet) onClose();
+    router.push('/subscriptions');
+  }
 
   function selectProduct({ id, isLocked }: ProductListing): void {
     if (isLocked) return openSubscriptions();
@@ -29,6 +47,26 @@ export function LayerSheet({ onClose }: { onClose: () => void }): ReactElement {
     updateChoice(() => ({ productId: id }));
   }
 
+  if (isLegendOpen) {
+    return (
+      <Panel
+        key="legend"
+        title="Map legend"
+        leading={
+          <IconButton
+            icon="chevron-back"
+            label="Back to layers"
+            variant="inset"
+            onPress={() => setIsLegendOpen(false)}
+          />
+        }
+        halfFraction={0.62}
+        onClose={onClose}
+      >
+        <MapLegend palette={palette} />
+      </Panel>
+    );
+  }
   const hasServerAnswered = metadata !== null || isServerEmpty;
   const imageryCaption = hasServerAnswered ? 'No imagery' : 'Needs signal';
   const listProps = {
@@ -37,7 +75,14 @@ export function LayerSheet({ onClose }: { onClose: () => void }): ReactElement {
     onSelect: selectProduct,
   };
   return (
-    <Sheet title="Map layers" halfFraction={0.5} onClose={onClose}>
+    <Panel
+      title="Map layers"
+      actions={
+        <Button variant="text" icon="list-outline" label="Legend" onPress={() => setIsLegendOpen(true)} />
+      }
+      halfFraction={0.5}
+      onClose={onClose}
+    >
       <BaseMapList label="Base map" products={products.filter(({ included }) => included)} {...listProps} />
       {!hasImagery && (
         <Notice
@@ -54,9 +99,6 @@ export function LayerSheet({ onClose }: { onClose: () => void }): ReactElement {
         </Section>
       )}
       <OverlaySwitches palette={palette} />
-      <Section title="Legend">
-        <MapLegend palette={palette} />
-      </Section>
-    </Sheet>
+    </Panel>
   );
 }

@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { CompassChip } from '../../components/map/CompassChip';
 import type { MapHandle } from '../../components/map/MapCanvas';
 import { SearchPill } from '../../components/map/SearchPill';
+import { ZoomButtons } from '../../components/map/ZoomButtons';
 import { IconButton } from '../../components/ui/IconButton';
 import { Column, Row } from '../../components/ui/Layout';
 import { Notice, type NoticeProps } from '../../components/ui/Notice';
@@ -15,7 +16,6 @@ import { useConnectivity } from '../../lib/runtime/use-connectivity';
 import { useCurrentLocation } from '../../lib/location/use-current-location';
 import { getMainMapStore } from '../../lib/map/main-map-store';
 import { useRuntime } from '../../lib/runtime/context';
-import { MAP_ZOOM_RANGE } from '../../lib/services/map-renderer';
 import { useIsWideLayout } from '../../lib/theme/theme';
 import { SIZES, SPACING } from '../../lib/theme/tokens';
 import { FollowingPanel } from './FollowingPanel';
@@ -36,8 +36,9 @@ interface Props {
 export function MapControls({ mapBearingDeg, viewBbox, notice, updateCamera }: Props): ReactElement {
   const router = useRouter();
   const runtime = useRuntime();
-  const store = getMainMapStore(runtime);
-  const { selection, isFollowingPosition } = useStore(store);
+  const { selection, isFollowingPosition, followPosition, toggleLayerPicker } = useStore(
+    getMainMapStore(runtime),
+  );
   const { fix, requestAccess } = useCurrentLocation();
   const { isOnline } = useConnectivity();
   const safeArea = useSafeAreaInsets();
@@ -47,13 +48,9 @@ export function MapControls({ mapBearingDeg, viewBbox, notice, updateCamera }: P
 
   async function recenterMap(): Promise<void> {
     if (!(await requestAccess())) return;
-    store.setState({ isFollowingPosition: true, cameraTarget: null });
+    followPosition();
     if (!fix) runtime.feedback.showToast({ message: 'Looking for your position…' });
   }
-  const changeZoom = (step: number): void =>
-    updateCamera(({ zoom }) => ({
-      zoom: Math.min(MAP_ZOOM_RANGE.max, Math.max(MAP_ZOOM_RANGE.min, zoom + step)),
-    }));
 
   const buttonProps = { variant: 'floating', isLarge: true } as const;
   const buttons = (
@@ -63,9 +60,7 @@ export function MapControls({ mapBearingDeg, viewBbox, notice, updateCamera }: P
         icon="layers-outline"
         label="Layers"
         isActive={selection?.kind === 'layers'}
-        onPress={() =>
-          store.setState({ selection: selection?.kind === 'layers' ? null : { kind: 'layers' } })
-        }
+        onPress={toggleLayerPicker}
       />
       <IconButton
         {...buttonProps}
@@ -82,8 +77,7 @@ export function MapControls({ mapBearingDeg, viewBbox, notice, updateCamera }: P
       />
       {hasZoomButtons && (
         <Column gap="sm" style={styles.zoomButtons}>
-          <IconButton {...buttonProps} icon="add" label="Zoom in" onPress={() => changeZoom(1)} />
-          <IconButton {...buttonProps} icon="remove" label="Zoom out" onPress={() => changeZoom(-1)} />
+          <ZoomButtons isLarge updateCamera={updateCamera} />
         </Column>
       )}
     </Column>

@@ -29,6 +29,7 @@ function useRoutePanelPadding(): MapProps['cameraPadding'] {
 export function MapScreen(): ReactElement {
   const store = getMainMapStore(useRuntime());
   const selection = useStore(store, (state) => state.selection);
+  const { setSelection, setCenter, releaseCamera } = store.getState();
   const { top, left, right } = useSafeAreaInsets();
   const mapRef = useRef<MapHandle>(null);
   const [viewport, setViewport] = useState<Viewport | null>(null);
@@ -36,18 +37,9 @@ export function MapScreen(): ReactElement {
   const { overlays, notice, hiddenPoiCategories } = useMapFeatures({ viewport, selection });
   const routePanelPadding = useRoutePanelPadding();
 
-  function setSelection(nextSelection: MapSelection | null): void {
-    if (nextSelection && 'point' in nextSelection) {
-      playHaptic('selection');
-      // Centring the point keeps it clear of the sheet that opens.
-      store.setState({
-        selection: nextSelection,
-        cameraTarget: { center: nextSelection.point },
-        isFollowingPosition: false,
-      });
-    } else {
-      store.setState({ selection: nextSelection, cameraTarget: null });
-    }
+  function selectAtPoint(nextSelection: MapSelection | null): void {
+    if (nextSelection) playHaptic('selection');
+    setSelection(nextSelection);
   }
 
   return (
@@ -65,11 +57,11 @@ export function MapScreen(): ReactElement {
           onViewportChange={(nextViewport) => {
             setViewport(nextViewport);
             saveViewport(nextViewport);
-            store.setState({ center: nextViewport.center });
+            setCenter(nextViewport.center);
           }}
-          onUserPan={() => store.setState({ isFollowingPosition: false, cameraTarget: null })}
-          onPress={(press) => setSelection(findPressedFeature(press))}
-          onLongPress={(point) => setSelection({ kind: 'point', point })}
+          onUserPan={releaseCamera}
+          onPress={(press) => selectAtPoint(findPressedFeature(press))}
+          onLongPress={(point) => selectAtPoint({ kind: 'point', point })}
         />
       )}
       <MapControls

@@ -1,13 +1,18 @@
 import type { LatLon } from '@saltbush/core/api/common';
 import { createStop } from '@saltbush/core/routing/plan';
 import { snapToTrack } from '@saltbush/core/tracks/track-geometry';
-import { getTrackTitle, listAccessRestrictions } from '@saltbush/core/tracks/track-labels';
+import {
+  describeObstruction,
+  getTrackTitle,
+  listAccessRestrictions,
+} from '@saltbush/core/tracks/track-labels';
 import { useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { ConditionReportDialog } from '../../components/conditions/ConditionReportDialog';
 import { ConditionSummary } from '../../components/conditions/ConditionSummary';
 import { AvoidTrackButton } from '../../components/routing/AvoidTrackButton';
 import { TrackFacts } from '../../components/tracks/TrackFacts';
+import { TrackProfileSections } from '../../components/tracks/TrackProfileSections';
 import { Button } from '../../components/ui/Button';
 import { IconTile } from '../../components/ui/IconTile';
 import { Column, Row } from '../../components/ui/Layout';
@@ -35,7 +40,7 @@ export function TrackSheet({
   const title = track ? getTrackTitle(track) : 'Track';
   const subtitleParts = [
     track?.town && `Near ${track.town}`,
-    listAccessRestrictions(track?.accessTypes ?? [])[0],
+    (track && describeObstruction(track)?.title) ?? listAccessRestrictions(track?.accessTypes ?? [])[0],
   ];
   return (
     <>
@@ -69,6 +74,13 @@ export function TrackSheet({
               <ConditionSummary track={loadedTrack} />
               <TrackFacts track={loadedTrack} />
               <AvoidTrackButton track={loadedTrack} />
+              {loadedTrack.profile && (
+                <TrackProfileSections
+                  track={loadedTrack}
+                  profile={loadedTrack.profile}
+                  onSelectCamp={(poiId) => router.push(`/pois/${poiId}`)}
+                />
+              )}
             </Column>
           )}
         </QueryContent>

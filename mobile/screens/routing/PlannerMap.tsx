@@ -1,11 +1,11 @@
 import { toLatLon } from '@saltbush/core/geo/distance';
 import type { Plan } from '@saltbush/core/routing/plan';
 import type { StopSlots } from '@saltbush/core/routing/stop-list';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TravelMap } from '../../components/layers/TravelMap';
-import type { MapProps } from '../../components/map/MapCanvas';
+import type { MapHandle, MapProps } from '../../components/map/MapCanvas';
 import { IconButton } from '../../components/ui/IconButton';
 import { Column, Row } from '../../components/ui/Layout';
 import { Notice, type NoticeProps } from '../../components/ui/Notice';
@@ -17,6 +17,7 @@ import { createRouteOverlays } from '../../lib/routing/route-overlays';
 import { SIZES, SPACING } from '../../lib/theme/tokens';
 import { useWaypoints } from '../../lib/waypoints/use-waypoints';
 import { createWaypointOverlay } from '../../lib/waypoints/waypoint-overlay';
+import { MapTools } from '../map/MapTools';
 import type { PlannerView } from './use-planner-view';
 
 interface Props extends Pick<MapProps, 'onPress' | 'onLongPress'> {
@@ -36,6 +37,7 @@ export function PlannerMap({
   ...handlers
 }: Props): ReactElement {
   const { top, right } = useSafeAreaInsets();
+  const mapRef = useRef<MapHandle>(null);
   const { left } = useSheetInsets();
   const waypoints = useWaypoints().data;
   const services = plan?.route?.services;
@@ -63,6 +65,7 @@ export function PlannerMap({
   return (
     <>
       <TravelMap
+        ref={mapRef}
         accessibilityLabel="Route map"
         cameraTarget={cameraTarget}
         overlays={overlays}
@@ -78,14 +81,17 @@ export function PlannerMap({
         <Column fill style={styles.notice}>
           {notice && <Notice {...notice} isFloating />}
         </Column>
-        {plan && (
-          <IconButton
-            variant="floating"
-            icon="scan-outline"
-            label="Show the whole route"
-            onPress={onShowWholePlan}
-          />
-        )}
+        <Column gap="sm">
+          <MapTools mapRef={mapRef} />
+          {plan && (
+            <IconButton
+              variant="floating"
+              icon="scan-outline"
+              label="Show the whole route"
+              onPress={onShowWholePlan}
+            />
+          )}
+        </Column>
       </Row>
     </>
   );

@@ -1,8 +1,12 @@
 import { computeBbox, mergeBboxes } from '@saltbush/core/geo/bbox';
 import { toPosition } from '@saltbush/core/geo/distance';
 import { getPlanBbox } from '@saltbush/core/routing/plan-lines';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TravelMap } from '../../components/layers/TravelMap';
+import type { MapHandle } from '../../components/map/MapCanvas';
+import { Column } from '../../components/ui/Layout';
 import { createPhotoOverlay } from '../../lib/photos/photo-overlay';
 import { useTripPhotos } from '../../lib/photos/use-photos';
 import { createRouteOverlays } from '../../lib/routing/route-overlays';
@@ -13,6 +17,7 @@ import {
 } from '../../lib/trips/track-overlay';
 import { useWaypoints } from '../../lib/waypoints/use-waypoints';
 import { createWaypointOverlay } from '../../lib/waypoints/waypoint-overlay';
+import { MapTools } from '../map/MapTools';
 import type { MapLayoutProps } from './TripDetailLayout';
 import type { TripGeometry } from './use-trip-geometry';
 
@@ -32,6 +37,8 @@ export function TripMap({
   ...layoutProps
 }: Props): ReactElement {
   const { data: waypoints } = useWaypoints(tripId);
+  const mapRef = useRef<MapHandle>(null);
+  const { top, right } = useSafeAreaInsets();
   const photos = useTripPhotos(tripId);
   const [pannedViewKey, setPannedViewKey] = useState<string | null>(null);
   if (pannedViewKey !== null && pannedViewKey !== viewKey) setPannedViewKey(null);
@@ -56,12 +63,22 @@ export function TripMap({
     return bbox && { bbox };
   }, [plan, track.lines, lineSummary.lines, highlight, waypoints]);
   return (
-    <TravelMap
-      {...layoutProps}
-      accessibilityLabel="Map of this trip"
-      cameraTarget={pannedViewKey ? null : cameraTarget}
-      overlays={overlays}
-      onUserPan={() => setPannedViewKey(viewKey)}
-    />
+    <>
+      <TravelMap
+        ref={mapRef}
+        {...layoutProps}
+        accessibilityLabel="Map of this trip"
+        cameraTarget={pannedViewKey ? null : cameraTarget}
+        overlays={overlays}
+        onUserPan={() => setPannedViewKey(viewKey)}
+      />
+      {layoutProps.isInteractive && (
+        <Column gap="sm" padding="md" style={[styles.tools, { top, right }]}>
+          <MapTools mapRef={mapRef} />
+        </Column>
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({ tools: { position: 'absolute', pointerEvents: 'box-none' } });

@@ -97,6 +97,17 @@ function isNationalPark(tags: OsmTags): boolean {
   );
 }
 
+/** State forests and Aboriginal land have no single tag in Australia, so their titles decide too. */
+function findTenureKind(tags: OsmTags): 'state_forest' | 'aboriginal_land' | undefined {
+  if (tags.boundary === 'aboriginal_lands') return 'aboriginal_land';
+  const isBounded = findKind(tags, RESERVE_RULES) || tags.boundary === 'forest' || tags.landuse === 'forest';
+  if (!isBounded) return undefined;
+  const title = `${tags.protection_title} ${tags.name}`;
+  if (tags.protect_class === '24' || /indigenous protected area|aboriginal (land|reserve)/i.test(title))
+    return 'aboriginal_land';
+  return /state forest|timber reserve/i.test(title) ? 'state_forest' : undefined;
+}
+
 /** Most inland lakes that are tagged as intermittent are dry pans. */
 function isSaltLake(tags: OsmTags): boolean {
   if (tags.wetland === 'saltpan' || hasTag(tags, 'water', ['salt_lake', 'salt_pan'])) return true;
@@ -112,7 +123,7 @@ function findPoiKind(tags: OsmTags): string | undefined {
 function findPlaceKind(tags: OsmTags): string | undefined {
   // A national park is a POI, and a river's centre line already names its banks.
   if (isNationalPark(tags) || hasTag(tags, 'water', ['river', 'stream', 'canal'])) return undefined;
-  return findKind(tags, PLACE_RULES) ?? findKind(tags, RESERVE_RULES);
+  return findTenureKind(tags) ?? findKind(tags, PLACE_RULES) ?? findKind(tags, RESERVE_RULES);
 }
 
 function findLineKind(tags: OsmTags): string | undefined {
@@ -160,7 +171,10 @@ export function classifyFeature(tags: OsmTags, shape: FeatureShape): FeatureClas
   if (shape === 'point') addClass('road_node', tags.barrier ?? (isFord(tags) ? 'ford' : undefined));
   else addClass('line', findLineKind(tags));
   if (shape === 'area') {
-    addClass('area', isNationalPark(tags) ? 'national_park' : findKind(tags, RESERVE_RULES));
+    addClass(
+      'area',
+      isNationalPark(tags) ? 'national_park' : (findTenureKind(tags) ?? findKind(tags, RESERVE_RULES)),
+    );
     addClass('area', isSaltLake(tags) ? 'salt_lake' : findKind(tags, COVER_RULES));
     if (tags.boundary === 'administrative' && tags.admin_level === '4') addClass('state', 'state');
   }

@@ -7,6 +7,7 @@ import { buildPoiDetails } from '../pois/build-details';
 import { buildRoutingGraphs } from '../routing/build-graphs';
 import { buildSearchIndex } from '../search/build-index';
 import { type ImportSession, runSqlFile } from './import-session';
+import { analyseRoads } from './roads/analyse-roads';
 import { importSideInputs, type SideInputOptions } from './side-inputs';
 import { stageBackdrop } from './stage-backdrop';
 import { checkExtractComplete, stageExtract } from './stage-extract';
@@ -36,9 +37,8 @@ const SQL_STEPS = [
   ['Building POIs', 'pois'],
   ['Building places and addresses', 'points'],
   ['Generalising land and water', 'tile-areas'],
-  ['Generalising roads and rivers', 'tile-lines'],
+  ['Generalising rivers and railways', 'tile-lines'],
   ['Ranking labels and POIs', 'tile-points'],
-  ['Indexing', 'indexes'],
 ] as const;
 
 const DERIVED_DATA_STEPS = [
@@ -66,11 +66,6 @@ async function buildMapVersion(
   await stageBackdrop(session);
   const hasToiletMap = await stageToiletMap(session, storage);
   await stageExtract(session, pbfPath, onProgress);
-  for (const [message, fileName] of SQL_STEPS) {
-    onProgress(message);
-    await runSqlFile(session, `sql/${fileName}.sql`);
-  }
-  await session.query('DISCARD TEMP');
 
   const metadata: MapMetadata = {
     version: storage.id,
@@ -82,6 +77,15 @@ async function buildMapVersion(
     ...sideInputMetadata,
   };
   const map = { ...storage, metadata };
+  for (const [message, fileName] of SQL_STEPS) {
+    onProgress(message);
+    await runSqlFile(session, `sql/${fileName}.sql`);
+  }
+  onProgress('Analysing and generalising roads');
+  await analyseRoads(context, session, map);
+  onProgress('Indexing');
+  await runSqlFile(session, 'sql/indexes.sql');
+  await session.query('DISCARD TEMP');
   for (const [message, buildDerivedData] of DERIVED_DATA_STEPS) {
     onProgress(message);
     await buildDerivedData(context, map);

@@ -37,6 +37,9 @@ CREATE TABLE tracks (
   geom geometry(Point, 4326) NOT NULL -- on the track, near its middle
 );
 
+-- The fields of the same names in the API's track, for the tracks that have either.
+CREATE TABLE track_details (track_id text PRIMARY KEY, obstruction json, profile json);
+
 -- Barriers and fords on the nodes of roads.
 CREATE TABLE road_nodes (
   node_id bigint PRIMARY KEY,

@@ -11,7 +11,7 @@ const BYTES_PER = {
   tileFeature: 9,
   propertyCharacter: 0.57,
   polygonTile: 140,
-  track: 205,
+  track: 220,
   trackVertex: 4.1,
 };
 const WORLD_WIDTH_M = 40_075_016;
@@ -48,8 +48,9 @@ function selectTileSources(map: MapStorage): RawBuilder<unknown> {
 function selectTrackSources(map: MapStorage): RawBuilder<unknown> {
   const roads = getMapTable(map, 'roads');
   return sql`
-    SELECT path, hashtextextended(concat(track, way_hash, node_hash), 0),
+    SELECT path, hashtextextended(concat(track, obstruction, profile, way_hash, node_hash), 0),
       ${weighTerm('track', sql`1`)} + ${weighTerm('trackVertex', sql`vertex_count`)}
+        + length(concat(obstruction, profile))
     FROM (
       SELECT DISTINCT path, track_id FROM ${roads} AS road
       JOIN ${getMapTable(map, 'chunk_areas')} AS area ON area.min_zoom = ${CELL_ZOOM} AND ST_Intersects(area.geom, road.geom)
@@ -64,6 +65,7 @@ function selectTrackSources(map: MapStorage): RawBuilder<unknown> {
       FROM ${getMapTable(map, 'road_nodes')} AS node
       JOIN ${roads} AS road ON road.geom && node.geom AND node_id = ANY (node_ids) GROUP BY track_id
     ) AS nodes USING (track_id)
+    LEFT JOIN ${getMapTable(map, 'track_details')} USING (track_id)
     JOIN ${getMapTable(map, 'tracks')} AS track ON track.id = track_id AND ${IS_LISTED_TRACK}`;
 }
 

@@ -14,6 +14,8 @@ const CURSOR_BATCH_SIZE = 2_000;
 /** A sealed urban road below this length is a street; every other named road is a track. */
 const MAX_STREET_LENGTH_M = 15_000;
 const PLACE_PROMINENCE = 3;
+/** A search for 4WD tracks leaves out shorter spurs. */
+const MIN_LISTED_TRACK_M = 1_500;
 const TOWN_PROMINENCE: Record<string, number> = {
   city: 300,
   town: 100,
@@ -30,6 +32,8 @@ type PointSource = Omit<SearchRow, 'name' | 'aliases' | 'prominence'> & {
 };
 type RoadSource = Omit<SearchRow, 'group' | 'houses' | 'prominence'> & {
   isUrban: boolean;
+  /** The length of 4WD or dirt track that the public can reach. */
+  openTrackM?: number;
   houses?: [houseNumber: string, lat: number, lon: number][];
 };
 
@@ -67,7 +71,14 @@ function createPointRow(source: PointSource): SearchRow {
   };
 }
 
-function createRoadRow({ isUrban, houses, sections = [], ...fields }: RoadSource): SearchRow {
+function createRoadRow({
+  isUrban,
+  openTrackM = 0,
+  difficulty = null,
+  houses,
+  sections = [],
+  ...fields
+}: RoadSource): SearchRow {
   const { lengthM = 0 } = fields;
   const isStreet = isUrban && fields.kind === 'sealed' && lengthM < MAX_STREET_LENGTH_M;
   return {
@@ -75,6 +86,7 @@ function createRoadRow({ isUrban, houses, sections = [], ...fields }: RoadSource
     ...(isStreet
       ? { group: 'places', kind: 'street', prominence: 1 + Math.round(lengthM / 1000) / 10 }
       : { group: 'tracks', prominence: Math.min(25, 2 + Math.round(lengthM / 400) / 10) }),
+    ...(openTrackM >= MIN_LISTED_TRACK_M && { difficulty }),
     ...(sections.length > 1 ? { sections } : sections[0]),
     ...(houses && {
       houses: {

@@ -1,5 +1,6 @@
 import { type RawBuilder, sql } from 'kysely';
 import { getMapTable, type MapStorage } from '../map-data/versions';
+import { TRACK_DIFFICULTY } from '../tracks/repository';
 
 const ALIAS_TAGS = ['alt_name', 'old_name', 'short_name', 'official_name', 'loc_name', 'name:en', 'brand'];
 const ALIASES = sql`concat_ws(';', ${sql.join(ALIAS_TAGS.map((tag) => sql`tags ->> ${sql.lit(tag)}`))})`;
@@ -66,6 +67,20 @@ export function buildRoadQuery(map: MapStorage): RawBuilder<unknown> {
     ), sections AS (
       SELECT name, cluster, json_agg(json_build_object('town', town, 'lat', ${LAT}, 'lon', ${LON}) ORDER BY town) AS sections
       FROM section_points GROUP BY name, cluster
+    ), ratings AS (
+      SELECT named_roads.id, difficulty,
+        least(rough_m, public_m - (
+          SELECT coalesce(sum((obstruction ->> 'lengthM')::real), 0) FROM ${getMapTable(map, 'track_details')}
+          WHERE track_id = ANY (track_ids)
+        )) AS open_track_m
+      FROM named_roads, LATERAL (
+        SELECT ${TRACK_DIFFICULTY} AS difficulty, coalesce(sum(length_m) FILTER (WHERE access <> 'private'), 0) AS public_m,
+          coalesce(sum(length_m) FILTER (
+            WHERE access <> 'private' AND (surface = '4wd' OR (surface = 'unsealed' AND highway = 'track'))
+          ), 0) AS rough_m
+        FROM ${getMapTable(map, 'roads')} WHERE track_id = ANY (track_ids)
+      ) AS ways
+      WHERE NOT is_urban
     ), houses AS (
       SELECT DISTINCT ON (address.id) address.*, road.id AS road_id
       FROM ${getMapTable(map, 'addresses')} address
@@ -74,12 +89,14 @@ export function buildRoadQuery(map: MapStorage): RawBuilder<unknown> {
       ORDER BY address.id, ST_Distance(road.extent, address.geom), road.id
     )
     SELECT id, name, surface AS kind, is_urban, town, state, ${LAT} AS lat, ${LON} AS lon, round(length_m) AS length_m, track_ids,
-      ARRAY[ST_XMin(extent), ST_YMin(extent), ST_XMax(extent), ST_YMax(extent)] AS bbox, sections, houses
+      ARRAY[ST_XMin(extent), ST_YMin(extent), ST_XMax(extent), ST_YMax(extent)] AS bbox, sections, houses,
+      difficulty, open_track_m
     FROM named_roads
+    LEFT JOIN ratings USING (id)
     LEFT JOIN sections USING (name, cluster)
     LEFT JOIN (SELECT road_id, ${houseList} AS houses FROM houses GROUP BY road_id) road_houses ON road_id = id
     UNION ALL
     SELECT 'street-' || min(id), street, 'sealed', true, suburb, state, (array_agg(${LAT} ORDER BY id))[1],
-      (array_agg(${LON} ORDER BY id))[1], NULL, NULL, NULL, NULL, ${houseList}
+      (array_agg(${LON} ORDER BY id))[1], NULL, NULL, NULL, NULL, ${houseList}, NULL, NULL
     FROM houses WHERE road_id IS NULL GROUP BY street, suburb, state`;
 }

@@ -15,15 +15,19 @@ export async function renderBaseTile(
   { z, x, y }: TileCoordinates,
 ): Promise<Uint8Array | null> {
   const extent = z === RENDERED_TILESETS.base.maxZoom ? MAX_ZOOM_EXTENT : EXTENT;
+  const envelope = sql`ST_TileEnvelope(${z}, ${x}, ${y})`;
+  // A name's baseline goes unclipped into the one tile that holds its middle.
   const { rows } = await sql<{ content: Buffer | null }>`
     SELECT string_agg(content, '' ORDER BY layer) AS content
     FROM (
       SELECT layer, ST_AsMVT(feature, layer, ${extent}, 'geom') AS content
       FROM ${getMapTable(map, 'tile_features')} AS source
-      CROSS JOIN ST_AsMVTGeom(source.geom, ST_TileEnvelope(${z}, ${x}, ${y}), ${extent}, ${extent * BUFFER_FRACTION}) AS clipped
+      CROSS JOIN jsonb_exists(properties, 'zoom') AS is_baseline
+      CROSS JOIN ST_AsMVTGeom(source.geom, ${envelope}, ${extent}, ${extent * BUFFER_FRACTION}, NOT is_baseline) AS clipped
       CROSS JOIN LATERAL (SELECT properties, clipped AS geom) AS feature
       WHERE source.geom && ST_TileEnvelope(${z}, ${x}, ${y}, margin => ${BUFFER_FRACTION})
         AND min_zoom <= ${z} AND max_zoom >= ${z} AND clipped IS NOT NULL
+        AND (NOT is_baseline OR ST_Centroid(source.geom) && ${envelope})
       GROUP BY layer
     ) AS layers
   `.execute(database);

@@ -1,6 +1,6 @@
 import { type Kysely, sql } from 'kysely';
 
-/** Adds empty columns to the maps of earlier releases. A reimport fills them. */
+/** Adds an empty column and table to the maps of earlier releases. A reimport fills them. */
 export async function up(database: Kysely<unknown>): Promise<void> {
   const { rows } = await sql<{ name: string }>`
     SELECT schemaname AS name FROM pg_tables JOIN map_versions ON schemaname = 'map_' || id
@@ -9,6 +9,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
   for (const { name } of rows) {
     await sql`
       ALTER TABLE ${sql.id(name, 'chunk_manifest')} ADD COLUMN track_count integer;
+      CREATE TABLE ${sql.id(name, 'track_details')} (track_id text PRIMARY KEY, obstruction json, profile json);
     `.execute(database);
   }
 }

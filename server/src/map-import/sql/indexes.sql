@@ -18,4 +18,4 @@ CREATE INDEX ON tile_features USING gist (geom) WHERE min_zoom <= 8;
 CREATE INDEX ON tile_features USING gist (geom) WHERE min_zoom <= 6;
 
 SET default_statistics_target = 25;
-ANALYZE roads, tracks, road_nodes, turn_restrictions, towns, pois, places, addresses, areas, states, tile_features, elevation_tiles;
+ANALYZE roads, tracks, track_details, road_nodes, turn_restrictions, towns, pois, places, addresses, areas, states, tile_features, elevation_tiles;

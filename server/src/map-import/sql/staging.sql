@@ -30,6 +30,12 @@ CREATE TEMP TABLE staged_member_ways (way_id bigint, geom geometry);
 CREATE TEMP TABLE staged_restrictions (relation_id bigint, tags jsonb, members jsonb);
 CREATE TEMP TABLE staged_backdrop (kind text, code text, name text, geojson text);
 
+-- Written by roads/analyse-roads.ts, in EPSG:3857. `identity_zoom` is where the track is long enough to tap.
+CREATE TEMP TABLE drawn_roads (
+  track_id text COLLATE "C", name text COLLATE "C", ref text, class text COLLATE "C", surface text COLLATE "C", difficulty text,
+  is_private boolean, is_through boolean, is_urban boolean, identity_zoom integer, min_zoom integer, geom geometry
+);
+
 CREATE FUNCTION pg_temp.repair_area(geom geometry) RETURNS geometry LANGUAGE sql IMMUTABLE AS $$
   SELECT ST_Multi(ST_CollectionExtract(
     CASE WHEN (ST_IsValidDetail(geom)).valid THEN geom ELSE ST_MakeValid(geom, 'method=structure') END, 3

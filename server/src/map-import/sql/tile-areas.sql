@@ -28,6 +28,8 @@ FROM areas
 JOIN (VALUES
   ('national_park', 'parks', 3, 5, 1),
   ('reserve', 'parks', 4, 8, 1),
+  ('state_forest', 'parks', 5, 8, 1),
+  ('aboriginal_land', 'parks', 3, 8, 1),
   ('water', 'water', 0, 2, 1),
   ('salt_lake', 'water', 0, 2, 1),
   ('sand', 'landcover', 0, 10, 3),
