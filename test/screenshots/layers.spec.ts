@@ -1,7 +1,7 @@
-import { getButton, getVisibleText } from '../support/app-actions';
+import { getButton, getVisibleText, openTab } from '../support/app-actions';
 import { expect, test } from '../support/fixtures';
 import { removeServerImagery, removeServerMap, selectBaseMap } from '../support/layer-actions';
-import { expectRenderedFeature, panMapTo } from '../support/map-actions';
+import { clickMapAt, expectRenderedFeature, panMapTo } from '../support/map-actions';
 import { downloadArea, restartOffline } from '../support/offline-actions';
 import { captureScreen, captureWithText } from '../support/screenshots';
 
@@ -59,4 +59,22 @@ test('the map and the layer picker while loading, after a server error and offli
   await downloadArea(page, 'Around Hawker');
   await restartOffline(page);
   await captureMapAndPicker('offline', 'Guide only');
+});
+
+test('a track from end to end, one behind a gate, and the layers of the planner', async ({ page }) => {
+  await page.goto('');
+  for (const [name, point, lastText] of [
+    ['track-profile', { lat: -31.41, lon: 138.8 }, /^4WD.* km$/],
+    ['track-obstructed', { lat: -31.89, lon: 138.342 }, 'Every way in has a locked gate'],
+  ]) {
+    await panMapTo(page, point, 11);
+    await clickMapAt(page, point);
+    await getButton(page, 'Expand sheet').click();
+    await getVisibleText(page, lastText).scrollIntoViewIfNeeded();
+    await captureScreen(page, name);
+    await getButton(page, 'Close').click();
+  }
+  await openTab(page, 'Plan');
+  await getButton(page, 'Layers').click();
+  await captureScreen(page, 'planner-layers');
 });
