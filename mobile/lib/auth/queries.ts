@@ -1,5 +1,6 @@
-import { type Session, sessionSchema } from '@saltbush/core/api/account';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { CODE_LIFETIME_MINUTES, type Session, sessionSchema } from '@saltbush/core/api/account';
+import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { z } from 'zod';
 import { useRuntime } from '../runtime/context';
 import {
   assertNoForeignRecording,
@@ -7,12 +8,39 @@ import {
   type ClaimQuestion,
   listClaimQuestions,
 } from '../session/known-accounts';
+import { readSetting, type Setting, writeSetting } from '../settings/settings';
 import { revokeRetiredToken } from './retired-token';
 
 /** A verified session that starts, and so uploads, only once `questions` are answered. */
 export interface PendingSignIn {
   session: Session;
   questions: ClaimQuestion[];
+}
+
+/** Stored, because a phone can reload the app while the traveller reads the email. */
+const CODE_REQUEST_SETTING: Setting<{ email: string; expiresAtMs: number } | null> = {
+  key: 'signInCodeRequest',
+  scope: 'device',
+  schema: z.object({ email: z.string(), expiresAtMs: z.number() }).nullable(),
+  defaultValue: null,
+};
+
+/** The address that an unused, unexpired code was sent to. It is read once per mount. */
+export function useCodeRecipient(): UseQueryResult<string | null> {
+  const { database, services } = useRuntime();
+  return useQuery({
+    queryKey: ['local', 'codeRecipient'],
+    gcTime: 0,
+    async queryFn() {
+      const request = await readSetting(database, CODE_REQUEST_SETTING);
+      return request && request.expiresAtMs > services.getTimeMs() ? request.email : null;
+    },
+  });
+}
+
+export function useDiscardSignInCode(): UseMutationResult<void, Error, void> {
+  const { database } = useRuntime();
+  return useMutation({ mutationFn: () => writeSetting(database, CODE_REQUEST_SETTING, null) });
 }
 
 export function useRequestSignInCode(): UseMutationResult<void, Error, { email: string }> {
@@ -22,6 +50,8 @@ export function useRequestSignInCode(): UseMutationResult<void, Error, { email: 
       await assertNoForeignRecording(runtime.database, body.email);
       await revokeRetiredToken(runtime);
       await runtime.api.requestNoContent('/auth/code', { body });
+      const expiresAtMs = runtime.services.getTimeMs() + CODE_LIFETIME_MINUTES * 60_000;
+      await writeSetting(runtime.database, CODE_REQUEST_SETTING, { email: body.email, expiresAtMs });
     },
     meta: { hasInlineError: true },
   });
@@ -40,6 +70,7 @@ export function useVerifySignInCode(): UseMutationResult<
       // The new token overwrites the retired one.
       await revokeRetiredToken(runtime);
       const session = await runtime.api.requestJson('/auth/verify', sessionSchema, { body });
+      await writeSetting(runtime.database, CODE_REQUEST_SETTING, null);
       const questions = await listClaimQuestions(runtime.database, session.user);
       if (questions.length > 0) return { session, questions };
       await runtime.session.startSession(session);

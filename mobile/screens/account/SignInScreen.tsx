@@ -1,61 +1,42 @@
-import { CODE_LIFETIME_MINUTES } from '@saltbush/core/api/account';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { z } from 'zod';
 import { ClaimQuestions } from '../../components/auth/ClaimQuestions';
 import { CodeForm } from '../../components/auth/CodeForm';
 import { EmailForm } from '../../components/auth/EmailForm';
 import { BrandMark } from '../../components/ui/BrandMark';
 import { Column, Row } from '../../components/ui/Layout';
 import { Notice } from '../../components/ui/Notice';
+import { QueryContent } from '../../components/ui/QueryContent';
 import { Screen } from '../../components/ui/Screen';
+import { SkeletonRows } from '../../components/ui/Skeleton';
 import { Text } from '../../components/ui/Text';
-import type { PendingSignIn } from '../../lib/auth/queries';
-import { useRuntime } from '../../lib/runtime/context';
+import { type PendingSignIn, useCodeRecipient, useDiscardSignInCode } from '../../lib/auth/queries';
 import { useConnectivity } from '../../lib/runtime/use-connectivity';
 import { useSession } from '../../lib/auth/use-session';
 import { playHaptic } from '../../lib/feedback/haptics';
 import { useGoBack } from '../../lib/navigation/use-go-back';
-import type { Setting } from '../../lib/settings/settings';
-import { useSetting } from '../../lib/settings/use-setting';
 import { LegalLinks } from '../about/LegalLinks';
 
-/** Stored, because a phone can reload the app while the traveller reads the email. */
-const CODE_REQUEST_SETTING: Setting<{ email: string; expiresAtMs: number } | null> = {
-  key: 'signInCodeRequest',
-  scope: 'device',
-  schema: z.object({ email: z.string(), expiresAtMs: z.number() }).nullable(),
-  defaultValue: null,
-};
-
-interface StepsProps {
-  /** The address that an unexpired code was sent to. */
-  storedRecipient: string | null;
-  onRecipientChange: (email: string | null) => void;
-}
-
-function SignInSteps({ storedRecipient, onRecipientChange }: StepsProps): ReactElement {
+function SignInSteps({ codeRecipient }: { codeRecipient: string | null }): ReactElement {
   const goBack = useGoBack();
   const { lastUser } = useSession();
   const { isOnline } = useConnectivity();
-  const [progress, setProgress] = useState<{ email: string; isCodeSent: boolean }>();
-  const { email, isCodeSent } = progress ?? {
-    email: storedRecipient ?? lastUser?.email ?? '',
-    isCodeSent: storedRecipient !== null,
-  };
+  const { mutate: discardCode } = useDiscardSignInCode();
+  const [{ email, isCodeSent }, setProgress] = useState({
+    email: codeRecipient ?? lastUser?.email ?? '',
+    isCodeSent: codeRecipient !== null,
+  });
   const [pendingSignIn, setPendingSignIn] = useState<PendingSignIn | null>(null);
 
-  function changeRecipient(recipient: string | null): void {
-    setProgress({ email: recipient ?? email, isCodeSent: recipient !== null });
-    onRecipientChange(recipient);
+  function changeEmail(): void {
+    discardCode();
+    setProgress({ email, isCodeSent: false });
   }
   function handleSignedIn(): void {
     playHaptic('success');
     goBack();
   }
   function handleVerified(result: PendingSignIn | null): void {
-    setProgress({ email, isCodeSent });
-    onRecipientChange(null);
     if (result) setPendingSignIn(result);
     else handleSignedIn();
   }
@@ -87,28 +68,24 @@ function SignInSteps({ storedRecipient, onRecipientChange }: StepsProps): ReactE
         />
       )}
       {isCodeSent ? (
-        <CodeForm email={email} onChangeEmail={() => changeRecipient(null)} onVerified={handleVerified} />
+        <CodeForm email={email} onChangeEmail={changeEmail} onVerified={handleVerified} />
       ) : (
-        <EmailForm initialEmail={email} onCodeSent={changeRecipient} />
+        <EmailForm
+          initialEmail={email}
+          onCodeSent={(recipient) => setProgress({ email: recipient, isCodeSent: true })}
+        />
       )}
     </>
   );
 }
 
 export function SignInScreen(): ReactElement {
-  const { getTimeMs } = useRuntime().services;
-  const { value: codeRequest, isLoaded, updateValue } = useSetting(CODE_REQUEST_SETTING);
-  const saveRecipient = (email: string | null): void =>
-    updateValue(() => (email ? { email, expiresAtMs: getTimeMs() + CODE_LIFETIME_MINUTES * 60_000 } : null));
   return (
     <Screen title="Sign in">
       <Column gap="xl" style={styles.form}>
-        {isLoaded && (
-          <SignInSteps
-            storedRecipient={codeRequest && codeRequest.expiresAtMs > getTimeMs() ? codeRequest.email : null}
-            onRecipientChange={saveRecipient}
-          />
-        )}
+        <QueryContent query={useCodeRecipient()} placeholder={<SkeletonRows rowCount={3} />}>
+          {(codeRecipient) => <SignInSteps codeRecipient={codeRecipient} />}
+        </QueryContent>
         <Column>
           <Text variant="small" color="textSecondary" align="center">
             By signing in you agree to the terms.
