@@ -178,7 +178,7 @@ class PathSearch {
       detourBlocks: detourBlocks?.length ? new Set(detourBlocks.map(({ block }) => block)) : null,
       landmarks: backbone && {
         version: backbone.file.landmarkVersion,
-        costs: isSameVersion ? backbone.columns[`${this.query.rules.profile}Landmarks`] : null,
+        costs: isSameVersion ? backbone.readLandmarkCosts(this.query.rules.profile) : null,
       },
     };
   }

@@ -1,5 +1,6 @@
 import { PbfReader } from 'pbf';
 import type { Bbox, LatLon, Position } from '../../api/common';
+import type { RouteProfile } from '../../api/routing';
 import { measureDistanceM, METRES_PER_DEGREE, RADIANS_PER_DEGREE, toLatLon } from '../../geo/distance';
 import { interpolatePosition, listLineSteps, projectOntoStep } from '../../geo/line-steps';
 import { type CellId, toCellId } from '../../offline/cells';
@@ -9,6 +10,7 @@ import {
   type CellColumns,
   type CellHeader,
   type GraphFile,
+  LANDMARK_COUNT,
   PORTAL_ORDINAL_COUNT,
   type RoadRecord,
   SIDE_OFFSETS,
@@ -53,6 +55,8 @@ function roundPosition([lon, lat]: Position): Position {
 
 /** The roads of one cell, from the cell's own file or from the backbone. */
 export class GraphCell {
+  private readonly landmarkCosts: Partial<Record<RouteProfile, Uint16Array>> = {};
+
   constructor(
     readonly file: GraphFile,
     readonly header: CellHeader,
@@ -74,6 +78,17 @@ export class GraphCell {
 
   getWayId(edge: number): number {
     return this.columns.edgeTracks[edge]! + this.columns.edgeWayOffsets[edge]!;
+  }
+
+  /** LANDMARK_COUNT lower bounds for each junction, in a cell of the backbone. */
+  readLandmarkCosts(profile: RouteProfile): Uint16Array {
+    let costs = this.landmarkCosts[profile];
+    if (costs) return costs;
+    costs = new Uint16Array(this.header.junctionCount * LANDMARK_COUNT);
+    const reader = new PbfReader(this.columns[`${profile}Landmarks`] as Uint8Array);
+    for (let index = 0; index < costs.length; index++)
+      costs[index] = reader.readSVarint() + (index < LANDMARK_COUNT ? 0 : costs[index - LANDMARK_COUNT]!);
+    return (this.landmarkCosts[profile] = costs);
   }
 
   getNeighbourId(portal: number): CellId {

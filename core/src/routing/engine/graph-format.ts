@@ -94,7 +94,7 @@ const COLUMN_NAMES = [
   'shapes',
   /** By junction: x and y. Empty in the backbone. */
   'junctionPositions',
-  /** By junction: a lower bound of the cost to each landmark. Empty in a cell's own file. */
+  /** Varints. By junction: its cost to each landmark, less that of the junction before. Empty in a cell's own file. */
   'onroadLandmarks',
   'offroadLandmarks',
   'portalKeys',

@@ -2,7 +2,7 @@ import FlatQueue from 'flatqueue';
 import type { CellId } from '../../offline/cells';
 import { getTurnCost, U_TURN_COST } from './costs';
 import type { GraphCell } from './graph-cell';
-import { BLOCK_EDGE_COUNT, type Column } from './graph-format';
+import { BLOCK_EDGE_COUNT } from './graph-format';
 import type { LegRules, Traversal } from './leg-rules';
 
 /** Each cell's labels start at a multiple of 2 ** PAGE_BITS, so the high bits of a label identify its cell. */
@@ -21,7 +21,7 @@ export interface OpenCell {
   /** Blocks near an obstacle, in which a through route may leave the core. */
   detourBlocks: Set<number> | null;
   /** `costs` is null when the cell's own file and the backbone come from different map versions. */
-  landmarks: { version: number; costs: Column | null } | null;
+  landmarks: { version: number; costs: Uint16Array | null } | null;
 }
 
 /** The label of `arc` is `firstLabel + arc`. Its cost includes the whole arc. */

@@ -61,6 +61,17 @@ function encodeShapes(
   return { shapes: writer.finish(), blockOffsets, blockBoxes };
 }
 
+function encodeLandmarkCosts(table: Uint16Array, nodes: readonly number[]): Uint8Array {
+  const writer = new PbfWriter();
+  const previousCosts = new Uint16Array(LANDMARK_COUNT);
+  for (const node of nodes) {
+    const costs = table.subarray(node * LANDMARK_COUNT, (node + 1) * LANDMARK_COUNT);
+    costs.forEach((cost, landmark) => writer.writeSVarint(cost - previousCosts[landmark]!));
+    previousCosts.set(costs);
+  }
+  return writer.finish();
+}
+
 /** Encodes one file: the backbone of several cells when it has `landmarks`, and otherwise all of one cell. */
 class FileEncoder {
   private readonly stringIndexes = new Map<string, number>();
@@ -118,14 +129,7 @@ class FileEncoder {
     const forwardArcs = this.listForwardArcs(layout);
     const edges = forwardArcs.map((arc) => graph.getEdge(arc));
     const junctionArcs = layout.junctionArcs.map((arc) => graphArcs[arc]!);
-    const listLandmarkCosts = (table: Uint16Array): Uint16Array => {
-      const costs = new Uint16Array(junctionArcs.length * LANDMARK_COUNT);
-      junctionArcs.forEach((arc, junction) => {
-        const start = graph.getStartNode(arc) * LANDMARK_COUNT;
-        costs.set(table.subarray(start, start + LANDMARK_COUNT), junction * LANDMARK_COUNT);
-      });
-      return costs;
-    };
+    const junctionNodes = junctionArcs.map((arc) => graph.getStartNode(arc));
     const getJunctionPosition = (arc: number): number[] =>
       [header.originX, header.originY].map((origin, axis) =>
         Math.round((graph.coordinates[graph.getStartIndex(arc) + axis]! - origin) / JUNCTION_UNITS),
@@ -142,8 +146,8 @@ class FileEncoder {
         landmarks && record.hazards.length === 0 ? 0 : way.wayId - way.track,
       ),
       junctionPositions: landmarks ? [] : junctionArcs.flatMap(getJunctionPosition),
-      onroadLandmarks: landmarks ? listLandmarkCosts(landmarks.onroad) : [],
-      offroadLandmarks: landmarks ? listLandmarkCosts(landmarks.offroad) : [],
+      onroadLandmarks: landmarks ? encodeLandmarkCosts(landmarks.onroad, junctionNodes) : [],
+      offroadLandmarks: landmarks ? encodeLandmarkCosts(landmarks.offroad, junctionNodes) : [],
     };
   }
 

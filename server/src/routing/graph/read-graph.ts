@@ -23,6 +23,7 @@ import { isolateHazards, splitAtBarriers, type Vertex } from './split-way';
 const SHAPE_TOLERANCE_M = 2;
 const WKB_HEADER_BYTES = 9;
 const LOCAL_HIGHWAYS = ['residential', 'living_street', 'service'];
+const URBAN_LOCAL_HIGHWAYS = [...LOCAL_HIGHWAYS, 'unclassified', 'road', 'track'];
 const THROUGH_HIGHWAYS = ['trunk', 'primary', 'secondary', 'tertiary', 'unclassified', 'road'];
 /** preferred / maxSealed is the detour that the off-road profile accepts. */
 const OFFROAD_WEIGHTS_KMH = { preferred: 100, maxSealed: 65, minor: 40, discouraged: 10 };
@@ -82,7 +83,8 @@ class GraphBuilder {
     const { graph, roadNodes } = this;
     const way = { wayId: road.wayId, track: Number(road.trackId.slice(1)), name: road.name ?? road.ref };
     const wayRecord = this.createRecord(road);
-    const level = LOCAL_HIGHWAYS.includes(road.highway) ? LEVELS.local : LEVELS.backbone;
+    const isLocal = (road.isUrban ? URBAN_LOCAL_HIGHWAYS : LOCAL_HIGHWAYS).includes(road.highway);
+    const level = isLocal ? LEVELS.local : LEVELS.backbone;
     const flags = getEdgeFlags(road);
     const wayVertices = decodeVertices(road);
     const parts = road.nodeIds.some((nodeId) => roadNodes.has(nodeId))

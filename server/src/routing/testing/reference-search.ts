@@ -1,0 +1,81 @@
+import { toCellId } from '@saltbush/core/offline/cells';
+import { getTurnCost, U_TURN_COST } from '@saltbush/core/routing/engine/costs';
+import { GraphStore } from '@saltbush/core/routing/engine/graph-store';
+import FlatQueue from 'flatqueue';
+import { listGraphFiles, readGraphFile } from '../graph-files';
+
+/**
+ * Dijkstra over every road of `map`, without the backbone, landmarks or any other pruning. The returned function
+ * searches from a snapped stop, and returns a function that gives the cost to another.
+ */
+export async function createReferenceSearch(map) {
+  const store = new GraphStore((id) => readGraphFile(map, id), Infinity);
+  const cells = new Map();
+  const cellsByLabel = [];
+  for (const { id } of await listGraphFiles(map)) {
+    const [zoom, x, y] = id.split('/').map(Number);
+    if (zoom !== 9) continue;
+    const cell = { graph: await store.readDetailedCell(toCellId(x, y)), firstLabel: cellsByLabel.length };
+    cells.set(toCellId(x, y), cell);
+    cell.graph.columns.arcRings.forEach(() => cellsByLabel.push(cell));
+  }
+
+  return (from, rules) => {
+    /** By arc: the cost of reaching its first node, before and after turning onto it. */
+    const [nodeCosts, entryCosts] = [0, 1].map(() => new Float64Array(cellsByLabel.length).fill(Infinity));
+    const queue = new FlatQueue();
+
+    function getDriveCost(graph, edge, fromM, toM) {
+      if (fromM === toM) return 0;
+      if (graph.columns.edgeFlags[edge] & (fromM < toM ? 1 : 2)) return Infinity;
+      return Math.abs(toM - fromM) * rules.getCostPerM(graph.getRecord(edge), false);
+    }
+
+    function enterArc({ firstLabel }, arc, cost, turnCost) {
+      const label = firstLabel + arc;
+      nodeCosts[label] = Math.min(nodeCosts[label], cost);
+      if (cost + turnCost < entryCosts[label]) queue.push(label, (entryCosts[label] = cost + turnCost));
+    }
+
+    function leaveArc(cell, arc, cost) {
+      const { graph } = cell;
+      const { arcRings, arcNodes } = graph.columns;
+      const portal = arcNodes[arc ^ 1] - graph.header.junctionCount - 1;
+      if (portal >= 0) {
+        const neighbour = cells.get(graph.getNeighbourId(portal));
+        return enterArc(neighbour, neighbour.graph.findEntryArc(graph, portal), cost, 0);
+      }
+      if (arcRings[arc ^ 1] === 0) return enterArc(cell, arc ^ 1, cost, U_TURN_COST);
+      for (let next = (arc ^ 1) + arcRings[arc ^ 1]; next !== (arc ^ 1); next += arcRings[next])
+        enterArc(cell, next, cost, cost === 0 ? 0 : getTurnCost(graph, arc ^ 1, next));
+    }
+
+    const origin = cells.get(from.cellId);
+    for (const { edge, alongM } of from.points) {
+      leaveArc(origin, edge * 2, getDriveCost(origin.graph, edge, alongM, origin.graph.columns.edgeLengthsM[edge]));
+      leaveArc(origin, edge * 2 + 1, getDriveCost(origin.graph, edge, alongM, 0));
+    }
+    while (queue.length > 0) {
+      const label = queue.pop();
+      const cell = cellsByLabel[label];
+      const arc = label - cell.firstLabel;
+      const lengthM = cell.graph.columns.edgeLengthsM[arc >> 1];
+      const fromM = arc & 1 ? lengthM : 0;
+      leaveArc(cell, arc, entryCosts[label] + getDriveCost(cell.graph, arc >> 1, fromM, lengthM - fromM));
+    }
+
+    return (to) => {
+      const { graph, firstLabel } = cells.get(to.cellId);
+      const costs = to.points.flatMap(({ edge, alongM }) => [
+        ...[0, graph.columns.edgeLengthsM[edge]].map(
+          (fromM, isBackward) =>
+            (fromM === alongM ? nodeCosts : entryCosts)[firstLabel + edge * 2 + isBackward] + getDriveCost(graph, edge, fromM, alongM),
+        ),
+        ...from.points
+          .filter((point) => from.cellId === to.cellId && point.edge === edge)
+          .map((point) => getDriveCost(graph, edge, point.alongM, alongM)),
+      ]);
+      return Math.min(...costs);
+    };
+  };
+}
