@@ -2,6 +2,7 @@ import type { StorageContext } from '../context';
 import type { MapStorage } from '../map-data/versions';
 import { selectBackbone } from './graph/backbone';
 import { markConnectivity } from './graph/connectivity';
+import { markDensity } from './graph/density';
 import { encodeGraphFiles } from './graph/encode-files';
 import { readRoadGraph } from './graph/read-graph';
 import { listAccessWayIds, listTurnRestrictions } from './graph/repository';
@@ -15,6 +16,7 @@ export async function buildRoutingGraphs({ database }: StorageContext, map: MapS
     listAccessWayIds(database, map),
     listTurnRestrictions(database, map),
   ]);
+  markDensity(graph);
   selectBackbone(graph, accessWayIds);
   compileTurnRestrictions(graph, restrictions);
   markConnectivity(graph);

@@ -1,6 +1,6 @@
 import type { RouteProfile } from '../../api/routing';
 import type { GraphCell } from './graph-cell';
-import { BEARING_COUNT, EDGE_FLAGS, type RoadRecord, TURN_FLAGS } from './graph-format';
+import { BEARING_COUNT, EDGE_FLAGS, type RoadRecord, TURN_DELAY_SHIFT, TURN_FLAGS } from './graph-format';
 
 // A cost is in weighted seconds. Request options only add to these, which keeps the landmark bounds valid.
 
@@ -10,6 +10,8 @@ const MAX_WEIGHT_KMH = 100;
 export const MIN_COST_PER_M = KMH_PER_MPS / MAX_WEIGHT_KMH;
 const ONROAD_SPEED_FACTORS = { sealed: 1, unsealed: 0.75, '4wd': 0.5 };
 const ONROAD_FOUR_WHEEL_DRIVE_FACTOR = 10;
+/** For each level of density. It stands for traffic and lights, so a route prefers a bypass to a city centre. */
+const DENSITY_SURCHARGE = 0.03;
 
 /** One metre outweighs 25,000 km of highway, so a route has the least possible distance of roads to avoid. */
 export const AVOIDED_COST_PER_M = 1e6;
@@ -19,20 +21,22 @@ export const DESTINATION_ENTRY_COST = 1e13;
 export const CORE_EXIT_COST = 30;
 /** The only U-turn that a route makes between stops is at a dead end. */
 export const U_TURN_COST = 600;
-const GIVE_WAY_COST = 3;
-/** By clockwise change of bearing. Traffic drives on the left, so a right turn crosses it. */
-const TURN_COSTS = [0, 0, 3, 6, 7, 8, 12, 20, 20, 20, 8, 4, 3, 3, 1, 0];
+/** Multiples of an approach's delay, by clockwise change of bearing. A right turn crosses the oncoming traffic. */
+const TURN_FACTORS = [0.5, 0.6, 1, 2.5, 2.5, 2.5, 3.5, 6, 10, 6, 1.5, 1, 1, 1, 0.75, 0.6];
+const MIN_CROSSROADS_FACTOR = 2;
+/** Indexes of TURN_FACTORS. A left turn crosses no traffic, even at a crossroads. */
+const LEFT_TURN_ANGLES = { first: 10, last: 14 };
 
 const { destinationOnly: DESTINATION_ONLY, hasTurnBans: HAS_TURN_BANS } = EDGE_FLAGS;
-const { isBackboneIntersection: IS_BACKBONE_INTERSECTION, givesWay: GIVES_WAY } = TURN_FLAGS;
+const { isBackboneIntersection: IS_BACKBONE_INTERSECTION, isCrossroads: IS_CROSSROADS } = TURN_FLAGS;
 
 export function getProfileCostPerM(
-  { surface, speedKmh, offroadWeightKmh }: Pick<RoadRecord, 'surface' | 'speedKmh' | 'offroadWeightKmh'>,
+  { surface, speedKmh, offroadWeightKmh, density }: RoadRecord,
   profile: RouteProfile,
 ): number {
   const weightKmh = profile === 'onroad' ? speedKmh * ONROAD_SPEED_FACTORS[surface] : offroadWeightKmh;
   const factor = profile === 'onroad' && surface === '4wd' ? ONROAD_FOUR_WHEEL_DRIVE_FACTOR : 1;
-  return (factor * KMH_PER_MPS) / Math.max(MIN_WEIGHT_KMH, Math.min(MAX_WEIGHT_KMH, weightKmh));
+  return (factor * (1 + density * DENSITY_SURCHARGE) * KMH_PER_MPS) / Math.max(MIN_WEIGHT_KMH, Math.min(MAX_WEIGHT_KMH, weightKmh));
 }
 
 /** The key in `turnBans` of the turn between two arcs that leave one node. */
@@ -49,13 +53,15 @@ export function getTurnCost({ header, columns }: GraphCell, approachArc: number,
   let cost = columns.edgeFlags[exit]! & ~flags & DESTINATION_ONLY ? DESTINATION_ENTRY_COST : 0;
   if (exit >= header.coreEdgeCount && approach < header.coreEdgeCount) cost += CORE_EXIT_COST;
   const turn = columns.arcTurns[approachArc]!;
+  const delay = turn >> TURN_DELAY_SHIFT;
   // The backbone omits intersections with local streets, so passing one is free in the cell's own file too.
   const isFree =
-    turn === 0 ||
+    delay === 0 ||
     (!(turn & IS_BACKBONE_INTERSECTION) &&
       approach < header.backboneEdgeCount &&
       exit < header.backboneEdgeCount);
   if (isFree) return cost;
   const angle = (columns.arcTurns[exitArc]! - turn + BEARING_COUNT / 2) & (BEARING_COUNT - 1);
-  return cost + TURN_COSTS[angle]! + (turn & GIVES_WAY ? GIVE_WAY_COST : 0);
+  const crossesTraffic = turn & IS_CROSSROADS && (angle < LEFT_TURN_ANGLES.first || angle > LEFT_TURN_ANGLES.last);
+  return cost + delay * (crossesTraffic ? Math.max(MIN_CROSSROADS_FACTOR, TURN_FACTORS[angle]!) : TURN_FACTORS[angle]!);
 }

@@ -45,8 +45,12 @@ export const EDGE_FLAGS = {
   noExit: 32,
 } as const;
 
-/** The low bits of an `arcTurns` value are the arc's initial bearing. The value is 0 where a road only continues. */
-export const TURN_FLAGS = { isIntersection: 16, isBackboneIntersection: 32, givesWay: 64 } as const;
+/**
+ * From its low bits up, an `arcTurns` value holds the arc's initial bearing, these flags, and the delay of traffic
+ * that arrives against the arc. It is 0 where a road only continues.
+ */
+export const TURN_FLAGS = { isBackboneIntersection: 16, isCrossroads: 32 } as const;
+export const TURN_DELAY_SHIFT = 6;
 
 /** The attributes that edges share. Records are the first strings of a file, as JSON. */
 export interface RoadRecord extends RatedRoad {
@@ -55,6 +59,8 @@ export interface RoadRecord extends RatedRoad {
   speedKmh: number;
   /** The off-road profile's preference for the road, expressed as a speed. */
   offroadWeightKmh: number;
+  /** How much road surrounds it: 0 in the country, up to 15 in a city centre. */
+  density: number;
   /** Identifies a connected network: 0 for the largest, rising as networks get smaller. */
   componentRank: number;
 }

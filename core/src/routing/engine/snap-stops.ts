@@ -17,6 +17,8 @@ const SEARCH_RADII_M = [300, 3000, 30_000, MAX_SNAP_DISTANCE_M];
 const MAX_LATITUDE_DEG = 80;
 /** An on-road stop between a street and a fire trail is reached from the street. */
 const FOUR_WHEEL_DRIVE_PENALTY_M = 50;
+/** A house midway between its street and a divided road is reached from the street. */
+const ONE_WAY_PENALTY_M = 3;
 
 /** A stop's position on the road network. */
 export interface SnappedStop {
@@ -35,7 +37,8 @@ function getPenaltyM(rules: LegRules, cell: GraphCell, { edge, alongM }: EdgePoi
     rules.exceedsSignedLimit(record) ||
     rules.getRestrictionCost({ cell, edge, fromM: alongM - 0.5, toM: alongM + 0.5 }) > 0;
   if (isRestricted) return ROADSIDE_DISTANCE_M;
-  return rules.profile === 'onroad' && record.surface === '4wd' ? FOUR_WHEEL_DRIVE_PENALTY_M : 0;
+  if (rules.profile === 'onroad' && record.surface === '4wd') return FOUR_WHEEL_DRIVE_PENALTY_M;
+  return cell.columns.edgeFlags[edge]! & (EDGE_FLAGS.noForward | EDGE_FLAGS.noBackward) ? ONE_WAY_PENALTY_M : 0;
 }
 
 function listCellsByDistance(point: LatLon, radiusM: number): { cellId: CellId; distanceM: number }[] {

@@ -1,17 +1,10 @@
 import { crc32 } from 'node:zlib';
-import { RADIANS_PER_DEGREE } from '@saltbush/core/geo/distance';
 import type { CellId } from '@saltbush/core/offline/cells';
-import {
-  BEARING_COUNT,
-  type CellHeader,
-  TURN_FLAGS,
-  UNITS_PER_DEGREE,
-} from '@saltbush/core/routing/engine/graph-format';
+import { type CellHeader, UNITS_PER_DEGREE } from '@saltbush/core/routing/engine/graph-format';
 import { getCellBorders } from './cell-borders';
+import { listArcTurns } from './intersections';
 import { type Adjacency, LEVELS, type RoadGraph } from './road-graph';
 
-/** At an intersection, a road gives way to one that is at least this much faster. */
-const GIVE_WAY_MARGIN_KMH = 5;
 const MORTON_BIT_COUNT = 10;
 const MORTON_SHIFT = 7;
 
@@ -78,26 +71,6 @@ function orderArcs(
   return graphArcs;
 }
 
-/** The `arcTurns` value of `arc`, which leaves a node with `siblingArcs`, itself included. */
-function getArcTurn(graph: RoadGraph, arc: number, siblingArcs: readonly number[]): number {
-  const { coordinates } = graph;
-  const start = graph.getStartIndex(arc);
-  const next = start + (arc & 1 ? -2 : 2);
-  const lonScale = Math.cos((coordinates[start + 1]! / UNITS_PER_DEGREE) * RADIANS_PER_DEGREE);
-  const angle = Math.atan2(
-    (coordinates[next]! - coordinates[start]!) * lonScale,
-    coordinates[next + 1]! - coordinates[start + 1]!,
-  );
-  const edges = siblingArcs.map((sibling) => graph.getEdge(sibling));
-  const { speedKmh } = graph.getEdge(arc).record;
-  return (
-    (Math.round((angle / (2 * Math.PI)) * BEARING_COUNT) & (BEARING_COUNT - 1)) |
-    TURN_FLAGS.isIntersection |
-    (edges.filter(({ level }) => level !== LEVELS.local).length > 2 ? TURN_FLAGS.isBackboneIntersection : 0) |
-    (edges.some(({ record }) => record.speedKmh >= speedKmh + GIVE_WAY_MARGIN_KMH) ? TURN_FLAGS.givesWay : 0)
-  );
-}
-
 function computeChecksum(graph: RoadGraph, graphArcs: readonly number[]): number {
   const values: number[] = [];
   for (const arc of graphArcs) {
@@ -130,10 +103,11 @@ export function createCellLayout(
     if (rings[firstArc]) return;
     const siblingArcs = adjacency.listArcs(graph.getStartNode(graphArc)).filter((arc) => cellArcs.has(arc));
     const ring = siblingArcs.map((arc) => cellArcs.get(arc)!).sort((first, second) => first - second);
-    for (const arc of ring) {
+    const turns = ring.length > 2 ? listArcTurns(graph, ring.map((arc) => graphArcs[arc]!)) : [];
+    ring.forEach((arc, index) => {
       rings[arc] = ring;
-      if (ring.length > 2) arcTurns[arc] = getArcTurn(graph, graphArcs[arc]!, siblingArcs);
-    }
+      arcTurns[arc] = turns[index] ?? 0;
+    });
     if ((ring[2] ?? Infinity) < coreEdgeCount * 2) junctionArcs.push(firstArc);
   });
 

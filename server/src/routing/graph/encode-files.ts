@@ -171,8 +171,7 @@ class FileEncoder {
       portalArcs.push(arc);
       arcNodes[arc] = junctionArcs.length + portalKeys.push(portalKey);
     }
-    const keptTurnFlag = this.landmarks ? TURN_FLAGS.isBackboneIntersection : TURN_FLAGS.isIntersection;
-    const keptTurns = arcTurns.slice(0, arcCount).map((turn) => (turn & keptTurnFlag ? turn : 0));
+    const keptTurns = arcTurns.slice(0, arcCount).map((turn) => (!this.landmarks || turn & TURN_FLAGS.isBackboneIntersection ? turn : 0));
     return { arcRings, arcNodes, arcTurns: keptTurns, portalKeys, portalArcs, turnBans };
   }
 }

@@ -35,8 +35,13 @@ function getOffroadWeightKmh({ highway, surface, isUrban, name, tags }: Road, sp
   return isThroughRoad ? OFFROAD_WEIGHTS_KMH.preferred : OFFROAD_WEIGHTS_KMH.minor;
 }
 
-function getEdgeFlags({ tags, highway, access }: Road): number {
-  const isImplied = highway === 'motorway' || hasTag(tags, 'junction', ['roundabout', 'circular']);
+function isRoundabout({ tags }: Road): boolean {
+  return hasTag(tags, 'junction', ['roundabout', 'circular']);
+}
+
+function getEdgeFlags(road: Road): number {
+  const { tags, highway, access } = road;
+  const isImplied = highway === 'motorway' || isRoundabout(road);
   const oneway =
     tags['oneway:motorcar'] ?? tags['oneway:motor_vehicle'] ?? tags.oneway ?? (isImplied ? 'yes' : 'no');
   return (
@@ -81,7 +86,7 @@ class GraphBuilder {
 
   addRoad(road: SourceRoad): void {
     const { graph, roadNodes } = this;
-    const way = { wayId: road.wayId, track: Number(road.trackId.slice(1)), name: road.name ?? road.ref };
+    const way = { wayId: road.wayId, track: Number(road.trackId.slice(1)), name: road.name ?? road.ref, highway: road.highway, isRoundabout: isRoundabout(road) };
     const wayRecord = this.createRecord(road);
     const isLocal = (road.isUrban ? URBAN_LOCAL_HIGHWAYS : LOCAL_HIGHWAYS).includes(road.highway);
     const level = isLocal ? LEVELS.local : LEVELS.backbone;
@@ -137,6 +142,7 @@ class GraphBuilder {
       speedKmh,
       offroadWeightKmh: getOffroadWeightKmh(road, speedKmh),
       hazards: hazard ? [hazard] : [],
+      density: 0,
       componentRank: 0,
     };
     const key = JSON.stringify(record);

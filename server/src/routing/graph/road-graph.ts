@@ -10,6 +10,8 @@ export interface Way {
   /** The way id in the id of its track. */
   track: number;
   name: string | null;
+  highway: string;
+  isRoundabout: boolean;
 }
 
 export interface Edge {
