@@ -36,7 +36,10 @@ export function getProfileCostPerM(
 ): number {
   const weightKmh = profile === 'onroad' ? speedKmh * ONROAD_SPEED_FACTORS[surface] : offroadWeightKmh;
   const factor = profile === 'onroad' && surface === '4wd' ? ONROAD_FOUR_WHEEL_DRIVE_FACTOR : 1;
-  return (factor * (1 + density * DENSITY_SURCHARGE) * KMH_PER_MPS) / Math.max(MIN_WEIGHT_KMH, Math.min(MAX_WEIGHT_KMH, weightKmh));
+  return (
+    (factor * (1 + density * DENSITY_SURCHARGE) * KMH_PER_MPS) /
+    Math.max(MIN_WEIGHT_KMH, Math.min(MAX_WEIGHT_KMH, weightKmh))
+  );
 }
 
 /** The key in `turnBans` of the turn between two arcs that leave one node. */
@@ -62,6 +65,10 @@ export function getTurnCost({ header, columns }: GraphCell, approachArc: number,
       exit < header.backboneEdgeCount);
   if (isFree) return cost;
   const angle = (columns.arcTurns[exitArc]! - turn + BEARING_COUNT / 2) & (BEARING_COUNT - 1);
-  const crossesTraffic = turn & IS_CROSSROADS && (angle < LEFT_TURN_ANGLES.first || angle > LEFT_TURN_ANGLES.last);
-  return cost + delay * (crossesTraffic ? Math.max(MIN_CROSSROADS_FACTOR, TURN_FACTORS[angle]!) : TURN_FACTORS[angle]!);
+  const crossesTraffic =
+    turn & IS_CROSSROADS && (angle < LEFT_TURN_ANGLES.first || angle > LEFT_TURN_ANGLES.last);
+  return (
+    cost +
+    delay * (crossesTraffic ? Math.max(MIN_CROSSROADS_FACTOR, TURN_FACTORS[angle]!) : TURN_FACTORS[angle]!)
+  );
 }

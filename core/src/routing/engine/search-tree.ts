@@ -53,8 +53,8 @@ export class SearchTree {
   readonly cells = new Map<CellId, LabelledCell | null>();
   /** Null while the tree grows over all roads. Once set, it keeps to the core and orders junctions by it. */
   private estimateCost: ((cell: OpenCell, junction: number) => number) | null = null;
-  /** The estimate of the label last taken from `queue`. A detour over local streets inherits it. */
-  private currentEstimate = 0;
+  /** Of the label last taken from `queue`. Local streets have no estimates, so a detour adds its cost to this. */
+  private currentPriority = 0;
   private readonly pages: LabelledCell[] = [];
   /** 1 when the vehicle drives `arc ^ 1` for each `arc` of the tree. */
   private readonly reversal: number;
@@ -132,16 +132,13 @@ export class SearchTree {
     for (const label of labels) {
       const cell = this.getCell(label);
       const arc = label - cell.firstLabel;
-      if (this.isThroughArc(cell, arc)) this.enqueueArc(cell, arc, cell.costs[arc]!);
+      if (this.isThroughArc(cell, arc)) this.enqueueArc(cell, arc, cell.costs[arc]!, 0);
     }
   }
 
   popLabel(): number {
-    const priority = this.queue.peekValue()!;
-    const label = this.queue.pop()!;
-    const cell = this.pages[label >> PAGE_BITS]!;
-    this.currentEstimate = priority - cell.costs[label - cell.firstLabel]!;
-    return label;
+    this.currentPriority = this.queue.peekValue()!;
+    return this.queue.pop()!;
   }
 
   /** Relaxes the successors of `label`. Returns NO_CELL, or the cell that must be added before it can. */
@@ -223,10 +220,10 @@ export class SearchTree {
     if (cost >= previousCost) return;
     costs[arc] = cost;
     cell.parents[arc] = parent;
-    this.enqueueArc(cell, arc, cost);
+    this.enqueueArc(cell, arc, cost, cost - parentCost);
   }
 
-  private enqueueArc(cell: LabelledCell, arc: number, cost: number): void {
+  private enqueueArc(cell: LabelledCell, arc: number, cost: number, stepCost: number): void {
     const label = cell.firstLabel + arc;
     if (this.estimateCost === null) return this.queue.push(label, cost);
     const { header, columns } = cell.graph;
@@ -234,6 +231,6 @@ export class SearchTree {
     if (node > 0 && node <= header.junctionCount)
       this.queue.push(label, cost + this.estimateCost(cell, node - 1));
     else if (arc >> 1 < header.coreEdgeCount || cell.detourBlocks === null) this.chain.push(label);
-    else this.queue.push(label, cost + this.currentEstimate);
+    else this.queue.push(label, Math.max(cost, this.currentPriority + stepCost));
   }
 }

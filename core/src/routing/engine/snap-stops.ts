@@ -38,7 +38,9 @@ function getPenaltyM(rules: LegRules, cell: GraphCell, { edge, alongM }: EdgePoi
     rules.getRestrictionCost({ cell, edge, fromM: alongM - 0.5, toM: alongM + 0.5 }) > 0;
   if (isRestricted) return ROADSIDE_DISTANCE_M;
   if (rules.profile === 'onroad' && record.surface === '4wd') return FOUR_WHEEL_DRIVE_PENALTY_M;
-  return cell.columns.edgeFlags[edge]! & (EDGE_FLAGS.noForward | EDGE_FLAGS.noBackward) ? ONE_WAY_PENALTY_M : 0;
+  return cell.columns.edgeFlags[edge]! & (EDGE_FLAGS.noForward | EDGE_FLAGS.noBackward)
+    ? ONE_WAY_PENALTY_M
+    : 0;
 }
 
 function listCellsByDistance(point: LatLon, radiusM: number): { cellId: CellId; distanceM: number }[] {

@@ -103,7 +103,13 @@ export function createCellLayout(
     if (rings[firstArc]) return;
     const siblingArcs = adjacency.listArcs(graph.getStartNode(graphArc)).filter((arc) => cellArcs.has(arc));
     const ring = siblingArcs.map((arc) => cellArcs.get(arc)!).sort((first, second) => first - second);
-    const turns = ring.length > 2 ? listArcTurns(graph, ring.map((arc) => graphArcs[arc]!)) : [];
+    const turns =
+      ring.length > 2
+        ? listArcTurns(
+            graph,
+            ring.map((arc) => graphArcs[arc]!),
+          )
+        : [];
     ring.forEach((arc, index) => {
       rings[arc] = ring;
       arcTurns[arc] = turns[index] ?? 0;

@@ -17,11 +17,15 @@ const MAX_DENSITY = 15;
 export function markDensity(graph: RoadGraph): void {
   const { coordinates } = graph;
   const getSquare = (index: number): number =>
-    Math.floor(coordinates[index + 1]! / SQUARE_UNITS) * COLUMN_COUNT + Math.floor(coordinates[index]! / SQUARE_UNITS);
+    Math.floor(coordinates[index + 1]! / SQUARE_UNITS) * COLUMN_COUNT +
+    Math.floor(coordinates[index]! / SQUARE_UNITS);
   const lengthsM = new Map<number, number>();
   for (let arc = 0; arc < graph.edges.length * 2; arc++) {
     const square = getSquare(graph.getStartIndex(arc));
-    lengthsM.set(square, (lengthsM.get(square) ?? 0) + Math.min(MAX_END_LENGTH_M, graph.getEdge(arc).lengthM / 2));
+    lengthsM.set(
+      square,
+      (lengthsM.get(square) ?? 0) + Math.min(MAX_END_LENGTH_M, graph.getEdge(arc).lengthM / 2),
+    );
   }
   const levels = new Map<number, number>();
   for (const square of lengthsM.keys()) {
@@ -32,7 +36,9 @@ export function markDensity(graph: RoadGraph): void {
   const variantsByRecord = new Map<RoadRecord, RoadRecord[]>();
   for (const edge of graph.edges) {
     const { record, shapeStart, shapeEnd } = edge;
-    const density = Math.round(Math.min(levels.get(getSquare(shapeStart))!, levels.get(getSquare(shapeEnd - 2))!));
+    const density = Math.round(
+      Math.min(levels.get(getSquare(shapeStart))!, levels.get(getSquare(shapeEnd - 2))!),
+    );
     if (!variantsByRecord.has(record)) variantsByRecord.set(record, [record]);
     edge.record = variantsByRecord.get(record)![density] ??= { ...record, density };
   }

@@ -171,7 +171,9 @@ class FileEncoder {
       portalArcs.push(arc);
       arcNodes[arc] = junctionArcs.length + portalKeys.push(portalKey);
     }
-    const keptTurns = arcTurns.slice(0, arcCount).map((turn) => (!this.landmarks || turn & TURN_FLAGS.isBackboneIntersection ? turn : 0));
+    const keptTurns = arcTurns
+      .slice(0, arcCount)
+      .map((turn) => (!this.landmarks || turn & TURN_FLAGS.isBackboneIntersection ? turn : 0));
     return { arcRings, arcNodes, arcTurns: keptTurns, portalKeys, portalArcs, turnBans };
   }
 }

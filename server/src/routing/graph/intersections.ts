@@ -1,5 +1,10 @@
 import { RADIANS_PER_DEGREE } from '@saltbush/core/geo/distance';
-import { BEARING_COUNT, TURN_DELAY_SHIFT, TURN_FLAGS, UNITS_PER_DEGREE } from '@saltbush/core/routing/engine/graph-format';
+import {
+  BEARING_COUNT,
+  TURN_DELAY_SHIFT,
+  TURN_FLAGS,
+  UNITS_PER_DEGREE,
+} from '@saltbush/core/routing/engine/graph-format';
 import { LEVELS, type RoadGraph, type Way } from './road-graph';
 
 /** Highest priority first. Every other road ranks after these. */
@@ -23,7 +28,10 @@ function getBearingRad(graph: RoadGraph, arc: number): number {
   const start = graph.getStartIndex(arc);
   const next = start + (arc & 1 ? -2 : 2);
   const lonScale = Math.cos((coordinates[start + 1]! / UNITS_PER_DEGREE) * RADIANS_PER_DEGREE);
-  return Math.atan2((coordinates[next]! - coordinates[start]!) * lonScale, coordinates[next + 1]! - coordinates[start + 1]!);
+  return Math.atan2(
+    (coordinates[next]! - coordinates[start]!) * lonScale,
+    coordinates[next + 1]! - coordinates[start + 1]!,
+  );
 }
 
 /** The `arcTurns` values of `arcs`, which are all the arcs that leave one intersection. */

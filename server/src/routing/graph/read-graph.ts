@@ -86,7 +86,13 @@ class GraphBuilder {
 
   addRoad(road: SourceRoad): void {
     const { graph, roadNodes } = this;
-    const way = { wayId: road.wayId, track: Number(road.trackId.slice(1)), name: road.name ?? road.ref, highway: road.highway, isRoundabout: isRoundabout(road) };
+    const way = {
+      wayId: road.wayId,
+      track: Number(road.trackId.slice(1)),
+      name: road.name ?? road.ref,
+      highway: road.highway,
+      isRoundabout: isRoundabout(road),
+    };
     const wayRecord = this.createRecord(road);
     const isLocal = (road.isUrban ? URBAN_LOCAL_HIGHWAYS : LOCAL_HIGHWAYS).includes(road.highway);
     const level = isLocal ? LEVELS.local : LEVELS.backbone;

@@ -3,6 +3,8 @@ import { METRES_PER_DEGREE, RADIANS_PER_DEGREE, toLatLon } from '@saltbush/core/
 const SEALED = { highway: 'primary', surface: 'asphalt' };
 const GRAVEL = { highway: 'secondary', surface: 'gravel' };
 const TRACK = { highway: 'track', surface: 'sand', access: 'yes' };
+const STREET = { highway: 'residential', surface: 'asphalt' };
+const ONE_WAY = { ...SEALED, oneway: 'yes' };
 const LOCKED_GATE = { barrier: 'gate', locked: 'yes' };
 const SUMMER_CLOSURE = { 'motor_vehicle:conditional': 'no @ (Dec 01-Mar 15)' };
 
@@ -43,7 +45,19 @@ function defineAlternatives(directTags, detourTags, detourOffsetKm, ...elements)
   );
 }
 
-/** 625 junctions north-east of `x`,0. Hierarchy pruning starts only after a search has crossed several hundred. */
+/** Roads between 2 km approaches. The first is 20 km long, and each is 2 km longer than the one before. */
+function createParallelRoads(tagsByName) {
+  return [
+    ['-2,0 0,0', { ...SEALED, name: 'West' }],
+    ...Object.entries(tagsByName).map(([name, tags], y) => [
+      y ? `0,0 0,${y} 10,${y} 20,${y} 20,0` : '0,0 20,0',
+      { ...tags, name },
+    ]),
+    ['20,0 22,0', { ...SEALED, name: 'East' }],
+  ];
+}
+
+/** 625 junctions north-east of `x`,0. A search keeps to the core only after it has crossed several hundred. */
 function createTown(x) {
   const offsets = Array.from({ length: 25 }, (_value, index) => index / 10);
   const getTags = (offset) => ({
@@ -127,13 +141,78 @@ export const NETWORKS = {
     ['0,0 0,-10 20,-10 20,0', { ...GRAVEL, name: 'Plains Road' }],
     ['20,0 22,0', { ...SEALED, name: 'East' }],
   ),
+  grades: defineNetwork(
+    ...createParallelRoads({
+      Hard: { ...TRACK, smoothness: 'horrible' },
+      Unrated: { highway: 'track', access: 'yes' },
+      Easy: { ...TRACK, surface: 'dirt', '4wd_only': 'recommended' },
+      Gravel: GRAVEL,
+      Bitumen: SEALED,
+    }),
+    ['22,0 27,0', { ...GRAVEL, name: 'Long Access' }],
+    ['22,0 22,-60 29,-60 29,0', { ...SEALED, name: 'Loop' }],
+    ['29,0 27,0', { ...GRAVEL, name: 'Short Access' }],
+  ),
+  signedLimits: defineNetwork(
+    ...createParallelRoads({
+      Underpass: { ...SEALED, maxheight: '2.5', maxweight: '2', trailer: 'no' },
+      Bridge: { ...SEALED, maxweight: '3', caravan: 'no' },
+      Highway: SEALED,
+    }),
+    ['22,0 23,0 25,0', { ...SEALED, name: 'Car Park Road' }],
+    ['23,0', { barrier: 'height_restrictor', maxheight: '2.1' }],
+  ),
+  crossings: defineNetwork(
+    ...createParallelRoads({
+      Punt: { route: 'ferry', motorcar: 'yes', duration: '00:12' },
+      Causeway: SEALED,
+      'Permit Road': { ...SEALED, access: 'permit' },
+      Highway: SEALED,
+    }),
+    ['10,1', { ford: 'yes' }],
+  ),
+  unnamedRoad: defineNetwork(
+    ['-2,0 0,0', { ...SEALED, name: 'West' }],
+    ['0,0 10,0 20,0', SEALED],
+    ['10,0 15,1', { ...SEALED, name: 'Fork' }],
+    ['9,-1 9,1', { ...SEALED, name: 'Overpass' }],
+    ['0,0 0,5 20,5 20,0', { ...SEALED, name: 'Detour' }],
+    ['20,0 22,0', { ...SEALED, name: 'East' }],
+  ),
+  dividedRoad: defineNetwork(
+    ['0,0 5,0', { ...ONE_WAY, name: 'Eastbound' }, 11],
+    ['5,0 9,0 9,-1 5,-1', { ...ONE_WAY, name: 'Turnaround' }, 12],
+    ['5,-1 0,-1', { ...ONE_WAY, name: 'Westbound' }, 13],
+    ['5,3 5,0', { ...SEALED, name: 'North' }],
+    ['5,0 5,-0.5', { ...SEALED, name: 'Crossover' }, 14],
+    ['5,-1 5,-0.5', { ...SEALED, name: 'Crossover' }, 15],
+    ['5,-1 5,-4', { ...SEALED, name: 'South' }],
+    ['5,-1', {}, 16],
+  ),
+  village: defineNetwork(
+    ...createTown(-2.4),
+    ['0,0 50,0 100,0 100.5,0 101,0', { ...SEALED, name: 'West' }],
+    ['100,0 100,0.2 100.5,0.2 100.5,0', { ...STREET, name: 'Back Street' }],
+    ['101,0 102,0', { ...STREET, name: 'Main Street' }],
+    ['102,0 150,0 200,0', { ...SEALED, name: 'East' }],
+    ['102,0 102,0.5', { ...STREET, name: 'Camp Lane' }],
+    ['102,0.5', { tourism: 'camp_site', name: 'Village Camp' }],
+    ['50,0 50,-20 150,-20 150,0', { ...SEALED, name: 'Bypass' }],
+    ...createTown(200),
+  ),
 };
 
-FIXTURE_FEATURES.push({
-  tags: { type: 'restriction', restriction: 'no_right_turn' },
-  members: [
-    { type: 'way', ref: 1, role: 'from' },
-    { type: 'node', ref: 2, role: 'via' },
-    { type: 'way', ref: 3, role: 'to' },
-  ],
-});
+for (const [restriction, from, viaType, viaRefs, to] of [
+  ['no_right_turn', 1, 'node', [2], 3],
+  ['no_u_turn', 11, 'way', [14, 15], 13],
+  ['only_straight_on', 12, 'node', [16], 13],
+]) {
+  FIXTURE_FEATURES.push({
+    tags: { type: 'restriction', restriction },
+    members: [
+      { type: 'way', ref: from, role: 'from' },
+      ...viaRefs.map((ref) => ({ type: viaType, ref, role: 'via' })),
+      { type: 'way', ref: to, role: 'to' },
+    ],
+  });
+}

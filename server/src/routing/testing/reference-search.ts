@@ -1,14 +1,17 @@
 import { toCellId } from '@saltbush/core/offline/cells';
-import { getTurnCost, U_TURN_COST } from '@saltbush/core/routing/engine/costs';
+import { DESTINATION_ENTRY_COST, getTurnCost, U_TURN_COST } from '@saltbush/core/routing/engine/costs';
+import { findPath } from '@saltbush/core/routing/engine/find-path';
 import { GraphStore } from '@saltbush/core/routing/engine/graph-store';
+import { snapStops } from '@saltbush/core/routing/engine/snap-stops';
 import FlatQueue from 'flatqueue';
 import { listGraphFiles, readGraphFile } from '../graph-files';
+import { createMapRouter } from './map-router';
 
 /**
  * Dijkstra over every road of `map`, without the backbone, landmarks or any other pruning. The returned function
  * searches from a snapped stop, and returns a function that gives the cost to another.
  */
-export async function createReferenceSearch(map) {
+async function createReferenceSearch(map) {
   const store = new GraphStore((id) => readGraphFile(map, id), Infinity);
   const cells = new Map();
   const cellsByLabel = [];
@@ -52,7 +55,11 @@ export async function createReferenceSearch(map) {
 
     const origin = cells.get(from.cellId);
     for (const { edge, alongM } of from.points) {
-      leaveArc(origin, edge * 2, getDriveCost(origin.graph, edge, alongM, origin.graph.columns.edgeLengthsM[edge]));
+      leaveArc(
+        origin,
+        edge * 2,
+        getDriveCost(origin.graph, edge, alongM, origin.graph.columns.edgeLengthsM[edge]),
+      );
       leaveArc(origin, edge * 2 + 1, getDriveCost(origin.graph, edge, alongM, 0));
     }
     while (queue.length > 0) {
@@ -69,7 +76,8 @@ export async function createReferenceSearch(map) {
       const costs = to.points.flatMap(({ edge, alongM }) => [
         ...[0, graph.columns.edgeLengthsM[edge]].map(
           (fromM, isBackward) =>
-            (fromM === alongM ? nodeCosts : entryCosts)[firstLabel + edge * 2 + isBackward] + getDriveCost(graph, edge, fromM, alongM),
+            (fromM === alongM ? nodeCosts : entryCosts)[firstLabel + edge * 2 + isBackward] +
+            getDriveCost(graph, edge, fromM, alongM),
         ),
         ...from.points
           .filter((point) => from.cellId === to.cellId && point.edge === edge)
@@ -78,4 +86,26 @@ export async function createReferenceSearch(map) {
       return Math.min(...costs);
     };
   };
+}
+
+/** For each pair of `origins` and `destinations`, the engine's cost divided by that of the reference search. */
+export async function listCostRatios(map, origins, destinations, options) {
+  const [router, searchFrom] = [createMapRouter(map), await createReferenceSearch(map)];
+  const ratios = [];
+  for (const origin of origins) {
+    const searches = new Map();
+    for (const destination of destinations) {
+      const job = await router.startJob({ stops: [origin, destination], ...options }, { nowMs: 0 });
+      const [[from, to], [rules]] = [await snapStops(job), job.legRules];
+      const key = JSON.stringify(from.position);
+      if (!searches.has(key)) searches.set(key, searchFrom(from, rules));
+      const expectedCost = searches.get(key)(to);
+      const cost = (await findPath(job, { from, to, rules }))?.cost ?? Infinity;
+      // Entering a destination-only road would dwarf any other difference.
+      ratios.push(
+        cost === expectedCost ? 1 : 1 + (cost - expectedCost) / (expectedCost % DESTINATION_ENTRY_COST),
+      );
+    }
+  }
+  return ratios;
 }
