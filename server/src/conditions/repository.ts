@@ -32,14 +32,6 @@ export function selectObservation(
   )`;
 }
 
-/** A query for the ids of the tracks that any approved report calls closed, including superseded ones. */
-export function selectClosureTrackIds(map: MapStorage): RawBuilder<unknown> {
-  return sql`
-    SELECT matched.track_id
-    FROM condition_matches AS matched JOIN condition_reports AS report ON report.id = matched.report_id
-    WHERE matched.map_version = ${map.id} AND report.status = 'approved' AND report.condition = 'closed'`;
-}
-
 /** A query for the ids of the tracks whose envelope meets one of `bboxes`. */
 function selectTrackIdsInBboxes(map: MapStorage, bboxes: ConditionQuery['bboxes']): RawBuilder<unknown> {
   // The margin covers the rounding of the bbox by which a device replaces its copy.

@@ -254,7 +254,7 @@ describe('after a reimport that moves a highway by up to 60 m', () => {
         readGraphFile: async (id) =>
           isCellFile(id) ? (oldFiles.get(id)?.bytes ?? null) : readGraphFile(map, id),
       };
-expect(listNames(await calculateRoute(NETWORKS.village(points), { data }))).toContain('Main Street');
+      expect(listNames(await calculateRoute(NETWORKS.village(points), { data }))).toContain('Main Street');
     },
   );
 
