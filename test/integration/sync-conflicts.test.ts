@@ -143,6 +143,17 @@ test.each([true, false])(
   },
 );
 
+test('a recording device that was silent for 31 days no longer holds a trip open, and reopens it on return', async () => {
+  await insertActiveRecording(phone.runtime, {}, tripId);
+  await syncInOrder(phone, desk);
+  for (const { advanceTime } of [desk, phone]) advanceTime(31 * DAY_MS);
+  await insertActiveRecording(desk.runtime, {}, tripId);
+  await saveProgress(desk.runtime, { status: 'completed', sampler: {}, unsavedRuns: [] });
+  await desk.runSync();
+  expect(await desk.readTrips()).toMatchObject([{ state: 'completed' }]);
+  expect(await syncAndReadTrips(phone, desk)).toMatchObject([{ state: 'recording' }]);
+});
+
 test.each([0, 31])('a trip deleted %i days ago stays deleted when a stale device syncs', async (dayCount) => {
   await phone.addPoints(tripId, createPoints(5));
   await syncInOrder(phone, desk);

@@ -33,9 +33,9 @@ async function readTripContent(database, tripId) {
     ...{ id, name, notes, state, shareToken },
     ...(await readTripSyncStatus(database, id)),
     plan: await readTripPlan(database, id),
-    waypoints: (await listWaypoints(database, id)).toSorted((first, second) =>
-      first.id.localeCompare(second.id),
-    ),
+    waypoints: (await listWaypoints(database, id))
+      .map(({ editedAt, ...waypoint }) => waypoint)
+      .toSorted((first, second) => first.id.localeCompare(second.id)),
     photos: (await listStoredPhotos(database, { tripId: id }))
       .filter((photo) => !photo.deleted)
       .map(({ takenAt }) => ({ takenAt })),

@@ -22,12 +22,13 @@ export interface OutgoingItem {
   payloadJson: string;
 }
 
-async function dequeueItem(transaction: SqlExecutor, { collection, recordId }: OutgoingItem): Promise<void> {
+async function dequeueItems(transaction: SqlExecutor, items: readonly OutgoingItem[]): Promise<void> {
+  const keysJson = JSON.stringify(items.map(({ collection, recordId }) => [collection, recordId]));
   for (const tableName of ['syncOutbox', 'syncRejections']) {
-    await transaction.runStatement(`DELETE FROM ${tableName} WHERE collection = ? AND recordId = ?`, [
-      collection,
-      recordId,
-    ]);
+    await transaction.runStatement(
+      `DELETE FROM ${tableName} WHERE (collection, recordId) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))`,
+      [keysJson],
+    );
   }
 }
 
@@ -37,7 +38,7 @@ export async function applyRejection(
   item: OutgoingItem,
   message: string,
 ): Promise<void> {
-  await dequeueItem(transaction, item);
+  await dequeueItems(transaction, [item]);
   await transaction.runStatement(
     'INSERT INTO syncRejections (collection, recordId, ownerId, tripId, editCount, message) VALUES (?, ?, ?, ?, ?, ?)',
     [item.collection, item.recordId, ownerId, item.tripId, item.editCount, message],
@@ -96,6 +97,7 @@ export async function applyPushResponse(
 ): Promise<void> {
   // A conflict copy must exist before content moves into it.
   await storeServerRecords(pass, transaction, { trips: records.trips.filter((trip) => !trip.deleted) });
+  await dequeueItems(transaction, items);
   for (const [index, item] of items.entries()) {
     const result = results[index];
     if (!result) throw new Error(`The push response has no result at index ${index}`);
@@ -103,7 +105,6 @@ export async function applyPushResponse(
       await applyRejection(pass, transaction, item, result.message);
       continue;
     }
-    await dequeueItem(transaction, item);
     if (result.collection === 'trackPoints') await applyPointResult(pass, transaction, result);
     else await applyWriteResult(transaction, item, result);
     const isTripDeleted = records.trips.some((trip) => trip.id === result.id && trip.deleted);

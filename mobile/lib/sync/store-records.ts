@@ -7,6 +7,8 @@ import {
 } from '@saltbush/core/sync/collections';
 import type { SqlExecutor } from '../database/database';
 import { MARK_EDITED_SQL, toRow } from '../database/synced-rows';
+import { readActiveRecording } from '../recording/repository';
+import { updateTrip } from '../trips/repository';
 import { requeueRows } from './lost-writes';
 import type { SyncPass } from './pass';
 import { hasUnsyncedContent, IS_PENDING_SQL } from './pending';
@@ -44,24 +46,20 @@ async function storeTrip(
   trip: StoredRecords['trips'],
 ): Promise<void> {
   const { id, deleted, purgedRevision } = trip;
-  // A tombstone would hide unsynced content, so the trip is pushed instead, which yields a conflict copy for it.
-  // A push also tells the server that this device is still recording into a trip that another has completed.
-  const needsPush = deleted
-    ? await hasUnsyncedContent(transaction, id)
-    : trip.state === 'completed' &&
-      (await transaction.selectRow('SELECT 1 FROM activeRecording WHERE tripId = ?', [id]));
-  let queuedCount = needsPush
-    ? await transaction.runStatement(`UPDATE trips SET ${MARK_EDITED_SQL} WHERE id = ? AND NOT deleted`, [id])
-    : 0;
-  if (purgedRevision && !deleted) {
-    queuedCount += await requeueRows(transaction, CHILD_COLLECTIONS, 'tripId = ? AND revision <= ?', [
-      id,
-      purgedRevision,
-    ]);
-    queuedCount += await transaction.runStatement(
-      'UPDATE serverSegments SET needsConfirmation = 1 WHERE tripId = ?',
+  let queuedCount = 0;
+  // The tombstone would hide unsynced content, so the trip is pushed instead, which yields a conflict copy for it.
+  if (deleted && (await hasUnsyncedContent(transaction, id))) {
+    queuedCount = await transaction.runStatement(
+      `UPDATE trips SET ${MARK_EDITED_SQL} WHERE id = ? AND NOT deleted`,
       [id],
     );
+  } else if (!deleted && purgedRevision) {
+    const conditionSql = 'tripId = ? AND revision <= ? AND NOT deleted';
+    queuedCount =
+      (await requeueRows(transaction, CHILD_COLLECTIONS, conditionSql, [id, purgedRevision])) +
+      (await transaction.runStatement('UPDATE serverSegments SET needsConfirmation = 1 WHERE tripId = ?', [
+        id,
+      ]));
   }
   pass.needsAnotherRound ||= queuedCount > 0;
   await storeRecord(transaction, 'trips', trip, trip.conflictReason ? 'conflict' : 'synced');
@@ -71,6 +69,11 @@ async function storeTrip(
     trip.conflictReason,
     id,
   ]);
+  // Another device completed the trip without knowing that this one is recording into it.
+  const recording = !deleted && trip.state === 'completed' ? await readActiveRecording(transaction) : null;
+  if (recording?.tripId !== id) return;
+  await updateTrip(transaction, id, { state: recording.status }, new Date(pass.getTimeMs()).toISOString());
+  pass.needsAnotherRound = true;
 }
 
 async function storeSegment(transaction: SqlExecutor, segment: StoredRecords['segments']): Promise<void> {
