@@ -18,6 +18,10 @@ const POINT_PARENTS = new Map([
   ['trkpt', 'trkseg'],
 ]);
 
+/** A track point with at most a height and a time. Without a JIT, matching it is several times faster than parsing it. */
+const PLAIN_POINT =
+  /\s*<trkpt lat="([^"]*)" lon="([^"]*)"\s*(?:\/>|>\s*(?:<ele>([^<]*)<\/ele>\s*)?(?:<time>([^<]*)<\/time>\s*)?<\/trkpt>)/y;
+
 function joinParagraphs(existing: string, addition: string): string {
   // Unlike Array.join, concatenation does not copy `existing`, so reading many descriptions takes linear time.
   return existing && addition && existing !== addition ? `${existing}\n${addition}` : existing || addition;
@@ -92,7 +96,23 @@ export function createGpxHandler(
     if (name === 'url') waypoint.note = joinParagraphs(waypoint.note, text);
   }
 
+  function readPlainPoints(chunk: string, startOffset: number): number {
+    if (extensionDepth > 0 || openNames.at(-1) !== 'trkseg') return startOffset;
+    for (let offset = (PLAIN_POINT.lastIndex = startOffset); ; offset = PLAIN_POINT.lastIndex) {
+      const match = PLAIN_POINT.exec(chunk);
+      if (!match) return offset;
+      const lat = parseDegrees(match[1] ?? '', 90);
+      const lon = parseDegrees(match[2] ?? '', 180);
+      const altM = parseElevationM(match[3] ?? '');
+      const t = parseTimeMs(match[4] ?? '');
+      // The parser reads an unusual value, and reports an invalid one with its line.
+      if (Number.isNaN(lat + lon + (altM ?? 0) + (t ?? 0))) return offset;
+      segment.push({ lat, lon, altM, accuracyM: null, speedMps: null, t });
+    }
+  }
+
   return {
+    readPlainPoints,
     openElement(name, attributes) {
       if (extensionDepth > 0 || name === 'extensions') openExtension(name, attributes);
       else if (POINT_PARENTS.has(name)) openPoint(name, attributes);

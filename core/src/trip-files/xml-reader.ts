@@ -28,18 +28,25 @@ export function createXmlReader(document: TripDocument): TextReader {
   let handler: XmlHandler | null = null;
   let depth = 0;
   let text = '';
+  const lastTagEnd = { line: 0, column: 0 };
+
+  function endTag(): void {
+    text = '';
+    lastTagEnd.line = parser.line;
+    lastTagEnd.column = parser.column;
+  }
 
   parser.on('opentag', ({ name, attributes }) => {
     const localName = name.slice(name.indexOf(':') + 1);
     if (handler) handler.openElement(localName, attributes, text);
     else handler = createHandler(localName, attributes, document, parser);
     depth += 1;
-    text = '';
+    endTag();
   });
   parser.on('closetag', () => {
     depth -= 1;
     if (depth > 0) handler?.closeElement(text);
-    text = '';
+    endTag();
   });
   parser.on('text', (content) => (text += content));
   parser.on('cdata', (content) => (text += content));
@@ -50,7 +57,18 @@ export function createXmlReader(document: TripDocument): TextReader {
   });
 
   return {
-    readText: (chunk) => void parser.write(chunk),
+    readText(chunk) {
+      for (let offset = 0, pointOffset = 0; offset < chunk.length; ) {
+        pointOffset = chunk.indexOf('<trkpt', Math.max(offset, pointOffset + 1));
+        const endOffset = pointOffset < 0 ? chunk.length : offset + chunk.slice(offset, pointOffset).trimEnd().length;
+        parser.write(chunk.slice(offset, endOffset));
+        // Inside a comment or CDATA, no tag ends here.
+        const followsTag = parser.line === lastTagEnd.line && parser.column === lastTagEnd.column;
+        offset = (followsTag && handler?.readPlainPoints?.(chunk, endOffset)) || endOffset;
+        // The line breaks that were skipped keep the parser's line number true.
+        if (offset > endOffset) parser.write(chunk.slice(endOffset, offset).replace(/[^\r\n]+/g, ''));
+      }
+    },
     finishDocument() {
       if (depth > 0) {
         throw new TripFileError(

@@ -215,6 +215,13 @@ test.each([
   });
 });
 
+test('reads track points in any spelling, and skips those in a comment', async () => {
+  const point = '<trkpt lat="-30" lon="138"/>';
+  const points = `${point}<!-- <a>${point}${point} -->\r\n${point}<trkpt lon='138' lat='-30'/><trkpt lat=" -30" lon="138"/>${point}`;
+  const trip = await importOnNewDevice(wrapInGpx(`<trk><trkseg>${points.repeat(500)}</trkseg></trk>`));
+  expect(trip.pointCounts).toEqual([2_500]);
+});
+
 test('reads a date without a time', async () => {
   const { waypoints } = await importOnNewDevice(
     wrapInGpx('<wpt lat="-30" lon="138"><time>2021-09-01</time></wpt>'),
@@ -405,6 +412,7 @@ test.each([
   ['no tracks, routes or waypoints', wrapInGpx('<trk><trkseg/></trk>')],
   ['At line 4, “138” isn’t a valid latitude', wrapInGpx(`${WAYPOINT}\n<wpt lat="138" lon="-30"/>`)],
   ['“138,5” isn’t a valid longitude', wrapInGpx('<wpt lat="-30" lon="138,5"/>')],
+  ['At line 6, “91” isn’t a valid latitude', wrapInGpx(`<trk><trkseg>${[1, 2, 91].map((lat) => `\r\n<trkpt lat="${lat}" lon="1"/>`).join('')}`)],
   ['a point has no longitude', wrapInGpx('<wpt lat="-30"/>')],
   ['“01/02/2024” isn’t a valid time', wrapInGpx('<wpt lat="-30" lon="138"><time>01/02/2024</time></wpt>')],
   ['limited to 100,000 characters', wrapInGpx(`<desc>${'x'.repeat(100_001)}</desc>${WAYPOINT}`)],
