@@ -115,8 +115,8 @@ test('days, lines and Recently deleted', async ({ page, backend }) => {
     getButton(page, 'Create link').click(),
   ]);
   await page.goto((await response.json()).url);
-  await getButton(page, /^Day 2/).click();
-  await getButton(page, /^Day 2/).evaluate((row) => row.scrollIntoView({ block: 'nearest' }));
+  // Scrolling the row into view for a click would move the whole sheet.
+  await getButton(page, /^Day 1/).dispatchEvent('click');
   await captureScreen(page, 'shared-trip-day', { allSizes: true });
 
   await page.goto('trips');

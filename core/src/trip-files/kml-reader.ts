@@ -45,7 +45,7 @@ function addPlacemark(document: TripDocument, { dom, segments }: Placemark): voi
   const planJson = readElementText(dom, 'plan');
   if (planJson) return void document.routes.push({ ...caption, stops: [], shape: lines.flat(), planJson });
   // Google Earth saves a search result as a point and the ring of its viewport.
-  const isSearchResult = points.length > 0 && readElementText(dom, 'LineString') === undefined;
+  const isSearchResult = points.length > 0 && (readElementText(dom, 'LineString') ?? readElementText(dom, 'Polygon')) === undefined;
   addShapes(
     document,
     { points, lines: [...(isSearchResult ? [] : lines), ...segments] },
@@ -94,8 +94,8 @@ export function createKmlHandler(document: TripDocument): XmlHandler {
       const name = openNames.pop() ?? '';
       if (placemark?.openTrack) return closeTrackElement(placemark, name, text.trim());
       if (placemark) {
-        // Google Earth accepts a space after a comma, where togeojson would drop the position.
-        appendText(placemark, name === 'coordinates' ? text.replace(/,\s+/g, ',') : text);
+        // Google Earth accepts a space after the longitude's comma, where togeojson would drop the position.
+        appendText(placemark, name === 'coordinates' ? text.replace(/((?:^|\s)[^\s,]+,)\s+/g, '$1') : text);
         placemark.openNodes.pop();
         if (placemark.openNodes.length > 0) return;
         addPlacemark(document, placemark);

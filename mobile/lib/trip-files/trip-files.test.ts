@@ -256,7 +256,7 @@ test.each([
 const KML = wrapInKml(`<name>Cape trip.kmz</name><Folder><name>Layer</name>
   <Placemark><name>Town</name><description>Fuel &lt;b&gt;here&lt;/b&gt;</description><MultiGeometry><Point><coordinates>138,-30,0</coordinates></Point>
     <LinearRing><coordinates>137,-29 139,-29 139,-31 137,-29</coordinates></LinearRing></MultiGeometry></Placemark>
-  <Placemark><name>Bypass</name><LineString><coordinates>138, -30 138, -30.1</coordinates></LineString></Placemark>
+  <Placemark><name>Bypass</name><LineString><coordinates>138, -30, 0 138,-30.05, 138, -30.1</coordinates></LineString></Placemark>
   <Placemark><name>Drive</name><gx:MultiTrack><gx:Track>
     <when>2024-04-01T01:00:00Z</when><when>2024-04-01T01:05:00Z</when><when>2024-04-01T01:06:00Z</when>
     <gx:coord/><gx:coord>138 -30 5</gx:coord><gx:coord>138 -30.001 5</gx:coord></gx:Track></gx:MultiTrack></Placemark></Folder>`);
