@@ -85,7 +85,7 @@ test('a trip shows one day on the map, and its line can be renamed, followed and
   await expect(getVisibleText(page, 'Rock-wallabies')).toBeVisible();
   await expect(getVisibleText(page, 'Emus')).toBeHidden();
   await expectRenderedFeature(page, { layerId: 'waypoints', name: 'Site by the creek' });
-  await page.goBack();
+  await page.evaluate(() => history.back());
 
   await getButton(page, /^Parachilna Gorge/).click();
   await expectRenderedFeature(page, { layerId: 'trip-lines-line' });

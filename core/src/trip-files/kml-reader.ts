@@ -45,7 +45,9 @@ function addPlacemark(document: TripDocument, { dom, segments }: Placemark): voi
   const planJson = readElementText(dom, 'plan');
   if (planJson) return void document.routes.push({ ...caption, stops: [], shape: lines.flat(), planJson });
   // Google Earth saves a search result as a point and the ring of its viewport.
-  const isSearchResult = points.length > 0 && (readElementText(dom, 'LineString') ?? readElementText(dom, 'Polygon')) === undefined;
+  const isSearchResult =
+    points.length > 0 &&
+    (readElementText(dom, 'LineString') ?? readElementText(dom, 'Polygon')) === undefined;
   addShapes(
     document,
     { points, lines: [...(isSearchResult ? [] : lines), ...segments] },

@@ -58,9 +58,10 @@ export function createXmlReader(document: TripDocument): TextReader {
 
   return {
     readText(chunk) {
-      for (let offset = 0, pointOffset = 0; offset < chunk.length; ) {
+      for (let offset = 0, pointOffset = 0; offset < chunk.length;) {
         pointOffset = chunk.indexOf('<trkpt', Math.max(offset, pointOffset + 1));
-        const endOffset = pointOffset < 0 ? chunk.length : offset + chunk.slice(offset, pointOffset).trimEnd().length;
+        const endOffset =
+          pointOffset < 0 ? chunk.length : offset + chunk.slice(offset, pointOffset).trimEnd().length;
         parser.write(chunk.slice(offset, endOffset));
         // Inside a comment or CDATA, no tag ends here.
         const followsTag = parser.line === lastTagEnd.line && parser.column === lastTagEnd.column;

@@ -98,7 +98,7 @@ export function computeLiveFigures(
   const lastPoint = track?.segmentStatistics.lastPoint;
   const gpsTimeMs = nowMs - clockOffsetMs;
   const unsampledMs = motion && lastPoint?.t ? getSegmentEndTimeMs(motion, gpsTimeMs) - lastPoint.t : 0;
-  const currentMotion = motion && gpsTimeMs - motion.lastFix.t < MAX_FIX_AGE_MS ? motion : null;
+  const currentMotion = track && motion && gpsTimeMs - motion.lastFix.t < MAX_FIX_AGE_MS ? motion : null;
   return {
     distanceM: statistics?.distanceM ?? 0,
     durationS: (statistics?.durationS ?? 0) + unsampledMs / 1000,

@@ -412,7 +412,10 @@ test.each([
   ['no tracks, routes or waypoints', wrapInGpx('<trk><trkseg/></trk>')],
   ['At line 4, “138” isn’t a valid latitude', wrapInGpx(`${WAYPOINT}\n<wpt lat="138" lon="-30"/>`)],
   ['“138,5” isn’t a valid longitude', wrapInGpx('<wpt lat="-30" lon="138,5"/>')],
-  ['At line 6, “91” isn’t a valid latitude', wrapInGpx(`<trk><trkseg>${[1, 2, 91].map((lat) => `\r\n<trkpt lat="${lat}" lon="1"/>`).join('')}`)],
+  [
+    'At line 6, “91” isn’t a valid latitude',
+    wrapInGpx(`<trk><trkseg>${[1, 2, 91].map((lat) => `\r\n<trkpt lat="${lat}" lon="1"/>`).join('')}`),
+  ],
   ['a point has no longitude', wrapInGpx('<wpt lat="-30"/>')],
   ['“01/02/2024” isn’t a valid time', wrapInGpx('<wpt lat="-30" lon="138"><time>01/02/2024</time></wpt>')],
   ['limited to 100,000 characters', wrapInGpx(`<desc>${'x'.repeat(100_001)}</desc>${WAYPOINT}`)],

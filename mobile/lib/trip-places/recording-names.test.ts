@@ -13,7 +13,17 @@ const TOWNS = ['Marree', 'Farina', 'Lyndhurst'].map((name, index) => ({
 test('names a recording once its places are known and again when it grows, but never after a rename', async () => {
   let towns = [];
   const { runtime, recorder, deliverFixes } = createRecordingDevice({
-    fetch: async () => Response.json({ towns, tracks: [], places: [], pois: [], near: null, notice: null }),
+    fetch: async () =>
+      Response.json({
+        towns,
+        tracks: [],
+        places: [],
+        pois: [],
+        near: null,
+        notice: null,
+        kinds: [],
+        filters: [],
+      }),
   });
   runtime.connectivity.store.setState({ isOnline: true });
   let tripId;
