@@ -200,7 +200,9 @@ test('a traveller blocks an author, and a moderator suspends and reinstates them
   await page.goto(poiPath);
   await getButton(page, 'Report review').click();
   await submitSignIn(page, backend, 'viewer@example.com');
+  await expect(page.getByText('Buy our tyres')).toBeVisible();
   await page.getByRole('button', { name: 'Block test_author' }).click();
+  await expect(getVisibleText(page, 'Blocked test_author')).toBeVisible();
   await expect(page.getByText('Buy our tyres')).toBeHidden();
   await page.goto('account');
   await getButton(page, 'Sync now').click();

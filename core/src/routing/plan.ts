@@ -120,7 +120,8 @@ export function decodePlan({ details, ...fields }: PlanFields): Plan {
     unsealedM: fields.unsealedM ?? 0,
     geometry: {
       type: 'LineString',
-      coordinates: polyline.toGeoJSON(fields.encodedGeometry).coordinates as Position[],
+      // `toGeoJSON` would copy every position.
+      coordinates: polyline.decode(fields.encodedGeometry).map((pair) => pair.reverse() as Position),
     },
   };
   return { ...pickPlanOptions(fields), route };

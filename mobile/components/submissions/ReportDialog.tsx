@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useRuntime } from '../../lib/runtime/context';
 import { useBlockedAuthors } from '../../lib/submissions/blocked-authors';
 import { type PublicSubmission, useReportSubmission } from '../../lib/submissions/queries';
 import { Card } from '../ui/Card';
@@ -14,17 +13,12 @@ export function ReportDialog({
   submission: PublicSubmission;
   onClose: () => void;
 }): ReactElement {
-  const { feedback } = useRuntime();
   const { mutate: sendReport, isPending } = useReportSubmission(id);
-  const { blockAuthor, unblockAuthor } = useBlockedAuthors();
+  const { blockAuthor } = useBlockedAuthors();
 
   function handleBlock(): void {
     blockAuthor(author);
     onClose();
-    feedback.showToast({
-      message: `Blocked ${author.name}`,
-      action: { label: 'Undo', onPress: () => unblockAuthor(author.id) },
-    });
   }
 
   return (

@@ -45,11 +45,12 @@ export function assessOfflineMap({ hasDownloads, isDrawn, unfinishedNames }: Off
       'Delete your downloads, get them again, and check again. Don’t rely on them until this passes.';
     return { status: 'failed', finding: 'A downloaded tile didn’t draw.', advice, remedy };
   }
+  const drawnFinding = hasDownloads ? 'This map was drawn from your downloads.' : '';
   if (unfinishedNames.length > 0) {
-    const finding = `Not fully downloaded: ${unfinishedNames.join(', ')}.`;
+    const finding = `${drawnFinding} Not fully downloaded: ${unfinishedNames.join(', ')}.`.trim();
     return { status: 'warning', finding, advice: 'Finish downloading while you have signal.', remedy };
   }
-  if (hasDownloads) return { status: 'passed', finding: 'This map was drawn from your downloads.' };
+  if (hasDownloads) return { status: 'passed', finding: drawnFinding };
   const advice = 'Download where you’re going, or the map will be blank without signal.';
   return { status: 'warning', finding: 'Nothing is downloaded.', advice, remedy };
 }

@@ -28,6 +28,13 @@ export function useBlockedAuthors(): BlockedAuthors {
           throw new UserFacingError(`You can block up to ${MAX_BLOCKED_AUTHOR_COUNT} travellers.`);
         await updateProfile(transaction, { blockedAuthors: authors }, getTimestamp(runtime));
       }),
+    onSuccess(_result, { authorId, blockedAuthor }): void {
+      if (!blockedAuthor) return;
+      runtime.feedback.showToast({
+        message: `Blocked ${blockedAuthor.name}`,
+        action: { label: 'Undo', onPress: () => saveBlock({ authorId }) },
+      });
+    },
   });
   return {
     authors: blockedAuthors ?? [],
