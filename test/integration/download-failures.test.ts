@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { deleteRegion, queueRegion } from '../../mobile/lib/offline/region-actions';
-import { STALL_TIMEOUT_MS } from '../../mobile/lib/offline/transfer';
+import { STALL_TIMEOUT_MS } from '../../mobile/lib/api/transfer';
 import { CELLS, startDownloadDevice } from '../support/download-device';
 import { createJsonResponse, createResponse, encodeFakeChunk } from '../support/fake-tile-source';
 

@@ -10,7 +10,7 @@ import { replaceConditions } from '../conditions/repository';
 import { replacePoiCommunity } from '../reviews/offline-store';
 import { getTimestamp, type Runtime } from '../runtime/runtime';
 import { type Setting, writeSetting } from '../settings/settings';
-import { transferJson } from './transfer';
+import { transferJson } from '../api/transfer';
 
 const CELLS_PER_REQUEST = CONDITION_QUERY_LIMITS.bboxCount;
 

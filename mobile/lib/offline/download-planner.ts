@@ -22,7 +22,7 @@ import { UserFacingError } from '../feedback/errors';
 import type { Runtime } from '../runtime/runtime';
 import { listCountedChunks } from './chunk-repository';
 import { listRegions, updateRegion } from './region-repository';
-import { transferJson } from './transfer';
+import { transferJson } from '../api/transfer';
 
 export class StorageShortfallError extends UserFacingError {}
 

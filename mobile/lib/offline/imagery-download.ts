@@ -8,7 +8,7 @@ import { UserFacingError } from '../feedback/errors';
 import type { Runtime } from '../runtime/runtime';
 import type { ImageryPacks } from '../services/imagery-packs';
 import { markChunksInstalled, saveChunkPaths } from './chunk-repository';
-import { runWithStallTimeout } from './transfer';
+import { runWithStallTimeout } from '../api/transfer';
 
 /** Keeps a pack's bounds off the neighbouring tiles, which Mapbox would otherwise download too. */
 const BOUNDS_INSET_DEG = 0.001;

@@ -11,7 +11,7 @@ import { installChunk, installEmptyChunks, listSettledChunks } from './chunk-ins
 import { refreshCommunityData } from './community-data';
 import { fetchManifest, findDownloadRefusal, findStorageShortfall } from './download-planner';
 import { downloadImageryPack } from './imagery-download';
-import { transferBytes } from './transfer';
+import { transferBytes } from '../api/transfer';
 
 /** Leaves two of a browser's six connections for the rest of the app. */
 const CONCURRENT_CHUNK_COUNT = 4;

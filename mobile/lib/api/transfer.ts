@@ -1,8 +1,8 @@
 import { strFromU8 } from 'fflate';
 import type { z } from 'zod';
-import type { ApiClient } from '../api/client';
-import { NetworkError } from '../api/errors';
-import { runWithTimeout } from '../api/timeout';
+import type { ApiClient } from './client';
+import { NetworkError } from './errors';
+import { runWithTimeout } from './timeout';
 
 /** How long a transfer may go without receiving anything. Its total time is unlimited. */
 export const STALL_TIMEOUT_MS = 60_000;
