@@ -24,7 +24,7 @@ test('vehicle and offline routing', async ({ page }) => {
   await getButton(page, 'My vehicle').click();
   await page.getByRole('radio', { name: '4WD + caravan' }).click();
   await getButton(page, '4WD + caravan').click();
-  await captureScreen(page, 'vehicle-presets', { allSizes: true });
+  await captureScreen(page, 'vehicle-presets');
   await page.getByRole('button', { name: /^Height, weight and fuel/ }).click();
   await page.getByRole('textbox', { name: 'Height in metres' }).fill('310');
   await page.getByRole('radio', { name: 'Diesel' }).click();

@@ -119,10 +119,8 @@ const useStyles = createThemedStyles((colors) => ({
   tile: {
     flexBasis: '30%',
     flexGrow: 1,
-    minHeight: 88,
-    padding: SPACING.xs,
+    paddingVertical: SPACING.md,
     alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: RADII.button,
     borderWidth: 1,
     borderColor: colors.border,
