@@ -53,6 +53,25 @@ test.each([
   expect(getTopResult(await searchDevice(database, { q, near: CANBERRA }))).toMatchObject(expected);
 });
 
+test.each([
+  ['camping near Canberra', ({ name }) => !/^Site \d/.test(name)],
+  [
+    'free camping near Canberra',
+    ({ facts, isUnconfirmed }) => facts?.free === (isUnconfirmed ? undefined : true),
+  ],
+  ['dog friendly camp', ({ facts, isUnconfirmed }) => facts?.dogs === (isUnconfirmed ? undefined : true)],
+  ['pub near Canberra', ({ kind }) => kind === 'pub'],
+])('lists 20 suitable POIs for "%s"', async (q, isSuitable) => {
+  expect((await requestSearch(server, { q, origin: CANBERRA })).pois.filter(isSuitable)).toHaveLength(20);
+});
+
+test.each([
+  ['r6574778', { name: 'Blue Range Campground', facilityDistancesM: { toilets: 34 } }],
+  ['n574151624', { name: 'Mount Clear Campground', parkName: 'Namadgi National Park' }],
+])('describes the surroundings of %s', async (poiId, expected) => {
+  expect((await server.sendRequest('GET', `/pois/${poiId}`)).json()).toMatchObject(expected);
+});
+
 test('puts 90% of names first despite one dropped letter, at any position', async () => {
   const rows = actRows
     .filter(({ name, group }) => group !== 'pois' && name.length >= 8)

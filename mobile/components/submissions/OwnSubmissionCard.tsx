@@ -1,6 +1,8 @@
 import type { ModerationStatus } from '@saltbush/core/api/enums';
+import { useRouter } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useSession } from '../../lib/auth/use-session';
+import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
@@ -37,7 +39,9 @@ interface Props {
 
 /** One of the traveller's own reviews or edits, with its status. */
 export function OwnSubmissionCard({ title, submission, actions, children }: Props): ReactElement {
-  const { status, note } = getSubmissionState(submission, Boolean(useSession().token));
+  const router = useRouter();
+  const isSignedIn = Boolean(useSession().token);
+  const { status, note } = getSubmissionState(submission, isSignedIn);
   return (
     <Card role="article" aria-label={title} padding="lg" gap="md">
       <Row gap="sm">
@@ -59,6 +63,9 @@ export function OwnSubmissionCard({ title, submission, actions, children }: Prop
       ) : null}
       <Row gap="sm" wrap>
         {actions}
+        {status === 'local' && !isSignedIn && (
+          <Button fill label="Sign in" onPress={() => router.push('/sign-in')} />
+        )}
       </Row>
     </Card>
   );

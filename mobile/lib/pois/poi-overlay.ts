@@ -12,32 +12,34 @@ export interface PoiMarker extends Pick<SearchResult, 'name' | 'kind' | 'lat' | 
 
 export const FADED_OPACITY = 0.5;
 
+/** From this zoom an opaque marker is drawn even where it overlaps another. */
+const OVERLAP_ZOOM = 7;
+
 export function createPoiLayers(id: string): OverlayLayer[] {
-  return [
-    {
-      id,
-      type: 'symbol',
-      layout: {
-        'icon-image': ['concat', 'poi-', ['get', 'kind']],
-        'icon-size': ['case', ['<', ['get', 'opacity'], 1], 0.85, 1.05],
-        'icon-padding': 0,
-        'symbol-sort-key': ['-', ['get', 'opacity']],
-        'text-field': ['step', ['zoom'], '', 8, ['get', 'name']],
-        'text-font': [MAP_FONTS.bold],
-        'text-size': 12,
-        'text-max-width': 8,
-        'text-anchor': 'top',
-        'text-offset': [0, 1.3],
-        'text-optional': true,
-      },
-      paint: {
-        'icon-opacity': ['get', 'opacity'],
-        'text-color': ['case', ['<', ['get', 'opacity'], 1], OVERLAY_COLORS.unrouted, OVERLAY_COLORS.label],
-        'text-halo-color': OVERLAY_COLORS.ring,
-        'text-halo-width': 1.6,
-      },
+  return [false, true].map((isOpaque) => ({
+    id: isOpaque ? id : `${id}-faded`,
+    type: 'symbol',
+    filter: [isOpaque ? '==' : '!=', ['get', 'opacity'], 1],
+    layout: {
+      'icon-image': ['concat', 'poi-', ['get', 'kind']],
+      'icon-size': isOpaque ? 1.05 : 0.85,
+      'icon-padding': 0,
+      'icon-allow-overlap': ['step', ['zoom'], false, OVERLAP_ZOOM, isOpaque],
+      'text-field': ['step', ['zoom'], '', 8, ['get', 'name']],
+      'text-font': [MAP_FONTS.bold],
+      'text-size': 12,
+      'text-max-width': 8,
+      'text-anchor': 'top',
+      'text-offset': [0, 1.3],
+      'text-optional': true,
     },
-  ];
+    paint: {
+      'icon-opacity': ['get', 'opacity'],
+      'text-color': isOpaque ? OVERLAY_COLORS.label : OVERLAY_COLORS.unrouted,
+      'text-halo-color': OVERLAY_COLORS.ring,
+      'text-halo-width': 1.6,
+    },
+  }));
 }
 
 export function createPoiOverlay(

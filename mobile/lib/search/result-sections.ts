@@ -1,5 +1,11 @@
 import type { LatLon } from '@saltbush/core/api/common';
-import { SEARCH_GROUPS, type SearchGroup, type SearchResult } from '@saltbush/core/api/search';
+import {
+  SEARCH_GROUPS,
+  type SearchGroup,
+  type SearchResponse,
+  type SearchResult,
+} from '@saltbush/core/api/search';
+import { FILTER_LABELS } from '@saltbush/core/pois/filters';
 import { NEAR_RADIUS_M } from '@saltbush/core/search/name-search';
 import { splitNearClause } from '@saltbush/core/search/parse-query';
 import { searchWaypoints } from '@saltbush/core/search/waypoint-search';
@@ -19,9 +25,13 @@ export interface ResultSection {
   results: SearchResult[];
 }
 
-function splitByConfirmation(pois: SearchResult[]): ResultSection[] {
+function splitByConfirmation({ pois, filters }: SearchResponse): ResultSection[] {
   return [
-    { title: 'Matches', results: pois.filter(({ isUnconfirmed }) => !isUnconfirmed) },
+    {
+      title: 'Matches',
+      description: filters.map((filter) => FILTER_LABELS[filter]).join(' · '),
+      results: pois.filter(({ isUnconfirmed }) => !isUnconfirmed),
+    },
     {
       title: 'Not confirmed',
       description: 'These might suit, but nobody has said so yet.',
@@ -42,7 +52,7 @@ export function listResultSections(
     .sort((first, second) => getBestScore(second) - getBestScore(first))
     .flatMap((group) =>
       group === 'pois' && response.filters.length > 0
-        ? splitByConfirmation(response.pois)
+        ? splitByConfirmation(response)
         : { title: GROUP_TITLES[group], results: response[group] },
     );
   const waypointResults = searchWaypoints(waypoints, splitNearClause(request.q).subjectText, scope);

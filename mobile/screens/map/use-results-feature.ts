@@ -37,7 +37,8 @@ export function useResultsFeature({ viewport: latestViewport }: MapFeatureInput)
   const search = useStore(getMapSearchStore(useRuntime()), (state) => state.search);
   const filters = useSetting(POI_FILTERS_SETTING).value;
   const [viewport] = useDebounce(latestViewport, VIEWPORT_THROTTLE.delayMs, VIEWPORT_THROTTLE);
-  const viewBbox = !search && viewport !== null && viewport.zoom >= MIN_POI_ZOOM && viewport.bbox;
+  const viewBbox = !search && viewport?.bbox;
+  const isOverview = !search && (viewport?.zoom ?? 0) < MIN_POI_ZOOM;
   const results = useAreaSearch(search?.text, search?.bbox, filters);
   const camps = useAreaSearch(filters.some((filter) => filter !== 'diesel') && 'camping', viewBbox, filters);
   const fuel = useAreaSearch(filters.includes('diesel') && 'fuel', viewBbox, filters);
@@ -48,12 +49,12 @@ export function useResultsFeature({ viewport: latestViewport }: MapFeatureInput)
       .flatMap(({ pois }) => pois)
       .map((poi) => ({ ...poi, opacity: poi.isUnconfirmed ? FADED_OPACITY : 1 }));
     return {
-      overlays: [createPoiOverlay(OVERLAY_ID, LAYERS, markers)],
+      overlays: [createPoiOverlay(OVERLAY_ID, LAYERS, isOverview ? [] : markers)],
       hiddenPoiCategories: poiCategorySchema.options.filter((category) =>
         responses.some((response) => response.filters.length > 0 && response.kinds.includes(category)),
       ),
       notice:
         results?.pois.length === 0 ? { message: 'No matches in this area', icon: 'search-outline' } : null,
     };
-  }, [results, camps, fuel]);
+  }, [results, camps, fuel, isOverview]);
 }

@@ -25,6 +25,7 @@ import { useGoBack } from '../../lib/navigation/use-go-back';
 import { type PlaceFormSubject, usePlaceForm } from '../../lib/pois/use-place-form';
 import { useRuntime } from '../../lib/runtime/context';
 import { useDiscardGuard } from '../../lib/runtime/use-discard-guard';
+import { SPACING } from '../../lib/theme/tokens';
 import { DuplicateWarning } from './DuplicateWarning';
 import { PositionField } from './PositionField';
 
@@ -48,7 +49,7 @@ function KindPicker({
     (kind, index) => isExpanded || index < COMMON_KIND_COUNT || kind === value,
   );
   return (
-    <Row wrap gap="sm" role="group" aria-label="Kind of place" style={styles.chips}>
+    <Row wrap role="group" aria-label="Kind of place" style={styles.chips}>
       {kinds.map((kind) => (
         <Chip
           key={kind}
@@ -128,7 +129,7 @@ export function PlaceFormScreen({ subject }: { subject: PlaceFormSubject }): Rea
       <PositionField control={control} position={position} />
       {expectedFlags.length > 0 && (
         <Section title="What does it have or allow?">
-          <Row wrap gap="sm" style={styles.chips}>
+          <Row wrap style={styles.chips}>
             {expectedFlags.map((flag) => (
               <Chip
                 key={flag}
@@ -168,4 +169,4 @@ export function PlaceFormScreen({ subject }: { subject: PlaceFormSubject }): Rea
   );
 }
 
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });
+const styles = StyleSheet.create({ chips: { columnGap: SPACING.sm } });

@@ -62,6 +62,7 @@ function ReviewForm({ poi, ...sources }: { poi: PoiDetails } & ReviewSources): R
   const { field: visitedMonth } = useController({ control, name: 'visitedMonth' });
   const { text } = values;
   const authorName = profile.displayName ?? user?.displayName;
+  const vehicle = (profile.vehicle ?? user?.vehicle) || null;
   // Submitting the same text again is how a changed name or vehicle reaches a moderator.
   const isUnchanged =
     sentReview &&
@@ -69,7 +70,7 @@ function ReviewForm({ poi, ...sources }: { poi: PoiDetails } & ReviewSources): R
     'id' in ownReview &&
     isSameReview(sentReview, values) &&
     sentReview.authorName === authorName &&
-    sentReview.authorVehicle === (profile.vehicle || null);
+    sentReview.authorVehicle === vehicle;
 
   return (
     <Screen
@@ -144,7 +145,7 @@ function ReviewForm({ poi, ...sources }: { poi: PoiDetails } & ReviewSources): R
       <Notice
         message={
           user
-            ? `A moderator checks each review and each edit. Yours will be shown as “${authorName}”${profile.vehicle ? ', with your vehicle' : ''}.`
+            ? `A moderator checks each review and each edit. Yours will be shown as “${authorName}”${vehicle ? ', with your vehicle' : ''}.`
             : 'Your draft is kept on this device while you sign in.'
         }
       />

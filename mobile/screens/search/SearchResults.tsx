@@ -112,7 +112,9 @@ export function SearchResults(props: Props): ReactElement {
               >{`Straight-line distances from ${originName}`}</Text>
             )}
           </Column>
-          {onShowOnMap && <Button label="Show on map" icon="map-outline" onPress={onShowOnMap} />}
+          {onShowOnMap && (
+            <Button label="Map" accessibilityLabel="Show on map" icon="map-outline" onPress={onShowOnMap} />
+          )}
         </Row>
       )}
       {sections.map(({ title, description, results }, index) => (

@@ -14,6 +14,8 @@ import { SearchView } from './SearchView';
 
 const RESULT_ZOOM = 13;
 const RESULT_MARGIN_M = 1_000;
+/** Extra height above the results, which the map's filter chips cover. */
+const FILTER_BAR_FRACTION = 0.15;
 const ZOOM_BY_KIND: Record<string, number> = { national_park: 9, desert: 7, city: 10, town: 12, address: 15 };
 
 function getCameraTarget({ bbox, lat, lon, kind }: SearchResult): CameraTarget {
@@ -39,7 +41,11 @@ export function SearchScreen(): ReactElement {
     if (!bbox) return;
     Keyboard.dismiss();
     showSearch({ text, bbox });
-    showOnMap({ bbox, maxZoom: RESULT_ZOOM });
+    const [west, south, east, north] = bbox;
+    showOnMap({
+      bbox: [west, south, east, north + (north - south) * FILTER_BAR_FRACTION],
+      maxZoom: RESULT_ZOOM,
+    });
   }
   return (
     <SearchView

@@ -9,8 +9,9 @@ import { Keyboard, ScrollView, StyleSheet, type TextInput } from 'react-native';
 import { FilterChips } from '../../components/search/FilterChips';
 import { SearchFilters, type SearchInput } from '../../components/search/SearchFilters';
 import type { MenuAction } from '../../components/ui/ActionMenu';
+import { HorizontalList } from '../../components/ui/Chip';
 import { IconButton } from '../../components/ui/IconButton';
-import { Column, Row } from '../../components/ui/Layout';
+import { Column } from '../../components/ui/Layout';
 import { Notice } from '../../components/ui/Notice';
 import { QueryContent } from '../../components/ui/QueryContent';
 import { Screen } from '../../components/ui/Screen';
@@ -118,9 +119,12 @@ export function SearchView({ title, shortcuts, onSelect, onShowOnMap, onBack }: 
       >
         <SearchFilters input={input} canUseMapArea={Boolean(position && mapCenter)} onChange={changeInput} />
         {applicableFilters.length + typedFilters.length > 0 && (
-          <Row wrap gap="sm" role="group" aria-label="Filters" style={styles.filters}>
-            <FilterChips filters={applicableFilters} controls={filterControls} />
-          </Row>
+          <Column role="group" aria-label="Filters" style={styles.filters}>
+            <HorizontalList>
+              {' '}
+              <FilterChips filters={applicableFilters} controls={filterControls} />
+            </HorizontalList>
+          </Column>
         )}
         {input.text.length >= LIMITS.searchTextLength && (
           <Notice tone="warning" message={SEARCH_LIMIT_MESSAGE} />
@@ -167,6 +171,6 @@ export function SearchView({ title, shortcuts, onSelect, onShowOnMap, onBack }: 
 
 const styles = StyleSheet.create({
   field: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
-  filters: { rowGap: 0, marginTop: -SPACING.sm },
+  filters: { marginTop: -SPACING.md },
   content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg, paddingTop: 0 },
 });

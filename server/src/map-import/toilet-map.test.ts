@@ -59,7 +59,7 @@ it.each([
   ],
   ['Windows-1252', iconv.encode(CSV, 'windows-1252')],
   ['semicolons and decimal commas', formatCsv(ROWS, ';').replace(/(\d)\.(\d)/g, '$1,$2')],
-  ['a title row and empty rows', `Toilets,,,,,,,\n\n${CSV}\n,,,,,,,\n`],
+  ['a title row and empty rows', `Toilets,,,,,,,\n\n${CSV}\n  \n,,,,,,,\n`],
   [
     'reversed columns and tabs',
     formatCsv(
