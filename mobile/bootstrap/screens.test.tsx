@@ -32,7 +32,7 @@ const ROUTES = [
   ['about', '/about', 'OpenStreetMap'],
   ['add-place', '/add-place?lat=-31.5&lon=138.6', 'Add a place'],
   ['blocked', '/blocked', 'Nobody is blocked'],
-  ['contributions', '/contributions', 'My reviews and photos'],
+  ['contributions', '/contributions', 'My contributions'],
   ['deleted-trips', '/deleted-trips', 'Recently deleted'],
   ['device-check', '/device-check', 'A test tile was saved and read back'],
   ['download-area', '/download-area', 'Download'],

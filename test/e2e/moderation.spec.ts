@@ -111,11 +111,11 @@ test('acceptance 7: a review is "Pending" to its author only, until a moderator 
     await expect(viewerPage.getByRole('dialog')).toBeHidden();
     await decideOldestItem(moderatorPage, 1, 'Wrong place');
     await page.goto('account');
-    await getButton(page, 'My reviews and photos').click();
+    await getButton(page, 'My contributions').click();
     await expect(page.getByRole('article', { name: 'Hawker Motors' })).toContainText('Reason: Wrong place');
     await getButton(page, 'Delete review').click();
     await getButton(page, 'Delete').click();
-    await expect(getVisibleText(page, 'No reviews or photos yet')).toBeVisible();
+    await expect(getVisibleText(page, 'No contributions yet')).toBeVisible();
   });
 });
 

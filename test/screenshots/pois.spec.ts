@@ -91,7 +91,7 @@ test('own reviews and photos', async ({ page, backend }) => {
 
 test('moderation queue', async ({ page, backend }) => {
   await signInAt(page, backend, 'contributions', await backend.createAccount({ role: 'moderator' }));
-  await expect(getVisibleText(page, 'No reviews or photos yet')).toBeVisible();
+  await expect(getVisibleText(page, 'No contributions yet')).toBeVisible();
   await captureScreen(page, 'contributions-empty');
   backend.holdRequests(/^\/moderation/);
   await page.goto('moderation');

@@ -55,7 +55,7 @@ export function AccountScreen(): ReactElement {
           {user && (
             <ListRow
               icon="star-outline"
-              title="My reviews and photos"
+              title="My contributions"
               onPress={() => router.push('/contributions')}
             />
           )}

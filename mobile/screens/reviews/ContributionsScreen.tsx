@@ -48,7 +48,7 @@ function ContributionList(): ReactNode {
     return (
       <StatePanel
         icon="star-outline"
-        title="No reviews or photos yet"
+        title="No contributions yet"
         message="Open a place you’ve been to and tell others what it’s like."
         action={{ label: 'Open the map', onPress: () => openTab('/') }}
       />
@@ -95,14 +95,14 @@ function ContributionList(): ReactNode {
 export function ContributionsScreen(): ReactElement {
   const router = useRouter();
   return (
-    <Screen title="My reviews and photos">
+    <Screen title="My contributions">
       {useSession().user ? (
         <ContributionList />
       ) : (
         <StatePanel
           icon="person-outline"
           title="Sign in to see yours"
-          message="Your reviews and photos of places are kept with your account."
+          message="Your reviews, photos and places are kept with your account."
           action={{ label: 'Sign in', onPress: () => router.push('/sign-in') }}
         />
       )}

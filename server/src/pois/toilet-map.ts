@@ -78,7 +78,10 @@ export async function readToiletMap(filePath: string): Promise<ToiletMapFacility
     throw new OperatorError(`Cannot read ${filePath} (${getErrorCode(error)}).`);
   });
   // Excel's plain CSV format is Windows-1252.
-  const text = iconv.decode(bytes, isUtf8(bytes) ? 'utf8' : 'windows-1252').replace(/\r\n?/g, '\n').replace(/^[ \t]+$/gm, '');
+  const text = iconv
+    .decode(bytes, isUtf8(bytes) ? 'utf8' : 'windows-1252')
+    .replace(/\r\n?/g, '\n')
+    .replace(/^[ \t]+$/gm, '');
   const header = HEADER_LINE.exec(text);
   const delimiter = /[,;\t]/.exec(header?.[0] ?? '')?.[0] ?? ',';
   const columns = header?.[0].split(delimiter).map(normalizeColumnName) ?? [];
