@@ -44,6 +44,7 @@ const SERVER_FEATURES = [
   'osm',
   'auth',
   'map-data',
+  'road-network',
   'raster',
   'terrain',
   'tiles',

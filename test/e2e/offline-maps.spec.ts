@@ -9,7 +9,7 @@ import {
   listRenderedFeatures,
   panMapTo,
 } from '../support/map-actions';
-import { downloadArea, restartOffline } from '../support/offline-actions';
+import { downloadArea, restartOffline, waitForBackboneReady } from '../support/offline-actions';
 import { getLaunchOptions } from '../support/playwright-config';
 
 const HAWKER = { lat: -31.8886, lon: 138.4206 };
@@ -27,6 +27,7 @@ test('acceptance 3: a downloaded region renders offline, and outside it is blank
   await page.goto('offline');
   await expect(getVisibleText(page, 'No maps downloaded')).toBeVisible();
   await downloadArea(page, 'Around Hawker');
+  await waitForBackboneReady(page);
 
   await test.step('the device check draws a downloaded tile with no connection', async () => {
     await restartOffline(page, 'device-check');

@@ -51,6 +51,7 @@ test('acceptance 11: past expiry a product is locked and its regions are hidden,
     await getBaseMapCard(page, RELIEF_PRODUCT_NAME).click();
     await openTab(page, 'Account');
     await getButton(page, 'Sign out').click();
+    await getButton(page.getByRole('dialog'), 'Sign out').click();
     await openTab(page, 'Map');
     await panMapTo(page, { lat: -31.68, lon: 138.5 }, 6);
     const readTileUrls = (map) =>

@@ -32,7 +32,7 @@ type PointSource = Omit<SearchRow, 'name' | 'aliases' | 'prominence'> & {
 };
 type RoadSource = Omit<SearchRow, 'group' | 'houses' | 'prominence'> & {
   isUrban: boolean;
-  /** The length of 4WD or dirt track that the public can reach. */
+  /** The weighted length of 4WD or dirt track that the public can reach. */
   openTrackM?: number;
   houses?: [houseNumber: string, lat: number, lon: number][];
 };

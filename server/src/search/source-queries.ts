@@ -4,6 +4,8 @@ import { TRACK_DIFFICULTY } from '../tracks/repository';
 
 const ALIAS_TAGS = ['alt_name', 'old_name', 'short_name', 'official_name', 'loc_name', 'name:en', 'brand'];
 const ALIASES = sql`concat_ws(';', ${sql.join(ALIAS_TAGS.map((tag) => sql`tags ->> ${sql.lit(tag)}`))})`;
+/** What a metre of unsealed track counts for, against a metre of 4WD track. */
+const DIRT_TRACK_WEIGHT = 0.25;
 const LAT = sql`round(ST_Y(geom)::numeric, 6)`;
 const LON = sql`round(ST_X(geom)::numeric, 6)`;
 
@@ -69,13 +71,13 @@ export function buildRoadQuery(map: MapStorage): RawBuilder<unknown> {
       FROM section_points GROUP BY name, cluster
     ), ratings AS (
       SELECT named_roads.id, difficulty,
-        least(rough_m, public_m - (
+        rough_m / greatest(public_m, 1) * (public_m - (
           SELECT coalesce(sum((obstruction ->> 'lengthM')::real), 0) FROM ${getMapTable(map, 'track_details')}
           WHERE track_id = ANY (track_ids)
         )) AS open_track_m
       FROM named_roads, LATERAL (
         SELECT ${TRACK_DIFFICULTY} AS difficulty, coalesce(sum(length_m) FILTER (WHERE access <> 'private'), 0) AS public_m,
-          coalesce(sum(length_m) FILTER (
+          coalesce(sum(length_m * CASE surface WHEN '4wd' THEN 1 ELSE ${sql.lit(DIRT_TRACK_WEIGHT)} END) FILTER (
             WHERE access <> 'private' AND (surface = '4wd' OR (surface = 'unsealed' AND highway = 'track'))
           ), 0) AS rough_m
         FROM ${getMapTable(map, 'roads')} WHERE track_id = ANY (track_ids)

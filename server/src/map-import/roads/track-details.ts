@@ -9,6 +9,7 @@ import type { NetworkTrack } from '../../road-network/road-network';
 import { readElevations } from '../../terrain/elevation';
 import type { CopyRow } from '../import-session';
 import type { PointIndex } from './point-index';
+import { getClassRule } from './road-classes';
 import type { RoadHierarchy } from './road-hierarchy';
 import { listSpans, type Stroke } from './strokes';
 
@@ -44,7 +45,12 @@ function describeEnd(
   const edges = network.listArcs(node).flatMap((other) => (other === arc ? [] : other >> 1));
   const rankEdge = (edge: number): number => {
     const other = network.ways[edge]!.track;
-    return firstZooms[edge]! + (other.name === null ? 20 : 0) + (other === track ? 40 : 0);
+    return (
+      firstZooms[edge]! +
+      getClassRule(network.ways[edge]!).ruralZoom +
+      (other.name === null ? 20 : 0) +
+      (other === track ? 40 : 0)
+    );
   };
   const [edge] = edges
     .filter((other) => openEdges[other])
@@ -134,11 +140,15 @@ export async function* streamTrackDetailRows(
       return { track, arcs, square: Math.floor(lon) * 180 + Math.floor(lat) };
     })
     .sort((first, second) => first.square - second.square);
-  for (const { track, arcs } of mainLines) {
+  for (const { track, arcs: strokeArcs } of mainLines) {
+    const ends = [strokeArcs[0]!, strokeArcs.at(-1)! ^ 1].map((arc) => describeEnd(hierarchy, towns, arc));
+    // A track is described from an end at which it can be entered.
+    const isReversed = ends[0]!.kind !== 'road' && ends[1]!.kind === 'road';
+    const arcs = isReversed ? strokeArcs.map((arc) => arc ^ 1).reverse() : strokeArcs;
     const points = network.listPoints(arcs);
     const lengthM = network.measureLengthM(arcs);
     const profile: TrackProfile = {
-      ends: [describeEnd(hierarchy, towns, arcs[0]!), describeEnd(hierarchy, towns, arcs.at(-1)! ^ 1)],
+      ends: isReversed ? ends.reverse() : ends,
       surfaceRuns: listSpans(network, arcs, (way) => way.surface).map((run) => ({
         surface: run.key,
         distanceM: Math.round(network.measureLengthM(run.arcs)),
