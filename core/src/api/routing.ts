@@ -17,6 +17,7 @@ import { createEnumWithFallback } from './unknown-values';
 import { vehicleFuelTypeSchema, vehicleSchema } from './vehicle';
 
 export const STOP_LABEL_LENGTH = 200;
+export const MAX_NIGHT_COUNT = 365;
 const AVOIDED_STRETCH_COUNT = 200;
 export const STOP_LIMIT_MESSAGE = `A route is limited to ${LIMITS.routeStopCount} stops`;
 
@@ -27,7 +28,7 @@ const stopLabelSchema = textSchema.max(STOP_LABEL_LENGTH);
 /** The ids of closed tracks that the traveller chose to plan through. */
 const allowedClosureIdsSchema = z.array(osmIdSchema).max(1000);
 
-function createStopsSchema<Stop extends z.ZodType>(stopSchema: Stop): z.ZodArray<Stop> {
+export function createStopsSchema<Stop extends z.ZodType>(stopSchema: Stop): z.ZodArray<Stop> {
   return z
     .array(stopSchema)
     .min(2, 'A route needs at least 2 stops')
@@ -55,12 +56,13 @@ const avoidedStretchesSchema = z
 
 const stopOptionsShape = {
   /** Nights at this stop. The legs after it are driven that many days later. */
-  nightCount: z.int().min(0).max(365).optional(),
+  nightCount: z.int().min(0).max(MAX_NIGHT_COUNT).optional(),
   /** Overrides the route's profile for the leg that ends at this stop. */
   profile: routeProfileSchema.optional(),
 };
 
-export const routeStopSchema = latLonSchema.extend({
+/** The fields of a stop that a share link may show. */
+export const publicStopSchema = latLonSchema.extend({
   ...stopOptionsShape,
   kind: createEnumWithFallback(
     ['home', 'location', 'poi', 'address', 'town', 'place', 'waypoint', 'point'],
@@ -68,8 +70,30 @@ export const routeStopSchema = latLonSchema.extend({
   ),
   refId: textSchema.max(100).optional(),
   label: stopLabelSchema,
+  /** The stop only steers the line. Read it with `getStopRole`. */
+  isShapingPoint: z.boolean().optional(),
 });
-export type RouteStop = z.infer<typeof routeStopSchema>;
+
+export const stopNoteSchema = textSchema.trim().max(1000, 'A note is limited to 1,000 characters');
+const knownStopSchema = publicStopSchema.extend({ note: stopNoteSchema.optional() });
+export type RouteStop = z.infer<typeof knownStopSchema>;
+
+const storableValueSchema: z.ZodType = z.lazy(() =>
+  z.union([
+    textSchema,
+    z.number(),
+    z.boolean(),
+    z.null(),
+    z.array(storableValueSchema),
+    storableObjectSchema,
+  ]),
+);
+const storableObjectSchema = z.record(textSchema, storableValueSchema.optional());
+
+/** Keeps the fields that a newer release wrote, so that they survive an edit of the plan. */
+export const routeStopSchema: z.ZodType<RouteStop, RouteStop> = knownStopSchema
+  .loose()
+  .refine((stop) => storableObjectSchema.safeParse(stop).success, 'A stop contains invalid text');
 
 export const routeRequestSchema = z.object({
   stops: createStopsSchema(latLonSchema.extend({ ...stopOptionsShape, label: stopLabelSchema.nullish() })),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema, latLonSchema, timestampSchema } from './common';
 import { photoSchema } from './photos';
-import { routePlanSchema } from './routing';
+import { createStopsSchema, publicStopSchema, routePlanSchema } from './routing';
 import {
   elevationSampleSchema,
   trackDaySchema,
@@ -60,12 +60,9 @@ const zoneTripSchema = tripSchema.pick({ id: true, name: true });
 export type ZoneTrip = z.infer<typeof zoneTripSchema>;
 export const zoneTripListSchema = z.object({ items: z.array(zoneTripSchema) });
 
-export const sharedPlanSchema = routePlanSchema.omit({
-  id: true,
-  tripId: true,
-  updatedAt: true,
-  deleted: true,
-});
+export const sharedPlanSchema = routePlanSchema
+  .omit({ id: true, tripId: true, updatedAt: true, deleted: true })
+  .extend({ stops: createStopsSchema(publicStopSchema) });
 
 /** A trip without anything that lies in its owner's privacy zones. Figures cover only what remains. */
 export const sharedTripSchema = tripSchema.pick({ name: true, notes: true, state: true }).extend({
