@@ -1,6 +1,8 @@
 import { toLatLon } from '@saltbush/core/geo/distance';
 import { projectOntoStep } from '@saltbush/core/geo/line-steps';
 import { getMapTable, requireMapVersion } from '@saltbush/server/map-data/versions';
+import { listTurnRestrictions } from '@saltbush/server/routing/graph/repository';
+import { listCostRatios } from '@saltbush/server/routing/testing/reference-search';
 import { expectConsistentRoute } from '@saltbush/server/routing/testing/route-invariants';
 import { createTestServer } from '@saltbush/server/testing/test-server';
 import fc from 'fast-check';
@@ -23,9 +25,11 @@ const AREAS = {
 
 let server;
 let map;
+let turnRestrictions;
 beforeAll(async () => {
   server = await createTestServer(getMapFixture());
   map = await requireMapVersion(server.context);
+  turnRestrictions = await listTurnRestrictions(server.context.database, map);
 });
 afterAll(() => server.close());
 
@@ -51,22 +55,61 @@ function measureOffsetM(position, line) {
   );
 }
 
+/** The restrictions that a drive along `ways`, in order, breaks. */
+function listIllegalTurns(ways) {
+  return turnRestrictions.filter(({ tags, members }) => {
+    if (tags.type !== 'restriction' || !tags.restriction) return false;
+    const [[from], via, [to]] = ['from', 'via', 'to'].map((role) =>
+      members.filter((member) => member.role === role),
+    );
+    const index = ways.findIndex(({ wayId }) => wayId === from?.ref);
+    if (index < 0 || !via[0] || !to) return false;
+    const viaWayIds = via.filter(({ type }) => type === 'way').map(({ ref }) => ref);
+    const exit = ways[index + viaWayIds.length + 1];
+    const passesVia =
+      via[0].type === 'node'
+        ? exit?.nodeIds.filter((nodeId) => ways[index].nodeIds.includes(nodeId)).join() === String(via[0].ref)
+        : exit && viaWayIds.every((_wayId, offset) => viaWayIds.includes(ways[index + offset + 1].wayId));
+    return passesVia && (exit.wayId === to.ref) === tags.restriction.startsWith('no_');
+  });
+}
+
+/** The one-way roads of `ways` that are left before the node at which they are entered. */
+function listWrongWayRoads(ways) {
+  return ways.slice(1, -1).filter(({ oneway, nodeIds }, index) => {
+    const entryIndex = nodeIds.findIndex((nodeId) => ways[index].nodeIds.includes(nodeId));
+    return (
+      oneway === 'yes' &&
+      entryIndex > nodeIds.findLastIndex((nodeId) => ways[index + 2].nodeIds.includes(nodeId))
+    );
+  });
+}
+
 /** Checks the response against the imported tables, independently of the routing graph. */
 async function expectLegalRoute({ segments, legs, geometry: { coordinates } }, description) {
   const { rows: ways } = await sql`
-    SELECT way_id, access, ST_AsGeoJSON(geom)::json -> 'coordinates' AS line, ARRAY(
+    SELECT way_id, access, tags ->> 'oneway' AS oneway, to_json(node_ids) AS node_ids,
+    ST_AsGeoJSON(geom)::json -> 'coordinates' AS line, ARRAY(
       SELECT ST_AsGeoJSON(geom)::json -> 'coordinates' FROM ${getMapTable(map, 'road_nodes')}
       WHERE node_id = ANY (node_ids) AND is_blocking
     ) AS gates
     FROM ${getMapTable(map, 'roads')} WHERE way_id = ANY (${segments.flatMap(({ wayIds }) => wayIds)}::bigint[])
   `.execute(server.context.database);
-  const linesByWay = new Map(ways.map(({ wayId, line }) => [wayId, line]));
+  const waysById = new Map(ways.map((way) => [way.wayId, way]));
+  const waysByLeg = legs.map((_leg, legIndex) =>
+    segments
+      .flatMap((segment) => (segment.legIndex === legIndex ? segment.wayIds : []))
+      .filter((wayId, index, wayIds) => wayId !== wayIds[index - 1])
+      .map((wayId) => waysById.get(wayId)),
+  );
   const stopPositions = [0, ...legs.map((leg) => leg.endIndex)].map((index) => coordinates[index]);
   const violations = {
+    illegalTurns: waysByLeg.flatMap(listIllegalTurns),
+    wrongWayRoads: waysByLeg.flatMap(listWrongWayRoads),
     privateWays: ways.filter(({ access }) => access === 'private'),
     misattributedSegments: segments.filter(({ startIndex, endIndex, wayIds }) =>
       wayIds.every(
-        (wayId) => measureOffsetM(coordinates[(startIndex + endIndex) >> 1], linesByWay.get(wayId)) > 1.5,
+        (wayId) => measureOffsetM(coordinates[(startIndex + endIndex) >> 1], waysById.get(wayId).line) > 1.5,
       ),
     ),
     // A route that ends or turns back at a gate is nearest to it at a stop.
@@ -79,7 +122,13 @@ async function expectLegalRoute({ segments, legs, geometry: { coordinates } }, d
         );
       }),
   };
-  expect(violations, description).toEqual({ privateWays: [], misattributedSegments: [], passedGates: [] });
+  expect(violations, description).toEqual({
+    illegalTurns: [],
+    wrongWayRoads: [],
+    privateWays: [],
+    misattributedSegments: [],
+    passedGates: [],
+  });
 }
 
 async function getRoute(stops, profile) {
@@ -127,11 +176,19 @@ test('Cotter Flat ends on the public network, with stop_outside_road_network', a
 
 describe.each(['onroad', 'offroad'])('%s', (profile) => {
   test.each(Object.entries(AREAS))(
-    '100 random pairs in %s are routed on public roads and through no locked gate',
+    '170 random pairs in %s are routed on public roads, with no illegal turn or locked gate',
     async (_name, bbox) => {
-      for (const stops of sampleStops(bbox, 2, 100)) await getRoute(stops, profile);
+      for (const stops of sampleStops(bbox, 2, 170)) await getRoute(stops, profile);
     },
     600_000,
+  );
+
+  test.each(Object.entries(AREAS))(
+    '400 pairs in %s cost within a hundredth of an unpruned Dijkstra',
+    async (_name, bbox) => {
+      const ratios = await listCostRatios(map, ...sampleStops(bbox, 20, 2), { profile });
+      expect(ratios.filter((ratio) => !(Math.abs(ratio - 1) <= 0.01))).toEqual([]);
+    },
   );
 
   test('routes 50 random stops in the ACT', async () => {

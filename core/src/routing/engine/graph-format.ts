@@ -231,17 +231,17 @@ export class GraphFile {
     let row = 0;
     while (row < table.length && table[row] !== cellId) row += rowLength;
     if (row === table.length) return null;
-    const [header, columns] = [{} as CellHeader, {} as CellColumns];
-    CELL_FIELDS.forEach((field, index) => (header[field] = table[row + index]!));
-    COLUMN_NAMES.forEach((name, index) => {
+    const fields = CELL_FIELDS.map((field, index) => [field, table[row + index]]);
+    const columns = COLUMN_NAMES.map((name, index) => {
       const lengthIndex = row + CELL_FIELDS.length + index;
       let start = 0;
       for (let earlier = lengthIndex - rowLength; earlier > 0; earlier -= rowLength) start += table[earlier]!;
-      columns[name] = this.columns
-        .at(index - COLUMN_NAMES.length)!
-        .subarray(start, start + table[lengthIndex]!);
+      return [
+        name,
+        this.columns.at(index - COLUMN_NAMES.length)!.subarray(start, start + table[lengthIndex]!),
+      ];
     });
-    return { header, columns };
+    return { header: Object.fromEntries(fields), columns: Object.fromEntries(columns) };
   }
 
   readString(index: number): string {

@@ -37,7 +37,11 @@ function getLowestCost({ record, lengthM }: Edge): number {
 function getWitnessCost(edge: Edge): number {
   const { surface, hazards, isFerry, access } = edge.record;
   const isConditional = isFerry || access === 'destination' || hazards.length > 0;
-  const costPerM = getProfileCostPerM(edge.record, 'onroad') * (surface === 'sealed' ? 1 : UNSEALED_FACTOR);
+  // Of the two profiles, off-road rates bitumen worse and on-road rates the rest worse.
+  const costPerM =
+    surface === 'sealed'
+      ? getProfileCostPerM(edge.record, 'offroad')
+      : getProfileCostPerM(edge.record, 'onroad') * UNSEALED_FACTOR;
   return edge.lengthM * costPerM + (isConditional ? HAZARD_COST : 0);
 }
 
