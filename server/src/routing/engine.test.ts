@@ -154,6 +154,14 @@ describe('restrictions on an unnamed sealed road', () => {
   );
 });
 
+test('a closed point on a divided road closes both carriageways', async () => {
+  const extent = { kind: 'point', position: toPosition(NETWORKS.carriageways('5,0')[0]) };
+  const route = await calculateRoute(NETWORKS.carriageways('-2,0 22,0 -2,0'), {
+    restrictions: [{ effect: 'closed', extent }],
+  });
+  expect(listNames(route)).toEqual(['West', 'Detour', 'East', 'East', 'Detour', 'West']);
+});
+
 test('an open section leaves only the rest of its track in unreportedM', async () => {
   const extent = { kind: 'section', lines: [NETWORKS.desert('10,0 30,0').map(toPosition)] };
   const route = await calculateRoute(NETWORKS.desert('0,0 86,0'), {

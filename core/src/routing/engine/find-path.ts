@@ -161,7 +161,7 @@ class PathSearch {
   }
 
   private async openCell(cellId: CellId): Promise<OpenCell | null> {
-    const { store } = this.job;
+    const { store, slice } = this.job;
     const obstacles = this.detailedCells.get(cellId);
     const backbone = await store.readBackboneCell(cellId);
     const graph = (obstacles || !backbone ? await store.readDetailedCell(cellId) : null) ?? backbone;
@@ -178,7 +178,7 @@ class PathSearch {
       detourBlocks: detourBlocks?.length ? new Set(detourBlocks.map(({ block }) => block)) : null,
       landmarks: backbone && {
         version: backbone.file.landmarkVersion,
-        costs: isSameVersion ? backbone.readLandmarkCosts(this.query.rules.profile) : null,
+        costs: isSameVersion ? await backbone.readLandmarkCosts(this.query.rules.profile, slice) : null,
       },
     };
   }

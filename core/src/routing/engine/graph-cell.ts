@@ -4,11 +4,13 @@ import type { RouteProfile } from '../../api/routing';
 import { measureDistanceM, METRES_PER_DEGREE, RADIANS_PER_DEGREE, toLatLon } from '../../geo/distance';
 import { interpolatePosition, listLineSteps, projectOntoStep } from '../../geo/line-steps';
 import { type CellId, toCellId } from '../../offline/cells';
+import type { TimeSlice } from '../../scheduling/time-slice';
 import {
   BLOCK_EDGE_COUNT,
   BOX_UNITS,
   type CellColumns,
   type CellHeader,
+  EDGE_FLAGS,
   type GraphFile,
   LANDMARK_COUNT,
   PORTAL_ORDINAL_COUNT,
@@ -20,6 +22,7 @@ import {
 /** How far along a border a road may have moved between two map versions: about 200 m. */
 const PORTAL_KEY_TOLERANCE = 200 * PORTAL_ORDINAL_COUNT * 4;
 const COINCIDENT_M = 0.01;
+const VALUES_PER_CLOCK_CHECK = 4096;
 
 /** The point of `edge` that lies `alongM` from its start. */
 export interface EdgePoint {
@@ -72,6 +75,10 @@ export class GraphCell {
     return index ? this.file.readString(index) : null;
   }
 
+  isOneWay(edge: number): boolean {
+    return (this.columns.edgeFlags[edge]! & (EDGE_FLAGS.noForward | EDGE_FLAGS.noBackward)) !== 0;
+  }
+
   getTrackId(edge: number): string {
     return `w${this.columns.edgeTracks[edge]}`;
   }
@@ -81,13 +88,15 @@ export class GraphCell {
   }
 
   /** LANDMARK_COUNT lower bounds for each junction, in a cell of the backbone. */
-  readLandmarkCosts(profile: RouteProfile): Uint16Array {
+  async readLandmarkCosts(profile: RouteProfile, slice: TimeSlice): Promise<Uint16Array> {
     let costs = this.landmarkCosts[profile];
     if (costs) return costs;
     costs = new Uint16Array(this.header.junctionCount * LANDMARK_COUNT);
     const reader = new PbfReader(this.columns[`${profile}Landmarks`] as Uint8Array);
-    for (let index = 0; index < costs.length; index++)
+    for (let index = 0; index < costs.length; index++) {
       costs[index] = reader.readSVarint() + (index < LANDMARK_COUNT ? 0 : costs[index - LANDMARK_COUNT]!);
+      if (index % VALUES_PER_CLOCK_CHECK === 0 && slice.isExpired()) await slice.yieldToEventLoop();
+    }
     return (this.landmarkCosts[profile] = costs);
   }
 

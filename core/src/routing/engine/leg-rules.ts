@@ -81,19 +81,21 @@ export class LegRules {
     return hazards.some(({ limits }) => limits && exceedsLimits(limits, this.vehicle));
   }
 
+  /** True when nothing can close `edge` on any date. It allocates nothing, because it runs for each searched arc. */
+  isUnrestricted(cell: GraphCell, edge: number): boolean {
+    for (let index = 0; index < this.indexes.length; index++) {
+      if (this.indexes[index]!.listMatches(cell, edge).length > 0) return false;
+    }
+    return cell.getRecord(edge).hazards.length === 0;
+  }
+
   /** The restrictions in force on any part of `traversal`. */
   listMatches({ cell, edge, fromM, toM }: Traversal): RestrictionMatch[] {
-    const matches = [];
-    for (let index = 0; index < this.indexes.length; index++) {
-      const candidates = this.indexes[index]!.listMatches(cell, edge);
-      if (candidates.length === 0) continue;
-      for (const match of candidates) {
-        const overlaps = match.fromM < Math.max(fromM, toM) && match.toM > Math.min(fromM, toM);
-        if (overlaps && match.direction * (toM - fromM) >= 0 && this.isInForce(match.restriction))
-          matches.push(match);
-      }
-    }
-    return matches;
+    if (this.isUnrestricted(cell, edge)) return [];
+    return this.indexes
+      .flatMap((index) => index.listMatches(cell, edge))
+      .filter((match) => match.fromM < Math.max(fromM, toM) && match.toM > Math.min(fromM, toM))
+      .filter((match) => match.direction * (toM - fromM) >= 0 && this.isInForce(match.restriction));
   }
 
   /** The reported or seasonal closure of `traversal`, whose restrictions are `matches`. */

@@ -1,5 +1,5 @@
 import Flatbush from 'flatbush';
-import type { Bbox, Position } from '../../api/common';
+import type { Bbox, LatLon, Position } from '../../api/common';
 import { computeBbox, createBboxAround } from '../../geo/bbox';
 import { measureDistanceM, toLatLon } from '../../geo/distance';
 import { projectOntoStep } from '../../geo/line-steps';
@@ -75,21 +75,35 @@ class RestrictionGeometry {
 
   /** Where the ends of `line` lie on the roads of `cell`. */
   private listEndPoints(cell: GraphCell): EdgePoint[] {
-    const { extent } = this.restriction;
-    const isEligible = (edge: number): boolean => this.isEligible(cell, edge);
     const points =
       this.endPoints.get(cell) ??
-      [...new Set([this.line[0]!, this.line.at(-1)!])]
-        .map(toLatLon)
-        .flatMap((point): EdgePoint[] =>
-          extent.kind === 'point' && extent.radiusM
-            ? cell
-                .listBlocksNear(point, this.radiusM)
-                .flatMap(({ block }) => cell.projectOntoBlock(block, point, this.radiusM, isEligible))
-            : (cell.findNearestRoad({ point, maxScoreM: this.radiusM, isEligible })?.points ?? []),
-        );
+      [...new Set([this.line[0]!, this.line.at(-1)!])].flatMap((end) => this.matchPoint(cell, toLatLon(end)));
     this.endPoints.set(cell, points);
     return points;
+  }
+
+  private matchPoint(cell: GraphCell, point: LatLon): EdgePoint[] {
+    const {
+      radiusM,
+      restriction: { extent },
+    } = this;
+    const isEligible = (edge: number): boolean => this.isEligible(cell, edge);
+    const listNearbyPoints = (): EdgePoint[] =>
+      cell
+        .listBlocksNear(point, radiusM)
+        .flatMap(({ block }) => cell.projectOntoBlock(block, point, radiusM, isEligible));
+    if (extent.kind === 'point' && extent.radiusM) return listNearbyPoints();
+    const nearest = cell.findNearestRoad({ point, maxScoreM: radiusM, isEligible })?.points;
+    if (!nearest || extent.kind !== 'point' || !cell.isOneWay(nearest[0].edge)) return nearest ?? [];
+    // A position cannot tell the carriageways of a divided road apart, so it covers both.
+    const isCarriageway = ({ edge, alongM }: EdgePoint): boolean =>
+      cell.isOneWay(edge) &&
+      cell.getName(edge) === cell.getName(nearest[0].edge) &&
+      alongM > 0 &&
+      alongM < cell.columns.edgeLengthsM[edge]!;
+    return listNearbyPoints().filter(
+      (nearby) => isCarriageway(nearby) || nearest.some(({ edge }) => edge === nearby.edge),
+    );
   }
 
   private matchInterval(cell: GraphCell, edge: number, fromM: number, toM: number): RestrictionMatch[] {

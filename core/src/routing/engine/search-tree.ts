@@ -104,7 +104,7 @@ export class SearchTree {
       costsPerM[record] ||
       (costsPerM[record] = this.rules.getCostPerM(graph.getRecord(edge), this.isEnforced));
     const cost = costPerM * (fromM < toM ? toM - fromM : fromM - toM);
-    if (!this.isEnforced) return cost;
+    if (!this.isEnforced || this.rules.isUnrestricted(graph, edge)) return cost;
     const driven = this.reversal
       ? { cell: graph, edge, fromM: toM, toM: fromM }
       : { cell: graph, edge, fromM, toM };

@@ -12,7 +12,7 @@ import { RouteError } from './route-error';
 import type { RouteJob } from './route-job';
 
 const MAX_SNAP_DISTANCE_M = 200_000;
-const SEARCH_RADII_M = [300, 3000, 30_000, MAX_SNAP_DISTANCE_M];
+const SEARCH_RADII_M = [300, 1500, 6000, 25_000, MAX_SNAP_DISTANCE_M];
 /** Beyond this latitude a search radius spans a large part of the cell grid. */
 const MAX_LATITUDE_DEG = 80;
 /** An on-road stop between a street and a fire trail is reached from the street. */
@@ -38,9 +38,7 @@ function getPenaltyM(rules: LegRules, cell: GraphCell, { edge, alongM }: EdgePoi
     rules.getRestrictionCost({ cell, edge, fromM: alongM - 0.5, toM: alongM + 0.5 }) > 0;
   if (isRestricted) return ROADSIDE_DISTANCE_M;
   if (rules.profile === 'onroad' && record.surface === '4wd') return FOUR_WHEEL_DRIVE_PENALTY_M;
-  return cell.columns.edgeFlags[edge]! & (EDGE_FLAGS.noForward | EDGE_FLAGS.noBackward)
-    ? ONE_WAY_PENALTY_M
-    : 0;
+  return cell.isOneWay(edge) ? ONE_WAY_PENALTY_M : 0;
 }
 
 function listCellsByDistance(point: LatLon, radiusM: number): { cellId: CellId; distanceM: number }[] {

@@ -189,6 +189,10 @@ export const NETWORKS = {
     ['5,-1 5,-4', { ...SEALED, name: 'South' }],
     ['5,-1', {}, 16],
   ),
+  carriageways: defineAlternatives(ONE_WAY, SEALED, 5, [
+    '20,0 19,-0.02 1,-0.02 0,0',
+    { ...ONE_WAY, name: 'Direct' },
+  ]),
   village: defineNetwork(
     ...createTown(-2.4),
     ['0,0 50,0 100,0 100.5,0 101,0', { ...SEALED, name: 'West' }],
