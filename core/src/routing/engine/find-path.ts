@@ -12,7 +12,7 @@ import type { SnappedStop } from './snap-stops';
 export const LOCAL_RADIUS_M = 5000;
 const DETOUR_RADIUS_M = 3000;
 /** Around each stop every road is searched, until the search has covered this many fast arcs of the core. */
-const LOCAL_CORE_ARC_COUNT = 300;
+const LOCAL_CORE_ARC_COUNT = 450;
 /** 15 km/h. Not counting slower arcs carries the local search out of a region of penalised roads. */
 const FAST_COST_PER_M = 0.24;
 const STEPS_PER_CLOCK_CHECK = 64;
