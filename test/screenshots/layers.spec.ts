@@ -64,7 +64,7 @@ test('the map and the layer picker while loading, after a server error and offli
 test('a track from end to end, one behind a gate, and the layers of the planner', async ({ page }) => {
   await page.goto('');
   for (const [name, point, lastText] of [
-    ['track-profile', { lat: -31.41, lon: 138.8 }, /^4WD.* km$/],
+    ['track-profile', { lat: -31.41, lon: 138.8 }, /^4WD [\d.]+ km$/],
     ['track-obstructed', { lat: -31.89, lon: 138.342 }, 'Every way in has a locked gate'],
   ]) {
     await panMapTo(page, point, 11);

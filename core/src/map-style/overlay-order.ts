@@ -12,8 +12,8 @@ export const LABEL_BOUNDARY_LAYER: StyleLayer = {
 export type LoweredLayers = 'all' | 'lines' | 'none';
 
 export function findLoweredLayers(overlays: readonly MapOverlay[], index: number): LoweredLayers {
-  if (overlays.slice(0, index + 1).some(({ placement }) => placement === 'cover')) return 'none';
-  return overlays[index]?.placement === 'under_labels' ? 'all' : 'lines';
+  if (overlays[index]?.placement === 'under_labels') return 'all';
+  return overlays.slice(0, index + 1).some(({ placement }) => placement === 'cover') ? 'none' : 'lines';
 }
 
 export function isLayerLowered(layer: OverlayLayer, loweredLayers: LoweredLayers): boolean {

@@ -40,7 +40,7 @@ export interface MapOverlay {
   layers: readonly OverlayLayer[];
   /**
    * By default line layers go under the base map's labels and markers, and other layers over them. `cover` hides
-   * the labels, so it also lifts the lines of later overlays over them.
+   * the labels, so it also lifts the lines of later default overlays over them.
    */
   placement?: 'under_labels' | 'cover';
 }

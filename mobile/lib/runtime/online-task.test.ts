@@ -26,6 +26,20 @@ test.each([
   expect(runtime.connectivity.store.getState()).toMatchObject(expected);
 });
 
+test('isResponsive turns false 2 s after a requested probe stalls, without waiting for the probe interval', async () => {
+  let latencyMs = 0;
+  const fetch = () => waitMs(latencyMs).then(() => new Response(null, { status: 204 }));
+  const { connectivity } = createTestDevice({ fetch }).runtime;
+  onTestFinished(connectivity.startMonitoring());
+  await vi.advanceTimersByTimeAsync(1_000);
+  latencyMs = 60_000;
+  connectivity.requestProbe();
+  await vi.advanceTimersByTimeAsync(1_999);
+  expect(connectivity.store.getState().isResponsive).toBe(true);
+  await vi.advanceTimersByTimeAsync(1);
+  expect(connectivity.store.getState().isResponsive).toBe(false);
+});
+
 test('doubles the retry delay after each failure, and retries at once on reconnect', async () => {
   const { runtime, setNetwork } = createMonitoredDevice();
   const startTimesS = [];

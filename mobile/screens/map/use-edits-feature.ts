@@ -12,6 +12,8 @@ import type { MapFeature, MapFeatureInput } from './map-feature';
 const OVERLAY_ID = 'edited-pois';
 const LAYERS = createPoiLayers(OVERLAY_ID);
 const MIN_ZOOM = 7;
+/** Below this zoom an extra marker would displace the name of a nearby town, so only fuel is added. */
+const ALL_KINDS_ZOOM = 9;
 
 /** Whole degrees, so that most pans reuse the previous query. */
 function roundBboxOutward([west, south, east, north]: Bbox): Bbox {
@@ -35,15 +37,20 @@ export function useEditsFeature(
   );
   const ownEdits = useOwnEdits();
   const { hiddenPoiCategories } = useLayerChoice().choice;
+  const showsAllKinds = (viewport?.zoom ?? 0) >= ALL_KINDS_ZOOM;
   const overlay = useMemo(() => {
     const hiddenCategories = new Set([...hiddenPoiCategories, ...(filteredCategories ?? [])]);
-    const visibleMarkers = (markers ?? []).filter(({ kind }) => !hiddenCategories.has(getPoiCategory(kind)));
+    const visibleMarkers = (markers ?? [])
+      .filter(({ kind }) => !hiddenCategories.has(getPoiCategory(kind)))
+      .filter(
+        ({ kind, state }) => showsAllKinds || kind === 'fuel' || state === 'closed' || state === 'vacated',
+      );
     const pendingMarkers = listPendingPois(ownEdits).map((poi) => ({
       ...poi,
       name: `${poi.name} (pending)`,
       opacity: FADED_OPACITY,
     }));
     return createPoiOverlay(OVERLAY_ID, LAYERS, [...visibleMarkers.map(toPoiMarker), ...pendingMarkers]);
-  }, [markers, ownEdits, hiddenPoiCategories, filteredCategories]);
+  }, [markers, ownEdits, hiddenPoiCategories, filteredCategories, showsAllKinds]);
   return { overlays: [overlay] };
 }
