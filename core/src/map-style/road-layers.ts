@@ -50,7 +50,7 @@ const TRACK_CASING_WIDTHS: WidthTable = {
   through: THROUGH_TRACK_BAND,
 };
 const PATH_WIDTHS: WidthTable = { other: [1, 1, 1.2, 1.6, 2.1, 2.8] };
-const PRIVATE_WIDTHS: WidthTable = { other: [0.5, 0.6, 0.8, 1, 1.5, 2.5] };
+const PRIVATE_WIDTHS: WidthTable = { other: [0.5, 0.6, 0.9, 1.2, 1.7, 2.8] };
 /** Added to a line's width to give its casing. */
 const CASING_WIDTHS = [0.4, 1, 1.2, 1.3, 1.8, 2.4];
 

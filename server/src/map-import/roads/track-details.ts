@@ -23,7 +23,7 @@ const MAX_ELEVATION_INTERVAL_COUNT = 80;
 export type Town = Point & LatLon & { name: string };
 export type Camp = Point & LatLon & Omit<TrackCamp, 'distanceM'>;
 
-export interface Surroundings {
+interface Surroundings {
   map: MapVersion;
   towns: PointIndex<Town>;
   camps: PointIndex<Camp>;
