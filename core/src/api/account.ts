@@ -16,6 +16,7 @@ const fuelRangeKmSchema = z.int(FUEL_RANGE_MESSAGE).min(50, FUEL_RANGE_MESSAGE).
 const authorSchema = z.object({ id: idSchema, name: shortTextSchema });
 export type Author = z.infer<typeof authorSchema>;
 export const MAX_BLOCKED_AUTHOR_COUNT = 500;
+export const MAX_DAILY_DRIVING_HOURS = 16;
 
 /** The traveller's editable details. They are stored on the device first and synced like any record. */
 export const profileSchema = z.object({
@@ -25,6 +26,7 @@ export const profileSchema = z.object({
   home: homeSchema.nullable(),
   fuelRangeKm: fuelRangeKmSchema.nullable(),
   ...vehicleShape,
+  dailyDrivingHours: z.number().min(1).max(MAX_DAILY_DRIVING_HOURS).nullable().default(null),
   blockedAuthors: z.array(authorSchema).max(MAX_BLOCKED_AUTHOR_COUNT).nullable().default(null),
 });
 export type Profile = z.infer<typeof profileSchema>;

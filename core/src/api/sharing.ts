@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, latLonSchema, timestampSchema } from './common';
+import { idSchema, latLonSchema, textSchema, timestampSchema } from './common';
 import { photoSchema } from './photos';
 import { createStopsSchema, publicStopSchema, routePlanSchema } from './routing';
 import {
@@ -13,11 +13,41 @@ import { waypointSchema } from './waypoints';
 
 export const NOT_SHARED_MESSAGE = 'Trip no longer shared';
 
+const detailTextSchema = textSchema.trim().max(200, 'Use 200 characters or fewer');
+const PEOPLE_MESSAGE = 'Enter a number from 1 to 99';
+
+/** What someone at home would tell the police. Empty text and null mean not given. */
+export const emergencyDetailsSchema = z.object({
+  dueBackAt: timestampSchema.nullable(),
+  vehicle: detailTextSchema,
+  registration: detailTextSchema,
+  peopleCount: z.int(PEOPLE_MESSAGE).min(1, PEOPLE_MESSAGE).max(99, PEOPLE_MESSAGE).nullable(),
+  /** A beacon or a satellite phone. */
+  communications: detailTextSchema,
+  overdueInstructions: textSchema.trim().max(2000, 'Use 2,000 characters or fewer'),
+});
+export type EmergencyDetails = z.infer<typeof emergencyDetailsSchema>;
+
+/** What the owner has chosen to add to a link. Each is off until then, and again once the link ends. */
+const shareOptionsSchema = z.object({
+  showsDates: z.boolean(),
+  showsLastPosition: z.boolean(),
+  emergencyDetails: emergencyDetailsSchema.nullable(),
+});
+export type ShareOptions = z.infer<typeof shareOptionsSchema>;
+
+/** An absent field keeps its earlier value. */
 export const shareRequestSchema = z.object({
-  /** Adds a privacy zone at the trip's start. When absent, the earlier choice stands. */
+  /** Adds a privacy zone at the trip's start. */
   hideStart: z.boolean().optional(),
-  /** The photos without a position that viewers may see. When absent, the earlier choice stands. */
+  /** The photos without a position that viewers may see. */
   includedPhotoIds: z.array(idSchema).optional(),
+  /** Shows the plan's departure date, and so the date of each day. */
+  showDates: z.boolean().optional(),
+  /** Keeps the last position on the link after the recording stops. */
+  showLastPosition: z.boolean().optional(),
+  /** Null erases them. */
+  emergencyDetails: emergencyDetailsSchema.nullish(),
 });
 export type ShareRequest = z.infer<typeof shareRequestSchema>;
 
@@ -33,6 +63,7 @@ export const shareStatusSchema = z.object({
   link: shareLinkSchema.nullable(),
   hasHome: z.boolean(),
   hidesStart: z.boolean(),
+  ...shareOptionsSchema.shape,
   hasPlan: z.boolean(),
   trackDistanceM: z.number(),
   lineCount: z.int().default(0),
@@ -96,7 +127,8 @@ export const sharedTripSchema = tripSchema.pick({ name: true, notes: true, state
     }),
   ),
   photos: z.array(photoSchema.pick({ id: true, remoteKey: true, takenAt: true, lat: true, lon: true })),
-  /** Present only while the trip is recording or paused. */
+  emergencyDetails: emergencyDetailsSchema.nullable().default(null),
+  /** Present while the trip is recording or paused, and afterwards if its owner chose that. */
   lastPosition: latLonSchema.extend({ recordedAt: timestampSchema }).nullable(),
 });
 export type SharedTrip = z.infer<typeof sharedTripSchema>;

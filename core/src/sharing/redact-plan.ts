@@ -3,6 +3,7 @@ import type { RouteLeg, RouteSegment, RouteStop } from '../api/routing';
 import { measureBearingDeg, offsetPoint, toLatLon } from '../geo/distance';
 import { createStop, type Plan } from '../routing/plan';
 import { sumDistanceM, sumUnratedM } from '../routing/segments';
+import { omitDerivedText } from '../routing/warning-text';
 import { clipRoute } from './clip-route';
 import { findContainingZone, findVisibleRanges, type PrivacyZone, ZONE_RADIUS_M } from './privacy-zones';
 import { redactElevationProfile, redactServices } from './redact-route-details';
@@ -12,11 +13,17 @@ const HIDDEN_STOP_LABEL = 'Private location';
 const EDGE_STEP_M = 100;
 
 interface VisibleLeg {
+  originalIndex: number;
   from: RouteStop;
   to: RouteStop;
   /** Absent for a leg after the end of the route. */
   original: RouteLeg | undefined;
   segments: RouteSegment[];
+}
+
+/** Keeps only the stop's part in the plan. */
+function anonymizeStop({ nightCount, profile, isShapingPoint }: RouteStop, point: LatLon): RouteStop {
+  return { ...createStop('point', point, HIDDEN_STOP_LABEL), nightCount, profile, isShapingPoint };
 }
 
 /** Replaces a hidden stop with a point that derives only from public data: the visible road, or the zone's centre. */
@@ -37,7 +44,7 @@ function redactStop(
   ) {
     point = offsetPoint(zone, distanceM, bearingDeg);
   }
-  return createStop('point', point, HIDDEN_STOP_LABEL);
+  return anonymizeStop(stop, point);
 }
 
 function sumSegments(segments: RouteSegment[]): Pick<RouteLeg, 'distanceM' | 'durationS' | 'unsealedM'> {
@@ -60,7 +67,9 @@ function listVisibleLegs(
       const legSegments = segments.filter((segment) => segment.legIndex === legIndex);
       const isHidden =
         legSegments.length === 0 && [from, to].every((stop) => stop && findContainingZone(zones, stop));
-      return to && !isHidden ? { from, to, original: route?.legs[legIndex], segments: legSegments } : [];
+      return to && !isHidden
+        ? { originalIndex: legIndex, from, to, original: route?.legs[legIndex], segments: legSegments }
+        : [];
     })
     .map((leg, legIndex) => ({
       ...leg,
@@ -75,7 +84,7 @@ function createRouteLegs(legs: VisibleLeg[], zones: readonly PrivacyZone[]): Rou
     const startIndex = segments[0]?.startIndex ?? endIndex;
     endIndex = segments.at(-1)?.endIndex ?? endIndex;
     return {
-      ...original,
+      ...(original.isUnrouted && { isUnrouted: true }),
       ...sumSegments(segments),
       startGapM: findContainingZone(zones, from) ? 0 : original.startGapM,
       endGapM: findContainingZone(zones, to) ? 0 : original.endGapM,
@@ -83,6 +92,12 @@ function createRouteLegs(legs: VisibleLeg[], zones: readonly PrivacyZone[]): Rou
       endIndex,
     };
   });
+}
+
+/** A stop of the clipped plan takes the nights of the omitted stops beside it, so that later days keep their numbers. */
+function mergeNights(stop: RouteStop, originalStops: readonly RouteStop[]): RouteStop {
+  const nightCount = originalStops.reduce((sum, original) => sum + (original.nightCount ?? 0), 0);
+  return originalStops.length > 1 && nightCount > 0 ? { ...stop, nightCount } : stop;
 }
 
 function touchesZones({ stops, route }: Plan, zones: readonly PrivacyZone[]): boolean {
@@ -101,11 +116,21 @@ function clipPlan(plan: Plan, zones: readonly PrivacyZone[]): Plan | null {
   );
   const getRoadStart = (leg?: VisibleLeg): Position | undefined =>
     coordinates[leg?.segments[0]?.startIndex ?? -1];
-  const stops = legs.flatMap((leg, index) => {
-    const roadEnd = coordinates[leg.segments.at(-1)?.endIndex ?? -1] ?? getRoadStart(legs[index + 1]);
-    const to = redactStop(leg.to, roadEnd, leg.from, zones);
-    return index === 0 ? [redactStop(leg.from, getRoadStart(leg), leg.to, zones), to] : [to];
-  });
+  const stops = legs
+    .flatMap((leg, index) => {
+      const roadEnd = coordinates[leg.segments.at(-1)?.endIndex ?? -1] ?? getRoadStart(legs[index + 1]);
+      const to = redactStop(leg.to, roadEnd, leg.from, zones);
+      return index === 0 ? [redactStop(leg.from, getRoadStart(leg), leg.to, zones), to] : [to];
+    })
+    .map((stop, index) =>
+      mergeNights(
+        stop,
+        plan.stops.slice(
+          (legs[index - 1]?.originalIndex ?? -1) + 1,
+          (legs[index]?.originalIndex ?? Infinity) + 1,
+        ),
+      ),
+    );
   if (stops.length === 0) return null;
 
   const segments = legs.flatMap((leg) => leg.segments);
@@ -137,11 +162,28 @@ function clipPlan(plan: Plan, zones: readonly PrivacyZone[]): Plan | null {
  * Returns a valid plan that holds nothing from inside `zones`, or null when the whole plan lies inside them. The
  * roads that its owner avoids are always private, as is the time when their device last had a signal.
  */
-export function redactPlan(plan: Plan, zones: readonly PrivacyZone[]): Plan | null {
-  const publicPlan = { ...plan, avoidedStretches: [] };
+export function redactPlan(
+  plan: Plan,
+  zones: readonly PrivacyZone[],
+  privateWaypointIds?: ReadonlySet<string>,
+): Plan | null {
+  const stops = plan.stops.map((stop) =>
+    privateWaypointIds?.has(stop.refId ?? '') ? anonymizeStop(stop, stop) : stop,
+  );
+  const publicPlan = { ...plan, stops, avoidedStretches: [] };
   if (plan.route) {
     const { deviceData, warnings, ...route } = plan.route;
     publicPlan.route = { ...route, warnings: warnings.filter(({ kind }) => kind !== 'avoided_stretch') };
   }
   return touchesZones(publicPlan, zones) ? clipPlan(publicPlan, zones) : publicPlan;
+}
+
+/** Also removes the number of days until a seasonal closure, from which the date follows. */
+export function redactDates({ route, ...plan }: Plan): Plan {
+  const warnings = (route?.warnings ?? []).map(({ openDayCount, drivingTimeS, ...warning }) => {
+    // Release 1.0 stored that number in the text.
+    if (warning.code === 'seasonal_closure' && !warning.roadName) return { code: warning.code };
+    return warning.kind === 'closing_soon' ? { ...omitDerivedText(warning), kind: 'dates' } : warning;
+  });
+  return { ...plan, departureDate: null, route: route && { ...route, warnings } };
 }

@@ -2,7 +2,7 @@ import polyline from '@mapbox/polyline';
 import { DEFAULT_DISPLAY_NAME } from '../api/account';
 import type { Position } from '../api/common';
 import type { RoutePlan } from '../api/routing';
-import { sharedPlanSchema, type SharedTrip, sharedTripSchema } from '../api/sharing';
+import { sharedPlanSchema, type SharedTrip, sharedTripSchema, type ShareOptions } from '../api/sharing';
 import type { StoredRecord } from '../api/sync';
 import type { Trip } from '../api/trips';
 import type { Waypoint } from '../api/waypoints';
@@ -10,13 +10,14 @@ import { decodePlan, encodePlan } from '../routing/plan';
 import type { LineRecord, NamedLine } from '../trips/lines';
 import { chooseDetailLevels, summarizeTrack } from '../trips/track-summary';
 import { findContainingZone, omitHiddenItems, type PrivacyZone, type ShareableItem } from './privacy-zones';
-import { redactPlan } from './redact-plan';
+import { redactDates, redactPlan } from './redact-plan';
 import { type BlockSegment, groupBlocks, listVisibleRuns, type TrackBlock } from './redact-tracks';
 
 /** Everything stored for a trip, private parts included. */
 interface TripSource {
   trip: Trip & Pick<StoredRecord, 'recorders'>;
   displayName: string | null;
+  options?: ShareOptions;
   plan: RoutePlan | undefined;
   photos: (SharedTrip['photos'][number] & ShareableItem)[];
   waypoints: Waypoint[];
@@ -37,10 +38,12 @@ function findLastPosition(blocks: TrackBlock[], zones: readonly PrivacyZone[]): 
 
 function createSharedPlan(
   record: RoutePlan,
-  waypoints: readonly Waypoint[],
+  { waypoints, options }: TripSource,
   zones: readonly PrivacyZone[],
 ): SharedTrip['plan'] {
-  const plan = redactPlan(decodePlan(record), zones);
+  const privateIds = new Set(waypoints.flatMap(({ id, isPrivate }) => (isPrivate ? id : [])));
+  const datedPlan = decodePlan(record);
+  const plan = redactPlan(options?.showsDates ? datedPlan : redactDates(datedPlan), zones, privateIds);
   // The figures of an inconsistent plan can be out of range; the rest of its trip is still shown.
   return sharedPlanSchema.safeParse(plan && encodePlan(plan)).data ?? null;
 }
@@ -71,7 +74,7 @@ function createSharedLines(
 
 /** Parsing the result strips every field that the public schema does not name. */
 export function createSharedTrip(source: TripSource, zones: readonly PrivacyZone[]): SharedTrip {
-  const { trip, plan, waypoints } = source;
+  const { trip, plan, waypoints, options } = source;
   const { recordedSegments, namedLines } = groupBlocks(source.trackBlocks, source.lineRecords);
   const { lines, statistics, elevationProfile, days } = summarizeTrack(
     listVisibleRuns(recordedSegments, zones),
@@ -89,7 +92,7 @@ export function createSharedTrip(source: TripSource, zones: readonly PrivacyZone
   return sharedTripSchema.parse({
     ...trip,
     ownerName: source.displayName || DEFAULT_DISPLAY_NAME,
-    plan: plan && !plan.deleted ? createSharedPlan(plan, waypoints, zones) : null,
+    plan: plan && !plan.deleted ? createSharedPlan(plan, source, zones) : null,
     encodedTracks: encodeTracks(lines),
     days,
     lines: createSharedLines(
@@ -103,7 +106,8 @@ export function createSharedTrip(source: TripSource, zones: readonly PrivacyZone
       zones,
     ),
     photos: omitHiddenItems(source.photos, zones),
-    lastPosition: isUnderway ? findLastPosition(liveBlocks, zones) : null,
+    emergencyDetails: options?.emergencyDetails ?? null,
+    lastPosition: isUnderway || options?.showsLastPosition ? findLastPosition(liveBlocks, zones) : null,
   } satisfies SharedTrip);
 }
 

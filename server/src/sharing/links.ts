@@ -57,7 +57,7 @@ export async function shareTrip(
   context: ServerContext,
   ownerId: string,
   tripId: string,
-  { hideStart, includedPhotoIds }: ShareRequest,
+  { hideStart, includedPhotoIds, showDates, showLastPosition, emergencyDetails }: ShareRequest,
 ): Promise<ShareLink> {
   const newToken = randomBytes(TOKEN_BYTES).toString('hex');
   const { shareToken } = await updateSharing(
@@ -66,7 +66,11 @@ export async function shareTrip(
     tripId,
     (trip) => ({
       shareToken: trip.shareToken ?? newToken,
-      hidesStart: hideStart ?? trip.hidesStart,
+      // Kysely leaves a column unchanged when its value is undefined.
+      hidesStart: hideStart,
+      showsDates: showDates,
+      showsLastPosition: showLastPosition,
+      emergencyDetails,
     }),
     includedPhotoIds,
   );
@@ -94,6 +98,9 @@ export async function readShareStatus(
     link: trip.shareToken ? toShareLink(context, trip.shareToken) : null,
     hasHome: (await findHome(database, ownerId)) !== null,
     hidesStart,
+    showsDates: trip.showsDates,
+    showsLastPosition: trip.showsLastPosition,
+    emergencyDetails: trip.emergencyDetails,
     hasPlan: plan !== null,
     trackDistanceM: statistics.distanceM,
     lineCount: lines.length,

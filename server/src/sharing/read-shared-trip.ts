@@ -71,7 +71,7 @@ export async function loadShareableTrip(database: Database, trip: TripRow): Prom
         intersectsZones(block.bbox, zones) ? block : { ...block, encodedPoints: null },
       );
       return createSharedTrip(
-        { trip: record, displayName, plan, waypoints, photos, lineRecords, trackBlocks },
+        { trip: record, options: trip, displayName, plan, waypoints, photos, lineRecords, trackBlocks },
         zones,
       );
     },

@@ -1,3 +1,4 @@
+import type { ShareOptions } from '@saltbush/core/api/sharing';
 import type { Bbox } from '@saltbush/core/api/common';
 import type { RevisionRange, StoredRecords } from '@saltbush/core/api/sync';
 import type { PrivacyZone } from '@saltbush/core/sharing/privacy-zones';
@@ -26,7 +27,9 @@ declare module '../database/tables' {
     };
     /** `users` holds a copy of the display name, home town and vehicle. */
     profiles: RecordTable<'profiles'>;
-    trips: RecordTable<'trips'> & { hidesStart: Generated<boolean> };
+    trips: RecordTable<'trips'> & { hidesStart: Generated<boolean> } & {
+      [Name in keyof ShareOptions]: Generated<ShareOptions[Name]>;
+    };
     waypoints: RecordTable<'waypoints'>;
     tripLines: RecordTable<'tripLines'>;
     routePlans: RecordTable<'routePlans'>;
