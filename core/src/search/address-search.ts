@@ -62,7 +62,7 @@ export async function searchAddress(
   const scope = { ...baseScope, state };
   const streetWords = words.slice(0, countStreetWords(streetText, words));
   const townWords = words.slice(streetWords.length);
-  const findAnywhere = (name: string[]): Promise<StreetMatch[]> =>
+  const findStreetsNationwide = (name: string[]): Promise<StreetMatch[]> =>
     findStreets((allowsTypos) => findByName(index, { words: name, scope, allowsTypos }));
 
   const splits = await splitTrailingTown(index, words, scope);
@@ -91,12 +91,12 @@ export async function searchAddress(
     const leadingTowns = await findLeadingTowns(index, townWords, scope);
     streets = await findStreetsInTowns(index, [{ words: streetWords, towns: leadingTowns }]);
   }
-  if (streets.length === 0) streets = await findAnywhere(words);
+  if (streets.length === 0) streets = await findStreetsNationwide(words);
   if (streets.length > 0 || townWords.length === 0) return { results: locateHouses(streets, houseNumber) };
 
   const message = 'That street wasn’t found in the suburb you typed. Check the suburb on each result.';
   return {
-    results: locateHouses(await findAnywhere(streetWords), houseNumber),
+    results: locateHouses(await findStreetsNationwide(streetWords), houseNumber),
     notice: { code: 'street_not_found', message },
   };
 }

@@ -1,5 +1,7 @@
 import {
   type DecisionRequest,
+  type QueueCounts,
+  queueCountsSchema,
   type QueueItem,
   queueItemSchema,
   revisionSchema,
@@ -7,9 +9,16 @@ import {
   type Suspension,
   suspensionSchema,
 } from '@saltbush/core/api/moderation';
-import { type UseInfiniteQueryResult, useMutation, type UseMutationResult } from '@tanstack/react-query';
+import {
+  type UseInfiniteQueryResult,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+} from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { ApiError } from '../api/errors';
+import { useSession } from '../auth/use-session';
 import { useRuntime } from '../runtime/context';
 import { COMMUNITY_QUERY_KEY, usePagedQuery } from '../submissions/use-paged-query';
 
@@ -79,4 +88,22 @@ export function useLiftSuspension(): UseMutationResult<void, Error, Suspension> 
       feedback.showToast({ message: `${authorName} can post again`, tone: 'success' }),
     onSettled: () => queryClient.invalidateQueries({ queryKey: COMMUNITY_QUERY_KEY }),
   });
+}
+
+/** Undefined until loaded, and for anyone but a moderator. Refreshed when the screen gains focus. */
+export function useQueueCounts(): QueueCounts | undefined {
+  const { api } = useRuntime();
+  const isFocused = useIsFocused();
+  const isModerator = useSession().user?.role === 'moderator';
+  return useQuery({
+    queryKey: [...COMMUNITY_QUERY_KEY, 'queueCounts'],
+    queryFn: ({ signal }) => api.requestJson('/moderation/counts', queueCountsSchema, { signal }),
+    staleTime: 0,
+    enabled: isFocused && isModerator,
+  }).data;
+}
+
+export function usePendingCount(): number | undefined {
+  const counts = useQueueCounts();
+  return counts && Object.values(counts).reduce((sum, count) => sum + count);
 }

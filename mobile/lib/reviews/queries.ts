@@ -67,12 +67,9 @@ export function usePoiReviews(
     itemSchema: reviewSchema,
     async onItems(items, { isFirstPage, viewerId }) {
       if (!isFirstPage || !viewerId) return;
-      await sentReviews.replaceItems(
-        runtime,
-        viewerId,
-        { poiId },
-        items.filter(({ userId }) => userId === viewerId),
-      );
+      const ownReviews = items.filter(({ userId }) => userId === viewerId);
+      // The page does not wait for this, which can be queued behind a slow refresh.
+      sentReviews.replaceItems(runtime, viewerId, { poiId }, ownReviews).catch(runtime.feedback.showError);
     },
   });
   const { data: downloadedReviews = [] } = useLocalQuery({

@@ -13,7 +13,7 @@ import { ListRow } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';
 import { Section } from '../../components/ui/Section';
 import { useSession } from '../../lib/auth/use-session';
-import { usePendingCount } from '../../lib/moderation/use-pending-count';
+import { usePendingCount } from '../../lib/moderation/queries';
 import { useBlockedAuthors } from '../../lib/submissions/blocked-authors';
 import { TravelSettings } from './TravelSettings';
 

@@ -11,8 +11,7 @@ import { QueryContent } from '../../components/ui/QueryContent';
 import { Screen } from '../../components/ui/Screen';
 import { StatePanel } from '../../components/ui/StatePanel';
 import { useSession } from '../../lib/auth/use-session';
-import { useQueueCounts } from '../../lib/moderation/use-pending-count';
-import { useModerationQueue } from '../../lib/moderation/queries';
+import { useModerationQueue, useQueueCounts } from '../../lib/moderation/queries';
 import { useRuntime } from '../../lib/runtime/context';
 import { COMMUNITY_QUERY_KEY } from '../../lib/submissions/use-paged-query';
 

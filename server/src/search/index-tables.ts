@@ -28,7 +28,7 @@ export function selectTokenRows(map: MapStorage): RawBuilder<unknown> {
   return sql`
     SELECT token COLLATE "C", row_key, cell, lat, lon, prominence, tokens
     FROM ${getMapTable(map, 'search_rows')}, json_to_record(content) AS fields (lat float8, lon float8, prominence float8),
-      json_array_elements_text(tokens::json) AS token`;
+      json_array_elements_text(tokens::json) AS elements (token)`;
 }
 
 /** Creates the search tables in the schema of `map` and fills them with `rows`. */
