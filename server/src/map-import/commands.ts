@@ -1,5 +1,6 @@
 import { type Command, Option } from 'commander';
 import { runWithContext } from '../command-context';
+import { refreshCommunityRows } from '../search/community-rows';
 import { importMap } from './import-map';
 import { SIDE_INPUTS, type SideInputOptions } from './side-inputs';
 import { summariseMap } from './summary';
@@ -40,6 +41,7 @@ export function registerMapImportCommands(program: Command): void {
           onProgress: printProgress,
         });
         printProgress(`Map version ${map.id} is now being served`);
+        await refreshCommunityRows(context);
         console.log(await summariseMap(context, map));
       }),
     );
