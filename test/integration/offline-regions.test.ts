@@ -1,7 +1,7 @@
 import { getCellsCenter, listCorridorCells } from '@saltbush/core/offline/cells';
 import { MAPBOX_TILESET_ID } from '@saltbush/core/offline/mapbox-packs';
 import { describe, expect, test } from 'vitest';
-import { listStoredConditions } from '../../mobile/lib/conditions/repository';
+import { listConditions } from '../../mobile/lib/conditions/reports';
 import { readBackboneStatus } from '../../mobile/lib/offline/backbone';
 import {
   cancelDownload,
@@ -145,10 +145,12 @@ test('refreshes conditions on reconnecting without fetching a chunk', async () =
   device.setNetwork(false);
   const { bbox } = await device.getRegion();
   const condition = {
-    trackId: 'w1',
-    aliasIds: ['w1'],
-    trackName: null,
-    condition: 'closed',
+    id: 'w1',
+    authority: null,
+    extent: 'track',
+    trackIds: ['w1'],
+    roadName: null,
+    effect: 'closed',
     note: '',
     observedOn: '2027-01-05',
     lat: 0,
@@ -159,7 +161,7 @@ test('refreshes conditions on reconnecting without fetching a chunk', async () =
   device.source.conditions = [condition];
   device.setNetwork(true);
   await device.runTimers();
-  expect(await listStoredConditions(device.runtime.database, { trackIds: ['w1'] })).toEqual([condition]);
+  expect(await listConditions(device.runtime.database)).toEqual([condition]);
   expect(device.source.requestedChunkIds).toHaveLength(5);
 });
 

@@ -73,9 +73,11 @@ export function createFakeTileSource() {
     const interceptedResponse = await source.interceptRequest(path);
     if (interceptedResponse) return interceptedResponse;
     if (path === '/reachability') return createResponse([], 204);
-    if (path === '/offline/community') return createJsonResponse({ conditions: source.conditions, pois: [] });
-    if (path === '/conditions/query')
-      return createJsonResponse({ items: source.conditions, nextCursor: null });
+    if (path === '/offline/community') return createJsonResponse({ conditions: [], pois: [] });
+    if (path === '/conditions/changes') {
+      const partition = { digest: JSON.stringify(source.conditions), conditions: source.conditions };
+      return createJsonResponse({ partitions: [partition], removedDigests: body.digests });
+    }
     if (path === '/offline/manifest') {
       const chunks = listChunkIds(body.tilesetIds, body.cells)
         .filter((id) => !id.startsWith('backbone/') || source.backboneChunkIds.includes(id))

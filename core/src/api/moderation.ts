@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { idSchema, textSchema, timestampSchema } from './common';
+import { idSchema, latLonSchema, textSchema, timestampSchema } from './common';
+import { conditionSchema, hazardKindSchema } from './conditions';
 import { poiChangesSchema } from './poi-edits';
 
 export const submissionKindSchema = z.enum(['review', 'photo', 'condition', 'place']);
@@ -18,7 +19,12 @@ export const queueItemSchema = z.object({
     text: z.string().optional(),
     rating: z.int().optional(),
     remoteKey: z.string().optional(),
-    condition: z.enum(['open', 'caution', 'closed']).optional(),
+    condition: conditionSchema.optional(),
+    hazard: hazardKindSchema.optional(),
+    /** The report answers "Still there" or "Cleared" about a published hazard. */
+    isAnswer: z.boolean().optional(),
+    /** Of `hazard`. */
+    position: latLonSchema.optional(),
     observedOn: z.string().optional(),
     visitedMonth: z.string().optional(),
     authorVehicle: z.string().optional(),

@@ -41,7 +41,11 @@ export type ManifestEntry = z.infer<typeof manifestEntrySchema>;
 /** Chunks without data are left out. */
 export const manifestSchema = z.object({ formatVersion: z.int(), chunks: z.array(manifestEntrySchema) });
 
-export const communityRequestSchema = z.object({ cells: cellsSchema.max(CONDITION_QUERY_LIMITS.bboxCount) });
+export const communityRequestSchema = z.object({
+  cells: cellsSchema.max(CONDITION_QUERY_LIMITS.bboxCount),
+  /** For a caller that uses POST /conditions/changes. */
+  excludesConditions: z.boolean().optional(),
+});
 export const communityDataSchema = z.object({
   conditions: z.array(mappedConditionSchema),
   pois: z.array(poiCommunitySchema),

@@ -55,10 +55,16 @@ export const routeWarningSchema = z.object({
   trackId: osmIdSchema.optional(),
   roadName: textSchema.optional(),
   roads: z.array(warningRoadSchema).optional(),
-  /** Of the closed stretch that the route goes around. */
+  /** Of the closed stretch that the route goes around, or of where it meets a condition on part of a track. */
   bbox: bboxSchema.optional(),
   observedOn: dateSchema.optional(),
   note: textSchema.optional(),
+  /** These five describe a `RoadCondition`. `effect` and `hazard` are open sets. */
+  conditionId: textSchema.optional(),
+  effect: textSchema.optional(),
+  hazard: textSchema.optional(),
+  maxWeightKg: z.number().optional(),
+  authority: textSchema.optional(),
   closedDates: dateRangeSchema.optional(),
   /** With kind `closing_soon`: the days until `closedDates`, and the driving time to the end of the road. */
   openDayCount: quantitySchema.optional(),

@@ -9,6 +9,7 @@ import {
   textSchema,
   timestampSchema,
 } from './common';
+import { OWN_CONDITION_COUNT, ownConditionSchema } from './conditions';
 import { difficultySchema, poiCategorySchema, surfaceSchema } from './enums';
 import { LIMITS } from './limits';
 import { routeWarningSchema, wordedWarningSchema } from './route-warnings';
@@ -105,6 +106,7 @@ export const routeRequestSchema = z.object({
   /** These and `avoidedStretches` are used only where no other road reaches a stop. */
   avoid: avoidSchema.optional(),
   avoidedStretches: avoidedStretchesSchema.optional(),
+  ownConditions: z.array(ownConditionSchema).max(OWN_CONDITION_COUNT).optional(),
 });
 export type RouteRequest = z.infer<typeof routeRequestSchema>;
 

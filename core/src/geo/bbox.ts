@@ -35,6 +35,12 @@ export function createBboxAround({ lat, lon }: LatLon, radiusM: number): Bbox {
   return [lon - lonDelta, lat - latDelta, lon + lonDelta, lat + latDelta];
 }
 
+export function padBbox([west, south, east, north]: Bbox, paddingM: number): Bbox {
+  const southWest = createBboxAround({ lon: west, lat: south }, paddingM);
+  const northEast = createBboxAround({ lon: east, lat: north }, paddingM);
+  return [southWest[0], southWest[1], northEast[2], northEast[3]];
+}
+
 export function containsPoint(bbox: Bbox, { lat, lon }: LatLon): boolean {
   return lon >= bbox[0] && lon <= bbox[2] && lat >= bbox[1] && lat <= bbox[3];
 }

@@ -1,3 +1,4 @@
+import Flatbush from 'flatbush';
 import type { LatLon, Position } from '../api/common';
 import { measureDistanceM, METRES_PER_DEGREE, RADIANS_PER_DEGREE, toLatLon } from './distance';
 
@@ -45,4 +46,54 @@ export function projectOntoStep(
   const fraction = Math.max(0, Math.min(1, projection));
   const offsetDeg = Math.sqrt((startX + deltaX * fraction) ** 2 + (startY + deltaY * fraction) ** 2);
   return { fraction, offsetM: offsetDeg * METRES_PER_DEGREE };
+}
+
+export interface LineSample {
+  position: Position;
+  step: LineStep;
+}
+
+/** The ends of `intervalCount` equal intervals of `line`, which has at least two positions. */
+export function sampleLine(line: readonly Position[], intervalCount: number): LineSample[] {
+  const allSteps = listLineSteps(line, intervalCount);
+  const steps = allSteps.filter(({ lengthM }) => lengthM > 0);
+  let stepIndex = 0;
+  return Array.from({ length: intervalCount + 1 }, (_, index) => {
+    while ((steps[stepIndex + 1]?.startM ?? Infinity) <= index) stepIndex++;
+    const step = steps[stepIndex] ?? allSteps[0]!;
+    return {
+      step,
+      position: interpolatePosition(step.from, step.to, (index - step.startM) / (step.lengthM || 1)),
+    };
+  });
+}
+
+/** The cosine of the angle between two nearby steps; 0 when either has no length. */
+export function measureAlignment(
+  first: Pick<LineStep, 'from' | 'to'>,
+  second: Pick<LineStep, 'from' | 'to'>,
+): number {
+  const lonScale = Math.cos(first.from[1] * RADIANS_PER_DEGREE);
+  const [firstX, firstY] = [(first.to[0] - first.from[0]) * lonScale, first.to[1] - first.from[1]];
+  const [secondX, secondY] = [(second.to[0] - second.from[0]) * lonScale, second.to[1] - second.from[1]];
+  return (
+    (firstX * secondX + firstY * secondY) / (Math.hypot(firstX, firstY) * Math.hypot(secondX, secondY) || 1)
+  );
+}
+
+/** Item `index` is the step from `line[index]` to the next position. */
+export function indexLineSteps(line: readonly Position[]): Flatbush {
+  const index = new Flatbush(line.length - 1);
+  for (let step = 1; step < line.length; step++) {
+    const from = line[step - 1]!;
+    const to = line[step]!;
+    index.add(
+      Math.min(from[0], to[0]),
+      Math.min(from[1], to[1]),
+      Math.max(from[0], to[0]),
+      Math.max(from[1], to[1]),
+    );
+  }
+  index.finish();
+  return index;
 }

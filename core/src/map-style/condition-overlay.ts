@@ -1,21 +1,34 @@
 import type { Feature } from 'geojson';
-import type { MappedCondition } from '../api/conditions';
-import { isConditionOutOfDate } from '../conditions/condition-rules';
+import type { RoadCondition } from '../api/conditions';
+import { getSeverity, hasEnded, isConditionOutOfDate, isInForce } from '../conditions/condition-rules';
+import { getConditionTitle } from '../conditions/condition-text';
 import { toPosition } from '../geo/distance';
 import { decodeTrackLines } from '../tracks/track-geometry';
-import { CONDITION_COLORS } from './marker-colors';
-import type { MapOverlay, OverlayLayer } from './types';
+import { CONDITION_COLORS, OVERLAY_COLORS } from './marker-colors';
+import { MAP_FONTS, type MapOverlay, type OverlayLayer } from './types';
 
-/** From this zoom the symbol repeats along the track, because its midpoint is seldom in view. */
+/** From this zoom the symbol repeats along a line, because its midpoint is seldom in view. */
 const REPEATED_SYMBOL_MIN_ZOOM = 10;
+/** The zoom at which a marker appears however short its extent is. */
+const MARKER_MIN_ZOOMS = { closed: 6, caution: 8, open: REPEATED_SYMBOL_MIN_ZOOM };
 
-const SYMBOL_LAYOUT: Extract<OverlayLayer, { type: 'symbol' }>['layout'] = {
+type SymbolLayer = Extract<OverlayLayer, { type: 'symbol' }>;
+
+const SYMBOL_LAYOUT: SymbolLayer['layout'] = {
   'icon-image': ['concat', 'condition-', ['get', 'condition']],
-  'icon-padding': 0,
-  'symbol-sort-key': ['match', ['get', 'condition'], 'closed', 0, 'caution', 1, 2],
+  'icon-allow-overlap': true,
+  'icon-ignore-placement': true,
+  'symbol-sort-key': ['match', ['get', 'condition'], 'closed', 2, 'caution', 1, 0],
 };
+const SYMBOL_PAINT: SymbolLayer['paint'] = { 'icon-opacity': ['case', ['get', 'isFaded'], 0.6, 1] };
 
-const LAYERS: OverlayLayer[] = [
+const LINE_LAYERS: OverlayLayer[] = [
+  {
+    id: 'condition-area',
+    type: 'fill',
+    filter: ['==', '$type', 'Polygon'],
+    paint: { 'fill-color': ['get', 'color'], 'fill-opacity': 0.12 },
+  },
   {
     id: 'condition-line',
     type: 'line',
@@ -23,17 +36,9 @@ const LAYERS: OverlayLayer[] = [
     layout: { 'line-cap': 'round', 'line-join': 'round' },
     paint: {
       'line-color': ['get', 'color'],
-      'line-opacity': ['case', ['get', 'isOutOfDate'], 0.25, 0.5],
+      'line-opacity': ['case', ['get', 'isFaded'], 0.25, 0.5],
       'line-width': ['interpolate', ['linear'], ['zoom'], 5, 4, 10, 8, 14, 13],
     },
-  },
-  {
-    id: 'condition-symbol',
-    type: 'symbol',
-    filter: ['>=', ['zoom'], ['coalesce', ['get', 'symbolMinZoom'], REPEATED_SYMBOL_MIN_ZOOM]],
-    maxzoom: REPEATED_SYMBOL_MIN_ZOOM,
-    layout: SYMBOL_LAYOUT,
-    paint: { 'icon-opacity': ['case', ['get', 'isOutOfDate'], 0.6, 1] },
   },
   {
     id: 'condition-repeated-symbol',
@@ -46,39 +51,99 @@ const LAYERS: OverlayLayer[] = [
       ...SYMBOL_LAYOUT,
       'icon-rotation-alignment': 'viewport',
     },
-    paint: { 'icon-opacity': ['case', ['get', 'isOutOfDate'], 0.6, 1] },
+    paint: SYMBOL_PAINT,
+  },
+  {
+    id: 'condition-track-symbol',
+    type: 'symbol',
+    filter: ['>=', ['zoom'], ['coalesce', ['get', 'symbolMinZoom'], REPEATED_SYMBOL_MIN_ZOOM]],
+    maxzoom: REPEATED_SYMBOL_MIN_ZOOM,
+    layout: SYMBOL_LAYOUT,
+    paint: SYMBOL_PAINT,
   },
 ];
 
-/** The symbol appears once its track spans about 45 points, so that it never hides the whole track. */
-function getSymbolMinZoom({ bbox: [west, south, east, north] }: MappedCondition): number {
+const MARKER_LAYERS: OverlayLayer[] = [
+  {
+    id: 'condition-marker',
+    type: 'symbol',
+    filter: ['>=', ['zoom'], ['get', 'symbolMinZoom']],
+    layout: {
+      ...SYMBOL_LAYOUT,
+      // Beside a station's own marker.
+      'icon-offset': ['case', ['get', 'isStation'], ['literal', [28, -14]], ['literal', [0, 0]]],
+      'text-field': ['step', ['zoom'], '', REPEATED_SYMBOL_MIN_ZOOM, ['get', 'title']],
+      'text-font': [MAP_FONTS.bold],
+      'text-size': 12,
+      'text-anchor': 'left',
+      'text-offset': ['case', ['get', 'isStation'], ['literal', [3.7, -1.1]], ['literal', [1.4, 0]]],
+      'text-optional': true,
+    },
+    paint: {
+      ...SYMBOL_PAINT,
+      'text-color': OVERLAY_COLORS.label,
+      'text-halo-color': OVERLAY_COLORS.ring,
+      'text-halo-width': 1.6,
+    },
+  },
+];
+
+/** The zoom at which the extent spans about 45 points, so that its symbol does not hide all of it. */
+function getSpanZoom({ bbox: [west, south, east, north] }: RoadCondition): number {
   return Math.round(Math.log2(32 / Math.max(east - west, north - south, 0.001)));
 }
 
-/** Marks each reported track by colour, and by a symbol wherever no label is in the way. A report older than 30 days is faded. */
-export function createConditionOverlay(conditions: readonly MappedCondition[], nowMs: number): MapOverlay {
-  const features = conditions.flatMap((entry): Feature[] => {
-    const { trackId, trackName, condition, observedOn } = entry;
-    const isOutOfDate = isConditionOutOfDate(observedOn, nowMs);
-    const properties = { trackName, condition, isOutOfDate, color: CONDITION_COLORS[condition] };
-    // The line has no trackId, so a tap on it selects the track as the downloaded map knows it.
-    return [
-      {
-        type: 'Feature',
-        properties,
-        geometry: { type: 'MultiLineString', coordinates: decodeTrackLines(entry) },
-      },
-      {
-        type: 'Feature',
-        properties: { ...properties, trackId, symbolMinZoom: getSymbolMinZoom(entry) },
-        geometry: { type: 'Point', coordinates: toPosition(entry) },
-      },
-    ];
-  });
-  return {
-    id: 'conditions',
-    layers: LAYERS,
-    placement: 'under_labels',
-    data: { type: 'FeatureCollection', features },
-  };
+/**
+ * Colours the roads of each condition, under the labels, and gives each one that covers less than a track a
+ * selectable marker. A condition that is out of date or yet to start is faded.
+ */
+export function createConditionOverlays(conditions: readonly RoadCondition[], nowMs: number): MapOverlay[] {
+  const shapes: Feature[] = [];
+  const markers: Feature[] = [];
+  const current = conditions.filter((entry) => !hasEnded(entry, nowMs));
+  const closedTrackIds = new Set(
+    current.flatMap((entry) => (entry.effect === 'closed' && isInForce(entry, nowMs) ? entry.trackIds : [])),
+  );
+  for (const entry of current) {
+    const { id, extent, roadName, polylines, outlines = [] } = entry;
+    const condition = getSeverity(entry);
+    // Green along a track that is closed in part would read as a way through.
+    if (condition === 'open' && extent === 'track' && entry.trackIds.some((key) => closedTrackIds.has(key)))
+      continue;
+    const isFaded =
+      !isInForce(entry, nowMs) || (!entry.authority && isConditionOutOfDate(entry.observedOn, nowMs));
+    const properties = { trackName: roadName, condition, isFaded, color: CONDITION_COLORS[condition] };
+    // A line has no id, so a tap on it selects the track as the downloaded map knows it.
+    if (polylines.length > 0 && extent !== 'unmatched') {
+      const coordinates = decodeTrackLines(entry);
+      shapes.push({ type: 'Feature', properties, geometry: { type: 'MultiLineString', coordinates } });
+    }
+    for (const ring of decodeTrackLines({ polylines: outlines }))
+      shapes.push({ type: 'Feature', properties, geometry: { type: 'Polygon', coordinates: [ring] } });
+    const createPoint = (fields: object): Feature => ({
+      type: 'Feature',
+      properties: { ...properties, ...fields },
+      geometry: { type: 'Point', coordinates: toPosition(entry) },
+    });
+    if (extent === 'track' && polylines.length > 0) {
+      shapes.push(createPoint({ trackId: id, symbolMinZoom: getSpanZoom(entry) }));
+    } else {
+      const symbolMinZoom = Math.min(getSpanZoom(entry), MARKER_MIN_ZOOMS[condition]);
+      const title = getConditionTitle(entry);
+      markers.push(createPoint({ conditionId: id, title, symbolMinZoom, isStation: extent === 'station' }));
+    }
+  }
+  return [
+    {
+      id: 'conditions',
+      layers: LINE_LAYERS,
+      placement: 'under_labels',
+      data: { type: 'FeatureCollection', features: shapes },
+    },
+    {
+      id: 'condition-markers',
+      layers: MARKER_LAYERS,
+      data: { type: 'FeatureCollection', features: markers },
+    },
+  ];
 }

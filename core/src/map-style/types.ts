@@ -32,7 +32,7 @@ export type OverlayLayer = WithoutSource<
 
 /**
  * GeoJSON drawn above the base map. Renderers compare `data` and `layers` by identity, so both must
- * be constant or memoised. A feature with a `waypointId`, `poiId` or `trackId` property can be tapped.
+ * be constant or memoised. A feature with a `waypointId`, `poiId`, `conditionId` or `trackId` can be tapped.
  */
 export interface MapOverlay {
   id: string;

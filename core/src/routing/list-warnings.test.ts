@@ -9,7 +9,7 @@ const NO_HAZARD = { position: null, closures: [], unparsedConditions: [] };
 function createStretch(name, fields) {
   return {
     ...{ name, trackId: 'w1', wayId: 1, surface: 'sealed', access: 'public', difficulty: null },
-    ...{ distanceM: 10_000, durationS: 600, hazards: [], observation: null, ignoredClosure: null },
+    ...{ distanceM: 10_000, durationS: 600, hazards: [], cautions: [], ignoredClosure: null },
     ...fields,
   };
 }

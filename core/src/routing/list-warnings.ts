@@ -1,7 +1,12 @@
 import type { Bbox } from '../api/common';
-import type { Observation } from '../api/conditions';
 import type { RoadAccess } from '../api/enums';
-import type { DateRange, RouteWarning, WarningCode, WarningRoad } from '../api/route-warnings';
+import {
+  type DateRange,
+  type RouteWarning,
+  routeWarningSchema,
+  type WarningCode,
+  type WarningRoad,
+} from '../api/route-warnings';
 import { avoidOptionSchema, type RouteLeg, type RouteSegment } from '../api/routing';
 import type { Hazard } from '../roads/hazards';
 import {
@@ -19,8 +24,14 @@ const HOUR_S = 3600;
 const DAILY_DRIVING_S = 4 * HOUR_S;
 const PREFERENCES: Preference[] = ['capability', 'towing', 'avoided_stretch', ...avoidOptionSchema.options];
 
-/** Why a track is closed: a report dated `observedOn`, or the mapped `closedDates`. */
-export interface ClosureCause extends Pick<RouteWarning, 'observedOn' | 'closedDates'> {
+/** The parameters by which a warning describes a `RoadCondition`. */
+export type ConditionParameters = Pick<
+  RouteWarning,
+  'kind' | 'conditionId' | 'effect' | 'hazard' | 'maxWeightKg' | 'authority' | 'observedOn' | 'note' | 'bbox'
+>;
+
+/** Why a track is closed: a condition, or the mapped `closedDates`. */
+export interface ClosureCause extends ConditionParameters, Pick<RouteWarning, 'closedDates'> {
   trackId: string;
   roadName: string;
 }
@@ -34,8 +45,8 @@ export interface DrivenStretch
   access: RoadAccess;
   /** It lies in one of the plan's avoided stretches. */
   isAvoided?: boolean;
-  /** The current condition of its track. */
-  observation: Pick<Observation, 'condition' | 'observedOn' | 'note'> | null;
+  /** The conditions that let the vehicle through. */
+  cautions: readonly ConditionParameters[];
   /** The closure that the traveller chose to plan through. */
   ignoredClosure: ClosureCause | null;
 }
@@ -104,23 +115,21 @@ function listStopDistancesM(legs: readonly DrivenLeg[]): number[] {
 /** An avoided closure is not on the route, so its position is the start of the leg that goes around it. */
 function listClosureWarnings(legs: readonly DrivenLeg[], passes: readonly Pass[]): Warning[] {
   const stopDistancesM = listStopDistancesM(legs);
-  const createWarning = (
-    { trackId, roadName, observedOn, closedDates }: ClosureCause,
-    fields: Warning,
-  ): Warning => ({ ...fields, trackId, roadName, ...(observedOn ? { observedOn } : { closedDates }) });
-  const ignored = passes.flatMap(({ stretch: { ignoredClosure }, startM }) =>
-    ignoredClosure ? createWarning(ignoredClosure, { code: 'closure_ignored', routeDistanceM: startM }) : [],
+  const ignored = passes.flatMap(({ stretch: { ignoredClosure }, startM }): Warning | [] =>
+    ignoredClosure ? { ...ignoredClosure, code: 'closure_ignored', routeDistanceM: startM } : [],
   );
   const avoided = legs.flatMap((leg, legIndex) =>
-    leg.avoidedClosures.map((closure) =>
-      createWarning(closure, {
-        code: 'closure_avoided',
-        routeDistanceM: stopDistancesM[legIndex],
-        bbox: closure.bbox,
-      }),
-    ),
+    leg.avoidedClosures.map((closure): Warning => ({
+      ...closure,
+      code: 'closure_avoided',
+      routeDistanceM: stopDistancesM[legIndex],
+    })),
   );
-  return deduplicateWarnings([...ignored, ...avoided], (warning) => warning.trackId);
+  // Parsing strips the fields that a router keeps with a closure.
+  return deduplicateWarnings(
+    [...ignored, ...avoided],
+    ({ trackId, conditionId }) => `${trackId}:${conditionId}`,
+  ).map((warning) => ({ ...routeWarningSchema.parse(warning), code: warning.code }));
 }
 
 function listStopWarnings(legs: readonly DrivenLeg[]): Warning[] {
@@ -138,15 +147,10 @@ function createRoadWarning(code: WarningCode, { stretch, startM }: Pass): Warnin
 }
 
 function listCautionWarnings(passes: readonly Pass[]): Warning[] {
-  const warnings = passes.flatMap((pass) => {
-    const { observation } = pass.stretch;
-    if (observation?.condition !== 'caution') return [];
-    const { observedOn, note } = observation;
-    return { ...createRoadWarning('caution', pass), observedOn, ...(note && { note }) };
-  });
-  return deduplicateWarnings(warnings, ({ roadName, observedOn, note }) =>
-    [roadName, observedOn, note].join(),
+  const warnings = passes.flatMap((pass) =>
+    pass.stretch.cautions.map((caution) => ({ ...createRoadWarning('caution', pass), ...caution })),
   );
+  return deduplicateWarnings(warnings, ({ conditionId, roadName }) => conditionId ?? roadName);
 }
 
 /** Null for a closure that has ended, or that starts more than a year after the pass. */

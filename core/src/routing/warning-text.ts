@@ -1,3 +1,4 @@
+import { effectSchema, hazardKindSchema } from '../api/conditions';
 import {
   type DateRange,
   isWarningCode,
@@ -7,6 +8,7 @@ import {
   type WordedWarning,
 } from '../api/route-warnings';
 import { isConditionOutOfDate } from '../conditions/condition-rules';
+import { type ConditionFacts, describeCondition, getConditionTitle } from '../conditions/condition-text';
 import { formatDate } from '../format/dates';
 import { formatCount, formatDistance, formatDuration } from '../format/units';
 import type { Preference } from '../roads/preferences';
@@ -68,7 +70,7 @@ const PREFERENCE_TITLES = new Map<string | undefined, (distance: string) => stri
 );
 
 /** "A, B and C". Hermes has no `Intl.ListFormat`. */
-function joinNames(names: readonly string[]): string {
+export function joinNames(names: readonly string[]): string {
   return [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
 }
 
@@ -85,14 +87,32 @@ export function describeStop(stops: LabelledStops, stopIndex: number): string {
   return `stop ${stopIndex + 1}${label ? ` (${label})` : ''}`;
 }
 
+/** An effect or hazard from a later release is left out. */
+function toConditionFacts(warning: Omit<RouteWarning, 'code'>): ConditionFacts {
+  return {
+    ...warning,
+    effect: effectSchema.options.find((effect) => effect === warning.effect),
+    hazard: hazardKindSchema.options.find((hazard) => hazard === warning.hazard),
+  };
+}
+
 /** "Gorge Road was reported closed on 7 Jan 2027" */
-export function describeClosure({
-  roadName,
-  observedOn,
-  closedDates,
-}: Pick<RouteWarning, 'roadName' | 'observedOn' | 'closedDates'>): string {
+export function describeClosure(closure: Omit<RouteWarning, 'code'>): string {
+  const { roadName, closedDates } = closure;
   if (closedDates) return `${roadName} has a seasonal closure from ${formatDateRange(closedDates)}`;
-  return `${roadName} was reported closed${observedOn ? ` on ${formatDate(observedOn)}` : ''}`;
+  return describeCondition(toConditionFacts(closure));
+}
+
+function describeCaution(warning: RouteWarning, observedOn: string, nowMs: number): WarningText {
+  const { kind, roadName, authority, note } = warning;
+  const facts = toConditionFacts(warning);
+  const subject = facts.effect === 'closed' && !facts.hazard ? 'Closure' : getConditionTitle(facts);
+  const origin = `${authority ? `${authority},` : 'Reported on'} ${formatDate(observedOn)}`;
+  const ageNote = isConditionOutOfDate(observedOn, nowMs) ? ' Condition may be out of date.' : '';
+  return {
+    title: `${subject} ${kind === 'nearby' ? 'near' : 'on'} ${roadName}`,
+    message: `${origin}${note ? `: “${note}”` : '.'}${ageNote}`,
+  };
 }
 
 function describeClosedDates(
@@ -108,7 +128,7 @@ function describeClosedDates(
 }
 
 function describeRoadWarning(warning: RouteWarning, nowMs: number): WarningText | null {
-  const { code, roadName, observedOn, note, closedDates, condition } = warning;
+  const { code, roadName, observedOn, closedDates, condition } = warning;
   switch (code) {
     case 'closure_ignored':
       return {
@@ -120,14 +140,8 @@ function describeRoadWarning(warning: RouteWarning, nowMs: number): WarningText 
         ...GENERAL_TEXTS[code],
         message: `${describeClosure(warning)}, so this route goes around it.`,
       };
-    case 'caution': {
-      if (!observedOn) return null;
-      const ageNote = isConditionOutOfDate(observedOn, nowMs) ? ' Condition may be out of date.' : '';
-      return {
-        title: `Caution on ${roadName}`,
-        message: `Reported on ${formatDate(observedOn)}${note ? `: “${note}”` : '.'}${ageNote}`,
-      };
-    }
+    case 'caution':
+      return observedOn ? describeCaution(warning, observedOn, nowMs) : null;
     case 'seasonal_closure':
       if (closedDates) return describeClosedDates(warning, closedDates);
       return condition

@@ -53,7 +53,9 @@ export function redactWarnings(
     const position = routeDistanceM !== undefined && { routeDistanceM: getVisibleDistanceM(routeDistanceM) };
     if (code === 'closure_avoided')
       return { ...(bbox && !intersectsZones(bbox, zones) ? warning : { code }), ...position };
-    if (trackId) return visibleTrackIds.has(trackId) ? { ...warning, ...position } : [];
+    if (trackId && !visibleTrackIds.has(trackId)) return [];
+    // A published condition has a known position, which would show where the hidden part of the route runs.
+    if (trackId) return { ...(bbox && intersectsZones(bbox, zones) ? { code } : warning), ...position };
     if (warning.stopIndex !== undefined) {
       const stopIndex = stopIndexes[warning.stopIndex] ?? -1;
       return stopIndex < 0 ? [] : { code, stopIndex, distanceM: warning.distanceM, ...position };

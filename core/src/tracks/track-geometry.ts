@@ -25,14 +25,15 @@ export function snapToTrack(track: Pick<Track, 'polylines'>, point: LatLon): Lat
   return nearest.point;
 }
 
-/** The nearest of `tracks` within NEAREST_TRACK_RADIUS_M of `point`. */
+/** The nearest of `tracks` within `radiusM` of `point`. */
 export function findNearestTrack<Candidate extends Pick<Track, 'polylines'>>(
   tracks: readonly Candidate[],
   point: LatLon,
+  radiusM = NEAREST_TRACK_RADIUS_M,
 ): Candidate | null {
   const [nearest] = tracks
     .map((track) => ({ track, distanceM: measureDistanceM(point, snapToTrack(track, point)) }))
-    .filter(({ distanceM }) => distanceM <= NEAREST_TRACK_RADIUS_M)
+    .filter(({ distanceM }) => distanceM <= radiusM)
     .sort((first, second) => first.distanceM - second.distanceM);
   return nearest?.track ?? null;
 }

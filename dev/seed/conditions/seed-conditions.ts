@@ -45,8 +45,9 @@ const SAMPLE_REPORTS: (SampleReport & { ageDays: number; isPending?: boolean })[
 ];
 
 export async function seedConditions(context: StorageContext): Promise<void> {
-  // Deleting the reporter deletes the reports of an earlier run.
-  await context.database.deleteFrom('users').where('email', '=', REPORTER_EMAIL).execute();
+  const { database } = context;
+  const reporterId = database.selectFrom('users').select('id').where('email', '=', REPORTER_EMAIL);
+  await database.deleteFrom('conditionReports').where('userId', 'in', reporterId).execute();
   for (const { ageDays, isPending, ...report } of SAMPLE_REPORTS) {
     const observedOn = formatIsoDate(context.getTime().getTime() - ageDays * DAY_MS);
     await (isPending ? addPendingReport : addApprovedReport)(context, { ...report, observedOn });

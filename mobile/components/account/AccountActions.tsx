@@ -30,7 +30,7 @@ function DeleteAccountRow({ user }: { user: User }): ReactElement {
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await feedback.requestConfirmation({
       title: 'Delete your account?',
-      message: `Every trip, waypoint, photo and review of ${user.email} is deleted for good, from Saltbush and from this device. Export any trips you want to keep first. Map subscriptions are cancelled in your app store.`,
+      message: `Every trip, waypoint, photo, review and report of ${user.email} is deleted for good, from Saltbush and from this device. Tracks keep the condition and date of your approved reports, with no link to you. Export any trips you want to keep first. Map subscriptions are cancelled in your app store.`,
       confirmLabel: 'Delete for good',
       isDestructive: true,
     });

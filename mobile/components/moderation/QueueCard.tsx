@@ -1,6 +1,6 @@
 import type { LatLon } from '@saltbush/core/api/common';
 import type { QueueItem, SubmissionKind } from '@saltbush/core/api/moderation';
-import { CONDITION_LABELS } from '@saltbush/core/conditions/condition-rules';
+import { EFFECT_LABELS, HAZARD_LABELS } from '@saltbush/core/conditions/condition-text';
 import { formatDate, formatMonth } from '@saltbush/core/format/dates';
 import { getPoiKindLabel } from '@saltbush/core/pois/kinds';
 import { useRouter } from 'expo-router';
@@ -62,6 +62,13 @@ function PositionPreview({ position }: { position: LatLon }): ReactElement {
   );
 }
 
+/** "Closed", or "Washout: still there, impassable" */
+function describeReport({ condition = 'caution', hazard, isAnswer }: QueueItem['content']): string {
+  if (!hazard) return EFFECT_LABELS[condition];
+  const answer = isAnswer ? (condition === 'open' ? ': cleared' : ': still there') : '';
+  return `${HAZARD_LABELS[hazard]}${answer}${condition === 'closed' ? ', impassable' : ''}`;
+}
+
 function SubmissionContent({ item }: { item: QueueItem }): ReactElement {
   const styles = useStyles();
   const [isEnlarged, setIsEnlarged] = useState(false);
@@ -75,6 +82,7 @@ function SubmissionContent({ item }: { item: QueueItem }): ReactElement {
     authorVehicle,
     changes,
     previousValues,
+    position = changes?.position,
   } = item.content;
   const photo = remoteKey
     ? { id: item.id, remoteKey, takenAt: item.submittedAt, authorName: item.authorName }
@@ -83,7 +91,7 @@ function SubmissionContent({ item }: { item: QueueItem }): ReactElement {
     <>
       {rating ? <Stars rating={rating} size={22} /> : null}
       {condition && observedOn ? (
-        <Text variant="bodyStrong">{`${CONDITION_LABELS[condition]}, seen ${formatDate(observedOn)}`}</Text>
+        <Text variant="bodyStrong">{`${describeReport(item.content)}, seen ${formatDate(observedOn)}`}</Text>
       ) : null}
       {text ? <Text>{text}</Text> : null}
       {visitedMonth ? (
@@ -93,7 +101,7 @@ function SubmissionContent({ item }: { item: QueueItem }): ReactElement {
         <Text variant="small" color="textSecondary">{`Vehicle shown with it: ${authorVehicle}`}</Text>
       ) : null}
       {changes && <ChangeList changes={changes} previous={previousValues} />}
-      {changes?.position && <PositionPreview position={changes.position} />}
+      {position && <PositionPreview position={position} />}
       {photo && (
         <Touchable aria-label="Enlarge photo" onPress={() => setIsEnlarged(true)} style={styles.photo}>
           <PhotoImage photo={photo} size="full" contentFit="contain" />

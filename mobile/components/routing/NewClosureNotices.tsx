@@ -1,18 +1,18 @@
-import { describeRouteClosure } from '@saltbush/core/conditions/condition-rules';
+import { describeCondition } from '@saltbush/core/conditions/condition-text';
 import type { Plan } from '@saltbush/core/routing/plan';
 import type { ReactNode } from 'react';
-import { useNewClosures } from '../../lib/routing/use-new-closures';
+import { useDistinctNewClosures } from '../../lib/routing/use-route-conditions';
 import { Notice } from '../ui/Notice';
 
-/** One notice for each track of `plan` that has closed since it was routed. */
+/** One notice for each part of `plan` that has closed since it was routed. */
 export function NewClosureNotices({ plan, onReroute }: { plan: Plan; onReroute: () => void }): ReactNode {
-  return useNewClosures(plan).map((closure) => (
+  return useDistinctNewClosures(plan).map((closure) => (
     <Notice
-      key={closure.trackId}
+      key={closure.id}
       tone="error"
       icon="ban-outline"
       title="Closed since you planned"
-      message={describeRouteClosure(closure)}
+      message={`${describeCondition(closure)}.`}
       action={{ label: 'Reroute', onPress: onReroute }}
     />
   ));

@@ -12,6 +12,7 @@ import { POI_CATEGORY_ICONS } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
+import { OfficialCoverageNote } from './OfficialCoverageNote';
 
 interface Props {
   stops: readonly RouteStop[];
@@ -73,6 +74,7 @@ export function RouteFacts({ stops, route, onFocus }: Props): ReactElement {
           />
         )}
       </RowGroup>
+      <OfficialCoverageNote route={route} />
       {isEditingRange && <VehicleDetailsDialog onClose={() => setIsEditingRange(false)} />}
     </>
   );

@@ -1,38 +1,66 @@
+import type { LatLon } from '@saltbush/core/api/common';
 import {
   type ConditionReport,
-  conditionReportPageSchema,
   type ConditionReportRequest,
   conditionReportRequestSchema,
   conditionReportSchema,
+  type HazardKind,
+  OWN_CONDITION_COUNT,
+  type OwnCondition,
+  ownConditionSchema,
+  type RoadCondition,
 } from '@saltbush/core/api/conditions';
+import { applyOwnReports } from '@saltbush/core/conditions/own-conditions';
+import { formatIsoDate } from '@saltbush/core/format/dates';
+import { createBboxAround } from '@saltbush/core/geo/bbox';
+import { MATCH_TOLERANCES } from '@saltbush/core/routing/engine/restriction-index';
+import { findNearestTrack, snapToTrack } from '@saltbush/core/tracks/track-geometry';
 import type { SqlExecutor } from '../database/database';
-import { ACTIVE_OWNER_SQL } from '../database/ownership';
 import { defineOutbox } from '../outbox/outbox';
+import { deletePhoto, storePhoto } from '../photos/files';
 import { startOnlineTask } from '../runtime/online-task';
 import { getTimestamp, type Runtime } from '../runtime/runtime';
 import type { Unsubscribe } from '../services/device-status';
+import { defineOwnSubmissions } from '../submissions/own-submissions';
+import { listOfflineTracks } from '../tracks/offline-store';
+import { readPublishedConditions, refreshConditions } from './repository';
+
+const STATUS_REFRESH_INTERVAL_MS = 1_800_000;
+/** These close the road unless the traveller says that it is passable. */
+const IMPASSABLE_HAZARDS: readonly HazardKind[] = ['locked_gate', 'road_blocked'];
+
+export const OWN_REPORT_TABLE_NAMES = ['ownSubmissions', 'outbox'];
+/** The tables that `listConditions` reads. */
+export const CONDITION_TABLE_NAMES = ['conditionPartitions', ...OWN_REPORT_TABLE_NAMES];
 
 /** A `local` report waits to be sent; a `failed` one was refused by the server, for `rejectionReason`. */
 export interface OwnReport extends Omit<ConditionReport, 'status'> {
   status: ConditionReport['status'] | 'local' | 'failed';
 }
 
-const COLUMN_NAMES = conditionReportSchema.keyof().options;
+/** `observedOn` defaults to today. */
+export type ReportDraft = Omit<ConditionReportRequest, 'id' | 'reportedAt' | 'observedOn'> & {
+  observedOn?: string;
+};
 
-async function saveReports(
-  executor: SqlExecutor,
-  reports: ConditionReport[],
-  ownerId: string,
-): Promise<void> {
-  await executor.runStatement(
-    `INSERT INTO conditionReports (ownerId, ${COLUMN_NAMES.join(', ')})
-     SELECT ${ACTIVE_OWNER_SQL}, ${COLUMN_NAMES.map((name) => `value ->> '${name}'`).join(', ')} FROM json_each(?) 
-     WHERE ? = ${ACTIVE_OWNER_SQL}
-     ON CONFLICT DO UPDATE SET status = excluded.status, rejectionReason = excluded.rejectionReason
-     WHERE status <> excluded.status`,
-    [JSON.stringify(reports), ownerId],
-  );
+export interface HazardDraft {
+  point: LatLon;
+  hazard: HazardKind;
+  isPassable?: boolean;
+  note?: string;
+  /** A temporary JPEG, which is moved into the app's storage. */
+  photoUri?: string;
+  /** Required with the hazard `no_fuel`. */
+  station?: LatLon & { id: string; name: string };
 }
+
+// A report stops applying once it is known to be approved, so the condition that it gave must arrive first.
+export const sentReports = defineOwnSubmissions(
+  'conditionReport',
+  '/conditions/reports',
+  conditionReportSchema,
+  refreshConditions,
+);
 
 export const reportOutbox = defineOutbox({
   kind: 'conditionReport',
@@ -40,46 +68,108 @@ export const reportOutbox = defineOutbox({
   getKey: ({ id }) => id,
   async send({ runtime, api, ownerId }, body) {
     const report = await api.requestJson('/conditions/reports', conditionReportSchema, { body });
-    await saveReports(runtime.database, [report], ownerId);
+    await sentReports.replaceItems(runtime, ownerId, { id: report.id }, [report]);
+  },
+  async retract({ runtime, api, ownerId }, { id }) {
+    await api.requestNoContent(`/conditions/reports/${id}`, { method: 'DELETE' });
+    await sentReports.replaceItems(runtime, ownerId, { id }, []);
   },
 });
 
-/** The active account's sent and unsent reports, newest first. */
+/** The active account's sent and unsent reports, other than withdrawn ones, newest first. */
 export async function listOwnReports(executor: SqlExecutor): Promise<OwnReport[]> {
+  const withdrawnIds = await reportOutbox.listCancelledKeys(executor);
   const queuedReports = await reportOutbox.listItems(executor);
-  const reports = await executor.selectRows<OwnReport>(
-    `SELECT * FROM conditionReports WHERE ownerId = ${ACTIVE_OWNER_SQL}`,
-  );
-  for (const { sendError, ...report } of queuedReports) {
+  const reports: OwnReport[] = await sentReports.listItems(executor);
+  for (const { sendError, ownerId, ...report } of queuedReports) {
     if (reports.some(({ id }) => id === report.id)) continue;
-    reports.push({ ...report, status: sendError ? 'failed' : 'local', rejectionReason: sendError });
+    reports.unshift({ ...report, status: sendError ? 'failed' : 'local', rejectionReason: sendError });
   }
-  return reports.sort((first, second) => Date.parse(second.reportedAt) - Date.parse(first.reportedAt));
+  return reports
+    .filter(({ id }) => !withdrawnIds.includes(id))
+    .sort((first, second) => Date.parse(second.reportedAt) - Date.parse(first.reportedAt));
 }
 
-/** Saves a report on the device. It is sent when there is a connection. */
-export function queueReport(
+export function isUndecided({ status }: OwnReport): boolean {
+  return status !== 'approved' && status !== 'rejected';
+}
+
+/** The published conditions, as the traveller's undecided reports change them. */
+export async function listConditions(executor: SqlExecutor): Promise<readonly RoadCondition[]> {
+  const reports = (await listOwnReports(executor)).filter(isUndecided);
+  return applyOwnReports((await readPublishedConditions(executor)).conditions, reports);
+}
+
+/** The value of `ownConditions` for a route request. Notes are left out, because a plan can be shared. */
+export async function listOwnConditions(executor: SqlExecutor): Promise<OwnCondition[]> {
+  const ownConditions = (await listConditions(executor)).filter(({ isOwn }) => isOwn);
+  return ownConditions.slice(0, OWN_CONDITION_COUNT).map((condition) => ownConditionSchema.parse(condition));
+}
+
+/** Saves a report on the device. It is sent when there is a connection and a session. */
+export async function queueReport(runtime: Runtime, draft: ReportDraft): Promise<ConditionReportRequest> {
+  const reportedAt = getTimestamp(runtime);
+  const report = {
+    observedOn: formatIsoDate(reportedAt),
+    ...draft,
+    id: runtime.services.createId(),
+    reportedAt,
+  };
+  await reportOutbox.enqueueItem(runtime.database, report);
+  return report;
+}
+
+async function locateHazard(
+  executor: SqlExecutor,
+  { point, hazard, station }: HazardDraft,
+): Promise<Pick<ReportDraft, 'lat' | 'lon' | 'trackId' | 'trackName' | 'poiId'>> {
+  if (hazard === 'no_fuel') {
+    if (!station) throw new Error('station is required when hazard is no_fuel');
+    return { lat: station.lat, lon: station.lon, poiId: station.id, trackName: station.name };
+  }
+  const radiusM = MATCH_TOLERANCES.pointM;
+  const track = findNearestTrack(
+    await listOfflineTracks(executor, createBboxAround(point, radiusM)),
+    point,
+    radiusM,
+  );
+  const { lat, lon } = track ? snapToTrack(track, point) : point;
+  return { lat, lon, trackId: track?.id, trackName: track?.name };
+}
+
+/** Files a hazard at a point. It applies to this device's routes at once. */
+export async function queueHazardReport(
   runtime: Runtime,
-  report: Omit<ConditionReportRequest, 'id' | 'reportedAt'>,
-): Promise<void> {
-  const id = runtime.services.createId();
-  return reportOutbox.enqueueItem(runtime.database, { ...report, id, reportedAt: getTimestamp(runtime) });
+  draft: HazardDraft,
+): Promise<ConditionReportRequest> {
+  const { hazard, isPassable, note = '', photoUri } = draft;
+  const location = await locateHazard(runtime.database, draft);
+  const isClosed = !location.poiId && !(isPassable ?? !IMPASSABLE_HAZARDS.includes(hazard));
+  const photoColumns = { lat: null, lon: null, takenAt: getTimestamp(runtime) };
+  return queueReport(runtime, {
+    ...location,
+    hazard,
+    condition: isClosed ? 'closed' : 'caution',
+    isPassable: location.poiId ? undefined : isPassable,
+    note,
+    photoId: photoUri && (await storePhoto(runtime, photoUri, photoColumns)),
+  });
 }
 
-/** Fetches the moderation status of the account's reports, those from its other devices included. */
-export async function refreshOwnReports({ api, database, session }: Runtime): Promise<void> {
-  const { user } = session.store.getState();
-  const { items } = await api.requestJson('/conditions/reports', conditionReportPageSchema);
-  if (user) await saveReports(database, items, user.id);
+/** Takes back a report that is not yet approved, whether or not it has been sent. */
+export async function withdrawReport(runtime: Runtime, report: ConditionReportRequest): Promise<void> {
+  await reportOutbox.cancelItem(runtime.database, report);
+  if (report.photoId) await deletePhoto(runtime, report.photoId);
 }
 
 /** Learns the outcome of pending reports while there is signal. */
 export function startReportRefresh(runtime: Runtime): Unsubscribe {
   return startOnlineTask(runtime, {
     requiresSession: true,
+    intervalMs: STATUS_REFRESH_INTERVAL_MS,
     async run() {
       const reports = await listOwnReports(runtime.database);
-      if (reports.some(({ status }) => status === 'pending')) await refreshOwnReports(runtime);
+      if (reports.some(({ status }) => status === 'pending')) await sentReports.refreshItems(runtime);
     },
   });
 }

@@ -1,74 +1,94 @@
+import { timestampSchema } from '@saltbush/core/api/common';
 import {
-  conditionPageSchema,
-  type ConditionQuery,
-  type MappedCondition,
+  conditionChangesSchema,
+  type ConditionPartition,
+  conditionPartitionSchema,
+  type RoadCondition,
+  roadConditionSchema,
 } from '@saltbush/core/api/conditions';
+import { parseKnownValues } from '@saltbush/core/api/unknown-values';
+import { startTimeSlice } from '@saltbush/core/scheduling/time-slice';
+import pLimit from 'p-limit';
+import { z } from 'zod';
+import { UpdateRequiredError } from '../api/errors';
+import { transferJson } from '../api/transfer';
 import type { SqlExecutor } from '../database/database';
-import type { Runtime } from '../runtime/runtime';
+import { defineSingleton, getTimestamp, type Runtime } from '../runtime/runtime';
+import { type Setting, writeSetting } from '../settings/settings';
 
-const MATCHES_QUERY_SQL = `
-  EXISTS (
-    SELECT 1 FROM json_each(?) AS box
-    WHERE east >= box.value ->> 0 AND north >= box.value ->> 1
-      AND west <= box.value ->> 2 AND south <= box.value ->> 3
-      AND NOT (? AND conditionJson ->> 'condition' = 'open')
-  ) OR EXISTS (
-    SELECT 1 FROM json_each(aliasIdsJson) AS alias WHERE alias.value IN (SELECT value FROM json_each(?))
-  )`;
+/** When the device last received the nationwide conditions. */
+export const CLOSURES_UPDATED_SETTING: Setting<string | null> = {
+  key: 'closuresUpdatedAt',
+  scope: 'device',
+  schema: timestampSchema.nullable(),
+  defaultValue: null,
+};
 
-function toParameters({
-  bboxes = [],
-  trackIds = [],
-  excludesOpen = false,
-}: ConditionQuery): (string | number)[] {
-  return [JSON.stringify(bboxes), Number(excludesOpen), JSON.stringify(trackIds)];
-}
+export type PublishedConditions = Required<Omit<ConditionPartition, 'digest'>>;
 
-export async function listStoredConditions(
-  executor: SqlExecutor,
-  query: ConditionQuery,
-): Promise<MappedCondition[]> {
-  const rows = await executor.selectRows<{ conditionJson: string }>(
-    `SELECT conditionJson FROM trackConditions WHERE ${MATCHES_QUERY_SQL} ORDER BY trackId`,
-    toParameters(query),
+/** Conditions are parsed one at a time, between time slices. */
+const unparsedChangesSchema = conditionChangesSchema.extend({
+  partitions: z.array(conditionPartitionSchema.extend({ conditions: z.array(z.unknown()) })),
+});
+
+/** A response describes the digests that its request listed, so refreshes must not overlap. */
+const getRefreshMutex = defineSingleton(() => pLimit(1));
+
+/** `digests` identifies the content, whichever database it came from. */
+let cached: { digests: string; published: PublishedConditions } | undefined;
+
+async function listDigests(executor: SqlExecutor): Promise<string[]> {
+  const rows = await executor.selectRows<{ digest: string }>(
+    'SELECT digest FROM conditionPartitions ORDER BY 1',
   );
-  return rows.map(({ conditionJson }) => JSON.parse(conditionJson) as MappedCondition);
+  return rows.map(({ digest }) => digest);
 }
 
-/** Every stored condition, without its geometry. */
-export async function listStoredObservations(
-  executor: SqlExecutor,
-): Promise<Omit<MappedCondition, 'polylines'>[]> {
-  const rows = await executor.selectRows<{ conditionJson: string }>(
-    `SELECT json_remove(conditionJson, '$.polylines') AS conditionJson FROM trackConditions ORDER BY trackId`,
+/** Every published condition in the country. The same object is returned until they change. */
+export async function readPublishedConditions(executor: SqlExecutor): Promise<PublishedConditions> {
+  const digests = (await listDigests(executor)).join();
+  if (cached?.digests === digests) return cached.published;
+  const rows = await executor.selectRows<{ digest: string; partitionJson: string }>(
+    'SELECT * FROM conditionPartitions ORDER BY digest',
   );
-  return rows.map(({ conditionJson }) => JSON.parse(conditionJson));
+  const partitions = rows.map(
+    ({ partitionJson }) => JSON.parse(partitionJson) as Partial<PublishedConditions>,
+  );
+  const published = {
+    conditions: partitions.flatMap(({ conditions = [] }) => conditions),
+    sources: partitions.flatMap(({ sources = [] }) => sources),
+    states: partitions.flatMap(({ states = [] }) => states),
+  };
+  cached = { digests: rows.map(({ digest }) => digest).join(), published };
+  return published;
 }
 
-/** Stores the server's answer to `query`, and drops the stored conditions that it no longer lists. */
-export async function replaceConditions(
-  executor: SqlExecutor,
-  query: ConditionQuery,
-  conditions: readonly MappedCondition[],
-): Promise<void> {
-  // A stored condition can be under an id that its track had before a reimport.
-  const trackIds = [...(query.trackIds ?? []), ...conditions.flatMap(({ aliasIds }) => aliasIds)];
-  await executor.runTransaction(async (transaction) => {
-    await transaction.runStatement(
-      `DELETE FROM trackConditions WHERE ${MATCHES_QUERY_SQL}`,
-      toParameters({ ...query, trackIds }),
-    );
-    await transaction.runStatement(
-      `INSERT OR REPLACE INTO trackConditions (trackId, west, south, east, north, aliasIdsJson, conditionJson)
-       SELECT value ->> 'trackId', value ->> '$.bbox[0]', value ->> '$.bbox[1]', value ->> '$.bbox[2]',
-         value ->> '$.bbox[3]', value -> 'aliasIds', value
-       FROM json_each(?)`,
-      [JSON.stringify(conditions)],
-    );
+async function applyChanges(runtime: Runtime, signal?: AbortSignal): Promise<void> {
+  const { api, database } = runtime;
+  const body = { digests: await listDigests(database) };
+  const changes = await transferJson(api, '/conditions/changes', unparsedChangesSchema, { body, signal });
+  const slice = startTimeSlice();
+  const rows: string[][] = [];
+  for (const { digest, ...partition } of changes.partitions) {
+    const conditions: RoadCondition[] = [];
+    for (const value of partition.conditions) {
+      const { data, error } = parseKnownValues(roadConditionSchema, value);
+      if (error) throw new UpdateRequiredError(error);
+      conditions.push(data);
+      if (slice.isExpired()) await slice.yieldToEventLoop();
+    }
+    rows.push([digest, JSON.stringify({ ...partition, conditions })]);
+  }
+  await database.runTransaction(async (transaction) => {
+    for (const digest of changes.removedDigests)
+      await transaction.runStatement('DELETE FROM conditionPartitions WHERE digest = ?', [digest]);
+    for (const row of rows)
+      await transaction.runStatement('INSERT OR REPLACE INTO conditionPartitions VALUES (?, ?)', row);
+    await writeSetting(transaction, CLOSURES_UPDATED_SETTING, getTimestamp(runtime));
   });
 }
 
-export async function refreshConditions({ api, database }: Runtime, query: ConditionQuery): Promise<void> {
-  const { items } = await api.requestJson('/conditions/query', conditionPageSchema, { body: query });
-  await replaceConditions(database, query, items);
+/** Downloads the partitions that have changed. It is nationwide, because a route can leave the downloaded cells. */
+export function refreshConditions(runtime: Runtime, signal?: AbortSignal): Promise<void> {
+  return getRefreshMutex(runtime)(applyChanges, runtime, signal);
 }

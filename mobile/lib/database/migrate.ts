@@ -7,6 +7,7 @@ import { SYNCED_COLLECTIONS_MIGRATION } from './migrations/004-synced-collection
 import { ACCOUNT_STATE_MIGRATION } from './migrations/005-account-state';
 import { TRIP_LINES_MIGRATION } from './migrations/006-trip-lines';
 import { OWN_SUBMISSIONS_MIGRATION } from './migrations/007-own-submissions';
+import { CONDITION_PARTITIONS_MIGRATION } from './migrations/008-condition-partitions';
 
 /** Append only: `PRAGMA user_version` is the number of scripts applied. */
 const MIGRATIONS = [
@@ -17,6 +18,7 @@ const MIGRATIONS = [
   ACCOUNT_STATE_MIGRATION,
   TRIP_LINES_MIGRATION,
   OWN_SUBMISSIONS_MIGRATION,
+  CONDITION_PARTITIONS_MIGRATION,
 ];
 
 /** Must run inside a transaction, so that a failed migration leaves the data as it was. */

@@ -1,16 +1,14 @@
-import type { MappedCondition } from '@saltbush/core/api/conditions';
-import { findClosureAhead } from '@saltbush/core/following/closures-ahead';
-import { getPlanParts } from '@saltbush/core/routing/plan-lines';
-import { useMemo } from 'react';
-import { useNewClosures } from '../routing/use-new-closures';
+import type { RoadCondition } from '@saltbush/core/api/conditions';
+import { useNewClosures } from '../routing/use-route-conditions';
 import { type ActiveRoute, orderForTravel } from './active-route';
 
-/** The next track of the followed plan that has been reported closed since it was routed. */
-export function useClosureAhead(route: ActiveRoute | null, alongM: number): MappedCondition | null {
-  const closures = useNewClosures({ route: route?.plan?.route ?? null });
-  const parts = useMemo(
-    () => (route?.plan ? orderForTravel(getPlanParts(route.plan), route.isReversed) : []),
-    [route],
+/** The next part of the followed plan that has closed since it was routed. */
+export function useClosureAhead(route: ActiveRoute | null, alongM: number): RoadCondition | null {
+  const closures = useNewClosures(route?.plan ?? null, { isDriving: true });
+  if (!route?.plan?.route) return null;
+  const { distanceM } = route.plan.route;
+  const closure = orderForTravel(closures, route.isReversed).find(
+    ({ startM, endM }) => (route.isReversed ? distanceM - startM : endM) > alongM,
   );
-  return closures.length > 0 ? findClosureAhead(parts, alongM, closures) : null;
+  return closure?.condition ?? null;
 }

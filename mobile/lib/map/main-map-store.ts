@@ -6,7 +6,7 @@ import type { MapPress } from '../services/map-renderer';
 import type { CameraTarget } from './camera';
 
 /** In order of precedence when one tap covers several features. */
-const FEATURE_KINDS = ['waypoint', 'poi', 'track'] as const;
+const FEATURE_KINDS = ['waypoint', 'poi', 'condition', 'track'] as const;
 
 /** What the Map tab's sheet shows. */
 export type MapSelection =
@@ -53,7 +53,7 @@ export const getMainMapStore = defineSingleton(() =>
   })),
 );
 
-/** Tile and overlay features are selectable through a `waypointId`, `poiId` or `trackId` property. */
+/** Tile and overlay features are selectable through a `waypointId`, `poiId`, `conditionId` or `trackId` property. */
 export function findPressedFeature({ point, features }: MapPress): MapSelection | null {
   for (const kind of FEATURE_KINDS) {
     const id = features

@@ -40,6 +40,8 @@ interface Outbox<Payload, Result> {
   listItems: (executor: SqlExecutor) => Promise<OutboxItem<Payload>[]>;
   /** Also retracts an item that was delivered after the caller read it, as during a confirmation dialog. */
   cancelItem: (executor: SqlExecutor, payload: Payload) => Promise<void>;
+  /** The keys of the active account's items that await retraction. */
+  listCancelledKeys: (executor: SqlExecutor) => Promise<string[]>;
   sendItems: (runtime: Runtime) => Promise<void>;
   startSending: (runtime: Runtime) => Unsubscribe;
 }
@@ -134,6 +136,13 @@ export function defineOutbox<Payload, Result>(
           'DELETE FROM outbox WHERE isCancelled AND (NOT isAttempted OR sendError IS NOT NULL)',
         );
       }),
+    async listCancelledKeys(executor) {
+      const rows = await executor.selectRows<{ key: string }>(
+        `SELECT key FROM outbox WHERE ${IS_OF_KIND_SQL} AND isCancelled`,
+        [kind],
+      );
+      return rows.map(({ key }) => key);
+    },
     startSending: (runtime) =>
       startOnlineTask(runtime, {
         run: () => sendItems(runtime),

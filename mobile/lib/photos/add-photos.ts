@@ -27,7 +27,7 @@ export const OPEN_PHOTO_REQUEST: Setting<PhotoRequest | null> = {
   defaultValue: null,
 };
 
-async function convertImage(
+export async function convertImage(
   photoSource: PhotoSource,
   { uri, width, height, fileName }: PickedImage,
 ): Promise<string> {

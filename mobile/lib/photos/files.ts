@@ -10,17 +10,19 @@ const DOWNLOAD_TIMEOUT_MS = 300_000;
 /** A new file precedes its row, so the orphan sweep must not run between the two writes. */
 const getFileMutex = defineSingleton(() => pLimit(1));
 
+/** Resolves to the photo's id. The photo of a condition report has no target. */
 export function storePhoto(
   runtime: Runtime,
   jpegUri: string,
-  columns: PhotoTarget & CaptureDetails,
-): Promise<void> {
+  columns: Partial<PhotoTarget> & CaptureDetails,
+): Promise<string> {
   const { database, services } = runtime;
   const id = services.createId();
   const fileName = `${id}.jpg`;
   return getFileMutex(runtime)(async () => {
     await services.photoStorage.moveFile(jpegUri, fileName);
     await insertSyncedRow(database, 'photos', { ...columns, id, fileName, updatedAt: getTimestamp(runtime) });
+    return id;
   });
 }
 

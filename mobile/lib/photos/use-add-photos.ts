@@ -5,9 +5,9 @@ import { UserFacingError } from '../feedback/errors';
 import { useCurrentLocation } from '../location/use-current-location';
 import { useRuntime } from '../runtime/context';
 import type { Runtime } from '../runtime/runtime';
-import type { PhotoOrigin } from '../services/photo-source';
+import type { PhotoOrigin, PickedImage } from '../services/photo-source';
 import { writeSetting } from '../settings/settings';
-import { addPhotos, OPEN_PHOTO_REQUEST } from './add-photos';
+import { addPhotos, convertImage, OPEN_PHOTO_REQUEST } from './add-photos';
 import type { PhotoTarget } from './repository';
 
 const PICKER_ERRORS: Record<PhotoOrigin, string> = {
@@ -32,6 +32,24 @@ async function ensureCameraAccess({ services, feedback }: Runtime): Promise<bool
   return false;
 }
 
+function pickImages({ services }: Runtime, origin: PhotoOrigin): Promise<PickedImage[]> {
+  return services.photoSource.pickImages(origin).catch((cause: unknown) => {
+    throw new UserFacingError(PICKER_ERRORS[origin], { cause });
+  });
+}
+
+/** For a form that stores its one photo on submission. `onPicked` receives a temporary JPEG. */
+export function usePickPhoto(onPicked: (jpegUri: string) => void): (origin: PhotoOrigin) => void {
+  const runtime = useRuntime();
+  return useMutation({
+    async mutationFn(origin: PhotoOrigin) {
+      if (origin === 'camera' && !(await ensureCameraAccess(runtime))) return;
+      const [image] = await pickImages(runtime, origin);
+      if (image) onPicked(await convertImage(runtime.services.photoSource, image));
+    },
+  }).mutate;
+}
+
 /** Watches the position while mounted. `onAdded` is not called when the picker is cancelled. */
 export function useAddPhotos(target: PhotoTarget, onAdded?: () => void): PhotoAdder {
   const runtime = useRuntime();
@@ -46,9 +64,7 @@ export function useAddPhotos(target: PhotoTarget, onAdded?: () => void): PhotoAd
       const request = { target, isFromLibrary: origin === 'library' };
       // The picker does not wait for the database: a browser opens one only shortly after a tap.
       const [images] = await Promise.all([
-        runtime.services.photoSource.pickImages(origin).catch((cause: unknown) => {
-          throw new UserFacingError(PICKER_ERRORS[origin], { cause });
-        }),
+        pickImages(runtime, origin),
         writeSetting(runtime.database, OPEN_PHOTO_REQUEST, { ...request, fix: latestFix.current }),
       ]);
       await addPhotos(runtime, images, { ...request, fix: latestFix.current }, (completedCount) =>

@@ -3,6 +3,7 @@ import { formatIsoDate } from '@saltbush/core/format/dates';
 import type { PlanOptions } from '@saltbush/core/routing/plan';
 import { omitDerivedText } from '@saltbush/core/routing/warning-text';
 import { isTransientError, NetworkError } from '../api/errors';
+import { listOwnConditions } from '../conditions/reports';
 import { readProfile } from '../profile/repository';
 import type { Runtime } from '../runtime/runtime';
 import { calculateDeviceRoute } from './device-router';
@@ -67,6 +68,7 @@ export async function findRoute(
     ...options,
     departureDate: resolveDepartureDate(options.departureDate, runtime.services.getTimeMs()),
     vehicle: await readProfile(runtime.database),
+    ownConditions: await listOwnConditions(runtime.database),
   });
   const controller = new AbortController();
   const abortRouters = (): void => controller.abort();

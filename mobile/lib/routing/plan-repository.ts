@@ -1,4 +1,5 @@
 import { routePlanSchema, type RouteStop } from '@saltbush/core/api/routing';
+import { omitEmptyStations } from '@saltbush/core/conditions/condition-rules';
 import { updateRouteServices } from '@saltbush/core/routing/engine/routing-data';
 import {
   decodePlan,
@@ -10,6 +11,7 @@ import {
 } from '@saltbush/core/routing/plan';
 import { hashKey } from '@tanstack/react-query';
 import { ApiError, NetworkError } from '../api/errors';
+import { listConditions } from '../conditions/reports';
 import type { SqlExecutor } from '../database/database';
 import { ACTIVE_OWNER_SQL } from '../database/ownership';
 import { insertSyncedRow, parseRow, type Row, updateSyncedRow } from '../database/synced-rows';
@@ -19,12 +21,15 @@ import { findRoute } from './find-route';
 
 const TRIP_PLAN_SQL = `FROM routePlans WHERE id = ? AND ownerId = ${ACTIVE_OWNER_SQL} AND NOT deleted`;
 
-/** The route's services leave out any that travellers have closed or withdrawn since it was calculated. */
+/** The route's services leave out any that travellers have since closed, withdrawn or found without fuel. */
 export async function readTripPlan(executor: SqlExecutor, tripId: string): Promise<Plan | null> {
   const row = await executor.selectRow<Row>(`SELECT * ${TRIP_PLAN_SQL}`, [tripId]);
   const plan = row && decodePlan(parseRow('routePlans', row));
   if (!plan?.route) return plan;
-  const { services } = plan.route;
+  const emptyStations = (await listConditions(executor)).filter(
+    ({ extent, effect }) => extent === 'station' && effect !== 'open',
+  );
+  const services = omitEmptyStations(plan.route.services, emptyStations);
   const editedPois = await listEditedPois(
     executor,
     services.map(({ poiId }) => poiId),

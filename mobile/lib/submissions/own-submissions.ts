@@ -11,7 +11,7 @@ const PAGE_SIZE = 100;
 
 interface Submission {
   id: string;
-  poiId: string;
+  poiId?: string | null;
 }
 
 /** The stored items that a write replaces: all of them when empty. */
@@ -25,11 +25,15 @@ interface OwnSubmissions<Item> {
   startRefreshing: (runtime: Runtime) => Unsubscribe;
 }
 
-/** The device's copy of what the server lists at `path` for the signed-in account. */
+/**
+ * The device's copy of what the server lists at `path` for the signed-in account. A refresh stores its items only
+ * once `prepareRefresh` has resolved.
+ */
 export function defineOwnSubmissions<Item extends Submission>(
   kind: string,
   path: string,
   itemSchema: z.ZodType<Item>,
+  prepareRefresh?: (runtime: Runtime) => Promise<void>,
 ): OwnSubmissions<Item> {
   /** A write waits for a refresh in flight, whose response may predate it. */
   const getMutex = defineSingleton(() => pLimit(1));
@@ -48,7 +52,7 @@ export function defineOwnSubmissions<Item extends Submission>(
       // The account may have been removed from the device during the request.
       await transaction.runStatement(
         `INSERT OR REPLACE INTO ownSubmissions (ownerId, kind, id, poiId, recordJson)
-         SELECT ?, ?, value ->> 'id', value ->> 'poiId', value FROM json_each(?) WHERE ? = ${ACTIVE_OWNER_SQL}`,
+         SELECT ?, ?, value ->> 'id', IFNULL(value ->> 'poiId', ''), value FROM json_each(?) WHERE ? = ${ACTIVE_OWNER_SQL}`,
         [ownerId, kind, JSON.stringify(items), ownerId],
       );
     });
@@ -67,6 +71,7 @@ export function defineOwnSubmissions<Item extends Submission>(
       items.push(...page.items);
       cursor = page.nextCursor;
     } while (cursor);
+    await prepareRefresh?.(runtime);
     await writeItems(runtime, user.id, {}, items);
   }
   const refreshItems = (runtime: Runtime): Promise<void> => getMutex(runtime)(fetchItems, runtime);

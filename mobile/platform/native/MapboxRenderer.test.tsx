@@ -1,5 +1,5 @@
 import { Camera, LineLayer, MapView, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
-import { createConditionOverlay } from '@saltbush/core/map-style/condition-overlay';
+import { createConditionOverlays } from '@saltbush/core/map-style/condition-overlay';
 import { createMaskOverlay } from '@saltbush/core/map-style/coverage-overlays';
 import { LABEL_BOUNDARY_LAYER } from '@saltbush/core/map-style/overlay-order';
 import { act, render, screen } from '@testing-library/react-native';
@@ -165,7 +165,7 @@ test('converts overlay styles and inserts each overlay below its own anchor', as
   await renderMap({
     overlays: [
       createMaskOverlay(new Set(), 'light'),
-      createConditionOverlay([], 0),
+      ...createConditionOverlays([], 0),
       ...createRouteOverlays(null),
       createWaypointOverlay([]),
       createPositionOverlay(null, false),

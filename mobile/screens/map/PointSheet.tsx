@@ -1,6 +1,7 @@
 import type { RouteStop } from '@saltbush/core/api/routing';
 import { formatOffset } from '@saltbush/core/format/coordinates';
 import { type ReactElement, type ReactNode, useState } from 'react';
+import { ReportHereRow } from '../../components/conditions/ReportHereDialog';
 import { AddPlaceRow } from '../../components/pois/AddPlaceRow';
 import { Button } from '../../components/ui/Button';
 import { RowGroup } from '../../components/ui/Card';
@@ -50,6 +51,7 @@ export function PointSheet({ description, stop, waypointName, children, ...heade
         <RowGroup>
           <AddressRow title={header.title} point={point} threeWords={threeWords} />
           <AddPlaceRow point={point} />
+          <ReportHereRow point={point} />
         </RowGroup>
       </Sheet>
       {isSaving && (

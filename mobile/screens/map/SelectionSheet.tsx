@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { MapSelection } from '../../lib/map/main-map-store';
+import { ConditionSheet } from './ConditionSheet';
 import { DroppedPinSheet } from './DroppedPinSheet';
 import { LayerSheet } from './LayerSheet';
 import { PoiSheet } from './PoiSheet';
@@ -7,7 +8,12 @@ import { SearchResultSheet } from './SearchResultSheet';
 import { TrackSheet } from './TrackSheet';
 import { WaypointSheet } from './WaypointSheet';
 
-const FEATURE_SHEETS = { poi: PoiSheet, track: TrackSheet, waypoint: WaypointSheet };
+const FEATURE_SHEETS = {
+  condition: ConditionSheet,
+  poi: PoiSheet,
+  track: TrackSheet,
+  waypoint: WaypointSheet,
+};
 
 interface Props {
   selection: MapSelection;

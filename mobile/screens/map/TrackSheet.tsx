@@ -10,16 +10,20 @@ import { useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { ConditionReportDialog } from '../../components/conditions/ConditionReportDialog';
 import { ConditionSummary } from '../../components/conditions/ConditionSummary';
+import { ReportHereRow } from '../../components/conditions/ReportHereDialog';
 import { AvoidTrackButton } from '../../components/routing/AvoidTrackButton';
 import { TrackFacts } from '../../components/tracks/TrackFacts';
 import { TrackProfileSections } from '../../components/tracks/TrackProfileSections';
 import { Button } from '../../components/ui/Button';
+import { RowGroup } from '../../components/ui/Card';
 import { IconTile } from '../../components/ui/IconTile';
 import { Column, Row } from '../../components/ui/Layout';
 import { QueryContent } from '../../components/ui/QueryContent';
 import { Sheet } from '../../components/ui/Sheet';
 import { useSession } from '../../lib/auth/use-session';
+import { getMainMapStore } from '../../lib/map/main-map-store';
 import { useOpenPlanner } from '../../lib/routing/use-open-planner';
+import { useRuntime } from '../../lib/runtime/context';
 import { useTrack } from '../../lib/tracks/use-track';
 
 export function TrackSheet({
@@ -33,6 +37,7 @@ export function TrackSheet({
 }): ReactElement {
   const router = useRouter();
   const { token } = useSession();
+  const { setSelection } = getMainMapStore(useRuntime()).getState();
   const { routeTo } = useOpenPlanner();
   const [isReporting, setIsReporting] = useState(false);
   const query = useTrack(id);
@@ -71,8 +76,16 @@ export function TrackSheet({
         <QueryContent query={query}>
           {(loadedTrack) => (
             <Column gap="md">
-              <ConditionSummary track={loadedTrack} />
+              <ConditionSummary
+                track={loadedTrack}
+                onShow={({ id: conditionId, lat, lon }) =>
+                  setSelection({ kind: 'condition', id: conditionId, point: { lat, lon } })
+                }
+              />
               <TrackFacts track={loadedTrack} />
+              <RowGroup>
+                <ReportHereRow point={snapToTrack(loadedTrack, point)} />
+              </RowGroup>
               <AvoidTrackButton track={loadedTrack} />
               {loadedTrack.profile && (
                 <TrackProfileSections

@@ -1,4 +1,4 @@
-import { describeRouteClosure } from '@saltbush/core/conditions/condition-rules';
+import { describeCondition } from '@saltbush/core/conditions/condition-text';
 import { formatCompassPoint, formatDistance } from '@saltbush/core/format/units';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
@@ -24,7 +24,7 @@ export function useFollowingFeature(_input: MapFeatureInput): MapFeature {
 
   function getNotice(): NoticeProps | null {
     if (!progress?.offRoute)
-      return closure && { tone: 'error', message: `Closed ahead – ${describeRouteClosure(closure)}` };
+      return closure && { tone: 'error', message: `Closed ahead – ${describeCondition(closure)}.` };
     const { distanceM, bearingDeg } = progress.offRoute;
     return {
       tone: 'warning',

@@ -8,6 +8,7 @@ import { AddPhotoDialog } from '../../components/photos/AddPhotoDialog';
 import { PhotoGallery } from '../../components/photos/PhotoGallery';
 import { AboutSection } from '../../components/pois/AboutSection';
 import { CorrectionSection } from '../../components/pois/CorrectionSection';
+import { StationConditions } from '../../components/conditions/ConditionList';
 import { FacilitySection } from '../../components/pois/FacilitySection';
 import { KeyFacts } from '../../components/pois/KeyFacts';
 import { NearbySection } from '../../components/pois/NearbySection';
@@ -61,6 +62,7 @@ export function PoiDetailScreen({ poi }: { poi: Poi }): ReactElement {
     <Column gap="lg">
       <PoiActions poi={poi} onAddPhoto={addPhoto} />
       {!isPublic && <CorrectionSection poi={poi} />}
+      {poi.category === 'fuel' && <StationConditions poiId={poi.id} />}
       <KeyFacts poi={poi} />
     </Column>
   );

@@ -2,6 +2,7 @@ import type { Poi } from '@saltbush/core/api/pois';
 import { type ReactElement, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { PhotoStrip } from '../../components/photos/PhotoStrip';
+import { StationConditions } from '../../components/conditions/ConditionList';
 import { FacilitySection } from '../../components/pois/FacilitySection';
 import { KeyFacts } from '../../components/pois/KeyFacts';
 import { RatingLine } from '../../components/pois/RatingLine';
@@ -28,6 +29,7 @@ export function PoiPreview({ poi }: { poi: Poi }): ReactElement {
         <PhotoStrip photos={photos} onReport={(photo) => runSignedIn(() => setReportedPhoto(photo))} />
       )}
       {reportedPhoto && <ReportDialog submission={reportedPhoto} onClose={() => setReportedPhoto(null)} />}
+      {poi.category === 'fuel' && <StationConditions poiId={poi.id} />}
       <KeyFacts poi={poi} />
       {isWide && (
         <>

@@ -1,39 +1,80 @@
 import type { ConditionReport, ConditionReportRequest } from '@saltbush/core/api/conditions';
-import { type Insertable, sql } from 'kysely';
+import { toLatLon, toPosition } from '@saltbush/core/geo/distance';
 import type { StorageContext } from '../context';
-import type { Tables } from '../database/tables';
 import { HttpError } from '../http/errors';
-import { getMapStorage, getMapTable, requireMapVersion } from '../map-data/versions';
-import { createTrackNotFoundError, selectCurrentTrackId } from '../tracks/repository';
-import { buildMatchStatement, selectRedrawnTrackId } from './track-matching';
+import { requireMapVersion } from '../map-data/versions';
+import { requirePoiDetails } from '../submissions/poi-details';
+import { createTrackNotFoundError } from '../tracks/repository';
+import { snapReportedPoint } from './matching/match-point';
+import { listRoadsNear } from './matching/repository';
+import { RoadIndex } from './matching/road-index';
+import {
+  deleteUnapprovedReport,
+  findApprovedHazardReport,
+  findOwnReport,
+  findReportedTrack,
+  insertReport,
+  type ReportLocation,
+} from './repository';
 
 /** No time zone is further ahead of UTC than this. */
 const MAX_UTC_OFFSET_MS = 14 * 3_600_000;
-const LISTED_REPORT_COUNT = 200;
 
-type TrackColumns = Pick<
-  Insertable<Tables['conditionReports']>,
-  'trackId' | 'trackName' | 'wayIds' | 'lengthM' | 'lat' | 'lon'
->;
+type ReportSubject = ReportLocation & Pick<ConditionReportRequest, 'hazard' | 'hazardId' | 'poiId'>;
 
-async function resolveReportedTrack(
+function createInvalidReportError(message: string): HttpError {
+  return new HttpError(400, 'invalid_request', message);
+}
+
+/** A hazard that is on no mapped road keeps its position. */
+async function locateHazard(
   context: StorageContext,
-  { trackId, trackName, lat, lon }: ConditionReportRequest,
-): Promise<TrackColumns> {
+  request: ConditionReportRequest,
+): Promise<ReportSubject> {
+  const { id: hazardId, hazard, poiId, lat, lon } = request;
+  const subject = { hazardId, poiId: null, trackId: null, trackName: null, wayIds: [], lengthM: 0, lat, lon };
+  if (request.condition === 'open') throw createInvalidReportError('A cleared hazard needs its hazardId.');
+  if (hazard === 'no_fuel') {
+    if (!poiId) throw createInvalidReportError('The hazard no_fuel needs the poiId of the station.');
+    const poi = await requirePoiDetails(context, poiId);
+    return { ...subject, poiId: poi.id, trackName: poi.name, lat: poi.lat, lon: poi.lon };
+  }
+  const position = toPosition(request);
+  const roads = await listRoadsNear(context.database, await requireMapVersion(context), {
+    points: [position],
+  });
+  const match = snapReportedPoint(new RoadIndex(roads), position, request.trackId);
+  if (!match) return subject;
+  const { trackId, name, wayId } = match.road;
+  return { ...subject, trackId, trackName: name, wayIds: [wayId], ...toLatLon(match.position) };
+}
+
+async function resolveSubject(
+  context: StorageContext,
+  request: ConditionReportRequest,
+): Promise<ReportSubject> {
+  const { id, hazard, hazardId, trackId } = request;
+  if (hazardId && hazardId !== id) {
+    const answered = await findApprovedHazardReport(context.database, hazardId);
+    if (!answered) throw new HttpError(404, 'hazard_not_found', 'That report is no longer on the map.');
+    const { trackName, wayIds, lengthM, lat, lon, poiId } = answered;
+    return {
+      hazard: answered.hazard,
+      trackId: answered.trackId,
+      trackName,
+      wayIds,
+      lengthM,
+      lat,
+      lon,
+      poiId,
+    };
+  }
+  if (hazard) return locateHazard(context, request);
+  if (!trackId) throw createInvalidReportError('A report needs a trackId or a hazard.');
   const map = await requireMapVersion(context);
-  const { rows } = await sql<TrackColumns>`
-    SELECT track.id AS track_id, track.name AS track_name, track.length_m, way_ids, ST_Y(point) AS lat, ST_X(point) AS lon
-    FROM (VALUES (${trackName}::text, ${lat}::float8, ${lon}::float8)) AS report (track_name, lat, lon)
-    JOIN ${getMapTable(map, 'tracks')} AS track
-      ON track.id = COALESCE(${selectCurrentTrackId(map, trackId)}, ${selectRedrawnTrackId(map)}),
-    LATERAL (
-      SELECT json_agg(way_id) AS way_ids,
-        ST_ClosestPoint(ST_Collect(geom), ST_SetSRID(ST_MakePoint(report.lon, report.lat), 4326)) AS point
-      FROM ${getMapTable(map, 'roads')} WHERE track_id = track.id
-    ) AS ways
-  `.execute(context.database);
-  if (!rows[0]) throw createTrackNotFoundError();
-  return rows[0];
+  const location = await findReportedTrack(context.database, map, { ...request, trackId });
+  if (!location) throw createTrackNotFoundError();
+  return { ...location, hazardId: null, poiId: null };
 }
 
 /** Stores a pending report. Sending the same `id` again returns the stored report unchanged. */
@@ -42,7 +83,6 @@ export async function submitReport(
   userId: string,
   request: ConditionReportRequest,
 ): Promise<ConditionReport> {
-  const { database } = context;
   const nowMs = context.getTime().getTime();
   // A future date would outrank every true observation until then.
   if (Date.parse(request.observedOn) > nowMs + MAX_UTC_OFFSET_MS) {
@@ -52,43 +92,32 @@ export async function submitReport(
       'The date seen is in the future. Check the date on this device.',
     );
   }
-  const values = {
+  const subject = await resolveSubject(context, request);
+  await insertReport(context, {
     ...request,
-    ...(await resolveReportedTrack(context, request)),
+    ...subject,
+    // A station without fuel closes no road.
+    condition: subject.poiId && request.condition === 'closed' ? 'caution' : request.condition,
     userId,
     reportedAt: new Date(Math.min(nowMs, Date.parse(request.reportedAt))).toISOString(),
     submittedAt: new Date(nowMs).toISOString(),
-  };
-  await database.transaction().execute(async (transaction) => {
-    await transaction
-      .insertInto('conditionReports')
-      .values(values)
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-    // The insert's lock excludes switchMapVersion, so a new version is either listed here or matches this report itself.
-    for (const { id } of await transaction.selectFrom('mapVersions').select('id').execute()) {
-      await buildMatchStatement(getMapStorage(context.config.dataDirectory, id), request.id).execute(
-        transaction,
-      );
-    }
   });
-  const report = await database
-    .selectFrom('conditionReports')
-    .selectAll()
-    .where('id', '=', request.id)
-    .where('userId', '=', userId)
-    .executeTakeFirst();
+  const report = await findOwnReport(context.database, userId, request.id);
   if (!report) throw new HttpError(409, 'report_id_taken', 'Another account has already sent this report.');
   return report;
 }
 
-/** The account's most recent reports, whatever their status. */
-export function listOwnReports({ database }: StorageContext, userId: string): Promise<ConditionReport[]> {
-  return database
-    .selectFrom('conditionReports')
-    .selectAll()
-    .where('userId', '=', userId)
-    .orderBy('reportedAt', 'desc')
-    .limit(LISTED_REPORT_COUNT)
-    .execute();
+/** An approved report stays, because deleting it would reopen a road without moderation. */
+export async function withdrawReport(
+  { database }: StorageContext,
+  userId: string,
+  id: string,
+): Promise<void> {
+  await deleteUnapprovedReport(database, userId, id);
+  if (await findOwnReport(database, userId, id))
+    throw new HttpError(
+      409,
+      'report_approved',
+      'This report is already public. Send a new one to correct it.',
+    );
 }

@@ -1,98 +1,169 @@
-import type {
-  ConditionQuery,
-  MappedCondition,
-  Observation,
-  TrackWithCondition,
-} from '@saltbush/core/api/conditions';
-import { type RawBuilder, sql } from 'kysely';
+import type { ConditionReport, ConditionReportRequest } from '@saltbush/core/api/conditions';
+import type { ModerationStatus } from '@saltbush/core/api/enums';
+import { type Insertable, type RawBuilder, type Selectable, sql } from 'kysely';
+import type { StorageContext } from '../context';
 import type { Database } from '../database/connection';
-import { getMapTable, type MapStorage } from '../map-data/versions';
-import { selectBbox, selectPolylines } from '../tracks/geometry-sql';
-import { findTrack } from '../tracks/repository';
+import type { Tables } from '../database/tables';
+import { getMapStorage, getMapTable, type MapStorage } from '../map-data/versions';
+import { selectPolylines } from '../tracks/geometry-sql';
+import { selectCurrentTrackId } from '../tracks/repository';
+import { buildMatchStatement, selectRedrawnTrackId } from './track-matching';
 
-/** A subquery with the newest approved report of the track `trackId`. Order of arrival and of approval plays no part. */
-function selectNewestReport(map: MapStorage, trackId: RawBuilder<unknown>): RawBuilder<unknown> {
+const LISTED_REPORT_COUNT = 200;
+/** Order of arrival and of approval plays no part. */
+const NEWEST_FIRST = sql`report.observed_on DESC, report.reported_at DESC, report.condition = 'closed' DESC, report.id`;
+
+type ReportRow = Tables['conditionReports'];
+export type ReportLocation = Pick<ReportRow, 'trackId' | 'trackName' | 'wayIds' | 'lengthM' | 'lat' | 'lon'>;
+
+export interface TrackShape {
+  id: string;
+  name: string | null;
+  aliasIds: string[];
+  polylines: string[];
+}
+
+/** A scalar subquery for the `remote_key` of the photo of the row `report`, when it has one of `statuses`. */
+export function selectPhotoKey(statuses: readonly ModerationStatus[]): RawBuilder<unknown> {
   return sql`(
-    SELECT report.condition, report.note, report.observed_on, report.way_ids AS reported_way_ids
-    FROM condition_matches AS matched JOIN condition_reports AS report ON report.id = matched.report_id
-    WHERE matched.track_id = ${trackId} AND matched.map_version = ${map.id} AND report.status = 'approved'
-    ORDER BY report.observed_on DESC, report.reported_at DESC, report.condition = 'closed' DESC, report.id
-    LIMIT 1
+    SELECT remote_key FROM photos
+    WHERE photos.id = report.photo_id AND owner_id = report.user_id AND trip_id IS NULL AND photos.poi_id IS NULL
+      AND NOT deleted AND photos.status IN (${sql.join(statuses.map((status) => sql.lit(status)))})
   )`;
 }
 
-/** A scalar subquery with the current `Observation` of the track `trackId`, or null. */
-export function selectObservation(
-  map: MapStorage,
-  trackId: RawBuilder<unknown>,
-): RawBuilder<Observation | null> {
-  return sql`(
-    SELECT json_build_object('condition', condition, 'note', note, 'observedOn', observed_on)
-    FROM ${selectNewestReport(map, trackId)} AS newest
-  )`;
-}
-
-/** A query for the ids of the tracks whose envelope meets one of `bboxes`. */
-function selectTrackIdsInBboxes(map: MapStorage, bboxes: ConditionQuery['bboxes']): RawBuilder<unknown> {
-  // The margin covers the rounding of the bbox by which a device replaces its copy.
-  return sql`
-    SELECT id FROM jsonb_array_elements(${JSON.stringify(bboxes)}::jsonb) AS box
-    JOIN ${getMapTable(map, 'tracks')} ON envelope && ST_Expand(
-      ST_MakeEnvelope((box -> 0)::float8, (box -> 1)::float8, (box -> 2)::float8, (box -> 3)::float8, 4326), 0.0001)`;
-}
-
-/** A query for the ids of the tracks that hold a way of `aliasIds`, or that match a report which held one. */
-function selectTrackIdsByAlias(map: MapStorage, aliasIds: readonly string[]): RawBuilder<unknown> {
-  const wayIds = aliasIds.map((id) => Number(id.slice(1))).filter(Number.isSafeInteger);
-  return sql`
-    SELECT track_id FROM ${getMapTable(map, 'roads')} WHERE way_id = ANY (${wayIds}::bigint[])
-    UNION ALL
-    SELECT track_id FROM condition_matches WHERE map_version = ${map.id} AND report_id IN (
-      SELECT id FROM condition_reports WHERE way_ids && ${wayIds}::bigint[])`;
-}
-
-export async function listMappedConditions(
+/** The newest approved whole-track report of each track of `map`, with the ids of its ways that `map` lacks. */
+export async function listTrackReports(
   database: Database,
   map: MapStorage,
-  { bboxes = [], trackIds = [], excludesOpen = false }: ConditionQuery,
-): Promise<MappedCondition[]> {
-  const roads = getMapTable(map, 'roads');
-  const idsInBboxes = selectTrackIdsInBboxes(map, bboxes);
-  const candidateIds =
-    trackIds.length > 0 ? sql`${idsInBboxes} UNION ALL ${selectTrackIdsByAlias(map, trackIds)}` : idsInBboxes;
-  const { rows } = await sql<MappedCondition>`
-    SELECT track.id AS track_id, track.name AS track_name, condition, note, observed_on, alias_ids,
-      ST_Y(track.geom) AS lat, ST_X(track.geom) AS lon, ${selectBbox(sql`envelope`)} AS bbox,
-      ${selectPolylines(sql`(SELECT ST_Collect(geom) FROM ${roads} WHERE track_id = track.id)`)} AS polylines
-    FROM ${getMapTable(map, 'tracks')} AS track, LATERAL ${selectNewestReport(map, sql`track.id`)} AS newest, LATERAL (
-      SELECT array_agg('w' || way_id) AS alias_ids,
-        bool_or('w' || way_id = ANY (${trackIds}::text[])) AS is_requested
-      FROM (
-        SELECT way_id FROM ${roads} WHERE track_id = track.id
-        UNION ALL
-        SELECT reported.way_id FROM unnest(reported_way_ids) AS reported (way_id)
-        WHERE NOT EXISTS (SELECT FROM ${roads} WHERE way_id = reported.way_id)
-      ) AS way
-    ) AS aliases
-    WHERE track.id = ANY (ARRAY(${candidateIds})) AND (is_requested OR track.id IN (${idsInBboxes}))
-      AND NOT (${excludesOpen} AND condition = 'open')
+): Promise<(ConditionReport & { matchedTrackId: string; retiredIds: string[] })[]> {
+  const { rows } = await sql<ConditionReport & { matchedTrackId: string; retiredIds: string[] }>`
+    SELECT *, ARRAY(
+      SELECT 'w' || reported.way_id FROM unnest(way_ids) AS reported (way_id)
+      WHERE NOT EXISTS (SELECT FROM ${getMapTable(map, 'roads')} WHERE way_id = reported.way_id)
+    ) AS retired_ids
+    FROM (
+      SELECT DISTINCT ON (matched.track_id) matched.track_id AS matched_track_id, report.*
+      FROM condition_matches AS matched JOIN condition_reports AS report ON report.id = matched.report_id
+      WHERE matched.map_version = ${map.id} AND report.status = 'approved' AND report.hazard IS NULL
+      ORDER BY matched.track_id, ${NEWEST_FIRST}
+    ) AS newest
   `.execute(database);
   return rows;
 }
 
-export async function findTrackWithCondition(
+export async function listTrackShapes(
   database: Database,
   map: MapStorage,
+  trackIds: readonly string[],
+): Promise<TrackShape[]> {
+  const { rows } = await sql<TrackShape>`
+    SELECT id, name, alias_ids, ${selectPolylines(sql`lines`)} AS polylines
+    FROM (
+      SELECT track_id AS id, min(name) AS name, array_agg('w' || way_id ORDER BY way_id) AS alias_ids,
+        ST_Collect(geom ORDER BY way_id) AS lines
+      FROM ${getMapTable(map, 'roads')} WHERE track_id = ANY (${trackIds}::text[]) GROUP BY track_id
+    ) AS track
+  `.execute(database);
+  return rows;
+}
+
+/** Every approved report of a hazard, newest first. */
+export async function listHazardReports(
+  database: Database,
+  map: MapStorage,
+): Promise<(ConditionReport & { trackIds: string[]; photoKey: string | null })[]> {
+  const { rows } = await sql<ConditionReport & { trackIds: string[]; photoKey: string | null }>`
+    SELECT *, ${selectPhotoKey(['approved'])} AS photo_key,
+      ARRAY(SELECT track_id FROM condition_matches WHERE report_id = report.id AND map_version = ${map.id}) AS track_ids
+    FROM condition_reports AS report WHERE status = 'approved' AND hazard_id IS NOT NULL ORDER BY ${NEWEST_FIRST}
+  `.execute(database);
+  return rows;
+}
+
+export async function readConditionRevision(database: Database): Promise<string> {
+  return (await database.selectFrom('conditionRevision').select('revision').executeTakeFirstOrThrow())
+    .revision;
+}
+
+/** The track that a whole-track report describes, with the nearest point on it. */
+export async function findReportedTrack(
+  database: Database,
+  map: MapStorage,
+  { trackId, trackName, lat, lon }: ConditionReportRequest & { trackId: string },
+): Promise<ReportLocation | undefined> {
+  const { rows } = await sql<ReportLocation>`
+    SELECT track.id AS track_id, track.name AS track_name, track.length_m, way_ids, ST_Y(point) AS lat, ST_X(point) AS lon
+    FROM (VALUES (${trackName ?? null}::text, ${lat}::float8, ${lon}::float8)) AS report (track_name, lat, lon)
+    JOIN ${getMapTable(map, 'tracks')} AS track
+      ON track.id = COALESCE(${selectCurrentTrackId(map, trackId)}, ${selectRedrawnTrackId(map)}),
+    LATERAL (
+      SELECT json_agg(way_id) AS way_ids,
+        ST_ClosestPoint(ST_Collect(geom), ST_SetSRID(ST_MakePoint(report.lon, report.lat), 4326)) AS point
+      FROM ${getMapTable(map, 'roads')} WHERE track_id = track.id
+    ) AS ways
+  `.execute(database);
+  return rows[0];
+}
+
+export function findApprovedHazardReport(
+  database: Database,
+  hazardId: string,
+): Promise<Selectable<ReportRow> | undefined> {
+  return database
+    .selectFrom('conditionReports')
+    .selectAll()
+    .where('hazardId', '=', hazardId)
+    .where('status', '=', 'approved')
+    .executeTakeFirst();
+}
+
+/** Adds nothing when `report.id` is taken. */
+export function insertReport(
+  { database, config }: StorageContext,
+  report: Insertable<ReportRow>,
+): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    await transaction
+      .insertInto('conditionReports')
+      .values(report)
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    // The insert's lock excludes switchMapVersion, so a new version is either listed here or matches this report itself.
+    for (const { id } of await transaction.selectFrom('mapVersions').select('id').execute())
+      await buildMatchStatement(getMapStorage(config.dataDirectory, id), report.id).execute(transaction);
+  });
+}
+
+export function findOwnReport(
+  database: Database,
+  userId: string,
   id: string,
-): Promise<TrackWithCondition | null> {
-  const track = await findTrack(database, map, id);
-  if (!track) return null;
-  const { observation } = await database
-    .selectNoFrom(selectObservation(map, sql.val(track.id)).as('observation'))
-    .executeTakeFirstOrThrow();
-  return {
-    ...track,
-    condition: observation?.condition ?? 'unknown',
-    conditionUpdatedAt: observation && new Date(observation.observedOn).toISOString(),
-  };
+): Promise<ConditionReport | undefined> {
+  return database
+    .selectFrom('conditionReports')
+    .selectAll()
+    .where('id', '=', id)
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+}
+
+/** The account's most recent reports, whatever their status. */
+export function listOwnReports(database: Database, userId: string): Promise<ConditionReport[]> {
+  return database
+    .selectFrom('conditionReports')
+    .selectAll()
+    .where('userId', '=', userId)
+    .orderBy('reportedAt', 'desc')
+    .limit(LISTED_REPORT_COUNT)
+    .execute();
+}
+
+export async function deleteUnapprovedReport(database: Database, userId: string, id: string): Promise<void> {
+  await database
+    .deleteFrom('conditionReports')
+    .where('id', '=', id)
+    .where('userId', '=', userId)
+    .where('status', '<>', 'approved')
+    .execute();
 }

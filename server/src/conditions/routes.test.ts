@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as waitMs } from 'node:timers/promises';
-import { findTrackCondition, isConditionOutOfDate } from '@saltbush/core/conditions/condition-rules';
+import { isConditionOutOfDate, listTrackConditions } from '@saltbush/core/conditions/condition-rules';
 import { DAY_MS, formatIsoDate } from '@saltbush/core/format/dates';
 import { findNearestTrack } from '@saltbush/core/tracks/track-geometry';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
@@ -161,14 +161,25 @@ test('stores a repeated report once, and refuses invalid ones', async () => {
   ]);
 });
 
-test('falls back to the previous observation when the newest reporter deletes their account', async () => {
-  const account = await server.createAccount();
-  await moderateReport({ observedOn: getPastDate(5) });
-  await moderateReport({ condition: 'open' }, 'approve', account);
-  expect(await queryConditions()).toMatchObject([{ condition: 'open' }]);
-  await server.sendRequest('DELETE', '/account', { account });
-  expect(await queryConditions()).toMatchObject([{ condition: 'closed' }]);
-});
+test.each([
+  ['open', 'closed'],
+  ['closed', 'open'],
+])(
+  'a track reported %s, then %s by an account that is deleted, keeps the later condition',
+  async (earlier, condition) => {
+    const [account, id, observedOn] = [await server.createAccount(), randomUUID(), getPastDate(2)];
+    await moderateReport({ condition: earlier, observedOn: getPastDate(5) });
+    await moderateReport({ id, condition, observedOn, note: 'Camped here' }, 'approve', account);
+    await sendReport({ note: 'Pending' }, account);
+    expect(await queryConditions()).toMatchObject([{ condition, note: 'Camped here' }]);
+
+    await server.sendRequest('DELETE', '/account', { account });
+    expect(await queryConditions()).toMatchObject([{ condition, observedOn, note: '' }]);
+    const rows = await server.context.database.selectFrom('conditionReports').selectAll().execute();
+    expect(rows).toHaveLength(2);
+    expect(JSON.stringify(rows)).not.toMatch(new RegExp(`${id}|${account.user.id}|Camped|Pending`));
+  },
+);
 
 test('keeps a closure through reimports that change the lowest way id, then every way id', async () => {
   const downloadedTrack = (await server.sendRequest('GET', '/tracks/w20')).json();
@@ -191,10 +202,11 @@ test('keeps a closure through reimports that change the lowest way id, then ever
   await importFixtureMap(server.context, [createWay(50, 0, 3)]);
   expect(await queryConditions()).toMatchObject([{ trackId: 'w50', condition: 'closed' }]);
   await moderateReport({ trackId: downloadedTrack.id, condition: 'caution' });
-  expect(findTrackCondition(await queryConditions(), downloadedTrack)).toMatchObject({
-    trackId: 'w50',
-    condition: 'caution',
-  });
+  const { partitions } = (await server.sendRequest('POST', '/conditions/changes', { body: {} })).json();
+  const conditions = partitions.flatMap((partition) => partition.conditions);
+  expect(listTrackConditions(conditions, downloadedTrack, Date.now())).toMatchObject([
+    { id: 'w50', effect: 'caution' },
+  ]);
 });
 
 test('matches every report that arrives during a reimport to the new version', async () => {

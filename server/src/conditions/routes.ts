@@ -1,5 +1,7 @@
-import { osmIdSchema } from '@saltbush/core/api/common';
+import { idSchema, osmIdSchema } from '@saltbush/core/api/common';
 import {
+  conditionChangesRequestSchema,
+  conditionChangesSchema,
   conditionPageSchema,
   conditionQuerySchema,
   conditionReportPageSchema,
@@ -12,12 +14,11 @@ import { enforceHourlyLimit } from '../auth/rate-limit';
 import { requireUser } from '../auth/sessions';
 import type { ServerContext } from '../context';
 import type { App } from '../http/server';
-import { requireMapVersion } from '../map-data/versions';
-import { createTrackNotFoundError } from '../tracks/repository';
 import { disableCaching } from '../submissions/caching';
 import { requireAuthor } from '../submissions/posting-access';
-import { listOwnReports, submitReport } from './reports';
-import { findTrackWithCondition, listMappedConditions } from './repository';
+import { submitReport, withdrawReport } from './reports';
+import { listOwnReports } from './repository';
+import { listConditionChanges, queryConditions, requireTrackWithCondition } from './service';
 
 const MAX_REPORTS_PER_HOUR = 100;
 
@@ -31,30 +32,31 @@ export async function registerConditionRoutes(app: App, context: ServerContext):
         response: { 200: trackWithConditionSchema },
       },
     },
-    async ({ params }) => {
-      const track = await findTrackWithCondition(
-        context.database,
-        await requireMapVersion(context),
-        params.id,
-      );
-      if (!track) throw createTrackNotFoundError();
-      return track;
-    },
+    ({ params }) => requireTrackWithCondition(context, params.id),
   );
 
   app.post(
     '/conditions/query',
     {
       schema: {
-        summary: 'The current condition of each reported track, by area or track id',
+        summary: 'The current conditions, by area or track id',
         body: conditionQuerySchema,
         response: { 200: conditionPageSchema },
       },
     },
-    async ({ body }) => ({
-      items: await listMappedConditions(context.database, await requireMapVersion(context), body),
-      nextCursor: null,
-    }),
+    ({ body }) => queryConditions(context, body),
+  );
+
+  app.post(
+    '/conditions/changes',
+    {
+      schema: {
+        summary: 'The partitions of the nationwide condition list that differ from those of `digests`',
+        body: conditionChangesRequestSchema,
+        response: { 200: conditionChangesSchema },
+      },
+    },
+    ({ body }) => listConditionChanges(context, body.digests),
   );
 
   app.post(
@@ -83,8 +85,22 @@ export async function registerConditionRoutes(app: App, context: ServerContext):
       },
     },
     async (request) => ({
-      items: await listOwnReports(context, (await requireUser(context, request)).id),
+      items: await listOwnReports(context.database, (await requireUser(context, request)).id),
       nextCursor: null,
     }),
+  );
+
+  app.delete(
+    '/conditions/reports/:id',
+    {
+      schema: {
+        summary: 'Withdraw one of the caller’s reports, unless it is approved',
+        params: z.object({ id: idSchema }),
+      },
+    },
+    async (request, reply) => {
+      await withdrawReport(context, (await requireUser(context, request)).id, request.params.id);
+      return reply.status(204).send();
+    },
   );
 }

@@ -86,8 +86,8 @@ to 180 days, to merge changes between your devices. Everything else stays until 
 <strong>Delete account</strong>. Your account, trips, photos and contributions are erased from the service at once,
 and from our backups as those are replaced. To keep a trip, export it as GPX first.</p>
 <p>Three things remain, with no link to you. Your approved places and corrections stay on the map.
-A track keeps the condition and date that your approved report gave it, so
-that a closed track doesn’t reopen. A hash of each sign-in token stays for up to 180 days, so that your other devices
+A track keeps the condition and date that your approved report gave it, at the spot you reported, so
+that a closed track doesn’t reopen; the report’s note and photo are erased. A hash of each sign-in token stays for up to 180 days, so that your other devices
 can be told the account is gone.</p>`;
 
 const TERMS_HTML = `

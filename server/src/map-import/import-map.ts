@@ -1,5 +1,6 @@
 import type { MapMetadata } from '@saltbush/core/api/map-data';
 import { TOILET_MAP_CREDIT } from '@saltbush/core/pois/labels';
+import { rematchConditions } from '../conditions/official/import-conditions';
 import type { StorageContext } from '../context';
 import type { MapVersion } from '../map-data/versions';
 import { buildChunkManifest } from '../offline/build-manifest';
@@ -105,6 +106,12 @@ export async function importMap(context: StorageContext, options: ImportOptions)
     try {
       const map = await buildMapVersion(context, session, options);
       await switchMapVersion(context, session, map);
+      // The map is already being served, so this must not report the import as failed.
+      await rematchConditions(context, map).catch((error: Error) =>
+        console.warn(
+          `Official conditions keep their earlier matches until they are imported again: ${error.message}`,
+        ),
+      );
       return map;
     } finally {
       // A failed cleanup must not hide the import's own outcome.

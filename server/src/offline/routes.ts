@@ -10,7 +10,7 @@ import {
 import { wordsRequestSchema } from '@saltbush/core/api/words';
 import { getCellBbox } from '@saltbush/core/offline/cells';
 import { CHUNK_FORMAT_VERSION } from '@saltbush/core/offline/chunk-format';
-import { listMappedConditions } from '../conditions/repository';
+import { queryConditions } from '../conditions/service';
 import type { ServerContext } from '../context';
 import type { App } from '../http/server';
 import { requireMapVersion } from '../map-data/versions';
@@ -54,7 +54,7 @@ export async function registerOfflineRoutes(app: App, context: ServerContext): P
       const map = await requireMapVersion(context);
       const bboxes = body.cells.map(getCellBbox);
       return {
-        conditions: await listMappedConditions(context.database, map, { bboxes }),
+        conditions: body.excludesConditions ? [] : (await queryConditions(context, { bboxes })).items,
         pois: await listPoiCommunity(context, map, bboxes),
       };
     },

@@ -8,6 +8,10 @@ export const photoModerationSource: ModerationSource = {
   submissionsQuery: sql`
     SELECT id, owner_id AS author_id, status, revision, created_at AS submitted_at,
       CASE WHEN poi_id IS NOT NULL THEN jsonb_build_object('kind', 'poi', 'id', poi_id, 'name', poi_name)
+        WHEN trip_id IS NULL THEN (
+          SELECT jsonb_build_object('kind', 'track', 'id', COALESCE(track_id, ''), 'name', COALESCE(track_name, 'Unnamed track'))
+          FROM condition_reports WHERE photo_id = photos.id AND user_id = photos.owner_id LIMIT 1
+        )
         ELSE (SELECT jsonb_build_object('kind', 'trip', 'id', id, 'name', name) FROM trips WHERE id = photos.trip_id)
       END AS subject,
       jsonb_build_object('remoteKey', remote_key, 'authorName', submitted_name) AS content

@@ -94,13 +94,16 @@ export async function listPoiPhotos(
   };
 }
 
+/** Includes the photos of condition reports, which have neither a POI nor a trip. */
 export function listOwnPoiPhotos(
   database: Database,
   ownerId: string,
   pageQuery: PageQuery,
 ): Promise<Page<Photo>> {
   return readNewestPage(
-    selectPhotos(database).where('photos.ownerId', '=', ownerId).where('poiId', 'is not', null),
+    selectPhotos(database)
+      .where('photos.ownerId', '=', ownerId)
+      .where(sql<SqlBool>`(poi_id IS NOT NULL OR trip_id IS NULL)`),
     pageQuery,
   );
 }

@@ -1,15 +1,17 @@
 import { availableParallelism } from 'node:os';
 import { deserialize, serialize } from 'node:v8';
 import type { RouteRequest } from '@saltbush/core/api/routing';
+import { toRoadRestrictions } from '@saltbush/core/conditions/restrictions';
 import { mergeEditedServices, type ServicePoi } from '@saltbush/core/routing/engine/routing-data';
 import { LRUCache } from 'lru-cache';
 import { Piscina } from 'piscina';
+import { getConditionSnapshot } from '../conditions/snapshot';
 import type { StorageContext } from '../context';
 import { HttpError } from '../http/errors';
 import { type MapStorage, requireMapVersion } from '../map-data/versions';
 import { listEditedPois, readEditRevision } from '../pois/edit-repository';
 import { listGraphFiles } from './graph-files';
-import { listRestrictions, listServicePois, readRestrictionRevision } from './repository';
+import { listServicePois } from './repository';
 import type { RouteTask, RouteTaskResult, Snapshot } from './worker';
 
 /** Each thread keeps its own graph files, and one core is left for tiles and sync. */
@@ -65,16 +67,13 @@ export async function calculateRoute(
   // Piscina's own cancellation would end the thread, and its cached graph files with it.
   const abortFlag = new Int32Array(new SharedArrayBuffer(Int32Array.BYTES_PER_ELEMENT));
   signal.addEventListener('abort', () => Atomics.store(abortFlag, 0, 1));
-  const [map, restrictionRevision, editRevision] = await Promise.all([
-    requireMapVersion(context),
-    readRestrictionRevision(database),
-    readEditRevision(database),
-  ]);
+  const [map, editRevision] = await Promise.all([requireMapVersion(context), readEditRevision(database)]);
+  const { revision, conditions } = await getConditionSnapshot(database, map);
   const getSnapshot = (name: string, readValue: () => Promise<unknown>): Promise<Snapshot> =>
     snapshots.forceFetch(`${map.directory}:${name}`, { context: readValue });
   const [fileIds, restrictions, services] = await Promise.all([
     getSnapshot('files', () => readFileIds(map)),
-    getSnapshot(`restrictions:${restrictionRevision}`, () => listRestrictions(database, map)),
+    getSnapshot(`restrictions:${revision}`, async () => conditions.flatMap(toRoadRestrictions)),
     getSnapshot(`services:${editRevision}`, async () => {
       const mapped = await getSnapshot('mappedServices', () => listServicePois(database, map));
       return mergeEditedServices(

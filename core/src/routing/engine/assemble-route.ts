@@ -60,8 +60,8 @@ function appendSegments(coordinates: Position[], legIndex: number, stretches: re
 function sumUnreportedM(stretches: readonly Stretch[], nowMs: number): number {
   return sumDistanceM(
     stretches.filter(
-      ({ surface, observation }) =>
-        surface !== 'sealed' && (!observation || isConditionOutOfDate(observation.observedOn, nowMs)),
+      ({ surface, observedOn }) =>
+        surface !== 'sealed' && (!observedOn || isConditionOutOfDate(observedOn, nowMs)),
     ),
   );
 }

@@ -1,19 +1,18 @@
 import type { RouteProfile, RouteRequest } from '../../api/routing';
 import type { Vehicle } from '../../api/vehicle';
-import { DAY_MS } from '../../format/dates';
+import { blocksVehicle, overlapsPeriod, type Period } from '../../conditions/condition-rules';
+import { computeBbox } from '../../geo/bbox';
 import { listUnmetPreferences } from '../../roads/preferences';
 import { findClosureOnDate } from '../../roads/seasonal-access';
 import { exceedsLimits } from '../../roads/vehicle-limits';
-import type { ClosureCause } from '../list-warnings';
+import { formatAestDate, getDrivingPeriod, listLegDates } from '../leg-dates';
+import type { ClosureCause, ConditionParameters } from '../list-warnings';
 import { getRoadName } from '../segments';
 import { AVOIDED_COST_PER_M, getProfileCostPerM } from './costs';
 import type { GraphCell } from './graph-cell';
 import type { RoadRecord } from './graph-format';
 import type { RestrictionIndex, RestrictionMatch } from './restriction-index';
 import type { RoadRestriction } from './routing-data';
-
-/** Dates are in Australian Eastern Standard Time, whatever the time zone of the server or the device. */
-const AEST_OFFSET_MS = 10 * 3_600_000;
 
 /** A drive along `edge` between two distances from its start. `fromM` exceeds `toM` against its direction. */
 export interface Traversal {
@@ -28,28 +27,12 @@ export interface Closure extends ClosureCause {
   isAllowed: boolean;
 }
 
-function formatAestDate(timeMs: number): string {
-  return new Date(timeMs + AEST_OFFSET_MS).toISOString().slice(0, 10);
-}
-
-function blocksVehicle({ effect, maxWeightKg = Infinity }: RoadRestriction, vehicle: Vehicle): boolean {
-  switch (effect) {
-    case 'four_wheel_drive_only':
-      return vehicle.capability === 'two_wheel_drive' || vehicle.capability === 'all_wheel_drive';
-    case 'no_towing':
-      return (vehicle.towing ?? 'none') !== 'none';
-    case 'load_limit':
-      return (vehicle.weightKg ?? 0) > maxWeightKg;
-    default:
-      return effect === 'closed';
-  }
-}
-
 /** What the profile, the vehicle and the restrictions allow on the date of one leg. */
 export class LegRules {
   private readonly vehicle: Vehicle;
-  /** The part of `date` that has not yet passed, or all of a date in the past. */
-  private readonly period: { startMs: number; endMs: number };
+  private readonly period: Period;
+  /** The published conditions that the request's own replace. */
+  private readonly replacedIds: Set<string | undefined>;
   /** The date of the request. */
   readonly today: string;
 
@@ -63,8 +46,8 @@ export class LegRules {
   ) {
     this.vehicle = request.vehicle ?? {};
     this.today = formatAestDate(nowMs);
-    const startMs = Date.parse(date) - AEST_OFFSET_MS;
-    this.period = { startMs: date === this.today ? nowMs : startMs, endMs: startMs + DAY_MS };
+    this.period = getDrivingPeriod(date, nowMs);
+    this.replacedIds = new Set(request.ownConditions?.map(({ id }) => id));
   }
 
   /** Infinity for a road that `isEnforced` excludes by a signed limit. */
@@ -99,10 +82,11 @@ export class LegRules {
   }
 
   /** The reported or seasonal closure of `traversal`, whose restrictions are `matches`. */
-  findClosure({ cell, edge }: Traversal, matches: readonly RestrictionMatch[]): Closure | null {
+  findClosure(traversal: Traversal, matches: readonly RestrictionMatch[]): Closure | null {
+    const { cell, edge } = traversal;
     const record = cell.getRecord(edge);
     if (matches.length === 0 && record.hazards.length === 0) return null;
-    const restriction = matches.find((match) => blocksVehicle(match.restriction, this.vehicle))?.restriction;
+    const restriction = matches.find((match) => this.isBlocking(match.restriction))?.restriction;
     const closedDates = findClosureOnDate(
       record.hazards.flatMap((hazard) => hazard.closures),
       this.date,
@@ -111,11 +95,30 @@ export class LegRules {
     const trackId = cell.getTrackId(edge);
     const aliasIds = restriction?.extent.kind === 'track' ? restriction.extent.trackIds : [trackId];
     return {
-      ...(restriction ? { observedOn: restriction.observedOn ?? this.today } : { closedDates }),
+      ...(restriction ? this.getParameters(restriction, traversal) : { closedDates }),
       trackId,
       roadName: getRoadName({ ...record, name: cell.getName(edge) }),
       isAllowed: aliasIds.some((id) => this.request.allowedClosureIds?.includes(id)),
     };
+  }
+
+  /** The conditions among `matches` that let the vehicle through. */
+  listCautions(traversal: Traversal, matches: readonly RestrictionMatch[]): ConditionParameters[] {
+    return matches.flatMap(({ restriction }) => {
+      const { effect, note, isNearby } = restriction;
+      if (effect === 'open' || effect === 'avoided' || this.isBlocking(restriction)) return [];
+      return {
+        ...this.getParameters(restriction, traversal),
+        ...(note && { note }),
+        ...(isNearby && { kind: 'nearby' }),
+      };
+    });
+  }
+
+  listEmptyStations(): RestrictionIndex['stations'] {
+    return this.indexes.flatMap(({ stations }) =>
+      stations.filter(({ restriction }) => this.isInForce(restriction)),
+    );
   }
 
   /** The cost that closures and avoided stretches add to `traversal`; Infinity when it is closed. */
@@ -133,23 +136,40 @@ export class LegRules {
     return Math.min(avoidedM, endM - startM) * AVOIDED_COST_PER_M;
   }
 
-  private isInForce({ startsAt, endsAt }: RoadRestriction): boolean {
-    return (
-      !(startsAt && Date.parse(startsAt) >= this.period.endMs) &&
-      !(endsAt && Date.parse(endsAt) <= this.period.startMs)
-    );
+  private isBlocking(restriction: RoadRestriction): boolean {
+    return !restriction.isNearby && blocksVehicle(restriction, this.vehicle);
+  }
+
+  private isInForce(restriction: RoadRestriction): boolean {
+    const isReplaced = !restriction.isOwn && this.replacedIds.has(restriction.conditionId);
+    return !isReplaced && overlapsPeriod(restriction, this.period);
+  }
+
+  private getParameters(
+    restriction: RoadRestriction,
+    { cell, edge, fromM, toM }: Traversal,
+  ): ConditionParameters {
+    const {
+      conditionId,
+      effect,
+      hazard,
+      maxWeightKg,
+      authority,
+      observedOn = this.today,
+      extent,
+    } = restriction;
+    const bbox = extent.kind === 'track' ? undefined : computeBbox(cell.sliceShape(edge, fromM, toM))!;
+    return { conditionId, effect, hazard, maxWeightKg, authority, observedOn, bbox };
   }
 }
 
-/** The rules of each leg. The nights at a stop delay the legs after it. */
 export function listLegRules(
   request: RouteRequest,
   indexes: readonly RestrictionIndex[],
   nowMs: number,
 ): LegRules[] {
-  let dateMs = Date.parse(request.departureDate ?? formatAestDate(nowMs));
-  return request.stops.slice(1).map((stop, legIndex) => {
-    dateMs += (request.stops[legIndex]?.nightCount ?? 0) * DAY_MS;
-    return new LegRules(request, indexes, stop.profile ?? request.profile, formatAestDate(dateMs), nowMs);
-  });
+  return listLegDates(request, nowMs).map(
+    (date, legIndex) =>
+      new LegRules(request, indexes, request.stops[legIndex + 1]!.profile ?? request.profile, date, nowMs),
+  );
 }

@@ -1,22 +1,30 @@
 import Flatbush from 'flatbush';
 import type { Bbox, LatLon, Position } from '../../api/common';
-import { computeBbox, createBboxAround } from '../../geo/bbox';
+import { computeBbox, createBboxAround, padBbox } from '../../geo/bbox';
 import { measureDistanceM, toLatLon } from '../../geo/distance';
-import { projectOntoStep } from '../../geo/line-steps';
+import { indexLineSteps, projectOntoStep } from '../../geo/line-steps';
 import type { TimeSlice } from '../../scheduling/time-slice';
 import type { EdgePoint, GraphCell } from './graph-cell';
 import { BLOCK_EDGE_COUNT } from './graph-format';
-import type { RoadRestriction } from './routing-data';
+import type { RestrictionExtent, RoadRestriction } from './routing-data';
 
-const POINT_RADIUS_M = 50;
-/** The ends of a match are exact road positions on one line, and the other may be simplified by 20 m. */
-const END_TOLERANCE_M = 25;
-/** Between its ends both lines may be simplified, and a known track may have been redrawn. */
-const INTERIOR_TOLERANCE_M = { anyTrack: 45, knownTrack: 250 };
-/** The least distance along a section's line for each metre of a road that runs along it, and not across it. */
-const MIN_ALIGNMENT = 0.7;
-/** Rounding can put the end of a section this far onto the next road. */
-const MIN_PARTIAL_LENGTH_M = 3;
+export const MATCH_TOLERANCES = {
+  pointM: 50,
+  /** The ends of a match are exact road positions on one line, and the other may be simplified by 20 m. */
+  endM: 25,
+  /** Between its ends both lines may be simplified, and a known track may have been redrawn. */
+  interiorM: 45,
+  knownInteriorM: 250,
+  /** For a road of another track under an exact extent, whose lines are simplified by 10 m. */
+  exactPointM: 4,
+  exactLineM: 12,
+  /** The least distance along a section's line for each metre of a road that runs along it, and not across it. */
+  minAlignment: 0.7,
+  /** Rounding can put the end of a section this far onto the next road. */
+  minOverlapM: 3,
+};
+
+type ExtentOf<Kind> = Extract<RestrictionExtent, { kind: Kind }>;
 
 /** The part of an edge that a restriction covers. */
 export interface RestrictionMatch {
@@ -29,12 +37,6 @@ export interface RestrictionMatch {
 
 const NO_MATCHES: readonly RestrictionMatch[] = [];
 
-function padBbox([west, south, east, north]: Bbox, paddingM: number): Bbox {
-  const southWest = createBboxAround({ lon: west, lat: south }, paddingM);
-  const northEast = createBboxAround({ lon: east, lat: north }, paddingM);
-  return [southWest[0], southWest[1], northEast[2], northEast[3]];
-}
-
 /** The position of a point restriction, or one line of a section. */
 class RestrictionGeometry {
   private steps: { index: Flatbush; distancesM: number[] } | undefined;
@@ -43,10 +45,11 @@ class RestrictionGeometry {
 
   constructor(
     private readonly restriction: RoadRestriction,
+    private readonly extent: ExtentOf<'point' | 'section'>,
     readonly line: readonly Position[],
   ) {
-    const { extent } = restriction;
-    this.radiusM = extent.kind === 'point' ? (extent.radiusM ?? POINT_RADIUS_M) : END_TOLERANCE_M;
+    this.radiusM =
+      extent.kind === 'point' ? (extent.radiusM ?? MATCH_TOLERANCES.pointM) : MATCH_TOLERANCES.endM;
   }
 
   isNear(bbox: Bbox): boolean {
@@ -54,23 +57,23 @@ class RestrictionGeometry {
   }
 
   matchEdge(cell: GraphCell, edge: number): RestrictionMatch[] {
-    if (!this.isEligible(cell, edge)) return [];
-    const { restriction } = this;
+    const { restriction, extent } = this;
+    if (!extent.isExact && !this.isEligible(cell, edge)) return [];
     const endsM = this.listEndPoints(cell).flatMap((point) => (point.edge === edge ? point.alongM : []));
-    if (restriction.extent.kind === 'point')
+    if (extent.kind === 'point')
       return endsM.map((alongM) => ({ restriction, fromM: alongM - 1, toM: alongM + 1, direction: 0 }));
     const lengthM = cell.columns.edgeLengthsM[edge]!;
     const boundsM = [0, ...endsM, lengthM].sort((first, second) => first - second);
     return boundsM.slice(1).flatMap((toM, index) => {
       const fromM = boundsM[index]!;
-      return toM - fromM < Math.min(lengthM, MIN_PARTIAL_LENGTH_M)
+      return toM - fromM < Math.min(lengthM, MATCH_TOLERANCES.minOverlapM)
         ? []
         : this.matchInterval(cell, edge, fromM, toM);
     });
   }
 
   private isEligible(cell: GraphCell, edge: number): boolean {
-    return this.restriction.extent.trackIds?.includes(cell.getTrackId(edge)) ?? true;
+    return this.extent.trackIds?.includes(cell.getTrackId(edge)) ?? true;
   }
 
   /** Where the ends of `line` lie on the roads of `cell`. */
@@ -83,17 +86,14 @@ class RestrictionGeometry {
   }
 
   private matchPoint(cell: GraphCell, point: LatLon): EdgePoint[] {
-    const {
-      radiusM,
-      restriction: { extent },
-    } = this;
+    const { radiusM, extent } = this;
     const isEligible = (edge: number): boolean => this.isEligible(cell, edge);
     const listNearbyPoints = (): EdgePoint[] =>
       cell
         .listBlocksNear(point, radiusM)
         .flatMap(({ block }) => cell.projectOntoBlock(block, point, radiusM, isEligible));
     if (extent.kind === 'point' && extent.radiusM) return listNearbyPoints();
-    const nearest = cell.findNearestRoad({ point, maxScoreM: radiusM, isEligible })?.points;
+    const nearest = this.snapPoint(cell, point);
     if (!nearest || extent.kind !== 'point' || !cell.isOneWay(nearest[0].edge)) return nearest ?? [];
     // A position cannot tell the carriageways of a divided road apart, so it covers both.
     const isCarriageway = ({ edge, alongM }: EdgePoint): boolean =>
@@ -106,22 +106,40 @@ class RestrictionGeometry {
     );
   }
 
+  private snapPoint(cell: GraphCell, point: LatLon): [EdgePoint, ...EdgePoint[]] | undefined {
+    const road =
+      cell.findNearestRoad({
+        point,
+        maxScoreM: this.radiusM,
+        isEligible: (edge) => this.isEligible(cell, edge),
+      }) ??
+      (this.extent.isExact
+        ? cell.findNearestRoad({ point, maxScoreM: MATCH_TOLERANCES.exactPointM, isEligible: () => true })
+        : null);
+    return road?.points;
+  }
+
   private matchInterval(cell: GraphCell, edge: number, fromM: number, toM: number): RestrictionMatch[] {
-    const { restriction } = this;
-    const { extent } = restriction;
+    const { restriction, extent } = this;
+    const { endM, exactLineM, interiorM, knownInteriorM, minAlignment } = MATCH_TOLERANCES;
+    const isEligible = this.isEligible(cell, edge);
     const locateEnds = (insetM: number, toleranceM: number): number[] => {
       const shape = cell.sliceShape(edge, fromM + insetM, toM - insetM);
       return [shape[0]!, shape.at(-1)!].map((position) => this.locateM(position, toleranceM));
     };
-    if (locateEnds(0, END_TOLERANCE_M).some(Number.isNaN)) return [];
+    if (locateEnds(0, isEligible ? endM : exactLineM).some(Number.isNaN)) return [];
+    if (!isEligible) {
+      const middle = toLatLon(cell.sliceShape(edge, (fromM + toM) / 2, toM)[0]!);
+      if (this.snapPoint(cell, middle)?.some((point) => this.isEligible(cell, point.edge))) return [];
+    }
     const quarterM = (toM - fromM) / 4;
     const [firstM, secondM] = locateEnds(
       quarterM,
-      INTERIOR_TOLERANCE_M[extent.trackIds ? 'knownTrack' : 'anyTrack'],
+      extent.trackIds && isEligible ? knownInteriorM : interiorM,
     );
     const alignment = (secondM! - firstM!) / (2 * quarterM);
     const direction = extent.kind === 'section' && extent.isDirected ? Math.sign(alignment) : 0;
-    return Math.abs(alignment) >= MIN_ALIGNMENT ? [{ restriction, fromM, toM, direction }] : [];
+    return Math.abs(alignment) >= minAlignment ? [{ restriction, fromM, toM, direction }] : [];
   }
 
   /** The distance along `line` of its nearest point to `position`; NaN when that is beyond `toleranceM`. */
@@ -139,19 +157,11 @@ class RestrictionGeometry {
 
   private getSteps(): NonNullable<RestrictionGeometry['steps']> {
     if (this.steps) return this.steps;
-    const [index, distancesM] = [new Flatbush(this.line.length - 1), [0]];
+    const distancesM = [0];
     this.line.slice(1).forEach((to, step) => {
-      const from = this.line[step]!;
-      index.add(
-        Math.min(from[0], to[0]),
-        Math.min(from[1], to[1]),
-        Math.max(from[0], to[0]),
-        Math.max(from[1], to[1]),
-      );
-      distancesM.push(distancesM[step]! + measureDistanceM(toLatLon(from), toLatLon(to)));
+      distancesM.push(distancesM[step]! + measureDistanceM(toLatLon(this.line[step]!), toLatLon(to)));
     });
-    index.finish();
-    return (this.steps = { index, distancesM });
+    return (this.steps = { index: indexLineSteps(this.line), distancesM });
   }
 }
 
@@ -163,6 +173,7 @@ interface CellMatches {
 
 /** Matches restrictions to an edge when a search first reaches it, so those away from a route cost nothing. */
 export class RestrictionIndex {
+  readonly stations: (ExtentOf<'station'> & { restriction: RoadRestriction })[] = [];
   private readonly trackMatches = new Map<number, RestrictionMatch[]>();
   private readonly geometries: RestrictionGeometry[] = [];
   private geometryIndex: Flatbush | null = null;
@@ -212,6 +223,10 @@ export class RestrictionIndex {
 
   private addRestriction(restriction: RoadRestriction): void {
     const { extent } = restriction;
+    if (extent.kind === 'station') {
+      this.stations.push({ ...extent, restriction });
+      return;
+    }
     if (extent.kind === 'track') {
       const match = { restriction, fromM: 0, toM: Infinity, direction: 0 };
       for (const track of extent.trackIds.map((trackId) => Number(trackId.slice(1))))
@@ -220,6 +235,6 @@ export class RestrictionIndex {
     }
     const lines =
       extent.kind === 'point' ? [[extent.position]] : extent.lines.filter((line) => line.length >= 2);
-    for (const line of lines) this.geometries.push(new RestrictionGeometry(restriction, line));
+    for (const line of lines) this.geometries.push(new RestrictionGeometry(restriction, extent, line));
   }
 }

@@ -112,6 +112,6 @@ export async function routeLeg(
     date: rules.date,
     stretches,
     avoidedClosures: obstacles.closures,
-    servicePasses: await listServicePasses(job, stretches),
+    servicePasses: await listServicePasses(job, stretches, rules),
   };
 }

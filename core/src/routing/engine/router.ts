@@ -1,5 +1,6 @@
 import { LIMITS } from '../../api/limits';
 import type { AvoidedStretch, RouteRequest, RouteResponse } from '../../api/routing';
+import { toRoadRestrictions } from '../../conditions/restrictions';
 import { formatDistance } from '../../format/units';
 import { toPosition } from '../../geo/distance';
 import { measureLengthM } from '../../geo/line-steps';
@@ -86,7 +87,13 @@ export function createRouter(data: RoutingData, maxCacheBytes = DEFAULT_CACHE_BY
     const sharedIndex =
       sharedIndexes.get(sharedRestrictions) ?? (await RestrictionIndex.create(sharedRestrictions, slice));
     sharedIndexes.set(sharedRestrictions, sharedIndex);
-    const ownRestrictions = [...restrictions, ...(request.avoidedStretches ?? []).map(toAvoidedRestriction)];
+    const ownRestrictions = [
+      ...restrictions,
+      ...(request.avoidedStretches ?? []).map(toAvoidedRestriction),
+      ...(request.ownConditions ?? []).flatMap((condition) =>
+        toRoadRestrictions({ ...condition, isOwn: true }),
+      ),
+    ];
     const indexes = [sharedIndex];
     if (ownRestrictions.length > 0) indexes.push(await RestrictionIndex.create(ownRestrictions, slice));
     return { request, nowMs, data, store, slice, legRules: listLegRules(request, indexes, nowMs) };

@@ -1,5 +1,5 @@
 import type { Position } from '../../api/common';
-import type { MappedCondition } from '../../api/conditions';
+import type { Effect, HazardKind, RoadCondition } from '../../api/conditions';
 import type { PoiDetails } from '../../api/pois';
 import { type RouteService, serviceCategorySchema } from '../../api/routing';
 import { CELL_ZOOM, type CellId, getCellTile } from '../../offline/cells';
@@ -10,22 +10,28 @@ const BACKBONE_ZOOM = 6;
 /** A service further than this from the nearest town is not in it. */
 const TOWN_RADIUS_M = 10_000;
 
-/**
- * `trackIds` lists every id that the track can have in another map version. On a section or a point it
- * confines the match to those tracks; without it, geometry alone decides.
- */
+/** Without `trackIds`, geometry alone decides the match. */
+interface TrackFilter {
+  trackIds?: readonly string[];
+  /** The geometry was taken from the map, so where it finds none of `trackIds`, a road directly under it matches. */
+  isExact?: boolean;
+}
+
 export type RestrictionExtent =
+  /** `trackIds` lists every id that the track can have in another map version. */
   | { kind: 'track'; trackIds: readonly string[] }
   /** Covers the roads that run along `lines`, within 25 m; with `isDirected`, only in the direction of the lines. */
-  | { kind: 'section'; lines: readonly Position[][]; trackIds?: readonly string[]; isDirected?: boolean }
+  | ({ kind: 'section'; lines: readonly Position[][]; isDirected?: boolean } & TrackFilter)
   /** Covers one point of the nearest road within 50 m; with `radiusM`, of every road within that distance. */
-  | { kind: 'point'; position: Position; trackIds?: readonly string[]; radiusM?: number };
+  | ({ kind: 'point'; position: Position; radiusM?: number } & TrackFilter)
+  /** Covers no road: the station has no fuel. */
+  | ({ kind: 'station' } & Pick<RoadCondition, 'poiId' | 'lat' | 'lon'>);
 
 /** A closure or warning that is not part of the map. One that does not block the vehicle is a caution. */
 export interface RoadRestriction {
   extent: RestrictionExtent;
   /** `open` only keeps its extent out of `unreportedM`. `avoided` gives way where no other road reaches a stop. */
-  effect: 'open' | 'caution' | 'avoided' | 'four_wheel_drive_only' | 'no_towing' | 'load_limit' | 'closed';
+  effect: Effect | 'avoided';
   /** With `load_limit`. */
   maxWeightKg?: number;
   /** ISO 8601 timestamps. The restriction applies to each leg whose date, in AEST, overlaps them. */
@@ -34,6 +40,15 @@ export interface RoadRestriction {
   /** `YYYY-MM-DD`; defaults to the date of the request. */
   observedOn?: string;
   note?: string;
+  conditionId?: string;
+  hazard?: HazardKind;
+  authority?: string;
+  /** It is one of the request's `ownConditions`. */
+  isOwn?: boolean;
+  /** It is on another road, so whatever its effect it only warns. */
+  isNearby?: boolean;
+  /** Its source does not name the roads that it covers, so they stay in `unreportedM`. */
+  isIndirect?: boolean;
 }
 
 export type ServicePoi = Omit<RouteService, 'routeDistanceM' | 'offsetM'>;
@@ -117,13 +132,4 @@ export function updateRouteServices(
     const replacements = editedServices.get(poiId)?.filter((edited) => edited.category === category);
     return replacements?.map((edited) => ({ ...edited, offsetM, routeDistanceM })) ?? service;
   });
-}
-
-export function toRoadRestriction({
-  aliasIds,
-  condition,
-  observedOn,
-  note,
-}: Pick<MappedCondition, 'aliasIds' | 'condition' | 'observedOn' | 'note'>): RoadRestriction {
-  return { extent: { kind: 'track', trackIds: aliasIds }, effect: condition, observedOn, note };
 }

@@ -1,9 +1,11 @@
 import type { Position } from '../../api/common';
 import type { RouteService } from '../../api/routing';
+import { omitEmptyStations } from '../../conditions/condition-rules';
 import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '../../geo/distance';
 import { projectOntoStep } from '../../geo/line-steps';
 import { listCorridorCells } from '../../offline/cells';
 import { sumDistanceM } from '../segments';
+import type { LegRules } from './leg-rules';
 import type { RouteJob } from './route-job';
 import type { ServicePoi } from './routing-data';
 import type { Stretch } from './stretches';
@@ -93,6 +95,7 @@ function listPasses(line: MeasuredLine, poi: ServicePoi): ServicePass[] {
 export async function listServicePasses(
   { data, slice }: RouteJob,
   stretches: readonly Stretch[],
+  rules: LegRules,
 ): Promise<ServicePass[]> {
   if (!stretches[0]) return [];
   const line = { positions: stretches[0].positions.slice(0, 1), distancesM: [0] };
@@ -104,9 +107,8 @@ export async function listServicePasses(
   for (let index = 0; index < line.positions.length; index = advanceIndex(line, index, SAMPLE_SPACING_M))
     samples.push(line.positions[index]!);
   const passes: ServicePass[] = [];
-  for (const poi of await data.listServices(
-    listCorridorCells([samples], SERVICE_RADIUS_M + SAMPLE_SPACING_M / 2),
-  )) {
+  const pois = await data.listServices(listCorridorCells([samples], SERVICE_RADIUS_M + SAMPLE_SPACING_M / 2));
+  for (const poi of omitEmptyStations(pois, rules.listEmptyStations())) {
     if (slice.isExpired()) await slice.yieldToEventLoop();
     passes.push(...listPasses(line, poi));
   }

@@ -6,12 +6,12 @@ import type { RoadRecord } from './graph-format';
 import type { LegRules, Traversal } from './leg-rules';
 import type { RestrictionMatch } from './restriction-index';
 import type { RouteJob } from './route-job';
-import type { RoadRestriction } from './routing-data';
 
 /** An unbroken drive along one way, with the same attributes and restrictions throughout. */
 export interface Stretch extends DrivenStretch {
   positions: Position[];
-  restrictions: RoadRestriction[];
+  /** The latest date of a condition that is about this road. */
+  observedOn: string | undefined;
 }
 
 /** A traversal that each of `matches` covers entirely. */
@@ -49,15 +49,6 @@ export async function splitPath(
   return pieces;
 }
 
-/** The most serious of `restrictions`. One that lets the vehicle through with conditions is a caution. */
-function findObservation(restrictions: readonly RoadRestriction[], today: string): Stretch['observation'] {
-  const reported = restrictions.filter(({ effect }) => effect !== 'avoided');
-  const restriction = reported.find(({ effect }) => effect !== 'open') ?? reported[0];
-  if (!restriction) return null;
-  const { effect, observedOn = today, note = '' } = restriction;
-  return { condition: effect === 'open' || effect === 'closed' ? effect : 'caution', observedOn, note };
-}
-
 function createStretch(piece: PathPiece, rules: LegRules, wayId: number, start: Position): Stretch {
   const { cell, edge, matches } = piece;
   const { surface, isSurfaceInferred, difficulty, isFerry, access, hazards } = cell.getRecord(edge);
@@ -75,9 +66,14 @@ function createStretch(piece: PathPiece, rules: LegRules, wayId: number, start: 
     positions: [start],
     distanceM: 0,
     durationS: 0,
-    restrictions,
     isAvoided: restrictions.some(({ effect }) => effect === 'avoided'),
-    observation: restrictions.length > 0 ? findObservation(restrictions, rules.today) : null,
+    observedOn: restrictions
+      .flatMap(({ effect, isIndirect, observedOn = rules.today }) =>
+        effect === 'avoided' || isIndirect ? [] : observedOn,
+      )
+      .sort()
+      .at(-1),
+    cautions: rules.listCautions(piece, matches),
     ignoredClosure: rules.findClosure(piece, matches),
   };
 }

@@ -2,7 +2,7 @@ import type { Position } from '@saltbush/core/api/common';
 import { measureLengthM } from '@saltbush/core/geo/line-steps';
 import type { Hazard } from '@saltbush/core/roads/hazards';
 import { estimateSpeedKmh, type Road } from '@saltbush/core/roads/speeds';
-import { hasTag } from '@saltbush/core/roads/tags';
+import { getOnewaySign, isRoundabout } from '@saltbush/core/roads/oneway';
 import { EDGE_FLAGS, type RoadRecord } from '@saltbush/core/routing/engine/graph-format';
 import { simplifyLine } from '@saltbush/core/trips/simplify';
 import type { Database } from '../../database/connection';
@@ -35,19 +35,12 @@ function getOffroadWeightKmh({ highway, surface, isUrban, name, tags }: Road, sp
   return isThroughRoad ? OFFROAD_WEIGHTS_KMH.preferred : OFFROAD_WEIGHTS_KMH.minor;
 }
 
-function isRoundabout({ tags }: Road): boolean {
-  return hasTag(tags, 'junction', ['roundabout', 'circular']);
-}
-
 function getEdgeFlags(road: Road): number {
-  const { tags, highway, access } = road;
-  const isImplied = highway === 'motorway' || isRoundabout(road);
-  const oneway =
-    tags['oneway:motorcar'] ?? tags['oneway:motor_vehicle'] ?? tags.oneway ?? (isImplied ? 'yes' : 'no');
+  const onewaySign = getOnewaySign(road);
   return (
-    (['yes', 'true', '1'].includes(oneway) ? EDGE_FLAGS.noBackward : 0) |
-    (['-1', 'reverse'].includes(oneway) ? EDGE_FLAGS.noForward : 0) |
-    (access === 'destination' ? EDGE_FLAGS.destinationOnly : 0)
+    (onewaySign > 0 ? EDGE_FLAGS.noBackward : 0) |
+    (onewaySign < 0 ? EDGE_FLAGS.noForward : 0) |
+    (road.access === 'destination' ? EDGE_FLAGS.destinationOnly : 0)
   );
 }
 

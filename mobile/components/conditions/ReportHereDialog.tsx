@@ -1,0 +1,210 @@
+import type { LatLon } from '@saltbush/core/api/common';
+import { type HazardKind, hazardKindSchema, observationSchema } from '@saltbush/core/api/conditions';
+import { HAZARD_LABELS } from '@saltbush/core/conditions/condition-text';
+import { formatDecimalCoordinates } from '@saltbush/core/format/units';
+import { getTrackTitle } from '@saltbush/core/tracks/track-labels';
+import { Image } from 'expo-image';
+import { type ReactElement, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { z } from 'zod';
+import { useNearestStation, useSendReport } from '../../lib/conditions/queries';
+import { useValidatedForm } from '../../lib/forms/use-validated-form';
+import { usePickPhoto } from '../../lib/photos/use-add-photos';
+import { useDiscardGuard } from '../../lib/runtime/use-discard-guard';
+import { createThemedStyles } from '../../lib/theme/theme';
+import { RADII, SPACING } from '../../lib/theme/tokens';
+import { useNearestTrack } from '../../lib/tracks/use-nearest-track';
+import { Button } from '../ui/Button';
+import { Dialog } from '../ui/Dialog';
+import { FormField } from '../ui/FormField';
+import { Icon } from '../ui/Icon';
+import { Column, Row } from '../ui/Layout';
+import { ListRow } from '../ui/ListRow';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { HAZARD_ICONS } from './condition-appearance';
+
+const PASSABLE_OPTIONS = [
+  { value: 'unknown', label: 'Not sure', isPassable: undefined },
+  { value: 'yes', label: 'Passable', isPassable: true },
+  { value: 'no', label: 'Impassable', isPassable: false },
+];
+
+const formSchema = observationSchema.pick({ note: true }).extend({
+  hazard: z.enum(hazardKindSchema.options, 'Choose what you found'),
+});
+
+interface TileProps {
+  hazard: HazardKind;
+  caption?: string;
+  /** When given, the tile has role "radio"; otherwise it is a button. */
+  isSelected?: boolean;
+  disabled: boolean;
+  onPress: () => void;
+}
+
+function HazardTile({ hazard, caption, isSelected, disabled, onPress }: TileProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[styles.tile, isSelected && styles.selectedTile]}
+    >
+      <Icon name={HAZARD_ICONS[hazard]} size={28} color="accentText" />
+      <Text variant="smallStrong" align="center">
+        {HAZARD_LABELS[hazard]}
+      </Text>
+      {caption ? (
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          {caption}
+        </Text>
+      ) : null}
+    </Touchable>
+  );
+}
+
+function PhotoField({ uri, onChange }: { uri?: string; onChange: (uri?: string) => void }): ReactElement {
+  const styles = useStyles();
+  const pickPhoto = usePickPhoto(onChange);
+  return uri ? (
+    <Row gap="md">
+      <Image source={{ uri }} accessibilityLabel="Your photo" style={styles.photo} />
+      <Button fill label="Remove photo" icon="trash-outline" onPress={() => onChange(undefined)} />
+    </Row>
+  ) : (
+    <Row gap="sm">
+      <Button fill label="Take photo" icon="camera-outline" onPress={() => pickPhoto('camera')} />
+      <Button fill label="Library" icon="images-outline" onPress={() => pickPhoto('library')} />
+    </Row>
+  );
+}
+
+/** One tap on a hazard files it at the `point` of the first render. "Add a note or photo" makes it a form. */
+export function ReportHereDialog(props: { point: LatLon; onClose: () => void }): ReactElement {
+  const [point] = useState(props.point);
+  const [hasDetails, setHasDetails] = useState(false);
+  const [passability, setPassability] = useState('unknown');
+  const [photoUri, setPhotoUri] = useState<string>();
+  const track = useNearestTrack(point);
+  const station = useNearestStation(point);
+  const submission = useSendReport(props.onClose);
+  function sendReport(values: z.infer<typeof formSchema>): void {
+    const { isPassable } = PASSABLE_OPTIONS.find(({ value }) => value === passability)!;
+    submission.mutate({ ...values, point, isPassable, photoUri, station });
+  }
+  const { control, submitForm, formState } = useValidatedForm({
+    schema: formSchema,
+    defaultValues: { hazard: undefined, note: '' },
+    onSubmit: sendReport,
+  });
+  const { field, fieldState } = useController({ control, name: 'hazard' });
+  const requestClose = useDiscardGuard(formState.isDirty || Boolean(photoUri), props.onClose);
+  return (
+    <Dialog
+      title="Report here"
+      subtitle={track ? getTrackTitle(track) : formatDecimalCoordinates(point)}
+      onClose={requestClose}
+      footer={
+        hasDetails ? (
+          <Button
+            fill
+            label="Send report"
+            variant="filled"
+            isBusy={submission.isPending}
+            onPress={submitForm}
+          />
+        ) : (
+          <Button
+            fill
+            label="Add a note or photo"
+            icon="create-outline"
+            onPress={() => setHasDetails(true)}
+          />
+        )
+      }
+    >
+      <SegmentedControl
+        label="Can you get through?"
+        options={PASSABLE_OPTIONS}
+        value={passability}
+        onChange={setPassability}
+      />
+      <Column gap="xs">
+        <Row
+          gap="sm"
+          wrap
+          align="stretch"
+          role={hasDetails ? 'radiogroup' : 'group'}
+          aria-label="What’s here?"
+        >
+          {hazardKindSchema.options.map((hazard) => (
+            <HazardTile
+              key={hazard}
+              hazard={hazard}
+              caption={hazard === 'no_fuel' ? (station?.name ?? 'No station here') : undefined}
+              isSelected={hasDetails ? field.value === hazard : undefined}
+              disabled={hazard === 'no_fuel' && !station}
+              onPress={() => (hasDetails ? field.onChange(hazard) : sendReport({ hazard, note: '' }))}
+            />
+          ))}
+        </Row>
+        {fieldState.error && (
+          <Text role="alert" variant="small" color="error">
+            {fieldState.error.message}
+          </Text>
+        )}
+      </Column>
+      {hasDetails && (
+        <>
+          <FormField
+            control={control}
+            name="note"
+            label="Note"
+            placeholder="Depth, length, a way around"
+            multiline
+          />
+          <PhotoField uri={photoUri} onChange={setPhotoUri} />
+        </>
+      )}
+    </Dialog>
+  );
+}
+
+/** A list row that opens the dialog for a point chosen on the map. */
+export function ReportHereRow({ point }: { point: LatLon }): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <ListRow
+        icon="warning-outline"
+        title="Report a hazard here"
+        subtitle="A washout, deep water or a locked gate"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <ReportHereDialog point={point} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  tile: {
+    flexBasis: '30%',
+    flexGrow: 1,
+    minHeight: 84,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingVertical: SPACING.xs,
+    paddingHorizontal: 2,
+    borderRadius: RADII.button,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.inset,
+  },
+  selectedTile: { borderColor: colors.accent, backgroundColor: colors.accentTint },
+  photo: { width: 72, height: 72, borderRadius: RADII.tile },
+}));

@@ -1,0 +1,51 @@
+import {
+  listNewClosures,
+  listRouteConditions,
+  type RouteCondition,
+} from '@saltbush/core/conditions/route-conditions';
+import type { Plan } from '@saltbush/core/routing/plan';
+import { useMemo } from 'react';
+import { useConditions } from '../conditions/queries';
+import { useProfile } from '../profile/use-profile';
+import { useClock } from '../runtime/use-clock';
+import { resolveDepartureDate } from './find-route';
+
+const CLOCK_INTERVAL_MS = 600_000;
+
+type DatedPlan = Pick<Plan, 'stops' | 'route' | 'departureDate'>;
+
+interface Options {
+  /** Tests every leg against today. */
+  isDriving?: boolean;
+}
+
+/** The conditions along `plan` for the traveller's vehicle, in travel order. */
+export function useRouteConditions(plan: DatedPlan | null, { isDriving }: Options = {}): RouteCondition[] {
+  const conditions = useConditions();
+  const { capability, towing, weightKg } = useProfile().profile;
+  const nowMs = useClock(CLOCK_INTERVAL_MS);
+  const { stops, route } = plan ?? {};
+  const departureDate = isDriving ? null : resolveDepartureDate(plan?.departureDate ?? null, nowMs);
+  return useMemo(() => {
+    if (!stops || !route || !conditions) return [];
+    const options = {
+      nowMs,
+      departureDate,
+      vehicle: { capability, towing, weightKg },
+      ignoresNights: isDriving,
+    };
+    return listRouteConditions({ stops, route }, conditions, options);
+  }, [stops, route, conditions, nowMs, departureDate, capability, towing, weightKg, isDriving]);
+}
+
+/** What closes `plan` to the traveller's vehicle, other than the closures that it knowingly goes through. */
+export function useNewClosures(plan: DatedPlan | null, options?: Options): RouteCondition[] {
+  const passes = useRouteConditions(plan, options);
+  const route = plan?.route;
+  return useMemo(() => (route ? listNewClosures(route, passes) : []), [route, passes]);
+}
+
+/** Each condition of `useNewClosures` once, however often the plan passes it. */
+export function useDistinctNewClosures(plan: DatedPlan | null): RouteCondition['condition'][] {
+  return [...new Set(useNewClosures(plan).map(({ condition }) => condition))];
+}
