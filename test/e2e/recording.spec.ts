@@ -85,7 +85,7 @@ test('a trip shows one day on the map, and its line can be renamed, followed and
   await expect(getVisibleText(page, 'Rock-wallabies')).toBeVisible();
   await expect(getVisibleText(page, 'Emus')).toBeHidden();
   await expectRenderedFeature(page, { layerId: 'waypoints', name: 'Site by the creek' });
-  await page.evaluate(() => history.back());
+  await getButton(page, 'Back').click();
 
   await getButton(page, /^Parachilna Gorge/).click();
   await expectRenderedFeature(page, { layerId: 'trip-lines-line' });
@@ -94,8 +94,8 @@ test('a trip shows one day on the map, and its line can be renamed, followed and
   await submitTextDialog(page, 'Name', 'Gorge road');
   await getButton(page, 'Follow').click();
   await getButton(page, 'Follow “Gorge road”').click();
-  await panMapTo(page, { lat: -31.094, lon: 138.678 }, 10);
-  await expectRenderedFeature(page, { layerId: 'followed-track-line' });
+  // The recorded track starts here at Hawker; the line is far to the north.
+  await expect(getVisibleText(page, /83\.5 km N/).first()).toBeVisible();
 
   await openTab(page, 'Trips');
   await getButton(page, /^Hawker to Blinman/).click();

@@ -7,6 +7,7 @@ import { updateProfile } from '@saltbush/mobile/lib/profile/repository';
 import { readTripPlan, saveTripPlan } from '@saltbush/mobile/lib/routing/plan-repository';
 import { updateWaypoint } from '@saltbush/mobile/lib/waypoints/repository';
 import { assertNoForeignRecording } from '@saltbush/mobile/lib/session/known-accounts';
+import { readTrackSummary } from '@saltbush/mobile/lib/trips/track-repository';
 import { createTemporaryDatabase, runAdminStatement } from '@saltbush/server/testing/databases';
 import { createTestServer } from '@saltbush/server/testing/test-server';
 import { expect, onTestFinished, test } from 'vitest';
@@ -45,6 +46,22 @@ test.each(RELEASES)('the databases of release %s open whole and keep syncing', a
   await newDevice.runSync();
   const summariseTrips = (trips) => trips.map(({ name, points }) => [name, points.map((point) => point.t)]);
   expect(summariseTrips(await newDevice.readTrips())).toEqual(summariseTrips(expected.device.trips));
+});
+
+test('a track of release 1.0.1 gains its sections on the device and on the server', async () => {
+  const { server, account, device, expected } = await loadRelease('1.0.1');
+  const [{ tripId }] = expected.server.records.segments;
+  const { statistics, days } = await readTrackSummary(device.database, tripId);
+  expect(statistics.distanceM).toBeGreaterThan(0);
+  expect(days).toMatchObject([{ distanceM: expect.closeTo(statistics.distanceM) }]);
+
+  await server.context.database.deleteFrom('privacyZones').execute();
+  const body = { hideStart: false };
+  const { token } = (await server.sendRequest('POST', `/trips/${tripId}/share`, { account, body })).json();
+  expect((await server.sendRequest('GET', `/shared/${token}`)).json()).toMatchObject({
+    days: [{ date: days[0].date, lineIndexes: [0] }],
+    statistics: { pointCount: expected.server.records.segments[0].pointCount },
+  });
 });
 
 test.each(RELEASES)(

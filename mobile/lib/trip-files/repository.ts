@@ -1,27 +1,19 @@
-import { CHILD_COLLECTIONS } from '@saltbush/core/sync/collections';
 import type { SqlExecutor } from '../database/database';
-import { ACTIVE_OWNER_SQL, deleteOwnedRows } from '../database/ownership';
+import { ACTIVE_OWNER_SQL, deleteOwnedRows, LOCAL_OWNER_ID, transferTrip } from '../database/ownership';
 
 /** Owns the rows of an unfinished import, which hides them from every screen and from sync. */
 const STAGING_OWNER_ID = 'import';
 const DELETED_POINT_COUNT = 20_000;
 
-async function setTripOwner(transaction: SqlExecutor, tripId: string, ownerSql: string): Promise<void> {
-  for (const tableName of ['trips', 'recordingSegments', ...CHILD_COLLECTIONS]) {
-    await transaction.runStatement(
-      `UPDATE ${tableName} SET ownerId = ${ownerSql}
-       WHERE ${tableName === 'trips' ? 'id' : 'tripId'} = ? AND ownerId != ${ownerSql}`,
-      [tripId],
-    );
-  }
-}
-
 export function stageTrip(transaction: SqlExecutor, tripId: string): Promise<void> {
-  return setTripOwner(transaction, tripId, `'${STAGING_OWNER_ID}'`);
+  return transferTrip(transaction, tripId, STAGING_OWNER_ID);
 }
 
 export function publishStagedTrip(executor: SqlExecutor, tripId: string): Promise<void> {
-  return executor.runTransaction((transaction) => setTripOwner(transaction, tripId, ACTIVE_OWNER_SQL));
+  return executor.runTransaction(async (transaction) => {
+    const row = await transaction.selectRow<{ ownerId: string }>(`SELECT ${ACTIVE_OWNER_SQL} AS ownerId`);
+    await transferTrip(transaction, tripId, row?.ownerId ?? LOCAL_OWNER_ID);
+  });
 }
 
 /** Deletes points in several statements, so that a recording can write between them. */
