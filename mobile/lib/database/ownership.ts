@@ -40,9 +40,17 @@ export async function transferOwnedRows(
 
 /** Transfers a trip with every row that names it. */
 export async function transferTrip(executor: SqlExecutor, tripId: string, toOwnerId: string): Promise<void> {
-  await executor.runStatement('UPDATE trips SET ownerId = ? WHERE id = ? AND ownerId != ?', [toOwnerId, tripId, toOwnerId]);
+  await executor.runStatement('UPDATE trips SET ownerId = ? WHERE id = ? AND ownerId != ?', [
+    toOwnerId,
+    tripId,
+    toOwnerId,
+  ]);
   for (const tableName of await listOwnedTables(executor, 'tripId')) {
-    await executor.runStatement(`UPDATE ${tableName} SET ownerId = ? WHERE tripId = ? AND ownerId != ?`, [toOwnerId, tripId, toOwnerId]);
+    await executor.runStatement(`UPDATE ${tableName} SET ownerId = ? WHERE tripId = ? AND ownerId != ?`, [
+      toOwnerId,
+      tripId,
+      toOwnerId,
+    ]);
   }
 }
 
