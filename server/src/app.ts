@@ -4,7 +4,7 @@ import { registerAuthRoutes } from './auth/routes';
 import type { ReceiptVerifiers } from './billing/receipt-verifiers';
 import { registerBillingRoutes } from './billing/routes';
 import { registerConditionRoutes } from './conditions/routes';
-import type { ServerContext } from './context';
+import { createContext, type ServerContext } from './context';
 import { registerHealthRoutes } from './http/health';
 import { type App, createHttpServer } from './http/server';
 import { registerLegalRoutes } from './legal/routes';
@@ -29,18 +29,25 @@ export interface AppDependencies {
   logLevel: 'info' | 'warn' | 'error' | 'silent';
 }
 
-const ROUTE_REGISTRARS = [
+const MAP_CONNECTION_COUNT = 8;
+const PROBE_CONNECTION_COUNT = 1;
+
+/** These share a connection pool of their own, so that no number of map reads delays sync or sign-in. */
+const MAP_ROUTE_REGISTRARS = [
   registerProductRoutes,
   registerTileRoutes,
-  registerWordRoutes,
-  registerPhotoRoutes,
   registerTrackRoutes,
   registerConditionRoutes,
   registerPoiRoutes,
-  registerReviewRoutes,
   registerSearchRoutes,
   registerRoutingRoutes,
   registerOfflineRoutes,
+];
+
+const ROUTE_REGISTRARS = [
+  registerWordRoutes,
+  registerPhotoRoutes,
+  registerReviewRoutes,
   registerSyncRoutes,
   registerSharingRoutes,
   registerModerationRoutes,
@@ -55,9 +62,13 @@ export async function createApp({
   logLevel,
 }: AppDependencies): Promise<App> {
   const app = await createHttpServer(context.config, logLevel);
-  registerHealthRoutes(app, context);
+  const mapContext = createContext(context.config, MAP_CONNECTION_COUNT, context.getTime);
+  const probeContext = createContext(context.config, PROBE_CONNECTION_COUNT, context.getTime);
+  for (const { pool } of [mapContext, probeContext]) app.addHook('onClose', () => pool.end());
+  registerHealthRoutes(app, probeContext);
   registerAuthRoutes(app, context, mailer);
   await registerBillingRoutes(app, context, receiptVerifiers);
+  for (const registerRoutes of MAP_ROUTE_REGISTRARS) await registerRoutes(app, mapContext);
   for (const registerRoutes of ROUTE_REGISTRARS) await registerRoutes(app, context);
   return app;
 }

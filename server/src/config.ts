@@ -16,6 +16,9 @@ const environmentSchema = z.object({
     error: 'expected postgres://USER:PASSWORD@HOST:PORT/DATABASE',
   }),
   DATA_DIR: z.string({ error: 'expected the path of a writable directory' }),
+  DISK_RESERVE_MB: z.coerce.number().nonnegative().default(500),
+  PHOTO_QUOTA_MB: z.coerce.number().positive().default(5_000),
+  UPLOAD_IDLE_TIMEOUT_S: z.coerce.number().positive().max(600).default(60),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'expected an origin such as https://maps.example.com' }),
@@ -37,6 +40,9 @@ const environmentSchema = z.object({
 export interface StorageConfig {
   databaseUrl: string;
   dataDirectory: string;
+  diskReserveBytes: number;
+  /** Per account. */
+  photoQuotaBytes: number;
 }
 
 export interface Config extends StorageConfig {
@@ -47,6 +53,8 @@ export interface Config extends StorageConfig {
   smtpUrl: string;
   mailFrom: string;
   rateLimitPerMinute: number;
+  /** A connection is closed when its request body makes no progress for this long. */
+  uploadIdleTimeoutMs: number;
   /** Addresses or CIDR ranges whose X-Forwarded-For header identifies the client. */
   trustedProxies: string[];
   /** Shown on the legal pages. */
@@ -67,10 +75,10 @@ export function parseEnvironment<Output>(schema: z.ZodType<Output>, environment:
 
 export function readStorageConfig(environment: Environment): StorageConfig {
   const values = parseEnvironment(
-    environmentSchema.pick({ DATABASE_URL: true, DATA_DIR: true }),
+    environmentSchema.pick({ DATABASE_URL: true, DATA_DIR: true, DISK_RESERVE_MB: true, PHOTO_QUOTA_MB: true }),
     environment,
   );
-  return { databaseUrl: values.DATABASE_URL, dataDirectory: path.resolve(values.DATA_DIR) };
+  return { databaseUrl: values.DATABASE_URL, dataDirectory: path.resolve(values.DATA_DIR), diskReserveBytes: values.DISK_RESERVE_MB * 1e6, photoQuotaBytes: values.PHOTO_QUOTA_MB * 1e6 };
 }
 
 export function readConfig(environment: Environment): Config {
@@ -83,6 +91,7 @@ export function readConfig(environment: Environment): Config {
     smtpUrl: values.SMTP_URL,
     mailFrom: values.MAIL_FROM,
     rateLimitPerMinute: values.RATE_LIMIT_PER_MINUTE,
+    uploadIdleTimeoutMs: values.UPLOAD_IDLE_TIMEOUT_S * 1000,
     trustedProxies: values.TRUSTED_PROXIES,
     operator: { name: values.OPERATOR_NAME, contact: values.OPERATOR_CONTACT },
   };

@@ -6,6 +6,8 @@ import { explainDatabaseError } from './database/diagnostics';
 import { applyMigrations } from './database/migrate';
 import { getErrorCode, OperatorError } from './operator-error';
 
+const MAIN_CONNECTION_COUNT = 10;
+
 /** What commands, jobs and services need to reach stored data. */
 export interface StorageContext {
   config: StorageConfig;
@@ -19,23 +21,32 @@ export interface ServerContext extends StorageContext {
   config: Config;
 }
 
+/** A context with its own connection pool, so that its users cannot take the connections of any other. */
+export function createContext<ContextConfig extends StorageConfig>(
+  config: ContextConfig,
+  connectionCount: number,
+  getTime: () => Date = () => new Date(),
+): StorageContext & { config: ContextConfig } {
+  const pool = createPool(config.databaseUrl, connectionCount);
+  return { config, database: createDatabase(pool), pool, getTime };
+}
+
 /** Creates DATA_DIR, connects to PostgreSQL and applies pending migrations. */
 export async function openContext<ContextConfig extends StorageConfig>(
   config: ContextConfig,
-  getTime: () => Date = () => new Date(),
+  getTime?: () => Date,
 ): Promise<StorageContext & { config: ContextConfig }> {
   await mkdir(config.dataDirectory, { recursive: true }).catch((error: unknown) => {
     throw new OperatorError(
       `DATA_DIR is invalid: cannot create ${config.dataDirectory} (${getErrorCode(error)})`,
     );
   });
-  const pool = createPool(config.databaseUrl);
-  const database = createDatabase(pool);
+  const context = createContext(config, MAIN_CONNECTION_COUNT, getTime);
   try {
-    await applyMigrations(database);
+    await applyMigrations(context.database);
   } catch (error) {
-    await pool.end();
+    await context.pool.end();
     throw explainDatabaseError(error, config.databaseUrl);
   }
-  return { config, database, pool, getTime };
+  return context;
 }

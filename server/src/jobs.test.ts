@@ -3,7 +3,6 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { openContext } from './context';
 import { startScheduledJobs } from './jobs';
 import { createTemporaryDatabase } from './testing/databases';
-import { closePool } from './testing/test-context';
 
 test('four servers that start together on an empty database all migrate it and schedule each job once', async () => {
   const database = await createTemporaryDatabase();
@@ -12,7 +11,7 @@ test('four servers that start together on an empty database all migrate it and s
   const schedulers = await Promise.all(
     Array.from({ length: 4 }, async () => {
       const context = await openContext({ databaseUrl: database.url, dataDirectory: tmpdir() });
-      onTestFinished(() => closePool(context.pool));
+      onTestFinished(() => context.pool.end());
       const scheduler = await startScheduledJobs({ context, receiptVerifiers: {} }, logger);
       onTestFinished(() => scheduler.stop());
       return scheduler;

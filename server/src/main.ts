@@ -5,6 +5,7 @@ import { createSmtpMailer } from './auth/mailer';
 import { createStoreVerifiers } from './billing/receipt-verifiers';
 import { readConfig } from './config';
 import { openContext } from './context';
+import { drainConnections } from './http/connections';
 import { startListening } from './http/server';
 import { registerWebApp } from './http/web-app';
 import { startScheduledJobs } from './jobs';
@@ -30,6 +31,7 @@ await runCommand(async () => {
   await startListening(app, config);
 
   async function stopServer(): Promise<void> {
+    await drainConnections(app);
     await app.close();
     await scheduler.stop();
     await context.pool.end();

@@ -2,16 +2,17 @@ import { addPhotos, OPEN_PHOTO_REQUEST } from '@saltbush/mobile/lib/photos/add-p
 import { deleteOrphanedPhotoFiles, deletePhoto } from '@saltbush/mobile/lib/photos/files';
 import { listStoredPhotos } from '@saltbush/mobile/lib/photos/repository';
 import { startPhotoRecovery } from '@saltbush/mobile/lib/photos/startup';
-import { uploadQueuedPhotos } from '@saltbush/mobile/lib/photos/upload-queue';
+import { PHOTO_STORAGE_ERROR, uploadQueuedPhotos } from '@saltbush/mobile/lib/photos/upload-queue';
 import { installPoiRows, readOfflinePoi, removePoiRows } from '@saltbush/mobile/lib/pois/offline-store';
 import { readOfflineReviews, replacePoiCommunity } from '@saltbush/mobile/lib/reviews/offline-store';
 import { queueReview, reviewOutbox, sentReviews } from '@saltbush/mobile/lib/reviews/outbox';
-import { writeSetting } from '@saltbush/mobile/lib/settings/settings';
+import { readSetting, writeSetting } from '@saltbush/mobile/lib/settings/settings';
 import { createTestDevice } from '@saltbush/mobile/testing/test-runtime';
 import { listPoiRows } from '@saltbush/server/pois/chunk-rows';
 import { listPoiCommunity } from '@saltbush/server/reviews/community';
 import { createCommunityServer, createImage } from '@saltbush/server/testing/community';
-import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
+import { overrideConfig } from '@saltbush/server/testing/override-config';
+import { afterAll, beforeAll, beforeEach, expect, it, onTestFinished } from 'vitest';
 
 const TARGET = { poiId: 'n1', poiName: 'Camp 1' };
 
@@ -96,6 +97,37 @@ it('continues past an image that the device cannot convert and one that the serv
   ]);
 });
 
+it('keeps photos over the quota on the device with the reason, and uploads one after a deletion', async () => {
+  overrideConfig(server.context, { photoQuotaBytes: 1 });
+  await addImages('valid', 'valid', 'valid');
+  await uploadQueuedPhotos(runtime);
+  const photos = await listDevicePhotos();
+  expect(photos.map(({ status }) => status)).toEqual(['local', 'local', 'pending']);
+  expect(await readSetting(runtime.database, PHOTO_STORAGE_ERROR)).toMatch(/photo storage is full/);
+  expect(files.size).toBe(3);
+
+  onTestFinished(startPhotoRecovery(runtime));
+  await deletePhoto(runtime, photos[2].id);
+  await uploadQueuedPhotos(runtime);
+  await expect.poll(() => listServerItems('photos'), { timeout: 20_000 }).toMatchObject([{ id: photos[1].id }]);
+});
+
+it('sends no photo while the server’s disk is full, and all of them once it has space', async () => {
+  overrideConfig(server.context, { diskReserveBytes: Infinity });
+  await addImages('valid', 'valid');
+  await uploadQueuedPhotos(runtime);
+  expect(await readSetting(runtime.database, PHOTO_STORAGE_ERROR)).toMatch(/no room/);
+  let uploadCount = 0;
+  onResponse = () => uploadCount++;
+  await uploadQueuedPhotos(runtime);
+  expect(uploadCount).toBe(0);
+
+  server.context.config.diskReserveBytes = 0;
+  onTestFinished(startPhotoRecovery(runtime));
+  await expect.poll(() => listServerItems('photos'), { timeout: 20_000 }).toHaveLength(2);
+  expect(await readSetting(runtime.database, PHOTO_STORAGE_ERROR)).toBeNull();
+});
+
 it('deletes from the server a photo that was deleted during its upload', async () => {
   await addImages('valid');
   onResponse = async () => deletePhoto(runtime, (await listDevicePhotos())[0].id);
@@ -132,7 +164,7 @@ it('adds the photo of a picker that outlived the process, with the fix saved bef
     target: TARGET,
     fix: { lat: -31.5, lon: 138.5, t: Date.now() },
   });
-  startPhotoRecovery(runtime);
+  onTestFinished(startPhotoRecovery(runtime));
   await expect.poll(listDevicePhotos).toMatchObject([{ ...TARGET, lat: -31.5, lon: 138.5, status: 'local' }]);
 });
 

@@ -6,6 +6,7 @@ import { startOfflineMaintenance } from '@saltbush/mobile/lib/offline/startup';
 import { startSyncScheduler } from '@saltbush/mobile/lib/sync/startup';
 import { CAMPSITE_FEATURES } from '@saltbush/server/testing/community';
 import { importFixtureMap } from '@saltbush/server/testing/fixture-map';
+import { lockTable } from '@saltbush/server/testing/table-locks';
 import { createTestContext } from '@saltbush/server/testing/test-context';
 import { createTestAccount } from '@saltbush/server/testing/test-server';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
@@ -16,10 +17,10 @@ import { createPoints } from '../support/sync-records';
 
 const POLL_OPTIONS = { timeout: 120_000, interval: 200 };
 
-let storage, proxy, servers;
+let storage, map, proxy, servers;
 beforeAll(async () => {
   storage = await createTestContext();
-  await importFixtureMap(storage.context, CAMPSITE_FEATURES);
+  map = await importFixtureMap(storage.context, CAMPSITE_FEATURES);
   proxy = await startDatabaseProxy(storage.environment.DATABASE_URL);
   servers = await Promise.all(
     [1, 2].map(() => startServerProcess({ ...storage.environment, DATABASE_URL: proxy.url })),
@@ -48,42 +49,51 @@ function startBackgroundWork({ runtime }) {
   }
 }
 
-/** Kills the first server while request number `requestNumber` to `path` is in flight, then starts it again. */
-function killServerDuringRequest(device, path, requestNumber) {
-  let matchCount = 0;
-  return new Promise((resolve) => {
-    device.interceptor = async (sendRequest, { url }) => {
-      if (!url.includes(path) || ++matchCount !== requestNumber) return sendRequest();
-      await Promise.allSettled([sendRequest(), waitMs(15).then(servers[0].kill)]);
-      resolve(servers[0].start());
-      throw new TypeError('The connection was reset');
-    };
-  });
+/**
+ * Starts the device's background work, kills the first server while a request to `path` is blocked on `lock`,
+ * and starts that server again. Fails unless the kill is what ends that request.
+ */
+async function killServerDuringRequest(device, path, lock) {
+  const failedUrls = [];
+  device.interceptor = (sendRequest, { url }) =>
+    sendRequest().catch((error) => {
+      if (url.includes(path)) failedUrls.push(url);
+      throw error;
+    });
+  startBackgroundWork(device);
+  await lock.waitForBlockedQueries();
+  expect(failedUrls).toEqual([]);
+  await servers[0].kill();
+  await expect.poll(() => failedUrls, { timeout: 10_000 }).not.toEqual([]);
+  await lock.release();
+  await servers[0].start();
 }
+
+/** SHARE mode blocks only writes, so the request has done its reads and is inside its transaction. */
+const blockWrites = (tableName) => lockTable(storage.context, tableName, 'SHARE');
 
 const listSyncStates = async (device) => (await device.readTrips()).map((trip) => trip.syncState);
 
 describe('two production processes on one database', { timeout: 240_000 }, () => {
-  test('a sync resumes unaided after a kill, and the other process serves every point once', async () => {
+  test('a sync retries automatically after a kill during a push, and the other process serves every point once', async () => {
     const account = await createTestAccount(storage.context);
     const [phone, desktop] = await Promise.all(servers.map((server) => createDevice(server, account)));
     const points = createPoints(12_000);
-    await phone.addPoints(await phone.createTrip('Oodnadatta Track'), points);
-    const restart = killServerDuringRequest(phone, '/sync/push', 3);
-    startBackgroundWork(phone);
-    await restart;
+    const tripId = await phone.createTrip('Oodnadatta Track');
+    const segmentId = await phone.addPoints(tripId, points.slice(0, 3_000));
+    await phone.runSync();
+    await phone.addPoints(tripId, points.slice(3_000), segmentId);
+    await killServerDuringRequest(phone, '/sync/push', await blockWrites('track_blocks'));
     await expect.poll(() => listSyncStates(phone), POLL_OPTIONS).toEqual(['synced']);
     await desktop.runSync();
     expect((await desktop.readTrips()).map((trip) => trip.points)).toEqual([points]);
   });
 
-  test('a photo upload is retried unaided after a kill and stored once', async () => {
+  test('a photo upload retries automatically after a kill during its insert, and is stored once', async () => {
     const account = await createTestAccount(storage.context);
     const phone = await createDevice(servers[0], account);
     await phone.addPhoto(await phone.createTrip('Coward Springs'));
-    const restart = killServerDuringRequest(phone, '/photos', 1);
-    startBackgroundWork(phone);
-    await restart;
+    await killServerDuringRequest(phone, '/photos', await blockWrites('photos'));
     const readRemoteKey = async () =>
       (await phone.database.selectRow('SELECT remoteKey FROM photos')).remoteKey;
     await expect.poll(readRemoteKey, POLL_OPTIONS).not.toBeNull();
@@ -96,7 +106,7 @@ describe('two production processes on one database', { timeout: 240_000 }, () =>
     ).toBe(200);
   });
 
-  test('a download resumes unaided after a kill', async () => {
+  test('a download retries automatically after a kill during a chunk build', async () => {
     const phone = await createDevice(servers[0]);
     await addRegion(
       phone.runtime,
@@ -108,10 +118,23 @@ describe('two production processes on one database', { timeout: 240_000 }, () =>
       },
       0,
     );
-    const restart = killServerDuringRequest(phone, '/offline/chunks/', 1);
-    startBackgroundWork(phone);
-    await restart;
+    await killServerDuringRequest(phone, '/offline/chunks/', await lockTable(storage.context, `${map.schemaName}.tile_features`));
     await expect.poll(() => listRegions(phone.database), POLL_OPTIONS).toMatchObject([{ state: 'ready' }]);
+  });
+
+  test('SIGTERM refuses new connections, completes a push in flight and exits with code 0', async () => {
+    const phone = await createDevice(servers[0], await createTestAccount(storage.context));
+    await phone.createTrip('Birdsville Track');
+    const lock = await blockWrites('trips');
+    const sync = phone.runSync().catch(() => undefined);
+    await lock.waitForBlockedQueries();
+    const exitCode = servers[0].kill('SIGTERM');
+    const readProbeError = () => fetch(`${servers[0].apiUrl}/reachability`).catch((error) => error.cause.code);
+    await expect.poll(readProbeError, { timeout: 10_000 }).toBe('ECONNREFUSED');
+    await lock.release();
+    await sync;
+    expect([await listSyncStates(phone), await exitCode]).toEqual([['synced'], 0]);
+    await servers[0].start();
   });
 
   test('a database outage under load answers 503, ends neither process and loses no trip', async () => {

@@ -7,7 +7,7 @@ import { copySharedTrip } from '@saltbush/mobile/lib/sharing/shared-trip';
 import { createHttpServer } from '@saltbush/server/http/server';
 import { writePhotoFiles } from '@saltbush/server/photos/files';
 import { registerAppLinkRoutes } from '@saltbush/server/sharing/app-links';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { createSyncDevice, startSyncServer } from '../support/sync-devices';
 import {
   createPlanWrite,
@@ -316,6 +316,36 @@ test.each([
     expect((await server.sendRequest('GET', path)).statusCode).toBe(404);
   },
 );
+
+test('builds a view once for 20 viewers, and reads only the last block after new points', async () => {
+  const batch = createPointBatch(trip.id, createPoints(4_500));
+  await pushRecords({ trackPoints: [batch] });
+  const path = await shareTrip();
+  await viewTrip(path);
+  const { segmentId } = batch;
+  await pushRecords({ trackPoints: [createPointBatch(trip.id, createPoints(10, 4_500), { segmentId, firstSeq: 4_500 })] });
+  const querySpy = vi.spyOn(server.context.pool.Client.prototype, 'query');
+  onTestFinished(() => querySpy.mockRestore());
+  const views = await Promise.all(Array.from({ length: 20 }, () => viewTrip(path)));
+  expect(new Set(views.map(({ statistics }) => statistics.pointCount))).toEqual(new Set([4_510]));
+  const countQueries = (text) => querySpy.mock.calls.filter(([statement]) => statement.includes(text)).length;
+  expect([countQueries('from "waypoints"'), countQueries('"track_blocks".*')]).toEqual([1, 1]);
+});
+
+test('serves no cached view or block after a changed option or a new zone', async () => {
+  const laterHome = offsetPoint(HAWKER, 20_000, 0);
+  await pushRecords({ trackPoints: [createPointBatch(trip.id, createPoints(1_900))] });
+  const path = await shareTrip();
+  const listHiddenFlags = async () => {
+    const view = await viewTrip(path);
+    return [HAWKER, laterHome].map((point) => measureClearanceM(view, point) > 999);
+  };
+  expect(await listHiddenFlags()).toEqual([false, false]);
+  await shareTrip({ hideStart: true });
+  expect(await listHiddenFlags()).toEqual([true, false]);
+  await setHome(laterHome);
+  expect(await listHiddenFlags()).toEqual([true, true]);
+});
 
 test('answers 304 until the trip changes, and 404 to a malformed token', async () => {
   const path = await shareTrip();

@@ -13,6 +13,7 @@ export async function startServerProcess(environment) {
   const server = {
     apiUrl,
     fetch,
+    getProcessId: () => child.pid,
     isRunning: () => child.exitCode === null && child.signalCode === null,
     async start() {
       child = spawn(process.execPath, ['--import', 'tsx', 'server/src/main.ts'], {
@@ -26,10 +27,13 @@ export async function startServerProcess(environment) {
       });
       if (!server.isRunning()) throw new Error(`The server exited at startup with code ${child.exitCode}`);
     },
-    async kill() {
-      if (!server.isRunning()) return;
-      child.kill('SIGKILL');
-      await once(child, 'exit');
+    /** Resolves to the exit code, which is null after SIGKILL. */
+    async kill(signal = 'SIGKILL') {
+      if (server.isRunning()) {
+        child.kill(signal);
+        await once(child, 'exit');
+      }
+      return child.exitCode;
     },
   };
   await server.start();

@@ -5,6 +5,9 @@ import { moderationStatusSchema } from './enums';
 /** The longest edge of each stored image. */
 export const PHOTO_EDGES_PX = { full: 2048, thumbnail: 480 } as const;
 
+/** Error codes of an upload that will succeed once the account, or the server's disk, has space. */
+export const PHOTO_STORAGE_CODES = { quotaExceeded: 'photo_quota_exceeded', diskFull: 'disk_full' } as const;
+
 export const photoSizeSchema = z.enum(['full', 'thumbnail']);
 export type PhotoSize = z.infer<typeof photoSizeSchema>;
 

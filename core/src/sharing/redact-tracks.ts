@@ -9,6 +9,12 @@ export interface BlockSummary {
   lastPoint: TrackSample | null;
 }
 
+/** A run of a block's points outside every zone. `start` is the index of its first point. */
+export interface VisiblePart {
+  start: number;
+  sections: TrackSection[];
+}
+
 /** Consecutive points of a segment. Each block after a segment's first repeats the previous block's last point. */
 export interface TrackBlock {
   segmentId: string;
@@ -16,8 +22,9 @@ export interface TrackBlock {
   /** The device that recorded the block, where known. */
   deviceId?: string | null;
   summary: BlockSummary;
-  /** May be null only when no zone touches the block, which is then used without decoding. */
-  encodedPoints: string | null;
+  encodedPoints: string;
+  /** The result of `listVisibleParts` for the zones in use, where the caller has it cached. */
+  visibleParts?: VisiblePart[];
 }
 
 export interface BlockSegment {
@@ -45,6 +52,11 @@ export function groupBlocks(
   return groupSegments([...segments.values()], records);
 }
 
+export function listVisibleParts({ encodedPoints }: TrackBlock, zones: readonly PrivacyZone[]): VisiblePart[] {
+  const points = decodePoints(encodedPoints);
+  return findVisibleRanges(points, zones).map(([start, end]) => ({ start, sections: createSections(points.slice(start, end)) }));
+}
+
 /**
  * The unbroken runs of `segments` outside `zones`. Their statistics also exclude the zones: a hidden length
  * would locate Home along the streets inside one.
@@ -54,16 +66,9 @@ export function listVisibleRuns(
   zones: readonly PrivacyZone[],
 ): TrackSection[][] {
   const runs: TrackSection[][] = [];
-  for (const { firstSeq, summary, encodedPoints } of segments.flatMap((segment) => segment.blocks)) {
-    const points = encodedPoints === null ? null : decodePoints(encodedPoints);
-    const parts = points
-      ? findVisibleRanges(points, zones).map(([start, end]) => ({
-          start,
-          sections: createSections(points.slice(start, end)),
-        }))
-      : [{ start: 0, sections: summary.sections }];
-    for (const { start, sections } of parts) {
-      const continuedRun = firstSeq > 0 && start === 0 ? runs.at(-1) : undefined;
+  for (const block of segments.flatMap((segment) => segment.blocks)) {
+    for (const { start, sections } of block.visibleParts ?? listVisibleParts(block, zones)) {
+      const continuedRun = block.firstSeq > 0 && start === 0 ? runs.at(-1) : undefined;
       if (continuedRun) continuedRun.push(...sections);
       else runs.push([...sections]);
     }

@@ -6,8 +6,9 @@ import { useConnectivity } from '../../lib/runtime/use-connectivity';
 import { useSession } from '../../lib/auth/use-session';
 import type { GalleryPhoto } from '../../lib/photos/gallery-photo';
 import { setUploadError } from '../../lib/photos/repository';
-import { uploadQueuedPhotos } from '../../lib/photos/upload-queue';
+import { PHOTO_STORAGE_ERROR, resumePhotoUploads, uploadQueuedPhotos } from '../../lib/photos/upload-queue';
 import { useRuntime } from '../../lib/runtime/context';
+import { useSetting } from '../../lib/settings/use-setting';
 import { Column } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 import { ProgressBar } from '../ui/ProgressBar';
@@ -18,10 +19,12 @@ export function UploadStatus({ photos }: { photos: readonly GalleryPhoto[] }): R
   const { token, lastUser } = useSession();
   const router = useRouter();
   const { isOnline } = useConnectivity();
+  const { value: storageError } = useSetting(PHOTO_STORAGE_ERROR);
   const failedPhotos = photos.filter(({ uploadError }) => uploadError);
   const { mutate: retryUploads } = useMutation({
     async mutationFn() {
       for (const { id } of failedPhotos) await setUploadError(runtime.database, id, null);
+      await resumePhotoUploads(runtime);
       await uploadQueuedPhotos(runtime);
     },
   });
@@ -39,6 +42,17 @@ export function UploadStatus({ photos }: { photos: readonly GalleryPhoto[] }): R
       />
     );
   }
+  const action = { label: 'Retry', onPress: retryUploads };
+  if (storageError) {
+    return (
+      <Notice
+        tone="warning"
+        title={`${formatCount(queuedCount, 'photo')} waiting to upload`}
+        message={`${storageError} Photos stay on this device until they can upload.`}
+        action={isOnline ? action : undefined}
+      />
+    );
+  }
   if (!isOnline) {
     return (
       <Notice
@@ -47,7 +61,6 @@ export function UploadStatus({ photos }: { photos: readonly GalleryPhoto[] }): R
       />
     );
   }
-  const action = { label: 'Retry', onPress: retryUploads };
   if (failedPhotos[0]?.uploadError) {
     const title = `${formatCount(failedPhotos.length, 'photo')} didn’t upload`;
     return <Notice tone="error" title={title} message={failedPhotos[0].uploadError} action={action} />;

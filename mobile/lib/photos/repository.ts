@@ -82,10 +82,8 @@ export async function applyPulledPhotos(executor: SqlExecutor, photos: readonly 
   );
 }
 
-export async function markPhotoUploading(executor: SqlExecutor, id: string): Promise<void> {
-  await executor.runStatement(`UPDATE photos SET status = 'uploading' WHERE id = ? AND status = 'local'`, [
-    id,
-  ]);
+export async function setUploadStatus(executor: SqlExecutor, id: string, status: 'local' | 'uploading'): Promise<void> {
+  await executor.runStatement('UPDATE photos SET status = ? WHERE id = ? AND remoteKey IS NULL AND status != ?', [status, id, status]);
 }
 
 export async function setUploadError(

@@ -15,11 +15,11 @@ types.setTypeParser(pg.types.builtins.DATE, String);
 const parseTimestamp = pg.types.getTypeParser(pg.types.builtins.TIMESTAMPTZ) as (text: string) => Date;
 types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
 
-export function createPool(databaseUrl: string): pg.Pool {
+export function createPool(databaseUrl: string, connectionCount: number): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     types,
-    max: 16,
+    max: connectionCount,
     connectionTimeoutMillis: 30_000,
     // PostGIS cost estimates trigger JIT compilation that takes longer than the queries themselves.
     options: '-c jit=off',
@@ -27,7 +27,10 @@ export function createPool(databaseUrl: string): pg.Pool {
   // A dropped connection emits 'error', which ends the process unless it has a listener. The pool
   // discards the client, and a query in flight rejects on its own.
   pool.on('connect', (client) => client.on('error', () => undefined));
-  pool.on('error', (error) => console.warn(`Idle PostgreSQL connection closed: ${error.message}`));
+  pool.on('error', (error) => {
+    // pool.end() resolves before its sockets close.
+    if (!pool.ending) console.warn(`Idle PostgreSQL connection closed: ${error.message}`);
+  });
   return pool;
 }
 

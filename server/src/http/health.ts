@@ -1,9 +1,12 @@
+import { formatBytes } from '@saltbush/core/format/units';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { ServerContext } from '../context';
+import { readDiskSpace } from '../disk-space';
+import { HttpError } from './errors';
 import type { App } from './server';
 
-export function registerHealthRoutes(app: App, { database }: ServerContext): void {
+export function registerHealthRoutes(app: App, { database, config }: ServerContext): void {
   const options = { config: { rateLimit: false }, logLevel: 'warn' } as const;
   const checkDatabase = (): Promise<unknown> => sql`SELECT 1`.execute(database);
   app.get(
@@ -11,13 +14,16 @@ export function registerHealthRoutes(app: App, { database }: ServerContext): voi
     {
       ...options,
       schema: {
-        summary: 'Check the server and its database',
-        response: { 200: z.object({ status: z.literal('ok') }) },
+        summary: 'Check the server, its database and its disk',
+        response: { 200: z.object({ status: z.literal('ok'), freeDiskBytes: z.number() }) },
       },
     },
     async () => {
       await checkDatabase();
-      return { status: 'ok' as const };
+      const { freeBytes: freeDiskBytes, isFull } = await readDiskSpace(config);
+      if (!isFull) return { status: 'ok' as const, freeDiskBytes };
+      const message = `DATA_DIR has ${formatBytes(freeDiskBytes)} free, less than DISK_RESERVE_MB. Photo uploads are paused.`;
+      throw new HttpError(503, 'disk_full', message, { freeDiskBytes });
     },
   );
   // A captive portal answers 200 or redirects, so the app accepts only this 204 as a connection.

@@ -19,6 +19,7 @@ import {
 } from 'fastify-type-provider-zod';
 import type { Config } from '../config';
 import { getErrorCode, OperatorError } from '../operator-error';
+import { CONNECTION_IDLE_TIMEOUT_MS, registerConnectionHooks } from './connections';
 import { HttpError, sendError } from './errors';
 
 export type App = FastifyInstance<
@@ -40,11 +41,13 @@ export async function createHttpServer(config: Config, logLevel: string): Promis
     bodyLimit: LIMITS.jsonRequestBytes,
     trustProxy: config.trustedProxies,
     frameworkErrors: sendError,
+    connectionTimeout: CONNECTION_IDLE_TIMEOUT_MS,
     forceCloseConnections: true,
   }).withTypeProvider<ZodTypeProvider>();
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
+  registerConnectionHooks(app, config.uploadIdleTimeoutMs);
   app.setNotFoundHandler(() => {
     throw new HttpError(404, 'not_found', 'There is nothing at this address.');
   });

@@ -1,20 +1,26 @@
-import { subtle } from 'node:crypto';
 import type { ManifestEntry } from '@saltbush/core/api/offline';
 import { CELL_ZOOM, getTileBbox, getTileRange, type TileCoordinates } from '@saltbush/core/offline/cells';
-import { type ChunkFile, encodeChunk } from '@saltbush/core/offline/chunk-format';
-import { type ChunkAddress, getChunkMaxZoom, parseChunkId } from '@saltbush/core/offline/chunk-ids';
-import type { ChunkRows } from '@saltbush/core/offline/chunk-rows';
+import { getChunkMaxZoom, parseChunkId } from '@saltbush/core/offline/chunk-ids';
 import pLimit from 'p-limit';
 import type { StorageContext } from '../context';
+import type { StoredContent } from '../http/stored-content';
 import type { MapVersion } from '../map-data/versions';
-import { listNationwidePoiRows, listPoiRows } from '../pois/chunk-rows';
-import { listNationwideSearchRows, listSearchRows } from '../search/chunk-rows';
-import { listTracks } from '../tracks/repository';
+import { listStyleAssetPaths } from '../tiles/style-assets';
+import { readCachedStyleAsset } from '../tiles/tile-cache';
+import { defineWorkerPool } from '../workers/worker-pool';
 import { readRoadFiles } from './road-chunks';
-import { BASE_CHUNK_ID, readStyleFiles } from './style-files';
+import { BASE_CHUNK_ID } from './style-files';
 import type { Tileset } from './tilesets';
+import type * as tasks from './worker';
 
-const CONCURRENT_TILE_COUNT = 2;
+/** A build queues only this many renders at a time, so a tile that someone is viewing waits for few of them. */
+const CONCURRENT_FILE_COUNT = 2;
+
+const chunkWorkers = defineWorkerPool<typeof tasks>({
+  moduleUrl: new URL('./worker.ts', import.meta.url),
+  maxThreadCount: 1,
+  tasksPerThread: 2,
+});
 
 function* listChunkTiles(tileset: Tileset, root: TileCoordinates): Generator<TileCoordinates> {
   const maxZoom = Math.min(getChunkMaxZoom(root.z), tileset.maxZoom);
@@ -28,49 +34,38 @@ function* listChunkTiles(tileset: Tileset, root: TileCoordinates): Generator<Til
   }
 }
 
-async function readTileFiles(tileset: Tileset, address: ChunkAddress): Promise<ChunkFile[]> {
-  const limit = pLimit(CONCURRENT_TILE_COUNT);
+/** The chunk's tiles, and in the base chunk the glyphs and sprites. */
+async function readRenderedFiles(tileset: Tileset, chunkId: string): Promise<tasks.ChunkSource['files']> {
+  const address = parseChunkId(chunkId);
+  const readers = new Map<string, () => Promise<StoredContent | null>>();
+  for (const tile of listChunkTiles(tileset, address))
+    readers.set(`tiles/${address.tilesetId}/${tile.z}/${tile.x}/${tile.y}`, () => tileset.readTile(tile));
+  if (chunkId === BASE_CHUNK_ID)
+    for (const path of listStyleAssetPaths()) readers.set(path, () => readCachedStyleAsset(path));
+  const limit = pLimit(CONCURRENT_FILE_COUNT);
   const files = await Promise.all(
-    [...listChunkTiles(tileset, address)].map(async ({ z, x, y }) => {
-      const bytes = await limit(() => tileset.readTile(z, x, y));
-      return bytes?.length ? [{ path: `tiles/${address.tilesetId}/${z}/${x}/${y}`, bytes }] : [];
+    Array.from(readers, async ([path, readContent]) => {
+      const content = await limit(readContent);
+      return content ? [{ ...content, path }] : [];
     }),
   );
   return files.flat();
 }
 
-async function readRows(
-  context: StorageContext,
-  map: MapVersion,
-  chunkId: string,
-): Promise<ChunkRows | null> {
-  if (chunkId === BASE_CHUNK_ID) {
-    return {
-      searchRows: await listNationwideSearchRows(context, map),
-      pois: await listNationwidePoiRows(context, map),
-      tracks: [],
-    };
-  }
+function getRowExtent(chunkId: string): tasks.ChunkSource['rowExtent'] {
+  if (chunkId === BASE_CHUNK_ID) return 'nationwide';
   const address = parseChunkId(chunkId);
-  if (address.tilesetId !== 'base' || address.z !== CELL_ZOOM) return null;
-  const bbox = getTileBbox(address);
-  return {
-    searchRows: await listSearchRows(context, map, bbox),
-    pois: await listPoiRows(context, map, bbox),
-    tracks: await listTracks(context.database, map, bbox),
-  };
+  return address.tilesetId === 'base' && address.z === CELL_ZOOM ? getTileBbox(address) : null;
 }
 
+/** Returns the chunk gzipped. */
 export async function buildChunk(
-  context: StorageContext,
+  { config }: StorageContext,
   map: MapVersion,
   tileset: Tileset,
   { id, fingerprint }: ManifestEntry,
 ): Promise<Uint8Array> {
-  const files = [...(await readTileFiles(tileset, parseChunkId(id))), ...(await readRoadFiles(map, id))];
-  if (id === BASE_CHUNK_ID) files.push(...(await readStyleFiles()));
-  return encodeChunk(
-    { id, fingerprint, files, rows: await readRows(context, map, id) },
-    async (bytes) => new Uint8Array(await subtle.digest('SHA-256', bytes)),
-  );
+  const roadFiles = (await readRoadFiles(map, id)).map((file) => ({ ...file, isGzipped: false }));
+  const files = [...(await readRenderedFiles(tileset, id)), ...roadFiles];
+  return chunkWorkers.runTask('assembleChunk', config, map, { id, fingerprint, files, rowExtent: getRowExtent(id) });
 }

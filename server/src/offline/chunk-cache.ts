@@ -1,42 +1,49 @@
-import { existsSync } from 'node:fs';
+import { createReadStream, existsSync } from 'node:fs';
 import path from 'node:path';
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import type { Readable } from 'node:stream';
 import type { ManifestEntry } from '@saltbush/core/api/offline';
+import type { FastifyBaseLogger } from 'fastify';
 import pLimit from 'p-limit';
 import { writeFileAtomically } from '../atomic-file';
-import { HttpError } from '../http/errors';
-import type { MapStorage } from '../map-data/versions';
+import type { StorageContext } from '../context';
+import { readDiskSpace } from '../disk-space';
+import type { MapStorage, MapVersion } from '../map-data/versions';
+import { OperatorError } from '../operator-error';
+import { enqueueMapTask } from '../tiles/tile-cache';
+import { buildChunk } from './build-chunk';
+import type { Tileset } from './tilesets';
 
-/** With each build's concurrent tile queries, this leaves most of the connection pool to other requests. */
-const CONCURRENT_BUILD_COUNT = 3;
+export const CONCURRENT_BUILD_COUNT = 3;
 const MAX_QUEUED_BUILD_COUNT = 200;
 
-type BuildChunk = () => Promise<Uint8Array>;
+/** Resolves to the gzipped chunk, which is built first unless it is cached. */
+type ChunkReader = (map: MapVersion, tileset: Tileset, entry: ManifestEntry) => Promise<Uint8Array | Readable>;
 
-/** Resolves to the path of the gzipped chunk, which is built first unless it is cached. */
-type GetChunkFile = (map: MapStorage, entry: ManifestEntry, build: BuildChunk) => Promise<string>;
-
-async function writeChunkFile(filePath: string, build: BuildChunk): Promise<void> {
-  await writeFileAtomically(filePath, await promisify(gzip)(await build()));
+/** The file is in the map version's directory, and is removed with it. */
+export function getChunkPath(map: MapStorage, { id, fingerprint }: ManifestEntry): string {
+  return path.join(map.directory, 'chunks', `${id}-${fingerprint}.gz`);
 }
 
-/** Files live in the map version's directory and go with it. A build outlives a client that times out, whose retry joins it. */
-export function createChunkCache(): GetChunkFile {
-  const limit = pLimit(CONCURRENT_BUILD_COUNT);
-  const pendingBuilds = new Map<string, Promise<void>>();
-  return async (map, { id, fingerprint }, build) => {
-    const filePath = path.join(map.directory, 'chunks', `${id}-${fingerprint}.gz`);
-    if (existsSync(filePath)) return filePath;
-    if (!pendingBuilds.has(filePath)) {
-      if (limit.pendingCount >= MAX_QUEUED_BUILD_COUNT)
-        throw new HttpError(503, 'server_busy', 'The server is busy preparing maps. Try again shortly.');
-      pendingBuilds.set(
-        filePath,
-        limit(writeChunkFile, filePath, build).finally(() => pendingBuilds.delete(filePath)),
-      );
-    }
-    await pendingBuilds.get(filePath);
-    return filePath;
+export async function writeChunkFile({ config }: StorageContext, filePath: string, bytes: Uint8Array): Promise<void> {
+  if ((await readDiskSpace(config)).isFull) throw new OperatorError('DATA_DIR has less than DISK_RESERVE_MB free.');
+  await writeFileAtomically(filePath, bytes);
+}
+
+/** A build outlives a client that times out, whose retry joins it. A chunk that cannot be cached is still served. */
+export function createChunkReader(context: StorageContext, logger: FastifyBaseLogger): ChunkReader {
+  const buildQueue = pLimit(CONCURRENT_BUILD_COUNT);
+  const pendingBuilds = new Map<string, Promise<Uint8Array>>();
+  return async (map, tileset, entry) => {
+    const filePath = getChunkPath(map, entry);
+    if (existsSync(filePath)) return createReadStream(filePath);
+    const build =
+      pendingBuilds.get(filePath) ??
+      enqueueMapTask(buildQueue, MAX_QUEUED_BUILD_COUNT, async () => {
+        const bytes = await buildChunk(context, map, tileset, entry);
+        await writeChunkFile(context, filePath, bytes).catch((error: unknown) => logger.warn(error, `Chunk ${entry.id} was not cached`));
+        return bytes;
+      }).finally(() => pendingBuilds.delete(filePath));
+    pendingBuilds.set(filePath, build);
+    return build;
   };
 }

@@ -1,5 +1,3 @@
-import { createReadStream } from 'node:fs';
-import { createGunzip } from 'node:zlib';
 import { chunkTilesetIdSchema } from '@saltbush/core/api/offline';
 import { CHUNK_TOO_LARGE_MESSAGE, MAX_CHUNK_BYTES } from '@saltbush/core/offline/chunk-format';
 import { formatChunkId } from '@saltbush/core/offline/chunk-ids';
@@ -7,10 +5,10 @@ import { z } from 'zod';
 import type { ServerContext } from '../context';
 import { HttpError } from '../http/errors';
 import type { App } from '../http/server';
+import { sendGzipped } from '../http/stored-content';
 import { requireMapVersion } from '../map-data/versions';
 import { PRODUCT_CACHE_CONTROL, requireProductAccess } from '../products/access';
-import { buildChunk } from './build-chunk';
-import { createChunkCache } from './chunk-cache';
+import { createChunkReader } from './chunk-cache';
 import { listManifestEntries } from './manifest';
 import { openTileset, parseProductId } from './tilesets';
 
@@ -24,7 +22,7 @@ const paramsSchema = z.object({
 });
 
 export function registerChunkRoute(app: App, context: ServerContext): void {
-  const getChunkFile = createChunkCache();
+  const readChunk = createChunkReader(context, app.log);
   app.get(
     '/offline/chunks/:tilesetId/:z/:x/:y/:fingerprint',
     {
@@ -52,13 +50,8 @@ export function registerChunkRoute(app: App, context: ServerContext): void {
         'cache-control': productId ? PRODUCT_CACHE_CONTROL : 'public, max-age=31536000, immutable',
       });
       if (headers['if-none-match'] === etag) return reply.status(304).send();
-      const stream = createReadStream(
-        await getChunkFile(map, entry, () => buildChunk(context, map, tileset, entry)),
-      );
-      reply.type('application/octet-stream');
-      return headers['accept-encoding']?.includes('gzip')
-        ? reply.header('content-encoding', 'gzip').send(stream)
-        : reply.send(stream.compose(createGunzip()));
+      const chunk = await readChunk(map, tileset, entry);
+      return sendGzipped(reply.type('application/octet-stream'), chunk);
     },
   );
 }

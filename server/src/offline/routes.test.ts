@@ -1,16 +1,22 @@
+import { existsSync } from 'node:fs';
+import { rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { DAY_MS } from '@saltbush/core/format/dates';
 import { toCellId } from '@saltbush/core/offline/cells';
 import { decodeChunk } from '@saltbush/core/offline/chunk-format';
 import sharp from 'sharp';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { writeRasterArchive } from '../../../dev/seed/raster/write-archive';
 import { computeSha256 } from '../../../test/support/fake-tile-source';
 import { addProduct } from '../products/add-product';
 import { grantEntitlement } from '../products/entitlements';
+import { lockTable } from '../testing/table-locks';
 import { importFixtureMap } from '../testing/fixture-map';
+import { overrideConfig } from '../testing/override-config';
 import { createTestServer } from '../testing/test-server';
+import { getChunkPath } from './chunk-cache';
+import { buildAreaChunks } from './commands';
 
 const CELLS = [toCellId(452, 303), toCellId(453, 303)];
 
@@ -38,10 +44,10 @@ function createFeatures(eastTrackTags) {
   ];
 }
 
-let server;
+let server, map;
 beforeAll(async () => {
   server = await createTestServer();
-  await importFixtureMap(server.context, createFeatures());
+  map = await importFixtureMap(server.context, createFeatures());
 });
 afterAll(() => server.close());
 
@@ -86,6 +92,51 @@ test('serves sea tiles for a cell beyond the imported extent, and nothing for a 
   const entry = (await server.sendRequest('POST', '/offline/manifest', { body })).json().chunks.at(-1);
   expect((await decodeChunk((await requestChunk(entry)).rawPayload, computeSha256)).files).toHaveLength(85);
   expect((await requestChunk({ ...entry, id: 'base/10/928/670' })).statusCode).toBe(409);
+});
+
+test('builds an area’s chunks ahead of time, once, and rejects an unknown name', async () => {
+  const buildChunks = (name) => buildAreaChunks(server.context, [name], () => undefined);
+  await rm(path.join(map.directory, 'chunks'), { recursive: true, force: true });
+  expect(await buildChunks(' HAWKER')).toBeGreaterThan(3);
+  for (const entry of Object.values(await fetchManifest())) expect(existsSync(getChunkPath(map, entry))).toBe(true);
+  expect(await buildChunks('Hawker')).toBe(0);
+  await expect(buildChunks('Hawkr')).rejects.toThrow('Did you mean "Hawker"?');
+});
+
+test('serves a chunk whose cache write fails', async () => {
+  const directory = path.join(map.directory, 'chunks');
+  await rm(directory, { recursive: true, force: true });
+  await writeFile(directory, '');
+  onTestFinished(() => rm(directory));
+  const response = await requestChunk((await fetchManifest())['base/9/452/303']);
+  expect((await decodeChunk(response.rawPayload, computeSha256)).rows.tracks).toHaveLength(1);
+});
+
+test('reports a full disk in /health, and serves chunks without caching them', async () => {
+  expect((await server.sendRequest('GET', '/health')).json().freeDiskBytes).toBeGreaterThan(0);
+  overrideConfig(server.context, { diskReserveBytes: Infinity });
+  const health = await server.sendRequest('GET', '/health');
+  expect([health.statusCode, health.json().code]).toEqual([503, 'disk_full']);
+  expect((await server.sendRequest('GET', '/reachability')).statusCode).toBe(204);
+  const entry = (await fetchManifest())['base/9/452/303'];
+  await rm(getChunkPath(map, entry), { force: true });
+  expect((await requestChunk(entry)).statusCode).toBe(200);
+  expect(existsSync(getChunkPath(map, entry))).toBe(false);
+});
+
+test('serves a cached tile while renders are blocked, and sync and the probe while all map reads are', async () => {
+  const account = await server.createAccount();
+  const getStatus = async (url) => (await server.sendRequest('GET', url, { account })).statusCode;
+  await getStatus('/tiles/base/4/14/9');
+  const lock = await lockTable(server.context, `${map.schemaName}.tile_features, ${map.schemaName}.search_tokens`);
+  const tiles = Array.from({ length: 30 }, (_value, x) => getStatus(`/tiles/base/12/${x}/2000`));
+  await lock.waitForBlockedQueries(4);
+  expect(await getStatus('/tiles/base/4/14/9')).toBe(200);
+  const searches = Array.from({ length: 30 }, () => getStatus('/search?q=creek'));
+  await lock.waitForBlockedQueries(8);
+  expect([await getStatus('/sync/pull'), await getStatus('/reachability')]).toEqual([200, 204]);
+  await lock.release();
+  expect(new Set(await Promise.all([...tiles, ...searches]))).toEqual(new Set([200]));
 });
 
 test('finds areas by name, abbreviation and position', async () => {

@@ -2,15 +2,16 @@ import type { Bbox } from '@saltbush/core/api/common';
 import type { ManifestEntry } from '@saltbush/core/api/offline';
 import { AUSTRALIA_BBOX, intersectsBbox } from '@saltbush/core/geo/bbox';
 import { RENDERED_TILESETS, type RenderedTilesetId, type ZoomRange } from '@saltbush/core/map-style/tilesets';
-import { getTileBbox } from '@saltbush/core/offline/cells';
+import { getTileBbox, type TileCoordinates } from '@saltbush/core/offline/cells';
 import { BACKBONE_TILESET_ID, getTileChunkId, parseChunkId } from '@saltbush/core/offline/chunk-ids';
 import { sql } from 'kysely';
 import type { StorageContext } from '../context';
+import type { StoredContent } from '../http/stored-content';
 import { getImageryPath, getMapTable, type MapVersion } from '../map-data/versions';
 import { openProductArchive } from '../products/access';
 import { findPaidProduct } from '../products/repository';
 import { openCachedRasterArchive, type RasterArchive } from '../raster/archive';
-import { readTile } from '../tiles/read-tile';
+import { readCachedTile } from '../tiles/tile-cache';
 import { readArchiveManifest } from './archive-manifest';
 
 /** Australia with its seas and territories: as much as a device shows when zoomed right out. */
@@ -22,7 +23,7 @@ const OPEN_SEA_CHUNK = { fingerprint: 'sea', sizeBytes: 15_000, trackCount: 0 };
 /** A source of chunks, whether rendered from the map data or read from an archive. */
 export interface Tileset extends ZoomRange {
   bbox: Bbox;
-  readTile: (z: number, x: number, y: number) => Promise<Uint8Array | null>;
+  readTile: (tile: TileCoordinates) => Promise<StoredContent | null>;
   /** The entries of those `chunkIds` that hold data. */
   listEntries: (chunkIds: readonly string[]) => Promise<ManifestEntry[]>;
 }
@@ -60,7 +61,7 @@ function createRenderedTileset(
   return {
     ...RENDERED_TILESETS[tilesetId],
     bbox: OVERVIEW_BBOX,
-    readTile: (z, x, y) => readTile(context, map, tilesetId, z, x, y),
+    readTile: (tile) => readCachedTile(context, map, tilesetId, tile),
     async listEntries(chunkIds) {
       const rows = await listRecordedEntries(context, map, chunkIds);
       if (tilesetId !== 'base') return rows;
@@ -74,7 +75,10 @@ function createRenderedTileset(
 function createArchiveTileset(archive: RasterArchive, tilesetId: string, version: string): Tileset {
   return {
     ...archive.header,
-    readTile: archive.readTile,
+    async readTile({ z, x, y }) {
+      const bytes = await archive.readTile(z, x, y);
+      return bytes?.length ? { bytes, isGzipped: false } : null;
+    },
     async listEntries(chunkIds) {
       const requestedIds = new Set(chunkIds);
       return (await readArchiveManifest(archive))

@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { mkdir, readdir, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { idSchema } from '@saltbush/core/api/common';
 import { type Photo, type PhotoSize, photoSizeSchema } from '@saltbush/core/api/photos';
 import type { StorageContext } from '../context';
 import { getErrorCode } from '../operator-error';
+import { explainWriteError } from './storage-limits';
 
 /** An upload writes its files before it commits its row, so a newer file without a row may be in use. */
 const MIN_ORPHAN_AGE_MS = 3_600_000;
@@ -30,15 +32,25 @@ export function getPhotoPath(
   return path.join(getPhotoDirectory(context, ownerId), `${remoteKey}.${size}.jpg`);
 }
 
+/** A path for an upload in progress. `purgeOrphanedPhotoFiles` removes one that a crash leaves. */
+export async function createUploadPath(context: StorageContext, ownerId: string): Promise<string> {
+  const directory = getPhotoDirectory(context, ownerId);
+  await mkdir(directory, { recursive: true });
+  return path.join(directory, `${randomUUID()}.upload`);
+}
+
 /** No reader sees a partial file: `remoteKey` is new, and its row is committed afterwards. */
 export async function writePhotoFiles(
   context: StorageContext,
   key: PhotoKey,
   images: Record<PhotoSize, Buffer>,
 ): Promise<void> {
-  await mkdir(getPhotoDirectory(context, key.ownerId), { recursive: true });
-  for (const size of photoSizeSchema.options) {
-    await writeFile(getPhotoPath(context, key, size), images[size], { flush: true });
+  try {
+    await mkdir(getPhotoDirectory(context, key.ownerId), { recursive: true });
+    for (const size of photoSizeSchema.options) await writeFile(getPhotoPath(context, key, size), images[size], { flush: true });
+  } catch (error) {
+    await deletePhotoFiles(context, key);
+    throw explainWriteError(error);
   }
 }
 

@@ -1,7 +1,8 @@
-import { readFile } from 'node:fs/promises';
+import { readFile, rm } from 'node:fs/promises';
 import multipart from '@fastify/multipart';
 import { createPageSchema, textSchema } from '@saltbush/core/api/common';
 import { photoSchema, photoSizeSchema } from '@saltbush/core/api/photos';
+import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { findRequestUser, requireUser } from '../auth/sessions';
 import type { ServerContext } from '../context';
@@ -9,17 +10,30 @@ import type { App } from '../http/server';
 import { disableCaching } from '../submissions/caching';
 import { pageQuerySchema } from '../submissions/pagination';
 import { requireAuthor } from '../submissions/posting-access';
-import { getPhotoPath, ignoreMissingFile } from './files';
+import { createUploadPath, getPhotoPath, ignoreMissingFile } from './files';
 import { listOwnPoiPhotos } from './repository';
 import { createPhotoNotFoundError, deletePhoto, requirePhotoAccess, savePhoto } from './service';
+import { explainWriteError, requireDiskSpace, requireQuota } from './storage-limits';
 import { readUploadForm, uploadFormSchema } from './upload-form';
 
 async function registerUploadRoute(scope: App, context: ServerContext): Promise<void> {
   await scope.register(multipart);
-  // The session is checked first, so that no signed-out request is buffered.
+  const uploadPaths = new WeakMap<FastifyRequest['raw'], string>();
+  // The session is checked first, so that no signed-out request is written to disk.
   scope.addHook('preValidation', async (request) => {
-    await requireUser(context, request);
-    request.body = await readUploadForm(request);
+    const user = await requireUser(context, request);
+    await requireDiskSpace(context);
+    try {
+      const uploadPath = await createUploadPath(context, user.id);
+      uploadPaths.set(request.raw, uploadPath);
+      request.body = await readUploadForm(request, uploadPath);
+    } catch (error) {
+      throw explainWriteError(error);
+    }
+  });
+  scope.addHook('onSend', async (request) => {
+    const uploadPath = uploadPaths.get(request.raw);
+    if (uploadPath) await rm(uploadPath, { force: true });
   });
   scope.post(
     '/photos',
@@ -81,6 +95,19 @@ export async function registerPhotoRoutes(app: App, context: ServerContext): Pro
     },
     async (request) =>
       listOwnPoiPhotos(context.database, (await requireUser(context, request)).id, request.query),
+  );
+
+  app.get(
+    '/account/photo-storage',
+    {
+      onRequest: disableCaching,
+      schema: { summary: '204 when the caller can upload another photo; otherwise the error that an upload would get' },
+    },
+    async (request, reply) => {
+      await requireQuota(context, (await requireUser(context, request)).id);
+      await requireDiskSpace(context);
+      return reply.status(204).send();
+    },
   );
 
   app.delete(

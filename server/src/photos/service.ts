@@ -10,19 +10,21 @@ import { allocateRevision, lockOwner } from '../sync-storage/revisions';
 import { deletePhotoFiles, writePhotoFiles } from './files';
 import { renderPhotoImages } from './images';
 import { findPhoto, findPhotoVisibility } from './repository';
+import { requireQuota } from './storage-limits';
 import type { UploadForm } from './upload-form';
 
-type NewPhoto = Omit<UploadForm, 'file'> & Pick<Photo, 'id' | 'ownerId' | 'remoteKey' | 'poiName'>;
+type NewPhoto = Omit<UploadForm, 'file'> & Pick<Photo, 'id' | 'ownerId' | 'remoteKey' | 'poiName'> & { sizeBytes: number };
 
 export function createPhotoNotFoundError(): HttpError {
   return new HttpError(404, 'photo_not_found', 'That photo is not available.');
 }
 
-function insertPhoto({ database, getTime }: StorageContext, photo: NewPhoto): Promise<void> {
-  const now = getTime();
+function insertPhoto(context: StorageContext, photo: NewPhoto): Promise<void> {
+  const now = context.getTime();
   const createdAt = now.toISOString();
-  return database.transaction().execute(async (transaction) => {
+  return context.database.transaction().execute(async (transaction) => {
     await lockOwner(transaction, photo.ownerId);
+    await requireQuota({ ...context, database: transaction }, photo.ownerId);
     const tripId = photo.tripId && (await resolveParentTripId(transaction, photo.ownerId, photo.tripId, now));
     if (tripId === null) throw new HttpError(404, 'trip_not_found', 'That trip is not in your account.');
     const revision = await allocateRevision(transaction, photo.ownerId);
@@ -49,9 +51,13 @@ async function storeUpload(
 ): Promise<Photo | undefined> {
   const poi = fields.poiId ? await requirePoiDetails(context, fields.poiId) : null;
   const key = { ownerId, remoteKey: randomBytes(16).toString('hex') };
-  await writePhotoFiles(context, key, await renderPhotoImages(file));
+  // insertPhoto checks again under the owner's lock. This check saves decoding a photo that it would refuse.
+  await requireQuota(context, ownerId);
+  const images = await renderPhotoImages(file);
+  const sizeBytes = images.full.length + images.thumbnail.length;
+  await writePhotoFiles(context, key, images);
   try {
-    await insertPhoto(context, { ...fields, ...key, poiId: poi?.id, poiName: poi?.name ?? null });
+    await insertPhoto(context, { ...fields, ...key, sizeBytes, poiId: poi?.id, poiName: poi?.name ?? null });
   } catch (error) {
     // After any other error the commit may have succeeded, so the files are left to the orphan purge.
     if (error instanceof HttpError) await deletePhotoFiles(context, key);

@@ -10,6 +10,8 @@ declare module '../database/tables' {
       deleted: Generated<boolean>;
       /** The owner shares this photo although it has no position. */
       isIncluded: Generated<boolean>;
+      /** Of its stored files, which count towards the owner's quota. */
+      sizeBytes: Generated<number>;
     };
   }
 }

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync, readdirSync } from 'node:fs';
+import { existsSync, promises as fileSystem, readdirSync } from 'node:fs';
+import { syncBuiltinESMExports } from 'node:module';
 import path from 'node:path';
 import { DAY_MS } from '@saltbush/core/format/dates';
 import sharp from 'sharp';
-import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
+import { afterAll, beforeAll, beforeEach, expect, it, onTestFinished, vi } from 'vitest';
 import { createCommunityServer, createImage } from '../testing/community';
+import { overrideConfig } from '../testing/override-config';
 import { purgeOrphanedPhotoFiles } from './files';
 import { deleteTripPhotos, listPhotoChanges } from './repository';
 
@@ -20,9 +22,9 @@ function listFileNames() {
 }
 
 /** A small JPEG whose header declares `width` x `height` pixels. */
-async function createOversizedJpeg(width, height) {
-  const file = await createImage().jpeg().toBuffer();
-  const frameOffset = file.indexOf(Buffer.from([0xff, 0xc0]));
+async function createOversizedJpeg(width, height, { progressive = false, colourspace = 'srgb' } = {}) {
+  const file = await createImage().toColourspace(colourspace).jpeg({ progressive }).toBuffer();
+  const frameOffset = file.indexOf(Buffer.from([0xff, progressive ? 0xc2 : 0xc0]));
   file.writeUInt16BE(height, frameOffset + 5);
   file.writeUInt16BE(width, frameOffset + 7);
   return file;
@@ -74,6 +76,7 @@ it.each([
     413,
     /100 megapixels/,
   ],
+  ['a progressive CMYK JPEG of 100 megapixels', async () => ({ file: await createOversizedJpeg(10_000, 10_000, { progressive: true, colourspace: 'cmyk' }) }), 413, /RGB JPEG/],
   ['25 MB and one byte', () => ({ file: Buffer.alloc(25_000_001) }), 413, /25 MB/],
   ['no file', () => ({ file: null, poiId: 'n1' }), 400, /file/],
   ['lat without lon', () => ({ lat: -31 }), 400, /lon/],
@@ -114,6 +117,32 @@ it('stores one photo for concurrent and repeated uploads of an id, and refuses t
   expect(listFileNames()).toHaveLength(2);
   expect((await server.uploadPhoto(server.moderator, fields)).statusCode).toBe(409);
   expect((await server.uploadPhoto(undefined, fields)).statusCode).toBe(401);
+});
+
+it('accepts one of three concurrent uploads at the quota, and still answers its retry', async () => {
+  overrideConfig(server.context, { photoQuotaBytes: 1 });
+  const responses = await Promise.all([1, 2, 3].map(() => server.uploadPhoto(account)));
+  expect(responses.map(({ statusCode }) => statusCode).sort()).toEqual([200, 403, 403]);
+  expect(listFileNames()).toHaveLength(2);
+  const { id } = responses.find(({ statusCode }) => statusCode === 200).json();
+  expect((await server.uploadPhoto(account, { id })).statusCode).toBe(200);
+  expect((await server.getJson('/account/photo-storage', account)).code).toBe('photo_quota_exceeded');
+  expect((await server.uploadPhoto(await server.createAccount())).statusCode).toBe(200);
+});
+
+it.each(['.upload', '.thumbnail.jpg'])('answers 507 and leaves no file after ENOSPC on the %s file', async (suffix) => {
+  const { writeFile } = fileSystem;
+  const spy = vi.spyOn(fileSystem, 'writeFile').mockImplementation(async (filePath, ...parameters) => {
+    await writeFile(filePath, ...parameters);
+    if (filePath.endsWith(suffix)) throw Object.assign(new Error('No space'), { code: 'ENOSPC', syscall: 'write' });
+  });
+  syncBuiltinESMExports();
+  onTestFinished(() => {
+    spy.mockRestore();
+    syncBuiltinESMExports();
+  });
+  expect((await server.uploadPhoto(account)).statusCode).toBe(507);
+  expect(listFileNames()).toEqual([]);
 });
 
 it('lets only the owner delete a photo, and keeps it deleted after a late retry', async () => {

@@ -1,8 +1,9 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { LatLon } from '@saltbush/core/api/common';
 import type { RoutePlan } from '@saltbush/core/api/routing';
 import type { SharedTrip } from '@saltbush/core/api/sharing';
 import { intersectsZones, type PrivacyZone, protectsPoint } from '@saltbush/core/sharing/privacy-zones';
-import { groupBlocks, type TrackBlock } from '@saltbush/core/sharing/redact-tracks';
+import { groupBlocks } from '@saltbush/core/sharing/redact-tracks';
 import { createSharedTrip } from '@saltbush/core/sharing/shared-trip';
 import { decodePoints } from '@saltbush/core/sync/point-codec';
 import type { LineRecord } from '@saltbush/core/trips/lines';
@@ -11,7 +12,8 @@ import type { Database } from '../database/connection';
 import { ensurePrivacyZone, listTripZones, type StoredZone } from '../sync-storage/privacy-zones';
 import { listRecords } from '../sync-storage/records';
 import { lockOwner } from '../sync-storage/revisions';
-import { type BlockRow, listTrackBlocks, listTripPhotos, type TripRow } from './repository';
+import { getVisibleParts, loadTrackBlocks } from './block-cache';
+import { type BlockRow, listTripPhotos, type TripRow } from './repository';
 
 interface ShareableTrip {
   /** The zones that apply to the trip. */
@@ -58,18 +60,22 @@ export async function loadShareableTrip(database: Database, trip: TripRow): Prom
   const waypoints = await listRecords(database, 'waypoints', isInTrip);
   waypoints.sort((first, second) => first.createdAt.localeCompare(second.createdAt));
   const photos = (await listTripPhotos(database, trip.id)).filter(({ status }) => status === 'approved');
-  const blocks = await listTrackBlocks(database, trip.id);
+  const blocks = await loadTrackBlocks(database, trip.id);
   const lineRecords = await listRecords(database, 'tripLines', isInTrip);
   const hiddenStartPoints = trip.hidesStart ? listStartPoints(plan, blocks, lineRecords) : [];
   const displayName = profile?.displayName ?? null;
+  // Zones are read last, so they are at least as new as the content that they hide.
+  const tripZones = await resolveZones(database, trip, hiddenStartPoints);
+  // Fills the cache in steps, because redactTrip is synchronous and any number of blocks can touch a zone.
+  for (const block of blocks.filter(({ bbox }) => intersectsZones(bbox, tripZones))) {
+    getVisibleParts(block, tripZones);
+    await yieldToEventLoop();
+  }
   return {
-    // Zones are read last, so they are at least as new as the content that they hide.
-    zones: await resolveZones(database, trip, hiddenStartPoints),
+    zones: tripZones,
     hiddenStartPoints,
     redactTrip(zones) {
-      const trackBlocks = blocks.map((block): TrackBlock =>
-        intersectsZones(block.bbox, zones) ? block : { ...block, encodedPoints: null },
-      );
+      const trackBlocks = blocks.map((block) => ({ ...block, visibleParts: getVisibleParts(block, zones) }));
       return createSharedTrip(
         { trip: record, options: trip, displayName, plan, waypoints, photos, lineRecords, trackBlocks },
         zones,

@@ -4,7 +4,11 @@ import type { Database } from '../database/connection';
 import type { Tables } from '../database/tables';
 
 export type TripRow = Selectable<Tables['trips']>;
-export type BlockRow = Selectable<Tables['trackBlocks']> & Pick<Tables['recordingSegments'], 'deviceId'>;
+export type BlockRow = Selectable<Tables['trackBlocks']> & Pick<Tables['recordingSegments'], 'deviceId'> & { version: string };
+export type BlockKey = Pick<BlockRow, 'segmentId' | 'firstSeq' | 'version'>;
+
+/** Identifies a block's content without reading it: xmin changes whenever the row is written. */
+const BLOCK_VERSION = sql<string>`concat_ws('/', segment_id, first_seq, track_blocks.xmin, octet_length(encoded_points))`;
 
 export function findOwnTrip(
   database: Database,
@@ -50,17 +54,26 @@ export function listSharedTrips(database: Database, ownerId: string): Promise<Tr
     .execute();
 }
 
-export function listTrackBlocks(database: Database, tripId: string): Promise<BlockRow[]> {
+export function listBlockKeys(database: Database, tripId: string): Promise<BlockKey[]> {
   return database
     .selectFrom('trackBlocks')
     .innerJoin('recordingSegments', 'recordingSegments.id', 'segmentId')
-    .selectAll('trackBlocks')
-    .select('deviceId')
+    .select(['segmentId', 'firstSeq', BLOCK_VERSION.as('version')])
     .where('tripId', '=', tripId)
     .orderBy('createdAt')
     .orderBy('segmentId')
     .orderBy('firstSeq')
     .execute();
+}
+
+export function findTrackBlock(database: Database, { segmentId, firstSeq }: BlockKey): Promise<BlockRow | undefined> {
+  return database
+    .selectFrom('trackBlocks')
+    .innerJoin('recordingSegments', 'recordingSegments.id', 'segmentId')
+    .selectAll('trackBlocks')
+    .select(['deviceId', BLOCK_VERSION.as('version')])
+    .where((query) => query.and({ segmentId, firstSeq }))
+    .executeTakeFirst();
 }
 
 export function listTripPhotos(database: Database, tripId: string): Promise<Selectable<Tables['photos']>[]> {

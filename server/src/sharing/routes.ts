@@ -10,17 +10,21 @@ import {
   zoneTripListSchema,
 } from '@saltbush/core/api/sharing';
 import { deriveId } from '@saltbush/core/sync/merge';
+import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import { requireUser } from '../auth/sessions';
 import type { ServerContext } from '../context';
 import { HttpError } from '../http/errors';
 import type { App } from '../http/server';
+import { compressContent, sendContent, type StoredContent } from '../http/stored-content';
 import { disableCaching } from '../submissions/caching';
 import { registerAppLinkRoutes } from './app-links';
 import { listHomeZones, listZoneTrips, setZoneEnabled } from './home-zones';
 import { readShareStatus, revokeShare, shareTrip } from './links';
 import { loadShareableTrip } from './read-shared-trip';
-import { findTripByToken } from './repository';
+import { findTripByToken, type TripRow } from './repository';
+
+const VIEW_CACHE_BYTES = 30_000_000;
 
 const params = z.object({ id: idSchema.toLowerCase() });
 
@@ -116,6 +120,17 @@ export function registerSharingRoutes(app: App, context: ServerContext): void {
   registerZoneRoutes(app, context);
   registerAppLinkRoutes(app, process.env);
 
+  // By ETag. Every view first reads the token and the owner's revision, so no entry is served after a change.
+  const views = new LRUCache<string, StoredContent, TripRow>({
+    maxSize: VIEW_CACHE_BYTES,
+    sizeCalculation: ({ bytes }) => bytes.length,
+    ignoreFetchAbort: true,
+    async fetchMethod(_etag, _staleValue, { context: trip }) {
+      const { zones, redactTrip } = await loadShareableTrip(context.database, trip);
+      return compressContent(JSON.stringify(redactTrip(zones)));
+    },
+  });
+
   app.get(
     '/shared/:token',
     {
@@ -133,8 +148,8 @@ export function registerSharingRoutes(app: App, context: ServerContext): void {
       const etag = `W/"${deriveId(trip.id, trip.ownerRevision)}"`;
       reply.headers({ etag, 'cache-control': 'private, no-cache', 'x-robots-tag': 'noindex' });
       if (request.headers['if-none-match'] === etag) return reply.status(304).send();
-      const { zones, redactTrip } = await loadShareableTrip(context.database, trip);
-      return redactTrip(zones);
+      const view = await views.forceFetch(etag, { context: trip });
+      return sendContent(reply.type('application/json'), view);
     },
   );
 }

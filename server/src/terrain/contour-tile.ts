@@ -1,13 +1,15 @@
 import { type Feature, fromGeojsonVt } from '@maplibre/vt-pbf';
-import { contours } from 'd3-contour';
+import maplibreContour from 'maplibre-contour';
 import simplify from 'simplify-js';
 import type { MapStorage } from '../map-data/versions';
 import { type HeightRaster, RASTER_MARGIN, readHeightRaster, type TileCoordinates } from './height-raster';
 
 const CELL_COUNT = 192;
 const TILE_EXTENT = 4096;
-/** Lines run this many cells past the tile's edge. */
-const BUFFER_CELLS = 1.5;
+/** Lines run to the centre of this many cells past the tile's edge. */
+const BUFFER_CELL_COUNT = 2;
+/** generateIsolines rounds its coordinates, so they are traced on a grid much finer than the tile's. */
+const TRACE_UNITS_PER_CELL = 1024;
 const SIMPLIFY_TOLERANCE = 1.5;
 const INTERVALS_M_BY_ZOOM: Record<number, number> = { 10: 50, 11: 50, 12: 20 };
 const LOW_ZOOM_INTERVAL_M = 100;
@@ -15,52 +17,27 @@ const CONTOURS_PER_INDEX = 5;
 /** Keeps a threshold off the whole-metre level of a lake or plain, where rounding would scatter lines. */
 const THRESHOLD_OFFSET_M = 0.1;
 
-type TilePoint = { x: number; y: number };
-
-/** d3-contour closes its rings along the edge of the raster and of missing data, which are not contours. */
-function isContourVertex({ size, heights }: HeightRaster, x: number, y: number): boolean {
-  const inset = RASTER_MARGIN - BUFFER_CELLS;
-  if (!(x >= inset && y >= inset && x <= size - inset && y <= size - inset)) return false;
-  const index = Math.floor(y) * size + Math.floor(x);
-  return !Number.isNaN(
-    heights[index]! +
-      heights[index - 1]! +
-      heights[index + 1]! +
-      heights[index - size]! +
-      heights[index + size]!,
+/** Returns the lines of each elevation in metres, as flat x, y lists in TRACE_UNITS_PER_CELL. */
+function traceContours({ size, heights }: HeightRaster, intervalM: number): Record<number, number[][]> {
+  const sampleCount = CELL_COUNT + 2 * BUFFER_CELL_COUNT;
+  const inset = RASTER_MARGIN - BUFFER_CELL_COUNT;
+  const samples = new maplibreContour.HeightTile(
+    sampleCount,
+    sampleCount,
+    (x, y) => heights[(y + inset) * size + x + inset]! - THRESHOLD_OFFSET_M,
   );
+  return maplibreContour.generateIsolines(intervalM, samples, (sampleCount - 1) * TRACE_UNITS_PER_CELL, 0);
 }
 
-function convertRingToLines(raster: HeightRaster, ring: number[][]): [number, number][][] {
-  const toTileUnits = (cell: number): number => ((cell - RASTER_MARGIN) * TILE_EXTENT) / CELL_COUNT;
-  const runs: TilePoint[][] = [];
-  let run: TilePoint[] | null = null;
-  for (const [x = NaN, y = NaN] of ring) {
-    if (!isContourVertex(raster, x, y)) {
-      run = null;
-      continue;
-    }
-    if (!run) runs.push((run = []));
-    run.push({ x: toTileUnits(x), y: toTileUnits(y) });
-  }
-  return runs
-    .filter((points) => points.length > 1)
-    .map((points) =>
-      simplify(points, SIMPLIFY_TOLERANCE, true).map(({ x, y }) => [Math.round(x), Math.round(y)]),
-    );
+function toTileUnits(traceUnits: number): number {
+  return ((traceUnits / TRACE_UNITS_PER_CELL + 0.5 - BUFFER_CELL_COUNT) * TILE_EXTENT) / CELL_COUNT;
 }
 
-function listElevationsM({ heights }: HeightRaster, intervalM: number): number[] {
-  let [minM, maxM] = [Infinity, -Infinity];
-  for (const heightM of heights) {
-    if (heightM < minM) minM = heightM;
-    if (heightM > maxM) maxM = heightM;
-  }
-  const elevationsM: number[] = [];
-  // The coastline stands for the contour at 0 m.
-  for (let step = Math.max(1, Math.ceil(minM / intervalM)); step * intervalM <= maxM; step++)
-    elevationsM.push(step * intervalM);
-  return elevationsM;
+function simplifyContour(coordinates: number[]): [number, number][] {
+  const points: { x: number; y: number }[] = [];
+  for (let index = 0; index < coordinates.length; index += 2)
+    points.push({ x: toTileUnits(coordinates[index]!), y: toTileUnits(coordinates[index + 1]!) });
+  return simplify(points, SIMPLIFY_TOLERANCE, true).map(({ x, y }) => [Math.round(x), Math.round(y)]);
 }
 
 /** A vector tile whose layer `contours` has `elevationM` and `isIndex`. */
@@ -68,13 +45,11 @@ export async function renderContourTile(map: MapStorage, tile: TileCoordinates):
   const raster = await readHeightRaster(map, tile, CELL_COUNT, 2);
   if (!raster) return null;
   const intervalM = INTERVALS_M_BY_ZOOM[tile.z] ?? LOW_ZOOM_INTERVAL_M;
-  const generator = contours().size([raster.size, raster.size]);
-  const values = Array.from(raster.heights);
-  const features = listElevationsM(raster, intervalM).flatMap((elevationM): Feature[] => {
-    const rings = generator.contour(values, elevationM + THRESHOLD_OFFSET_M).coordinates.flat();
-    const geometry = rings.flatMap((ring) => convertRingToLines(raster, ring));
+  const features = Object.entries(traceContours(raster, intervalM)).flatMap(([key, lines]): Feature[] => {
+    const elevationM = Number(key);
     const isIndex = elevationM % (intervalM * CONTOURS_PER_INDEX) === 0;
-    return geometry.length > 0 ? [{ type: 2, geometry, tags: { elevationM, isIndex } }] : [];
+    // The coastline is the contour at 0 m.
+    return elevationM > 0 ? [{ type: 2, geometry: lines.map(simplifyContour), tags: { elevationM, isIndex } }] : [];
   });
   return features.length > 0
     ? fromGeojsonVt({ contours: { features } }, { version: 2, extent: TILE_EXTENT })

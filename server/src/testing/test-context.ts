@@ -5,12 +5,6 @@ import { readConfig } from '../config';
 import { openContext } from '../context';
 import { createTemporaryDatabase } from './databases';
 
-export async function closePool(pool) {
-  // pool.end() resolves before its sockets close, so dropping the database can still interrupt them.
-  pool.removeAllListeners('error').on('error', () => undefined);
-  await pool.end();
-}
-
 /**
  * A migrated temporary database and DATA_DIR, with a clock that `advanceTime` moves. `templateName` and
  * `dataDirectory` start it from prepared data; such a directory is shared and outlives the context.
@@ -44,7 +38,7 @@ export async function createTestContext({
     advanceTime: (durationMs) => void (clockOffsetMs += durationMs),
     removeData,
     async close() {
-      await closePool(context.pool);
+      await context.pool.end();
       await removeData();
     },
   };

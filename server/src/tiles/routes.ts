@@ -1,17 +1,18 @@
 import path from 'node:path';
 import { mapMetadataSchema } from '@saltbush/core/api/map-data';
-import { MAP_TILESET_IDS } from '@saltbush/core/map-style/tilesets';
+import { MAP_TILESET_IDS, type MapTilesetId, RENDERED_TILESETS } from '@saltbush/core/map-style/tilesets';
+import type { TileCoordinates } from '@saltbush/core/offline/cells';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import type { ServerContext } from '../context';
 import { HttpError } from '../http/errors';
 import type { App } from '../http/server';
-import { requireMapVersion } from '../map-data/versions';
-import { getTileContentType } from './read-tile';
-import { readStyleAsset } from './style-assets';
-import { readCachedTile } from './tile-cache';
+import { sendContent } from '../http/stored-content';
+import { getImageryPath, type MapVersion, requireMapVersion } from '../map-data/versions';
+import { openCachedRasterArchive } from '../raster/archive';
+import { readCachedStyleAsset, readCachedTile } from './tile-cache';
 
-const UNLIMITED_ROUTE = { config: { rateLimit: false }, logLevel: 'warn' } as const;
+const UNLIMITED_ROUTE = { config: { rateLimit: false }, logLevel: 'warn', compress: false } as const;
 const ASSET_CONTENT_TYPES: Record<string, string> = {
   '.json': 'application/json',
   '.png': 'image/png',
@@ -24,14 +25,37 @@ const tileParamsSchema = z
   .refine((tile) => Math.max(tile.x, tile.y) < 2 ** tile.z, 'x and y must be below 2^z');
 
 async function sendStyleAsset(reply: FastifyReply, assetPath: string): Promise<FastifyReply> {
-  const content = await readStyleAsset(assetPath);
+  const content = await readCachedStyleAsset(assetPath);
   const contentType = ASSET_CONTENT_TYPES[path.extname(assetPath)];
   if (!content || !contentType)
     throw new HttpError(404, 'not_found', 'There is no such glyph range or sprite.');
-  return reply.type(contentType).header('cache-control', 'public, max-age=86400').send(Buffer.from(content));
+  return sendContent(reply.type(contentType).header('cache-control', 'public, max-age=86400'), content);
+}
+
+async function sendTile(
+  reply: FastifyReply,
+  context: ServerContext,
+  map: MapVersion,
+  tilesetId: MapTilesetId,
+  tile: TileCoordinates,
+): Promise<FastifyReply> {
+  if (tilesetId !== 'imagery') {
+    const content = await readCachedTile(context, map, tilesetId, tile);
+    if (content) return sendContent(reply.type(RENDERED_TILESETS[tilesetId].contentType), content);
+  } else if (map.metadata.imagery) {
+    const archive = await openCachedRasterArchive(getImageryPath(map));
+    const image = await archive.readTile(tile.z, tile.x, tile.y);
+    if (image) return reply.type(archive.header.contentType).send(image);
+  }
+  return reply.status(204).send();
 }
 
 export async function registerTileRoutes(app: App, context: ServerContext): Promise<void> {
+  // A map requests its tiles in bursts, which share one query for the version.
+  let pendingVersion: Promise<MapVersion> | undefined;
+  const readMapVersion = (): Promise<MapVersion> =>
+    (pendingVersion ??= requireMapVersion(context).finally(() => (pendingVersion = undefined)));
+
   app.get(
     '/map/metadata',
     {
@@ -56,16 +80,14 @@ export async function registerTileRoutes(app: App, context: ServerContext): Prom
       `/tiles/${tilesetId}/:z/:x/:y`,
       { ...UNLIMITED_ROUTE, schema },
       async ({ params, query, headers }, reply) => {
-        const map = await requireMapVersion(context);
+        const map = await readMapVersion();
         const etag = `W/"${map.id}"`;
         reply.headers({
           etag,
           'cache-control': query.v === map.id ? 'public, max-age=31536000, immutable' : 'public, no-cache',
         });
         if (headers['if-none-match'] === etag) return reply.status(304).send();
-        const tile = await readCachedTile(context, map, tilesetId, params.z, params.x, params.y);
-        if (!tile) return reply.status(204).send();
-        return reply.type(await getTileContentType(map, tilesetId)).send(Buffer.from(tile));
+        return sendTile(reply, context, map, tilesetId, params);
       },
     );
   }

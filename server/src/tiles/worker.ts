@@ -1,0 +1,3 @@
+export { renderContourTile } from '../terrain/contour-tile';
+export { renderHillshadeTile, renderTintTile } from '../terrain/relief-tiles';
+export { readStyleAsset } from './style-assets';

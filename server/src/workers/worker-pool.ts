@@ -1,0 +1,41 @@
+import { availableParallelism } from 'node:os';
+import { Piscina } from 'piscina';
+
+const IDLE_TIMEOUT_MS = 600_000;
+
+type TaskModule = Record<string, (...parameters: never[]) => Promise<unknown>>;
+
+interface WorkerPoolOptions {
+  /** Each exported function of this module is a task. Parameters and results are structured clones. */
+  moduleUrl: URL;
+  maxThreadCount: number;
+  tasksPerThread: number;
+}
+
+interface WorkerPool<Tasks extends TaskModule> {
+  /** Loads one thread, which takes about a second, ahead of the first task. */
+  startThread: () => void;
+  runTask: <Name extends keyof Tasks>(name: Name, ...parameters: Parameters<Tasks[Name]>) => ReturnType<Tasks[Name]>;
+}
+
+/** The pool starts on first use and serves the whole process. Its idle threads do not keep the process alive. */
+export function defineWorkerPool<Tasks extends TaskModule>(options: WorkerPoolOptions): WorkerPool<Tasks> {
+  let pool: Piscina | undefined;
+  const getPool = (): Piscina =>
+    (pool ??= new Piscina({
+      filename: new URL('./worker-entry.js', import.meta.url).href,
+      workerData: { moduleUrl: options.moduleUrl.href },
+      execArgv: [],
+      minThreads: 1,
+      // One core is left for the event loop.
+      maxThreads: Math.max(1, Math.min(options.maxThreadCount, availableParallelism() - 1)),
+      concurrentTasksPerWorker: options.tasksPerThread,
+      idleTimeout: IDLE_TIMEOUT_MS,
+      // A thread that blocks in Atomics.wait between tasks neither closes its sockets nor collects garbage.
+      atomics: 'disabled',
+    }));
+  return {
+    startThread: getPool,
+    runTask: (name, ...parameters) => getPool().run({ name, parameters }) as ReturnType<Tasks[typeof name]>,
+  };
+}
