@@ -75,10 +75,20 @@ export function parseEnvironment<Output>(schema: z.ZodType<Output>, environment:
 
 export function readStorageConfig(environment: Environment): StorageConfig {
   const values = parseEnvironment(
-    environmentSchema.pick({ DATABASE_URL: true, DATA_DIR: true, DISK_RESERVE_MB: true, PHOTO_QUOTA_MB: true }),
+    environmentSchema.pick({
+      DATABASE_URL: true,
+      DATA_DIR: true,
+      DISK_RESERVE_MB: true,
+      PHOTO_QUOTA_MB: true,
+    }),
     environment,
   );
-  return { databaseUrl: values.DATABASE_URL, dataDirectory: path.resolve(values.DATA_DIR), diskReserveBytes: values.DISK_RESERVE_MB * 1e6, photoQuotaBytes: values.PHOTO_QUOTA_MB * 1e6 };
+  return {
+    databaseUrl: values.DATABASE_URL,
+    dataDirectory: path.resolve(values.DATA_DIR),
+    diskReserveBytes: values.DISK_RESERVE_MB * 1e6,
+    photoQuotaBytes: values.PHOTO_QUOTA_MB * 1e6,
+  };
 }
 
 export function readConfig(environment: Environment): Config {

@@ -109,7 +109,9 @@ it('keeps photos over the quota on the device with the reason, and uploads one a
   onTestFinished(startPhotoRecovery(runtime));
   await deletePhoto(runtime, photos[2].id);
   await uploadQueuedPhotos(runtime);
-  await expect.poll(() => listServerItems('photos'), { timeout: 20_000 }).toMatchObject([{ id: photos[1].id }]);
+  await expect
+    .poll(() => listServerItems('photos'), { timeout: 20_000 })
+    .toMatchObject([{ id: photos[1].id }]);
 });
 
 it('sends no photo while the server’s disk is full, and all of them once it has space', async () => {

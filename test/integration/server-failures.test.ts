@@ -118,7 +118,11 @@ describe('two production processes on one database', { timeout: 240_000 }, () =>
       },
       0,
     );
-    await killServerDuringRequest(phone, '/offline/chunks/', await lockTable(storage.context, `${map.schemaName}.tile_features`));
+    await killServerDuringRequest(
+      phone,
+      '/offline/chunks/',
+      await lockTable(storage.context, `${map.schemaName}.tile_features`),
+    );
     await expect.poll(() => listRegions(phone.database), POLL_OPTIONS).toMatchObject([{ state: 'ready' }]);
   });
 
@@ -129,7 +133,8 @@ describe('two production processes on one database', { timeout: 240_000 }, () =>
     const sync = phone.runSync().catch(() => undefined);
     await lock.waitForBlockedQueries();
     const exitCode = servers[0].kill('SIGTERM');
-    const readProbeError = () => fetch(`${servers[0].apiUrl}/reachability`).catch((error) => error.cause.code);
+    const readProbeError = () =>
+      fetch(`${servers[0].apiUrl}/reachability`).catch((error) => error.cause.code);
     await expect.poll(readProbeError, { timeout: 10_000 }).toBe('ECONNREFUSED');
     await lock.release();
     await sync;

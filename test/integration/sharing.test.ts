@@ -323,7 +323,9 @@ test('builds a view once for 20 viewers, and reads only the last block after new
   const path = await shareTrip();
   await viewTrip(path);
   const { segmentId } = batch;
-  await pushRecords({ trackPoints: [createPointBatch(trip.id, createPoints(10, 4_500), { segmentId, firstSeq: 4_500 })] });
+  await pushRecords({
+    trackPoints: [createPointBatch(trip.id, createPoints(10, 4_500), { segmentId, firstSeq: 4_500 })],
+  });
   const querySpy = vi.spyOn(server.context.pool.Client.prototype, 'query');
   onTestFinished(() => querySpy.mockRestore());
   const views = await Promise.all(Array.from({ length: 20 }, () => viewTrip(path)));

@@ -52,9 +52,15 @@ export function groupBlocks(
   return groupSegments([...segments.values()], records);
 }
 
-export function listVisibleParts({ encodedPoints }: TrackBlock, zones: readonly PrivacyZone[]): VisiblePart[] {
+export function listVisibleParts(
+  { encodedPoints }: TrackBlock,
+  zones: readonly PrivacyZone[],
+): VisiblePart[] {
   const points = decodePoints(encodedPoints);
-  return findVisibleRanges(points, zones).map(([start, end]) => ({ start, sections: createSections(points.slice(start, end)) }));
+  return findVisibleRanges(points, zones).map(([start, end]) => ({
+    start,
+    sections: createSections(points.slice(start, end)),
+  }));
 }
 
 /**

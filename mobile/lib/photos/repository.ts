@@ -82,8 +82,15 @@ export async function applyPulledPhotos(executor: SqlExecutor, photos: readonly 
   );
 }
 
-export async function setUploadStatus(executor: SqlExecutor, id: string, status: 'local' | 'uploading'): Promise<void> {
-  await executor.runStatement('UPDATE photos SET status = ? WHERE id = ? AND remoteKey IS NULL AND status != ?', [status, id, status]);
+export async function setUploadStatus(
+  executor: SqlExecutor,
+  id: string,
+  status: 'local' | 'uploading',
+): Promise<void> {
+  await executor.runStatement(
+    'UPDATE photos SET status = ? WHERE id = ? AND remoteKey IS NULL AND status != ?',
+    [status, id, status],
+  );
 }
 
 export async function setUploadError(

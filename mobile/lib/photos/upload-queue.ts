@@ -40,7 +40,10 @@ async function uploadPhoto(
   for (const name of FORM_FIELDS) if (photo[name] !== null) body.append(name, String(photo[name]));
   body.append('file', file);
   try {
-    const uploadedPhoto = await api.requestJson('/photos', photoSchema, { body, timeoutMs: UPLOAD_TIMEOUT_MS });
+    const uploadedPhoto = await api.requestJson('/photos', photoSchema, {
+      body,
+      timeoutMs: UPLOAD_TIMEOUT_MS,
+    });
     await applyPulledPhotos(database, [uploadedPhoto]);
   } catch (error) {
     if (!isStorageError(error)) throw error;

@@ -17,7 +17,8 @@ export async function compressContent(content: Uint8Array | string): Promise<Sto
 /** Sends `body` as it is, or decompressed for a client that does not accept gzip. */
 export function sendGzipped(reply: FastifyReply, body: Uint8Array | Readable): FastifyReply {
   reply.header('vary', 'accept-encoding');
-  if (reply.request.headers['accept-encoding']?.includes('gzip')) return reply.header('content-encoding', 'gzip').send(body);
+  if (reply.request.headers['accept-encoding']?.includes('gzip'))
+    return reply.header('content-encoding', 'gzip').send(body);
   return reply.send((body instanceof Readable ? body : Readable.from([body])).compose(createGunzip()));
 }
 

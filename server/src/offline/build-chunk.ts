@@ -67,5 +67,10 @@ export async function buildChunk(
 ): Promise<Uint8Array> {
   const roadFiles = (await readRoadFiles(map, id)).map((file) => ({ ...file, isGzipped: false }));
   const files = [...(await readRenderedFiles(tileset, id)), ...roadFiles];
-  return chunkWorkers.runTask('assembleChunk', config, map, { id, fingerprint, files, rowExtent: getRowExtent(id) });
+  return chunkWorkers.runTask('assembleChunk', config, map, {
+    id,
+    fingerprint,
+    files,
+    rowExtent: getRowExtent(id),
+  });
 }

@@ -17,15 +17,24 @@ export const CONCURRENT_BUILD_COUNT = 3;
 const MAX_QUEUED_BUILD_COUNT = 200;
 
 /** Resolves to the gzipped chunk, which is built first unless it is cached. */
-type ChunkReader = (map: MapVersion, tileset: Tileset, entry: ManifestEntry) => Promise<Uint8Array | Readable>;
+type ChunkReader = (
+  map: MapVersion,
+  tileset: Tileset,
+  entry: ManifestEntry,
+) => Promise<Uint8Array | Readable>;
 
 /** The file is in the map version's directory, and is removed with it. */
 export function getChunkPath(map: MapStorage, { id, fingerprint }: ManifestEntry): string {
   return path.join(map.directory, 'chunks', `${id}-${fingerprint}.gz`);
 }
 
-export async function writeChunkFile({ config }: StorageContext, filePath: string, bytes: Uint8Array): Promise<void> {
-  if ((await readDiskSpace(config)).isFull) throw new OperatorError('DATA_DIR has less than DISK_RESERVE_MB free.');
+export async function writeChunkFile(
+  { config }: StorageContext,
+  filePath: string,
+  bytes: Uint8Array,
+): Promise<void> {
+  if ((await readDiskSpace(config)).isFull)
+    throw new OperatorError('DATA_DIR has less than DISK_RESERVE_MB free.');
   await writeFileAtomically(filePath, bytes);
 }
 
@@ -40,7 +49,9 @@ export function createChunkReader(context: StorageContext, logger: FastifyBaseLo
       pendingBuilds.get(filePath) ??
       enqueueMapTask(buildQueue, MAX_QUEUED_BUILD_COUNT, async () => {
         const bytes = await buildChunk(context, map, tileset, entry);
-        await writeChunkFile(context, filePath, bytes).catch((error: unknown) => logger.warn(error, `Chunk ${entry.id} was not cached`));
+        await writeChunkFile(context, filePath, bytes).catch((error: unknown) =>
+          logger.warn(error, `Chunk ${entry.id} was not cached`),
+        );
         return bytes;
       }).finally(() => pendingBuilds.delete(filePath));
     pendingBuilds.set(filePath, build);

@@ -17,10 +17,16 @@ import { openTileset } from './tilesets';
 const TILESET_IDS = ['base', ...TERRAIN_TILESET_IDS, BACKBONE_TILESET_ID];
 
 /** The cells of every area whose name or state code equals `areaName`, ignoring case. */
-async function findAreaCells({ database }: StorageContext, map: MapVersion, areaName: string): Promise<CellId[]> {
+async function findAreaCells(
+  { database }: StorageContext,
+  map: MapVersion,
+  areaName: string,
+): Promise<CellId[]> {
   const text = areaName.trim().toLowerCase();
   const candidates = await searchNamedAreas(database, map, text);
-  const matches = candidates.filter(({ id, name }) => id.toLowerCase() === text || name.toLowerCase() === text);
+  const matches = candidates.filter(
+    ({ id, name }) => id.toLowerCase() === text || name.toLowerCase() === text,
+  );
   if (matches.length > 0) return matches.flatMap(({ cells }) => cells);
   const suggestion = candidates[0] ? ` Did you mean "${candidates[0].name}"?` : '';
   throw new OperatorError(`No state, national park or town is named "${areaName}".${suggestion}`);

@@ -98,7 +98,8 @@ test('builds an area’s chunks ahead of time, once, and rejects an unknown name
   const buildChunks = (name) => buildAreaChunks(server.context, [name], () => undefined);
   await rm(path.join(map.directory, 'chunks'), { recursive: true, force: true });
   expect(await buildChunks(' HAWKER')).toBeGreaterThan(3);
-  for (const entry of Object.values(await fetchManifest())) expect(existsSync(getChunkPath(map, entry))).toBe(true);
+  for (const entry of Object.values(await fetchManifest()))
+    expect(existsSync(getChunkPath(map, entry))).toBe(true);
   expect(await buildChunks('Hawker')).toBe(0);
   await expect(buildChunks('Hawkr')).rejects.toThrow('Did you mean "Hawker"?');
 });
@@ -128,7 +129,10 @@ test('serves a cached tile while renders are blocked, and sync and the probe whi
   const account = await server.createAccount();
   const getStatus = async (url) => (await server.sendRequest('GET', url, { account })).statusCode;
   await getStatus('/tiles/base/4/14/9');
-  const lock = await lockTable(server.context, `${map.schemaName}.tile_features, ${map.schemaName}.search_tokens`);
+  const lock = await lockTable(
+    server.context,
+    `${map.schemaName}.tile_features, ${map.schemaName}.search_tokens`,
+  );
   const tiles = Array.from({ length: 30 }, (_value, x) => getStatus(`/tiles/base/12/${x}/2000`));
   await lock.waitForBlockedQueries(4);
   expect(await getStatus('/tiles/base/4/14/9')).toBe(200);

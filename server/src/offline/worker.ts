@@ -19,7 +19,11 @@ export interface ChunkSource {
   rowExtent: Bbox | 'nationwide' | null;
 }
 
-async function readRows(config: StorageConfig, map: MapVersion, extent: Bbox | 'nationwide'): Promise<ChunkRows> {
+async function readRows(
+  config: StorageConfig,
+  map: MapVersion,
+  extent: Bbox | 'nationwide',
+): Promise<ChunkRows> {
   const context = createContext(config, 1);
   try {
     return extent === 'nationwide'
@@ -48,7 +52,10 @@ export async function assembleChunk(
     id,
     fingerprint,
     rows: rowExtent && (await readRows(config, map, rowExtent)),
-    files: files.map(({ path, bytes, isGzipped }) => ({ path, bytes: isGzipped ? gunzipSync(bytes) : bytes })),
+    files: files.map(({ path, bytes, isGzipped }) => ({
+      path,
+      bytes: isGzipped ? gunzipSync(bytes) : bytes,
+    })),
   };
   return gzipSync(await encodeChunk(chunk, async (bytes) => createHash('sha256').update(bytes).digest()));
 }

@@ -47,7 +47,8 @@ export async function writePhotoFiles(
 ): Promise<void> {
   try {
     await mkdir(getPhotoDirectory(context, key.ownerId), { recursive: true });
-    for (const size of photoSizeSchema.options) await writeFile(getPhotoPath(context, key, size), images[size], { flush: true });
+    for (const size of photoSizeSchema.options)
+      await writeFile(getPhotoPath(context, key, size), images[size], { flush: true });
   } catch (error) {
     await deletePhotoFiles(context, key);
     throw explainWriteError(error);

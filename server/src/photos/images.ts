@@ -33,7 +33,8 @@ function estimateDecoderBytes({ width, height, channels, format, depth, isProgre
 }
 
 async function checkSignature(file: PhotoFile): Promise<void> {
-  const bytes = typeof file === 'string' ? await buffer(createReadStream(file, { end: SIGNATURE_LENGTH })) : file;
+  const bytes =
+    typeof file === 'string' ? await buffer(createReadStream(file, { end: SIGNATURE_LENGTH })) : file;
   const signature = bytes.toString('latin1', 0, SIGNATURE_LENGTH);
   if (SUPPORTED_SIGNATURE.test(signature)) return;
   throw new HttpError(
@@ -68,7 +69,11 @@ export async function renderPhotoImages(file: PhotoFile): Promise<Record<PhotoSi
     }
     const decoderBytes = estimateDecoderBytes(metadata);
     if (decoderBytes > MAX_DECODER_BYTES)
-      throw new HttpError(413, 'photo_too_large', 'That photo is too large in this format. Save it as an RGB JPEG first.');
+      throw new HttpError(
+        413,
+        'photo_too_large',
+        'That photo is too large in this format. Save it as an RGB JPEG first.',
+      );
     const queue = decodeQueues[decoderBytes > LARGE_DECODER_BYTES ? 'large' : 'small'];
     const full = await queue(() => renderJpeg(file, 'full'));
     return { full, thumbnail: await renderJpeg(full, 'thumbnail') };

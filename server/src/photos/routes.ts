@@ -101,7 +101,9 @@ export async function registerPhotoRoutes(app: App, context: ServerContext): Pro
     '/account/photo-storage',
     {
       onRequest: disableCaching,
-      schema: { summary: '204 when the caller can upload another photo; otherwise the error that an upload would get' },
+      schema: {
+        summary: '204 when the caller can upload another photo; otherwise the error that an upload would get',
+      },
     },
     async (request, reply) => {
       await requireQuota(context, (await requireUser(context, request)).id);

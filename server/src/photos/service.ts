@@ -13,7 +13,8 @@ import { findPhoto, findPhotoVisibility } from './repository';
 import { requireQuota } from './storage-limits';
 import type { UploadForm } from './upload-form';
 
-type NewPhoto = Omit<UploadForm, 'file'> & Pick<Photo, 'id' | 'ownerId' | 'remoteKey' | 'poiName'> & { sizeBytes: number };
+type NewPhoto = Omit<UploadForm, 'file'> &
+  Pick<Photo, 'id' | 'ownerId' | 'remoteKey' | 'poiName'> & { sizeBytes: number };
 
 export function createPhotoNotFoundError(): HttpError {
   return new HttpError(404, 'photo_not_found', 'That photo is not available.');

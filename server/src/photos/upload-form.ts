@@ -19,7 +19,8 @@ export const uploadFormSchema = z
   .object({
     file: z
       .instanceof(UploadedFile, { error: 'Attach the photo as the multipart field "file"' })
-      .meta({ type: 'string', format: 'binary' }).transform(({ path }): PhotoFile => path),
+      .meta({ type: 'string', format: 'binary' })
+      .transform(({ path }): PhotoFile => path),
     id: idSchema.optional().describe('Makes a retry safe: a known id returns the stored photo.'),
     poiId: poiParamsSchema.shape.id.optional(),
     tripId: idSchema.optional(),
@@ -37,7 +38,10 @@ export type UploadForm = z.infer<typeof uploadFormSchema>;
  * Reads a multipart body into an object for `uploadFormSchema`. An empty field counts as absent. The file is
  * streamed to `uploadPath`, so that slow uploads hold no memory.
  */
-export async function readUploadForm(request: Pick<FastifyRequest, 'parts'>, uploadPath: string): Promise<unknown> {
+export async function readUploadForm(
+  request: Pick<FastifyRequest, 'parts'>,
+  uploadPath: string,
+): Promise<unknown> {
   const entries: [string, unknown][] = [];
   try {
     for await (const part of request.parts({ limits: MULTIPART_LIMITS })) {
@@ -45,12 +49,20 @@ export async function readUploadForm(request: Pick<FastifyRequest, 'parts'>, upl
       if (part.type !== 'file') continue;
       await writeFile(uploadPath, part.file);
       if (part.file.truncated)
-        throw new HttpError(413, 'photo_too_large', `A photo is limited to ${formatBytes(LIMITS.photoBytes)}.`);
+        throw new HttpError(
+          413,
+          'photo_too_large',
+          `A photo is limited to ${formatBytes(LIMITS.photoBytes)}.`,
+        );
     }
   } catch (error) {
     const isWriteError = error instanceof Error && 'syscall' in error && error.syscall !== 'read';
     if (error instanceof HttpError || isWriteError) throw error;
-    throw new HttpError(400, 'invalid_request', 'Send complete multipart form data with one photo in the field "file".');
+    throw new HttpError(
+      400,
+      'invalid_request',
+      'Send complete multipart form data with one photo in the field "file".',
+    );
   }
   return Object.fromEntries(entries.filter(([, value]) => value !== ''));
 }

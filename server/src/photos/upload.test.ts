@@ -76,7 +76,14 @@ it.each([
     413,
     /100 megapixels/,
   ],
-  ['a progressive CMYK JPEG of 100 megapixels', async () => ({ file: await createOversizedJpeg(10_000, 10_000, { progressive: true, colourspace: 'cmyk' }) }), 413, /RGB JPEG/],
+  [
+    'a progressive CMYK JPEG of 100 megapixels',
+    async () => ({
+      file: await createOversizedJpeg(10_000, 10_000, { progressive: true, colourspace: 'cmyk' }),
+    }),
+    413,
+    /RGB JPEG/,
+  ],
   ['25 MB and one byte', () => ({ file: Buffer.alloc(25_000_001) }), 413, /25 MB/],
   ['no file', () => ({ file: null, poiId: 'n1' }), 400, /file/],
   ['lat without lon', () => ({ lat: -31 }), 400, /lon/],
@@ -130,20 +137,24 @@ it('accepts one of three concurrent uploads at the quota, and still answers its 
   expect((await server.uploadPhoto(await server.createAccount())).statusCode).toBe(200);
 });
 
-it.each(['.upload', '.thumbnail.jpg'])('answers 507 and leaves no file after ENOSPC on the %s file', async (suffix) => {
-  const { writeFile } = fileSystem;
-  const spy = vi.spyOn(fileSystem, 'writeFile').mockImplementation(async (filePath, ...parameters) => {
-    await writeFile(filePath, ...parameters);
-    if (filePath.endsWith(suffix)) throw Object.assign(new Error('No space'), { code: 'ENOSPC', syscall: 'write' });
-  });
-  syncBuiltinESMExports();
-  onTestFinished(() => {
-    spy.mockRestore();
+it.each(['.upload', '.thumbnail.jpg'])(
+  'answers 507 and leaves no file after ENOSPC on the %s file',
+  async (suffix) => {
+    const { writeFile } = fileSystem;
+    const spy = vi.spyOn(fileSystem, 'writeFile').mockImplementation(async (filePath, ...parameters) => {
+      await writeFile(filePath, ...parameters);
+      if (filePath.endsWith(suffix))
+        throw Object.assign(new Error('No space'), { code: 'ENOSPC', syscall: 'write' });
+    });
     syncBuiltinESMExports();
-  });
-  expect((await server.uploadPhoto(account)).statusCode).toBe(507);
-  expect(listFileNames()).toEqual([]);
-});
+    onTestFinished(() => {
+      spy.mockRestore();
+      syncBuiltinESMExports();
+    });
+    expect((await server.uploadPhoto(account)).statusCode).toBe(507);
+    expect(listFileNames()).toEqual([]);
+  },
+);
 
 it('lets only the owner delete a photo, and keeps it deleted after a late retry', async () => {
   const { id, remoteKey, revision } = (await server.uploadPhoto(account, { poiId: 'n3' })).json();

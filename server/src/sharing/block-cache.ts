@@ -16,7 +16,8 @@ const VERTEX_BYTES = 2 * Float64Array.BYTES_PER_ELEMENT;
 /** By block version. */
 const blockCache = new LRUCache<string, BlockRow>({
   maxSize: BLOCK_CACHE_BYTES,
-  sizeCalculation: ({ encodedPoints, summary }) => encodedPoints.length + measureSectionBytes(summary.sections),
+  sizeCalculation: ({ encodedPoints, summary }) =>
+    encodedPoints.length + measureSectionBytes(summary.sections),
 });
 
 /** By block version and the zones that touch the block. */
@@ -26,12 +27,19 @@ const partCache = new LRUCache<string, VisiblePart[]>({
 });
 
 function measureSectionBytes(sections: TrackSection[]): number {
-  const vertexCount = sections.flatMap(({ outline }) => outline.vertexCounts).reduce((sum, count) => sum + count, 0);
+  const vertexCount = sections
+    .flatMap(({ outline }) => outline.vertexCounts)
+    .reduce((sum, count) => sum + count, 0);
   return sections.length * SECTION_BYTES + vertexCount * VERTEX_BYTES;
 }
 
-function unpackPairs<Item>(values: Float64Array, createItem: (first: number, second: number) => Item): Item[] {
-  return Array.from({ length: values.length / 2 }, (_value, index) => createItem(values[2 * index]!, values[2 * index + 1]!));
+function unpackPairs<Item>(
+  values: Float64Array,
+  createItem: (first: number, second: number) => Item,
+): Item[] {
+  return Array.from({ length: values.length / 2 }, (_value, index) =>
+    createItem(values[2 * index]!, values[2 * index + 1]!),
+  );
 }
 
 /** A detail in typed arrays, outside the JavaScript heap. A view unpacks only the level that it draws. */
@@ -54,7 +62,10 @@ class PackedDetail implements SectionDetail {
 }
 
 function packSections<Owner extends { sections: TrackSection[] }>(owner: Owner): Owner {
-  const sections = owner.sections.map(({ outline, details }) => ({ outline, details: details.map((detail) => new PackedDetail(detail)) }));
+  const sections = owner.sections.map(({ outline, details }) => ({
+    outline,
+    details: details.map((detail) => new PackedDetail(detail)),
+  }));
   return { ...owner, sections };
 }
 

@@ -4,7 +4,8 @@ import type { Database } from '../database/connection';
 import type { Tables } from '../database/tables';
 
 export type TripRow = Selectable<Tables['trips']>;
-export type BlockRow = Selectable<Tables['trackBlocks']> & Pick<Tables['recordingSegments'], 'deviceId'> & { version: string };
+export type BlockRow = Selectable<Tables['trackBlocks']> &
+  Pick<Tables['recordingSegments'], 'deviceId'> & { version: string };
 export type BlockKey = Pick<BlockRow, 'segmentId' | 'firstSeq' | 'version'>;
 
 /** Identifies a block's content without reading it: xmin changes whenever the row is written. */
@@ -66,7 +67,10 @@ export function listBlockKeys(database: Database, tripId: string): Promise<Block
     .execute();
 }
 
-export function findTrackBlock(database: Database, { segmentId, firstSeq }: BlockKey): Promise<BlockRow | undefined> {
+export function findTrackBlock(
+  database: Database,
+  { segmentId, firstSeq }: BlockKey,
+): Promise<BlockRow | undefined> {
   return database
     .selectFrom('trackBlocks')
     .innerJoin('recordingSegments', 'recordingSegments.id', 'segmentId')

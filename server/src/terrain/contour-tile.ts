@@ -49,7 +49,9 @@ export async function renderContourTile(map: MapStorage, tile: TileCoordinates):
     const elevationM = Number(key);
     const isIndex = elevationM % (intervalM * CONTOURS_PER_INDEX) === 0;
     // The coastline is the contour at 0 m.
-    return elevationM > 0 ? [{ type: 2, geometry: lines.map(simplifyContour), tags: { elevationM, isIndex } }] : [];
+    return elevationM > 0
+      ? [{ type: 2, geometry: lines.map(simplifyContour), tags: { elevationM, isIndex } }]
+      : [];
   });
   return features.length > 0
     ? fromGeojsonVt({ contours: { features } }, { version: 2, extent: TILE_EXTENT })

@@ -12,7 +12,8 @@ export async function lockTable({ pool }, tableName, mode = 'ACCESS EXCLUSIVE') 
   onTestFinished(release);
   await client.query(`BEGIN; LOCK TABLE ${tableName} IN ${mode} MODE`);
   const countBlockedQueries = async () =>
-    (await pool.query('SELECT FROM pg_stat_activity WHERE $1 = ANY (pg_blocking_pids(pid))', [processID])).rowCount;
+    (await pool.query('SELECT FROM pg_stat_activity WHERE $1 = ANY (pg_blocking_pids(pid))', [processID]))
+      .rowCount;
   return {
     release,
     waitForBlockedQueries: async (queryCount = 1) =>

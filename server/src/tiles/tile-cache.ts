@@ -53,7 +53,11 @@ const cache = new LRUCache<string, { content: StoredContent | null }, ContentSou
 });
 
 /** Throws 503 when `queue` already holds `maxQueuedCount` tasks. */
-export function enqueueMapTask<Result>(queue: LimitFunction, maxQueuedCount: number, task: () => Promise<Result>): Promise<Result> {
+export function enqueueMapTask<Result>(
+  queue: LimitFunction,
+  maxQueuedCount: number,
+  task: () => Promise<Result>,
+): Promise<Result> {
   if (queue.pendingCount >= maxQueuedCount)
     throw new HttpError(503, 'server_busy', 'The server is busy preparing maps. Try again shortly.');
   return queue(task);
@@ -75,7 +79,9 @@ export async function readCachedTile(
     renderContent: () =>
       tilesetId === 'base'
         ? enqueueMapTask(queryQueue, MAX_QUEUED_TILE_COUNT, () => renderBaseTile(context, map, tile))
-        : enqueueMapTask(terrainQueue, MAX_QUEUED_TILE_COUNT, () => tileWorkers.runTask(TERRAIN_TASK_NAMES[tilesetId], map, tile)),
+        : enqueueMapTask(terrainQueue, MAX_QUEUED_TILE_COUNT, () =>
+            tileWorkers.runTask(TERRAIN_TASK_NAMES[tilesetId], map, tile),
+          ),
   };
   const key = [map.directory, tilesetId, tile.z, tile.x, tile.y].join('/');
   return (await cache.forceFetch(key, { context: source })).content;

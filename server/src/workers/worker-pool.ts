@@ -15,7 +15,10 @@ interface WorkerPoolOptions {
 interface WorkerPool<Tasks extends TaskModule> {
   /** Loads one thread, which takes about a second, ahead of the first task. */
   startThread: () => void;
-  runTask: <Name extends keyof Tasks>(name: Name, ...parameters: Parameters<Tasks[Name]>) => ReturnType<Tasks[Name]>;
+  runTask: <Name extends keyof Tasks>(
+    name: Name,
+    ...parameters: Parameters<Tasks[Name]>
+  ) => ReturnType<Tasks[Name]>;
 }
 
 /** The pool starts on first use and serves the whole process. Its idle threads do not keep the process alive. */
