@@ -118,6 +118,15 @@ export async function countPublicPoiPhotos(database: Database, poiId: string): P
   return photoCount;
 }
 
+export async function sumPhotoBytes(database: Database, ownerId: string): Promise<number> {
+  const { sizeBytes } = await database
+    .selectFrom('photos')
+    .select(({ fn }) => fn.sum<number | null>('sizeBytes').as('sizeBytes'))
+    .where((query) => query.and({ ownerId, deleted: false }))
+    .executeTakeFirstOrThrow();
+  return sizeBytes ?? 0;
+}
+
 /** Deletes the rows; `purgeOrphanedPhotoFiles` then removes their files. */
 export async function deleteTripPhotos(database: Database, tripIds: readonly string[]): Promise<void> {
   await database

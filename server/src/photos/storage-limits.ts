@@ -1,19 +1,10 @@
 import { PHOTO_STORAGE_CODES } from '@saltbush/core/api/photos';
 import { formatBytes } from '@saltbush/core/format/units';
 import type { StorageContext } from '../context';
-import type { Database } from '../database/connection';
 import { readDiskSpace } from '../disk-space';
 import { HttpError } from '../http/errors';
 import { getErrorCode } from '../operator-error';
-
-async function sumPhotoBytes(database: Database, ownerId: string): Promise<number> {
-  const { sizeBytes } = await database
-    .selectFrom('photos')
-    .select(({ fn }) => fn.sum<number | null>('sizeBytes').as('sizeBytes'))
-    .where((query) => query.and({ ownerId, deleted: false }))
-    .executeTakeFirstOrThrow();
-  return sizeBytes ?? 0;
-}
+import { sumPhotoBytes } from './repository';
 
 function createDiskFullError(): HttpError {
   return new HttpError(507, PHOTO_STORAGE_CODES.diskFull, 'The server has no room for photos just now.');

@@ -4,14 +4,13 @@ import type { FastifyReply } from 'fastify';
 import type { ServerContext } from '../context';
 import { HttpError } from '../http/errors';
 import type { App } from '../http/server';
-import { calculateRoute, startRoutingPool } from './service';
+import { calculateRoute, routingWorkers } from './service';
 
 /** Per process, counting requests that are running and those that wait for the engine. */
 export const MAX_PENDING_ROUTES = 64;
 
 export function registerRoutingRoutes(app: App, context: ServerContext): void {
-  // A thread takes about a second to load, which the first route should not wait for.
-  app.addHook('onListen', async () => void startRoutingPool());
+  app.addHook('onListen', async () => void routingWorkers.startThread());
   let pendingCount = 0;
 
   app.post(

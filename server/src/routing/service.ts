@@ -1,27 +1,29 @@
-import { availableParallelism } from 'node:os';
 import { deserialize, serialize } from 'node:v8';
 import type { RouteRequest } from '@saltbush/core/api/routing';
 import { toRoadRestrictions } from '@saltbush/core/conditions/restrictions';
 import { mergeEditedServices, type ServicePoi } from '@saltbush/core/routing/engine/routing-data';
 import { LRUCache } from 'lru-cache';
-import { Piscina } from 'piscina';
 import { getConditionSnapshot } from '../conditions/snapshot';
 import type { StorageContext } from '../context';
 import { HttpError } from '../http/errors';
 import { type MapStorage, requireMapVersion } from '../map-data/versions';
 import { listEditedPois, readEditRevision } from '../pois/edit-repository';
+import { defineWorkerPool } from '../workers/worker-pool';
 import { listGraphFiles } from './graph-files';
 import { listServicePois } from './repository';
-import type { RouteTask, RouteTaskResult, Snapshot } from './worker';
+import type { runRouteTask, Snapshot } from './worker';
 
-/** Each thread keeps its own graph files, and one core is left for tiles and sync. */
-const MAX_THREAD_COUNT = Math.max(1, Math.min(4, availableParallelism() - 1));
+/** Each thread keeps its own graph files. */
+const MAX_THREAD_COUNT = 4;
 /** A search yields between time slices, so a short route does not wait for a long plan on the same thread. */
 const TASKS_PER_THREAD = 2;
-const IDLE_TIMEOUT_MS = 600_000;
 const SNAPSHOT_COUNT = 8;
 
-let pool: Piscina<RouteTask, RouteTaskResult> | undefined;
+export const routingWorkers = defineWorkerPool<{ runRouteTask: typeof runRouteTask }>({
+  moduleUrl: new URL('./worker.ts', import.meta.url),
+  maxThreadCount: MAX_THREAD_COUNT,
+  tasksPerThread: TASKS_PER_THREAD,
+});
 
 const snapshots = new LRUCache<string, Snapshot, () => Promise<unknown>>({
   max: SNAPSHOT_COUNT,
@@ -34,18 +36,6 @@ const snapshots = new LRUCache<string, Snapshot, () => Promise<unknown>>({
     return { key, bytes };
   },
 });
-
-/** One pool serves the process. Its idle threads do not keep the process alive. */
-export function startRoutingPool(): Piscina<RouteTask, RouteTaskResult> {
-  return (pool ??= new Piscina({
-    filename: new URL('./worker-entry.js', import.meta.url).href,
-    execArgv: [],
-    minThreads: 1,
-    maxThreads: MAX_THREAD_COUNT,
-    concurrentTasksPerWorker: TASKS_PER_THREAD,
-    idleTimeout: IDLE_TIMEOUT_MS,
-  }));
-}
 
 async function readFileIds(map: MapStorage): Promise<Set<string>> {
   const entries = await listGraphFiles(map);
@@ -83,7 +73,7 @@ export async function calculateRoute(
     }),
   ]);
   const nowMs = context.getTime().getTime();
-  const result = await startRoutingPool().run({
+  const result = await routingWorkers.runTask('runRouteTask', {
     request,
     nowMs,
     map,
