@@ -1,6 +1,5 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import iconv from 'iconv-lite';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { readToiletMap } from '../pois/toilet-map';
 import { importFixtureMap } from '../testing/fixture-map';
@@ -57,7 +56,6 @@ it.each([
     'a byte order mark, CRLF and upper-case flags',
     `\uFEFF${CSV.replace(/True|False/g, (flag) => flag.toUpperCase()).replaceAll('\n', '\r\n')}`,
   ],
-  ['Windows-1252', iconv.encode(CSV, 'windows-1252')],
   ['semicolons and decimal commas', formatCsv(ROWS, ';').replace(/(\d)\.(\d)/g, '$1,$2')],
   ['a title row and empty rows', `Toilets,,,,,,,\n\n${CSV}\n  \n,,,,,,,\n`],
   [
@@ -76,6 +74,7 @@ it.each([
   ['name,lat\nPark,-31', 'has no column FacilityID'],
   [CSV.replace('-31.60000', '31.6'), 'line 3: Latitude "31.6"'],
   [CSV.replace('True', 'Maybe'), 'line 2: Unisex is "Maybe"'],
+  [Buffer.from(CSV, 'latin1'), 'save it as "CSV UTF-8"'],
   [CSV.slice(0, -20), 'not valid CSV'],
   [formatCsv(ROWS.slice(0, 1)), 'no open facilities'],
 ])('refuses invalid file %#', async (content, expectedMessage) => {

@@ -3,7 +3,6 @@ import { readFile } from 'node:fs/promises';
 import type { LatLon } from '@saltbush/core/api/common';
 import { isInAustralia } from '@saltbush/core/search/embedded-coordinates';
 import { CsvError, parse } from 'csv-parse/sync';
-import iconv from 'iconv-lite';
 import { getErrorCode, OperatorError } from '../operator-error';
 
 const TOILET_COLUMNS = ['Male', 'Female', 'Unisex', 'AllGender', 'Ambulant', 'Accessible'];
@@ -77,9 +76,10 @@ export async function readToiletMap(filePath: string): Promise<ToiletMapFacility
   const bytes = await readFile(filePath).catch((error: unknown) => {
     throw new OperatorError(`Cannot read ${filePath} (${getErrorCode(error)}).`);
   });
-  // Excel's plain CSV format is Windows-1252.
-  const text = iconv
-    .decode(bytes, isUtf8(bytes) ? 'utf8' : 'windows-1252')
+  if (!isUtf8(bytes))
+    throw new OperatorError(`${filePath} is not UTF-8. In a spreadsheet, save it as "CSV UTF-8".`);
+  const text = new TextDecoder()
+    .decode(bytes)
     .replace(/\r\n?/g, '\n')
     .replace(/^[ \t]+$/gm, '');
   const header = HEADER_LINE.exec(text);
