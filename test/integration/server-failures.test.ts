@@ -9,7 +9,7 @@ import { importFixtureMap } from '@saltbush/server/testing/fixture-map';
 import { lockTable } from '@saltbush/server/testing/table-locks';
 import { createTestContext } from '@saltbush/server/testing/test-context';
 import { createTestAccount } from '@saltbush/server/testing/test-server';
-import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { createMemoryChunkStorage } from '../support/memory-chunk-storage';
 import { startDatabaseProxy, startServerProcess } from '../support/server-process';
 import { createPhotoServices, createSyncDevice } from '../support/sync-devices';
@@ -26,6 +26,7 @@ beforeAll(async () => {
     [1, 2].map(() => startServerProcess({ ...storage.environment, DATABASE_URL: proxy.url })),
   );
 });
+beforeEach(() => servers.forEach((server) => server.printLogOnFailure()));
 afterAll(async () => {
   await Promise.all(servers.map((server) => server.kill()));
   proxy.stop();

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import sharp from 'sharp';
 
 const COLOR_TOLERANCE = 16;
+const IDLE_TIMEOUT_MS = 60_000;
 
 /** Returns a handle to the visible MapLibre map, found through the React ref that holds it. */
 async function getMapHandle(page) {
@@ -23,10 +24,17 @@ export async function evaluateOnMap(page, pageFunction, argument) {
 }
 
 export async function waitForMapIdle(page) {
-  await evaluateOnMap(page, async (map) => {
-    map.triggerRepaint();
-    await Promise.race([map.once('idle'), new Promise((resolve) => setTimeout(resolve, 20_000))]);
-  });
+  const isIdle = await evaluateOnMap(
+    page,
+    (map, timeoutMs) =>
+      new Promise((resolve) => {
+        map.once('idle', () => resolve(true));
+        setTimeout(resolve, timeoutMs, false);
+        map.triggerRepaint();
+      }),
+    IDLE_TIMEOUT_MS,
+  );
+  expect(isIdle, `map idle event within ${IDLE_TIMEOUT_MS} ms`).toBe(true);
 }
 
 /** Moves the map as a drag does, which also stops it following the position. */

@@ -1,8 +1,9 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
+import { createInterface } from 'node:readline';
 import getPort from 'get-port';
-import { vi } from 'vitest';
+import { onTestFailed, vi } from 'vitest';
 import { getProjectPath } from '../../scripts/expo-export';
 
 /** Runs the production entry point as a child process. It keeps its port across `kill` and `start`. */
@@ -10,17 +11,24 @@ export async function startServerProcess(environment) {
   const port = await getPort();
   const apiUrl = `http://127.0.0.1:${port}`;
   let child;
+  let logLines = [];
   const server = {
     apiUrl,
     fetch,
     getProcessId: () => child.pid,
     isRunning: () => child.exitCode === null && child.signalCode === null,
+    /** Call before each test. */
+    printLogOnFailure() {
+      logLines = [];
+      onTestFailed(() => console.error([`Log of the server on port ${port}:`, ...logLines].join('\n')));
+    },
     async start() {
       child = spawn(process.execPath, ['--import', 'tsx', 'server/src/main.ts'], {
         cwd: getProjectPath(''),
         env: { PATH: process.env.PATH, ...environment, PORT: String(port) },
-        stdio: ['ignore', 'ignore', 'inherit'],
+        stdio: ['ignore', 'pipe', 'inherit'],
       });
+      createInterface(child.stdout).on('line', (line) => logLines.push(line));
       await vi.waitFor(() => server.isRunning() && fetch(`${apiUrl}/health`), {
         timeout: 90_000,
         interval: 100,
