@@ -30,12 +30,12 @@ export function DevControl({ gps, isOfflineStore }: Props): ReactElement {
   const styles = useStyles();
   const { hasFix, permission, isControlOpen } = useStore(gps.store);
   const isOffline = useStore(isOfflineStore);
-  const closeControl = (): void => gps.store.setState({ isControlOpen: false });
+  const closeControl = (): void => gps.setControlOpen(false);
   return (
     <>
       <Touchable
         aria-label="Dev controls"
-        onPress={() => gps.store.setState({ isControlOpen: true })}
+        onPress={() => gps.setControlOpen(true)}
         style={[styles.handle, (isOffline || !hasFix || permission !== 'always') && styles.fault]}
       >
         <Text variant="captionStrong" color="onAccent" align="center" allowFontScaling={false}>
@@ -50,7 +50,7 @@ export function DevControl({ gps, isOfflineStore }: Props): ReactElement {
               title="Lose the fix"
               icon={{ material: 'crosshairs-off' }}
               value={!hasFix}
-              onValueChange={(isLost) => gps.store.setState({ hasFix: !isLost })}
+              onValueChange={(isLost) => gps.setHasFix(!isLost)}
             />
             <SwitchRow
               title="Go offline"
@@ -67,7 +67,7 @@ export function DevControl({ gps, isOfflineStore }: Props): ReactElement {
               label="Location permission"
               options={PERMISSION_OPTIONS}
               value={permission}
-              onChange={(value) => gps.store.setState({ permission: value })}
+              onChange={gps.setPermission}
             />
           </Column>
           <StoreControls />

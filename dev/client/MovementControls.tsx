@@ -29,13 +29,13 @@ export function MovementControls({
 
   function moveToSelection(): void {
     if (!selectedPoint) return;
-    gps.store.setState({ position: { lat: selectedPoint.lat, lon: selectedPoint.lon }, movement: null });
+    gps.moveTo(selectedPoint);
     mapStore.setState({ selection: null, isFollowingPosition: true });
   }
 
   const actions: ButtonProps[] = [
     { label: 'Walk 200 m', icon: 'walk', onPress: gps.startWalk },
-    { label: 'Park', icon: 'hand-left-outline', onPress: () => gps.store.setState({ movement: null }) },
+    { label: 'Park', icon: 'hand-left-outline', onPress: gps.stopMoving },
     {
       label: `Drive ${DEMO_DRIVE.name}`,
       icon: 'car-outline',

@@ -11,5 +11,5 @@ export const wordsRequestSchema = z.object({
 
 export const wordsResponseSchema = z.object({ threeWords: z.string() });
 
-/** `refusal` tells the traveller why the words give no position. */
-export type DecodedWords = { point: LatLon } | { refusal: string };
+/** `errorMessage` is the user-facing reason why the words decode to no position. */
+export type DecodedWords = { point: LatLon } | { errorMessage: string };

@@ -36,7 +36,7 @@ async function searchThreeWords(
     .map(toResult);
   return results.length > 0
     ? { results }
-    : { results, notice: { code: 'invalid_words', message: decoded.refusal } };
+    : { results, notice: { code: 'invalid_words', message: decoded.errorMessage } };
 }
 
 async function searchSubject(

@@ -14,7 +14,7 @@ test('the sped-up walk records as 200 m at walking speed, and no fix is emitted 
   expect(200_000 / (fixes.at(-1).t - fixes[0].t)).toBeCloseTo(1.4, 1);
 
   const fixCount = fixes.length;
-  gps.store.setState({ hasFix: false });
+  gps.setHasFix(false);
   vi.advanceTimersByTime(6_000);
   expect(fixes).toHaveLength(fixCount);
 });

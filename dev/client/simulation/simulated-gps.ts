@@ -39,6 +39,11 @@ export interface SimulatedGps {
   startWalk: () => void;
   /** Jumps to the start of `line` and drives to its end. */
   startDrive: (line: readonly Position[]) => void;
+  stopMoving: () => void;
+  moveTo: (position: LatLon) => void;
+  setHasFix: (hasFix: boolean) => void;
+  setPermission: (permission: GpsState['permission']) => void;
+  setControlOpen: (isControlOpen: boolean) => void;
 }
 
 function advanceAlongLine(start: LatLon, movement: Movement): Pick<GpsState, 'position' | 'movement'> {
@@ -145,5 +150,10 @@ export function createSimulatedGps(): SimulatedGps {
       if (line[0])
         store.setState({ position: toLatLon(line[0]), movement: { pace: 'driving', line, nextIndex: 1 } });
     },
+    stopMoving: () => store.setState({ movement: null }),
+    moveTo: ({ lat, lon }) => store.setState({ position: { lat, lon }, movement: null }),
+    setHasFix: (hasFix) => store.setState({ hasFix }),
+    setPermission: (permission) => store.setState({ permission }),
+    setControlOpen: (isControlOpen) => store.setState({ isControlOpen }),
   };
 }

@@ -22,7 +22,7 @@ export interface DownloadDraft {
   /** Undefined while it loads, and whenever it does not describe `request`. */
   estimate: DownloadEstimate | undefined;
   estimateError: unknown;
-  refusal: string | null;
+  validationMessage: string | null;
   retryEstimate: () => void;
   setProductId: (productId: string) => void;
   setHasTerrain: (hasTerrain: boolean) => void;
@@ -76,7 +76,7 @@ export function useDownloadDraft(
     hasTerrain,
     estimate,
     estimateError: error,
-    refusal: describeMissingCoverage(request, product, estimate?.manifest) ?? estimate?.refusal ?? null,
+    validationMessage: describeMissingCoverage(request, product, estimate?.manifest) ?? estimate?.validationMessage ?? null,
     retryEstimate: () => void refetch(),
     setProductId,
     setHasTerrain,

@@ -8,7 +8,7 @@ import { fetchManifest, findDownloadRefusal } from './download-planner';
 export interface DownloadEstimate extends DownloadPlan {
   manifest: ManifestEntry[];
   /** Why `scope` cannot be downloaded as one region. */
-  refusal: string | null;
+  validationMessage: string | null;
 }
 
 /** Sizes a download. A null `scope` queries nothing. */
@@ -23,7 +23,7 @@ export function useDownloadEstimate(scope: DownloadScope | null): UseQueryResult
           return {
             ...plan,
             manifest,
-            refusal: (await findDownloadRefusal(runtime, scope, plan))?.message ?? null,
+            validationMessage: (await findDownloadRefusal(runtime, scope, plan))?.message ?? null,
           };
         }
       : skipToken,

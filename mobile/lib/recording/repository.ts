@@ -10,7 +10,7 @@ import { appendTrackPoints } from '../trips/track-repository';
 
 export type RecordingStatus = 'recording' | 'paused';
 
-interface ActiveRecording {
+export interface ActiveRecording {
   tripId: string;
   /** The segment that the next sample joins. Its row exists once it has a point. */
   segmentId: string;

@@ -1,5 +1,5 @@
 import type { MapOverlay } from '@saltbush/core/map-style/types';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
@@ -8,11 +8,13 @@ import { playHaptic } from '../feedback/haptics';
 import { offerBackgroundAccess, requestLocationAccess } from '../location/request-access';
 import { useRuntime } from '../runtime/context';
 import { useClock } from '../runtime/use-clock';
+import { useLocalQuery } from '../runtime/use-local-query';
 import type { TripHeader } from '../trips/repository';
 import { createTrackOverlay } from '../trips/track-overlay';
 import { deleteTrip } from './delete-trip';
 import { getRecorder } from './recorder';
 import { computeLiveFigures, type LiveFigures, type RecordingSession } from './recording-session';
+import { type ActiveRecording, readActiveRecording } from './repository';
 
 const CLOCK_INTERVAL_MS = 1_000;
 
@@ -31,6 +33,15 @@ export function useActiveRecording(): Pick<RecordingSession, 'tripId' | 'status'
 
 export function useLiveFigures(session: RecordingSession): LiveFigures {
   return computeLiveFigures(session, useClock(CLOCK_INTERVAL_MS));
+}
+
+/** The recording in the database, which the recorder may not have restored yet. */
+export function useStoredRecording(): UseQueryResult<ActiveRecording | null> {
+  return useLocalQuery({
+    queryKey: ['storedRecording'],
+    tableNames: ['activeRecording'],
+    read: readActiveRecording,
+  });
 }
 
 export function useRecordingOverlays(): MapOverlay[] {

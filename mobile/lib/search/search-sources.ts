@@ -18,7 +18,7 @@ async function decodeKnownWords(executor: SqlExecutor, words: string[]): Promise
     ));
   return point
     ? { point }
-    : { refusal: 'Finding these Saltbush words needs a connection. Coordinates work offline.' };
+    : { errorMessage: 'Finding these Saltbush words needs a connection. Coordinates work offline.' };
 }
 
 export function searchDevice(executor: SqlExecutor, request: SearchRequest): Promise<SearchResponse> {

@@ -1,3 +1,4 @@
+import type { LatLon } from '@saltbush/core/api/common';
 import { formatLocationText, formatOffset } from '@saltbush/core/format/coordinates';
 import { formatAge, formatDateTime } from '@saltbush/core/format/dates';
 import { formatDistance, formatInteger, toDistanceQuantity } from '@saltbush/core/format/units';
@@ -5,7 +6,7 @@ import { measureDistanceM } from '@saltbush/core/geo/distance';
 import type { LocationFix } from '@saltbush/core/recording/fix';
 import { formatNameWithState } from '@saltbush/core/search/labels';
 import { getTrackTitle } from '@saltbush/core/tracks/track-labels';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useDebounce } from 'use-debounce';
 import { StaleFixNotice } from '../../components/location/StaleFixNotice';
 import { Button } from '../../components/ui/Button';
@@ -25,11 +26,18 @@ import { MAX_FONT_SCALES, SPACING } from '../../lib/theme/tokens';
 import { useNearestTrack } from '../../lib/tracks/use-nearest-track';
 import { useThreeWords } from '../../lib/words/use-three-words';
 import { CoordinatesCard, WordsCard } from './LocationCards';
-import { useThrottledPosition } from './use-throttled-position';
 
 /** Figures that change every second cannot be read aloud. */
 const REFRESH_INTERVAL_MS = 5_000;
 const TOWN_CENTER_RADIUS_M = 200;
+const DRIFT_M = 10;
+
+/** Ignores GPS drift, which would give a parked vehicle a new three-word address with every fix. */
+function useThrottledPosition({ lat, lon }: LatLon): LatLon {
+  const [point, setPoint] = useState({ lat, lon });
+  if (measureDistanceM(point, { lat, lon }) > DRIFT_M) setPoint({ lat, lon });
+  return point;
+}
 
 export function LocationReport({
   fix: latestFix,

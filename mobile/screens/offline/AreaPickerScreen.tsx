@@ -91,7 +91,7 @@ export function AreaPickerScreen(): ReactElement {
         <SelectionBox
           camera={viewport}
           topInset={topInset}
-          isRefused={draft.refusal !== null}
+          isRefused={draft.validationMessage !== null}
           onChange={handleBoxChange}
         />
       )}

@@ -21,7 +21,7 @@ interface Props {
 
 function getNotice({
   isOnlineOnly,
-  refusal,
+  validationMessage,
   estimateError,
   retryEstimate,
 }: DownloadDraft): NoticeProps | null {
@@ -30,7 +30,7 @@ function getNotice({
       icon: 'wifi-outline',
       message: 'Explorer can’t be downloaded. Choose Touring for remote country.',
     };
-  if (refusal) return { tone: 'warning', message: refusal };
+  if (validationMessage) return { tone: 'warning', message: validationMessage };
   if (!estimateError) return null;
   return {
     tone: 'warning',

@@ -1,6 +1,5 @@
 import { formatBytes } from '@saltbush/core/format/units';
 import type { OfflineRegion } from '@saltbush/core/offline/region';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { RegionProgress } from '../../components/offline/RegionProgress';
 import { Button } from '../../components/ui/Button';
@@ -9,9 +8,8 @@ import { IconButton } from '../../components/ui/IconButton';
 import { ListRow } from '../../components/ui/ListRow';
 import { Section } from '../../components/ui/Section';
 import { BACKBONE_REQUEST, useBackboneStatus } from '../../lib/offline/backbone';
-import { downloadBackbone, removeBackbone } from '../../lib/offline/region-actions';
+import { useDownloadBackbone, useRemoveBackbone } from '../../lib/offline/queries';
 import { useDownloadEstimate } from '../../lib/offline/use-download-estimate';
-import { useRuntime } from '../../lib/runtime/context';
 
 function getActionLabel(download: OfflineRegion | null): string | null {
   if (!download) return 'Download';
@@ -21,22 +19,12 @@ function getActionLabel(download: OfflineRegion | null): string | null {
 
 /** The nationwide roads with their size. Hidden while the server has none to offer. */
 export function BackboneSection(): ReactElement | null {
-  const runtime = useRuntime();
   const download = useBackboneStatus()?.download;
   const estimate = useDownloadEstimate(download === null ? BACKBONE_REQUEST : null).data;
-  const { mutate: runAction } = useMutation({ mutationFn: (action: () => Promise<void>) => action() });
+  const { mutate: downloadBackbone } = useDownloadBackbone();
+  const { mutate: removeBackbone } = useRemoveBackbone();
   const sizeBytes = (download ?? estimate)?.sizeBytes;
   if (download === undefined || (sizeBytes === 0 && (download?.state ?? 'ready') === 'ready')) return null;
-
-  async function confirmRemoval(): Promise<void> {
-    const isConfirmed = await runtime.feedback.requestConfirmation({
-      title: 'Remove nationwide roads?',
-      message: 'With no signal, routes and detours will have to stay inside your downloaded maps.',
-      confirmLabel: 'Remove',
-      isDestructive: true,
-    });
-    if (isConfirmed) await removeBackbone(runtime);
-  }
 
   const actionLabel = getActionLabel(download);
   return (
@@ -54,14 +42,14 @@ export function BackboneSection(): ReactElement | null {
                   variant="text"
                   label={actionLabel}
                   accessibilityLabel={`${actionLabel} nationwide roads`}
-                  onPress={() => runAction(() => downloadBackbone(runtime))}
+                  onPress={() => downloadBackbone()}
                 />
               )}
               {download && (
                 <IconButton
                   icon="trash-outline"
                   label="Remove nationwide roads"
-                  onPress={() => runAction(confirmRemoval)}
+                  onPress={() => removeBackbone()}
                 />
               )}
             </>

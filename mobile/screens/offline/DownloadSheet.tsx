@@ -1,5 +1,4 @@
 import { formatBytes, formatCount } from '@saltbush/core/format/units';
-import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { Button } from '../../components/ui/Button';
@@ -11,33 +10,28 @@ import { SwitchRow } from '../../components/ui/SwitchRow';
 import { Text } from '../../components/ui/Text';
 import { useOpenTab } from '../../lib/navigation/use-open-tab';
 import { BACKBONE_REQUEST, useBackboneStatus } from '../../lib/offline/backbone';
-import { addRegion } from '../../lib/offline/region-actions';
+import { useAddRegion } from '../../lib/offline/queries';
 import type { DownloadDraft } from '../../lib/offline/use-download-draft';
 import { useDownloadEstimate } from '../../lib/offline/use-download-estimate';
 import { useFreeStorage } from '../../lib/offline/use-free-storage';
 import { useProducts } from '../../lib/products/use-products';
-import { useRuntime } from '../../lib/runtime/context';
 import { useIsWideLayout } from '../../lib/theme/theme';
 
-function describeSize({ isOnlineOnly, estimate, estimateError, refusal }: DownloadDraft): string {
+function describeSize({ isOnlineOnly, estimate, estimateError, validationMessage }: DownloadDraft): string {
   if (isOnlineOnly) return 'Online only';
   if (estimate) return `About ${formatBytes(estimate.sizeBytes)}`;
-  return estimateError || refusal ? 'Size unknown' : 'Estimating…';
+  return estimateError || validationMessage ? 'Size unknown' : 'Estimating…';
 }
 
 function DownloadFooter({ draft }: { draft: DownloadDraft }): ReactElement {
-  const runtime = useRuntime();
   const openTab = useOpenTab();
   const freeBytes = useFreeStorage();
-  const { request, estimate, refusal } = draft;
-  const download = useMutation({
-    mutationFn: () => addRegion(runtime, request, estimate?.sizeBytes ?? 0),
-    onSuccess: () => openTab('/offline'),
-  });
+  const { request, estimate, validationMessage } = draft;
+  const download = useAddRegion(request, estimate?.sizeBytes ?? 0, () => openTab('/offline'));
   return (
     <Row gap="md">
       <Column fill aria-live="polite">
-        <Text variant="heading" color={refusal ? 'warning' : 'text'}>
+        <Text variant="heading" color={validationMessage ? 'warning' : 'text'}>
           {describeSize(draft)}
         </Text>
         <Text variant="small" color="textSecondary">
@@ -48,7 +42,7 @@ function DownloadFooter({ draft }: { draft: DownloadDraft }): ReactElement {
         variant="filled"
         icon="cloud-download-outline"
         label="Download"
-        disabled={!estimate || refusal !== null}
+        disabled={!estimate || validationMessage !== null}
         isBusy={download.isPending || download.isSuccess}
         onPress={() => download.mutate()}
       />

@@ -1,6 +1,5 @@
 import { formatBytes, formatCount } from '@saltbush/core/format/units';
 import { sumSizes } from '@saltbush/core/offline/download-plan';
-import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/ui/Button';
@@ -8,9 +7,8 @@ import { Card } from '../../components/ui/Card';
 import { IconTile } from '../../components/ui/IconTile';
 import { Column, Row } from '../../components/ui/Layout';
 import { Text } from '../../components/ui/Text';
-import { deleteRegion } from '../../lib/offline/region-actions';
+import { useDeleteHiddenRegions } from '../../lib/offline/queries';
 import type { HiddenRegionGroup } from '../../lib/offline/use-regions';
-import { useRuntime } from '../../lib/runtime/context';
 
 function describeLock({ product }: HiddenRegionGroup): { message: string; actionLabel?: string } {
   if (!product) return { message: 'This map is no longer offered.' };
@@ -28,21 +26,10 @@ function describeLock({ product }: HiddenRegionGroup): { message: string; action
 /** The downloads of one locked map: why they are hidden, and the space that deleting them frees. */
 export function HiddenRegionsCard({ group }: { group: HiddenRegionGroup }): ReactElement {
   const router = useRouter();
-  const runtime = useRuntime();
   const { product, regions } = group;
   const { message, actionLabel } = describeLock(group);
   const deleteLabel = `Delete ${formatCount(regions.length, 'hidden map')}`;
-  const deletion = useMutation({
-    async mutationFn() {
-      const isConfirmed = await runtime.feedback.requestConfirmation({
-        title: `${deleteLabel}?`,
-        message: 'This applies to every account on this device. Your trips and other maps stay.',
-        confirmLabel: 'Delete',
-        isDestructive: true,
-      });
-      if (isConfirmed) for (const { id } of regions) await deleteRegion(runtime, id);
-    },
-  });
+  const deletion = useDeleteHiddenRegions(regions, `${deleteLabel}?`);
   return (
     <Card padding="lg" gap="md">
       <Row gap="md">

@@ -1,13 +1,11 @@
 import { recordNameSchema } from '@saltbush/core/api/trips';
 import type { OfflineRegion } from '@saltbush/core/offline/region';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { FormDialog } from '../../components/ui/FormDialog';
 import { FormField } from '../../components/ui/FormField';
 import { useValidatedForm } from '../../lib/forms/use-validated-form';
-import { updateRegion } from '../../lib/offline/region-repository';
-import { useRuntime } from '../../lib/runtime/context';
+import { useRenameRegion } from '../../lib/offline/queries';
 
 const formSchema = z.object({ name: recordNameSchema });
 
@@ -18,11 +16,7 @@ export function RenameRegionDialog({
   region: OfflineRegion;
   onClose: () => void;
 }): ReactElement {
-  const { database } = useRuntime();
-  const rename = useMutation({
-    mutationFn: (name: string) => updateRegion(database, region.id, { name }),
-    onSuccess: onClose,
-  });
+  const rename = useRenameRegion(region.id, onClose);
   const { control, submitForm, formState } = useValidatedForm({
     schema: formSchema,
     defaultValues: { name: region.name },

@@ -1,10 +1,11 @@
+import type { MapProduct } from '@saltbush/core/api/products';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { PRODUCT_PREVIEW_HEIGHT, ProductCard } from '../../components/products/ProductCard';
 import { PurchaseActions } from '../../components/products/PurchaseActions';
 import { SubscriptionIntro } from '../../components/products/SubscriptionIntro';
 import { Button } from '../../components/ui/Button';
-import { Column } from '../../components/ui/Layout';
+import { Column, Row } from '../../components/ui/Layout';
 import { Notice } from '../../components/ui/Notice';
 import { QueryContent } from '../../components/ui/QueryContent';
 import { Screen } from '../../components/ui/Screen';
@@ -12,6 +13,9 @@ import { Section } from '../../components/ui/Section';
 import { Skeleton, SkeletonRows } from '../../components/ui/Skeleton';
 import { StatePanel } from '../../components/ui/StatePanel';
 import { Text } from '../../components/ui/Text';
+import { useLayerChoice } from '../../lib/layers/use-layer-choice';
+import { useShowOnMap } from '../../lib/map/use-show-on-map';
+import { useOpenAreaPicker } from '../../lib/offline/chosen-area';
 import { useConnectivity } from '../../lib/runtime/use-connectivity';
 import { useSession } from '../../lib/auth/use-session';
 import { describeError } from '../../lib/feedback/errors';
@@ -20,7 +24,25 @@ import { useProducts } from '../../lib/products/use-products';
 import { useCatalogueRefresh, useRestorePurchases } from '../../lib/products/use-storefront';
 import { useRuntime } from '../../lib/runtime/context';
 import { RADII } from '../../lib/theme/tokens';
-import { OwnedProductActions } from './OwnedProductActions';
+
+function OwnedProductActions({ product }: { product: MapProduct }): ReactElement {
+  const { id: productId, raster } = product;
+  const openPicker = useOpenAreaPicker();
+  const showOnMap = useShowOnMap();
+  const { updateChoice } = useLayerChoice();
+
+  function showProduct(): void {
+    updateChoice(() => ({ productId }));
+    showOnMap(raster ? { bbox: raster.bbox } : 'position');
+  }
+
+  return (
+    <Row gap="sm">
+      <Button label="Use map" icon="map-outline" fill onPress={showProduct} />
+      <Button label="Download" icon="cloud-download-outline" fill onPress={() => openPicker({ product })} />
+    </Row>
+  );
+}
 
 function ProductSections({
   products,

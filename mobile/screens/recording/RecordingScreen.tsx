@@ -11,15 +11,14 @@ import { Screen } from '../../components/ui/Screen';
 import { SkeletonRows } from '../../components/ui/Skeleton';
 import { StatePanel } from '../../components/ui/StatePanel';
 import { useRuntime } from '../../lib/runtime/context';
-import { useLocalQuery } from '../../lib/runtime/use-local-query';
 import { useKeepAwake } from '../../lib/location/use-keep-awake';
 import type { RecordingSession } from '../../lib/recording/recording-session';
-import { readActiveRecording } from '../../lib/recording/repository';
 import {
   useLiveFigures,
   useRecordingSession,
   useStartRecording,
   useStopRecording,
+  useStoredRecording,
   useTogglePause,
 } from '../../lib/recording/use-recording';
 import { readTrip } from '../../lib/trips/repository';
@@ -89,11 +88,7 @@ function ActiveRecording({ session, isStopping, onStop }: ActiveRecordingProps):
 function NotRecordingPanel(): ReactElement {
   const { mutate: startRecording, isPending } = useStartRecording();
   // After a launch straight into this screen, a stored recording takes a moment to restore.
-  const { data: storedRecording, isError } = useLocalQuery({
-    queryKey: ['storedRecording'],
-    tableNames: ['activeRecording'],
-    read: readActiveRecording,
-  });
+  const { data: storedRecording, isError } = useStoredRecording();
   if (storedRecording !== null && !isError) return <SkeletonRows />;
   return (
     <StatePanel

@@ -1,5 +1,6 @@
 import { userSchema } from '@saltbush/core/api/account';
 import { requireUser } from '../auth/sessions';
+import { deleteUser } from '../auth/users';
 import type { ServerContext } from '../context';
 import type { App } from '../http/server';
 import { deleteOwnerPhotoFiles } from '../photos/files';
@@ -16,9 +17,7 @@ export function registerAccountRoutes(app: App, context: ServerContext): void {
     { schema: { summary: 'Delete the account with every record and file it owns' } },
     async (request, reply) => {
       const user = await requireUser(context, request);
-      // Every owned table references users with ON DELETE CASCADE.
-      await context.database.deleteFrom('users').where('id', '=', user.id).execute();
-      await context.database.deleteFrom('signInCodes').where('email', '=', user.email).execute();
+      await deleteUser(context, user);
       await deleteOwnerPhotoFiles(context, user.id);
       return reply.status(204).send();
     },

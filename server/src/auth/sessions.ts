@@ -5,7 +5,7 @@ import type { FastifyRequest } from 'fastify';
 import type { StorageContext } from '../context';
 import type { Database } from '../database/connection';
 import { HttpError } from '../http/errors';
-import { toUser } from './users';
+import { deleteExpiredSessions, deleteSession, findActiveSession, findSession, insertSession, renewSession } from './repository';
 
 const SESSION_LIFETIME_MS = 180 * DAY_MS;
 /** lastUsedAt is rewritten at most this often, so that most requests only read. */
@@ -28,19 +28,12 @@ function getExpiryCutoff(now: Date): string {
 /** Returns the new session's token. Only its hash is stored. */
 export async function createSession({ database, getTime }: StorageContext, userId: string): Promise<string> {
   const token = randomBytes(32).toString('base64url');
-  await database
-    .insertInto('sessions')
-    .values({ tokenHash: hashToken(token), userId, lastUsedAt: getTime().toISOString() })
-    .execute();
+  await insertSession(database, { tokenHash: hashToken(token), userId, lastUsedAt: getTime().toISOString() });
   return token;
 }
 
 async function createSessionError(database: Database, tokenHash: string): Promise<HttpError> {
-  const session = await database
-    .selectFrom('sessions')
-    .select('userId')
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
+  const session = await findSession(database, tokenHash);
   return session?.userId === null
     ? new HttpError(401, ACCOUNT_DELETED_CODE, 'This account was deleted.')
     : new HttpError(401, 'session_expired', 'Your session has ended. Sign in again.');
@@ -54,23 +47,11 @@ export async function findRequestUser(
   const tokenHash = readTokenHash(request);
   if (!tokenHash) return null;
   const now = getTime();
-  const row = await database
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .selectAll('users')
-    .select('lastUsedAt')
-    .where('tokenHash', '=', tokenHash)
-    .where('lastUsedAt', '>', getExpiryCutoff(now))
-    .executeTakeFirst();
-  if (!row) throw await createSessionError(database, tokenHash);
-  if (now.getTime() - Date.parse(row.lastUsedAt) > RENEWAL_INTERVAL_MS) {
-    await database
-      .updateTable('sessions')
-      .set({ lastUsedAt: now.toISOString() })
-      .where('tokenHash', '=', tokenHash)
-      .execute();
-  }
-  return toUser(row);
+  const session = await findActiveSession(database, tokenHash, getExpiryCutoff(now));
+  if (!session) throw await createSessionError(database, tokenHash);
+  if (now.getTime() - Date.parse(session.lastUsedAt) > RENEWAL_INTERVAL_MS)
+    await renewSession(database, tokenHash, now.toISOString());
+  return session.user;
 }
 
 export async function requireUser(context: StorageContext, request: RequestHeaders): Promise<User> {
@@ -87,9 +68,9 @@ export async function requireModerator(context: StorageContext, request: Request
 }
 
 export async function revokeSession({ database }: StorageContext, request: RequestHeaders): Promise<void> {
-  await database.deleteFrom('sessions').where('tokenHash', '=', readTokenHash(request)).execute();
+  await deleteSession(database, readTokenHash(request));
 }
 
 export async function purgeExpiredSessions({ database, getTime }: StorageContext): Promise<void> {
-  await database.deleteFrom('sessions').where('lastUsedAt', '<=', getExpiryCutoff(getTime())).execute();
+  await deleteExpiredSessions(database, getExpiryCutoff(getTime()));
 }

@@ -3,6 +3,7 @@ import { promisify } from 'node:util';
 import { CODE_LIFETIME_MINUTES } from '@saltbush/core/api/account';
 import type { StorageContext } from '../context';
 import { HttpError } from '../http/errors';
+import { deleteExpiredRows, deleteSignInCode, incrementAttemptCount, saveSignInCode } from './repository';
 
 const MAX_ATTEMPTS = 5;
 
@@ -26,11 +27,7 @@ export async function issueSignInCode(
     expiresAt: new Date(getTime().getTime() + CODE_LIFETIME_MINUTES * 60_000).toISOString(),
   };
   await sendCode(code);
-  await database
-    .insertInto('signInCodes')
-    .values({ email, ...values })
-    .onConflict((conflict) => conflict.column('email').doUpdateSet(values))
-    .execute();
+  await saveSignInCode(database, email, values);
 }
 
 /** Deletes the code of `email` if it equals `code`; otherwise throws 400. */
@@ -39,22 +36,10 @@ export async function consumeSignInCode(
   email: string,
   code: string,
 ): Promise<void> {
-  // The attempt is counted by one conditional UPDATE before comparing, so concurrent requests cannot exceed MAX_ATTEMPTS.
-  const attempt = await database
-    .updateTable('signInCodes')
-    .set((builder) => ({ attemptCount: builder('attemptCount', '+', 1) }))
-    .where('email', '=', email)
-    .where('attemptCount', '<', MAX_ATTEMPTS)
-    .where('expiresAt', '>', getTime().toISOString())
-    .returning(['salt', 'attemptCount'])
-    .executeTakeFirst();
+  // The attempt is counted before comparing, so concurrent requests cannot exceed MAX_ATTEMPTS.
+  const attempt = await incrementAttemptCount(database, email, MAX_ATTEMPTS, getTime());
   if (attempt) {
-    const { numDeletedRows } = await database
-      .deleteFrom('signInCodes')
-      .where('email', '=', email)
-      .where('codeHash', '=', await hashCode(code, attempt.salt))
-      .executeTakeFirstOrThrow();
-    if (numDeletedRows > 0) return;
+    if (await deleteSignInCode(database, email, await hashCode(code, attempt.salt))) return;
     if (attempt.attemptCount < MAX_ATTEMPTS) {
       throw new HttpError(
         400,
@@ -67,5 +52,5 @@ export async function consumeSignInCode(
 }
 
 export async function purgeExpiredSignInCodes({ database, getTime }: StorageContext): Promise<void> {
-  await database.deleteFrom('signInCodes').where('expiresAt', '<=', getTime().toISOString()).execute();
+  await deleteExpiredRows(database, 'signInCodes', getTime());
 }

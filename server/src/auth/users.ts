@@ -38,3 +38,9 @@ export async function setUserRole(
 ): Promise<void> {
   await database.updateTable('users').set({ role }).where('id', '=', userId).execute();
 }
+
+export async function deleteUser({ database }: StorageContext, { id, email }: User): Promise<void> {
+  // Every owned table references users with ON DELETE CASCADE.
+  await database.deleteFrom('users').where('id', '=', id).execute();
+  await database.deleteFrom('signInCodes').where('email', '=', email).execute();
+}

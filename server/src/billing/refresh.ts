@@ -1,37 +1,10 @@
-import { DAY_MS } from '@saltbush/core/format/dates';
-import type { NotNull } from 'kysely';
 import pLimit from 'p-limit';
 import type { StorageContext } from '../context';
 import { listPaidProducts } from '../products/repository';
 import type { ReceiptVerifiers } from './receipt-verifiers';
-import { type PurchaseClaim, saveSubscription } from './repository';
+import { listDuePurchases, saveSubscription } from './repository';
 
 const CONCURRENT_REQUESTS = 4;
-/** Within this many days of expiry, on either side, a purchase is checked on every run; otherwise daily. */
-const RENEWAL_WINDOW_DAYS = 2;
-/** Longer than a store's billing retry, account hold or pause. A later return needs "Restore purchases". */
-const LAPSED_CHECK_DAYS = 120;
-
-function listDuePurchases({
-  database,
-  getTime,
-}: StorageContext): Promise<(PurchaseClaim & { purchaseId: string })[]> {
-  const offsetByDays = (dayCount: number): string =>
-    new Date(getTime().getTime() + dayCount * DAY_MS).toISOString();
-  return database
-    .selectFrom('entitlements')
-    .select(['userId', 'productId', 'billingProvider', 'purchaseId'])
-    .where('billingProvider', 'is not', null)
-    .where('expiresAt', '>', offsetByDays(-LAPSED_CHECK_DAYS))
-    .where((builder) =>
-      builder
-        .between('expiresAt', offsetByDays(-RENEWAL_WINDOW_DAYS), offsetByDays(RENEWAL_WINDOW_DAYS))
-        .or('checkedAt', '<', offsetByDays(-1)),
-    )
-    .orderBy('checkedAt')
-    .$narrowType<{ billingProvider: NotNull; purchaseId: NotNull }>()
-    .execute();
-}
 
 /** Picks up renewals and refunds. A purchase that cannot be checked keeps its entitlement and delays no other. */
 export async function refreshEntitlements(

@@ -1,9 +1,15 @@
 import { idSchema } from '@saltbush/core/api/common';
 import type { BillingProvider, Entitlement } from '@saltbush/core/api/products';
-import { sql } from 'kysely';
+import { DAY_MS } from '@saltbush/core/format/dates';
+import { type NotNull, sql } from 'kysely';
 import type { StorageContext } from '../context';
 import { toEntitlement } from '../products/entitlements';
 import type { StoreSubscription } from './store-subscription';
+
+/** Within this many days of expiry, on either side, a purchase is checked on every run; otherwise daily. */
+const RENEWAL_WINDOW_DAYS = 2;
+/** Longer than a store's billing retry, account hold or pause. A later return needs "Restore purchases". */
+const LAPSED_CHECK_DAYS = 120;
 
 export interface PurchaseClaim {
   userId: string;
@@ -62,3 +68,25 @@ export async function saveSubscription(
     return row ? toEntitlement(row, getTime()) : null;
   });
 }
+
+export function listDuePurchases({
+  database,
+  getTime,
+}: StorageContext): Promise<(PurchaseClaim & { purchaseId: string })[]> {
+  const offsetByDays = (dayCount: number): string =>
+    new Date(getTime().getTime() + dayCount * DAY_MS).toISOString();
+  return database
+    .selectFrom('entitlements')
+    .select(['userId', 'productId', 'billingProvider', 'purchaseId'])
+    .where('billingProvider', 'is not', null)
+    .where('expiresAt', '>', offsetByDays(-LAPSED_CHECK_DAYS))
+    .where((builder) =>
+      builder
+        .between('expiresAt', offsetByDays(-RENEWAL_WINDOW_DAYS), offsetByDays(RENEWAL_WINDOW_DAYS))
+        .or('checkedAt', '<', offsetByDays(-1)),
+    )
+    .orderBy('checkedAt')
+    .$narrowType<{ billingProvider: NotNull; purchaseId: NotNull }>()
+    .execute();
+}
+

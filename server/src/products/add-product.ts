@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { rm } from 'node:fs/promises';
-import { INCLUDED_PRODUCTS, type MapProduct } from '@saltbush/core/api/products';
+import { INCLUDED_PRODUCTS } from '@saltbush/core/api/products';
 import { writeFileAtomically } from '../atomic-file';
 import type { StorageContext } from '../context';
 import { OperatorError } from '../operator-error';
@@ -12,15 +12,10 @@ import {
   getProductFilePath,
   listPaidProducts,
   type PaidProduct,
+  type ProductDetails,
   requirePaidProduct,
+  saveProduct,
 } from './repository';
-
-/** An omitted field keeps the value of the product being replaced. */
-export interface ProductDetails extends Pick<MapProduct, 'id' | 'name'> {
-  description?: string;
-  appleProductId?: string;
-  googleProductId?: string;
-}
 
 async function assertIdsAreUnique(context: StorageContext, details: ProductDetails): Promise<void> {
   if (INCLUDED_PRODUCTS.some(({ id }) => id === details.id))
@@ -55,12 +50,7 @@ export async function addProduct(
   await writeFileAtomically(getProductFilePath(context, edition, 'pmtiles'), createReadStream(archivePath));
 
   const previous = await findPaidProduct(context, details.id);
-  const columns = { ...details, raster: JSON.stringify(edition.raster) };
-  await context.database
-    .insertInto('products')
-    .values({ ...columns, description: details.description ?? '' })
-    .onConflict((conflict) => conflict.column('id').doUpdateSet(columns))
-    .execute();
+  await saveProduct(context, details, edition.raster);
   if (previous && previous.raster.version !== edition.raster.version) {
     for (const extension of ['pmtiles', 'jpg'] as const)
       await rm(getProductFilePath(context, previous, extension), { force: true });

@@ -8,9 +8,9 @@ import { resolveEmailArgument } from '../auth/commands';
 import { runWithContext } from '../command-context';
 import type { StorageContext } from '../context';
 import { OperatorError } from '../operator-error';
-import { addProduct, type ProductDetails } from './add-product';
+import { addProduct } from './add-product';
 import { grantEntitlement } from './entitlements';
-import { listPaidProducts, type PaidProduct } from './repository';
+import { listPaidProducts, type PaidProduct, type ProductDetails } from './repository';
 
 const storeProductIdSchema = z
   .string()

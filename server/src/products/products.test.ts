@@ -110,7 +110,7 @@ test('add-product with an existing id replaces its tiles and keeps its store ids
 
 test.each([
   ['truncated', (bytes) => bytes.subarray(0, -10), 'the file is truncated'],
-  ['vector', (bytes) => bytes.fill(1, 99, 100), 'its tiles are not PNG, JPEG or WebP images'],
+  ['vector', (bytes) => bytes.fill(1, 99, 100), 'tile type is not PNG, JPEG or WebP'],
   ['empty', () => '', 'is not a usable raster PMTiles archive'],
   ['text', () => 'not an archive', 'is not a usable raster PMTiles archive'],
 ])('add-product refuses a %s file and registers nothing', async (_name, changeBytes, expectedMessage) => {

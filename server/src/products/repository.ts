@@ -10,6 +10,13 @@ export interface PaidProduct extends MapProduct {
   raster: ProductRaster;
 }
 
+/** An omitted field keeps the value of the product being replaced. */
+export interface ProductDetails extends Pick<MapProduct, 'id' | 'name'> {
+  description?: string;
+  appleProductId?: string;
+  googleProductId?: string;
+}
+
 function toProduct({ appleProductId, googleProductId, ...row }: Selectable<Tables['products']>): PaidProduct {
   return {
     ...row,
@@ -43,6 +50,15 @@ export async function requirePaidProduct(context: StorageContext, productId: str
   const product = await findPaidProduct(context, productId);
   if (!product) throw new HttpError(404, 'product_not_found', 'That map is not on sale.');
   return product;
+}
+
+export async function saveProduct({ database }: StorageContext, details: ProductDetails, raster: ProductRaster): Promise<void> {
+  const columns = { ...details, raster: JSON.stringify(raster) };
+  await database
+    .insertInto('products')
+    .values({ ...columns, description: details.description ?? '' })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(columns))
+    .execute();
 }
 
 /** Files are named by content hash, so a path's content never changes. */

@@ -77,11 +77,11 @@ async function readArchive(filePath: string): Promise<RasterArchive> {
   const reader = new PMTiles(createFileSource(filePath));
   const header = await reader.getHeader();
   const contentType = CONTENT_TYPES[header.tileType];
-  if (!contentType) throw new Error('its tiles are not PNG, JPEG or WebP images');
+  if (!contentType) throw new Error('tile type is not PNG, JPEG or WebP');
   if ((await stat(filePath)).size < header.tileDataOffset + (header.tileDataLength ?? 0))
     throw new Error('the file is truncated');
   const bbox = bboxSchema.safeParse([header.minLon, header.minLat, header.maxLon, header.maxLat]).data;
-  if (!bbox || bbox[0] >= bbox[2] || bbox[1] >= bbox[3]) throw new Error('its header has no valid bounds');
+  if (!bbox || bbox[0] >= bbox[2] || bbox[1] >= bbox[3]) throw new Error('header bounds are invalid');
 
   const readTile: RasterArchive['readTile'] = async (z, x, y) => {
     if (z > header.maxZoom || Math.max(x, y) >= 2 ** z) return null;
@@ -96,7 +96,7 @@ async function readArchive(filePath: string): Promise<RasterArchive> {
 
   const { value: firstEntry } = await listTiles().next();
   const firstTile = firstEntry && (await readTile(firstEntry.z, firstEntry.x, firstEntry.y));
-  if (!firstTile) throw new Error('it holds no tiles');
+  if (!firstTile) throw new Error('tile count is 0');
   const { attribution } = metadataSchema.parse(header.jsonMetadataLength ? await reader.getMetadata() : null);
   return {
     header: {

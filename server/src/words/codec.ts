@@ -55,12 +55,12 @@ export function decodeWords(words: readonly string[]): DecodedWords {
   if (unknownWords.length > 0) {
     const names = unknownWords.map((word) => `“${word}”`).join(' and ');
     return {
-      refusal: `${names} ${unknownWords.length === 1 ? 'is not a Saltbush word' : 'are not Saltbush words'}. Check the spelling.`,
+      errorMessage: `${names} ${unknownWords.length === 1 ? 'is not a Saltbush word' : 'are not Saltbush words'}. Check the spelling.`,
     };
   }
   const [first, second, third] = unscrambleDigits(words.map((word) => WORD_INDEXES.get(word)) as Digits);
   const point = findCellCenter(first + second * BASE + third * BASE ** 2);
   return point
     ? { point }
-    : { refusal: `No place has the address “${words.join('.')}”. Check the words and their order.` };
+    : { errorMessage: `No place has the address “${words.join('.')}”. Check the words and their order.` };
 }

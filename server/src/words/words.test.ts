@@ -56,8 +56,8 @@ test('maps no two word triples to one cell', () => {
   const wordArbitrary = fc.nat(WORD_LIST.length - 1).map((index) => WORD_LIST[index]);
   fc.assert(
     fc.property(fc.tuple(wordArbitrary, wordArbitrary, wordArbitrary), (words) => {
-      const { point, refusal } = decodeWords(words);
-      expect(point ? encodeWords(point) : refusal).toContain(words.join('.'));
+      const { point, errorMessage } = decodeWords(words);
+      expect(point ? encodeWords(point) : errorMessage).toContain(words.join('.'));
     }),
     { seed: 1, numRuns: 2000 },
   );

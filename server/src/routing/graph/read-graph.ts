@@ -1,14 +1,18 @@
 import type { Position } from '@saltbush/core/api/common';
 import { measureLengthM } from '@saltbush/core/geo/line-steps';
+import { classifyAccess, isFloodProne, isFord } from '@saltbush/core/roads/access';
 import type { Hazard } from '@saltbush/core/roads/hazards';
+import type { SeasonalAccess } from '@saltbush/core/roads/seasonal-access';
 import { estimateSpeedKmh, type Road } from '@saltbush/core/roads/speeds';
 import { getOnewaySign, isRoundabout } from '@saltbush/core/roads/oneway';
+import type { OsmTags } from '@saltbush/core/roads/tags';
+import { parseVehicleLimits } from '@saltbush/core/roads/vehicle-limits';
 import { EDGE_FLAGS, type RoadRecord } from '@saltbush/core/routing/engine/graph-format';
 import { simplifyLine } from '@saltbush/core/trips/simplify';
 import type { Database } from '../../database/connection';
 import type { MapStorage } from '../../map-data/versions';
+import { getOpenSeasonTags, parseSeasonalAccess } from '../../osm/conditional-access';
 import { SortedIds, sortIds } from '../../osm/node-index';
-import { parseHazard } from '../hazards';
 import {
   listRoadNodes,
   type RoadNode,
@@ -27,6 +31,23 @@ const URBAN_LOCAL_HIGHWAYS = [...LOCAL_HIGHWAYS, 'unclassified', 'road', 'track'
 const THROUGH_HIGHWAYS = ['trunk', 'primary', 'secondary', 'tertiary', 'unclassified', 'road'];
 /** preferred / maxSealed is the detour that the off-road profile accepts. */
 const OFFROAD_WEIGHTS_KMH = { preferred: 100, maxSealed: 65, minor: 40, discouraged: 10 };
+
+const ALWAYS_OPEN: SeasonalAccess = { closures: [], unparsedConditions: [], isSeasonal: false };
+
+/** Reads the tags of a way, with a null `position`, or of a passable node. Null when they hold no hazard. */
+function parseHazard(tags: OsmTags, position: Position | null): Hazard | null {
+  const seasonalAccess = parseSeasonalAccess(tags);
+  const attributes = {
+    isFord: isFord(tags),
+    isFloodProne: isFloodProne(tags),
+    needsPermit: classifyAccess(getOpenSeasonTags(tags)) === 'permit',
+    isFence: position !== null && tags.barrier === 'fence',
+    limits: parseVehicleLimits(tags),
+  };
+  return seasonalAccess || Object.values(attributes).some(Boolean)
+    ? { position, ...(seasonalAccess ?? ALWAYS_OPEN), ...attributes }
+    : null;
+}
 
 function getOffroadWeightKmh({ highway, surface, isUrban, name, tags }: Road, speedKmh: number): number {
   if (surface === 'sealed') return Math.min(speedKmh, OFFROAD_WEIGHTS_KMH.maxSealed);
