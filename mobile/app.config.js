@@ -1,6 +1,6 @@
 const APPLICATION_ID = 'au.saltbush.app';
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
-// Share links open the app only when the server's origin is HTTPS and vouches for it under /.well-known/.
+// Share links open the app only when the server's origin is HTTPS and serves its association files under /.well-known/.
 const linkHost = apiUrl?.startsWith('https://') ? new URL(apiUrl).hostname : null;
 
 const TRIP_FILE_TYPES = [
@@ -130,7 +130,7 @@ module.exports = {
         locationWhenInUsePermission: 'Saltbush shows where you are on the map and records your trips.',
         locationAlwaysAndWhenInUsePermission: 'Saltbush keeps recording your trip while the screen is off.',
         locationAlwaysPermission: false,
-        // Never shown, but App Store Connect refuses a build that links CoreMotion without it.
+        // Never shown, but App Store Connect rejects a build that links CoreMotion without it.
         motionUsagePermission:
           'Saltbush records trips with GPS alone, and works without access to your motion activity.',
         isIosBackgroundLocationEnabled: true,

@@ -25,7 +25,7 @@ interface Props {
   isOfflineStore: StoreApi<boolean>;
 }
 
-/** A handle in the left gutter, where no screen has a control. It turns rust while a fault is simulated. */
+/** A button in the left gutter, where no screen has a control. It takes the accent colour while a fault is simulated. */
 export function DevControl({ gps, isOfflineStore }: Props): ReactElement {
   const styles = useStyles();
   const { hasFix, permission, isControlOpen } = useStore(gps.store);

@@ -24,7 +24,7 @@ import { createMemorySyncStore, type MemorySyncStore, type RecordMaps } from './
 
 interface FakeBackend {
   createAccount: () => Session;
-  /** Stands in for `Services.fetch`; the URL's origin is ignored. */
+  /** Replaces `Services.fetch`; the URL's origin is ignored. */
   fetch: (url: string, init?: RequestInit) => Promise<Response>;
 }
 

@@ -1,6 +1,6 @@
 import { idSchema, textSchema } from '@saltbush/core/api/common';
 import { DAY_MS } from '@saltbush/core/format/dates';
-import { getTermEnd } from '@saltbush/core/products/access';
+import { getTermEnd } from '@saltbush/core/products/subscription-status';
 import type { ReceiptVerifiers } from '@saltbush/server/billing/receipt-verifiers';
 import type { ReceiptVerifier, StoreSubscription } from '@saltbush/server/billing/store-subscription';
 import type { ServerContext } from '@saltbush/server/context';
@@ -11,7 +11,7 @@ import { z } from 'zod';
 const PURCHASES_PATH = '/dev/store/:accountId/purchases';
 const params = z.object({ accountId: idSchema });
 
-/** The store's own records, apart from the app's tables. They outlast a restart, as a real store's do. */
+/** The store's records, separate from the app's tables. They persist across restarts, as a real store's do. */
 const STORE_SCHEMA = sql`
   CREATE SCHEMA IF NOT EXISTS fake_store;
   CREATE TABLE IF NOT EXISTS fake_store.purchases (
@@ -69,7 +69,7 @@ function registerStoreRoutes(app: App, { database, getTime }: ServerContext): vo
   );
 }
 
-/** An app store for development. Each route answers with the account's purchases. */
+/** An app store for development. Each route returns the account's purchases. */
 export function createFakeStore(context: ServerContext): {
   receiptVerifiers: ReceiptVerifiers;
   registerRoutes: (app: App) => void;

@@ -21,7 +21,10 @@ interface MailInbox {
 
 export const INBOX_PATH = '/dev/inbox';
 
-/** Starts an SMTP server on a free loopback port that keeps what it receives in memory, or answers every recipient with `recipientError`. */
+/**
+ * Starts an SMTP server on a free loopback port that stores received messages in memory, or rejects every recipient
+ * with `recipientError`.
+ */
 export async function startMailInbox(
   onMessage?: (message: ReceivedMessage) => void,
   recipientError?: Error,

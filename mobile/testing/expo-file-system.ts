@@ -2,8 +2,8 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { getDeviceDirectory } from './device-directory';
 
-// Stands in for expo-file-system under Jest, on real files. Like the library, it throws when a parent
-// directory is missing, when a destination exists, and when a deleted path does not exist.
+// A fake of expo-file-system for Jest, on real files. Like the library, it throws when a parent directory is missing,
+// when a destination exists, and when a deleted path does not exist.
 
 class Entry {
   constructor(...segments) {

@@ -2,7 +2,7 @@ import path from 'node:path';
 import { getDeviceDirectory } from './device-directory';
 import { openTestConnection } from './sqlite-connection';
 
-/** Stands in for expo-sqlite under Jest, with a real SQLite file that a later open finds again. */
+/** A fake of expo-sqlite for Jest, with a real SQLite file that persists between opens. */
 export async function openDatabaseAsync(databaseName) {
   const connection = openTestConnection(path.join(getDeviceDirectory('SQLite'), databaseName));
   return {

@@ -22,7 +22,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-// The library takes Node's Buffer, which phones lack, as a sign that TextDecoder is native.
+// The library assumes that TextDecoder is native when Node's Buffer, which phones lack, is defined.
 jest.mock('@exodus/bytes/encoding-lite.js', () => {
   const { Buffer } = globalThis;
   globalThis.Buffer = undefined;

@@ -38,14 +38,14 @@ test.each([
   expect(() => readConfig({ ...ENVIRONMENT, [name]: value })).toThrow(`${name} is invalid`);
 });
 
-test('explains an unreachable database server', async () => {
+test('reports the cause for an unreachable database server', async () => {
   const port = await getPort();
   await expect(
     openContext({ databaseUrl: `postgres://user:secret@127.0.0.1:${port}/x`, dataDirectory: tmpdir() }),
   ).rejects.toThrow(`Cannot reach PostgreSQL at 127.0.0.1:${port}`);
 });
 
-test('explains a missing database', async () => {
+test('reports the cause for a missing database', async () => {
   await expect(
     openContext({ databaseUrl: getDatabaseUrl('saltbush_missing'), dataDirectory: tmpdir() }),
   ).rejects.toThrow('createdb saltbush_missing');
@@ -55,7 +55,7 @@ test.each([
   ['28P01', 'password authentication failed for user "saltbush"', 'refused the password of user "saltbush"'],
   ['0A000', 'extension "postgis" is not available', 'does not have PostGIS'],
   ['42501', 'permission denied to create extension "postgis"', 'CREATE EXTENSION postgis'],
-])('explains PostgreSQL error %s without printing the password', (code, message, expectedText) => {
+])('describes PostgreSQL error %s without printing the password', (code, message, expectedText) => {
   const explanation = explainDatabaseError(
     Object.assign(new Error(message), { code }),
     ENVIRONMENT.DATABASE_URL,
@@ -64,11 +64,11 @@ test.each([
   expect(explanation).not.toContain('secret');
 });
 
-test('explains a busy port', async () => {
-  const holder = createServer().listen(0, '127.0.0.1');
-  onTestFinished(() => holder.close());
-  await once(holder, 'listening');
-  const config = readConfig({ ...ENVIRONMENT, PORT: String(holder.address().port) });
+test('reports the cause for a port in use', async () => {
+  const blockingServer = createServer().listen(0, '127.0.0.1');
+  onTestFinished(() => blockingServer.close());
+  await once(blockingServer, 'listening');
+  const config = readConfig({ ...ENVIRONMENT, PORT: String(blockingServer.address().port) });
   await expect(startListening(await createHttpServer(config, 'silent'), config)).rejects.toThrow(
     `Port ${config.port} is in use`,
   );

@@ -13,7 +13,7 @@ function pressEnterTwice(page) {
   });
 }
 
-test('a profile follows its account to a second device, until the account is deleted', async ({
+test('a profile syncs to a second device, until the account is deleted', async ({
   page,
   backend,
   openDevice,
@@ -81,7 +81,7 @@ test('during a recording, only the account that started it can sign in, despite 
   await expect(getButton(page, 'Rename')).toBeVisible();
 });
 
-test('a second tab waits for the first to close, and an unknown link leads back to the app', async ({
+test('a second tab waits for the first to close, and an unknown route links back to the app', async ({
   page,
   context,
 }) => {

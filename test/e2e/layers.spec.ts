@@ -70,7 +70,7 @@ test('base maps and overlay switches apply, keep the camera and overlays, persis
   await expect.poll(() => evaluateOnMap(page, (map) => Boolean(map.getLayer('paths')))).toBe(true);
   await expect(fallbackNotice).toBeHidden();
 
-  await test.step('downloaded imagery outlives the archive on the server', async () => {
+  await test.step('downloaded imagery still renders after the server drops its archive', async () => {
     await removeServerImagery(backend);
     await page.reload();
     await panMapTo(page, CAMERA_CENTER, 6);
@@ -110,7 +110,7 @@ test('the planner has zoom buttons, layers and the legend, and draws its route u
   await expect(getVisibleText(page, 'Aboriginal land')).toBeVisible();
 });
 
-test('a server with no imagery, and one with no map, each say so', async ({ page, backend }) => {
+test('shows a notice for a server with no imagery, and for one with no map', async ({ page, backend }) => {
   await removeServerImagery(backend);
   await page.goto('');
   await getButton(page, 'Layers').click();

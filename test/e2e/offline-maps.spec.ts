@@ -55,7 +55,7 @@ test('acceptance 3: a downloaded region renders offline, and outside it is blank
     expect(await listRenderedFeatures(page)).toContainEqual({ layerId: 'download-mask' });
   });
 
-  await test.step('with every request taking 30 s, the map asks the server for nothing', async () => {
+  await test.step('with a latency of 30 s, the map sends no request to the server', async () => {
     const requestedUrls = [];
     backend.interceptRequests(async (request) => {
       requestedUrls.push(request.url);
@@ -81,7 +81,7 @@ test('acceptance 3: a downloaded region renders offline, and outside it is blank
     backend.interceptRequests(undefined);
   });
 
-  await test.step('a good connection fills in the rest, and the region can be deleted', async () => {
+  await test.step('a responsive server supplies the tiles outside the region, and the region can be deleted', async () => {
     await page.reload();
     await panMapTo(page, MARREE, 11);
     await expectRenderedFeature(page, { name: 'Marree' });

@@ -5,7 +5,10 @@ import { downloadArea, restartOffline } from '../support/offline-actions';
 import { findPoi, signInAt } from '../support/poi-actions';
 import { getRow, typeSearch } from '../support/search-actions';
 
-test('a tap on a campsite leads to its details, a trip and following', async ({ page, backend }) => {
+test('tapping a campsite opens its details, from which it is added to a trip and followed', async ({
+  page,
+  backend,
+}) => {
   const poi = await findPoi(backend, 'Brachina East Campground');
   await page.goto('');
   await panMapTo(page, poi, 13);

@@ -106,7 +106,7 @@ test('a trip shows one day on the map, and its line can be renamed, followed and
   await expect(getVisibleText(page, 'Lines to follow')).toBeHidden();
 });
 
-test('a recording survives a reload, skips a pause, and reports 60 s without a fix', async ({
+test('a recording persists across a reload, skips a pause, and reports 60 s without a fix', async ({
   page,
   context,
 }) => {

@@ -4,7 +4,7 @@ const ADELAIDE = { lat: -34.9235, lon: 138.5995 };
 const OODNADATTA = { lat: -27.547, lon: 135.447 };
 const BIRDSVILLE = { lat: -25.898, lon: 139.352 };
 
-test('the sample map gives believable routes to Birdsville', async ({ backend }) => {
+test('routes to Birdsville on the sample map are within the expected ranges', async ({ backend }) => {
   async function getRoute(start, profile, departureDate) {
     const body = { stops: [start, BIRDSVILLE], profile, departureDate };
     const route = (await backend.sendRequest('POST', '/route', { body })).json();

@@ -59,7 +59,7 @@ test('acceptance 11: past expiry a product is locked and its regions are hidden,
     await expect.poll(() => evaluateOnMap(page, readTileUrls)).toMatch(/^http:.*,downloaded:/);
   });
 
-  await test.step('a second account is told who downloaded the hidden map, and can delete it', async () => {
+  await test.step('a second account sees that another account downloaded the hidden map, and can delete it', async () => {
     await openTab(page, 'Account');
     await signIn(page, backend, 'second@example.com');
     await openTab(page, 'Offline');

@@ -4,7 +4,7 @@ import { listStoredPhotos } from '@saltbush/mobile/lib/photos/repository';
 import { startPhotoRecovery } from '@saltbush/mobile/lib/photos/startup';
 import { PHOTO_STORAGE_ERROR, uploadQueuedPhotos } from '@saltbush/mobile/lib/photos/upload-queue';
 import { installPoiRows, readOfflinePoi, removePoiRows } from '@saltbush/mobile/lib/pois/offline-store';
-import { readOfflineReviews, replacePoiCommunity } from '@saltbush/mobile/lib/reviews/offline-store';
+import { readOfflineReviews, replacePoiCommunity } from '@saltbush/mobile/lib/reviews/repository';
 import { queueReview, reviewOutbox, sentReviews } from '@saltbush/mobile/lib/reviews/outbox';
 import { readSetting, writeSetting } from '@saltbush/mobile/lib/settings/settings';
 import { createTestDevice } from '@saltbush/mobile/testing/test-runtime';
@@ -80,14 +80,14 @@ it('keeps a photo "uploading" after a lost response, and retries without duplica
   expect(await listServerItems('photos')).toMatchObject([{ id, remoteKey, status }]);
 });
 
-it('stores an image of 100 megapixels, and names the limit for one with another row', async () => {
+it('stores an image of 100 megapixels, and reports the limit for one with one more pixel row', async () => {
   const images = [10_000, 10_001].map((height) => ({ ...createPickedImage('valid'), width: 10_000, height }));
   await addPhotos(runtime, images, { target: TARGET, fix: null });
   expect(runtime.feedback.store.getState().toast.message).toMatch(/^Added 1 of 2\..*100 megapixels/);
   expect(await listDevicePhotos()).toHaveLength(1);
 });
 
-it('continues past an image that the device cannot convert and one that the server refuses', async () => {
+it('continues past an image that the device cannot convert and one that the server rejects', async () => {
   await addImages('undecodable', 'corrupt', 'valid');
   expect(runtime.feedback.store.getState().toast.message).toMatch(/^Added 2 of 3\. undecodable\.jpg/);
   await uploadQueuedPhotos(runtime);
@@ -139,7 +139,7 @@ it('deletes from the server a photo that was deleted during its upload', async (
   expect(files.size).toBe(0);
 });
 
-it('sends nothing of one account as another, and keeps its files until it is removed', async () => {
+it('never sends one account’s items with another’s session, and keeps its files until it is removed', async () => {
   const otherAccount = await server.createAccount();
   await addImages('valid', 'valid');
   await addReview();
@@ -161,7 +161,7 @@ it('sends nothing of one account as another, and keeps its files until it is rem
   expect([files.size, await runtime.database.selectRows('SELECT id FROM photos')]).toEqual([0, []]);
 });
 
-it('adds the photo of a picker that outlived the process, with the fix saved before it opened', async () => {
+it('recovers the photo of a picker that was open when the process ended, with the fix saved before it opened', async () => {
   await writeSetting(runtime.database, OPEN_PHOTO_REQUEST, {
     target: TARGET,
     fix: { lat: -31.5, lon: 138.5, t: Date.now() },
@@ -226,7 +226,7 @@ it('stores the account’s reviews on the device as they are sent, edited elsewh
   expect(await sentReviews.listItems(runtime.database)).toEqual([]);
 });
 
-it('sends an edit made during a request, and keeps the text of a refused review', async () => {
+it('sends an edit made during a request, and keeps the text of a rejected review', async () => {
   await addReview({ poiId: 'n999', text: 'Refused' });
   await reviewOutbox.sendItems(runtime);
   await addReview({ text: 'First' });

@@ -90,7 +90,7 @@ test('without the backbone a leg beyond the download is unrouted, and without an
   await expect(findRoute(runtime, options)).rejects.toThrow(NetworkError);
 });
 
-test('the device refuses a stop on a closed track, and plans through it when allowed', async () => {
+test('the device rejects a stop on a closed track, and plans through it when allowed', async () => {
   const runtime = (await createDevice()).restartOffline();
   const options = createPlanOptions([START, { ...START, lon: 138.2 }]);
   const error = await findRoute(runtime, options).catch((reason) => reason);
@@ -111,7 +111,7 @@ test.each([
   expect(await route).toMatchObject({ deviceData: {}, segments: [{}, { name: 'Ridge Road' }, {}] });
 });
 
-test('a slow answer from the server is awaited when the device lacks a leg', async () => {
+test('a slow server response is awaited when the device lacks a leg', async () => {
   const device = await createDevice();
   await removeBackbone(device.runtime);
   device.sendRouteRequest = async (url, init) => {

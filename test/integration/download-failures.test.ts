@@ -7,21 +7,21 @@ import { createJsonResponse, createResponse, encodeFakeChunk } from '../support/
 const PORTAL_PAGE = Buffer.from(
   '<!doctype html><title>Caravan park Wi-Fi</title><h1>Sign in to continue</h1>',
 );
-const waitForever = () => new Promise(() => undefined);
+const createPendingPromise = () => new Promise(() => undefined);
 const waitMs = (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs));
 
-describe('a weak connection', () => {
-  test('completes when every request is answered after 30 s and each body takes 10 minutes', async () => {
+describe('a slow connection', () => {
+  test('completes with a latency of 30 s and 10 minutes to transfer each body', async () => {
     const device = startDownloadDevice();
     device.source.interceptRequest = () => waitMs(30_000);
-    async function* trickleBytes(bytes) {
+    async function* throttleBytes(bytes) {
       const partLength = Math.ceil(bytes.length / 20);
       for (let start = 0; start < bytes.length; start += partLength) {
         await waitMs(30_000);
         yield bytes.subarray(start, start + partLength);
       }
     }
-    device.source.sendChunk = (bytes) => createResponse(trickleBytes(bytes));
+    device.source.sendChunk = (bytes) => createResponse(throttleBytes(bytes));
     await device.addRegion();
     await device.runTimers(30 * 60_000);
     expect((await device.getRegion()).state).toBe('ready');
@@ -36,7 +36,7 @@ describe('a weak connection', () => {
     const { sendChunk } = device.source;
     async function* stallAfterTenth(bytes) {
       yield bytes.subarray(0, bytes.length / 10);
-      await waitForever();
+      await createPendingPromise();
     }
     device.source.sendChunk = (bytes) => createResponse(stallAfterTenth(bytes));
     await queueRegion(device.runtime, id);
@@ -57,17 +57,17 @@ describe('a weak connection', () => {
   });
 
   test('times out and retries when a body neither settles nor reacts to its signal', async () => {
-    let isBodyStuck = true;
+    let isBodyStalled = true;
     const device = startDownloadDevice({
       async fetch(url, init) {
         await Promise.resolve();
         const response = await device.source.fetch(url, init);
-        const stuckBody = { getReader: () => ({ read: waitForever }) };
-        return isBodyStuck && url.includes('/chunks/') ? { ...response, body: stuckBody } : response;
+        const stalledBody = { getReader: () => ({ read: createPendingPromise }) };
+        return isBodyStalled && url.includes('/chunks/') ? { ...response, body: stalledBody } : response;
       },
     });
     await device.addRegion();
-    isBodyStuck = false;
+    isBodyStalled = false;
     await device.runTimers(STALL_TIMEOUT_MS - 1_000);
     expect((await device.getRegion()).state).toBe('downloading');
     await device.runTimers(10_000);
@@ -101,7 +101,7 @@ describe('a weak connection', () => {
   });
 });
 
-describe('a bad response', () => {
+describe('an invalid response', () => {
   test.each([
     ['a truncated chunk', (bytes) => bytes.subarray(0, -1)],
     ['an empty body', () => new Uint8Array()],
@@ -126,7 +126,7 @@ describe('a bad response', () => {
     expect((await device.getRegion()).state).toBe('ready');
   });
 
-  test('waits behind a captive portal that answers every request, then resumes unaided', async () => {
+  test('stays queued while a captive portal intercepts every request, then retries automatically', async () => {
     const device = startDownloadDevice();
     device.source.interceptRequest = async () => createResponse([PORTAL_PAGE]);
     await device.addRegion();
@@ -137,7 +137,7 @@ describe('a bad response', () => {
     expect((await device.getRegion()).state).toBe('ready');
   });
 
-  test('ends on the new map throughout after a reimport during the download', async () => {
+  test('installs every chunk from the new map version after a reimport during the download', async () => {
     const device = startDownloadDevice();
     device.storage.beforeChange = async () => void (device.source.getFingerprint = () => 'v2');
     await device.addRegion();
@@ -149,7 +149,7 @@ describe('a bad response', () => {
 });
 
 describe('storage', () => {
-  test('refuses a region above 2 GB before fetching a chunk', async () => {
+  test('rejects a region above 2 GB before fetching a chunk', async () => {
     const device = startDownloadDevice();
     device.source.estimatedChunkBytes = 400_000_001;
     await device.addRegion();
@@ -170,7 +170,7 @@ describe('storage', () => {
     expect(await device.getRegion()).toMatchObject(expected);
   });
 
-  test('resumes a refused update once free storage covers the changed chunks plus 200 MB', async () => {
+  test('resumes a rejected update once free storage covers the changed chunks plus 200 MB', async () => {
     const device = startDownloadDevice();
     const id = await device.addRegion();
     await device.publishMap((chunkId) => (chunkId === 'base/9/450/303' ? 'v2' : 'v1'));
@@ -237,12 +237,12 @@ describe('storage', () => {
 });
 
 describe('a killed process', () => {
-  /** Runs `action`, and ends the process before its write number `writeIndex`. Resolves to whether it got that far. */
+  /** Runs `action`, and ends the process before its write number `writeIndex`. Resolves to whether that write was reached. */
   async function killAtWrite(device, writeIndex, action) {
     const { connection, storage } = device;
     const { runStatement } = connection;
     let writeCount = 0;
-    storage.beforeChange = async () => writeCount++ >= writeIndex && waitForever();
+    storage.beforeChange = async () => writeCount++ >= writeIndex && createPendingPromise();
     connection.runStatement = (...parameters) =>
       storage.beforeChange().then(() => runStatement(...parameters));
     void action();

@@ -25,7 +25,7 @@ test.each([
   [550, '5.7.1 Relaying denied', 'could not be sent'],
   [451, '4.3.0 Try again later', 'could not be sent'],
 ])(
-  'answers SMTP %d %s with "%s", and keeps the hourly limit and the earlier code',
+  'reports SMTP %d %s as "%s", and keeps the hourly limit and the earlier code',
   async (responseCode, reason, expectedMessage) => {
     const email = `${crypto.randomUUID()}@example.com`;
     const requestCode = () => server.sendRequest('POST', '/auth/code', { body: { email } });

@@ -70,11 +70,11 @@ test.each([
   ['an empty body', '', JSON_HEADERS, 400],
   ['an unknown content type', '<stops/>', { 'content-type': 'application/xml' }, 415],
   ['a corrupt gzip body', 'plain', { ...JSON_HEADERS, 'content-encoding': 'gzip' }, 400],
-])('refuses %s', async (_description, body, headers, expectedStatus) => {
+])('rejects %s', async (_description, body, headers, expectedStatus) => {
   expect((await server.sendRequest('POST', '/route', { body, headers })).statusCode).toBe(expectedStatus);
 });
 
-test('accepts a JSON request of 5 MB and refuses one more byte, naming the limit', async () => {
+test('accepts a JSON request of 5 MB and rejects one more byte, naming the limit', async () => {
   const sendBytes = (sizeBytes) =>
     server.sendRequest('POST', '/sync/push', {
       account: server.moderator,

@@ -11,7 +11,7 @@ import {
   removeBackbone,
 } from '../../mobile/lib/offline/region-actions';
 import { saveEntitlements, saveProducts } from '../../mobile/lib/products/repository';
-import { replacePoiCommunity } from '../../mobile/lib/reviews/offline-store';
+import { replacePoiCommunity } from '../../mobile/lib/reviews/repository';
 import { CELLS, startDownloadDevice } from '../support/download-device';
 
 test('fetches shared chunks once, and keeps them when one of two overlapping regions is deleted', async () => {
@@ -71,7 +71,7 @@ test('an update retains the terrain and imagery that the server dropped, until t
   expect(await device.getRegion()).toMatchObject({ state: 'outdated', retainedTilesetIds: [] });
 });
 
-test('retains every zoom of an area whose chunks hold no tracks after a reimport', async () => {
+test('retains every zoom of an area whose track count is 0 after a reimport', async () => {
   const device = startDownloadDevice();
   await device.addRegion();
   device.source.getTrackCount = () => 0;
@@ -189,7 +189,7 @@ describe('the backbone', () => {
   const countFiles = (device) =>
     [...device.storage.files.keys()].filter((path) => path.includes('backbone')).length;
 
-  test('comes once with the first region, updates apart from it, and goes with the last', async () => {
+  test('is downloaded once with the first region, updated separately, and deleted with the last', async () => {
     const device = startDownloadDevice();
     device.source.backboneChunkIds = BACKBONE_CHUNK_IDS;
     const ids = [await device.addRegion(), await device.addRegion({ name: 'Hawker', cells: CELLS.slice(1) })];
@@ -208,7 +208,7 @@ describe('the backbone', () => {
     expect(countFiles(device)).toBe(0);
   });
 
-  test('stays removed through later downloads, until it is asked for', async () => {
+  test('stays removed after later downloads, until it is requested', async () => {
     const device = startDownloadDevice();
     device.source.backboneChunkIds = BACKBONE_CHUNK_IDS;
     await device.addRegion();
@@ -220,7 +220,7 @@ describe('the backbone', () => {
     expect((await readStatus(device)).isInstalled).toBe(true);
   });
 
-  test('comes with the update of a region that was downloaded before the server had one', async () => {
+  test('is downloaded with the update of a region that predates the server’s backbone', async () => {
     const device = startDownloadDevice();
     const id = await device.addRegion();
     expect((await readStatus(device)).isInstalled).toBe(false);

@@ -2,14 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { listCellsInBbox } from '@saltbush/core/offline/cells';
 import { toServicePois } from '@saltbush/core/routing/engine/routing-data';
 import { createStop } from '@saltbush/core/routing/plan';
-import { replaceChunkRows } from '@saltbush/mobile/lib/offline/chunk-rows';
+import { replaceChunkRows } from '@saltbush/mobile/lib/offline/row-installer';
 import {
   listOfflineEditMarkers,
   listServicePois,
   readOfflinePoi,
 } from '@saltbush/mobile/lib/pois/offline-store';
 import { editOutbox, listOwnEdits, sentEdits } from '@saltbush/mobile/lib/pois/own-edits';
-import { replacePoiCommunity } from '@saltbush/mobile/lib/reviews/offline-store';
+import { replacePoiCommunity } from '@saltbush/mobile/lib/reviews/repository';
 import { readTripPlan, saveTripPlan } from '@saltbush/mobile/lib/routing/plan-repository';
 import { listFuelStations } from '@saltbush/mobile/lib/search/offline-index';
 import { searchDevice } from '@saltbush/mobile/lib/search/search-sources';
@@ -87,7 +87,7 @@ async function publishEdit(fields, account) {
   return edit;
 }
 
-/** Asserts that the device answers as the server does once refreshed, and resolves to that answer. */
+/** Asserts that the refreshed device returns the same results as the server, and resolves to them. */
 async function searchBothSides(q) {
   await refreshCommunity();
   const { pois } = await requestSearch(server, { q, near: '-31.5,138' });
@@ -241,7 +241,7 @@ test.each([
   [{ poiId: 'n999', changes: { dogs: true } }, 404],
   [{ poiId: 'n3', changes: { position: { lat: -30, lon: 138.3 } } }, 422],
   [{ kind: 'campsite', changes: { name: 'Abroad', position: { lat: 51, lon: 0 } } }, 422],
-])('refuses %j with %i', async (fields, statusCode) =>
+])('rejects %j with %i', async (fields, statusCode) =>
   expect((await postEdit(fields)).statusCode).toBe(statusCode),
 );
 

@@ -141,6 +141,6 @@ test('a camp has the distance to toilets beside it and the name of its forest', 
   });
 });
 
-test.each(['filters=cheap', 'bbox=1,2,3', 'bbox=140,-30,139,-31'])('refuses %s with 400', async (query) => {
+test.each(['filters=cheap', 'bbox=1,2,3', 'bbox=140,-30,139,-31'])('rejects %s with 400', async (query) => {
   expect((await server.sendRequest('GET', `/search?q=camp&${query}`)).statusCode).toBe(400);
 });

@@ -145,7 +145,7 @@ describe.each([
     ['139.35, -25.9', 'outside_australia', []],
     ['fuel near 139.35, -25.9', 'outside_australia', []],
     ['Hawker -31.89, 138.42, then -25.90, 139.35', 'invalid_coordinates', []],
-  ])('explains %s with %s and does not guess', async (q, code, expectedNames) => {
+  ])('returns no result for %s, with the notice %s', async (q, code, expectedNames) => {
     const response = await searchFromHawker(q);
     expect(response.notice.code).toBe(code);
     expect(listResults(response).map(({ name }) => name)).toEqual(expectedNames);
@@ -159,7 +159,7 @@ describe.each([
   );
 });
 
-test('answers arbitrary text identically online and offline', async () => {
+test('returns identical results for arbitrary text online and offline', async () => {
   const fragments = fc.constantFrom(
     'st',
     'george',
@@ -197,7 +197,7 @@ test.each([
   ['/geo/words?lat=&lon=138', 400, 'lat'],
   ['/geo/words?lat=-95&lon=abc', 400, 'lon'],
   ['/geo/words?lat=51.5&lon=0', 422, 'Australia'],
-])('refuses %s', async (url, statusCode, expectedText) => {
+])('rejects %s', async (url, statusCode, expectedText) => {
   const response = await server.sendRequest('GET', url);
   expect([response.statusCode, response.json().message]).toEqual([
     statusCode,
@@ -205,7 +205,7 @@ test.each([
   ]);
 });
 
-test('decodes a three-word address, and refuses a pluralised or unknown word by name', async () => {
+test('decodes a three-word address, and rejects a pluralised or unknown word with a message that names it', async () => {
   const { threeWords } = (await server.sendRequest('GET', '/geo/words?lat=-31.89&lon=138.42')).json();
   const [first, second, third] = threeWords.split('.');
   const { places } = await requestSearch(server, { q: ` ${threeWords.toUpperCase()}. ` });

@@ -72,7 +72,7 @@ beforeEach(async () => {
 });
 afterEach(() => server.close());
 
-test('devices send again everything that was synced after the backup, also when it is restored twice', async () => {
+test('devices resend every record that was synced after the backup, also when it is restored twice', async () => {
   const deletedTripId = await phone.createTrip('Deleted');
   await phone.addWaypoint(deletedTripId, 'Gate');
   await phone.addPhoto(tripId);
@@ -104,7 +104,7 @@ test('devices send again everything that was synced after the backup, also when 
   }
 });
 
-test('unsent content of a lost trip follows the trip, and a change made after the restore reaches every device', async () => {
+test('unsent content of a lost trip is pushed after the trip, and a change made after the restore reaches every device', async () => {
   const restoreBackup = await createBackup();
   const lostTripId = await phone.createTrip('Lost');
   await phone.runSync();
@@ -142,7 +142,7 @@ test('points are sent again when nothing else was lost', async () => {
   expect(await (await syncUntilConverged()).readTrips()).toMatchObject([{ points: createPoints(15) }]);
 });
 
-test('a link that was revoked after the backup ends again, and one that was not stays', async () => {
+test('a link that was revoked after the backup is revoked again, and an unrevoked one stays valid', async () => {
   const sharedTripId = await phone.createTrip('Still shared');
   await phone.runSync();
   const tokens = [];
@@ -160,7 +160,7 @@ test('a link that was revoked after the backup ends again, and one that was not 
   expect(responses.map((response) => response.statusCode)).toEqual([404, 200]);
 });
 
-test('a move to a new database that loses nothing makes devices send nothing again', async () => {
+test('devices resend nothing after a lossless move to a new database', async () => {
   await (
     await createBackup()
   )();

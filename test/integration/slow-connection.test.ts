@@ -8,7 +8,7 @@ const LATENCY_MS = 30_000;
 
 function delayRequest(sendRequest, { url, init }) {
   return new Promise((resolve, reject) => {
-    init.signal.addEventListener('abort', () => reject(new Error('Aborted')));
+    init.signal.addEventListener('abort', () => reject(new Error('The request was aborted')));
     setTimeout(
       () => resolve(url.endsWith('/reachability') ? new Response(null, { status: 204 }) : sendRequest()),
       LATENCY_MS,
@@ -16,7 +16,7 @@ function delayRequest(sendRequest, { url, init }) {
   });
 }
 
-test('a trip syncs unaided when every request is answered after 30 s', async () => {
+test('a trip syncs automatically with a latency of 30 s', async () => {
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'Date'] });
   onTestFinished(() => vi.useRealTimers());
   const backend = createFakeBackend();

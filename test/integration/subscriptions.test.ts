@@ -61,7 +61,7 @@ test('a purchase unlocks the product; without a connection it warns 14 days befo
   expect(await readListing()).toMatchObject({ isLocked: true, status: 'expired' });
 });
 
-test('cancelled, refused and pending purchases leave the product locked; restore completes the pending one', async () => {
+test('cancelled, rejected and pending purchases leave the product locked; restore completes the pending one', async () => {
   purchaseOutcomeStore.setState('cancelled');
   expect(await buyProduct()).toBe('cancelled');
   purchaseOutcomeStore.setState('refused');
@@ -98,7 +98,7 @@ test('files become deletable only when server time is over 30 days past expiry',
   expect(await listDeletableProductIds(runtime.database)).toEqual(['relief']);
 });
 
-test('server time overrides a device clock that is years fast or slow', async () => {
+test('server time overrides a device clock that is years ahead or behind', async () => {
   device.advanceTime(1000 * DAY_MS);
   await buyProduct();
   expect(await readListing()).toMatchObject({ status: 'active' });
@@ -128,7 +128,7 @@ test('a 401 locks nothing; another account sees the product locked and makes not
   expect(await listDeletableProductIds(runtime.database)).toEqual([]);
 });
 
-test('a new account for the same email sees the product locked, and its files get the 30 days', async () => {
+test('a new account for the same email sees the product locked, and its files are retained for 30 days', async () => {
   await buyProduct();
   await server.sendRequest('DELETE', '/account', { account });
   await runtime.session.startSession(await server.createAccount({ email: account.user.email }));

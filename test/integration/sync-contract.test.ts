@@ -86,7 +86,7 @@ describe.each([
     [TUESDAY, WEDNESDAY],
     [WEDNESDAY, TUESDAY],
   ])(
-    'gives a conflict between %s and %s to the newer write and keeps one unshared copy',
+    'resolves a conflict between %s and %s to the newer write and keeps one unshared copy',
     async (...times) => {
       const trip = await storeTrip({ name: '🚙'.repeat(40) });
       await sendRequest('POST', `/trips/${trip.id}/share`);
@@ -110,7 +110,7 @@ describe.each([
     expect((await pullPage()).trips).toMatchObject([{ name: 'Renamed', notes: 'Kept', deleted: false }]);
   });
 
-  test('gives each merge group to its later edit, and puts both displaced values in one copy', async () => {
+  test('resolves each merge group to its later edit, and stores both overwritten values in one copy', async () => {
     const trip = { ...(await storeTrip()), updatedAt: WEDNESDAY };
     await pushRecords({
       trips: [
@@ -154,7 +154,7 @@ describe.each([
     expect(page.routePlans.map(({ tripId }) => tripId)).toContain(copies[0].id);
   });
 
-  test('keeps the losing plan in a conflict copy of its trip', async () => {
+  test('keeps the overwritten plan in a conflict copy of its trip', async () => {
     const { id } = await storeTrip();
     await pushRecords({ routePlans: [createPlanWrite(id, createStraightPlan('Older'))] });
     await pushRecords({
@@ -235,7 +235,7 @@ describe.each([
     expect((await pullPage()).profiles).toMatchObject([{ displayName: 'Dana', vehicle: 'Troopy' }]);
   });
 
-  test('shares with a stable link that ends on revocation or deletion', async () => {
+  test('returns a stable share link that revocation or deletion invalidates', async () => {
     const trip = await storeTrip({ notes: 'Public notes' });
     const shareTrip = async () => (await sendRequest('POST', `/trips/${trip.id}/share`)).body;
     const viewTrip = ({ token }) => sendRequest('GET', `/shared/${token}`, undefined, null);
@@ -258,7 +258,7 @@ describe.each([
     expect(await findCopies()).toEqual([]);
   });
 
-  test('answers 401 signed out and 400 to a malformed request', async () => {
+  test('returns 401 without a session and 400 for a malformed request', async () => {
     const sharePath = `/trips/${(await storeTrip()).id}/share`;
     for (const [method, path, body] of [
       ['POST', '/sync/push', {}],
@@ -274,7 +274,7 @@ describe.each([
     expect((await sendRequest('POST', '/sync/push', { trips: 'all' })).status).toBe(400);
   });
 
-  test('lets another user read, overwrite, extend and share nothing', async () => {
+  test('denies another user read, overwrite, append and share access', async () => {
     const trip = await storeTrip();
     const waypoint = createWaypointWrite({ tripId: trip.id });
     const batch = createPointBatch(trip.id, createPoints(3));

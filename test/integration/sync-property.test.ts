@@ -203,7 +203,7 @@ function createModel(accounts) {
 /** Syncs `devices` as `account` without faults, and checks convergence and the model. Returns the final trips. */
 async function checkAccount(devices, newDevice, account, model) {
   for (const device of [...devices, newDevice]) await switchAccount(device, account, model);
-  // A pull can release more to push, so that takes rounds. `newDevice` shows the server's final state.
+  // A pull can queue more writes, so convergence takes several rounds. `newDevice` shows the server's final state.
   await syncInOrder(...devices, ...devices, ...devices, ...devices, newDevice);
 
   const state = await readVisibleState(newDevice, model);
@@ -214,8 +214,8 @@ async function checkAccount(devices, newDevice, account, model) {
       rejectionMessage: null,
     });
   }
-  const survivors = listMarkers(state);
-  expect(model.listRequiredMarkers(account).filter((marker) => !survivors.includes(marker))).toEqual([]);
+  const storedMarkers = listMarkers(state);
+  expect(model.listRequiredMarkers(account).filter((marker) => !storedMarkers.includes(marker))).toEqual([]);
   const uniqueMarkers = listMarkers(state.trips.map(({ points, photos }) => [points, photos]));
   expect(uniqueMarkers).toEqual([...new Set(uniqueMarkers)]);
   return state.trips;

@@ -16,20 +16,21 @@ import { createPoints, HAWKER } from '../support/sync-records';
 
 let server;
 let account;
-let desk;
-let phone;
+let browserDevice;
+let phoneDevice;
 let tripId;
 beforeAll(async () => void (server = await startSyncServer()));
 afterAll(() => server.close());
 beforeEach(async () => {
   account = await server.createAccount();
-  desk = await createSyncDevice(server, account);
-  phone = await createSyncDevice(server, account);
-  tripId = await desk.createTrip('Flinders loop');
+  browserDevice = await createSyncDevice(server, account);
+  phoneDevice = await createSyncDevice(server, account);
+  tripId = await browserDevice.createTrip('Flinders loop');
 });
 
 /** An untimed segment without a record, as release 1.0 stored an imported line. It runs north from Hawker. */
-const addLine = (pointCount) => desk.addPoints(tripId, createPoints(pointCount).map(toUntimedSample));
+const addLine = (pointCount) =>
+  browserDevice.addPoints(tripId, createPoints(pointCount).map(toUntimedSample));
 const listLines = async (device, id = tripId) => (await readSegmentGroups(device.database, id)).namedLines;
 
 async function editLine(device, lineId, changes) {
@@ -38,45 +39,45 @@ async function editLine(device, lineId, changes) {
 }
 
 async function shareTrip(body) {
-  await desk.runSync();
+  await browserDevice.runSync();
   const { token } = (await server.sendRequest('POST', `/trips/${tripId}/share`, { account, body })).json();
-  return { token, ...(await fetchSharedTrip(phone.runtime.api, token)) };
+  return { token, ...(await fetchSharedTrip(phoneDevice.runtime.api, token)) };
 }
 
 test('an untimed segment is a line with the same id, which can be followed and adds no distance travelled', async () => {
   const lineId = await addLine(21);
-  await desk.addPoints(tripId, createPoints(11));
-  await syncInOrder(desk, phone);
-  expect(await listLines(phone)).toMatchObject([{ id: lineId, name: 'Line 1', isRecorded: false }]);
-  expect((await readTrackSummary(phone.database, tripId)).statistics.distanceM).toBeCloseTo(200, 0);
-  const follower = getRouteFollower(phone.runtime);
+  await browserDevice.addPoints(tripId, createPoints(11));
+  await syncInOrder(browserDevice, phoneDevice);
+  expect(await listLines(phoneDevice)).toMatchObject([{ id: lineId, name: 'Line 1', isRecorded: false }]);
+  expect((await readTrackSummary(phoneDevice.database, tripId)).statistics.distanceM).toBeCloseTo(200, 0);
+  const follower = getRouteFollower(phoneDevice.runtime);
   await follower.startFollowing({ kind: 'track', tripId, lineId }, false);
   expect(follower.store.getState().route.course.lengthM).toBeCloseTo(400, -1);
 });
 
-test('of two offline renames the later wins, and no copy is made', async () => {
+test('the later of two offline renames is kept, and no conflict copy is created', async () => {
   const lineId = await addLine(21);
-  await syncInOrder(desk, phone);
-  await editLine(desk, lineId, { name: 'Earlier' });
-  phone.advanceTime(1_000);
-  await editLine(phone, lineId, { name: 'Later' });
-  await syncInOrder(phone, desk, phone);
-  for (const device of [desk, phone]) {
+  await syncInOrder(browserDevice, phoneDevice);
+  await editLine(browserDevice, lineId, { name: 'Earlier' });
+  phoneDevice.advanceTime(1_000);
+  await editLine(phoneDevice, lineId, { name: 'Later' });
+  await syncInOrder(phoneDevice, browserDevice, phoneDevice);
+  for (const device of [browserDevice, phoneDevice]) {
     expect(await listLines(device)).toMatchObject([{ id: lineId, name: 'Later' }]);
     expect(await device.database.selectRows('SELECT id FROM tripLines')).toHaveLength(1);
   }
 });
 
 test('a line removed before its first sync is on no other device and in no share', async () => {
-  await editLine(desk, await addLine(21), { isRemoved: true });
+  await editLine(browserDevice, await addLine(21), { isRemoved: true });
   expect(await shareTrip()).toMatchObject({ lines: [], encodedTracks: [] });
-  await phone.runSync();
-  expect(await listLines(phone)).toEqual([]);
+  await phoneDevice.runSync();
+  expect(await listLines(phoneDevice)).toEqual([]);
 });
 
 test('privacy zones cut a line and hide one that lies inside them; a saved copy keeps its name', async () => {
-  await editLine(desk, await addLine(501), { name: 'Old coach road' });
-  await editLine(desk, await addLine(11), { name: 'Driveway' });
+  await editLine(browserDevice, await addLine(501), { name: 'Old coach road' });
+  await editLine(browserDevice, await addLine(11), { name: 'Driveway' });
   const sharedTrip = await shareTrip({ hideStart: true });
   expect(sharedTrip).toMatchObject({ lines: [{ name: 'Old coach road' }], statistics: { distanceM: 0 } });
   const hiddenM = measureDistanceM(HAWKER, toLatLon(decodeTracks(sharedTrip.lines[0])[0][0]));
@@ -93,7 +94,7 @@ test('a shared trip’s days cover only what lies outside its zones', async () =
     ...points.at(-1 - index),
     t: point.t + DAY_MS,
   }));
-  await desk.addPoints(tripId, [...createPoints(501), ...returnPoints]);
+  await browserDevice.addPoints(tripId, [...createPoints(501), ...returnPoints]);
   const { days, statistics } = await shareTrip({ hideStart: true });
   expect(days).toMatchObject([
     { date: '2026-07-06', lineIndexes: [0] },
@@ -105,44 +106,51 @@ test('a shared trip’s days cover only what lies outside its zones', async () =
 });
 
 test('a private waypoint syncs with its type, and a share names it neither as a waypoint nor as a stop', async () => {
-  const id = await desk.addWaypoint(tripId, 'Secret waterhole');
-  await updateWaypoint(desk.database, id, { type: 'water', isPrivate: true }, desk.getTimestamp());
+  const id = await browserDevice.addWaypoint(tripId, 'Secret waterhole');
   await updateWaypoint(
-    desk.database,
-    await desk.addWaypoint(tripId, 'Grid'),
+    browserDevice.database,
+    id,
+    { type: 'water', isPrivate: true },
+    browserDevice.getTimestamp(),
+  );
+  await updateWaypoint(
+    browserDevice.database,
+    await browserDevice.addWaypoint(tripId, 'Grid'),
     { type: 'gate' },
-    desk.getTimestamp(),
+    browserDevice.getTimestamp(),
   );
   const stops = [
     createStop('point', offsetPoint(HAWKER, 9_000, 0)),
     createStop('waypoint', HAWKER, 'Secret waterhole', id),
   ];
   await saveTripPlan(
-    desk.database,
+    browserDevice.database,
     tripId,
     { ...createPlanOptions(stops), route: null },
-    desk.getTimestamp(),
+    browserDevice.getTimestamp(),
   );
   const sharedTrip = await shareTrip();
   expect(sharedTrip.waypoints).toMatchObject([{ name: 'Grid', type: 'gate' }]);
   expect(JSON.stringify(sharedTrip)).not.toContain('Secret');
-  await phone.runSync();
-  expect(await listWaypoints(phone.database, tripId)).toContainEqual(
+  await phoneDevice.runSync();
+  expect(await listWaypoints(phoneDevice.database, tripId)).toContainEqual(
     expect.objectContaining({ id, type: 'water', isPrivate: true }),
   );
 });
 
 test('Recently deleted lists a trip on every device for 30 days, and it is restored with its lines', async () => {
-  await editLine(desk, await addLine(21), { name: 'Old coach road' });
-  await desk.runSync();
-  await desk.updateTrip(tripId, { deleted: true });
-  await syncInOrder(desk, phone);
-  const listAfterDays = (dayCount) => listDeletedTrips(phone.database, Date.now() + dayCount * DAY_MS);
+  await editLine(browserDevice, await addLine(21), { name: 'Old coach road' });
+  await browserDevice.runSync();
+  await browserDevice.updateTrip(tripId, { deleted: true });
+  await syncInOrder(browserDevice, phoneDevice);
+  const listAfterDays = (dayCount) => listDeletedTrips(phoneDevice.database, Date.now() + dayCount * DAY_MS);
   expect(await listAfterDays(29)).toMatchObject([{ id: tripId, name: 'Flinders loop' }]);
   expect(await listAfterDays(31)).toEqual([]);
 
-  await phone.updateTrip(tripId, { deleted: false });
-  await syncInOrder(phone, desk);
+  await phoneDevice.updateTrip(tripId, { deleted: false });
+  await syncInOrder(phoneDevice, browserDevice);
   expect(await listAfterDays(0)).toEqual([]);
-  expect(await listLines(phone)).toMatchObject([{ name: 'Old coach road', segments: [{ pointCount: 21 }] }]);
+  expect(await listLines(phoneDevice)).toMatchObject([
+    { name: 'Old coach road', segments: [{ pointCount: 21 }] },
+  ]);
 });

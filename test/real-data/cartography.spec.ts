@@ -7,7 +7,7 @@ import { captureScreen } from '../support/screenshots';
 const CANBERRA = { lat: -35.29, lon: 149.12 };
 const BIMBERI_PEAK = { lat: -35.6594, lon: 148.789 };
 
-test('the touring map names features from the continent to the street, and reads as a topographic map', async ({
+test('the touring map labels features from continent zoom to street zoom, and draws terrain', async ({
   page,
 }) => {
   await page.goto('');

@@ -41,7 +41,7 @@ it('reads Bimberi Peak within 30 m of its 1,913 m', async () => {
   expect(Math.abs(heightM - 1913)).toBeLessThan(30);
 });
 
-it('refuses the extract when it is cut between two blocks of nodes, ways or relations', async () => {
+it('rejects the extract when it is cut between two blocks of nodes, ways or relations', async () => {
   const directory = await mkdtemp(path.join(tmpdir(), 'saltbush-truncated-'));
   onTestFinished(() => rm(directory, { recursive: true }));
   const content = await readFile(getRealDataPath('osm/act.osm.pbf'));

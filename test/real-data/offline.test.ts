@@ -19,7 +19,7 @@ test.each([
   ['Birdsville', ['base'], 8],
   ['Victoria', ['base'], 20],
 ])(
-  '%s with tilesets %j downloads in at most %i MB, within a quarter of its estimate',
+  '%s with tilesets %j downloads in at most %i MB, within 25 percent of its estimate',
   async (name, tilesetIds, maxMegabytes) => {
     const scope = { tilesetIds, cells: await meter.findCells(name) };
     const estimatedBytes = await meter.estimateBytes(scope);

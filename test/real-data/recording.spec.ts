@@ -8,7 +8,9 @@ const COTTER_CAMPGROUND = { lat: -35.3259, lon: 148.9476 };
 
 test.use({ geolocation: { latitude: COTTER_CAMPGROUND.lat, longitude: COTTER_CAMPGROUND.lon, accuracy: 5 } });
 
-test('a trip recorded offline with a photo and a note is whole after a reload midway', async ({ page }) => {
+test('a trip recorded offline with a photo and a note loses no data in a reload during recording', async ({
+  page,
+}) => {
   await page.goto('');
   await restartOffline(page);
   await startRecording(page);

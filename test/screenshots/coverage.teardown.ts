@@ -28,7 +28,7 @@ const VARIANTS = [
   'filled-large-text',
 ];
 
-test('each of the 14 main screens is pictured in every state, colour scheme and size', () => {
+test('each of the 14 main screens has a screenshot in every state, colour scheme and size', () => {
   test.skip(Boolean(process.env.SCREENSHOT_FILTER));
   const fileNames = SCREEN_NAMES.flatMap((name) => VARIANTS.map((variant) => `${name}-${variant}.png`));
   expect(fileNames.filter((fileName) => !existsSync(getProjectPath(`screenshots/${fileName}`)))).toEqual([]);

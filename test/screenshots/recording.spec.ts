@@ -35,7 +35,7 @@ function createTrackGpx() {
     <trk><name>Flinders at Easter</name><desc>Tyres down to 26 psi for the gorges.</desc><trkseg>${points.join('')}</trkseg></trk></gpx>`;
 }
 
-/** Withholds every later request to a worker, which leaves the device database without an answer. */
+/** Drops every later message to a worker, so that no device database query resolves. */
 function stallDatabase(page) {
   return page.evaluate(() => void (Worker.prototype.postMessage = () => undefined));
 }

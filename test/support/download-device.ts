@@ -45,7 +45,7 @@ export function startDownloadDevice(serviceOverrides = {}) {
       await device.runTimers();
       return id;
     },
-    /** Publishes a new map and lets the device notice. */
+    /** Publishes a new map and waits for the device to detect it. */
     async publishMap(getFingerprint = () => 'v2') {
       source.getFingerprint = getFingerprint;
       device.setForeground(true);

@@ -4,7 +4,7 @@ import { bboxSchema, createPageSchema } from './common';
 import { CONDITION_QUERY_LIMITS, mappedConditionSchema } from './conditions';
 import { poiCommunitySchema } from './reviews';
 
-/** More than the envelope of Australia holds. */
+/** Exceeds the cell count of Australia's bounding box. */
 export const MAX_REGION_CELL_COUNT = 5_000;
 
 const cellsSchema = z

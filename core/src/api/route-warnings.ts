@@ -41,8 +41,8 @@ const warningRoadSchema = z.object({
 export type WarningRoad = z.infer<typeof warningRoadSchema>;
 
 /**
- * A code with its parameters, worded by `describeWarning`. `code` and `kind` are open sets, so that a plan
- * from a later release still parses.
+ * A code with its parameters, formatted by `describeWarning`. `code` and `kind` are open sets, so that a plan from a
+ * later release still parses.
  */
 export const routeWarningSchema = z.object({
   code: textSchema.describe(`One of ${WARNING_CODES.join(', ')}. Later releases may add others.`),
@@ -71,7 +71,7 @@ export const routeWarningSchema = z.object({
   drivingTimeS: quantitySchema.optional(),
   /** An access rule that gives no dates, as tagged. */
   condition: textSchema.optional(),
-  /** POST /route returns both. A plan stores them only for a warning that cannot be worded from its parameters. */
+  /** POST /route returns both. A plan stores them only for a warning that cannot be formatted from its parameters. */
   title: textSchema.optional(),
   message: textSchema.optional(),
 });

@@ -38,7 +38,7 @@ export type SearchResult = z.infer<typeof searchResultSchema>;
 
 /** One row of the search index, on the server and in offline chunks. */
 export interface SearchRow extends Omit<SearchResult, 'isApproximate' | 'isUnconfirmed' | 'score'> {
-  /** A row ranks level with one of half its prominence at half its distance. A street has 1. */
+  /** A ranking weight: doubling it offsets doubling the distance. A street has 1. */
   prominence: number;
   /** Other names, brands and postcodes. */
   aliases?: string[];

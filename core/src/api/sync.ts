@@ -6,7 +6,7 @@ import { LIMITS } from './limits';
 import { type Photo, photoSchema } from './photos';
 import { recordNameSchema, revisionSchema, tripSchema } from './trips';
 
-/** A page at these sizes crosses a 20 kbit/s link in about half a minute. One larger record travels alone. */
+/** A page at these limits transfers in about 30 s at 20 kbit/s. A larger record is sent in its own page. */
 export const SYNC_PAGE = { recordCount: 200, recordBytes: 64_000, pointCount: 5_000 } as const;
 /** How long the server and each device keep the content of a deleted record. */
 export const RETENTION_MS = 30 * DAY_MS;
@@ -128,7 +128,10 @@ export type PushRequest = z.infer<typeof pushRequestSchema>;
 const writeResultSchema = z.object({
   collection: z.enum(COLLECTIONS),
   id: idSchema,
-  /** `applied`: stored as pushed. `merged`: the stored record differs. `conflict`: a conflict copy holds the loser. */
+  /**
+   * `applied`: stored as pushed. `merged`: the stored record differs. `conflict`: a conflict copy stores the
+   * overwritten values.
+   */
   status: z.enum(['applied', 'merged', 'conflict']),
   revision: revisionSchema,
   /** The `baseRevision` for an edit of the pushed version, made before this result arrived. */

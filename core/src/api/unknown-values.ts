@@ -3,7 +3,7 @@ import { z } from 'zod';
 /** By an enum's joined values, which is all that identifies it in an issue. */
 const FALLBACKS = new Map<string, string>();
 
-/** An enum whose unknown values `parseKnownValues` reads as `fallback`. An ordinary parse still refuses them. */
+/** An enum whose unknown values `parseKnownValues` reads as `fallback`. `schema.parse` still rejects them. */
 export function createEnumWithFallback<const Values extends readonly string[]>(
   values: Values,
   fallback: Values[number],

@@ -53,7 +53,7 @@ describe('buildMapStyle', () => {
     expect(listErrors(createEmptyStyle(buildStyle({ product }), 'dark'))).toEqual([]);
   });
 
-  it.each(products)('puts no network address or query in the local $id style', (product) => {
+  it.each(products)('includes no network URL or query string in the local $id style', (product) => {
     const style = buildStyle({ product, source: { rootUrl: 'file:///maps', isLocal: true } });
     expect(style.sources.base.tiles).toEqual(['file:///maps/tiles/base/{z}/{x}/{y}']);
     expect(JSON.stringify(style)).not.toMatch(/http|mapbox:|\?v=/);

@@ -38,7 +38,7 @@ function isTopographic({ product }: StyleOptions): boolean {
   return product.kind === 'touring' || product.kind === 'explorer';
 }
 
-/** A download may hold terrain that the server no longer has, and a missing local tile costs nothing. */
+/** A download may contain terrain that the server no longer has, and a missing local tile causes no request. */
 function hasTerrain(options: StyleOptions): boolean {
   return options.source.isLocal || (isTopographic(options) && Boolean(options.metadata?.terrainBbox));
 }
@@ -70,7 +70,7 @@ function listGroundLayers(options: StyleOptions, palette: MapPalette, hasRaster:
   ];
 }
 
-/** Symbols of later layers are placed first, so they win collisions. */
+/** Symbols of later layers are placed first, so they have priority in collision detection. */
 function listFeatureLayers(options: StyleOptions, palette: MapPalette): LayerGroups {
   const { product, hiddenPoiCategories } = options;
   const destinationLayers = createDestinationLayers(
@@ -91,7 +91,7 @@ function listFeatureLayers(options: StyleOptions, palette: MapPalette): LayerGro
     createStateLabelLayer(palette),
     createDistrictLayer(palette),
     createPlaceLayers(palette),
-    // A figure would float beside a hidden road.
+    // Otherwise a distance label would be drawn beside a hidden road.
     options.hiddenSurfaces.length === 0 && createDistanceLayers(palette),
     createRoadLabelLayers(palette, surfaces),
     destinationLayers,

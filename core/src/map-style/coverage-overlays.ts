@@ -21,7 +21,7 @@ function createOverlay(
   return { id, layers, data: { type: 'FeatureCollection', features } };
 }
 
-/** Blanks everything outside `cells`. Zoomed right out, the coast shows through for orientation. */
+/** Masks everything outside `cells`. At the lowest zooms the mask is translucent, so the coast stays visible. */
 export function createMaskOverlay(cells: ReadonlySet<CellId>, colorScheme: ColorScheme): MapOverlay {
   const colors = MASK_COLORS[colorScheme];
   const layers: OverlayLayer[] = [

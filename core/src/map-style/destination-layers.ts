@@ -11,7 +11,7 @@ import type { MapPalette } from './palette';
 import { BESIDE_ICON, createPointLayer, DISTRICT_KINDS, type SymbolLayout } from './point-layers';
 import { MAP_FONTS } from './types';
 
-/** From this zoom a town's name moves aside for its fuel stations, instead of hiding them. */
+/** From this zoom a town's label is offset, so that it does not hide its fuel stations. */
 const TOWN_DETAIL_ZOOM = 11;
 /** From this zoom every POI can be tapped, even one that shares a site with another. */
 const POI_OVERLAP_ZOOM = 16;
@@ -68,7 +68,7 @@ function createTownLayer(palette: MapPalette): StyleLayer {
   );
 }
 
-/** Towns and POIs, which win collisions with every other label. */
+/** Towns and POIs, which have collision priority over every other label. */
 export function createDestinationLayers(
   palette: MapPalette,
   categories: readonly PoiCategory[],

@@ -15,7 +15,7 @@ function listGraticuleLines(): Position[][] {
   return lines;
 }
 
-/** Blank paper with a graticule, for when there are no tiles. It keeps the glyphs and sprite of `style` for overlays. */
+/** A background and a graticule, for when there are no tiles. It keeps the glyphs and sprite of `style` for overlays. */
 export function createEmptyStyle(style: MapStyle, colorScheme: ColorScheme): MapStyle {
   const { land, waterLine } = TOURING_PALETTES[colorScheme];
   return {

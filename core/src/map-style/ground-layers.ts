@@ -9,7 +9,7 @@ import {
 import type { MapPalette } from './palette';
 import type { LineSample } from './types';
 
-/** Land tenures differ in outline as well as tint, because they decide dogs, camping and permits. */
+/** Land tenures differ in outline as well as tint, because they determine the rules for dogs, camping and permits. */
 export const AREA_SAMPLES = {
   national_park: { fill: 'nationalPark', outline: { color: 'parkLine', width: 2 } },
   reserve: { fill: 'reserve', outline: { color: 'parkLine', width: 0.9 } },
@@ -58,7 +58,7 @@ function createTenureOutlineLayer(palette: MapPalette, kind: (typeof TENURE_KIND
   };
 }
 
-/** What lies under the hillshade. */
+/** The layers below the hillshade. */
 export function createLandLayers(palette: MapPalette): StyleLayer[] {
   const { forest, wetland, sand } = palette;
   return [

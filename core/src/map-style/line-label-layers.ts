@@ -17,7 +17,7 @@ import { MAP_FONTS } from './types';
 
 const FIRST_OVERZOOM = RENDERED_TILESETS.base.maxZoom + 1;
 
-/** A name sits beside its line, so that it hides none of the dashes. */
+/** A label is offset from its line, so that it covers none of the dashes. */
 const LINE_LABEL_LAYOUT: SymbolLayerSpecification['layout'] = {
   'symbol-placement': 'line',
   'symbol-spacing': 280,
@@ -161,14 +161,14 @@ export function createRoadLabelLayers(palette: MapPalette, surfaces: readonly Su
 
 /** Kilometres between the dots that mark junctions and towns. */
 export function createDistanceLayers(palette: MapPalette): StyleLayer[] {
-  const isFigure: Expression = ['has', 'distanceKm'];
+  const isDistanceLabel: Expression = ['has', 'distanceKm'];
   return [
     {
       id: 'distance-markers',
       type: 'circle',
       ...selectBaseLayer('distances'),
       maxzoom: FIRST_OVERZOOM,
-      filter: ['!', isFigure],
+      filter: ['!', isDistanceLabel],
       paint: {
         'circle-radius': interpolateByZoom({ 5: 1.8, 9: 2.6, 14: 3.6 }),
         'circle-color': palette.distanceLabel,
@@ -181,7 +181,7 @@ export function createDistanceLayers(palette: MapPalette): StyleLayer[] {
       type: 'symbol',
       ...selectBaseLayer('distances'),
       maxzoom: FIRST_OVERZOOM,
-      filter: isFigure,
+      filter: isDistanceLabel,
       layout: {
         'text-field': ['concat', ['to-string', ['get', 'distanceKm']], ' km'],
         'text-font': [MAP_FONTS.italic],

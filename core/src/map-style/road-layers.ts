@@ -58,7 +58,7 @@ const IS_PRIVATE: Expression = ['has', 'isPrivate'];
 const IS_FERRY = matchProperty('class', ['ferry']);
 const IS_ARTERIAL = matchProperty('class', ['highway', 'main']);
 export const IS_THROUGH: Expression = ['any', IS_ARTERIAL, ['has', 'isThrough']];
-/** A road's class, or `through` for a lesser road that leads somewhere. */
+/** A road's class, or `through` for a minor road that is not a dead end. */
 const ROAD_RANK: Expression = [
   'case',
   ['all', ['has', 'isThrough'], ['!', IS_ARTERIAL]],

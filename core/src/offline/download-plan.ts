@@ -29,8 +29,8 @@ export function sumSizes(chunks: readonly Pick<ManifestEntry, 'sizeBytes'>[]): n
 type ChunksById = ReadonlyMap<string, ManifestEntry>;
 
 /**
- * The base chunks under which the server has lost most of the tracks of `cells`. An extract that lacks an area
- * still yields its chunks, because coasts and borders come from the backdrop.
+ * The base chunks in which the server's track count for `cells` has dropped by more than the tolerance. An extract
+ * that lacks an area still yields its chunks, because coasts and borders come from the backdrop.
  */
 function findDepletedChunkIds(
   cells: readonly CellId[],
@@ -59,7 +59,7 @@ function findDepletedChunkIds(
   return depletedIds;
 }
 
-/** An update never replaces content with its absence: a chunk that the server has dropped or depleted is retained. */
+/** An update never deletes content: a chunk that the server has dropped or depleted is retained. */
 export function planDownload(
   { tilesetIds, cells }: DownloadScope,
   manifest: readonly ManifestEntry[],

@@ -18,7 +18,7 @@ const computeSha256 = async (bytes) => new Uint8Array(await crypto.subtle.digest
 const createNumber = (min, max) => fc.double({ min, max, noNaN: true });
 const pointArbitrary = fc.record({ lat: createNumber(-43, -11), lon: createNumber(113, 153) });
 
-test('a corridor holds every point within 25 km of its line', () => {
+test('a corridor contains every point within 25 km of its line', () => {
   const property = fc.property(
     pointArbitrary,
     pointArbitrary,
@@ -99,7 +99,7 @@ test('a cell counts as installed only with its low-zoom chunks and every require
   expect(listInstalledCells(chunkIds, ['base', 'imagery']).size).toBe(0);
 });
 
-test('a corridor reads 100% only once its download has completed', () => {
+test('corridor coverage is 100% only after its download has completed', () => {
   const cells = [1, 2, 3];
   const measurePercentage = (installedCells, downloadedAt) =>
     measureCorridorPercentage(cells, new Set(installedCells), [{ cells, downloadedAt }]);
@@ -121,7 +121,7 @@ test('splits a corridor of 4 GB into consecutive regions below the limit', () =>
 });
 
 test.each(['tiles/../../saltbush.db', '/etc/hosts', 'update-journal'])(
-  'refuses a chunk with the path %s',
+  'rejects a chunk with the path %s',
   async (path) => {
     const encoded = await encodeChunk(
       { id: 'base/0/0/0', files: [{ path, bytes: Uint8Array.of(1) }] },

@@ -4,7 +4,7 @@ import type { CellId } from './cells';
 import { listChunkIds } from './chunk-ids';
 import type { RegionRequest } from './region';
 
-/** Leaves room for a low estimate and for the map to grow. */
+/** Includes a margin for an underestimate and for growth of the map. */
 const MAX_PART_BYTES = 0.75 * LIMITS.regionBytes;
 
 /** Cuts a corridor that is too large for one region into consecutive parts. */

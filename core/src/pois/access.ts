@@ -53,7 +53,7 @@ export function describeAccessRoad(road: AccessRoad): { title: string; subtitle:
   return { title: ROAD_LABELS[road.surface], subtitle: notes.filter(Boolean).join(' · ') || 'Access road' };
 }
 
-/** What could stop a traveller at the entrance, if anything is known to. */
+/** The user-facing warning about access to the POI, if there is one. */
 export function getAccessWarning({ isClosed, restriction, accessRoad }: PoiDetails): string | null {
   if (isClosed) return 'This place has closed for good.';
   if (restriction) return RESTRICTION_WARNINGS[restriction];

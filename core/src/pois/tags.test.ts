@@ -33,7 +33,7 @@ it('reads an amount in the fee tag as the charge', () => {
   expect(parsePoiTags({ fee: '$15 per vehicle' })).toMatchObject({ hasFee: true, charge: '$15 per vehicle' });
 });
 
-it('spells out opening hours', () => {
+it('expands the abbreviations in opening hours', () => {
   expect(parsePoiTags({ opening_hours: 'Mo-Fr 07:00-18:00; Su,PH off' }).openingHours).toBe(
     'Mon–Fri 07:00–18:00\nSun, public holidays closed',
   );

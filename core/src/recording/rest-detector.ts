@@ -33,7 +33,7 @@ interface Trend {
 const NO_TREND: Trend = { eastMps: 0, northMps: 0, squaredSpeed: 0, receiverSpeedMps: 0 };
 
 export interface RestState {
-  /** What every sample repeats while at rest. */
+  /** The values that every sample repeats while at rest. */
   position: LatLon & { altM: number | null };
   /** The mean of the samples since stopping: a better centre for detecting movement than any one fix. */
   meanPosition: LatLon;

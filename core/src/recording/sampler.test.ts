@@ -24,12 +24,12 @@ const SQUARE_WALK = {
 describe.each([true, false])('exact fixes, hasSpeed %s', (hasSpeed) => {
   const model = { seed: 0, sigmaM: 0, timeConstantS: 30, hasSpeed };
 
-  test('a walk around a 50 m square reads 200 m when accuracyM is 20', () => {
+  test('a walk around a 50 m square measures 200 m when accuracyM is 20', () => {
     expect(recordFixes(createNoisyFixes({ ...model, ...SQUARE_WALK })).distanceM).toBeCloseTo(200, -1.3);
   });
 
   test.each([5, 10, 20])(
-    'walking 50 m, standing 45 s and walking 50 m reads 5 km/h when accuracyM is %i',
+    'walking 50 m, standing 45 s and walking 50 m measures 5 km/h when accuracyM is %i',
     (accuracyM) => {
       const getEastM = (timeS) => getLegM(timeS, 0) + getLegM(timeS, 81);
       const statistics = recordFixes(createNoisyFixes({ ...model, accuracyM, durationS: 117, getEastM }));
@@ -68,7 +68,7 @@ describe.each(NOISE_MODELS)('noise with τ $timeConstantS s, hasSpeed $hasSpeed'
   });
 
   test.each([1, 1.4].flatMap((speedMps) => [0, 40].map((standingS) => [speedMps, standingS])))(
-    'a 200 m walk at %d m/s with %i s of standing at each end reads within 20 m for 190 of 200 seeds',
+    'a 200 m walk at %d m/s with %i s of standing at each end measures within 20 m for 190 of 200 seeds',
     (speedMps, standingS) => {
       const durationS = Math.ceil(200 / speedMps) + 2 * standingS;
       const getEastM = (timeS) => Math.min(200, Math.max(0, speedMps * (timeS - standingS)));
@@ -102,7 +102,7 @@ test('keeps sampling travel at 0.6 m/s when accuracyM is 10', () => {
   expect(Math.min(...speedsMps)).toBeCloseTo(0.6, 1);
 });
 
-test('irregular steps without a reported speed read their true distance, last step included', () => {
+test('irregular steps without a reported speed sum to their exact distance, including the last step', () => {
   const step = fc.record({
     stepM: fc.integer({ min: 10, max: 50 }),
     intervalMs: fc.integer({ min: 200, max: 5_000 }),
@@ -175,7 +175,7 @@ test('records when the device clock is an hour ahead of GPS time', () => {
   expect(recordBatches(batches, START_TIME_MS + 3_600_000).distanceM).toBeCloseTo(200, 0);
 });
 
-test('continues in a new segment when the clock goes back during a recording', () => {
+test('continues in a new segment when the clock is set back during a recording', () => {
   const batches = [...createDrive(3_600, 6, 0), ...createDrive(6, 8)].map((fix) => [fix]);
   expect(recordBatches(batches, START_TIME_MS).segments.map((samples) => samples.length)).toEqual([6, 6]);
 });

@@ -6,12 +6,12 @@ import { getRestRadiusM } from './rest-detector';
 
 export const MAX_ACCURACY_M = 50;
 const MAX_SPEED_MPS = 60;
-const JUMP_ALLOWANCE_M = 40;
+const JUMP_TOLERANCE_M = 40;
 const MAX_JUMP_INTERVAL_S = 5;
 /** Beyond either of these the path between two fixes is unknown, and a new segment starts. */
 const MAX_GAP_S = 600;
-const MAX_UNEXPLAINED_DISTANCE_M = 5_000;
-/** This many stale but advancing batches in a row mean that a clock is wrong, not that they are cached. */
+const MAX_GAP_DISTANCE_M = 5_000;
+/** This many consecutive stale but advancing batches indicate clock skew, not cached fixes. */
 const CLOCK_SKEW_BATCH_COUNT = 3;
 const MAX_REDELIVERY_LAG_MS = 10_000;
 const NO_STALE_BATCHES = { count: 0, latestTimeMs: 0 };
@@ -50,15 +50,14 @@ export function getLatestFixTimeMs({ minTimeMs }: SamplerState): number {
 
 function isJump({ lastFix, rest }: MotionState, fix: LocationFix): boolean {
   const intervalS = Math.min(MAX_JUMP_INTERVAL_S, (fix.t - lastFix.t) / 1000);
-  const limitM = rest ? getRestRadiusM(fix) : JUMP_ALLOWANCE_M + MAX_SPEED_MPS * intervalS;
+  const limitM = rest ? getRestRadiusM(fix) : JUMP_TOLERANCE_M + MAX_SPEED_MPS * intervalS;
   return measureDistanceM(lastFix, fix) > limitM;
 }
 
 function isDiscontinuity({ lastFix }: MotionState, fix: LocationFix): boolean {
   const intervalS = (fix.t - lastFix.t) / 1000;
   return (
-    intervalS > MAX_GAP_S ||
-    measureDistanceM(lastFix, fix) > MAX_UNEXPLAINED_DISTANCE_M + MAX_SPEED_MPS * intervalS
+    intervalS > MAX_GAP_S || measureDistanceM(lastFix, fix) > MAX_GAP_DISTANCE_M + MAX_SPEED_MPS * intervalS
   );
 }
 

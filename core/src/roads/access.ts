@@ -23,7 +23,7 @@ const PRIVATE_VALUES = [
 ];
 const PUBLIC_VALUES = ['yes', 'public', 'permissive', 'designated', 'discouraged'];
 const DESTINATION_VALUES = ['customers', 'destination', 'residents'];
-/** Barriers that no car passes unless an access tag for vehicles says so. */
+/** Barriers that block cars unless a vehicle access tag allows them. */
 const FIXED_BARRIERS = [
   'bollard',
   'block',

@@ -74,7 +74,7 @@ function findTaggedSurface(tags: OsmTags): Surface | null {
   if (findRoughDifficulty(tags) || tags['4wd_only'] === 'recommended') return '4wd';
   const materials = listMaterials(tags);
   if (materials.length === 0) return hasTag(tags, 'tracktype', FIRM_GRADES) ? 'unsealed' : null;
-  // An unrecognised material, such as `laterite`, must never read as bitumen.
+  // An unrecognised material, such as `laterite`, must never be classified as sealed.
   return materials.every((material) => SEALED_SURFACES.includes(material)) ? 'sealed' : 'unsealed';
 }
 

@@ -2,7 +2,7 @@ import type { Position } from '../api/common';
 import type { SeasonalAccess } from './seasonal-access';
 import type { VehicleLimits } from './vehicle-limits';
 
-/** What the tags of a way, or of a passable node on it, restrict or give a route to warn about. JSON-serialisable. */
+/** The restrictions and warnings derived from the tags of a way, or of a passable node on it. JSON-serialisable. */
 export interface Hazard extends SeasonalAccess {
   /** Null when the hazard applies to the whole way. */
   position: Position | null;

@@ -2,7 +2,7 @@ import type { AvoidOption, RouteRequest, RouteSegment } from '../api/routing';
 import type { Vehicle } from '../api/vehicle';
 import type { Hazard } from './hazards';
 
-/** A choice that gives way where no other road reaches a stop. */
+/** A soft constraint, which is relaxed where no other road reaches a stop. */
 export type Preference = 'capability' | 'towing' | AvoidOption | 'avoided_stretch';
 
 export type RoadPreferences = Pick<RouteRequest, 'vehicle' | 'avoid' | 'avoidedStretches'>;

@@ -23,7 +23,7 @@ export function formatVehicleType({ capability, towing }: Vehicle): string | nul
 }
 
 /** "3.1 m · 5,800 kg · Diesel · 700 km range", or an empty string. */
-export function formatVehicleFigures({ heightM, weightKg, fuelType, fuelRangeKm }: Profile): string {
+export function formatVehicleSpecifications({ heightM, weightKg, fuelType, fuelRangeKm }: Profile): string {
   return [
     heightM && `${heightM} m`,
     weightKg && `${formatInteger(weightKg)} kg`,
@@ -34,7 +34,7 @@ export function formatVehicleFigures({ heightM, weightKg, fuelType, fuelRangeKm 
     .join(' · ');
 }
 
-/** What capability and towing do to a route. It never calls a road suitable, because most are unrated. */
+/** Describes how `capability` and `towing` affect routing. It never calls a road suitable, because most are unrated. */
 export function describeVehicleRules({ capability, towing }: Vehicle): string {
   if (towing === 'caravan') return 'Routes avoid 4WD tracks, and roads closed to caravans or trailers.';
   const trailerRule = towing === 'camper' ? ', and roads closed to trailers' : '';

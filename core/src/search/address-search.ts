@@ -8,7 +8,7 @@ import { splitQualifiers } from './parse-query';
 import type { Scope } from './ranking';
 import { findByName } from './retrieval';
 import type { SearchIndex } from './search-index';
-import { findLeadingTowns, guessTowns, splitTrailingTown, type TownSplit } from './towns';
+import { findLeadingTowns, findFuzzyTowns, splitTrailingTown, type TownSplit } from './towns';
 
 const STREET_TYPE =
   /^(avenue|boulevard|circle|circuit|close|court|crescent|drive|esplanade|grove|highway|lane|loop|parade|place|rise|road|saint|square|street|terrace|track|way)$/;
@@ -45,7 +45,7 @@ function countStreetWords(streetText: string, words: readonly string[]): number 
 }
 
 function locateHouses(streets: StreetMatch[], houseNumber: string): SearchResult[] {
-  // Between streets of one name, distance decides and length does not.
+  // Streets of the same name are ranked by distance, not by length.
   return streets.map(({ row, town, score }) => ({
     ...locateHouse(row, houseNumber, town),
     score: score - Math.log(row.prominence),
@@ -70,7 +70,7 @@ export async function searchAddress(
   const towns = splits.find((split) => split.words.length === streetWords.length)?.towns ?? [];
   const [namedTown] = towns;
   if (streets.length === 0 && namedTown) {
-    // The street's type may be misremembered. A street of that name in another town would be a wrong answer.
+    // The typed street type may be wrong. A street of that name in another town would be a false match.
     const similarStreets = await findInTowns(index, { words: streetWords.slice(0, -1), towns }, false);
     const message = `That street isn’t on the map in ${formatNameWithState(namedTown)}. Check the spelling, or use the town.`;
     return {
@@ -79,12 +79,12 @@ export async function searchAddress(
     };
   }
   if (streets.length === 0) {
-    const guessedTowns = await guessTowns(
+    const fuzzyTowns = await findFuzzyTowns(
       index,
       townWords.length === 0 && postcode ? [postcode] : townWords,
       scope,
     );
-    streets = await findStreetsInTowns(index, [{ words: streetWords, towns: guessedTowns }]);
+    streets = await findStreetsInTowns(index, [{ words: streetWords, towns: fuzzyTowns }]);
   }
   if (streets.length === 0) {
     // In "Ainslie, Canberra" a city follows the suburb.

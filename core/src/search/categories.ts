@@ -118,7 +118,7 @@ export function measureCategoryPhrase(words: readonly string[], start: number): 
 }
 
 /** The kinds of a category phrase that is unfinished or has one typo. */
-export function guessCategoryKinds(words: readonly string[]): string[] | undefined {
+export function findFuzzyCategoryKinds(words: readonly string[]): string[] | undefined {
   const text = words.join(' ');
   if (text.length < MIN_INEXACT_LENGTH || text.length > MAX_PHRASE_LENGTH) return undefined;
   const phrase =

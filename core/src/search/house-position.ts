@@ -4,7 +4,7 @@ import type { SearchResult, SearchRow } from '../api/search';
 import { measureDistanceM } from '../geo/distance';
 
 /** A lone mapped house this many numbers away is a better estimate than the middle of the street. */
-const MAX_NEIGHBOUR_GAP = 20;
+const MAX_NEIGHBOR_GAP = 20;
 /** A straight line between houses farther apart than this may leave the road. */
 const MAX_INTERPOLATION_M = 600;
 /** Numbers restart along a long road, so only houses this near the named town's part of it count. */
@@ -38,13 +38,13 @@ function estimatePosition(houses: readonly House[], number: number): LatLon | un
   const higher = byGap.find((house) => house.number > number);
   if (lower && higher && measureDistanceM(lower, higher) <= MAX_INTERPOLATION_M) {
     const fraction = (number - lower.number) / (higher.number - lower.number);
-    const interpolate = (from: number, to: number): number =>
+    const interpolateValue = (from: number, to: number): number =>
       Number((from + (to - from) * fraction).toFixed(5));
-    return { lat: interpolate(lower.lat, higher.lat), lon: interpolate(lower.lon, higher.lon) };
+    return { lat: interpolateValue(lower.lat, higher.lat), lon: interpolateValue(lower.lon, higher.lon) };
   }
   return lower && higher
     ? byGap[0]
-    : byGap.find((house) => Math.abs(house.number - number) <= MAX_NEIGHBOUR_GAP);
+    : byGap.find((house) => Math.abs(house.number - number) <= MAX_NEIGHBOR_GAP);
 }
 
 /** The mapped house, else an estimate from its neighbours, else the part of `street` in `town`. */

@@ -24,7 +24,7 @@ export function formatNameWithState({ name, state }: Pick<SearchResult, 'name' |
   return state ? `${name}, ${state}` : name;
 }
 
-/** "Campsite · Hawker, SA": what tells same-named results apart. */
+/** "Campsite · Hawker, SA": distinguishes results of the same name. */
 export function describeResult(result: SearchResult): string {
   const { group, lengthM, town, state, isApproximate, difficulty } = result;
   const kindLabel = isApproximate ? 'Approximate' : getKindLabel(result);

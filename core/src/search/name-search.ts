@@ -1,5 +1,5 @@
 import type { SearchResult } from '../api/search';
-import { findCategoryKinds, guessCategoryKinds, splitCategory } from './categories';
+import { findCategoryKinds, findFuzzyCategoryKinds, splitCategory } from './categories';
 import { parseFilterPhrase } from './filter-phrases';
 import { getKindToken } from './index-keys';
 import { splitQualifiers } from './parse-query';
@@ -7,7 +7,7 @@ import type { Scope } from './ranking';
 import { findByKinds, findByName, type NameQuery } from './retrieval';
 import { type Match, type ScoredResults, sortResults, toResult } from './scored-results';
 import { createExactRange, type SearchIndex } from './search-index';
-import { findTownsNamed, guessTowns, splitTrailingTown, type TownSplit } from './towns';
+import { findTownsNamed, findFuzzyTowns, splitTrailingTown, type TownSplit } from './towns';
 
 export const NEAR_RADIUS_M = 100_000;
 const TOWN_SCOPE = { radiusM: 25_000, plateauM: 1_000 };
@@ -119,7 +119,7 @@ async function findCategoryInPlace(
   const category = splitCategory(postcode && kinds ? [...words, postcode] : words);
   if (!category) return null;
   const [town] = query.allowsTypos
-    ? await guessTowns(index, category.otherWords, scope)
+    ? await findFuzzyTowns(index, category.otherWords, scope)
     : (await findTownsNamed(index, [category.otherWords], scope)).flat();
   const origin = town ?? (allowsParks && (await findNationalPark(index, category.otherWords, scope)));
   const townScope = origin && { ...query.scope, origin, radiusM: NEAR_RADIUS_M };
@@ -136,7 +136,7 @@ async function findFilteredCategory(
   const query = { words: phrase.words, scope: { ...scope, typedFilters: phrase.filters } };
   const category = await findCategoryInPlace(index, query, true);
   if (!category) return null;
-  // "Dog Camp" can be a name. "Free Camp" is the name of many camps, none of which is the one sought.
+  // "Dog Camp" can be a name. "Free Camp" is the name of many camps, so it is treated only as a category.
   const names = phrase.filters.includes('free') ? [] : await findByName(index, { words, scope });
   const namedResults = names
     .filter((match) => match.isExact)
@@ -161,14 +161,14 @@ export async function searchNames(
   }
 
   const matches = await findReadings(index, query);
-  // The saved filters never hide a place that is sought by its whole name.
+  // The saved filters never exclude a place whose whole name matches the query.
   const categoryQuery = hasExactMatch(matches) ? { words, scope: { ...scope, savedFilters: [] } } : query;
   let category = await findCategoryInPlace(index, categoryQuery, !hasExactMatch(matches));
   const results = [...matches.map(toResult), ...(category?.results ?? [])];
-  const guessedKinds = guessCategoryKinds(words);
-  if (guessedKinds) {
-    const guessScope = { ...scope, savedFilters: [] };
-    results.push(...(await findByKinds(index, guessedKinds, guessScope, CATEGORY_SCORES.guessed)).results);
+  const fuzzyKinds = findFuzzyCategoryKinds(words);
+  if (fuzzyKinds) {
+    const fuzzyScope = { ...scope, savedFilters: [] };
+    results.push(...(await findByKinds(index, fuzzyKinds, fuzzyScope, CATEGORY_SCORES.guessed)).results);
   }
   // Several words rarely match by accident, as the start of one misspelt word can.
   const sufficientCount =

@@ -73,7 +73,7 @@ export function splitNearClause(text: string): { subjectText: string; townText: 
   };
 }
 
-/** The pieces worth trying when the whole text finds nothing: "Hawker Hotel, 80 Elder Terrace" is a name and an address. */
+/** The fallback queries for when the whole text has no match: "Hawker Hotel, 80 Elder Terrace" is a name and an address. */
 export function splitPastedText(text: string): string[] {
   const [, firstPart = '', remainder = ''] =
     /^(.*?)(?:(?:[,(|]| [-–] ) ?(.*))?$/.exec(text.replace(UNIT_PREFIX, '')) ?? [];

@@ -74,7 +74,7 @@ test.each([
   expect(searchCoordinateText(text)).toBeNull();
 });
 
-test('reads back every format that the app writes', () => {
+test('parses every coordinate format that the app outputs', () => {
   const pointArbitrary = fc.record({
     lat: fc.double({ min: -43.9, max: -9.1, noNaN: true }),
     lon: fc.double({ min: 112.1, max: 153.9, noNaN: true }),

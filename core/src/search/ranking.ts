@@ -16,7 +16,7 @@ const MIXED_NAMES_PENALTY = 1.5;
 const OTHER_STATE_PENALTY = 8;
 const DEFAULT_PLATEAU_M = 20_000;
 
-/** Where to look. */
+/** The area and filters of a search. */
 export interface Scope {
   origin: LatLon | null;
   /** Rows farther than this from `origin` are dropped. */
@@ -59,12 +59,12 @@ export function matchName(terms: readonly Term[], name: string): TextMatch | nul
   let hasPrefix = false;
   let isOrdered = true;
   for (const term of terms) {
-    const found = findToken(term, tokens, usedIndexes);
-    if (!found) return null;
-    isOrdered &&= found.tokenIndex > (usedIndexes.at(-1) ?? -1);
-    hasPrefix ||= found.pattern.isPrefix;
-    penalty += found.pattern.penalty;
-    usedIndexes.push(found.tokenIndex);
+    const tokenMatch = findToken(term, tokens, usedIndexes);
+    if (!tokenMatch) return null;
+    isOrdered &&= tokenMatch.tokenIndex > (usedIndexes.at(-1) ?? -1);
+    hasPrefix ||= tokenMatch.pattern.isPrefix;
+    penalty += tokenMatch.pattern.penalty;
+    usedIndexes.push(tokenMatch.tokenIndex);
   }
   const coverage = terms.length / tokens.length;
   const isWholeName = coverage === 1 && isOrdered && !hasPrefix;

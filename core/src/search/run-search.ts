@@ -30,7 +30,7 @@ async function searchThreeWords(
 ): Promise<ScoredResults> {
   const decoded = await decodeWords(words);
   if ('point' in decoded) return { results: [createPointResult('words', words.join('.'), decoded.point)] };
-  // Only a name typed with full stops is accepted in its place. Anything looser would be a guess.
+  // The only fallback is a name typed with full stops. An inexact match could be an unrelated place.
   const results = (await findByName(index, { words: splitWords(words.join(' ')), scope }))
     .filter((match) => match.isExact)
     .map(toResult);

@@ -7,7 +7,7 @@ import { matchFilters } from '../pois/filters';
 export const MAX_GROUP_SIZE = 20;
 export const MAX_AREA_POI_COUNT = 200;
 /** The share of `pois` that confirmed matches leave to unconfirmed ones. */
-const UNCONFIRMED_SHARE = 0.25;
+const UNCONFIRMED_FRACTION = 0.25;
 
 /** Scored results in any order, possibly with duplicates. */
 export interface ScoredResults {
@@ -46,7 +46,7 @@ function selectPois(pois: SearchResult[], filters: PoiFilter[], bbox: Bbox | und
     .map((poi) => ({ ...poi, isUnconfirmed: true }));
   const confirmed = candidates
     .filter(({ facts }) => matchFilters(facts, filters))
-    .slice(0, limit - Math.min(unconfirmed.length, limit * UNCONFIRMED_SHARE));
+    .slice(0, limit - Math.min(unconfirmed.length, limit * UNCONFIRMED_FRACTION));
   return [...confirmed, ...unconfirmed].slice(0, limit);
 }
 

@@ -69,7 +69,7 @@ export async function findLeadingTowns(
 }
 
 /** Towns whose name starts with `words` or is one typo from them, likeliest first. */
-export async function guessTowns(
+export async function findFuzzyTowns(
   index: SearchIndex,
   words: readonly string[],
   scope: Scope,
@@ -97,6 +97,6 @@ export async function resolveNearPlace(
   const landmarks = (await findByName(index, { words, scope })).filter(({ row }) => row.kind !== 'street');
   return (
     sortResults(landmarks.filter((match) => match.isExact).map(toResult))[0] ??
-    sortResults([...(await guessTowns(index, words, scope)), ...landmarks.map(toResult)])[0]
+    sortResults([...(await findFuzzyTowns(index, words, scope)), ...landmarks.map(toResult)])[0]
   );
 }

@@ -34,8 +34,8 @@ export function createTripCopy(
 }
 
 /**
- * Returns the one conflict copy that collects what reaches the deleted trip `source.id`, creating it
- * from `source` if needed. When that copy was deleted too, the id derived from it is used next.
+ * Returns the one conflict copy that receives writes to the deleted trip `source.id`, creating it from `source` if
+ * needed. When that copy was deleted too, the id derived from it is used next.
  */
 export async function ensureRecoveryTrip(store: SyncStore, source: StoredTrip): Promise<StoredTrip> {
   for (let id = deriveId(store.ownerId, source.id); ; id = deriveId(store.ownerId, id)) {

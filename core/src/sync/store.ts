@@ -68,7 +68,7 @@ export interface Resolution {
   conflictCopyId?: string;
 }
 
-/** Refuses one record of a push. It is thrown before anything of that record is written. */
+/** Rejects one record of a push. It is thrown before any part of that record is written. */
 export class RecordRejection extends Error {
   constructor(
     readonly code: string,

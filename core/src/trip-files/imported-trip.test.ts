@@ -6,7 +6,7 @@ const createPoint = (name = '', note = '') => createFileWaypoint({ lat: -30, lon
 const createRoute = (stops) => ({ name: '', note: '', planJson: '', stops, shape: stops });
 const importTrip = (fields) => toImportedTrip({ ...createTripDocument(), ...fields }, 'trip.gpx');
 
-test('keeps an over-length trip name, waypoint note and stop name whole in the trip notes', () => {
+test('copies an over-length trip name, waypoint note and stop name untruncated into the trip notes', () => {
   const [name, note, stopName] = ['a'.repeat(81), 'b'.repeat(10_001), 'c'.repeat(201)];
   const waypoints = [createPoint('Bore', note), createPoint('Ruin', 'd'.repeat(10_000))];
   const routes = [createRoute([createPoint(stopName), createPoint()])];
@@ -46,7 +46,7 @@ test.each([
   ]);
 });
 
-test('accepts 2,000,000 track points and refuses one more, naming the limit', () => {
+test('accepts 2,000,000 track points and rejects one more, naming the limit', () => {
   const points = Array(2_000_000).fill(createPoint());
   const importSegments = (segments) => importTrip({ tracks: [{ name: '', note: '', segments }] });
   expect(importSegments([points]).tracks[0].segments[0].length).toBe(2_000_000);

@@ -26,7 +26,7 @@ function createSegment(startTimeS, pointCount) {
 }
 
 test.each([writeGpx, writeKml].map((writeTrip) => [writeTrip.name, writeTrip]))(
-  '%s: every part fits maxBytes, and the parts import as the whole distance',
+  '%s: every part fits maxBytes, and the imported parts sum to the total distance',
   async (_name, writeTrip) => {
     const trip = {
       name: 'Lap',

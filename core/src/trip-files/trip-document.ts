@@ -11,7 +11,7 @@ export interface FileWaypoint extends LatLon, Caption {
   altM: number | null;
   /** Epoch milliseconds. */
   t: number | null;
-  /** The file's own words for the icon and for the kind of place; empty when absent. */
+  /** The file's original icon name and type name; empty when absent. */
   symbol: string;
   category: string;
   isPrivate: boolean;
@@ -29,12 +29,12 @@ export interface FileRoute extends Caption {
   planJson: string;
 }
 
-/** What a file of any format holds, in file order. */
+/** The content of a file of any format, in file order. */
 export interface TripDocument extends Caption {
   waypoints: FileWaypoint[];
   routes: FileRoute[];
   tracks: FileTrack[];
-  /** What to tell the traveller if the file holds none of these. */
+  /** The user-facing message for a file that contains none of these. */
   emptyMessage?: string;
 }
 

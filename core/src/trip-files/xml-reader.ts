@@ -66,7 +66,7 @@ export function createXmlReader(document: TripDocument): TextReader {
         // Inside a comment or CDATA, no tag ends here.
         const followsTag = parser.line === lastTagEnd.line && parser.column === lastTagEnd.column;
         offset = (followsTag && handler?.readPlainPoints?.(chunk, endOffset)) || endOffset;
-        // The line breaks that were skipped keep the parser's line number true.
+        // Passing on the skipped line breaks keeps the parser's line number correct.
         if (offset > endOffset) parser.write(chunk.slice(endOffset, offset).replace(/[^\r\n]+/g, ''));
       }
     },

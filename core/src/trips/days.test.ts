@@ -9,7 +9,7 @@ const DAY_S = 86_400;
 const MIDNIGHT_S = Math.round(DAY_S - MARREE.lon * 240);
 const summarizeSegments = (...segments) => summarizeTrack(segments.map(createSections));
 
-test('divides a drive at solar midnight without losing a step', () => {
+test('splits a track at solar midnight without losing a step', () => {
   const { days, lines, statistics } = summarizeSegments(createDrive(MIDNIGHT_S - 100, 301, -2_000));
   expect(days).toMatchObject([
     { date: '2026-07-01', lineIndexes: [0], distanceM: expect.closeTo(1_980, 0), movingDurationS: 99 },
@@ -19,7 +19,7 @@ test('divides a drive at solar midnight without losing a step', () => {
   expect(statistics).toMatchObject({ pointCount: 301, durationS: 300 });
 });
 
-test('gives each day its notes, photos and waypoints, and adds a day that has only those', () => {
+test('assigns notes, photos and waypoints to their days, and adds a day that has no track', () => {
   const { days } = summarizeSegments(createDrive(0, 11), createDrive(3 * DAY_S, 11, 200));
   const createWaypoint = (name, createdAt, hasTime = true) => ({ ...MARREE, name, createdAt, hasTime });
   const content = {

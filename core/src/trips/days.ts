@@ -7,7 +7,7 @@ import { listTimestampedNotes, type TimestampedNote } from './notes';
 const MS_PER_DEGREE = DAY_MS / 360;
 /** The last day of 9998. A pushed point can carry any time. */
 const MAX_DAY_NUMBER = 2_932_531;
-/** After a longer break, as between the outings of an imported file, the numbering continues with the next day. */
+/** After a longer gap, as between separate drives in an imported file, the numbering continues with the next day. */
 const MAX_LAYOVER_DAY_COUNT = 30;
 
 /**

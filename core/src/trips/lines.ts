@@ -13,7 +13,7 @@ export interface NamedLine<Segment> extends Pick<TripLine, 'name' | 'note'> {
 }
 
 export interface SegmentGroups<Segment> {
-  /** What was driven. */
+  /** The recorded segments. */
   recordedSegments: Segment[];
   namedLines: NamedLine<Segment>[];
 }

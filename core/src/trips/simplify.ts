@@ -14,8 +14,8 @@ export function simplifyLine(line: readonly Position[], toleranceM: number): Pos
     const vertices = line
       .slice(start, start + WINDOW_SIZE + 1)
       .map((position) => ({ x: position[0] * lonScale, y: position[1], position }));
-    const kept = simplify(vertices, toleranceM / METRES_PER_DEGREE, true) as typeof vertices;
-    for (const { position } of kept.slice(1)) simplified.push(position);
+    const retainedVertices = simplify(vertices, toleranceM / METRES_PER_DEGREE, true) as typeof vertices;
+    for (const { position } of retainedVertices.slice(1)) simplified.push(position);
   }
   return simplified;
 }

@@ -70,9 +70,9 @@ export function extendStatistics(
 function combineKnown(
   first: number | null,
   second: number | null,
-  combine = (left: number, right: number): number => left + right,
+  combineValues = (left: number, right: number): number => left + right,
 ): number | null {
-  return first === null || second === null ? (first ?? second) : combine(first, second);
+  return first === null || second === null ? (first ?? second) : combineValues(first, second);
 }
 
 /** The gaps between segments add neither distance nor time. */

@@ -18,7 +18,7 @@ const VERTEX_BUDGETS = {
 };
 export type TrackUsage = keyof typeof VERTEX_BUDGETS;
 
-/** What a screen shows of some segments. */
+/** The display data of a set of segments. */
 export interface TrackSummary {
   statistics: TrackStatistics;
   /** One line for each day of each segment, if it has two or more distinct positions. */

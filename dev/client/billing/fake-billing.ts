@@ -5,7 +5,7 @@ import { createStore } from 'zustand/vanilla';
 
 const SAMPLE_PRICE = '$29.99';
 
-/** How the next purchase ends. The dev control sets it. */
+/** The outcome of the next purchase. The dev control sets it. */
 export const purchaseOutcomeStore = createStore<'purchased' | 'cancelled' | 'pending' | 'refused'>(
   () => 'purchased',
 );
@@ -21,7 +21,7 @@ export async function requestPurchases(
   const response = await services
     .fetch(`${services.apiUrl}/dev/store/${accountId}/purchases`, { method, ...content })
     .catch((error: unknown) => Promise.reject(new NetworkError(error)));
-  if (!response.ok) throw new Error(`The fake store answered with status ${response.status}`);
+  if (!response.ok) throw new Error(`The fake store returned status ${response.status}`);
   return response.json();
 }
 

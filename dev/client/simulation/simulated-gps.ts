@@ -29,7 +29,7 @@ interface GpsState {
   movement: Movement | null;
   hasFix: boolean;
   permission: 'always' | 'whileUsing' | 'approximate' | 'denied';
-  /** The dev control stands in for the system's Settings. */
+  /** The dev control replaces the system's Settings screen. */
   isControlOpen: boolean;
 }
 
@@ -66,7 +66,7 @@ function advanceAlongLine(start: LatLon, movement: Movement): Pick<GpsState, 'po
   }
 }
 
-/** Invented rolling country, so that a simulated trip has an elevation profile. */
+/** Synthetic elevations, so that a simulated trip has an elevation profile. */
 function getElevationM({ lat, lon }: LatLon): number {
   return 380 + 90 * Math.sin(lat * 23) + 35 * Math.sin(lon * 97) + 9 * Math.sin((lat + lon) * 310);
 }

@@ -38,7 +38,7 @@ test('every road and ferry is connected to Hawker', () => {
   ).toEqual([]);
 });
 
-test('the data files hold at least 60 long-distance tracks and 300 POIs', () => {
+test('the data files contain at least 60 long-distance tracks and 300 POIs', () => {
   expect(
     countRecords(data.lines, ['gravelHighways', 'gravelRoads', 'desertTracks', 'tracks']),
   ).toBeGreaterThanOrEqual(60);
@@ -57,7 +57,7 @@ test.each([
   ['Gibb River Road', 660],
   ['Tanami Road', 1035],
   ['Flinders Ranges Way', 209],
-])('%s is within a tenth of its real length of %i km', (name, expectedKm) => {
+])('%s is within 10 percent of its real length of %i km', (name, expectedKm) => {
   const lengthKm = measureLengthM(listRoadPositions(name)) / 1000;
   expect(Math.abs(lengthKm / expectedKm - 1)).toBeLessThan(0.1);
 });

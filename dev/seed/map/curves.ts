@@ -21,15 +21,15 @@ interface CurveOptions extends LineShape {
   isAllowed?: (position: Position) => boolean;
 }
 
-function normalise([east, north]: OffsetKm): OffsetKm {
+function normalizeVector([east, north]: OffsetKm): OffsetKm {
   const length = Math.hypot(east, north) || 1;
   return [east / length, north / length];
 }
 
 function getTangent(previous: Position, current: Position, next: Position): OffsetKm {
-  const incoming = normalise(measureOffsetKm(previous, current));
-  const outgoing = normalise(measureOffsetKm(current, next));
-  return normalise([incoming[0] + outgoing[0], incoming[1] + outgoing[1]]);
+  const incoming = normalizeVector(measureOffsetKm(previous, current));
+  const outgoing = normalizeVector(measureOffsetKm(current, next));
+  return normalizeVector([incoming[0] + outgoing[0], incoming[1] + outgoing[1]]);
 }
 
 /** The midpoint of the Hermite curve from `start` to `end`, displaced sideways; null for a short segment. */
@@ -47,10 +47,10 @@ function findMidpoint(
   const startTangent = getTangent(before, start, end);
   const endTangent = getTangent(start, end, after);
   const bulgeKm = Math.min(lengthKm, MAX_BEND_LENGTH_KM) / 8;
-  const sideways = displacement * Math.min(1, MAX_BEND_LENGTH_KM / lengthKm);
+  const lateralFraction = displacement * Math.min(1, MAX_BEND_LENGTH_KM / lengthKm);
   const midpoint = applyOffsetKm(start, [
-    eastKm / 2 + bulgeKm * (startTangent[0] - endTangent[0]) - northKm * sideways,
-    northKm / 2 + bulgeKm * (startTangent[1] - endTangent[1]) + eastKm * sideways,
+    eastKm / 2 + bulgeKm * (startTangent[0] - endTangent[0]) - northKm * lateralFraction,
+    northKm / 2 + bulgeKm * (startTangent[1] - endTangent[1]) + eastKm * lateralFraction,
   ]);
   if (!shape.isAllowed || shape.isAllowed(midpoint)) return midpoint;
   return (
@@ -80,10 +80,10 @@ export function drawSteppedLine(corners: Position[]): Position[] {
     const [eastKm, northKm] = measureOffsetKm(start, end).map(Math.abs) as OffsetKm;
     if (Math.min(eastKm, northKm) < 0.1 * measureKm(start, end)) return [end];
     const random = alea(...start, ...end);
-    const landings = [0.25, 0.5, 0.75].map((fraction) =>
+    const stepPoints = [0.25, 0.5, 0.75].map((fraction) =>
       interpolatePosition(start, end, fraction + 0.2 * (random() - 0.5)),
     );
-    return listPairs([start, ...landings, end]).flatMap(([from, to], index): Position[] =>
+    return listPairs([start, ...stepPoints, end]).flatMap(([from, to], index): Position[] =>
       // The first and last parts stay diagonal, so that the steps of adjoining edges cannot cross.
       index === 0 || to === end ? [to] : [[to[0], from[1]], to],
     );

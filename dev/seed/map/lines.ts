@@ -23,11 +23,11 @@ function getJoinedName(step: string | undefined): string | undefined {
   return JOIN_STEP.exec(step ?? '')?.[1];
 }
 
-/** For the step "on <name>", adds a vertex to that line where it is nearest to `neighbour`. */
-function joinLine(lines: SeedLine[], step: string | undefined, neighbour: Position | undefined): Position[] {
+/** For the step "on <name>", adds a vertex to that line where it is nearest to `neighbor`. */
+function joinLine(lines: SeedLine[], step: string | undefined, neighbor: Position | undefined): Position[] {
   const name = getJoinedName(step);
-  if (!name || !neighbour) return [];
-  const junction = createNearestFinder(lines.filter(({ tags }) => tags.name === name))(neighbour);
+  if (!name || !neighbor) return [];
+  const junction = createNearestFinder(lines.filter(({ tags }) => tags.name === name))(neighbor);
   insertVertices([junction]);
   return [junction.position];
 }

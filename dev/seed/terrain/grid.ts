@@ -66,12 +66,12 @@ export function sampleGrid(
   return northValue + (southValue - northValue) * (y - row);
 }
 
-/** Calls `visit` once for each sample within `radiusKm` of `line`. */
+/** Calls `visitSample` once for each sample within `radiusKm` of `line`. */
 export function visitNearLine(
   grid: Grid,
   line: Position[],
   radiusKm: number,
-  visit: (proximity: LineProximity) => void,
+  visitSample: (proximity: LineProximity) => void,
 ): void {
   const { bbox, samplesPerDegree, columnCount, rowCount } = grid;
   const [lon, lat] = line[0]!;
@@ -119,7 +119,7 @@ export function visitNearLine(
       }
     }
     for (const column of columns) {
-      visit({
+      visitSample({
         index: row * columnCount + column,
         distanceKm: distancesKm[column]!,
         side: sides[column]!,

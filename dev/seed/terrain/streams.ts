@@ -6,13 +6,13 @@ import { measureKm } from '../map/plane';
 import { createGrid, fillGrid, getSamplePosition, type Grid, sampleGrid, visitNearLine } from './grid';
 import { type Landform, sampleHillNoise } from './relief';
 
-const DRAINAGE_CENTRE: Position = [138.52, -31.7];
+const DRAINAGE_CENTER: Position = [138.52, -31.7];
 const SAMPLES_PER_DEGREE = 300;
 const MIN_CATCHMENT_SAMPLES = 14;
 /** The catchment that makes a stream has doubled at this distance from the centre, so the network fades out. */
 const FADE_DISTANCE_KM = 38;
 const MIN_STREAM_SAMPLES = 5;
-/** Makes streams wander on a plain, where they would otherwise run in parallel. */
+/** Perturbs flow directions on a plain, where streams would otherwise be parallel. */
 const UNDULATION_M = 9;
 const TOWN_MOUND = { radiusKm: 1, heightM: 30 };
 const STREAM_SHAPE = { roughness: 0.2, bendLengthKm: 4 };
@@ -76,7 +76,7 @@ export function traceStreams(
     if (receiver === OUTLET) continue;
     catchments[receiver]! += catchments[index]!;
     if (catchments[index]! < MIN_CATCHMENT_SAMPLES) continue;
-    const fade = 1 + (measureKm(DRAINAGE_CENTRE, getSamplePosition(grid, index)) / FADE_DISTANCE_KM) ** 5;
+    const fade = 1 + (measureKm(DRAINAGE_CENTER, getSamplePosition(grid, index)) / FADE_DISTANCE_KM) ** 5;
     if (!streamsByEnd.has(index) && catchments[index]! < MIN_CATCHMENT_SAMPLES * fade) continue;
     const stream = streamsByEnd.get(index) ?? [index];
     if (stream.length === 1) streams.push(stream);

@@ -16,7 +16,7 @@ import { HorizontalList } from '../ui/Chip';
 import { Row } from '../ui/Layout';
 import { BaseMapCard } from './BaseMapCard';
 
-/** The previews are bundled, so they show offline and hold no map view each. */
+/** The previews are bundled images, so they work offline and need no map view. */
 const INCLUDED_CARDS: Record<string, { caption: string } & Record<ColorScheme, number>> = {
   touring: { caption: 'Tracks and camps', light: touringLight, dark: touringDark },
   explorer: { caption: 'Online only', light: explorerLight, dark: explorerDark },

@@ -13,7 +13,7 @@ interface LegendCategory {
   title: string;
   icon: IconName;
   entries: LegendEntry[];
-  /** What the symbols cannot promise. */
+  /** A note on the limits of the data behind the symbols. */
   caveat: string;
 }
 

@@ -8,7 +8,7 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 import { describeRetainedContent, getRegionStatus } from './region-status';
 
-/** A region's state in words, with its progress bar, the reason it failed or the content that it retains. */
+/** A region's status text, with its progress bar, its error message or its retained content. */
 export function RegionProgress({ region }: { region: OfflineRegion }): ReactElement {
   const { isOnline } = useConnectivity();
   const { label, tone } = getRegionStatus(region, isOnline);

@@ -53,9 +53,9 @@ export function SelectionBox({ camera, topInset: top, isRefused, onChange }: Pro
       ),
     );
   }
-  const getOffset = (across: number, down: number): { left: number; top: number } => ({
-    left: left + across * frameWidth,
-    top: top + down * frameHeight,
+  const getOffset = (offsetX: number, offsetY: number): { left: number; top: number } => ({
+    left: left + offsetX * frameWidth,
+    top: top + offsetY * frameHeight,
   });
 
   return (

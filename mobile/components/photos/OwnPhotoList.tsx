@@ -10,7 +10,7 @@ import { RowGroup } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
-import { describePhotoProblem, getNotableStatus } from './photo-status';
+import { describePhotoProblem, getBadgeStatus } from './photo-status';
 import { PhotoGallery } from './PhotoGallery';
 import { PhotoImage } from './PhotoImage';
 
@@ -43,7 +43,7 @@ export function OwnPhotoList({ photos }: { photos: readonly GalleryPhoto[] }): R
             onPress={() => setGalleryIndex(index)}
           >
             <Row style={styles.status}>
-              <StatusBadge status={getNotableStatus(photo) ?? 'approved'} />
+              <StatusBadge status={getBadgeStatus(photo) ?? 'approved'} />
             </Row>
           </ListRow>
         ))}

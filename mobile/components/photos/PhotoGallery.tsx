@@ -19,7 +19,7 @@ import { StatusBadge } from '../submissions/StatusBadge';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
-import { describePhotoProblem, getNotableStatus } from './photo-status';
+import { describePhotoProblem, getBadgeStatus } from './photo-status';
 
 export interface GalleryProps {
   photos: readonly GalleryPhoto[];
@@ -53,7 +53,7 @@ export function PhotoGallery({ isPrivate, onReport, initialIndex, onClose, ...pr
   };
   const deletePhoto = useDeletePhoto();
   useBackHandler(onClose);
-  // The order is fixed, so that a refetch cannot put another photo under the Delete button.
+  // The order is fixed, so that a refetch cannot change which photo the Delete button applies to.
   const [initialPhotos] = useState(props.photos);
   const photos = useMemo(() => {
     const currentPhotos = new Map(props.photos.map((photo) => [photo.id, photo]));
@@ -80,7 +80,7 @@ export function PhotoGallery({ isPrivate, onReport, initialIndex, onClose, ...pr
   function renderFooter(index: number): ReactElement | null {
     const photo = photos[index];
     if (!photo) return null;
-    const status = getNotableStatus(photo, isPrivate);
+    const status = getBadgeStatus(photo, isPrivate);
     const { id, ownerId, authorName } = photo;
     const reportPhoto =
       onReport && ownerId && authorName

@@ -5,7 +5,7 @@ import { RADII, SPACING } from '../../lib/theme/tokens';
 import { getStatusLabel, StatusBadge } from '../submissions/StatusBadge';
 import { Row } from '../ui/Layout';
 import { Touchable } from '../ui/Touchable';
-import { getNotableStatus } from './photo-status';
+import { getBadgeStatus } from './photo-status';
 import { type GalleryProps, PhotoGallery } from './PhotoGallery';
 import { PhotoImage } from './PhotoImage';
 
@@ -15,7 +15,7 @@ interface Props extends GalleryProps {
   onEndReached?: () => void;
 }
 
-/** Thumbnails that open the gallery. The strip runs out through its parent's gutter. */
+/** Thumbnails that open the gallery. The strip extends into its parent's horizontal padding. */
 export function PhotoStrip({ onEndReached, ...galleryProps }: Props): ReactElement {
   const styles = useStyles();
   const [galleryIndex, setGalleryIndex] = useState<number | null>(null);
@@ -30,7 +30,7 @@ export function PhotoStrip({ onEndReached, ...galleryProps }: Props): ReactEleme
         style={styles.list}
         contentContainerStyle={styles.content}
         renderItem={({ item: photo, index }) => {
-          const status = getNotableStatus(photo, galleryProps.isPrivate);
+          const status = getBadgeStatus(photo, galleryProps.isPrivate);
           return (
             <Touchable
               aria-label={`Open photo ${index + 1}${status ? `, ${getStatusLabel(status)}` : ''}`}

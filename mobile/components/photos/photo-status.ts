@@ -2,7 +2,7 @@ import type { GalleryPhoto } from '../../lib/photos/gallery-photo';
 import { describeRejection, type SubmissionStatus } from '../submissions/StatusBadge';
 
 /** The status that needs a badge, if any. A trip's photo is moderated only if it is shared, which one without a position may not be. */
-export function getNotableStatus(
+export function getBadgeStatus(
   { status, uploadError, tripId, lat }: GalleryPhoto,
   isPrivate = false,
 ): SubmissionStatus | null {

@@ -9,7 +9,7 @@ import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 import { OwnEditCard } from './OwnEditCard';
 
-/** When travellers last confirmed each fact, the traveller's own unapproved edits, and the way to add one. */
+/** The confirmation date of each field, the traveller's own unapproved edits, and the action that adds one. */
 export function CorrectionSection({ poi }: { poi: PoiDetails }): ReactElement {
   const router = useRouter();
   const ownEdits = useOwnEdits(poi.id);

@@ -102,7 +102,7 @@ function AvailabilityGrid({
   const styles = useStyles();
   const [maxColumnCount, setMaxColumnCount] = useState(4);
   if (tiles.length === 0) return null;
-  // Rows are balanced: nine tiles make three rows of three, not two of four and an orphan.
+  // Rows are balanced: nine tiles make rows of 3, 3 and 3, not 4, 4 and 1.
   const columnCount = Math.ceil(tiles.length / Math.ceil(tiles.length / maxColumnCount));
   const sortedTiles = [true, false, undefined].flatMap((state) =>
     tiles.filter(({ isAvailable }) => isAvailable === state),

@@ -60,7 +60,7 @@ function listFacts(poi: PoiDetails): Fact[] {
   return candidates.flatMap((fact) => fact || []).slice(0, FACT_COUNT);
 }
 
-/** The facts that a traveller decides on, and any restriction on entry. */
+/** The most useful attributes of a POI, and any restriction on entry. */
 export function KeyFacts({ poi }: { poi: PoiDetails }): ReactElement {
   const styles = useStyles();
   const facts = listFacts(poi);

@@ -23,12 +23,15 @@ interface Props extends PoiPhotos {
 
 function GalleryState({ photos, query, onAdd }: Props): ReactElement | null {
   const { isOnline } = useConnectivity();
-  const [isOverdue, setIsOverdue] = useState(false);
+  const [hasTimedOut, setHasTimedOut] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setIsOverdue(query.isPending), query.isPending ? RESPONSE_TIMEOUT_MS : 0);
+    const timer = setTimeout(
+      () => setHasTimedOut(query.isPending),
+      query.isPending ? RESPONSE_TIMEOUT_MS : 0,
+    );
     return () => clearTimeout(timer);
   }, [query.isPending]);
-  if (!isOnline || query.error instanceof NetworkError || (isOverdue && query.isPending)) {
+  if (!isOnline || query.error instanceof NetworkError || (hasTimedOut && query.isPending)) {
     return <Notice icon="cloud-offline-outline" message="Photos need a connection" />;
   }
   if (query.error) {

@@ -11,7 +11,7 @@ import { Section } from '../ui/Section';
 import { SwitchRow } from '../ui/SwitchRow';
 import { Text } from '../ui/Text';
 
-/** Where the details come from. A moderator also sets or clears "Verified" here. */
+/** The data sources of the POI. A moderator also sets or clears "Verified" here. */
 export function SourceSection({ poi }: { poi: Poi }): ReactElement {
   const isModerator = useSession().user?.role === 'moderator';
   const { metadata } = useMapMetadata();

@@ -1,5 +1,5 @@
 import { formatDate } from '@saltbush/core/format/dates';
-import { FILE_RETENTION_MS } from '@saltbush/core/products/access';
+import { FILE_RETENTION_MS } from '@saltbush/core/products/subscription-status';
 import { Image } from 'expo-image';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,7 +1,7 @@
 import type { Vehicle } from '@saltbush/core/api/vehicle';
 import {
   describeVehicleRules,
-  formatVehicleFigures,
+  formatVehicleSpecifications,
   formatVehicleType,
 } from '@saltbush/core/roads/vehicle-text';
 import { type ReactElement, useState } from 'react';
@@ -100,7 +100,7 @@ export function VehicleDialog({ onClose }: { onClose: () => void }): ReactElemen
         <ListRow
           icon="options-outline"
           title="Height, weight and fuel"
-          subtitle={formatVehicleFigures(profile) || 'For low bridges, load limits and fuel gaps'}
+          subtitle={formatVehicleSpecifications(profile) || 'For low bridges, load limits and fuel gaps'}
           onPress={() => setIsEditingDetails(true)}
         />
       </RowGroup>

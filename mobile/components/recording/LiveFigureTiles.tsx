@@ -8,7 +8,7 @@ import { Column, Row } from '../ui/Layout';
 import { StatTile } from '../ui/StatTile';
 
 const UNKNOWN = { value: '–' };
-/** A longer figure does not fit half of a small phone's width at the largest size. */
+/** A longer value does not fit half of a small phone's width at the largest size. */
 const MAX_HERO_LENGTH = 4;
 
 export function LiveFigureTiles({ session }: { session: RecordingSession }): ReactElement {

@@ -11,7 +11,7 @@ import { Stars } from './Stars';
 const COLLAPSED_LINE_COUNT = 4;
 const CHARACTER_WIDTH = 7;
 
-/** The browser has no `onTextLayout`. The estimate errs low, which shows a borderline text whole. */
+/** The browser has no `onTextLayout`. The estimate is biased low, so a borderline text is not truncated. */
 function estimateLineCount(text: string, charactersPerLine: number): number {
   return text
     .split('\n')

@@ -23,7 +23,7 @@ const EXPLANATIONS: Record<ConflictReason, { title: string; message: string }> =
   },
 };
 
-/** Says why a trip is a conflict copy, and why the server refused any part of it. */
+/** Shows why a trip is a conflict copy, and why the server rejected any part of it. */
 export function ConflictNotice({ tripId }: { tripId: string }): ReactElement {
   const status = useTripSyncStatus(tripId);
   const dismissal = useDismissConflict(tripId);

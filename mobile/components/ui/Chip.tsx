@@ -39,7 +39,7 @@ export function Chip({ label, onPress, icon, isSelected }: Props): ReactElement 
   );
 }
 
-/** A horizontally scrolling row that runs out through its parent's gutter. */
+/** A horizontally scrolling row that extends into its parent's horizontal padding. */
 export function HorizontalList({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (

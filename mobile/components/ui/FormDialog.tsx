@@ -7,7 +7,7 @@ interface Props {
   title: string;
   subtitle?: string | null;
   submitLabel?: string;
-  /** Closing asks first while this is true. */
+  /** While true, closing requests confirmation. */
   hasChanges: boolean;
   isSubmitting: boolean;
   onSubmit: () => void;

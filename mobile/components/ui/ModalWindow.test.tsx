@@ -10,7 +10,7 @@ const createWindow = (label) => (
   </ModalWindow>
 );
 
-test('presents a replacement window after the dismissal on iOS, and at once on Android', () => {
+test('presents a replacement window after the dismissal on iOS, and immediately on Android', () => {
   jest.useFakeTimers();
   render(createWindow('Menu'), { wrapper: View });
   act(() => jest.advanceTimersByTime(MODAL_DISMISSAL_MS));

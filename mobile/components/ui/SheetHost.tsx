@@ -12,7 +12,7 @@ const NO_INSETS: SheetInsets = { left: 0, bottom: 0 };
 const InsetsContext = createContext(NO_INSETS);
 const SetInsetsContext = createContext<((insets: SheetInsets) => void) | null>(null);
 
-/** The root of a screen that has a full-bleed map under a Sheet. It tells the map what the sheet covers. */
+/** The root of a screen that has a full-bleed map under a Sheet. It provides the sheet's insets to the map. */
 export function SheetHost({ isTab, children }: { isTab?: boolean; children: ReactNode }): ReactElement {
   const styles = useStyles();
   const [insets, setInsets] = useState(NO_INSETS);

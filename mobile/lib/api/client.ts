@@ -7,7 +7,7 @@ import type { Connectivity } from './connectivity';
 import { ApiError, NetworkError, UpdateRequiredError } from './errors';
 import { runWithTimeout } from './timeout';
 
-/** Long enough for a satellite or fringe 3G link that takes 30 s to answer. */
+/** Allows for a satellite or weak 3G link with a response time of 30 s. */
 const DEFAULT_TIMEOUT_MS = 60_000;
 
 export interface RequestOptions {
@@ -22,7 +22,7 @@ export interface RequestOptions {
 
 /** Every method sends the session token, signs out on 401, and rejects with ApiError or NetworkError. */
 export interface ApiClient {
-  /** Skips the values that this release doesn't know; see `parseKnownValues`. */
+  /** Skips the values that are unknown to this release; see `parseKnownValues`. */
   requestJson: <Output>(path: string, schema: z.ZodType<Output>, options?: RequestOptions) => Promise<Output>;
   /** For endpoints that answer 204. */
   requestNoContent: (path: string, options: RequestOptions) => Promise<void>;

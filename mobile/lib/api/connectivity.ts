@@ -4,7 +4,7 @@ import type { Services } from '../services/services';
 import { runWithTimeout } from './timeout';
 
 /** Leaves the map 1 s to switch to its download within 3 s of a stalled request. */
-const PROMPT_RESPONSE_MS = 2_000;
+const LATENCY_LIMIT_MS = 2_000;
 const PROBE_TIMEOUT_MS = 45_000;
 const ONLINE_PROBE_INTERVAL_MS = 30_000;
 const OFFLINE_PROBE_INTERVAL_MS = 5_000;
@@ -12,9 +12,9 @@ const OFFLINE_PROBE_INTERVAL_MS = 5_000;
 export interface ConnectivityState {
   /** A network interface is up. Requests fail at once without one. */
   hasNetwork: boolean;
-  /** The server answers, however slowly. Assumed at launch until a probe fails. */
+  /** The server responds, at any latency. Assumed at launch until a probe fails. */
   isOnline: boolean;
-  /** The server answered its latest probe within PROMPT_RESPONSE_MS. False until it has. */
+  /** The latest probe succeeded within LATENCY_LIMIT_MS. False before the first probe. */
   isResponsive: boolean;
 }
 
@@ -45,11 +45,11 @@ export function createConnectivity(services: Services): Connectivity {
   async function probeServer(): Promise<void> {
     cancelProbe();
     const probe = (activeProbe = new AbortController());
-    let isPrompt = true;
+    let isWithinLatencyLimit = true;
     timer = setTimeout(() => {
-      isPrompt = false;
+      isWithinLatencyLimit = false;
       store.setState({ isResponsive: false });
-    }, PROMPT_RESPONSE_MS);
+    }, LATENCY_LIMIT_MS);
     const isOnline = await runWithTimeout(
       PROBE_TIMEOUT_MS,
       (signal) => services.fetch(`${services.apiUrl}/reachability`, { signal }),
@@ -60,10 +60,12 @@ export function createConnectivity(services: Services): Connectivity {
     );
     if (activeProbe !== probe) return;
     cancelProbe();
-    store.setState({ isOnline, isResponsive: isOnline && isPrompt });
+    store.setState({ isOnline, isResponsive: isOnline && isWithinLatencyLimit });
     const intervalMs =
-      (isOnline && isPrompt) || !isForeground ? ONLINE_PROBE_INTERVAL_MS : OFFLINE_PROBE_INTERVAL_MS;
-    // In the background a working connection is left alone, to spare the radio.
+      (isOnline && isWithinLatencyLimit) || !isForeground
+        ? ONLINE_PROBE_INTERVAL_MS
+        : OFFLINE_PROBE_INTERVAL_MS;
+    // In the background a working connection is not probed, which saves battery.
     if (isForeground || !isOnline) timer = setTimeout(requestProbe, intervalMs);
   }
 

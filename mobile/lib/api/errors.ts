@@ -1,6 +1,6 @@
 import { UPDATE_REQUIRED_MESSAGE, UserFacingError } from '../feedback/errors';
 
-/** The server answered with `{code, message, ...details}`. */
+/** An error response with the body `{code, message, ...details}`. */
 export class ApiError extends UserFacingError {
   readonly status: number;
   readonly code: string;
@@ -14,14 +14,14 @@ export class ApiError extends UserFacingError {
   }
 }
 
-/** No answer came from the server: no network, a timeout, or a response from a proxy or captive portal. */
+/** No response came from the server: no network, a timeout, or a response from a proxy or captive portal. */
 export class NetworkError extends UserFacingError {
   constructor(cause?: unknown) {
     super('Can’t reach Saltbush. Check your connection and try again.', { cause });
   }
 }
 
-/** The server's answer is in a form that this release cannot read. Callers fall back as they do offline. */
+/** The response has a format that this release cannot parse. Callers fall back as they do offline. */
 export class UpdateRequiredError extends NetworkError {
   override message = UPDATE_REQUIRED_MESSAGE;
 }

@@ -58,7 +58,7 @@ function raceAbort<Result>(promise: Promise<Result>, signal: AbortSignal): Promi
   });
 }
 
-function transfer<Output>(
+function fetchBody<Output>(
   api: ApiClient,
   path: string,
   parseBody: (bytes: Uint8Array) => Output,
@@ -82,7 +82,7 @@ function transfer<Output>(
 }
 
 export function transferBytes(api: ApiClient, path: string, options: TransferOptions): Promise<Uint8Array> {
-  return transfer(api, path, (bytes) => bytes, options);
+  return fetchBody(api, path, (bytes) => bytes, options);
 }
 
 export function transferJson<Output>(
@@ -91,5 +91,5 @@ export function transferJson<Output>(
   schema: z.ZodType<Output>,
   options: TransferOptions,
 ): Promise<Output> {
-  return transfer(api, path, (bytes) => schema.parse(JSON.parse(strFromU8(bytes))), options);
+  return fetchBody(api, path, (bytes) => schema.parse(JSON.parse(strFromU8(bytes))), options);
 }

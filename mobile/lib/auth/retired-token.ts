@@ -35,7 +35,7 @@ async function sendRevocation({ api, session, feedback }: Runtime): Promise<void
   );
 }
 
-/** Tells the server of a sign-out or an account deletion made on this device, if one is outstanding. */
+/** Sends the pending sign-out or account deletion of this device to the server, if there is one. */
 export function revokeRetiredToken(runtime: Runtime): Promise<void> {
   return getRevocationMutex(runtime)(sendRevocation, runtime);
 }

@@ -35,7 +35,7 @@ test('reports changed tables once per commit, and not for a statement that chang
   expect(notifications).toEqual([['settings', 'activeAccount']]);
 });
 
-test('names a full disk and accepts writes again once there is space', async () => {
+test('reports a storage-full error, and accepts writes again once there is space', async () => {
   const { database, connection } = openDatabase();
   await insertSetting(database, 'before');
   connection.sqlite.pragma('max_page_count = 1');
@@ -48,7 +48,7 @@ test('names a full disk and accepts writes again once there is space', async () 
   expect(await listKeys(database)).toEqual(['after', 'before']);
 });
 
-test('refuses a database from a newer release and leaves it unchanged', async () => {
+test('rejects a database from a newer release and leaves it unchanged', async () => {
   const { database, connection } = openDatabase();
   await insertSetting(database, 'kept');
   connection.sqlite.pragma('user_version = 999');

@@ -38,7 +38,7 @@ export async function transferOwnedRows(
   await deleteOwnedRows(executor, fromOwnerId);
 }
 
-/** Transfers a trip with every row that names it. */
+/** Transfers a trip with every row that references it. */
 export async function transferTrip(executor: SqlExecutor, tripId: string, toOwnerId: string): Promise<void> {
   await executor.runStatement('UPDATE trips SET ownerId = ? WHERE id = ? AND ownerId != ?', [
     toOwnerId,

@@ -57,7 +57,7 @@ export function toStoredFields(collection: Collection, row: Row): Record<string,
   return { ...JSON.parse(String(row.extraFieldsJson)), ...Object.fromEntries(entries) };
 }
 
-/** Reads a row of `SELECT *` as a record, with defaults, and without the values that this release doesn't know. */
+/** Parses a row of `SELECT *` as a record, with defaults, and without the values that are unknown to this release. */
 export function parseRow<Name extends Collection>(collection: Name, row: Row): Records[Name] {
   const schema: z.ZodType = DEFINITIONS[collection].schema;
   const { data, error } = parseKnownValues(schema, toStoredFields(collection, row));

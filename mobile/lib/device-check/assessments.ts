@@ -7,9 +7,9 @@ import type { RecordingGap } from '../recording/fix-gaps';
 import type { LocationAccess } from '../services/location-provider';
 
 const GOOD_ACCURACY_M = 20;
-/** Room for some weeks of photos and for a map update. */
-const COMFORTABLE_FREE_BYTES = 1_000_000_000;
-const MAX_HARMLESS_GAP_S = 60;
+/** Enough for several weeks of photos and a map update. */
+const RECOMMENDED_FREE_BYTES = 1_000_000_000;
+const MAX_ACCEPTABLE_GAP_S = 60;
 
 export interface Assessment {
   status: 'checking' | 'passed' | 'untested' | 'warning' | 'failed';
@@ -58,11 +58,11 @@ export function assessOfflineMap({ hasDownloads, isDrawn, unfinishedNames }: Off
 export function assessFreeSpace(freeBytes: number | undefined): Assessment {
   if (freeBytes === undefined) return CHECKING;
   const finding = `${formatBytes(freeBytes)} free.`;
-  if (freeBytes >= COMFORTABLE_FREE_BYTES) return { status: 'passed', finding };
+  if (freeBytes >= RECOMMENDED_FREE_BYTES) return { status: 'passed', finding };
   return {
     status: freeBytes < LIMITS.storageReserveBytes ? 'failed' : 'warning',
     finding,
-    advice: `Keep ${formatBytes(COMFORTABLE_FREE_BYTES)} free for tracks and photos. Delete videos or maps you don’t need.`,
+    advice: `Keep ${formatBytes(RECOMMENDED_FREE_BYTES)} free for tracks and photos. Delete videos or maps you don’t need.`,
     remedy: 'openOfflineMaps',
   };
 }
@@ -116,10 +116,10 @@ export function assessRecordingGap(gap: RecordingGap | null, canRunInBackground:
     return { status: 'untested', finding: 'No recording to check yet.', advice };
   }
   const { longestGapS, startTimeMs } = gap;
-  const isHarmless = longestGapS <= MAX_HARMLESS_GAP_S;
-  const duration = isHarmless ? `${longestGapS} s` : formatDuration(longestGapS);
+  const isAcceptable = longestGapS <= MAX_ACCEPTABLE_GAP_S;
+  const duration = isAcceptable ? `${longestGapS} s` : formatDuration(longestGapS);
   const finding = `Longest gap ${duration}, in the recording started ${formatDate(startTimeMs)}.`;
-  if (isHarmless) return { status: 'passed', finding };
+  if (isAcceptable) return { status: 'passed', finding };
   const advice = canRunInBackground
     ? 'Unless you were under cover, the device stopped Saltbush. Turn off battery saving for it, and don’t swipe it away.'
     : 'A browser records only while this tab is in view. Use the phone app for long trips.';

@@ -65,7 +65,7 @@ export function useRenderCheck(
     for (let elapsedMs = 0; elapsedMs < RENDER_TIMEOUT_MS; elapsedMs += RENDER_POLL_INTERVAL_MS) {
       await new Promise((resolve) => setTimeout(resolve, RENDER_POLL_INTERVAL_MS));
       if (isDrawn || signal.aborted) break;
-      // Not awaited: Mapbox never answers a query on a view that failed to start.
+      // Not awaited: a Mapbox query never settles on a view that failed to start.
       rendererRef.current?.countRenderedFeatures().then((count) => (isDrawn ||= count > 0), console.warn);
     }
     return isDrawn;

@@ -13,6 +13,6 @@ const PATTERNS = {
 };
 
 export function playHaptic(pattern: keyof typeof PATTERNS): void {
-  // A device without a vibration motor rejects, which needs no response.
+  // The promise rejects on a device without a vibration motor, which needs no handling.
   void Promise.allSettled([PATTERNS[pattern]()]);
 }

@@ -12,7 +12,7 @@ import { useLayerChoice } from './use-layer-choice';
 export const TOURING_PRODUCT: SourceOptions['product'] = { id: 'touring', kind: 'touring', raster: null };
 
 interface BaseMapSelection extends Pick<SourceOptions, 'metadata' | 'usesMapboxImagery'> {
-  /** What the traveller chose; undefined when the server no longer offers it. */
+  /** The product that the traveller selected; undefined when the server no longer offers it. */
   chosenProduct: ProductListing | undefined;
   /** `chosenProduct`, or touring when that is locked or lacks imagery. */
   selectedProduct: SourceOptions['product'];
@@ -24,7 +24,7 @@ interface BaseMapSelection extends Pick<SourceOptions, 'metadata' | 'usesMapboxI
   isLoaded: boolean;
 }
 
-/** `product` is the map that is drawn: `selectedProduct`, or touring where that cannot be had. */
+/** `product` is the map that is drawn: `selectedProduct`, or touring where that is unavailable. */
 export type BaseMap = BaseMapSelection & MapSourceState & SourceOptions;
 
 export function useBaseMapSelection(): BaseMapSelection {

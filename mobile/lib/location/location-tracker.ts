@@ -104,7 +104,7 @@ function createLocationTracker({ services, feedback }: Runtime): LocationTracker
     if (!isGranted) store.setState({ fix: null, hasNoSignal: false });
   }
 
-  /** A fix from before the watch was suspended must not pass for the current position. */
+  /** A fix from before the watch was suspended must not be reported as the current position. */
   function discardOldFix(): void {
     const { fix, hasNoSignal } = store.getState();
     if (fix && !hasNoSignal && services.getTimeMs() - fix.t > NO_SIGNAL_TIMEOUT_MS)

@@ -80,7 +80,7 @@ async function offerAlwaysPermission(runtime: Runtime): Promise<void> {
   await runtime.services.locationProvider.requestPermission('always');
 }
 
-/** Asks for the optional permissions of a background recording, which starts whatever the answers. */
+/** Requests the optional permissions of a background recording, which starts whether or not they are granted. */
 export async function offerBackgroundAccess(runtime: Runtime): Promise<void> {
   const { refreshAccess } = getLocationTracker(runtime);
   if ((await refreshAccess()).isNotificationBlocked)

@@ -6,7 +6,7 @@ export function useKeepAwake(isActive: boolean): void {
   const tag = useId();
   useEffect(() => {
     if (!isActive) return;
-    // A browser can refuse the wake lock; the screen then sleeps as usual.
+    // A browser can deny the wake lock; the screen then sleeps as usual.
     const activation = Promise.allSettled([activateKeepAwakeAsync(tag)]);
     return () => void activation.then(() => Promise.allSettled([deactivateKeepAwake(tag)]));
   }, [isActive, tag]);

@@ -16,7 +16,7 @@ const METADATA_SETTING: Setting<MapMetadata | null> = {
   defaultValue: null,
 };
 
-/** Undefined until the server answers, and null when it has no map. Does not open the device database. */
+/** Undefined until the server responds, and null when it has no map. Does not open the device database. */
 export function useServerMapMetadata(): MapMetadata | null | undefined {
   const { api } = useRuntime();
   return useQuery({
@@ -32,11 +32,11 @@ export function useServerMapMetadata(): MapMetadata | null | undefined {
 
 interface MapMetadataState {
   /**
-   * The server's latest answer, or the last one stored on this device. `imagery` outlives the server's archive,
-   * because it also describes downloaded tiles.
+   * The server's latest response, or the last one stored on this device. `imagery` is kept after the server drops its
+   * archive, because it also describes downloaded tiles.
    */
   metadata: MapMetadata | null;
-  /** False once the server has answered that it has no imagery. */
+  /** False once the server has reported that it has no imagery. */
   isImageryServed: boolean;
   isServerEmpty: boolean;
   /** Depends on the device database alone, never on a request. */

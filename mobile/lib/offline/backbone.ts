@@ -14,7 +14,7 @@ export const BACKBONE_REQUEST: RegionRequest = {
   cells: [],
 };
 
-/** Set when the traveller removes the backbone, so that their next map does not bring it back. */
+/** Set when the traveller removes the backbone, so that the next map download does not queue it again. */
 export const BACKBONE_DECLINED_SETTING: Setting<boolean> = {
   key: 'isBackboneDeclined',
   scope: 'device',

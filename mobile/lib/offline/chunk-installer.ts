@@ -17,7 +17,7 @@ import {
   markChunkUninstalled,
   saveChunkPaths,
 } from './chunk-repository';
-import { removeChunkRows, replaceChunkRows } from './chunk-rows';
+import { removeChunkRows, replaceChunkRows } from './row-installer';
 import { listDownloads, updateRegion } from './region-repository';
 
 /** Holds the encoded chunk while it replaces an older version. */
@@ -52,7 +52,7 @@ async function applyChunk(
 }
 
 async function removeChunk({ database, services }: Runtime, chunkId: string): Promise<void> {
-  // Files go before rows, because on a full disk SQLite needs free space in order to delete.
+  // Files are deleted before rows, because on a full disk SQLite needs free space in order to delete.
   await markChunkUninstalled(database, chunkId);
   await services.chunkStorage.deleteFiles(await listChunkPaths(database, chunkId));
   if (parseChunkId(chunkId).tilesetId === MAPBOX_TILESET_ID) await services.imageryPacks?.deletePack(chunkId);
@@ -117,7 +117,7 @@ export async function removeUnreferencedChunks(runtime: Runtime): Promise<void> 
   });
 }
 
-/** Files go missing by whole directories. An interrupted update can lack one end of its paths, so both are tested. */
+/** Files are lost by whole directories. An interrupted update can lack its first or last path, so both are tested. */
 async function findMissingChunkIds({ database, services }: Runtime): Promise<Set<string>> {
   const { chunkStorage, imageryPacks } = services;
   const chunks = await listChunkEndPaths(database);
@@ -161,7 +161,7 @@ export async function failMissingDownloads(runtime: Runtime): Promise<void> {
   });
 }
 
-/** Waits for any removal in progress, so that a download never relies on a chunk that is about to go. */
+/** Waits for any removal in progress, so that a download never relies on a chunk that is being deleted. */
 export function listSettledChunks(runtime: Runtime): Promise<ManifestEntry[]> {
   return getStorageLock(runtime)(() => listCountedChunks(runtime.database));
 }

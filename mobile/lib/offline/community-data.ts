@@ -3,7 +3,7 @@ import { communityDataSchema } from '@saltbush/core/api/offline';
 import { type CellId, getCellBbox } from '@saltbush/core/offline/cells';
 import { transferJson } from '../api/transfer';
 import { refreshConditions } from '../conditions/repository';
-import { replacePoiCommunity } from '../reviews/offline-store';
+import { replacePoiCommunity } from '../reviews/repository';
 import type { Runtime } from '../runtime/runtime';
 
 const CELLS_PER_REQUEST = CONDITION_QUERY_LIMITS.bboxCount;

@@ -72,7 +72,7 @@ export async function findStorageShortfall(
 }
 
 /** The limit that `plan` would exceed: the size of a region, Mapbox's pack count, or free storage. */
-export async function findDownloadRefusal(
+export async function findLimitError(
   runtime: Runtime,
   scope: DownloadScope,
   plan: DownloadPlan,

@@ -19,7 +19,7 @@ interface DownloadQueue {
   store: StoreApi<{ isStorageFull: boolean }>;
   /** Downloads queued regions, one at a time, whenever there is a connection. */
   start: () => Unsubscribe;
-  /** Looks for queued regions now, cutting short any backoff. */
+  /** Checks for queued regions immediately, cancelling any backoff. */
   requestPass: () => void;
   /** Resolves once the region, if it is the one downloading, has stopped writing. */
   abortDownload: (regionId: string) => Promise<void>;
@@ -84,7 +84,7 @@ function createDownloadQueue(runtime: Runtime): DownloadQueue {
   let active: { regionId: string; controller: AbortController; completion: Promise<unknown> } | null = null;
   let stopTask: Unsubscribe | null = null;
 
-  /** Tries each queued region, so that one which keeps failing does not hold up the rest. */
+  /** Attempts each queued region, so that one which keeps failing does not block the others. */
   async function runPass(): Promise<void> {
     const errorsByRegion = new Map<string, unknown>();
     while (stopTask) {

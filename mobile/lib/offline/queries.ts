@@ -1,12 +1,23 @@
 import type { OfflineRegion, RegionRequest } from '@saltbush/core/offline/region';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useRuntime } from '../runtime/context';
-import { addRegion, cancelDownload, deleteRegion, downloadBackbone, queueRegion, removeBackbone } from './region-actions';
+import {
+  addRegion,
+  cancelDownload,
+  deleteRegion,
+  downloadBackbone,
+  queueRegion,
+  removeBackbone,
+} from './region-actions';
 import { updateRegion } from './region-repository';
 
 type Mutation<Variables = void> = UseMutationResult<unknown, Error, Variables>;
 
-export function useAddRegion(request: RegionRequest, estimatedBytes: number, onSuccess: () => void): Mutation {
+export function useAddRegion(
+  request: RegionRequest,
+  estimatedBytes: number,
+  onSuccess: () => void,
+): Mutation {
   const runtime = useRuntime();
   return useMutation({ mutationFn: () => addRegion(runtime, request, estimatedBytes), onSuccess });
 }
@@ -26,17 +37,17 @@ export function useCancelDownload(region: OfflineRegion): Mutation {
   const runtime = useRuntime();
   return useMutation({
     async mutationFn() {
-    const isConfirmed =
-      region.downloadedAt !== null ||
-      (await runtime.feedback.requestConfirmation({
-        title: 'Cancel this download?',
-        message: 'The part that has arrived is removed.',
-        confirmLabel: 'Cancel download',
-        cancelLabel: 'Keep going',
-        isDestructive: true,
-      }));
-    if (isConfirmed) await cancelDownload(runtime, region);
-  },
+      const isConfirmed =
+        region.downloadedAt !== null ||
+        (await runtime.feedback.requestConfirmation({
+          title: 'Cancel this download?',
+          message: 'The part that has arrived is removed.',
+          confirmLabel: 'Cancel download',
+          cancelLabel: 'Keep going',
+          isDestructive: true,
+        }));
+      if (isConfirmed) await cancelDownload(runtime, region);
+    },
   });
 }
 
@@ -44,21 +55,24 @@ export function useDeleteRegion(region: OfflineRegion): Mutation {
   const runtime = useRuntime();
   return useMutation({
     async mutationFn() {
-    const isConfirmed = await runtime.feedback.requestConfirmation({
-      title: `Delete ${region.name}?`,
-      message:
-        region.retainedTilesetIds.length > 0
-          ? 'The server no longer has all of it, so you can’t download it again. Your trips and other maps stay.'
-          : 'You’ll need a connection to download it again. Your trips and other maps stay.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) await deleteRegion(runtime, region.id);
-  },
+      const isConfirmed = await runtime.feedback.requestConfirmation({
+        title: `Delete ${region.name}?`,
+        message:
+          region.retainedTilesetIds.length > 0
+            ? 'The server no longer has all of it, so you can’t download it again. Your trips and other maps stay.'
+            : 'You’ll need a connection to download it again. Your trips and other maps stay.',
+        confirmLabel: 'Delete',
+        isDestructive: true,
+      });
+      if (isConfirmed) await deleteRegion(runtime, region.id);
+    },
   });
 }
 
-export function useDeleteHiddenRegions(regions: readonly OfflineRegion[], confirmationTitle: string): Mutation {
+export function useDeleteHiddenRegions(
+  regions: readonly OfflineRegion[],
+  confirmationTitle: string,
+): Mutation {
   const runtime = useRuntime();
   return useMutation({
     async mutationFn() {
@@ -82,13 +96,13 @@ export function useRemoveBackbone(): Mutation {
   const runtime = useRuntime();
   return useMutation({
     async mutationFn() {
-    const isConfirmed = await runtime.feedback.requestConfirmation({
-      title: 'Remove nationwide roads?',
-      message: 'With no signal, routes and detours will have to stay inside your downloaded maps.',
-      confirmLabel: 'Remove',
-      isDestructive: true,
-    });
-    if (isConfirmed) await removeBackbone(runtime);
-  },
+      const isConfirmed = await runtime.feedback.requestConfirmation({
+        title: 'Remove nationwide roads?',
+        message: 'With no signal, routes and detours will have to stay inside your downloaded maps.',
+        confirmLabel: 'Remove',
+        isDestructive: true,
+      });
+      if (isConfirmed) await removeBackbone(runtime);
+    },
   });
 }

@@ -1,7 +1,7 @@
 import { getCellBbox } from '@saltbush/core/offline/cells';
 import { findRepeatedRegion, type OfflineRegion, type RegionRequest } from '@saltbush/core/offline/region';
 import type { SqlExecutor } from '../database/database';
-import { replacePoiCommunity } from '../reviews/offline-store';
+import { replacePoiCommunity } from '../reviews/repository';
 import type { Runtime } from '../runtime/runtime';
 import { writeSetting } from '../settings/settings';
 import { BACKBONE_DECLINED_SETTING, BACKBONE_REQUEST, readBackboneStatus } from './backbone';
@@ -55,7 +55,10 @@ export async function queueRegion(runtime: Runtime, id: string): Promise<void> {
   getDownloadQueue(runtime).requestPass();
 }
 
-/** Deletes the region, and the chunks and reviews that no other region uses. The backbone goes with the last region. */
+/**
+ * Deletes the region, and the chunks and reviews that no other region uses. Deleting the last region also deletes the
+ * backbone.
+ */
 export async function deleteRegion(runtime: Runtime, id: string): Promise<void> {
   const { database } = runtime;
   const regions = await listRegions(database);

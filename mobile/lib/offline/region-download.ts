@@ -9,7 +9,7 @@ import { ApiError } from '../api/errors';
 import type { Runtime } from '../runtime/runtime';
 import { installChunk, installEmptyChunks, listSettledChunks } from './chunk-installer';
 import { refreshCommunityData } from './community-data';
-import { fetchManifest, findDownloadRefusal, findStorageShortfall } from './download-planner';
+import { fetchManifest, findLimitError, findStorageShortfall } from './download-planner';
 import { downloadImageryPack } from './imagery-download';
 import { transferBytes } from '../api/transfer';
 
@@ -80,17 +80,17 @@ async function attemptDownload(
 ): Promise<DownloadPlan> {
   const manifest = await fetchManifest(runtime, region, options.signal);
   const plan = planDownload(region, manifest, await listSettledChunks(runtime));
-  // Reported before any refusal, because resumeAfterStorageShortfall derives the missing bytes from it.
+  // Reported before any limit error, because resumeAfterStorageShortfall derives the missing bytes from it.
   options.onProgress({ sizeBytes: plan.sizeBytes, progress: 1 - plan.missingBytes / (plan.sizeBytes || 1) });
-  const refusal = await findDownloadRefusal(runtime, region, plan);
-  if (refusal) throw refusal;
+  const limitError = await findLimitError(runtime, region, plan);
+  if (limitError) throw limitError;
   await downloadChunks(runtime, plan, options);
   await installEmptyChunks(runtime, plan.emptyChunkIds);
   await refreshCommunityData(runtime, region.cells, options.signal);
   return planDownload(region, manifest, await listSettledChunks(runtime));
 }
 
-/** A corrupt response and a reimport on the server both call for a new manifest at once. */
+/** A corrupt response and a reimport on the server both require a new manifest immediately. */
 function shouldRestart(error: unknown): boolean {
   return error instanceof CorruptChunkError || (error instanceof ApiError && error.code === 'chunk_outdated');
 }

@@ -19,7 +19,7 @@ export interface BoxCorner {
   vertical: 'top' | 'bottom';
 }
 
-/** In fractions of the uncovered map, so the box keeps its place when the window or the sheet changes. */
+/** In fractions of the uncovered map, so the box keeps its relative position when the window or the sheet is resized. */
 export const INITIAL_BOX: BoxEdges = { left: 0.18, top: 0.12, right: 0.82, bottom: 0.82 };
 
 function moveEdge(box: BoxEdges, edge: keyof BoxEdges, delta: number): number {
@@ -45,15 +45,15 @@ export function moveBoxCorner(
   };
 }
 
-/** The ground under `box`. `frame` is the uncovered map, in points from the centre of a north-up `camera`. */
+/** The geographic bounds of `box`. `frame` is the uncovered map, in points from the centre of a north-up `camera`. */
 export function getBoxBbox(box: BoxEdges, frame: BoxEdges, { center, zoom }: Camera): Bbox {
   const origin = projectToWorld(center);
   const worldSizePx = WORLD_SIZE_PX * 2 ** zoom;
-  const unprojectCorner = (across: number, down: number): [number, number] =>
+  const unprojectCorner = (offsetX: number, offsetY: number): [number, number] =>
     toPosition(
       unprojectFromWorld({
-        x: origin.x + (frame.left + across * (frame.right - frame.left)) / worldSizePx,
-        y: origin.y + (frame.top + down * (frame.bottom - frame.top)) / worldSizePx,
+        x: origin.x + (frame.left + offsetX * (frame.right - frame.left)) / worldSizePx,
+        y: origin.y + (frame.top + offsetY * (frame.bottom - frame.top)) / worldSizePx,
       }),
     );
   return [...unprojectCorner(box.left, box.bottom), ...unprojectCorner(box.right, box.top)];

@@ -14,7 +14,7 @@ import { useNamedAreas } from './use-named-areas';
 
 const ESTIMATE_DELAY_MS = 250;
 
-/** The choices of the area picker, and what they come to. */
+/** The area picker's selection and its size estimate. */
 export interface DownloadDraft {
   request: RegionRequest;
   isOnlineOnly: boolean;
@@ -76,7 +76,8 @@ export function useDownloadDraft(
     hasTerrain,
     estimate,
     estimateError: error,
-    validationMessage: describeMissingCoverage(request, product, estimate?.manifest) ?? estimate?.validationMessage ?? null,
+    validationMessage:
+      describeMissingCoverage(request, product, estimate?.manifest) ?? estimate?.validationMessage ?? null,
     retryEstimate: () => void refetch(),
     setProductId,
     setHasTerrain,

@@ -3,7 +3,7 @@ import { type DownloadPlan, planDownload } from '@saltbush/core/offline/download
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useRuntime } from '../runtime/context';
 import { listCountedChunks } from './chunk-repository';
-import { fetchManifest, findDownloadRefusal } from './download-planner';
+import { fetchManifest, findLimitError } from './download-planner';
 
 export interface DownloadEstimate extends DownloadPlan {
   manifest: ManifestEntry[];
@@ -23,7 +23,7 @@ export function useDownloadEstimate(scope: DownloadScope | null): UseQueryResult
           return {
             ...plan,
             manifest,
-            validationMessage: (await findDownloadRefusal(runtime, scope, plan))?.message ?? null,
+            validationMessage: (await findLimitError(runtime, scope, plan))?.message ?? null,
           };
         }
       : skipToken,

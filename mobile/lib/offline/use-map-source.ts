@@ -22,7 +22,7 @@ export interface MapSourceState {
   source: MapSource;
   /** The device, where the server cannot supply the map's raster; otherwise `source`. */
   rasterSource: MapSource;
-  /** The map to draw: the requested one, or touring where only that can be had without a good connection. */
+  /** The map to draw: the requested one, or touring where only that is available without a responsive server. */
   drawnProductId: string;
   /** Changes when a download finishes, so that a renderer can drop the tiles it has cached. */
   revision: number;
@@ -64,8 +64,8 @@ function useDownloadRevision(): number | undefined {
 }
 
 /**
- * Probes the server whenever the viewport needs other tiles of `productId`, so that the map notices stalled
- * requests one probe after it makes them. A null `viewport` probes nothing.
+ * Probes the server whenever the viewport needs other tiles of `productId`, so that stalled requests are detected
+ * within one probe. A null `viewport` disables probing.
  */
 function useTileProbe(viewport: Viewport | null, productId: string): void {
   const { connectivity } = useRuntime();
@@ -102,7 +102,7 @@ export function useMapSource(
   const prefersLocal = choice?.isLocal ?? false;
   const [wasLocal] = useDebounce(prefersLocal, REMOTE_SWITCH_DELAY_MS);
   const isMasked = prefersLocal && !connectivity.isResponsive;
-  // The mask lifts routes over the labels, so it is left out until a pan could reveal it.
+  // The mask raises routes above the labels, so it is omitted until a pan could reveal it.
   const isNearEdge = touringCells !== undefined && measureCoverage(widenBbox(bbox), touringCells) !== 'full';
   const overlays = useMaskOverlays(viewport, isMasked && isNearEdge ? touringCells : undefined);
   const hasDownloadInView = touringCells !== undefined && measureCoverage(bbox, touringCells) !== 'none';

@@ -38,7 +38,7 @@ beforeEach(async () => {
 
 const respondWith = (status) => () =>
   Response.json({ code: 'failed', message: `Status ${status}` }, { status });
-const dropRequest = () => Promise.reject(new TypeError('No signal'));
+const dropRequest = () => Promise.reject(new TypeError('Network request failed'));
 const cancelItem = (id) => outbox.cancelItem(runtime.database, { id });
 
 test.each([
@@ -52,7 +52,7 @@ test.each([
   expect([requests, await outbox.listItems(runtime.database)]).toEqual([expectedRequests, []]);
 });
 
-test('keeps a refused item with its reason, sends it no more, and cancels it without a request', async () => {
+test('keeps a permanently failed item with its sendError, never retries it, and cancels it without a request', async () => {
   handlers = [respondWith(422)];
   await outbox.sendItems(runtime);
   await outbox.sendItems(runtime);
@@ -62,7 +62,7 @@ test('keeps a refused item with its reason, sends it no more, and cancels it wit
   expect(requests).toEqual(['PUT /a', 'PUT /b']);
 });
 
-test('retracts an item cancelled in flight, and never sends one cancelled before its turn', async () => {
+test('retracts an item cancelled in flight, and never sends one cancelled while queued', async () => {
   handlers = [() => cancelItem('a').then(() => cancelItem('b'))];
   await outbox.sendItems(runtime);
   expect(requests).toEqual(['PUT /a', 'DELETE /a']);
@@ -79,7 +79,7 @@ test('retracts an item cancelled after its delivery before sending its replaceme
   expect(requests.slice(2)).toEqual(['DELETE /a', 'DELETE /a', 'PUT /a']);
 });
 
-test('holds items while another account is signed in', async () => {
+test('keeps items queued while another account is signed in', async () => {
   handlers = [async () => void (await runtime.session.startSession(createAccount('second')))];
   await outbox.sendItems(runtime);
   await outbox.sendItems(runtime);

@@ -25,16 +25,16 @@ interface OutboxDeclaration<Payload, Result> {
   send: (context: SendContext, payload: Payload) => Promise<Result>;
   /** Undoes `send` for a cancelled item, which may or may not have reached the server. */
   retract?: (context: SendContext, payload: Payload) => Promise<void>;
-  /** No screen lists this kind, so a refused item is reported in a toast and removed. */
+  /** No screen lists this kind, so a permanently failed item is reported in a toast and removed. */
   isUnlisted?: true;
 }
 
-/** `sendError` is the server's refusal. */
+/** `sendError` is the message of the server's permanent error. */
 export type OutboxItem<Payload> = Payload & Pick<OutboxRow, 'ownerId' | 'sendError'>;
 
 interface Outbox<Payload, Result> {
   enqueueItem: (executor: SqlExecutor, payload: Payload) => Promise<void>;
-  /** Enqueues `payload` and sends it at once. After a rejection it stays queued, unless the server refused it. */
+  /** Enqueues `payload` and sends it immediately. After a failure it stays queued, unless the error is permanent. */
   submitItem: (runtime: Runtime, payload: Payload) => Promise<Result>;
   /** The active account's items, oldest first. They are rows of the table `outbox`. */
   listItems: (executor: SqlExecutor) => Promise<OutboxItem<Payload>[]>;
@@ -49,7 +49,7 @@ interface Outbox<Payload, Result> {
 const IS_OF_KIND_SQL = `ownerId = ${ACTIVE_OWNER_SQL} AND kind = ?`;
 const HAS_KEY_SQL = `${IS_OF_KIND_SQL} AND key = ? AND NOT isCancelled`;
 
-/** One kind of request that is stored until the server has answered it, under the rules of `defineQueue`. */
+/** One kind of request that is stored until the server has responded to it, under the rules of `defineQueue`. */
 export function defineOutbox<Payload, Result>(
   declaration: OutboxDeclaration<Payload, Result>,
 ): Outbox<Payload, Result> {
@@ -75,7 +75,7 @@ export function defineOutbox<Payload, Result>(
       await retract?.(context, parsePayload(row));
       await changeRow('DELETE FROM outbox WHERE id = ?');
     },
-    async saveRefusal({ database, feedback }, { id }, error) {
+    async savePermanentError({ database, feedback }, { id }, error) {
       if (isUnlisted) feedback.showError(error);
       await database.runStatement('UPDATE outbox SET sendError = ? WHERE id = ?', [error.message, id]);
       await database.runStatement('DELETE FROM outbox WHERE id = ? AND (isCancelled OR ?)', [

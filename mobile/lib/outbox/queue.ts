@@ -13,11 +13,11 @@ export interface SendContext {
 }
 
 interface QueueStorage<Item> {
-  /** The active account's next item that has not been refused. */
+  /** The active account's next item that has no permanent error. */
   readNextItem: (executor: SqlExecutor, excludedIds: string[]) => Promise<Item | null>;
   /** Sends the item and takes it off the queue. A lost response repeats it, so it must be idempotent. */
   sendItem: (context: SendContext, item: Item) => Promise<unknown>;
-  saveRefusal: (runtime: Runtime, item: Item, error: ApiError) => Promise<unknown>;
+  savePermanentError: (runtime: Runtime, item: Item, error: ApiError) => Promise<unknown>;
 }
 
 interface Queue {
@@ -51,7 +51,7 @@ export function defineQueue<Item extends { id: string; ownerId: string }>(
         await storage.sendItem(createSendContext(runtime, item.ownerId), item);
       } catch (error) {
         if (error instanceof AccountChangedError) return;
-        if (isPermanentError(error)) await storage.saveRefusal(runtime, item, error);
+        if (isPermanentError(error)) await storage.savePermanentError(runtime, item, error);
         else if (error instanceof ApiError && ![401, 429].includes(error.status)) itemError = error;
         else throw error;
       }

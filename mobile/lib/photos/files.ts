@@ -36,7 +36,7 @@ export async function downloadPhoto(
     `/photos/${remoteKey}`,
     (response) => {
       const contentType = response.headers.get('content-type');
-      // A captive portal answers 200 with a page.
+      // A captive portal returns 200 with an HTML page.
       if (contentType !== 'image/jpeg')
         throw new Error(`Expected content-type image/jpeg, received ${contentType}`);
       return response.arrayBuffer();

@@ -63,7 +63,7 @@ export const { sendItems: uploadQueuedPhotos } = defineQueue<StoredPhoto>({
     await context.api.requestNoContent(`/account/photos/${photo.id}`, { method: 'DELETE' });
     await markDeletionSynced(context.runtime.database, photo.id);
   },
-  saveRefusal: ({ database }, { id, deleted }, { message }) =>
+  savePermanentError: ({ database }, { id, deleted }, { message }) =>
     deleted ? markDeletionSynced(database, id) : setUploadError(database, id, message),
 });
 

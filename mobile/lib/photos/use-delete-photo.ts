@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useRuntime } from '../runtime/context';
 import { deletePhoto } from './files';
 
-/** Takes a photo id, and asks before deleting. */
+/** Takes a photo id, and requests confirmation before deleting. */
 export function useDeletePhoto(): (id: string) => void {
   const runtime = useRuntime();
   return useMutation({

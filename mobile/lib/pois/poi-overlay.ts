@@ -6,7 +6,7 @@ import { MAP_FONTS, type MapOverlay, type OverlayLayer } from '@saltbush/core/ma
 export interface PoiMarker extends Pick<SearchResult, 'name' | 'kind' | 'lat' | 'lon'> {
   /** Null for a marker that cannot be tapped. */
   id: string | null;
-  /** A marker with opacity 0 still wins symbol collision, so it hides the base map's marker under it. */
+  /** A marker with opacity 0 still takes part in symbol collision, so it hides the base map's marker under it. */
   opacity: number;
 }
 

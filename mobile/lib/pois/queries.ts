@@ -50,7 +50,7 @@ function applyOwnEdits(poiId: string, publicPoi: Poi | undefined, ownEdits: OwnE
     : publicPoi;
 }
 
-/** The downloaded copy until the server answers, so that a weak connection delays nothing. */
+/** The downloaded copy until the server responds, so that a slow connection does not delay rendering. */
 export function usePoi(poiId: string): PoiQuery {
   const { api } = useRuntime();
   const local = useLocalQuery({
@@ -63,7 +63,7 @@ export function usePoi(poiId: string): PoiQuery {
     queryFn: ({ signal }) => api.requestJson(`/pois/${encodeURIComponent(poiId)}`, poiSchema, { signal }),
     staleTime: 0,
   });
-  // Signing in resets every server query. A POI is public, and the screen that asked must stay mounted.
+  // Signing in resets every server query. A POI is public, and the screen that started the sign-in must stay mounted.
   const [retainedPoi, setRetainedPoi] = useState(data);
   const serverPoi = data ?? (retainedPoi?.id === poiId ? retainedPoi : undefined);
   if (serverPoi !== retainedPoi) setRetainedPoi(serverPoi);
@@ -127,7 +127,7 @@ export function useWithdrawEdit(): UseMutationResult<void, Error, OwnEdit> {
   });
 }
 
-/** Where approved edits make the map differ from its tiles: the downloaded markers until the server answers. */
+/** Where approved edits make the map differ from its tiles: the downloaded markers until the server responds. */
 export function useEditMarkers(bbox: Bbox | null): EditMarker[] | undefined {
   const { api } = useRuntime();
   const { isOnline } = useConnectivity();

@@ -9,7 +9,7 @@ import { readCatalogue } from './repository';
 /** `unconfirmed`: paid for, but the server was not reached; the receipt is sent again in the background. */
 export type PurchaseOutcome = 'subscribed' | 'unconfirmed' | 'pending' | 'cancelled' | 'unavailable';
 
-/** Rejects with the server's message when it refuses the receipt. */
+/** Rejects with the server's message when the receipt is not accepted. */
 export async function purchaseProduct(
   runtime: Runtime,
   product: MapProduct,

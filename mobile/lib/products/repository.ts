@@ -11,7 +11,7 @@ import {
   isSubscribed,
   selectLatestEntitlements,
   type SubscriptionStatus,
-} from '@saltbush/core/products/access';
+} from '@saltbush/core/products/subscription-status';
 import type { SqlExecutor } from '../database/database';
 import { ENTITLED_OWNER_SQL } from '../database/ownership';
 
@@ -68,8 +68,8 @@ export async function listProducts(executor: SqlExecutor, deviceTimeMs: number):
 }
 
 /**
- * Paid products whose downloads may be deleted: no account on this device has an entitlement that, by
- * server time, is current or ended less than FILE_RETENTION_MS ago. The device clock plays no part.
+ * Paid products whose downloads may be deleted: no account on this device has an entitlement that, by server time, is
+ * current or ended less than FILE_RETENTION_MS ago. The device clock is not used.
  */
 export async function listDeletableProductIds(executor: SqlExecutor): Promise<string[]> {
   const rows = await executor.selectRows<{ id: string }>(
@@ -90,7 +90,7 @@ export async function saveProducts(executor: SqlExecutor, products: readonly Map
   });
 }
 
-/** Stores the server's answer for `ownerId`. A row from a later answer is never overwritten. */
+/** Stores the server's response for `ownerId`. A row from a later response is never overwritten. */
 export async function saveEntitlements(
   executor: SqlExecutor,
   ownerId: string,

@@ -5,7 +5,7 @@ import { type Setting, updateSetting, writeSetting } from '../settings/settings'
 const recordingGapSchema = z.object({ startTimeMs: z.number(), longestGapS: z.number() });
 export type RecordingGap = z.infer<typeof recordingGapSchema>;
 
-/** The latest recording's longest time without a usable fix. A stored track cannot tell that from a pause. */
+/** The latest recording's longest time without a usable fix. In a stored track it is indistinguishable from a pause. */
 export const RECORDING_GAP_SETTING: Setting<RecordingGap | null> = {
   key: 'recordingGap',
   scope: 'device',

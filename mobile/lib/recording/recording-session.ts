@@ -25,7 +25,7 @@ export interface RecordingSession {
   track: LiveTrack | null;
   /** Device time of the latest usable fix, or of starting to wait for one. */
   lastFixTimeMs: number;
-  /** Device time minus GPS time, from the most promptly delivered fix. */
+  /** Device time minus GPS time, from the fix with the lowest delivery latency. */
   clockOffsetMs: number;
   hasNoSignal: boolean;
   /** The latest save failed, at this device time. */
@@ -80,7 +80,7 @@ export function endSegment(session: RecordingSession, nowMs: number): RecordingS
   return applySamples(session, finishSegment(session.sampler, nowMs - session.clockOffsetMs));
 }
 
-export interface LiveFigures {
+export interface LiveStatistics {
   distanceM: number;
   durationS: number;
   speedMps: number | null;
@@ -89,11 +89,11 @@ export interface LiveFigures {
   signal: { accuracyM: number; canResolveWalk: boolean } | null;
 }
 
-/** `durationS` is what pausing at `nowMs` would store, so it never runs backwards. */
+/** `durationS` is the value that pausing at `nowMs` would store, so it never decreases. */
 export function computeLiveFigures(
   { track, sampler: { motion }, clockOffsetMs }: RecordingSession,
   nowMs: number,
-): LiveFigures {
+): LiveStatistics {
   const statistics = track && getLiveStatistics(track);
   const lastPoint = track?.segmentStatistics.lastPoint;
   const gpsTimeMs = nowMs - clockOffsetMs;

@@ -33,8 +33,8 @@ export function startRecordingMonitor(runtime: Runtime): Unsubscribe {
     if (tableNames.has('trips')) runInBackground(recorder.reconcileWithDatabase());
   });
   const stopWatchingAccess = getLocationTracker(runtime).store.subscribe(({ access }, previous) => {
-    const wasRefused = previous.access !== null && !isPermissionGranted(previous.access);
-    if (wasRefused && isPermissionGranted(access)) runInBackground(recorder.restartUpdates());
+    const wasDenied = previous.access !== null && !isPermissionGranted(previous.access);
+    if (wasDenied && isPermissionGranted(access)) runInBackground(recorder.restartUpdates());
   });
 
   return () => {

@@ -13,7 +13,7 @@ import type { TripHeader } from '../trips/repository';
 import { createTrackOverlay } from '../trips/track-overlay';
 import { deleteTrip } from './delete-trip';
 import { getRecorder } from './recorder';
-import { computeLiveFigures, type LiveFigures, type RecordingSession } from './recording-session';
+import { computeLiveFigures, type LiveStatistics, type RecordingSession } from './recording-session';
 import { type ActiveRecording, readActiveRecording } from './repository';
 
 const CLOCK_INTERVAL_MS = 1_000;
@@ -31,7 +31,7 @@ export function useActiveRecording(): Pick<RecordingSession, 'tripId' | 'status'
   );
 }
 
-export function useLiveFigures(session: RecordingSession): LiveFigures {
+export function useLiveFigures(session: RecordingSession): LiveStatistics {
   return computeLiveFigures(session, useClock(CLOCK_INTERVAL_MS));
 }
 
@@ -87,7 +87,7 @@ export function useStopRecording(): UseMutationResult<string | null, Error, void
   return useMutation({ mutationFn: () => recorder.stopRecording(), onSuccess: () => playHaptic('impact') });
 }
 
-/** Asks first. `onDeleting` runs once the traveller agrees, before the trip disappears. */
+/** Requests confirmation. `onDeleting` runs after the confirmation and before the deletion. */
 export function useDeleteTrip(onDeleting?: () => void): UseMutationResult<void, Error, TripHeader> {
   const runtime = useRuntime();
   return useMutation({

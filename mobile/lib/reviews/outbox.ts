@@ -20,7 +20,7 @@ const seenVersions = reviewRequestSchema.shape.seenVersions.unwrap().default([])
 const submissionSchema = reviewSchema.pick({ poiId: true, poiName: true, submittedAt: true }).extend({
   ...reviewInputSchema.shape,
   seenVersions,
-  /** What the server held when this was submitted, which cancelling it restores. */
+  /** The server's review at the time of submission, which a cancellation restores. */
   replacedReview: reviewInputSchema.nullable().default(null),
 });
 type ReviewSubmission = z.infer<typeof submissionSchema>;

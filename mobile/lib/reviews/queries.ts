@@ -12,7 +12,7 @@ import { useRuntime } from '../runtime/context';
 import { writeSetting } from '../settings/settings';
 import { useBlockedAuthors } from '../submissions/blocked-authors';
 import { COMMUNITY_QUERY_KEY, usePagedQuery } from '../submissions/use-paged-query';
-import { readOfflineReviews } from './offline-store';
+import { readOfflineReviews } from './repository';
 import { createDraftSetting, deleteSentReview, type QueuedReview, reviewOutbox, sentReviews } from './outbox';
 
 const PAGE_SIZE = 5;
@@ -22,7 +22,7 @@ export type OwnReview = Review | QueuedReview;
 interface OwnReviews {
   /** Unsent reviews first; each hides the server's earlier version. */
   current: OwnReview[];
-  /** What the server had when the device last asked. */
+  /** The server's reviews as of the last fetch. */
   sent: Review[];
 }
 
@@ -52,7 +52,7 @@ export function useSentReviewRefresh(): UseQueryResult<null> {
   });
 }
 
-/** Other travellers' reviews: the downloaded ones until the server answers. Its answer also updates the traveller's own. */
+/** Other travellers' reviews: the downloaded ones until the server responds. The response also updates the traveller's own. */
 export function usePoiReviews(
   poiId: string,
   order: ReviewOrder = 'newest',
@@ -84,7 +84,7 @@ export function usePoiReviews(
   };
 }
 
-/** Asks before deleting. */
+/** Requests confirmation before deleting. */
 export function useDeleteReview(): (review: OwnReview) => void {
   const runtime = useRuntime();
   const { api, database, feedback, queryClient } = runtime;

@@ -20,7 +20,7 @@ test.each([
   [{ latencyMs: 200 }, { isOnline: true, isResponsive: true }],
   [{ latencyMs: 30_000 }, { isOnline: true, isResponsive: false }],
   [{ status: 200 }, { isOnline: false, isResponsive: false }],
-])('a probe answered with %j gives %j', async (response, expected) => {
+])('a probe with the response %j sets the state %j', async (response, expected) => {
   const { runtime } = createMonitoredDevice(response);
   await vi.advanceTimersByTimeAsync(31_000);
   expect(runtime.connectivity.store.getState()).toMatchObject(expected);
@@ -40,7 +40,7 @@ test('isResponsive turns false 2 s after a requested probe stalls, without waiti
   expect(connectivity.store.getState().isResponsive).toBe(false);
 });
 
-test('doubles the retry delay after each failure, and retries at once on reconnect', async () => {
+test('doubles the retry delay after each failure, and retries immediately on reconnect', async () => {
   const { runtime, setNetwork } = createMonitoredDevice();
   const startTimesS = [];
   async function run() {

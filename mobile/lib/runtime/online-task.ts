@@ -68,7 +68,7 @@ export function startOnlineTask(
     session.store.subscribe(({ token }, previous) => token !== previous.token && scheduleImmediatePass()),
     services.deviceStatus.watchForeground((isForeground) => isForeground && scheduleImmediatePass()),
     database.watchChanges((changedTables) => {
-      // During backoff a retry is already scheduled, and a recording's writes must not cut it short.
+      // During backoff a retry is already scheduled, and a recording's writes must not shorten its delay.
       if ((isRunning || failureCount === 0) && tableNames.some((name) => changedTables.has(name)))
         schedulePass(changeDelayMs);
     }),

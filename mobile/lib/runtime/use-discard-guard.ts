@@ -1,6 +1,6 @@
 import { useRuntime } from './context';
 
-/** Wraps `onClose` so that it asks first while `hasChanges`. */
+/** Wraps `onClose` so that it requests confirmation while `hasChanges`. */
 export function useDiscardGuard(hasChanges: boolean, onClose: () => void): () => void {
   const { feedback } = useRuntime();
   return () => {

@@ -7,7 +7,7 @@ import type { SqlExecutor } from '../database/database';
 import { findCachedPoint } from '../words/word-cache';
 import { createOfflineIndex } from './offline-index';
 
-/** The word list stays on the server, so the device knows only addresses that it has looked up or downloaded. */
+/** The word list is only on the server, so the device decodes only cached or downloaded addresses. */
 async function decodeKnownWords(executor: SqlExecutor, words: string[]): Promise<DecodedWords> {
   const threeWords = words.join('.');
   const point =

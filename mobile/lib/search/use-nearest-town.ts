@@ -5,7 +5,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useRuntime } from '../runtime/context';
 import { searchDevice, searchServer } from './search-sources';
 
-/** Any download brings every town, so the server is asked only when the device has none. */
+/** Every download includes all towns, so the server is queried only when the device has none. */
 export function useNearestTown({ lat, lon }: LatLon): SearchResult | null {
   const { api, database } = useRuntime();
   // Two decimal places repeat the look-up about once a kilometre.

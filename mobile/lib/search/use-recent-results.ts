@@ -24,7 +24,7 @@ export function useRecentResults(): RecentResults {
     recentResults: value,
     isLoaded,
     addRecentResult(result) {
-      // A stored copy would outlive the waypoint's renaming or deletion.
+      // A stored copy would be stale after the waypoint is renamed or deleted.
       if (result.kind === 'waypoint') return;
       updateValue((results) =>
         [result, ...results.filter(({ id }) => id !== result.id)].slice(0, MAX_RECENT_COUNT),

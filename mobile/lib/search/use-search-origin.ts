@@ -11,12 +11,16 @@ const DISTINCT_AREA_M = 20_000;
 /** The centre of the Map tab, or null while it shows too much of the country to mean one area. */
 export const getMapCenterStore = defineSingleton(() => createStore<LatLon | null>(() => null));
 
-/** Both are fixed while search is open, so that results hold still in a moving vehicle. `mapCenter` is null when the map is on the traveller. */
+/**
+ * Both are fixed while search is open, so that results are stable in a moving vehicle. `mapCenter` is null within
+ * DISTINCT_AREA_M of `position`.
+ */
 export function useSearchOrigin(): { position: LatLon | null; mapCenter: LatLon | null } {
   const { fix } = useCurrentLocation();
   const [mapCenter] = useState(getMapCenterStore(useRuntime()).getState);
   const [position, setPosition] = useState<LatLon | null>(fix);
   if (fix && !position) setPosition(fix);
-  const isOnTraveller = position && mapCenter && measureDistanceM(position, mapCenter) < DISTINCT_AREA_M;
-  return { position, mapCenter: isOnTraveller ? null : mapCenter };
+  const isCenterNearPosition =
+    position && mapCenter && measureDistanceM(position, mapCenter) < DISTINCT_AREA_M;
+  return { position, mapCenter: isCenterNearPosition ? null : mapCenter };
 }

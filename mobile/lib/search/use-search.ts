@@ -9,7 +9,7 @@ import { COMMUNITY_QUERY_KEY } from '../submissions/use-paged-query';
 import { searchDevice, searchServer } from './search-sources';
 
 const TYPING_DELAY_MS = 150;
-/** Downloaded results show once the server has taken this long; its answer replaces them when it comes. */
+/** Downloaded results are shown after this delay; the server's response replaces them when it arrives. */
 const SLOW_RESPONSE_MS = 1_000;
 
 export interface SearchOutcome {
@@ -35,7 +35,7 @@ export function useSearch(latestRequest: SearchRequest | null): SearchState {
   const { api } = useRuntime();
   const { isOnline, isResponsive } = useConnectivity();
   const [request] = useDebounce(latestRequest, TYPING_DELAY_MS);
-  const [overdueRequest] = useDebounce(request, SLOW_RESPONSE_MS);
+  const [timedOutRequest] = useDebounce(request, SLOW_RESPONSE_MS);
   const [outcome, setOutcome] = useState<SearchOutcome>();
 
   const server = useQuery({
@@ -48,7 +48,7 @@ export function useSearch(latestRequest: SearchRequest | null): SearchState {
   // Once the server has been slow, later keystrokes do not wait for it again.
   const needsDevice =
     !serverResponse &&
-    (!isResponsive || server.isError || overdueRequest === request || outcome?.isFromDevice === true);
+    (!isResponsive || server.isError || timedOutRequest === request || outcome?.isFromDevice === true);
   const device = useLocalQuery({
     queryKey: ['search', request],
     tableNames: ['searchRows', 'wordAddresses'],

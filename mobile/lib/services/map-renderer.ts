@@ -45,7 +45,7 @@ export interface MapRendererProps {
   /** Sent as a bearer token with requests whose URL starts with `urlPrefix`, and with no others. */
   authorization: { urlPrefix: string; token: string } | null;
   onViewportChange: (viewport: Viewport) => void;
-  /** The traveller is moving the map by hand. */
+  /** Called during a pan or zoom gesture. */
   onGesture: (gesture: 'pan' | 'zoom') => void;
   onPress: (press: MapPress) => void;
   onLongPress: (point: LatLon) => void;

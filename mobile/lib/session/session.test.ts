@@ -31,7 +31,7 @@ async function createSignedInDevice(fetch) {
   return { ...device, session };
 }
 
-test('hides an account’s data after signing out and shows it again on return', async () => {
+test('hides an account’s data after sign-out and shows it again after sign-in', async () => {
   const { runtime, session } = await createSignedInDevice();
   await runtime.session.endSession();
   expect((await readProfile(runtime.database)).home).toBeNull();
@@ -48,7 +48,7 @@ test('restores the session after a restart', async () => {
   expect(restarted.session.store.getState()).toMatchObject(session);
 });
 
-test('retires a token that outlived a reinstall', async () => {
+test('retires a token that remains in the keychain after a reinstall', async () => {
   const { runtime } = createTestDevice();
   await runtime.services.tokenStorage.writeToken('stale');
   await runtime.session.restoreSession();
@@ -72,7 +72,7 @@ test.each([
     'a timeout',
     (_url, { signal }) => new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
   ],
-])('%s is a NetworkError and signs nobody out', async (_description, fetch) => {
+])('%s is a NetworkError and keeps the session', async (_description, fetch) => {
   const { runtime, session } = await createSignedInDevice(fetch);
   await expect(runtime.api.requestJson('/account', z.object({}), { timeoutMs: 50 })).rejects.toBeInstanceOf(
     NetworkError,

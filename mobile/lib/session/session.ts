@@ -5,14 +5,14 @@ import { deleteOwnedRows, LOCAL_OWNER_ID } from '../database/ownership';
 import type { Services } from '../services/services';
 import { adoptDeletedAccount, type ClaimChoices, claimRows } from './known-accounts';
 
-/** `requested`: this device erased the account and must still tell the server. `reported`: another device deleted it. */
+/** `requested`: this device erased the account and has not sent the deletion yet. `reported`: another device deleted it. */
 type DeletionState = 'requested' | 'reported';
 
 export interface SessionState {
   /** Null without a session, as is `user`. */
   token: string | null;
   user: User | null;
-  /** The account whose records are visible. It outlasts a 401, but not signing out. */
+  /** The account whose records are visible. It is kept after a 401, and cleared by signing out. */
   lastUser: User | null;
   /** The server ended the session of `lastUser`. */
   hasExpired: boolean;

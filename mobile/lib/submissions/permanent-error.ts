@@ -1,6 +1,6 @@
 import { ApiError, isTransientError } from '../api/errors';
 
-/** True when the server refused the content itself, so that sending it again would fail too. */
+/** True when the server rejected the content itself, so that a retry would fail too. */
 export function isPermanentError(error: unknown): error is ApiError {
   return (
     error instanceof ApiError &&

@@ -12,7 +12,7 @@ import { IS_PENDING_SQL } from './pending';
 import { recoverUnsyncedContent } from './recover-content';
 import { type ServerRecords, storeServerRecords } from './store-records';
 
-/** One write or point batch on its way to the server. */
+/** One write or point batch of a push request. */
 export interface OutgoingItem {
   collection: Rejection['collection'];
   recordId: string;

@@ -28,8 +28,8 @@ export const PENDING_CONTENT_SQL = `(
   UNION ALL SELECT ownerId, tripId, 0 FROM recordingSegments WHERE ${IS_SEGMENT_PENDING_SQL})`;
 
 /**
- * Content waits until the server has its trip. The content of a trip deleted here is never sent, because
- * the server would take it for another device's and keep it in a conflict copy.
+ * Content is pushed only after the server has its trip. The content of a trip deleted here is never sent, because the
+ * server would attribute it to another device and keep it in a conflict copy.
  */
 export const HAS_LIVE_TRIP_SQL = `EXISTS (
   SELECT 1 FROM trips WHERE trips.id = tripId AND trips.revision IS NOT NULL AND NOT trips.deleted)`;

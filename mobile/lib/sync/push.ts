@@ -22,7 +22,7 @@ async function pushCollection(pass: SyncPass, collection: Collection): Promise<v
   }
 }
 
-/** The newest segment goes first, because it carries the position that a shared trip shows. A batch may be empty. */
+/** The newest segment is sent first, because it contains the position that a shared trip shows. A batch may be empty. */
 async function readPointPage(
   { ownerId, serverErrors }: SyncPass,
   transaction: SqlExecutor,
@@ -56,7 +56,7 @@ async function pushPoints(pass: SyncPass): Promise<void> {
   }
 }
 
-/** Unanswered writes go first. */
+/** Unacknowledged writes are sent first. */
 export async function pushChanges(pass: SyncPass): Promise<void> {
   await flushOutbox(pass);
   for (const name of COLLECTIONS) if (!DEFINITIONS[name].isLarge) await pushCollection(pass, name);

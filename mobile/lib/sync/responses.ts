@@ -14,7 +14,7 @@ function createListSchema(isStorable: (record: Record<string, unknown>) => boole
   return z.array(z.looseObject({}).refine(isStorable));
 }
 
-/** Records are stored unparsed, so that what this release doesn't know is still there after an update. */
+/** Records are stored unparsed, so that fields and values unknown to this release are available after an update. */
 const RECORD_LISTS_SHAPE = mapCollections((collection) =>
   createListSchema(
     (record) =>

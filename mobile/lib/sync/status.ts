@@ -6,7 +6,7 @@ import { ACTIVE_OWNER_SQL } from '../database/ownership';
 import type { SyncState } from '../database/synced-rows';
 import { DEVICE_POINT_COUNT_SQL, formatNeedsPushSql, IS_PENDING_SQL, PENDING_CONTENT_SQL } from './pending';
 
-/** A rejection lapses when its record is edited or its trip is deleted. */
+/** A rejection is cleared when its record is edited or its trip is deleted. */
 const CURRENT_REJECTIONS_SQL = `
   SELECT collection, message FROM syncRejections AS rejection
   WHERE ownerId = ${ACTIVE_OWNER_SQL}

@@ -29,8 +29,8 @@ function formatTrack(name, times = ['', '', '']) {
   return `<trk><name>${name}</name><trkseg>${points.join('')}</trkseg></trk>`;
 }
 
-const FIGURES = { distanceM: 55_000, durationS: 2_400, unsealedM: 0 };
-const LEG = { ...FIGURES, startGapM: 0, endGapM: 0, startIndex: 0, endIndex: 3 };
+const ROUTE_TOTALS = { distanceM: 55_000, durationS: 2_400, unsealedM: 0 };
+const LEG = { ...ROUTE_TOTALS, startGapM: 0, endGapM: 0, startIndex: 0, endIndex: 3 };
 const ROUTED_PLAN = {
   ...createPlanOptions([
     createStop('town', { lat: -31.8886, lon: 138.4206 }, 'Hawker'),
@@ -38,7 +38,7 @@ const ROUTED_PLAN = {
   ]),
   profile: 'offroad',
   route: {
-    ...FIGURES,
+    ...ROUTE_TOTALS,
     geometry: {
       type: 'LineString',
       coordinates: [
@@ -209,13 +209,13 @@ test('follows a Garmin route’s shape, and keeps its via points but not its sha
 test.each([
   ['in reverse order', ['2024-04-01T01:20:00Z', '2024-04-01t01:10:00z', '2024-04-01 01:00'], 1_200],
   ['that are all equal', Array(3).fill('2024-04-01T01:00:00Z'), null],
-])('reads the true duration of times %s', async (_description, times, durationS) => {
+])('computes the correct duration from times %s', async (_description, times, durationS) => {
   expect((await importOnNewDevice(wrapInGpx(formatTrack('Track', times)))).track.statistics).toMatchObject({
     durationS,
   });
 });
 
-test('reads track points in any spelling, and skips those in a comment', async () => {
+test('parses track points in any XML syntax, and skips those in a comment', async () => {
   const point = '<trkpt lat="-30" lon="138"/>';
   const points = `${point}<!-- <a>${point}${point} -->\r\n${point}<trkpt lon='138' lat='-30'/><trkpt lat=" -30" lon="138"/>${point}`;
   const trip = await importOnNewDevice(wrapInGpx(`<trk><trkseg>${points.repeat(500)}</trkseg></trk>`));
@@ -300,7 +300,7 @@ test.each([
   ['KML', KML],
   ['KMZ', createKmz(KML)],
   ['GeoJSON', GEOJSON],
-])('imports %s by its content, whatever the file is named', async (_format, content) => {
+])('detects %s from its content, regardless of the file name', async (_format, content) => {
   expect(await importOnNewDevice(content, 'download.bin')).toMatchObject({
     name: 'Cape trip',
     waypoints: [{ name: 'Town', note: 'Fuel here', lat: -30, lon: 138, altM: null }],
@@ -321,7 +321,7 @@ describe('an import of several transactions', () => {
       0,
     );
 
-  test('shows no trip meanwhile, and Cancel leaves no row and no error', async () => {
+  test('lists no trip during the import, and Cancel leaves no row and no error', async () => {
     const { runtime, connection } = createTestDevice();
     const importer = getTripImporter(runtime);
     let visibleTrips;
@@ -420,7 +420,7 @@ test.each([
   ['“01/02/2024” isn’t a valid time', wrapInGpx('<wpt lat="-30" lon="138"><time>01/02/2024</time></wpt>')],
   ['limited to 100,000 characters', wrapInGpx(`<desc>${'x'.repeat(100_001)}</desc>${WAYPOINT}`)],
   ['outside its track segment', wrapInGpx(`${WAYPOINT}<trk><trkpt lat="-30" lon="138"/></trk>`)],
-])('refuses a file with "%s" and imports nothing', async (expectedMessage, content, name) => {
+])('rejects a file with "%s" and imports nothing', async (expectedMessage, content, name) => {
   const { runtime } = createTestDevice();
   expect(await importContent(runtime, content, name).catch(describeError)).toContain(expectedMessage);
   expect(await listTrips(runtime.database)).toEqual([]);
@@ -433,13 +433,13 @@ test('imports a file of exactly 50 MB with 100,000 characters of notes', async (
   expect(await importOnNewDevice(bytes)).toMatchObject({ notes, waypoints: [{ name: 'Café' }] });
 });
 
-test('refuses a file above 50 MB without reading it', async () => {
+test('rejects a file above 50 MB without reading it', async () => {
   const importer = getTripImporter(createTestDevice().runtime);
   await importer.importFile({ name: 'a.gpx', sizeBytes: 50_000_001 });
   expect(describeError(importer.store.getState().error)).toContain('limited to 50 MB');
 });
 
-test('refuses a KMZ that unpacks to more than 50 MB', async () => {
+test('rejects a KMZ that unpacks to more than 50 MB', async () => {
   await expect(importOnNewDevice(createKmz(Buffer.alloc(50_000_001, ' ')))).rejects.toThrow(
     'limited to 50 MB once unpacked',
   );

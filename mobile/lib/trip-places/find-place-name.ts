@@ -10,7 +10,7 @@ const SEARCHES = {
   camp: { q: 'camping', group: 'pois' },
 } as const;
 
-/** Asks the server while online, and otherwise the downloaded maps. `usesDevice: false` never opens the database. */
+/** Queries the server while online, and otherwise the downloaded maps. `usesDevice: false` never opens the database. */
 export function findPlaceName(
   { api, database, connectivity }: Runtime,
   point: LatLon,
@@ -18,7 +18,7 @@ export function findPlaceName(
 ): Promise<string | null> {
   return describePlace(point, async (kind): Promise<SearchResult[]> => {
     const { q, group } = SEARCHES[kind];
-    // The server learns the position only to about a kilometre.
+    // The position sent to the server is rounded to about 1 km.
     const request = { q, near: `${point.lat.toFixed(2)},${point.lon.toFixed(2)}` };
     if (!usesDevice) return (await searchServer(api, request))[group];
     const searchDownloads = (): Promise<SearchResponse> => searchDevice(database, request);

@@ -30,7 +30,7 @@ export async function nameRecordings(runtime: Runtime): Promise<void> {
   }
 }
 
-/** With no signal and no downloaded map, a recording keeps its date as its name until the next connection. */
+/** When offline without a downloaded map, a recording keeps its date as its name until the next connection. */
 export function startRecordingNamer(runtime: Runtime): Unsubscribe {
   const enqueue = pLimit(1);
   function schedulePass(): void {

@@ -5,7 +5,7 @@ import { describeError } from '../feedback/errors';
 import { getTimestamp } from '../runtime/runtime';
 import { createTrip, readTrip, updateTrip } from './repository';
 
-test('stores 100,000 characters of notes, and refuses one more without changing them', async () => {
+test('stores 100,000 characters of notes, and rejects one more without changing them', async () => {
   const { runtime } = createTestDevice();
   const [id, notes] = [randomUUID(), 'x'.repeat(100_000)];
   const saveNotes = (text) => updateTrip(runtime.database, id, { notes: text }, getTimestamp(runtime));

@@ -94,7 +94,7 @@ export function listWaypointsWithoutWords(
   );
 }
 
-/** Leaves `updatedAt` alone, so that this write cannot win a conflict against an edit on another device. */
+/** Does not change `updatedAt`, so that this write never overrides an edit on another device in a conflict. */
 export async function saveWaypointWords(
   executor: SqlExecutor,
   id: string,

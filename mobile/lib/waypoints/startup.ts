@@ -5,7 +5,8 @@ import type { Unsubscribe } from '../services/device-status';
 import { lookUpWords } from '../words/word-cache';
 import { listWaypointsWithoutWords, saveWaypointWords } from './repository';
 
-// An imported file can hold thousands of waypoints. Pacing them leaves the API's rate limit for other requests.
+// An imported file can contain thousands of waypoints. Throttling the look-ups reserves the API's rate limit for
+// other requests.
 const LOOKUPS_PER_INTERVAL = 30;
 const INTERVAL_MS = 60_000;
 

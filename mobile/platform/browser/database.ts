@@ -20,7 +20,7 @@ function acquireTabLock(): Promise<void> {
   });
 }
 
-/** expo-sqlite's browser build reports every failed write alike, so a trial write tells whether storage is full. */
+/** expo-sqlite's browser build reports the same error for every failed write, so a test write detects full storage. */
 async function explainWriteError(error: unknown): Promise<never> {
   try {
     const directory = await navigator.storage.getDirectory();

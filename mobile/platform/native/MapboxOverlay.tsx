@@ -44,7 +44,7 @@ function useSourceData(data: MapOverlay['data']): SourceData | null {
       });
   }, [largeJson]);
   if (largeJson && writeResult?.json !== largeJson) return null;
-  // On a full disk, a slow line is better than none.
+  // On a full disk the data is passed inline, which is slower.
   return largeJson && writeResult?.url ? { url: writeResult.url } : { shape: data };
 }
 
@@ -58,7 +58,7 @@ function toLayerStyle({ paint, layout }: OverlayLayer): object {
   );
 }
 
-/** Names the anchor's twin under the base map's labels. */
+/** The id suffix of the matching anchor below the base map's labels. */
 export const LOWERED_ANCHOR_SUFFIX = '-lowered';
 
 interface Props extends MapOverlay {

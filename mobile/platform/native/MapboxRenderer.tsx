@@ -32,7 +32,7 @@ function createAnchorLayers(suffix: string): object[] {
 
 /** The camera has settled after this long without a change. `onMapIdle` would also wait for tiles to load. */
 const SETTLE_DELAY_MS = 300;
-/** A fast GPS receiver keeps the camera moving, which must not hold back a new style. */
+/** A high-rate GPS receiver keeps the camera moving, which must not delay a new style indefinitely. */
 const MAX_SETTLE_DELAY_MS = 3_000;
 
 function useMapboxInitialization(): boolean {
@@ -103,11 +103,11 @@ export function MapboxRenderer({
     });
   }
 
-  /** Android applies `defaultSettings` before the style loads, and can land on the equator (rnmapbox/maps#4273). */
+  /** Android applies `defaultSettings` before the style loads, and can reset the latitude to 0 (rnmapbox/maps#4273). */
   function handleStyleLoad(): void {
     loadedViewRef.current = mapViewRef.current;
     moveCamera(restoredCamera, 0);
-    // A camera that was already right sends no further event.
+    // A camera that is already at its target emits no further event.
     if (deferredViewportRef.current) props.onViewportChange(deferredViewportRef.current);
     deferredViewportRef.current = null;
   }

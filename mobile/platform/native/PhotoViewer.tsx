@@ -12,7 +12,7 @@ export function PhotoViewer({
   return (
     <ImageViewing
       visible
-      // iOS refuses to present the Delete or Report dialog while a fade is running.
+      // iOS cannot present the Delete or Report dialog while a fade is running.
       animationType="none"
       images={sources}
       imageIndex={initialIndex}

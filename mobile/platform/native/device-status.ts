@@ -3,7 +3,7 @@ import type { DeviceStatus } from '../../lib/services/device-status';
 import { watchForeground } from '../common/foreground';
 
 export function createDeviceStatus(): DeviceStatus {
-  // NetInfo's own probe targets Google. The app probes its backend instead, and also times the answer.
+  // NetInfo's own probe targets Google. The app probes its backend instead, and also measures the latency.
   NetInfo.configure({ reachabilityShouldRun: () => false, useNativeReachability: false });
   return {
     // isConnected is null while unknown.

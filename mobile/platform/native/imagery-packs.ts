@@ -22,7 +22,7 @@ export function createImageryPacks(): ImageryPacks {
         },
         (_pack, status) =>
           onProgress({
-            // The native modules send a string, although the type says number.
+            // The native modules send a string, although the declared type is number.
             isComplete: String(status.state) === 'complete',
             completedCount: status.completedResourceCount,
             requiredCount: status.requiredResourceCount,

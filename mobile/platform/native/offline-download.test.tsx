@@ -120,7 +120,7 @@ test('downloads satellite imagery as a Mapbox pack with bounds in north-east, so
   expect((await listRegions(runtime.database))[0].sizeBytes).toBeGreaterThan(9e6);
 });
 
-test('fails a region whose files a backup left out, and downloads its tiles and pack again on retry', async () => {
+test('fails a region whose files are missing after a restore, and downloads its tiles and pack again on retry', async () => {
   const createPack = mockPackDownloads();
   const id = await downloadCell(launchApp(), 'hybrid');
   new Directory(Paths.document, 'maps').delete();

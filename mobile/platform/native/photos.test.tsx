@@ -63,7 +63,7 @@ function mockConversion() {
   return { context, image };
 }
 
-it('stores a camera photo as a geotagged JPEG that survives a cache purge and a restart', async () => {
+it('stores a camera photo as a geotagged JPEG that persists after a cache purge and a restart', async () => {
   const tripId = randomUUID();
   const { context, image } = mockConversion();
   requestCameraPermissionsAsync.mockResolvedValue({ granted: true });

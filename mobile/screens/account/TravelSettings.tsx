@@ -1,4 +1,4 @@
-import { formatVehicleFigures, formatVehicleType } from '@saltbush/core/roads/vehicle-text';
+import { formatVehicleSpecifications, formatVehicleType } from '@saltbush/core/roads/vehicle-text';
 import { type ReactElement, useState } from 'react';
 import { getVehicleIcon, VehicleDialog } from '../../components/profile/VehicleDialog';
 import { PrivacyZonesDialog } from '../../components/sharing/PrivacyZonesDialog';
@@ -10,7 +10,7 @@ import { HomePicker } from '../profile/HomePicker';
 
 export function TravelSettings(): ReactElement {
   const { profile } = useProfile();
-  const vehicleSummary = [formatVehicleType(profile) ?? profile.vehicle, formatVehicleFigures(profile)]
+  const vehicleSummary = [formatVehicleType(profile) ?? profile.vehicle, formatVehicleSpecifications(profile)]
     .filter(Boolean)
     .join(' · ');
   const { user } = useSession();

@@ -27,7 +27,7 @@ import { useNearestTrack } from '../../lib/tracks/use-nearest-track';
 import { useThreeWords } from '../../lib/words/use-three-words';
 import { CoordinatesCard, WordsCard } from './LocationCards';
 
-/** Figures that change every second cannot be read aloud. */
+/** Values that change every second cannot be read aloud. */
 const REFRESH_INTERVAL_MS = 5_000;
 const TOWN_CENTER_RADIUS_M = 200;
 const DRIFT_M = 10;

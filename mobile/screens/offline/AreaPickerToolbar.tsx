@@ -39,7 +39,7 @@ function getNotice({
   };
 }
 
-/** The notice floats here because in the sheet it would resize the map, and so change the area that it describes. */
+/** The notice is an overlay because in the sheet it would resize the map, and so change the area that it describes. */
 export function AreaPickerToolbar({ draft, onSearch, onDrawBox }: Props): ReactElement {
   const { top, right } = useSafeAreaInsets();
   const { left } = useSheetInsets();

@@ -10,7 +10,7 @@ import { Text } from '../../components/ui/Text';
 import { useDeleteHiddenRegions } from '../../lib/offline/queries';
 import type { HiddenRegionGroup } from '../../lib/offline/use-regions';
 
-function describeLock({ product }: HiddenRegionGroup): { message: string; actionLabel?: string } {
+function describeLockReason({ product }: HiddenRegionGroup): { message: string; actionLabel?: string } {
   if (!product) return { message: 'This map is no longer offered.' };
   return product.status === 'none'
     ? {
@@ -27,7 +27,7 @@ function describeLock({ product }: HiddenRegionGroup): { message: string; action
 export function HiddenRegionsCard({ group }: { group: HiddenRegionGroup }): ReactElement {
   const router = useRouter();
   const { product, regions } = group;
-  const { message, actionLabel } = describeLock(group);
+  const { message, actionLabel } = describeLockReason(group);
   const deleteLabel = `Delete ${formatCount(regions.length, 'hidden map')}`;
   const deletion = useDeleteHiddenRegions(regions, `${deleteLabel}?`);
   return (

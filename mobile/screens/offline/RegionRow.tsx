@@ -49,9 +49,7 @@ export function RegionRow({ region }: { region: RegionListing }): ReactElement {
               variant="text"
               label={label}
               accessibilityLabel={`${label} ${region.name}`}
-              onPress={() =>
-                (isRegionActive(region) ? cancelDownload() : queueRegion())
-              }
+              onPress={() => (isRegionActive(region) ? cancelDownload() : queueRegion())}
             />
           )
         }

@@ -6,7 +6,7 @@ import type { MapProps } from '../../components/map/MapCanvas';
 import { Touchable } from '../../components/ui/Touchable';
 import { createPinOverlay } from '../../lib/map/point-overlays';
 
-/** A remote place is shown from further out, so that the map has something around it. */
+/** A remote POI uses a lower zoom, so that the map includes nearby features. */
 function getContextZoom({ category, accessRoad }: PoiDetails): number {
   if (category === 'national_park') return 9;
   if (!accessRoad) return 8;

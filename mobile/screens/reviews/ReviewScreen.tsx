@@ -63,7 +63,7 @@ function ReviewForm({ poi, ...sources }: { poi: PoiDetails } & ReviewSources): R
   const { text } = values;
   const authorName = profile.displayName ?? user?.displayName;
   const vehicle = (profile.vehicle ?? user?.vehicle) || null;
-  // Submitting the same text again is how a changed name or vehicle reaches a moderator.
+  // Resubmitting the same text sends a changed name or vehicle to moderation.
   const isUnchanged =
     sentReview &&
     ownReview &&

@@ -20,7 +20,7 @@ export function useStartup(enabled: boolean): UseQueryResult<boolean> {
   });
 }
 
-/** Holds a screen back until the device database is open. */
+/** Renders `children` only once the device database is open. */
 export function StartupGate({ children }: { children: ReactNode }): ReactNode {
   const { data: isReady, error, failureReason, refetch } = useStartup(true);
   if (isReady) return children;

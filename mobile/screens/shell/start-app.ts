@@ -38,7 +38,7 @@ const BACKGROUND_TASKS = [
 /** Opens the device database and loads what the first frame needs. */
 export async function restoreDeviceState(runtime: Runtime): Promise<void> {
   await restoreThemePreference(runtime);
-  // A keychain failure must not keep a traveller from their maps; the token is read again at the next launch.
+  // A keychain failure must not block startup; the token is read again at the next launch.
   await getSyncLauncher(runtime).startSync().catch(runtime.feedback.showError);
 }
 

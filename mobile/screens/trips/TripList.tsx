@@ -43,7 +43,7 @@ export function TripList({ trips, toolbar, footer }: Props): ReactElement {
       {toolbar}
       {recording && activeTrip && (
         <Card>
-          <TripRow trip={{ ...activeTrip, state: recording.status }} hasLiveFigures />
+          <TripRow trip={{ ...activeTrip, state: recording.status }} hasLiveStatistics />
           <Column style={styles.recordingBar}>
             <RecordingBar />
           </Column>

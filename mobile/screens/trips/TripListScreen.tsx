@@ -35,7 +35,7 @@ export function TripListScreen(): ReactElement {
   async function importFile(): Promise<void> {
     const file = await services.fileTransfer.pickFile();
     const tripId = file && (await importer.importFile(file));
-    // A long import must not pull the traveller back from another screen.
+    // A long import must not navigate away from another screen when it completes.
     if (tripId && navigation.isFocused()) openTrip(tripId);
   }
 

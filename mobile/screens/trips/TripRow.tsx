@@ -16,7 +16,7 @@ import type { TripHeader } from '../../lib/trips/repository';
 import { TripMenu } from './TripMenu';
 import { type TripGeometry, useTripGeometry } from './use-trip-geometry';
 
-function listFigures({ plan, namedLines, lineSummary, track: { statistics } }: TripGeometry): string[] {
+function listStatistics({ plan, namedLines, lineSummary, track: { statistics } }: TripGeometry): string[] {
   if (statistics.pointCount === 0) {
     if (plan) return [formatDistance(getPlanDistanceM(plan))];
     if (namedLines.length > 1) return [formatCount(namedLines.length, 'line')];
@@ -28,17 +28,17 @@ function listFigures({ plan, namedLines, lineSummary, track: { statistics } }: T
   ];
 }
 
-/** `hasLiveFigures` omits the distance and duration, which the caller shows. */
+/** `hasLiveStatistics` omits the distance and duration, which the caller shows. */
 export function TripRow({
   trip,
-  hasLiveFigures,
+  hasLiveStatistics,
 }: {
   trip: TripHeader;
-  hasLiveFigures?: boolean;
+  hasLiveStatistics?: boolean;
 }): ReactElement {
   const router = useRouter();
   const { data: geometry } = useTripGeometry(trip.id, 'thumbnail');
-  const figures = geometry && !hasLiveFigures ? listFigures(geometry) : [];
+  const figures = geometry && !hasLiveStatistics ? listStatistics(geometry) : [];
   return (
     <ListRow
       title={trip.name}
@@ -55,7 +55,7 @@ export function TripRow({
       onPress={() => router.push(`/trips/${trip.id}`)}
     >
       <Row gap="xs" wrap style={{ marginTop: SPACING.xs }}>
-        {!hasLiveFigures && <Badge {...TRIP_STATE_BADGES[trip.state]} />}
+        {!hasLiveStatistics && <Badge {...TRIP_STATE_BADGES[trip.state]} />}
         <TripSyncBadge tripId={trip.id} />
         <SharedBadge shareToken={trip.shareToken} />
         {geometry && geometry.plannedLines.length > 0 && trip.state !== 'completed' && (

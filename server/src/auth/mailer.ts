@@ -23,7 +23,7 @@ export function createSmtpMailer({ smtpUrl, mailFrom }: Config): Mailer {
 /** SMTP replies for a malformed or unknown mailbox. */
 const BAD_MAILBOX_CODES = [501, 550, 551, 553];
 
-/** True when the SMTP server refused the recipient. Status 5.7.x is a relay policy, which the operator must fix. */
+/** True when the SMTP server rejected the recipient. Status 5.7.x is a relay policy, which the operator must fix. */
 export function isRecipientRejection(error: unknown): boolean {
   const { command, responseCode = 0, response = '' } = error as SMTPError;
   return (

@@ -17,7 +17,12 @@ export async function enforceHourlyLimit(
   maxPerHour: number,
 ): Promise<void> {
   const now = getTime();
-  const { requestCount, expiresAt } = await incrementRequestCount(database, hashSubject(subject), WINDOW_MS, now);
+  const { requestCount, expiresAt } = await incrementRequestCount(
+    database,
+    hashSubject(subject),
+    WINDOW_MS,
+    now,
+  );
   if (requestCount > maxPerHour) {
     const remaining = formatCount(Math.ceil((Date.parse(expiresAt) - now.getTime()) / 60_000), 'minute');
     throw new HttpError(

@@ -11,8 +11,15 @@ export async function insertSession(database: Database, session: SessionRow): Pr
   await database.insertInto('sessions').values(session).execute();
 }
 
-export function findSession(database: Database, tokenHash: string): Promise<Pick<SessionRow, 'userId'> | undefined> {
-  return database.selectFrom('sessions').select('userId').where('tokenHash', '=', tokenHash).executeTakeFirst();
+export function findSession(
+  database: Database,
+  tokenHash: string,
+): Promise<Pick<SessionRow, 'userId'> | undefined> {
+  return database
+    .selectFrom('sessions')
+    .select('userId')
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
 }
 
 /** Null unless the session has a user and was last used after `expiryCutoff`. */
@@ -44,7 +51,11 @@ export async function deleteExpiredSessions(database: Database, expiryCutoff: st
   await database.deleteFrom('sessions').where('lastUsedAt', '<=', expiryCutoff).execute();
 }
 
-export async function saveSignInCode(database: Database, email: string, values: Omit<SignInCodeRow, 'email'>): Promise<void> {
+export async function saveSignInCode(
+  database: Database,
+  email: string,
+  values: Omit<SignInCodeRow, 'email'>,
+): Promise<void> {
   await database
     .insertInto('signInCodes')
     .values({ email, ...values })
@@ -73,7 +84,11 @@ export function incrementAttemptCount(
 }
 
 /** Resolves to false when the code of `email` does not have `codeHash`. */
-export async function deleteSignInCode(database: Database, email: string, codeHash: string): Promise<boolean> {
+export async function deleteSignInCode(
+  database: Database,
+  email: string,
+  codeHash: string,
+): Promise<boolean> {
   const { numDeletedRows } = await database
     .deleteFrom('signInCodes')
     .where('email', '=', email)
@@ -82,7 +97,11 @@ export async function deleteSignInCode(database: Database, email: string, codeHa
   return numDeletedRows > 0;
 }
 
-export async function deleteExpiredRows(database: Database, tableName: 'signInCodes' | 'rateLimitWindows', now: Date): Promise<void> {
+export async function deleteExpiredRows(
+  database: Database,
+  tableName: 'signInCodes' | 'rateLimitWindows',
+  now: Date,
+): Promise<void> {
   await database.deleteFrom(tableName).where('expiresAt', '<=', now.toISOString()).execute();
 }
 

@@ -56,7 +56,7 @@ test('accepts the fifth attempt', async () => {
   expect((await verifyCode('fifth@example.com', code)).statusCode).toBe(200);
 });
 
-test('compares 5 of 30 concurrent attempts and then refuses the correct code', async () => {
+test('compares 5 of 30 concurrent attempts and then rejects the correct code', async () => {
   const code = await requestCode('attempts@example.com');
   const responses = await Promise.all(
     Array.from({ length: 30 }, () => verifyCode('attempts@example.com', getWrongCode(code))),
@@ -68,21 +68,21 @@ test('compares 5 of 30 concurrent attempts and then refuses the correct code', a
 test.each([
   [9.9, 200],
   [10.1, 400],
-])('answers a code aged %d minutes with %d', async (ageMinutes, expectedStatus) => {
+])('a code aged %d minutes returns %d', async (ageMinutes, expectedStatus) => {
   const code = await requestCode('expiry@example.com');
   server.advanceTime(ageMinutes * 60_000);
   expect((await verifyCode('expiry@example.com', code)).statusCode).toBe(expectedStatus);
 });
 
-test('answers identically for an email with and without an account', async () => {
+test('returns identical responses for an email with and without an account', async () => {
   await server.createAccount({ email: 'member@example.com' });
-  const transcripts = [];
+  const responseLists = [];
   for (const email of ['member@example.com', 'unknown@example.com']) {
     const withoutCode = await verifyCode(email, '000000');
     const wrongCode = await verifyCode(email, getWrongCode(await requestCode(email)));
-    transcripts.push([withoutCode.statusCode, withoutCode.body, wrongCode.statusCode, wrongCode.body]);
+    responseLists.push([withoutCode.statusCode, withoutCode.body, wrongCode.statusCode, wrongCode.body]);
   }
-  expect(transcripts[0]).toEqual(transcripts[1]);
+  expect(responseLists[0]).toEqual(responseLists[1]);
 });
 
 test('limits codes to 6 per email per hour', async () => {
@@ -126,6 +126,6 @@ test.each([
   ['GET', '/account'],
   ['DELETE', '/account'],
   ['DELETE', '/auth/session'],
-])('%s %s answers 401 signed out', async (method, url) => {
+])('%s %s returns 401 without a session', async (method, url) => {
   expect((await server.sendRequest(method, url)).statusCode).toBe(401);
 });

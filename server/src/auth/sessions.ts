@@ -5,7 +5,14 @@ import type { FastifyRequest } from 'fastify';
 import type { StorageContext } from '../context';
 import type { Database } from '../database/connection';
 import { HttpError } from '../http/errors';
-import { deleteExpiredSessions, deleteSession, findActiveSession, findSession, insertSession, renewSession } from './repository';
+import {
+  deleteExpiredSessions,
+  deleteSession,
+  findActiveSession,
+  findSession,
+  insertSession,
+  renewSession,
+} from './repository';
 
 const SESSION_LIFETIME_MS = 180 * DAY_MS;
 /** lastUsedAt is rewritten at most this often, so that most requests only read. */

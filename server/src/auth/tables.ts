@@ -12,7 +12,7 @@ declare module '../database/tables' {
       vehicle: string | null;
       createdAt: string;
     };
-    /** `userId` is null once the account is deleted, so that its other devices can be told. */
+    /** `userId` is null once the account is deleted, so that its other devices receive ACCOUNT_DELETED_CODE. */
     sessions: { tokenHash: string; userId: string | null; lastUsedAt: string };
     signInCodes: { email: string; codeHash: string; salt: string; attemptCount: number; expiresAt: string };
     rateLimitWindows: { key: string; requestCount: number; expiresAt: string };

@@ -40,7 +40,7 @@ const statusResponseSchema = z.object({
   data: z.array(z.object({ lastTransactions: z.array(lastTransactionSchema) })),
 });
 
-/** The id only selects what to ask the store about; no other field of the client's receipt is read. */
+/** The id only selects the transaction to query; no other field of the client's receipt is read. */
 function readTransactionId(receipt: string): string | undefined {
   try {
     return transactionIdSchema.parse(receipt.includes('.') ? decodeJwt(receipt).transactionId : receipt);
@@ -77,7 +77,7 @@ async function findStatuses(config: AppStoreConfig, transactionId: string): Prom
   return fetchStatuses(config, apiUrl, transactionId).then(
     (body) => body ?? fetchSandboxStatuses(),
     async (error: unknown) => {
-      // Production answers 401 until the app's first release. That never shows that a receipt is false.
+      // Production returns 401 until the app's first release, so that status does not mean that a receipt is invalid.
       const body =
         error instanceof StoreStatusError && error.status === 401 && (await fetchSandboxStatuses());
       if (!body) throw error;

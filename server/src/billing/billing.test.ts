@@ -121,7 +121,7 @@ describe.each([
     expect(await verifyPurchase(purchase, otherAccount)).toMatchObject({ state: 'active' });
   });
 
-  test('refuses an unknown, malformed or fake receipt, and one for another product', async () => {
+  test('rejects an unknown, malformed or fake receipt, and one for another product', async () => {
     const purchase = buyProduct();
     const receipts = [
       '123',
@@ -138,7 +138,7 @@ describe.each([
     expect(await listEntitlements()).toEqual([]);
   });
 
-  test('answers 401 without a session, 503 during a store outage and 422 without store credentials', async () => {
+  test('returns 401 without a session, 503 during a store outage and 422 without store credentials', async () => {
     const purchase = buyProduct();
     expect(await verifyPurchase(purchase, null)).toMatchObject({ status: 401 });
     stores.state.failingPath = purchase.receipt;
@@ -167,7 +167,7 @@ describe('App Store', () => {
     [{ errorCode: 4040002 }, { code: 'store_unavailable' }],
     [{ bundleId: 'another.app' }, { code: 'receipt_refused' }],
     [{ appAccountToken: undefined }, { code: 'receipt_refused' }],
-  ])('transaction %# gives the state or refusal that its fields require', async (overrides, expected) => {
+  ])('transaction %# yields the state or error that its fields require', async (overrides, expected) => {
     expect(await verifyPurchase(buyFromApple(overrides))).toMatchObject(expected);
   });
 
@@ -178,7 +178,7 @@ describe('App Store', () => {
     expect(await verifyPurchase(purchase)).toMatchObject({ state: 'active' });
   });
 
-  test('tries the sandbox after production answers 401, and answers 503 for a receipt that it lacks', async () => {
+  test('tries the sandbox after production returns 401, and returns 503 for a receipt that it lacks', async () => {
     stores.state.isAppReleased = false;
     const purchase = buyFromApple({ isSandbox: true });
     expect(await verifyPurchase(purchase)).toMatchObject({ code: 'store_unavailable' });
@@ -187,7 +187,7 @@ describe('App Store', () => {
     expect(await verifyPurchase(buyFromApple())).toMatchObject({ code: 'store_unavailable' });
   });
 
-  test('the scheduled check picks up a refund, its reversal and a renewal', async () => {
+  test('the scheduled check applies a refund, its reversal and a renewal', async () => {
     const purchase = buyFromApple();
     await verifyPurchase(purchase);
     Object.assign(purchase.record, { status: 5, revocationDate: START_MS });
@@ -231,7 +231,7 @@ describe('Google Play', () => {
     expect(await listEntitlements()).toMatchObject([{ state: 'active' }, { state: 'expired' }]);
   });
 
-  test('a refund stands after it leaves the voided list, until a later period is paid', async () => {
+  test('a refund is kept after it leaves the voided list, until a later period is paid', async () => {
     const purchase = buyFromGoogle();
     await verifyPurchase(purchase);
     stores.state.voidedPurchases = ['GPA.other', `GPA.${purchase.receipt}`].map((orderId) => ({

@@ -49,11 +49,11 @@ type RequestPurchases = (
 
 const isUnknownToken = (status: number): boolean => [400, 404, 410].includes(status);
 
-function cacheResult<Result>(load: () => Promise<Result>): () => Promise<Result> {
+function cacheResult<Result>(loadResult: () => Promise<Result>): () => Promise<Result> {
   let cached: { result: Result; loadedAtMs: number } | undefined;
   return async () => {
     if (!cached || Date.now() - cached.loadedAtMs > CACHE_DURATION_MS)
-      cached = { result: await load(), loadedAtMs: Date.now() };
+      cached = { result: await loadResult(), loadedAtMs: Date.now() };
     return cached.result;
   };
 }

@@ -4,7 +4,7 @@ import { createAppStoreVerifier } from './app-store';
 import { createGooglePlayVerifier } from './google-play';
 import type { ReceiptVerifier } from './store-subscription';
 
-/** The receipts of a provider that has no verifier are refused. */
+/** The receipts of a provider that has no verifier are rejected. */
 export type ReceiptVerifiers = Partial<Record<BillingProvider, ReceiptVerifier>>;
 
 /** A store is configured once any of its variables is set, and its other required variables must then be valid. */

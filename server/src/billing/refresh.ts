@@ -6,7 +6,7 @@ import { listDuePurchases, saveSubscription } from './repository';
 
 const CONCURRENT_REQUESTS = 4;
 
-/** Picks up renewals and refunds. A purchase that cannot be checked keeps its entitlement and delays no other. */
+/** Fetches renewals and refunds. A purchase that cannot be checked keeps its entitlement and delays no other. */
 export async function refreshEntitlements(
   context: StorageContext,
   verifiers: ReceiptVerifiers,

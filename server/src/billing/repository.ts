@@ -36,7 +36,7 @@ export async function saveSubscription(
   { purchaseId, startsAt, expiresAt, refundedAt, replacedPurchaseId }: StoreSubscription,
 ): Promise<Entitlement | null> {
   const checkedAt = getTime().toISOString();
-  // A refund that the store no longer lists stands until a later period is paid for.
+  // A refund that the store no longer lists is kept until a later period is paid for.
   const previousRefund = sql<
     string | null
   >`CASE WHEN excluded.expires_at <= entitlements.expires_at THEN entitlements.refunded_at END`;
@@ -89,4 +89,3 @@ export function listDuePurchases({
     .$narrowType<{ billingProvider: NotNull; purchaseId: NotNull }>()
     .execute();
 }
-

@@ -6,7 +6,7 @@ import type { App } from '../http/server';
 import type { ReceiptVerifiers } from './receipt-verifiers';
 import { verifyReceipt } from './verify-receipt';
 
-/** Each verification spends the store API's quota. */
+/** Each verification counts towards the store API's quota. */
 const MAX_VERIFICATIONS_PER_HOUR = 60;
 
 export async function registerBillingRoutes(

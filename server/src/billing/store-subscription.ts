@@ -7,7 +7,7 @@ export interface StoreSubscription {
   startsAt: string;
   /** The end of access, including any grace period. */
   expiresAt: string;
-  /** Null when the current period is not refunded; undefined when the store's records do not say. */
+  /** Null when the current period is not refunded; undefined when the store's response does not specify it. */
   refundedAt: string | null | undefined;
   /** An earlier purchase that this one supersedes. */
   replacedPurchaseId?: string;
@@ -17,8 +17,8 @@ export interface StoreSubscription {
 
 export interface ReceiptVerifier {
   /**
-   * Asks the store about `receipt`. Resolves to null when it has no such subscription to `storeProductId`,
-   * and to 'pending' before the first payment. Rejects when the store gives no usable answer.
+   * Queries the store for `receipt`. Resolves to null when it has no such subscription to `storeProductId`, and to
+   * 'pending' before the first payment. Rejects when the store returns no valid response.
    */
   findSubscription: (
     receipt: string,

@@ -5,7 +5,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../database/connection';
 import { getMapTable, type MapStorage } from '../map-data/versions';
 
-/** About 20 km. Beyond it the map has too few roads to say anything about access. */
+/** About 20 km. Without a road within it, access is unknown. */
 const SEARCH_RADIUS_DEG = 0.2;
 const CANDIDATE_COUNT = 4;
 /** A network of more ways than this is taken to be open, which bounds each search. */
@@ -34,7 +34,7 @@ interface Way {
 
 /** A subquery for the `CandidateRoad` list, nearest first, of the `pois` row in scope. */
 export function selectCandidateRoads(map: MapStorage): RawBuilder<unknown> {
-  // A national park's point is the middle of its area, which says nothing about its entrances.
+  // A national park's point is the middle of its area, which is unrelated to its entrances.
   return sql`(
     SELECT COALESCE(json_agg(candidates ORDER BY "distanceM", "wayId"), '[]') FROM (
       SELECT way_id AS "wayId", ${IS_THROUGH_ROAD} AS "isThroughRoad", COALESCE(roads.name, roads.ref) AS name,

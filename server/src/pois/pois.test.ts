@@ -88,14 +88,14 @@ it.each([
   expect(hasVehicleAccess((await server.getJson(`/pois/${poiId}`)).accessRoad)).toBe(expected);
 });
 
-it('says nothing about access where the map has no roads', async () => {
+it('reports no access road where the map has no roads', async () => {
   expect(await server.getJson('/pois/n6')).toMatchObject({
     accessRoad: null,
     description: expect.not.stringContaining('road'),
   });
 });
 
-it('answers 404 for an unknown id', async () => {
+it('returns 404 for an unknown id', async () => {
   for (const url of ['/pois/n999', '/pois/unknown', '/pois/n999/reviews', '/pois/n999/photos']) {
     expect((await server.sendRequest('GET', url)).statusCode, url).toBe(404);
   }

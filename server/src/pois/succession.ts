@@ -9,7 +9,7 @@ const PARK_RADIUS_DEG = 0.5;
 /** About 150 m, for a new object whose name was added, removed or extended. */
 const SIMILAR_NAME_RADIUS_DEG = 0.0015;
 
-/** A subquery for the id of the POI of `map` that stands for the row `retired`. */
+/** A subquery for the id of the POI of `map` that replaces the row `retired`. */
 function selectSuccessorId(previous: MapStorage, map: MapStorage): RawBuilder<unknown> {
   const campKinds = sql.join(CAMP_KINDS.map((kind) => sql.lit(kind)));
   const hasSameName = sql`lower(poi.name) = lower(retired.name)`;

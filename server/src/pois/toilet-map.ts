@@ -7,7 +7,7 @@ import { getErrorCode, OperatorError } from '../operator-error';
 
 const TOILET_COLUMNS = ['Male', 'Female', 'Unisex', 'AllGender', 'Ambulant', 'Accessible'];
 const REQUIRED_COLUMNS = ['FacilityID', 'Name', 'Latitude', 'Longitude', 'DumpPoint'];
-/** "False" also stands for "not stated" in the file, so only "True" becomes a tag. */
+/** "False" also means "not stated" in the file, so only "True" becomes a tag. */
 const TAG_KEYS_BY_COLUMN = {
   DrinkingWater: 'drinking_water',
   Shower: 'shower',

@@ -10,8 +10,8 @@ import { getProductFilePath, type PaidProduct, requirePaidProduct } from './repo
 export const PRODUCT_CACHE_CONTROL = 'private, no-cache';
 
 /**
- * Throws 401 without a session, 404 for an unknown `productId` and 403 without an active entitlement.
- * Call it before reading any cache or answering 304.
+ * Throws 401 without a session, 404 for an unknown `productId` and 403 without an active entitlement. Call it before
+ * reading any cache or returning 304.
  */
 export async function requireProductAccess(
   context: StorageContext,

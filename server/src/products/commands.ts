@@ -1,7 +1,7 @@
 import { productIdSchema } from '@saltbush/core/api/products';
 import { recordNameSchema } from '@saltbush/core/api/trips';
 import { formatDate } from '@saltbush/core/format/dates';
-import { getTermEnd, SUBSCRIPTION_MONTHS } from '@saltbush/core/products/access';
+import { getTermEnd, SUBSCRIPTION_MONTHS } from '@saltbush/core/products/subscription-status';
 import { type Command, InvalidArgumentError } from 'commander';
 import { z } from 'zod';
 import { resolveEmailArgument } from '../auth/commands';

@@ -52,7 +52,7 @@ test('lists the included and paid products, with a preview, to a signed-out call
   );
 });
 
-test('refuses a tile with 401 without a session, and 403 with an entitlement to another product', async () => {
+test('rejects a tile with 401 without a session, and 403 with an entitlement to another product', async () => {
   await addTestProduct(server.context, 'other');
   expect((await server.sendRequest('GET', TILE_URL)).statusCode).toBe(401);
   expect(
@@ -60,7 +60,7 @@ test('refuses a tile with 401 without a session, and 403 with an entitlement to 
   ).toBe(403);
 });
 
-test('serves private tiles, and checks the entitlement before answering 304', async () => {
+test('serves private tiles, and checks the entitlement before returning 304', async () => {
   const account = await createSubscriber('shaded-relief');
   const tile = await server.sendRequest('GET', TILE_URL, { account });
   expect(tile.headers).toMatchObject({ 'content-type': 'image/png', 'cache-control': 'private, no-cache' });
@@ -113,7 +113,7 @@ test.each([
   ['vector', (bytes) => bytes.fill(1, 99, 100), 'tile type is not PNG, JPEG or WebP'],
   ['empty', () => '', 'is not a usable raster PMTiles archive'],
   ['text', () => 'not an archive', 'is not a usable raster PMTiles archive'],
-])('add-product refuses a %s file and registers nothing', async (_name, changeBytes, expectedMessage) => {
+])('add-product rejects a %s file and registers nothing', async (_name, changeBytes, expectedMessage) => {
   const archivePath = await writeTestArchive(server.context);
   await writeFile(archivePath, changeBytes(await readFile(archivePath)));
   await expect(runAdminCommand('add-product', archivePath, '--id', 'bad', '--name', 'Bad')).rejects.toThrow(
@@ -126,7 +126,7 @@ test.each([
   [['--id', '../escape'], 'lower-case letters'],
   [['--id', 'touring'], 'belongs to an included map'],
   [['--id', 'new', '--apple-product-id', 'shaded-relief.yearly'], 'already has that Apple product id'],
-])('add-product refuses the options %j', async (options, expectedMessage) => {
+])('add-product rejects the options %j', async (options, expectedMessage) => {
   await expect(
     runAdminCommand('add-product', await writeTestArchive(server.context), '--name', 'New', ...options),
   ).rejects.toThrow(expectedMessage);

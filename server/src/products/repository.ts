@@ -52,7 +52,11 @@ export async function requirePaidProduct(context: StorageContext, productId: str
   return product;
 }
 
-export async function saveProduct({ database }: StorageContext, details: ProductDetails, raster: ProductRaster): Promise<void> {
+export async function saveProduct(
+  { database }: StorageContext,
+  details: ProductDetails,
+  raster: ProductRaster,
+): Promise<void> {
   const columns = { ...details, raster: JSON.stringify(raster) };
   await database
     .insertInto('products')

@@ -68,7 +68,7 @@ it('publishes the display name and vehicle, and no part of the email address', a
   expect(JSON.stringify(items)).not.toMatch(/secret|example/);
 });
 
-it('keeps the rating right through a retry, an edit, a delete and an account deletion', async () => {
+it('keeps the rating correct after a retry, an edit, a delete and an account deletion', async () => {
   const poiId = server.allocatePoiId();
   const expectRating = async (ratingAvg, ratingDistribution) =>
     expect(await server.getJson(`/pois/${poiId}`)).toMatchObject({ ratingAvg, ratingDistribution });
@@ -91,7 +91,7 @@ it('keeps the rating right through a retry, an edit, a delete and an account del
   await expectRating(0, [0, 0, 0, 0, 0]);
 });
 
-it('pages through each order without a gap or a repeat, and gives a region the newest five', async () => {
+it('paginates each order without gaps or duplicates, and returns the newest five for a region', async () => {
   const poiId = server.allocatePoiId();
   for (const [index, rating] of [3, 5, 1, 5, 3, 2, 4].entries())
     await addApprovedReview(poiId, rating, `${index}`);
@@ -123,7 +123,7 @@ it.each([
   { rating: '4' },
   { rating: 4, text: 'x'.repeat(2001) },
   { rating: 4, text: 'a\0b' },
-])('refuses invalid review %# with 400', async (body) => {
+])('rejects invalid review %# with 400', async (body) => {
   const response = await server.sendRequest('POST', '/pois/n40/reviews', { account: server.moderator, body });
   expect(response.statusCode).toBe(400);
 });
@@ -137,13 +137,13 @@ it('accepts 2,000 characters of review text, and names the limit at 2,001', asyn
 });
 
 it.each(['cursor=x', 'cursor=1e99_2027-01-01T00:00:00Z_x', 'limit=0', 'limit=101', 'order=random'])(
-  'refuses %s with 400',
+  'rejects %s with 400',
   async (query) => {
     expect((await server.sendRequest('GET', `/pois/n40/reviews?${query}`)).statusCode).toBe(400);
   },
 );
 
-it('refuses a signed-out caller, another user and an unknown POI', async () => {
+it('rejects a signed-out caller, another user and an unknown POI', async () => {
   const poiId = server.allocatePoiId();
   const { author, review } = await addApprovedReview(poiId, 5);
   const getStatus = async (...request) => (await server.sendRequest(...request)).statusCode;

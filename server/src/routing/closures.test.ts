@@ -92,7 +92,7 @@ describe('reported conditions', () => {
     addApprovedReport(server.context, { trackName, condition, observedOn: getPastDate(ageDays), note });
   afterEach(() => server.context.database.deleteFrom('conditionReports').execute());
 
-  test('avoids a closed track at once, however old the report, until it is reported open', async () => {
+  test('avoids a closed track immediately, regardless of report age, until it is reported open', async () => {
     await addReport('Gorge Road', 'closed', 90);
     const detour = await getRoute(stops);
     expect(listNames(detour)).toEqual(['West', 'Ridge Road', 'East']);
@@ -122,13 +122,13 @@ describe('reported conditions', () => {
     ['a start on', '19,0 22,0'],
     ['both stops on', '1,0 2,0'],
     ['a destination behind', '-2,0 10,-3'],
-  ])('refuses %s a closed track, unless the closure is allowed', async (_description, points) => {
+  ])('rejects %s a closed track, unless the closure is allowed', async (_description, points) => {
     await addReport('Gorge Road', 'closed', 2);
-    const refusal = await getRefusal(NETWORKS.reports(points));
-    expect(refusal).toMatchObject({ code: 'route_closed', stopIndex: 1 });
-    expect(refusal.message).toContain(`Gorge Road was reported closed on ${formatDate(getPastDate(2))}`);
+    const routeError = await getRefusal(NETWORKS.reports(points));
+    expect(routeError).toMatchObject({ code: 'route_closed', stopIndex: 1 });
+    expect(routeError.message).toContain(`Gorge Road was reported closed on ${formatDate(getPastDate(2))}`);
 
-    const route = await getRoute(NETWORKS.reports(points), { allowedClosureIds: refusal.closedTrackIds });
+    const route = await getRoute(NETWORKS.reports(points), { allowedClosureIds: routeError.closedTrackIds });
     expect(route.warnings[0].code).toBe('closure_ignored');
   });
 

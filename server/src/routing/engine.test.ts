@@ -90,10 +90,10 @@ describe('restrictions on an unnamed sealed road', () => {
     });
   });
 
-  test('refuses a stop inside a closed section, unless its track is allowed', async () => {
-    const refusal = await routeWith({}, '-2,0 5,0').catch((error) => error);
-    expect(refusal).toMatchObject({ code: 'route_closed', details: { stopIndex: 1 } });
-    const route = await routeWith({}, '-2,0 5,0', { allowedClosureIds: refusal.details.closedTrackIds });
+  test('rejects a stop inside a closed section, unless its track is allowed', async () => {
+    const routeError = await routeWith({}, '-2,0 5,0').catch((error) => error);
+    expect(routeError).toMatchObject({ code: 'route_closed', details: { stopIndex: 1 } });
+    const route = await routeWith({}, '-2,0 5,0', { allowedClosureIds: routeError.details.closedTrackIds });
     expect(route.warnings).toMatchObject([
       { code: 'closure_ignored', routeDistanceM: expect.closeTo(6000, -1) },
     ]);
@@ -189,9 +189,9 @@ describe('a village 100 km from both stops', () => {
 });
 
 describe('with some of the files', () => {
-  const selectFiles = (isHeld, hasBackbone) => ({
+  const selectFiles = (hasFile, hasBackbone) => ({
     hasBackbone,
-    readGraphFile: async (id) => (isHeld(id) ? readGraphFile(map, id) : null),
+    readGraphFile: async (id) => (hasFile(id) ? readGraphFile(map, id) : null),
   });
 
   test('cells without the backbone give the same route', async () => {
@@ -266,7 +266,7 @@ describe('after a reimport that moves a highway by up to 60 m', () => {
     },
   );
 
-  test('POST /route answers 503 when the map has no graph files, as after release 1.0', async () => {
+  test('POST /route returns 503 when the map has no graph files, as after release 1.0', async () => {
     await rm(path.join(map.directory, 'routing'), { recursive: true });
     expect(await getRefusal(NETWORKS.village(TOWN_TO_TOWN), {}, 503)).toMatchObject({
       code: 'routing_unavailable',

@@ -57,7 +57,7 @@ describe('signed limits', () => {
     ]);
   });
 
-  test('refuses a stop behind a 2.1 m height bar, and reaches one before it', async () => {
+  test('rejects a stop behind a 2.1 m height bar, and reaches one before it', async () => {
     const options = { vehicle: { heightM: 2.2 } };
     expect(await getRefusal(NETWORKS.signedLimits('21,0 25,0'), options)).toMatchObject({
       code: 'no_route',
@@ -101,7 +101,7 @@ describe('an avoided stretch from km 4 to km 6', () => {
     expect([listNames(route), route.warnings]).toEqual([expectedNames, []]);
   });
 
-  test('gives way for the least distance to a stop on it', async () => {
+  test('is used for the minimum distance to reach a stop on it', async () => {
     const route = await getRoute(NETWORKS.unnamedRoad('-2,0 5.5,0'), options);
     expect(listNames(route)).toEqual(['West', 'Detour', null]);
     expect(route.warnings).toMatchObject([{ kind: 'avoided_stretch', distanceM: expect.closeTo(500, -1) }]);

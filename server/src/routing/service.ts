@@ -30,9 +30,9 @@ const snapshots = new LRUCache<string, Snapshot, () => Promise<unknown>>({
   // A read that is evicted while in flight must still resolve.
   ignoreFetchAbort: true,
   async fetchMethod(key, _staleValue, { context: readValue }) {
-    const serialised = serialize(await readValue());
-    const bytes = new Uint8Array(new SharedArrayBuffer(serialised.length));
-    bytes.set(serialised);
+    const serialized = serialize(await readValue());
+    const bytes = new Uint8Array(new SharedArrayBuffer(serialized.length));
+    bytes.set(serialized);
     return { key, bytes };
   },
 });

@@ -4,7 +4,7 @@ import { TRACK_DIFFICULTY } from '../tracks/repository';
 
 const ALIAS_TAGS = ['alt_name', 'old_name', 'short_name', 'official_name', 'loc_name', 'name:en', 'brand'];
 const ALIASES = sql`concat_ws(';', ${sql.join(ALIAS_TAGS.map((tag) => sql`tags ->> ${sql.lit(tag)}`))})`;
-/** What a metre of unsealed track counts for, against a metre of 4WD track. */
+/** The weight of a metre of unsealed track, relative to a metre of 4WD track. */
 const DIRT_TRACK_WEIGHT = 0.25;
 const LAT = sql`round(ST_Y(geom)::numeric, 6)`;
 const LON = sql`round(ST_X(geom)::numeric, 6)`;

@@ -14,7 +14,7 @@ export async function pullChanges(database: Database, ownerId: string, since = '
   return { ...page, skippedRanges: await listSkippedRanges(database, ownerId, Number(since)) };
 }
 
-/** Answers the leading `requestedRanges` until a page is full. An unknown segment is answered with no points. */
+/** Reads the leading `requestedRanges` until a page is full. An unknown segment yields no points. */
 export async function pullPoints(
   database: Database,
   ownerId: string,

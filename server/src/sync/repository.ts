@@ -1,5 +1,12 @@
 import { type PullResponse, type StoredRecord, SYNC_PAGE } from '@saltbush/core/api/sync';
-import { type Collection, COLLECTIONS, DEFINITIONS, getTableName, isCollection, TRIP_CONTENT } from '@saltbush/core/sync/collections';
+import {
+  type Collection,
+  COLLECTIONS,
+  DEFINITIONS,
+  getTableName,
+  isCollection,
+  TRIP_CONTENT,
+} from '@saltbush/core/sync/collections';
 import { takePage } from '@saltbush/core/sync/page';
 import { type Expression, sql } from 'kysely';
 import type { Database } from '../database/connection';
@@ -26,7 +33,11 @@ async function findPageEnd(
   return { lastRevision: page.at(-1)?.revision ?? afterRevision, hasMore: page.length < rows.length };
 }
 
-export async function readPullPage(snapshot: Database, ownerId: string, afterRevision: number): Promise<PullResponse> {
+export async function readPullPage(
+  snapshot: Database,
+  ownerId: string,
+  afterRevision: number,
+): Promise<PullResponse> {
   const { lastRevision, hasMore } = await findPageEnd(snapshot, ownerId, afterRevision);
   const isInPage = sql<boolean>`owner_id = ${ownerId} AND revision > ${afterRevision} AND revision <= ${lastRevision}`;
   const photos = await listPhotoChanges(snapshot, ownerId, afterRevision, SYNC_PAGE.recordCount);

@@ -10,7 +10,7 @@ export function getTileUrl(tilesetId, [lon, lat], zoom) {
 /** The features of one layer of the tile at `url`; none when the tile or the layer is absent. */
 export async function fetchTileFeatures(server, url, layerName) {
   const response = await server.sendRequest('GET', url);
-  if (response.statusCode >= 300) throw new Error(`${url} answered ${response.statusCode}`);
+  if (response.statusCode >= 300) throw new Error(`${url} returned status ${response.statusCode}`);
   const layer = new VectorTile(new PbfReader(response.rawPayload)).layers[layerName];
   return Array.from({ length: layer?.length ?? 0 }, (_value, index) => layer.feature(index));
 }

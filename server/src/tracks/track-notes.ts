@@ -15,7 +15,7 @@ export interface TrackHazards {
   fordCount: number;
 }
 
-/** What a driver must know about any part of a track, most restrictive first. */
+/** The user-facing notes for any part of a track, most restrictive first. */
 export function composeTrackNotes({
   wayTags,
   nodeTags,

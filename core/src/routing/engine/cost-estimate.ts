@@ -64,9 +64,9 @@ export function createCostEstimate(
     ) {
       const landmarkCost = costs[index]!;
       const before = minSums[landmark]! - landmarkCost;
-      const beyond = landmarkCost - maxDifferences[landmark]!;
+      const reverseBound = landmarkCost - maxDifferences[landmark]!;
       if (before > bound) bound = before;
-      if (beyond > bound) bound = beyond;
+      if (reverseBound > bound) bound = reverseBound;
     }
     return bound * LANDMARK_COST_UNIT;
   };

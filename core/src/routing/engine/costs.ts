@@ -10,7 +10,7 @@ const MAX_WEIGHT_KMH = 100;
 export const MIN_COST_PER_M = KMH_PER_MPS / MAX_WEIGHT_KMH;
 const ONROAD_SPEED_FACTORS = { sealed: 1, unsealed: 0.75, '4wd': 0.5 };
 const ONROAD_FOUR_WHEEL_DRIVE_FACTOR = 10;
-/** For each level of density. It stands for traffic and lights, so a route prefers a bypass to a city centre. */
+/** For each level of density. It models traffic and signals, so a route prefers a bypass to a city centre. */
 const DENSITY_SURCHARGE = 0.03;
 
 /** One metre outweighs 25,000 km of highway, so a route has the least possible distance of roads to avoid. */

@@ -13,7 +13,7 @@ export const LOCAL_RADIUS_M = 5000;
 const DETOUR_RADIUS_M = 3000;
 /** Around each stop every road is searched, until the search has covered this many fast arcs of the core. */
 const LOCAL_CORE_ARC_COUNT = 450;
-/** 15 km/h. Not counting slower arcs carries the local search out of a region of penalised roads. */
+/** 15 km/h. Slower arcs are not counted, so the local search extends beyond a region of penalised roads. */
 const FAST_COST_PER_M = 0.24;
 const STEPS_PER_CLOCK_CHECK = 64;
 
@@ -31,8 +31,8 @@ interface Path {
 }
 
 /**
- * Searches all roads around the destination, then all roads around the origin, and joins the two by A* over the
- * core. The destination comes first, so one that cannot be reached is refused without searching the country.
+ * Searches all roads around the destination, then all roads around the origin, and joins the two by A* over the core.
+ * The destination is searched first, so an unreachable one fails without a nationwide search.
  */
 class PathSearch {
   private readonly openCells = new Map<CellId, OpenCell | null>();
@@ -103,7 +103,7 @@ class PathSearch {
     return null;
   }
 
-  /** Dijkstra over all roads. No path that it has not met can end for less than `minRemainingCost`. */
+  /** Dijkstra over all roads. `minRemainingCost` is a lower bound for completing any path not yet found. */
   private searchLocally(tree: SearchTree, minRemainingCost: number): Promise<void> {
     const { queue, meeting } = tree;
     let coreArcCount = 0;
@@ -136,7 +136,7 @@ class PathSearch {
     return gateways;
   }
 
-  /** Expands every chained label, and each queued one until `shouldExpand` refuses the cheapest. */
+  /** Expands every chained label, and each queued one until `shouldExpand` returns false for the cheapest. */
   private async growTree(tree: SearchTree, shouldExpand: (label: number) => boolean): Promise<void> {
     const { chain, queue } = tree;
     const { slice } = this.job;

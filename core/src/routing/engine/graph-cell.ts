@@ -100,21 +100,21 @@ export class GraphCell {
     return (this.landmarkCosts[profile] = costs);
   }
 
-  getNeighbourId(portal: number): CellId {
+  getNeighborId(portal: number): CellId {
     const [columnOffset, rowOffset] = SIDE_OFFSETS[this.columns.portalKeys[portal]! & 3]!;
     return this.header.id + toCellId(columnOffset, rowOffset);
   }
 
   /**
-   * The arc of this cell that continues the road at `portal` of `neighbour`, or -1. Between map versions,
+   * The arc of this cell that continues the road at `portal` of `neighbor`, or -1. Between map versions,
    * a road that has moved is joined to the nearest portal of the same track.
    */
-  findEntryArc(neighbour: GraphCell, portal: number): number {
+  findEntryArc(neighbor: GraphCell, portal: number): number {
     const { portalKeys, portalArcs, edgeTracks } = this.columns;
-    const key = neighbour.columns.portalKeys[portal]! ^ 1;
+    const key = neighbor.columns.portalKeys[portal]! ^ 1;
     const index = portalKeys.indexOf(key);
     if (index >= 0) return portalArcs[index]!;
-    const track = neighbour.columns.edgeTracks[neighbour.columns.portalArcs[portal]! >> 1];
+    const track = neighbor.columns.edgeTracks[neighbor.columns.portalArcs[portal]! >> 1];
     let [nearestArc, nearestDifference] = [-1, PORTAL_KEY_TOLERANCE];
     portalArcs.forEach((arc, candidate) => {
       const difference = Math.abs(portalKeys[candidate]! - key);
@@ -136,14 +136,14 @@ export class GraphCell {
     const lengthM = this.columns.edgeLengthsM[edge]!;
     if (fromM === 0 && toM === lengthM) return shape;
     const steps = listLineSteps(shape, lengthM);
-    const locate = (alongM: number): Position => {
+    const getPositionAt = (alongM: number): Position => {
       const step = steps.find(({ startM, lengthM }) => startM + lengthM >= alongM) ?? steps.at(-1)!;
       return roundPosition(
         interpolatePosition(step.from, step.to, (alongM - step.startM) / (step.lengthM || 1)),
       );
     };
     const innerSteps = steps.filter(({ startM }) => startM > fromM && startM < toM);
-    return [locate(fromM), ...innerSteps.map((step) => step.from), locate(toM)];
+    return [getPositionAt(fromM), ...innerSteps.map((step) => step.from), getPositionAt(toM)];
   }
 
   getBlockBbox(block: number): Bbox {

@@ -171,7 +171,7 @@ interface CellMatches {
   byEdge: Map<number, RestrictionMatch[]>;
 }
 
-/** Matches restrictions to an edge when a search first reaches it, so those away from a route cost nothing. */
+/** Matches restrictions to an edge lazily, when a search first reaches it, so those far from a route are never evaluated. */
 export class RestrictionIndex {
   readonly stations: (ExtentOf<'station'> & { restriction: RoadRestriction })[] = [];
   private readonly trackMatches = new Map<number, RestrictionMatch[]>();

@@ -1,4 +1,4 @@
-/** A refusal whose `message` the app may show to the traveller. Only a device gives `no_road_data`. */
+/** A routing failure whose `message` is user-facing. Only a device throws `no_road_data`. */
 export class RouteError extends Error {
   constructor(
     readonly code: 'no_route' | 'route_closed' | 'route_too_long' | 'no_road_data' | 'request_cancelled',

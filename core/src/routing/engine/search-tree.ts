@@ -188,11 +188,11 @@ export class SearchTree {
   }
 
   private crossPortal(graph: GraphCell, portal: number, label: number, cost: number): CellId {
-    const neighbourId = graph.getNeighbourId(portal);
-    const neighbour = this.cells.get(neighbourId);
-    if (neighbour === undefined) return neighbourId;
-    const arc = neighbour?.graph.findEntryArc(graph, portal) ?? -1;
-    if (neighbour && arc >= 0 && arc < neighbour.arcCount) this.relaxArc(neighbour, arc, label, cost, 0);
+    const neighborId = graph.getNeighborId(portal);
+    const neighbor = this.cells.get(neighborId);
+    if (neighbor === undefined) return neighborId;
+    const arc = neighbor?.graph.findEntryArc(graph, portal) ?? -1;
+    if (neighbor && arc >= 0 && arc < neighbor.arcCount) this.relaxArc(neighbor, arc, label, cost, 0);
     return NO_CELL;
   }
 

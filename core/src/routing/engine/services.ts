@@ -11,7 +11,7 @@ import type { ServicePoi } from './routing-data';
 import type { Stretch } from './stretches';
 
 const SERVICE_RADIUS_M = 5000;
-/** The route strays at most half of this from the line through samples this far apart. */
+/** The route deviates by at most half of this from the line through samples this far apart. */
 const SAMPLE_SPACING_M = 4000;
 /** Planar distances across the country can be too large by a quarter. */
 const SKIP_FRACTION = 0.75;

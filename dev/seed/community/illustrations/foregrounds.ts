@@ -32,7 +32,10 @@ function createWindingBand(left: number, right: number): string {
         [820, 0.68],
         [560, 1],
       ] as const
-    ).map(([x, nearness]) => `${x + offset * nearness} ${HORIZON_Y + (HEIGHT - HORIZON_Y) * nearness}`);
+    ).map(
+      ([x, perspectiveScale]) =>
+        `${x + offset * perspectiveScale} ${HORIZON_Y + (HEIGHT - HORIZON_Y) * perspectiveScale}`,
+    );
   const [start, ...leftCurve] = createPoints(left);
   const [corner, ...rightCurve] = createPoints(right).reverse();
   return `M${start}C${leftCurve.join(' ')}L${corner}C${rightCurve.join(' ')}Z`;

@@ -17,7 +17,7 @@ const STEP_PX = 10;
 interface Range {
   heightPx: number;
   wavelengthPx: number;
-  /** From 0, near, to 1, lost in the haze. */
+  /** From 0 (no haze) to 1 (only the haze colour). */
   hazeFraction: number;
   /** The range tapers away from this x, when given. */
   summitX?: number;

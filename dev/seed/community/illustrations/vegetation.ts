@@ -94,9 +94,9 @@ function drawGrassTuft({ ground, light }: Palette, random: Random): string {
 export function drawScrub(palette: Palette, random: Random): string {
   const plantCount = 130;
   return repeatShape(plantCount, (index) => {
-    const nearness = (index / plantCount) ** 2.6;
-    const position: Point = [random(0, WIDTH), HORIZON_Y + 14 + nearness * (HEIGHT - HORIZON_Y)];
-    return transformShapes(position, (0.18 + nearness * 1.7) * random(0.7, 1.2), [
+    const perspectiveScale = (index / plantCount) ** 2.6;
+    const position: Point = [random(0, WIDTH), HORIZON_Y + 14 + perspectiveScale * (HEIGHT - HORIZON_Y)];
+    return transformShapes(position, (0.18 + perspectiveScale * 1.7) * random(0.7, 1.2), [
       (index % 3 ? drawSaltbush : drawGrassTuft)(palette, random),
     ]);
   });

@@ -11,7 +11,7 @@ const DENSITY_CELL_SIZE = 55_660;
 const ISOLATION_THRESHOLDS_M = [300_000, 900_000];
 /** Every public road but a service road is drawn from the zoom after these. */
 const CONNECTED_ZOOMS = [4, 5, 6, 7, 8, 9, 10];
-const MAX_LOOSE_END_GAP_PX = 50;
+const MAX_DEAD_END_GAP_PX = 50;
 
 interface StrokeMeasures {
   lengthM: number;
@@ -34,7 +34,7 @@ function computeFirstZoom(
   if (!isOpen) return isLocal || isUrban ? 12 : 11 - Math.sign(isolation);
   if (isUrban || isLocal)
     return way.track.name !== null && !way.isUrban ? Math.min(11, urbanZoom) : urbanZoom;
-  // A stroke can change its name and its purpose on the way, so it counts for less than one named track.
+  // A stroke can change name and class along its length, so it has less weight than one named track.
   const lengthM = Math.max(way.track.lengthM, strokeLengthM / 3);
   if (isArterial(way))
     return Math.min(ruralZoom - Math.sign(isolation), getLengthZoom(lengthM, 160, isolation));
@@ -147,7 +147,7 @@ function connectPieces(
     nodeStrokeIds[startNodes[arc]!] = strokeIds[arc >> 1]!;
   }
   const { sources, costs, parentArcs } = findNearestDrawnNodes(network, edgeCosts, degrees);
-  const maxGapCost = MAX_LOOSE_END_GAP_PX * getPixelSize(zoom);
+  const maxGapCost = MAX_DEAD_END_GAP_PX * getPixelSize(zoom);
   const isNeeded = (from: number, to: number, cost: number): boolean =>
     pieces.findRoot(from) !== pieces.findRoot(to) ||
     (cost <= maxGapCost &&

@@ -17,8 +17,12 @@ function overlapsLabel(first: Label, second: Label): boolean {
     const offset = (first.halfLength * step) / stepCount;
     const x = first.center.x + first.direction.x * offset - second.center.x;
     const y = first.center.y + first.direction.y * offset - second.center.y;
-    const along = Math.max(0, Math.abs(x * second.direction.x + y * second.direction.y) - second.halfLength);
-    if (along ** 2 + (x * second.direction.y - y * second.direction.x) ** 2 < clearance ** 2) return true;
+    const parallelDistance = Math.max(
+      0,
+      Math.abs(x * second.direction.x + y * second.direction.y) - second.halfLength,
+    );
+    if (parallelDistance ** 2 + (x * second.direction.y - y * second.direction.x) ** 2 < clearance ** 2)
+      return true;
   }
   return false;
 }

@@ -54,11 +54,11 @@ interface Baseline extends Label {
 /** The baselines above and below `line` around `offset`. Near an end of the line they extend past it. */
 function fitBaselines(line: ProjectedLine, offset: number, roadName: string, pixelSize: number): Baseline[] {
   const halfHeight = HALF_HEIGHT_PX.name * pixelSize;
-  const reach = (roadName.length * CHARACTER_WIDTH_PX.drawn * pixelSize) / 2;
-  const start = Math.max(0, Math.min(offset - reach, line.length - reach));
-  const end = Math.min(line.length, Math.max(offset + reach, reach));
+  const halfTextWidth = (roadName.length * CHARACTER_WIDTH_PX.drawn * pixelSize) / 2;
+  const start = Math.max(0, Math.min(offset - halfTextWidth, line.length - halfTextWidth));
+  const end = Math.min(line.length, Math.max(offset + halfTextWidth, halfTextWidth));
   const overhang = offset - (start + end) / 2;
-  if (Math.abs(overhang) > reach) return [];
+  if (Math.abs(overhang) > halfTextWidth) return [];
   const from = line.getPoint(start);
   const to = line.getPoint(end);
   const chordLength = measureSeparation(from, to);
@@ -80,7 +80,7 @@ function fitBaselines(line: ProjectedLine, offset: number, roadName: string, pix
     return {
       center,
       direction,
-      halfLength: Math.max(pixelSize, reach - halfHeight / 2),
+      halfLength: Math.max(pixelSize, halfTextWidth - halfHeight / 2),
       halfHeight,
       roadName,
       cost,
@@ -97,12 +97,12 @@ function chooseBaseline(
 ): { baseline: Baseline; isCrowded: boolean } | null {
   const point = line.getPoint(offset);
   const labels = index.listNear(point);
-  const namesakes = labels.filter(({ roadName }) => roadName === name);
+  const sameNameLabels = labels.filter(({ roadName }) => roadName === name);
   const candidates: Baseline[] = [];
   for (const shiftPx of CANDIDATE_SHIFTS_PX) {
     for (const baseline of fitBaselines(line, offset + shiftPx * pixelSize, name, pixelSize)) {
       if (
-        namesakes.some(
+        sameNameLabels.some(
           ({ center }) => measureSeparation(center, baseline.center) < MIN_SEPARATION_PX * pixelSize,
         )
       )
@@ -183,7 +183,7 @@ function placeName(hierarchy: RoadHierarchy, span: NamedSpan, zoom: number, inde
   ]);
 }
 
-/** The `tile_features` rows that name rural and arterial roads. Through roads choose first, then open roads by length. */
+/** The `tile_features` rows that name rural and arterial roads. Through roads are placed first, then open roads by length. */
 export function* listRoadNameRows(hierarchy: RoadHierarchy, markers: readonly Marker[]): Generator<CopyRow> {
   const { network, strokes, openEdges, throughEdges } = hierarchy;
   const spans: (NamedSpan & { priority: number })[] = [];

@@ -10,13 +10,13 @@ import type { CopyRow } from '../import-session';
 import type { PointIndex } from './point-index';
 import type { RoadHierarchy } from './road-hierarchy';
 
-/** The figures of the last zoom stay for every later one, where side tracks would cut them into fragments. */
+/** The distances of the last zoom are reused at every higher one, where side tracks would fragment them. */
 const ZOOMS = [5, 6, 7, 8, 9];
 const MIN_LENGTH_PX = 60;
 /** A town is measured to the nearest drawn node within this distance. */
 const TOWN_RADIUS = 3_000;
 const UNMEASURED_HIGHWAYS = new Set(['motorway', 'ferry']);
-/** The `text-anchor` that puts a figure below a road heading east, north-east, north and north-west. */
+/** The `text-anchor` that puts a label below a road heading east, north-east, north and north-west. */
 const TEXT_ANCHORS = ['top', 'top-left', 'left', 'top-right'];
 
 /** The nodes around each town, nearest first. */
@@ -64,7 +64,7 @@ function* listSections(
   }
 }
 
-/** The `tile_features` rows of rural distances: a figure midway along each section, and a marker at each end. */
+/** The `tile_features` rows of rural distances: a label midway along each section, and a marker at each end. */
 export function* listDistanceRows(hierarchy: RoadHierarchy, towns: PointIndex<Point>): Generator<CopyRow> {
   const { network, openEdges, firstZooms } = hierarchy;
   const { ways } = network;

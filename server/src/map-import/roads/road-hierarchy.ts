@@ -4,7 +4,7 @@ import { findObstructions, type ObstructionKind } from './obstructions';
 import { buildStrokes, type Stroke } from './strokes';
 import { findThroughEdges } from './through-roads';
 
-/** What the topology says about each road. The arrays are indexed by edge. */
+/** The properties of each road that derive from the topology. The arrays are indexed by edge. */
 export interface RoadHierarchy {
   network: RoadNetwork;
   obstructions: ReadonlyMap<number, ObstructionKind>;

@@ -6,7 +6,7 @@ const MAX_DEFLECTION_DEG = { sameTrack: 135, sameClass: 50 };
 /** A span continues across this length of road that has no key, such as an unnamed bridge. */
 const MAX_SPAN_GAP_M = 2_000;
 
-/** Consecutive arcs that a driver would call one road. Each edge belongs to exactly one stroke. */
+/** Consecutive arcs that form one continuous road. Each edge belongs to exactly one stroke. */
 export type Stroke = Int32Array;
 
 function measureHeading(network: RoadNetwork, arc: number): number {

@@ -7,7 +7,7 @@ const MIN_LENGTH_M = { road: 12_000, track: 40_000 };
 /** A stroke of this length is a through road even where the extract ends before it does. */
 const UNCONDITIONAL_LENGTH_M = 150_000;
 
-/** By edge: 1 when it lies on a cycle of open edges, so that it leads on at both ends. */
+/** By edge: 1 when it lies on a cycle of open edges, so that neither end is a dead end. */
 function findCycleEdges(network: RoadNetwork, openEdges: Uint8Array): Uint8Array {
   const { startNodes, nodeCount } = network;
   const isPassable = (edge: number): boolean => openEdges[edge] === 1 && !network.endsAtBarrier(edge);
@@ -43,10 +43,10 @@ function findCycleEdges(network: RoadNetwork, openEdges: Uint8Array): Uint8Array
     if (treeEdges[edge] || !isPassable(edge)) continue;
     cycleEdges[edge] = 1;
     while (findTop(2 * edge) !== findTop(2 * edge + 1)) {
-      const deeper = Math.max(findTop(2 * edge), findTop(2 * edge + 1));
-      const parentArc = parentArcs[queue[deeper]!]!;
+      const deeperIndex = Math.max(findTop(2 * edge), findTop(2 * edge + 1));
+      const parentArc = parentArcs[queue[deeperIndex]!]!;
       cycleEdges[parentArc >> 1] = 1;
-      contracted.mergeSets(deeper, findTop(parentArc));
+      contracted.mergeSets(deeperIndex, findTop(parentArc));
     }
   }
   return cycleEdges;

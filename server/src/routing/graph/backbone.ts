@@ -161,9 +161,10 @@ class BackboneSelector {
       if (maxWitnessCost === Infinity) return;
       const shortcuts = shortcutsBySource.get(source) ?? [];
       shortcutsBySource.set(source, shortcuts);
-      const known = shortcuts.find((shortcut) => shortcut.target === target);
-      if (!known) shortcuts.push({ target, arc, maxWitnessCost });
-      else if (maxWitnessCost < known.maxWitnessCost) Object.assign(known, { arc, maxWitnessCost });
+      const existingShortcut = shortcuts.find((shortcut) => shortcut.target === target);
+      if (!existingShortcut) shortcuts.push({ target, arc, maxWitnessCost });
+      else if (maxWitnessCost < existingShortcut.maxWitnessCost)
+        Object.assign(existingShortcut, { arc, maxWitnessCost });
     });
     return shortcutsBySource;
   }

@@ -4,7 +4,7 @@ import type { RoadGraph } from './road-graph';
 const SQUARE_UNITS = 0.01 * UNITS_PER_DEGREE;
 const COLUMN_COUNT = 40_000;
 /** The 13 squares within about 2 km, which cover about 13 km². */
-const NEIGHBOUR_OFFSETS = [-2, -1, 0, 1, 2].flatMap((row, _index, offsets) =>
+const NEIGHBOR_OFFSETS = [-2, -1, 0, 1, 2].flatMap((row, _index, offsets) =>
   offsets.flatMap((column) => (Math.abs(row) + Math.abs(column) <= 2 ? row * COLUMN_COUNT + column : [])),
 );
 /** An edge counts in the squares of its ends, which hold no more of it than this. */
@@ -29,7 +29,7 @@ export function markDensity(graph: RoadGraph): void {
   }
   const levels = new Map<number, number>();
   for (const square of lengthsM.keys()) {
-    const lengthM = NEIGHBOUR_OFFSETS.reduce((sum, offset) => sum + (lengthsM.get(square + offset) ?? 0), 0);
+    const lengthM = NEIGHBOR_OFFSETS.reduce((sum, offset) => sum + (lengthsM.get(square + offset) ?? 0), 0);
     levels.set(square, Math.min(MAX_DENSITY, lengthM / LENGTH_PER_LEVEL_M));
   }
 

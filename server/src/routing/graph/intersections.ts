@@ -9,7 +9,7 @@ import { LEVELS, type RoadGraph, type Way } from './road-graph';
 
 /** Highest priority first. Every other road ranks after these. */
 const RANKED_HIGHWAYS = ['motorway', 'trunk', 'primary', 'secondary', 'tertiary'];
-/** The delay between roads of equal rank. Each rank of advantage takes 1 off it. */
+/** The delay between roads of equal rank. Each rank of higher priority subtracts 1. */
 const EQUAL_RANK_DELAY = 3;
 /** Entering a roundabout is easier than entering a road of its class. */
 const ROUNDABOUT_RANK_OFFSET = 2;

@@ -31,7 +31,6 @@ const URBAN_LOCAL_HIGHWAYS = [...LOCAL_HIGHWAYS, 'unclassified', 'road', 'track'
 const THROUGH_HIGHWAYS = ['trunk', 'primary', 'secondary', 'tertiary', 'unclassified', 'road'];
 /** preferred / maxSealed is the detour that the off-road profile accepts. */
 const OFFROAD_WEIGHTS_KMH = { preferred: 100, maxSealed: 65, minor: 40, discouraged: 10 };
-
 const ALWAYS_OPEN: SeasonalAccess = { closures: [], unparsedConditions: [], isSeasonal: false };
 
 /** Reads the tags of a way, with a null `position`, or of a passable node. Null when they hold no hazard. */

@@ -45,7 +45,7 @@ async function createReferenceSearch(map) {
       const { arcRings, arcNodes } = graph.columns;
       const portal = arcNodes[arc ^ 1] - graph.header.junctionCount - 1;
       if (portal >= 0) {
-        const neighbour = cells.get(graph.getNeighbourId(portal));
+        const neighbour = cells.get(graph.getNeighborId(portal));
         return enterArc(neighbour, neighbour.graph.findEntryArc(graph, portal), cost, 0);
       }
       if (arcRings[arc ^ 1] === 0) return enterArc(cell, arc ^ 1, cost, U_TURN_COST);
@@ -101,7 +101,7 @@ export async function listCostRatios(map, origins, destinations, options) {
       if (!searches.has(key)) searches.set(key, searchFrom(from, rules));
       const expectedCost = searches.get(key)(to);
       const cost = (await findPath(job, { from, to, rules }))?.cost ?? Infinity;
-      // Entering a destination-only road would dwarf any other difference.
+      // DESTINATION_ENTRY_COST would dominate any other difference.
       ratios.push(
         cost === expectedCost ? 1 : 1 + (cost - expectedCost) / (expectedCost % DESTINATION_ENTRY_COST),
       );
