@@ -17,6 +17,8 @@ const MOUNT_CLEAR = { lat: -35.8649, lon: 149.0109 };
 const COTTER_CAMPGROUND = { lat: -35.3259, lon: 148.9476 };
 const PICCADILLY_CIRCUS = { lat: -35.362, lon: 148.802 };
 const COTTER_FLAT = { lat: -35.649, lon: 148.8324 };
+/** A stop or a cell border lies on a line that is simplified by 2 m, and both are rounded to a grid of about 1 m. */
+const MAX_OFFSET_M = 3.5;
 const AREAS = {
   'the ACT': [148.76, -35.93, 149.4, -35.12],
   'central Canberra': [149.1, -35.33, 149.2, -35.26],
@@ -74,12 +76,13 @@ function listIllegalTurns(ways) {
   });
 }
 
-/** The one-way roads of `ways` that are left before the node at which they are entered. */
+/** The one-way roads of `ways`, other than rings, that are left before the node at which they are entered. */
 function listWrongWayRoads(ways) {
   return ways.slice(1, -1).filter(({ oneway, nodeIds }, index) => {
     const entryIndex = nodeIds.findIndex((nodeId) => ways[index].nodeIds.includes(nodeId));
     return (
       oneway === 'yes' &&
+      nodeIds[0] !== nodeIds.at(-1) &&
       entryIndex > nodeIds.findLastIndex((nodeId) => ways[index + 2].nodeIds.includes(nodeId))
     );
   });
@@ -105,11 +108,12 @@ async function expectLegalRoute({ segments, legs, geometry: { coordinates } }, d
   const stopPositions = [0, ...legs.map((leg) => leg.endIndex)].map((index) => coordinates[index]);
   const violations = {
     illegalTurns: waysByLeg.flatMap(listIllegalTurns),
-    wrongWayRoads: waysByLeg.flatMap(listWrongWayRoads),
+    wrongWayRoads: waysByLeg.flatMap(listWrongWayRoads).map(({ wayId }) => wayId),
     privateWays: ways.filter(({ access }) => access === 'private'),
     misattributedSegments: segments.filter(({ startIndex, endIndex, wayIds }) =>
       wayIds.every(
-        (wayId) => measureOffsetM(coordinates[(startIndex + endIndex) >> 1], waysById.get(wayId).line) > 1.5,
+        (wayId) =>
+          measureOffsetM(coordinates[(startIndex + endIndex) >> 1], waysById.get(wayId).line) > MAX_OFFSET_M,
       ),
     ),
     // A route that ends or turns back at a gate is nearest to it at a stop.
