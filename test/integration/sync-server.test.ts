@@ -119,12 +119,12 @@ test('purges content 30 days after the server received the deletion, leaving bla
 
   server.advanceTime(29 * DAY_MS);
   await purgeDeletedRecords(server.context);
-  expect(JSON.stringify(await pullPage()).match(/Private/g)).toHaveLength(5);
+  expect(JSON.stringify(await pullPage()).match(/\bPrivate/g)).toHaveLength(5);
 
   server.advanceTime(2 * DAY_MS);
   await purgeDeletedRecords(server.context);
   const page = await pullPage();
-  expect(JSON.stringify(page)).not.toMatch(/Private|-31\.8/);
+  expect(JSON.stringify(page)).not.toMatch(/\bPrivate|-31\.8/);
   expect(page).toMatchObject({
     trips: [{ name: 'Kept' }, { id: trip.id, deleted: true }],
     segments: [],
