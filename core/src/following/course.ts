@@ -1,158 +1,154 @@
-import polyline from '@mapbox/polyline';
 import type { LatLon, Position } from '../api/common';
-import type { VehicleFuelType } from '../api/vehicle';
-import { measureDistanceM, toLatLon } from '../geo/distance';
-import { sellsFuel } from '../routing/fuel';
-import type { Plan } from '../routing/plan';
-import { getPlanLine, getPlanParts } from '../routing/plan-lines';
-import { startTimeSlice } from '../scheduling/time-slice';
-import type { TrackSummary } from '../trips/track-summary';
+import type { RouteWarning } from '../api/route-warnings';
+import type { Route, RouteSegment, RouteService, RouteStop } from '../api/routing';
+import { toLatLon } from '../geo/distance';
+import { interpolatePosition } from '../geo/line-steps';
+import { getStopRole } from '../routing/plan-days';
 
-/** A stretch of a course. An unrouted part is a straight line that says nothing about where to drive. */
-interface CoursePart {
-  positions: Position[];
-  /** Defaults to the length of `positions`. */
-  distanceM?: number;
-  secondsPerMetre: number;
-  isUnrouted: boolean;
+/** Distances from the start of a course. They are equal for a point. */
+export interface CourseSpan {
+  startM: number;
+  endM: number;
 }
 
-/** A stop or a fuel station, `alongM` from the start of the course. */
-export interface CourseMarker extends LatLon {
-  name: string;
+export interface CourseStop extends RouteStop {
   alongM: number;
+  /** The day of the plan that reaches it. Absent without nights, and in reverse. */
+  dayOrdinal?: number;
+  /** A shaping point where a detour left the course. */
+  isDetourStart?: boolean;
 }
 
-/** A plan or a recorded track as one line. The arrays hold running totals at each of `positions`. */
+/** One pass of a place that is `offsetM` from the line. */
+export interface CourseService
+  extends CourseSpan, Pick<RouteService, 'lat' | 'lon' | 'name' | 'category' | 'offsetM'> {
+  poiId?: string;
+  /** A camp whose value for one of the traveller's filters is unknown. */
+  isUnconfirmed?: boolean;
+}
+
+/** A plan or a recorded track as one line. The number arrays hold running totals at each of `positions`. */
 export interface Course {
   positions: Position[];
   distancesM: number[];
   durationsS: number[];
   unroutedDistancesM: number[];
   lengthM: number;
+  /** A recorded track can pass a point twice between two stops. A routed leg cannot. */
+  isRecorded: boolean;
   /** In travel order, from the start to the destination. */
-  stops: CourseMarker[];
-  fuelStops: CourseMarker[];
+  stops: CourseStop[];
+  roads: (CourseSpan & { segment: RouteSegment })[];
+  services: CourseService[];
+  warnings: (CourseSpan & { warning: RouteWarning })[];
 }
 
-/** Reading the clock costs as much as an edge does. */
-const SLICE_CHECK_INTERVAL = 500;
+export interface EdgePosition {
+  edgeIndex: number;
+  /** From 0 at the edge's start to 1 at its end. */
+  fraction: number;
+}
 
-async function joinParts(parts: readonly CoursePart[]): Promise<Omit<Course, 'stops' | 'fuelStops'>> {
-  const slice = startTimeSlice();
-  const line = {
-    positions: parts[0]?.positions.slice(0, 1) ?? [],
-    distancesM: [0],
-    durationsS: [0],
-    unroutedDistancesM: [0],
-  };
-  let [lengthM, durationS, unroutedM] = [0, 0, 0];
-  for (const { positions, distanceM, secondsPerMetre, isUnrouted } of parts) {
-    const edgeLengthsM: number[] = [];
-    let lineLengthM = 0;
-    let from: LatLon | undefined;
-    for (const { 0: lon, 1: lat } of positions) {
-      if (edgeLengthsM.length % SLICE_CHECK_INTERVAL === 0 && slice.isExpired())
-        await slice.yieldToEventLoop();
-      const to = { lat, lon };
-      const edgeM = from ? measureDistanceM(from, to) : 0;
-      edgeLengthsM.push(edgeM);
-      lineLengthM += edgeM;
-      from = to;
-    }
-    // A simplified line is shorter than its road.
-    const scale = (distanceM ?? lineLengthM) / (lineLengthM || 1);
-    for (let index = 1; index < positions.length; index++) {
-      const stepM = (edgeLengthsM[index] as number) * scale;
-      line.positions.push(positions[index] as Position);
-      line.distancesM.push((lengthM += stepM));
-      line.durationsS.push((durationS += stepM * secondsPerMetre));
-      line.unroutedDistancesM.push((unroutedM += isUnrouted ? stepM : 0));
-    }
+/** Exceeds the floating-point error of a running total. */
+export const EPSILON_M = 0.01;
+
+/** False for a shaping point, which the traveller is never told about. */
+export function isNamedStop(stop: CourseStop): boolean {
+  return getStopRole(stop) !== 'shaping';
+}
+
+export function interpolateTotal(totals: readonly number[], { edgeIndex, fraction }: EdgePosition): number {
+  const start = totals[edgeIndex] ?? 0;
+  return start + ((totals[edgeIndex + 1] ?? start) - start) * fraction;
+}
+
+/** Clamps `alongM` to the course. */
+export function findEdgePosition({ distancesM }: Course, alongM: number): EdgePosition {
+  let low = 0;
+  for (let high = distancesM.length - 2; low < high; ) {
+    const middle = (low + high + 1) >> 1;
+    if (distancesM[middle]! <= alongM) low = middle;
+    else high = middle - 1;
   }
-  return { ...line, lengthM };
+  const fraction = (alongM - distancesM[low]!) / (distancesM[low + 1]! - distancesM[low]! || 1);
+  return { edgeIndex: low, fraction: Math.max(0, Math.min(1, fraction)) };
 }
 
-export async function createPlanCourse(plan: Plan, fuelType?: VehicleFuelType | null): Promise<Course> {
-  const parts = getPlanParts(plan);
-  const line = await joinParts(
-    parts.length === 0
-      ? [{ positions: getPlanLine(plan), secondsPerMetre: 0, isUnrouted: true }]
-      : parts.map(({ positions, distanceM, segment }) => ({
-          positions,
-          distanceM,
-          secondsPerMetre: (segment?.durationS ?? 0) / (distanceM || 1),
-          isUnrouted: !segment,
-        })),
+export function getCoursePosition({ positions }: Course, { edgeIndex, fraction }: EdgePosition): Position {
+  return interpolatePosition(positions[edgeIndex]!, positions[edgeIndex + 1]!, fraction);
+}
+
+export function getCoursePoint(course: Course, alongM: number): LatLon {
+  return toLatLon(getCoursePosition(course, findEdgePosition(course, alongM)));
+}
+
+export function isUnroutedEdge({ unroutedDistancesM }: Course, edgeIndex: number): boolean {
+  return unroutedDistancesM[edgeIndex + 1]! - unroutedDistancesM[edgeIndex]! > EPSILON_M;
+}
+
+export function sliceCourseLine(course: Course, { startM, endM }: CourseSpan): Position[] {
+  const [start, end] = [findEdgePosition(course, startM), findEdgePosition(course, endM)];
+  return [getCoursePosition(course, start)].concat(
+    course.positions.slice(start.edgeIndex + 1, end.edgeIndex + 1),
+    [getCoursePosition(course, end)],
   );
-  const stops = plan.stops.map(({ lat, lon, kind, label }, stopIndex) => ({
-    lat,
-    lon,
-    // "Current location" was true only when the plan was made.
-    name: kind === 'location' ? 'Starting point' : label,
-    alongM: parts.reduce((sum, part) => sum + (part.legIndex < stopIndex ? part.distanceM : 0), 0),
-  }));
-  const fuelStops = (plan.route?.services ?? [])
-    .filter((service) => sellsFuel(service, fuelType))
-    .map(({ lat, lon, name, routeDistanceM }) => {
-      // routeDistanceM leaves out unrouted parts.
-      let [roadM, unroutedM] = [0, 0];
-      for (const { segment, distanceM } of parts) {
-        if (!segment) unroutedM += distanceM;
-        else if ((roadM += distanceM) >= routeDistanceM) break;
-      }
-      return { lat, lon, name, alongM: routeDistanceM + unroutedM };
-    });
-  return { ...line, stops, fuelStops: fuelStops.sort((first, second) => first.alongM - second.alongM) };
-}
-
-/** A compact copy of a track. `secondsPerMetre` is its pace while moving, or 0 when it has no times. */
-export function createTrackSnapshot({ lines, statistics }: TrackSummary): {
-  polylines: string[];
-  secondsPerMetre: number;
-} {
-  return {
-    polylines: lines.map((coordinates) => polyline.fromGeoJSON({ type: 'LineString', coordinates })),
-    secondsPerMetre:
-      statistics.movingDistanceM > 0 ? statistics.movingDurationS / statistics.movingDistanceM : 0,
-  };
-}
-
-/** The gap that a pause left between two of `lines` is unrouted. */
-export async function createTrackCourse(
-  lines: readonly Position[][],
-  secondsPerMetre: number,
-): Promise<Course> {
-  const line = await joinParts(
-    lines.flatMap((positions, index) => [
-      {
-        positions: [...(lines[index - 1]?.slice(-1) ?? []), ...positions.slice(0, 1)],
-        secondsPerMetre: 0,
-        isUnrouted: true,
-      },
-      { positions, secondsPerMetre, isUnrouted: false },
-    ]),
-  );
-  const [start = [0, 0], end = start] = [line.positions[0], line.positions.at(-1)];
-  const stops = [
-    { ...toLatLon(start), name: 'Start of track', alongM: 0 },
-    { ...toLatLon(end), name: 'End of track', alongM: line.lengthM },
-  ];
-  return { ...line, stops, fuelStops: [] };
 }
 
 export function reverseCourse(course: Course): Course {
-  const reverseTotals = (totals: number[]): number[] =>
-    totals.map((total) => (totals.at(-1) ?? 0) - total).reverse();
-  const reverseMarkers = (markers: CourseMarker[]): CourseMarker[] =>
-    markers.map((marker) => ({ ...marker, alongM: course.lengthM - marker.alongM })).reverse();
+  const { lengthM } = course;
+  function reverseTotals(totals: number[]): number[] {
+    const sum = totals.at(-1) ?? 0;
+    return totals.map((total) => sum - total).reverse();
+  }
+  const reverseSpans = <Span extends CourseSpan>(spans: Span[]): Span[] =>
+    spans.map((span) => ({ ...span, startM: lengthM - span.endM, endM: lengthM - span.startM })).reverse();
   return {
-    positions: [...course.positions].reverse(),
+    ...course,
+    positions: course.positions.slice().reverse(),
     distancesM: reverseTotals(course.distancesM),
     durationsS: reverseTotals(course.durationsS),
     unroutedDistancesM: reverseTotals(course.unroutedDistancesM),
-    lengthM: course.lengthM,
-    stops: reverseMarkers(course.stops),
-    fuelStops: reverseMarkers(course.fuelStops),
+    stops: course.stops.map(({ dayOrdinal, ...stop }) => ({ ...stop, alongM: lengthM - stop.alongM })).reverse(),
+    roads: reverseSpans(course.roads),
+    services: reverseSpans(course.services),
+    warnings: reverseSpans(course.warnings),
+  };
+}
+
+/** The course as a route of one leg, whose road distances equal distances along the course. */
+export function toCourseRoute(course: Course): Route {
+  const { lengthM, positions, isRecorded } = course;
+  const segments: RouteSegment[] = [];
+  function appendSegment({ startM, endM }: CourseSpan, segment?: RouteSegment): void {
+    if (endM - startM <= EPSILON_M) return;
+    const startIndex = findEdgePosition(course, startM + EPSILON_M).edgeIndex;
+    segments.push({
+      ...{ name: null, trackId: null, surface: 'unsealed', isSurfaceInferred: true, isFerry: false },
+      ...segment,
+      legIndex: 0,
+      distanceM: endM - startM,
+      durationS: 0,
+      startIndex,
+      // An unrouted line follows no road, so it has a length and no geometry.
+      endIndex: segment || isRecorded ? findEdgePosition(course, endM - EPSILON_M).edgeIndex + 1 : startIndex,
+    });
+  }
+  let previousEndM = 0;
+  for (const road of course.roads) {
+    appendSegment({ startM: previousEndM, endM: road.startM });
+    appendSegment(road, road.segment);
+    previousEndM = road.endM;
+  }
+  appendSegment({ startM: previousEndM, endM: lengthM });
+  const totals = { distanceM: lengthM, durationS: course.durationsS.at(-1) ?? 0, unsealedM: 0 };
+  return {
+    ...totals,
+    geometry: { type: 'LineString', coordinates: positions },
+    legs: [{ ...totals, startGapM: 0, endGapM: 0, startIndex: 0, endIndex: positions.length - 1 }],
+    segments,
+    warnings: course.warnings.map(({ warning }) => warning),
+    services: [],
+    elevationProfile: [],
+    unreportedM: 0,
   };
 }

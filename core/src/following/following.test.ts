@@ -1,10 +1,12 @@
 import { expect, test } from 'vitest';
 import { offsetPoint, toPosition } from '../geo/distance';
 import { createPlanOptions, createStop } from '../routing/plan';
-import { createPlanCourse, createTrackCourse, reverseCourse } from './course';
-import { indexCourse, locateFuelStops } from './course-index';
-import { createCourseMatcher } from './matcher';
-import { computeProgress } from './progress';
+import { listServicesByHeading } from './ahead';
+import { reverseCourse } from './course';
+import { getCourseIndex, locateServices } from './course-index';
+import { createPlanCourse, createTrackCourse } from './create-course';
+import { CourseMatcher, matcherStateSchema } from './matcher';
+import { computeProgress, estimateArrival } from './progress';
 
 const START = { lat: -31, lon: 138 };
 const getPoint = (northM, eastM = 0) => offsetPoint(offsetPoint(START, northM, 0), eastM, 90);
@@ -36,20 +38,22 @@ function createOutAndBackCourse() {
     ...getPoint(5_000),
     name: 'Roadhouse',
     category: 'fuel',
+    offsetM: 0,
     routeDistanceM,
   }));
   const coordinates = [...createLine(0, 20_000), ...createLine(19_500, 0)];
   return createPlanCourse({
     ...createPlanOptions(stops),
-    route: { legs, segments: legs, services, geometry: { coordinates } },
+    route: { legs, segments: legs, services, warnings: [], geometry: { coordinates } },
   });
 }
 
 function createDriver(course, initialAlongM = 0) {
-  const matchFix = createCourseMatcher(course, initialAlongM);
-  function moveTo(northM, eastM = 0) {
-    const fix = { ...getPoint(northM, eastM), accuracyM: 5 };
-    return computeProgress(course, matchFix(fix), fix);
+  const matcher = new CourseMatcher(course, matcherStateSchema.parse({ alongM: initialAlongM }));
+  let t = 0;
+  function moveTo(northM, eastM = 0, elapsedS = 2.5) {
+    const fix = { ...getPoint(northM, eastM), accuracyM: 5, t: (t += elapsedS * 1000) };
+    return computeProgress(course, matcher.matchFix(fix), fix);
   }
   // The sine terms are 8 m of GPS error on each axis.
   const driveBetween = (fromM, toM) =>
@@ -60,34 +64,80 @@ function createDriver(course, initialAlongM = 0) {
 test('counts down an out-and-back route and arrives only at its end', async () => {
   const { driveBetween } = createDriver(await createOutAndBackCourse());
   const samples = [...driveBetween(0, 20_000), ...driveBetween(19_950, 0)];
-  samples.forEach(({ remainingM }, index) =>
-    expect(Math.abs(remainingM - (40_000 - index * 50))).toBeLessThan(120),
+  samples.forEach(({ destination }, index) =>
+    expect(Math.abs(destination.distanceM - (40_000 - index * 50))).toBeLessThan(120),
   );
   expect(samples[200]).toMatchObject({
-    remainingS: expect.closeTo(1_500, -1),
-    nextStop: { name: 'Camp', distanceM: closeToM(10_000) },
+    destination: { durationS: expect.closeTo(1_500, -1) },
+    nextStop: { stop: { label: 'Camp' }, distanceM: closeToM(10_000) },
     fuelAhead: { distanceM: closeToM(25_000) },
     fuelBehind: { distanceM: closeToM(5_000) },
   });
-  expect(samples[600].nextStop.name).toBe('Home');
+  expect(samples[600].nextStop.stop.label).toBe('Home');
   expect(samples.findIndex((sample) => sample.hasArrived)).toBeGreaterThanOrEqual(799);
   expect(samples.some((sample) => sample.offRoute)).toBe(false);
 });
 
-test('stays on the outward leg after reversing 200 m, and moves to the return leg after an early U-turn', async () => {
+test('keeps the stop next after an observed U-turn, and reports the wrong way from 500 m', async () => {
   const { driveBetween } = createDriver(await createOutAndBackCourse());
   driveBetween(0, 8_000);
-  expect(driveBetween(8_000, 7_800).at(-1).remainingM).toEqual(closeToM(32_200));
-  expect(driveBetween(7_800, 7_000).at(-1).remainingM).toEqual(closeToM(7_000));
-  expect(driveBetween(7_000, 8_000).at(-1).remainingM).toEqual(closeToM(32_000));
+  expect(driveBetween(8_000, 7_800).at(-1).isWrongWay).toBe(false);
+  expect(driveBetween(7_800, 3_000).at(-1)).toMatchObject({ isWrongWay: true, nextStop: { distanceM: closeToM(17_000) } });
+  expect(driveBetween(3_000, 3_400).at(-1).isWrongWay).toBe(false);
+});
+
+test.each([
+  [3_600, 'Home'],
+  [60, 'Camp'],
+])('heading home after %d s without fixes makes %s the next stop', async (elapsedS, expectedLabel) => {
+  const { driveBetween, moveTo } = createDriver(await createOutAndBackCourse());
+  driveBetween(0, 8_000);
+  moveTo(9_000, 0, elapsedS);
+  expect(driveBetween(9_000, 8_000).at(-1).nextStop.stop.label).toBe(expectedLabel);
+});
+
+test('counts the way back to the line 13.6 km beyond the destination', async () => {
+  const { moveTo } = createDriver(await createTrackCourse([createLine(0, 10_000)], 0.1));
+  expect(moveTo(10_000).hasArrived).toBe(true);
+  expect(moveTo(23_600)).toMatchObject({ hasArrived: false, destination: { distanceM: closeToM(13_600) } });
+});
+
+test('keeps an unrouted stop next on a road that is nearer to a later leg', async () => {
+  const stops = [START, getPoint(20_000), getPoint(0, 6_000)].map((point, index) => createStop('point', point, `Stop ${index}`));
+  const { moveTo } = createDriver(await createPlanCourse({ ...createPlanOptions(stops), route: null }));
+  for (const northM of listSteps(0, 19_500))
+    expect(moveTo(northM, 5_000 * Math.sin((northM / 20_000) * Math.PI)).nextStop.stop.label).toBe('Stop 1');
+  expect(moveTo(20_000).nextStop.stop.label).toBe('Stop 2');
+});
+
+test('does not end a recorded loop after 800 m backwards along its last road', async () => {
+  const corners = [[0, 0], [20_000, 0], [20_000, 20_000], [0, 20_000], [0, 0]];
+  const { moveTo } = createDriver(await createTrackCourse([corners.map((corner) => toPosition(getPoint(...corner)))], 0.1));
+  for (const eastM of [...listSteps(0, 800), ...listSteps(800, 0)])
+    expect(moveTo(0, eastM).destination.distanceM).toBeGreaterThan(79_000);
+});
+
+test.each([
+  [3_600, false],
+  [7_200, true],
+])('leaving at 16:00 on 1 July for %d s arrives after dark: %s', (durationS, expected) => {
+  expect(estimateArrival(START, durationS, Date.parse('2027-07-01T16:00+09:30')).isAfterDark).toBe(expected);
+});
+
+test('lists a distant camp in the direction of travel before nearer ones beside and behind', () => {
+  const camps = Object.entries({ Behind: [-1_000, 0], Beside: [0, 2_000], Ahead: [30_000, 5_000] }).map(([name, offsets]) => ({
+    ...getPoint(...offsets),
+    name,
+    category: 'campsite',
+  }));
+  expect(listServicesByHeading(START, 0, camps).map(({ service }) => service.name)).toEqual(['Ahead', 'Behind', 'Beside']);
 });
 
 test.each([
   [9_900, 30_000],
   [29_900, 10_000],
-  [18_000, 10_000],
 ])('resumes at the 10 km mark from saved progress of %d m with %d m left', async (savedAlongM, expectedM) => {
-  expect(createDriver(await createOutAndBackCourse(), savedAlongM).moveTo(10_000).remainingM).toEqual(
+  expect(createDriver(await createOutAndBackCourse(), savedAlongM).moveTo(10_000).destination.distanceM).toEqual(
     closeToM(expectedM),
   );
 });
@@ -100,7 +150,7 @@ test('reports the way back from 150 m off the route until within 80 m', async ()
     bearingDeg: expect.closeTo(270, 0),
   });
   expect(moveTo(1_000, 120).offRoute).not.toBeNull();
-  expect(moveTo(1_000, 40)).toMatchObject({ offRoute: null, remainingM: closeToM(39_000) });
+  expect(moveTo(1_000, 40)).toMatchObject({ offRoute: null, destination: { distanceM: closeToM(39_000) } });
 });
 
 test('gives an unrouted leg a direct distance and bearing, no time and no off-route notice', async () => {
@@ -110,9 +160,8 @@ test('gives an unrouted leg a direct distance and bearing, no time and no off-ro
   });
   const { moveTo } = createDriver(course);
   expect(moveTo(10_000, 3_000)).toMatchObject({
-    remainingM: closeToM(3_000),
+    destination: { distanceM: closeToM(3_000), durationS: null },
     directBearingDeg: expect.closeTo(270, 0),
-    remainingS: null,
     offRoute: null,
     hasArrived: false,
   });
@@ -121,16 +170,15 @@ test('gives an unrouted leg a direct distance and bearing, no time and no off-ro
 
 test('follows a recorded track in reverse, with its fuel and its pause', async () => {
   const course = await createTrackCourse([createLine(0, 10_000), createLine(12_000, 30_000)], 0.1);
-  const fuelStops = locateFuelStops(course, [
-    { ...getPoint(4_000, 500), name: 'Store' },
-    { ...getPoint(15_000, 9_000), name: 'Distant' },
-  ]);
-  expect(createDriver(reverseCourse({ ...course, fuelStops })).moveTo(20_000)).toMatchObject({
-    remainingM: closeToM(20_000),
-    remainingS: expect.closeTo(1_800, -1),
+  const services = locateServices(course, [
+    { ...getPoint(4_000, 500), name: 'Store', category: 'fuel' },
+    { ...getPoint(15_000, 9_000), name: 'Distant', category: 'fuel' },
+  ], 3_000);
+  expect(createDriver(reverseCourse({ ...course, services })).moveTo(20_000)).toMatchObject({
+    destination: { distanceM: closeToM(20_000), durationS: expect.closeTo(2_040, -1) },
     unroutedM: closeToM(2_000),
-    nextStop: { name: 'Start of track' },
-    fuelAhead: { name: 'Store', distanceM: closeToM(16_000) },
+    nextStop: { stop: { label: 'Start of track' } },
+    fuelAhead: { name: 'Store', distanceM: closeToM(16_500) },
     fuelBehind: null,
   });
 });
@@ -140,7 +188,7 @@ test('arrives at once when every stop is the same place', async () => {
     ...createPlanOptions([createStop('home', START), createStop('home', START)]),
     route: null,
   });
-  expect(createDriver(course).moveTo(0)).toMatchObject({ remainingM: closeToM(0), hasArrived: true });
+  expect(createDriver(course).moveTo(0)).toMatchObject({ destination: { distanceM: closeToM(0) }, hasArrived: true });
 });
 
 test('considers only nearby edges of a 100,000-vertex course', async () => {
@@ -148,9 +196,10 @@ test('considers only nearby edges of a 100,000-vertex course', async () => {
     120 + index * 0.0002,
     -25 + Math.sin(index / 50) * 0.01,
   ]);
-  const projections = indexCourse(await createTrackCourse([line], 0)).listNearest(
+  const projections = getCourseIndex(await createTrackCourse([line], 0)).listNearest(
     { lon: line[70_000][0], lat: line[70_000][1] },
     50,
+    { startM: 0, endM: Infinity },
   );
   expect(projections.length).toBeLessThan(20);
   expect(projections.map(({ edgeIndex }) => edgeIndex)).toContain(70_000);

@@ -1,81 +1,162 @@
 import type { LatLon } from '../api/common';
+import type { RouteSegment } from '../api/routing';
+import { getDaylight } from '../geo/daylight';
 import { measureBearingDeg, measureDistanceM, toLatLon } from '../geo/distance';
-import { interpolatePosition } from '../geo/line-steps';
-import type { Course, CourseMarker } from './course';
-import { interpolateTotal } from './course-index';
-import type { CoursePosition } from './matcher';
+import { getStopRole } from '../routing/plan-days';
+import {
+  type Course,
+  type CourseService,
+  type CourseStop,
+  findEdgePosition,
+  getCoursePosition,
+  interpolateTotal,
+  isNamedStop,
+} from './course';
+import type { CourseMatch } from './matcher';
 
-const ARRIVAL_RADIUS_M = 60;
+/** 30 km/h over the straight distance to or from the line. */
+const ACCESS_SPEED_MPS = 30 / 3.6;
+/** A drive with more unrouted distance than this has no time. */
+const MAX_TIMED_UNROUTED_M = 5_000;
+const AT_STOP_RADIUS_M = 400;
+/** A bypassed stop is announced for this distance. */
+const BYPASS_NOTICE_M = 3_000;
 
-export interface MarkerDistance {
-  name: string;
+export interface Drive {
   distanceM: number;
+  /** Null when the course has no times there. */
+  durationS: number | null;
 }
 
-export interface Progress {
-  alongM: number;
-  /** The matched point of the course, on the edge `edgeIndex`. */
-  coursePoint: LatLon;
-  edgeIndex: number;
-  remainingM: number;
-  /** Leaves out unrouted parts. Null when nothing that remains has a time. */
-  remainingS: number | null;
-  /** The part of `remainingM` that is straight lines. */
+export interface StopDrive extends Drive {
+  stop: CourseStop;
+}
+
+/** Where distances are measured from. */
+export interface DriveOrigin extends Pick<CourseMatch, 'alongM' | 'accessM' | 'edgeIndex' | 'fraction'> {
+  point: LatLon;
+}
+
+export interface Progress extends DriveOrigin {
+  /** May be a shaping point, which `nextStop` never is. */
+  nextStopIndex: number;
+  nextStop: StopDrive;
+  /** The next overnight stop, or else the destination. */
+  dayEnd: StopDrive;
+  destination: StopDrive;
+  /** The part of the distance to the destination that is straight lines. */
   unroutedM: number;
-  nextStop: MarkerDistance | null;
-  fuelAhead: MarkerDistance | null;
-  fuelBehind: MarkerDistance | null;
+  /** The last named stop that was passed, or the start. */
+  previousStop: CourseStop;
+  isAtPreviousStop: boolean;
+  /** `previousStop` has just been passed without being reached. */
+  hasBypassedStop: boolean;
+  road: RouteSegment | null;
+  fuelAhead: (Drive & { name: string }) | null;
+  fuelBehind: (Drive & { name: string }) | null;
   /** The way back to the course, while off it. */
   offRoute: { distanceM: number; bearingDeg: number } | null;
+  isWrongWay: boolean;
   /** On an unrouted part, the bearing to its end. */
   directBearingDeg: number | null;
   hasArrived: boolean;
 }
 
-/** With `hadArrived`, driving on past the end, as into a campground, is not leaving the route. */
-export function computeProgress(
-  course: Course,
-  position: CoursePosition,
-  fix: LatLon,
-  hadArrived = false,
-): Progress {
-  const { edgeIndex, from, to, fraction, alongM } = position;
-  const end = toLatLon(to);
-  const coursePoint = toLatLon(interpolatePosition(from, to, fraction));
-  const getRemainder = (totals: number[]): number =>
-    (totals.at(-1) ?? 0) - interpolateTotal(totals, position);
+/** From `origin` to the line, along it to `targetM`, and `offsetM` away from it. */
+export function measureDrive(course: Course, origin: DriveOrigin, targetM: number, offsetM = 0): Drive {
+  const target = findEdgePosition(course, targetM);
+  const measureTotal = (totals: number[]): number =>
+    Math.abs(interpolateTotal(totals, target) - interpolateTotal(totals, origin));
+  const unroutedM = measureTotal(course.unroutedDistancesM);
+  const accessM = origin.accessM + offsetM;
+  const lineM = Math.abs(targetM - origin.alongM);
+  const lineS = measureTotal(course.durationsS);
+  const isTimed = unroutedM <= MAX_TIMED_UNROUTED_M && (lineM < 1 ? course.durationsS.at(-1)! : lineS) > 0;
+  return {
+    distanceM: Math.max(0, lineM + accessM),
+    durationS: isTimed ? lineS + (accessM + unroutedM) / ACCESS_SPEED_MPS : null,
+  };
+}
 
-  // Nobody can be expected to stay on a straight unrouted line, so there distances run directly to its end.
-  const isUnrouted = course.unroutedDistancesM[edgeIndex] !== course.unroutedDistancesM[edgeIndex + 1];
-  const detourM = isUnrouted
-    ? measureDistanceM(fix, end) - ((course.distancesM[edgeIndex + 1] ?? 0) - alongM)
-    : 0;
-  const remainingM = Math.max(0, course.lengthM - alongM + detourM);
-  const isAtEnd = remainingM <= ARRIVAL_RADIUS_M;
-  const isOffRoute = position.isOffRoute && !isUnrouted && !(hadArrived && isAtEnd);
-  const measureTo = (marker: CourseMarker | undefined, extraM = 0): MarkerDistance | null =>
-    marker ? { name: marker.name, distanceM: Math.abs(marker.alongM - alongM) + extraM } : null;
+export function measureServiceDrive(course: Course, origin: DriveOrigin, service: CourseService): Drive {
+  const directM = measureDistanceM(origin.point, service);
+  // A traveller on the side road to a service does not return to the line first.
+  return origin.accessM > 0 && directM < Math.max(origin.accessM, service.offsetM)
+    ? { distanceM: directM, durationS: directM / ACCESS_SPEED_MPS }
+    : measureDrive(course, origin, service.startM, service.offsetM);
+}
+
+function findNearestFuel(course: Course, origin: DriveOrigin, isAhead: boolean): Progress['fuelAhead'] {
+  let nearest: CourseService | undefined;
+  let nearestM = Infinity;
+  for (const service of course.services) {
+    if (service.category !== 'fuel' || service.startM >= origin.alongM !== isAhead) continue;
+    const distanceM = Math.abs(service.startM - origin.alongM) + service.offsetM;
+    if (distanceM >= nearestM) continue;
+    nearest = service;
+    nearestM = distanceM;
+  }
+  return nearest ? { name: nearest.name, ...measureServiceDrive(course, origin, nearest) } : null;
+}
+
+export function computeProgress(course: Course, match: CourseMatch, { lat, lon }: LatLon): Progress {
+  const { stops, unroutedDistancesM } = course;
+  const { alongM, accessM, edgeIndex, fraction, nextStopIndex, isUnrouted } = match;
+  const { bypass, hasArrived } = match.state;
+  const point = { lat, lon };
+  const origin = { alongM, accessM, edgeIndex, fraction, point };
+  function measureToStop(matches: (stop: CourseStop) => boolean): StopDrive {
+    const stop = stops.find((other, index) => index >= nextStopIndex && matches(other)) ?? stops.at(-1)!;
+    return { stop, ...measureDrive(course, origin, stop.alongM) };
+  }
+  const previousIndex = stops.findLastIndex((stop, index) => index < nextStopIndex && isNamedStop(stop));
+  const previousStop = stops[previousIndex]!;
+  const isAtPreviousStop = measureDistanceM(point, previousStop) <= AT_STOP_RADIUS_M;
+  const isOffRoute = match.isOffLine && !isUnrouted && !hasArrived && !(isAtPreviousStop && previousIndex > 0);
 
   return {
-    alongM,
-    coursePoint,
-    edgeIndex,
-    remainingM,
-    remainingS: getRemainder(course.durationsS) || null,
-    unroutedM: getRemainder(course.unroutedDistancesM) + detourM,
-    nextStop: measureTo(
-      course.stops.find(
-        (stop) =>
-          stop.alongM > 0 && stop.alongM >= alongM && stop.alongM - alongM + detourM > ARRIVAL_RADIUS_M,
-      ) ?? course.stops.at(-1),
-      detourM,
-    ),
-    fuelAhead: measureTo(course.fuelStops.find((stop) => stop.alongM >= alongM)),
-    fuelBehind: measureTo(course.fuelStops.findLast((stop) => stop.alongM < alongM)),
+    ...origin,
+    nextStopIndex,
+    nextStop: measureToStop(isNamedStop),
+    dayEnd: measureToStop((stop) => getStopRole(stop) === 'overnight'),
+    destination: measureToStop((stop) => stop === stops.at(-1)),
+    unroutedM: unroutedDistancesM.at(-1)! - interpolateTotal(unroutedDistancesM, match) + (isUnrouted ? accessM : 0),
+    previousStop,
+    isAtPreviousStop,
+    hasBypassedStop:
+      bypass !== null &&
+      bypass.stopIndex <= previousIndex &&
+      !isAtPreviousStop &&
+      alongM - bypass.alongM < BYPASS_NOTICE_M,
+    road: match.isOffLine
+      ? null
+      : (course.roads.find((road) => road.endM >= alongM && road.startM <= alongM)?.segment ?? null),
+    fuelAhead: findNearestFuel(course, origin, true),
+    fuelBehind: findNearestFuel(course, origin, false),
     offRoute: isOffRoute
-      ? { distanceM: measureDistanceM(fix, coursePoint), bearingDeg: measureBearingDeg(fix, coursePoint) }
+      ? { distanceM: accessM, bearingDeg: measureBearingDeg(point, toLatLon(getCoursePosition(course, match))) }
       : null,
-    directBearingDeg: isUnrouted ? measureBearingDeg(fix, end) : null,
-    hasArrived: isAtEnd && !isOffRoute,
+    isWrongWay: match.isWrongWay && !hasArrived,
+    directBearingDeg: isUnrouted ? measureBearingDeg(point, toLatLon(course.positions[edgeIndex + 1]!)) : null,
+    hasArrived,
+  };
+}
+
+export interface Arrival {
+  timeMs: number;
+  /** On the day of arrival. Null during polar day or night. */
+  sunsetMs: number | null;
+  isAfterDark: boolean;
+}
+
+/** Null when `durationS` is. */
+export function estimateArrival(point: LatLon, durationS: number | null, nowMs: number): Arrival | null {
+  if (durationS === null) return null;
+  const timeMs = nowMs + durationS * 1000;
+  const daylight = getDaylight(point, timeMs);
+  return {
+    timeMs,
+    sunsetMs: daylight?.sunsetMs ?? null,
+    isAfterDark: daylight !== null && (timeMs > daylight.sunsetMs || timeMs < daylight.sunriseMs),
   };
 }

@@ -21,6 +21,11 @@ export function formatDateTime(input: DateInput): string {
   return format(toDate(input), 'd MMM yyyy, HH:mm');
 }
 
+/** "16:05", in the device's time zone. */
+export function formatClockTime(input: DateInput): string {
+  return format(toDate(input), 'HH:mm');
+}
+
 /** "Jan 2027", for an ISO 8601 month such as "2027-01". */
 export function formatMonth(month: string): string {
   return format(toDate(month), 'MMM yyyy');

@@ -15,6 +15,7 @@ export const POI_CATEGORY_COLORS: Record<PoiCategory, string> = {
 export const OVERLAY_COLORS = {
   route: '#00A7FF',
   routeCasing: '#06456B',
+  routeDimmed: '#7F9BB0',
   unrouted: '#6B7280',
   recording: '#C4552A',
   line: '#A13FD4',

@@ -12,10 +12,13 @@ interface Props {
   mapBearingDeg: number;
   /** The direction of travel, when known. */
   headingDeg: number | null;
+  isHeadingUp: boolean;
+  /** What pressing it does. */
+  actionLabel: string;
   onPress: () => void;
 }
 
-export function CompassChip({ mapBearingDeg, headingDeg, onPress }: Props): ReactElement {
+export function CompassChip({ mapBearingDeg, headingDeg, isHeadingUp, actionLabel, onPress }: Props): ReactElement {
   const { colors } = useTheme();
   const heading =
     headingDeg === null
@@ -23,9 +26,9 @@ export function CompassChip({ mapBearingDeg, headingDeg, onPress }: Props): Reac
       : { point: formatCompassPoint(headingDeg), degrees: `${Math.round(headingDeg) % 360}°` };
   return (
     <Touchable
-      aria-label={`Compass${heading ? `, heading ${heading.point} ${heading.degrees}` : ''}. Turn the map north up`}
+      aria-label={`Compass${heading ? `, heading ${heading.point} ${heading.degrees}` : ''}. ${actionLabel}`}
       onPress={onPress}
-      style={[useFloatingStyles().surface, styles.chip]}
+      style={[useFloatingStyles().surface, styles.chip, isHeadingUp && { borderColor: colors.route, borderWidth: 2 }]}
     >
       <View style={{ transform: [{ rotate: `${-mapBearingDeg}deg` }] }}>
         <Svg width={38} height={38} viewBox="0 0 38 38">

@@ -34,8 +34,6 @@ export interface MapProps {
   overlays: readonly MapOverlay[];
   /** What the screen's own controls cover. An interactive map adds the Sheet of its SheetHost. */
   insets?: Partial<EdgeInsets>;
-  /** Further space that the camera keeps its target out of; the caption ignores it. */
-  cameraPadding?: { bottom?: number; left?: number };
   isInteractive?: boolean;
   isRotatable?: boolean;
   /** Hides the scale bar and attribution, for a screen that credits the data itself. */
@@ -74,11 +72,6 @@ export function MapCanvas({
   const bottom = Math.max(ownBottom, isInteractive ? sheetInsets.bottom : 0);
   const left = Math.max(ownLeft, isInteractive ? sheetInsets.left : 0);
   const insets = useMemo(() => ({ top, right, bottom, left }), [top, right, bottom, left]);
-  const { bottom: bottomPadding = 0, left: leftPadding = 0 } = props.cameraPadding ?? {};
-  const cameraInsets = useMemo(
-    () => ({ ...insets, bottom: insets.bottom + bottomPadding, left: insets.left + leftPadding }),
-    [insets, bottomPadding, leftPadding],
-  );
 
   const { colors } = useTheme();
   // Only a map that reaches the top of the screen has a top inset.
@@ -88,7 +81,7 @@ export function MapCanvas({
   const { rendererRef, updateCamera, releaseTarget } = useCameraControl({
     cameraTarget,
     size,
-    insets: cameraInsets,
+    insets,
     viewportStore,
   });
   useImperativeHandle(ref, () => ({ updateCamera }));
@@ -118,7 +111,7 @@ export function MapCanvas({
           ref={rendererRef}
           mapStyle={content.mapStyle}
           overlays={[...content.overlays, ...overlays]}
-          initialCamera={resolveCamera(cameraTarget ?? WHOLE_COUNTRY, size, cameraInsets, null)}
+          initialCamera={resolveCamera(cameraTarget ?? WHOLE_COUNTRY, size, insets, null)}
           isInteractive={isInteractive}
           isRotatable={isRotatable}
           accessibilityLabel={props.accessibilityLabel}

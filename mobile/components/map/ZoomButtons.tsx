@@ -3,7 +3,7 @@ import { MAP_ZOOM_RANGE } from '../../lib/services/map-renderer';
 import { IconButton } from '../ui/IconButton';
 import type { MapHandle } from './MapCanvas';
 
-export function ZoomButtons({ updateCamera, isLarge }: MapHandle & { isLarge?: boolean }): ReactElement {
+export function ZoomButtons({ updateCamera, size }: MapHandle & { size?: number }): ReactElement {
   const changeZoom = (step: number): void =>
     updateCamera(({ zoom }) => ({
       zoom: Math.min(MAP_ZOOM_RANGE.max, Math.max(MAP_ZOOM_RANGE.min, zoom + step)),
@@ -12,14 +12,14 @@ export function ZoomButtons({ updateCamera, isLarge }: MapHandle & { isLarge?: b
     <>
       <IconButton
         variant="floating"
-        isLarge={isLarge}
+        size={size}
         icon="add"
         label="Zoom in"
         onPress={() => changeZoom(1)}
       />
       <IconButton
         variant="floating"
-        isLarge={isLarge}
+        size={size}
         icon="remove"
         label="Zoom out"
         onPress={() => changeZoom(-1)}

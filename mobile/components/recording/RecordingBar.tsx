@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import type { RecordingSession } from '../../lib/recording/recording-session';
 import { useLiveFigures, useRecordingSession, useTogglePause } from '../../lib/recording/use-recording';
 import { MAX_FONT_SCALES, RADII, SPACING } from '../../lib/theme/tokens';
+import { PanelButton } from '../following/PanelParts';
 import { TRIP_STATE_BADGES } from '../trips/trip-states';
 import { Icon } from '../ui/Icon';
 import { IconButton, useFloatingStyles } from '../ui/IconButton';
@@ -50,15 +51,41 @@ function Figure({ value, label, isCompact, isLive }: FigureProps): ReactElement 
   );
 }
 
-function Figures({ session }: { session: RecordingSession }): ReactElement {
+/** The name and action of a control that opens the Recording screen. */
+function useOpenControls({ status }: RecordingSession, distanceM: number): { label: string; onPress: () => void } {
   const router = useRouter();
+  return {
+    label: `${TRIP_STATE_BADGES[status].label}, ${formatDistance(distanceM)}. Open controls`,
+    onPress: () => router.navigate('/recording'),
+  };
+}
+
+/** The recording's place in the driving panel. */
+export function RecordingPanelButton({ session, isLarge }: { session: RecordingSession; isLarge: boolean }): ReactElement {
+  const { distanceM } = useLiveFigures(session);
+  const { label, onPress } = useOpenControls(session, distanceM);
+  const isPaused = session.status === 'paused';
+  return (
+    <PanelButton
+      icon={isPaused ? 'pause' : 'ellipse'}
+      iconColor={isPaused ? 'warning' : 'recordingIndicator'}
+      label={isPaused ? TRIP_STATE_BADGES.paused.label : formatDistance(distanceM)}
+      accessibilityLabel={label}
+      isLarge={isLarge}
+      onPress={onPress}
+    />
+  );
+}
+
+function Figures({ session, hidesSpeed }: { session: RecordingSession; hidesSpeed?: boolean }): ReactElement {
   const { distanceM, durationS, speedMps } = useLiveFigures(session);
   const isCompact = durationS >= COMPACT_DURATION_S;
+  const { label, onPress } = useOpenControls(session, distanceM);
   const statusLabel = TRIP_STATE_BADGES[session.status].label;
   return (
     <Touchable
-      aria-label={`${statusLabel}, ${formatDistance(distanceM)}. Open controls`}
-      onPress={() => router.navigate('/recording')}
+      aria-label={label}
+      onPress={onPress}
       style={styles.figures}
     >
       <Figure
@@ -68,18 +95,18 @@ function Figures({ session }: { session: RecordingSession }): ReactElement {
         isLive={session.status === 'recording'}
       />
       <Figure isCompact={isCompact} value={formatDistance(distanceM)} label="Distance" />
-      <Figure
+      {!hidesSpeed && <Figure
         isCompact={isCompact}
         value={speedMps === null ? '–' : toSpeedQuantity(speedMps).value}
         label="km/h"
-      />
+      />}
       {!isCompact && <Icon name="chevron-forward" size={18} color="onMapControlSecondary" />}
     </Touchable>
   );
 }
 
 /** Live statistics that open the Recording screen. Renders nothing while nothing is being recorded. */
-export function RecordingBar(): ReactElement | null {
+export function RecordingBar({ hidesSpeed }: { hidesSpeed?: boolean }): ReactElement | null {
   const session = useRecordingSession();
   const { mutate: togglePause, isPending } = useTogglePause();
   const floatingStyles = useFloatingStyles();
@@ -87,7 +114,7 @@ export function RecordingBar(): ReactElement | null {
   const isPaused = session.status === 'paused';
   return (
     <Row style={[floatingStyles.surface, styles.bar]}>
-      <Figures session={session} />
+      <Figures session={session} hidesSpeed={hidesSpeed} />
       <IconButton
         icon={isPaused ? 'play' : 'pause'}
         label={isPaused ? 'Resume' : 'Pause'}

@@ -12,6 +12,8 @@ interface Props {
   /** `floating` is the dark disc for use over a map or photo. */
   variant?: 'plain' | 'inset' | 'floating';
   isLarge?: boolean;
+  /** Overrides `isLarge`. */
+  size?: number;
   isActive?: boolean;
   disabled?: boolean;
 }
@@ -22,12 +24,12 @@ export function IconButton({
   onPress,
   variant = 'plain',
   isLarge,
+  size = isLarge ? SIZES.drivingTarget : SIZES.target,
   isActive,
   disabled,
 }: Props): ReactElement {
   const styles = useStyles();
   const floatingStyles = useFloatingStyles();
-  const size = isLarge ? SIZES.drivingTarget : SIZES.target;
   const isFloating = variant === 'floating';
   return (
     <Touchable
@@ -44,7 +46,7 @@ export function IconButton({
       <View style={[styles.disc, variant === 'inset' && !isActive && styles.inset]}>
         <Icon
           name={icon}
-          size={variant === 'inset' ? 20 : 24}
+          size={variant === 'inset' ? 20 : Math.max(24, Math.floor(size * 0.44))}
           color={isFloating || isActive ? 'onAccent' : 'text'}
         />
       </View>

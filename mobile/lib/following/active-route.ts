@@ -1,93 +1,100 @@
-import {
-  type Course,
-  createPlanCourse,
-  createTrackCourse,
-  reverseCourse,
-} from '@saltbush/core/following/course';
-import { locateFuelStops } from '@saltbush/core/following/course-index';
-import { OVERLAY_COLORS } from '@saltbush/core/map-style/marker-colors';
-import type { MapOverlay, OverlayLayer } from '@saltbush/core/map-style/types';
-import { decodePlan, type Plan } from '@saltbush/core/routing/plan';
+import type { LatLon } from '@saltbush/core/api/common';
+import { type Course, type CourseSpan, getCoursePoint, reverseCourse } from '@saltbush/core/following/course';
+import { getCourseIndex, locateServices } from '@saltbush/core/following/course-index';
+import { createPlanCourse, createTrackCourse } from '@saltbush/core/following/create-course';
+import type { CourseChange } from '@saltbush/core/following/detour';
+import { spliceCourse } from '@saltbush/core/following/splice-course';
+import { decodePlan, encodePlan, isSamePlace, type Plan } from '@saltbush/core/routing/plan';
 import { startTimeSlice } from '@saltbush/core/scheduling/time-slice';
 import { decodeTrackLines } from '@saltbush/core/tracks/track-geometry';
 import type { SqlExecutor } from '../database/database';
 import { readProfile } from '../profile/repository';
 import { readTripPlan } from '../routing/plan-repository';
-import { createRouteOverlays } from '../routing/route-overlays';
 import { listFuelStations } from '../search/offline-index';
-import { createTrackOverlay } from '../trips/track-overlay';
-import type { FollowSource } from './session';
+import type { FollowSource, StoredChange } from './session';
 
-const ROUND_LINE = { 'line-cap': 'round', 'line-join': 'round' } as const;
-/** Wider than a recording's line, which is drawn over it when the traveller retraces the trip being recorded. */
-const TRACK_LAYERS: OverlayLayer[] = [
-  {
-    id: 'followed-track-casing',
-    type: 'line',
-    layout: ROUND_LINE,
-    paint: { 'line-color': OVERLAY_COLORS.routeCasing, 'line-width': 14 },
-  },
-  {
-    id: 'followed-track-line',
-    type: 'line',
-    layout: ROUND_LINE,
-    paint: { 'line-color': OVERLAY_COLORS.route, 'line-width': 11 },
-  },
-];
+const FUEL_RADIUS_M = 3_000;
 
 export interface ActiveRoute {
+  /** In the direction of travel, with `changes` applied. */
   course: Course;
   /** Null for a recorded track. */
   plan: Plan | null;
-  overlays: MapOverlay[];
   isReversed: boolean;
+  changes: StoredChange[];
 }
 
-async function readForwardRoute(
+async function readSourceCourse(
   executor: SqlExecutor,
   source: FollowSource,
-  isReversed: boolean,
-): Promise<Omit<ActiveRoute, 'isReversed'> | null> {
+): Promise<Pick<ActiveRoute, 'course' | 'plan'> | null> {
   const slice = startTimeSlice();
   if (source.kind === 'track') {
     const lines = decodeTrackLines(source);
     if (slice.isExpired()) await slice.yieldToEventLoop();
-    const course = await createTrackCourse(lines, source.secondsPerMetre);
-    const lineOverlay = { ...createTrackOverlay('followed-track', lines), layers: TRACK_LAYERS };
-    return {
-      course,
-      plan: null,
-      overlays: [lineOverlay, ...createRouteOverlays(null, orderForTravel(course.stops, isReversed))],
-    };
+    return { course: await createTrackCourse(lines, source.secondsPerMetre), plan: null };
   }
   const plan = source.kind === 'plan' ? await readTripPlan(executor, source.tripId) : decodePlan(source.plan);
   if (slice.isExpired()) await slice.yieldToEventLoop();
-  return (
-    plan && {
-      course: await createPlanCourse(plan, (await readProfile(executor)).fuelType),
-      plan,
-      overlays: createRouteOverlays(plan, orderForTravel(plan.stops, isReversed)),
-    }
-  );
+  return plan && { course: await createPlanCourse(plan, (await readProfile(executor)).fuelType), plan };
 }
 
-export function orderForTravel<Item>(items: Item[], isReversed: boolean): Item[] {
-  return isReversed ? [...items].reverse() : items;
+/** For a track or an unrouted plan, which carry no services of their own. */
+async function addDownloadedFuel(executor: SqlExecutor, course: Course): Promise<Course> {
+  const stations = (await listFuelStations(executor)).map((station) => ({ ...station, category: 'fuel' as const }));
+  return { ...course, services: locateServices(course, stations, FUEL_RADIUS_M) };
+}
+
+function getEndPoints(course: Course, { startM, endM }: CourseSpan): [LatLon, LatLon] {
+  return [getCoursePoint(course, startM), getCoursePoint(course, endM)];
+}
+
+export function toStoredChange(
+  { course, isReversed }: Pick<ActiveRoute, 'course' | 'isReversed'>,
+  { span, plan }: CourseChange,
+  undoLabel: string | null,
+): StoredChange {
+  return { isReversed, span, endPoints: getEndPoints(course, span), plan: plan && encodePlan(plan), undoLabel };
+}
+
+export async function applyChange(
+  executor: SqlExecutor,
+  course: Course,
+  { span, plan }: CourseChange,
+): Promise<ReturnType<typeof spliceCourse>> {
+  return spliceCourse(course, span, plan && (await createPlanCourse(plan, (await readProfile(executor)).fuelType)));
 }
 
 /** Returns null when the plan of `source` has been deleted. */
 export async function readActiveRoute(
   executor: SqlExecutor,
   source: FollowSource,
+  storedChanges: readonly StoredChange[],
   isReversed: boolean,
 ): Promise<ActiveRoute | null> {
-  const route = await readForwardRoute(executor, source, isReversed);
+  const slice = startTimeSlice();
+  const route = await readSourceCourse(executor, source);
   if (!route) return null;
-  // A routed plan carries its fuel stops. A track or an unrouted plan takes them from the downloaded index.
-  const course = route.plan?.route
-    ? route.course
-    : { ...route.course, fuelStops: locateFuelStops(route.course, await listFuelStations(executor)) };
-  return { ...route, isReversed, course: isReversed ? reverseCourse(course) : course };
+  let course = route.plan?.route ? route.course : await addDownloadedFuel(executor, route.course);
+  let isCourseReversed = false;
+  async function orientCourse(shouldBeReversed: boolean): Promise<void> {
+    if (slice.isExpired()) await slice.yieldToEventLoop();
+    if (shouldBeReversed !== isCourseReversed) course = reverseCourse(course);
+    isCourseReversed = shouldBeReversed;
+  }
+  const changes: StoredChange[] = [];
+  for (const change of storedChanges) {
+    const { span, plan, endPoints } = change;
+    await orientCourse(change.isReversed);
+    if (!getEndPoints(course, span).every((point, index) => isSamePlace(point, endPoints[index]))) break;
+    ({ course } = await applyChange(executor, course, { span, plan: plan && decodePlan(plan) }));
+    changes.push(change);
+  }
+  await orientCourse(isReversed);
+  if (slice.isExpired()) await slice.yieldToEventLoop();
+  // Built here so that the first fix costs no more than the others.
+  getCourseIndex(course);
+  return { course, plan: route.plan, isReversed, changes };
 }
 
 /** Changes whenever the trip's plan is edited, and is null once the plan or its trip is deleted. */

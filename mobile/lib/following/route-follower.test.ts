@@ -1,10 +1,11 @@
 import { offsetPoint, toPosition } from '@saltbush/core/geo/distance';
 import { createPlanOptions, createStop } from '@saltbush/core/routing/plan';
 import { expect, test } from 'vitest';
+import { z } from 'zod';
 import { createTestDevice } from '../../testing/test-runtime';
 import { saveTripPlan } from '../routing/plan-repository';
 import { installSearchRows } from '../search/offline-index';
-import { readSetting } from '../settings/settings';
+import { readSetting, writeSetting } from '../settings/settings';
 import { createTrip, updateTrip } from '../trips/repository';
 import { appendTrackPoints } from '../trips/track-repository';
 import { getRemainingLine, getRouteFollower } from './route-follower';
@@ -66,8 +67,7 @@ test('retraces a track that is still growing, turns back, and resumes after a re
   await follower.startFollowing(target, true);
   await appendTrackPoints(database, segment, listFixes(10_100));
   expect(moveTo(follower, 8_000)).toMatchObject({
-    remainingM: expect.closeTo(8_000, -1),
-    remainingS: expect.closeTo(400, -1),
+    destination: { distanceM: expect.closeTo(8_000, -1), durationS: expect.closeTo(400, -1) },
     fuelAhead: { name: 'Store', distanceM: expect.closeTo(6_000, -1) },
   });
   await follower.reverseDirection();
@@ -76,7 +76,7 @@ test('retraces a track that is still growing, turns back, and resumes after a re
   const restarted = getRouteFollower(restartedRuntime);
   restarted.startWatching();
   await expect.poll(() => restarted.store.getState().route).not.toBeNull();
-  expect(moveTo(restarted, 8_000).remainingM).toBeCloseTo(2_000, -1);
+  expect(moveTo(restarted, 8_000).destination.distanceM).toBeCloseTo(2_000, -1);
   expect(getRemainingLine(restartedRuntime)[0][1]).toBeCloseTo(getFix(8_000).lat, 5);
   expect(moveTo(restarted, 10_000).hasArrived).toBe(true);
   expect(moveTo(restarted, 10_400)).toMatchObject({ hasArrived: true, offRoute: null });
@@ -114,7 +114,7 @@ test('resumes on the return leg of an out-and-back track after a restart', async
   const restarted = getRouteFollower(device.restart());
   restarted.startWatching();
   await expect.poll(() => restarted.store.getState().route).not.toBeNull();
-  expect(moveTo(restarted, 5_000).remainingM).toBeCloseTo(5_000, -1);
+  expect(moveTo(restarted, 5_000).destination.distanceM).toBeCloseTo(5_000, -1);
 });
 
 test('resumes the followed plan when a temporary route ends, also after a restart', async () => {
@@ -189,5 +189,32 @@ test('takes the fuel stops of an unrouted plan from the downloaded index', async
     { ...getFix(9_000), id: 'n1', name: 'Store', group: 'pois', kind: 'fuel', prominence: 3 },
   ]);
   await follower.startFollowing({ kind: 'route', plan: createPlan(9_000) }, false);
-  expect(moveTo(follower, 1_000).fuelAhead).toEqual({ name: 'Store', distanceM: expect.closeTo(8_000, -1) });
+  expect(moveTo(follower, 1_000).fuelAhead).toMatchObject({ name: 'Store', distanceM: expect.closeTo(8_000, -1) });
+});
+
+test('resumes a session of release 1.0 on the leg that contains its alongM', async () => {
+  const { device, database, follower } = await createDeviceWithTrip();
+  const plan = createPlan(9_000);
+  await follower.startFollowing({ kind: 'draft', plan: { ...plan, stops: [...plan.stops, plan.stops[0]] } }, false);
+  await writeSetting(database, { ...SESSION_SETTING, schema: z.any() }, { isReversed: false, alongM: 14_000 });
+  const restarted = getRouteFollower(device.restart());
+  restarted.startWatching();
+  await expect.poll(() => restarted.store.getState().route).not.toBeNull();
+  expect(moveTo(restarted, 4_000).destination.distanceM).toBeCloseTo(4_000, -1);
+});
+
+test('skips an unrouted stop without editing the plan, until an edit moves the skipped part', async () => {
+  const { database, follower } = await createDeviceWithTrip();
+  const createTour = (endM) => ({ ...createPlan(9_000), stops: [...createPlan(9_000).stops, createStop('point', getFix(endM))] });
+  follower.startWatching();
+  await saveTripPlan(database, TRIP_ID, createTour(3_000), getTimestamp(1));
+  await follower.startFollowing({ kind: 'plan', tripId: TRIP_ID }, false);
+  moveTo(follower, 1_000);
+  await Promise.all([follower.skipNextStop(), follower.skipNextStop()]);
+  expect(moveTo(follower, 1_000).destination.distanceM).toBeCloseTo(2_000, -1);
+  expect(follower.store.getState().route.plan.stops).toHaveLength(3);
+
+  await saveTripPlan(database, TRIP_ID, createTour(6_000), getTimestamp(2));
+  await expect.poll(() => follower.store.getState().route.changes).toEqual([]);
+  expect(moveTo(follower, 1_000).destination.distanceM).toBeCloseTo(11_000, -1);
 });

@@ -29,6 +29,9 @@ export interface MainMapState {
   /** Leaves the camera where the traveller pans it. */
   releaseCamera: () => void;
   setCenter: (center: LatLon) => void;
+  /** 'position' follows the traveller. */
+  showTarget: (target: CameraTarget | 'position', selection?: MapSelection) => void;
+  dismissGuideBanner: () => void;
 }
 
 export const getMainMapStore = defineSingleton(() =>
@@ -50,6 +53,11 @@ export const getMainMapStore = defineSingleton(() =>
     followPosition: () => setState({ isFollowingPosition: true, cameraTarget: null }),
     releaseCamera: () => setState({ isFollowingPosition: false, cameraTarget: null }),
     setCenter: (center) => setState({ center }),
+    showTarget(target, selection) {
+      const isFollowingPosition = target === 'position';
+      setState({ selection: selection ?? null, cameraTarget: isFollowingPosition ? null : target, isFollowingPosition });
+    },
+    dismissGuideBanner: () => setState({ isGuideBannerDismissed: true }),
   })),
 );
 

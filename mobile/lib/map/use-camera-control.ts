@@ -77,7 +77,11 @@ export function useCameraControl({ cameraTarget, size, insets, viewportStore }: 
     updateCamera(computeChanges) {
       const camera = stateRef.current.destination ?? viewportStore.getState();
       stateRef.current.isReleased = true;
-      if (camera) moveCamera({ ...camera, ...computeChanges(camera) });
+      if (!camera) return;
+      const changed = { ...camera, ...computeChanges(camera) };
+      // A tracked position is not the centre of the view, and must stay where it is.
+      const trackedTarget = isTrackingTarget(cameraTarget) && cameraTarget;
+      moveCamera(trackedTarget && size && changed.zoom !== camera.zoom ? resolveCamera(trackedTarget, size, insets, changed) : changed);
     },
     releaseTarget: () =>
       void Object.assign(stateRef.current, {

@@ -19,6 +19,13 @@ const CAMERA_SETTING: Setting<z.infer<typeof savedCameraSchema>> = {
   defaultValue: null,
 };
 
+export const HEADING_UP_SETTING: Setting<boolean> = {
+  key: 'isHeadingUp',
+  scope: 'device',
+  schema: z.boolean(),
+  defaultValue: false,
+};
+
 const SAVE_DELAY_MS = 1_000;
 const MAX_SAVE_DELAY_MS = 30_000;
 
@@ -30,18 +37,19 @@ interface MainCamera {
 }
 
 /** The Map tab's camera: the traveller's position while following, else the last place asked for, else where the map last was. */
-export function useMainCamera(): MainCamera {
+export function useMainCamera({ isHeadingUp = false } = {}): MainCamera {
   const runtime = useRuntime();
   const { cameraTarget, isFollowingPosition } = useStore(getMainMapStore(runtime));
-  const { lat, lon } = useCurrentLocation().fix ?? {};
+  const { lat, lon, headingDeg } = useCurrentLocation().fix ?? {};
+  const bearingDeg = isHeadingUp ? (headingDeg ?? undefined) : undefined;
   const savedCamera = useLocalQuery({
     queryKey: ['mapCamera'],
     tableNames: [],
     read: (database) => readSetting(database, CAMERA_SETTING),
   });
   const positionTarget = useMemo(
-    () => (lat === undefined || lon === undefined ? null : { center: { lat, lon }, isTracking: true }),
-    [lat, lon],
+    () => (lat === undefined || lon === undefined ? null : { center: { lat, lon }, bearingDeg, isTracking: true }),
+    [lat, lon, bearingDeg],
   );
   const saveViewport = useDebouncedCallback(
     // Only the starting view of the next launch depends on this write.

@@ -10,12 +10,7 @@ export function useShowOnMap(): (cameraTarget: CameraTarget | 'position', select
   const openTab = useOpenTab();
   return useCallback(
     (cameraTarget, selection) => {
-      const isFollowingPosition = cameraTarget === 'position';
-      store.setState({
-        selection: selection ?? null,
-        cameraTarget: isFollowingPosition ? null : cameraTarget,
-        isFollowingPosition,
-      });
+      store.getState().showTarget(cameraTarget, selection);
       openTab('/');
     },
     [store, openTab],

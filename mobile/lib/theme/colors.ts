@@ -1,3 +1,5 @@
+import { OVERLAY_COLORS } from '@saltbush/core/map-style/marker-colors';
+
 const SHARED_COLORS = {
   accent: '#AD5A33',
   /** Text and icons on `accent`, `destructive`, `mapControl` and photos. */
@@ -5,6 +7,8 @@ const SHARED_COLORS = {
   destructive: '#A4261C',
   mapControl: 'rgba(17, 24, 39, 0.94)',
   mapControlBorder: 'rgba(255, 255, 255, 0.18)',
+  mapControlInset: 'rgba(255, 255, 255, 0.1)',
+  route: OVERLAY_COLORS.route,
   onMapControlSecondary: '#CBD2DC',
   recordingIndicator: '#FF6B4A',
   photoBackdrop: '#000000',

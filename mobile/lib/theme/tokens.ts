@@ -22,8 +22,11 @@ export const FONT_FAMILIES = {
 export const MAX_FONT_SCALES = { body: 1.8, heading: 1.3, control: 1.3, compact: 1.15 } as const;
 
 export const TYPOGRAPHY = {
+  /** The one leading figure of a dash-mounted tablet. */
+  dashboard: { fontFamily: FONT_FAMILIES.condensedBold, fontSize: 112, lineHeight: 120 },
   /** Figures read at arm's length while driving. */
   hero: { fontFamily: FONT_FAMILIES.condensedBold, fontSize: 56, lineHeight: 62 },
+  figure: { fontFamily: FONT_FAMILIES.condensedBold, fontSize: 48, lineHeight: 52 },
   display: { fontFamily: FONT_FAMILIES.condensedBold, fontSize: 36, lineHeight: 42 },
   title: { fontFamily: FONT_FAMILIES.condensedBold, fontSize: 28, lineHeight: 34 },
   heading: { fontFamily: FONT_FAMILIES.condensed, fontSize: 24, lineHeight: 30 },

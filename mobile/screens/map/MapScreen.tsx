@@ -2,29 +2,20 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { TravelMap } from '../../components/layers/TravelMap';
-import type { MapHandle, MapProps } from '../../components/map/MapCanvas';
+import type { MapHandle } from '../../components/map/MapCanvas';
 import { SheetHost } from '../../components/ui/SheetHost';
 import { playHaptic } from '../../lib/feedback/haptics';
-import { getRouteFollower } from '../../lib/following/route-follower';
+import { useDrivingLayout } from '../../lib/following/driving-view';
 import { findPressedFeature, getMainMapStore, type MapSelection } from '../../lib/map/main-map-store';
-import { useMainCamera } from '../../lib/map/use-main-camera';
+import { HEADING_UP_SETTING, useMainCamera } from '../../lib/map/use-main-camera';
 import { useRuntime } from '../../lib/runtime/context';
 import type { Viewport } from '../../lib/services/map-renderer';
-import { useIsWideLayout } from '../../lib/theme/theme';
+import { useSetting } from '../../lib/settings/use-setting';
 import { SIZES, SPACING } from '../../lib/theme/tokens';
+import { DrivingDialogs, DrivingView } from './DrivingView';
 import { MapControls } from './MapControls';
 import { SelectionSheet } from './SelectionSheet';
 import { useMapFeatures } from './use-map-features';
-
-/** The route panel and the Record bar together. */
-const ROUTE_PANELS_HEIGHT = 200;
-
-function useRoutePanelPadding(): MapProps['cameraPadding'] {
-  const isFollowingRoute = useStore(getRouteFollower(useRuntime()).store, (state) => state.route !== null);
-  const isWide = useIsWideLayout();
-  if (!isFollowingRoute) return undefined;
-  return isWide ? { left: SIZES.sidePanel } : { bottom: ROUTE_PANELS_HEIGHT };
-}
 
 export function MapScreen(): ReactElement {
   const store = getMainMapStore(useRuntime());
@@ -33,9 +24,17 @@ export function MapScreen(): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
   const mapRef = useRef<MapHandle>(null);
   const [viewport, setViewport] = useState<Viewport | null>(null);
-  const { isLoaded, cameraTarget, saveViewport } = useMainCamera();
+  const isHeadingUp = useSetting(HEADING_UP_SETTING).value;
+  const { isLoaded, cameraTarget, saveViewport } = useMainCamera({ isHeadingUp });
   const { overlays, notice, hiddenPoiCategories } = useMapFeatures({ viewport, selection });
-  const routePanelPadding = useRoutePanelPadding();
+  const { isDriving, panel: drivingPanel } = useDrivingLayout();
+  // A sheet takes the panel's place.
+  const panel = selection ? null : drivingPanel;
+  const [panelSize, setPanelSize] = useState({ width: 0, height: 0 });
+  const panelInsets = {
+    left: panel === 'dashboard' ? panelSize.width : left,
+    bottom: panel === 'docked' ? panelSize.height : 0,
+  };
 
   function selectAtPoint(nextSelection: MapSelection | null): void {
     if (nextSelection) playHaptic('selection');
@@ -51,8 +50,7 @@ export function MapScreen(): ReactElement {
           cameraTarget={cameraTarget}
           overlays={overlays}
           hiddenPoiCategories={hiddenPoiCategories}
-          insets={{ top: top + SPACING.md + SIZES.drivingTarget, left, right }}
-          cameraPadding={selection ? undefined : routePanelPadding}
+          insets={{ top: top + SPACING.md + SIZES.drivingTarget, right, ...panelInsets, ...(panel === 'corner' && { left: panelSize.width }) }}
           isRotatable
           onViewportChange={(nextViewport) => {
             setViewport(nextViewport);
@@ -68,8 +66,12 @@ export function MapScreen(): ReactElement {
         mapBearingDeg={viewport?.bearingDeg ?? 0}
         viewBbox={viewport?.bbox}
         notice={notice}
+        layout={{ isDriving, panel }}
+        panelInsets={panelInsets}
         updateCamera={(computeChanges) => mapRef.current?.updateCamera(computeChanges)}
       />
+      {panel && <DrivingView panel={panel} onResize={setPanelSize} />}
+      <DrivingDialogs />
       {selection && <SelectionSheet selection={selection} onClose={() => setSelection(null)} />}
     </SheetHost>
   );

@@ -1,13 +1,11 @@
-import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { RecordingBar } from '../../components/recording/RecordingBar';
+import { PanelButton } from '../../components/following/PanelParts';
+import { RecordingBar, RecordingPanelButton } from '../../components/recording/RecordingBar';
 import { Button } from '../../components/ui/Button';
 import type { Database } from '../../lib/database/database';
 import { SOURCE_SETTING } from '../../lib/following/session';
-import { useCurrentLocation } from '../../lib/location/use-current-location';
-import { useKeepAwake } from '../../lib/location/use-keep-awake';
-import { useActiveRecording, useStartRecording } from '../../lib/recording/use-recording';
+import { useActiveRecording, useRecordingSession, useStartRecording } from '../../lib/recording/use-recording';
 import { useRuntime } from '../../lib/runtime/context';
 import { readSetting } from '../../lib/settings/settings';
 import { FLOATING_SHADOW, RADII, SPACING } from '../../lib/theme/tokens';
@@ -19,15 +17,23 @@ async function readFollowedTripId(database: Database): Promise<string | undefine
   return source?.kind === 'plan' ? (await readTrip(database, source.tripId))?.id : undefined;
 }
 
-export function RecordControl(): ReactElement {
+function useStartTripRecording(): ReturnType<typeof useStartRecording> {
   const { database } = useRuntime();
+  return useStartRecording(() => readFollowedTripId(database));
+}
+
+/** The driving panel's button, which starts a recording and then shows it. */
+export function RecordPanelButton({ isLarge }: { isLarge: boolean }): ReactElement {
+  const session = useRecordingSession();
+  const { mutate: startRecording } = useStartTripRecording();
+  if (session) return <RecordingPanelButton session={session} isLarge={isLarge} />;
+  return <PanelButton icon="radio-button-on" label="Record" isLarge={isLarge} onPress={startRecording} />;
+}
+
+export function RecordControl({ hidesSpeed }: { hidesSpeed: boolean }): ReactElement {
   const recording = useActiveRecording();
-  const { mutate: startRecording, isPending } = useStartRecording(() => readFollowedTripId(database));
-  const { permission } = useCurrentLocation();
-  const isFocused = useIsFocused();
-  // Without `always`, a sleeping screen would stop the recording, so it stays on under other screens too.
-  useKeepAwake(recording?.status === 'recording' && (isFocused || permission !== 'always'));
-  if (recording) return <RecordingBar />;
+  const { mutate: startRecording, isPending } = useStartTripRecording();
+  if (recording) return <RecordingBar hidesSpeed={hidesSpeed} />;
   return (
     <Button
       label="Record"

@@ -9,18 +9,19 @@ const DISPLAY_DURATION_MS = 20_000;
 /** The once-per-launch banner. Its time runs only while `canShow`. */
 export function useGuideBanner(canShow: boolean): NoticeProps | null {
   const store = getMainMapStore(useRuntime());
+  const { dismissGuideBanner } = store.getState();
   const isVisible = !useStore(store, (state) => state.isGuideBannerDismissed) && canShow;
   useEffect(() => {
     if (!isVisible) return;
-    const timer = setTimeout(() => store.setState({ isGuideBannerDismissed: true }), DISPLAY_DURATION_MS);
+    const timer = setTimeout(dismissGuideBanner, DISPLAY_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [isVisible, store]);
+  }, [isVisible, dismissGuideBanner]);
   return isVisible
     ? {
         message: 'Guide only – not turn-by-turn',
         tone: 'warning',
         icon: 'compass-outline',
-        onDismiss: () => store.setState({ isGuideBannerDismissed: true }),
+        onDismiss: dismissGuideBanner,
       }
     : null;
 }

@@ -1,0 +1,89 @@
+import type { LatLon } from '../api/common';
+import { measureBearingDeg, measureDistanceM, RADIANS_PER_DEGREE } from '../geo/distance';
+import { CAMP_KINDS } from '../pois/kinds';
+import type { Course, CourseService } from './course';
+import type { ServiceLocation } from './course-index';
+import type { CourseHazard } from './hazards';
+import { type Drive, type DriveOrigin, measureDrive, measureServiceDrive } from './progress';
+
+/** 50 km/h in a straight line, which allows for bends and gravel. */
+const DIRECT_SPEED_MPS = 50 / 3.6;
+/** The cosine of the largest angle from the heading that is ahead. */
+const MIN_AHEAD_ALIGNMENT = 0.5;
+/** A service stays listed this far past its turn-off. */
+const PASSED_TOLERANCE_M = 200;
+
+export interface ServiceAhead extends Drive {
+  service: ServiceLocation & { offsetM?: number };
+  /** Present without a course, when `distanceM` is a straight line. */
+  direct?: { bearingDeg: number; isAhead: boolean };
+}
+
+export interface HazardAhead extends Drive {
+  hazard: CourseHazard;
+  /** The traveller is inside it, and `distanceM` runs to its end. */
+  isEntered: boolean;
+}
+
+export type ItemAhead = ServiceAhead | HazardAhead;
+
+function compareDistances(first: Drive, second: Drive): number {
+  return first.distanceM - second.distanceM;
+}
+
+function keepFirstOfEach<Item>(items: Item[], getKey: (item: Item) => string): Item[] {
+  const keys = new Set<string>();
+  return items.filter((item) => !keys.has(getKey(item)) && keys.add(getKey(item)));
+}
+
+function getServiceKey({ service }: ServiceAhead): string {
+  return `${service.category}:${service.lat.toFixed(4)}:${service.lon.toFixed(4)}`;
+}
+
+export function isCamp({ category }: ServiceLocation): boolean {
+  return CAMP_KINDS.includes(category);
+}
+
+/** The next pass of each of `services`, by road distance. */
+export function listServicesAlong(course: Course, origin: DriveOrigin, services: readonly CourseService[]): ServiceAhead[] {
+  const items = services
+    .filter(({ startM }) => startM >= origin.alongM - PASSED_TOLERANCE_M)
+    .map((service) => ({ service, ...measureServiceDrive(course, origin, service) }));
+  return keepFirstOfEach(items.sort(compareDistances), getServiceKey);
+}
+
+/** Those in the direction of travel come first. Without a heading, every direction is ahead. */
+export function listServicesByHeading(
+  point: LatLon,
+  headingDeg: number | null,
+  services: readonly ServiceLocation[],
+): ServiceAhead[] {
+  const items = services.map((service) => {
+    const [distanceM, bearingDeg] = [measureDistanceM(point, service), measureBearingDeg(point, service)];
+    const alignment = Math.cos((bearingDeg - (headingDeg ?? bearingDeg)) * RADIANS_PER_DEGREE);
+    const direct = { bearingDeg, isAhead: alignment >= MIN_AHEAD_ALIGNMENT };
+    return { service, distanceM, durationS: distanceM / DIRECT_SPEED_MPS, direct };
+  });
+  items.sort(
+    (first, second) => Number(second.direct.isAhead) - Number(first.direct.isAhead) || compareDistances(first, second),
+  );
+  return keepFirstOfEach(items, getServiceKey);
+}
+
+export function listHazardsAhead(course: Course, origin: DriveOrigin, hazards: readonly CourseHazard[]): HazardAhead[] {
+  return hazards
+    .filter(({ endM }) => endM > origin.alongM)
+    .sort((first, second) => first.startM - second.startM)
+    .map((hazard) => {
+      const isEntered = hazard.startM <= origin.alongM;
+      return { hazard, isEntered, ...measureDrive(course, origin, isEntered ? hazard.endM : hazard.startM) };
+    });
+}
+
+/** The first of each kind of service and hazard, by distance. */
+export function listNextOfEachKind(services: ServiceAhead[], hazards: HazardAhead[]): ItemAhead[] {
+  return [
+    ...keepFirstOfEach(services, ({ service }) => (isCamp(service) ? 'camp' : service.category)),
+    ...keepFirstOfEach(hazards, ({ hazard }) => `${hazard.kind}:${hazard.condition?.hazard}:${hazard.condition?.effect}`),
+  ].sort(compareDistances);
+}

@@ -1,0 +1,91 @@
+import type { Course } from '@saltbush/core/following/course';
+import type { Progress } from '@saltbush/core/following/progress';
+import { formatDistance, formatDuration } from '@saltbush/core/format/units';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useDrivingDialog } from '../../lib/following/driving-view';
+import { useFollowerAction } from '../../lib/following/queries';
+import { SPACING } from '../../lib/theme/tokens';
+import { Button } from '../ui/Button';
+import { Icon, type IconName } from '../ui/Icon';
+import { Column, Row } from '../ui/Layout';
+import { ProgressBar } from '../ui/ProgressBar';
+import { Touchable } from '../ui/Touchable';
+import { formatFuelLine, type GuidanceFigures, useGuidanceFigures } from './guidance-figures';
+import { FigureCell, PanelButton, PanelText, QuantityText } from './PanelParts';
+
+export const AHEAD_ICON: IconName = { material: 'sign-direction' };
+
+/** A single total leaves room for its time. */
+function formatTotals(totals: GuidanceFigures['totals']): string {
+  const texts = totals.map(({ label, distanceM }) => `${label}: ${formatDistance(distanceM)}`);
+  const durationS = totals.length === 1 && totals[0]?.durationS;
+  return (durationS ? [...texts, formatDuration(durationS)] : texts).join(' · ');
+}
+
+export function FinishButton(): ReactElement {
+  const { mutate: runAction } = useFollowerAction();
+  return <Button label="Finish" variant="filled" isLarge onPress={() => runAction('stopFollowing')} />;
+}
+
+interface Props {
+  course: Course;
+  progress: Progress | null;
+  recordButton: ReactNode;
+}
+
+/** A phone's one panel for following and recording. */
+export function DrivingPanel({ course, progress, recordButton }: Props): ReactElement {
+  const { openDialog } = useDrivingDialog();
+  const { stopName, hasArrived, distance, times, totals, legFraction } = useGuidanceFigures(course, progress);
+  return (
+    <Row gap="md" style={styles.panel}>
+      <Touchable accessibilityHint="Opens the route’s options" onPress={() => openDialog({ kind: 'route' })} style={styles.summary}>
+        <Row gap="xs">
+          <PanelText variant="subheading">{stopName}</PanelText>
+          <Icon name="chevron-forward" size={16} color="onMapControlSecondary" />
+        </Row>
+        <Row gap="sm" justify="space-between" style={styles.figures}>
+          {hasArrived ? (
+            <PanelText variant="display" role="status">
+              You’ve arrived
+            </PanelText>
+          ) : (
+            <>
+              <QuantityText quantity={distance} variant={distance.value.length > 4 ? 'display' : 'figure'} unitVariant="heading" />
+              <Row gap="md">
+                {times.map((figure) => (
+                  <FigureCell key={figure.label} figure={figure} />
+                ))}
+              </Row>
+            </>
+          )}
+        </Row>
+        <ProgressBar label="Progress to the next stop" progress={legFraction} color="route" height={3} />
+        <Column style={styles.totals}>
+          {totals.length > 0 && <PanelText variant="smallStrong">{formatTotals(totals)}</PanelText>}
+          {progress && (
+            <PanelText variant="small" color="onMapControlSecondary">
+              {formatFuelLine(progress)}
+            </PanelText>
+          )}
+        </Column>
+      </Touchable>
+      <Column gap="sm">
+        {progress?.hasArrived ? (
+          <FinishButton />
+        ) : (
+          <PanelButton icon={AHEAD_ICON} label="Ahead" onPress={() => openDialog({ kind: 'ahead' })} />
+        )}
+        {recordButton}
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { paddingLeft: SPACING.lg, paddingRight: SPACING.md, paddingTop: 10, paddingBottom: SPACING.sm },
+  summary: { flex: 1 },
+  figures: { height: 52, marginBottom: SPACING.xs },
+  totals: { marginTop: SPACING.xs },
+});

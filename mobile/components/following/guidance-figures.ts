@@ -1,0 +1,75 @@
+import type { Course } from '@saltbush/core/following/course';
+import { type Drive, estimateArrival, type Progress } from '@saltbush/core/following/progress';
+import { formatClockTime } from '@saltbush/core/format/dates';
+import { formatCompassPoint, formatDistance, formatDuration, type Quantity, toDistanceQuantity } from '@saltbush/core/format/units';
+import { getDaylight } from '@saltbush/core/geo/daylight';
+import { getStopRole } from '@saltbush/core/routing/plan-days';
+import { formatBearing } from '@saltbush/core/routing/plan-text';
+import { useClock } from '../../lib/runtime/use-clock';
+
+export const ARRIVAL_CLOCK_INTERVAL_MS = 15_000;
+/** A longer drive is broken by a night, so it has no time of arrival. */
+export const MAX_ARRIVAL_DURATION_S = 14 * 3600;
+
+export interface Figure {
+  label: string;
+  value: string;
+  isWarning?: boolean;
+}
+
+export interface GuidanceFigures {
+  stopName: string;
+  /** The next stop is the destination and has been reached, or the traveller is at an overnight stop. */
+  hasArrived: boolean;
+  distance: Quantity;
+  /** Arrival and sunset. An unrouted line has a bearing in place of an arrival. */
+  times: Figure[];
+  /** The day's, when the trip continues beyond it, and then the trip's. */
+  totals: (Drive & { label: string })[];
+  /** How much of the way from the previous stop is driven, from 0 to 1. */
+  legFraction: number;
+}
+
+function listTimes({ nextStop: { stop, durationS }, directBearingDeg }: Progress, nowMs: number): Figure[] {
+  if (durationS !== null && durationS > MAX_ARRIVAL_DURATION_S)
+    return [{ label: 'Driving time', value: formatDuration(durationS) }];
+  const arrival = estimateArrival(stop, durationS, nowMs);
+  const sunsetMs = arrival ? arrival.sunsetMs : getDaylight(stop, nowMs)?.sunsetMs;
+  const sunset = sunsetMs ? [{ label: 'Sunset', value: formatClockTime(sunsetMs) }] : [];
+  if (directBearingDeg !== null)
+    return [{ label: 'Unrouted', value: `${formatCompassPoint(directBearingDeg)} ${formatBearing(directBearingDeg)}` }, ...sunset];
+  if (!arrival) return sunset;
+  const { timeMs, isAfterDark } = arrival;
+  return [{ label: isAfterDark ? 'After dark' : 'Arrive', value: formatClockTime(timeMs), isWarning: isAfterDark }, ...sunset];
+}
+
+export function useGuidanceFigures(course: Course, progress: Progress | null): GuidanceFigures {
+  const nowMs = useClock(ARRIVAL_CLOCK_INTERVAL_MS);
+  if (!progress) {
+    const totals = [{ label: 'Trip', distanceM: course.lengthM, durationS: null }];
+    const distance = { value: '–', unit: 'km' };
+    return { stopName: 'Waiting for GPS…', hasArrived: false, distance, times: [], totals, legFraction: 0 };
+  }
+  const { nextStop, previousStop, dayEnd, destination, alongM } = progress;
+  const isAtCamp = progress.isAtPreviousStop && previousStop.alongM > 0 && getStopRole(previousStop) === 'overnight';
+  const { dayOrdinal } = dayEnd.stop;
+  const dayLabel = dayOrdinal ? `Day ${dayOrdinal}` : 'Next camp';
+  const totals = [
+    ...(dayEnd.stop === destination.stop ? [] : [{ ...dayEnd, label: dayLabel }]),
+    { ...destination, label: dayOrdinal && dayEnd.stop === destination.stop ? 'Last day' : 'Trip' },
+  ];
+  const hasArrived = progress.hasArrived || isAtCamp;
+  return {
+    stopName: (isAtCamp && !progress.hasArrived ? previousStop : nextStop.stop).label,
+    hasArrived,
+    distance: toDistanceQuantity(nextStop.distanceM),
+    times: listTimes(progress, nowMs),
+    totals: progress.hasArrived ? [] : totals,
+    legFraction: hasArrived ? 1 : (alongM - previousStop.alongM) / (nextStop.stop.alongM - previousStop.alongM || 1),
+  };
+}
+
+export function formatFuelLine({ fuelAhead, fuelBehind }: Progress): string {
+  const ahead = fuelAhead ? `Fuel ${formatDistance(fuelAhead.distanceM)} ahead` : 'No fuel known ahead';
+  return fuelBehind ? `${ahead} · ${formatDistance(fuelBehind.distanceM)} behind` : ahead;
+}

@@ -1,0 +1,98 @@
+import type { Route } from '@saltbush/core/api/routing';
+import { type Course, type CourseSpan, isNamedStop, sliceCourseLine } from '@saltbush/core/following/course';
+import {
+  type RoutedChange,
+  findFuelGapAhead,
+  findWayRound,
+  findWayToCourse,
+  type RouteBetween,
+} from '@saltbush/core/following/detour';
+import { createAvoidedStretch } from '@saltbush/core/routing/avoided-stretches';
+import { createPlanOptions, pickPlanOptions, type Plan } from '@saltbush/core/routing/plan';
+import { ApiError } from '../api/errors';
+import { findRoute } from '../routing/find-route';
+import type { Runtime } from '../runtime/runtime';
+import { type ActiveRoute, applyChange } from './active-route';
+import type { Guidance } from './route-follower';
+
+/** A stretch with a line is matched by its geometry alone, so any valid id will do. */
+const UNKNOWN_TRACK_ID = 'w1';
+
+/** `blockage` is known only to the traveller. The router already knows an `obstacle`: a closure or a one-way road. */
+export type DetourRequest =
+  { kind: 'blockage' | 'obstacle'; span: CourseSpan } | { kind: 'return'; target: 'route' | 'stop' };
+
+export interface Detour {
+  /** The route that `change` applies to. */
+  route: ActiveRoute;
+  change: RoutedChange;
+  /** Compared with the part of the course that it replaces. */
+  extraM: number;
+  extraS: number;
+  fuelGap: ReturnType<typeof findFuelGapAhead>;
+  missedStopNames: string[];
+}
+
+function createBlockedStretch(course: Course, span: CourseSpan): Plan['avoidedStretches'][number] {
+  return createAvoidedStretch(UNKNOWN_TRACK_ID, 'Blocked road', sliceCourseLine(course, span));
+}
+
+function usesAvoidedStretch({ warnings }: Route): boolean {
+  return warnings.some(({ code, kind }) => code === 'preference_unmet' && kind === 'avoided_stretch');
+}
+
+/** Routes for today with the plan's options, and keeps off every road that was found blocked earlier. */
+function createRouter(runtime: Runtime, { route, progress }: Guidance, request: DetourRequest, signal?: AbortSignal): RouteBetween {
+  const { course, plan, changes } = route;
+  const planOptions = plan ? pickPlanOptions(plan) : { ...createPlanOptions([]), profile: 'offroad' as const };
+  const blockedStretches = [
+    ...(changes.findLast((change) => change.plan?.details)?.plan?.avoidedStretches ?? []),
+    ...(request.kind === 'blockage' ? [createBlockedStretch(course, request.span)] : []),
+  ];
+  const legEnd = route.isReversed ? progress.previousStop : progress.nextStop.stop;
+  return async (from, to) => {
+    const options = { ...planOptions, stops: [from, to], profile: legEnd.profile ?? planOptions.profile, departureDate: null };
+    const routeAvoiding = (avoidedStretches: Plan['avoidedStretches']): Promise<Route> =>
+      findRoute(runtime, { ...options, avoidedStretches }, signal);
+    let found = await routeAvoiding([...planOptions.avoidedStretches, ...blockedStretches]);
+    if (blockedStretches.length > 0 && usesAvoidedStretch(found)) {
+      // The router weighs a blocked road like one that the plan merely avoids, so the plan's give way first.
+      if (planOptions.avoidedStretches.length > 0) found = await routeAvoiding(blockedStretches);
+      if (usesAvoidedStretch(found))
+        throw new ApiError(422, { code: 'no_route', message: 'Every route uses a blocked road.' });
+      found.warnings.unshift({ code: 'preference_unmet', kind: 'avoided_stretch' });
+    }
+    return { ...options, avoidedStretches: blockedStretches, route: found };
+  };
+}
+
+/** Null when no mapped road offers a way. Rejects when the roads are neither downloaded nor reachable. */
+export async function findDetour(
+  runtime: Runtime,
+  guidance: Guidance,
+  request: DetourRequest,
+  signal?: AbortSignal,
+): Promise<Detour | null> {
+  const { route, progress } = guidance;
+  const { course } = route;
+  const routeBetween = createRouter(runtime, guidance, request, signal);
+  try {
+    const change = await (request.kind === 'return'
+      ? findWayToCourse(course, progress, request.target, routeBetween)
+      : findWayRound(course, progress, request.span, route.isReversed || course.isRecorded, routeBetween));
+    const { course: changed, resumeM } = await applyChange(runtime.database, course, change);
+    return {
+      route,
+      change,
+      extraM: changed.lengthM - resumeM - (course.lengthM - change.span.startM),
+      extraS: changed.durationsS.at(-1)! - course.durationsS.at(-1)!,
+      fuelGap: findFuelGapAhead(changed, resumeM),
+      missedStopNames: course.stops
+        .filter((stop) => isNamedStop(stop) && stop.alongM > change.span.startM && stop.alongM < change.span.endM)
+        .map(({ label }) => label),
+    };
+  } catch (error) {
+    if (error instanceof ApiError && error.status === 422) return null;
+    throw error;
+  }
+}

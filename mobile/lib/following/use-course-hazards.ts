@@ -1,0 +1,29 @@
+import { type Course, toCourseRoute } from '@saltbush/core/following/course';
+import { type CourseHazard, listMappedHazards, toConditionHazard } from '@saltbush/core/following/hazards';
+import { listNewClosures } from '@saltbush/core/conditions/route-conditions';
+import { useMemo } from 'react';
+import { useRouteConditions } from '../routing/use-route-conditions';
+import { useClock } from '../runtime/use-clock';
+import { useOneWayHazards } from './queries';
+
+const CLOCK_INTERVAL_MS = 600_000;
+
+/** Every hazard of `course` today, in no order. */
+export function useCourseHazards(course: Course | undefined): CourseHazard[] {
+  const nowMs = useClock(CLOCK_INTERVAL_MS);
+  const plan = useMemo(
+    () => (course ? { stops: course.stops, route: toCourseRoute(course), departureDate: null } : null),
+    [course],
+  );
+  const passes = useRouteConditions(plan, { isDriving: true });
+  const oneWayHazards = useOneWayHazards();
+  return useMemo(() => {
+    if (!course || !plan) return [];
+    const closures = new Set(listNewClosures(plan.route, passes));
+    return [
+      ...passes.map((pass) => toConditionHazard(pass, closures.has(pass))),
+      ...listMappedHazards(course, nowMs),
+      ...(oneWayHazards ?? []),
+    ];
+  }, [course, plan, passes, oneWayHazards, nowMs]);
+}
