@@ -5,7 +5,16 @@ import { createStop } from '@saltbush/core/routing/plan';
 import { addApprovedReport } from '../../dev/seed/conditions/approved-report';
 import { getButton, getVisibleText } from '../support/app-actions';
 import { expect, test } from '../support/fixtures';
-import { driveTo, followPlan, getDrivingPanel, openRouteOptions, OUT_AND_BACK_STOPS, routePlan, setTimeBeforeSunset, THREE_DAY_STOPS } from '../support/following-actions';
+import {
+  driveTo,
+  followPlan,
+  getDrivingPanel,
+  openRouteOptions,
+  OUT_AND_BACK_STOPS,
+  routePlan,
+  setTimeBeforeSunset,
+  THREE_DAY_STOPS,
+} from '../support/following-actions';
 import { evaluateOnMap, expectRenderedFeature } from '../support/map-actions';
 import { downloadArea, restartOffline, waitForBackboneReady } from '../support/offline-actions';
 import { getStatistic, pickPlace, setFuelRange } from '../support/planner-actions';
@@ -13,11 +22,17 @@ import { findPoi } from '../support/poi-actions';
 
 /** The figures on the panel are rounded to 100 m, and `label` precedes one of them. */
 async function expectDistance(panel, label, expectedM) {
-  const readDistanceKm = async () => Number((await panel.textContent()).match(new RegExp(`${label}\\D*([\\d.]+) km`))?.[1]);
-  await expect.poll(async () => Math.abs((await readDistanceKm()) - expectedM / 1000)).toBeLessThan(expectedM < 99_000 ? 0.3 : 0.8);
+  const readDistanceKm = async () =>
+    Number((await panel.textContent()).match(new RegExp(`${label}\\D*([\\d.]+) km`))?.[1]);
+  await expect
+    .poll(async () => Math.abs((await readDistanceKm()) - expectedM / 1000))
+    .toBeLessThan(expectedM < 99_000 ? 0.3 : 0.8);
 }
 
-test('drives two days of a plan offline, goes round a blocked road and reaches the camp', async ({ page, backend }) => {
+test('drives two days of a plan offline, goes round a blocked road and reaches the camp', async ({
+  page,
+  backend,
+}) => {
   test.slow();
   const { course } = await followPlan(page, backend, THREE_DAY_STOPS);
   const [, firstCamp, secondCamp] = course.stops;
@@ -35,12 +50,16 @@ test('drives two days of a plan offline, goes round a blocked road and reaches t
     await expectDistance(panel, 'Day 1:', firstCamp.alongM - 20_000);
     await expectDistance(panel, 'Trip:', course.lengthM - 20_000);
     await expect(panel).toContainText(`Arrive${formatClockTime(sunsetMs)}Sunset`);
-    await expect(page.getByRole('group', { name: 'Current road' })).toContainText(/Flinders Ranges Way.*Sealed/);
+    await expect(page.getByRole('group', { name: 'Current road' })).toContainText(
+      /Flinders Ranges Way.*Sealed/,
+    );
     await expectRenderedFeature(page, { layerId: 'course-near-arrows' });
     await getButton(page, /Turn the map heading up/).click();
     await expect.poll(() => evaluateOnMap(page, (map) => map.getBearing())).toBeGreaterThan(5);
     await getButton(panel, 'Ahead').click();
-    await expect(dialog).toContainText(/Before dark.*Rawnsley Park Station.*Wilpena Pound Campground.*After dark/);
+    await expect(dialog).toContainText(
+      /Before dark.*Rawnsley Park Station.*Wilpena Pound Campground.*After dark/,
+    );
     await getButton(page, 'Close').click();
     await getButton(panel, 'Record').click();
     await getButton(page, 'Back').click();
@@ -51,9 +70,13 @@ test('drives two days of a plan offline, goes round a blocked road and reaches t
 
   const blockedM = firstCamp.alongM + 18_000;
   const blockedLine = sliceCourseLine(course, { startM: blockedM + 100, endM: blockedM + 160 });
-  const { course: detour } = await routePlan(backend, [createStop('point', getCoursePoint(course, blockedM)), THREE_DAY_STOPS[2]], {
-    avoidedStretches: [createAvoidedStretch('w1', 'Blocked', blockedLine)],
-  });
+  const { course: detour } = await routePlan(
+    backend,
+    [createStop('point', getCoursePoint(course, blockedM)), THREE_DAY_STOPS[2]],
+    {
+      avoidedStretches: [createAvoidedStretch('w1', 'Blocked', blockedLine)],
+    },
+  );
 
   await test.step('day two resumes after a restart, and previews the way round', async () => {
     await setTimeBeforeSunset(page, secondCamp, 2, 45);
@@ -64,7 +87,11 @@ test('drives two days of a plan offline, goes round a blocked road and reaches t
     await openRouteOptions(page);
     await getButton(page, 'Road blocked ahead').click();
     await expect(dialog).toContainText(/Longest without fuel.*is unrated.*Closures updated \d+ days? ago/);
-    await expectDistance(getStatistic(page, 'Extra distance'), '^', detour.lengthM - (secondCamp.alongM - blockedM));
+    await expectDistance(
+      getStatistic(page, 'Extra distance'),
+      '^',
+      detour.lengthM - (secondCamp.alongM - blockedM),
+    );
     await page.getByRole('switch', { name: 'Report it to other travellers' }).click();
     await getButton(page, 'Take this way').click();
   });
@@ -101,5 +128,7 @@ test('warns of a closure ahead, and resumes the plan after a side trip routed fr
   await openRouteOptions(page);
   await getButton(page, 'Stop following').click();
   await expect(panel).toContainText('Wilpena Pound Campground');
-  await expect(page.getByRole('alert').filter({ hasText: 'Closed ahead' })).toContainText('Flinders Ranges Way was reported closed');
+  await expect(page.getByRole('alert').filter({ hasText: 'Closed ahead' })).toContainText(
+    'Flinders Ranges Way was reported closed',
+  );
 });

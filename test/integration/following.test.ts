@@ -1,7 +1,7 @@
 import { listHazardsAhead, listNextOfEachKind, listServicesAlong } from '@saltbush/core/following/ahead';
 import { getCoursePoint } from '@saltbush/core/following/course';
 import { createPlanCourse } from '@saltbush/core/following/create-course';
-import { listMappedHazards } from '@saltbush/core/following/hazards';
+import { listBlockageHazards, listMappedHazards } from '@saltbush/core/following/hazards';
 import { listOneWayHazards } from '@saltbush/core/following/one-way';
 import { containsPoint } from '@saltbush/core/geo/bbox';
 import { toLatLon } from '@saltbush/core/geo/distance';
@@ -14,7 +14,7 @@ import { createTestServer } from '@saltbush/server/testing/test-server';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { buildSampleMap } from '../../dev/seed/map/build-map';
 import { readSeedData } from '../../dev/seed/map/seed-data';
-import { findDetour } from '../../mobile/lib/following/detours';
+import { findDetour, listBlockedStretches } from '../../mobile/lib/following/detours';
 import { getRouteFollower } from '../../mobile/lib/following/route-follower';
 import { createDownloadedDevice } from '../support/downloaded-device';
 import { assertSimulatedDrives } from '../support/simulated-drives';
@@ -51,10 +51,17 @@ beforeAll(async () => {
   const isInFlinders = (position) => containsPoint(FLINDERS_BBOX, toLatLon(position));
   await importFixtureMap(server.context, [
     ...points.flatMap(({ position, tags }) => (isInFlinders(position) ? { point: position, tags } : [])),
-    ...lines.flatMap(({ positions, tags }) => (tags.highway && positions.some(isInFlinders) ? { line: positions, tags } : [])),
+    ...lines.flatMap(({ positions, tags }) =>
+      tags.highway && positions.some(isInFlinders) ? { line: positions, tags } : [],
+    ),
     ...EXTRA_ROADS,
   ]);
-  const region = { name: 'Flinders', productId: 'touring', tilesetIds: ['base'], cells: listCellsInBbox(FLINDERS_BBOX) };
+  const region = {
+    name: 'Flinders',
+    productId: 'touring',
+    tilesetIds: ['base'],
+    cells: listCellsInBbox(FLINDERS_BBOX),
+  };
   device = await createDownloadedDevice(await server.app.listen({ host: '127.0.0.1', port: 0 }), region);
 }, 240_000);
 afterAll(() => server.close());
@@ -117,7 +124,11 @@ async function startDrive(stops, overrides) {
 const createBlockage = (alongM) => ({ kind: 'blockage', span: { startM: alongM + 100, endM: alongM + 160 } });
 
 test('progress is right on seeded tours with side trips, noise, lost fixes and restarts', async () => {
-  await assertSimulatedDrives([HAWKER, WILPENA, BRACHINA, STORE, MORALANA, CANYON, WARCOWIE], routeStops, Number(process.env.RUNS ?? 25));
+  await assertSimulatedDrives(
+    [HAWKER, WILPENA, BRACHINA, STORE, MORALANA, CANYON, WARCOWIE],
+    routeStops,
+    Number(process.env.RUNS ?? 25),
+  );
 }, 240_000);
 
 test('a side trip at km 31 leaves Wilpena next, and distances include the side road', async () => {
@@ -141,7 +152,10 @@ test('a drive to the caravan park and back does not end a loop', async () => {
   const drive = await startDrive([HAWKER, WILPENA, BRACHINA, HAWKER]);
   const driveBack = await drive.driveTo(CARAVAN_PARK);
   expect((await drive.restart()).nextStop.stop.label).toBe('Wilpena');
-  expect(driveBack()).toMatchObject({ hasArrived: false, destination: { distanceM: closeToKm(drive.plan.route.distanceM) } });
+  expect(driveBack()).toMatchObject({
+    hasArrived: false,
+    destination: { distanceM: closeToKm(drive.plan.route.distanceM) },
+  });
 });
 
 test('skipping a stop leaves out its spur, and can be undone', async () => {
@@ -176,7 +190,10 @@ test('a plan dated July reports its seasonal closure only when followed in the c
     listMappedHazards(drive.getState().route.course, Date.parse(date)).filter((hazard) => hazard.isObstacle);
   expect(listObstacles('2031-07-01')).toEqual([]);
   expect(listObstacles('2031-01-10')).toMatchObject([
-    { startM: closeToKm(drive.plan.route.distanceM - 1_900), description: expect.stringMatching(/^Summer Road is closed/) },
+    {
+      startM: closeToKm(drive.plan.route.distanceM - 1_900),
+      description: expect.stringMatching(/^Summer Road is closed/),
+    },
   ]);
 });
 
@@ -185,13 +202,19 @@ test('turning back retraces the route, and reroutes only its one-way part', asyn
   const { distanceM } = drive.plan.route;
   drive.driveBetween(0, distanceM - 500);
   expect((await drive.runAction('reverseDirection')).destination.distanceM).toBeCloseTo(distanceM - 500, -2);
-  const store = new GraphStore((fileId) => drive.runtime.services.chunkStorage.readFile(getRoadFilePath(fileId)), 1e7);
-  const listHazards = () => listOneWayHazards(drive.getState().route.course, { startM: 0, endM: Infinity }, store);
+  const store = new GraphStore(
+    (fileId) => drive.runtime.services.chunkStorage.readFile(getRoadFilePath(fileId)),
+    1e7,
+  );
+  const listHazards = () =>
+    listOneWayHazards(drive.getState().route.course, { startM: 0, endM: Infinity }, store);
   const hazards = await listHazards();
   expect(hazards).toMatchObject([{ description: 'Up Road is one-way against you.' }]);
 
   const { route, change } = await drive.findDetour({ kind: 'obstacle', span: hazards[0] });
-  expect(listRoadNames(change.plan.route.segments.filter((segment) => segment.distanceM > 50))).toEqual(['Down Road']);
+  expect(listRoadNames(change.plan.route.segments.filter((segment) => segment.distanceM > 50))).toEqual([
+    'Down Road',
+  ]);
   await drive.runAction('takeDetour', route, change);
   expect(await listHazards()).toEqual([]);
 });
@@ -211,22 +234,40 @@ test('a blocked road gets a way round with no signal, which survives a restart a
   expect(destination.distanceM).toBeLessThan(nextStop.stop.alongM - 20_000);
 });
 
+test('a blockage is an obstacle again on the way home, with its own way round', async () => {
+  const drive = await startDrive([HAWKER, WILPENA, HAWKER]);
+  const listHazards = ({ route } = drive.getState()) => listBlockageHazards(route.course, listBlockedStretches(route));
+  drive.driveBetween(0, 15_000);
+  const outward = await drive.findDetour(createBlockage(15_000));
+  expect(outward.fuelGap).toMatchObject({ from: { name: 'Hawker Motors' }, to: { name: STORE.label } });
+  const { nextStop } = await drive.runAction('takeDetour', outward.route, outward.change);
+  const [span] = listHazards();
+  expect(drive.getState().route.course.lengthM - span.startM).toEqual(closeToKm(15_000));
+
+  const homeward = await drive.findDetour({ kind: 'obstacle', span });
+  expect((await drive.runAction('takeDetour', homeward.route, homeward.change)).nextStop.distanceM).toBeCloseTo(nextStop.distanceM);
+  expect(listHazards()).toEqual([]);
+});
+
 test('a blocked dead end has no way round', async () => {
   const drive = await startDrive([HAWKER, WILPENA]);
   const { alongM } = drive.driveBetween(0, drive.plan.route.distanceM - 2_000);
   expect(await drive.findDetour(createBlockage(alongM))).toBeNull();
 });
 
-test.each(['route', 'stop'])('from off the route, the way to the %s joins it at the junction', async (target) => {
-  const drive = await startDrive([HAWKER, WILPENA, HAWKER]);
-  await drive.driveTo(STORE);
-  const { route, change } = await drive.findDetour({ kind: 'return', target });
-  expect(change.plan.route.distanceM).toBeLessThan(5_000);
-  expect(await drive.runAction('takeDetour', route, change)).toMatchObject({
-    offRoute: null,
-    nextStop: { distanceM: closeToKm((await routeStops([STORE, WILPENA])).route.distanceM) },
-  });
-});
+test.each(['route', 'stop'])(
+  'from off the route, the way to the %s joins it at the junction',
+  async (target) => {
+    const drive = await startDrive([HAWKER, WILPENA, HAWKER]);
+    await drive.driveTo(STORE);
+    const { route, change } = await drive.findDetour({ kind: 'return', target });
+    expect(change.plan.route.distanceM).toBeLessThan(5_000);
+    expect(await drive.runAction('takeDetour', route, change)).toMatchObject({
+      offRoute: null,
+      nextStop: { distanceM: closeToKm((await routeStops([STORE, WILPENA])).route.distanceM) },
+    });
+  },
+);
 
 test('Ahead lists the next of each kind by road distance', async () => {
   const drive = await startDrive([HAWKER, WILPENA, BRACHINA]);

@@ -23,7 +23,9 @@ async function captureTablet(page, name) {
 
 test('following', async ({ page, backend }) => {
   // Chromium's emulated positions have no speed.
-  await page.addInitScript(() => Object.defineProperty(GeolocationCoordinates.prototype, 'speed', { value: 24 }));
+  await page.addInitScript(() =>
+    Object.defineProperty(GeolocationCoordinates.prototype, 'speed', { value: 24 }),
+  );
   // A moving fix goes stale within seconds, and Chromium reports only changes.
   await page.addInitScript(() => {
     const watchPosition = navigator.geolocation.watchPosition.bind(navigator.geolocation);

@@ -14,7 +14,12 @@ const HAWKER = createStop('town', { lat: -31.8886, lon: 138.4206 }, 'Hawker');
 const WILPENA = createStop('poi', { lat: -31.526, lon: 138.604 }, 'Wilpena Pound Campground');
 const TEAMSTERS = createStop('poi', { lat: -31.338, lon: 138.549 }, 'Teamsters Campground');
 export const OUT_AND_BACK_STOPS = [HAWKER, WILPENA, HAWKER];
-export const THREE_DAY_STOPS = [HAWKER, { ...WILPENA, nightCount: 1 }, { ...TEAMSTERS, nightCount: 1 }, HAWKER];
+export const THREE_DAY_STOPS = [
+  HAWKER,
+  { ...WILPENA, nightCount: 1 },
+  { ...TEAMSTERS, nightCount: 1 },
+  HAWKER,
+];
 
 export function getDrivingPanel(page) {
   return page.getByRole('region', { name: 'Active route' });
@@ -34,7 +39,12 @@ export async function routePlan(backend, stops, overrides) {
 export async function followPlan(page, backend, stops) {
   const plan = await routePlan(backend, stops);
   const account = await backend.createAccount();
-  const record = { id: randomUUID(), updatedAt: new Date().toISOString(), deleted: false, baseRevision: null };
+  const record = {
+    id: randomUUID(),
+    updatedAt: new Date().toISOString(),
+    deleted: false,
+    baseRevision: null,
+  };
   const body = {
     trips: [{ ...record, name: 'Wilpena and back', notes: '', state: 'planned' }],
     routePlans: [{ ...record, tripId: record.id, ...encodePlan(plan) }],
@@ -43,7 +53,10 @@ export async function followPlan(page, backend, stops) {
   await page.goto('sign-in');
   await submitSignIn(page, backend, account.user.email);
   await openTab(page, 'Trips');
-  await page.getByRole('button', { name: /Wilpena and back/ }).first().click();
+  await page
+    .getByRole('button', { name: /Wilpena and back/ })
+    .first()
+    .click();
   await getButton(page, 'Follow').click();
   await getButton(page, 'Follow the plan').click();
   await expect(getDrivingPanel(page)).toContainText(stops[1].label);
@@ -55,7 +68,14 @@ export async function driveTo(page, course, alongM) {
   for (const remainingM of [80, 0]) {
     const position = toPosition(getCoursePoint(course, alongM - remainingM));
     await moveDeviceTo(page, position);
-    await expect.poll(() => evaluateOnMap(page, (map) => map.getSource('position')?.serialize().data.features[0]?.geometry.coordinates)).toEqual(position);
+    await expect
+      .poll(() =>
+        evaluateOnMap(
+          page,
+          (map) => map.getSource('position')?.serialize().data.features[0]?.geometry.coordinates,
+        ),
+      )
+      .toEqual(position);
   }
 }
 

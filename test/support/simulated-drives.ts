@@ -68,7 +68,12 @@ async function assertDrive({ shape, stops, stepM, noiseM, events }, routeStops) 
     const { kind, distanceM, target } = pendingEvents.shift();
     const point = getCoursePoint(course, alongM);
     // An excursion that comes to the next stop has visited it.
-    const mayReachStop = measureDistanceM(point, course.stops.find((stop) => stop.alongM > alongM)) < distanceM + 500;
+    const mayReachStop =
+      measureDistanceM(
+        point,
+        course.stops.find((stop) => stop.alongM > alongM),
+      ) <
+      distanceM + 500;
     if (kind === 'restart') {
       matcher = new CourseMatcher(course, matcherStateSchema.parse(JSON.parse(JSON.stringify(state))));
       continue;
@@ -79,7 +84,8 @@ async function assertDrive({ shape, stops, stepM, noiseM, events }, routeStops) 
       const lostM = Math.max(0, Math.min(10 * distanceM, limitM - alongM - 2 * RECOVERY_DISTANCE_M));
       alongM += lostM;
       t += (lostM / SPEED_MPS) * 1000;
-    } else if (kind === 'backtrack' && !mayReachStop) driveOutAndBack(course, alongM, -Math.min(alongM, distanceM));
+    } else if (kind === 'backtrack' && !mayReachStop)
+      driveOutAndBack(course, alongM, -Math.min(alongM, distanceM));
     else if (!mayReachStop) {
       const sideTrip = await createPlanCourse(await routeStops([createStop('point', point), target]));
       driveOutAndBack(sideTrip, 0, Math.min(sideTrip.lengthM, distanceM));

@@ -45,7 +45,11 @@ export function isCamp({ category }: ServiceLocation): boolean {
 }
 
 /** The next pass of each of `services`, by road distance. */
-export function listServicesAlong(course: Course, origin: DriveOrigin, services: readonly CourseService[]): ServiceAhead[] {
+export function listServicesAlong(
+  course: Course,
+  origin: DriveOrigin,
+  services: readonly CourseService[],
+): ServiceAhead[] {
   const items = services
     .filter(({ startM }) => startM >= origin.alongM - PASSED_TOLERANCE_M)
     .map((service) => ({ service, ...measureServiceDrive(course, origin, service) }));
@@ -65,12 +69,17 @@ export function listServicesByHeading(
     return { service, distanceM, durationS: distanceM / DIRECT_SPEED_MPS, direct };
   });
   items.sort(
-    (first, second) => Number(second.direct.isAhead) - Number(first.direct.isAhead) || compareDistances(first, second),
+    (first, second) =>
+      Number(second.direct.isAhead) - Number(first.direct.isAhead) || compareDistances(first, second),
   );
   return keepFirstOfEach(items, getServiceKey);
 }
 
-export function listHazardsAhead(course: Course, origin: DriveOrigin, hazards: readonly CourseHazard[]): HazardAhead[] {
+export function listHazardsAhead(
+  course: Course,
+  origin: DriveOrigin,
+  hazards: readonly CourseHazard[],
+): HazardAhead[] {
   return hazards
     .filter(({ endM }) => endM > origin.alongM)
     .sort((first, second) => first.startM - second.startM)
@@ -84,6 +93,9 @@ export function listHazardsAhead(course: Course, origin: DriveOrigin, hazards: r
 export function listNextOfEachKind(services: ServiceAhead[], hazards: HazardAhead[]): ItemAhead[] {
   return [
     ...keepFirstOfEach(services, ({ service }) => (isCamp(service) ? 'camp' : service.category)),
-    ...keepFirstOfEach(hazards, ({ hazard }) => `${hazard.kind}:${hazard.condition?.hazard}:${hazard.condition?.effect}`),
+    ...keepFirstOfEach(
+      hazards,
+      ({ hazard }) => `${hazard.kind}:${hazard.condition?.hazard}:${hazard.condition?.effect}`,
+    ),
   ].sort(compareDistances);
 }

@@ -37,13 +37,20 @@ function createCourseIndex(course: Course): CourseIndex {
   // The boxes are in Web Mercator, where a radius is the same in every direction.
   const blocks = new Flatbush(Math.ceil((positions.length - 1) / BLOCK_EDGE_COUNT));
   for (let start = 0; start < positions.length - 1; start += BLOCK_EDGE_COUNT) {
-    const [west, south, east, north] = computeBbox(positions.slice(start, start + BLOCK_EDGE_COUNT + 1)) as Bbox;
+    const [west, south, east, north] = computeBbox(
+      positions.slice(start, start + BLOCK_EDGE_COUNT + 1),
+    ) as Bbox;
     const [min, max] = [projectToWorld({ lat: north, lon: west }), projectToWorld({ lat: south, lon: east })];
     blocks.add(min.x, min.y, max.x, max.y);
   }
   blocks.finish();
 
-  function projectOntoBlocks(point: LatLon, span: CourseSpan, maxBlockCount: number, radiusM: number): Projection[] {
+  function projectOntoBlocks(
+    point: LatLon,
+    span: CourseSpan,
+    maxBlockCount: number,
+    radiusM: number,
+  ): Projection[] {
     const firstEdge = findEdgePosition(course, span.startM + EPSILON_M).edgeIndex;
     const lastEdge = Math.max(firstEdge, findEdgePosition(course, span.endM - EPSILON_M).edgeIndex);
     const overlapsSpan = (block: number): boolean =>
@@ -54,7 +61,11 @@ function createCourseIndex(course: Course): CourseIndex {
     for (const block of blocks.neighbors(x, y, maxBlockCount, radiusM / metresPerUnit, overlapsSpan)) {
       const endEdge = Math.min(lastEdge + 1, (block + 1) * BLOCK_EDGE_COUNT);
       for (let edgeIndex = Math.max(firstEdge, block * BLOCK_EDGE_COUNT); edgeIndex < endEdge; edgeIndex++) {
-        const { fraction, offsetM } = projectOntoStep(point, positions[edgeIndex]!, positions[edgeIndex + 1]!);
+        const { fraction, offsetM } = projectOntoStep(
+          point,
+          positions[edgeIndex]!,
+          positions[edgeIndex + 1]!,
+        );
         const alongM = interpolateTotal(distancesM, { edgeIndex, fraction });
         projections.push({ edgeIndex, fraction, offsetM, alongM });
       }
@@ -91,7 +102,11 @@ export function getCourseIndex(course: Course): CourseIndex {
 export type ServiceLocation = Omit<CourseService, keyof CourseSpan | 'offsetM'>;
 
 /** Lists each of `services` once for each time that the course passes within `radiusM` of it. */
-export function locateServices(course: Course, services: readonly ServiceLocation[], radiusM: number): CourseService[] {
+export function locateServices(
+  course: Course,
+  services: readonly ServiceLocation[],
+  radiusM: number,
+): CourseService[] {
   const index = getCourseIndex(course);
   return services.flatMap((service) => {
     const passes: Projection[] = [];

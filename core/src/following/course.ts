@@ -65,7 +65,7 @@ export function interpolateTotal(totals: readonly number[], { edgeIndex, fractio
 /** Clamps `alongM` to the course. */
 export function findEdgePosition({ distancesM }: Course, alongM: number): EdgePosition {
   let low = 0;
-  for (let high = distancesM.length - 2; low < high; ) {
+  for (let high = distancesM.length - 2; low < high;) {
     const middle = (low + high + 1) >> 1;
     if (distancesM[middle]! <= alongM) low = middle;
     else high = middle - 1;
@@ -108,7 +108,9 @@ export function reverseCourse(course: Course): Course {
     distancesM: reverseTotals(course.distancesM),
     durationsS: reverseTotals(course.durationsS),
     unroutedDistancesM: reverseTotals(course.unroutedDistancesM),
-    stops: course.stops.map(({ dayOrdinal, ...stop }) => ({ ...stop, alongM: lengthM - stop.alongM })).reverse(),
+    stops: course.stops
+      .map(({ dayOrdinal, ...stop }) => ({ ...stop, alongM: lengthM - stop.alongM }))
+      .reverse(),
     roads: reverseSpans(course.roads),
     services: reverseSpans(course.services),
     warnings: reverseSpans(course.warnings),

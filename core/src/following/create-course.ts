@@ -107,21 +107,22 @@ export async function createPlanCourse(plan: Plan, fuelType?: VehicleFuelType | 
   const legEndsM = new Map(parts.map(({ legIndex }, index) => [legIndex, spans[index]!.endM]));
   const days = listPlanDays(plan);
   let alongM = 0;
-  const stops = plan.stops.map(
-    (stop, stopIndex): CourseStop => ({
-      ...stop,
-      // "Current location" was true only when the plan was made.
-      label: stop.kind === 'location' ? 'Starting point' : stop.label,
-      isShapingPoint: stop.isShapingPoint && stopIndex > 0 && stopIndex < plan.stops.length - 1,
-      alongM: (alongM = legEndsM.get(stopIndex - 1) ?? alongM),
-      dayOrdinal: days.length > 1 ? days.find((day) => day.endStopIndex >= stopIndex)?.ordinal : undefined,
-    }),
-  );
+  const stops = plan.stops.map((stop, stopIndex): CourseStop => ({
+    ...stop,
+    // "Current location" was true only when the plan was made.
+    label: stop.kind === 'location' ? 'Starting point' : stop.label,
+    isShapingPoint: stop.isShapingPoint && stopIndex > 0 && stopIndex < plan.stops.length - 1,
+    alongM: (alongM = legEndsM.get(stopIndex - 1) ?? alongM),
+    dayOrdinal: days.length > 1 ? days.find((day) => day.endStopIndex >= stopIndex)?.ordinal : undefined,
+  }));
 
   const unroutedSpans = spans.filter((_span, index) => !parts[index]?.segment);
   /** A road distance leaves out the unrouted parts before it. */
   const toAlongM = (routeDistanceM: number): number =>
-    unroutedSpans.reduce((sumM, { startM, endM }) => sumM + (startM <= sumM ? endM - startM : 0), routeDistanceM);
+    unroutedSpans.reduce(
+      (sumM, { startM, endM }) => sumM + (startM <= sumM ? endM - startM : 0),
+      routeDistanceM,
+    );
   return {
     ...line,
     isRecorded: false,

@@ -1,4 +1,4 @@
-import type { LatLon, Position } from '../api/common';
+import type { Position } from '../api/common';
 import type { RouteStop } from '../api/routing';
 import { toLatLon } from '../geo/distance';
 import { findLongestFuelGap } from '../routing/fuel';
@@ -80,7 +80,10 @@ export async function findWayRound(
     endM: (stops.find((stop) => stop.alongM >= obstacle.endM) ?? stops.at(-1)!).alongM,
   });
   // The request keeps the shaping points, and trimming drops any that it would reach only by doubling back.
-  const [shapedLeg, leg] = [findEnclosingSpan(course.stops), findEnclosingSpan(course.stops.filter(isNamedStop))];
+  const [shapedLeg, leg] = [
+    findEnclosingSpan(course.stops),
+    findEnclosingSpan(course.stops.filter(isNamedStop)),
+  ];
   const marginM = isRetracing ? LOCAL_MARGIN_M : Infinity;
   const routeSpan = async (span: CourseSpan): Promise<RoutedChange> => ({
     span: { ...span, startM: Math.min(span.startM, span.endM - 1) },
@@ -114,13 +117,19 @@ export async function findWayToCourse(
     span: { startM: Math.max(leg.startM - 1, Math.min(alongM, endM - 1)) + 0.5, endM },
     plan: await routeBetween(createStop('location', point), createStopAt(course, endM)),
   });
-  const change = await routeTo(target === 'stop' ? leg.endM : Math.min(leg.endM, Math.max(leg.startM, alongM)));
+  const change = await routeTo(
+    target === 'stop' ? leg.endM : Math.min(leg.endM, Math.max(leg.startM, alongM)),
+  );
   const entry = await traceOverlap(course, getPlanLine(change.plan).reverse(), change.span.endM, leg);
   return Math.abs(entry.alongM - change.span.endM) < MIN_TRIM_M ? change : routeTo(entry.alongM);
 }
 
 /** Removes `stop`, which is not the destination, with any road that is driven only to reach it and return. */
-export async function createSkip(course: Course, traveller: Traveller, stop: CourseStop): Promise<CourseChange> {
+export async function createSkip(
+  course: Course,
+  traveller: Traveller,
+  stop: CourseStop,
+): Promise<CourseChange> {
   const followingStop = course.stops.slice(course.stops.indexOf(stop) + 1).find(isNamedStop)!;
   const remainder = { startM: Math.min(traveller.alongM, stop.alongM - 1), endM: followingStop.alongM };
   const hasRoads = course.roads.some((road) => road.endM > remainder.startM && road.startM < remainder.endM);
@@ -129,7 +138,10 @@ export async function createSkip(course: Course, traveller: Traveller, stop: Cou
     return { span: remainder, plan: { ...createPlanOptions(stops), route: null } };
   }
   const approach = sliceCourseLine(course, { startM: remainder.startM, endM: stop.alongM }).reverse();
-  const junction = await traceOverlap(course, approach, stop.alongM, { startM: stop.alongM, endM: remainder.endM });
+  const junction = await traceOverlap(course, approach, stop.alongM, {
+    startM: stop.alongM,
+    endM: remainder.endM,
+  });
   const junctionIndex = findEdgePosition(course, stop.alongM).edgeIndex + 1 - junction.vertexIndex;
   return {
     span: {
@@ -140,17 +152,18 @@ export async function createSkip(course: Course, traveller: Traveller, stop: Cou
   };
 }
 
-/** The longest drive without fuel from the last station before `alongM`. */
-export function findFuelGapAhead(course: Course, alongM: number): ReturnType<typeof findLongestFuelGap> {
+/** The longest drive without fuel between the last station before `span` and the first one after it. */
+export function findFuelGapAcross(course: Course, span: CourseSpan): ReturnType<typeof findLongestFuelGap> {
   const stations = course.services
     .filter(({ category }) => category === 'fuel')
     .sort((first, second) => first.startM - second.startM);
-  const originM = stations.findLast(({ startM }) => startM <= alongM)?.startM ?? 0;
+  const originM = stations.findLast(({ startM }) => startM <= span.startM)?.startM ?? 0;
+  const endM = stations.find(({ startM }) => startM >= span.endM)?.startM ?? course.lengthM;
   return findLongestFuelGap([course.stops[0]!, course.stops.at(-1)!], {
     ...toCourseRoute(course),
-    distanceM: course.lengthM - originM,
+    distanceM: endM - originM,
     services: stations
-      .filter(({ startM }) => startM >= originM)
+      .filter(({ startM }) => startM >= originM && startM <= endM)
       .map((station) => ({ poiId: '', ...station, town: null, routeDistanceM: station.startM - originM })),
   });
 }

@@ -82,7 +82,10 @@ test('keeps the stop next after an observed U-turn, and reports the wrong way fr
   const { driveBetween } = createDriver(await createOutAndBackCourse());
   driveBetween(0, 8_000);
   expect(driveBetween(8_000, 7_800).at(-1).isWrongWay).toBe(false);
-  expect(driveBetween(7_800, 3_000).at(-1)).toMatchObject({ isWrongWay: true, nextStop: { distanceM: closeToM(17_000) } });
+  expect(driveBetween(7_800, 3_000).at(-1)).toMatchObject({
+    isWrongWay: true,
+    nextStop: { distanceM: closeToM(17_000) },
+  });
   expect(driveBetween(3_000, 3_400).at(-1).isWrongWay).toBe(false);
 });
 
@@ -103,7 +106,9 @@ test('counts the way back to the line 13.6 km beyond the destination', async () 
 });
 
 test('keeps an unrouted stop next on a road that is nearer to a later leg', async () => {
-  const stops = [START, getPoint(20_000), getPoint(0, 6_000)].map((point, index) => createStop('point', point, `Stop ${index}`));
+  const stops = [START, getPoint(20_000), getPoint(0, 6_000)].map((point, index) =>
+    createStop('point', point, `Stop ${index}`),
+  );
   const { moveTo } = createDriver(await createPlanCourse({ ...createPlanOptions(stops), route: null }));
   for (const northM of listSteps(0, 19_500))
     expect(moveTo(northM, 5_000 * Math.sin((northM / 20_000) * Math.PI)).nextStop.stop.label).toBe('Stop 1');
@@ -111,8 +116,16 @@ test('keeps an unrouted stop next on a road that is nearer to a later leg', asyn
 });
 
 test('does not end a recorded loop after 800 m backwards along its last road', async () => {
-  const corners = [[0, 0], [20_000, 0], [20_000, 20_000], [0, 20_000], [0, 0]];
-  const { moveTo } = createDriver(await createTrackCourse([corners.map((corner) => toPosition(getPoint(...corner)))], 0.1));
+  const corners = [
+    [0, 0],
+    [20_000, 0],
+    [20_000, 20_000],
+    [0, 20_000],
+    [0, 0],
+  ];
+  const { moveTo } = createDriver(
+    await createTrackCourse([corners.map((corner) => toPosition(getPoint(...corner)))], 0.1),
+  );
   for (const eastM of [...listSteps(0, 800), ...listSteps(800, 0)])
     expect(moveTo(0, eastM).destination.distanceM).toBeGreaterThan(79_000);
 });
@@ -125,21 +138,27 @@ test.each([
 });
 
 test('lists a distant camp in the direction of travel before nearer ones beside and behind', () => {
-  const camps = Object.entries({ Behind: [-1_000, 0], Beside: [0, 2_000], Ahead: [30_000, 5_000] }).map(([name, offsets]) => ({
-    ...getPoint(...offsets),
-    name,
-    category: 'campsite',
-  }));
-  expect(listServicesByHeading(START, 0, camps).map(({ service }) => service.name)).toEqual(['Ahead', 'Behind', 'Beside']);
+  const camps = Object.entries({ Behind: [-1_000, 0], Beside: [0, 2_000], Ahead: [30_000, 5_000] }).map(
+    ([name, offsets]) => ({
+      ...getPoint(...offsets),
+      name,
+      category: 'campsite',
+    }),
+  );
+  expect(listServicesByHeading(START, 0, camps).map(({ service }) => service.name)).toEqual([
+    'Ahead',
+    'Behind',
+    'Beside',
+  ]);
 });
 
 test.each([
   [9_900, 30_000],
   [29_900, 10_000],
 ])('resumes at the 10 km mark from saved progress of %d m with %d m left', async (savedAlongM, expectedM) => {
-  expect(createDriver(await createOutAndBackCourse(), savedAlongM).moveTo(10_000).destination.distanceM).toEqual(
-    closeToM(expectedM),
-  );
+  expect(
+    createDriver(await createOutAndBackCourse(), savedAlongM).moveTo(10_000).destination.distanceM,
+  ).toEqual(closeToM(expectedM));
 });
 
 test('reports the way back from 150 m off the route until within 80 m', async () => {
@@ -170,10 +189,14 @@ test('gives an unrouted leg a direct distance and bearing, no time and no off-ro
 
 test('follows a recorded track in reverse, with its fuel and its pause', async () => {
   const course = await createTrackCourse([createLine(0, 10_000), createLine(12_000, 30_000)], 0.1);
-  const services = locateServices(course, [
-    { ...getPoint(4_000, 500), name: 'Store', category: 'fuel' },
-    { ...getPoint(15_000, 9_000), name: 'Distant', category: 'fuel' },
-  ], 3_000);
+  const services = locateServices(
+    course,
+    [
+      { ...getPoint(4_000, 500), name: 'Store', category: 'fuel' },
+      { ...getPoint(15_000, 9_000), name: 'Distant', category: 'fuel' },
+    ],
+    3_000,
+  );
   expect(createDriver(reverseCourse({ ...course, services })).moveTo(20_000)).toMatchObject({
     destination: { distanceM: closeToM(20_000), durationS: expect.closeTo(2_040, -1) },
     unroutedM: closeToM(2_000),
@@ -188,7 +211,10 @@ test('arrives at once when every stop is the same place', async () => {
     ...createPlanOptions([createStop('home', START), createStop('home', START)]),
     route: null,
   });
-  expect(createDriver(course).moveTo(0)).toMatchObject({ destination: { distanceM: closeToM(0) }, hasArrived: true });
+  expect(createDriver(course).moveTo(0)).toMatchObject({
+    destination: { distanceM: closeToM(0) },
+    hasArrived: true,
+  });
 });
 
 test('considers only nearby edges of a 100,000-vertex course', async () => {

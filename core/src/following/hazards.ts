@@ -1,13 +1,20 @@
 import type { RoadCondition } from '../api/conditions';
 import type { RouteWarning } from '../api/route-warnings';
+import type { AvoidedStretch } from '../api/routing';
 import { describeCondition, getConditionTitle } from '../conditions/condition-text';
 import type { RouteCondition } from '../conditions/route-conditions';
 import { formatIsoDate } from '../format/dates';
 import { formatDistance } from '../format/units';
+import { toLatLon } from '../geo/distance';
+import { interpolatePosition } from '../geo/line-steps';
 import { findClosureOnDate } from '../roads/seasonal-access';
 import { getRoadName, listUnsealedRuns } from '../routing/segments';
 import { describeWarning } from '../routing/warning-text';
+import { decodeTrackLines } from '../tracks/track-geometry';
 import type { Course, CourseSpan } from './course';
+import { getCourseIndex } from './course-index';
+
+const BLOCKAGE_RADIUS_M = 15;
 
 /** Something about the road itself that the driver should know before reaching it. */
 export interface CourseHazard extends CourseSpan {
@@ -40,7 +47,9 @@ function listWarningHazards({ warnings }: Course, nowMs: number): CourseHazard[]
     const { title, message: description } = describeWarning(warning, { stops: [], nowMs });
     if (!warning.closedDates) return [{ ...span, kind, title, description }];
     if (!findClosureOnDate([warning.closedDates], formatIsoDate(nowMs))) return [];
-    return [{ ...span, kind: 'closure', title: 'Closed', description, isObstacle: !isPlannedThrough(warning) }];
+    return [
+      { ...span, kind: 'closure', title: 'Closed', description, isObstacle: !isPlannedThrough(warning) },
+    ];
   });
 }
 
@@ -61,10 +70,36 @@ export function listMappedHazards(course: Course, nowMs: number): CourseHazard[]
   return [...listWarningHazards(course, nowMs), ...listUnsealedHazards(course)];
 }
 
+/** Each pass of the course through a road that the traveller found blocked, as on the way home. */
+export function listBlockageHazards(course: Course, stretches: readonly AvoidedStretch[]): CourseHazard[] {
+  return decodeTrackLines({ polylines: stretches.flatMap(({ polyline }) => polyline ?? []) }).flatMap((line) => {
+    const index = line.length >> 1;
+    const middle = toLatLon(interpolatePosition(line[index - 1]!, line[index]!, 0.5));
+    return getCourseIndex(course)
+      .listWithin(middle, BLOCKAGE_RADIUS_M)
+      .map(({ alongM }) => ({
+        startM: alongM - BLOCKAGE_RADIUS_M,
+        endM: alongM + BLOCKAGE_RADIUS_M,
+        kind: 'closure',
+        title: 'Road blocked',
+        description: 'You found this road blocked earlier.',
+        isObstacle: true,
+      }));
+  });
+}
+
 export function toConditionHazard(
   { condition, startM, endM, isBlocking }: RouteCondition,
   isObstacle: boolean,
 ): CourseHazard {
   const [title, description] = [getConditionTitle(condition), `${describeCondition(condition)}.`];
-  return { startM, endM, kind: isBlocking ? 'closure' : 'caution', title, description, isObstacle, condition };
+  return {
+    startM,
+    endM,
+    kind: isBlocking ? 'closure' : 'caution',
+    title,
+    description,
+    isObstacle,
+    condition,
+  };
 }

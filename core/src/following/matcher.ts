@@ -37,7 +37,10 @@ export const matcherStateSchema = z.object({
   /** The last stop that was passed. When null, or no longer in the course, `alongM` decides. */
   passedStop: latLonSchema.extend({ index: z.int() }).nullable().default(null),
   /** The stops from `stopIndex` were passed without being reached, when progress jumped to `alongM`. */
-  bypass: z.object({ stopIndex: z.int(), alongM: z.number(), wasObserved: z.boolean() }).nullable().default(null),
+  bypass: z
+    .object({ stopIndex: z.int(), alongM: z.number(), wasObserved: z.boolean() })
+    .nullable()
+    .default(null),
   /** The traveller restored the next stop, so it cannot be bypassed until they drive towards it. */
   isPinned: z.boolean().default(false),
   hasArrived: z.boolean().default(false),
@@ -137,7 +140,12 @@ export class CourseMatcher {
     state.alongM = match.alongM;
     state.passedStop = { lat, lon, index: nextStopIndex - 1 };
     state.lastFix = { lat: fix.lat, lon: fix.lon, t: fix.t };
-    return { ...match, nextStopIndex, isWrongWay: this.backwardM >= WRONG_WAY_DISTANCE_M, state: { ...state } };
+    return {
+      ...match,
+      nextStopIndex,
+      isWrongWay: this.backwardM >= WRONG_WAY_DISTANCE_M,
+      state: { ...state },
+    };
   }
 
   /** How far along the course the drive since the last fix may have gone; 0 when it was observed. */
@@ -193,7 +201,10 @@ export class CourseMatcher {
   private findBestProjection(fix: CourseFix, spans: CourseSpan[], previousM: number): Projection {
     const { course, heading } = this;
     function computeCostM({ edgeIndex, alongM, offsetM }: Projection): number {
-      const edge = computeVector(toLatLon(course.positions[edgeIndex]!), toLatLon(course.positions[edgeIndex + 1]!));
+      const edge = computeVector(
+        toLatLon(course.positions[edgeIndex]!),
+        toLatLon(course.positions[edgeIndex + 1]!),
+      );
       const isOpposing = heading !== null && heading.x * edge.x + heading.y * edge.y < 0;
       const jumpScaleM = JUMP_SCALE_M[alongM < previousM ? 'backward' : 'forward'];
       const jumpCostM = JUMP_COST_M * Math.log1p(Math.abs(alongM - previousM) / jumpScaleM);
@@ -246,7 +257,12 @@ export class CourseMatcher {
   }
 
   /** The distance driven along `alternative` and away from the next stop; -Infinity when the fix is not on it. */
-  private extendAlternativeRun(fix: CourseFix, match: LegMatch, alternative: Projection, movedM: number): number {
+  private extendAlternativeRun(
+    fix: CourseFix,
+    match: LegMatch,
+    alternative: Projection,
+    movedM: number,
+  ): number {
     const { alongM, offsetM, edgeIndex } = alternative;
     const maxOffsetM = isUnroutedEdge(this.course, edgeIndex)
       ? match.offsetM - OVERLAP_TOLERANCE_M
@@ -298,7 +314,8 @@ export class CourseMatcher {
     if (!isAccepted) return false;
 
     const firstIndex = state.bypass?.stopIndex ?? this.nextStopIndex;
-    state.bypass = stopIndex > firstIndex ? { stopIndex: firstIndex, alongM, wasObserved: !mayHaveDrivenThere } : null;
+    state.bypass =
+      stopIndex > firstIndex ? { stopIndex: firstIndex, alongM, wasObserved: !mayHaveDrivenThere } : null;
     this.nextStopIndex = stopIndex;
     this.resetProgress(alongM);
     return true;

@@ -26,14 +26,22 @@ function findOpposedEdge(cell: GraphCell, from: Position, to: Position): number 
   if (!road) return null;
   const { edge, alongM } = road.points[0];
   const { edgeFlags, edgeLengthsM } = cell.columns;
-  const shape = cell.sliceShape(edge, Math.max(0, alongM - TANGENT_M), Math.min(edgeLengthsM[edge]!, alongM + TANGENT_M));
+  const shape = cell.sliceShape(
+    edge,
+    Math.max(0, alongM - TANGENT_M),
+    Math.min(edgeLengthsM[edge]!, alongM + TANGENT_M),
+  );
   const alignment = measureAlignment({ from, to }, { from: shape[0]!, to: shape.at(-1)! });
   const isBanned = edgeFlags[edge]! & (alignment > 0 ? EDGE_FLAGS.noForward : EDGE_FLAGS.noBackward);
   return isBanned && Math.abs(alignment) >= MIN_ALIGNMENT ? edge : null;
 }
 
 /** The parts of `span` that run against a one-way road. Roads that `store` lacks are not checked. */
-export async function listOneWayHazards(course: Course, span: CourseSpan, store: GraphStore): Promise<CourseHazard[]> {
+export async function listOneWayHazards(
+  course: Course,
+  span: CourseSpan,
+  store: GraphStore,
+): Promise<CourseHazard[]> {
   const { positions, distancesM } = course;
   const slice = startTimeSlice();
   const runs: (CourseSpan & { name: string | null; opposedM: number })[] = [];

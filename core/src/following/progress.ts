@@ -112,7 +112,8 @@ export function computeProgress(course: Course, match: CourseMatch, { lat, lon }
   const previousIndex = stops.findLastIndex((stop, index) => index < nextStopIndex && isNamedStop(stop));
   const previousStop = stops[previousIndex]!;
   const isAtPreviousStop = measureDistanceM(point, previousStop) <= AT_STOP_RADIUS_M;
-  const isOffRoute = match.isOffLine && !isUnrouted && !hasArrived && !(isAtPreviousStop && previousIndex > 0);
+  const isOffRoute =
+    match.isOffLine && !isUnrouted && !hasArrived && !(isAtPreviousStop && previousIndex > 0);
 
   return {
     ...origin,
@@ -120,7 +121,8 @@ export function computeProgress(course: Course, match: CourseMatch, { lat, lon }
     nextStop: measureToStop(isNamedStop),
     dayEnd: measureToStop((stop) => getStopRole(stop) === 'overnight'),
     destination: measureToStop((stop) => stop === stops.at(-1)),
-    unroutedM: unroutedDistancesM.at(-1)! - interpolateTotal(unroutedDistancesM, match) + (isUnrouted ? accessM : 0),
+    unroutedM:
+      unroutedDistancesM.at(-1)! - interpolateTotal(unroutedDistancesM, match) + (isUnrouted ? accessM : 0),
     previousStop,
     isAtPreviousStop,
     hasBypassedStop:
@@ -134,10 +136,15 @@ export function computeProgress(course: Course, match: CourseMatch, { lat, lon }
     fuelAhead: findNearestFuel(course, origin, true),
     fuelBehind: findNearestFuel(course, origin, false),
     offRoute: isOffRoute
-      ? { distanceM: accessM, bearingDeg: measureBearingDeg(point, toLatLon(getCoursePosition(course, match))) }
+      ? {
+          distanceM: accessM,
+          bearingDeg: measureBearingDeg(point, toLatLon(getCoursePosition(course, match))),
+        }
       : null,
     isWrongWay: match.isWrongWay && !hasArrived,
-    directBearingDeg: isUnrouted ? measureBearingDeg(point, toLatLon(course.positions[edgeIndex + 1]!)) : null,
+    directBearingDeg: isUnrouted
+      ? measureBearingDeg(point, toLatLon(course.positions[edgeIndex + 1]!))
+      : null,
     hasArrived,
   };
 }

@@ -38,17 +38,31 @@ interface ListProps {
   onOpenPoi: (poiId: string) => void;
 }
 
-function AheadRows({ items, initialRowCount = PAGE_ROW_COUNT, nowMs, onOpenPoi }: ListProps & { items: ItemAhead[]; initialRowCount?: number }): ReactElement {
+function AheadRows({
+  items,
+  initialRowCount = PAGE_ROW_COUNT,
+  nowMs,
+  onOpenPoi,
+}: ListProps & { items: ItemAhead[]; initialRowCount?: number }): ReactElement {
   const [rowCount, setRowCount] = useState(initialRowCount);
   return (
     <>
       <RowGroup>
         {items.slice(0, rowCount).map((item, index) => {
           const poiId = 'service' in item ? item.service.poiId : undefined;
-          return <AheadRow key={index} item={item} nowMs={nowMs} onPress={poiId ? () => onOpenPoi(poiId) : undefined} />;
+          return (
+            <AheadRow
+              key={index}
+              item={item}
+              nowMs={nowMs}
+              onPress={poiId ? () => onOpenPoi(poiId) : undefined}
+            />
+          );
         })}
       </RowGroup>
-      {items.length > rowCount && <Button label="Show more" onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)} />}
+      {items.length > rowCount && (
+        <Button label="Show more" onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)} />
+      )}
     </>
   );
 }
@@ -87,7 +101,9 @@ export function AheadDialog({ onClose }: { onClose: () => void }): ReactElement 
   const { services, nextItems, isPending, error } = useAhead();
   const filterControls = usePoiFilters('', () => undefined);
   const sunsetMs = fix && getDaylight(fix, nowMs)?.sunsetMs;
-  const [view, setView] = useState<'next' | 'camps'>(sunsetMs && sunsetMs - nowMs < CAMP_SEARCH_LEAD_MS ? 'camps' : 'next');
+  const [view, setView] = useState<'next' | 'camps'>(
+    sunsetMs && sunsetMs - nowMs < CAMP_SEARCH_LEAD_MS ? 'camps' : 'next',
+  );
   function openPoi(poiId: string): void {
     onClose();
     router.push(`/pois/${poiId}`);
@@ -96,14 +112,22 @@ export function AheadDialog({ onClose }: { onClose: () => void }): ReactElement 
 
   function renderList(): ReactElement {
     if (isPending && (view === 'camps' || nextItems.length === 0)) return <SkeletonRows />;
-    if (view === 'camps') return <CampSections camps={services.filter(({ service }) => isCamp(service))} {...listProps} />;
+    if (view === 'camps')
+      return <CampSections camps={services.filter(({ service }) => isCamp(service))} {...listProps} />;
     if (nextItems.length > 0) return <AheadRows items={nextItems} {...listProps} />;
-    return <Notice message="Nothing is known ahead. With no signal, places come from your downloaded maps." />;
+    return (
+      <Notice message="Nothing is known ahead. With no signal, places come from your downloaded maps." />
+    );
   }
   return (
     <Dialog
       title="Ahead"
-      subtitle={[route ? 'Along your route' : 'In a straight line', sunsetMs && `Sunset ${formatClockTime(sunsetMs)}`].filter(Boolean).join(' · ')}
+      subtitle={[
+        route ? 'Along your route' : 'In a straight line',
+        sunsetMs && `Sunset ${formatClockTime(sunsetMs)}`,
+      ]
+        .filter(Boolean)
+        .join(' · ')}
       onClose={onClose}
     >
       <SegmentedControl label="Show" options={VIEW_OPTIONS} value={view} onChange={setView} />

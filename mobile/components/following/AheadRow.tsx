@@ -22,7 +22,10 @@ const HAZARD_APPEARANCES: Record<CourseHazard['kind'], ReturnType<typeof getCond
   unsealed: { tone: 'warning', icon: { material: 'road-variant' } },
 };
 
-function describeService({ service: { category, offsetM = 0, isUnconfirmed }, direct }: ServiceAhead): string {
+function describeService({
+  service: { category, offsetM = 0, isUnconfirmed },
+  direct,
+}: ServiceAhead): string {
   return [
     POI_CATEGORY_LABELS[category].singular,
     direct && `${formatCompassPoint(direct.bearingDeg)}${direct.isAhead ? '' : ', not ahead'}`,
@@ -48,7 +51,15 @@ export function AheadIcon({ item }: { item: ItemAhead }): ReactElement {
   return <IconTile isRound {...(condition ? getConditionAppearance(condition) : HAZARD_APPEARANCES[kind])} />;
 }
 
-export function AheadRow({ item, nowMs, onPress }: { item: ItemAhead; nowMs: number; onPress?: () => void }): ReactElement {
+export function AheadRow({
+  item,
+  nowMs,
+  onPress,
+}: {
+  item: ItemAhead;
+  nowMs: number;
+  onPress?: () => void;
+}): ReactElement {
   const { distanceM, durationS } = item;
   return (
     <ListRow

@@ -40,7 +40,14 @@ interface SearchProps extends Props {
   children?: ReactNode;
 }
 
-function DetourSearch({ guidance: { progress }, title, request, reportPoint = null, children, onClose }: SearchProps): ReactElement {
+function DetourSearch({
+  guidance: { progress },
+  title,
+  request,
+  reportPoint = null,
+  children,
+  onClose,
+}: SearchProps): ReactElement {
   const { data: detour, error, isPending, refetch } = useDetour(request);
   const { mutate: decide } = useDetourDecision(onClose);
   const { mutate: runAction } = useFollowerAction(onClose);
@@ -55,18 +62,32 @@ function DetourSearch({ guidance: { progress }, title, request, reportPoint = nu
           icon="cloud-offline-outline"
           tone="warning"
           title="Can’t look for a way"
-          message={isTransientError(error) ? 'The roads here aren’t downloaded, and there’s no signal. You can still turn back.' : describeError(error)}
+          message={
+            isTransientError(error)
+              ? 'The roads here aren’t downloaded, and there’s no signal. You can still turn back.'
+              : describeError(error)
+          }
           action={{ label: 'Try again', variant: 'outlined', onPress: () => void refetch() }}
         />
       );
-    const canSkip = nextStop.stop !== destination.stop && (request.kind === 'return' || request.span.startM < nextStop.stop.alongM);
+    const canSkip =
+      nextStop.stop !== destination.stop &&
+      (request.kind === 'return' || request.span.startM < nextStop.stop.alongM);
     return (
       <StatePanel
         icon="remove-circle-outline"
         tone="error"
         title={request.kind === 'return' ? 'No mapped way' : 'No way round'}
         message="No other open road on the map gets you there. Going back the way you came is the safest way out."
-        action={canSkip ? { label: `Skip ${nextStop.stop.label}`, variant: 'outlined', onPress: () => runAction('skipNextStop') } : undefined}
+        action={
+          canSkip
+            ? {
+                label: `Skip ${nextStop.stop.label}`,
+                variant: 'outlined',
+                onPress: () => runAction('skipNextStop'),
+              }
+            : undefined
+        }
       />
     );
   }
@@ -76,8 +97,22 @@ function DetourSearch({ guidance: { progress }, title, request, reportPoint = nu
       onClose={onClose}
       footer={
         <>
-          <Button label="Turn back" variant={detour || isPending ? 'outlined' : 'filled'} isLarge fill onPress={() => decide({ detour: null, reportPoint })} />
-          {detour && <Button label="Take this way" variant="filled" isLarge fill onPress={() => decide({ detour, reportPoint })} />}
+          <Button
+            label="Turn back"
+            variant={detour || isPending ? 'outlined' : 'filled'}
+            isLarge
+            fill
+            onPress={() => decide({ detour: null, reportPoint })}
+          />
+          {detour && (
+            <Button
+              label="Take this way"
+              variant="filled"
+              isLarge
+              fill
+              onPress={() => decide({ detour, reportPoint })}
+            />
+          )}
         </>
       }
     >
@@ -88,12 +123,24 @@ function DetourSearch({ guidance: { progress }, title, request, reportPoint = nu
 }
 
 /** A way round a known closure or one-way road, or back from off the route. */
-export function DetourDialog({ request: initialRequest, ...props }: Props & { request: DetourRequest }): ReactElement {
+export function DetourDialog({
+  request: initialRequest,
+  ...props
+}: Props & { request: DetourRequest }): ReactElement {
   const [request, setRequest] = useState(initialRequest);
   return (
-    <DetourSearch {...props} title={request.kind === 'return' ? 'Find a way back' : 'Find a way round'} request={request}>
+    <DetourSearch
+      {...props}
+      title={request.kind === 'return' ? 'Find a way back' : 'Find a way round'}
+      request={request}
+    >
       {request.kind === 'return' && (
-        <SegmentedControl label="Where to" options={RETURN_OPTIONS} value={request.target} onChange={(target) => setRequest({ kind: 'return', target })} />
+        <SegmentedControl
+          label="Where to"
+          options={RETURN_OPTIONS}
+          value={request.target}
+          onChange={(target) => setRequest({ kind: 'return', target })}
+        />
       )}
     </DetourSearch>
   );
@@ -107,7 +154,9 @@ function listRoadsAhead({ roads }: Course, alongM: number): (CourseSpan & { labe
     if (previous?.label === getRoadName(segment)) previous.endM = endM;
     else spans.push({ startM, endM, label: getRoadName(segment) });
   }
-  return spans.filter(({ startM, endM }) => startM > alongM && endM - startM >= MIN_ROAD_CHOICE_M).slice(0, ROAD_CHOICE_COUNT);
+  return spans
+    .filter(({ startM, endM }) => startM > alongM && endM - startM >= MIN_ROAD_CHOICE_M)
+    .slice(0, ROAD_CHOICE_COUNT);
 }
 
 export function BlockageDialog(props: Props): ReactElement {
@@ -132,13 +181,22 @@ export function BlockageDialog(props: Props): ReactElement {
       {choices.length > 1 && (
         <HorizontalList>
           {choices.map(({ label }, index) => (
-            <Chip key={index} label={label} isSelected={index === choiceIndex} onPress={() => setChoiceIndex(index)} />
+            <Chip
+              key={index}
+              label={label}
+              isSelected={index === choiceIndex}
+              onPress={() => setChoiceIndex(index)}
+            />
           ))}
         </HorizontalList>
       )}
       {isVisible && (
         <RowGroup>
-          <SwitchRow title="Report it to other travellers" value={shouldReport} onValueChange={setShouldReport} />
+          <SwitchRow
+            title="Report it to other travellers"
+            value={shouldReport}
+            onValueChange={setShouldReport}
+          />
         </RowGroup>
       )}
     </DetourSearch>

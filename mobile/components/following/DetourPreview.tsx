@@ -1,5 +1,10 @@
 import type { Position } from '@saltbush/core/api/common';
-import { formatDistance, formatDuration, formatInteger, toDistanceQuantity } from '@saltbush/core/format/units';
+import {
+  formatDistance,
+  formatDuration,
+  formatInteger,
+  toDistanceQuantity,
+} from '@saltbush/core/format/units';
 import { computeBbox } from '@saltbush/core/geo/bbox';
 import { toLatLon } from '@saltbush/core/geo/distance';
 import { listLineSteps } from '@saltbush/core/geo/line-steps';
@@ -52,7 +57,13 @@ function DetourMap({ detour: { route, change }, line }: { detour: Detour; line: 
 }
 
 /** Everything that the traveller should weigh before taking `detour`, most serious first. */
-export function DetourPreview({ detour, onRefresh }: { detour: Detour; onRefresh: () => void }): ReactElement {
+export function DetourPreview({
+  detour,
+  onRefresh,
+}: {
+  detour: Detour;
+  onRefresh: () => void;
+}): ReactElement {
   const { extraM, extraS, fuelGap, missedStopNames } = detour;
   const { plan } = detour.change;
   const { segments = [], warnings = [], unratedM = 0, unsealedM = 0, deviceData } = plan.route ?? {};
@@ -64,12 +75,17 @@ export function DetourPreview({ detour, onRefresh }: { detour: Detour; onRefresh
     () => (installedCells ? measureUncoveredM(line, distanceM, installedCells) : 0),
     [line, distanceM, installedCells],
   );
-  const [mainRoad] = groupSegments(segments, getRoadName).sort((first, second) => second.distanceM - first.distanceM);
+  const [mainRoad] = groupSegments(segments, getRoadName).sort(
+    (first, second) => second.distanceM - first.distanceM,
+  );
   return (
     <Column gap="sm">
       <Text variant="subheading">{`${formatDistance(distanceM)}${mainRoad ? ` by ${mainRoad.key}` : ''}`}</Text>
       <Row gap="sm">
-        <StatTile label={extraM < 0 ? 'Distance saved' : 'Extra distance'} {...toDistanceQuantity(Math.abs(extraM))} />
+        <StatTile
+          label={extraM < 0 ? 'Distance saved' : 'Extra distance'}
+          {...toDistanceQuantity(Math.abs(extraM))}
+        />
         <StatTile label={extraS < 0 ? 'Time saved' : 'Extra time'} value={formatDuration(Math.abs(extraS))} />
       </Row>
       {fuelRangeKm !== null && exceedsFuelRange(fuelGap, fuelRangeKm) && (
@@ -80,13 +96,27 @@ export function DetourPreview({ detour, onRefresh }: { detour: Detour; onRefresh
           message={`You need fuel for ${formatDistance(fuelGap.distanceM)}, and your range is ${formatInteger(fuelRangeKm)} km.`}
         />
       )}
-      {missedStopNames.length > 0 && <Notice tone="warning" icon="flag-outline" message={`This way misses ${missedStopNames.join(', ')}.`} />}
+      {missedStopNames.length > 0 && (
+        <Notice
+          tone="warning"
+          icon="flag-outline"
+          message={`This way misses ${missedStopNames.join(', ')}.`}
+        />
+      )}
       <RouteWarnings stops={plan.stops} warnings={warnings} />
       {uncoveredM > 0 && (
-        <Notice tone="warning" icon="cloud-offline-outline" message={`${formatDistance(uncoveredM)} is outside your downloaded maps.`} />
+        <Notice
+          tone="warning"
+          icon="cloud-offline-outline"
+          message={`${formatDistance(uncoveredM)} is outside your downloaded maps.`}
+        />
       )}
       <RowGroup>
-        <ListRow icon={POI_CATEGORY_ICONS.fuel} title={`Longest without fuel: ${formatDistance(fuelGap.distanceM)}`} subtitle={describeFuelGap(fuelGap)} />
+        <ListRow
+          icon={POI_CATEGORY_ICONS.fuel}
+          title={`Longest without fuel: ${formatDistance(fuelGap.distanceM)}`}
+          subtitle={describeFuelGap(fuelGap)}
+        />
         {unsealedM > 0 && (
           <ListRow
             icon={{ material: 'road-variant' }}

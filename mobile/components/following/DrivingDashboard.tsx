@@ -109,7 +109,14 @@ export function DrivingDashboard({ recordButton }: { recordButton: ReactNode }):
           />
         )}
         {recordButton}
-        {route && <PanelButton isLarge icon="options-outline" label="Route" onPress={() => openDialog({ kind: 'route' })} />}
+        {route && (
+          <PanelButton
+            isLarge
+            icon="options-outline"
+            label="Route"
+            onPress={() => openDialog({ kind: 'route' })}
+          />
+        )}
       </Row>
     </Column>
   );

@@ -16,7 +16,9 @@ import { PanelSurface, PanelText } from './PanelParts';
 export function RoadChip({ isLarge }: { isLarge: boolean }): ReactElement {
   const road = useCurrentRoad();
   const { isOnline } = useConnectivity();
-  const caption = [road && !road.isFerry && SURFACE_LABELS[road.surface], !isOnline && 'Offline'].filter(Boolean).join(' · ');
+  const caption = [road && !road.isFerry && SURFACE_LABELS[road.surface], !isOnline && 'Offline']
+    .filter(Boolean)
+    .join(' · ');
   return (
     <PanelSurface role="group" aria-label="Current road" style={[styles.road, isLarge && styles.largeRoad]}>
       <PanelText variant={isLarge ? 'title' : 'bodyStrong'} color={road ? 'text' : 'onMapControlSecondary'}>
@@ -24,7 +26,13 @@ export function RoadChip({ isLarge }: { isLarge: boolean }): ReactElement {
       </PanelText>
       {caption ? (
         <Row gap="xs">
-          {road && <Icon name={{ material: 'road-variant' }} size={isLarge ? 22 : 14} color={SURFACE_COLORS[road.surface]} />}
+          {road && (
+            <Icon
+              name={{ material: 'road-variant' }}
+              size={isLarge ? 22 : 14}
+              color={SURFACE_COLORS[road.surface]}
+            />
+          )}
           <PanelText variant={isLarge ? 'subheading' : 'captionStrong'} color="onMapControlSecondary">
             {caption}
           </PanelText>
@@ -40,11 +48,20 @@ export function Speedometer({ isLarge }: { isLarge: boolean }): ReactElement {
   const { value, unit } = toSpeedQuantity(fix?.speedMps ?? 0);
   const text = fix && staleFixTimeMs === null ? value : '–';
   return (
-    <PanelSurface role="group" accessible aria-label={`Speed: ${text} ${unit}`} style={[styles.speed, isLarge && styles.largeSpeed]}>
+    <PanelSurface
+      role="group"
+      accessible
+      aria-label={`Speed: ${text} ${unit}`}
+      style={[styles.speed, isLarge && styles.largeSpeed]}
+    >
       <PanelText variant={isLarge ? 'hero' : 'display'} maxFontSizeMultiplier={1}>
         {text}
       </PanelText>
-      <PanelText variant={isLarge ? 'bodyStrong' : 'captionStrong'} color="onMapControlSecondary" style={styles.unit}>
+      <PanelText
+        variant={isLarge ? 'bodyStrong' : 'captionStrong'}
+        color="onMapControlSecondary"
+        style={styles.unit}
+      >
         {unit}
       </PanelText>
     </PanelSurface>

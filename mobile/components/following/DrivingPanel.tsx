@@ -40,7 +40,11 @@ export function DrivingPanel({ course, progress, recordButton }: Props): ReactEl
   const { stopName, hasArrived, distance, times, totals, legFraction } = useGuidanceFigures(course, progress);
   return (
     <Row gap="md" style={styles.panel}>
-      <Touchable accessibilityHint="Opens the route’s options" onPress={() => openDialog({ kind: 'route' })} style={styles.summary}>
+      <Touchable
+        accessibilityHint="Opens the route’s options"
+        onPress={() => openDialog({ kind: 'route' })}
+        style={styles.summary}
+      >
         <Row gap="xs">
           <PanelText variant="subheading">{stopName}</PanelText>
           <Icon name="chevron-forward" size={16} color="onMapControlSecondary" />
@@ -52,7 +56,11 @@ export function DrivingPanel({ course, progress, recordButton }: Props): ReactEl
             </PanelText>
           ) : (
             <>
-              <QuantityText quantity={distance} variant={distance.value.length > 4 ? 'display' : 'figure'} unitVariant="heading" />
+              <QuantityText
+                quantity={distance}
+                variant={distance.value.length > 4 ? 'display' : 'figure'}
+                unitVariant="heading"
+              />
               <Row gap="md">
                 {times.map((figure) => (
                   <FigureCell key={figure.label} figure={figure} />

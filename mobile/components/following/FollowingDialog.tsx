@@ -17,9 +17,17 @@ import { ListRow, type ListRowProps } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 
-function DriveRow({ drive, subtitle = 'None known on this route', ...props }: ListRowProps & { drive: Drive | null }): ReactElement {
+function DriveRow({
+  drive,
+  subtitle = 'None known on this route',
+  ...props
+}: ListRowProps & { drive: Drive | null }): ReactElement {
   return (
-    <ListRow {...props} subtitle={subtitle} trailing={drive && <Text variant="heading">{formatDistance(drive.distanceM)}</Text>} />
+    <ListRow
+      {...props}
+      subtitle={subtitle}
+      trailing={drive && <Text variant="heading">{formatDistance(drive.distanceM)}</Text>}
+    />
   );
 }
 
@@ -45,20 +53,40 @@ function RouteActions({ guidance, onClose }: { guidance: Guidance; onClose: () =
           onPress={() => openDialog({ kind: 'detour', request: { kind: 'return', target: 'route' } })}
         />
       ) : (
-        <ListRow icon={{ material: 'boom-gate-outline' }} title="Road blocked ahead" onPress={() => openDialog({ kind: 'blockage' })} />
+        <ListRow
+          icon={{ material: 'boom-gate-outline' }}
+          title="Road blocked ahead"
+          onPress={() => openDialog({ kind: 'blockage' })}
+        />
       )}
       {nextStop.stop !== destination.stop && (
-        <ListRow icon="play-skip-forward-outline" title={`Skip ${nextStop.stop.label}`} onPress={() => runAction('skipNextStop')} />
+        <ListRow
+          icon="play-skip-forward-outline"
+          title={`Skip ${nextStop.stop.label}`}
+          onPress={() => runAction('skipNextStop')}
+        />
       )}
-      {undoLabel && <ListRow icon="arrow-undo-outline" title={undoLabel} onPress={() => runAction('undoLastChange')} />}
+      {undoLabel && (
+        <ListRow icon="arrow-undo-outline" title={undoLabel} onPress={() => runAction('undoLastChange')} />
+      )}
       {previousStop !== guidance.route.course.stops[0] && !isAtPreviousStop && (
-        <ListRow icon="play-skip-back-outline" title={`Go back to ${previousStop.label}`} onPress={() => runAction('restorePreviousStop')} />
+        <ListRow
+          icon="play-skip-back-outline"
+          title={`Go back to ${previousStop.label}`}
+          onPress={() => runAction('restorePreviousStop')}
+        />
       )}
     </RowGroup>
   );
 }
 
-export function FollowingDialog({ route, onClose }: { route: ActiveRoute; onClose: () => void }): ReactElement {
+export function FollowingDialog({
+  route,
+  onClose,
+}: {
+  route: ActiveRoute;
+  onClose: () => void;
+}): ReactElement {
   const { course, plan, isReversed } = route;
   const { progress } = useFollowing();
   const { mutate: runAction } = useFollowerAction(onClose);
@@ -76,7 +104,13 @@ export function FollowingDialog({ route, onClose }: { route: ActiveRoute; onClos
       footer={
         <>
           <Button label="Turn back" isLarge fill onPress={() => runAction('reverseDirection')} />
-          <Button label="Stop following" variant="filled" isLarge fill onPress={() => runAction('stopFollowing')} />
+          <Button
+            label="Stop following"
+            variant="filled"
+            isLarge
+            fill
+            onPress={() => runAction('stopFollowing')}
+          />
         </>
       }
     >
@@ -84,12 +118,30 @@ export function FollowingDialog({ route, onClose }: { route: ActiveRoute; onClos
         <>
           <RouteActions guidance={{ route, progress }} onClose={onClose} />
           <RowGroup>
-            <DriveRow title="Destination" icon="flag" subtitle={progress.destination.stop.label} drive={progress.destination} />
-            <DriveRow title="Fuel ahead" icon={POI_CATEGORY_ICONS.fuel} subtitle={progress.fuelAhead?.name} drive={progress.fuelAhead} />
-            <DriveRow title="Fuel behind" icon={POI_CATEGORY_ICONS.fuel} subtitle={progress.fuelBehind?.name} drive={progress.fuelBehind} />
+            <DriveRow
+              title="Destination"
+              icon="flag"
+              subtitle={progress.destination.stop.label}
+              drive={progress.destination}
+            />
+            <DriveRow
+              title="Fuel ahead"
+              icon={POI_CATEGORY_ICONS.fuel}
+              subtitle={progress.fuelAhead?.name}
+              drive={progress.fuelAhead}
+            />
+            <DriveRow
+              title="Fuel behind"
+              icon={POI_CATEGORY_ICONS.fuel}
+              subtitle={progress.fuelBehind?.name}
+              drive={progress.fuelBehind}
+            />
           </RowGroup>
           {progress.unroutedM >= 1 && (
-            <Notice tone="warning" message={`${formatDistance(progress.unroutedM)} of this is unrouted: a straight line, not a road.`} />
+            <Notice
+              tone="warning"
+              message={`${formatDistance(progress.unroutedM)} of this is unrouted: a straight line, not a road.`}
+            />
           )}
         </>
       )}

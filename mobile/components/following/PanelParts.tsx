@@ -38,7 +38,11 @@ export function QuantityText({
   return (
     <PanelText variant={variant} maxFontSizeMultiplier={1} style={fixedStyles.fixed}>
       {value}
-      <PanelText variant={unitVariant} numberOfLines={undefined} color="onMapControlSecondary">{` ${unit}`}</PanelText>
+      <PanelText
+        variant={unitVariant}
+        numberOfLines={undefined}
+        color="onMapControlSecondary"
+      >{` ${unit}`}</PanelText>
     </PanelText>
   );
 }
@@ -52,12 +56,19 @@ export function FigureCell({
 }): ReactElement {
   return (
     <Column role="group" accessible aria-label={`${label}: ${value}`} fill={isLarge}>
-      <PanelText variant={isLarge ? 'hero' : 'title'} color={isWarning ? 'warning' : 'text'} maxFontSizeMultiplier={1}>
+      <PanelText
+        variant={isLarge ? 'hero' : 'title'}
+        color={isWarning ? 'warning' : 'text'}
+        maxFontSizeMultiplier={1}
+      >
         {value}
       </PanelText>
       <Row gap="xs" style={fixedStyles.figureLabel}>
         {isWarning && <Icon name="moon" size={isLarge ? 18 : 12} color="warning" />}
-        <PanelText variant={isLarge ? 'subheading' : 'captionStrong'} color={isWarning ? 'warning' : 'onMapControlSecondary'}>
+        <PanelText
+          variant={isLarge ? 'subheading' : 'captionStrong'}
+          color={isWarning ? 'warning' : 'onMapControlSecondary'}
+        >
           {label}
         </PanelText>
       </Row>
@@ -76,10 +87,21 @@ interface PanelButtonProps {
 }
 
 /** An icon over its label. */
-export function PanelButton({ icon, iconColor, label, accessibilityLabel, isLarge, onPress }: PanelButtonProps): ReactElement {
+export function PanelButton({
+  icon,
+  iconColor,
+  label,
+  accessibilityLabel,
+  isLarge,
+  onPress,
+}: PanelButtonProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable aria-label={accessibilityLabel ?? label} onPress={() => onPress()} style={[styles.button, isLarge && styles.largeButton]}>
+    <Touchable
+      aria-label={accessibilityLabel ?? label}
+      onPress={() => onPress()}
+      style={[styles.button, isLarge && styles.largeButton]}
+    >
       <Icon name={icon} size={isLarge ? 28 : 22} color={iconColor} />
       <PanelText variant={isLarge ? 'smallStrong' : 'captionStrong'}>{label}</PanelText>
     </Touchable>

@@ -1,7 +1,13 @@
 import type { Course } from '@saltbush/core/following/course';
 import { type Drive, estimateArrival, type Progress } from '@saltbush/core/following/progress';
 import { formatClockTime } from '@saltbush/core/format/dates';
-import { formatCompassPoint, formatDistance, formatDuration, type Quantity, toDistanceQuantity } from '@saltbush/core/format/units';
+import {
+  formatCompassPoint,
+  formatDistance,
+  formatDuration,
+  type Quantity,
+  toDistanceQuantity,
+} from '@saltbush/core/format/units';
 import { getDaylight } from '@saltbush/core/geo/daylight';
 import { getStopRole } from '@saltbush/core/routing/plan-days';
 import { formatBearing } from '@saltbush/core/routing/plan-text';
@@ -37,10 +43,19 @@ function listTimes({ nextStop: { stop, durationS }, directBearingDeg }: Progress
   const sunsetMs = arrival ? arrival.sunsetMs : getDaylight(stop, nowMs)?.sunsetMs;
   const sunset = sunsetMs ? [{ label: 'Sunset', value: formatClockTime(sunsetMs) }] : [];
   if (directBearingDeg !== null)
-    return [{ label: 'Unrouted', value: `${formatCompassPoint(directBearingDeg)} ${formatBearing(directBearingDeg)}` }, ...sunset];
+    return [
+      {
+        label: 'Unrouted',
+        value: `${formatCompassPoint(directBearingDeg)} ${formatBearing(directBearingDeg)}`,
+      },
+      ...sunset,
+    ];
   if (!arrival) return sunset;
   const { timeMs, isAfterDark } = arrival;
-  return [{ label: isAfterDark ? 'After dark' : 'Arrive', value: formatClockTime(timeMs), isWarning: isAfterDark }, ...sunset];
+  return [
+    { label: isAfterDark ? 'After dark' : 'Arrive', value: formatClockTime(timeMs), isWarning: isAfterDark },
+    ...sunset,
+  ];
 }
 
 export function useGuidanceFigures(course: Course, progress: Progress | null): GuidanceFigures {
@@ -51,7 +66,8 @@ export function useGuidanceFigures(course: Course, progress: Progress | null): G
     return { stopName: 'Waiting for GPS…', hasArrived: false, distance, times: [], totals, legFraction: 0 };
   }
   const { nextStop, previousStop, dayEnd, destination, alongM } = progress;
-  const isAtCamp = progress.isAtPreviousStop && previousStop.alongM > 0 && getStopRole(previousStop) === 'overnight';
+  const isAtCamp =
+    progress.isAtPreviousStop && previousStop.alongM > 0 && getStopRole(previousStop) === 'overnight';
   const { dayOrdinal } = dayEnd.stop;
   const dayLabel = dayOrdinal ? `Day ${dayOrdinal}` : 'Next camp';
   const totals = [
@@ -65,7 +81,9 @@ export function useGuidanceFigures(course: Course, progress: Progress | null): G
     distance: toDistanceQuantity(nextStop.distanceM),
     times: listTimes(progress, nowMs),
     totals: progress.hasArrived ? [] : totals,
-    legFraction: hasArrived ? 1 : (alongM - previousStop.alongM) / (nextStop.stop.alongM - previousStop.alongM || 1),
+    legFraction: hasArrived
+      ? 1
+      : (alongM - previousStop.alongM) / (nextStop.stop.alongM - previousStop.alongM || 1),
   };
 }
 

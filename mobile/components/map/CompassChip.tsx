@@ -18,7 +18,13 @@ interface Props {
   onPress: () => void;
 }
 
-export function CompassChip({ mapBearingDeg, headingDeg, isHeadingUp, actionLabel, onPress }: Props): ReactElement {
+export function CompassChip({
+  mapBearingDeg,
+  headingDeg,
+  isHeadingUp,
+  actionLabel,
+  onPress,
+}: Props): ReactElement {
   const { colors } = useTheme();
   const heading =
     headingDeg === null
@@ -28,7 +34,11 @@ export function CompassChip({ mapBearingDeg, headingDeg, isHeadingUp, actionLabe
     <Touchable
       aria-label={`Compass${heading ? `, heading ${heading.point} ${heading.degrees}` : ''}. ${actionLabel}`}
       onPress={onPress}
-      style={[useFloatingStyles().surface, styles.chip, isHeadingUp && { borderColor: colors.route, borderWidth: 2 }]}
+      style={[
+        useFloatingStyles().surface,
+        styles.chip,
+        isHeadingUp && { borderColor: colors.route, borderWidth: 2 },
+      ]}
     >
       <View style={{ transform: [{ rotate: `${-mapBearingDeg}deg` }] }}>
         <Svg width={38} height={38} viewBox="0 0 38 38">

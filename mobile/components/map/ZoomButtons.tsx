@@ -10,13 +10,7 @@ export function ZoomButtons({ updateCamera, size }: MapHandle & { size?: number 
     }));
   return (
     <>
-      <IconButton
-        variant="floating"
-        size={size}
-        icon="add"
-        label="Zoom in"
-        onPress={() => changeZoom(1)}
-      />
+      <IconButton variant="floating" size={size} icon="add" label="Zoom in" onPress={() => changeZoom(1)} />
       <IconButton
         variant="floating"
         size={size}

@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native';
 import type { RecordingSession } from '../../lib/recording/recording-session';
 import { useLiveFigures, useRecordingSession, useTogglePause } from '../../lib/recording/use-recording';
 import { MAX_FONT_SCALES, RADII, SPACING } from '../../lib/theme/tokens';
-import { PanelButton } from '../following/PanelParts';
 import { TRIP_STATE_BADGES } from '../trips/trip-states';
 import { Icon } from '../ui/Icon';
 import { IconButton, useFloatingStyles } from '../ui/IconButton';
@@ -52,29 +51,15 @@ function Figure({ value, label, isCompact, isLive }: FigureProps): ReactElement 
 }
 
 /** The name and action of a control that opens the Recording screen. */
-function useOpenControls({ status }: RecordingSession, distanceM: number): { label: string; onPress: () => void } {
+export function useOpenControls(
+  { status }: RecordingSession,
+  distanceM: number,
+): { label: string; onPress: () => void } {
   const router = useRouter();
   return {
     label: `${TRIP_STATE_BADGES[status].label}, ${formatDistance(distanceM)}. Open controls`,
     onPress: () => router.navigate('/recording'),
   };
-}
-
-/** The recording's place in the driving panel. */
-export function RecordingPanelButton({ session, isLarge }: { session: RecordingSession; isLarge: boolean }): ReactElement {
-  const { distanceM } = useLiveFigures(session);
-  const { label, onPress } = useOpenControls(session, distanceM);
-  const isPaused = session.status === 'paused';
-  return (
-    <PanelButton
-      icon={isPaused ? 'pause' : 'ellipse'}
-      iconColor={isPaused ? 'warning' : 'recordingIndicator'}
-      label={isPaused ? TRIP_STATE_BADGES.paused.label : formatDistance(distanceM)}
-      accessibilityLabel={label}
-      isLarge={isLarge}
-      onPress={onPress}
-    />
-  );
 }
 
 function Figures({ session, hidesSpeed }: { session: RecordingSession; hidesSpeed?: boolean }): ReactElement {
@@ -83,11 +68,7 @@ function Figures({ session, hidesSpeed }: { session: RecordingSession; hidesSpee
   const { label, onPress } = useOpenControls(session, distanceM);
   const statusLabel = TRIP_STATE_BADGES[session.status].label;
   return (
-    <Touchable
-      aria-label={label}
-      onPress={onPress}
-      style={styles.figures}
-    >
+    <Touchable aria-label={label} onPress={onPress} style={styles.figures}>
       <Figure
         isCompact={isCompact}
         value={formatElapsedTime(durationS)}
@@ -95,11 +76,13 @@ function Figures({ session, hidesSpeed }: { session: RecordingSession; hidesSpee
         isLive={session.status === 'recording'}
       />
       <Figure isCompact={isCompact} value={formatDistance(distanceM)} label="Distance" />
-      {!hidesSpeed && <Figure
-        isCompact={isCompact}
-        value={speedMps === null ? '–' : toSpeedQuantity(speedMps).value}
-        label="km/h"
-      />}
+      {!hidesSpeed && (
+        <Figure
+          isCompact={isCompact}
+          value={speedMps === null ? '–' : toSpeedQuantity(speedMps).value}
+          label="km/h"
+        />
+      )}
       {!isCompact && <Icon name="chevron-forward" size={18} color="onMapControlSecondary" />}
     </Touchable>
   );

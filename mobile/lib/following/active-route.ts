@@ -41,7 +41,10 @@ async function readSourceCourse(
 
 /** For a track or an unrouted plan, which carry no services of their own. */
 async function addDownloadedFuel(executor: SqlExecutor, course: Course): Promise<Course> {
-  const stations = (await listFuelStations(executor)).map((station) => ({ ...station, category: 'fuel' as const }));
+  const stations = (await listFuelStations(executor)).map((station) => ({
+    ...station,
+    category: 'fuel' as const,
+  }));
   return { ...course, services: locateServices(course, stations, FUEL_RADIUS_M) };
 }
 
@@ -54,7 +57,13 @@ export function toStoredChange(
   { span, plan }: CourseChange,
   undoLabel: string | null,
 ): StoredChange {
-  return { isReversed, span, endPoints: getEndPoints(course, span), plan: plan && encodePlan(plan), undoLabel };
+  return {
+    isReversed,
+    span,
+    endPoints: getEndPoints(course, span),
+    plan: plan && encodePlan(plan),
+    undoLabel,
+  };
 }
 
 export async function applyChange(
@@ -62,7 +71,11 @@ export async function applyChange(
   course: Course,
   { span, plan }: CourseChange,
 ): Promise<ReturnType<typeof spliceCourse>> {
-  return spliceCourse(course, span, plan && (await createPlanCourse(plan, (await readProfile(executor)).fuelType)));
+  return spliceCourse(
+    course,
+    span,
+    plan && (await createPlanCourse(plan, (await readProfile(executor)).fuelType)),
+  );
 }
 
 /** Returns null when the plan of `source` has been deleted. */

@@ -2,13 +2,13 @@ import type { Route } from '@saltbush/core/api/routing';
 import { type Course, type CourseSpan, isNamedStop, sliceCourseLine } from '@saltbush/core/following/course';
 import {
   type RoutedChange,
-  findFuelGapAhead,
+  findFuelGapAcross,
   findWayRound,
   findWayToCourse,
   type RouteBetween,
 } from '@saltbush/core/following/detour';
 import { createAvoidedStretch } from '@saltbush/core/routing/avoided-stretches';
-import { createPlanOptions, pickPlanOptions, type Plan } from '@saltbush/core/routing/plan';
+import { createPlanOptions, getPlanDistanceM, pickPlanOptions, type Plan } from '@saltbush/core/routing/plan';
 import { ApiError } from '../api/errors';
 import { findRoute } from '../routing/find-route';
 import type { Runtime } from '../runtime/runtime';
@@ -29,7 +29,7 @@ export interface Detour {
   /** Compared with the part of the course that it replaces. */
   extraM: number;
   extraS: number;
-  fuelGap: ReturnType<typeof findFuelGapAhead>;
+  fuelGap: ReturnType<typeof findFuelGapAcross>;
   missedStopNames: string[];
 }
 
@@ -37,21 +37,38 @@ function createBlockedStretch(course: Course, span: CourseSpan): Plan['avoidedSt
   return createAvoidedStretch(UNKNOWN_TRACK_ID, 'Blocked road', sliceCourseLine(course, span));
 }
 
+/** The roads that the traveller has found blocked. Each detour's plan avoids those of the earlier ones too. */
+export function listBlockedStretches({ changes }: ActiveRoute): Plan['avoidedStretches'] {
+  return changes.findLast((change) => change.plan?.details)?.plan?.avoidedStretches ?? [];
+}
+
 function usesAvoidedStretch({ warnings }: Route): boolean {
   return warnings.some(({ code, kind }) => code === 'preference_unmet' && kind === 'avoided_stretch');
 }
 
 /** Routes for today with the plan's options, and keeps off every road that was found blocked earlier. */
-function createRouter(runtime: Runtime, { route, progress }: Guidance, request: DetourRequest, signal?: AbortSignal): RouteBetween {
-  const { course, plan, changes } = route;
-  const planOptions = plan ? pickPlanOptions(plan) : { ...createPlanOptions([]), profile: 'offroad' as const };
+function createRouter(
+  runtime: Runtime,
+  { route, progress }: Guidance,
+  request: DetourRequest,
+  signal?: AbortSignal,
+): RouteBetween {
+  const { course, plan } = route;
+  const planOptions = plan
+    ? pickPlanOptions(plan)
+    : { ...createPlanOptions([]), profile: 'offroad' as const };
   const blockedStretches = [
-    ...(changes.findLast((change) => change.plan?.details)?.plan?.avoidedStretches ?? []),
+    ...listBlockedStretches(route),
     ...(request.kind === 'blockage' ? [createBlockedStretch(course, request.span)] : []),
   ];
   const legEnd = route.isReversed ? progress.previousStop : progress.nextStop.stop;
   return async (from, to) => {
-    const options = { ...planOptions, stops: [from, to], profile: legEnd.profile ?? planOptions.profile, departureDate: null };
+    const options = {
+      ...planOptions,
+      stops: [from, to],
+      profile: legEnd.profile ?? planOptions.profile,
+      departureDate: null,
+    };
     const routeAvoiding = (avoidedStretches: Plan['avoidedStretches']): Promise<Route> =>
       findRoute(runtime, { ...options, avoidedStretches }, signal);
     let found = await routeAvoiding([...planOptions.avoidedStretches, ...blockedStretches]);
@@ -86,9 +103,11 @@ export async function findDetour(
       change,
       extraM: changed.lengthM - resumeM - (course.lengthM - change.span.startM),
       extraS: changed.durationsS.at(-1)! - course.durationsS.at(-1)!,
-      fuelGap: findFuelGapAhead(changed, resumeM),
+      fuelGap: findFuelGapAcross(changed, { startM: resumeM, endM: resumeM + getPlanDistanceM(change.plan) }),
       missedStopNames: course.stops
-        .filter((stop) => isNamedStop(stop) && stop.alongM > change.span.startM && stop.alongM < change.span.endM)
+        .filter(
+          (stop) => isNamedStop(stop) && stop.alongM > change.span.startM && stop.alongM < change.span.endM,
+        )
         .map(({ label }) => label),
     };
   } catch (error) {

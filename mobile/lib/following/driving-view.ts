@@ -21,7 +21,8 @@ const MIN_DASHBOARD_SIZE = { width: 900, height: 560 };
 const MIN_LANDSCAPE_WIDTH = 600;
 const ROAD_LOOKUP_INTERVAL_MS = 3_000;
 
-type DrivingDialog = { kind: 'route' | 'ahead' | 'report' | 'blockage' } | { kind: 'detour'; request: DetourRequest };
+type DrivingDialog =
+  { kind: 'route' | 'ahead' | 'report' | 'blockage' } | { kind: 'detour'; request: DetourRequest };
 
 interface DrivingDialogState {
   dialog: DrivingDialog | null;

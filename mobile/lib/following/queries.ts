@@ -7,7 +7,14 @@ import { getRoadFilePath } from '@saltbush/core/offline/chunk-ids';
 import { SERVICE_KINDS } from '@saltbush/core/pois/services';
 import { GraphStore } from '@saltbush/core/routing/engine/graph-store';
 import { getCategoryPhrase } from '@saltbush/core/search/categories';
-import { keepPreviousData, skipToken, useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  skipToken,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { queueHazardReport } from '../conditions/reports';
 import { useRuntime } from '../runtime/context';
@@ -26,7 +33,8 @@ export function useFollowing(): FollowingState {
   return useStore(getRouteFollower(useRuntime()).store);
 }
 
-type FollowerAction = 'stopFollowing' | 'reverseDirection' | 'skipNextStop' | 'restorePreviousStop' | 'undoLastChange';
+type FollowerAction =
+  'stopFollowing' | 'reverseDirection' | 'skipNextStop' | 'restorePreviousStop' | 'undoLastChange';
 
 export function useFollowerAction(onSuccess?: () => void): UseMutationResult<void, Error, FollowerAction> {
   const follower = getRouteFollower(useRuntime());
@@ -42,7 +50,8 @@ export function useDetourDecision(
   return useMutation({
     async mutationFn({ detour, reportPoint }) {
       await (detour ? takeDetour(detour.route, detour.change) : reverseDirection());
-      if (reportPoint) await queueHazardReport(runtime, { point: reportPoint, hazard: 'road_blocked', isPassable: false });
+      if (reportPoint)
+        await queueHazardReport(runtime, { point: reportPoint, hazard: 'road_blocked', isPassable: false });
     },
     onSuccess,
   });
@@ -54,7 +63,10 @@ export function useDetour(request: DetourRequest): UseQueryResult<Detour | null>
   const { route, progress, revision } = useFollowing();
   return useQuery({
     queryKey: ['detour', revision, request],
-    queryFn: route && progress ? ({ signal }) => findDetour(runtime, { route, progress }, request, signal) : skipToken,
+    queryFn:
+      route && progress
+        ? ({ signal }) => findDetour(runtime, { route, progress }, request, signal)
+        : skipToken,
     staleTime: Infinity,
     gcTime: 0,
     retry: false,
@@ -83,22 +95,34 @@ export function useOneWayHazards(): CourseHazard[] | undefined {
 }
 
 /** Camps near each of `campPoints`, and fuel, water and dump points near each of `servicePoints`. */
-async function findServicesNear(runtime: Runtime, campPoints: LatLon[], servicePoints: LatLon[]): Promise<ServiceLocation[]> {
+async function findServicesNear(
+  runtime: Runtime,
+  campPoints: LatLon[],
+  servicePoints: LatLon[],
+): Promise<ServiceLocation[]> {
   const searches = [
     ...campPoints.map((point) => findCampsNear(runtime, point)),
     ...servicePoints.flatMap((point) =>
       SERVICE_KINDS.map(async (category) =>
-        (await findPoisNear(runtime, getCategoryPhrase([category])!, point)).map((poi) => ({ ...poi, category })),
+        (await findPoisNear(runtime, getCategoryPhrase([category])!, point)).map((poi) => ({
+          ...poi,
+          category,
+        })),
       ),
     ),
   ];
-  return (await Promise.all(searches)).flat().flatMap(({ id, name, lat, lon, isClosed, isUnconfirmed, ...poi }) => {
-    const { data: category } = serviceCategorySchema.safeParse(poi.category);
-    return category && !isClosed ? { poiId: id, name, lat, lon, category, isUnconfirmed } : [];
-  });
+  return (await Promise.all(searches))
+    .flat()
+    .flatMap(({ id, name, lat, lon, isClosed, isUnconfirmed, ...poi }) => {
+      const { data: category } = serviceCategorySchema.safeParse(poi.category);
+      return category && !isClosed ? { poiId: id, name, lat, lon, category, isUnconfirmed } : [];
+    });
 }
 
-export function useServicesNear(campPoints: LatLon[], servicePoints: LatLon[]): UseQueryResult<ServiceLocation[]> {
+export function useServicesNear(
+  campPoints: LatLon[],
+  servicePoints: LatLon[],
+): UseQueryResult<ServiceLocation[]> {
   const runtime = useRuntime();
   const { value: filters } = useSetting(POI_FILTERS_SETTING);
   return useQuery({

@@ -189,14 +189,24 @@ test('takes the fuel stops of an unrouted plan from the downloaded index', async
     { ...getFix(9_000), id: 'n1', name: 'Store', group: 'pois', kind: 'fuel', prominence: 3 },
   ]);
   await follower.startFollowing({ kind: 'route', plan: createPlan(9_000) }, false);
-  expect(moveTo(follower, 1_000).fuelAhead).toMatchObject({ name: 'Store', distanceM: expect.closeTo(8_000, -1) });
+  expect(moveTo(follower, 1_000).fuelAhead).toMatchObject({
+    name: 'Store',
+    distanceM: expect.closeTo(8_000, -1),
+  });
 });
 
 test('resumes a session of release 1.0 on the leg that contains its alongM', async () => {
   const { device, database, follower } = await createDeviceWithTrip();
   const plan = createPlan(9_000);
-  await follower.startFollowing({ kind: 'draft', plan: { ...plan, stops: [...plan.stops, plan.stops[0]] } }, false);
-  await writeSetting(database, { ...SESSION_SETTING, schema: z.any() }, { isReversed: false, alongM: 14_000 });
+  await follower.startFollowing(
+    { kind: 'draft', plan: { ...plan, stops: [...plan.stops, plan.stops[0]] } },
+    false,
+  );
+  await writeSetting(
+    database,
+    { ...SESSION_SETTING, schema: z.any() },
+    { isReversed: false, alongM: 14_000 },
+  );
   const restarted = getRouteFollower(device.restart());
   restarted.startWatching();
   await expect.poll(() => restarted.store.getState().route).not.toBeNull();
@@ -205,7 +215,10 @@ test('resumes a session of release 1.0 on the leg that contains its alongM', asy
 
 test('skips an unrouted stop without editing the plan, until an edit moves the skipped part', async () => {
   const { database, follower } = await createDeviceWithTrip();
-  const createTour = (endM) => ({ ...createPlan(9_000), stops: [...createPlan(9_000).stops, createStop('point', getFix(endM))] });
+  const createTour = (endM) => ({
+    ...createPlan(9_000),
+    stops: [...createPlan(9_000).stops, createStop('point', getFix(endM))],
+  });
   follower.startWatching();
   await saveTripPlan(database, TRIP_ID, createTour(3_000), getTimestamp(1));
   await follower.startFollowing({ kind: 'plan', tripId: TRIP_ID }, false);

@@ -11,7 +11,13 @@ import { UserFacingError } from '../feedback/errors';
 import { defineSingleton, type Runtime } from '../runtime/runtime';
 import type { Unsubscribe } from '../services/device-status';
 import { readSetting, writeSetting } from '../settings/settings';
-import { type ActiveRoute, applyChange, readActiveRoute, readPlanVersion, toStoredChange } from './active-route';
+import {
+  type ActiveRoute,
+  applyChange,
+  readActiveRoute,
+  readPlanVersion,
+  toStoredChange,
+} from './active-route';
 import {
   CHANGES_SETTING,
   createSession,
@@ -98,7 +104,10 @@ function createRouteFollower(runtime: Runtime): RouteFollower {
           : null;
       if (route && route.changes.length < changes.length) {
         await writeSetting(database, CHANGES_SETTING, route.changes);
-        feedback.showToast({ message: 'The plan changed, so your detours and skipped stops were cleared.', tone: 'error' });
+        feedback.showToast({
+          message: 'The plan changed, so your detours and skipped stops were cleared.',
+          tone: 'error',
+        });
       }
       matcher = route && new CourseMatcher(route.course, savedSession);
       store.setState(({ revision }) => ({ route, progress: null, revision: revision + 1 }));
@@ -124,19 +133,28 @@ function createRouteFollower(runtime: Runtime): RouteFollower {
   }
 
   /** Does nothing before the first fix on a route, so a double tap applies once. */
-  function updateGuidance(computeUpdate: (guidance: Guidance) => Promise<SessionUpdate> | SessionUpdate): Promise<void> {
+  function updateGuidance(
+    computeUpdate: (guidance: Guidance) => Promise<SessionUpdate> | SessionUpdate,
+  ): Promise<void> {
     return reloadRoute(async ({ route, progress }) => {
       if (route && progress) await saveUpdate(await computeUpdate({ route, progress }));
     });
   }
 
-  async function appendChange({ route, progress }: Guidance, change: CourseChange, undoLabel: string): Promise<SessionUpdate> {
+  async function appendChange(
+    { route, progress }: Guidance,
+    change: CourseChange,
+    undoLabel: string,
+  ): Promise<SessionUpdate> {
     const { isReversed, course } = route;
     const changes = [...route.changes, toStoredChange(route, change, undoLabel)];
     if (change.span.startM - progress.alongM > CHANGE_START_TOLERANCE_M)
       return { changes, session: { ...savedSession, isPinned: false } };
     const { resumeM } = await applyChange(database, course, change);
-    return { changes, session: createSession({ isReversed, alongM: resumeM, lastFix: savedSession.lastFix }) };
+    return {
+      changes,
+      session: createSession({ isReversed, alongM: resumeM, lastFix: savedSession.lastFix }),
+    };
   }
 
   /** Retracing leaves out the drive up to each blocked road and back. */
@@ -156,7 +174,10 @@ function createRouteFollower(runtime: Runtime): RouteFollower {
       if (change.span.startM <= alongM) alongM = spliced.resumeM;
       course = spliced.course;
     }
-    await saveUpdate({ changes, session: createSession({ isReversed, alongM, lastFix: savedSession.lastFix }) });
+    await saveUpdate({
+      changes,
+      session: createSession({ isReversed, alongM, lastFix: savedSession.lastFix }),
+    });
   }
 
   async function reloadChangedPlan(): Promise<void> {
@@ -190,17 +211,24 @@ function createRouteFollower(runtime: Runtime): RouteFollower {
       updateGuidance(({ route: { course, isReversed, changes }, progress: { previousStop } }) => {
         const index = Math.max(0, course.stops.indexOf(previousStop) - 1);
         const passedStop = { ...course.stops[index]!, index };
-        return { changes, session: createSession({ isReversed, alongM: previousStop.alongM, passedStop, isPinned: true }) };
+        return {
+          changes,
+          session: createSession({ isReversed, alongM: previousStop.alongM, passedStop, isPinned: true }),
+        };
       }),
     takeDetour: (route, change) =>
       updateGuidance((guidance) => {
-        if (guidance.route !== route) throw new UserFacingError('The route has changed. Look for a way again.');
+        if (guidance.route !== route)
+          throw new UserFacingError('The route has changed. Look for a way again.');
         return appendChange(guidance, change, 'Cancel the detour');
       }),
     undoLastChange: () =>
       updateGuidance(({ route: { isReversed, changes }, progress }) => {
         const alongM = Math.min(progress.alongM, changes.at(-1)?.span.startM ?? Infinity);
-        return { changes: changes.slice(0, -1), session: createSession({ isReversed, alongM, isPinned: true }) };
+        return {
+          changes: changes.slice(0, -1),
+          session: createSession({ isReversed, alongM, isPinned: true }),
+        };
       }),
   };
 }

@@ -127,7 +127,11 @@ export async function saveFollowTarget(
 ): Promise<void> {
   await database.runTransaction(async (transaction) => {
     const next = target
-      ? { source: await createSource(transaction, target), session: createSession({ isReversed, alongM: 0 }), changes: [] }
+      ? {
+          source: await createSource(transaction, target),
+          session: createSession({ isReversed, alongM: 0 }),
+          changes: [],
+        }
       : await readSuspended(transaction);
     if (target?.kind === 'route') await suspendCurrentSource(transaction, target.plan);
     else await writeSetting(transaction, SUSPENDED_SETTING, null);

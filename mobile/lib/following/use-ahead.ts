@@ -1,5 +1,13 @@
 import type { LatLon } from '@saltbush/core/api/common';
-import { isCamp, type ItemAhead, listHazardsAhead, listNextOfEachKind, listServicesAlong, listServicesByHeading, type ServiceAhead } from '@saltbush/core/following/ahead';
+import {
+  isCamp,
+  type ItemAhead,
+  listHazardsAhead,
+  listNextOfEachKind,
+  listServicesAlong,
+  listServicesByHeading,
+  type ServiceAhead,
+} from '@saltbush/core/following/ahead';
 import { type Course, type CourseService, getCoursePoint } from '@saltbush/core/following/course';
 import { locateServices, type ServiceLocation } from '@saltbush/core/following/course-index';
 import { measureDistanceM, offsetPoint } from '@saltbush/core/geo/distance';
@@ -42,7 +50,11 @@ function listPointsByHeading(origin: LocationFix | null): LatLon[] {
 }
 
 /** A route's own camps have no facilities to filter by, so with filters they stand in only when the search found none. */
-function mergeServices(course: Course, found: readonly ServiceLocation[], hasCampFilters: boolean): CourseService[] {
+function mergeServices(
+  course: Course,
+  found: readonly ServiceLocation[],
+  hasCampFilters: boolean,
+): CourseService[] {
   const distinct = new Map(found.map((service) => [`${service.poiId}:${service.category}`, service]));
   const located = locateServices(course, [...distinct.values()], MAX_OFFSET_M);
   const own = course.services.flatMap((service) => {
@@ -63,22 +75,31 @@ function useServicesAhead(): ServicesAhead {
   const hasCampFilters = useSetting(POI_FILTERS_SETTING).value.some((filter) => campFilters.includes(filter));
   const startM = Math.floor((progress?.alongM ?? 0) / SEARCH_INTERVAL_M) * SEARCH_INTERVAL_M;
   const points = course
-    ? [...new Set(SEARCH_DISTANCES_M.map((distanceM) => Math.min(course.lengthM, startM + distanceM)))].map((alongM) =>
-        getCoursePoint(course, alongM),
+    ? [...new Set(SEARCH_DISTANCES_M.map((distanceM) => Math.min(course.lengthM, startM + distanceM)))].map(
+        (alongM) => getCoursePoint(course, alongM),
       )
     : listPointsByHeading(origin);
-  const { data: found, isPending, error } = useServicesNear(points, route?.plan?.route ? [] : points.slice(0, SERVICE_POINT_COUNT));
+  const {
+    data: found,
+    isPending,
+    error,
+  } = useServicesNear(points, route?.plan?.route ? [] : points.slice(0, SERVICE_POINT_COUNT));
   const courseServices = useMemo(
     () => (course ? mergeServices(course, found ?? [], hasCampFilters) : []),
     [course, found, hasCampFilters],
   );
-  if (course) return { services: progress ? listServicesAlong(course, progress, courseServices) : [], isPending, error };
+  if (course)
+    return {
+      services: progress ? listServicesAlong(course, progress, courseServices) : [],
+      isPending,
+      error,
+    };
   return { services: fix ? listServicesByHeading(fix, fix.headingDeg, found ?? []) : [], isPending, error };
 }
 
 export function useAhead(): ServicesAhead & { nextItems: ItemAhead[] } {
   const { route, progress } = useFollowing();
-  const hazards = useCourseHazards(route?.course);
+  const hazards = useCourseHazards(route);
   const result = useServicesAhead();
   const hazardsAhead = route && progress ? listHazardsAhead(route.course, progress, hazards) : [];
   return { ...result, nextItems: listNextOfEachKind(result.services, hazardsAhead) };

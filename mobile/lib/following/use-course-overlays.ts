@@ -15,8 +15,8 @@ import { createRouteOverlays } from '../routing/route-overlays';
 
 type LineLayer = Extract<OverlayLayer, { type: 'line' }>;
 
-/** Only the line within twice this many edges of the traveller is redrawn for each fix. */
-const NEAR_EDGE_COUNT = 100;
+/** The line to the next stop is cut at multiples of these, so that a fix redraws only its short near part. */
+const PART_EDGE_COUNTS = { near: 100, middle: 3_000 };
 
 function createLineLayer(id: string, isUnrouted: boolean, paint: LineLayer['paint']): LineLayer {
   return {
@@ -66,13 +66,20 @@ function createLegLayers(id: string): OverlayLayer[] {
 const LAYERS = {
   'course-whole': [
     createUnroutedLayer('course-whole', 4),
-    createLineLayer('course-whole-line', false, { 'line-color': OVERLAY_COLORS.routeDimmed, 'line-width': 6 }),
+    createLineLayer('course-whole-line', false, {
+      'line-color': OVERLAY_COLORS.routeDimmed,
+      'line-width': 6,
+    }),
   ],
   'course-day': [
-    createLineLayer('course-day-casing', false, { 'line-color': OVERLAY_COLORS.routeCasing, 'line-width': 7 }),
+    createLineLayer('course-day-casing', false, {
+      'line-color': OVERLAY_COLORS.routeCasing,
+      'line-width': 7,
+    }),
     createLineLayer('course-day-line', false, { 'line-color': OVERLAY_COLORS.route, 'line-width': 4 }),
   ],
-  'course-leg': createLegLayers('course-leg'),
+  'course-far': createLegLayers('course-far'),
+  'course-middle': createLegLayers('course-middle'),
   'course-near': createLegLayers('course-near'),
 };
 
@@ -95,10 +102,20 @@ function createLineFeatures(course: Course, startM: number, endM: number): Featu
   return features;
 }
 
-function useSpanOverlay(id: keyof typeof LAYERS, course: Course | undefined, startM: number, endM: number): MapOverlay {
+function useSpanOverlay(
+  id: keyof typeof LAYERS,
+  course: Course | undefined,
+  startM: number,
+  endM: number,
+): MapOverlay {
   return useMemo(() => {
     const features = course && endM > startM ? createLineFeatures(course, startM, endM) : [];
-    return { id, layers: LAYERS[id], placement: 'under_labels', data: { type: 'FeatureCollection', features } };
+    return {
+      id,
+      layers: LAYERS[id],
+      placement: 'under_labels',
+      data: { type: 'FeatureCollection', features },
+    };
   }, [id, course, startM, endM]);
 }
 
@@ -106,12 +123,16 @@ function useSpanOverlay(id: keyof typeof LAYERS, course: Course | undefined, sta
 export function useCourseOverlays(course: Course | undefined, progress: Progress | null): MapOverlay[] {
   const alongM = progress?.alongM ?? 0;
   const stopM = progress?.nextStop.stop.alongM ?? 0;
-  const nearEndIndex = (Math.floor((progress?.edgeIndex ?? 0) / NEAR_EDGE_COUNT) + 2) * NEAR_EDGE_COUNT;
-  const nearEndM = Math.min(stopM, course?.distancesM[nearEndIndex] ?? Infinity);
+  function getPartEndM(edgeCount: number): number {
+    const endIndex = (Math.floor((progress?.edgeIndex ?? 0) / edgeCount) + 2) * edgeCount;
+    return Math.min(stopM, course?.distancesM[endIndex] ?? Infinity);
+  }
+  const [nearEndM, middleEndM] = [getPartEndM(PART_EDGE_COUNTS.near), getPartEndM(PART_EDGE_COUNTS.middle)];
   return [
     useSpanOverlay('course-whole', course, 0, Infinity),
     useSpanOverlay('course-day', course, stopM, progress?.dayEnd.stop.alongM ?? Infinity),
-    useSpanOverlay('course-leg', course, nearEndM, stopM),
+    useSpanOverlay('course-far', course, middleEndM, stopM),
+    useSpanOverlay('course-middle', course, nearEndM, middleEndM),
     useSpanOverlay('course-near', course, alongM, nearEndM),
     useMemo(() => createRouteOverlays(null, course?.stops.filter(isNamedStop) ?? [])[1], [course]),
   ];

@@ -55,7 +55,11 @@ export const getMainMapStore = defineSingleton(() =>
     setCenter: (center) => setState({ center }),
     showTarget(target, selection) {
       const isFollowingPosition = target === 'position';
-      setState({ selection: selection ?? null, cameraTarget: isFollowingPosition ? null : target, isFollowingPosition });
+      setState({
+        selection: selection ?? null,
+        cameraTarget: isFollowingPosition ? null : target,
+        isFollowingPosition,
+      });
     },
     dismissGuideBanner: () => setState({ isGuideBannerDismissed: true }),
   })),

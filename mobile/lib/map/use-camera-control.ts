@@ -81,7 +81,11 @@ export function useCameraControl({ cameraTarget, size, insets, viewportStore }: 
       const changed = { ...camera, ...computeChanges(camera) };
       // A tracked position is not the centre of the view, and must stay where it is.
       const trackedTarget = isTrackingTarget(cameraTarget) && cameraTarget;
-      moveCamera(trackedTarget && size && changed.zoom !== camera.zoom ? resolveCamera(trackedTarget, size, insets, changed) : changed);
+      moveCamera(
+        trackedTarget && size && changed.zoom !== camera.zoom
+          ? resolveCamera(trackedTarget, size, insets, changed)
+          : changed,
+      );
     },
     releaseTarget: () =>
       void Object.assign(stateRef.current, {

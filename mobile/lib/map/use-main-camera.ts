@@ -48,7 +48,8 @@ export function useMainCamera({ isHeadingUp = false } = {}): MainCamera {
     read: (database) => readSetting(database, CAMERA_SETTING),
   });
   const positionTarget = useMemo(
-    () => (lat === undefined || lon === undefined ? null : { center: { lat, lon }, bearingDeg, isTracking: true }),
+    () =>
+      lat === undefined || lon === undefined ? null : { center: { lat, lon }, bearingDeg, isTracking: true },
     [lat, lon, bearingDeg],
   );
   const saveViewport = useDebouncedCallback(

@@ -49,7 +49,9 @@ export function DrivingView({ panel, onResize }: Props): ReactElement {
   const { top, left } = useSafeAreaInsets();
   const isDashboard = panel === 'dashboard';
   const recordButton = <RecordPanelButton isLarge={isDashboard} />;
-  const width = ({ docked: '100%', corner: SIZES.sidePanel + left, dashboard: DASHBOARD_WIDTH + left } as const)[panel];
+  const width = (
+    { docked: '100%', corner: SIZES.sidePanel + left, dashboard: DASHBOARD_WIDTH + left } as const
+  )[panel];
   return (
     <PanelSurface
       role="region"

@@ -44,7 +44,10 @@ interface Props {
 }
 
 /** Straightens a turned map, and otherwise switches between north up and heading up. */
-function OrientationControl({ mapBearingDeg, updateCamera }: Pick<Props, 'mapBearingDeg' | 'updateCamera'>): ReactElement {
+function OrientationControl({
+  mapBearingDeg,
+  updateCamera,
+}: Pick<Props, 'mapBearingDeg' | 'updateCamera'>): ReactElement {
   const { followPosition } = getMainMapStore(useRuntime()).getState();
   const { value: isHeadingUp, updateValue } = useSetting(HEADING_UP_SETTING);
   const headingDeg = useCurrentLocation().fix?.headingDeg ?? null;
@@ -68,7 +71,9 @@ function OrientationControl({ mapBearingDeg, updateCamera }: Pick<Props, 'mapBea
 function MapButtons(): ReactElement {
   const router = useRouter();
   const runtime = useRuntime();
-  const { selection, isFollowingPosition, followPosition, toggleLayerPicker } = useStore(getMainMapStore(runtime));
+  const { selection, isFollowingPosition, followPosition, toggleLayerPicker } = useStore(
+    getMainMapStore(runtime),
+  );
   const { fix, requestAccess } = useCurrentLocation();
   async function recenterMap(): Promise<void> {
     if (!(await requestAccess())) return;
@@ -77,8 +82,19 @@ function MapButtons(): ReactElement {
   }
   return (
     <Column gap="sm">
-      <IconButton {...BUTTON_PROPS} icon="layers-outline" label="Layers" isActive={selection?.kind === 'layers'} onPress={toggleLayerPicker} />
-      <IconButton {...BUTTON_PROPS} icon="location-outline" label="My Location" onPress={() => router.push('/my-location')} />
+      <IconButton
+        {...BUTTON_PROPS}
+        icon="layers-outline"
+        label="Layers"
+        isActive={selection?.kind === 'layers'}
+        onPress={toggleLayerPicker}
+      />
+      <IconButton
+        {...BUTTON_PROPS}
+        icon="location-outline"
+        label="My Location"
+        onPress={() => router.push('/my-location')}
+      />
       <IconButton
         {...BUTTON_PROPS}
         icon="locate-outline"
@@ -91,7 +107,10 @@ function MapButtons(): ReactElement {
 }
 
 /** The controls along both sides of the uncovered map. */
-function SideControls({ layout: { isDriving, panel }, updateCamera }: Pick<Props, 'layout' | 'updateCamera'>): ReactElement {
+function SideControls({
+  layout: { isDriving, panel },
+  updateCamera,
+}: Pick<Props, 'layout' | 'updateCamera'>): ReactElement {
   const { openDialog } = useDrivingDialog();
   const hasFix = useCurrentLocation().fix !== null;
   const isWide = useIsWideLayout();
@@ -102,8 +121,21 @@ function SideControls({ layout: { isDriving, panel }, updateCamera }: Pick<Props
       <Column gap="sm" align="center" justify="flex-end" style={styles.passThrough}>
         {isDriving && (
           <>
-            {!panel && <IconButton {...BUTTON_PROPS} icon={AHEAD_ICON} label="Ahead" onPress={() => openDialog({ kind: 'ahead' })} />}
-            <IconButton {...BUTTON_PROPS} icon="warning-outline" label="Report here" disabled={!hasFix} onPress={() => openDialog({ kind: 'report' })} />
+            {!panel && (
+              <IconButton
+                {...BUTTON_PROPS}
+                icon={AHEAD_ICON}
+                label="Ahead"
+                onPress={() => openDialog({ kind: 'ahead' })}
+              />
+            )}
+            <IconButton
+              {...BUTTON_PROPS}
+              icon="warning-outline"
+              label="Report here"
+              disabled={!hasFix}
+              onPress={() => openDialog({ kind: 'report' })}
+            />
             <Speedometer isLarge={isDashboard} />
           </>
         )}
@@ -112,7 +144,10 @@ function SideControls({ layout: { isDriving, panel }, updateCamera }: Pick<Props
         <MapButtons />
         {hasZoomButtons && (
           <Row gap="sm" style={styles.zoomButtons}>
-            <ZoomButtons size={isDriving ? ZOOM_BUTTON_SIZES[isDashboard ? 'tablet' : 'phone'] : SIZES.drivingTarget} updateCamera={updateCamera} />
+            <ZoomButtons
+              size={isDriving ? ZOOM_BUTTON_SIZES[isDashboard ? 'tablet' : 'phone'] : SIZES.drivingTarget}
+              updateCamera={updateCamera}
+            />
           </Row>
         )}
       </Column>
@@ -120,7 +155,14 @@ function SideControls({ layout: { isDriving, panel }, updateCamera }: Pick<Props
   );
 }
 
-export function MapControls({ mapBearingDeg, viewBbox, notice, layout, panelInsets, updateCamera }: Props): ReactElement {
+export function MapControls({
+  mapBearingDeg,
+  viewBbox,
+  notice,
+  layout,
+  panelInsets,
+  updateCamera,
+}: Props): ReactElement {
   const router = useRouter();
   const hasSelection = useStore(getMainMapStore(useRuntime()), (state) => state.selection !== null);
   const { isOnline } = useConnectivity();

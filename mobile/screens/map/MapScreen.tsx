@@ -50,7 +50,12 @@ export function MapScreen(): ReactElement {
           cameraTarget={cameraTarget}
           overlays={overlays}
           hiddenPoiCategories={hiddenPoiCategories}
-          insets={{ top: top + SPACING.md + SIZES.drivingTarget, right, ...panelInsets, ...(panel === 'corner' && { left: panelSize.width }) }}
+          insets={{
+            top: top + SPACING.md + SIZES.drivingTarget,
+            right,
+            ...panelInsets,
+            ...(panel === 'corner' && { left: panelSize.width }),
+          }}
           isRotatable
           onViewportChange={(nextViewport) => {
             setViewport(nextViewport);

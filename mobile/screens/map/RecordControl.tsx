@@ -1,11 +1,19 @@
+import { formatDistance } from '@saltbush/core/format/units';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { PanelButton } from '../../components/following/PanelParts';
-import { RecordingBar, RecordingPanelButton } from '../../components/recording/RecordingBar';
+import { RecordingBar, useOpenControls } from '../../components/recording/RecordingBar';
+import { TRIP_STATE_BADGES } from '../../components/trips/trip-states';
 import { Button } from '../../components/ui/Button';
 import type { Database } from '../../lib/database/database';
 import { SOURCE_SETTING } from '../../lib/following/session';
-import { useActiveRecording, useRecordingSession, useStartRecording } from '../../lib/recording/use-recording';
+import type { RecordingSession } from '../../lib/recording/recording-session';
+import {
+  useActiveRecording,
+  useLiveFigures,
+  useRecordingSession,
+  useStartRecording,
+} from '../../lib/recording/use-recording';
 import { useRuntime } from '../../lib/runtime/context';
 import { readSetting } from '../../lib/settings/settings';
 import { FLOATING_SHADOW, RADII, SPACING } from '../../lib/theme/tokens';
@@ -20,6 +28,28 @@ async function readFollowedTripId(database: Database): Promise<string | undefine
 function useStartTripRecording(): ReturnType<typeof useStartRecording> {
   const { database } = useRuntime();
   return useStartRecording(() => readFollowedTripId(database));
+}
+
+function RecordingPanelButton({
+  session,
+  isLarge,
+}: {
+  session: RecordingSession;
+  isLarge: boolean;
+}): ReactElement {
+  const { distanceM } = useLiveFigures(session);
+  const { label, onPress } = useOpenControls(session, distanceM);
+  const isPaused = session.status === 'paused';
+  return (
+    <PanelButton
+      icon={isPaused ? 'pause' : 'ellipse'}
+      iconColor={isPaused ? 'warning' : 'recordingIndicator'}
+      label={isPaused ? TRIP_STATE_BADGES.paused.label : formatDistance(distanceM)}
+      accessibilityLabel={label}
+      isLarge={isLarge}
+      onPress={onPress}
+    />
+  );
 }
 
 /** The driving panel's button, which starts a recording and then shows it. */

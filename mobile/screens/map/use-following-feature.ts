@@ -23,7 +23,10 @@ function useGuidanceNotice(guidance: Guidance | null, obstacles: CourseHazard[])
     return {
       tone: 'warning',
       message: `Off route – the route is ${formatDistance(offRoute.distanceM)} ${formatCompassPoint(offRoute.bearingDeg)}`,
-      action: { label: 'Find a way', onPress: () => openDialog({ kind: 'detour', request: { kind: 'return', target: 'route' } }) },
+      action: {
+        label: 'Find a way',
+        onPress: () => openDialog({ kind: 'detour', request: { kind: 'return', target: 'route' } }),
+      },
     };
   if (progress.isWrongWay)
     return {
@@ -47,7 +50,10 @@ function useGuidanceNotice(guidance: Guidance | null, obstacles: CourseHazard[])
     tone: 'error',
     title: `${kind === 'one_way' ? 'One-way road' : 'Closed'} ahead${obstacle.isEntered ? '' : ` in ${formatDistance(obstacle.distanceM)}`}`,
     message: description,
-    action: { label: 'Way round', onPress: () => openDialog({ kind: 'detour', request: { kind: 'obstacle', span: { startM, endM } } }) },
+    action: {
+      label: 'Way round',
+      onPress: () => openDialog({ kind: 'detour', request: { kind: 'obstacle', span: { startM, endM } } }),
+    },
   };
 }
 
@@ -57,7 +63,7 @@ export function useFollowingFeature(_input: MapFeatureInput): MapFeature {
   const { route, progress } = useFollowing();
   const { fix } = useCurrentLocation();
   const { closeDialog } = useDrivingDialog();
-  const hazards = useCourseHazards(route?.course);
+  const hazards = useCourseHazards(route);
   const obstacles = useMemo(() => hazards.filter((hazard) => hazard.isObstacle), [hazards]);
   useEffect(() => startWatching(), [startWatching]);
   useEffect(() => {
