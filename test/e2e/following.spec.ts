@@ -86,7 +86,7 @@ test('drives two days of a plan offline, goes round a blocked road and reaches t
     await expectDistance(panel, secondCamp.label, secondCamp.alongM - blockedM);
     await openRouteOptions(page);
     await getButton(page, 'Road blocked ahead').click();
-    await expect(dialog).toContainText(/Longest without fuel.*is unrated.*Closures updated \d+ days? ago/);
+    await expect(dialog).toContainText(/Longest without fuel.*is unsealed.*Closures updated \d+ days? ago/);
     await expectDistance(
       getStatistic(page, 'Extra distance'),
       '^',

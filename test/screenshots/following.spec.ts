@@ -38,11 +38,12 @@ test('following', async ({ page, backend }) => {
   await setTimeBeforeSunset(page, course.stops[1], 1, 75);
   await page.reload();
   await getButton(page, 'Dismiss').click();
-  await captureScreen(page, 'following-start');
+  await captureWithText(page, 'following-start', 'Sunset');
   await driveTo(page, course, 23_500);
   await getButton(page, 'Record').click();
   await getButton(page, 'Back').click();
   await getButton(page, /Turn the map heading up/).click();
+  await expect(getButton(page, /Turn the map north up/)).toBeVisible();
   await captureScreen(page, 'following', { allSizes: true });
   await captureTablet(page, 'following');
 

@@ -77,7 +77,7 @@ export async function findWayRound(
   const nearM = Math.max(traveller.alongM, obstacle.startM);
   const findEnclosingSpan = (stops: CourseStop[]): CourseSpan => ({
     startM: stops.findLast((stop) => stop.alongM <= nearM)?.alongM ?? 0,
-    endM: (stops.find((stop) => stop.alongM >= obstacle.endM) ?? stops.at(-1)!).alongM,
+    endM: (stops.find((stop) => stop.alongM >= obstacle.endM - SAME_ROAD_M) ?? stops.at(-1)!).alongM,
   });
   // The request keeps the shaping points, and trimming drops any that it would reach only by doubling back.
   const [shapedLeg, leg] = [

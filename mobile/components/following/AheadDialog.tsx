@@ -6,15 +6,16 @@ import { listApplicableFilters } from '@saltbush/core/pois/filters';
 import { CAMP_KINDS } from '@saltbush/core/pois/kinds';
 import { useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useFollowing } from '../../lib/following/queries';
 import { useAhead } from '../../lib/following/use-ahead';
 import { useCurrentLocation } from '../../lib/location/use-current-location';
 import { describeError } from '../../lib/feedback/errors';
 import { useClock } from '../../lib/runtime/use-clock';
 import { usePoiFilters } from '../../lib/search/poi-filters';
+import { SPACING } from '../../lib/theme/tokens';
 import { FilterChips } from '../search/FilterChips';
 import { Button } from '../ui/Button';
-import { RowGroup } from '../ui/Card';
 import { HorizontalList } from '../ui/Chip';
 import { Dialog } from '../ui/Dialog';
 import { Notice } from '../ui/Notice';
@@ -47,7 +48,7 @@ function AheadRows({
   const [rowCount, setRowCount] = useState(initialRowCount);
   return (
     <>
-      <RowGroup>
+      <View style={styles.rows}>
         {items.slice(0, rowCount).map((item, index) => {
           const poiId = 'service' in item ? item.service.poiId : undefined;
           return (
@@ -59,7 +60,7 @@ function AheadRows({
             />
           );
         })}
-      </RowGroup>
+      </View>
       {items.length > rowCount && (
         <Button label="Show more" onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)} />
       )}
@@ -141,3 +142,6 @@ export function AheadDialog({ onClose }: { onClose: () => void }): ReactElement 
     </Dialog>
   );
 }
+
+// The rows bring their own gutter, and long names need the width.
+const styles = StyleSheet.create({ rows: { marginHorizontal: -SPACING.lg } });

@@ -29,7 +29,7 @@ function describeService({
   return [
     POI_CATEGORY_LABELS[category].singular,
     direct && `${formatCompassPoint(direct.bearingDeg)}${direct.isAhead ? '' : ', not ahead'}`,
-    offsetM >= MIN_STATED_OFFSET_M && `${formatDistance(offsetM)} off the route`,
+    offsetM >= MIN_STATED_OFFSET_M && `${formatDistance(offsetM)} off route`,
     isUnconfirmed && 'Filters not confirmed',
   ]
     .filter(Boolean)

@@ -1,5 +1,6 @@
 import type { Course } from '@saltbush/core/following/course';
 import type { Progress } from '@saltbush/core/following/progress';
+import { POI_CATEGORY_LABELS } from '@saltbush/core/format/labels';
 import { formatDistance, formatDuration } from '@saltbush/core/format/units';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,7 +15,7 @@ import { AHEAD_ICON, FinishButton } from './DrivingPanel';
 import { useGuidanceFigures } from './guidance-figures';
 import { FigureCell, PanelButton, PanelText, QuantityText } from './PanelParts';
 
-const AHEAD_ROW_HEIGHT = 48;
+const AHEAD_ROW_HEIGHT = 52;
 
 function NextStopFigures({ course, progress }: { course: Course; progress: Progress | null }): ReactElement {
   const { stopName, hasArrived, distance, times, totals, legFraction } = useGuidanceFigures(course, progress);
@@ -31,7 +32,7 @@ function NextStopFigures({ course, progress }: { course: Course; progress: Progr
             <QuantityText quantity={distance} variant="dashboard" unitVariant="display" />
             <Row gap="lg">
               {times.map((figure) => (
-                <FigureCell key={figure.label} figure={figure} isLarge />
+                <FigureCell key={figure.label} figure={figure} variant="hero" />
               ))}
             </Row>
           </>
@@ -65,14 +66,15 @@ function AheadSummary(): ReactElement {
       {nextItems.slice(0, rowCount).map((item, index) => (
         <Row key={index} gap="md" style={styles.aheadRow}>
           <AheadIcon item={item} />
-          <PanelText variant="subheading" style={styles.aheadName}>
-            {describeItem(item).title}
-          </PanelText>
-          {'service' in item && item.direct?.isAhead === false && (
-            <PanelText color="onMapControlSecondary" style={styles.fixed}>
-              not ahead
+          <Column fill>
+            <PanelText variant="subheading">
+              {'service' in item ? POI_CATEGORY_LABELS[item.service.category].singular : describeItem(item).title}
+              {'service' in item && item.direct?.isAhead === false && ', not ahead'}
             </PanelText>
-          )}
+            <PanelText variant="small" color="onMapControlSecondary">
+              {'service' in item ? item.service.name : describeItem(item).subtitle}
+            </PanelText>
+          </Column>
           <PanelText variant="title" style={styles.fixed}>
             {formatDistance(item.distanceM)}
           </PanelText>
@@ -127,6 +129,5 @@ const styles = StyleSheet.create({
   arrival: { marginVertical: SPACING.lg },
   ahead: { flex: 1, overflow: 'hidden' },
   aheadRow: { height: AHEAD_ROW_HEIGHT },
-  aheadName: { flex: 1 },
   fixed: { flexShrink: 0 },
 });

@@ -1,5 +1,4 @@
 import { SURFACE_LABELS } from '@saltbush/core/format/labels';
-import { getRoadName } from '@saltbush/core/routing/segments';
 import { toSpeedQuantity } from '@saltbush/core/trips/format';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -22,7 +21,7 @@ export function RoadChip({ isLarge }: { isLarge: boolean }): ReactElement {
   return (
     <PanelSurface role="group" aria-label="Current road" style={[styles.road, isLarge && styles.largeRoad]}>
       <PanelText variant={isLarge ? 'title' : 'bodyStrong'} color={road ? 'text' : 'onMapControlSecondary'}>
-        {road ? getRoadName(road) : 'No mapped road'}
+        {road ? (road.name ?? (road.isFerry ? 'Car ferry' : 'Unnamed road')) : 'No mapped road'}
       </PanelText>
       {caption ? (
         <Row gap="xs">

@@ -2,7 +2,7 @@ import type { Course } from '@saltbush/core/following/course';
 import type { Progress } from '@saltbush/core/following/progress';
 import { formatDistance, formatDuration } from '@saltbush/core/format/units';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useDrivingDialog } from '../../lib/following/driving-view';
 import { useFollowerAction } from '../../lib/following/queries';
 import { SPACING } from '../../lib/theme/tokens';
@@ -15,6 +15,9 @@ import { formatFuelLine, type GuidanceFigures, useGuidanceFigures } from './guid
 import { FigureCell, PanelButton, PanelText, QuantityText } from './PanelParts';
 
 export const AHEAD_ICON: IconName = { material: 'sign-direction' };
+
+/** The row of figures fits at full size within these limits. */
+const FULL_SIZE_LIMITS = { minWidth: 385, maxCharacterCount: 14 };
 
 /** A single total leaves room for its time. */
 function formatTotals(totals: GuidanceFigures['totals']): string {
@@ -38,6 +41,8 @@ interface Props {
 export function DrivingPanel({ course, progress, recordButton }: Props): ReactElement {
   const { openDialog } = useDrivingDialog();
   const { stopName, hasArrived, distance, times, totals, legFraction } = useGuidanceFigures(course, progress);
+  const characterCount = times.reduce((sum, { value }) => sum + value.length, distance.value.length);
+  const isCrowded = useWindowDimensions().width < FULL_SIZE_LIMITS.minWidth || characterCount > FULL_SIZE_LIMITS.maxCharacterCount || times.some(({ isWarning }) => isWarning);
   return (
     <Row gap="md" style={styles.panel}>
       <Touchable
@@ -58,12 +63,12 @@ export function DrivingPanel({ course, progress, recordButton }: Props): ReactEl
             <>
               <QuantityText
                 quantity={distance}
-                variant={distance.value.length > 4 ? 'display' : 'figure'}
+                variant={isCrowded ? 'display' : 'figure'}
                 unitVariant="heading"
               />
               <Row gap="md">
                 {times.map((figure) => (
-                  <FigureCell key={figure.label} figure={figure} />
+                  <FigureCell key={figure.label} figure={figure} variant={isCrowded ? 'heading' : 'title'} />
                 ))}
               </Row>
             </>

@@ -15,9 +15,10 @@ type TextVariant = ComponentProps<typeof Text>['variant'];
 /** Dark by day and night, like every control over the map, so its content takes the dark colours. */
 export function PanelSurface({ style, ...props }: ViewProps): ReactElement {
   const { surface } = useFloatingStyles();
+  const { opaque } = useStyles();
   return (
     <ColorSchemeContext value="dark">
-      <View {...props} style={[surface, style]} />
+      <View {...props} style={[surface, opaque, style]} />
     </ColorSchemeContext>
   );
 }
@@ -47,17 +48,12 @@ export function QuantityText({
   );
 }
 
-export function FigureCell({
-  figure: { label, value, isWarning },
-  isLarge,
-}: {
-  figure: Figure;
-  isLarge?: boolean;
-}): ReactElement {
+export function FigureCell({ figure: { label, value, isWarning }, variant }: { figure: Figure; variant: 'hero' | 'title' | 'heading' }): ReactElement {
+  const isLarge = variant === 'hero';
   return (
     <Column role="group" accessible aria-label={`${label}: ${value}`} fill={isLarge}>
       <PanelText
-        variant={isLarge ? 'hero' : 'title'}
+        variant={variant}
         color={isWarning ? 'warning' : 'text'}
         maxFontSizeMultiplier={1}
       >
@@ -111,6 +107,7 @@ export function PanelButton({
 const fixedStyles = StyleSheet.create({ fixed: { flexShrink: 0 }, figureLabel: { marginTop: -2 } });
 
 const useStyles = createThemedStyles((colors) => ({
+  opaque: { backgroundColor: colors.drivingPanel },
   button: {
     minWidth: 68,
     height: SIZES.drivingTarget,

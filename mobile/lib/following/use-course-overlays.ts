@@ -8,9 +8,10 @@ import {
 } from '@saltbush/core/following/course';
 import type { Progress } from '@saltbush/core/following/progress';
 import { OVERLAY_COLORS } from '@saltbush/core/map-style/marker-colors';
-import { MAP_FONTS, type MapOverlay, type OverlayLayer } from '@saltbush/core/map-style/types';
+import type { MapOverlay, OverlayLayer } from '@saltbush/core/map-style/types';
 import type { Feature, LineString } from 'geojson';
 import { useMemo } from 'react';
+import { ARROW_LAYOUT } from '../map/point-overlays';
 import { createRouteOverlays } from '../routing/route-overlays';
 
 type LineLayer = Extract<OverlayLayer, { type: 'line' }>;
@@ -51,12 +52,8 @@ function createLegLayers(id: string): OverlayLayer[] {
       layout: {
         'symbol-placement': 'line',
         'symbol-spacing': 44,
-        'text-field': '›',
-        'text-font': [MAP_FONTS.bold],
+        ...ARROW_LAYOUT,
         'text-size': 24,
-        'text-keep-upright': false,
-        'text-allow-overlap': true,
-        'text-ignore-placement': true,
       },
       paint: { 'text-color': OVERLAY_COLORS.ring },
     },

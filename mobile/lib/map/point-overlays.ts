@@ -2,9 +2,18 @@ import type { LatLon } from '@saltbush/core/api/common';
 import { toPosition } from '@saltbush/core/geo/distance';
 import { getMetresPerPixel } from '@saltbush/core/geo/mercator';
 import { OVERLAY_COLORS } from '@saltbush/core/map-style/marker-colors';
-import type { MapOverlay, OverlayLayer } from '@saltbush/core/map-style/types';
+import { MAP_FONTS, type MapOverlay, type OverlayLayer } from '@saltbush/core/map-style/types';
 
 const REFERENCE_ZOOM = 20;
+
+/** An arrowhead that points right. It is a glyph because downloads from earlier releases have no sprite for it. */
+export const ARROW_LAYOUT: Extract<OverlayLayer, { type: 'symbol' }>['layout'] = {
+  'text-field': '›',
+  'text-font': [MAP_FONTS.bold],
+  'text-keep-upright': false,
+  'text-allow-overlap': true,
+  'text-ignore-placement': true,
+};
 
 const POSITION_LAYERS: OverlayLayer[] = [
   {
@@ -44,11 +53,23 @@ const POSITION_LAYERS: OverlayLayer[] = [
     id: 'position-dot',
     type: 'circle',
     paint: {
-      'circle-radius': 8,
+      'circle-radius': ['case', ['has', 'hasArrow'], 16, 8],
       'circle-color': ['get', 'color'],
       'circle-stroke-color': OVERLAY_COLORS.ring,
       'circle-stroke-width': 3,
     },
+  },
+  {
+    id: 'position-arrow',
+    type: 'symbol',
+    filter: ['has', 'hasArrow'],
+    layout: {
+      ...ARROW_LAYOUT,
+      'text-size': 44,
+      'text-rotate': ['-', ['get', 'headingDeg'], 90],
+      'text-rotation-alignment': 'map',
+    },
+    paint: { 'text-color': OVERLAY_COLORS.ring },
   },
 ];
 
@@ -70,15 +91,16 @@ function createPointOverlay(
   };
 }
 
-/** The position dot with its accuracy circle and heading cone. A stale fix is grey and has no cone. */
+/** The position dot with its accuracy circle and heading cone. A stale fix is grey and has no cone or arrow. */
 export function createPositionOverlay(
   fix: (LatLon & { accuracyM: number; headingDeg: number | null }) | null,
   isStale: boolean,
+  hasArrow = false,
 ): MapOverlay {
   return createPointOverlay('position', POSITION_LAYERS, fix, {
     color: isStale ? OVERLAY_COLORS.unrouted : OVERLAY_COLORS.position,
     referenceRadiusPx: fix ? fix.accuracyM / getMetresPerPixel(fix.lat, REFERENCE_ZOOM) : 0,
-    ...(fix && fix.headingDeg !== null && !isStale && { headingDeg: fix.headingDeg }),
+    ...(fix && fix.headingDeg !== null && !isStale && { headingDeg: fix.headingDeg, ...(hasArrow && { hasArrow }) }),
   });
 }
 

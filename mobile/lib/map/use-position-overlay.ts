@@ -3,7 +3,8 @@ import { useMemo } from 'react';
 import { useCurrentLocation } from '../location/use-current-location';
 import { createPositionOverlay } from './point-overlays';
 
-export function usePositionOverlay(): MapOverlay {
+/** `hasArrow` enlarges the dot for driving. */
+export function usePositionOverlay({ hasArrow = false } = {}): MapOverlay {
   const { fix, staleFixTimeMs } = useCurrentLocation();
-  return useMemo(() => createPositionOverlay(fix, staleFixTimeMs !== null), [fix, staleFixTimeMs]);
+  return useMemo(() => createPositionOverlay(fix, staleFixTimeMs !== null, hasArrow), [fix, staleFixTimeMs, hasArrow]);
 }

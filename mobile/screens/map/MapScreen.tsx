@@ -26,8 +26,8 @@ export function MapScreen(): ReactElement {
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const isHeadingUp = useSetting(HEADING_UP_SETTING).value;
   const { isLoaded, cameraTarget, saveViewport } = useMainCamera({ isHeadingUp });
-  const { overlays, notice, hiddenPoiCategories } = useMapFeatures({ viewport, selection });
   const { isDriving, panel: drivingPanel } = useDrivingLayout();
+  const { overlays, notice, hiddenPoiCategories } = useMapFeatures({ viewport, selection, isDriving });
   // A sheet takes the panel's place.
   const panel = selection ? null : drivingPanel;
   const [panelSize, setPanelSize] = useState({ width: 0, height: 0 });

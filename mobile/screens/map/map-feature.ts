@@ -7,6 +7,7 @@ import type { Viewport } from '../../lib/services/map-renderer';
 export interface MapFeatureInput {
   viewport: Viewport | null;
   selection: MapSelection | null;
+  isDriving: boolean;
 }
 
 /** What one feature adds to the Map tab. */

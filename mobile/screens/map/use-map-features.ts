@@ -33,7 +33,7 @@ export function useMapFeatures(input: MapFeatureInput): Pick<MapFeature, 'hidden
   const products = useProductsFeature();
   const droppedPoint = input.selection?.kind === 'point' ? input.selection.point : null;
   const pinOverlay = useMemo(() => createPinOverlay('dropped-pin', droppedPoint), [droppedPoint]);
-  const positionOverlay = usePositionOverlay();
+  const positionOverlay = usePositionOverlay({ hasArrow: input.isDriving });
 
   const urgentNotice =
     recording.notice ??
