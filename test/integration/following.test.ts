@@ -236,7 +236,8 @@ test('a blocked road gets a way round with no signal, which survives a restart a
 
 test('a blockage is an obstacle again on the way home, with its own way round', async () => {
   const drive = await startDrive([HAWKER, WILPENA, HAWKER]);
-  const listHazards = ({ route } = drive.getState()) => listBlockageHazards(route.course, listBlockedStretches(route));
+  const listHazards = ({ route } = drive.getState()) =>
+    listBlockageHazards(route.course, listBlockedStretches(route));
   drive.driveBetween(0, 15_000);
   const outward = await drive.findDetour(createBlockage(15_000));
   expect(outward.fuelGap).toMatchObject({ from: { name: 'Hawker Motors' }, to: { name: STORE.label } });
@@ -245,7 +246,9 @@ test('a blockage is an obstacle again on the way home, with its own way round', 
   expect(drive.getState().route.course.lengthM - span.startM).toEqual(closeToKm(15_000));
 
   const homeward = await drive.findDetour({ kind: 'obstacle', span });
-  expect((await drive.runAction('takeDetour', homeward.route, homeward.change)).nextStop.distanceM).toBeCloseTo(nextStop.distanceM);
+  expect(
+    (await drive.runAction('takeDetour', homeward.route, homeward.change)).nextStop.distanceM,
+  ).toBeCloseTo(nextStop.distanceM);
   expect(listHazards()).toEqual([]);
 });
 

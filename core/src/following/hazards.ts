@@ -72,20 +72,22 @@ export function listMappedHazards(course: Course, nowMs: number): CourseHazard[]
 
 /** Each pass of the course through a road that the traveller found blocked, as on the way home. */
 export function listBlockageHazards(course: Course, stretches: readonly AvoidedStretch[]): CourseHazard[] {
-  return decodeTrackLines({ polylines: stretches.flatMap(({ polyline }) => polyline ?? []) }).flatMap((line) => {
-    const index = line.length >> 1;
-    const middle = toLatLon(interpolatePosition(line[index - 1]!, line[index]!, 0.5));
-    return getCourseIndex(course)
-      .listWithin(middle, BLOCKAGE_RADIUS_M)
-      .map(({ alongM }) => ({
-        startM: alongM - BLOCKAGE_RADIUS_M,
-        endM: alongM + BLOCKAGE_RADIUS_M,
-        kind: 'closure',
-        title: 'Road blocked',
-        description: 'You found this road blocked earlier.',
-        isObstacle: true,
-      }));
-  });
+  return decodeTrackLines({ polylines: stretches.flatMap(({ polyline }) => polyline ?? []) }).flatMap(
+    (line) => {
+      const index = line.length >> 1;
+      const middle = toLatLon(interpolatePosition(line[index - 1]!, line[index]!, 0.5));
+      return getCourseIndex(course)
+        .listWithin(middle, BLOCKAGE_RADIUS_M)
+        .map(({ alongM }) => ({
+          startM: alongM - BLOCKAGE_RADIUS_M,
+          endM: alongM + BLOCKAGE_RADIUS_M,
+          kind: 'closure',
+          title: 'Road blocked',
+          description: 'You found this road blocked earlier.',
+          isObstacle: true,
+        }));
+    },
+  );
 }
 
 export function toConditionHazard(

@@ -68,7 +68,9 @@ function AheadSummary(): ReactElement {
           <AheadIcon item={item} />
           <Column fill>
             <PanelText variant="subheading">
-              {'service' in item ? POI_CATEGORY_LABELS[item.service.category].singular : describeItem(item).title}
+              {'service' in item
+                ? POI_CATEGORY_LABELS[item.service.category].singular
+                : describeItem(item).title}
               {'service' in item && item.direct?.isAhead === false && ', not ahead'}
             </PanelText>
             <PanelText variant="small" color="onMapControlSecondary">

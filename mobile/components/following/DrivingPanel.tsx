@@ -42,7 +42,10 @@ export function DrivingPanel({ course, progress, recordButton }: Props): ReactEl
   const { openDialog } = useDrivingDialog();
   const { stopName, hasArrived, distance, times, totals, legFraction } = useGuidanceFigures(course, progress);
   const characterCount = times.reduce((sum, { value }) => sum + value.length, distance.value.length);
-  const isCrowded = useWindowDimensions().width < FULL_SIZE_LIMITS.minWidth || characterCount > FULL_SIZE_LIMITS.maxCharacterCount || times.some(({ isWarning }) => isWarning);
+  const isCrowded =
+    useWindowDimensions().width < FULL_SIZE_LIMITS.minWidth ||
+    characterCount > FULL_SIZE_LIMITS.maxCharacterCount ||
+    times.some(({ isWarning }) => isWarning);
   return (
     <Row gap="md" style={styles.panel}>
       <Touchable

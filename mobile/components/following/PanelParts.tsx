@@ -48,15 +48,17 @@ export function QuantityText({
   );
 }
 
-export function FigureCell({ figure: { label, value, isWarning }, variant }: { figure: Figure; variant: 'hero' | 'title' | 'heading' }): ReactElement {
+export function FigureCell({
+  figure: { label, value, isWarning },
+  variant,
+}: {
+  figure: Figure;
+  variant: 'hero' | 'title' | 'heading';
+}): ReactElement {
   const isLarge = variant === 'hero';
   return (
     <Column role="group" accessible aria-label={`${label}: ${value}`} fill={isLarge}>
-      <PanelText
-        variant={variant}
-        color={isWarning ? 'warning' : 'text'}
-        maxFontSizeMultiplier={1}
-      >
+      <PanelText variant={variant} color={isWarning ? 'warning' : 'text'} maxFontSizeMultiplier={1}>
         {value}
       </PanelText>
       <Row gap="xs" style={fixedStyles.figureLabel}>

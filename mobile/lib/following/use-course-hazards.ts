@@ -1,5 +1,10 @@
 import { toCourseRoute } from '@saltbush/core/following/course';
-import { type CourseHazard, listBlockageHazards, listMappedHazards, toConditionHazard } from '@saltbush/core/following/hazards';
+import {
+  type CourseHazard,
+  listBlockageHazards,
+  listMappedHazards,
+  toConditionHazard,
+} from '@saltbush/core/following/hazards';
 import { listNewClosures } from '@saltbush/core/conditions/route-conditions';
 import { useMemo } from 'react';
 import { useRouteConditions } from '../routing/use-route-conditions';

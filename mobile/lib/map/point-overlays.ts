@@ -100,7 +100,9 @@ export function createPositionOverlay(
   return createPointOverlay('position', POSITION_LAYERS, fix, {
     color: isStale ? OVERLAY_COLORS.unrouted : OVERLAY_COLORS.position,
     referenceRadiusPx: fix ? fix.accuracyM / getMetresPerPixel(fix.lat, REFERENCE_ZOOM) : 0,
-    ...(fix && fix.headingDeg !== null && !isStale && { headingDeg: fix.headingDeg, ...(hasArrow && { hasArrow }) }),
+    ...(fix &&
+      fix.headingDeg !== null &&
+      !isStale && { headingDeg: fix.headingDeg, ...(hasArrow && { hasArrow }) }),
   });
 }
 

@@ -6,5 +6,8 @@ import { createPositionOverlay } from './point-overlays';
 /** `hasArrow` enlarges the dot for driving. */
 export function usePositionOverlay({ hasArrow = false } = {}): MapOverlay {
   const { fix, staleFixTimeMs } = useCurrentLocation();
-  return useMemo(() => createPositionOverlay(fix, staleFixTimeMs !== null, hasArrow), [fix, staleFixTimeMs, hasArrow]);
+  return useMemo(
+    () => createPositionOverlay(fix, staleFixTimeMs !== null, hasArrow),
+    [fix, staleFixTimeMs, hasArrow],
+  );
 }
