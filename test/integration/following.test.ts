@@ -124,11 +124,7 @@ async function startDrive(stops, overrides) {
 const createBlockage = (alongM) => ({ kind: 'blockage', span: { startM: alongM + 100, endM: alongM + 160 } });
 
 test('progress is right on seeded tours with side trips, noise, lost fixes and restarts', async () => {
-  await assertSimulatedDrives(
-    [HAWKER, WILPENA, BRACHINA, STORE, MORALANA, CANYON, WARCOWIE],
-    routeStops,
-    Number(process.env.RUNS ?? 25),
-  );
+  await assertSimulatedDrives([HAWKER, WILPENA, BRACHINA, STORE, MORALANA, CANYON, WARCOWIE], routeStops, 40);
 }, 240_000);
 
 test('a side trip at km 31 leaves Wilpena next, and distances include the side road', async () => {

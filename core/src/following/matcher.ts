@@ -151,7 +151,11 @@ export class CourseMatcher {
   /** How far along the course the drive since the last fix may have gone; 0 when it was observed. */
   private computeGapReachM(fix: CourseFix, movedM: number): number {
     const { lastFix, alongM } = this.state;
-    if (!lastFix) return Infinity;
+    // Following can begin anywhere along the course, but a traveller near its start has not set out.
+    if (!lastFix)
+      return alongM === 0 && measureDistanceM(fix, this.course.stops[0]!) < ARRIVAL_RADIUS_M.leave
+        ? 0
+        : Infinity;
     if (movedM < GAP_DISTANCE_M) return 0;
     return alongM + Math.max(MAX_CIRCUITY * movedM, ((fix.t - lastFix.t) / 1000) * MAX_AVERAGE_SPEED_MPS);
   }
@@ -300,16 +304,19 @@ export class CourseMatcher {
     const runM = this.extendAlternativeRun(fix, match, alternative, movedM);
     const stopIndex = findStopIndexAfter(course, alongM);
     const mayHaveDrivenThere = alongM > match.alongM && alongM <= this.unobservedReachM;
+    const isRouted = !isUnroutedEdge(course, alternative.edgeIndex);
+    const hasConfirmedGap = isRouted && mayHaveDrivenThere && runM >= WRONG_WAY_DISTANCE_M;
     let isAccepted: boolean;
     if (stopIndex < this.nextStopIndex) {
       isAccepted = runM >= MANOEUVRE_DISTANCE_M && (match.isOffLine || state.bypass?.wasObserved === true);
     } else if (!match.isOffLine) {
       // On a road that is driven both ways, an observed U-turn is not a visit to the stop.
-      isAccepted = mayHaveDrivenThere && runM >= WRONG_WAY_DISTANCE_M;
+      isAccepted = hasConfirmedGap;
     } else {
-      const isReachable = alongM <= gapReachM && !isUnroutedEdge(course, alternative.edgeIndex);
+      const isReachable = isRouted && alongM <= gapReachM;
       const separationM = isReachable ? match.offsetM - MAX_CIRCUITY * alternative.offsetM : -Infinity;
-      isAccepted = Math.max(runM, separationM) >= this.computeRequiredEvidenceM(match, alternative);
+      isAccepted =
+        hasConfirmedGap || Math.max(runM, separationM) >= this.computeRequiredEvidenceM(match, alternative);
     }
     if (!isAccepted) return false;
 

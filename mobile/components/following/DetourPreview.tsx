@@ -80,7 +80,9 @@ export function DetourPreview({
   );
   return (
     <Column gap="sm">
-      <Text variant="subheading">{`${formatDistance(distanceM)}${mainRoad ? ` by ${mainRoad.key}` : ''}`}</Text>
+      <Text variant="subheading">
+        {mainRoad ? `${formatDistance(distanceM)} by ${mainRoad.key}` : 'No other road needed'}
+      </Text>
       <Row gap="sm">
         <StatTile
           label={extraM < 0 ? 'Distance saved' : 'Extra distance'}
