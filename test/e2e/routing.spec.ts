@@ -39,8 +39,14 @@ test('acceptance 5: a route from the current location to a campsite shows its to
   await test.step('offline edits give straight legs, which replace the saved route only on request', async () => {
     await getButton(page, 'Edit plan').click();
     await expect(getStatistic(page, 'Distance')).toHaveAccessibleName(distanceLabel);
+    await page.getByRole('radio', { name: 'Off-road preferred' }).click();
+    await expect(getStop(page, 2)).toContainText('unrouted');
+    await page.getByRole('radio', { name: 'On-road' }).click();
+    await expect(getStatistic(page, 'Distance')).toHaveAccessibleName(distanceLabel);
     await getButton(page, 'Return to start').click();
     await expect(getStop(page, 3)).toContainText(/km · \d+° S · unrouted/);
+    await expect(getStop(page, 2)).toContainText('unsealed');
+    await page.getByRole('radio', { name: 'Off-road preferred' }).click();
     await expect(getStatistic(page, 'Time')).toHaveCount(0);
     await getButton(page, 'Save changes').click();
     await getButton(
@@ -73,10 +79,11 @@ test.describe('at a desk', () => {
     await expect(planner).toContainText('Beyond your fuel range');
     await planner.getByRole('button', { name: /^Bitumen ends at km 6\d\d.*Birdsville Track/ }).click();
     await expectRenderedFeature(page, { layerId: 'route-highlight' });
-    await planner.getByRole('button', { name: 'More fuel stops' }).click();
+    await expect(planner.getByRole('button', { name: /^Mungerannie.*Fill up here/ })).toBeVisible();
     await planner.getByRole('button', { name: /^Add Mungerannie.* as a stop$/ }).click();
     await expect(getStop(page, 2)).toContainText('Mungerannie');
     await waitForRoute(page);
+    await expect(planner.getByRole('button', { name: /^Add Mungerannie/ })).toHaveCount(0);
     await expect(planner.getByRole('button', { name: 'Download maps for this route' })).toBeVisible();
 
     await test.step('a slow response to an earlier edit is discarded', async () => {
@@ -85,7 +92,7 @@ test.describe('at a desk', () => {
         (request) =>
           request.url === '/route' && !releaseRoute && new Promise((resolve) => (releaseRoute = resolve)),
       );
-      await getButton(page, 'Move or remove stop 3').click();
+      await getButton(page, 'Options for stop 3').click();
       await getButton(page, 'Move up').click();
       await expect(getStop(page, 2)).toContainText('Birdsville');
       await expect.poll(() => releaseRoute).toBeDefined();

@@ -8,21 +8,13 @@ import {
   pickPlace,
   planRouteTo,
   savePlanToNewTrip,
+  scrollToHeading,
   setFuelRange,
   waitForRoute,
 } from '../support/planner-actions';
 import { captureScreen } from '../support/screenshots';
 
 test.setTimeout(600_000);
-
-/** Scrolls the heading's own list only: scrollIntoView would also shift the sheet within its clipped container. */
-function scrollToHeading(page, name) {
-  return page.getByRole('heading', { name, exact: true }).evaluate((heading) => {
-    let list = heading;
-    while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
-    list.scrollTop += heading.getBoundingClientRect().top - list.getBoundingClientRect().top;
-  });
-}
 
 test('planner', async ({ page, backend }) => {
   await page.goto('plan');
@@ -72,7 +64,7 @@ test('planner failures', async ({ page, backend, context }) => {
     page,
     'Flinders Ranges, the Oodnadatta Track and home again through the Gawler Ranges!!',
   );
-  await getButton(page, 'Move or remove stop 2').click();
+  await getButton(page, 'Options for stop 2').click();
   await captureScreen(page, 'planner-stops', { allSizes: true });
 
   await addApprovedReport(backend.context, { trackName: 'Aroona Road', condition: 'closed' });

@@ -52,3 +52,12 @@ export async function setFuelRange(page, text) {
   await page.getByRole('textbox', { name: 'Range in kilometres' }).fill(text);
   await getButton(page, 'Save').click();
 }
+
+/** Scrolls the heading's own list only: scrollIntoView would also shift the sheet within its clipped container. */
+export function scrollToHeading(page, name) {
+  return page.getByRole('heading', { name, exact: true }).evaluate((heading) => {
+    let list = heading;
+    while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
+    list.scrollTop += heading.getBoundingClientRect().top - list.getBoundingClientRect().top;
+  });
+}

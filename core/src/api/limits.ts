@@ -1,6 +1,6 @@
 /** Input limits that the app and the server both enforce. Sizes are decimal: 1 MB is 1,000,000 bytes. */
 export const LIMITS = {
-  routeStopCount: 50,
+  routeStopCount: 300,
   routeDistanceM: 25_000_000,
   nameLength: 80,
   tripNotesLength: 100_000,

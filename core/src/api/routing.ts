@@ -60,6 +60,8 @@ const stopOptionsShape = {
   nightCount: z.int().min(0).max(MAX_NIGHT_COUNT).optional(),
   /** Overrides the route's profile for the leg that ends at this stop. */
   profile: routeProfileSchema.optional(),
+  /** The stop only steers the line. Read it with `getStopRole`. */
+  isShapingPoint: z.boolean().optional(),
 };
 
 /** The fields of a stop that a share link may show. */
@@ -71,8 +73,6 @@ export const publicStopSchema = latLonSchema.extend({
   ),
   refId: textSchema.max(100).optional(),
   label: stopLabelSchema,
-  /** The stop only steers the line. Read it with `getStopRole`. */
-  isShapingPoint: z.boolean().optional(),
 });
 
 export const stopNoteSchema = textSchema.trim().max(1000, 'A note is limited to 1,000 characters');
@@ -99,6 +99,8 @@ export const routeStopSchema: z.ZodType<RouteStop, RouteStop> = knownStopSchema
 export const routeRequestSchema = z.object({
   stops: createStopsSchema(latLonSchema.extend({ ...stopOptionsShape, label: stopLabelSchema.nullish() })),
   profile: routeProfileSchema,
+  /** Routes only these legs. The others are returned with `isUnrouted`. */
+  legIndexes: z.array(quantitySchema).min(1).max(LIMITS.routeStopCount).optional(),
   /** Defaults to today. */
   departureDate: dateSchema.nullish(),
   allowedClosureIds: allowedClosureIdsSchema.optional(),
@@ -120,8 +122,12 @@ const routeLegSchema = z.object({
   /** Inclusive indexes into `geometry.coordinates`. */
   startIndex: quantitySchema,
   endIndex: quantitySchema,
-  /** The device had no roads for this leg, which has no distance or segments. The server never sets it. */
+  /** The leg was not requested, or the device had no roads for it. It has no distance or segments. */
   isUnrouted: z.boolean().optional(),
+  /** Its share of the route's `unreportedM`. */
+  unreportedM: quantitySchema.optional(),
+  /** The national parks that it enters; absent without any. */
+  parkNames: z.array(textSchema).optional(),
 });
 export type RouteLeg = z.infer<typeof routeLegSchema>;
 

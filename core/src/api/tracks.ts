@@ -34,6 +34,8 @@ const trackProfileSchema = z.object({
   surfaceRuns: z.array(z.object({ surface: surfaceSchema, distanceM: z.number() })),
   /** At equal intervals; empty without elevation data. */
   elevationsM: z.array(z.number()),
+  /** An encoded polyline of evenly spaced points that keep a route on it. */
+  steeringPolyline: z.string().optional(),
   /** Within 1 km. */
   camps: z.array(trackCampSchema),
 });

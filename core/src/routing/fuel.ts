@@ -1,9 +1,12 @@
+import type { Profile } from '../api/account';
 import type { FuelType, PoiDetails } from '../api/pois';
 import type { Route, RouteService, RouteStop } from '../api/routing';
 import type { VehicleFuelType } from '../api/vehicle';
-import { getUnroutedLegs, isSamePlace } from './plan';
+import { getUnroutedLegs } from './plan';
 import { sumDistanceM } from './segments';
+import { endsAtOrigin } from './stop-list';
 
+const RESERVE_FRACTION = 0.1;
 const PETROL_GRADES: FuelType[] = ['unleaded91', 'premium95', 'premium98', 'e10'];
 
 interface FuelGap {
@@ -43,21 +46,14 @@ export function sellsFuel(
   return category === 'fuel' && !(fuelType && unsoldFuelTypes?.includes(fuelType));
 }
 
-/**
- * The longest drive between mapped stations that may sell `fuelType`. A route that ends neither at Home
- * nor at its start must be driven back out.
- */
-export function findLongestFuelGap(
+/** A route that ends neither at Home nor at its start must be driven back out. */
+function createGapMeasurer(
   stops: readonly RouteStop[],
   route: Route,
-  fuelType?: VehicleFuelType | null,
-): FuelGap {
-  const lastStop = stops[route.legs.length];
-  const endsAway = lastStop?.kind !== 'home' && !isSamePlace(stops[0], lastStop);
-  const fuelStops = route.services.filter((service) => sellsFuel(service, fuelType));
+): (from: FuelGap['from'], to: FuelGap['to']) => FuelGap {
+  const endsAway = !endsAtOrigin(stops.slice(0, route.legs.length + 1));
   const unroutedSpans = listUnroutedSpans(stops, route);
-  const gaps = [null, ...fuelStops].map((from, index): FuelGap => {
-    const to = fuelStops[index] ?? null;
+  return (from, to) => {
     const startM = from ? from.routeDistanceM - from.offsetM : 0;
     const endM = to ? to.routeDistanceM + to.offsetM : route.distanceM;
     const unroutedM = sumDistanceM(
@@ -68,8 +64,39 @@ export function findLongestFuelGap(
     );
     const includesReturn = !to && endsAway;
     return { from, to, includesReturn, distanceM: (endM - startM + unroutedM) * (includesReturn ? 2 : 1) };
-  });
-  return gaps.reduce((longest, gap) => (gap.distanceM > longest.distanceM ? gap : longest));
+  };
+}
+
+/** The longest drive between mapped stations that may sell `fuelType`. */
+export function findLongestFuelGap(
+  stops: readonly RouteStop[],
+  route: Route,
+  fuelType?: VehicleFuelType | null,
+): FuelGap {
+  const measureGap = createGapMeasurer(stops, route);
+  const stations = route.services.filter((service) => sellsFuel(service, fuelType));
+  return [null, ...stations]
+    .map((from, index) => measureGap(from, stations[index] ?? null))
+    .reduce((longest, gap) => (gap.distanceM > longest.distanceM ? gap : longest));
+}
+
+/** The fewest stations at which a vehicle that leaves full must fill up to keep its reserve. Empty without a range. */
+export function listFuelStops(
+  stops: readonly RouteStop[],
+  route: Route,
+  { fuelType, fuelRangeKm }: Pick<Profile, 'fuelType' | 'fuelRangeKm'>,
+): RouteService[] {
+  if (fuelRangeKm === null) return [];
+  const measureGap = createGapMeasurer(stops, route);
+  const stations = route.services.filter((service) => sellsFuel(service, fuelType));
+  const fuelStops: RouteService[] = [];
+  for (const [index, station] of stations.entries()) {
+    const distanceWithoutStopM =
+      measureGap(fuelStops.at(-1) ?? null, station).distanceM +
+      measureGap(station, stations[index + 1] ?? null).distanceM;
+    if (distanceWithoutStopM > fuelRangeKm * 1000 * (1 - RESERVE_FRACTION)) fuelStops.push(station);
+  }
+  return fuelStops;
 }
 
 export function describeFuelGap({ from, to, includesReturn }: FuelGap): string {

@@ -30,6 +30,8 @@ function getRoutedParts(
   stops: readonly LatLon[],
   { legs, segments, geometry: { coordinates } }: Route,
 ): PlanPart[] {
+  const segmentsByLeg = legs.map((): RouteSegment[] => []);
+  for (const segment of segments) segmentsByLeg[segment.legIndex]?.push(segment);
   return legs.flatMap((leg, legIndex) => {
     const [from, to] = [stops[legIndex], stops[legIndex + 1]];
     const [roadStart, roadEnd] = [coordinates[leg.startIndex], coordinates[leg.endIndex]];
@@ -38,14 +40,12 @@ function getRoutedParts(
       ...(leg.startGapM >= ROADSIDE_DISTANCE_M
         ? [createUnroutedPart(legIndex, from, toLatLon(roadStart))]
         : []),
-      ...segments
-        .filter((segment) => segment.legIndex === legIndex)
-        .map((segment) => ({
-          legIndex,
-          positions: coordinates.slice(segment.startIndex, segment.endIndex + 1),
-          distanceM: segment.distanceM,
-          segment,
-        })),
+      ...segmentsByLeg[legIndex]!.map((segment) => ({
+        legIndex,
+        positions: coordinates.slice(segment.startIndex, segment.endIndex + 1),
+        distanceM: segment.distanceM,
+        segment,
+      })),
       ...(leg.endGapM >= ROADSIDE_DISTANCE_M ? [createUnroutedPart(legIndex, toLatLon(roadEnd), to)] : []),
     ];
   });

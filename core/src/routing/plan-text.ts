@@ -1,16 +1,15 @@
-import type { RouteLeg, RouteStop } from '../api/routing';
+import type { RouteLeg, RouteProfile, RouteStop } from '../api/routing';
 import { formatCompassPoint, formatDistance, formatDuration, formatInteger } from '../format/units';
+import { measureDistanceM } from '../geo/distance';
 import { getUnroutedLegs, isSamePlace, type Plan } from './plan';
 
-const HOUR_S = 3600;
-/** Minutes are false precision in an estimate this long. */
-const WHOLE_HOURS_FROM_S = 10 * HOUR_S;
+export const PROFILE_LABELS: Record<RouteProfile, string> = {
+  onroad: 'On-road',
+  offroad: 'Off-road preferred',
+};
+
 /** A trip's name is public once it is shared, so it never holds Home, an address or coordinates. */
 const NAMEABLE_KINDS: RouteStop['kind'][] = ['poi', 'town'];
-
-export function formatDrivingTime(durationS: number): string {
-  return formatDuration(durationS < WHOLE_HOURS_FROM_S ? durationS : Math.round(durationS / HOUR_S) * HOUR_S);
-}
 
 /** "km 655" */
 export function formatRouteKilometre(routeDistanceM: number): string {
@@ -22,13 +21,13 @@ export function formatBearing(bearingDeg: number): string {
 }
 
 /** "124 km · 1 h 30 min · 20.0 km unsealed" */
-function describeTotals({
+export function describeTotals({
   distanceM,
   durationS,
   unsealedM,
 }: Pick<RouteLeg, 'distanceM' | 'durationS' | 'unsealedM'>): string {
   const surface = unsealedM > 0 ? `${formatDistance(unsealedM)} unsealed` : 'sealed';
-  return `${formatDistance(distanceM)} · ${formatDrivingTime(durationS)} · ${surface}`;
+  return `${formatDistance(distanceM)} · ${formatDuration(durationS)} · ${surface}`;
 }
 
 /** One line per leg, in order. */
@@ -40,10 +39,22 @@ export function describeLegs(plan: Pick<Plan, 'stops' | 'route'>): string[] {
   return lines;
 }
 
+/** "On-road", or "On-road and off-road" when the legs differ. */
+export function describeProfiles({ stops, profile }: Pick<Plan, 'stops' | 'profile'>): string {
+  const [first = profile, second] = new Set(stops.slice(1).map((stop) => stop.profile ?? profile));
+  return second ? 'On-road and off-road' : PROFILE_LABELS[first];
+}
+
 export function suggestTripName(stops: readonly RouteStop[]): string {
   const isNameable = (stop: RouteStop): boolean => NAMEABLE_KINDS.includes(stop.kind);
   const [start] = stops;
-  const destination = stops.findLast((stop) => isNameable(stop) && !isSamePlace(stop, start));
-  if (!start || !destination) return 'Planned trip';
-  return `${isNameable(start) ? start.label : 'Trip'} to ${destination.label}`;
+  const destinations = stops.filter((stop) => isNameable(stop) && !isSamePlace(stop, start));
+  const last = destinations.at(-1);
+  if (!start || !last) return 'Planned trip';
+  if (!isSamePlace(start, stops.at(-1)))
+    return `${isNameable(start) ? start.label : 'Trip'} to ${last.label}`;
+  const farthest = destinations.reduce((best, stop) =>
+    measureDistanceM(start, stop) > measureDistanceM(start, best) ? stop : best,
+  );
+  return `${farthest.label} loop`;
 }

@@ -9,7 +9,7 @@ import { describeLegs, suggestTripName } from './plan-text';
 import { listUnsealedRuns } from './segments';
 import {
   findCheapestInsertionIndex,
-  findInsertionIndexAt,
+  findLegIndexAt,
   moveStop,
   removeStop,
   renameLocationStops,
@@ -198,9 +198,7 @@ describe('the stop list', () => {
   test('inserts a stop into the leg that passes it', () => {
     expect(findCheapestInsertionIndex([HOME, TOWN, CAMP], { lat: -30.4, lon: 138.1 })).toBe(2);
     const legs = [{ distanceM: 100 }, { distanceM: 100 }];
-    expect([0, 100, 101, 201].map((distanceM) => findInsertionIndexAt(legs, distanceM))).toEqual([
-      1, 1, 2, 2,
-    ]);
+    expect([0, 100, 101, 201].map((distanceM) => findLegIndexAt(legs, distanceM))).toEqual([0, 0, 1, 1]);
   });
 
   test('a saved plan has no "Current location"', () => {
@@ -216,6 +214,6 @@ describe('the stop list', () => {
         [address, CAMP, HOME],
         [HOME, address],
       ].map(suggestTripName),
-    ).toEqual(['Blinman to Creek Camp', 'Trip to Creek Camp', 'Planned trip']);
+    ).toEqual(['Creek Camp loop', 'Trip to Creek Camp', 'Planned trip']);
   });
 });

@@ -6,6 +6,7 @@ import {
   type Route,
   type RouteLeg,
   type RoutePlan,
+  type RouteRequest,
   type RouteStop,
   STOP_LABEL_LENGTH,
 } from '../api/routing';
@@ -70,8 +71,12 @@ export function pickPlanOptions(source: PlanOptions): PlanOptions {
   return { stops, profile, departureDate, allowedClosureIds, avoid, avoidedStretches };
 }
 
-function isRouted(leg: RouteLeg | undefined): boolean {
+export function isRouted(leg: RouteLeg | undefined): boolean {
   return leg !== undefined && !leg.isUnrouted;
+}
+
+export function isLegRequested({ legIndexes }: RouteRequest, legIndex: number): boolean {
+  return legIndexes?.includes(legIndex) ?? true;
 }
 
 /** True when `route` lacks the roads of a leg that `plan` has them for. */

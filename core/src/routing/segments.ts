@@ -1,5 +1,5 @@
 import type { Position } from '../api/common';
-import type { Route, RouteSegment } from '../api/routing';
+import type { Route, RouteLeg, RouteSegment } from '../api/routing';
 import { getTrackTitle } from '../tracks/track-labels';
 
 /** A gravel car park or driveway is not where the bitumen ends. */
@@ -18,6 +18,22 @@ export interface SegmentGroup<Key> {
 
 export function sumDistanceM(items: readonly { distanceM: number }[]): number {
   return items.reduce((sum, item) => sum + item.distanceM, 0);
+}
+
+/** Only segments are rounded, so they sum exactly to their leg and to the route. */
+export function sumSegments(
+  segments: readonly RouteSegment[],
+): Pick<RouteLeg, 'distanceM' | 'durationS' | 'unsealedM'> {
+  return {
+    distanceM: sumDistanceM(segments),
+    durationS: segments.reduce((sum, segment) => sum + segment.durationS, 0),
+    unsealedM: sumDistanceM(segments.filter((segment) => segment.surface !== 'sealed')),
+  };
+}
+
+/** Each leg is rounded to the minute first, so that the displayed legs add up to the displayed total. */
+export function sumDrivingTimeS(legs: readonly RouteLeg[]): number {
+  return legs.reduce((sum, leg) => sum + Math.round(leg.durationS / 60) * 60, 0);
 }
 
 /** The unsealed distance whose difficulty is not mapped. */

@@ -7,18 +7,20 @@ import {
   type WarningRoad,
   type WordedWarning,
 } from '../api/route-warnings';
+import type { RouteRequest } from '../api/routing';
 import { isConditionOutOfDate } from '../conditions/condition-rules';
 import { type ConditionFacts, describeCondition, getConditionTitle } from '../conditions/condition-text';
 import { formatDate } from '../format/dates';
 import { formatCount, formatDistance, formatDuration } from '../format/units';
 import type { Preference } from '../roads/preferences';
 import { formatDateRange, isAnnualRange } from '../roads/seasonal-access';
+import { listStopNumbers } from './plan-days';
 import { sumDistanceM } from './segments';
 
 const LISTED_NAME_COUNT = 3;
 
 type WarningText = Pick<WordedWarning, 'title' | 'message'>;
-type LabelledStops = readonly { label?: string | null }[];
+type LabelledStops = readonly Partial<RouteRequest['stops'][number]>[];
 
 interface WordingContext {
   stops: LabelledStops;
@@ -84,7 +86,8 @@ function formatRoadNames(roads: readonly WarningRoad[], unnamedLabel = 'unnamed 
 /** "stop 2 (Birdsville)", or "stop 2" without a label. */
 export function describeStop(stops: LabelledStops, stopIndex: number): string {
   const label = stops[stopIndex]?.label;
-  return `stop ${stopIndex + 1}${label ? ` (${label})` : ''}`;
+  const stopNumber = listStopNumbers(stops)[stopIndex];
+  return `${stopNumber === null ? 'a shaping point' : `stop ${stopNumber ?? stopIndex + 1}`}${label ? ` (${label})` : ''}`;
 }
 
 /** An effect or hazard from a later release is left out. */

@@ -2,7 +2,7 @@ import type { LatLon, Position } from '../api/common';
 import type { RouteLeg, RouteSegment, RouteStop } from '../api/routing';
 import { measureBearingDeg, offsetPoint, toLatLon } from '../geo/distance';
 import { createStop, type Plan } from '../routing/plan';
-import { sumDistanceM, sumUnratedM } from '../routing/segments';
+import { sumSegments, sumUnratedM } from '../routing/segments';
 import { omitDerivedText } from '../routing/warning-text';
 import { clipRoute } from './clip-route';
 import { findContainingZone, findVisibleRanges, type PrivacyZone, ZONE_RADIUS_M } from './privacy-zones';
@@ -45,14 +45,6 @@ function redactStop(
     point = offsetPoint(zone, distanceM, bearingDeg);
   }
   return anonymizeStop(stop, point);
-}
-
-function sumSegments(segments: RouteSegment[]): Pick<RouteLeg, 'distanceM' | 'durationS' | 'unsealedM'> {
-  return {
-    distanceM: sumDistanceM(segments),
-    durationS: segments.reduce((sum, segment) => sum + segment.durationS, 0),
-    unsealedM: sumDistanceM(segments.filter((segment) => segment.surface !== 'sealed')),
-  };
 }
 
 /** Omits each leg that has two hidden stops and no visible road, and renumbers the rest. */

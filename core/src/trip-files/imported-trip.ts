@@ -82,10 +82,13 @@ function isNamed({ name, note }: Caption): boolean {
   return !GENERATED_TEXT.test(name) || !GENERATED_TEXT.test(note);
 }
 
+/** A route of more points than this traces a road. */
+const MAX_LISTED_STOP_COUNT = 50;
+
 /** True for a list of destinations. Unnamed points between named ends trace a road, as shaping points do. */
 function isStopList({ stops, shape }: FileRoute): boolean {
   const tracesRoad = stops[0]?.name && stops.at(-1)?.name && stops.some((stop) => !stop.name);
-  return stops.length === shape.length && stops.length <= LIMITS.routeStopCount && !tracesRoad;
+  return stops.length === shape.length && stops.length <= MAX_LISTED_STOP_COUNT && !tracesRoad;
 }
 
 /** The plan is the one that Saltbush exported, or else a file's only route when that is a list of stops. */

@@ -99,14 +99,19 @@ function CorridorProgress({ region }: { region: OfflineRegion }): ReactElement {
 }
 
 /** How much of a route's corridor is on this device, with one tap to download the rest under `name`. */
-export function RouteCoverageCard({ name, lines }: Props & { name: string }): ReactElement | null {
+export function RouteCoverageCard({
+  name,
+  lines,
+  isEmbedded,
+}: Props & { name: string; isEmbedded?: boolean }): ReactElement | null {
   const coverage = useRouteCoverage(lines);
   const regions = useRegions().data;
   if (!coverage || !regions) return null;
   const { cells, percentage } = coverage;
   const pendingRegion = findPendingRegion(coverage, regions);
+  const Container = isEmbedded ? Column : Card;
   return (
-    <Card padding="lg" gap="md">
+    <Container padding="lg" gap="md">
       <Row gap="md">
         <IconTile {...(percentage === 100 ? COMPLETE_APPEARANCE : INCOMPLETE_APPEARANCE)} />
         <Column fill>
@@ -121,6 +126,6 @@ export function RouteCoverageCard({ name, lines }: Props & { name: string }): Re
       ) : (
         percentage < 100 && <CorridorDownloadButton name={name} cells={cells} />
       )}
-    </Card>
+    </Container>
   );
 }

@@ -10,12 +10,18 @@ interface Props<Item> {
   items: readonly Item[];
   /** The plural noun for `items`. */
   itemsLabel: string;
+  firstPageSize?: number;
   renderRow: (item: Item, index: number) => ReactElement;
 }
 
 /** A card of rows that grows on request, because a long route has hundreds and a sheet cannot virtualise them. */
-export function PagedRows<Item>({ items, itemsLabel, renderRow }: Props<Item>): ReactElement {
-  const [visibleCount, setVisibleCount] = useState(FIRST_PAGE_SIZE);
+export function PagedRows<Item>({
+  items,
+  itemsLabel,
+  firstPageSize = FIRST_PAGE_SIZE,
+  renderRow,
+}: Props<Item>): ReactElement {
+  const [visibleCount, setVisibleCount] = useState(firstPageSize);
   const hiddenCount = items.length - visibleCount;
   return (
     <RowGroup>

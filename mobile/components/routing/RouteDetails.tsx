@@ -1,8 +1,13 @@
 import type { Position } from '@saltbush/core/api/common';
-import type { AvoidedStretch, Route, RouteService, RouteStop } from '@saltbush/core/api/routing';
+import type { AvoidedStretch, Route, RouteStop } from '@saltbush/core/api/routing';
+import { listParkNames } from '@saltbush/core/routing/plan-days';
+import { joinNames } from '@saltbush/core/routing/warning-text';
 import { type ReactElement, type ReactNode, useState } from 'react';
+import { useHasDog } from '../../lib/routing/use-travel-preferences';
+import { FACILITY_ICONS } from '../pois/FacilitySection';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Layout';
+import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
 import { RoadList } from './RoadList';
 import { RouteElevation } from './RouteElevation';
@@ -17,11 +22,23 @@ interface Props {
   isCollapsible?: boolean;
   /** Shows a road, or a single position, on a map. */
   onFocus: (positions: Position[]) => void;
-  onAddStop?: (service: RouteService) => void;
+  onAddStop?: (stop: RouteStop, stopIndex: number) => void;
   onToggleClosure?: (trackId: string) => void;
   onAvoid?: (stretch: AvoidedStretch) => void;
   /** Shown after the warnings. */
   children?: ReactNode;
+}
+
+function DogNotice({ route }: { route: Route }): ReactElement | null {
+  const parkNames = listParkNames(route.legs);
+  return useHasDog().hasDog && parkNames.length > 0 ? (
+    <Notice
+      tone="warning"
+      icon={FACILITY_ICONS.dogs}
+      title="Travelling with a dog"
+      message={`This route enters ${joinNames(parkNames)}. Most national parks ban dogs, some even in a vehicle.`}
+    />
+  ) : null;
 }
 
 export function RouteDetails({
@@ -39,6 +56,7 @@ export function RouteDetails({
     <Column gap="xl">
       <Section title="Before you go">
         <RouteWarnings stops={stops} warnings={route.warnings} onToggleClosure={onToggleClosure} />
+        <DogNotice route={route} />
         <RouteFacts stops={stops} route={route} onFocus={onFocus} />
         {children}
         {isCollapsible && (
@@ -51,7 +69,7 @@ export function RouteDetails({
       </Section>
       {isExpanded && (
         <>
-          <ServiceList services={route.services} stops={stops} onFocus={onFocus} onAddStop={onAddStop} />
+          <ServiceList route={route} stops={stops} onFocus={onFocus} onAddStop={onAddStop} />
           <RoadList route={route} onFocus={onFocus} onAvoid={onAvoid} />
           <RouteElevation route={route} />
         </>

@@ -1,26 +1,27 @@
-import { formatIsoDate } from '@saltbush/core/format/dates';
+import { routeProfileSchema } from '@saltbush/core/api/routing';
 import { formatVehicleType } from '@saltbush/core/roads/vehicle-text';
+import { hasNights, resolveDepartureDate } from '@saltbush/core/routing/plan-days';
+import { PROFILE_LABELS } from '@saltbush/core/routing/plan-text';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { type ReactElement, useState } from 'react';
 import { useProfile } from '../../lib/profile/use-profile';
 import type { DraftOptions, DraftUpdate } from '../../lib/routing/draft';
-import { resolveDepartureDate } from '../../lib/routing/find-route';
-import { useClock } from '../../lib/runtime/use-clock';
+import { useToday } from '../../lib/routing/use-travel-preferences';
 import { SPACING } from '../../lib/theme/tokens';
 import { getVehicleIcon, VehicleDialog } from '../profile/VehicleDialog';
 import { Button } from '../ui/Button';
+import { Calendar } from '../ui/Calendar';
 import { Chip } from '../ui/Chip';
+import { Dialog } from '../ui/Dialog';
 import { Column, Row } from '../ui/Layout';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { AvoidDialog, describeAvoidance } from './AvoidDialog';
-import { DepartureDateDialog } from './DepartureDateDialog';
 
-const PROFILE_OPTIONS = [
-  { value: 'onroad', label: 'On-road' },
-  { value: 'offroad', label: 'Off-road preferred' },
-] as const;
-const CLOCK_INTERVAL_MS = 60_000;
+export const PROFILE_OPTIONS = routeProfileSchema.options.map((value) => ({
+  value,
+  label: PROFILE_LABELS[value],
+}));
 
 interface Props {
   options: DraftOptions;
@@ -32,9 +33,16 @@ export function RouteOptions({ options, onChange }: Props): ReactElement {
   const [dialog, setDialog] = useState<'date' | 'vehicle' | 'avoid' | null>(null);
   const closeDialog = (): void => setDialog(null);
   const vehicle = useProfile().profile;
-  const nowMs = useClock(CLOCK_INTERVAL_MS);
-  const [today, date] = [formatIsoDate(nowMs), resolveDepartureDate(options.departureDate, nowMs)];
+  const today = useToday();
+  const date = resolveDepartureDate(options, today);
   const dateLabel = date === today ? 'Today' : format(parseISO(date), 'd MMM');
+
+  /** Null means whichever day it is, which suits only a plan without nights. */
+  function selectDate(chosen: string): void {
+    onChange(({ stops }) => ({ departureDate: chosen === today && !hasNights(stops) ? null : chosen }));
+    closeDialog();
+  }
+
   return (
     <Column gap="xs">
       <Row gap="sm">
@@ -65,12 +73,14 @@ export function RouteOptions({ options, onChange }: Props): ReactElement {
       {dialog === 'vehicle' && <VehicleDialog onClose={closeDialog} />}
       {dialog === 'avoid' && <AvoidDialog options={options} onChange={onChange} onClose={closeDialog} />}
       {dialog === 'date' && (
-        <DepartureDateDialog
-          value={date}
-          today={today}
-          onSelect={(departureDate) => onChange(() => ({ departureDate }))}
+        <Dialog
+          title="Departure date"
+          subtitle="Closures are checked for the day you drive each leg."
           onClose={closeDialog}
-        />
+          footer={<Button fill label="Leave today" onPress={() => selectDate(today)} />}
+        >
+          <Calendar value={date} today={today} onSelect={selectDate} />
+        </Dialog>
       )}
     </Column>
   );

@@ -1,15 +1,23 @@
-import { formatCompassPoint, formatDistance, toDistanceQuantity } from '@saltbush/core/format/units';
+import {
+  formatCompassPoint,
+  formatDistance,
+  formatDuration,
+  toDistanceQuantity,
+} from '@saltbush/core/format/units';
 import { getUnroutedLegs, type Plan } from '@saltbush/core/routing/plan';
-import { formatBearing, formatDrivingTime } from '@saltbush/core/routing/plan-text';
-import { sumDistanceM } from '@saltbush/core/routing/segments';
+import { formatBearing } from '@saltbush/core/routing/plan-text';
+import { sumDistanceM, sumDrivingTimeS } from '@saltbush/core/routing/segments';
 import type { ReactElement } from 'react';
 import { Badge } from '../ui/Badge';
 import { Column, Row } from '../ui/Layout';
 import { StatTile } from '../ui/StatTile';
 import { SurfaceBar } from '../tracks/SurfaceBar';
 
+/** The Unsealed figure is the sum of the last two, so neither takes its name. */
+const LEGEND_LABELS = { sealed: 'Sealed', unsealed: 'Gravel or dirt', '4wd': '4WD track' };
+
 function DurationTile({ durationS }: { durationS: number }): ReactElement {
-  const text = formatDrivingTime(durationS);
+  const text = formatDuration(durationS);
   const unitIndex = text.lastIndexOf(' ');
   return (
     <StatTile
@@ -34,10 +42,10 @@ export function RouteSummary({ plan }: { plan: Pick<Plan, 'stops' | 'route'> }):
         <>
           <Row gap="sm">
             <StatTile label="Distance" {...toDistanceQuantity(route.distanceM)} variant="heading" />
-            <DurationTile durationS={route.durationS} />
+            <DurationTile durationS={sumDrivingTimeS(route.legs)} />
             <StatTile label="Unsealed" {...toDistanceQuantity(route.unsealedM)} variant="heading" />
           </Row>
-          <SurfaceBar segments={route.segments} />
+          <SurfaceBar segments={route.segments} labels={LEGEND_LABELS} />
         </>
       ) : (
         <Row gap="sm">

@@ -1,118 +1,156 @@
-import { isSamePlace } from '@saltbush/core/routing/plan';
-import { moveStop, removeStop, type StopSlots } from '@saltbush/core/routing/stop-list';
+import type { RouteProfile } from '@saltbush/core/api/routing';
+import { createStop, isSamePlace } from '@saltbush/core/routing/plan';
+import { listStopNumbers } from '@saltbush/core/routing/plan-days';
+import {
+  findStopIndex,
+  insertStop,
+  moveStop,
+  removeStop,
+  reverseStops,
+  type StopSlots,
+  updateStop,
+} from '@saltbush/core/routing/stop-list';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles } from '../../lib/theme/theme';
-import { SPACING } from '../../lib/theme/tokens';
-import { Button } from '../ui/Button';
-import { RowGroup } from '../ui/Card';
 import { Chip, HorizontalList } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
-import { Column, Row } from '../ui/Layout';
+import { Column } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
+import { ReorderableRows } from './ReorderableRows';
+import { getStopTitle, StopDetails } from './StopList';
 import { StopNumber } from './StopNumber';
+import { StopOptions } from './StopOptions';
 
 const ROW_HEIGHT = 52;
+/** A sheet cannot virtualise its rows, and every edit renders them again. */
+const PAGE_SIZE = 30;
 
 interface Props {
   stops: StopSlots;
+  planProfile: RouteProfile;
   /** One line per leg, shown under the stop that ends it. */
   legDescriptions: readonly string[];
-  /** Asks for the place of the stop at `stopIndex`; `stops.length` adds one. */
-  onChoose: (stopIndex: number) => void;
+  /** Asks for the place of the stop at `stopIndex`, or with null of a new one. */
+  onChoose: (stopIndex: number | null) => void;
   onChange: (computeStops: (stops: StopSlots) => StopSlots) => void;
 }
 
-export function StopEditor({ stops, legDescriptions, onChoose, onChange }: Props): ReactElement {
-  const styles = useStyles();
+export function StopEditor({ stops, planProfile, legDescriptions, onChoose, onChange }: Props): ReactElement {
   const [expandedIndex, setExpandedIndex] = useState<number | null>(null);
+  const [chosenPageStart, setChosenPageStart] = useState(0);
   const [start, destination] = [stops[0], stops.at(-1)];
+  const stopNumbers = listStopNumbers(stops);
+  const pageStarts = [...stops.keys()].filter((index) => index % PAGE_SIZE === 0);
+  const pageStart = Math.min(chosenPageStart, pageStarts.at(-1) ?? 0);
 
-  function renderActions(index: number): ReactElement {
-    function moveTo(toIndex: number): void {
-      onChange((current) => moveStop(current, index, toIndex));
-      setExpandedIndex(toIndex);
-    }
-    function handleRemove(): void {
-      onChange((current) => removeStop(current, index));
-      setExpandedIndex(null);
-    }
+  /** The stored stops can be ahead of those on screen, so the stop is looked up again. */
+  function editStop(
+    index: number,
+    computeStops: (current: StopSlots, currentIndex: number) => StopSlots,
+  ): void {
+    onChange((current) => {
+      const currentIndex = findStopIndex(current, stops[index] ?? null, index);
+      return currentIndex < 0 ? current : computeStops(current, currentIndex);
+    });
+  }
+
+  function moveRow(fromIndex: number, toIndex: number): void {
+    editStop(fromIndex, (current, index) => moveStop(current, index, toIndex));
+    setExpandedIndex(fromIndex === expandedIndex ? toIndex : null);
+    setChosenPageStart(toIndex - (toIndex % PAGE_SIZE));
+  }
+
+  function renderRow(index: number, handle: ReactElement): ReactElement {
+    const stop = stops[index] ?? null;
+    const isExpanded = stop !== null && index === expandedIndex;
+    const isLast = index === stops.length - 1;
+    const name = stopNumbers[index] ? `Stop ${stopNumbers[index]}` : 'Shaping point';
     return (
-      <Row gap="sm" style={styles.actions}>
-        <Button
-          fill
-          icon="arrow-up"
-          label="Up"
-          accessibilityLabel="Move up"
-          disabled={index === 0}
-          onPress={() => moveTo(index - 1)}
-        />
-        <Button
-          fill
-          icon="arrow-down"
-          label="Down"
-          accessibilityLabel="Move down"
-          disabled={index === stops.length - 1}
-          onPress={() => moveTo(index + 1)}
-        />
-        <Button fill icon="trash-outline" label="Remove" onPress={handleRemove} />
-      </Row>
+      <View role="group" aria-label={name}>
+        <ListRow
+          title={stop ? getStopTitle(stop) : index === 0 ? 'Choose a start' : 'Choose a destination'}
+          subtitle={legDescriptions[index - 1]}
+          minHeight={ROW_HEIGHT}
+          leading={<StopNumber stop={stop} stopNumber={stopNumbers[index]} isLast={isLast} />}
+          trailing={stop ? null : <Icon name="search" size={20} color="accentText" />}
+          onPress={() => onChoose(index)}
+          accessory={
+            stop && (
+              <>
+                {stops.length > 2 && handle}
+                <IconButton
+                  icon={isExpanded ? 'chevron-up' : 'ellipsis-horizontal'}
+                  label={`Options for ${name.toLowerCase()}`}
+                  onPress={() => setExpandedIndex(isExpanded ? null : index)}
+                />
+              </>
+            )
+          }
+        >
+          {stop && <StopDetails stop={stop} planProfile={planProfile} />}
+        </ListRow>
+        {isExpanded && (
+          <StopOptions
+            stop={stop}
+            isFirst={index === 0}
+            isLast={isLast}
+            planProfile={planProfile}
+            onChange={(computeChanges) =>
+              editStop(index, (current, currentIndex) =>
+                updateStop(current, currentIndex, computeChanges(current[currentIndex] ?? stop)),
+              )
+            }
+            onMove={(offset) => moveRow(index, index + offset)}
+            onRemove={() => {
+              editStop(index, removeStop);
+              setExpandedIndex(null);
+            }}
+          />
+        )}
+      </View>
     );
   }
 
   return (
     <Column gap="xs">
-      <RowGroup>
-        {stops.map((stop, index) => {
-          const isExpanded = stop !== null && index === expandedIndex;
-          return (
-            <View
+      {pageStarts.length > 1 && (
+        <HorizontalList>
+          {pageStarts.map((index) => (
+            <Chip
               key={index}
-              role="group"
-              aria-label={`Stop ${index + 1}`}
-              style={isExpanded && styles.expanded}
-            >
-              <ListRow
-                title={stop?.label ?? (index === 0 ? 'Choose a start' : 'Choose a destination')}
-                subtitle={legDescriptions[index - 1]}
-                minHeight={ROW_HEIGHT}
-                leading={<StopNumber stopIndex={index} stopCount={stops.length} isEmpty={!stop} />}
-                trailing={stop ? null : <Icon name="search" size={20} color="accentText" />}
-                onPress={() => onChoose(index)}
-                accessory={
-                  stop && (
-                    <IconButton
-                      icon={isExpanded ? 'chevron-up' : 'ellipsis-horizontal'}
-                      label={`Move or remove stop ${index + 1}`}
-                      onPress={() => setExpandedIndex(isExpanded ? null : index)}
-                    />
-                  )
-                }
-              />
-              {isExpanded && renderActions(index)}
-            </View>
-          );
-        })}
-      </RowGroup>
+              label={`From stop ${stopNumbers.slice(index).find(Boolean) ?? index + 1}`}
+              isSelected={index === pageStart}
+              onPress={() => setChosenPageStart(index)}
+            />
+          ))}
+        </HorizontalList>
+      )}
+      <ReorderableRows
+        indexes={[...stops.keys()].slice(pageStart, pageStart + PAGE_SIZE)}
+        renderRow={renderRow}
+        onMove={moveRow}
+      />
       {start && destination && (
         <HorizontalList>
-          <Chip icon="add" label="Add stop" onPress={() => onChoose(stops.length)} />
-          <Chip
-            icon="swap-vertical"
-            label="Reverse"
-            onPress={() => onChange((current) => [...current].reverse())}
-          />
+          <Chip icon="add" label="Add stop" onPress={() => onChoose(null)} />
+          <Chip icon="swap-vertical" label="Reverse" onPress={() => onChange(reverseStops)} />
           {!isSamePlace(start, destination) && (
-            <Chip label="Return to start" onPress={() => onChange((current) => [...current, start])} />
+            <Chip
+              label="Return to start"
+              onPress={() =>
+                onChange((current) =>
+                  insertStop(
+                    current,
+                    current.length,
+                    createStop(start.kind, start, start.label, start.refId),
+                  ),
+                )
+              }
+            />
           )}
         </HorizontalList>
       )}
     </Column>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  expanded: { backgroundColor: colors.inset },
-  actions: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
-}));

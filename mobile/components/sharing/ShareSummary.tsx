@@ -1,4 +1,4 @@
-import type { ShareStatus } from '@saltbush/core/api/sharing';
+import type { ShareOptions, ShareStatus } from '@saltbush/core/api/sharing';
 import { formatCount, formatDistance } from '@saltbush/core/format/units';
 import type { ReactElement } from 'react';
 import { IconList } from '../ui/IconList';
@@ -9,6 +9,7 @@ interface Props {
   status: ShareStatus;
   ownerName: string;
   isCompleted: boolean;
+  options: ShareOptions;
   /** The selection on screen, which `status` may not reflect yet. */
   includedPhotoIds: string[];
   /** Photos that viewers will see and that the server does not have yet. */
@@ -19,6 +20,7 @@ export function ShareSummary({
   status,
   ownerName,
   isCompleted,
+  options,
   includedPhotoIds,
   queuedPhotoCount,
 }: Props): ReactElement {
@@ -38,7 +40,8 @@ export function ShareSummary({
       <IconList
         items={[
           ['document-text-outline', `The trip’s name and notes, shared by “${ownerName}”`],
-          hasPlan && ['trail-sign-outline', 'The planned route and its stops'],
+          hasPlan && ['trail-sign-outline', 'The planned route and its stops, without their notes'],
+          hasPlan && options.showsDates && ['calendar-outline', 'The date of each day'],
           trackDistanceM > 0 && ['analytics-outline', `${formatDistance(trackDistanceM)} of recorded track`],
           lineCount > 0 && ['git-commit-outline', `${formatCount(lineCount, 'line')} to follow`],
           waypointCount > 0 && ['flag-outline', formatCount(waypointCount, 'waypoint')],
@@ -48,6 +51,8 @@ export function ShareSummary({
             `${formatCount(photoCounts.pending, 'photo')} awaiting approval, shown once approved`,
           ],
           !isCompleted && ['navigate-outline', 'Your track and last synced position as you go'],
+          options.showsLastPosition && ['location-outline', 'Your last position and its age after you stop'],
+          options.emergencyDetails !== null && ['medkit-outline', 'Your emergency details'],
         ]}
       />
     </Column>

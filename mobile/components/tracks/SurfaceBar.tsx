@@ -24,8 +24,10 @@ interface SurfaceRun {
 /** A route's or track's surfaces in travel order, with the total of each. Ferry crossings are left out. */
 export function SurfaceBar({
   segments,
+  labels = SURFACE_LABELS,
 }: {
   segments: readonly (SurfaceRun & { isFerry?: boolean })[];
+  labels?: Record<Surface, string>;
 }): ReactElement | null {
   const { colors } = useTheme();
   const runs: SurfaceRun[] = [];
@@ -53,7 +55,7 @@ export function SurfaceBar({
               <Row key={surface} gap="xs">
                 <View style={[styles.swatch, { backgroundColor: colors[SURFACE_COLORS[surface]] }]} />
                 <Text variant="captionStrong" color="textSecondary">
-                  {`${SURFACE_LABELS[surface]} ${formatDistance(distanceM)}`}
+                  {`${labels[surface]} ${formatDistance(distanceM)}`}
                 </Text>
               </Row>
             )

@@ -8,7 +8,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScreenBackHandler } from '../../lib/navigation/use-back-handler';
 import { createThemedStyles, useIsWideLayout } from '../../lib/theme/theme';
@@ -22,6 +22,8 @@ export type SheetPosition = (typeof POSITIONS)[number];
 
 const PEEK_HEIGHT = 92;
 const HANDLE_HEIGHT = 24;
+const ASIDE_WIDTH = 360;
+const ASIDE_BREAKPOINT = 1200;
 
 export interface SheetHandle {
   moveTo: (position: SheetPosition) => void;
@@ -35,13 +37,16 @@ interface Props extends PanelHeaderProps {
   onExpand?: () => void;
   /** Pinned at every position. */
   footer?: ReactNode;
+  /** Scrolls in a column of its own on a desktop, and otherwise follows `children`. */
+  aside?: ReactNode;
   children: ReactNode;
 }
 
-function SidePanel({ footer, children, ...header }: Props): ReactElement {
+function SidePanel({ footer, aside, children, ...header }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const width = SIZES.sidePanel + insets.left;
+  const hasAsideColumn = useWindowDimensions().width >= ASIDE_BREAKPOINT && Boolean(aside);
+  const width = SIZES.sidePanel + insets.left + (hasAsideColumn ? ASIDE_WIDTH : 0);
   useReportSheetInsets(width, 0);
   return (
     <View
@@ -50,9 +55,26 @@ function SidePanel({ footer, children, ...header }: Props): ReactElement {
       style={[styles.panel, { width, paddingLeft: insets.left, paddingTop: insets.top + SPACING.md }]}
     >
       <PanelHeader {...header} />
-      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {children}
-      </ScrollView>
+      <View style={styles.columns}>
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          style={styles.fill}
+          contentContainerStyle={styles.content}
+        >
+          {children}
+          {!hasAsideColumn && aside}
+        </ScrollView>
+        {hasAsideColumn && (
+          <ScrollView
+            tabIndex={0}
+            style={styles.aside}
+            contentContainerStyle={[styles.content, { paddingLeft: 0 }]}
+          >
+            {aside}
+          </ScrollView>
+        )}
+      </View>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </View>
   );
@@ -63,6 +85,7 @@ function DraggableSheet({
   halfFraction = 0.46,
   onExpand,
   footer,
+  aside,
   children,
   ...header
 }: Props): ReactElement {
@@ -148,6 +171,7 @@ function DraggableSheet({
               <BottomSheetScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
                 <View style={styles.content} onLayout={measureHeight('content')}>
                   {children}
+                  {aside}
                 </View>
               </BottomSheetScrollView>
             </View>
@@ -174,6 +198,8 @@ export function Sheet({ ref, ...props }: Props): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   fill: { flex: 1 },
+  columns: { flex: 1, flexDirection: 'row' },
+  aside: { width: ASIDE_WIDTH, flexGrow: 0, flexShrink: 0 },
   passThrough: { pointerEvents: 'box-none' },
   panel: {
     position: 'absolute',

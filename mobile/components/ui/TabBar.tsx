@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { playHaptic } from '../../lib/feedback/haptics';
 import { createThemedStyles } from '../../lib/theme/theme';
 import { MAX_FONT_SCALES, RADII, SIZES, SPACING } from '../../lib/theme/tokens';
+import { BrandMark } from './BrandMark';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -22,15 +23,25 @@ export interface TabDefinition {
 interface Props {
   tabs: readonly TabDefinition[];
   activeName: string | undefined;
+  /** A column at the side of the window. */
+  isRail: boolean;
   onSelect: (name: string) => void;
 }
 
-export function TabBar({ tabs, activeName, onSelect }: Props): ReactElement {
+export function TabBar({ tabs, activeName, isRail, onSelect }: Props): ReactElement {
   const styles = useStyles();
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const { top, bottom, left } = useSafeAreaInsets();
   return (
-    <View style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+    <View
+      style={
+        isRail
+          ? [styles.rail, { paddingTop: top + SPACING.lg, paddingLeft: left }]
+          : [styles.bar, { paddingBottom: bottom }]
+      }
+    >
+      {isRail && <BrandMark size={36} />}
+      <View role="tablist" style={isRail ? styles.railTabs : styles.tabs}>
         {tabs.map(({ name, label, icon, alertText }) => {
           const isActive = name === activeName;
           const color = isActive ? 'accentText' : 'textSecondary';
@@ -44,7 +55,7 @@ export function TabBar({ tabs, activeName, onSelect }: Props): ReactElement {
                 playHaptic('selection');
                 onSelect(name);
               }}
-              style={[styles.tab, isCompact && styles.compactTab]}
+              style={[styles.tab, !isRail && styles.barTab, !isRail && isCompact && styles.compactTab]}
             >
               <View>
                 <Icon name={icon} size={24} color={color} />
@@ -70,8 +81,16 @@ export function TabBar({ tabs, activeName, onSelect }: Props): ReactElement {
 const useStyles = createThemedStyles((colors) => ({
   bar: { backgroundColor: colors.card, borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.border },
   tabs: { flexDirection: 'row', width: '100%', maxWidth: SIZES.content, alignSelf: 'center' },
+  rail: {
+    alignItems: 'center',
+    gap: SPACING.lg,
+    backgroundColor: colors.card,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+  },
+  railTabs: { width: 76, gap: SPACING.xs },
+  barTab: { flex: 1 },
   tab: {
-    flex: 1,
     minHeight: SIZES.tabBar,
     alignItems: 'center',
     justifyContent: 'center',

@@ -12,7 +12,7 @@ import { hashKey } from '@tanstack/react-query';
 import { z } from 'zod';
 import type { SqlExecutor } from '../database/database';
 import type { Runtime } from '../runtime/runtime';
-import { readSetting, type Setting, writeSetting } from '../settings/settings';
+import { readSetting, type Setting, updateSetting, writeSetting } from '../settings/settings';
 import { readTripPlan } from './plan-repository';
 
 const draftSchema = planOptionsSchema.extend({
@@ -51,26 +51,38 @@ export function hashPlanOptions(options: DraftOptions): string {
   return hashKey([toPlanOptions(options)]);
 }
 
+export interface DraftEdit {
+  before: Draft;
+  afterHash: string;
+}
+
 /** The first edit of a trip's draft starts from that trip's saved plan. */
-export async function updateDraft(executor: SqlExecutor, computeChanges: DraftUpdate): Promise<void> {
-  await executor.runTransaction(async (transaction) => {
-    const stored = await readSetting(transaction, DRAFT_SETTING);
+export function updateDraft(executor: SqlExecutor, computeChanges: DraftUpdate): Promise<DraftEdit> {
+  return executor.runTransaction(async (transaction) => {
+    const before = await readSetting(transaction, DRAFT_SETTING);
     const savedPlan =
-      stored.tripId && !stored.isEdited ? await readTripPlan(transaction, stored.tripId) : null;
+      before.tripId && !before.isEdited ? await readTripPlan(transaction, before.tripId) : null;
     const current = savedPlan
-      ? { ...stored, ...toPlanOptions(savedPlan), baseHash: hashPlanOptions(savedPlan) }
-      : stored;
-    await writeSetting(transaction, DRAFT_SETTING, {
-      ...current,
-      ...computeChanges(current),
-      isEdited: true,
-    });
+      ? { ...before, ...toPlanOptions(savedPlan), baseHash: hashPlanOptions(savedPlan) }
+      : before;
+    const after = draftSchema.parse({ ...current, ...computeChanges(current), isEdited: true });
+    await writeSetting(transaction, DRAFT_SETTING, after);
+    return { before, afterHash: hashKey([after]) };
   });
+}
+
+/** False once anything else has changed the draft, such as saving it, because undoing would discard that too. */
+export function canUndoEdit(draft: Draft, edit: DraftEdit): boolean {
+  return hashKey([draft]) === edit.afterHash;
+}
+
+export function undoDraftEdit(executor: SqlExecutor, edit: DraftEdit): Promise<void> {
+  return updateSetting(executor, DRAFT_SETTING, (draft) => (canUndoEdit(draft, edit) ? edit.before : draft));
 }
 
 /** Excludes `stretch` from the planner's plan, and offers to undo that. */
 export async function avoidStretch({ database, feedback }: Runtime, stretch: AvoidedStretch): Promise<void> {
-  const updateStretches = (computeStretches: typeof addAvoidedStretch): Promise<void> =>
+  const updateStretches = (computeStretches: typeof addAvoidedStretch): Promise<DraftEdit> =>
     updateDraft(database, ({ avoidedStretches }) => ({
       avoidedStretches: computeStretches(avoidedStretches, stretch),
     }));

@@ -1,8 +1,12 @@
+import { LIMITS } from '@saltbush/core/api/limits';
 import { type Route, type RouteRequest, routeRequestSchema, routeSchema } from '@saltbush/core/api/routing';
 import { formatIsoDate } from '@saltbush/core/format/dates';
-import type { PlanOptions } from '@saltbush/core/routing/plan';
+import { DISTANCE_LIMIT_MESSAGE } from '@saltbush/core/routing/engine/router';
+import { isLegRequested, type PlanOptions } from '@saltbush/core/routing/plan';
+import { getRemainingSchedule } from '@saltbush/core/routing/plan-days';
+import { rerouteChangedLegs, type RoutedRequest } from '@saltbush/core/routing/reroute';
 import { omitDerivedText } from '@saltbush/core/routing/warning-text';
-import { isTransientError, NetworkError } from '../api/errors';
+import { ApiError, isTransientError, NetworkError } from '../api/errors';
 import { listOwnConditions } from '../conditions/reports';
 import { readProfile } from '../profile/repository';
 import type { Runtime } from '../runtime/runtime';
@@ -11,10 +15,12 @@ import { calculateDeviceRoute } from './device-router';
 /** How long the server has to answer before the device starts to route too. */
 export const SLOW_RESPONSE_MS = 3_000;
 
-/** A departure date that has passed means today, so that an old plan is checked against current closures. */
-export function resolveDepartureDate(departureDate: string | null, nowMs: number): string {
-  const today = formatIsoDate(nowMs);
-  return departureDate && departureDate > today ? departureDate : today;
+/** Older legs could predate a closure, so they are not reused. */
+const LEG_CACHE_LIFETIME_MS = 1_800_000;
+
+/** The latest route of a plan that is being edited, and the time at which its oldest leg was routed. */
+export interface LegCache {
+  latest: (RoutedRequest & { routedAtMs: number }) | null;
 }
 
 async function fetchRoute(
@@ -46,30 +52,17 @@ async function raceRouters(runtime: Runtime, request: RouteRequest, signal: Abor
   const firstCompleteRoute = await Promise.race([
     serverRoute,
     deviceRoute.then(
-      (route) => (route?.legs.every((leg) => !leg.isUnrouted) ? route : serverRoute),
+      (route) =>
+        route?.legs.every((leg, index) => !leg.isUnrouted || !isLegRequested(request, index))
+          ? route
+          : serverRoute,
       () => serverRoute,
     ),
   ]);
   return firstCompleteRoute ?? (await deviceRoute) ?? response;
 }
 
-/**
- * Routes `options` for the traveller's vehicle: on the server, or on downloaded roads when the server is
- * unreachable, failing or slow. Rejects with an ApiError of status 422 for a refusal by either, and with the
- * server's error when the device has no roads for any leg.
- */
-export async function findRoute(
-  runtime: Runtime,
-  options: PlanOptions,
-  signal?: AbortSignal,
-): Promise<Route> {
-  // Parsing strips what routing does not need, such as the rest of the profile.
-  const request = routeRequestSchema.parse({
-    ...options,
-    departureDate: resolveDepartureDate(options.departureDate, runtime.services.getTimeMs()),
-    vehicle: await readProfile(runtime.database),
-    ownConditions: await listOwnConditions(runtime.database),
-  });
+async function calculateRoute(runtime: Runtime, request: RouteRequest, signal?: AbortSignal): Promise<Route> {
   const controller = new AbortController();
   const abortRouters = (): void => controller.abort();
   if (signal?.aborted) abortRouters();
@@ -81,4 +74,41 @@ export async function findRoute(
     abortRouters();
     signal?.removeEventListener('abort', abortRouters);
   }
+}
+
+/**
+ * Routes `options` for the traveller's vehicle: on the server, or on downloaded roads when the server is
+ * unreachable, failing or slow. Rejects with an ApiError of status 422 for a refusal by either, and with the
+ * server's error when the device has no roads for any leg. With `cache`, only the changed legs are routed.
+ */
+export async function findRoute(
+  runtime: Runtime,
+  options: PlanOptions,
+  signal?: AbortSignal,
+  cache: LegCache = { latest: null },
+): Promise<Route> {
+  const nowMs = runtime.services.getTimeMs();
+  // Parsing strips what routing does not need, such as the rest of the profile and the stops' notes.
+  const request = routeRequestSchema.parse({
+    ...options,
+    ...getRemainingSchedule(options, formatIsoDate(nowMs)),
+    vehicle: await readProfile(runtime.database),
+    ownConditions: await listOwnConditions(runtime.database),
+  });
+  const previous =
+    cache.latest && nowMs - cache.latest.routedAtMs < LEG_CACHE_LIFETIME_MS ? cache.latest : null;
+  let failure: unknown;
+  const route = await rerouteChangedLegs(request, previous, (partialRequest) =>
+    calculateRoute(runtime, partialRequest, signal).catch((error: unknown) => {
+      failure = error;
+      // A device route may have unrouted legs, so its other legs stand when the changed ones have no roads.
+      if (!previous?.route?.deviceData) throw error;
+      return ignoreTransientError(error);
+    }),
+  );
+  if (!route) throw failure;
+  if (route.distanceM > LIMITS.routeDistanceM)
+    throw new ApiError(422, { code: 'route_too_long', message: DISTANCE_LIMIT_MESSAGE });
+  cache.latest = { ...request, route, routedAtMs: previous?.routedAtMs ?? nowMs };
+  return route;
 }

@@ -1,9 +1,10 @@
 import type { Position } from '@saltbush/core/api/common';
 import type { RouteService } from '@saltbush/core/api/routing';
-import { toPosition } from '@saltbush/core/geo/distance';
+import { toLatLon, toPosition } from '@saltbush/core/geo/distance';
 import { OVERLAY_COLORS } from '@saltbush/core/map-style/marker-colors';
 import type { MapOverlay, OverlayLayer } from '@saltbush/core/map-style/types';
 import type { Feature } from 'geojson';
+import { createPinOverlay } from '../map/point-overlays';
 import { MARKER_LABEL_STYLE } from './route-overlays';
 
 const HIGHLIGHT_LAYERS: OverlayLayer[] = [
@@ -33,13 +34,18 @@ const SERVICE_LAYERS: OverlayLayer[] = [
   },
 ];
 
-/** A halo for one road of the route; draw it under the route. */
+/** A halo for one road or day of the route; draw it under the route. */
 export function createHighlightOverlay(line: Position[]): MapOverlay {
   const features: Feature[] =
     line.length >= 2
       ? [{ type: 'Feature', properties: {}, geometry: { type: 'LineString', coordinates: line } }]
       : [];
   return { id: 'route-highlight', layers: HIGHLIGHT_LAYERS, data: { type: 'FeatureCollection', features } };
+}
+
+/** Marks a `line` of one position, which `createHighlightOverlay` cannot draw. */
+export function createFocusPinOverlay([position, nextPosition]: Position[]): MapOverlay {
+  return createPinOverlay('route-focus', position && !nextPosition ? toLatLon(position) : null);
 }
 
 /** Shows `services` at zooms where the base map leaves them out. */

@@ -1,14 +1,17 @@
 import type { RouteStop } from '@saltbush/core/api/routing';
 import { toPosition } from '@saltbush/core/geo/distance';
-import { OVERLAY_COLORS } from '@saltbush/core/map-style/marker-colors';
+import { OVERLAY_COLORS, POI_CATEGORY_COLORS } from '@saltbush/core/map-style/marker-colors';
 import { MAP_FONTS, type MapOverlay, type OverlayLayer } from '@saltbush/core/map-style/types';
 import { isSamePlace, type Plan } from '@saltbush/core/routing/plan';
+import { getStopRole, listStopNumbers } from '@saltbush/core/routing/plan-days';
 import { getPlanParts, type PlanPart } from '@saltbush/core/routing/plan-lines';
 import { truncateText } from '@saltbush/core/trips/names';
 import type { Feature, LineString, Point } from 'geojson';
 
 type StopMarker = Pick<RouteStop, 'lat' | 'lon'> & Partial<RouteStop>;
 
+/** Covers every routed part of the line. */
+export const ROUTE_LAYER_ID = 'route-casing';
 const ROUTE_WIDTH = 5;
 const STOP_LABEL_LENGTH = 32;
 const ROUND_LINE = { 'line-cap': 'round', 'line-join': 'round' } as const;
@@ -33,7 +36,7 @@ const LINE_LAYERS: OverlayLayer[] = [
     },
   },
   {
-    id: 'route-casing',
+    id: ROUTE_LAYER_ID,
     type: 'line',
     filter: ['!=', ['get', 'kind'], 'unrouted'],
     layout: ROUND_LINE,
@@ -78,8 +81,8 @@ const STOP_LAYERS: OverlayLayer[] = [
     id: 'route-stop',
     type: 'circle',
     paint: {
-      'circle-radius': 12,
-      'circle-color': ['case', ['get', 'isLast'], OVERLAY_COLORS.selection, OVERLAY_COLORS.routeCasing],
+      'circle-radius': ['case', ['get', 'isShapingPoint'], 5, 12],
+      'circle-color': ['get', 'color'],
       'circle-stroke-color': OVERLAY_COLORS.ring,
       'circle-stroke-width': 2.5,
     },
@@ -125,20 +128,28 @@ function createLineFeatures(parts: PlanPart[]): Feature[] {
   return features;
 }
 
+export function getStopColor(stop: Pick<RouteStop, 'nightCount'>, isLast: boolean): string {
+  if (isLast) return OVERLAY_COLORS.selection;
+  return stop.nightCount ? POI_CATEGORY_COLORS.campsite : OVERLAY_COLORS.routeCasing;
+}
+
 /** A place that is visited again keeps the pin of its first visit. */
 function createStopFeatures(stops: readonly (StopMarker | null)[]): Feature[] {
+  const stopNumbers = listStopNumbers(stops);
   return stops.flatMap((stop, stopIndex): Feature<Point>[] => {
     if (!stop || stops.slice(0, stopIndex).some((earlier) => earlier && isSamePlace(earlier, stop)))
       return [];
+    const isShapingPoint = getStopRole(stop) === 'shaping';
     const label =
-      stop.kind === 'point' || stop.kind === 'location'
+      isShapingPoint || stop.kind === 'point' || stop.kind === 'location'
         ? ''
         : truncateText(stop.label ?? '', STOP_LABEL_LENGTH);
     const properties = {
       stopIndex,
       label,
-      number: String(stopIndex + 1),
-      isLast: stopIndex === stops.length - 1,
+      isShapingPoint,
+      number: String(stopNumbers[stopIndex] ?? ''),
+      color: getStopColor(stop, stopIndex === stops.length - 1),
     };
     return [{ type: 'Feature', properties, geometry: { type: 'Point', coordinates: toPosition(stop) } }];
   });

@@ -1,19 +1,26 @@
 import type { RouteStop } from '@saltbush/core/api/routing';
+import type { Track } from '@saltbush/core/api/tracks';
+import { toLatLon } from '@saltbush/core/geo/distance';
 import { createStop } from '@saltbush/core/routing/plan';
+import { createTrackStops } from '@saltbush/core/routing/stop-list';
+import { decodeTrackLines } from '@saltbush/core/tracks/track-geometry';
+import { getTrackTitle } from '@saltbush/core/tracks/track-labels';
 import { takeLatestFix } from '../location/location-tracker';
 import { useOpenTab } from '../navigation/use-open-tab';
 import { readProfile } from '../profile/repository';
 import { useRuntime } from '../runtime/context';
 import type { Runtime } from '../runtime/runtime';
 import { readSetting, writeSetting } from '../settings/settings';
-import { type Draft, DRAFT_SETTING, EMPTY_DRAFT } from './draft';
+import { type Draft, DRAFT_SETTING, type DraftUpdate, EMPTY_DRAFT, updateDraft } from './draft';
 import { ROUTE_QUERY_KEY } from './use-route';
 
 interface PlannerActions {
   /** "Route here": `start` defaults to the current location, then to Home, and is otherwise left to choose. */
   routeTo: (destination: RouteStop, start?: RouteStop) => void;
-  /** Opens the trip's plan, or an empty plan that saves to that trip. */
-  editTripPlan: (tripId: string) => void;
+  /** Plans from the same default start along `track`, from end to end. */
+  driveTrack: (track: Track) => void;
+  /** Opens the trip's plan, or an empty plan that saves to that trip. `computeChanges` is its first edit. */
+  editTripPlan: (tripId: string, computeChanges?: DraftUpdate) => void;
   startNewPlan: () => void;
 }
 
@@ -37,26 +44,39 @@ async function replaceDraft({ database, feedback }: Runtime, draft: Draft): Prom
   return isConfirmed;
 }
 
+async function findDefaultStart(runtime: Runtime): Promise<RouteStop | null> {
+  const fix = takeLatestFix(runtime);
+  const { home } = await readProfile(runtime.database);
+  return fix ? createStop('location', fix) : home && createStop('home', home);
+}
+
 async function createDestinationDraft(
   runtime: Runtime,
   destination: RouteStop,
   start?: RouteStop,
 ): Promise<Draft> {
-  const fix = start ? null : takeLatestFix(runtime);
-  const { home } = await readProfile(runtime.database);
-  return {
-    ...EMPTY_DRAFT,
-    stops: [start ?? (fix ? createStop('location', fix) : home && createStop('home', home)), destination],
-  };
+  return { ...EMPTY_DRAFT, stops: [start ?? (await findDefaultStart(runtime)), destination] };
+}
+
+async function createTrackDraft(runtime: Runtime, track: Track): Promise<Draft> {
+  const start = await findDefaultStart(runtime);
+  const [line = []] = decodeTrackLines({ polylines: [track.profile?.steeringPolyline ?? ''] });
+  const trackStops = createTrackStops(getTrackTitle(track), line.map(toLatLon), {
+    start,
+    isReversible: track.profile?.ends[1]?.kind === 'road',
+    profile: track.surface === 'sealed' ? 'onroad' : 'offroad',
+  });
+  return { ...EMPTY_DRAFT, stops: start ? [start, ...trackStops] : trackStops };
 }
 
 export function useOpenPlanner(): PlannerActions {
   const runtime = useRuntime();
   const openTab = useOpenTab();
 
-  async function openDraft(draft: Draft | Promise<Draft>): Promise<void> {
+  async function openDraft(draft: Draft | Promise<Draft>, computeChanges?: DraftUpdate): Promise<void> {
     try {
       if (!(await replaceDraft(runtime, await draft))) return;
+      if (computeChanges) await updateDraft(runtime.database, computeChanges);
       // The Plan tab stays mounted, so its route for the same stops could predate a closure.
       void runtime.queryClient.invalidateQueries({ queryKey: [ROUTE_QUERY_KEY] });
       openTab('/plan');
@@ -67,7 +87,8 @@ export function useOpenPlanner(): PlannerActions {
 
   return {
     routeTo: (destination, start) => void openDraft(createDestinationDraft(runtime, destination, start)),
-    editTripPlan: (tripId) => void openDraft({ ...EMPTY_DRAFT, tripId }),
+    driveTrack: (track) => void openDraft(createTrackDraft(runtime, track)),
+    editTripPlan: (tripId, computeChanges) => void openDraft({ ...EMPTY_DRAFT, tripId }, computeChanges),
     startNewPlan: () => void openDraft(EMPTY_DRAFT),
   };
 }

@@ -3,12 +3,13 @@ import {
   listRouteConditions,
   type RouteCondition,
 } from '@saltbush/core/conditions/route-conditions';
+import { formatIsoDate } from '@saltbush/core/format/dates';
 import type { Plan } from '@saltbush/core/routing/plan';
+import { getRemainingSchedule } from '@saltbush/core/routing/plan-days';
 import { useMemo } from 'react';
 import { useConditions } from '../conditions/queries';
 import { useProfile } from '../profile/use-profile';
 import { useClock } from '../runtime/use-clock';
-import { resolveDepartureDate } from './find-route';
 
 const CLOCK_INTERVAL_MS = 600_000;
 
@@ -24,17 +25,17 @@ export function useRouteConditions(plan: DatedPlan | null, { isDriving }: Option
   const conditions = useConditions();
   const { capability, towing, weightKg } = useProfile().profile;
   const nowMs = useClock(CLOCK_INTERVAL_MS);
-  const { stops, route } = plan ?? {};
-  const departureDate = isDriving ? null : resolveDepartureDate(plan?.departureDate ?? null, nowMs);
+  const { stops, route, departureDate = null } = plan ?? {};
   return useMemo(() => {
     if (!stops || !route || !conditions) return [];
+    const schedule = getRemainingSchedule({ stops, departureDate }, formatIsoDate(nowMs));
     const options = {
       nowMs,
-      departureDate,
+      departureDate: isDriving ? null : schedule.departureDate,
       vehicle: { capability, towing, weightKg },
       ignoresNights: isDriving,
     };
-    return listRouteConditions({ stops, route }, conditions, options);
+    return listRouteConditions({ stops: schedule.stops, route }, conditions, options);
   }, [stops, route, conditions, nowMs, departureDate, capability, towing, weightKg, isDriving]);
 }
 

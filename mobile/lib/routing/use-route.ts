@@ -2,12 +2,12 @@ import type { Route } from '@saltbush/core/api/routing';
 import { vehicleSchema } from '@saltbush/core/api/vehicle';
 import { losesRoutedLegs, type Plan, type PlanOptions } from '@saltbush/core/routing/plan';
 import { type QueryFunctionContext, skipToken, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { isTransientError } from '../api/errors';
 import { useProfile } from '../profile/use-profile';
 import { useRuntime } from '../runtime/context';
 import type { Runtime } from '../runtime/runtime';
-import { findRoute } from './find-route';
+import { findRoute, type LegCache } from './find-route';
 
 export const ROUTE_QUERY_KEY = 'route';
 
@@ -20,18 +20,25 @@ export interface RouteState {
   retry: () => void;
 }
 
-/** Renaming a stop does not change the route. */
+/** A stop's name and note do not change the route. */
 function omitStopLabels(options: PlanOptions): object {
-  return { ...options, stops: options.stops.map(({ label, kind, refId, ...stop }) => stop) };
+  return {
+    ...options,
+    stops: options.stops.map(({ label, kind, refId, note, isShapingPoint, ...stop }) => stop),
+  };
 }
 
 /** A refresh that the server does not answer must not replace its route with a partial one from the device. */
 async function refreshRoute(
   runtime: Runtime,
   options: PlanOptions,
+  cache: LegCache,
   { client, queryKey, signal }: QueryFunctionContext,
 ): Promise<Route> {
-  const route = await findRoute(runtime, options, signal);
+  const { dataUpdateCount = 0, errorUpdateCount = 0 } = client.getQueryState(queryKey) ?? {};
+  // The same options are routed again only to find new closures, which can be on any leg.
+  if (dataUpdateCount + errorUpdateCount > 0) cache.latest = null;
+  const route = await findRoute(runtime, options, signal, cache);
   const previous = client.getQueryData<Route>(queryKey);
   return previous && losesRoutedLegs({ route: previous }, route) ? previous : route;
 }
@@ -40,10 +47,11 @@ async function refreshRoute(
 export function useRoute(options: PlanOptions | null): RouteState {
   const runtime = useRuntime();
   const { profile, isLoaded } = useProfile();
+  const [cache] = useState<LegCache>({ latest: null });
   const routable = options && options.stops.length >= 2 ? options : null;
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: [ROUTE_QUERY_KEY, routable && omitStopLabels(routable), vehicleSchema.parse(profile)],
-    queryFn: routable && isLoaded ? (context) => refreshRoute(runtime, routable, context) : skipToken,
+    queryFn: routable && isLoaded ? (context) => refreshRoute(runtime, routable, cache, context) : skipToken,
     // A cached route could predate a closure.
     gcTime: 0,
   });

@@ -7,7 +7,7 @@ import { readTripPlan } from './plan-repository';
 export function useTripPlan(tripId: string | null): UseQueryResult<Plan | null> {
   return useLocalQuery({
     queryKey: ['tripPlan', tripId],
-    tableNames: ['routePlans', 'poiCommunity', ...CONDITION_TABLE_NAMES],
+    tableNames: ['routePlans', 'profiles', 'poiCommunity', ...CONDITION_TABLE_NAMES],
     read: async (database) => (tripId ? readTripPlan(database, tripId) : null),
   });
 }

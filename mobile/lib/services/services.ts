@@ -5,6 +5,7 @@ import type { FileTransfer } from './file-transfer';
 import type { ImageryPacks } from './imagery-packs';
 import type { LocationProvider } from './location-provider';
 import type { MapRenderer } from './map-renderer';
+import type { PagePrinter } from './page-printer';
 import type { PhotoSource } from './photo-source';
 import type { PhotoStorage } from './photo-storage';
 import type { PhotoViewer } from './photo-viewer';
@@ -40,6 +41,8 @@ export interface Services {
   chunkStorage: ChunkStorage;
   /** Null where the renderer cannot show Mapbox imagery, as in the browser. */
   imageryPacks: ImageryPacks | null;
+  /** Only the browser has one. */
+  pagePrinter?: PagePrinter;
   photoSource: PhotoSource;
   photoStorage: PhotoStorage;
   PhotoViewer: PhotoViewer;

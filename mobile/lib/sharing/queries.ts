@@ -31,7 +31,7 @@ function syncRecords(runtime: Runtime): Promise<void> {
   return getSyncEngine(runtime).runSync({ isManual: true, skipsPhotos: true });
 }
 
-/** The data is null once the link is revoked. A completed trip is not polled. */
+/** The data is null once the link is revoked. A completed trip is polled only while it shows a position. */
 export function useSharedTrip(token: string): UseQueryResult<SharedTrip | null> {
   const { api } = useRuntime();
   return useQuery({
@@ -39,7 +39,7 @@ export function useSharedTrip(token: string): UseQueryResult<SharedTrip | null> 
     queryFn: ({ signal }) => fetchSharedTrip(api, token, signal),
     staleTime: 0,
     refetchInterval: ({ state: { data } }) =>
-      data && data.state !== 'completed' ? REFRESH_INTERVAL_MS : false,
+      data && (data.state !== 'completed' || data.lastPosition) ? REFRESH_INTERVAL_MS : false,
   });
 }
 

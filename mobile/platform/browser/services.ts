@@ -9,6 +9,7 @@ import { addExifReader } from './exif';
 import { createFileTransfer } from './file-transfer';
 import { createLocationProvider } from './location-provider';
 import { MapLibreRenderer } from './MapLibreRenderer';
+import { pagePrinter } from './page-printer';
 import { createPhotoStorage } from './photo-storage';
 import { PhotoViewer } from './PhotoViewer';
 import { shareText } from './share-text';
@@ -43,6 +44,7 @@ export function createBrowserServices(apiUrl = window.location.origin): Services
     MapRenderer: MapLibreRenderer,
     chunkStorage: createChunkStorage(),
     imageryPacks: null,
+    pagePrinter,
     photoSource: addExifReader(commonServices.photoSource),
     photoStorage: createPhotoStorage(),
     PhotoViewer,

@@ -12,6 +12,7 @@ import { ConditionReportDialog } from '../../components/conditions/ConditionRepo
 import { ConditionSummary } from '../../components/conditions/ConditionSummary';
 import { ReportHereRow } from '../../components/conditions/ReportHereDialog';
 import { AvoidTrackButton } from '../../components/routing/AvoidTrackButton';
+import { DriveTrackButton } from '../../components/routing/DriveTrackButton';
 import { TrackFacts } from '../../components/tracks/TrackFacts';
 import { TrackProfileSections } from '../../components/tracks/TrackProfileSections';
 import { Button } from '../../components/ui/Button';
@@ -83,6 +84,7 @@ export function TrackSheet({
                 }
               />
               <TrackFacts track={loadedTrack} />
+              <DriveTrackButton track={loadedTrack} />
               <RowGroup>
                 <ReportHereRow point={snapToTrack(loadedTrack, point)} />
               </RowGroup>

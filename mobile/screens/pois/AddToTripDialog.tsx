@@ -4,14 +4,14 @@ import { fitRecordName } from '@saltbush/core/trips/names';
 import { useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { TripPickerDialog } from '../../components/trips/TripPickerDialog';
-import { addStopToTripPlan } from '../../lib/routing/plan-repository';
+import { addStopToTripPlan } from '../../lib/routing/add-stop';
 import { useRuntime } from '../../lib/runtime/context';
 import { getTimestamp, type Runtime } from '../../lib/runtime/runtime';
 import { createWaypoint, listWaypoints } from '../../lib/waypoints/repository';
 
 const OUTCOME_MESSAGES = {
-  routed: 'Added as the trip’s last stop',
-  unrouted: 'Added as the trip’s last stop, unrouted for now',
+  routed: 'Added to the trip’s plan',
+  unrouted: 'Added to the trip’s plan, unrouted for now',
   waypoint: 'Added to the trip as a waypoint',
   duplicate: 'Already in that trip',
 };
@@ -37,7 +37,7 @@ async function addWaypoint(
   return 'waypoint';
 }
 
-/** Adds the POI as the last stop of a trip's plan, or as a waypoint of a trip without one. */
+/** Adds the POI as a stop of a trip's plan, or as a waypoint of a trip without one. */
 export function AddToTripDialog({ poi, onClose }: { poi: PoiDetails; onClose: () => void }): ReactElement {
   const runtime = useRuntime();
   const router = useRouter();

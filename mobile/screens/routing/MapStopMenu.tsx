@@ -1,8 +1,8 @@
-import type { RouteStop } from '@saltbush/core/api/routing';
+import type { Route, RouteStop } from '@saltbush/core/api/routing';
 import {
   findCheapestInsertionIndex,
   insertStop,
-  replaceStop,
+  relocateStop,
   type StopSlots,
 } from '@saltbush/core/routing/stop-list';
 import { useRouter } from 'expo-router';
@@ -12,24 +12,25 @@ import { ActionMenu, type MenuAction } from '../../components/ui/ActionMenu';
 interface Props {
   stop: RouteStop;
   stops: StopSlots;
+  route: Route | null | undefined;
   onChange: (computeStops: (current: StopSlots) => StopSlots) => void;
   onClose: () => void;
 }
 
 /** The ways to add a place that was pressed on the map. */
-export function MapStopMenu({ stop, stops, onChange, onClose }: Props): ReactElement {
+export function MapStopMenu({ stop, stops, route, onChange, onClose }: Props): ReactElement {
   const router = useRouter();
   const actions: MenuAction[] = stops.includes(null)
     ? [
         {
           title: 'Start here',
           icon: 'radio-button-on-outline',
-          onPress: () => onChange((current) => replaceStop(current, 0, stop)),
+          onPress: () => onChange((current) => relocateStop(current, 0, stop)),
         },
         {
           title: 'Route here',
           icon: 'flag-outline',
-          onPress: () => onChange((current) => replaceStop(current, current.length - 1, stop)),
+          onPress: () => onChange((current) => relocateStop(current, current.length - 1, stop)),
         },
       ]
     : [
@@ -37,12 +38,14 @@ export function MapStopMenu({ stop, stops, onChange, onClose }: Props): ReactEle
           title: 'Stop here on the way',
           icon: 'git-commit-outline',
           onPress: () =>
-            onChange((current) => insertStop(current, findCheapestInsertionIndex(current, stop), stop)),
+            onChange((current) =>
+              insertStop(current, findCheapestInsertionIndex(current, stop, { route }), stop),
+            ),
         },
         {
           title: 'Add as the last stop',
           icon: 'flag-outline',
-          onPress: () => onChange((current) => [...current, stop]),
+          onPress: () => onChange((current) => insertStop(current, current.length, stop)),
         },
       ];
   if (stop.kind === 'poi') {

@@ -3,8 +3,10 @@ import { useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { Button, type ButtonProps } from '../../components/ui/Button';
 import { Row } from '../../components/ui/Layout';
+import { confirmUnroutedFollow } from '../../lib/following/confirm-unrouted';
 import { useStartFollowing } from '../../lib/following/use-start-following';
 import type { Planner } from '../../lib/routing/use-planner';
+import { useRuntime } from '../../lib/runtime/context';
 import { SavePlanDialog } from './SavePlanDialog';
 import { useSavePlan } from './use-save-plan';
 
@@ -13,6 +15,7 @@ export function PlannerFooter({
 }: {
   planner: Planner;
 }): ReactElement {
+  const runtime = useRuntime();
   const router = useRouter();
   const startFollowing = useStartFollowing();
   const [isChoosingTrip, setIsChoosingTrip] = useState(false);
@@ -26,13 +29,20 @@ export function PlannerFooter({
     return { label: 'Save changes', icon: 'checkmark', isBusy: isPending, onPress: () => savePlan(trip) };
   }
 
-  function followPlan(): void {
-    if (plan) startFollowing(trip && isSaved ? { kind: 'plan', tripId: trip.id } : { kind: 'draft', plan });
+  async function followPlan(): Promise<void> {
+    if (plan && (await confirmUnroutedFollow(runtime, plan)))
+      startFollowing(trip && isSaved ? { kind: 'plan', tripId: trip.id } : { kind: 'draft', plan });
   }
 
   return (
     <Row gap="sm">
-      <Button fill icon="navigate-outline" label="Follow" disabled={isLoading} onPress={followPlan} />
+      <Button
+        fill
+        icon="navigate-outline"
+        label="Follow"
+        disabled={isLoading}
+        onPress={() => followPlan().catch(runtime.feedback.showError)}
+      />
       <Button fill variant="filled" disabled={isLoading} {...getMainAction()} />
       {isChoosingTrip && plan && <SavePlanDialog plan={plan} onClose={() => setIsChoosingTrip(false)} />}
     </Row>

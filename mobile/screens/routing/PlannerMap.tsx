@@ -1,4 +1,3 @@
-import { toLatLon } from '@saltbush/core/geo/distance';
 import type { Plan } from '@saltbush/core/routing/plan';
 import type { StopSlots } from '@saltbush/core/routing/stop-list';
 import { type ReactElement, useMemo, useRef } from 'react';
@@ -10,9 +9,12 @@ import { IconButton } from '../../components/ui/IconButton';
 import { Column, Row } from '../../components/ui/Layout';
 import { Notice, type NoticeProps } from '../../components/ui/Notice';
 import { useSheetInsets } from '../../components/ui/SheetHost';
-import { createPinOverlay } from '../../lib/map/point-overlays';
 import { usePositionOverlay } from '../../lib/map/use-position-overlay';
-import { createHighlightOverlay, createServiceOverlay } from '../../lib/routing/planner-overlays';
+import {
+  createFocusPinOverlay,
+  createHighlightOverlay,
+  createServiceOverlay,
+} from '../../lib/routing/planner-overlays';
 import { createRouteOverlays } from '../../lib/routing/route-overlays';
 import { SIZES, SPACING } from '../../lib/theme/tokens';
 import { useWaypoints } from '../../lib/waypoints/use-waypoints';
@@ -26,6 +28,7 @@ interface Props extends Pick<MapProps, 'onPress' | 'onLongPress'> {
   view: PlannerView;
   notice: NoticeProps | null;
   onShowWholePlan: () => void;
+  onUndo: (() => void) | null;
 }
 
 export function PlannerMap({
@@ -34,6 +37,7 @@ export function PlannerMap({
   view: { cameraTarget, focusedPositions },
   notice,
   onShowWholePlan,
+  onUndo,
   ...handlers
 }: Props): ReactElement {
   const { top, right } = useSafeAreaInsets();
@@ -53,13 +57,7 @@ export function PlannerMap({
     useMemo(() => createWaypointOverlay(waypoints ?? []), [waypoints]),
     usePositionOverlay(),
     stopOverlay,
-    useMemo(() => {
-      const [position] = focusedPositions;
-      return createPinOverlay(
-        'route-focus',
-        position && focusedPositions.length === 1 ? toLatLon(position) : null,
-      );
-    }, [focusedPositions]),
+    useMemo(() => createFocusPinOverlay(focusedPositions), [focusedPositions]),
   ];
 
   return (
@@ -79,7 +77,18 @@ export function PlannerMap({
         style={[styles.controls, { top, right, left }]}
       >
         <Column fill style={styles.notice}>
-          {notice && <Notice {...notice} isFloating />}
+          {notice ? (
+            <Notice {...notice} isFloating />
+          ) : (
+            onUndo && (
+              <IconButton
+                variant="floating"
+                icon="arrow-undo-outline"
+                label="Undo last change"
+                onPress={onUndo}
+              />
+            )
+          )}
         </Column>
         <Column gap="sm">
           <MapTools mapRef={mapRef} />
@@ -99,5 +108,5 @@ export function PlannerMap({
 
 const styles = StyleSheet.create({
   controls: { position: 'absolute', padding: SPACING.md, pointerEvents: 'box-none' },
-  notice: { maxWidth: SIZES.sidePanel },
+  notice: { maxWidth: SIZES.sidePanel, pointerEvents: 'box-none' },
 });

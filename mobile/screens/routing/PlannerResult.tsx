@@ -1,14 +1,10 @@
 import type { Position } from '@saltbush/core/api/common';
-import { routeRefusalSchema, type RouteService } from '@saltbush/core/api/routing';
-import { createStop, type Plan } from '@saltbush/core/routing/plan';
+import { routeRefusalSchema, type RouteStop } from '@saltbush/core/api/routing';
+import { getUnroutedLegs, type Plan } from '@saltbush/core/routing/plan';
 import { getPlanLine } from '@saltbush/core/routing/plan-lines';
 import { suggestTripName } from '@saltbush/core/routing/plan-text';
-import {
-  findCheapestInsertionIndex,
-  findInsertionIndexAt,
-  insertStop,
-} from '@saltbush/core/routing/stop-list';
-import { type ReactElement, useMemo } from 'react';
+import { findCheapestInsertionIndex, insertStop } from '@saltbush/core/routing/stop-list';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { RouteCoverageCard } from '../../components/offline/RouteCoverage';
 import { DeviceRouteNotice } from '../../components/routing/DeviceRouteNotice';
@@ -27,9 +23,14 @@ import { avoidStretch } from '../../lib/routing/draft';
 import type { Planner } from '../../lib/routing/use-planner';
 import { useRuntime } from '../../lib/runtime/context';
 
+/** For figures of the previous route while the next one loads. */
+export const OUTDATED_STYLE = StyleSheet.create({ view: { opacity: 0.4, pointerEvents: 'none' } }).view;
+
 interface Props {
   planner: Planner;
   onFocus: (positions: Position[]) => void;
+  /** Shown under the totals. */
+  children: ReactNode;
 }
 
 function describeFailure({ plan, error, retry, updateOptions }: Planner, isOnline: boolean): NoticeProps {
@@ -40,9 +41,10 @@ function describeFailure({ plan, error, retry, updateOptions }: Planner, isOnlin
       icon: 'cloud-offline-outline',
       title: 'Routing needs a connection',
       action: retryAction,
-      message: plan?.route
-        ? 'This route may not reflect recent closures.'
-        : 'These roads aren’t downloaded, so the legs are straight lines until you’re back online.',
+      message:
+        plan && getUnroutedLegs(plan).length === 0
+          ? 'This route may not reflect recent closures.'
+          : 'These roads aren’t downloaded, so the legs are straight lines until you’re back online.',
     };
   }
   const closedTrackIds =
@@ -70,7 +72,7 @@ function PlanCoverage({ plan, name }: { plan: Plan; name: string }): ReactElemen
   );
 }
 
-export function PlannerResult({ planner, onFocus }: Props): ReactElement | null {
+export function PlannerResult({ planner, onFocus, children }: Props): ReactElement | null {
   const runtime = useRuntime();
   const { feedback } = runtime;
   const { isOnline } = useConnectivity();
@@ -78,10 +80,8 @@ export function PlannerResult({ planner, onFocus }: Props): ReactElement | null 
   if (!plan) return isLoading ? <SkeletonRows rowCount={3} /> : null;
   const { stops, route } = plan;
 
-  function addServiceStop(service: RouteService): void {
-    const stopIndex = findInsertionIndexAt(route?.legs ?? [], service.routeDistanceM);
-    const stop = createStop('poi', service, service.name, service.poiId);
-    feedback.showToast({ message: `${service.name} is now a stop` });
+  function addServiceStop(stop: RouteStop, stopIndex: number): void {
+    feedback.showToast({ message: `${stop.label} is now a stop` });
     // After a second quick tap the draft has more stops than the route on screen, so `stopIndex` does not apply.
     updateOptions(({ stops: current }) => ({
       stops: insertStop(
@@ -100,10 +100,11 @@ export function PlannerResult({ planner, onFocus }: Props): ReactElement | null 
 
   const coverage = <PlanCoverage plan={plan} name={trip?.name ?? suggestTripName(stops)} />;
   return (
-    <Column gap="lg" aria-busy={isLoading} aria-disabled={isLoading} style={isLoading && styles.outdated}>
+    <Column gap="lg" aria-busy={isLoading} aria-disabled={isLoading} style={isLoading && OUTDATED_STYLE}>
       {error && <RouteNotice {...describeFailure(planner, isOnline)} />}
       {(!error || isTransientError(error)) && <NewClosureNotices plan={plan} onReroute={retry} />}
       <RouteSummary plan={plan} />
+      {children}
       <DeviceRouteNotice route={route} onRefresh={retry} />
       {route ? (
         <RouteDetails
@@ -122,5 +123,3 @@ export function PlannerResult({ planner, onFocus }: Props): ReactElement | null 
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ outdated: { opacity: 0.4, pointerEvents: 'none' } });

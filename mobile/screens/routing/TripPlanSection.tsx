@@ -1,28 +1,42 @@
+import type { Position } from '@saltbush/core/api/common';
+import { formatDate } from '@saltbush/core/format/dates';
 import { getUnroutedLegs, type Plan } from '@saltbush/core/routing/plan';
+import { hasNights } from '@saltbush/core/routing/plan-days';
+import { describeProfiles } from '@saltbush/core/routing/plan-text';
 import type { ReactElement } from 'react';
 import { DeviceRouteNotice } from '../../components/routing/DeviceRouteNotice';
 import { NewClosureNotices } from '../../components/routing/NewClosureNotices';
+import { OwnDayTimeline } from '../../components/routing/OwnDayTimeline';
 import { RouteDetails } from '../../components/routing/RouteDetails';
 import { RouteSummary } from '../../components/routing/RouteSummary';
 import { StopList } from '../../components/routing/StopList';
+import { Badge } from '../../components/ui/Badge';
 import { RowGroup } from '../../components/ui/Card';
-import { Column } from '../../components/ui/Layout';
+import { Column, Row } from '../../components/ui/Layout';
 import { ListRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
 import { QueryContent } from '../../components/ui/QueryContent';
 import { Section } from '../../components/ui/Section';
 import { SkeletonRows } from '../../components/ui/Skeleton';
-import { useShowOnMap } from '../../lib/map/use-show-on-map';
 import { useOpenPlanner } from '../../lib/routing/use-open-planner';
 import { useTripPlan } from '../../lib/routing/use-trip-plan';
-import { createFocusTarget } from './use-planner-view';
 
-function SavedPlan({ plan, onEdit }: { plan: Plan; onEdit: () => void }): ReactElement {
-  const showOnMap = useShowOnMap();
-  const { stops, route } = plan;
+interface FocusProps {
+  onFocus: (positions: Position[]) => void;
+}
+
+function SavedPlan({ plan, onEdit, onFocus }: FocusProps & { plan: Plan; onEdit: () => void }): ReactElement {
+  const { stops, route, departureDate } = plan;
   return (
     <Column gap="lg">
       <NewClosureNotices plan={plan} onReroute={onEdit} />
+      <Row gap="sm" wrap>
+        <Badge
+          icon="calendar-outline"
+          label={departureDate ? `Leaving ${formatDate(departureDate)}` : 'No departure date'}
+        />
+        <Badge icon="trail-sign-outline" label={describeProfiles(plan)} />
+      </Row>
       <RouteSummary plan={plan} />
       <DeviceRouteNotice route={route} onRefresh={onEdit} />
       {getUnroutedLegs(plan).length > 0 && (
@@ -31,21 +45,14 @@ function SavedPlan({ plan, onEdit }: { plan: Plan; onEdit: () => void }): ReactE
           action={{ label: 'Route them now', onPress: onEdit }}
         />
       )}
-      <StopList plan={plan} />
-      {route && (
-        <RouteDetails
-          stops={stops}
-          route={route}
-          isCollapsible
-          onFocus={(positions) => showOnMap(createFocusTarget(positions))}
-        />
-      )}
+      {hasNights(stops) ? <OwnDayTimeline plan={plan} onSelect={onFocus} /> : <StopList plan={plan} />}
+      {route && <RouteDetails stops={stops} route={route} isCollapsible onFocus={onFocus} />}
     </Column>
   );
 }
 
 /** A trip's saved plan, read from the device. */
-export function TripPlanSection({ tripId }: { tripId: string }): ReactElement {
+export function TripPlanSection({ tripId, onFocus }: FocusProps & { tripId: string }): ReactElement {
   const planQuery = useTripPlan(tripId);
   const { editTripPlan } = useOpenPlanner();
   const editPlan = (): void => editTripPlan(tripId);
@@ -54,7 +61,7 @@ export function TripPlanSection({ tripId }: { tripId: string }): ReactElement {
       <QueryContent query={planQuery} placeholder={<SkeletonRows rowCount={1} />}>
         {(plan) =>
           plan ? (
-            <SavedPlan plan={plan} onEdit={editPlan} />
+            <SavedPlan plan={plan} onEdit={editPlan} onFocus={onFocus} />
           ) : (
             <RowGroup>
               <ListRow

@@ -1,13 +1,21 @@
 import { DEFAULT_DISPLAY_NAME } from '@saltbush/core/api/account';
-import { formatShareUrl, type ShareRequest, type ShareStatus } from '@saltbush/core/api/sharing';
+import {
+  type EmergencyDetails,
+  formatShareUrl,
+  type ShareRequest,
+  type ShareStatus,
+} from '@saltbush/core/api/sharing';
+import { listPlanDays } from '@saltbush/core/routing/plan-days';
+import { toEmergencyForm } from '@saltbush/core/sharing/emergency-details';
 import { omitHiddenItems } from '@saltbush/core/sharing/privacy-zones';
 import { useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
+import { EmergencyDetailsDialog } from '../../components/sharing/EmergencyDetailsDialog';
 import { ShareLinkField } from '../../components/sharing/ShareLinkField';
 import { ShareSummary } from '../../components/sharing/ShareSummary';
 import { UnlocatedPhotoPicker } from '../../components/sharing/UnlocatedPhotoPicker';
 import { Button } from '../../components/ui/Button';
-import { Card } from '../../components/ui/Card';
+import { RowGroup } from '../../components/ui/Card';
 import { Dialog } from '../../components/ui/Dialog';
 import { Notice } from '../../components/ui/Notice';
 import { QueryContent } from '../../components/ui/QueryContent';
@@ -18,6 +26,7 @@ import { useSession } from '../../lib/auth/use-session';
 import { useTextActions } from '../../lib/runtime/use-text-actions';
 import { useTripPhotos } from '../../lib/photos/use-photos';
 import { useProfile } from '../../lib/profile/use-profile';
+import { useTripPlan } from '../../lib/routing/use-trip-plan';
 import { useRuntime } from '../../lib/runtime/context';
 import { useRevokeShare, useShareStatus, useShareTrip } from '../../lib/sharing/queries';
 import type { StoredTrip } from '../../lib/trips/repository';
@@ -37,14 +46,19 @@ interface OptionsProps {
   /** The choices that `status` may not reflect yet. */
   request: ShareRequest;
   onChange: (changes: ShareRequest) => void;
+  onEditDetails: () => void;
 }
 
-function ShareOptions({ trip, status, request, onChange }: OptionsProps): ReactElement {
+function ShareOptions({ trip, status, request, onChange, onEditDetails }: OptionsProps): ReactElement {
   const { profile } = useProfile();
+  const departureDate = useTripPlan(trip.id).data?.departureDate;
   const photos = useTripPhotos(trip.id);
   const { unlocatedPhotos, zones } = status;
   const {
     hideStart = status.hidesStart,
+    showDates = status.showsDates,
+    showLastPosition = status.showsLastPosition,
+    emergencyDetails = status.emergencyDetails,
     includedPhotoIds = unlocatedPhotos.filter(({ isIncluded }) => isIncluded).map(({ id }) => id),
   } = request;
   const queuedPositions = photos
@@ -56,6 +70,11 @@ function ShareOptions({ trip, status, request, onChange }: OptionsProps): ReactE
         status={status}
         ownerName={profile.displayName ?? DEFAULT_DISPLAY_NAME}
         isCompleted={trip.state === 'completed'}
+        options={{
+          showsDates: showDates && Boolean(departureDate),
+          showsLastPosition: showLastPosition,
+          emergencyDetails,
+        }}
         includedPhotoIds={includedPhotoIds}
         queuedPhotoCount={omitHiddenItems(queuedPositions, zones).length}
       />
@@ -66,14 +85,39 @@ function ShareOptions({ trip, status, request, onChange }: OptionsProps): ReactE
           message="Everything within 1 km of Home stays hidden."
         />
       )}
-      <Card>
+      <RowGroup>
         <SwitchRow
           title="Hide where the trip starts"
           subtitle="Leaves out everything within 1 km, in case it’s someone’s home."
           value={hideStart}
           onValueChange={(value) => onChange({ hideStart: value })}
         />
-      </Card>
+        {status.hasPlan && (
+          <SwitchRow
+            title="Show the dates"
+            subtitle={
+              departureDate
+                ? 'They also say when you’re away from home.'
+                : 'The plan has no departure date yet.'
+            }
+            value={showDates}
+            onValueChange={(value) => onChange({ showDates: value })}
+          />
+        )}
+        <SwitchRow
+          title="Keep my last position"
+          subtitle="Also after you stop recording."
+          value={showLastPosition}
+          onValueChange={(value) => onChange({ showLastPosition: value })}
+        />
+        <SwitchRow
+          title="Emergency details"
+          subtitle="When you’re due back, and what to do if you’re not."
+          value={emergencyDetails !== null}
+          onValueChange={(value) => (value ? onEditDetails() : onChange({ emergencyDetails: null }))}
+        />
+        {emergencyDetails && <Button variant="text" label="Edit emergency details" onPress={onEditDetails} />}
+      </RowGroup>
       {unlocatedPhotos.length > 0 && (
         <UnlocatedPhotoPicker
           photos={unlocatedPhotos.map(
@@ -100,6 +144,22 @@ function SignedInDialog({ trip, onClose }: { trip: StoredTrip; onClose: () => vo
   const saveRequest = trip.shareToken ? shareMutation.mutate : setDraft;
   // The stored token lets a link be sent without signal, and revoked without waiting for a sync.
   const url = trip.shareToken && (status?.link?.url ?? formatShareUrl(services.apiUrl, trip.shareToken));
+
+  const { vehicle } = useProfile().profile;
+  const plan = useTripPlan(trip.id).data;
+  const [isEditingDetails, setIsEditingDetails] = useState(false);
+  // Kept after the switch is turned off, so that turning it on again loses no typing.
+  const [details, setDetails] = useState<EmergencyDetails | null>(null);
+  const currentDetails = request.emergencyDetails ?? status?.emergencyDetails;
+  if (currentDetails && currentDetails !== details) setDetails(currentDetails);
+
+  function saveDetails(emergencyDetails: EmergencyDetails): void {
+    const closeForm = (): void => setIsEditingDetails(false);
+    if (trip.shareToken)
+      return shareMutation.mutate({ ...request, emergencyDetails }, { onSuccess: closeForm });
+    setDraft({ ...draft, emergencyDetails });
+    closeForm();
+  }
 
   const revokeLink = (): void =>
     revokeMutation.mutate(undefined, {
@@ -142,9 +202,25 @@ function SignedInDialog({ trip, onClose }: { trip: StoredTrip; onClose: () => vo
             status={loadedStatus}
             request={request}
             onChange={(changes) => saveRequest({ ...request, ...changes })}
+            onEditDetails={() => setIsEditingDetails(true)}
           />
         )}
       </QueryContent>
+      {isEditingDetails && (
+        <EmergencyDetailsDialog
+          defaultValues={
+            details
+              ? toEmergencyForm(details)
+              : {
+                  ...toEmergencyForm({ vehicle: vehicle ?? '' }),
+                  dueDate: (plan && listPlanDays(plan).at(-1)?.date) ?? null,
+                }
+          }
+          isSaving={shareMutation.isPending}
+          onSave={saveDetails}
+          onClose={() => setIsEditingDetails(false)}
+        />
+      )}
     </Dialog>
   );
 }

@@ -2,12 +2,15 @@ import type { Position } from '@saltbush/core/api/common';
 import type { SharedTrip } from '@saltbush/core/api/sharing';
 import { toPosition } from '@saltbush/core/geo/distance';
 import type { Plan } from '@saltbush/core/routing/plan';
+import { hasNights } from '@saltbush/core/routing/plan-days';
 import type { ReactElement, ReactNode } from 'react';
 import { PhotoStrip } from '../../components/photos/PhotoStrip';
+import { DayTimeline } from '../../components/routing/DayTimeline';
 import { RoadList } from '../../components/routing/RoadList';
 import { RouteSummary } from '../../components/routing/RouteSummary';
 import { RouteWarnings } from '../../components/routing/RouteWarnings';
 import { StopList } from '../../components/routing/StopList';
+import { EmergencyCard, NoAlarmNotice } from '../../components/sharing/EmergencyCard';
 import { LastPositionCard } from '../../components/sharing/LastPositionCard';
 import { SharedWaypointList } from '../../components/sharing/SharedWaypointList';
 import { TripStatisticsTiles } from '../../components/trips/TripStatisticsTiles';
@@ -33,7 +36,8 @@ interface Props {
 }
 
 export function SharedTripDetails({ trip, plan, onFocus, children }: Props): ReactElement {
-  const { state, lastPosition, statistics, elevationProfile, photos, notes, waypoints } = trip;
+  const { state, lastPosition, statistics, elevationProfile, photos, notes, waypoints, emergencyDetails } =
+    trip;
   const hasTrack = statistics.distanceM > 0;
   return (
     <Column gap="xl">
@@ -47,6 +51,12 @@ export function SharedTripDetails({ trip, plan, onFocus, children }: Props): Rea
             />
           )}
           {hasTrack && <TripStatisticsTiles statistics={statistics} />}
+        </Column>
+      )}
+      {emergencyDetails && (
+        <Column gap="sm">
+          <EmergencyCard details={emergencyDetails} />
+          <NoAlarmNotice />
         </Column>
       )}
       {!lastPosition && !hasTrack && !plan && trip.lines.length === 0 && (
@@ -67,7 +77,11 @@ export function SharedTripDetails({ trip, plan, onFocus, children }: Props): Rea
         <Section title="Planned route">
           <Column gap="md">
             <RouteSummary plan={plan} />
-            <StopList plan={plan} onPress={(stop) => onFocus([toPosition(stop)])} />
+            {hasNights(plan.stops) ? (
+              <DayTimeline plan={plan} onSelect={onFocus} />
+            ) : (
+              <StopList plan={plan} onPress={(stop) => onFocus([toPosition(stop)])} />
+            )}
             <RouteWarnings stops={plan.stops} warnings={plan.route?.warnings ?? []} />
           </Column>
         </Section>
@@ -83,9 +97,7 @@ export function SharedTripDetails({ trip, plan, onFocus, children }: Props): Rea
         </Section>
       )}
       {plan?.route && !hasTrack && <RoadList route={plan.route} onFocus={onFocus} />}
-      <Text variant="caption" color="textTertiary" align="center">
-        Read-only. Saltbush is a guide, not an emergency tracker.
-      </Text>
+      {!emergencyDetails && <NoAlarmNotice />}
     </Column>
   );
 }

@@ -1,14 +1,15 @@
 import type { Position } from '@saltbush/core/api/common';
-import type { SharedTrip } from '@saltbush/core/api/sharing';
+import { formatShareUrl, type SharedTrip } from '@saltbush/core/api/sharing';
 import { formatDate } from '@saltbush/core/format/dates';
 import { formatTripDates } from '@saltbush/core/trips/format';
 import { useRouter } from 'expo-router';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OnlineMap } from '../../components/layers/TravelMap';
 import { SHARED_MAP_CONTROLS_HEIGHT, SharedMapControls } from '../../components/sharing/SharedMapControls';
 import { BrandMark } from '../../components/ui/BrandMark';
 import { Button } from '../../components/ui/Button';
+import { IconButton } from '../../components/ui/IconButton';
 import { Column } from '../../components/ui/Layout';
 import { Notice } from '../../components/ui/Notice';
 import { Sheet, type SheetHandle } from '../../components/ui/Sheet';
@@ -17,10 +18,13 @@ import { SkeletonRows } from '../../components/ui/Skeleton';
 import { ErrorPanel } from '../../components/ui/StatePanel';
 import type { CameraTarget } from '../../lib/map/camera';
 import { useOpenTab } from '../../lib/navigation/use-open-tab';
+import { createHighlightOverlay } from '../../lib/routing/planner-overlays';
+import { useRuntime } from '../../lib/runtime/context';
 import { useSharedTrip } from '../../lib/sharing/queries';
 import { useSharedTripMap } from '../../lib/sharing/use-shared-trip-map';
 import { createFocusTarget } from '../routing/use-planner-view';
 import { NotSharedPanel } from './NotSharedPanel';
+import { PrintedTrip } from './PrintedTrip';
 import { SharedTripDetails } from './SharedTripDetails';
 import { type SelectedPart, SharedTripParts } from './SharedTripParts';
 
@@ -37,12 +41,16 @@ function formatByline({ ownerName, statistics, plan }: SharedTrip): string {
 
 interface ViewProps {
   trip: SharedTrip;
+  token: string;
   isOutdated: boolean;
   onSaveCopy: () => void;
 }
 
-function SharedTripView({ trip, isOutdated, onSaveCopy }: ViewProps): ReactElement {
+function SharedTripView({ trip, token, isOutdated, onSaveCopy }: ViewProps): ReactElement {
   const openTab = useOpenTab();
+  const { apiUrl, pagePrinter } = useRuntime().services;
+  const [focusedLine, setFocusedLine] = useState<Position[]>([]);
+  const highlightOverlay = useMemo(() => createHighlightOverlay(focusedLine), [focusedLine]);
   const sheetRef = useRef<SheetHandle>(null);
   const [selectedPart, setSelectedPart] = useState<SelectedPart | null>(null);
   const { plan, recordedLines, overlays, bbox } = useSharedTripMap(trip, selectedPart);
@@ -55,15 +63,31 @@ function SharedTripView({ trip, isOutdated, onSaveCopy }: ViewProps): ReactEleme
   }
   function selectPart(part: SelectedPart | null): void {
     setSelectedPart(part);
+    setFocusedLine([]);
     if (part) focusPositions(part.lines.flat());
     else setCameraTarget({ ...wholeTrip });
   }
+  function focusPlannedLine(line: Position[]): void {
+    setSelectedPart(null);
+    setFocusedLine(line);
+    focusPositions(line);
+  }
   return (
     <SheetHost>
+      {pagePrinter && (
+        <pagePrinter.PrintContent>
+          <PrintedTrip
+            trip={trip}
+            plan={plan}
+            byline={formatByline(trip)}
+            url={formatShareUrl(apiUrl, token)}
+          />
+        </pagePrinter.PrintContent>
+      )}
       <OnlineMap
         accessibilityLabel={`Map of ${trip.name}`}
         cameraTarget={cameraTarget}
-        overlays={overlays}
+        overlays={[highlightOverlay, ...overlays]}
         insets={{ top: useSafeAreaInsets().top + SHARED_MAP_CONTROLS_HEIGHT }}
       />
       <SharedMapControls onOpenApp={() => openTab('/')} onShowTrip={() => selectPart(null)} />
@@ -72,6 +96,11 @@ function SharedTripView({ trip, isOutdated, onSaveCopy }: ViewProps): ReactEleme
         title={trip.name}
         subtitle={formatByline(trip)}
         halfFraction={0.5}
+        actions={
+          pagePrinter && (
+            <IconButton variant="inset" icon="print-outline" label="Print" onPress={pagePrinter.printPage} />
+          )
+        }
         footer={
           <Button
             variant="filled"
@@ -87,7 +116,7 @@ function SharedTripView({ trip, isOutdated, onSaveCopy }: ViewProps): ReactEleme
             message="Can’t refresh just now. This is the trip as it last loaded."
           />
         )}
-        <SharedTripDetails trip={trip} plan={plan} onFocus={focusPositions}>
+        <SharedTripDetails trip={trip} plan={plan} onFocus={focusPlannedLine}>
           <SharedTripParts
             trip={trip}
             recordedLines={recordedLines}
@@ -116,7 +145,15 @@ export function SharedTripScreen({ token }: { token: string }): ReactElement {
   const { data: trip, error, refetch } = useSharedTrip(token);
   if (trip) {
     const saveCopy = (): void => router.push({ pathname: '/save-copy/[token]', params: { token } });
-    return <SharedTripView key={token} trip={trip} isOutdated={error !== null} onSaveCopy={saveCopy} />;
+    return (
+      <SharedTripView
+        key={token}
+        trip={trip}
+        token={token}
+        isOutdated={error !== null}
+        onSaveCopy={saveCopy}
+      />
+    );
   }
   if (trip === null) return <NotSharedPanel />;
   if (error) return <ErrorPanel error={error} onRetry={() => void refetch()} />;

@@ -1,11 +1,13 @@
 import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { DeletedAccountPrompt } from '../../components/account/SessionNotice';
 import { TabBar, type TabDefinition } from '../../components/ui/TabBar';
 import { useSession } from '../../lib/auth/use-session';
 import { useTheme } from '../../lib/theme/theme';
+
+const RAIL_BREAKPOINT = 1024;
 
 const TABS: TabDefinition[] = [
   { name: 'index', label: 'Map', icon: 'map-outline' },
@@ -23,6 +25,7 @@ function TabScene({ children }: { children: ReactNode }): ReactElement {
 
 export function TabsLayout(): ReactElement {
   const { hasExpired } = useSession();
+  const isRail = useWindowDimensions().width >= RAIL_BREAKPOINT;
   const tabs = TABS.map((tab) =>
     tab.name === 'account' && hasExpired ? { ...tab, alertText: 'session ended' } : tab,
   );
@@ -32,12 +35,14 @@ export function TabsLayout(): ReactElement {
         screenOptions={{
           headerShown: false,
           title: 'Saltbush',
+          tabBarPosition: isRail ? 'left' : 'bottom',
           sceneStyle: { backgroundColor: useTheme().colors.background },
         }}
         screenLayout={({ children }) => <TabScene>{children}</TabScene>}
         tabBar={({ state, navigation }) => (
           <TabBar
             tabs={tabs}
+            isRail={isRail}
             activeName={state.routes[state.index]?.name}
             onSelect={(name) => navigation.navigate(name)}
           />

@@ -19,6 +19,9 @@ interface Props {
   /** Identifies the content. Each value keeps its own scroll position. */
   viewKey: string;
   onBack: () => void;
+  /** Expands the map, as its button does. */
+  isMapRequested: boolean;
+  onMapClose: () => void;
   renderMap: (props: MapLayoutProps) => ReactNode;
   renderActions: (variant: 'floating' | 'plain') => ReactNode;
   footer: ReactNode;
@@ -30,6 +33,8 @@ export function TripDetailLayout({
   title,
   viewKey,
   onBack,
+  isMapRequested,
+  onMapClose,
   renderMap,
   renderActions,
   footer,
@@ -43,13 +48,17 @@ export function TripDetailLayout({
   const heroHeight = isWide ? barHeight : safeArea.top + Math.round(windowHeight * HERO_HEIGHT_FRACTION);
   const [isScrolled, setIsScrolled] = useState(false);
   const [isMapExpanded, setIsMapExpanded] = useState(false);
-  const isMapFullScreen = isMapExpanded && !isWide;
-  useScreenBackHandler(isMapFullScreen ? () => setIsMapExpanded(false) : undefined);
+  const isMapFullScreen = (isMapExpanded || isMapRequested) && !isWide;
+  function closeMap(): void {
+    setIsMapExpanded(false);
+    onMapClose();
+  }
+  useScreenBackHandler(isMapFullScreen ? closeMap : undefined);
   const scrollRef = useRef<ScrollView>(null);
   const scrollOffsets = useRef(new Map<string, number>());
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: scrollOffsets.current.get(viewKey) ?? 0, animated: false });
-  }, [viewKey]);
+  }, [viewKey, isMapFullScreen]);
   const barStyle = [styles.bar, { height: barHeight, paddingTop: safeArea.top }];
 
   if (isMapFullScreen) {
@@ -57,12 +66,7 @@ export function TripDetailLayout({
       <Column fill>
         {renderMap({ isInteractive: true, insets: { ...safeArea, top: barHeight } })}
         <Row style={barStyle}>
-          <IconButton
-            icon="close"
-            label="Close map"
-            variant="floating"
-            onPress={() => setIsMapExpanded(false)}
-          />
+          <IconButton icon="close" label="Close map" variant="floating" onPress={closeMap} />
         </Row>
       </Column>
     );

@@ -1,3 +1,4 @@
+import type { Position } from '@saltbush/core/api/common';
 import { useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { IconButton } from '../../components/ui/IconButton';
@@ -30,6 +31,8 @@ function TripContent({ trip, geometry, onBack }: ContentProps): ReactElement {
   const selection = useTripSelection(trip, geometry);
   const { days, day, line, summary, highlight, selectPart } = selection;
   const [isSharing, setIsSharing] = useState(false);
+  const [focusedLine, setFocusedLine] = useState<Position[] | null>(null);
+  if (focusedLine && highlight) setFocusedLine(null);
   const showWholeTrip = day || line ? (): void => selectPart({}) : undefined;
   const viewKey = day?.date ?? line?.id ?? trip.id;
   useScreenBackHandler(showWholeTrip);
@@ -38,8 +41,17 @@ function TripContent({ trip, geometry, onBack }: ContentProps): ReactElement {
       title={trip.name}
       viewKey={viewKey}
       onBack={showWholeTrip ?? onBack}
+      isMapRequested={focusedLine !== null}
+      onMapClose={() => setFocusedLine(null)}
       renderMap={(props) => (
-        <TripMap {...props} tripId={trip.id} geometry={geometry} viewKey={viewKey} highlight={highlight} />
+        <TripMap
+          {...props}
+          tripId={trip.id}
+          geometry={geometry}
+          viewKey={`${viewKey}:${focusedLine?.[0]}`}
+          highlight={highlight}
+          focusedLine={focusedLine}
+        />
       )}
       renderActions={(variant) =>
         !showWholeTrip && (
@@ -68,7 +80,13 @@ function TripContent({ trip, geometry, onBack }: ContentProps): ReactElement {
       {line && <TripLineView tripId={trip.id} line={line} summary={summary} />}
       {/* It stays mounted, so that Back returns to the same search and expanded lists. */}
       <Column gap="xl" style={showWholeTrip && { display: 'none' }}>
-        <TripOverview trip={trip} geometry={geometry} selection={selection} />
+        <TripOverview
+          trip={trip}
+          geometry={geometry}
+          selection={selection}
+          onFocus={(positions) => setFocusedLine(positions === focusedLine ? null : positions)}
+          onShare={() => setIsSharing(true)}
+        />
       </Column>
       {isSharing && <ShareTripDialog tripId={trip.id} onClose={() => setIsSharing(false)} />}
     </TripDetailLayout>

@@ -1,3 +1,4 @@
+import type { Position } from '@saltbush/core/api/common';
 import { computeBbox, mergeBboxes } from '@saltbush/core/geo/bbox';
 import { toPosition } from '@saltbush/core/geo/distance';
 import { getPlanBbox } from '@saltbush/core/routing/plan-lines';
@@ -9,6 +10,7 @@ import type { MapHandle } from '../../components/map/MapCanvas';
 import { Column } from '../../components/ui/Layout';
 import { createPhotoOverlay } from '../../lib/photos/photo-overlay';
 import { useTripPhotos } from '../../lib/photos/use-photos';
+import { createFocusPinOverlay, createHighlightOverlay } from '../../lib/routing/planner-overlays';
 import { createRouteOverlays } from '../../lib/routing/route-overlays';
 import {
   createTrackEndsOverlay,
@@ -18,6 +20,7 @@ import {
 import { useWaypoints } from '../../lib/waypoints/use-waypoints';
 import { createWaypointOverlay } from '../../lib/waypoints/waypoint-overlay';
 import { MapTools } from '../map/MapTools';
+import { createFocusTarget } from '../routing/use-planner-view';
 import type { MapLayoutProps } from './TripDetailLayout';
 import type { TripGeometry } from './use-trip-geometry';
 
@@ -27,6 +30,8 @@ interface Props extends MapLayoutProps {
   /** The camera fits the content again when this changes. */
   viewKey: string;
   highlight: TrackHighlight | null;
+  /** A day or a road of the plan, or a single position. */
+  focusedLine: Position[] | null;
 }
 
 export function TripMap({
@@ -34,6 +39,7 @@ export function TripMap({
   geometry: { plan, track, lineSummary },
   viewKey,
   highlight,
+  focusedLine,
   ...layoutProps
 }: Props): ReactElement {
   const { data: waypoints } = useWaypoints(tripId);
@@ -44,15 +50,18 @@ export function TripMap({
   if (pannedViewKey !== null && pannedViewKey !== viewKey) setPannedViewKey(null);
   const overlays = useMemo(
     () => [
+      createHighlightOverlay(focusedLine ?? []),
       ...createRouteOverlays(highlight ? null : plan),
       ...createTripTrackOverlays('trip', track.lines, lineSummary.lines, highlight),
       createTrackEndsOverlay(highlight?.lines ?? track.lines),
       createPhotoOverlay(photos),
       createWaypointOverlay(waypoints ?? []),
+      createFocusPinOverlay(focusedLine ?? []),
     ],
-    [plan, track.lines, lineSummary.lines, highlight, photos, waypoints],
+    [plan, track.lines, lineSummary.lines, highlight, focusedLine, photos, waypoints],
   );
   const cameraTarget = useMemo(() => {
+    if (focusedLine) return createFocusTarget(focusedLine);
     const bbox =
       computeBbox(highlight?.lines.flat() ?? []) ??
       mergeBboxes([
@@ -61,7 +70,7 @@ export function TripMap({
         computeBbox((waypoints ?? []).map(toPosition)),
       ]);
     return bbox && { bbox };
-  }, [plan, track.lines, lineSummary.lines, highlight, waypoints]);
+  }, [plan, track.lines, lineSummary.lines, highlight, focusedLine, waypoints]);
   return (
     <>
       <TravelMap

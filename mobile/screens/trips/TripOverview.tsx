@@ -1,3 +1,4 @@
+import type { Position } from '@saltbush/core/api/common';
 import type { ReactElement } from 'react';
 import { RouteCoverageCard } from '../../components/offline/RouteCoverage';
 import { TripPhotoSection } from '../../components/photos/TripPhotoSection';
@@ -9,6 +10,7 @@ import { Column } from '../../components/ui/Layout';
 import { Section } from '../../components/ui/Section';
 import type { StoredTrip } from '../../lib/trips/repository';
 import { useWaypoints } from '../../lib/waypoints/use-waypoints';
+import { ReadinessCard } from '../routing/ReadinessCard';
 import { TripPlanSection } from '../routing/TripPlanSection';
 import { DayRow } from './TripDays';
 import { TripHeading } from './TripHeading';
@@ -21,9 +23,17 @@ interface Props {
   trip: StoredTrip;
   geometry: TripGeometry;
   selection: TripSelection;
+  onFocus: (positions: Position[]) => void;
+  onShare: () => void;
 }
 
-export function TripOverview({ trip, geometry, selection: { days, selectPart } }: Props): ReactElement {
+export function TripOverview({
+  trip,
+  geometry,
+  selection: { days, selectPart },
+  onFocus,
+  onShare,
+}: Props): ReactElement {
   const { plan, plannedLines, track, namedLines } = geometry;
   const { data: waypoints } = useWaypoints(trip.id);
   const hasTrack = track.statistics.pointCount > 0;
@@ -67,12 +77,16 @@ export function TripOverview({ trip, geometry, selection: { days, selectPart } }
         lines={namedLines.filter((line) => !line.isRecorded)}
         onSelect={({ id }) => selectPart({ lineId: id })}
       />
-      {plannedLines.length > 0 && <RouteCoverageCard name={trip.name} lines={plannedLines} />}
-      {isPlanFirst && <TripPlanSection tripId={trip.id} />}
+      {plan && trip.state !== 'completed' ? (
+        <ReadinessCard trip={trip} plan={plan} lines={plannedLines} onShare={onShare} />
+      ) : (
+        plannedLines.length > 0 && <RouteCoverageCard name={trip.name} lines={plannedLines} />
+      )}
+      {isPlanFirst && <TripPlanSection tripId={trip.id} onFocus={onFocus} />}
       <TripPhotoSection tripId={trip.id} />
       <TripNotesSection trip={trip} />
       {waypoints && <TripWaypointsSection waypoints={waypoints} />}
-      {!isPlanFirst && <TripPlanSection tripId={trip.id} />}
+      {!isPlanFirst && <TripPlanSection tripId={trip.id} onFocus={onFocus} />}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import type { Position } from '@saltbush/core/api/common';
 import type { Route } from '@saltbush/core/api/routing';
 import { interpolatePosition, listLineSteps } from '@saltbush/core/geo/line-steps';
+import { sliceGeometry } from '@saltbush/core/routing/segments';
 import type { MapVersion } from '../map-data/versions';
 import { readElevations } from '../terrain/elevation';
 
@@ -10,19 +11,24 @@ const MIN_INTERVAL_M = 90;
 
 export async function readElevationProfile(
   map: MapVersion,
-  line: readonly Position[],
-  distanceM: number,
+  route: Route,
 ): Promise<Route['elevationProfile']> {
+  const { distanceM } = route;
   if (!map.metadata.terrainBbox || distanceM < MIN_INTERVAL_M) return [];
   const intervalCount = Math.min(MAX_INTERVAL_COUNT, Math.floor(distanceM / MIN_INTERVAL_M));
   const getSampleDistanceM = (index: number): number => Math.round((distanceM * index) / intervalCount);
   const positions: Position[] = [];
-  for (const { from, to, startM, lengthM } of listLineSteps(line, distanceM)) {
+  const steps = route.legs.flatMap((leg) =>
+    leg.distanceM > 0 ? listLineSteps(sliceGeometry(route, leg), leg.distanceM) : [],
+  );
+  let startM = 0;
+  for (const { from, to, lengthM } of steps) {
     while (getSampleDistanceM(positions.length) <= Math.round(startM + lengthM)) {
       positions.push(
         interpolatePosition(from, to, (getSampleDistanceM(positions.length) - startM) / (lengthM || 1)),
       );
     }
+    startM += lengthM;
   }
   const elevations = await readElevations(map, positions);
   if (elevations.every((elevationM) => elevationM === null)) return [];

@@ -201,9 +201,9 @@ describe('unusual requests', () => {
   const repeatStops = (points, count) =>
     Array.from({ length: count }, (_value, index) => NETWORKS.desert(points)[index % 2]);
 
-  test('routes 50 stops, and refuses 51 naming the limit', async () => {
-    expect((await getRoute(repeatStops('0,0 86,0', 50))).distanceM).toBeCloseTo(49 * 86_000, -4);
-    expect((await getRefusal(repeatStops('0,0 86,0', 51), {}, 400)).message).toContain('50 stops');
+  test('routes 300 stops, and refuses 301 naming the limit', async () => {
+    expect((await getRoute(repeatStops('0,0 40,0', 300))).distanceM).toBeCloseTo(299 * 40_000, -5);
+    expect((await getRefusal(repeatStops('0,0 40,0', 301), {}, 400)).message).toContain('300 stops');
   });
 
   test('routes 24,975 km, and refuses 25,025 km naming the limit', async () => {

@@ -89,7 +89,7 @@ export async function runRouteTask(task: RouteTask): Promise<RouteTaskResult> {
   };
   try {
     const route = await router.calculateRoute(request, { nowMs, signal });
-    const elevationProfile = await readElevationProfile(map, route.geometry.coordinates, route.distanceM);
+    const elevationProfile = await readElevationProfile(map, route);
     return { json: JSON.stringify({ ...route, elevationProfile }) };
   } catch (error) {
     if (!(error instanceof RouteError)) throw error;

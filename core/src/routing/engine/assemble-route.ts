@@ -3,7 +3,7 @@ import type { RouteLeg, RouteResponse } from '../../api/routing';
 import { isConditionOutOfDate } from '../../conditions/condition-rules';
 import { measureDistanceM, toPosition } from '../../geo/distance';
 import { listWarnings } from '../list-warnings';
-import { sumDistanceM, sumUnratedM } from '../segments';
+import { sumDistanceM, sumSegments, sumUnratedM } from '../segments';
 import { describeWarning } from '../warning-text';
 import type { RouteJob } from './route-job';
 import type { RoutedLeg } from './route-leg';
@@ -13,15 +13,6 @@ import type { Stretch } from './stretches';
 const SEGMENT_KEYS = ['trackId', 'name', 'surface', 'isSurfaceInferred', 'isFerry', 'difficulty'] as const;
 
 type Segment = RouteResponse['segments'][number];
-
-/** Only segments are rounded, so they sum exactly to their leg and to the route. */
-function sumSegments(segments: readonly Segment[]): Pick<RouteLeg, 'distanceM' | 'durationS' | 'unsealedM'> {
-  return {
-    distanceM: sumDistanceM(segments),
-    durationS: segments.reduce((sum, segment) => sum + segment.durationS, 0),
-    unsealedM: sumDistanceM(segments.filter((segment) => segment.surface !== 'sealed')),
-  };
-}
 
 /** Appends the line of `stretches` to `coordinates`, which ends at their start. */
 function appendSegments(coordinates: Position[], legIndex: number, stretches: readonly Stretch[]): Segment[] {
@@ -80,12 +71,15 @@ export async function assembleRoute(
     const legSegments = appendSegments(coordinates, legIndex, stretches);
     if (isUnrouted) coordinates.push(toPosition(to));
     segmentsByLeg.push(legSegments);
+    const parkNames = [...new Set(stretches.flatMap((stretch) => stretch.parkName ?? []))];
     legs.push({
       ...sumSegments(legSegments),
       startGapM: Math.round(measureDistanceM(stops[legIndex]!, from)),
       endGapM: Math.round(measureDistanceM(stops[legIndex + 1]!, to)),
       startIndex,
       endIndex: coordinates.length - 1,
+      unreportedM: sumUnreportedM(stretches, nowMs),
+      ...(parkNames.length > 0 && { parkNames }),
       ...(isUnrouted && { isUnrouted }),
     });
     if (slice.isExpired()) await slice.yieldToEventLoop();
@@ -106,7 +100,7 @@ export async function assembleRoute(
     warnings,
     services: mergeServicePasses(drivenLegs),
     elevationProfile: [],
-    unreportedM: routedLegs.reduce((sum, leg) => sum + sumUnreportedM(leg.stretches, nowMs), 0),
+    unreportedM: legs.reduce((sum, leg) => sum + (leg.unreportedM ?? 0), 0),
     unratedM: sumUnratedM(segments),
   };
 }

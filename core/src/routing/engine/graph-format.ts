@@ -63,6 +63,8 @@ export interface RoadRecord extends RatedRoad {
   density: number;
   /** Identifies a connected network: 0 for the largest, rising as networks get smaller. */
   componentRank: number;
+  /** The national park that it enters. */
+  parkName?: string;
 }
 
 const CELL_FIELDS = [

@@ -6,6 +6,7 @@ import { toPosition } from '../../geo/distance';
 import { measureLengthM } from '../../geo/line-steps';
 import { startTimeSlice, type TimeSlice } from '../../scheduling/time-slice';
 import { decodeTrackLines } from '../../tracks/track-geometry';
+import { isLegRequested } from '../plan';
 import { sumDistanceM } from '../segments';
 import { assembleRoute } from './assemble-route';
 import { GraphStore } from './graph-store';
@@ -26,10 +27,10 @@ export interface Router {
   startJob: (request: RouteRequest, options: RoutingOptions) => Promise<RouteJob>;
 }
 
+export const DISTANCE_LIMIT_MESSAGE = `A route is limited to ${formatDistance(LIMITS.routeDistanceM)}. Split it into two plans.`;
+
 function assertDistanceLimit(distanceM: number): void {
-  if (distanceM <= LIMITS.routeDistanceM) return;
-  const message = `A route is limited to ${formatDistance(LIMITS.routeDistanceM)}. Split it into two plans.`;
-  throw new RouteError('route_too_long', message);
+  if (distanceM > LIMITS.routeDistanceM) throw new RouteError('route_too_long', DISTANCE_LIMIT_MESSAGE);
 }
 
 function startCancellableSlice(signal: RoutingOptions['signal']): TimeSlice {
@@ -58,7 +59,9 @@ async function routeLegs(job: RouteJob): Promise<RoutedLeg[]> {
   let distanceM = 0;
   for (const [legIndex, { date }] of job.legRules.entries()) {
     const [from, to] = [snappedStops[legIndex], snappedStops[legIndex + 1]];
-    const leg = (from && to ? await routeLeg(job, legIndex, from, to) : null) ?? {
+    const leg = (from && to && isLegRequested(job.request, legIndex)
+      ? await routeLeg(job, legIndex, from, to)
+      : null) ?? {
       from: positions[legIndex]!,
       to: positions[legIndex + 1]!,
       date,
@@ -105,8 +108,9 @@ export function createRouter(data: RoutingData, maxCacheBytes = DEFAULT_CACHE_BY
       assertDistanceLimit(measureLengthM(request.stops.map(toPosition)));
       const job = await startJob(request, options);
       const legs = await routeLegs(job);
-      const unroutedCount = legs.filter((leg) => leg.isUnrouted).length;
-      if (unroutedCount >= (options.allowsUnroutedLegs ? legs.length : 1))
+      const requestedLegs = legs.filter((_leg, legIndex) => isLegRequested(request, legIndex));
+      const unroutedCount = requestedLegs.filter((leg) => leg.isUnrouted).length;
+      if (unroutedCount >= (options.allowsUnroutedLegs ? requestedLegs.length : 1))
         throw new RouteError('no_road_data', 'The roads for this route are not downloaded.');
       return assembleRoute(job, legs);
     },

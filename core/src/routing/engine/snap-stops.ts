@@ -3,6 +3,7 @@ import { formatDistance } from '../../format/units';
 import { createBboxAround } from '../../geo/bbox';
 import { measureDistanceM, toLatLon } from '../../geo/distance';
 import { type CellId, getCellBbox, getPointCell, listCellsInBbox } from '../../offline/cells';
+import { isLegRequested } from '../plan';
 import { ROADSIDE_DISTANCE_M } from '../plan-lines';
 import { describeStop } from '../warning-text';
 import type { EdgePoint, GraphCell } from './graph-cell';
@@ -117,11 +118,14 @@ async function snapStop(
 /**
  * Moves each stop to the nearest point of one connected road network. Stops that share an island stay on
  * it; a stop on a smaller network than another's, such as one behind a locked gate, moves to a larger one.
- * A stop is null when the roads around it are not downloaded.
+ * A stop is null when the roads around it are not downloaded, or no requested leg needs it.
  */
 export async function snapStops(job: RouteJob): Promise<(SnappedStop | null)[]> {
   const stops: (SnappedStop | null)[] = [];
-  for (const stopIndex of job.request.stops.keys()) stops.push(await snapStop(job, stopIndex, Infinity));
+  for (const stopIndex of job.request.stops.keys()) {
+    const isNeeded = isLegRequested(job.request, stopIndex - 1) || isLegRequested(job.request, stopIndex);
+    stops.push(isNeeded ? await snapStop(job, stopIndex, Infinity) : null);
+  }
   for (;;) {
     const minRank = Math.min(...stops.map((stop) => stop?.componentRank ?? Infinity));
     const stopIndex = stops.findIndex((stop) => stop && stop.componentRank > minRank);

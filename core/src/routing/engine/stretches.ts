@@ -10,6 +10,7 @@ import type { RouteJob } from './route-job';
 /** An unbroken drive along one way, with the same attributes and restrictions throughout. */
 export interface Stretch extends DrivenStretch {
   positions: Position[];
+  parkName?: string;
   /** The latest date of a condition that is about this road. */
   observedOn: string | undefined;
 }
@@ -51,7 +52,7 @@ export async function splitPath(
 
 function createStretch(piece: PathPiece, rules: LegRules, wayId: number, start: Position): Stretch {
   const { cell, edge, matches } = piece;
-  const { surface, isSurfaceInferred, difficulty, isFerry, access, hazards } = cell.getRecord(edge);
+  const { surface, isSurfaceInferred, difficulty, isFerry, access, hazards, parkName } = cell.getRecord(edge);
   const restrictions = matches.map((match) => match.restriction);
   return {
     name: cell.getName(edge),
@@ -63,6 +64,7 @@ function createStretch(piece: PathPiece, rules: LegRules, wayId: number, start: 
     isFerry,
     access,
     hazards,
+    parkName,
     positions: [start],
     distanceM: 0,
     durationS: 0,

@@ -1,3 +1,4 @@
+import polyline from '@mapbox/polyline';
 import type { LatLon } from '@saltbush/core/api/common';
 import type { TrackCamp, TrackEnd, TrackObstruction, TrackProfile } from '@saltbush/core/api/tracks';
 import { formatOffset } from '@saltbush/core/format/coordinates';
@@ -19,6 +20,10 @@ const MIN_MAIN_LINE_SHARE = 0.4;
 const CAMP_RADIUS_M = 1_000;
 const ELEVATION_INTERVAL_M = 200;
 const MAX_ELEVATION_INTERVAL_COUNT = 80;
+const STEERING_INTERVAL_M = 2_000;
+const STEERING_INTERVAL_COUNTS = { min: 3, max: 12 };
+/** Keeps an end point off the road or gate that the track meets. */
+const STEERING_END_INSET_M = 15;
 
 export type Town = Point & LatLon & { name: string };
 export type Camp = Point & LatLon & Omit<TrackCamp, 'distanceM'>;
@@ -90,6 +95,19 @@ async function sampleElevations(map: MapVersion, points: Point[], lengthM: numbe
   return elevationsM.every((elevationM) => elevationM !== null) ? elevationsM.map(Math.round) : [];
 }
 
+function encodeSteeringPoints(points: Point[], lengthM: number): string {
+  const line = new ProjectedLine(points);
+  const { min, max } = STEERING_INTERVAL_COUNTS;
+  const intervalCount = Math.max(min, Math.min(max, Math.round(lengthM / STEERING_INTERVAL_M)));
+  return polyline.encode(
+    Array.from({ length: intervalCount + 1 }, (_value, index) => {
+      const distanceM = STEERING_END_INSET_M + ((lengthM - 2 * STEERING_END_INSET_M) * index) / intervalCount;
+      const { lat, lon } = unprojectPoint(line.getPoint((line.length * distanceM) / lengthM));
+      return [lat, lon];
+    }),
+  );
+}
+
 /** The longest unbroken open part of each track that merits a profile. */
 function listMainLines({ network, openEdges, strokes }: RoadHierarchy): [NetworkTrack, Stroke][] {
   const mainLines = new Map<NetworkTrack, { arcs: Stroke; lengthM: number; openLengthM: number }>();
@@ -154,6 +172,7 @@ export async function* streamTrackDetailRows(
         distanceM: Math.round(network.measureLengthM(run.arcs)),
       })),
       elevationsM: map.metadata.terrainBbox ? await sampleElevations(map, points, lengthM) : [],
+      steeringPolyline: encodeSteeringPoints(points, lengthM),
       camps: listCamps(camps, points, lengthM),
     };
     yield [track.id, obstructions.get(track), profile];

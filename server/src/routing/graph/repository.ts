@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
+import type { LatLon } from '@saltbush/core/api/common';
 import type { Road } from '@saltbush/core/roads/speeds';
 import type { OsmTags } from '@saltbush/core/roads/tags';
 import { sql } from 'kysely';
@@ -87,4 +88,24 @@ export async function listAccessWayIds(database: Database, map: MapStorage): Pro
     WHERE category IN ('campsite', 'caravan_park', 'fuel')
   `.execute(database);
   return new Set(rows.map((row) => row.wayId));
+}
+
+export interface ParkRoad {
+  wayId: number;
+  parkName: string;
+  /** Points of the way inside the park, and not on its boundary, at most about 500 m apart. */
+  points: LatLon[];
+}
+
+export async function listParkRoads(database: Database, map: MapStorage): Promise<ParkRoad[]> {
+  const { rows } = await sql<ParkRoad>`
+    SELECT way_id, park.name AS park_name, points FROM ${getMapTable(map, 'areas')} AS park, LATERAL (
+      SELECT way_id, json_agg(json_build_object('lon', ST_X(vertex.geom), 'lat', ST_Y(vertex.geom))) AS points
+      FROM ${getMapTable(map, 'roads')} AS road, ST_DumpPoints(ST_Segmentize(road.geom, 0.005)) AS vertex
+      WHERE access <> 'private' AND ST_Intersects(park.geom, road.geom) AND ST_Contains(park.geom, vertex.geom)
+      GROUP BY way_id
+    ) AS inside
+    WHERE park.kind = 'national_park' AND park.name IS NOT NULL ORDER BY park.name, way_id
+  `.execute(database);
+  return rows;
 }

@@ -9,12 +9,10 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../lib/theme/theme';
 import { RADII, SIZES, SPACING } from '../../lib/theme/tokens';
-import { Button } from '../ui/Button';
-import { Dialog } from '../ui/Dialog';
-import { IconButton } from '../ui/IconButton';
-import { Column, Row } from '../ui/Layout';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 const WEEKDAY_LABELS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 /** Always six rows, so that the month buttons stay under the thumb. */
@@ -24,19 +22,13 @@ interface Props {
   /** ISO 8601 dates. */
   value: string;
   today: string;
-  /** Null means today. */
-  onSelect: (date: string | null) => void;
-  onClose: () => void;
+  onSelect: (date: string) => void;
 }
 
-export function DepartureDateDialog({ value, today, onSelect, onClose }: Props): ReactElement {
+/** Chooses a date from `today` on. */
+export function Calendar({ value, today, onSelect }: Props): ReactElement {
   const styles = useStyles();
   const [month, setMonth] = useState(() => startOfMonth(parseISO(value)));
-
-  function selectDate(date: string): void {
-    onSelect(date === today ? null : date);
-    onClose();
-  }
 
   function renderDay(dayOffset: number): ReactElement {
     const day = addDays(startOfISOWeek(month), dayOffset);
@@ -47,7 +39,7 @@ export function DepartureDateDialog({ value, today, onSelect, onClose }: Props):
         key={date}
         aria-label={formatDate(day)}
         disabled={date < today}
-        onPress={() => selectDate(date)}
+        onPress={() => onSelect(date)}
         style={[styles.day, date === today && styles.today, date === value && styles.selected]}
       >
         <Text variant={date < today ? 'body' : 'bodyStrong'} color={date === value ? 'onAccent' : 'text'}>
@@ -58,51 +50,38 @@ export function DepartureDateDialog({ value, today, onSelect, onClose }: Props):
   }
 
   return (
-    <Dialog
-      title="Departure date"
-      subtitle="Seasonal closures are checked for this day."
-      onClose={onClose}
-      footer={<Button fill label="Leave today" onPress={() => selectDate(today)} />}
-    >
-      <Column style={styles.calendar}>
-        <Row justify="space-between">
-          <IconButton
-            icon="chevron-back"
-            label="Previous month"
-            disabled={formatIsoDate(month) <= today}
-            onPress={() => setMonth(addMonths(month, -1))}
-          />
-          <Text variant="subheading" aria-live="polite">
-            {format(month, 'MMMM yyyy')}
+    <Column style={styles.calendar}>
+      <Row justify="space-between">
+        <IconButton
+          icon="chevron-back"
+          label="Previous month"
+          disabled={formatIsoDate(month) <= today}
+          onPress={() => setMonth(addMonths(month, -1))}
+        />
+        <Text variant="subheading" aria-live="polite">
+          {format(month, 'MMMM yyyy')}
+        </Text>
+        <IconButton icon="chevron-forward" label="Next month" onPress={() => setMonth(addMonths(month, 1))} />
+      </Row>
+      <Row aria-hidden>
+        {WEEKDAY_LABELS.map((label) => (
+          <Text
+            key={label}
+            variant="captionStrong"
+            color="textSecondary"
+            align="center"
+            style={styles.weekday}
+          >
+            {label}
           </Text>
-          <IconButton
-            icon="chevron-forward"
-            label="Next month"
-            onPress={() => setMonth(addMonths(month, 1))}
-          />
-        </Row>
-        <Row aria-hidden>
-          {WEEKDAY_LABELS.map((label) => (
-            <Text
-              key={label}
-              variant="captionStrong"
-              color="textSecondary"
-              align="center"
-              style={styles.weekday}
-            >
-              {label}
-            </Text>
-          ))}
-        </Row>
-        {WEEK_INDEXES.map((weekIndex) => (
-          <Row key={weekIndex}>
-            {WEEKDAY_LABELS.map((_label, dayIndex) =>
-              renderDay(weekIndex * WEEKDAY_LABELS.length + dayIndex),
-            )}
-          </Row>
         ))}
-      </Column>
-    </Dialog>
+      </Row>
+      {WEEK_INDEXES.map((weekIndex) => (
+        <Row key={weekIndex}>
+          {WEEKDAY_LABELS.map((_label, dayIndex) => renderDay(weekIndex * WEEKDAY_LABELS.length + dayIndex))}
+        </Row>
+      ))}
+    </Column>
   );
 }
 
