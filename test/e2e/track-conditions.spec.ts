@@ -1,7 +1,8 @@
 import { getButton, getVisibleText, openTab, signIn } from '../support/app-actions';
 import { expect, test } from '../support/fixtures';
 import { clickMapAt, expectRenderedFeature, panMapTo } from '../support/map-actions';
-import { downloadArea, restartOffline } from '../support/offline-actions';
+import { downloadArea, restartOffline, waitForBackboneReady } from '../support/offline-actions';
+import { chooseStop, getPlanner, getStop, waitForRoute } from '../support/planner-actions';
 
 const MORALANA = { lat: -31.645, lon: 138.52 };
 const SKYTREK = { lat: -31.41, lon: 138.8 };
@@ -61,4 +62,33 @@ test('a closure reported offline is sent, approved, and then shown offline', asy
   const permitSheet = await openTrack(page, SKYTREK, 'Skytrek');
   await expect(permitSheet).toContainText('Condition may be out of date');
   await expect(permitSheet).toContainText('Permit required');
+});
+
+test('a locked gate reported offline closes the open plan, which is then routed around it', async ({
+  page,
+}) => {
+  await page.goto('offline');
+  await downloadArea(page, 'Around Hawker');
+  await waitForBackboneReady(page);
+  await restartOffline(page, 'plan');
+  await chooseStop(page, 1, 'Merna Mora Station', 'Merna Mora Station');
+  await expect(getStop(page, 1)).toContainText('Merna Mora Station');
+  await chooseStop(page, 2, 'Wilpena Pound Campground', 'Wilpena Pound Campground');
+  await waitForRoute(page);
+  await expect(getPlanner(page)).toContainText('Closures from Sample Roads Authority');
+
+  await openTab(page, 'Map');
+  const sheet = await openTrack(page, MORALANA, 'Moralana Scenic Drive');
+  await getButton(page, 'Expand sheet').click();
+  await sheet.getByRole('button', { name: /^Report a hazard here/ }).click();
+  await getButton(page, 'Locked gate').click();
+  await expect(sheet).toContainText('Your report: Locked gate');
+
+  await openTab(page, 'Plan');
+  await expect(getVisibleText(page, 'Closed since you planned')).toBeVisible();
+  await getButton(page, 'Reroute').click();
+  await expect(getPlanner(page)).toContainText(
+    /was reported impassable .* \(locked gate\), so this route goes around it/,
+  );
+  await expect(getVisibleText(page, 'Closed since you planned')).toBeHidden();
 });

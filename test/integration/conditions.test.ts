@@ -76,6 +76,13 @@ test('offline and signed out, an impassable point diverts routes at once and lea
   expect(await getDetourName(runtime)).toBe('Ridge Road');
 });
 
+test('a vehicle stopped at a locked gate is routed back the way it came', async () => {
+  const runtime = (await createDownloadedDevice(server.apiUrl, CAMP_REGION)).restartOffline();
+  await queueHazardReport(runtime, { point: WASHOUT.point, hazard: 'locked_gate', headingDeg: 10 });
+  const { segments } = await findRoute(runtime, createPlanOptions([{ ...START, ...WASHOUT.point }, CAMP]));
+  expect(segments.map(({ name }) => name)).toEqual(['Ridge Road', 'Plains Road', 'East Road']);
+});
+
 test('a hazard and its "Cleared" apply to their authors at once, and to others once approved', async () => {
   const [author, other] = [await createTraveller(), await createTraveller()];
   const listDetourNames = () => Promise.all([author, other].map(({ runtime }) => getDetourName(runtime)));

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { COLLECTIONS } from '@saltbush/core/sync/collections';
 import { hashFields } from '@saltbush/core/sync/merge';
-import { listOwnReports } from '@saltbush/mobile/lib/conditions/reports';
+import { listConditions, listOwnReports } from '@saltbush/mobile/lib/conditions/reports';
 import { receiptOutbox } from '@saltbush/mobile/lib/products/receipts';
 import { updateProfile } from '@saltbush/mobile/lib/profile/repository';
 import { readTripPlan, saveTripPlan } from '@saltbush/mobile/lib/routing/plan-repository';
@@ -165,4 +165,38 @@ test('the unsent condition reports and receipts of release 1.0.1 move to the out
   }
   expect(await listOwnReports(database)).toMatchObject(reports);
   expect(await receiptOutbox.listItems(database)).toMatchObject([receipt]);
+});
+
+test('the stored conditions of release 1.0.1 become whole-track conditions', async () => {
+  const { connection, database } = await createSyncDevice({});
+  connection.sqlite.exec(readFileSync(new URL('1.0.1/device.sql', RELEASES_URL), 'utf8'));
+  const fields = {
+    note: 'Washed "out"',
+    observedOn: '2026-07-01',
+    lat: -31.5,
+    lon: 138.5,
+    bbox: [138, -32, 139, -31],
+    polylines: ['_p~iF~ps|U'],
+  };
+  const stored = {
+    ...fields,
+    trackId: 'w1',
+    trackName: 'Gorge Track',
+    condition: 'closed',
+    aliasIds: ['w1', 'w2'],
+  };
+  connection.sqlite
+    .prepare(`INSERT INTO trackConditions VALUES ('w1', 138, -32, 139, -31, ?, ?)`)
+    .run(JSON.stringify(stored.aliasIds), JSON.stringify(stored));
+  expect(await listConditions(database)).toEqual([
+    {
+      ...fields,
+      id: 'w1',
+      authority: null,
+      extent: 'track',
+      effect: 'closed',
+      roadName: 'Gorge Track',
+      trackIds: ['w1', 'w2'],
+    },
+  ]);
 });

@@ -57,6 +57,7 @@ export function toRoadRestrictions(condition: RestrictingCondition): RoadRestric
     observedOn,
     note,
     conditionId: id,
+    roadName: isIndirect ? undefined : (condition.roadName ?? undefined),
     hazard,
     authority: authority ?? undefined,
     isOwn,

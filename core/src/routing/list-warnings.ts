@@ -27,7 +27,16 @@ const PREFERENCES: Preference[] = ['capability', 'towing', 'avoided_stretch', ..
 /** The parameters by which a warning describes a `RoadCondition`. */
 export type ConditionParameters = Pick<
   RouteWarning,
-  'kind' | 'conditionId' | 'effect' | 'hazard' | 'maxWeightKg' | 'authority' | 'observedOn' | 'note' | 'bbox'
+  | 'kind'
+  | 'roadName'
+  | 'conditionId'
+  | 'effect'
+  | 'hazard'
+  | 'maxWeightKg'
+  | 'authority'
+  | 'observedOn'
+  | 'note'
+  | 'bbox'
 >;
 
 /** Why a track is closed: a condition, or the mapped `closedDates`. */
@@ -128,7 +137,7 @@ function listClosureWarnings(legs: readonly DrivenLeg[], passes: readonly Pass[]
   // Parsing strips the fields that a router keeps with a closure.
   return deduplicateWarnings(
     [...ignored, ...avoided],
-    ({ trackId, conditionId }) => `${trackId}:${conditionId}`,
+    ({ trackId, conditionId }) => conditionId ?? trackId,
   ).map((warning) => ({ ...routeWarningSchema.parse(warning), code: warning.code }));
 }
 

@@ -145,6 +145,16 @@ test('redacts the text-only warnings of release 1.0 and of unknown codes', () =>
   ]);
 });
 
+test('drops the details of a point condition inside a zone, on a road that is visible elsewhere', () => {
+  const warnings = [10_000, 18_000].map((routeDistanceM) => ({
+    ...{ code: 'caution', trackId: 'w3', roadName: 'Main North Road', hazard: 'washout', observedOn: DATE },
+    routeDistanceM,
+    bbox: [...toPosition(getPoint(routeDistanceM)), ...toPosition(getPoint(routeDistanceM))],
+  }));
+  const plan = redactPlan({ ...PLAN, route: { ...PLAN.route, warnings } }, [getPoint(10_000)]);
+  expect(plan.route.warnings.map(({ hazard }) => hazard)).toEqual([undefined, 'washout']);
+});
+
 test('cuts a route that passes through a zone, and keeps the name of a long road', () => {
   const centre = getPoint(10_000);
   const plan = redactPlan(PLAN, [centre]);

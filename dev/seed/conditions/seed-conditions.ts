@@ -1,5 +1,9 @@
+import { fileURLToPath } from 'node:url';
 import { DAY_MS, formatIsoDate } from '@saltbush/core/format/dates';
+import { importConditions } from '@saltbush/server/conditions/official/import-conditions';
 import type { StorageContext } from '@saltbush/server/context';
+import { getMapTable, requireMapVersion } from '@saltbush/server/map-data/versions';
+import { sql } from 'kysely';
 import { addApprovedReport, addPendingReport, REPORTER_EMAIL, type SampleReport } from './approved-report';
 
 /** Model-written examples of each state. They say nothing about the real tracks. */
@@ -42,6 +46,23 @@ const SAMPLE_REPORTS: (SampleReport & { ageDays: number; isPending?: boolean })[
     note: 'Fresh ruts on the descent.',
     isPending: true,
   },
+  {
+    lat: -30.96874,
+    lon: 138.60402,
+    hazard: 'washout',
+    condition: 'closed',
+    ageDays: 3,
+    note: 'The creek bank has gone. No way around.',
+  },
+  {
+    lat: -31.01593,
+    lon: 138.59767,
+    hazard: 'deep_water',
+    condition: 'caution',
+    isPassable: true,
+    ageDays: 1,
+    note: 'About 500 mm, with a firm base.',
+  },
 ];
 
 export async function seedConditions(context: StorageContext): Promise<void> {
@@ -51,5 +72,20 @@ export async function seedConditions(context: StorageContext): Promise<void> {
   for (const { ageDays, isPending, ...report } of SAMPLE_REPORTS) {
     const observedOn = formatIsoDate(context.getTime().getTime() - ageDays * DAY_MS);
     await (isPending ? addPendingReport : addApprovedReport)(context, { ...report, observedOn });
+  }
+  const { rows: stations } = await sql<{ poiId: string; lat: number; lon: number }>`
+    SELECT id AS poi_id, ST_Y(geom) AS lat, ST_X(geom) AS lon
+    FROM ${getMapTable(await requireMapVersion(context), 'pois')} WHERE name = 'Nundroo Roadhouse' AND category = 'fuel'
+  `.execute(database);
+  for (const station of stations)
+    await addApprovedReport(context, {
+      ...station,
+      hazard: 'no_fuel',
+      condition: 'caution',
+      note: 'Tanker due Friday.',
+    });
+  for (const source of ['sample-roads', 'sample-parks']) {
+    const filePath = fileURLToPath(new URL(`${source}.geojson`, import.meta.url));
+    await importConditions(context, [filePath], { format: 'geojson', source });
   }
 }

@@ -83,8 +83,14 @@ function PhotoField({ uri, onChange }: { uri?: string; onChange: (uri?: string) 
   );
 }
 
+interface Props {
+  /** A GPS fix, or a point chosen on the map. */
+  point: LatLon & { headingDeg?: number | null };
+  onClose: () => void;
+}
+
 /** One tap on a hazard files it at the `point` of the first render. "Add a note or photo" makes it a form. */
-export function ReportHereDialog(props: { point: LatLon; onClose: () => void }): ReactElement {
+export function ReportHereDialog(props: Props): ReactElement {
   const [point] = useState(props.point);
   const [hasDetails, setHasDetails] = useState(false);
   const [passability, setPassability] = useState('unknown');
@@ -94,7 +100,7 @@ export function ReportHereDialog(props: { point: LatLon; onClose: () => void }):
   const submission = useSendReport(props.onClose);
   function sendReport(values: z.infer<typeof formSchema>): void {
     const { isPassable } = PASSABLE_OPTIONS.find(({ value }) => value === passability)!;
-    submission.mutate({ ...values, point, isPassable, photoUri, station });
+    submission.mutate({ ...values, point, headingDeg: point.headingDeg, isPassable, photoUri, station });
   }
   const { control, submitForm, formState } = useValidatedForm({
     schema: formSchema,

@@ -13,6 +13,7 @@ import {
 import { applyOwnReports } from '@saltbush/core/conditions/own-conditions';
 import { formatIsoDate } from '@saltbush/core/format/dates';
 import { createBboxAround } from '@saltbush/core/geo/bbox';
+import { offsetPoint } from '@saltbush/core/geo/distance';
 import { MATCH_TOLERANCES } from '@saltbush/core/routing/engine/restriction-index';
 import { findNearestTrack, snapToTrack } from '@saltbush/core/tracks/track-geometry';
 import type { SqlExecutor } from '../database/database';
@@ -26,6 +27,7 @@ import { listOfflineTracks } from '../tracks/offline-store';
 import { readPublishedConditions, refreshConditions } from './repository';
 
 const STATUS_REFRESH_INTERVAL_MS = 1_800_000;
+const HAZARD_AHEAD_M = 30;
 /** These close the road unless the traveller says that it is passable. */
 const IMPASSABLE_HAZARDS: readonly HazardKind[] = ['locked_gate', 'road_blocked'];
 
@@ -45,6 +47,8 @@ export type ReportDraft = Omit<ConditionReportRequest, 'id' | 'reportedAt' | 'ob
 
 export interface HazardDraft {
   point: LatLon;
+  /** Of a vehicle at `point`. An impassable hazard is placed ahead of it, so that a route can turn back. */
+  headingDeg?: number | null;
   hazard: HazardKind;
   isPassable?: boolean;
   note?: string;
@@ -142,9 +146,11 @@ export async function queueHazardReport(
   runtime: Runtime,
   draft: HazardDraft,
 ): Promise<ConditionReportRequest> {
-  const { hazard, isPassable, note = '', photoUri } = draft;
-  const location = await locateHazard(runtime.database, draft);
-  const isClosed = !location.poiId && !(isPassable ?? !IMPASSABLE_HAZARDS.includes(hazard));
+  const { hazard, headingDeg = null, isPassable, note = '', photoUri } = draft;
+  const isClosed = hazard !== 'no_fuel' && !(isPassable ?? !IMPASSABLE_HAZARDS.includes(hazard));
+  const point =
+    isClosed && headingDeg !== null ? offsetPoint(draft.point, HAZARD_AHEAD_M, headingDeg) : draft.point;
+  const location = await locateHazard(runtime.database, { ...draft, point });
   const photoColumns = { lat: null, lon: null, takenAt: getTimestamp(runtime) };
   return queueReport(runtime, {
     ...location,

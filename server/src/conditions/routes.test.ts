@@ -162,6 +162,31 @@ test('stores a repeated report once, and refuses invalid ones', async () => {
 });
 
 test.each([
+  [{ trackId: null }, 400],
+  [{ hazard: 'volcano' }, 400],
+  [{ hazard: 'washout', condition: 'open' }, 400],
+  [{ hazard: 'no_fuel' }, 400],
+  [{ hazard: 'no_fuel', poiId: 'n999' }, 404],
+  [{ hazard: 'washout', hazardId: randomUUID() }, 404],
+])('refuses hazard report %#', async (fields, statusCode) => {
+  expect((await sendReport(fields)).statusCode).toBe(statusCode);
+});
+
+test('withdraws neither another account’s report nor an approved one', async () => {
+  const [pendingId, approvedId] = [randomUUID(), randomUUID()];
+  await sendReport({ id: pendingId });
+  await moderateReport({ id: approvedId });
+  await server.sendRequest('DELETE', `/conditions/reports/${pendingId}`, { account: moderator });
+  const refusal = await server.sendRequest('DELETE', `/conditions/reports/${approvedId}`, {
+    account: traveller,
+  });
+  expect(refusal.json().code).toBe('report_approved');
+  expect(
+    (await server.sendRequest('GET', '/conditions/reports', { account: traveller })).json().items,
+  ).toHaveLength(2);
+});
+
+test.each([
   ['open', 'closed'],
   ['closed', 'open'],
 ])(

@@ -86,19 +86,19 @@ export class LegRules {
     const { cell, edge } = traversal;
     const record = cell.getRecord(edge);
     if (matches.length === 0 && record.hazards.length === 0) return null;
-    const restriction = matches.find((match) => this.isBlocking(match.restriction))?.restriction;
+    const trackId = cell.getTrackId(edge);
+    const blocking = matches.map((match) => match.restriction).filter((entry) => this.isBlocking(entry));
+    const restriction = blocking.find((entry) => !this.isAllowed(trackId, entry)) ?? blocking[0];
     const closedDates = findClosureOnDate(
       record.hazards.flatMap((hazard) => hazard.closures),
       this.date,
     );
     if (!restriction && !closedDates) return null;
-    const trackId = cell.getTrackId(edge);
-    const aliasIds = restriction?.extent.kind === 'track' ? restriction.extent.trackIds : [trackId];
     return {
-      ...(restriction ? this.getParameters(restriction, traversal) : { closedDates }),
       trackId,
       roadName: getRoadName({ ...record, name: cell.getName(edge) }),
-      isAllowed: aliasIds.some((id) => this.request.allowedClosureIds?.includes(id)),
+      ...(restriction ? this.getParameters(restriction, traversal) : { closedDates }),
+      isAllowed: this.isAllowed(trackId, closedDates ? undefined : restriction),
     };
   }
 
@@ -136,6 +136,13 @@ export class LegRules {
     return Math.min(avoidedM, endM - startM) * AVOIDED_COST_PER_M;
   }
 
+  /** A closure of several tracks has one warning, so allowing any of them allows all of it. */
+  private isAllowed(trackId: string, restriction: RoadRestriction | undefined): boolean {
+    const extent = restriction?.extent;
+    const trackIds = extent && 'trackIds' in extent ? extent.trackIds : undefined;
+    return this.request.allowedClosureIds?.some((id) => id === trackId || trackIds?.includes(id)) ?? false;
+  }
+
   private isBlocking(restriction: RoadRestriction): boolean {
     return !restriction.isNearby && blocksVehicle(restriction, this.vehicle);
   }
@@ -159,7 +166,17 @@ export class LegRules {
       extent,
     } = restriction;
     const bbox = extent.kind === 'track' ? undefined : computeBbox(cell.sliceShape(edge, fromM, toM))!;
-    return { conditionId, effect, hazard, maxWeightKg, authority, observedOn, bbox };
+    const roadName = cell.getName(edge) ?? restriction.roadName;
+    return {
+      conditionId,
+      effect,
+      hazard,
+      maxWeightKg,
+      authority,
+      observedOn,
+      bbox,
+      ...(roadName && { roadName }),
+    };
   }
 }
 

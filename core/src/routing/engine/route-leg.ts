@@ -56,8 +56,9 @@ async function findObstacles(
     points.push(toLatLon(shape.at(-1)!));
     if (isLimited) limitedRoadNames.add(getRoadName({ ...cell.getRecord(edge), name: cell.getName(edge) }));
     if (closure?.isAllowed === false) {
-      const bbox = mergeBboxes([closures.get(closure.trackId)?.bbox, computeBbox(shape)])!;
-      closures.set(closure.trackId, { ...closure, bbox });
+      const key = closure.conditionId ?? closure.trackId;
+      const bbox = mergeBboxes([closures.get(key)?.bbox, computeBbox(shape)])!;
+      closures.set(key, { ...closure, bbox });
     }
     if (slice.isExpired()) await slice.yieldToEventLoop();
   }

@@ -41,6 +41,8 @@ export interface RoadRestriction {
   observedOn?: string;
   note?: string;
   conditionId?: string;
+  /** Used where the map has no name for the road. */
+  roadName?: string;
   hazard?: HazardKind;
   authority?: string;
   /** It is one of the request's `ownConditions`. */

@@ -152,6 +152,20 @@ test.each([
   },
 );
 
+test('a closure of several tracks has one warning, and is planned through as a whole', async () => {
+  await importEvent('-1,0 0,0 20,0 21,0');
+  const { closedTrackIds } = await getRoute('-2,0 22,0');
+  expect(closedTrackIds).toHaveLength(1);
+  const route = await getRoute('-2,0 22,0', { allowedClosureIds: closedTrackIds });
+  expect(listCodes(route)).toEqual(['closure_ignored']);
+
+  await importText(formatCollection([createFeature('20.5,0')]), { source: 'Parks' });
+  const passes = listRouteConditions({ ...createRequest('-2,0 22,0'), route }, await listConditions(), {
+    nowMs: Date.now(),
+  });
+  expect(listNewClosures(route, passes)).toMatchObject([{ condition: { authority: 'Parks' } }]);
+});
+
 test('a polygon closes the minor roads inside it, and warns on a highway', async () => {
   await importEvent('23,-4 25,-4 25,1 23,1 23,-4', { name: 'Coast Park' });
   expect(await getRoute('20,0 24,-3')).toMatchObject({ code: 'route_closed' });

@@ -20,6 +20,8 @@ const MIN_UNMATCHED_LENGTH_M = 1000;
 const LINE_MARKER_RADIUS_M = 500;
 /** A compass direction says nothing about a road that runs more nearly across it than this cosine. */
 const MIN_HEADING_ALIGNMENT = 0.35;
+/** A shorter line has no reliable direction, so it is matched as a point. */
+const MIN_LINE_LENGTH_M = 8;
 const DIRECTED_POINT_HALF_LENGTH_M = 10;
 /** These stay open through a closed park. */
 const THROUGH_HIGHWAY = /^(motorway|trunk|primary)/;
@@ -146,9 +148,15 @@ export async function locateEvent(
   if (event.isLaneClosure && roads.length > 0 && roads.every(({ isUrban }) => isUrban)) return [];
   const index = new RoadIndex(roads);
   const compareName = createNameComparer(event.roadName);
+  const shortLines = event.lines.filter((line) => measureLengthM(line) < MIN_LINE_LENGTH_M);
+  const cleaned = {
+    ...event,
+    lines: event.lines.filter((line) => !shortLines.includes(line)),
+    points: [...event.points, ...shortLines.map((line) => line[0]!)],
+  };
   return [
-    ...locateLines(index, event, compareName),
-    ...locatePoints(index, event, compareName),
+    ...locateLines(index, cleaned, compareName),
+    ...locatePoints(index, cleaned, compareName),
     ...(await locateArea(database, map, event)),
   ];
 }
