@@ -3,12 +3,8 @@ import { TOILET_MAP_CREDIT } from '@saltbush/core/pois/labels';
 import { rematchConditions } from '../conditions/official/import-conditions';
 import type { StorageContext } from '../context';
 import type { MapVersion } from '../map-data/versions';
-import { buildChunkManifest } from '../offline/build-manifest';
-import { buildPoiDetails } from '../pois/build-details';
-import { buildRoutingGraphs } from '../routing/build-graphs';
-import { buildSearchIndex } from '../search/build-index';
-import { type ImportSession, runSqlFile } from './import-session';
-import { analyseRoads } from './roads/analyse-roads';
+import { runBuildSteps } from './build-steps';
+import type { ImportSession } from './import-session';
 import { importSideInputs, type SideInputOptions } from './side-inputs';
 import { stageBackdrop } from './stage-backdrop';
 import { checkExtractComplete, stageExtract } from './stage-extract';
@@ -16,6 +12,7 @@ import { stageToiletMap } from './stage-toilet-map';
 import {
   acquireImportLock,
   createMapStorage,
+  dropStagingSchema,
   removeUnregisteredVersions,
   switchMapVersion,
 } from './version-lifecycle';
@@ -30,25 +27,6 @@ export interface ImportOptions extends SideInputOptions {
 
 const DEFAULT_ATTRIBUTION = '© OpenStreetMap contributors';
 
-/** Each file of sql/ may read the tables of those before it. */
-const SQL_STEPS = [
-  ['Assembling areas', 'areas'],
-  ['Building states and towns', 'gazetteer'],
-  ['Building roads and tracks', 'roads'],
-  ['Building POIs', 'pois'],
-  ['Building places and addresses', 'points'],
-  ['Generalising land and water', 'tile-areas'],
-  ['Generalising rivers and railways', 'tile-lines'],
-  ['Ranking labels and POIs', 'tile-points'],
-] as const;
-
-const DERIVED_DATA_STEPS = [
-  ['Building POI details', buildPoiDetails],
-  ['Building the search index', buildSearchIndex],
-  ['Building routing graphs', buildRoutingGraphs],
-  ['Building the download manifest', buildChunkManifest],
-] as const;
-
 async function buildMapVersion(
   context: StorageContext,
   session: ImportSession,
@@ -56,8 +34,6 @@ async function buildMapVersion(
 ): Promise<MapVersion> {
   const { pbfPath, onProgress = () => undefined } = options;
   const storage = await createMapStorage(context, session);
-  await runSqlFile(session, 'schema.sql');
-  await runSqlFile(session, 'sql/staging.sql');
 
   // The inputs that are quick to reject come first.
   onProgress('Checking the input files');
@@ -78,19 +54,8 @@ async function buildMapVersion(
     ...sideInputMetadata,
   };
   const map = { ...storage, metadata };
-  for (const [message, fileName] of SQL_STEPS) {
-    onProgress(message);
-    await runSqlFile(session, `sql/${fileName}.sql`);
-  }
-  onProgress('Analysing and generalising roads');
-  await analyseRoads(context, session, map);
-  onProgress('Indexing');
-  await runSqlFile(session, 'sql/indexes.sql');
-  await session.query('DISCARD TEMP');
-  for (const [message, buildDerivedData] of DERIVED_DATA_STEPS) {
-    onProgress(message);
-    await buildDerivedData(context, map);
-  }
+  await runBuildSteps(context, map, onProgress);
+  await dropStagingSchema(session, map);
   return map;
 }
 

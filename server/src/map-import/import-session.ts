@@ -2,8 +2,9 @@ import { readFile } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import type pg from 'pg';
 import { from as copyFrom } from 'pg-copy-streams';
+import type { MapStorage } from '../map-data/versions';
 
-/** The one connection that holds an import's lock, search_path and temporary tables. */
+/** A connection of an import. After `configureSession`, unqualified names refer to that import's tables. */
 export type ImportSession = pg.PoolClient;
 
 /** The values of one row, in the table's column order. An object is stored as JSON. */
@@ -41,4 +42,22 @@ export async function copyRows(
 /** `relativePath` is relative to this directory. */
 export async function runSqlFile(session: ImportSession, relativePath: string): Promise<void> {
   await session.query(await readFile(new URL(relativePath, import.meta.url), 'utf8'));
+}
+
+/** Holds an import's intermediate tables and functions, which all of its sessions share. */
+export function getStagingSchemaName(map: MapStorage): string {
+  return `${map.schemaName}_staging`;
+}
+
+export async function configureSession(session: ImportSession, map: MapStorage): Promise<void> {
+  // Parallel and synchronised scans vary the order of rows, which would vary the fingerprints of equal data.
+  await session.query(`
+    RESET search_path;
+    SELECT set_config('search_path', '${getStagingSchemaName(map)}, ${map.schemaName}, ' || current_setting('search_path'), false);
+    SET max_parallel_workers_per_gather = 0;
+    SET synchronize_seqscans = off;
+    SET work_mem = '128MB';
+    SET maintenance_work_mem = '256MB';
+    SET default_statistics_target = 25
+  `);
 }

@@ -78,6 +78,9 @@ CREATE TABLE pois (
   geom geometry(Point, 4326) NOT NULL
 );
 
+-- A source object that is not a POI of its own, and the POI that it is part of.
+CREATE TABLE merged_pois (id text PRIMARY KEY, poi_id text NOT NULL);
+
 -- Named natural features: peaks, lakes, rivers, waterfalls, gorges, islands, reserves and so on.
 CREATE TABLE places (
   id text PRIMARY KEY,

@@ -1,9 +1,9 @@
 import { classifyRoad } from '@saltbush/core/roads/classify';
 import { OperatorError } from '../operator-error';
 import { NodeIndex } from '../osm/node-index';
-import { readOsmBlocks } from '../osm/reader';
-import { BLOCK_ENTITY_COUNT } from '../osm/types';
-import { copyRows, type ImportSession } from './import-session';
+import { type BlockDirectory, readOsmBlocks } from '../osm/reader';
+import { BLOCK_ENTITY_COUNT, type OsmWay } from '../osm/types';
+import { type CopyRow, copyRows, type ImportSession } from './import-session';
 import {
   classifyRelation,
   classifyWay,
@@ -43,9 +43,13 @@ export async function checkExtractComplete(pbfPath: string): Promise<void> {
 }
 
 /** Returns the ids of the ways that the staged relations are made of. */
-async function stageRelations(session: ImportSession, pbfPath: string): Promise<Set<number>> {
+async function stageRelations(
+  session: ImportSession,
+  pbfPath: string,
+  directory: BlockDirectory,
+): Promise<Set<number>> {
   const memberWayIds = new Set<number>();
-  for await (const { relations } of readOsmBlocks(pbfPath, ['relation'])) {
+  for await (const { relations } of readOsmBlocks(pbfPath, ['relation'], directory)) {
     const areaRelations = relations.filter((relation) => classifyRelation(relation).length > 0);
     for (const wayId of areaRelations.flatMap((relation) => listMemberWayIds(relation)))
       memberWayIds.add(wayId);
@@ -55,9 +59,13 @@ async function stageRelations(session: ImportSession, pbfPath: string): Promise<
   return memberWayIds;
 }
 
-async function indexReferencedNodes(pbfPath: string, memberWayIds: Set<number>): Promise<NodeIndex> {
+async function indexReferencedNodes(
+  pbfPath: string,
+  directory: BlockDirectory,
+  memberWayIds: Set<number>,
+): Promise<NodeIndex> {
   const idBatches: Float64Array[] = [];
-  for await (const { ways } of readOsmBlocks(pbfPath, ['way'])) {
+  for await (const { ways } of readOsmBlocks(pbfPath, ['way'], directory)) {
     const nodeIds: number[] = [];
     for (const way of ways) {
       const isImported =
@@ -69,6 +77,15 @@ async function indexReferencedNodes(pbfPath: string, memberWayIds: Set<number>):
   return new NodeIndex(idBatches);
 }
 
+/** Lazy, so that PostgreSQL parses the first rows while the rest are created. */
+function* generateWayRows(
+  ways: OsmWay[],
+  nodeIndex: NodeIndex,
+  createRows: typeof createRoadRows,
+): Generator<CopyRow> {
+  for (const way of ways) yield* createRows(way, nodeIndex);
+}
+
 /**
  * Fills the staging tables in four passes over the file, so that entities may come in any order and
  * memory holds the coordinates of imported ways only.
@@ -78,26 +95,28 @@ export async function stageExtract(
   pbfPath: string,
   reportProgress: (message: string) => void,
 ): Promise<void> {
+  const directory: BlockDirectory = new Map();
   reportProgress('Reading relations');
-  const memberWayIds = await stageRelations(session, pbfPath);
+  const memberWayIds = await stageRelations(session, pbfPath, directory);
   reportProgress('Indexing the nodes of ways');
-  const nodeIndex = await indexReferencedNodes(pbfPath, memberWayIds);
+  const nodeIndex = await indexReferencedNodes(pbfPath, directory, memberWayIds);
 
   reportProgress('Reading nodes');
-  for await (const { nodeColumns, taggedNodes } of readOsmBlocks(pbfPath, ['node'])) {
+  for await (const { nodeColumns, taggedNodes } of readOsmBlocks(pbfPath, ['node'], directory)) {
     nodeIndex.storeNodes(nodeColumns);
     await copyRows(session, 'staged_features', taggedNodes.flatMap(createNodeFeatureRows));
   }
 
   reportProgress('Reading ways');
-  for await (const { ways } of readOsmBlocks(pbfPath, ['way'])) {
-    const roadRows = ways.flatMap((way) => createRoadRows(way, nodeIndex));
-    const featureRows = ways.flatMap((way) => createWayFeatureRows(way, nodeIndex));
-    const memberRows = ways
-      .filter(({ id }) => memberWayIds.has(id))
-      .flatMap((way) => createMemberWayRows(way, nodeIndex));
-    await copyRows(session, 'staged_roads', roadRows);
-    await copyRows(session, 'staged_features', featureRows);
-    await copyRows(session, 'staged_member_ways', memberRows);
+  for await (const { ways } of readOsmBlocks(pbfPath, ['way'], directory)) {
+    const memberWays = ways.filter(({ id }) => memberWayIds.has(id));
+    await copyRows(session, 'staged_roads', generateWayRows(ways, nodeIndex, createRoadRows));
+    await copyRows(session, 'staged_features', generateWayRows(ways, nodeIndex, createWayFeatureRows));
+    await copyRows(
+      session,
+      'staged_member_ways',
+      generateWayRows(memberWays, nodeIndex, createMemberWayRows),
+    );
   }
+  await session.query('ANALYZE staged_roads (way_id, name, highway)');
 }

@@ -17,7 +17,7 @@ export async function storeToiletMap(map: MapStorage, csvPath: string): Promise<
 export async function stageToiletMap(session: ImportSession, map: MapStorage): Promise<boolean> {
   const hasToiletMap = existsSync(getToiletMapPath(map));
   await session.query(
-    `CREATE TEMP TABLE staged_facilities AS
+    `CREATE UNLOGGED TABLE staged_facilities AS
      SELECT id, tags, "hasToilets" AS has_toilets, "hasDumpPoint" AS has_dump_point, ST_SetSRID(ST_MakePoint(lon, lat), 4326) AS geom
      FROM json_to_recordset($1) AS (id text, tags jsonb, "hasToilets" boolean, "hasDumpPoint" boolean, lat float8, lon float8)`,
     [hasToiletMap ? await readFile(getToiletMapPath(map), 'utf8') : '[]'],

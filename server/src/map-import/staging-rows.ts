@@ -10,6 +10,17 @@ import type { CopyRow } from './import-session';
 
 // Each function returns the rows, possibly none, that one entity adds to a table of sql/staging.sql.
 
+/** Little-endian EWKB: a LineString with SRID 4326. */
+const LINE_HEADER_HEX = '0102000020e6100000';
+
+/** Hexadecimal EWKB, which is several times faster to write and to parse than decimal text. */
+function encodeLine(positions: Position[]): string {
+  const bytes = Buffer.allocUnsafe(4 + 16 * positions.length);
+  let offset = bytes.writeUInt32LE(positions.length);
+  for (const [lon, lat] of positions) offset = bytes.writeDoubleLE(lat, bytes.writeDoubleLE(lon, offset));
+  return LINE_HEADER_HEX + bytes.toString('hex');
+}
+
 /**
  * The longest run of the way's nodes that the file holds. Joining the runs of a clipped way would invent
  * a road across the gap.
@@ -22,8 +33,10 @@ function resolveLine(way: OsmWay, nodeIndex: NodeIndex): { nodeIds: number[]; ge
     else if (index + 1 - runStart > end - start) [start, end] = [runStart, index + 1];
   });
   if (end - start < 2) return null;
-  const vertices = (positions.slice(start, end) as Position[]).map(([lon, lat]) => `${lon} ${lat}`);
-  return { nodeIds: way.nodeIds.slice(start, end), geometry: `SRID=4326;LINESTRING(${vertices.join()})` };
+  return {
+    nodeIds: way.nodeIds.slice(start, end),
+    geometry: encodeLine(positions.slice(start, end) as Position[]),
+  };
 }
 
 function checkPositiveId({ type, id }: OsmEntity): void {

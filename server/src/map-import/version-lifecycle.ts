@@ -4,7 +4,7 @@ import { buildMatchStatement } from '../conditions/track-matching';
 import type { StorageContext } from '../context';
 import { findMapVersion, getMapStorage, type MapStorage, type MapVersion } from '../map-data/versions';
 import { buildSuccessionStatements } from '../pois/succession';
-import type { ImportSession } from './import-session';
+import { configureSession, getStagingSchemaName, type ImportSession, runSqlFile } from './import-session';
 
 const LOCK_KEY = `hashtext('map-import')`;
 const VERSION_SCHEMA_PATTERN = '^map_([0-9]{14}[0-9a-f]{6})$';
@@ -19,16 +19,17 @@ export async function acquireImportLock(session: ImportSession, onWait: () => vo
   await session.query(`SELECT pg_advisory_lock(${LOCK_KEY})`);
 }
 
-/** Creates an empty version and points the session's search_path at it. */
+/** Creates a version with empty tables and a staging schema, and configures `session` for it. */
 export async function createMapStorage(context: StorageContext, session: ImportSession): Promise<MapStorage> {
   const timestamp = context.getTime().toISOString().replace(/\D/g, '').slice(0, 14);
   const storage = getMapStorage(context.config.dataDirectory, timestamp + randomBytes(3).toString('hex'));
   // The schema is created first and dropped last, so it records every directory that may need removal.
   await session.query(`CREATE SCHEMA ${storage.schemaName}`);
-  await session.query(
-    `SELECT set_config('search_path', $1 || ', ' || current_setting('search_path'), false)`,
-    [storage.schemaName],
-  );
+  await configureSession(session, storage);
+  // A table is created in the first schema of search_path that exists.
+  await runSqlFile(session, 'schema.sql');
+  await session.query(`CREATE SCHEMA ${getStagingSchemaName(storage)}`);
+  await runSqlFile(session, 'sql/staging.sql');
   await mkdir(storage.directory, { recursive: true });
   return storage;
 }
@@ -56,6 +57,10 @@ export async function switchMapVersion(
   `);
 }
 
+export async function dropStagingSchema(session: ImportSession, map: MapStorage): Promise<void> {
+  await session.query(`DROP SCHEMA IF EXISTS ${getStagingSchemaName(map)} CASCADE`);
+}
+
 /** Removes superseded versions and whatever failed or interrupted imports left. */
 export async function removeUnregisteredVersions(
   context: StorageContext,
@@ -66,8 +71,9 @@ export async function removeUnregisteredVersions(
     [VERSION_SCHEMA_PATTERN],
   );
   for (const { id } of rows) {
-    const { directory, schemaName } = getMapStorage(context.config.dataDirectory, id);
-    await rm(directory, { recursive: true, force: true });
-    await session.query(`DROP SCHEMA ${schemaName} CASCADE`);
+    const map = getMapStorage(context.config.dataDirectory, id);
+    await rm(map.directory, { recursive: true, force: true });
+    await dropStagingSchema(session, map);
+    await session.query(`DROP SCHEMA ${map.schemaName} CASCADE`);
   }
 }

@@ -15,6 +15,7 @@ const BYTES_PER = {
   trackVertex: 4.1,
 };
 const WORLD_WIDTH_M = 40_075_016;
+const TILE_SHARD_COUNT = 3;
 
 function weighTerm(name: keyof typeof BYTES_PER, count: RawBuilder<unknown>): RawBuilder<unknown> {
   return sql`${sql.lit(BYTES_PER[name])}::float8 * (${count})`;
@@ -22,7 +23,8 @@ function weighTerm(name: keyof typeof BYTES_PER, count: RawBuilder<unknown>): Ra
 
 // Each of these selects `path`, `hash` and `size_bytes` for every source row of every chunk.
 
-function selectTileSources(map: MapStorage): RawBuilder<unknown> {
+/** A shard is every TILE_SHARD_COUNT-th page of the table. */
+function selectTileSources(map: MapStorage, shardIndex: number): RawBuilder<unknown> {
   // A feature is repeated in each tile whose edge it crosses; the sums run over the zooms of the chunk.
   const tilesPerMetre = sql`(2 ^ (last_zoom + 1) - 2 ^ first_zoom) / ${sql.lit(WORLD_WIDTH_M)}`;
   const tilesPerSquareMetre = sql`(4 ^ (last_zoom + 1) - 4 ^ first_zoom) / 3 / ${sql.lit(WORLD_WIDTH_M)} ^ 2`;
@@ -42,7 +44,7 @@ function selectTileSources(map: MapStorage): RawBuilder<unknown> {
       SELECT last_zoom - first_zoom + 1 AS zoom_count, ST_ClipByBox2D(feature.geom, area.projected) AS part
       WHERE first_zoom <= last_zoom OFFSET 0
     ) AS clipped
-    WHERE NOT ST_IsEmpty(part)`;
+    WHERE NOT ST_IsEmpty(part) AND (feature.ctid::text::point)[0]::integer % ${sql.lit(TILE_SHARD_COUNT)} = ${sql.lit(shardIndex)}`;
 }
 
 function selectTrackSources(map: MapStorage): RawBuilder<unknown> {
@@ -83,19 +85,44 @@ function selectRecordSources(
     WHERE area.min_zoom = ${CELL_ZOOM} OR (area.min_zoom = 0 AND is_nationwide)`;
 }
 
-/** Records the estimated size of each base chunk and a hash of its source rows, without building any. */
+async function summariseSources(
+  database: Database,
+  map: MapStorage,
+  sources: RawBuilder<unknown>,
+  trackCount = sql`0`,
+): Promise<void> {
+  await sql`
+    INSERT INTO ${getMapTable(map, 'chunk_sources')}
+    SELECT path, sum(hash), sum(size_bytes), ${trackCount} FROM (${sources}) AS sources (path, hash, size_bytes) GROUP BY path
+  `.execute(database);
+}
+
+export async function summariseTileSources(database: Database, map: MapStorage): Promise<void> {
+  await Promise.all(
+    Array.from({ length: TILE_SHARD_COUNT }, (_value, shardIndex) =>
+      summariseSources(database, map, selectTileSources(map, shardIndex)),
+    ),
+  );
+}
+
+export function summariseTrackSources(database: Database, map: MapStorage): Promise<void> {
+  return summariseSources(database, map, selectTrackSources(map), sql`count(*)`);
+}
+
+/**
+ * Records the estimated size of each base chunk and a hash of its source rows, without building any. The tile
+ * and track sources must be summarised first.
+ */
 export async function insertBaseManifest(database: Database, map: MapStorage): Promise<void> {
-  const sources = [
-    selectTileSources(map),
-    selectRecordSources(map, 'search_rows', 'content', 'envelope'),
-    selectRecordSources(map, 'poi_details', 'details', 'geom'),
-  ];
+  await Promise.all([
+    summariseSources(database, map, selectRecordSources(map, 'search_rows', 'content', 'envelope')),
+    summariseSources(database, map, selectRecordSources(map, 'poi_details', 'details', 'geom')),
+  ]);
+  const sourceTable = getMapTable(map, 'chunk_sources');
   await sql`
     INSERT INTO ${getMapTable(map, 'chunk_manifest')}
     SELECT 'base/' || path, md5(sum(hash)::text), ${sql.lit(BYTES_PER.chunk)} + sum(size_bytes), sum(track_count)
-    FROM (
-      SELECT *, 0 AS track_count FROM (${sql.join(sources, sql` UNION ALL `)}) AS other_sources
-      UNION ALL SELECT *, 1 FROM (${selectTrackSources(map)}) AS track_sources
-    ) AS sources GROUP BY path
+    FROM ${sourceTable} GROUP BY path;
+    DROP TABLE ${sourceTable}
   `.execute(database);
 }

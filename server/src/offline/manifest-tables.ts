@@ -8,10 +8,13 @@ import { getMapTable, type MapVersion } from '../map-data/versions';
 import { selectBbox } from '../tracks/geometry-sql';
 
 async function measureDataExtent(database: Database, map: MapVersion): Promise<Bbox> {
+  const pointExtents = ['towns', 'pois', 'places', 'addresses'].map(
+    (tableName) => sql`SELECT ST_Extent(geom) FROM ${getMapTable(map, tableName)}`,
+  );
   const { rows } = await sql<{ bbox: Bbox }>`
     SELECT ${selectBbox(sql`extent`)} AS bbox FROM (
       SELECT ST_Extent(envelope) AS extent FROM ${getMapTable(map, 'tracks')}
-      UNION ALL SELECT ST_Extent(envelope) FROM ${getMapTable(map, 'search_rows')}
+      UNION ALL ${sql.join(pointExtents, sql` UNION ALL `)}
     ) AS extents WHERE extent IS NOT NULL
   `.execute(database);
   return (
@@ -19,13 +22,14 @@ async function measureDataExtent(database: Database, map: MapVersion): Promise<B
   );
 }
 
-/** Creates the empty `chunk_manifest`, and `chunk_areas` with the footprint and zooms of every chunk that can hold data. */
+/** Creates the empty `chunk_manifest` and `chunk_sources`, and `chunk_areas` with the footprint and zooms of every chunk that can hold data. */
 export async function createManifestTables(database: Database, map: MapVersion): Promise<void> {
   const areaTable = getMapTable(map, 'chunk_areas');
   await sql`
     CREATE TABLE ${getMapTable(map, 'chunk_manifest')} (
       id text PRIMARY KEY, fingerprint text NOT NULL, size_bytes bigint NOT NULL, track_count integer
     );
+    CREATE UNLOGGED TABLE ${getMapTable(map, 'chunk_sources')} (path text, hash numeric, size_bytes float8, track_count integer);
     CREATE TABLE ${areaTable} (
       path text PRIMARY KEY, min_zoom integer NOT NULL, max_zoom integer, projected geometry NOT NULL, geom geometry NOT NULL
     )

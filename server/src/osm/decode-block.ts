@@ -17,9 +17,10 @@ export interface OsmBlock {
   taggedNodes: OsmNode[];
   ways: OsmWay[];
   relations: OsmRelation[];
-  /** Counted whether or not those types were decoded. */
+  /** Set whether or not those types were decoded. */
   wayCount: number;
   relationCount: number;
+  hasNodes: boolean;
 }
 
 interface BlockHeader {
@@ -169,9 +170,11 @@ export function decodeBlock(content: Uint8Array, types: readonly OsmEntityType[]
     relations: [],
     wayCount: 0,
     relationCount: 0,
+    hasNodes: false,
   };
   for (const group of header.groups) {
     new PbfReader(group).readFields((field, _block, pbf) => {
+      if (field === 1 || field === 2) block.hasNodes = true;
       if (field === 3) block.wayCount++;
       if (field === 4) block.relationCount++;
       if (field === 1 && types.includes('node')) readPlainNode(pbf, header, block);

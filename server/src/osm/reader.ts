@@ -11,6 +11,9 @@ const MAX_HEADER_BYTES = 64 * 1024;
 const MAX_BLOB_BYTES = 32 * 1024 * 1024;
 const SUPPORTED_FEATURES = ['OsmSchema-V0.6', 'DenseNodes'];
 
+/** The entity types and end offset of each data block, by its start offset. One pass fills it for those after it. */
+export type BlockDirectory = Map<number, Record<OsmEntityType, boolean> & { endOffset: number }>;
+
 async function readRange(file: FileHandle, offset: number, length: number): Promise<Buffer> {
   const { buffer, bytesRead } = await file.read(Buffer.allocUnsafe(length), 0, length, offset);
   if (bytesRead < length) throw new Error(`it is truncated at byte ${offset + bytesRead}`);
@@ -57,21 +60,40 @@ function checkRequiredFeatures(headerBlock: Uint8Array): void {
   }, null);
 }
 
-/** Streams a file block by block, decoding only `types`. An unreadable file throws an OperatorError. */
+/**
+ * Streams a file block by block, decoding only `types` and skipping the blocks that `directory` lists without any.
+ * An unreadable file throws an OperatorError.
+ */
 export async function* readOsmBlocks(
   filePath: string,
   types: readonly OsmEntityType[] = ENTITY_TYPES,
+  directory: BlockDirectory = new Map(),
 ): AsyncGenerator<OsmBlock> {
   let file: FileHandle | undefined;
   try {
     file = await open(filePath);
     const { size } = await file.stat();
-    let block = await readFileBlock(file, 0);
-    if (block.blockType !== 'OSMHeader') throw new Error('it does not start with an OSMHeader block');
-    checkRequiredFeatures(block.content);
-    while (block.endOffset < size) {
-      block = await readFileBlock(file, block.endOffset);
-      if (block.blockType === 'OSMData') yield decodeBlock(block.content, types);
+    const header = await readFileBlock(file, 0);
+    if (header.blockType !== 'OSMHeader') throw new Error('it does not start with an OSMHeader block');
+    checkRequiredFeatures(header.content);
+    for (let offset = header.endOffset; offset < size;) {
+      const entry = directory.get(offset);
+      if (entry && !types.some((type) => entry[type])) {
+        offset = entry.endOffset;
+        continue;
+      }
+      const { blockType, content, endOffset } = await readFileBlock(file, offset);
+      if (blockType === 'OSMData') {
+        const block = decodeBlock(content, types);
+        directory.set(offset, {
+          node: block.hasNodes,
+          way: block.wayCount > 0,
+          relation: block.relationCount > 0,
+          endOffset,
+        });
+        yield block;
+      }
+      offset = endOffset;
     }
   } catch (error) {
     throw new OperatorError(

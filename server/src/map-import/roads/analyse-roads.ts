@@ -1,14 +1,12 @@
 import type { LatLon } from '@saltbush/core/api/common';
-import type { StorageContext } from '../../context';
 import type { MapVersion } from '../../map-data/versions';
 import { getZoomForSize, type Point, projectPoint } from '../../road-network/projected-line';
-import { readRoadNetwork } from '../../road-network/road-network';
-import { type CopyRow, copyRows, type ImportSession, runSqlFile } from '../import-session';
+import { type CopyRow, copyRows, type ImportSession } from '../import-session';
 import { listRoadNameRows, type Marker } from './name-baselines';
 import { PointIndex } from './point-index';
 import { getClassRule } from './road-classes';
 import { listDistanceRows } from './road-distances';
-import { buildRoadHierarchy, type RoadHierarchy } from './road-hierarchy';
+import type { RoadHierarchy } from './road-hierarchy';
 import { type Camp, streamTrackDetailRows, type Town } from './track-details';
 
 /** Keeps a tile from clipping a line that is much longer than itself. */
@@ -74,13 +72,16 @@ async function indexPoints<Item extends Point & LatLon>(
   return new PointIndex(rows.map((row) => ({ ...row, ...projectPoint(row) })));
 }
 
-/** Derives what depends on how roads connect: `track_details`, and the tiles' roads, road names and distances. */
-export async function analyseRoads(
-  { database, pool }: StorageContext,
+export function stageDrawnRoads(session: ImportSession, hierarchy: RoadHierarchy): Promise<void> {
+  return copyRows(session, 'drawn_roads', listDrawnRoadRows(hierarchy));
+}
+
+/** Writes `track_details`, and the tiles' road names and distances. */
+export async function writeRoadAnnotations(
   session: ImportSession,
   map: MapVersion,
+  hierarchy: RoadHierarchy,
 ): Promise<void> {
-  const hierarchy = buildRoadHierarchy(await readRoadNetwork(database, map));
   const towns = await indexPoints<Town>(session, `name FROM towns WHERE kind NOT IN ('suburb', 'locality')`);
   const camps = await indexPoints<Camp>(
     session,
@@ -92,22 +93,8 @@ export async function analyseRoads(
       coalesce(length(properties ->> 'name'), 0) AS "nameLength"
     FROM tile_features WHERE layer IN ('pois', 'towns') AND properties ->> 'kind' NOT IN ('suburb', 'locality')
   `);
-  await copyRows(session, 'drawn_roads', listDrawnRoadRows(hierarchy));
-
-  /** Uses a second connection, so that it runs while `session` generalises the lines. */
-  async function writeAnnotations(): Promise<void> {
-    const client = await pool.connect();
-    try {
-      await copyRows(client, `${map.schemaName}.tile_features`, listRoadNameRows(hierarchy, markers));
-      await copyRows(client, `${map.schemaName}.tile_features`, listDistanceRows(hierarchy, towns));
-      await copyRows(
-        client,
-        `${map.schemaName}.track_details`,
-        streamTrackDetailRows(hierarchy, { map, towns, camps }),
-      );
-    } finally {
-      client.release(true);
-    }
-  }
-  await Promise.all([runSqlFile(session, 'sql/tile-roads.sql'), writeAnnotations()]);
+  await copyRows(session, 'tile_features', listRoadNameRows(hierarchy, markers));
+  await copyRows(session, 'tile_features', listDistanceRows(hierarchy, towns));
+  await copyRows(session, 'track_details', streamTrackDetailRows(hierarchy, { map, towns, camps }));
+  await session.query('ANALYZE track_details');
 }

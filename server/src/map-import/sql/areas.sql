@@ -21,10 +21,10 @@ WHERE members.outer_lines IS NOT NULL;
 ANALYZE staged_features (role, kind, name);
 
 -- The staged features, with each closed way as a polygon.
-CREATE TEMP VIEW shaped_features AS
+CREATE VIEW shaped_features AS
 SELECT id, role, kind, name, tags, attributes,
   CASE
-    WHEN id LIKE 'w%' AND ST_IsClosed(geom) AND ST_NPoints(geom) > 3 THEN pg_temp.repair_area(ST_MakePolygon(geom))
+    WHEN id LIKE 'w%' AND ST_IsClosed(geom) AND ST_NPoints(geom) > 3 THEN repair_area(ST_MakePolygon(geom))
     ELSE geom
   END AS geom
 FROM staged_features;
@@ -32,3 +32,8 @@ FROM staged_features;
 WITH shaped AS MATERIALIZED (SELECT id, name, kind, geom FROM shaped_features WHERE role = 'area')
 INSERT INTO areas
 SELECT * FROM shaped WHERE ST_Area(geom) > 0;
+
+CREATE INDEX ON areas USING gist (geom);
+CREATE INDEX ON areas (id);
+CREATE INDEX ON areas (kind);
+ANALYZE areas;

@@ -1,7 +1,7 @@
 -- A state's outline is the extract's where that closes, else the backdrop's. Where the two differ, the
 -- land that the backdrop wrongly gave to an extract's state passes to its nearest neighbour.
 WITH backdrop AS (
-  SELECT code, name, pg_temp.repair_area(ST_GeomFromGeoJSON(geojson)) AS geom FROM staged_backdrop WHERE kind = 'state'
+  SELECT code, name, repair_area(ST_GeomFromGeoJSON(geojson)) AS geom FROM staged_backdrop WHERE kind = 'state'
 ), surveyed AS (
   SELECT DISTINCT ON (code) code, name, feature.geom, backdrop.geom AS backdrop_geom
   FROM shaped_features AS feature JOIN backdrop USING (name)
@@ -21,18 +21,18 @@ WITH backdrop AS (
 INSERT INTO states
 SELECT code, name, geom FROM surveyed
 UNION ALL
-SELECT code, name, pg_temp.repair_area(
+SELECT code, name, repair_area(
   ST_Difference(ST_Union(geom), coalesce((SELECT ST_Union(geom) FROM surveyed), 'SRID=4326;POLYGON EMPTY'))
 )
 FROM approximate_parts
 GROUP BY code, name;
 
-CREATE TEMP TABLE state_parts AS SELECT code, ST_Subdivide(geom, 32) AS geom FROM states;
+CREATE UNLOGGED TABLE state_parts AS SELECT code, ST_Subdivide(geom, 32) AS geom FROM states;
 CREATE INDEX ON state_parts USING gist (geom);
 ANALYZE state_parts;
 
 -- The backdrop's coast is coarse, so a point off it takes the nearest state within 3 degrees.
-CREATE FUNCTION pg_temp.find_state(location geometry) RETURNS text LANGUAGE sql STABLE AS $$
+CREATE FUNCTION find_state(location geometry) RETURNS text LANGUAGE sql STABLE AS $$
   SELECT coalesce(
     (SELECT code FROM state_parts WHERE ST_Intersects(geom, location) LIMIT 1),
     (SELECT code FROM state_parts WHERE geom && ST_Expand(location, 3) ORDER BY geom <-> location LIMIT 1)
@@ -48,7 +48,7 @@ WITH candidates AS MATERIALIZED (
   WHERE role = 'town'
 )
 INSERT INTO towns
-SELECT id, name, kind, (attributes ->> 'population')::numeric, pg_temp.find_state(geom), tags, geom
+SELECT id, name, kind, (attributes ->> 'population')::numeric, find_state(geom), tags, geom
 FROM candidates AS town
 WHERE NOT ST_IsEmpty(geom) AND NOT EXISTS (
   SELECT FROM candidates AS node
@@ -57,15 +57,18 @@ WHERE NOT ST_IsEmpty(geom) AND NOT EXISTS (
 ON CONFLICT DO NOTHING;
 
 -- EPSG:3857 is conformal, so its nearest neighbour is the nearest on the ground; that of degrees is not.
-CREATE TEMP TABLE settlements AS
+CREATE UNLOGGED TABLE settlements AS
 SELECT id, name, kind = 'suburb' AS is_suburb, ST_Transform(geom, 3857)::point AS centre FROM towns WHERE kind <> 'locality';
 CREATE INDEX ON settlements USING spgist (centre);
 ANALYZE settlements;
 
-CREATE FUNCTION pg_temp.find_nearest_town(location geometry, includes_suburbs boolean)
+CREATE FUNCTION find_nearest_town(location geometry, includes_suburbs boolean)
 RETURNS TABLE (id text, name text) LANGUAGE sql STABLE AS $$
   SELECT id, name FROM settlements
   WHERE includes_suburbs OR NOT is_suburb
   ORDER BY centre <-> ST_Transform(location, 3857)::point
   LIMIT 1
 $$;
+
+CREATE INDEX ON towns USING gist (geom);
+ANALYZE towns, states;

@@ -12,17 +12,21 @@ WITH shaped AS MATERIALIZED (
 )
 INSERT INTO places
 SELECT id, name, kind, (attributes ->> 'elevationM')::real,
-  (SELECT town.name FROM pg_temp.find_nearest_town(location, false) AS town),
-  pg_temp.find_state(location), tags, location
+  (SELECT town.name FROM find_nearest_town(location, false) AS town),
+  find_state(location), tags, location
 FROM largest
 CROSS JOIN ST_PointOnSurface(geom) AS location
 ON CONFLICT DO NOTHING;
 
 INSERT INTO addresses
 SELECT id, tags ->> 'addr:housenumber', tags ->> 'addr:street',
-  coalesce(tags ->> 'addr:suburb', tags ->> 'addr:city', (SELECT town.name FROM pg_temp.find_nearest_town(location, true) AS town)),
-  tags ->> 'addr:postcode', pg_temp.find_state(location), location
+  coalesce(tags ->> 'addr:suburb', tags ->> 'addr:city', (SELECT town.name FROM find_nearest_town(location, true) AS town)),
+  tags ->> 'addr:postcode', find_state(location), location
 FROM staged_features
 CROSS JOIN ST_Centroid(geom) AS location
 WHERE role = 'address' AND NOT ST_IsEmpty(location)
 ON CONFLICT DO NOTHING;
+
+CREATE INDEX ON places USING gist (geom);
+CREATE INDEX ON addresses USING gist (geom);
+ANALYZE places, addresses;

@@ -1,12 +1,9 @@
--- A source object that is not a POI of its own, and the POI that it is part of.
-CREATE TABLE merged_pois (id text PRIMARY KEY, poi_id text NOT NULL);
-
-CREATE FUNCTION pg_temp.is_within(first geometry, second geometry, distance_m float8) RETURNS boolean LANGUAGE sql IMMUTABLE AS $$
+CREATE FUNCTION is_within(first geometry, second geometry, distance_m float8) RETURNS boolean LANGUAGE sql IMMUTABLE AS $$
   -- A degree of longitude is longer than 75 km throughout Australia.
   SELECT first && ST_Expand(second, distance_m / 75000) AND ST_DWithin(first::geography, second::geography, distance_m, false)
 $$;
 
-CREATE TEMP TABLE source_pois AS
+CREATE UNLOGGED TABLE source_pois AS
 SELECT DISTINCT ON (id) id, name, kind, tags, location AS geom,
   -- Null unless the object is one pitch of a campground: '' for "Site 14", and "Katarapko Campsite" for "Katarapko Campsite 9".
   CASE
@@ -27,7 +24,7 @@ SELECT pitch.id, campground.id
 FROM source_pois AS pitch
 CROSS JOIN LATERAL (
   SELECT id FROM source_pois
-  WHERE kind IN ('campsite', 'caravan_park') AND campground_name IS NULL AND pg_temp.is_within(geom, pitch.geom, 600)
+  WHERE kind IN ('campsite', 'caravan_park') AND campground_name IS NULL AND is_within(geom, pitch.geom, 600)
   ORDER BY name IS NULL, ST_Distance(geom, pitch.geom) LIMIT 1
 ) AS campground
 WHERE pitch.campground_name = '';
@@ -45,9 +42,9 @@ WITH clustered AS (
 INSERT INTO merged_pois SELECT * FROM grouped WHERE id <> poi_id;
 
 -- The Toilet Map positions many dump points by their street address, so they match at a greater distance.
-CREATE TEMP TABLE facility_parts AS
+CREATE UNLOGGED TABLE facility_parts AS
 SELECT facility.id, part.kind, facility.tags, facility.geom, (
-  SELECT id FROM source_pois WHERE kind = part.kind AND pg_temp.is_within(geom, facility.geom, part.radius_m)
+  SELECT id FROM source_pois WHERE kind = part.kind AND is_within(geom, facility.geom, part.radius_m)
   ORDER BY ST_Distance(geom, facility.geom), id LIMIT 1
 ) AS poi_id
 FROM staged_facilities AS facility
@@ -78,7 +75,10 @@ SELECT id, (array_agg(poi_id ORDER BY kind))[1] FROM facility_parts GROUP BY id 
 INSERT INTO pois
 SELECT poi.id, poi.name,
   CASE WHEN kind IN ('campsite', 'caravan_park', 'dump_point', 'lookout', 'national_park', 'fuel', 'water') THEN kind ELSE 'other' END,
-  kind, town.name, town.id, pg_temp.find_state(geom), tags, geom
+  kind, town.name, town.id, find_state(geom), tags, geom
 FROM source_pois AS poi
-LEFT JOIN pg_temp.find_nearest_town(geom, false) AS town ON true
+LEFT JOIN find_nearest_town(geom, false) AS town ON true
 WHERE NOT EXISTS (SELECT FROM merged_pois WHERE id = poi.id) AND tags ->> 'permanent_camping' IS DISTINCT FROM 'only';
+
+CREATE INDEX ON pois USING gist (geom);
+ANALYZE pois;

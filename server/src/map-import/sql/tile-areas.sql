@@ -1,12 +1,12 @@
 -- The style's background is land and the ocean is a polygon, so a tile of empty desert has no content.
 -- A closed coastline replaces the backdrop's polygons of about its size or less within its envelope.
-CREATE TEMP TABLE drawn_areas AS
+CREATE UNLOGGED TABLE drawn_areas AS
 WITH surveyed_land AS (
-  SELECT pg_temp.repair_area(ST_MakePolygon(ring.geom)) AS geom
+  SELECT repair_area(ST_MakePolygon(ring.geom)) AS geom
   FROM ST_Dump((SELECT ST_LineMerge(ST_Collect(geom)) FROM staged_features WHERE kind = 'coastline' AND role = 'line')) AS ring
   WHERE ST_IsClosed(ring.geom) AND ST_NPoints(ring.geom) > 3
 ), backdrop_land AS MATERIALIZED (
-  SELECT pg_temp.repair_area(ST_GeomFromGeoJSON(geojson)) AS geom FROM staged_backdrop WHERE kind = 'land'
+  SELECT repair_area(ST_GeomFromGeoJSON(geojson)) AS geom FROM staged_backdrop WHERE kind = 'land'
 ), land AS (
   SELECT geom FROM surveyed_land
   UNION ALL
@@ -39,13 +39,13 @@ JOIN (VALUES
   ('park', 'landcover', 11, 8, 2)
 ) AS rule (kind, layer, first_zoom, min_size_px, tolerance_factor) USING (kind)
 CROSS JOIN ST_Transform(geom, 3857) AS projected
-CROSS JOIN pg_temp.get_zoom_for_size(sqrt(ST_Area(projected)), min_size_px) AS size_zoom;
+CROSS JOIN get_zoom_for_size(sqrt(ST_Area(projected)), min_size_px) AS size_zoom;
 
 -- Subdividing keeps a tile from clipping a whole coast or park. Outlines are therefore lines of their own.
 WITH generalised AS MATERIALIZED (
   SELECT layer, greatest(area.min_zoom, band.min_zoom) AS min_zoom, band.max_zoom,
     jsonb_build_object('kind', kind) AS properties,
-    pg_temp.repair_area(ST_Simplify(geom, tolerance * tolerance_factor)) AS geom
+    repair_area(ST_Simplify(geom, tolerance * tolerance_factor)) AS geom
   FROM drawn_areas AS area
   JOIN zoom_bands AS band ON area.min_zoom <= band.max_zoom
 )

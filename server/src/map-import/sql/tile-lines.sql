@@ -1,5 +1,5 @@
 -- A long river or railway appears earlier than a short one of its kind.
-CREATE TEMP TABLE drawn_lines AS
+CREATE UNLOGGED TABLE drawn_lines AS
 WITH projected AS (
   SELECT id, kind, name, ST_Transform(geom, 3857) AS geom FROM staged_features WHERE role = 'line' AND kind <> 'coastline'
 ), clustered AS (
@@ -10,7 +10,7 @@ WITH projected AS (
   SELECT kind, name, geom FROM projected WHERE name IS NULL
 )
 SELECT layer, kind, name, geom,
-  least(last_zoom, greatest(first_zoom, pg_temp.get_zoom_for_size(ST_Length(geom), min_length_px))) AS min_zoom
+  least(last_zoom, greatest(first_zoom, get_zoom_for_size(ST_Length(geom), min_length_px))) AS min_zoom
 FROM merged
 JOIN (VALUES
   ('river', 'waterways', 3, 9, 60),
@@ -40,8 +40,8 @@ INSERT INTO tile_features
 SELECT layer, zoom, zoom, properties,
   ST_Simplify(ST_ChaikinSmoothing(ST_Segmentize(ST_Simplify(geom, 6 * pixel_size, true), 50 * pixel_size), 3), 0.2 * pixel_size, true)
 FROM named_lines
-CROSS JOIN generate_series(greatest(4, min_zoom, pg_temp.get_zoom_for_size(ST_Length(geom), 70)), 12) AS zoom
-CROSS JOIN pg_temp.get_pixel_size(zoom) AS pixel_size;
+CROSS JOIN generate_series(greatest(4, min_zoom, get_zoom_for_size(ST_Length(geom), 70)), 12) AS zoom
+CROSS JOIN get_pixel_size(zoom) AS pixel_size;
 
 WITH borders AS MATERIALIZED (
   SELECT ST_Transform(ST_LineMerge(ST_CollectionExtract(

@@ -1,12 +1,12 @@
 -- Points are thinned on grids measured in screen points: the best of a cell appears before its usual zoom.
 -- The grids of successive zooms nest, so a point that has appeared stays.
 
-CREATE TEMP TABLE area_sizes AS
+CREATE UNLOGGED TABLE area_sizes AS
 SELECT id, sqrt(max(ST_Area(ST_Transform(geom, 3857)))) AS size FROM areas WHERE name IS NOT NULL GROUP BY id;
 
-ANALYZE area_sizes, towns (id, kind), places (id, kind), pois (id, kind);
+ANALYZE area_sizes;
 
-CREATE TEMP TABLE drawn_points (layer text, min_zoom integer, properties jsonb, geom geometry);
+CREATE UNLOGGED TABLE drawn_points (layer text, min_zoom integer, properties jsonb, geom geometry);
 
 WITH labels AS MATERIALIZED (
   SELECT 'towns' AS layer, id, first_zoom, 90 AS cell_px, ST_Transform(geom, 3857) AS geom,
@@ -32,7 +32,7 @@ WITH labels AS MATERIALIZED (
     ('peak', 7, NULL), ('rock', 8, NULL), ('gorge', 8, NULL), ('spring', 8, NULL), ('cape', 8, NULL), ('bay', 8, NULL),
     ('island', 8, NULL), ('sea', NULL, 2), ('desert', NULL, 4), ('mountain_range', NULL, 6)
   ) AS rule (kind, first_zoom, region_zoom) USING (kind)
-  CROSS JOIN coalesce(region_zoom, CASE WHEN size > 0 THEN least(15, pg_temp.get_zoom_for_size(size, CASE kind WHEN 'lake' THEN 18 ELSE 60 END)) END) AS fixed_zoom
+  CROSS JOIN coalesce(region_zoom, CASE WHEN size > 0 THEN least(15, get_zoom_for_size(size, CASE kind WHEN 'lake' THEN 18 ELSE 60 END)) END) AS fixed_zoom
   -- These are labelled along their lines.
   WHERE kind NOT IN ('river', 'creek')
 ), cell_winners AS (
@@ -40,8 +40,8 @@ WITH labels AS MATERIALIZED (
   FROM labels
   JOIN generate_series(2, 12) AS zoom ON zoom >= first_zoom
   CROSS JOIN LATERAL (
-    SELECT floor(ST_X(geom) / cell_px / pg_temp.get_pixel_size(zoom)) AS cell_x,
-      floor(ST_Y(geom) / cell_px / pg_temp.get_pixel_size(zoom)) AS cell_y
+    SELECT floor(ST_X(geom) / cell_px / get_pixel_size(zoom)) AS cell_x,
+      floor(ST_Y(geom) / cell_px / get_pixel_size(zoom)) AS cell_y
   ) AS cell
   ORDER BY zoom, cell_x, cell_y, layer, priority DESC, id
 )
@@ -68,10 +68,10 @@ WITH candidates AS MATERIALIZED (
   ) AS rule (kind, rank, first_zoom, rural_zoom, urban_zoom, max_cell_count) USING (kind)
   LEFT JOIN area_sizes USING (id)
   CROSS JOIN ST_Transform(geom, 3857) AS projected
-  CROSS JOIN pg_temp.is_urban(geom) AS is_urban
+  CROSS JOIN is_in_urban_cell(geom) AS is_urban
 ), cells AS (
   SELECT rank, max_cell_count, zoom, count(*) AS poi_count, bool_or(is_urban) AS is_urban,
-    floor(x / 64 / pg_temp.get_pixel_size(zoom)) AS cell_x, floor(y / 64 / pg_temp.get_pixel_size(zoom)) AS cell_y,
+    floor(x / 64 / get_pixel_size(zoom)) AS cell_x, floor(y / 64 / get_pixel_size(zoom)) AS cell_y,
     coalesce(min(id) FILTER (WHERE name IS NOT NULL), min(id)) AS id
   FROM candidates
   JOIN generate_series(5, 12) AS zoom ON zoom BETWEEN first_zoom AND last_zoom - 1
@@ -89,7 +89,7 @@ WITH candidates AS MATERIALIZED (
 )
 INSERT INTO drawn_points
 SELECT 'pois',
-  least(last_zoom, isolation_zoom, CASE WHEN kind = 'national_park' THEN greatest(6, pg_temp.get_zoom_for_size(size, 40)) END),
+  least(last_zoom, isolation_zoom, CASE WHEN kind = 'national_park' THEN greatest(6, get_zoom_for_size(size, 40)) END),
   jsonb_strip_nulls(jsonb_build_object('poiId', id, 'name', name, 'category', category, 'kind', kind, 'rank', rank)), geom
 FROM candidates
 LEFT JOIN isolated USING (id);
@@ -99,7 +99,7 @@ SELECT 'road_nodes', CASE WHEN is_urban THEN 15 WHEN is_blocking THEN 12 ELSE 13
   jsonb_build_object('kind', CASE WHEN is_blocking THEN 'locked_gate' WHEN kind = 'ford' THEN 'ford' ELSE 'gate' END),
   ST_Transform(geom, 3857)
 FROM road_nodes
-CROSS JOIN pg_temp.is_urban(geom) AS is_urban
+CROSS JOIN is_in_urban_cell(geom) AS is_urban
 WHERE is_blocking OR kind = 'ford' OR (kind LIKE '%gate' AND NOT is_urban);
 
 -- Tiles stop at zoom 12, so the style reveals later points by their `minZoom`.

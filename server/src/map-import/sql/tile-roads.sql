@@ -10,8 +10,8 @@ WITH banded AS (
     CASE WHEN class IN ('highway', 'main') AND band.min_zoom > 0 AND length(ref) <= 4 THEN ref END AS ref,
     CASE WHEN band.min_zoom >= 7 THEN difficulty END AS difficulty,
     band.max_zoom = 12 AND name IS NOT NULL AND NOT is_urban AS has_baselines,
-    floor(ST_XMin(geom) / pg_temp.get_pixel_size(band.max_zoom) / 512) AS tile_x,
-    floor(ST_YMin(geom) / pg_temp.get_pixel_size(band.max_zoom) / 512) AS tile_y
+    floor(ST_XMin(geom) / get_pixel_size(band.max_zoom) / 512) AS tile_x,
+    floor(ST_YMin(geom) / get_pixel_size(band.max_zoom) / 512) AS tile_y
   FROM drawn_roads AS road
   JOIN zoom_bands AS band ON road.min_zoom <= band.max_zoom
   CROSS JOIN LATERAL (
