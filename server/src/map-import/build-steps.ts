@@ -20,6 +20,7 @@ const importWorkers = defineWorkerPool<typeof tasks>({
   moduleUrl: new URL('./worker.ts', import.meta.url),
   maxThreadCount: 2,
   tasksPerThread: 1,
+  hasLargeHeap: true,
 });
 
 /** Runs each step as soon as its dependencies have finished. After a failure, no further step starts. */

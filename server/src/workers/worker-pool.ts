@@ -2,6 +2,8 @@ import { availableParallelism } from 'node:os';
 import { Piscina } from 'piscina';
 
 const IDLE_TIMEOUT_MS = 600_000;
+/** Under a limit of 2 GB or more, V8 lets a heap grow to four times its live size between collections. */
+const HEAP_LIMITS = { maxOldGenerationSizeMb: 1_536, maxYoungGenerationSizeMb: 24 };
 
 type TaskModule = Record<string, (...parameters: never[]) => Promise<unknown>>;
 
@@ -10,6 +12,8 @@ interface WorkerPoolOptions {
   moduleUrl: URL;
   maxThreadCount: number;
   tasksPerThread: number;
+  /** Lifts HEAP_LIMITS. */
+  hasLargeHeap?: boolean;
 }
 
 interface WorkerPool<Tasks extends TaskModule> {
@@ -33,6 +37,7 @@ export function defineWorkerPool<Tasks extends TaskModule>(options: WorkerPoolOp
       // One core is left for the event loop.
       maxThreads: Math.max(1, Math.min(options.maxThreadCount, availableParallelism() - 1)),
       concurrentTasksPerWorker: options.tasksPerThread,
+      ...(!options.hasLargeHeap && { resourceLimits: HEAP_LIMITS }),
       idleTimeout: IDLE_TIMEOUT_MS,
       // A thread that blocks in Atomics.wait between tasks neither closes its sockets nor collects garbage.
       atomics: 'disabled',
