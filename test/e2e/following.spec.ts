@@ -1,5 +1,4 @@
 import { getCoursePoint, sliceCourseLine } from '@saltbush/core/following/course';
-import { formatClockTime } from '@saltbush/core/format/dates';
 import { createAvoidedStretch } from '@saltbush/core/routing/avoided-stretches';
 import { createStop } from '@saltbush/core/routing/plan';
 import { addApprovedReport } from '../../dev/seed/conditions/approved-report';
@@ -18,7 +17,13 @@ import {
 import { evaluateOnMap, expectRenderedFeature } from '../support/map-actions';
 import { downloadArea, restartOffline, waitForBackboneReady } from '../support/offline-actions';
 import { getStatistic, pickPlace, setFuelRange } from '../support/planner-actions';
+import { DEVICE_OPTIONS } from '../support/playwright-config';
 import { findPoi } from '../support/poi-actions';
+
+const CLOCK_FORMAT = new Intl.DateTimeFormat('en-GB', {
+  timeStyle: 'short',
+  timeZone: DEVICE_OPTIONS.timezoneId,
+});
 
 /** The figures on the panel are rounded to 100 m, and `label` precedes one of them. */
 async function expectDistance(panel, label, expectedM) {
@@ -49,7 +54,7 @@ test('drives two days of a plan offline, goes round a blocked road and reaches t
     await expectDistance(panel, firstCamp.label, firstCamp.alongM - 20_000);
     await expectDistance(panel, 'Day 1:', firstCamp.alongM - 20_000);
     await expectDistance(panel, 'Trip:', course.lengthM - 20_000);
-    await expect(panel).toContainText(`Arrive${formatClockTime(sunsetMs)}Sunset`);
+    await expect(panel).toContainText(`Arrive${CLOCK_FORMAT.format(sunsetMs)}Sunset`);
     await expect(page.getByRole('group', { name: 'Current road' })).toContainText(
       /Flinders Ranges Way.*Sealed/,
     );

@@ -82,6 +82,8 @@ async function assertDrive({ shape, stops, stepM, noiseM, events }, routeStops) 
       // A gap covers at most one stop: after a whole unobserved lap, nothing tells it from no lap.
       const limitM = course.stops.filter((stop) => stop.alongM > alongM)[1]?.alongM ?? course.lengthM;
       const lostM = Math.max(0, Math.min(10 * distanceM, limitM - alongM - 2 * RECOVERY_DISTANCE_M));
+      // Nor can a gap that ends where it began be told from being parked.
+      if (measureDistanceM(point, getCoursePoint(course, alongM + lostM)) < 500) continue;
       alongM += lostM;
       t += (lostM / SPEED_MPS) * 1000;
     } else if (kind === 'backtrack' && !mayReachStop)

@@ -13,6 +13,9 @@ const MIN_AHEAD_ALIGNMENT = 0.5;
 /** A service stays listed this far past its turn-off. */
 const PASSED_TOLERANCE_M = 200;
 
+/** Beyond a day's drive, only the first of a category is listed. */
+const HORIZON_M = 400_000;
+
 export interface ServiceAhead extends Drive {
   service: ServiceLocation & { offsetM?: number };
   /** Present without a course, when `distanceM` is a straight line. */
@@ -50,8 +53,14 @@ export function listServicesAlong(
   origin: DriveOrigin,
   services: readonly CourseService[],
 ): ServiceAhead[] {
+  const categories = new Set<string>();
   const items = services
     .filter(({ startM }) => startM >= origin.alongM - PASSED_TOLERANCE_M)
+    .sort((first, second) => first.startM - second.startM)
+    .filter(
+      ({ startM, category }) =>
+        (startM < origin.alongM + HORIZON_M || !categories.has(category)) && categories.add(category),
+    )
     .map((service) => ({ service, ...measureServiceDrive(course, origin, service) }));
   return keepFirstOfEach(items.sort(compareDistances), getServiceKey);
 }
@@ -75,27 +84,27 @@ export function listServicesByHeading(
   return keepFirstOfEach(items, getServiceKey);
 }
 
+/** The first of each kind of hazard, in travel order. */
 export function listHazardsAhead(
   course: Course,
   origin: DriveOrigin,
   hazards: readonly CourseHazard[],
 ): HazardAhead[] {
-  return hazards
+  const remaining = hazards
     .filter(({ endM }) => endM > origin.alongM)
-    .sort((first, second) => first.startM - second.startM)
-    .map((hazard) => {
-      const isEntered = hazard.startM <= origin.alongM;
-      return { hazard, isEntered, ...measureDrive(course, origin, isEntered ? hazard.endM : hazard.startM) };
-    });
+    .sort((first, second) => first.startM - second.startM);
+  return keepFirstOfEach(remaining, ({ kind, condition }) =>
+    condition ? `${condition.hazard}:${condition.effect}` : kind,
+  ).map((hazard) => {
+    const isEntered = hazard.startM <= origin.alongM;
+    return { hazard, isEntered, ...measureDrive(course, origin, isEntered ? hazard.endM : hazard.startM) };
+  });
 }
 
 /** The first of each kind of service and hazard, by distance. */
 export function listNextOfEachKind(services: ServiceAhead[], hazards: HazardAhead[]): ItemAhead[] {
   return [
     ...keepFirstOfEach(services, ({ service }) => (isCamp(service) ? 'camp' : service.category)),
-    ...keepFirstOfEach(
-      hazards,
-      ({ hazard }) => `${hazard.kind}:${hazard.condition?.hazard}:${hazard.condition?.effect}`,
-    ),
+    ...hazards,
   ].sort(compareDistances);
 }

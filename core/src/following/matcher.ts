@@ -120,7 +120,7 @@ export class CourseMatcher {
     this.updateHeading(fix);
 
     let match = this.matchLeg(fix, movedM);
-    this.updateDirection(match, gapReachM);
+    this.updateDirection(match, movedM, gapReachM);
     if (this.jumpToAlternative(fix, match, movedM, gapReachM)) match = this.matchLeg(fix, 0);
     while (this.nextStopIndex < course.stops.length - 1 && this.hasReachedStop(fix, match)) {
       const stop = course.stops[this.nextStopIndex++]!;
@@ -168,15 +168,16 @@ export class CourseMatcher {
     this.headingOrigin = fix;
   }
 
-  private updateDirection(match: LegMatch, gapReachM: number): void {
+  private updateDirection(match: LegMatch, movedM: number, gapReachM: number): void {
     const isOnRoad = !match.isOffLine && !match.isUnrouted;
     const stepM = isOnRoad && this.state.lastFix ? match.alongM - this.state.alongM : 0;
     // The cap lets a short drive forwards end the wrong-way state.
     this.backwardM = isOnRoad
       ? Math.max(0, Math.min(WRONG_WAY_DISTANCE_M + MANOEUVRE_DISTANCE_M, this.backwardM - stepM))
       : 0;
-    this.observedProgressM += stepM;
-    if (this.observedProgressM >= MANOEUVRE_DISTANCE_M) {
+    // At an interchange the match can jump farther than the vehicle moved.
+    this.observedProgressM += Math.min(stepM, movedM);
+    if (this.observedProgressM >= WRONG_WAY_DISTANCE_M) {
       this.unobservedReachM = 0;
       this.state.isPinned = false;
     }
@@ -260,7 +261,7 @@ export class CourseMatcher {
     return this.findBestProjection(fix, spans, this.alternativeRun?.endM ?? state.alongM);
   }
 
-  /** The distance driven along `alternative` and away from the next stop; -Infinity when the fix is not on it. */
+  /** The distance driven along `alternative` other than towards the next stop; -Infinity when the fix is not on it. */
   private extendAlternativeRun(
     fix: CourseFix,
     match: LegMatch,
@@ -280,14 +281,17 @@ export class CourseMatcher {
         ? { ...previous, endM: alongM }
         : { startM: alongM, endM: alongM, initialStopDistanceM: stopDistanceM };
     this.alternativeRun = run;
-    return Math.min(run.endM - run.startM, stopDistanceM - run.initialStopDistanceM);
+    const drivenM = run.endM - run.startM;
+    // A road may run parallel to the leg. A straight line is no evidence unless the stop recedes.
+    const allowanceM = isUnroutedEdge(this.course, edgeIndex) ? 0 : drivenM / 2;
+    return Math.min(drivenM, stopDistanceM - run.initialStopDistanceM + allowanceM);
   }
 
   private computeRequiredEvidenceM(match: LegMatch, alternative: Projection): number {
     const { ratio, minM, maxM } = BYPASS_EVIDENCE;
     if (isUnroutedEdge(this.course, alternative.edgeIndex))
       return Math.max(minM, 2 * (this.alternativeRun?.initialStopDistanceM ?? Infinity));
-    const omittedM = Math.abs(alternative.alongM - match.alongM) - match.offsetM;
+    const omittedM = Math.abs(alternative.alongM - Math.max(match.alongM, this.state.alongM)) - match.offsetM;
     return omittedM < MANOEUVRE_DISTANCE_M ? 0 : Math.max(minM, Math.min(maxM, ratio * omittedM));
   }
 
