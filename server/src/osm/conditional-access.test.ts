@@ -94,3 +94,14 @@ it.each([
   expect(isBlockingBarrier(getOpenSeasonTags(tags, NOW))).toBe(false);
   expect(parseSeasonalAccess(tags, NOW)).toMatchObject({ closures, unparsedConditions });
 });
+
+it.each([
+  ['2027', '2027-01-01', '2027-12-31'],
+  ['2027-2028', '2027-01-01', '2028-12-31'],
+  ['2027-06-11 - 2027-10-29', '2027-06-11', '2027-10-29'],
+  ['15-30 June', '06-15', '06-30'],
+  ['15th-30th Jun 2027', '2027-06-15', '2027-06-30'],
+])('no @ (%s) closes a road from %s to %s', (condition, start, end) => {
+  const tags = { 'motor_vehicle:conditional': `no @ (${condition})` };
+  expect(parseSeasonalAccess(tags, new Date(2027, 0, 8)).closures).toEqual([{ start, end }]);
+});

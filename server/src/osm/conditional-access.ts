@@ -14,8 +14,13 @@ const YEAR_COUNT = 10;
 const MAX_CHANGE_COUNT = 24 * YEAR_COUNT;
 /** A semicolon outside parentheses. */
 const RULE_SEPARATOR = /;(?![^(]*\))/;
-const MONTH = '(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)';
+const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
+const MONTH = `(${MONTHS.join('|')})`;
 const MONTH_NAME = new RegExp(`(?<![a-z])${MONTH}[a-z]*`, 'gi');
+const ISO_DATE = /\b(\d{4})-(\d\d)-(\d\d)\b/g;
+/** The library finds no end to a year that has no month. */
+const YEAR_RANGE = /^(20\d\d)(?:\s*-\s*(20\d\d))?$/;
+const DAY_RANGE_BEFORE_MONTH = new RegExp(`^(\\d{1,2})\\s*-\\s*(\\d{1,2})\\s*${MONTH}(\\s+\\d{4})?$`, 'i');
 const DAY_BEFORE_MONTH = new RegExp(`(?<![\\d:])(\\d{1,2})\\s*${MONTH}(\\s+\\d{4})?`, 'gi');
 
 /** One `value @ condition` of the tag `key`. */
@@ -52,7 +57,13 @@ function normaliseDates(condition: string): string {
   return condition
     .replace(/(?<=\d)(st|nd|rd|th)\b/g, '')
     .replace(MONTH_NAME, '$1')
-    .replace(DAY_BEFORE_MONTH, '$3 $2 $1');
+    .replace(DAY_RANGE_BEFORE_MONTH, '$1 $3$4-$2 $3$4')
+    .replace(DAY_BEFORE_MONTH, '$3 $2 $1')
+    .replace(ISO_DATE, (_date, year, month, day) => `${year} ${MONTHS[Number(month) - 1]} ${day}`)
+    .replace(
+      YEAR_RANGE,
+      (_range, firstYear, lastYear = firstYear) => `${firstYear} Jan 1-${lastYear} Dec 31`,
+    );
 }
 
 /** Null when `condition` is outside the grammar, or depends on the time of day, the weekday or a holiday. */
@@ -139,6 +150,7 @@ function readRuleGroup(
 }
 
 function readRuleGroups(tags: OsmTags, now: Date): ReturnType<typeof readRuleGroup>[] {
+  if (!Object.keys(tags).some((key) => key.endsWith(':conditional'))) return [];
   return [ACCESS_KEYS, ['locked']].map((keys) => readRuleGroup(tags, keys, now));
 }
 
