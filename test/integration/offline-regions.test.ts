@@ -81,6 +81,33 @@ test('retains every zoom of an area whose track count is 0 after a reimport', as
   expect(device.source.requestedChunkIds).toHaveLength(5);
 });
 
+test.each([
+  ['tracks', 'base', { getTrackCount: (id) => Number(!id.includes('/450/')) }],
+  ['terrain', 'contours', { getFingerprint: (id) => (id === 'contours/9/450/303' ? '' : 'v2') }],
+])(
+  'an update retains the low zooms of another region whose %s the server dropped',
+  async (_content, tilesetId, overrides) => {
+    const device = startDownloadDevice();
+    const tilesetIds = ['base', 'contours'];
+    const droppedId = await device.addRegion({ name: 'Dropped', tilesetIds, cells: CELLS.slice(0, 1) });
+    const id = await device.addRegion({ tilesetIds, cells: CELLS.slice(1) });
+    Object.assign(device.source, overrides, { requestedChunkIds: [] });
+    await device.publishMap(overrides.getFingerprint);
+    await queueRegion(device.runtime, id);
+    await device.runTimers();
+    expect(device.source.requestedChunkIds.filter((chunkId) => chunkId.startsWith(tilesetId))).toEqual([
+      `${tilesetId}/9/451/303`,
+      `${tilesetId}/9/452/303`,
+    ]);
+    await device.publishMap(overrides.getFingerprint);
+    expect(await device.getRegion(1)).toMatchObject({ state: 'ready', retainedTilesetIds: [tilesetId] });
+
+    await deleteRegion(device.runtime, droppedId);
+    await device.publishMap(overrides.getFingerprint);
+    expect(await device.getRegion()).toMatchObject({ state: 'outdated', retainedTilesetIds: [] });
+  },
+);
+
 test('an update marks ready the overlapping regions whose chunks it replaced', async () => {
   const device = startDownloadDevice();
   const id = await device.addRegion({ cells: CELLS.slice(0, 2) });
@@ -206,6 +233,16 @@ describe('the backbone', () => {
     expect(countFiles(device)).toBe(6);
     await deleteRegion(device.runtime, ids[1]);
     expect(countFiles(device)).toBe(0);
+  });
+
+  test('is updated with any region, even before a refresh has marked it outdated', async () => {
+    const device = startDownloadDevice();
+    device.source.backboneChunkIds = BACKBONE_CHUNK_IDS;
+    await device.addRegion();
+    Object.assign(device.source, { getFingerprint: () => 'v2', requestedChunkIds: [] });
+    await device.addRegion();
+    expect(device.source.requestedChunkIds).toEqual(expect.arrayContaining(BACKBONE_CHUNK_IDS));
+    expect((await readStatus(device)).download.state).toBe('ready');
   });
 
   test('stays removed after later downloads, until it is requested', async () => {

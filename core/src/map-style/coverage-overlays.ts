@@ -22,7 +22,11 @@ function createOverlay(
 }
 
 /** Masks everything outside `cells`. At the lowest zooms the mask is translucent, so the coast stays visible. */
-export function createMaskOverlay(cells: ReadonlySet<CellId>, colorScheme: ColorScheme): MapOverlay {
+export function createMaskOverlay(
+  cells: ReadonlySet<CellId>,
+  colorScheme: ColorScheme,
+  placement: MapOverlay['placement'] = 'cover',
+): MapOverlay {
   const colors = MASK_COLORS[colorScheme];
   const layers: OverlayLayer[] = [
     {
@@ -43,7 +47,7 @@ export function createMaskOverlay(cells: ReadonlySet<CellId>, colorScheme: Color
     },
   ];
   const geometries = [createComplementPolygons(cells), createCellOutline(cells)];
-  return { ...createOverlay('download-mask', layers, geometries), placement: 'cover' };
+  return { ...createOverlay('download-mask', layers, geometries), placement };
 }
 
 /** Labels every second tile of `range` at `zoom` whose middle row lies outside `cells`. */

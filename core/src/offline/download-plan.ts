@@ -1,7 +1,6 @@
 import { LIMITS } from '../api/limits';
 import type { DownloadScope, ManifestEntry } from '../api/offline';
 import { formatBytes } from '../format/units';
-import type { CellId } from './cells';
 import { listChunkIds, parseChunkId } from './chunk-ids';
 
 /** Recorded on the device for a chunk that has no data, such as a cell of open sea. */
@@ -26,49 +25,73 @@ export function sumSizes(chunks: readonly Pick<ManifestEntry, 'sizeBytes'>[]): n
   return chunks.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
 }
 
-type ChunksById = ReadonlyMap<string, ManifestEntry>;
-
-/**
- * The base chunks in which the server's track count for `cells` has dropped by more than the tolerance. An extract
- * that lacks an area still yields its chunks, because coasts and borders come from the backdrop.
- */
-function findDepletedChunkIds(
-  cells: readonly CellId[],
-  listed: ChunksById,
-  installed: ChunksById,
-): Set<string> {
-  const totals = new Map<string, { installedCount: number; listedCount: number }>();
-  for (const cell of cells) {
-    const chunkIds = listChunkIds(['base'], [cell]);
-    const cellChunkId = chunkIds.at(-1)!;
-    const installedCount = installed.get(cellChunkId)?.trackCount ?? 0;
-    const entry = listed.get(cellChunkId);
-    const listedCount = entry ? (entry.trackCount ?? installedCount) : 0;
-    for (const id of chunkIds) {
-      const total = totals.get(id) ?? { installedCount: 0, listedCount: 0 };
-      total.installedCount += installedCount;
-      total.listedCount += listedCount;
-      totals.set(id, total);
-    }
-  }
-  const depletedIds = new Set<string>();
-  for (const [id, { installedCount, listedCount }] of totals) {
-    const toleratedLoss = listedCount === 0 ? 0 : Math.max(listedCount, MIN_LOST_TRACK_COUNT);
-    if (installedCount - listedCount > toleratedLoss) depletedIds.add(id);
-  }
-  return depletedIds;
+function indexChunks(chunks: readonly ManifestEntry[]): Map<string, ManifestEntry> {
+  return new Map(chunks.map((chunk) => [chunk.id, chunk]));
 }
 
-/** An update never deletes content: a chunk that the server has dropped or depleted is retained. */
-export function planDownload(
-  { tilesetIds, cells }: DownloadScope,
+/** Counts the tracks of a base cell. A cell of any other tileset counts 1 when it has data. */
+function countCellContent(
+  tilesetId: string,
+  listed: ManifestEntry | undefined,
+  installed: ManifestEntry | undefined,
+): { installedCount: number; listedCount: number } {
+  const isBase = tilesetId === 'base';
+  const hasData = installed !== undefined && installed.fingerprint !== EMPTY_FINGERPRINT;
+  const installedCount = isBase ? (installed?.trackCount ?? 0) : Number(hasData);
+  if (!listed) return { installedCount, listedCount: 0 };
+  return { installedCount, listedCount: isBase ? (listed.trackCount ?? installedCount) : installedCount };
+}
+
+/**
+ * The chunks in which `manifest` has lost content that the device holds for any one of `scopes`. An extract that
+ * lacks an area still yields its base chunks, because coasts and borders come from the backdrop.
+ */
+export function listDepletedChunkIds(
+  scopes: readonly DownloadScope[],
   manifest: readonly ManifestEntry[],
   installedChunks: readonly ManifestEntry[],
+): string[] {
+  const [listed, installed] = [indexChunks(manifest), indexChunks(installedChunks)];
+  return scopes.flatMap(({ tilesetIds, cells }) =>
+    tilesetIds.flatMap((tilesetId) => {
+      const totals = new Map<string, { installedCount: number; listedCount: number }>();
+      for (const cell of cells) {
+        const chunkIds = listChunkIds([tilesetId], [cell]);
+        const cellChunkId = chunkIds.at(-1)!;
+        const counts = countCellContent(tilesetId, listed.get(cellChunkId), installed.get(cellChunkId));
+        for (const id of chunkIds) {
+          const total = totals.get(id) ?? { installedCount: 0, listedCount: 0 };
+          total.installedCount += counts.installedCount;
+          total.listedCount += counts.listedCount;
+          totals.set(id, total);
+        }
+      }
+      return [...totals].flatMap(([id, { installedCount, listedCount }]) => {
+        const toleratedLoss =
+          tilesetId === 'base' && listedCount > 0 ? Math.max(listedCount, MIN_LOST_TRACK_COUNT) : 0;
+        return installedCount - listedCount > toleratedLoss ? id : [];
+      });
+    }),
+  );
+}
+
+/**
+ * An update never deletes content: a chunk that the server has dropped or depleted is retained, as is each of
+ * `pinnedChunkIds`.
+ */
+export function planDownload(
+  scope: DownloadScope,
+  manifest: readonly ManifestEntry[],
+  installedChunks: readonly ManifestEntry[],
+  pinnedChunkIds: readonly string[] = [],
 ): DownloadPlan {
-  const listed = new Map(manifest.map((entry) => [entry.id, entry]));
-  const installed = new Map(installedChunks.map((chunk) => [chunk.id, chunk]));
+  const { tilesetIds, cells } = scope;
+  const [listed, installed] = [indexChunks(manifest), indexChunks(installedChunks)];
   const chunkIds = listChunkIds(tilesetIds, cells);
-  const depletedIds = findDepletedChunkIds(cells, listed, installed);
+  const depletedIds = new Set([
+    ...listDepletedChunkIds([scope], manifest, installedChunks),
+    ...pinnedChunkIds,
+  ]);
   const isCurrent = ({ id }: ManifestEntry): boolean =>
     installed.get(id)?.fingerprint === listed.get(id)?.fingerprint;
   const retainedChunks = chunkIds

@@ -5,9 +5,11 @@ import {
   CHUNK_TOO_LARGE_MESSAGE,
   MAX_CHUNK_BYTES,
 } from '@saltbush/core/offline/chunk-format';
+import { listChunkIds } from '@saltbush/core/offline/chunk-ids';
 import {
   describeStorageShortfall,
   type DownloadPlan,
+  listDepletedChunkIds,
   planDownload,
   REGION_TOO_LARGE_MESSAGE,
 } from '@saltbush/core/offline/download-plan';
@@ -41,6 +43,35 @@ export async function fetchManifest(
   return tilesetIds.includes(MAPBOX_TILESET_ID) ? [...chunks, ...listPackEntries(cells)] : chunks;
 }
 
+/** The chunks that an update of `region` would replace, but whose new version lacks another region's content. */
+export async function fetchPinnedChunkIds(
+  runtime: Runtime,
+  region: OfflineRegion,
+  manifest: readonly ManifestEntry[],
+  installedChunks: readonly ManifestEntry[],
+  signal?: AbortSignal,
+): Promise<string[]> {
+  const fingerprints = new Map(installedChunks.map(({ id, fingerprint }) => [id, fingerprint]));
+  const replacedIds = new Set(
+    manifest.flatMap(({ id, fingerprint }) =>
+      (fingerprints.get(id) ?? fingerprint) === fingerprint ? [] : id,
+    ),
+  );
+  if (replacedIds.size === 0) return [];
+  const { tilesetIds } = region;
+  const scopes = (await listRegions(runtime.database))
+    .filter(({ id }) => id !== region.id)
+    .filter((other) => listChunkIds(other.tilesetIds, other.cells).some((id) => replacedIds.has(id)))
+    .map(({ cells }) => ({ tilesetIds, cells }));
+  if (scopes.length === 0) return [];
+  const cells = [...new Set(scopes.flatMap((scope) => scope.cells))];
+  return listDepletedChunkIds(
+    scopes,
+    await fetchManifest(runtime, { tilesetIds, cells }, signal),
+    installedChunks,
+  );
+}
+
 /** Sets each idle region of `regions` to `ready` or `outdated`, by comparing its chunks with the server's. */
 export async function refreshRegionStates(
   runtime: Runtime,
@@ -48,10 +79,13 @@ export async function refreshRegionStates(
 ): Promise<void> {
   const { database } = runtime;
   for (const region of regions) {
+    const manifest = await fetchManifest(runtime, region);
+    const installedChunks = await listCountedChunks(database);
     const { missingChunks, emptyChunkIds, retainedTilesetIds, sizeBytes } = planDownload(
       region,
-      await fetchManifest(runtime, region),
-      await listCountedChunks(database),
+      manifest,
+      installedChunks,
+      await fetchPinnedChunkIds(runtime, region, manifest, installedChunks),
     );
     const isOutdated = missingChunks.length + emptyChunkIds.length > 0;
     await updateRegion(

@@ -11,8 +11,10 @@ import { BACKBONE_ID, deleteRegionRow, insertRegion, listRegions, updateRegion }
 
 const QUEUED_STATE = { state: 'queued', errorMessage: null, needsStorage: false } as const;
 
+/** Away from its stops a route follows the backbone, so an outdated one could pass a gate that a newer map shows locked. */
 async function queueDueBackbone(executor: SqlExecutor): Promise<void> {
   await executor.runTransaction(async (transaction) => {
+    await updateRegion(transaction, BACKBONE_ID, QUEUED_STATE, ['ready', 'outdated', 'failed']);
     if (!(await readBackboneStatus(transaction)).isDue) return;
     await deleteRegionRow(transaction, BACKBONE_ID);
     await insertRegion(transaction, { ...BACKBONE_REQUEST, id: BACKBONE_ID, sizeBytes: 0 });

@@ -9,7 +9,7 @@ import { ApiError } from '../api/errors';
 import type { Runtime } from '../runtime/runtime';
 import { installChunk, installEmptyChunks, listSettledChunks } from './chunk-installer';
 import { refreshCommunityData } from './community-data';
-import { fetchManifest, findLimitError, findStorageShortfall } from './download-planner';
+import { fetchManifest, fetchPinnedChunkIds, findLimitError, findStorageShortfall } from './download-planner';
 import { downloadImageryPack } from './imagery-download';
 import { transferBytes } from '../api/transfer';
 
@@ -79,7 +79,15 @@ async function attemptDownload(
   options: AttemptOptions,
 ): Promise<DownloadPlan> {
   const manifest = await fetchManifest(runtime, region, options.signal);
-  const plan = planDownload(region, manifest, await listSettledChunks(runtime));
+  const installedChunks = await listSettledChunks(runtime);
+  const pinnedChunkIds = await fetchPinnedChunkIds(
+    runtime,
+    region,
+    manifest,
+    installedChunks,
+    options.signal,
+  );
+  const plan = planDownload(region, manifest, installedChunks, pinnedChunkIds);
   // Reported before any limit error, because resumeAfterStorageShortfall derives the missing bytes from it.
   options.onProgress({ sizeBytes: plan.sizeBytes, progress: 1 - plan.missingBytes / (plan.sizeBytes || 1) });
   const limitError = await findLimitError(runtime, region, plan);
@@ -87,7 +95,7 @@ async function attemptDownload(
   await downloadChunks(runtime, plan, options);
   await installEmptyChunks(runtime, plan.emptyChunkIds);
   await refreshCommunityData(runtime, region.cells, options.signal);
-  return planDownload(region, manifest, await listSettledChunks(runtime));
+  return planDownload(region, manifest, await listSettledChunks(runtime), pinnedChunkIds);
 }
 
 /** A corrupt response and a reimport on the server both require a new manifest immediately. */

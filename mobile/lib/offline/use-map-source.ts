@@ -2,7 +2,7 @@ import type { Bbox } from '@saltbush/core/api/common';
 import { AUSTRALIA_BBOX } from '@saltbush/core/geo/bbox';
 import { createMaskLabelOverlay, createMaskOverlay } from '@saltbush/core/map-style/coverage-overlays';
 import type { MapOverlay, MapSource } from '@saltbush/core/map-style/types';
-import { type CellId, getTileRange } from '@saltbush/core/offline/cells';
+import { CELL_ZOOM, type CellId, getTileRange } from '@saltbush/core/offline/cells';
 import { measureCoverage, selectTileSource } from '@saltbush/core/offline/tile-source';
 import { useEffect, useMemo } from 'react';
 import { useDebounce } from 'use-debounce';
@@ -41,7 +41,12 @@ function useMaskOverlays(viewport: Viewport | null, cells: ReadonlySet<CellId> |
   const { colorScheme } = useTheme();
   const zoom = Math.floor(viewport?.zoom ?? 0) + LABEL_ZOOM_OFFSET;
   const { minX, minY, maxX, maxY } = getTileRange(viewport?.bbox ?? AUSTRALIA_BBOX, zoom);
-  const mask = useMemo(() => cells && createMaskOverlay(cells, colorScheme), [cells, colorScheme]);
+  // From CELL_ZOOM the device has no tiles outside `cells`, so there are no labels to cover.
+  const placement = (viewport?.zoom ?? 0) >= CELL_ZOOM ? 'under_labels' : 'cover';
+  const mask = useMemo(
+    () => cells && createMaskOverlay(cells, colorScheme, placement),
+    [cells, colorScheme, placement],
+  );
   return useMemo(
     () =>
       cells && mask
@@ -102,7 +107,7 @@ export function useMapSource(
   const prefersLocal = choice?.isLocal ?? false;
   const [wasLocal] = useDebounce(prefersLocal, REMOTE_SWITCH_DELAY_MS);
   const isMasked = prefersLocal && !connectivity.isResponsive;
-  // The mask raises routes above the labels, so it is omitted until a pan could reveal it.
+  // Below CELL_ZOOM the mask raises routes above the labels, so it is omitted until a pan could reveal it.
   const isNearEdge = touringCells !== undefined && measureCoverage(widenBbox(bbox), touringCells) !== 'full';
   const overlays = useMaskOverlays(viewport, isMasked && isNearEdge ? touringCells : undefined);
   const hasDownloadInView = touringCells !== undefined && measureCoverage(bbox, touringCells) !== 'none';
