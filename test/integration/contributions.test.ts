@@ -170,6 +170,33 @@ it('recovers the photo of a picker that was open when the process ended, with th
   await expect.poll(listDevicePhotos).toMatchObject([{ ...TARGET, lat: -31.5, lon: 138.5, status: 'local' }]);
 });
 
+it('keeps a photo whose sign-in has expired without an error, and uploads it after the next sign-in', async () => {
+  await addImages('valid');
+  await server.sendRequest('DELETE', '/auth/session', { account });
+  await expect(uploadQueuedPhotos(runtime)).rejects.toMatchObject({ status: 401 });
+  await expect.poll(() => runtime.session.store.getState().token).toBeNull();
+  expect(await listDevicePhotos()).toMatchObject([{ remoteKey: null, uploadError: null }]);
+
+  account = await server.createAccount({ email: account.user.email });
+  await runtime.session.startSession(account);
+  await uploadQueuedPhotos(runtime);
+  expect(await listDevicePhotos()).toMatchObject([{ status: 'pending' }]);
+  expect(await listServerItems('photos')).toHaveLength(1);
+});
+
+it('keeps the session and the queued review through a 503', async () => {
+  const { runtime: deviceRuntime } = createTestDevice({
+    apiUrl,
+    fetch: async () => Response.json({ code: 'unavailable', message: 'Try later.' }, { status: 503 }),
+  });
+  runtime = deviceRuntime;
+  await runtime.session.startSession(account);
+  await addReview();
+  await expect(reviewOutbox.sendItems(runtime)).rejects.toMatchObject({ status: 503 });
+  expect(runtime.session.store.getState().token).toBe(account.token);
+  expect(await reviewOutbox.listItems(runtime.database)).toMatchObject([{ sendError: null }]);
+});
+
 it('sends a queued review once after a lost response', async () => {
   await addReview();
   dropNextResponse();
@@ -190,14 +217,29 @@ it('withdraws a review that was deleted during its request', async () => {
   ]);
 });
 
-it('restores the earlier text when an edit is deleted during its request', async () => {
-  const earlier = await server.submitReview(account, 'n1', { rating: 5, text: 'Earlier' });
-  await addReview({ text: 'Regretted', seenVersions: [earlier], replacedReview: earlier });
-  const [review] = await reviewOutbox.listItems(runtime.database);
-  onResponse = () => reviewOutbox.cancelItem(runtime.database, review);
-  await reviewOutbox.sendItems(runtime);
-  expect(await listServerItems('reviews')).toMatchObject([{ rating: 5, text: 'Earlier' }]);
-});
+it.each([
+  ['a changed text', { text: 'Regretted' }, undefined, 'approved'],
+  ['the same content', { rating: 5, text: 'Earlier' }, undefined, 'approved'],
+  ['a text that a moderator then rejects', { text: 'Regretted' }, 'reject', 'pending'],
+])(
+  'restores a published review when an edit with %s is deleted during its request',
+  async (_description, fields, decision, status) => {
+    const earlier = await server.submitReview(account, 'n1', { rating: 5, text: 'Earlier' });
+    await server.sendDecision(earlier, 'approve');
+    const { ratingDistribution } = await server.getJson('/pois/n1');
+    await addReview({ ...fields, seenVersions: [earlier] });
+    const [review] = await reviewOutbox.listItems(runtime.database);
+    onResponse = async () => {
+      if (decision) await server.sendDecision((await listServerItems('reviews'))[0], decision, 'Off topic');
+      await reviewOutbox.cancelItem(runtime.database, review);
+    };
+    await reviewOutbox.sendItems(runtime);
+    const expected = [{ rating: 5, text: 'Earlier', submittedAt: earlier.submittedAt, status }];
+    expect(await listServerItems('reviews')).toMatchObject(expected);
+    expect(await sentReviews.listItems(runtime.database)).toMatchObject(expected);
+    if (!decision) expect(await server.getJson('/pois/n1')).toMatchObject({ ratingDistribution });
+  },
+);
 
 it.each([
   ['no review', []],

@@ -20,7 +20,12 @@ export type ReviewInput = z.infer<typeof reviewInputSchema>;
 
 export const MAX_SEEN_VERSION_COUNT = 10;
 
+export const submissionKeySchema = z.string().regex(/^[\w-]{1,64}$/);
+
 export const reviewRequestSchema = reviewInputSchema.extend({
+  submissionKey: submissionKeySchema
+    .optional()
+    .describe('Identifies this request, so that it can be retracted'),
   seenVersions: z
     .array(z.object({ rating: z.int(), text: textSchema }))
     .max(MAX_SEEN_VERSION_COUNT)

@@ -1,11 +1,4 @@
-import { createPageSchema } from '@saltbush/core/api/common';
-import {
-  reviewInputSchema,
-  type ReviewRequest,
-  reviewRequestSchema,
-  reviewSchema,
-} from '@saltbush/core/api/reviews';
-import { isSameVersion } from '@saltbush/core/reviews/versions';
+import { reviewInputSchema, reviewRequestSchema, reviewSchema } from '@saltbush/core/api/reviews';
 import { z } from 'zod';
 import type { SqlExecutor } from '../database/database';
 import { defineOutbox, type OutboxItem } from '../outbox/outbox';
@@ -20,8 +13,6 @@ const seenVersions = reviewRequestSchema.shape.seenVersions.unwrap().default([])
 const submissionSchema = reviewSchema.pick({ poiId: true, poiName: true, submittedAt: true }).extend({
   ...reviewInputSchema.shape,
   seenVersions,
-  /** The server's review at the time of submission, which a cancellation restores. */
-  replacedReview: reviewInputSchema.nullable().default(null),
 });
 type ReviewSubmission = z.infer<typeof submissionSchema>;
 export type QueuedReview = OutboxItem<ReviewSubmission>;
@@ -46,13 +37,16 @@ export function createDraftSetting(poiId: string): Setting<ReviewDraft | null> {
 
 export const sentReviews = defineOwnSubmissions('review', '/account/reviews', reviewSchema);
 
+function getSubmissionKey({ poiId, submittedAt }: ReviewSubmission): string {
+  return `${poiId}-${Date.parse(submittedAt)}`;
+}
+
 async function postReview(
   { runtime, api, ownerId }: SendContext,
-  poiId: string,
-  request: ReviewRequest,
+  submission: ReviewSubmission,
 ): Promise<void> {
-  const review = await api.requestJson(`/pois/${poiId}/reviews`, reviewSchema, {
-    body: reviewRequestSchema.parse(request),
+  const review = await api.requestJson(`/pois/${submission.poiId}/reviews`, reviewSchema, {
+    body: reviewRequestSchema.parse({ ...submission, submissionKey: getSubmissionKey(submission) }),
   });
   await sentReviews.replaceItems(runtime, ownerId, { poiId: review.poiId }, [review]);
   void runtime.queryClient.invalidateQueries({ queryKey: COMMUNITY_QUERY_KEY });
@@ -67,16 +61,13 @@ export const reviewOutbox = defineOutbox({
   kind: 'review',
   schema: submissionSchema,
   getKey: ({ poiId }) => poiId,
-  send: (context, submission) => postReview(context, submission.poiId, submission),
-  async retract(context, { poiId, rating, text, replacedReview }) {
-    const { items } = await context.api.requestJson(`/pois/${poiId}/reviews`, createPageSchema(reviewSchema));
-    const review = items.find(
-      (item) => item.userId === context.ownerId && isSameVersion(item, { rating, text }),
-    );
-    if (!review) return;
-    await (replacedReview
-      ? postReview(context, poiId, { ...replacedReview, seenVersions: [review] })
-      : deleteSentReview(context, review.id));
+  send: postReview,
+  async retract({ runtime, api }, submission) {
+    await api.requestNoContent(`/account/review-submissions/${getSubmissionKey(submission)}`, {
+      method: 'DELETE',
+    });
+    await sentReviews.refreshItems(runtime);
+    void runtime.queryClient.invalidateQueries({ queryKey: COMMUNITY_QUERY_KEY });
   },
 });
 

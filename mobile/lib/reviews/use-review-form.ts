@@ -69,7 +69,6 @@ export function useReviewForm(
         poiName: poi.name,
         submittedAt: getTimestamp(runtime),
         seenVersions: addSeenVersions(storedReviews),
-        replacedReview: sentReview ?? null,
       });
     },
     onSuccess: onQueued,

@@ -93,7 +93,7 @@ export function saveReview(
   { database, getTime }: StorageContext,
   userId: string,
   poi: Pick<PoiDetails, 'id' | 'name'>,
-  { seenVersions, ...input }: ReviewRequest,
+  { seenVersions, submissionKey, ...input }: ReviewRequest,
 ): Promise<Review> {
   const isChanged = sql<SqlBool>`
     (reviews.rating, reviews.text, reviews.visited_month, reviews.submitted_name, reviews.submitted_vehicle) IS DISTINCT FROM
@@ -108,7 +108,14 @@ export function saveReview(
       .where('id', '=', userId)
       .executeTakeFirstOrThrow();
     const content = { ...input, ...profile, poiName: poi.name, submittedAt: getTime().toISOString() };
-    await transaction
+    const replaced = await transaction
+      .selectFrom('reviews')
+      .select(sql<string>`to_jsonb(reviews)::text`.as('json'))
+      .where('userId', '=', userId)
+      .where('poiId', '=', poi.id)
+      .forUpdate()
+      .executeTakeFirst();
+    const written = await transaction
       .insertInto('reviews')
       .values({ ...content, userId, poiId: poi.id, createdAt: content.submittedAt })
       .onConflict((conflict) =>
@@ -123,12 +130,46 @@ export function saveReview(
           .where(isChanged)
           .where(isSeen),
       )
-      .execute();
+      .returning('id')
+      .executeTakeFirst();
+    if (written)
+      await sql`DELETE FROM review_submissions WHERE review_id = ${written.id}`.execute(transaction);
+    if (written && submissionKey) {
+      await sql`INSERT INTO review_submissions VALUES (${written.id}, ${submissionKey}, ${replaced?.json ?? null})`.execute(
+        transaction,
+      );
+    }
     return selectReviews(transaction)
       .where('userId', '=', userId)
       .where('poiId', '=', poi.id)
       .executeTakeFirstOrThrow();
   });
+}
+
+/**
+ * Undoes the request `submissionKey`, unless it changed nothing or a later one has replaced its content. The earlier
+ * review regains its status, or is pending if a moderator has decided since, because a decision closes its reports.
+ */
+export async function retractSubmission(
+  database: Database,
+  userId: string,
+  submissionKey: string,
+): Promise<void> {
+  await sql`
+    WITH retracted AS (
+      DELETE FROM review_submissions USING reviews
+      WHERE id = review_id AND user_id = ${userId} AND submission_key = ${submissionKey}
+      RETURNING review_id, replaced_review, revision = (replaced_review ->> 'revision')::integer + 1 AS is_undecided
+    ), deleted AS (
+      DELETE FROM reviews WHERE id IN (SELECT review_id FROM retracted WHERE replaced_review IS NULL)
+    )
+    UPDATE reviews SET rating = replaced.rating, text = replaced.text, visited_month = replaced.visited_month,
+      submitted_name = replaced.submitted_name, submitted_vehicle = replaced.submitted_vehicle,
+      submitted_at = replaced.submitted_at, revision = reviews.revision + 1,
+      status = CASE WHEN is_undecided THEN replaced.status ELSE 'pending' END,
+      rejection_reason = CASE WHEN is_undecided THEN replaced.rejection_reason END
+    FROM retracted, jsonb_populate_record(NULL::reviews, replaced_review) AS replaced
+    WHERE reviews.id = review_id AND replaced_review IS NOT NULL`.execute(database);
 }
 
 /** Resolves to false when `userId` has no review with `id`. */

@@ -1,6 +1,12 @@
 import { createPageSchema } from '@saltbush/core/api/common';
 import { poiParamsSchema } from '@saltbush/core/api/pois';
-import { reviewOrderSchema, reviewRequestSchema, reviewSchema } from '@saltbush/core/api/reviews';
+import {
+  reviewOrderSchema,
+  reviewRequestSchema,
+  reviewSchema,
+  submissionKeySchema,
+} from '@saltbush/core/api/reviews';
+import { z } from 'zod';
 import { findRequestUser, requireUser } from '../auth/sessions';
 import type { ServerContext } from '../context';
 import { HttpError } from '../http/errors';
@@ -9,7 +15,7 @@ import { disableCaching } from '../submissions/caching';
 import { pageQuerySchema } from '../submissions/pagination';
 import { requirePoiDetails } from '../submissions/poi-details';
 import { requireAuthor } from '../submissions/posting-access';
-import { deleteReview, listOwnReviews, listPoiReviews, saveReview } from './repository';
+import { deleteReview, listOwnReviews, listPoiReviews, retractSubmission, saveReview } from './repository';
 
 export function registerReviewRoutes(app: App, context: ServerContext): void {
   app.get(
@@ -70,6 +76,20 @@ export function registerReviewRoutes(app: App, context: ServerContext): void {
     },
     async (request) =>
       listOwnReviews(context.database, (await requireUser(context, request)).id, request.query),
+  );
+
+  app.delete(
+    '/account/review-submissions/:key',
+    {
+      schema: {
+        summary: 'Undo the review request that had this submissionKey, restoring what it replaced',
+        params: z.object({ key: submissionKeySchema }),
+      },
+    },
+    async (request, reply) => {
+      await retractSubmission(context.database, (await requireUser(context, request)).id, request.params.key);
+      return reply.status(204).send();
+    },
   );
 
   app.delete(
