@@ -41,6 +41,8 @@ const STABLE_FEATURES = [
   createPoi(2, 138.2, 'Gap Roadhouse', { amenity: 'fuel' }),
   createPoi(3, 138.3, 'Ridge Camp', CAMP),
   createPoi(7, 138.9005, null, CAMP),
+  createPoi(8, 138.11, 'Tank', { amenity: 'drinking_water' }),
+  createPoi(9, 138.4, 'Plains Rest Area', { highway: 'rest_area', drinking_water: 'yes' }),
 ];
 const REPLACED_FEATURES = [
   createPoi(4, 138.7, 'Bore Camp', CAMP),
@@ -147,7 +149,7 @@ test('an older observation does not replace a newer one, and undoing an approval
   const { items } = await server.getJson('/poi-edits/markers?bbox=138.25,-32,138.35,-31');
   expect(items).toMatchObject([
     { lat: -31.51, state: 'open' },
-    { lat: -31.501, state: 'vacated' },
+    { lat: -31.501, state: 'vacated', name: expect.stringMatching(/^Moved 1(\.0)? km S$/) },
   ]);
   expect(await listOfflineEditMarkers(runtime.database, [138.25, -32, 138.35, -31])).toEqual(items);
 
@@ -191,7 +193,9 @@ test('a closed fuel stop leaves route services and an added one joins them, also
 
   expect(await searchBothSides('diesel')).toEqual(['Station Bowser']);
   expect((await requestSearch(server, { q: 'gap roadhouse' })).pois).toMatchObject([{ isClosed: true }]);
-  expect((await server.getJson('/pois/n1')).nearby.fuel).toBeUndefined();
+  const { nearby } = await server.getJson('/pois/n1');
+  expect(nearby.fuel).toMatchObject({ name: 'Station Bowser', bearingDeg: 90 });
+  expect((await readOfflinePoi(runtime.database, 'n1')).nearby).toEqual(nearby);
   const poi = await server.getJson(`/pois/${poiId}`);
   expect(poi).toMatchObject({
     category: 'fuel',
@@ -200,6 +204,14 @@ test('a closed fuel stop leaves route services and an added one joins them, also
     accessRoad: { surface: 'unsealed' },
   });
   expect(await readOfflinePoi(runtime.database, poiId)).toEqual(poi);
+});
+
+test('the next mapped provider replaces a nearest service that has closed', async () => {
+  await publishEdit({ poiId: 'n8', changes: { isClosed: true } });
+  await refreshCommunity();
+  const expected = { nearby: { water: { name: 'Plains Rest Area' } } };
+  expect(await server.getJson('/pois/n1')).toMatchObject(expected);
+  expect(await readOfflinePoi(runtime.database, 'n1')).toMatchObject(expected);
 });
 
 test('the rating filter follows the approval and deletion of a review', async () => {
@@ -274,5 +286,27 @@ test('a reimport keeps edits, and moves reviews, photos and edits only to an obj
   await downloadMap();
   expect(await searchBothSides('top rated camps with showers')).toEqual(['Bore Camp']);
   expect(await searchBothSides('free camps')).toEqual(['Willow Camp']);
+  expect(await listRouteFuel()).toEqual(['Station Bowser']);
+});
+
+test('an added POI that a reimport maps is listed once with its review, before and after a map update', async () => {
+  const { poiId } = await publishEdit({
+    kind: 'pub',
+    changes: { name: 'Drovers Hotel', position: { lat: -31.501, lon: 139.3 }, dogs: true },
+  });
+  await server.sendDecision(await server.submitReview(author, poiId, { rating: 5 }), 'approve');
+  await refreshCommunity();
+  await importFixtureMap(server.context, [
+    ...STABLE_FEATURES,
+    createPoi(60, 139.302, 'Drovers Hotel', { amenity: 'pub' }),
+  ]);
+  const expected = { id: 'n60', lon: 139.302, ratingCount: 1, facilities: { dogs: true } };
+  expect(await server.getJson(`/pois/${poiId}`)).toMatchObject(expected);
+  await refreshCommunity();
+  expect((await searchDevice(runtime.database, { q: 'drovers' })).pois).toMatchObject([{ id: 'n60' }]);
+
+  await downloadMap();
+  expect(await searchBothSides('drovers')).toEqual(['Drovers Hotel']);
+  expect(await readOfflinePoi(runtime.database, 'n60')).toMatchObject(expected);
   expect(await listRouteFuel()).toEqual(['Station Bowser']);
 });

@@ -53,7 +53,7 @@ const FEATURES = [
   createNode(-4, 'Hawker Public Hospital', { amenity: 'hospital' }),
   ...TOWN_SERVICES.map(([, tags], index) => createNode(-5 - index, null, tags)),
   {
-    tags: { landuse: 'forest', name: 'Pine State Forest' },
+    tags: { boundary: 'protected_area', name: 'Pine State Forest' },
     line: [
       [138.46, -31.9],
       [138.49, -31.9],

@@ -14,7 +14,7 @@ import { MAP_FONTS } from './types';
 /** From this zoom a town's label is offset, so that it does not hide its fuel stations. */
 const TOWN_DETAIL_ZOOM = 11;
 /** From this zoom every POI can be tapped, even one that shares a site with another. */
-const POI_OVERLAP_ZOOM = 16;
+export const POI_OVERLAP_ZOOM = 16;
 
 const IS_PARK = matchProperty('category', ['national_park']);
 const IS_PROMINENT_FUEL: Expression = [

@@ -8,7 +8,7 @@ import { isInAustralia } from '../search/embedded-coordinates';
 import { composePoiDescription } from './description';
 import { getPoiCategory, getPoiKind, getPoiKindLabel } from './kinds';
 import { FACILITY_LABELS, FUEL_TYPE_LABELS } from './labels';
-import { providesService, SERVICE_KINDS } from './services';
+import { SERVICE_KINDS } from './services';
 import { parsePoiTags } from './tags';
 
 /** A POI that a traveller added has no `mapped`. `edits` are oldest first. */
@@ -107,19 +107,16 @@ export function applyPoiEdits({ id, mapped, edits }: PoiRecord): PoiDetails | nu
   const addedKind = edits.find(({ kind }) => kind)?.kind;
   const original = mapped ?? (addedKind ? createBlankPoi(id, addedKind) : null);
   if (!original) return null;
-  const poi = edits.reduce(applyEdit, original);
+  // Once OpenStreetMap has an added POI, its mapped position replaces the one that it was added at.
+  const poi = edits
+    .map((edit) =>
+      mapped && edit.kind
+        ? { ...edit, changes: { ...edit.changes, position: undefined }, surroundings: null }
+        : edit,
+    )
+    .reduce(applyEdit, original);
   const hasOwnDescription = mapped && mapped.description !== composePoiDescription(mapped);
   return hasOwnDescription ? poi : { ...poi, description: composePoiDescription(poi) };
-}
-
-/** `poi` without the nearest services that, by their entries in `editedPois`, no longer provide that service. */
-export function removeWithdrawnServices(poi: PoiDetails, editedPois: readonly PoiDetails[]): PoiDetails {
-  const nearby = { ...poi.nearby };
-  for (const kind of SERVICE_KINDS) {
-    const provider = editedPois.find(({ id }) => id === nearby[kind]?.id);
-    if (provider && !providesService(provider, kind)) delete nearby[kind];
-  }
-  return { ...poi, nearby };
 }
 
 export function listNearbyServiceIds({ nearby }: PoiDetails): string[] {
@@ -141,7 +138,16 @@ export function listEditMarkers(record: PoiRecord): EditMarker[] {
     state: isClosed ? 'closed' : 'open',
   };
   if (mapped && (mapped.lat !== lat || mapped.lon !== lon))
-    return [marker, { ...marker, lat: mapped.lat, lon: mapped.lon, state: 'vacated' }];
+    return [
+      marker,
+      {
+        ...marker,
+        name: `Moved ${formatOffset(mapped, poi)}`,
+        lat: mapped.lat,
+        lon: mapped.lon,
+        state: 'vacated',
+      },
+    ];
   return isClosed || name !== mapped?.name ? [marker] : [];
 }
 

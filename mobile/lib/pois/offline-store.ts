@@ -1,4 +1,4 @@
-import type { Bbox } from '@saltbush/core/api/common';
+import type { Bbox, LatLon } from '@saltbush/core/api/common';
 import type { EditMarker } from '@saltbush/core/api/poi-edits';
 import { type Poi, type PoiDetails, type PoiRatingSummary, poiSchema } from '@saltbush/core/api/pois';
 import type { PoiCommunity } from '@saltbush/core/api/reviews';
@@ -11,12 +11,17 @@ import {
   listEditMarkers,
   listNearbyServiceIds,
   type PoiRecord,
-  removeWithdrawnServices,
 } from '@saltbush/core/pois/edits';
 import { computeRatingSummary } from '@saltbush/core/pois/rating-summary';
+import {
+  PROVIDER_CANDIDATE_COUNT,
+  type ServiceKind,
+  updateNearbyServices,
+} from '@saltbush/core/pois/services';
 import { startTimeSlice } from '@saltbush/core/scheduling/time-slice';
-import { computeIndexKeys } from '@saltbush/core/search/index-keys';
+import { computeIndexKeys, getKindToken } from '@saltbush/core/search/index-keys';
 import { createCommunityRow } from '@saltbush/core/search/poi-rows';
+import { createPrefixRange } from '@saltbush/core/search/search-index';
 import type { SqlExecutor } from '../database/database';
 import type { SqlValue } from '../services/sql-connection';
 
@@ -136,6 +141,21 @@ export async function listOfflineEditMarkers(executor: SqlExecutor, bbox: Bbox):
   return (await listEditedRecords(executor, bbox)).flatMap(listEditMarkers);
 }
 
+async function listProviders(
+  executor: SqlExecutor,
+  { lat, lon }: LatLon,
+  kind: ServiceKind,
+): Promise<PoiDetails[]> {
+  const records = await listRecords(
+    executor,
+    `SELECT rowJson ->> 'id' AS poiId FROM (
+       SELECT rowKey, lat - ? AS north, lon - ? AS east FROM searchTokens WHERE token >= ? AND token < ?
+       ORDER BY north * north + east * east LIMIT ?) CROSS JOIN searchRows USING (rowKey)`,
+    [lat, lon, ...createPrefixRange(getKindToken(kind)), PROVIDER_CANDIDATE_COUNT],
+  );
+  return records.flatMap((record) => applyPoiEdits(record) ?? []);
+}
+
 export async function readOfflinePoi(executor: SqlExecutor, poiId: string): Promise<Poi | null> {
   const [record] = await listRecords(executor, 'SELECT ? AS poiId', [poiId]);
   const details = record && applyPoiEdits(record);
@@ -143,7 +163,9 @@ export async function readOfflinePoi(executor: SqlExecutor, poiId: string): Prom
   const editedNeighbors = await listEditedPois(executor, listNearbyServiceIds(details));
   return poiSchema.parse({
     ...record.summary,
-    ...removeWithdrawnServices(details, editedNeighbors),
+    ...(await updateNearbyServices(details, editedNeighbors, (kind) =>
+      listProviders(executor, details, kind),
+    )),
     photoCount: 0,
   });
 }

@@ -1,5 +1,6 @@
 import type { SearchResult } from '@saltbush/core/api/search';
 import { toPosition } from '@saltbush/core/geo/distance';
+import { POI_OVERLAP_ZOOM } from '@saltbush/core/map-style/destination-layers';
 import { OVERLAY_COLORS } from '@saltbush/core/map-style/marker-colors';
 import { MAP_FONTS, type MapOverlay, type OverlayLayer } from '@saltbush/core/map-style/types';
 
@@ -21,11 +22,21 @@ export function createPoiLayers(id: string): OverlayLayer[] {
     type: 'symbol',
     filter: [isOpaque ? '==' : '!=', ['get', 'opacity'], 1],
     layout: {
-      'icon-image': ['concat', 'poi-', ['get', 'kind']],
+      // A sprite sheet downloaded by release 1.0 has no image for a town service.
+      'icon-image': ['coalesce', ['image', ['concat', 'poi-', ['get', 'kind']]], ['image', 'poi-other']],
       'icon-size': isOpaque ? 1.05 : 0.85,
       'icon-padding': 0,
       'icon-allow-overlap': ['step', ['zoom'], false, OVERLAP_ZOOM, isOpaque],
-      'text-field': ['step', ['zoom'], '', 8, ['get', 'name']],
+      // From POI_OVERLAP_ZOOM a transparent marker no longer hides the base map's, so it labels it instead.
+      'text-field': [
+        'step',
+        ['zoom'],
+        '',
+        8,
+        ['case', ['>', ['get', 'opacity'], 0], ['get', 'name'], ''],
+        POI_OVERLAP_ZOOM,
+        ['get', 'name'],
+      ],
       'text-font': [MAP_FONTS.bold],
       'text-size': 12,
       'text-max-width': 8,

@@ -21,7 +21,7 @@ function roundBboxOutward([west, south, east, north]: Bbox): Bbox {
 }
 
 function toPoiMarker({ state, ...marker }: EditMarker): PoiMarker {
-  if (state === 'vacated') return { ...marker, id: null, name: '', opacity: 0 };
+  if (state === 'vacated') return { ...marker, id: null, opacity: 0 };
   return state === 'closed'
     ? { ...marker, name: `${marker.name} (closed)`, opacity: FADED_OPACITY }
     : { ...marker, opacity: 1 };

@@ -1,7 +1,8 @@
 import type { LatLon } from '@saltbush/core/api/common';
 import type { NearbyPlace } from '@saltbush/core/api/pois';
-import { measureBearingDeg, measureDistanceM } from '@saltbush/core/geo/distance';
+import { measureDistanceM } from '@saltbush/core/geo/distance';
 import { projectToWorld } from '@saltbush/core/geo/mercator';
+import { toNearbyPlace } from '@saltbush/core/pois/services';
 import Flatbush from 'flatbush';
 
 /** Beyond this, Mercator distance orders neighbours only approximately, so several are measured on the sphere. */
@@ -33,9 +34,6 @@ export function createNearestFinder(points: readonly NamedPoint[]): NearestFinde
     let nearest = findAmong(1);
     if (nearest && measureDistanceM(origin, nearest) > EXACT_ORDER_DISTANCE_M)
       nearest = findAmong(DISTANT_CANDIDATE_COUNT);
-    if (!nearest) return undefined;
-    const { id, name, lat, lon } = nearest;
-    const distanceM = Math.round(measureDistanceM(origin, nearest));
-    return { id, name, lat, lon, distanceM, bearingDeg: Math.round(measureBearingDeg(origin, nearest)) };
+    return nearest && toNearbyPlace(origin, nearest);
   };
 }

@@ -1,10 +1,17 @@
+import type { LatLon } from '@saltbush/core/api/common';
 import type { Poi, PoiRatingSummary } from '@saltbush/core/api/pois';
-import { listNearbyServiceIds, removeWithdrawnServices } from '@saltbush/core/pois/edits';
+import { listNearbyServiceIds } from '@saltbush/core/pois/edits';
 import { computeRatingSummary } from '@saltbush/core/pois/rating-summary';
+import {
+  PROVIDER_CANDIDATE_COUNT,
+  SERVICE_FACILITIES,
+  type ServiceKind,
+  updateNearbyServices,
+} from '@saltbush/core/pois/services';
 import { type RawBuilder, sql } from 'kysely';
 import type { StorageContext } from '../context';
 import type { Database } from '../database/connection';
-import { requireMapVersion } from '../map-data/versions';
+import { getMapTable, type MapStorage, requireMapVersion } from '../map-data/versions';
 import { countPublicPoiPhotos } from '../photos/repository';
 import { listPoiDetails, requirePoiDetails } from '../submissions/poi-details';
 import { selectEditedPoiIds } from './edit-repository';
@@ -26,6 +33,16 @@ async function readRatingSummary(database: Database, poiId: string): Promise<Poi
   return computeRatingSummary(rows[0]?.countsByRating ?? {}, rows[0]?.verified ?? false);
 }
 
+/** A query for the POIs nearest `origin` that provide `kind` according to the map or to an edit. */
+function selectProviderIds(map: MapStorage, origin: LatLon, kind: ServiceKind): RawBuilder<unknown> {
+  const facility = sql.lit(SERVICE_FACILITIES[kind]);
+  const nearest = sql`ORDER BY geom <-> ST_SetSRID(ST_MakePoint(${origin.lon}, ${origin.lat}), 4326) LIMIT ${PROVIDER_CANDIDATE_COUNT}`;
+  return sql`
+    (SELECT id FROM ${getMapTable(map, 'poi_details')}
+     WHERE details ->> 'category' = ${kind} OR details -> 'facilities' ->> ${facility}::text = 'true' ${nearest})
+    UNION ALL (${selectEditedPoiIds(sql`(kind = ${kind} OR changes ->> ${facility}::text = 'true')`)} ${nearest})`;
+}
+
 export async function requirePoi(context: StorageContext, poiId: string): Promise<Poi> {
   const { database } = context;
   const [details, map] = await Promise.all([requirePoiDetails(context, poiId), requireMapVersion(context)]);
@@ -34,7 +51,10 @@ export async function requirePoi(context: StorageContext, poiId: string): Promis
     readRatingSummary(database, details.id),
     countPublicPoiPhotos(database, details.id),
   ]);
-  return { ...removeWithdrawnServices(details, editedNeighbors), ...summary, photoCount };
+  const poi = await updateNearbyServices(details, editedNeighbors, (kind) =>
+    listPoiDetails(database, map, selectProviderIds(map, details, kind)),
+  );
+  return { ...poi, ...summary, photoCount };
 }
 
 export async function setPoiVerified(

@@ -30,11 +30,12 @@ function selectSuccessorId(previous: MapStorage, map: MapStorage): RawBuilder<un
 }
 
 /**
- * Statements that record the POIs of `previous` that `map` lacks, find the POI that replaces each, and move
- * their reviews, photos, edits and verifications to it. An author who reviewed both keeps two separate reviews.
+ * Statements that record the POIs of `previous` and of travellers that `map` lacks, find the POI that replaces each, and
+ * move their reviews, photos, edits and verifications to it. An author who reviewed both keeps two separate reviews.
  */
 export function buildSuccessionStatements(previous: MapStorage, map: MapStorage): RawBuilder<unknown> {
   const pois = getMapTable(map, 'pois');
+  const newestFirst = sql`ORDER BY kind IS NOT NULL, observed_on DESC, sequence_number DESC`;
   const successions = sql`(SELECT id AS retired_id, successor_id FROM retired_pois WHERE successor_id IS NOT NULL) AS successions`;
   return sql`
     DELETE FROM retired_pois WHERE id IN (SELECT id FROM ${pois});
@@ -42,6 +43,11 @@ export function buildSuccessionStatements(previous: MapStorage, map: MapStorage)
     SELECT id, name, kind, geom FROM ${getMapTable(previous, 'pois')} AS poi
     WHERE NOT EXISTS (SELECT FROM ${pois} WHERE id = poi.id)
     ON CONFLICT DO NOTHING;
+    INSERT INTO retired_pois (id, name, kind, geom)
+    SELECT poi_id, (array_agg(changes ->> 'name' ${newestFirst}) FILTER (WHERE changes ? 'name'))[1], max(kind),
+      (array_agg(geom ${newestFirst}) FILTER (WHERE changes ? 'position'))[1]
+    FROM poi_edits WHERE status = 'approved' AND poi_id LIKE 'u%' GROUP BY poi_id HAVING max(kind) IS NOT NULL
+    ON CONFLICT (id) DO UPDATE SET name = excluded.name, geom = excluded.geom;
 
     WITH matches AS MATERIALIZED (
       SELECT id, successor_id AS former_successor_id, ${selectSuccessorId(previous, map)} AS successor_id FROM retired_pois AS retired

@@ -76,8 +76,8 @@ export async function readSiteDetails(
   const { rows } = await sql<{ roads: CandidateRoad[]; park: string | null }>`
     SELECT ${selectCandidateRoads(map)} AS roads, CASE WHEN category = ANY (${CAMP_KINDS}) THEN (
       SELECT name FROM ${getMapTable(map, 'areas')} AS areas
-      WHERE kind IN ('national_park', 'reserve', 'forest') AND name IS NOT NULL AND ST_Intersects(areas.geom, pois.geom)
-      ORDER BY kind <> 'national_park', kind <> 'reserve', ST_Area(areas.geom) LIMIT 1
+      WHERE kind IN ('national_park', 'reserve', 'state_forest', 'aboriginal_land', 'forest') AND name IS NOT NULL AND ST_Intersects(areas.geom, pois.geom)
+      ORDER BY kind <> 'national_park', kind = 'forest', ST_Area(areas.geom) LIMIT 1
     ) END AS park
     FROM (
       SELECT position, category, ST_SetSRID(ST_MakePoint(lon, lat), 4326) AS geom

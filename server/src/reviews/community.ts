@@ -1,6 +1,6 @@
 import type { Bbox } from '@saltbush/core/api/common';
 import type { PoiCommunity, Review } from '@saltbush/core/api/reviews';
-import { applyPoiEdits } from '@saltbush/core/pois/edits';
+import { applyPoiEdits, isAddedPoi } from '@saltbush/core/pois/edits';
 import { getPoiKind, NATIONWIDE_POI_KINDS } from '@saltbush/core/pois/kinds';
 import { computeRatingSummary } from '@saltbush/core/pois/rating-summary';
 import type { StorageContext } from '../context';
@@ -30,13 +30,14 @@ export async function listPoiCommunity(
   return records.flatMap((record, index) => {
     const [poi, row] = [record.mapped ?? applyPoiEdits(record), rows[index]];
     if (!poi || !row) return [];
-    return [poi.id, ...row.formerIds].map((poiId) => ({
+    // The edit that added a POI creates it under any id, so only the current id may carry that edit's `kind`.
+    return [poi.id, ...row.formerIds.filter((id) => !isAddedPoi(id))].map((poiId) => ({
       poiId,
       lat: poi.lat,
       lon: poi.lon,
       ...computeRatingSummary(row.countsByRating, row.verified),
       reviews: reviewLists.get(poi.id) ?? [],
-      edits: record.edits,
+      edits: poiId === poi.id ? record.edits : record.edits.map((edit) => ({ ...edit, kind: null })),
       isNationwide: record.edits.length > 0 && NATIONWIDE_POI_KINDS.includes(getPoiKind(poi)),
     }));
   });
