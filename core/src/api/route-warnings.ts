@@ -7,6 +7,7 @@ export const WARNING_CODES = [
   'closure_ignored',
   'closure_avoided',
   'stop_outside_road_network',
+  'stop_roads_not_downloaded',
   'caution',
   'seasonal_closure',
   'permit_required',

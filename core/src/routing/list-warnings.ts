@@ -66,6 +66,9 @@ export interface DrivenLeg extends Pick<RouteLeg, 'startGapM' | 'endGapM'> {
   stretches: readonly DrivenStretch[];
   /** `bbox` covers the closed stretch that the leg would otherwise use. */
   avoidedClosures: readonly (ClosureCause & { bbox: Bbox })[];
+  /** The gap may have streets that are not downloaded. */
+  lacksStartStreets?: boolean;
+  lacksEndStreets?: boolean;
 }
 
 type Warning = RouteWarning & { code: WarningCode };
@@ -144,9 +147,9 @@ function listClosureWarnings(legs: readonly DrivenLeg[], passes: readonly Pass[]
 function listStopWarnings(legs: readonly DrivenLeg[]): Warning[] {
   return listStopDistancesM(legs).flatMap((routeDistanceM, stopIndex) => {
     const distanceM = legs[stopIndex - 1]?.endGapM ?? legs[0]?.startGapM ?? 0;
-    return distanceM < ROADSIDE_DISTANCE_M
-      ? []
-      : { code: 'stop_outside_road_network', routeDistanceM, stopIndex, distanceM };
+    const lacksStreets = stopIndex === 0 ? legs[0]?.lacksStartStreets : legs[stopIndex - 1]?.lacksEndStreets;
+    const code = lacksStreets ? 'stop_roads_not_downloaded' : 'stop_outside_road_network';
+    return distanceM < ROADSIDE_DISTANCE_M ? [] : { code, routeDistanceM, stopIndex, distanceM };
   });
 }
 

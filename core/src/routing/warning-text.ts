@@ -39,6 +39,10 @@ const GENERAL_TEXTS: Record<WarningCode, WarningText> = {
     title: 'Public road ends short',
     message: 'No mapped public road reaches one of the stops.',
   },
+  stop_roads_not_downloaded: {
+    title: 'Streets not downloaded',
+    message: 'The streets around one of the stops aren’t downloaded.',
+  },
   caution: { title: 'Caution', message: 'Take care on part of this route.' },
   seasonal_closure: {
     title: 'Seasonal road',
@@ -210,11 +214,19 @@ function describeParameters(warning: RouteWarning, { stops, nowMs }: WordingCont
   const { code, roads, roadName, stopIndex, distanceM } = warning;
   if (roads) return describeSummary(warning, roads);
   if (roadName) return describeRoadWarning(warning, nowMs);
-  if (code !== 'stop_outside_road_network' || stopIndex === undefined || !distanceM) return null;
+  if (stopIndex === undefined || !distanceM) return null;
   const distance = formatDistance(distanceM);
+  const stop = describeStop(stops, stopIndex);
+  const remainder = `The remaining ${distance} is unrouted, and not in the distance or time.`;
+  if (code === 'stop_roads_not_downloaded')
+    return {
+      title: `${stopIndex === 0 ? 'First' : 'Last'} ${distance} not downloaded`,
+      message: `The streets around ${stop} aren’t downloaded. ${remainder}`,
+    };
+  if (code !== 'stop_outside_road_network') return null;
   return {
     title: `Public road ends ${distance} short`,
-    message: `No mapped public road reaches ${describeStop(stops, stopIndex)}. The remaining ${distance} is unrouted, and not in the distance or time.`,
+    message: `No mapped public road reaches ${stop}. ${remainder}`,
   };
 }
 

@@ -14,6 +14,7 @@ const APPEARANCES: Record<WarningCode, Pick<NoticeProps, 'tone' | 'icon'>> = {
   closure_ignored: { tone: 'error', icon: 'ban-outline' },
   closure_avoided: { tone: 'warning', icon: 'ban-outline' },
   stop_outside_road_network: { tone: 'warning', icon: 'footsteps-outline' },
+  stop_roads_not_downloaded: { tone: 'warning', icon: 'cloud-offline-outline' },
   caution: { tone: 'warning', icon: 'warning-outline' },
   seasonal_closure: { tone: 'warning', icon: 'calendar-outline' },
   permit_required: { tone: 'warning', icon: 'document-text-outline' },
