@@ -75,10 +75,9 @@ export async function countPixels(page, color) {
   return pixelCount;
 }
 
-/** `{ button: 'right' }` is the browser's long press. */
-export async function clickMapAt(page, { lat, lon }, options) {
+export async function projectToPage(page, { lat, lon }) {
   await waitForMapIdle(page);
-  const { x, y } = await evaluateOnMap(
+  return evaluateOnMap(
     page,
     (map, position) => {
       const point = map.project(position);
@@ -87,5 +86,10 @@ export async function clickMapAt(page, { lat, lon }, options) {
     },
     [lon, lat],
   );
+}
+
+/** `{ button: 'right' }` is the browser's long press. */
+export async function clickMapAt(page, point, options) {
+  const { x, y } = await projectToPage(page, point);
   await page.mouse.click(x, y, options);
 }

@@ -6,6 +6,7 @@ import type {
   SymbolLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
 import type { FeatureCollection } from 'geojson';
+import type { LatLon } from '../api/common';
 import type { MapPalette } from './palette';
 
 export type MapStyle = StyleSpecification;
@@ -34,6 +35,20 @@ export type OverlayLayer = WithoutSource<
  * GeoJSON drawn above the base map. Renderers compare `data` and `layers` by identity, so both must
  * be constant or memoised. A feature with a `waypointId`, `poiId`, `conditionId` or `trackId` can be tapped.
  */
+/** A point on a line, with the properties of the features there. */
+export interface DragOrigin {
+  point: LatLon;
+  features: Record<string, unknown>[];
+}
+
+/** Lets the traveller drag a handle from the line of `layerId` to another point. */
+export interface LineDrag {
+  layerId: string;
+  /** Where the line was last pressed. The browser ignores it, because its handle follows the pointer. */
+  pressedOrigin: DragOrigin | null;
+  onDrop: (origin: DragOrigin, point: LatLon) => void;
+}
+
 export interface MapOverlay {
   id: string;
   data: FeatureCollection;
@@ -43,6 +58,7 @@ export interface MapOverlay {
    * the labels, so it also lifts the lines of later default overlays over them.
    */
   placement?: 'under_labels' | 'cover';
+  drag?: LineDrag;
 }
 
 /** Font stack names have no spaces, because they are also directory names in `file://` URLs. */

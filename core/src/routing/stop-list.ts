@@ -84,12 +84,12 @@ export function endsAtOrigin(stops: Readonly<StopSlots>): boolean {
 export function findCheapestInsertionIndex(
   slots: Readonly<StopSlots>,
   point: LatLon,
-  { route, allowsAppending }: { route?: Route | null; allowsAppending?: boolean } = {},
+  { route, allowsAppending, maxOffsetM = NEAR_ROUTE_M }: { route?: Route | null; allowsAppending?: boolean; maxOffsetM?: number } = {},
 ): number {
   const last = slots.at(-1);
   const appendedM =
     last && allowsAppending && !endsAtOrigin(slots) ? measureDistanceM(last, point) : Infinity;
-  const position = route?.legs.length === slots.length - 1 && findNearestPosition(route, point, NEAR_ROUTE_M);
+  const position = route?.legs.length === slots.length - 1 && findNearestPosition(route, point, maxOffsetM);
   if (position) return appendedM < 2 * position.offsetM ? slots.length : position.segment.legIndex + 1;
   const detoursM = slots.map((from, index) => {
     const to = slots[index + 1];

@@ -109,7 +109,7 @@ function getLineKind({ segment }: PlanPart): string {
 
 /** Adjoining parts of one kind are joined: renderers drop short features at low zooms, which would leave gaps. */
 function createLineFeatures(parts: PlanPart[]): Feature[] {
-  const features: Feature<LineString, { kind: string }>[] = [];
+  const features: Feature<LineString, { kind: string; isRouted: boolean }>[] = [];
   for (const part of parts) {
     const kind = getLineKind(part);
     const previous = features.at(-1);
@@ -120,7 +120,7 @@ function createLineFeatures(parts: PlanPart[]): Feature[] {
     } else {
       features.push({
         type: 'Feature',
-        properties: { kind },
+        properties: { kind, isRouted: part.segment !== null },
         geometry: { type: 'LineString', coordinates: part.positions },
       });
     }

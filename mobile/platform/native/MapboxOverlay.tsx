@@ -1,9 +1,13 @@
-import { CircleLayer, FillLayer, LineLayer, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
+import { CircleLayer, FillLayer, LineLayer, PointAnnotation, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
+import type { Position } from '@saltbush/core/api/common';
+import { toLatLon, toPosition } from '@saltbush/core/geo/distance';
+import { OVERLAY_COLORS } from '@saltbush/core/map-style/marker-colors';
 import { isLayerLowered, type LoweredLayers } from '@saltbush/core/map-style/overlay-order';
-import type { MapOverlay, OverlayLayer } from '@saltbush/core/map-style/types';
+import type { LineDrag, MapOverlay, OverlayLayer } from '@saltbush/core/map-style/types';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { type ComponentProps, memo, type ReactElement, useEffect, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 const LAYER_COMPONENTS = { circle: CircleLayer, fill: FillLayer, line: LineLayer, symbol: SymbolLayer };
 
@@ -71,12 +75,13 @@ export const MapboxOverlay = memo(function MapboxOverlay({
   id,
   data,
   layers,
+  drag,
   anchorLayerId,
   loweredLayers,
 }: Props): ReactElement | null {
   const sourceData = useSourceData(data);
   if (!sourceData) return null;
-  return (
+  const source = (
     // Each URL gets its own source: iOS applies a source's loads in any order, and Android keeps an unset `shape`.
     <ShapeSource key={sourceData.url} id={id} {...sourceData}>
       {layers.map((layer) => {
@@ -98,4 +103,14 @@ export const MapboxOverlay = memo(function MapboxOverlay({
       })}
     </ShapeSource>
   );
+  return (
+<>
+{source}
+{drag && <DragHandle {...drag} />}
+</>
+);
+});
+
+const styles = StyleSheet.create({
+  handle: { width: 44, height: 44, borderRadius: 22, borderWidth: 12, borderColor: OVERLAY_COLORS.route, backgroundColor: OVERLAY_COLORS.ring },
 });

@@ -1,4 +1,4 @@
-import { Camera, LineLayer, MapView, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
+import { Camera, LineLayer, MapView, PointAnnotation, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
 import { createConditionOverlays } from '@saltbush/core/map-style/condition-overlay';
 import { createMaskOverlay } from '@saltbush/core/map-style/coverage-overlays';
 import { LABEL_BOUNDARY_LAYER } from '@saltbush/core/map-style/overlay-order';
@@ -194,4 +194,13 @@ test('restricts the session token to URLs under urlPrefix', async () => {
   expect(value).toBe('Bearer abc');
   expect('https://api.saltbush.test/tiles/product-a/1/2/3').toMatch(new RegExp(urlRegexp));
   expect('https://api-saltbush.test/tiles/product-a/1/2/3').not.toMatch(new RegExp(urlRegexp));
+});
+
+test('shows a draggable handle at pressedOrigin, and reports where it is dropped', async () => {
+  const drag = { layerId: 'line', pressedOrigin: { point: { lat: -32, lon: 138 }, features: [] }, onDrop: jest.fn() };
+  await renderMap({ overlays: [{ ...createTrackOverlay('line', []), drag }] });
+  const { props } = screen.UNSAFE_getByType(PointAnnotation);
+  expect(props).toMatchObject({ draggable: true, coordinate: [138, -32] });
+  props.onDragEnd({ geometry: { coordinates: [139, -31] } });
+  expect(drag.onDrop).toHaveBeenCalledWith(drag.pressedOrigin, { lat: -31, lon: 139 });
 });

@@ -1,3 +1,4 @@
+import type { LineDrag } from '@saltbush/core/map-style/types';
 import type { Plan } from '@saltbush/core/routing/plan';
 import type { StopSlots } from '@saltbush/core/routing/stop-list';
 import { type ReactElement, useMemo, useRef } from 'react';
@@ -15,7 +16,7 @@ import {
   createHighlightOverlay,
   createServiceOverlay,
 } from '../../lib/routing/planner-overlays';
-import { createRouteOverlays } from '../../lib/routing/route-overlays';
+import { createRouteOverlays, ROUTE_LAYER_ID } from '../../lib/routing/route-overlays';
 import { SIZES, SPACING } from '../../lib/theme/tokens';
 import { useWaypoints } from '../../lib/waypoints/use-waypoints';
 import { createWaypointOverlay } from '../../lib/waypoints/waypoint-overlay';
@@ -27,6 +28,7 @@ interface Props extends Pick<MapProps, 'onPress' | 'onLongPress'> {
   stops: StopSlots;
   view: PlannerView;
   notice: NoticeProps | null;
+  lineDrag: Omit<LineDrag, 'layerId'>;
   onShowWholePlan: () => void;
   onUndo: (() => void) | null;
 }
@@ -36,6 +38,7 @@ export function PlannerMap({
   stops,
   view: { cameraTarget, focusedPositions },
   notice,
+  lineDrag,
   onShowWholePlan,
   onUndo,
   ...handlers
@@ -49,7 +52,7 @@ export function PlannerMap({
   const [lineOverlay, stopOverlay] = useMemo(() => createRouteOverlays(plan, stops), [plan, stops]);
   const overlays = [
     useMemo(() => createHighlightOverlay(focusedPositions), [focusedPositions]),
-    lineOverlay,
+    { ...lineOverlay, drag: { ...lineDrag, layerId: ROUTE_LAYER_ID } },
     useMemo(
       () => createServiceOverlay(services?.filter(({ category }) => category === 'fuel') ?? []),
       [services],

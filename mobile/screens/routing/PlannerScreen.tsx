@@ -1,8 +1,12 @@
+import type { LatLon } from '@saltbush/core/api/common';
 import { LIMITS } from '@saltbush/core/api/limits';
 import { type RouteStop, STOP_LIMIT_MESSAGE } from '@saltbush/core/api/routing';
+import type { DragOrigin } from '@saltbush/core/map-style/types';
 import { createStop } from '@saltbush/core/routing/plan';
 import {
+  findCheapestInsertionIndex,
   findStopIndex,
+  insertStop,
   refreshStopPositions,
   relocateStop,
   renameLocationStops,
@@ -80,6 +84,7 @@ export function PlannerScreen(): ReactElement | null {
   const sheetRef = useRef<SheetHandle>(null);
   const [prompt, setPrompt] = useState<StopPrompt | null>(null);
   const [pressedStop, setPressedStop] = useState<RouteStop | null>(null);
+  const [pressedOrigin, setPressedOrigin] = useState<DragOrigin | null>(null);
   useScreenBackHandler(prompt?.mode === 'map' ? closeMapPrompt : undefined);
 
   function openPrompt(stopIndex: number | null): void {
@@ -115,7 +120,20 @@ export function PlannerScreen(): ReactElement | null {
     closeMapPrompt();
   }
 
+  /** Dragging from a shaping point moves it; anywhere else on the line adds one to that leg. */
+  function handleLineDrop(origin: DragOrigin, point: LatLon): void {
+    const stop = { ...createStop('point', point), isShapingPoint: true };
+    const stopIndex = origin.features.find((feature) => feature.isShapingPoint)?.stopIndex;
+    setPressedOrigin(null);
+    updateStopsFromMap((current) =>
+      typeof stopIndex === 'number'
+        ? placeStop(current, stopIndex, stop)
+        : insertStop(current, findCheapestInsertionIndex(current, origin.point, { route, maxOffsetM: Infinity }), stop),
+    );
+  }
+
   async function handleMapPress(press: MapPress): Promise<void> {
+    setPressedOrigin(press.features.some((feature) => feature.isRouted) ? press : null);
     const stop = await findPressedStop(runtime, press);
     if (stop || prompt?.mode === 'map') handleMapStop(stop ?? createStop('point', press.point));
   }
@@ -139,6 +157,7 @@ export function PlannerScreen(): ReactElement | null {
             : null
         }
         onShowWholePlan={view.showWholePlan}
+        lineDrag={{ pressedOrigin, onDrop: handleLineDrop }}
         onUndo={planner.undoEdit}
         onPress={(press) => void handleMapPress(press).catch(runtime.feedback.showError)}
         onLongPress={(point) => handleMapStop(createStop('point', point))}
