@@ -6,6 +6,7 @@ import { buildSampleMap } from './map/build-map';
 import { readSeedData } from './map/seed-data';
 import { seedMap } from './map/seed-map';
 import { seedProducts } from './products/seed-products';
+import { seedPlan } from './seed-plan';
 import { seedTrips } from './seed-trips';
 import { seedSharing } from './sharing/seed-sharing';
 
@@ -18,5 +19,6 @@ export async function seedSampleData(context: StorageContext): Promise<void> {
   await seedCommunity(context);
   await seedTrips(context, sampleMap.sampleHeight);
   await seedConditions(context);
+  await seedPlan(context);
   await seedSharing(context);
 }

@@ -1,7 +1,15 @@
 import { getButton } from '../support/app-actions';
 import { expect, test } from '../support/fixtures';
 import { expectRenderedFeature, projectToPage } from '../support/map-actions';
-import { chooseStop, getPlanner, getStatistic, getStop, pickPlace, planRouteTo, waitForRoute } from '../support/planner-actions';
+import {
+  chooseStop,
+  getPlanner,
+  getStatistic,
+  getStop,
+  pickPlace,
+  planRouteTo,
+  waitForRoute,
+} from '../support/planner-actions';
 import { HAWKER } from '../support/sync-records';
 
 test.use({ viewport: { width: 1440, height: 900 } });
@@ -28,7 +36,11 @@ test('shapes a route by dragging, undoes that, and splits it into days', async (
   await getButton(page, 'Undo last change').click();
   await expect(getStop(page, 2)).toContainText(/Melrose.*km/);
 
-  await dragMouse(page, await projectToPage(page, HAWKER), await projectToPage(page, { lat: -31.09, lon: 138.68 }));
+  await dragMouse(
+    page,
+    await projectToPage(page, HAWKER),
+    await projectToPage(page, { lat: -31.09, lon: 138.68 }),
+  );
   await expect(planner.getByRole('group', { name: 'Shaping point' })).toContainText('km');
   await expect(getStop(page, 3)).toContainText('Birdsville');
 
@@ -39,7 +51,10 @@ test('shapes a route by dragging, undoes that, and splits it into days', async (
   await expect(getStatistic(page, 'Distance')).toBeInViewport();
 });
 
-test('a short route shows no days, and its "Current location" follows the device', async ({ page, context }) => {
+test('a short route shows no days, and its "Current location" follows the device', async ({
+  page,
+  context,
+}) => {
   await page.goto('plan');
   await planRouteTo(page, 'Wilpena Pound Campground');
   await expect(getStatistic(page, 'Distance')).toHaveAccessibleName(/: 5\d\.\d km$/);

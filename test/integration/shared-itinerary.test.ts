@@ -91,6 +91,10 @@ test('sends dates and emergency details only while each is chosen, and erases th
   expect(await readBody(path)).not.toMatch(privatePattern);
 
   await shareTrip({ showDates: true, emergencyDetails: EMERGENCY_DETAILS });
+  expect(await sendAsOwner('GET', `/trips/${trip.id}/share`)).toMatchObject({
+    showsDates: true,
+    emergencyDetails: EMERGENCY_DETAILS,
+  });
   await server.sendRequest('DELETE', `/trips/${trip.id}/share`, { account });
   expect((await sendAsOwner('GET', `/trips/${trip.id}/share`)).emergencyDetails).toBeNull();
   expect(await readBody(await shareTrip())).not.toMatch(privatePattern);

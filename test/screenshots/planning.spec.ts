@@ -1,3 +1,4 @@
+import { getProjectPath } from '../../scripts/expo-export';
 import { getButton, getVisibleText, openTab, signIn } from '../support/app-actions';
 import { expect, test } from '../support/fixtures';
 import {
@@ -69,7 +70,8 @@ test('a journey by days', async ({ page, backend }) => {
   await getButton(page, 'Save').click();
   await getButton(page, 'Create link').click();
   await expect(getButton(page, 'Send link')).toBeVisible();
-  await captureScreen(page, 'share-options');
+  await expect(page.getByRole('switch', { name: 'Show the dates' })).toBeChecked();
+  await captureWithText(page, 'share-options', 'Your emergency details');
 
   const { shareToken } = await backend.context.database
     .selectFrom('trips')
@@ -79,5 +81,9 @@ test('a journey by days', async ({ page, backend }) => {
   await page.goto(`shared/${shareToken}`);
   await captureWithText(page, 'shared-itinerary', 'S123ABC', { allSizes: true });
   await expect(getVisibleText(page, /Hotel booking/)).toHaveCount(0);
-  await page.pdf({ path: 'screenshots/shared-itinerary.pdf', format: 'A4' });
+  await page.setViewportSize({ width: 700, height: 1400 });
+  await page.evaluate(() => dispatchEvent(new Event('beforeprint')));
+  await page.emulateMedia({ media: 'print' });
+  await expect(getVisibleText(page, /Roads: .*Birdsville Track/).first()).toBeVisible();
+  await page.screenshot({ path: getProjectPath('screenshots/shared-itinerary-print.png') });
 });

@@ -5,7 +5,7 @@ import { interpolatePosition, listLineSteps, projectOntoStep } from '../geo/line
 import { sliceGeometry, sumSegments } from './segments';
 
 /** A point on the roads of a route. */
-export interface RoutePosition {
+interface RoutePosition {
   point: LatLon;
   segment: RouteSegment;
   /** The last index into the route's coordinates before `point`. */

@@ -84,7 +84,11 @@ export function endsAtOrigin(stops: Readonly<StopSlots>): boolean {
 export function findCheapestInsertionIndex(
   slots: Readonly<StopSlots>,
   point: LatLon,
-  { route, allowsAppending, maxOffsetM = NEAR_ROUTE_M }: { route?: Route | null; allowsAppending?: boolean; maxOffsetM?: number } = {},
+  {
+    route,
+    allowsAppending,
+    maxOffsetM = NEAR_ROUTE_M,
+  }: { route?: Route | null; allowsAppending?: boolean; maxOffsetM?: number } = {},
 ): number {
   const last = slots.at(-1);
   const appendedM =

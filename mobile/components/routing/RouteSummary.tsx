@@ -18,7 +18,7 @@ const LEGEND_LABELS = { sealed: 'Sealed', unsealed: 'Gravel or dirt', '4wd': '4W
 
 function DurationTile({ durationS }: { durationS: number }): ReactElement {
   const text = formatDuration(durationS);
-  const unitIndex = text.lastIndexOf(' ');
+  const unitIndex = text.indexOf(' ');
   return (
     <StatTile
       label="Time"

@@ -27,7 +27,8 @@ const SERVICE_LAYERS: OverlayLayer[] = [
       'text-radial-offset': 1.2,
       'text-optional': true,
       'icon-image': ['concat', 'poi-', ['get', 'category']],
-      'icon-size': 0.75,
+      'icon-size': ['case', ['get', 'isFuelStop'], 1, 0.75],
+      'symbol-sort-key': ['case', ['get', 'isFuelStop'], 0, 1],
       'icon-padding': 10,
     },
     paint: MARKER_LABEL_STYLE.paint,
@@ -48,11 +49,19 @@ export function createFocusPinOverlay([position, nextPosition]: Position[]): Map
   return createPinOverlay('route-focus', position && !nextPosition ? toLatLon(position) : null);
 }
 
-/** Shows `services` at zooms where the base map leaves them out. */
-export function createServiceOverlay(services: readonly RouteService[]): MapOverlay {
+/** Shows `services` at zooms where the base map leaves them out, and marks the `fuelStops` among them. */
+export function createServiceOverlay(
+  services: readonly RouteService[],
+  fuelStops: readonly RouteService[] = [],
+): MapOverlay {
   const features = services.map((service): Feature => ({
     type: 'Feature',
-    properties: { poiId: service.poiId, category: service.category, label: service.town ?? service.name },
+    properties: {
+      poiId: service.poiId,
+      category: service.category,
+      label: `${service.town ?? service.name}${fuelStops.includes(service) ? '\nFill up' : ''}`,
+      isFuelStop: fuelStops.includes(service),
+    },
     geometry: { type: 'Point', coordinates: toPosition(service) },
   }));
   return { id: 'route-services', layers: SERVICE_LAYERS, data: { type: 'FeatureCollection', features } };

@@ -1,7 +1,13 @@
 import type { LatLon } from '@saltbush/core/api/common';
 import { OVERLAY_COLORS } from '@saltbush/core/map-style/marker-colors';
 import type { DragOrigin, LineDrag } from '@saltbush/core/map-style/types';
-import { type LngLat, type Map as MapLibreMap, type MapGeoJSONFeature, Marker, type Point } from 'maplibre-gl';
+import {
+  type LngLat,
+  type Map as MapLibreMap,
+  type MapGeoJSONFeature,
+  Marker,
+  type Point,
+} from 'maplibre-gl';
 import { MAP_TOUCH_RADIUS, type MapRendererProps, type Viewport } from '../../lib/services/map-renderer';
 
 const LONG_PRESS_MS = 550;
@@ -23,12 +29,24 @@ function readViewport(map: MapLibreMap): Viewport {
   };
 }
 
-function listFeaturesNear(map: MapLibreMap, { x, y }: Point, radius: number, layers?: string[]): MapGeoJSONFeature[] {
-  return map.queryRenderedFeatures([[x - radius, y - radius], [x + radius, y + radius]], { layers });
+function listFeaturesNear(
+  map: MapLibreMap,
+  { x, y }: Point,
+  radius: number,
+  layers?: string[],
+): MapGeoJSONFeature[] {
+  return map.queryRenderedFeatures(
+    [
+      [x - radius, y - radius],
+      [x + radius, y + radius],
+    ],
+    { layers },
+  );
 }
 
 /** Shows a handle while the pointer is on a draggable line. A tap shows it too, as browsers follow one with a mousemove. */
-function forwardLineDrags(map: MapLibreMap, getDrag: () => LineDrag | undefined): void {
+function forwardLineDrags(map: MapLibreMap, getProps: () => MapRendererProps, onDragStart: () => void): void {
+  const getDrag = (): LineDrag | undefined => getProps().overlays.find((overlay) => overlay.drag)?.drag;
   const element = document.createElement('div');
   element.style.cssText = HANDLE_CSS;
   element.ariaHidden = 'true';
@@ -38,10 +56,21 @@ function forwardLineDrags(map: MapLibreMap, getDrag: () => LineDrag | undefined)
     const layerId = getDrag()?.layerId;
     if (!layerId || !map.getLayer(layerId) || originalEvent.buttons !== 0) return;
     if (listFeaturesNear(map, point, HOVER_RADIUS, [layerId]).length === 0) return void handle.remove();
-    origin = { point: toLatLon(lngLat), features: listFeaturesNear(map, point, HOVER_RADIUS).map(({ properties }) => properties) };
+    origin = {
+      point: toLatLon(lngLat),
+      features: listFeaturesNear(map, point, HOVER_RADIUS).map(({ properties }) => properties),
+    };
     handle.setLngLat(lngLat);
     if (!element.isConnected) handle.addTo(map);
   });
+  // A marker claims every mouse button, which would suppress the map's contextmenu event.
+  element.addEventListener('mousedown', (event) => event.button !== 0 && event.stopPropagation());
+  element.addEventListener('contextmenu', (event) => {
+    event.preventDefault();
+    event.stopPropagation();
+    if (origin) getProps().onLongPress(origin.point);
+  });
+  handle.on('dragstart', onDragStart);
   handle.on('dragend', () => {
     if (origin) getDrag()?.onDrop(origin, toLatLon(handle.getLngLat()));
     handle.remove();
@@ -57,7 +86,7 @@ export function forwardMapEvents(map: MapLibreMap, getProps: () => MapRendererPr
   const cancelLongPress = (): void => clearTimeout(longPressTimer);
 
   getProps().onViewportChange(readViewport(map));
-  forwardLineDrags(map, () => getProps().overlays.find((overlay) => overlay.drag)?.drag);
+  forwardLineDrags(map, getProps, cancelLongPress);
   map.on('move', () => getProps().onViewportChange(readViewport(map)));
   map.on('dragstart', () => getProps().onGesture('pan'));
   map.on('wheel', () => getProps().onGesture('zoom'));

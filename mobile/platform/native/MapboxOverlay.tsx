@@ -65,6 +65,21 @@ function toLayerStyle({ paint, layout }: OverlayLayer): object {
 /** The id suffix of the matching anchor below the base map's labels. */
 export const LOWERED_ANCHOR_SUFFIX = '-lowered';
 
+function DragHandle({ layerId, pressedOrigin, onDrop }: LineDrag): ReactElement | null {
+  return (
+    pressedOrigin && (
+      <PointAnnotation
+        id={`${layerId}-handle`}
+        draggable
+        coordinate={toPosition(pressedOrigin.point)}
+        onDragEnd={({ geometry }) => onDrop(pressedOrigin, toLatLon(geometry.coordinates as Position))}
+      >
+        <View style={styles.handle} />
+      </PointAnnotation>
+    )
+  );
+}
+
 interface Props extends MapOverlay {
   /** An invisible style layer that fixes this overlay's position in the drawing order. */
   anchorLayerId: string;
@@ -104,13 +119,20 @@ export const MapboxOverlay = memo(function MapboxOverlay({
     </ShapeSource>
   );
   return (
-<>
-{source}
-{drag && <DragHandle {...drag} />}
-</>
-);
+    <>
+      {source}
+      {drag && <DragHandle {...drag} />}
+    </>
+  );
 });
 
 const styles = StyleSheet.create({
-  handle: { width: 44, height: 44, borderRadius: 22, borderWidth: 12, borderColor: OVERLAY_COLORS.route, backgroundColor: OVERLAY_COLORS.ring },
+  handle: {
+    width: 44,
+    height: 44,
+    borderRadius: 22,
+    borderWidth: 12,
+    borderColor: OVERLAY_COLORS.route,
+    backgroundColor: OVERLAY_COLORS.ring,
+  },
 });

@@ -197,7 +197,11 @@ test('restricts the session token to URLs under urlPrefix', async () => {
 });
 
 test('shows a draggable handle at pressedOrigin, and reports where it is dropped', async () => {
-  const drag = { layerId: 'line', pressedOrigin: { point: { lat: -32, lon: 138 }, features: [] }, onDrop: jest.fn() };
+  const drag = {
+    layerId: 'line',
+    pressedOrigin: { point: { lat: -32, lon: 138 }, features: [] },
+    onDrop: jest.fn(),
+  };
   await renderMap({ overlays: [{ ...createTrackOverlay('line', []), drag }] });
   const { props } = screen.UNSAFE_getByType(PointAnnotation);
   expect(props).toMatchObject({ draggable: true, coordinate: [138, -32] });

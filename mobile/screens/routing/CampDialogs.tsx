@@ -69,7 +69,7 @@ function CampRow({ camp, ...rowProps }: Omit<ListRowProps, 'title'> & { camp: Se
 function NightRow({ night: { camp, durationS } }: { night: ProposedNight }): ReactElement {
   const drive = `After about ${formatDuration(Math.round(durationS / ESTIMATE_STEP_S) * ESTIMATE_STEP_S)}`;
   return camp ? (
-    <CampRow camp={camp} subtitle={[drive, camp.town].filter(Boolean).join(' · ')} />
+    <CampRow camp={camp} subtitle={drive} />
   ) : (
     <ListRow
       icon="help-circle-outline"

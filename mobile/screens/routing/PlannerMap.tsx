@@ -1,4 +1,5 @@
 import type { LineDrag } from '@saltbush/core/map-style/types';
+import { listFuelStops } from '@saltbush/core/routing/fuel';
 import type { Plan } from '@saltbush/core/routing/plan';
 import type { StopSlots } from '@saltbush/core/routing/stop-list';
 import { type ReactElement, useMemo, useRef } from 'react';
@@ -11,6 +12,7 @@ import { Column, Row } from '../../components/ui/Layout';
 import { Notice, type NoticeProps } from '../../components/ui/Notice';
 import { useSheetInsets } from '../../components/ui/SheetHost';
 import { usePositionOverlay } from '../../lib/map/use-position-overlay';
+import { useProfile } from '../../lib/profile/use-profile';
 import {
   createFocusPinOverlay,
   createHighlightOverlay,
@@ -47,16 +49,19 @@ export function PlannerMap({
   const mapRef = useRef<MapHandle>(null);
   const { left } = useSheetInsets();
   const waypoints = useWaypoints().data;
-  const services = plan?.route?.services;
+  const { profile } = useProfile();
 
   const [lineOverlay, stopOverlay] = useMemo(() => createRouteOverlays(plan, stops), [plan, stops]);
   const overlays = [
     useMemo(() => createHighlightOverlay(focusedPositions), [focusedPositions]),
     { ...lineOverlay, drag: { ...lineDrag, layerId: ROUTE_LAYER_ID } },
-    useMemo(
-      () => createServiceOverlay(services?.filter(({ category }) => category === 'fuel') ?? []),
-      [services],
-    ),
+    useMemo(() => {
+      const stations = plan?.route?.services.filter(({ category }) => category === 'fuel') ?? [];
+      return createServiceOverlay(
+        stations,
+        plan?.route ? listFuelStops(plan.stops, plan.route, profile) : [],
+      );
+    }, [plan, profile]),
     useMemo(() => createWaypointOverlay(waypoints ?? []), [waypoints]),
     usePositionOverlay(),
     stopOverlay,

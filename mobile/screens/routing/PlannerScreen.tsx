@@ -128,7 +128,11 @@ export function PlannerScreen(): ReactElement | null {
     updateStopsFromMap((current) =>
       typeof stopIndex === 'number'
         ? placeStop(current, stopIndex, stop)
-        : insertStop(current, findCheapestInsertionIndex(current, origin.point, { route, maxOffsetM: Infinity }), stop),
+        : insertStop(
+            current,
+            findCheapestInsertionIndex(current, origin.point, { route, maxOffsetM: Infinity }),
+            stop,
+          ),
     );
   }
 

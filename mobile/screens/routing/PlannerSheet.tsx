@@ -72,6 +72,10 @@ export function PlannerSheet({ ref, planner, onChooseStop, onFocus }: Props): Re
   const departureDate = resolveDepartureDate(options, useToday());
   const hasDays = plan !== null && hasNights(options.stops);
   const hasLongDay = plan && listPlanDays(plan).some(({ durationS }) => durationS > limitHours * 3600);
+  const showsDays = hasDays && listMode === 'days';
+  const splitButton = hasLongDay && (
+    <Button icon={{ material: 'tent' }} label="Split into days" onPress={() => setIsSplitting(true)} />
+  );
   const updateStops = (computeStops: (stops: StopSlots) => StopSlots): void =>
     updateOptions(({ stops }) => ({ stops: computeStops(stops) }));
 
@@ -92,13 +96,7 @@ export function PlannerSheet({ ref, planner, onChooseStop, onFocus }: Props): Re
         aside={
           (plan || isLoading) && (
             <PlannerResult planner={planner} onFocus={onFocus}>
-              {hasLongDay && (
-                <Button
-                  icon={{ material: 'tent' }}
-                  label="Split into days"
-                  onPress={() => setIsSplitting(true)}
-                />
-              )}
+              {!showsDays && splitButton}
             </PlannerResult>
           )
         }
@@ -112,8 +110,9 @@ export function PlannerSheet({ ref, planner, onChooseStop, onFocus }: Props): Re
               onChange={setListMode}
             />
           )}
-          {hasDays && listMode === 'days' ? (
-            <Column aria-busy={isLoading} style={isLoading && OUTDATED_STYLE}>
+          {showsDays ? (
+            <Column gap="sm" aria-busy={isLoading} style={isLoading && OUTDATED_STYLE}>
+              {splitButton}
               <OwnDayTimeline
                 plan={{ ...plan, departureDate }}
                 onSelect={onFocus}

@@ -140,7 +140,9 @@ function SignedInDialog({ trip, onClose }: { trip: StoredTrip; onClose: () => vo
   const revokeMutation = useRevokeShare(trip.id);
   // After a failed refresh, the earlier status may no longer be what viewers see.
   const status = statusQuery.isError ? undefined : statusQuery.data;
-  const request = trip.shareToken ? (shareMutation.isPending ? shareMutation.variables : {}) : draft;
+  // Placeholder data is the preview from before the link was created, without the choices that created it.
+  const isStatusOutdated = shareMutation.isPending || statusQuery.isPlaceholderData;
+  const request = trip.shareToken ? (isStatusOutdated && shareMutation.variables) || {} : draft;
   const saveRequest = trip.shareToken ? shareMutation.mutate : setDraft;
   // The stored token lets a link be sent without signal, and revoked without waiting for a sync.
   const url = trip.shareToken && (status?.link?.url ?? formatShareUrl(services.apiUrl, trip.shareToken));
@@ -159,6 +161,24 @@ function SignedInDialog({ trip, onClose }: { trip: StoredTrip; onClose: () => vo
       return shareMutation.mutate({ ...request, emergencyDetails }, { onSuccess: closeForm });
     setDraft({ ...draft, emergencyDetails });
     closeForm();
+  }
+
+  if (isEditingDetails) {
+    return (
+      <EmergencyDetailsDialog
+        defaultValues={
+          details
+            ? toEmergencyForm(details)
+            : {
+                ...toEmergencyForm({ vehicle: vehicle ?? '' }),
+                dueDate: (plan && listPlanDays(plan).at(-1)?.date) ?? null,
+              }
+        }
+        isSaving={shareMutation.isPending}
+        onSave={saveDetails}
+        onClose={() => setIsEditingDetails(false)}
+      />
+    );
   }
 
   const revokeLink = (): void =>
@@ -206,21 +226,6 @@ function SignedInDialog({ trip, onClose }: { trip: StoredTrip; onClose: () => vo
           />
         )}
       </QueryContent>
-      {isEditingDetails && (
-        <EmergencyDetailsDialog
-          defaultValues={
-            details
-              ? toEmergencyForm(details)
-              : {
-                  ...toEmergencyForm({ vehicle: vehicle ?? '' }),
-                  dueDate: (plan && listPlanDays(plan).at(-1)?.date) ?? null,
-                }
-          }
-          isSaving={shareMutation.isPending}
-          onSave={saveDetails}
-          onClose={() => setIsEditingDetails(false)}
-        />
-      )}
     </Dialog>
   );
 }

@@ -43,7 +43,7 @@ const PRIVACY_HTML = `
 <p>Your trips, waypoints and photos stay on your device, and in its own iCloud or Google backup if you use one.
 Saltbush uses your location in the background only while you record.</p>
 <p>When you’re online, the app sends us what it needs an answer about: the area you view or download, your search
-text, a route’s stops and vehicle, and positions to search near or turn into Saltbush words. These can include where
+text, a route’s stops, dates and vehicle, and positions to search near or turn into Saltbush words. These can include where
 you are. We don’t log them or keep them with your account. We use your IP address to limit abuse, and keep a hash of
 it for up to two hours after a sign-in attempt.</p>
 
