@@ -32,21 +32,24 @@ async function loadRelease(release) {
   return { server, backend, account, device, expected: JSON.parse(readFixture('expected.json')) };
 }
 
-test.each(RELEASES)('the databases of release %s open whole and keep syncing', async (release) => {
-  const { backend, account, device, expected } = await loadRelease(release);
-  await expect(assertNoForeignRecording(device.database, 'other@example.com')).rejects.toThrow(
-    account.user.email,
-  );
-  await device.runtime.session.startSession(account);
+test.each(RELEASES)(
+  'the databases of release %s migrate without data loss and keep syncing',
+  async (release) => {
+    const { backend, account, device, expected } = await loadRelease(release);
+    await expect(assertNoForeignRecording(device.database, 'other@example.com')).rejects.toThrow(
+      account.user.email,
+    );
+    await device.runtime.session.startSession(account);
 
-  expect(await readStoredState(device)).toMatchObject(expected);
+    expect(await readStoredState(device)).toMatchObject(expected);
 
-  await device.runSync();
-  const newDevice = await createSyncDevice(backend, account);
-  await newDevice.runSync();
-  const summariseTrips = (trips) => trips.map(({ name, points }) => [name, points.map((point) => point.t)]);
-  expect(summariseTrips(await newDevice.readTrips())).toEqual(summariseTrips(expected.device.trips));
-});
+    await device.runSync();
+    const newDevice = await createSyncDevice(backend, account);
+    await newDevice.runSync();
+    const summarizeTrips = (trips) => trips.map(({ name, points }) => [name, points.map((point) => point.t)]);
+    expect(summarizeTrips(await newDevice.readTrips())).toEqual(summarizeTrips(expected.device.trips));
+  },
+);
 
 test('a track of release 1.0.1 gains its sections on the device and on the server', async () => {
   const { server, account, device, expected } = await loadRelease('1.0.1');
@@ -65,7 +68,7 @@ test('a track of release 1.0.1 gains its sections on the device and on the serve
 });
 
 test.each(RELEASES)(
-  'dirty rows and unanswered writes of release %s merge with later edits',
+  'dirty rows and unacknowledged writes of release %s merge with later edits',
   async (release) => {
     const { server, backend, account, device, expected } = await loadRelease(release);
     const { records } = expected.server;

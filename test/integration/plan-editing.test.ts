@@ -135,7 +135,7 @@ test('added nights move a later leg up to a seasonal closure, and then into it',
   await expect(routeWithNights(5)).rejects.toThrow(/Summit Road has a seasonal closure.*stop 4/);
 });
 
-test('after any edits, the rerouted plan equals one routed whole', async () => {
+test('after any edits, the incrementally rerouted plan equals a full reroute', async () => {
   const lat = fc.integer({ min: -339, max: -301 }).map((tenths) => tenths / 10 + 0.013);
   // A route thins adjoining camps by their distance from its start, and lists a station beside a stop on either leg.
   const summarizeRoute = ({ route }) => ({
@@ -244,7 +244,7 @@ test('undoes edits in reverse order, and not past a later change', async () => {
   expect(dates).toEqual(['2099-01-02', '2099-01-01', null]);
 });
 
-test('asks before straight legs replace an unsaved route that is being followed', async () => {
+test('requests confirmation before straight legs replace an unsaved route that is being followed', async () => {
   const plan = await routePlan([createStopAt(-34), createStopAt(-33)]);
   await saveFollowTarget(runtime, { kind: 'draft', plan });
   expect(await confirmUnroutedFollow(runtime, plan)).toBe(true);

@@ -9,7 +9,7 @@ import { expect } from 'vitest';
 
 const SPEED_MPS = 20;
 const TOLERANCE_M = 300;
-/** After lost fixes or a side trip, progress must be right again within this distance. */
+/** After lost fixes or a side trip, progress must be correct again within this distance. */
 const RECOVERY_DISTANCE_M = 2_000;
 /** Each shape lists indexes into four distinct stops. */
 const SHAPES = {
@@ -79,10 +79,10 @@ async function assertDrive({ shape, stops, stepM, noiseM, events }, routeStops) 
       continue;
     }
     if (kind === 'lost fixes') {
-      // A gap covers at most one stop: after a whole unobserved lap, nothing tells it from no lap.
+      // A gap covers at most one stop: a whole unobserved lap is indistinguishable from no lap.
       const limitM = course.stops.filter((stop) => stop.alongM > alongM)[1]?.alongM ?? course.lengthM;
       const lostM = Math.max(0, Math.min(10 * distanceM, limitM - alongM - 2 * RECOVERY_DISTANCE_M));
-      // Nor can a gap that ends where it began be told from being parked.
+      // A gap that ends where it began is likewise indistinguishable from being parked.
       if (measureDistanceM(point, getCoursePoint(course, alongM + lostM)) < 500) continue;
       alongM += lostM;
       t += (lostM / SPEED_MPS) * 1000;

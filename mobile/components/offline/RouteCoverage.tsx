@@ -5,17 +5,13 @@ import { type CellId, CORRIDOR_RADIUS_M } from '@saltbush/core/offline/cells';
 import { describeStorageShortfall } from '@saltbush/core/offline/download-plan';
 import type { OfflineRegion } from '@saltbush/core/offline/region';
 import { findPendingRegion } from '@saltbush/core/offline/route-coverage';
-import { splitRegion } from '@saltbush/core/offline/split-region';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useConnectivity } from '../../lib/runtime/use-connectivity';
-import { fetchManifest } from '../../lib/offline/download-planner';
-import { addRegion, queueRegion } from '../../lib/offline/region-actions';
+import { useDownloadCorridor, useQueueRegion } from '../../lib/offline/queries';
 import { useDownloadEstimate } from '../../lib/offline/use-download-estimate';
 import { useFreeStorage } from '../../lib/offline/use-free-storage';
 import { useRegions } from '../../lib/offline/use-regions';
 import { useRouteCoverage } from '../../lib/offline/use-route-coverage';
-import { useRuntime } from '../../lib/runtime/context';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -47,18 +43,11 @@ export function RouteCoverageBadge({ lines }: Props): ReactElement | null {
 }
 
 function CorridorDownloadButton({ name, cells }: { name: string; cells: CellId[] }): ReactElement {
-  const runtime = useRuntime();
   const { isOnline } = useConnectivity();
   const scope = { tilesetIds: CORRIDOR_TILESET_IDS, cells };
   const estimate = useDownloadEstimate(scope).data;
   const shortfall = describeStorageShortfall(estimate?.missingBytes ?? 0, useFreeStorage() ?? Infinity);
-  const download = useMutation({
-    async mutationFn() {
-      const manifest = estimate?.manifest ?? (await fetchManifest(runtime, scope));
-      for (const part of splitRegion({ ...scope, name, productId: 'touring' }, manifest))
-        await addRegion(runtime, part, part.sizeBytes);
-    },
-  });
+  const download = useDownloadCorridor(name, scope, estimate?.manifest);
   const sizeCaption = estimate
     ? `About ${formatBytes(estimate.missingBytes)} to download`
     : 'Touring map with terrain';
@@ -81,8 +70,7 @@ function CorridorDownloadButton({ name, cells }: { name: string; cells: CellId[]
 }
 
 function CorridorProgress({ region }: { region: OfflineRegion }): ReactElement {
-  const runtime = useRuntime();
-  const retry = useMutation({ mutationFn: () => queueRegion(runtime, region.id) });
+  const retry = useQueueRegion(region.id);
   return (
     <>
       <RegionProgress region={region} />

@@ -2,7 +2,7 @@ import { formatDate } from '@saltbush/core/format/dates';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import type { GalleryPhoto } from '../../lib/photos/gallery-photo';
-import { useDeletePhoto } from '../../lib/photos/use-delete-photo';
+import { useDeletePhoto } from '../../lib/photos/queries';
 import { createThemedStyles } from '../../lib/theme/theme';
 import { RADII, SPACING } from '../../lib/theme/tokens';
 import { StatusBadge } from '../submissions/StatusBadge';

@@ -9,8 +9,7 @@ import {
   isOwnTripPhoto,
   toImageSource,
 } from '../../lib/photos/gallery-photo';
-import { useDeletePhoto } from '../../lib/photos/use-delete-photo';
-import { useDownloadedPhoto } from '../../lib/photos/use-downloaded-photo';
+import { useDeletePhoto, useDownloadedPhoto } from '../../lib/photos/queries';
 import { useRuntime } from '../../lib/runtime/context';
 import type { PublicSubmission } from '../../lib/submissions/queries';
 import { useTheme } from '../../lib/theme/theme';

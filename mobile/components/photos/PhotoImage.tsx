@@ -2,7 +2,7 @@ import type { PhotoSize } from '@saltbush/core/api/photos';
 import { Image } from 'expo-image';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDownloadedPhoto } from '../../lib/photos/use-downloaded-photo';
+import { useDownloadedPhoto } from '../../lib/photos/queries';
 import { useConnectivity } from '../../lib/runtime/use-connectivity';
 import { useSession } from '../../lib/auth/use-session';
 import { type GalleryPhoto, getImageRequest, toImageSource } from '../../lib/photos/gallery-photo';

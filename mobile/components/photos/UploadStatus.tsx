@@ -1,13 +1,11 @@
 import { formatCount } from '@saltbush/core/format/units';
-import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useConnectivity } from '../../lib/runtime/use-connectivity';
 import { useSession } from '../../lib/auth/use-session';
 import type { GalleryPhoto } from '../../lib/photos/gallery-photo';
-import { setUploadError } from '../../lib/photos/repository';
-import { PHOTO_STORAGE_ERROR, resumePhotoUploads, uploadQueuedPhotos } from '../../lib/photos/upload-queue';
-import { useRuntime } from '../../lib/runtime/context';
+import { useRetryUploads } from '../../lib/photos/queries';
+import { PHOTO_STORAGE_ERROR } from '../../lib/photos/upload-queue';
 import { useSetting } from '../../lib/settings/use-setting';
 import { Column } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
@@ -15,19 +13,12 @@ import { ProgressBar } from '../ui/ProgressBar';
 
 /** The upload progress of those `photos` that the server does not have yet, with a retry action. */
 export function UploadStatus({ photos }: { photos: readonly GalleryPhoto[] }): ReactElement | null {
-  const runtime = useRuntime();
   const { token, lastUser } = useSession();
   const router = useRouter();
   const { isOnline } = useConnectivity();
   const { value: storageError } = useSetting(PHOTO_STORAGE_ERROR);
   const failedPhotos = photos.filter(({ uploadError }) => uploadError);
-  const { mutate: retryUploads } = useMutation({
-    async mutationFn() {
-      for (const { id } of failedPhotos) await setUploadError(runtime.database, id, null);
-      await resumePhotoUploads(runtime);
-      await uploadQueuedPhotos(runtime);
-    },
-  });
+  const { mutate: retryUploads } = useRetryUploads(failedPhotos);
   const queuedCount = photos.filter(({ remoteKey }) => !remoteKey).length;
   const [batchSize, setBatchSize] = useState(queuedCount);
   if (queuedCount > batchSize || (queuedCount === 0 && batchSize > 0)) setBatchSize(queuedCount);

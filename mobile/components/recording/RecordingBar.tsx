@@ -16,14 +16,14 @@ import { Touchable } from '../ui/Touchable';
 /** From this duration the figures are too long for a small phone at full size. */
 const COMPACT_DURATION_S = 3_600;
 
-interface FigureProps {
+interface StatisticProps {
   value: string;
   label: string;
   isCompact: boolean;
   isLive?: boolean;
 }
 
-function Figure({ value, label, isCompact, isLive }: FigureProps): ReactElement {
+function Statistic({ value, label, isCompact, isLive }: StatisticProps): ReactElement {
   return (
     <Column style={styles.figure}>
       <Text
@@ -62,22 +62,28 @@ export function useOpenControls(
   };
 }
 
-function Figures({ session, hidesSpeed }: { session: RecordingSession; hidesSpeed?: boolean }): ReactElement {
+function Statistics({
+  session,
+  hidesSpeed,
+}: {
+  session: RecordingSession;
+  hidesSpeed?: boolean;
+}): ReactElement {
   const { distanceM, durationS, speedMps } = useLiveFigures(session);
   const isCompact = durationS >= COMPACT_DURATION_S;
   const { label, onPress } = useOpenControls(session, distanceM);
   const statusLabel = TRIP_STATE_BADGES[session.status].label;
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.figures}>
-      <Figure
+      <Statistic
         isCompact={isCompact}
         value={formatElapsedTime(durationS)}
         label={statusLabel}
         isLive={session.status === 'recording'}
       />
-      <Figure isCompact={isCompact} value={formatDistance(distanceM)} label="Distance" />
+      <Statistic isCompact={isCompact} value={formatDistance(distanceM)} label="Distance" />
       {!hidesSpeed && (
-        <Figure
+        <Statistic
           isCompact={isCompact}
           value={speedMps === null ? '–' : toSpeedQuantity(speedMps).value}
           label="km/h"
@@ -97,7 +103,7 @@ export function RecordingBar({ hidesSpeed }: { hidesSpeed?: boolean }): ReactEle
   const isPaused = session.status === 'paused';
   return (
     <Row style={[floatingStyles.surface, styles.bar]}>
-      <Figures session={session} hidesSpeed={hidesSpeed} />
+      <Statistics session={session} hidesSpeed={hidesSpeed} />
       <IconButton
         icon={isPaused ? 'play' : 'pause'}
         label={isPaused ? 'Resume' : 'Pause'}

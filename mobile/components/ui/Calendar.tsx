@@ -15,7 +15,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const WEEKDAY_LABELS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
-/** Always six rows, so that the month buttons stay under the thumb. */
+/** Always six rows, so that the month buttons do not move between months. */
 const WEEK_INDEXES = [0, 1, 2, 3, 4, 5];
 
 interface Props {

@@ -1,6 +1,9 @@
+import type { DownloadScope, ManifestEntry } from '@saltbush/core/api/offline';
 import type { OfflineRegion, RegionRequest } from '@saltbush/core/offline/region';
+import { splitRegion } from '@saltbush/core/offline/split-region';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useRuntime } from '../runtime/context';
+import { fetchManifest } from './download-planner';
 import {
   addRegion,
   cancelDownload,
@@ -20,6 +23,22 @@ export function useAddRegion(
 ): Mutation {
   const runtime = useRuntime();
   return useMutation({ mutationFn: () => addRegion(runtime, request, estimatedBytes), onSuccess });
+}
+
+/** Queues `scope` as one Touring region, or as several when it exceeds the size limit. */
+export function useDownloadCorridor(
+  name: string,
+  scope: DownloadScope,
+  knownManifest?: ManifestEntry[],
+): Mutation {
+  const runtime = useRuntime();
+  return useMutation({
+    async mutationFn() {
+      const manifest = knownManifest ?? (await fetchManifest(runtime, scope));
+      for (const part of splitRegion({ ...scope, name, productId: 'touring' }, manifest))
+        await addRegion(runtime, part, part.sizeBytes);
+    },
+  });
 }
 
 export function useQueueRegion(id: string): Mutation {

@@ -67,7 +67,7 @@ export const { sendItems: uploadQueuedPhotos } = defineQueue<StoredPhoto>({
     deleted ? markDeletionSynced(database, id) : setUploadError(database, id, message),
 });
 
-/** Continues paused uploads if the server now has space. It asks first, so that no photo is sent only to be refused. */
+/** Resumes paused uploads if the server now has space. It checks first, so that no photo is uploaded only to be rejected. */
 export async function resumePhotoUploads(runtime: Runtime): Promise<void> {
   const { api, database } = runtime;
   if (!(await readSetting(database, PHOTO_STORAGE_ERROR))) return;

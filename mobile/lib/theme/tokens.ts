@@ -18,13 +18,13 @@ export const FONT_FAMILIES = {
   condensedBold: 'BarlowCondensed-Bold',
 } as const;
 
-/** How far the system's text size may enlarge text, by the room that it has to grow. */
+/** The maximum font scale, by the space available to the text. */
 export const MAX_FONT_SCALES = { body: 1.8, heading: 1.3, control: 1.3, compact: 1.15 } as const;
 
 export const TYPOGRAPHY = {
-  /** The one leading figure of a dash-mounted tablet. */
+  /** The primary number on a dash-mounted tablet. */
   dashboard: { fontFamily: FONT_FAMILIES.condensedBold, fontSize: 112, lineHeight: 120 },
-  /** Figures read at arm's length while driving. */
+  /** Numbers that must be legible at arm's length while driving. */
   hero: { fontFamily: FONT_FAMILIES.condensedBold, fontSize: 56, lineHeight: 62 },
   figure: { fontFamily: FONT_FAMILIES.condensedBold, fontSize: 48, lineHeight: 52 },
   display: { fontFamily: FONT_FAMILIES.condensedBold, fontSize: 36, lineHeight: 42 },

@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { LiveFigureTiles } from '../../components/recording/LiveFigureTiles';
+import { LiveStatisticsTiles } from '../../components/recording/LiveStatisticsTiles';
 import { useRecordingProblem, useRecordingWarnings } from '../../components/recording/use-recording-notices';
 import { TRIP_STATE_BADGES } from '../../components/trips/trip-states';
 import { Badge } from '../../components/ui/Badge';
@@ -74,7 +74,7 @@ function ActiveRecording({ session, isStopping, onStop }: ActiveRecordingProps):
     >
       <Column gap="sm" style={{ flexGrow: 1 }}>
         {problem && <Notice {...problem} />}
-        <LiveFigureTiles session={session} />
+        <LiveStatisticsTiles session={session} />
         <RecordingActions tripId={session.tripId} />
         {warnings.map((warning) => (
           <Notice key={warning.message} {...warning} />

@@ -24,7 +24,7 @@ export function DayRow({ day, lines, usesDevice, trailing, onPress }: DayRowProp
   const placeName = usePlaceName(day.end, { usesDevice });
   const dayLines = useMemo(() => selectDayLines(day, lines), [day, lines]);
   const hasDriven = day.lineIndexes.length > 0;
-  const figures = hasDriven
+  const statisticsText = hasDriven
     ? `${formatDistance(day.distanceM)} · ${formatDuration(day.movingDurationS)} moving`
     : 'No travel';
   // A place away from any town is an offset: "Ended 42 km NE of Hawker".
@@ -36,7 +36,7 @@ export function DayRow({ day, lines, usesDevice, trailing, onPress }: DayRowProp
   return (
     <ListRow
       title={formatDayLabel(day)}
-      subtitle={[figures, ending].filter(Boolean).join('\n')}
+      subtitle={[statisticsText, ending].filter(Boolean).join('\n')}
       leading={<TripThumbnail lines={dayLines} kind="recording" emptyIcon={{ material: 'tent' }} />}
       trailing={trailing}
       minHeight={84}

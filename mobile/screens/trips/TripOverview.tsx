@@ -37,7 +37,7 @@ export function TripOverview({
   const { plan, plannedLines, track, namedLines } = geometry;
   const { data: waypoints } = useWaypoints(trip.id);
   const hasTrack = track.statistics.pointCount > 0;
-  // On a trip that has other content, the invitation to plan comes last.
+  // On a trip that has other content, the empty plan section comes last.
   const isPlanFirst = plan !== null || (!hasTrack && namedLines.length === 0);
   return (
     <>

@@ -1,14 +1,10 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { formatCount } from '@saltbush/core/format/units';
 import type { StorageContext } from '../context';
 import { HttpError } from '../http/errors';
 import { decrementRequestCount, deleteExpiredRows, incrementRequestCount } from './repository';
 
 const WINDOW_MS = 3_600_000;
-
-function hashSubject(subject: string): string {
-  return createHash('sha256').update(subject).digest('hex');
-}
 
 /** Counts one request for `subject` and throws 429 past `maxPerHour`. The count is shared by all processes. */
 export async function enforceHourlyLimit(
@@ -19,7 +15,7 @@ export async function enforceHourlyLimit(
   const now = getTime();
   const { requestCount, expiresAt } = await incrementRequestCount(
     database,
-    hashSubject(subject),
+    hash('sha256', subject),
     WINDOW_MS,
     now,
   );
@@ -35,7 +31,7 @@ export async function enforceHourlyLimit(
 
 /** Reverses one count of `enforceHourlyLimit`, for a request that had no effect. */
 export async function refundHourlyLimit({ database }: StorageContext, subject: string): Promise<void> {
-  await decrementRequestCount(database, hashSubject(subject));
+  await decrementRequestCount(database, hash('sha256', subject));
 }
 
 export async function purgeExpiredRateLimits({ database, getTime }: StorageContext): Promise<void> {

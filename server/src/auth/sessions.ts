@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import { ACCOUNT_DELETED_CODE, type User } from '@saltbush/core/api/account';
 import { DAY_MS } from '@saltbush/core/format/dates';
 import type { FastifyRequest } from 'fastify';
@@ -20,12 +20,8 @@ const RENEWAL_INTERVAL_MS = 60_000;
 
 type RequestHeaders = Pick<FastifyRequest, 'headers'>;
 
-function hashToken(token: string): string {
-  return createHash('sha256').update(token).digest('hex');
-}
-
 function readTokenHash({ headers }: RequestHeaders): string | null {
-  return headers.authorization ? hashToken(headers.authorization.replace(/^Bearer +/i, '')) : null;
+  return headers.authorization ? hash('sha256', headers.authorization.replace(/^Bearer +/i, '')) : null;
 }
 
 function getExpiryCutoff(now: Date): string {
@@ -35,7 +31,11 @@ function getExpiryCutoff(now: Date): string {
 /** Returns the new session's token. Only its hash is stored. */
 export async function createSession({ database, getTime }: StorageContext, userId: string): Promise<string> {
   const token = randomBytes(32).toString('base64url');
-  await insertSession(database, { tokenHash: hashToken(token), userId, lastUsedAt: getTime().toISOString() });
+  await insertSession(database, {
+    tokenHash: hash('sha256', token),
+    userId,
+    lastUsedAt: getTime().toISOString(),
+  });
   return token;
 }
 

@@ -23,7 +23,7 @@ describe('profiles', () => {
     ['onroad', 'drives 10 times further to avoid a 4WD track', 'trackShortcut', 'Detour'],
     ['onroad', 'prefers bitumen that is 1.3 times longer than gravel', 'gravelShortcut', 'Detour'],
     ['onroad', 'takes gravel when bitumen is 3 times longer', 'distantBitumen', 'Direct'],
-  ])('%s %s', async (profile, _behaviour, networkName, expectedName) => {
+  ])('%s %s', async (profile, _description, networkName, expectedName) => {
     const route = await getRoute(NETWORKS[networkName](WEST_TO_EAST), { profile });
     expect(listNames(route)).toEqual(['West', expectedName, 'East']);
   });
@@ -131,7 +131,7 @@ describe.each(['onroad', 'offroad'])('access, %s', (profile) => {
   });
 });
 
-test('moves a stop that cannot be left out of a one-way dead end', async () => {
+test('moves a stop out of a one-way dead end that has no exit', async () => {
   const route = await getRoute(NETWORKS.twoTowns('401,1 400,-1 402,2'));
   expect(listNames(route)).not.toContain('Dead End');
   expect(route.warnings).toMatchObject([
@@ -185,8 +185,8 @@ describe('unusual requests', () => {
     [0, 0],
     [-90, 180],
   ])('names a stop at %d,%d that is far from any road', async (lat, lon) => {
-    const refusal = await getRefusal([...NETWORKS.desert('0,0 9,0'), { lat, lon, label: 'Ocean' }]);
-    expect(refusal).toMatchObject({
+    const routeError = await getRefusal([...NETWORKS.desert('0,0 9,0'), { lat, lon, label: 'Ocean' }]);
+    expect(routeError).toMatchObject({
       code: 'no_route',
       stopIndex: 2,
       message: expect.stringContaining('stop 3 (Ocean)'),
@@ -194,19 +194,19 @@ describe('unusual requests', () => {
   });
 
   test('names a stop on an island that no ferry reaches', async () => {
-    const refusal = await getRefusal([...NETWORKS.ferry('0,0'), ...NETWORKS.reports('0,0')]);
-    expect(refusal).toMatchObject({ code: 'no_route', stopIndex: 0 });
+    const routeError = await getRefusal([...NETWORKS.ferry('0,0'), ...NETWORKS.reports('0,0')]);
+    expect(routeError).toMatchObject({ code: 'no_route', stopIndex: 0 });
   });
 
   const repeatStops = (points, count) =>
     Array.from({ length: count }, (_value, index) => NETWORKS.desert(points)[index % 2]);
 
-  test('routes 300 stops, and refuses 301 naming the limit', async () => {
+  test('routes 300 stops, and rejects 301 naming the limit', async () => {
     expect((await getRoute(repeatStops('0,0 40,0', 300))).distanceM).toBeCloseTo(299 * 40_000, -5);
     expect((await getRefusal(repeatStops('0,0 40,0', 301), {}, 400)).message).toContain('300 stops');
   });
 
-  test('routes 24,975 km, and refuses 25,025 km naming the limit', async () => {
+  test('routes 24,975 km, and rejects 25,025 km naming the limit', async () => {
     expect((await getRoute(repeatStops('86,0 375,-50', 50))).distanceM).toBeCloseTo(24_975_000, -4);
     expect(await getRefusal(repeatStops('86,0 376,-50', 50))).toMatchObject({
       code: 'route_too_long',
@@ -215,7 +215,7 @@ describe('unusual requests', () => {
   });
 
   test.each([{ profile: 'walking' }, { departureDate: '2027-02-30' }, { stops: [{ lat: -30, lon: 130 }] }])(
-    'refuses %j',
+    'rejects %j',
     async (options) => {
       expect(await getRefusal(NETWORKS.desert('0,0 9,0'), options, 400)).toMatchObject({
         code: 'invalid_request',
@@ -223,7 +223,7 @@ describe('unusual requests', () => {
     },
   );
 
-  test('answers 429 beyond the queue limit, then recovers', async () => {
+  test('returns 429 beyond the queue limit, then recovers', async () => {
     const stops = NETWORKS.desert('0,0 9,0');
     const responses = await Promise.all(
       Array.from({ length: MAX_PENDING_ROUTES + 5 }, () => postRoute(stops)),

@@ -12,7 +12,7 @@ interface WorkerPoolOptions {
   moduleUrl: URL;
   maxThreadCount: number;
   tasksPerThread: number;
-  /** Lifts HEAP_LIMITS. */
+  /** Disables HEAP_LIMITS. */
   hasLargeHeap?: boolean;
 }
 

@@ -237,7 +237,8 @@ export class GraphFile {
     const columns = COLUMN_NAMES.map((name, index) => {
       const lengthIndex = row + CELL_FIELDS.length + index;
       let start = 0;
-      for (let earlier = lengthIndex - rowLength; earlier > 0; earlier -= rowLength) start += table[earlier]!;
+      for (let earlierIndex = lengthIndex - rowLength; earlierIndex > 0; earlierIndex -= rowLength)
+        start += table[earlierIndex]!;
       return [
         name,
         this.columns.at(index - COLUMN_NAMES.length)!.subarray(start, start + table[lengthIndex]!),

@@ -16,7 +16,7 @@ import { listSpans, type Stroke } from './strokes';
 
 const MIN_PROFILE_LENGTH_M = { named: 300, unnamed: 1_000 };
 /** The main line of a dual carriageway is half of its length. A smaller share would misrepresent the track. */
-const MIN_MAIN_LINE_SHARE = 0.4;
+const MIN_MAIN_LINE_FRACTION = 0.4;
 const CAMP_RADIUS_M = 1_000;
 const ELEVATION_INTERVAL_M = 200;
 const MAX_ELEVATION_INTERVAL_COUNT = 80;
@@ -34,7 +34,7 @@ interface Surroundings {
   camps: PointIndex<Camp>;
 }
 
-/** What lies behind the start of `arc`, which points into the main line of its track. */
+/** Describes the track end at the start of `arc`, which points into the main line of its track. */
 function describeEnd(
   { network, openEdges, firstZooms }: RoadHierarchy,
   towns: PointIndex<Town>,
@@ -108,7 +108,7 @@ function encodeSteeringPoints(points: Point[], lengthM: number): string {
   );
 }
 
-/** The longest unbroken open part of each track that merits a profile. */
+/** The longest unbroken open part of each track that qualifies for a profile. */
 function listMainLines({ network, openEdges, strokes }: RoadHierarchy): [NetworkTrack, Stroke][] {
   const mainLines = new Map<NetworkTrack, { arcs: Stroke; lengthM: number; openLengthM: number }>();
   const getMinLengthM = ({ name }: NetworkTrack): number =>
@@ -128,7 +128,7 @@ function listMainLines({ network, openEdges, strokes }: RoadHierarchy): [Network
   const isStreet = (arc: number): boolean =>
     network.ways[arc >> 1]!.isUrban && network.ways[arc >> 1]!.surface === 'sealed';
   return [...mainLines].flatMap(([track, { arcs, lengthM, openLengthM }]): [NetworkTrack, Stroke][] =>
-    lengthM >= Math.max(getMinLengthM(track), openLengthM * MIN_MAIN_LINE_SHARE) && !arcs.every(isStreet)
+    lengthM >= Math.max(getMinLengthM(track), openLengthM * MIN_MAIN_LINE_FRACTION) && !arcs.every(isStreet)
       ? [[track, arcs]]
       : [],
   );

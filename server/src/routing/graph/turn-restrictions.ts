@@ -14,7 +14,7 @@ function findRestrictionKind(tags: OsmTags): 'no' | 'only' | null {
 }
 
 /** The drivable arc sequences that a relation describes: the last of `from`, all of `via`, and the first of `to`. */
-function listManoeuvres(
+function listManeuvers(
   graph: RoadGraph,
   arcsByWay: ReadonlyMap<number, number[]>,
   { members, tags }: TurnRestriction,
@@ -31,7 +31,7 @@ function listManoeuvres(
     arcs.filter((arc) => graph.getStartNode(arc) === graph.getStartNode(previous ^ 1));
   const isUTurn = Object.values(tags).some((value) => value.endsWith('_u_turn'));
 
-  const extendManoeuvre = (arcs: number[]): number[][] => {
+  const extendManeuver = (arcs: number[]): number[][] => {
     const last = arcs.at(-1)!;
     const isPastVia =
       viaNode === graph.getStartNode(last ^ 1) ||
@@ -47,9 +47,9 @@ function listManoeuvres(
       .filter((arc) =>
         arcs.every((earlier) => graph.getStartNode(earlier ^ 1) !== graph.getStartNode(arc ^ 1)),
       )
-      .flatMap((arc) => extendManoeuvre([...arcs, arc]));
+      .flatMap((arc) => extendManeuver([...arcs, arc]));
   };
-  return fromArcs.flatMap((arc) => extendManoeuvre([arc]));
+  return fromArcs.flatMap((arc) => extendManeuver([arc]));
 }
 
 /** An `only` restriction prohibits every departure from its manoeuvres. */
@@ -66,14 +66,14 @@ function listBannedSequences(
   );
   return restrictions.flatMap((restriction) => {
     const kind = findRestrictionKind(restriction.tags);
-    const manoeuvres = kind ? listManoeuvres(graph, arcsByWay, restriction) : [];
-    if (kind === 'no') return manoeuvres;
-    return manoeuvres
+    const maneuvers = kind ? listManeuvers(graph, arcsByWay, restriction) : [];
+    if (kind === 'no') return maneuvers;
+    return maneuvers
       .flatMap((arcs) => arcs.slice(1).map((_arc, index) => arcs.slice(0, index + 1)))
       .flatMap((prefix) =>
         adjacency.listArcs(adjacency.endNodes[prefix.at(-1)!]!).map((arc) => [...prefix, arc]),
       )
-      .filter((sequence) => !manoeuvres.some((arcs) => sequence.every((arc, index) => arc === arcs[index])));
+      .filter((sequence) => !maneuvers.some((arcs) => sequence.every((arc, index) => arc === arcs[index])));
   });
 }
 

@@ -11,7 +11,7 @@ const UNKNOWN = { value: '–' };
 /** A longer value does not fit half of a small phone's width at the largest size. */
 const MAX_HERO_LENGTH = 4;
 
-export function LiveFigureTiles({ session }: { session: RecordingSession }): ReactElement {
+export function LiveStatisticsTiles({ session }: { session: RecordingSession }): ReactElement {
   const { distanceM, durationS, speedMps, elevationM } = useLiveFigures(session);
   const isWide = useIsWideLayout();
   const distance = toDistanceQuantity(distanceM);
