@@ -49,8 +49,10 @@ test('a closure reported offline is sent, approved, and then shown offline', asy
     body: { decision: 'approve', revision },
   });
 
-  // The map stays closed, so only the region's refresh, which ends with a manifest check, can bring the closure.
+  // The map stays closed, so only the background refreshes can bring the closure and the report's status.
+  await page.goto('about:blank');
   await Promise.all([page.waitForResponse('**/offline/manifest'), page.goto('account')]);
+  await page.waitForLoadState('networkidle');
   await restartOffline(page);
   await openTrack(page, MORALANA, 'Moralana Scenic Drive');
   await expectRenderedFeature(page, { trackName: 'Moralana Scenic Drive', condition: 'closed' });

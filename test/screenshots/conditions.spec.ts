@@ -37,8 +37,13 @@ test('conditions', async ({ page, backend }) => {
   await clickMapAt(page, CLOSED_SECTION);
   await expect(getVisibleText(page, 'Official: Sample Roads Authority')).toBeVisible();
   await captureScreen(page, 'conditions-official');
-  await getButton(page, 'Expand sheet').click();
-  await page.getByRole('button', { name: /^Report a hazard here/ }).click();
+});
+
+test('report here', async ({ page, backend }) => {
+  await page.goto('account');
+  await signIn(page, backend, 'moderator@saltbush.test');
+  await openTab(page, 'Map');
+  await getButton(page, 'Report here').click();
   await captureScreen(page, 'conditions-report-here', { allSizes: true });
   await getButton(page, 'Add a note or photo').click();
   await page.getByRole('radio', { name: 'Tree down' }).click();

@@ -80,7 +80,7 @@ export function describeExtent(condition: RoadCondition): string {
       if (condition.hazard && condition.effect === 'closed') return 'Impassable at one spot';
       return condition.isPassable ? 'One spot, passable' : 'One spot';
     case 'station':
-      return 'Not counted as a fuel stop';
+      return 'Not a fuel stop now';
     case 'unmatched':
       return 'Not on a mapped road';
   }

@@ -6,7 +6,7 @@ import type { RestrictionExtent, RoadRestriction } from '../routing/engine/routi
 import { decodeTrackLines } from '../tracks/track-geometry';
 
 /** A condition on no mapped road warns the routes that pass within this distance. */
-const NEARBY_RADIUS_M = 300;
+export const NEARBY_RADIUS_M = 300;
 const MAX_SAMPLES_PER_LINE = 200;
 
 type RestrictingCondition = Pick<RoadCondition, 'id' | 'extent' | 'effect' | 'trackIds' | 'lat' | 'lon'> &

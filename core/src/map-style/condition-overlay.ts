@@ -129,7 +129,7 @@ export function createConditionOverlays(conditions: readonly RoadCondition[], no
       shapes.push(createPoint({ trackId: id, symbolMinZoom: getSpanZoom(entry) }));
     } else {
       const symbolMinZoom = Math.min(getSpanZoom(entry), MARKER_MIN_ZOOMS[condition]);
-      const title = getConditionTitle(entry);
+      const title = [extent === 'unmatched' && roadName, getConditionTitle(entry)].filter(Boolean).join(': ');
       markers.push(createPoint({ conditionId: id, title, symbolMinZoom, isStation: extent === 'station' }));
     }
   }

@@ -1,15 +1,11 @@
-import type { RoadCondition } from '@saltbush/core/api/conditions';
 import type { Route, RouteRequest } from '@saltbush/core/api/routing';
-import { toRoadRestrictions } from '@saltbush/core/conditions/restrictions';
 import { getRoadFilePath } from '@saltbush/core/offline/chunk-ids';
 import { RouteError } from '@saltbush/core/routing/engine/route-error';
 import { createRouter, type Router } from '@saltbush/core/routing/engine/router';
 import { type RoadRestriction, toServicePois } from '@saltbush/core/routing/engine/routing-data';
-import { startTimeSlice } from '@saltbush/core/scheduling/time-slice';
 import { ApiError } from '../api/errors';
 import { listOwnConditions } from '../conditions/reports';
 import { CLOSURES_UPDATED_SETTING, readPublishedConditions } from '../conditions/repository';
-import type { SqlExecutor } from '../database/database';
 import { readBackboneStatus } from '../offline/backbone';
 import { listServicePois } from '../pois/offline-store';
 import { defineSingleton, type Runtime } from '../runtime/runtime';
@@ -22,23 +18,6 @@ const getRouterCache = defineSingleton(({ database }) => {
   return routersByBackboneState;
 });
 
-const restrictionLists = new WeakMap<RoadCondition[], RoadRestriction[]>();
-
-/** Returns the same array until the conditions change, so that the router keeps its index. */
-async function listRestrictions(executor: SqlExecutor): Promise<RoadRestriction[]> {
-  const { conditions } = await readPublishedConditions(executor);
-  const cached = restrictionLists.get(conditions);
-  if (cached) return cached;
-  const slice = startTimeSlice();
-  const restrictions: RoadRestriction[] = [];
-  for (const condition of conditions) {
-    restrictions.push(...toRoadRestrictions(condition));
-    if (slice.isExpired()) await slice.yieldToEventLoop();
-  }
-  restrictionLists.set(conditions, restrictions);
-  return restrictions;
-}
-
 async function getRouter(runtime: Runtime): Promise<Router> {
   const { database, services } = runtime;
   const hasBackbone = (await readBackboneStatus(database)).isInstalled;
@@ -48,7 +27,7 @@ async function getRouter(runtime: Runtime): Promise<Router> {
     createRouter({
       hasBackbone,
       readGraphFile: (fileId) => services.chunkStorage.readFile(getRoadFilePath(fileId)),
-      listRestrictions: () => listRestrictions(database),
+      listConditions: async () => (await readPublishedConditions(database)).conditions,
       listServices: async (cells) => (await listServicePois(database, cells)).flatMap(toServicePois),
     });
   cache.set(hasBackbone, router);

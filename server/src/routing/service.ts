@@ -1,6 +1,5 @@
 import { deserialize, serialize } from 'node:v8';
 import type { RouteRequest } from '@saltbush/core/api/routing';
-import { toRoadRestrictions } from '@saltbush/core/conditions/restrictions';
 import { mergeEditedServices, type ServicePoi } from '@saltbush/core/routing/engine/routing-data';
 import { LRUCache } from 'lru-cache';
 import { getConditionSnapshot } from '../conditions/snapshot';
@@ -58,12 +57,12 @@ export async function calculateRoute(
   const abortFlag = new Int32Array(new SharedArrayBuffer(Int32Array.BYTES_PER_ELEMENT));
   signal.addEventListener('abort', () => Atomics.store(abortFlag, 0, 1));
   const [map, editRevision] = await Promise.all([requireMapVersion(context), readEditRevision(database)]);
-  const { revision, conditions } = await getConditionSnapshot(database, map);
+  const published = await getConditionSnapshot(database, map);
   const getSnapshot = (name: string, readValue: () => Promise<unknown>): Promise<Snapshot> =>
     snapshots.forceFetch(`${map.directory}:${name}`, { context: readValue });
-  const [fileIds, restrictions, services] = await Promise.all([
+  const [fileIds, conditions, services] = await Promise.all([
     getSnapshot('files', () => readFileIds(map)),
-    getSnapshot(`restrictions:${revision}`, async () => conditions.flatMap(toRoadRestrictions)),
+    getSnapshot(`conditions:${published.revision}`, async () => published.conditions),
     getSnapshot(`services:${editRevision}`, async () => {
       const mapped = await getSnapshot('mappedServices', () => listServicePois(database, map));
       return mergeEditedServices(
@@ -78,7 +77,7 @@ export async function calculateRoute(
     nowMs,
     map,
     fileIds,
-    restrictions,
+    conditions,
     services,
     abortFlag,
   });

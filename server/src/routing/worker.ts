@@ -1,10 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import { deserialize } from 'node:v8';
+import type { RoadCondition } from '@saltbush/core/api/conditions';
 import type { RouteRequest } from '@saltbush/core/api/routing';
 import { type CellId, getPointCell } from '@saltbush/core/offline/cells';
 import { RouteError } from '@saltbush/core/routing/engine/route-error';
 import { createRouter, type Router } from '@saltbush/core/routing/engine/router';
-import type { RoadRestriction, ServicePoi } from '@saltbush/core/routing/engine/routing-data';
+import type { ServicePoi } from '@saltbush/core/routing/engine/routing-data';
 import type { MapVersion } from '../map-data/versions';
 import { readElevationProfile } from './elevation-profile';
 import { getGraphFilePath } from './graph-files';
@@ -22,7 +23,7 @@ export interface RouteTask {
   nowMs: number;
   map: MapVersion;
   fileIds: Snapshot;
-  restrictions: Snapshot;
+  conditions: Snapshot;
   services: Snapshot;
   /** Shared memory, whose one element becomes 1 when the client disconnects. */
   abortFlag: Int32Array;
@@ -42,7 +43,7 @@ function createSnapshotReader<Value, Result>(
   };
 }
 
-const readRestrictions = createSnapshotReader((restrictions: RoadRestriction[]) => restrictions);
+const readConditions = createSnapshotReader((conditions: RoadCondition[]) => conditions);
 
 const readServicesByCell = createSnapshotReader((pois: ServicePoi[]) => {
   const poisByCell = new Map<CellId, ServicePoi[]>();
@@ -64,8 +65,8 @@ const openMap = createSnapshotReader(
           hasBackbone: true,
           readGraphFile: async (id) =>
             fileIds.has(id) ? readFile(getGraphFilePath(firstTask.map, id)) : null,
-          listRestrictions: async (): Promise<RoadRestriction[]> =>
-            readRestrictions(state.task.restrictions, state.task),
+          listConditions: async (): Promise<RoadCondition[]> =>
+            readConditions(state.task.conditions, state.task),
           async listServices(cellIds): Promise<ServicePoi[]> {
             const poisByCell = readServicesByCell(state.task.services, state.task);
             return cellIds.flatMap((cellId) => poisByCell.get(cellId) ?? []);

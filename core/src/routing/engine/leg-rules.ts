@@ -11,7 +11,7 @@ import { getRoadName } from '../segments';
 import { AVOIDED_COST_PER_M, getProfileCostPerM } from './costs';
 import type { GraphCell } from './graph-cell';
 import type { RoadRecord } from './graph-format';
-import type { RestrictionIndex, RestrictionMatch } from './restriction-index';
+import type { MatchIndex, RestrictionMatch } from './restriction-index';
 import type { RoadRestriction } from './routing-data';
 
 /** A drive along `edge` between two distances from its start. `fromM` exceeds `toM` against its direction. */
@@ -38,7 +38,7 @@ export class LegRules {
 
   constructor(
     private readonly request: RouteRequest,
-    private readonly indexes: readonly RestrictionIndex[],
+    private readonly indexes: readonly MatchIndex[],
     readonly profile: RouteProfile,
     /** `YYYY-MM-DD` */
     readonly date: string,
@@ -67,16 +67,21 @@ export class LegRules {
   /** True when nothing can close `edge` on any date. It allocates nothing, because it runs for each searched arc. */
   isUnrestricted(cell: GraphCell, edge: number): boolean {
     for (let index = 0; index < this.indexes.length; index++) {
-      if (this.indexes[index]!.listMatches(cell, edge).length > 0) return false;
+      if (this.indexes[index]!.listSearchMatches(cell, edge).length > 0) return false;
     }
     return cell.getRecord(edge).hazards.length === 0;
   }
 
-  /** The restrictions in force on any part of `traversal`. */
-  listMatches({ cell, edge, fromM, toM }: Traversal): RestrictionMatch[] {
-    if (this.isUnrestricted(cell, edge)) return [];
-    return this.indexes
-      .flatMap((index) => index.listMatches(cell, edge))
+  /** The restrictions in force on any part of `traversal`, which is on a found path unless `isSearching`. */
+  listMatches({ cell, edge, fromM, toM }: Traversal, isSearching = false): RestrictionMatch[] {
+    const matches: RestrictionMatch[] = [];
+    for (let position = 0; position < this.indexes.length; position++) {
+      const index = this.indexes[position]!;
+      const found = isSearching ? index.listSearchMatches(cell, edge) : index.listPathMatches(cell, edge);
+      if (found.length > 0) matches.push(...found);
+    }
+    if (matches.length === 0) return matches;
+    return matches
       .filter((match) => match.fromM < Math.max(fromM, toM) && match.toM > Math.min(fromM, toM))
       .filter((match) => match.direction * (toM - fromM) >= 0 && this.isInForce(match.restriction));
   }
@@ -115,7 +120,7 @@ export class LegRules {
     });
   }
 
-  listEmptyStations(): RestrictionIndex['stations'] {
+  listEmptyStations(): MatchIndex['stations'] {
     return this.indexes.flatMap(({ stations }) =>
       stations.filter(({ restriction }) => this.isInForce(restriction)),
     );
@@ -123,7 +128,7 @@ export class LegRules {
 
   /** The cost that closures and avoided stretches add to `traversal`; Infinity when it is closed. */
   getRestrictionCost(traversal: Traversal): number {
-    const matches = this.listMatches(traversal);
+    const matches = this.listMatches(traversal, true);
     if (this.findClosure(traversal, matches)?.isAllowed === false) return Infinity;
     if (matches.length === 0) return 0;
     const [startM, endM] = [
@@ -182,7 +187,7 @@ export class LegRules {
 
 export function listLegRules(
   request: RouteRequest,
-  indexes: readonly RestrictionIndex[],
+  indexes: readonly MatchIndex[],
   nowMs: number,
 ): LegRules[] {
   return listLegDates(request, nowMs).map(

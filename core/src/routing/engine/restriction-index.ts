@@ -35,21 +35,32 @@ export interface RestrictionMatch {
   direction: number;
 }
 
-const NO_MATCHES: readonly RestrictionMatch[] = [];
+export interface MatchIndex {
+  readonly stations: (ExtentOf<'station'> & { restriction: RoadRestriction })[];
+  /** At least the matches that can change the cost of `edge`, as far as they are known. */
+  listSearchMatches: (cell: GraphCell, edge: number) => readonly RestrictionMatch[];
+  /** Every match of `edge`. Later searches know them too. */
+  listPathMatches: (cell: GraphCell, edge: number) => readonly RestrictionMatch[];
+}
+
+export const NO_MATCHES: readonly RestrictionMatch[] = [];
 
 /** The position of a point restriction, or one line of a section. */
-class RestrictionGeometry {
+export class RestrictionGeometry {
   private steps: { index: Flatbush; distancesM: number[] } | undefined;
   private readonly endPoints = new WeakMap<GraphCell, EdgePoint[]>();
-  readonly radiusM: number;
+  private readonly radiusM: number;
+  /** Includes the tolerance. */
+  readonly bbox: Bbox;
 
   constructor(
     private readonly restriction: RoadRestriction,
     private readonly extent: ExtentOf<'point' | 'section'>,
-    readonly line: readonly Position[],
+    private readonly line: readonly Position[],
   ) {
     this.radiusM =
       extent.kind === 'point' ? (extent.radiusM ?? MATCH_TOLERANCES.pointM) : MATCH_TOLERANCES.endM;
+    this.bbox = padBbox(computeBbox(line)!, this.radiusM);
   }
 
   isNear(bbox: Bbox): boolean {
@@ -165,6 +176,14 @@ class RestrictionGeometry {
   }
 }
 
+export function listGeometries(restriction: RoadRestriction): RestrictionGeometry[] {
+  const { extent } = restriction;
+  if (extent.kind === 'track' || extent.kind === 'station') return [];
+  const lines =
+    extent.kind === 'point' ? [[extent.position]] : extent.lines.filter((line) => line.length >= 2);
+  return lines.map((line) => new RestrictionGeometry(restriction, extent, line));
+}
+
 interface CellMatches {
   /** By block. */
   geometries: (RestrictionGeometry[] | undefined)[];
@@ -172,8 +191,8 @@ interface CellMatches {
 }
 
 /** Matches restrictions to an edge lazily, when a search first reaches it, so those far from a route are never evaluated. */
-export class RestrictionIndex {
-  readonly stations: (ExtentOf<'station'> & { restriction: RoadRestriction })[] = [];
+export class RestrictionIndex implements MatchIndex {
+  readonly stations: MatchIndex['stations'] = [];
   private readonly trackMatches = new Map<number, RestrictionMatch[]>();
   private readonly geometries: RestrictionGeometry[] = [];
   private geometryIndex: Flatbush | null = null;
@@ -187,15 +206,16 @@ export class RestrictionIndex {
     }
     if (index.geometries.length === 0) return index;
     index.geometryIndex = new Flatbush(index.geometries.length);
-    for (const { line, radiusM } of index.geometries) {
-      index.geometryIndex.add(...padBbox(computeBbox(line)!, radiusM));
-      if (slice.isExpired()) await slice.yieldToEventLoop();
-    }
+    for (const { bbox } of index.geometries) index.geometryIndex.add(...bbox);
     index.geometryIndex.finish();
     return index;
   }
 
-  listMatches(cell: GraphCell, edge: number): readonly RestrictionMatch[] {
+  listSearchMatches(cell: GraphCell, edge: number): readonly RestrictionMatch[] {
+    return this.listPathMatches(cell, edge);
+  }
+
+  listPathMatches(cell: GraphCell, edge: number): readonly RestrictionMatch[] {
     const trackMatches = this.trackMatches.get(cell.columns.edgeTracks[edge]!) ?? NO_MATCHES;
     if (this.geometryIndex === null) return trackMatches;
     let cached = this.cellMatches.get(cell);
@@ -204,7 +224,7 @@ export class RestrictionIndex {
       this.cellMatches.set(cell, cached);
     }
     const block = Math.floor(edge / BLOCK_EDGE_COUNT);
-    const geometries = (cached.geometries[block] ??= this.listGeometries(cell.getBlockBbox(block)));
+    const geometries = (cached.geometries[block] ??= this.searchGeometries(cell.getBlockBbox(block)));
     if (geometries.length === 0) return trackMatches;
     let matches = cached.byEdge.get(edge);
     if (!matches) {
@@ -214,7 +234,7 @@ export class RestrictionIndex {
     return matches;
   }
 
-  private listGeometries(bbox: Bbox): RestrictionGeometry[] {
+  private searchGeometries(bbox: Bbox): RestrictionGeometry[] {
     return this.geometryIndex!.search(...bbox)
       .sort((first, second) => first - second)
       .map((index) => this.geometries[index]!)
@@ -233,8 +253,6 @@ export class RestrictionIndex {
         this.trackMatches.set(track, [...(this.trackMatches.get(track) ?? []), match]);
       return;
     }
-    const lines =
-      extent.kind === 'point' ? [[extent.position]] : extent.lines.filter((line) => line.length >= 2);
-    for (const line of lines) this.geometries.push(new RestrictionGeometry(restriction, extent, line));
+    this.geometries.push(...listGeometries(restriction));
   }
 }

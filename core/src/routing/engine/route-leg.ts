@@ -12,6 +12,8 @@ import { listServicePasses, type ServicePass } from './services';
 import type { SnappedStop } from './snap-stops';
 import { type PathPiece, readStretches, splitPath, type Stretch } from './stretches';
 
+const MAX_DETOUR_SEARCH_COUNT = 20;
+
 /** Plain data that depends only on the leg's ends and rules, and not on its index in a route. */
 export interface RoutedLeg extends Pick<DrivenLeg, 'date' | 'avoidedClosures'> {
   /** The stops' positions on the road network. */
@@ -104,7 +106,16 @@ export async function routeLeg(
   const directPieces = await findPieces();
   if (!directPieces && !job.data.hasBackbone) return null;
   const obstacles = await findObstacles(job, directPieces ?? [], rules);
-  const pieces = obstacles.points.length > 0 ? await findPieces(obstacles.points) : directPieces;
+  let pieces = directPieces;
+  // A detour can reveal a closure of a track that has another id in this map, which the next search then avoids.
+  for (let isBlocked = obstacles.points.length > 0, searchCount = 0; isBlocked; searchCount++) {
+    pieces = searchCount < MAX_DETOUR_SEARCH_COUNT ? await findPieces(obstacles.points) : null;
+    isBlocked = Boolean(
+      pieces?.some(
+        (piece) => piece.matches.length > 0 && rules.findClosure(piece, piece.matches)?.isAllowed === false,
+      ),
+    );
+  }
   if (!pieces) throw createRefusal(job, legIndex + 1, obstacles);
   const stretches = await readStretches(job, pieces, rules);
   return {

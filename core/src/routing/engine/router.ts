@@ -1,3 +1,4 @@
+import type { RoadCondition } from '../../api/conditions';
 import { LIMITS } from '../../api/limits';
 import type { AvoidedStretch, RouteRequest, RouteResponse } from '../../api/routing';
 import { toRoadRestrictions } from '../../conditions/restrictions';
@@ -9,9 +10,10 @@ import { decodeTrackLines } from '../../tracks/track-geometry';
 import { isLegRequested } from '../plan';
 import { sumDistanceM } from '../segments';
 import { assembleRoute } from './assemble-route';
+import { ConditionIndex } from './condition-index';
 import { GraphStore } from './graph-store';
 import { listLegRules } from './leg-rules';
-import { RestrictionIndex } from './restriction-index';
+import { type MatchIndex, RestrictionIndex } from './restriction-index';
 import { RouteError } from './route-error';
 import type { RouteJob } from './route-job';
 import { type RoutedLeg, routeLeg } from './route-leg';
@@ -79,17 +81,16 @@ async function routeLegs(job: RouteJob): Promise<RoutedLeg[]> {
 /** A router keeps up to `maxCacheBytes` of graph files, so replace it when the files of `data` change. */
 export function createRouter(data: RoutingData, maxCacheBytes = DEFAULT_CACHE_BYTES): Router {
   const store = new GraphStore(data.readGraphFile, maxCacheBytes);
-  const sharedIndexes = new WeakMap<readonly RoadRestriction[], RestrictionIndex>();
+  const sharedIndexes = new WeakMap<readonly RoadCondition[], ConditionIndex>();
 
   async function startJob(
     request: RouteRequest,
     { nowMs, signal, restrictions = [] }: RoutingOptions,
   ): Promise<RouteJob> {
-    const sharedRestrictions = await data.listRestrictions();
+    const conditions = await data.listConditions();
     const slice = startCancellableSlice(signal);
-    const sharedIndex =
-      sharedIndexes.get(sharedRestrictions) ?? (await RestrictionIndex.create(sharedRestrictions, slice));
-    sharedIndexes.set(sharedRestrictions, sharedIndex);
+    const sharedIndex = sharedIndexes.get(conditions) ?? new ConditionIndex(conditions);
+    sharedIndexes.set(conditions, sharedIndex);
     const ownRestrictions = [
       ...restrictions,
       ...(request.avoidedStretches ?? []).map(toAvoidedRestriction),
@@ -97,7 +98,7 @@ export function createRouter(data: RoutingData, maxCacheBytes = DEFAULT_CACHE_BY
         toRoadRestrictions({ ...condition, isOwn: true }),
       ),
     ];
-    const indexes = [sharedIndex];
+    const indexes: MatchIndex[] = [sharedIndex];
     if (ownRestrictions.length > 0) indexes.push(await RestrictionIndex.create(ownRestrictions, slice));
     return { request, nowMs, data, store, slice, legRules: listLegRules(request, indexes, nowMs) };
   }

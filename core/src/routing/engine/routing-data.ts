@@ -62,7 +62,7 @@ export interface RoutingData {
   /** True when every backbone file is present, so that a missing file means a region without roads. */
   hasBackbone: boolean;
   /** Nationwide. Returning the same array while nothing has changed lets the router reuse its index. */
-  listRestrictions: () => Promise<readonly RoadRestriction[]>;
+  listConditions: () => Promise<readonly RoadCondition[]>;
   /** The public services located in `cells`. Called for each leg and never cached. */
   listServices: (cells: readonly CellId[]) => Promise<readonly ServicePoi[]>;
 }
@@ -71,7 +71,7 @@ export interface RoutingOptions {
   nowMs: number;
   /** Checked after each time slice. An aborted calculation rejects with the RouteError `request_cancelled`. */
   signal?: { readonly aborted: boolean };
-  /** Apply to this request only, in addition to those of `RoutingData`. */
+  /** Apply to this request only, in addition to the conditions of `RoutingData`. */
   restrictions?: readonly RoadRestriction[];
   /** Marks a leg whose roads are not downloaded as `isUnrouted`, unless that is every leg. */
   allowsUnroutedLegs?: boolean;

@@ -9,7 +9,7 @@ export const CONDITION_PARTITIONS_MIGRATION = `
     json_remove(conditionJson, '$.trackId', '$.trackName', '$.condition', '$.aliasIds'),
     '$.id', trackId, '$.authority', NULL, '$.extent', 'track', '$.effect', conditionJson ->> 'condition',
     '$.roadName', conditionJson ->> 'trackName', '$.trackIds', json(aliasIdsJson)
-  ))) FROM trackConditions;
+  ))) FROM trackConditions HAVING count(*) > 0;
   DROP TABLE trackConditions;
 
   INSERT INTO ownSubmissions (ownerId, kind, id, poiId, recordJson)

@@ -1,12 +1,12 @@
 import { createRouter } from '@saltbush/core/routing/engine/router';
 import { readGraphFile } from '../graph-files';
 
-/** A router on the graph files of `map`, without restrictions or services unless `overrides` supplies them. */
+/** A router on the graph files of `map`, without conditions or services unless `overrides` supplies them. */
 export function createMapRouter(map, overrides) {
   return createRouter({
     hasBackbone: true,
     readGraphFile: (id) => readGraphFile(map, id),
-    listRestrictions: async () => [],
+    listConditions: async () => [],
     listServices: async () => [],
     ...overrides,
   });
