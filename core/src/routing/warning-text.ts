@@ -14,7 +14,7 @@ import { formatDate } from '../format/dates';
 import { formatCount, formatDistance, formatDuration } from '../format/units';
 import type { Preference } from '../roads/preferences';
 import { formatDateRange, isAnnualRange } from '../roads/seasonal-access';
-import { listStopNumbers } from './plan-days';
+import { hasNights, listStopNumbers } from './plan-days';
 import { sumDistanceM } from './segments';
 
 const LISTED_NAME_COUNT = 3;
@@ -125,16 +125,17 @@ function describeCaution(warning: RouteWarning, observedOn: string, nowMs: numbe
 function describeClosedDates(
   { roadName, openDayCount, drivingTimeS }: RouteWarning,
   closedDates: DateRange,
+  stops: LabelledStops,
 ): WarningText {
   const message = `${roadName} is closed from ${formatDateRange(closedDates)}${isAnnualRange(closedDates) ? ' each year' : ''}.`;
   if (!openDayCount || !drivingTimeS) return { title: 'Seasonal closure', message };
   return {
     title: 'May close before you get through',
-    message: `${message} That starts ${formatCount(openDayCount, 'day')} after you leave, and it takes ${formatDuration(drivingTimeS)} of driving to get past it.`,
+    message: `${message} That starts ${formatCount(openDayCount, 'day')} after ${hasNights(stops) ? 'the day you plan to drive it' : 'you leave'}, and it takes ${formatDuration(drivingTimeS)} of driving to get past it.`,
   };
 }
 
-function describeRoadWarning(warning: RouteWarning, nowMs: number): WarningText | null {
+function describeRoadWarning(warning: RouteWarning, { stops, nowMs }: WordingContext): WarningText | null {
   const { code, roadName, observedOn, closedDates, condition } = warning;
   switch (code) {
     case 'closure_ignored':
@@ -150,7 +151,7 @@ function describeRoadWarning(warning: RouteWarning, nowMs: number): WarningText 
     case 'caution':
       return observedOn ? describeCaution(warning, observedOn, nowMs) : null;
     case 'seasonal_closure':
-      if (closedDates) return describeClosedDates(warning, closedDates);
+      if (closedDates) return describeClosedDates(warning, closedDates, stops);
       return condition
         ? {
             title: 'Restricted at times',
@@ -213,7 +214,7 @@ function describeSummary({ code, kind }: RouteWarning, roads: readonly WarningRo
 function describeParameters(warning: RouteWarning, { stops, nowMs }: WordingContext): WarningText | null {
   const { code, roads, roadName, stopIndex, distanceM } = warning;
   if (roads) return describeSummary(warning, roads);
-  if (roadName) return describeRoadWarning(warning, nowMs);
+  if (roadName) return describeRoadWarning(warning, { stops, nowMs });
   if (stopIndex === undefined || !distanceM) return null;
   const distance = formatDistance(distanceM);
   const stop = describeStop(stops, stopIndex);
