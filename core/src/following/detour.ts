@@ -36,7 +36,7 @@ export type RoutedChange = CourseChange & { plan: Plan };
 /** Rejects when there is no route. */
 export type RouteBetween = (from: RouteStop, to: RouteStop) => Promise<Plan>;
 
-type Traveller = Pick<Progress, 'alongM' | 'point'>;
+type TravellerPosition = Pick<Progress, 'alongM' | 'point'>;
 
 /** The last of the leading vertices of `line` that lie on `span`. `line` starts at `startM` of the course. */
 async function traceOverlap(
@@ -67,9 +67,9 @@ function createStopAt(course: Course, alongM: number): RouteStop {
  * A way round `obstacle` that keeps every stop outside it, reduced to the part that differs from the course.
  * With `isRetracing` it returns to the course as soon as it can, and otherwise takes the best way to the next stop.
  */
-export async function findWayRound(
+export async function findObstacleDetour(
   course: Course,
-  traveller: Traveller,
+  traveller: TravellerPosition,
   obstacle: CourseSpan,
   isRetracing: boolean,
   routeBetween: RouteBetween,
@@ -106,7 +106,7 @@ export async function findWayRound(
 }
 
 /** From off the course to its nearest point or to the next stop, ending where it first joins the course for good. */
-export async function findWayToCourse(
+export async function findRejoinDetour(
   course: Course,
   { alongM, point, nextStopIndex, nextStop }: Progress,
   target: 'route' | 'stop',
@@ -127,7 +127,7 @@ export async function findWayToCourse(
 /** Removes `stop`, which is not the destination, with any road that is driven only to reach it and return. */
 export async function createSkip(
   course: Course,
-  traveller: Traveller,
+  traveller: TravellerPosition,
   stop: CourseStop,
 ): Promise<CourseChange> {
   const followingStop = course.stops.slice(course.stops.indexOf(stop) + 1).find(isNamedStop)!;

@@ -23,7 +23,7 @@ import { Section } from '../ui/Section';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { SkeletonRows } from '../ui/Skeleton';
 import { AheadRow } from './AheadRow';
-import { ARRIVAL_CLOCK_INTERVAL_MS } from './guidance-figures';
+import { ARRIVAL_CLOCK_INTERVAL_MS } from './guidance-metrics';
 
 /** From this long before sunset, the dialog opens on camps. */
 const CAMP_SEARCH_LEAD_MS = 5 * 3_600_000;

@@ -9,7 +9,7 @@ import { CategoryIcon, IconTile } from '../ui/IconTile';
 import { Column } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
-import { MAX_ARRIVAL_DURATION_S } from './guidance-figures';
+import { MAX_ARRIVAL_DURATION_S } from './guidance-metrics';
 
 /** A service nearer than this is beside the road. */
 const MIN_STATED_OFFSET_M = 500;

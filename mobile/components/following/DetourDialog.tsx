@@ -49,7 +49,7 @@ function DetourSearch({
   onClose,
 }: SearchProps): ReactElement {
   const { data: detour, error, isPending, refetch } = useDetour(request);
-  const { mutate: decide } = useDetourDecision(onClose);
+  const { mutate: submitDecision } = useDetourDecision(onClose);
   const { mutate: runAction } = useFollowerAction(onClose);
   const { nextStop, destination } = progress;
 
@@ -102,7 +102,7 @@ function DetourSearch({
             variant={detour || isPending ? 'outlined' : 'filled'}
             isLarge
             fill
-            onPress={() => decide({ detour: null, reportPoint })}
+            onPress={() => submitDecision({ detour: null, reportPoint })}
           />
           {detour && (
             <Button
@@ -110,7 +110,7 @@ function DetourSearch({
               variant="filled"
               isLarge
               fill
-              onPress={() => decide({ detour, reportPoint })}
+              onPress={() => submitDecision({ detour, reportPoint })}
             />
           )}
         </>

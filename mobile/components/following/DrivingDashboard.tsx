@@ -12,13 +12,13 @@ import { Column, Row } from '../ui/Layout';
 import { ProgressBar } from '../ui/ProgressBar';
 import { AheadIcon, describeItem } from './AheadRow';
 import { AHEAD_ICON, FinishButton } from './DrivingPanel';
-import { useGuidanceFigures } from './guidance-figures';
-import { FigureCell, PanelButton, PanelText, QuantityText } from './PanelParts';
+import { useGuidanceMetrics } from './guidance-metrics';
+import { MetricCell, PanelButton, PanelText, QuantityText } from './PanelParts';
 
 const AHEAD_ROW_HEIGHT = 52;
 
-function NextStopFigures({ course, progress }: { course: Course; progress: Progress | null }): ReactElement {
-  const { stopName, hasArrived, distance, times, totals, legFraction } = useGuidanceFigures(course, progress);
+function NextStopMetrics({ course, progress }: { course: Course; progress: Progress | null }): ReactElement {
+  const { stopName, hasArrived, distance, times, totals, legFraction } = useGuidanceMetrics(course, progress);
   return (
     <Column gap="md">
       <View>
@@ -31,8 +31,8 @@ function NextStopFigures({ course, progress }: { course: Course; progress: Progr
           <>
             <QuantityText quantity={distance} variant="dashboard" unitVariant="display" />
             <Row gap="lg">
-              {times.map((figure) => (
-                <FigureCell key={figure.label} figure={figure} variant="hero" />
+              {times.map((metric) => (
+                <MetricCell key={metric.label} metric={metric} variant="hero" />
               ))}
             </Row>
           </>
@@ -93,7 +93,7 @@ export function DrivingDashboard({ recordButton }: { recordButton: ReactNode }):
   return (
     <Column fill gap="md" style={styles.dashboard}>
       {route ? (
-        <NextStopFigures course={route.course} progress={progress} />
+        <NextStopMetrics course={route.course} progress={progress} />
       ) : (
         <View>
           <PanelText variant="display">Ahead of you</PanelText>

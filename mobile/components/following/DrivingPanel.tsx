@@ -11,16 +11,16 @@ import { Icon, type IconName } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Touchable } from '../ui/Touchable';
-import { formatFuelLine, type GuidanceFigures, useGuidanceFigures } from './guidance-figures';
-import { FigureCell, PanelButton, PanelText, QuantityText } from './PanelParts';
+import { formatFuelLine, type GuidanceMetrics, useGuidanceMetrics } from './guidance-metrics';
+import { MetricCell, PanelButton, PanelText, QuantityText } from './PanelParts';
 
 export const AHEAD_ICON: IconName = { material: 'sign-direction' };
 
-/** The row of figures fits at full size within these limits. */
+/** The row of metrics fits at full size within these limits. */
 const FULL_SIZE_LIMITS = { minWidth: 385, maxCharacterCount: 14 };
 
 /** A single total leaves room for its time. */
-function formatTotals(totals: GuidanceFigures['totals']): string {
+function formatTotals(totals: GuidanceMetrics['totals']): string {
   const texts = totals.map(({ label, distanceM }) => `${label}: ${formatDistance(distanceM)}`);
   const durationS = totals.length === 1 && totals[0]?.durationS;
   return (durationS ? [...texts, formatDuration(durationS)] : texts).join(' · ');
@@ -40,9 +40,9 @@ interface Props {
 /** A phone's one panel for following and recording. */
 export function DrivingPanel({ course, progress, recordButton }: Props): ReactElement {
   const { openDialog } = useDrivingDialog();
-  const { stopName, hasArrived, distance, times, totals, legFraction } = useGuidanceFigures(course, progress);
+  const { stopName, hasArrived, distance, times, totals, legFraction } = useGuidanceMetrics(course, progress);
   const characterCount = times.reduce((sum, { value }) => sum + value.length, distance.value.length);
-  const isCrowded =
+  const isCompact =
     useWindowDimensions().width < FULL_SIZE_LIMITS.minWidth ||
     characterCount > FULL_SIZE_LIMITS.maxCharacterCount ||
     times.some(({ isWarning }) => isWarning);
@@ -57,7 +57,7 @@ export function DrivingPanel({ course, progress, recordButton }: Props): ReactEl
           <PanelText variant="subheading">{stopName}</PanelText>
           <Icon name="chevron-forward" size={16} color="onMapControlSecondary" />
         </Row>
-        <Row gap="sm" justify="space-between" style={styles.figures}>
+        <Row gap="sm" justify="space-between" style={styles.metrics}>
           {hasArrived ? (
             <PanelText variant="display" role="status">
               You’ve arrived
@@ -66,12 +66,12 @@ export function DrivingPanel({ course, progress, recordButton }: Props): ReactEl
             <>
               <QuantityText
                 quantity={distance}
-                variant={isCrowded ? 'display' : 'figure'}
+                variant={isCompact ? 'display' : 'figure'}
                 unitVariant="heading"
               />
               <Row gap="md">
-                {times.map((figure) => (
-                  <FigureCell key={figure.label} figure={figure} variant={isCrowded ? 'heading' : 'title'} />
+                {times.map((metric) => (
+                  <MetricCell key={metric.label} metric={metric} variant={isCompact ? 'heading' : 'title'} />
                 ))}
               </Row>
             </>
@@ -102,6 +102,6 @@ export function DrivingPanel({ course, progress, recordButton }: Props): ReactEl
 const styles = StyleSheet.create({
   panel: { paddingLeft: SPACING.lg, paddingRight: SPACING.md, paddingTop: 10, paddingBottom: SPACING.sm },
   summary: { flex: 1 },
-  figures: { height: 52, marginBottom: SPACING.xs },
+  metrics: { height: 52, marginBottom: SPACING.xs },
   totals: { marginTop: SPACING.xs },
 });

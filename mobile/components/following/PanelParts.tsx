@@ -8,7 +8,7 @@ import { useFloatingStyles } from '../ui/IconButton';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import type { Figure } from './guidance-figures';
+import type { Metric } from './guidance-metrics';
 
 type TextVariant = ComponentProps<typeof Text>['variant'];
 
@@ -48,11 +48,11 @@ export function QuantityText({
   );
 }
 
-export function FigureCell({
-  figure: { label, value, isWarning },
+export function MetricCell({
+  metric: { label, value, isWarning },
   variant,
 }: {
-  figure: Figure;
+  metric: Metric;
   variant: 'hero' | 'title' | 'heading';
 }): ReactElement {
   const isLarge = variant === 'hero';
@@ -61,7 +61,7 @@ export function FigureCell({
       <PanelText variant={variant} color={isWarning ? 'warning' : 'text'} maxFontSizeMultiplier={1}>
         {value}
       </PanelText>
-      <Row gap="xs" style={fixedStyles.figureLabel}>
+      <Row gap="xs" style={fixedStyles.metricLabel}>
         {isWarning && <Icon name="moon" size={isLarge ? 18 : 12} color="warning" />}
         <PanelText
           variant={isLarge ? 'subheading' : 'captionStrong'}
@@ -106,7 +106,7 @@ export function PanelButton({
   );
 }
 
-const fixedStyles = StyleSheet.create({ fixed: { flexShrink: 0 }, figureLabel: { marginTop: -2 } });
+const fixedStyles = StyleSheet.create({ fixed: { flexShrink: 0 }, metricLabel: { marginTop: -2 } });
 
 const useStyles = createThemedStyles((colors) => ({
   opaque: { backgroundColor: colors.drivingPanel },

@@ -3,8 +3,8 @@ import { type Course, type CourseSpan, isNamedStop, sliceCourseLine } from '@sal
 import {
   type RoutedChange,
   findFuelGapAcross,
-  findWayRound,
-  findWayToCourse,
+  findObstacleDetour,
+  findRejoinDetour,
   type RouteBetween,
 } from '@saltbush/core/following/detour';
 import { createAvoidedStretch } from '@saltbush/core/routing/avoided-stretches';
@@ -83,6 +83,25 @@ function createRouter(
   };
 }
 
+function ignoreRefusal(error: unknown): null {
+  if (error instanceof ApiError && error.status === 422) return null;
+  throw error;
+}
+
+async function findChange(
+  { route, progress }: Guidance,
+  request: DetourRequest,
+  routeBetween: RouteBetween,
+): Promise<RoutedChange | null> {
+  const { course, isReversed } = route;
+  if (request.kind === 'return')
+    return findRejoinDetour(course, progress, request.target, routeBetween).catch(ignoreRefusal);
+  const findAround = (isRetracing: boolean): Promise<RoutedChange | null> =>
+    findObstacleDetour(course, progress, request.span, isRetracing, routeBetween).catch(ignoreRefusal);
+  // The road just beyond the obstacle may be closed too.
+  return (isReversed || course.isRecorded ? await findAround(true) : null) ?? findAround(false);
+}
+
 /** Null when no mapped road offers a way. Rejects when the roads are neither downloaded nor reachable. */
 export async function findDetour(
   runtime: Runtime,
@@ -90,28 +109,22 @@ export async function findDetour(
   request: DetourRequest,
   signal?: AbortSignal,
 ): Promise<Detour | null> {
-  const { route, progress } = guidance;
+  const { route } = guidance;
   const { course } = route;
   const routeBetween = createRouter(runtime, guidance, request, signal);
-  try {
-    const change = await (request.kind === 'return'
-      ? findWayToCourse(course, progress, request.target, routeBetween)
-      : findWayRound(course, progress, request.span, route.isReversed || course.isRecorded, routeBetween));
-    const { course: changed, resumeM } = await applyChange(runtime.database, course, change);
-    return {
-      route,
-      change,
-      extraM: changed.lengthM - resumeM - (course.lengthM - change.span.startM),
-      extraS: changed.durationsS.at(-1)! - course.durationsS.at(-1)!,
-      fuelGap: findFuelGapAcross(changed, { startM: resumeM, endM: resumeM + getPlanDistanceM(change.plan) }),
-      missedStopNames: course.stops
-        .filter(
-          (stop) => isNamedStop(stop) && stop.alongM > change.span.startM && stop.alongM < change.span.endM,
-        )
-        .map(({ label }) => label),
-    };
-  } catch (error) {
-    if (error instanceof ApiError && error.status === 422) return null;
-    throw error;
-  }
+  const change = await findChange(guidance, request, routeBetween);
+  if (!change) return null;
+  const { course: changed, resumeM } = await applyChange(runtime.database, course, change);
+  return {
+    route,
+    change,
+    extraM: changed.lengthM - resumeM - (course.lengthM - change.span.startM),
+    extraS: changed.durationsS.at(-1)! - course.durationsS.at(-1)!,
+    fuelGap: findFuelGapAcross(changed, { startM: resumeM, endM: resumeM + getPlanDistanceM(change.plan) }),
+    missedStopNames: course.stops
+      .filter(
+        (stop) => isNamedStop(stop) && stop.alongM > change.span.startM && stop.alongM < change.span.endM,
+      )
+      .map(({ label }) => label),
+  };
 }

@@ -69,7 +69,7 @@ interface SessionUpdate {
   changes: StoredChange[];
 }
 
-function isWorthSaving(state: MatcherState, saved: MatcherState): boolean {
+function shouldSaveState(state: MatcherState, saved: MatcherState): boolean {
   return (
     state.passedStop?.index !== saved.passedStop?.index ||
     state.hasArrived !== saved.hasArrived ||
@@ -119,7 +119,7 @@ function createRouteFollower(runtime: Runtime): RouteFollower {
     if (!route || !matcher) return;
     const match = matcher.matchFix(fix);
     store.setState({ progress: computeProgress(route.course, match, fix) });
-    if (enqueue.activeCount + enqueue.pendingCount > 0 || !isWorthSaving(match.state, savedSession)) return;
+    if (enqueue.activeCount + enqueue.pendingCount > 0 || !shouldSaveState(match.state, savedSession)) return;
     savedSession = { ...match.state, isReversed: route.isReversed };
     // Guidance continues without this write; only the position after a restart depends on it.
     void writeSetting(database, SESSION_SETTING, savedSession).catch(console.warn);

@@ -16,27 +16,28 @@ import { useClock } from '../../lib/runtime/use-clock';
 export const ARRIVAL_CLOCK_INTERVAL_MS = 15_000;
 /** A longer drive is broken by a night, so it has no time of arrival. */
 export const MAX_ARRIVAL_DURATION_S = 14 * 3600;
+const AT_STATION_M = 150;
 
-export interface Figure {
+export interface Metric {
   label: string;
   value: string;
   isWarning?: boolean;
 }
 
-export interface GuidanceFigures {
+export interface GuidanceMetrics {
   stopName: string;
   /** The next stop is the destination and has been reached, or the traveller is at an overnight stop. */
   hasArrived: boolean;
   distance: Quantity;
   /** Arrival and sunset. An unrouted line has a bearing in place of an arrival. */
-  times: Figure[];
+  times: Metric[];
   /** The day's, when the trip continues beyond it, and then the trip's. */
   totals: (Drive & { label: string })[];
   /** How much of the way from the previous stop is driven, from 0 to 1. */
   legFraction: number;
 }
 
-function listTimes({ nextStop: { stop, durationS }, directBearingDeg }: Progress, nowMs: number): Figure[] {
+function listTimes({ nextStop: { stop, durationS }, directBearingDeg }: Progress, nowMs: number): Metric[] {
   if (durationS !== null && durationS > MAX_ARRIVAL_DURATION_S)
     return [{ label: 'Driving time', value: formatDuration(durationS) }];
   const arrival = estimateArrival(stop, durationS, nowMs);
@@ -58,7 +59,7 @@ function listTimes({ nextStop: { stop, durationS }, directBearingDeg }: Progress
   ];
 }
 
-export function useGuidanceFigures(course: Course, progress: Progress | null): GuidanceFigures {
+export function useGuidanceMetrics(course: Course, progress: Progress | null): GuidanceMetrics {
   const nowMs = useClock(ARRIVAL_CLOCK_INTERVAL_MS);
   if (!progress) {
     const totals = [{ label: 'Trip', distanceM: course.lengthM, durationS: null }];
@@ -88,6 +89,9 @@ export function useGuidanceFigures(course: Course, progress: Progress | null): G
 }
 
 export function formatFuelLine({ fuelAhead, fuelBehind }: Progress): string {
+  if (fuelAhead && fuelAhead.distanceM < AT_STATION_M) return `Fuel here at ${fuelAhead.name}`;
+  if (fuelBehind && fuelBehind.distanceM < AT_STATION_M)
+    return `Fuel here · ${fuelAhead ? `next ${formatDistance(fuelAhead.distanceM)} ahead` : 'none known ahead'}`;
   const ahead = fuelAhead ? `Fuel ${formatDistance(fuelAhead.distanceM)} ahead` : 'No fuel known ahead';
   return fuelBehind ? `${ahead} · ${formatDistance(fuelBehind.distanceM)} behind` : ahead;
 }
