@@ -22,6 +22,11 @@ test('centres a point between the top inset and the sheet', () => {
   ]);
 });
 
+test('puts a heading-up position 72% of the way down the uncovered area', () => {
+  const target = { center: { lat: -31.9, lon: 138.4 }, bearingDeg: 0, isTracking: true };
+  expect(projectToScreen(target.center, resolveCamera(target, SIZE, INSETS, null))).toEqual([200, 316]);
+});
+
 test('fits a tall bbox 36 points inside the uncovered area', () => {
   const camera = resolveCamera({ bbox: [138, -35, 139, -26] }, SIZE, INSETS, null);
   expect(projectToScreen({ lat: -26, lon: 138.5 }, camera)).toEqual([200, 136]);
