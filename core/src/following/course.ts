@@ -117,17 +117,20 @@ export function reverseCourse(course: Course): Course {
   };
 }
 
-/** The course as a route of one leg, whose road distances equal distances along the course. */
+/** The course as a route, whose road distances equal distances along the course. */
 export function toCourseRoute(course: Course): Route {
   const { lengthM, positions, isRecorded } = course;
   const segments: RouteSegment[] = [];
+  let legIndex = 0;
   function appendSegment({ startM, endM }: CourseSpan, segment?: RouteSegment): void {
     if (endM - startM <= EPSILON_M) return;
+    // Conditions are merged within a leg, so a closure on the way in and out must not enclose its stop.
+    while ((course.stops[legIndex + 1]?.alongM ?? Infinity) <= startM + EPSILON_M) legIndex++;
     const startIndex = findEdgePosition(course, startM + EPSILON_M).edgeIndex;
     segments.push({
       ...{ name: null, trackId: null, surface: 'unsealed', isSurfaceInferred: true, isFerry: false },
       ...segment,
-      legIndex: 0,
+      legIndex,
       distanceM: endM - startM,
       durationS: 0,
       startIndex,

@@ -10,6 +10,7 @@ const REFERENCE_ZOOM = 20;
 export const ARROW_LAYOUT: Extract<OverlayLayer, { type: 'symbol' }>['layout'] = {
   'text-field': '›',
   'text-font': [MAP_FONTS.bold],
+  'text-offset': [0, -0.09],
   'text-keep-upright': false,
   'text-allow-overlap': true,
   'text-ignore-placement': true,
