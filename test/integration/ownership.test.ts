@@ -1,11 +1,13 @@
+import { createDrive } from '@saltbush/core/testing/gps-simulation';
 import { deleteAccount, resolveDeletedAccount, signOut } from '@saltbush/mobile/lib/account/sign-out';
 import { listUnsyncedItems } from '@saltbush/mobile/lib/account/unsynced-items';
 import { revokeRetiredToken } from '@saltbush/mobile/lib/auth/retired-token';
 import { getRouteFollower } from '@saltbush/mobile/lib/following/route-follower';
 import { readCatalogue, saveEntitlements } from '@saltbush/mobile/lib/products/repository';
 import { updateProfile } from '@saltbush/mobile/lib/profile/repository';
+import { getRecorder } from '@saltbush/mobile/lib/recording/recorder';
 import { saveTripPlan } from '@saltbush/mobile/lib/routing/plan-repository';
-import { listClaimQuestions } from '@saltbush/mobile/lib/session/known-accounts';
+import { assertNoForeignRecording, listClaimQuestions } from '@saltbush/mobile/lib/session/known-accounts';
 import { updateWaypoint } from '@saltbush/mobile/lib/waypoints/repository';
 import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import {
@@ -96,6 +98,59 @@ describe('after Sign out', () => {
     expect(await device.readProfile()).toMatchObject({ home: SECOND_HOME, vehicle: 'Troopy' });
     expect((await readServerRecords(firstAccount)).home).toEqual(SECOND_HOME);
   });
+
+  test('an author blocked while signed out is added to the account’s blocked authors', async () => {
+    const authors = ['First', 'Second'].map((name) => ({ id: crypto.randomUUID(), name }));
+    await editProfile({ blockedAuthors: [authors[1]] });
+    await signOut(device.runtime, { removesData: false });
+    await editProfile({ blockedAuthors: [authors[0]] });
+    await signIn(firstAccount);
+    expect((await device.readProfile()).blockedAuthors).toEqual(authors);
+  });
+
+  test.each([false, true])(
+    'a recording continues through a restart and Stop, and syncs whole to its account only, with removesData %s',
+    async (removesData) => {
+      const recordingUpdates = { startUpdates: async () => undefined, stopUpdates: async () => undefined };
+      device.runtime.services.locationProvider = { recordingUpdates };
+      async function recordDrive(startTimeS) {
+        for (const fix of createDrive(startTimeS, 5)) {
+          device.advanceTime(1_000);
+          await getRecorder(device.runtime).handleFixes([{ ...fix, t: device.runtime.services.getTimeMs() }]);
+        }
+      }
+      const tripId = await device.createTrip('Recorded');
+      await getRecorder(device.runtime).startRecording(tripId);
+      await recordDrive(0);
+      await device.addWaypoint(tripId, 'Bore');
+      await device.addPhoto(tripId);
+      expect(await listUnsyncedItems(device.database, tripId)).toEqual([]);
+
+      await signOut(device.runtime, { removesData });
+      expect(await device.database.selectRows('SELECT id FROM trips')).toHaveLength(removesData ? 1 : 2);
+      await recordDrive(5);
+      await device.restart();
+      await getRecorder(device.runtime).restoreRecording();
+      await recordDrive(10);
+      await expect(assertNoForeignRecording(device.database, secondAccount.user.email)).rejects.toThrow(
+        'Stop the recording',
+      );
+      expect(await getRecorder(device.runtime).stopRecording()).toBe(tripId);
+
+      await signIn(secondAccount);
+      expect(await listTripNames()).toEqual([]);
+      await signOut(device.runtime, { removesData: true });
+      await signIn(firstAccount);
+      const [trip] = await device.readTrips();
+      expect(trip).toMatchObject({ state: 'completed', syncState: 'synced' });
+      expect(new Set(trip.points.map(({ lon }) => lon)).size).toBe(15);
+      expect(await readServerRecords(firstAccount)).toMatchObject({
+        trips: ['Recorded', 'Synced'],
+        waypoints: ['Bore'],
+        photoCount: 1,
+      });
+    },
+  );
 
   test('without a connection, the token is revoked at the next one', async () => {
     device.interceptor = failRequest;

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useSignOut, useUnsyncedItems } from '../../lib/account/queries';
+import { useActiveRecording } from '../../lib/recording/use-recording';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Dialog } from '../ui/Dialog';
@@ -8,9 +9,12 @@ import { Notice } from '../ui/Notice';
 import { SwitchRow } from '../ui/SwitchRow';
 
 export function SignOutDialog({ email, onClose }: { email: string; onClose: () => void }): ReactElement {
-  const { data: unsyncedItems = [], isSuccess } = useUnsyncedItems();
   const signOut = useSignOut();
   const [removesData, setRemovesData] = useState(false);
+  const recording = useActiveRecording();
+  const { data: allItems = [] } = useUnsyncedItems();
+  const { data: removableItems = [], isSuccess } = useUnsyncedItems(recording?.tripId);
+  const unsyncedItems = removesData ? removableItems : allItems;
   const losesData = removesData && unsyncedItems.length > 0;
   return (
     <Dialog
@@ -50,7 +54,11 @@ export function SignOutDialog({ email, onClose }: { email: string; onClose: () =
       <Card>
         <SwitchRow
           title="Remove my data"
-          subtitle="Erases it from this device only."
+          subtitle={
+            recording
+              ? 'Erases it from this device only. The trip being recorded stays, hidden, until you sign in again.'
+              : 'Erases it from this device only.'
+          }
           value={removesData}
           disabled={!isSuccess}
           onValueChange={setRemovesData}

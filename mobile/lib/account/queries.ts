@@ -4,11 +4,11 @@ import { useLocalQuery } from '../runtime/use-local-query';
 import { deleteAccount, resolveDeletedAccount, signOut } from './sign-out';
 import { listUnsyncedItems, UNSYNCED_TABLE_NAMES } from './unsynced-items';
 
-export function useUnsyncedItems(): UseQueryResult<string[]> {
+export function useUnsyncedItems(excludedTripId?: string): UseQueryResult<string[]> {
   return useLocalQuery({
-    queryKey: ['unsyncedItems'],
+    queryKey: ['unsyncedItems', excludedTripId],
     tableNames: UNSYNCED_TABLE_NAMES,
-    read: listUnsyncedItems,
+    read: (executor) => listUnsyncedItems(executor, excludedTripId),
   });
 }
 

@@ -1,8 +1,25 @@
 import { userSchema } from '@saltbush/core/api/account';
-import { deleteOwnedRows, LOCAL_OWNER_ID } from '../database/ownership';
+import type { SqlExecutor } from '../database/database';
+import { deleteOwnedRows, transferTrip } from '../database/ownership';
 import { releaseFollowing } from '../following/session';
 import { deleteOrphanedPhotoFiles } from '../photos/files';
 import type { Runtime } from '../runtime/runtime';
+
+/** Owns the trip being recorded, within the transaction that deletes the other rows of its account. */
+const RETAINED_OWNER_ID = 'retained';
+
+/** Keeps the paid maps and the trip being recorded, whose latest points the server never has. */
+async function removeAccountRows(transaction: SqlExecutor, ownerId: string): Promise<void> {
+  const recording = await transaction.selectRow<{ tripId: string }>(
+    'SELECT tripId FROM activeRecording WHERE ownerId = ?',
+    [ownerId],
+  );
+  if (!recording) return deleteOwnedRows(transaction, ownerId, ['entitlements']);
+  await transferTrip(transaction, recording.tripId, RETAINED_OWNER_ID);
+  // `assertNoForeignRecording` reads `knownAccounts`.
+  await deleteOwnedRows(transaction, ownerId, ['entitlements', 'knownAccounts']);
+  await transferTrip(transaction, recording.tripId, ownerId);
+}
 
 /** Hides the account's rows, or with `removesData` deletes them. Paid maps, a recording and following continue. */
 export async function signOut(runtime: Runtime, { removesData }: { removesData: boolean }): Promise<void> {
@@ -10,10 +27,7 @@ export async function signOut(runtime: Runtime, { removesData }: { removesData: 
   if (!lastUser) return;
   await runtime.session.endSession(async (transaction) => {
     await releaseFollowing(transaction);
-    if (!removesData) return;
-    // A recording whose trip is gone continues in a new one.
-    await transaction.runStatement('UPDATE activeRecording SET ownerId = ?', [LOCAL_OWNER_ID]);
-    await deleteOwnedRows(transaction, lastUser.id, ['entitlements']);
+    if (removesData) await removeAccountRows(transaction, lastUser.id);
   });
   if (removesData) await deleteOrphanedPhotoFiles(runtime);
 }

@@ -39,8 +39,8 @@ function describeTrip({ name, deleted, shareToken }: UnsyncedTrip): string {
   return deleted ? `Deleting “${name}”${shareToken ? ', whose link still works' : ''}` : `“${name}”`;
 }
 
-/** One line of text for each thing of the active account that the server does not have. */
-export async function listUnsyncedItems(executor: SqlExecutor): Promise<string[]> {
+/** One line of text for each item of the active account that the server lacks, except the trip `excludedTripId`. */
+export async function listUnsyncedItems(executor: SqlExecutor, excludedTripId = ''): Promise<string[]> {
   const countRows = async (tableName: string, condition: string): Promise<number> =>
     (
       await executor.selectRows(
@@ -48,9 +48,10 @@ export async function listUnsyncedItems(executor: SqlExecutor): Promise<string[]
       )
     ).length;
   const trips = await executor.selectRows<UnsyncedTrip>(
-    `SELECT name, deleted, shareToken FROM trips WHERE ownerId = ${ACTIVE_OWNER_SQL}
+    `SELECT name, deleted, shareToken FROM trips WHERE ownerId = ${ACTIVE_OWNER_SQL} AND id != ?
        AND (${formatNeedsPushSql('trips')} OR (NOT deleted AND id IN (SELECT tripId FROM ${PENDING_CONTENT_SQL})))
      ORDER BY deleted DESC, createdAt DESC`,
+    [excludedTripId],
   );
   const items = trips.map(describeTrip);
   for (const { noun, tableName, condition } of COUNTED_ROWS) {
