@@ -55,13 +55,16 @@ class Recorder {
   }
 
   /** At launch, continues an interrupted recording in a new segment. */
-  restoreRecording(): Promise<void> {
-    return this.runExclusively(async (session) => {
-      if (session) await this.saveOrDefer(endSegment(session, this.getTimeMs()));
-      const savedSession = this.store.getState();
-      if (savedSession) await this.loadTrack({ ...savedSession, lastFixTimeMs: this.getTimeMs() });
-      if (session?.status === 'recording') await this.updates.startUpdates();
-    });
+  async restoreRecording(): Promise<void> {
+    try {
+      await this.runExclusively(async (session) => {
+        const nowMs = this.getTimeMs();
+        if (session) await this.saveOrDefer({ ...endSegment(session, nowMs), lastFixTimeMs: nowMs });
+        if (session?.status === 'recording') await this.updates.startUpdates();
+      });
+    } finally {
+      await this.restoreTrack();
+    }
   }
 
   /** Resolves once the samples are committed. If that fails they stay in memory and are retried. */
@@ -160,6 +163,16 @@ class Recorder {
   private async loadTrack(session: RecordingSession): Promise<void> {
     const savedTrack = createLiveTrack(await readTrackSummary(this.runtime.database, session.tripId));
     this.store.setState({ ...session, track: extendLiveTrack(savedTrack, session.unsavedRuns) }, true);
+  }
+
+  private async restoreTrack(): Promise<void> {
+    const tripId = this.store.getState()?.tripId;
+    if (!tripId) return;
+    // The first read of a trip from release 1.0 builds its sections, and fixes must not queue behind that.
+    await readTrackSummary(this.runtime.database, tripId);
+    await this.runExclusively(async (session) => {
+      if (session) await this.loadTrack(session);
+    });
   }
 
   private async suspendSampling(
