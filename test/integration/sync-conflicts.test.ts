@@ -1,6 +1,7 @@
 import { DAY_MS } from '@saltbush/core/format/dates';
 import { insertSyncedRow } from '@saltbush/mobile/lib/database/synced-rows';
 import { listStoredPhotos } from '@saltbush/mobile/lib/photos/repository';
+import { updateProfile } from '@saltbush/mobile/lib/profile/repository';
 import {
   insertActiveRecording,
   readActiveRecording,
@@ -8,6 +9,7 @@ import {
 } from '@saltbush/mobile/lib/recording/repository';
 import { saveTripPlan } from '@saltbush/mobile/lib/routing/plan-repository';
 import { purgeDeletedRows } from '@saltbush/mobile/lib/sync/purge';
+import { endRemoteRecordings, saveGeneratedName } from '@saltbush/mobile/lib/trips/repository';
 import { updateWaypoint } from '@saltbush/mobile/lib/waypoints/repository';
 import { purgeDeletedRecords } from '@saltbush/server/sync/purge';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
@@ -152,6 +154,58 @@ test('a recording device that was silent for 31 days no longer holds a trip open
   await desk.runSync();
   expect(await desk.readTrips()).toMatchObject([{ state: 'completed' }]);
   expect(await syncAndReadTrips(phone, desk)).toMatchObject([{ state: 'recording' }]);
+});
+
+test('another device can complete the trip of a silent recording device, which reopens it on return', async () => {
+  await insertActiveRecording(phone.runtime, {}, tripId);
+  await syncInOrder(phone, desk);
+  await saveProgress(phone.runtime, { status: 'recording', sampler: {}, unsavedRuns: [createPoints(5)] });
+  await endRemoteRecordings(desk.database, tripId, desk.getTimestamp());
+  await desk.runSync();
+  expect(await desk.readTrips()).toMatchObject([{ state: 'completed' }]);
+  expect(await syncAndReadTrips(phone, desk)).toMatchObject([
+    { state: 'recording', points: createPoints(5) },
+  ]);
+});
+
+test.each(['desk', 'phone'])(
+  'a typed name wins over a later generated one with no conflict copy, when the %s syncs first',
+  async (firstDevice) => {
+    const id = await insertActiveRecording(phone.runtime, {});
+    await syncInOrder(phone, desk);
+    await desk.updateTrip(id, { name: 'Easter' });
+    phone.advanceTime(1_000);
+    await saveProgress(phone.runtime, { status: 'completed', sampler: {}, unsavedRuns: [] });
+    await saveGeneratedName(phone.database, id, 'Hawker to Wilpena', phone.getTimestamp());
+    const trips = await syncAndReadTrips(firstDevice === 'desk' ? desk : phone, desk, phone, desk);
+    expect(trips.map(({ name }) => name)).toEqual(['Easter', 'Flinders loop']);
+  },
+);
+
+test.each([{ note: 'Key under the drum' }, { deleted: true }])(
+  'the conflict copy of a waypoint that one device made private is private, after %o',
+  async (changes) => {
+    const id = await desk.addWaypoint(tripId, 'Secret camp');
+    await syncInOrder(desk, phone);
+    await updateWaypoint(phone.database, id, { note: 'Shady' }, MONDAY);
+    await updateWaypoint(desk.database, id, { ...changes, isPrivate: true }, TUESDAY);
+    const [{ waypoints }] = await syncAndReadTrips(desk, phone, desk);
+    expect(waypoints).toContainEqual(expect.objectContaining({ name: 'Secret camp (conflict copy)' }));
+    expect(waypoints.filter(({ isPrivate }) => !isPrivate)).toEqual([]);
+  },
+);
+
+test('authors blocked concurrently on two devices are both blocked, and a later unblock applies', async () => {
+  const authors = ['First', 'Second'].map((name) => ({ id: crypto.randomUUID(), name }));
+  await updateProfile(phone.database, { blockedAuthors: [authors[0]] }, MONDAY);
+  await updateProfile(desk.database, { blockedAuthors: [authors[1]] }, MONDAY);
+  await syncInOrder(desk, phone, desk);
+  expect((await desk.readProfile()).blockedAuthors).toEqual(authors);
+
+  await updateProfile(desk.database, { blockedAuthors: [authors[1]] }, TUESDAY);
+  await updateProfile(phone.database, { vehicle: 'Troopy' }, TUESDAY);
+  await syncInOrder(desk, phone);
+  expect((await phone.readProfile()).blockedAuthors).toEqual([authors[1]]);
 });
 
 test.each([0, 31])('a trip deleted %i days ago stays deleted when a stale device syncs', async (dayCount) => {

@@ -138,6 +138,29 @@ test('a private waypoint syncs with its type, and a share names it neither as a 
   );
 });
 
+test.each(['is deleted', 'belongs to another trip'])(
+  'a shared plan omits the name of a private waypoint that %s',
+  async (state) => {
+    const deleted = state === 'is deleted';
+    const { database, getTimestamp } = browserDevice;
+    const id = await browserDevice.addWaypoint(
+      deleted ? tripId : await browserDevice.createTrip('Other'),
+      'Secret',
+    );
+    await updateWaypoint(database, id, { isPrivate: true }, getTimestamp());
+    await browserDevice.runSync();
+    await updateWaypoint(database, id, { deleted }, getTimestamp());
+    const stops = [
+      createStop('point', offsetPoint(HAWKER, 9_000, 0), 'Grid'),
+      createStop('waypoint', HAWKER, 'Secret', id),
+    ];
+    await saveTripPlan(database, tripId, { ...createPlanOptions(stops), route: null }, getTimestamp());
+    const sharedTrip = await shareTrip();
+    expect(sharedTrip.plan.stops.map(({ label }) => label)).toEqual(['Grid', 'Private location']);
+    expect(sharedTrip.waypoints).toEqual([]);
+  },
+);
+
 test('Recently deleted lists a trip on every device for 30 days, and it is restored with its lines', async () => {
   await editLine(browserDevice, await addLine(21), { name: 'Old coach road' });
   await browserDevice.runSync();

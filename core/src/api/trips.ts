@@ -20,6 +20,8 @@ export const tripSchema = syncedRecordSchema.extend({
   name: recordNameSchema,
   notes: textSchema.max(LIMITS.tripNotesLength, 'Notes are limited to 100,000 characters'),
   state: z.enum(['planned', 'recording', 'paused', 'completed']),
+  /** When the owner last ended the recordings of other devices, as after losing a phone. */
+  recordingsEndedAt: timestampSchema.nullable().default(null),
   createdAt: timestampSchema,
 });
 export type Trip = z.infer<typeof tripSchema>;

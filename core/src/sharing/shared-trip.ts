@@ -15,7 +15,7 @@ import { type BlockSegment, groupBlocks, listVisibleRuns, type TrackBlock } from
 
 /** Everything stored for a trip, private parts included. */
 interface TripSource {
-  trip: Trip & Pick<StoredRecord, 'recorders'>;
+  trip: Pick<Trip, 'name' | 'notes' | 'state'> & Pick<StoredRecord, 'recorders'>;
   displayName: string | null;
   options?: ShareOptions;
   plan: RoutePlan | undefined;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { profileSchema } from '../api/account';
+import { type Author, MAX_BLOCKED_AUTHOR_COUNT, profileSchema } from '../api/account';
 import { idSchema, type LatLon } from '../api/common';
 import { routePlanSchema } from '../api/routing';
 import {
@@ -43,6 +43,8 @@ interface Declaration<Shape extends z.ZodRawShape, ServerShape, Field = keyof Sh
   derivedFields?: Partial<Record<Field & string, Field>>;
   /** Groups whose older value is discarded whatever the policy. */
   transientFields?: Field[];
+  /** The fields whose two values combine in a conflict. A conflict copy of the record takes the result too. */
+  combineFields?(first: Fields<Shape>, second: Fields<Shape>): Partial<Fields<Shape>>;
   /** The positions in `record` that need a privacy zone. */
   listHomes?(record: Fields<Shape>): LatLon[];
   /** Replaces the content of a purged record. Null if records are never deleted. */
@@ -103,6 +105,12 @@ function defineCollection<
 const ORIGIN = { lat: 0, lon: 0 };
 const BLANK_STOP = createStop('point', ORIGIN);
 
+/** The union of two lists of blocked authors. */
+function combineAuthors(first: Author[] | null, second: Author[] | null): Author[] {
+  const authorsById = new Map([...(first ?? []), ...(second ?? [])].map((author) => [author.id, author]));
+  return [...authorsById.values()].slice(0, MAX_BLOCKED_AUTHOR_COUNT);
+}
+
 /** Every synced collection, parents first. Each has a table of its name on the device and on the server. */
 export const DEFINITIONS = {
   profiles: defineCollection({
@@ -117,6 +125,9 @@ export const DEFINITIONS = {
     },
     parent: null,
     conflictPolicy: 'discard',
+    combineFields: (first, second) => ({
+      blockedAuthors: combineAuthors(first.blockedAuthors, second.blockedAuthors),
+    }),
     listHomes: ({ home }) => (home ? [home] : []),
     tombstone: null,
     label: 'Your profile',
@@ -134,6 +145,7 @@ export const DEFINITIONS = {
     },
     parent: null,
     conflictPolicy: 'copyTrip',
+    mergeGroups: [['state', 'recordingsEndedAt']],
     transientFields: ['state'],
     tombstone: { name: 'Deleted trip', notes: '', state: 'completed', isPurged: true },
     label: 'A trip',
@@ -153,6 +165,7 @@ export const DEFINITIONS = {
     conflictPolicy: 'copyRecord',
     mergeGroups: [['lat', 'lon']],
     derivedFields: { threeWords: 'lat' },
+    combineFields: (first, second) => ({ isPrivate: first.isPrivate || second.isPrivate }),
     tombstone: { ...ORIGIN, name: 'Deleted waypoint', note: '', threeWords: null, tripId: null },
     label: 'A waypoint',
   }),

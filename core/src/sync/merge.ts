@@ -4,6 +4,9 @@ import { type Collection, DEFINITIONS, pickFields } from './collections';
 
 const ID_NAMESPACE = '7b0c6f0e-5a52-4d0b-9d55-3c1f0a8e64b2';
 
+/** The `editedAt` of a value that the app generated. It loses every conflict, and makes no conflict copy. */
+export const GENERATED_EDIT_TIME = '1970-01-01T00:00:00.000Z';
+
 /** One version of a record, reduced to a hash per merge group. */
 export type FieldHashes = Record<string, string>;
 
@@ -79,6 +82,12 @@ function copyGroups<Value extends StoredRecord>(
   return result;
 }
 
+/** The fields of `collection` that declare how two values combine. */
+export function combineFields(collection: Collection, first: object, second: object): object {
+  const definition: { combineFields?(first: object, second: object): object } = DEFINITIONS[collection];
+  return definition.combineFields?.(first, second) ?? {};
+}
+
 /**
  * Three-way merge. A group that one side changed since `base` takes that side's value. A group that both
  * changed to different values goes to the side that edited it later, or to `stored` on a tie. `loser`
@@ -97,12 +106,18 @@ export function mergeRecords<Value extends StoredRecord>(
   const changes = listChangedGroups(collection, incoming, base).filter((name) => differences.includes(name));
   const isAccepted = (name: string): boolean =>
     !storedChanges.includes(name) || getEditTimeMs(incoming, name) > getEditTimeMs(stored, name);
+  const concurrentChanges = changes.filter((name) => storedChanges.includes(name));
+  const combinedFields = pickFields(combineFields(collection, incoming, stored), concurrentChanges);
   const merged = {
     ...copyGroups(collection, stored, incoming, changes.filter(isAccepted)),
+    ...combinedFields,
     updatedAt: incoming.updatedAt > stored.updatedAt ? incoming.updatedAt : stored.updatedAt,
   };
-  const conflicts = changes.filter(
-    (name) => storedChanges.includes(name) && !DEFINITIONS[collection].transientFields?.includes(name),
+  const conflicts = concurrentChanges.filter(
+    (name) =>
+      !(name in combinedFields) &&
+      !DEFINITIONS[collection].transientFields?.includes(name) &&
+      (isAccepted(name) ? stored : incoming).editedAt?.[name] !== GENERATED_EDIT_TIME,
   );
   if (conflicts.length === 0) return { merged, loser: null };
   if (conflicts.every(isAccepted)) return { merged, loser: stored };

@@ -7,7 +7,7 @@ import {
   requireOwnedTrip,
   resolveLiveTrip,
 } from './conflict-copies';
-import { hashFields, listChangedGroups, mergeRecords } from './merge';
+import { combineFields, hashFields, listChangedGroups, mergeRecords } from './merge';
 import { commitRecord, type PendingWrite, type PushContext, RecordRejection, type Resolution } from './store';
 
 /** Checks the record's trip, and gives each Home that is new to the record a privacy zone. */
@@ -58,13 +58,18 @@ function mergeWithDeletion({ collection, incoming, stored, base, isRestore }: Pe
 
 /** The `copyRecord` policy. */
 export async function resolveRecordWrite(context: PushContext, write: PendingWrite): Promise<Resolution> {
-  const { collection, incoming, base, copyId } = write;
+  const { collection, incoming, stored = incoming, base, copyId } = write;
   await prepareWrite(context, write);
   const { merged, loser } = mergeWithDeletion(write);
   const isEdited = listChangedGroups(collection, incoming, base).length > 0;
   const record = merged && isEdited ? await attachToLiveTrip(context, merged) : merged;
   if (!loser) return { record };
-  const copy = { ...loser, id: copyId, name: formatConflictCopyName(Reflect.get(loser, 'name')) };
+  const copy = {
+    ...loser,
+    ...combineFields(collection, incoming, stored),
+    id: copyId,
+    name: formatConflictCopyName(Reflect.get(loser, 'name')),
+  };
   await commitRecord(context.store, collection, await attachToLiveTrip(context, copy));
   return { record, conflictCopyId: copyId };
 }

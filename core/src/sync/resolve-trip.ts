@@ -110,11 +110,16 @@ async function resolveDeletion(
   return { record, conflictCopyId: recoveryTrip.id };
 }
 
-/** A trip is underway until every device that records into it has stopped, or has been silent for RETENTION_MS. */
+/**
+ * A trip is underway until every device that records into it has stopped or has been silent for RETENTION_MS,
+ * or until `recordingsEndedAt` changes.
+ */
 function applyRecorders({ deviceId }: PushContext, write: TripWrite, trip: StoredTrip): StoredTrip {
-  const { recordingState, incoming } = write;
+  const { recordingState, incoming, stored } = write;
+  const isEnded = trip.recordingsEndedAt !== null && trip.recordingsEndedAt !== stored?.recordingsEndedAt;
   const recorders = (trip.recorders ?? []).filter(
     (recorder) =>
+      !isEnded &&
       recorder.deviceId !== deviceId &&
       Date.parse(incoming.updatedAt) - Date.parse(recorder.updatedAt) < RETENTION_MS,
   );

@@ -7,9 +7,10 @@ import { useShallow } from 'zustand/react/shallow';
 import { playHaptic } from '../feedback/haptics';
 import { offerBackgroundAccess, requestLocationAccess } from '../location/request-access';
 import { useRuntime } from '../runtime/context';
+import { getTimestamp } from '../runtime/runtime';
 import { useClock } from '../runtime/use-clock';
 import { useLocalQuery } from '../runtime/use-local-query';
-import type { TripHeader } from '../trips/repository';
+import { endRemoteRecordings, type TripHeader } from '../trips/repository';
 import { createTrackOverlay } from '../trips/track-overlay';
 import { deleteTrip } from './delete-trip';
 import { getRecorder } from './recorder';
@@ -85,6 +86,22 @@ export function useTogglePause(): UseMutationResult<void, Error, void> {
 export function useStopRecording(): UseMutationResult<string | null, Error, void> {
   const recorder = getRecorder(useRuntime());
   return useMutation({ mutationFn: () => recorder.stopRecording(), onSuccess: () => playHaptic('impact') });
+}
+
+/** Requests confirmation. */
+export function useEndRemoteRecordings(tripId: string): UseMutationResult<void, Error, void> {
+  const runtime = useRuntime();
+  return useMutation({
+    async mutationFn() {
+      const isConfirmed = await runtime.feedback.requestConfirmation({
+        title: 'Mark this trip completed?',
+        message:
+          'Do this if the device that was recording it is lost or broken. Anyone with its link will see it as completed. If that device is still recording, the trip reopens when it next has signal.',
+        confirmLabel: 'Mark completed',
+      });
+      if (isConfirmed) await endRemoteRecordings(runtime.database, tripId, getTimestamp(runtime));
+    },
+  });
 }
 
 /** Requests confirmation. `onDeleting` runs after the confirmation and before the deletion. */

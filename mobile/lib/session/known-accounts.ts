@@ -1,4 +1,6 @@
 import { profileSchema, type User } from '@saltbush/core/api/account';
+import { pickFields } from '@saltbush/core/sync/collections';
+import { combineFields } from '@saltbush/core/sync/merge';
 import type { SqlExecutor } from '../database/database';
 import { deleteOwnedRows, LOCAL_OWNER_ID, transferOwnedRows, transferTrip } from '../database/ownership';
 import { clearServerState, type Row, toStoredFields, updateSyncedRow } from '../database/synced-rows';
@@ -83,14 +85,16 @@ async function transferNewRecord(
 
 /** Applies the fields that were set while signed out to the profile of `ownerId`, if the device has it. */
 async function mergeLocalProfile(transaction: SqlExecutor, ownerId: string): Promise<void> {
-  const row = await transaction.selectRow<Row>('SELECT * FROM profiles WHERE ownerId = ?', [LOCAL_OWNER_ID]);
-  if (!row) return;
-  const entries = Object.entries(toStoredFields('profiles', row)).filter(
-    ([name, value]) => name in profileSchema.shape && value !== null,
-  );
+  const selectSql = 'SELECT * FROM profiles WHERE ownerId = ?';
+  const localRow = await transaction.selectRow<Row>(selectSql, [LOCAL_OWNER_ID]);
+  const accountRow = await transaction.selectRow<Row>(selectSql, [ownerId]);
+  if (!localRow || !accountRow) return;
+  const fields = toStoredFields('profiles', localRow);
+  const names = Object.keys(fields).filter((name) => name in profileSchema.shape && fields[name] !== null);
+  const combinedFields = combineFields('profiles', fields, toStoredFields('profiles', accountRow));
   await updateSyncedRow(transaction, 'profiles', ownerId, {
-    ...Object.fromEntries(entries),
-    updatedAt: String(row.updatedAt),
+    ...pickFields({ ...fields, ...combinedFields }, names),
+    updatedAt: String(localRow.updatedAt),
   });
 }
 

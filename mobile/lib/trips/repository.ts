@@ -1,17 +1,18 @@
 import { RETENTION_MS } from '@saltbush/core/api/sync';
 import { type Trip, tripSchema } from '@saltbush/core/api/trips';
+import { GENERATED_EDIT_TIME } from '@saltbush/core/sync/merge';
 import type { SqlExecutor } from '../database/database';
 import { ACTIVE_OWNER_SQL } from '../database/ownership';
 import { insertSyncedRow, type SyncState, updateSyncedRow } from '../database/synced-rows';
 import { UserFacingError } from '../feedback/errors';
 
-export interface StoredTrip extends Omit<Trip, 'deleted'> {
+export interface StoredTrip extends Omit<Trip, 'deleted' | 'recordingsEndedAt'> {
   shareToken: string | null;
   syncState: SyncState;
 }
 /** Lists omit the notes, which can be long. */
 export type TripHeader = Omit<StoredTrip, 'notes'>;
-export type TripChanges = Partial<Pick<Trip, 'name' | 'notes' | 'state' | 'deleted'>>;
+export type TripChanges = Partial<Pick<Trip, 'name' | 'notes' | 'state' | 'recordingsEndedAt' | 'deleted'>>;
 
 const HEADER_COLUMNS = 'id, name, state, createdAt, updatedAt, shareToken, syncState';
 const IS_VISIBLE_SQL = `ownerId = ${ACTIVE_OWNER_SQL} AND NOT deleted`;
@@ -34,6 +35,11 @@ export async function updateTrip(
   updatedAt: string,
 ): Promise<void> {
   await updateSyncedRow(executor, 'trips', tripId, { ...changes, updatedAt });
+}
+
+/** Completes a trip that other devices are recording into. One that is still recording reopens it at its next sync. */
+export function endRemoteRecordings(executor: SqlExecutor, tripId: string, timestamp: string): Promise<void> {
+  return updateTrip(executor, tripId, { state: 'completed', recordingsEndedAt: timestamp }, timestamp);
 }
 
 /** Resolves to null for a trip that is deleted or belongs to another account. */
@@ -86,6 +92,11 @@ export function saveGeneratedName(
       `UPDATE trips SET generatedName = ?, namedPointCount = ${POINT_COUNT_SQL} WHERE id = ? AND ${HAS_GENERATED_NAME_SQL}`,
       [name, tripId],
     );
-    if (changeCount > 0) await updateTrip(transaction, tripId, { name }, updatedAt);
+    if (changeCount === 0) return;
+    await updateTrip(transaction, tripId, { name }, updatedAt);
+    await transaction.runStatement(
+      `UPDATE trips SET extraFieldsJson = json_set(extraFieldsJson, '$.editedAt.name', ?) WHERE id = ?`,
+      [GENERATED_EDIT_TIME, tripId],
+    );
   });
 }

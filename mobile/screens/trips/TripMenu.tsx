@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { ActionMenu } from '../../components/ui/ActionMenu';
+import { ActionMenu, type MenuAction } from '../../components/ui/ActionMenu';
 import { RowGroup } from '../../components/ui/Card';
 import { Dialog } from '../../components/ui/Dialog';
 import { IconButton } from '../../components/ui/IconButton';
 import { ListRow } from '../../components/ui/ListRow';
-import { useDeleteTrip } from '../../lib/recording/use-recording';
+import { useActiveRecording, useDeleteTrip, useEndRemoteRecordings } from '../../lib/recording/use-recording';
 import type { ExportedFile } from '../../lib/services/file-transfer';
 import { useExportFile, useExportTrip } from '../../lib/trip-files/queries';
 import type { TripHeader } from '../../lib/trips/repository';
@@ -47,7 +47,16 @@ interface Props {
 export function TripMenu({ trip, label, variant, onDeleting }: Props): ReactElement {
   const { mutate: exportTrip, data: parts, reset: closeParts } = useExportTrip(trip.id);
   const { mutate: deleteTrip } = useDeleteTrip(onDeleting);
+  const { mutate: endRemoteRecordings } = useEndRemoteRecordings(trip.id);
   const [isOpen, setIsOpen] = useState(false);
+  const isRecordedElsewhere =
+    useActiveRecording()?.tripId !== trip.id && (trip.state === 'recording' || trip.state === 'paused');
+  const completeAction: MenuAction = {
+    title: 'Mark completed',
+    subtitle: 'If the device recording it is lost',
+    icon: 'checkmark',
+    onPress: () => endRemoteRecordings(),
+  };
   return (
     <>
       <IconButton
@@ -61,6 +70,7 @@ export function TripMenu({ trip, label, variant, onDeleting }: Props): ReactElem
           title={trip.name}
           onClose={() => setIsOpen(false)}
           actions={[
+            ...(isRecordedElsewhere ? [completeAction] : []),
             {
               title: 'Export GPX',
               subtitle: 'For GPS units and other map apps',

@@ -57,7 +57,10 @@ export async function loadShareableTrip(database: Database, trip: TripRow): Prom
   const [record = trip] = await listRecords(database, 'trips', sql`id = ${trip.id}`);
   const [profile] = await listRecords(database, 'profiles', sql`id = ${trip.ownerId}`);
   const [plan] = await listRecords(database, 'routePlans', isInTrip);
-  const waypoints = await listRecords(database, 'waypoints', isInTrip);
+  // A stop keeps its waypoint's name, also when that waypoint is deleted or belongs to another trip.
+  const isPrivateStop = sql`owner_id = ${trip.ownerId} AND extra_fields ->> 'isPrivate' = 'true'
+    AND id::text = ANY(${plan?.stops.map(({ refId }) => refId) ?? []})`;
+  const waypoints = await listRecords(database, 'waypoints', sql`(${isInTrip}) OR (${isPrivateStop})`);
   waypoints.sort((first, second) => first.createdAt.localeCompare(second.createdAt));
   const photos = (await listTripPhotos(database, trip.id)).filter(({ status }) => status === 'approved');
   const blocks = await loadTrackBlocks(database, trip.id);
