@@ -6,6 +6,7 @@ import fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { installSearchRows, removeSearchRows } from '../../mobile/lib/search/offline-index';
 import { searchDevice } from '../../mobile/lib/search/search-sources';
+import { findPlaceName } from '../../mobile/lib/trip-places/find-place-name';
 import { createWaypoint, listWaypoints } from '../../mobile/lib/waypoints/repository';
 import { startWaypointWordLookup } from '../../mobile/lib/waypoints/startup';
 import { lookUpWords } from '../../mobile/lib/words/word-cache';
@@ -279,4 +280,15 @@ test('ranks the nearest of 4,000 streets with one name first', async () => {
   ]) {
     expect(getTopResult(await searchDevice(database, { q, near })).id).toBe('w2000');
   }
+});
+
+test.each([
+  [HAWKER, 'Hawker'],
+  [{ lat: -31.532, lon: 138.603 }, 'Wilpena Pound Campground'],
+  [{ lat: -26.2, lon: 136.34 }, '301 km N of William Creek'],
+])('names %o "%s" from downloaded maps while offline', async (point, expectedName) => {
+  const { runtime } = createTestDevice();
+  runtime.connectivity.store.setState({ isOnline: false });
+  expect(await findPlaceName(runtime, point)).toBeNull();
+  expect(await findPlaceName({ ...runtime, database }, point)).toBe(expectedName);
 });
