@@ -25,6 +25,8 @@ const PROPERTY_KEYS = {
   time: [/^(time|timestamp)$/i],
 };
 
+const SLICE_CHECK_INTERVAL = 500;
+
 type JsonObject = Record<string, unknown>;
 
 export interface Shapes {
@@ -57,10 +59,37 @@ export function toSample(position: unknown, time?: unknown): TrackSample {
   };
 }
 
-/** A polygon yields its outlines. `times` has the time of each line position, in order. */
-export function listShapes(geometry: unknown, times: readonly unknown[] = []): Shapes {
+/** Defers the conversion of lines, because one line can hold a million positions. */
+export interface LineQueue {
+  /** Returns an empty array, which `fillLines` fills with the results of `readSample` up to its first null. */
+  addLine: (readSample: (index: number) => TrackSample | null) => TrackSample[];
+  /** Runs in time slices, in the order of the `addLine` calls. */
+  fillLines: () => Promise<void>;
+}
+
+export function createLineQueue(): LineQueue {
+  const lines = new Map<TrackSample[], (index: number) => TrackSample | null>();
+  return {
+    addLine(readSample) {
+      const samples: TrackSample[] = [];
+      lines.set(samples, readSample);
+      return samples;
+    },
+    async fillLines() {
+      const slice = startTimeSlice();
+      for (const [samples, readSample] of lines) {
+        for (let sample = readSample(0); sample; sample = readSample(samples.length)) {
+          if (samples.push(sample) % SLICE_CHECK_INTERVAL === 1 && slice.isExpired())
+            await slice.yieldToEventLoop();
+        }
+      }
+    },
+  };
+}
+
+/** A polygon yields its outlines. `readLine` converts each list of positions. */
+export function listShapes(geometry: unknown, readLine: (positions: unknown[]) => TrackSample[]): Shapes {
   const shapes: Shapes = { points: [], lines: [] };
-  let timeIndex = 0;
   const pendingGeometries: unknown[] = geometry ? [geometry] : [];
   for (const pendingGeometry of pendingGeometries) {
     const { type, coordinates, geometries }: JsonObject = Object(pendingGeometry);
@@ -72,7 +101,7 @@ export function listShapes(geometry: unknown, times: readonly unknown[] = []): S
         shapes.points.push(toSample(position));
     } else if (typeof depth === 'number') {
       for (const line of [coordinates].flat(depth)) {
-        shapes.lines.push(requireList(line).map((position) => toSample(position, times[timeIndex++])));
+        shapes.lines.push(readLine(requireList(line)));
       }
     } else {
       throw new TripFileError(`${quoteValue(String(type))} isn’t a GeoJSON shape. Export the file again.`);
@@ -141,14 +170,22 @@ export function createGeoJsonReader(document: TripDocument): TextReader {
     readText: (chunk) => void (text += chunk),
     async finishDocument() {
       const slice = startTimeSlice();
+      const { addLine, fillLines } = createLineQueue();
       const root = parseJson(text);
       if (typeof root.name === 'string') document.name = root.name;
       for (const feature of listFeatures(root)) {
         const properties = Object(Object(feature).properties);
         const times = [properties.coordTimes ?? properties.coordinateProperties?.times].flat(2);
-        addShapes(document, listShapes(Object(feature).geometry, times), readCaption(properties), properties);
+        let timeIndex = 0;
+        const shapes = listShapes(Object(feature).geometry, (positions) =>
+          addLine((index) =>
+            index < positions.length ? toSample(positions[index], times[timeIndex++]) : null,
+          ),
+        );
+        addShapes(document, shapes, readCaption(properties), properties);
         if (slice.isExpired()) await slice.yieldToEventLoop();
       }
+      await fillLines();
     },
   };
 }

@@ -1,7 +1,7 @@
 import { kml } from '@tmcw/togeojson';
 import { DOMImplementation, type Document, type Node } from '@xmldom/xmldom';
 import type { TrackSample } from '../api/trips';
-import { addShapes, listShapes, toSample } from './geojson-reader';
+import { addShapes, createLineQueue, listShapes, toSample } from './geojson-reader';
 import { type TripDocument, type XmlHandler } from './trip-document';
 import { joinLines, parseTimeMs, toPlainText } from './values';
 
@@ -16,7 +16,7 @@ const EMPTY_FILE_MESSAGES = new Map([
   ],
 ]);
 
-/** One Placemark is a DOM at a time. Its gx:Track elements, which can hold a whole trip, stay out of that DOM. */
+/** One Placemark is a DOM at a time. Its gx:Track elements and LineString coordinates, which can hold a whole trip, stay out of that DOM. */
 interface Placemark {
   dom: Document;
   openNodes: Node[];
@@ -34,7 +34,9 @@ function addPlacemark(document: TripDocument, { dom, segments }: Placemark): voi
   if (readElementText(dom, 'planStop') !== undefined) return;
   const [feature] = kml(dom).features;
   const properties = feature?.properties ?? {};
-  const { points, lines } = listShapes(feature?.geometry);
+  const { points, lines } = listShapes(feature?.geometry, (positions) =>
+    positions.map((position) => toSample(position)),
+  );
   const description = toPlainText(readElementText(dom, 'description') ?? '');
   const caption = {
     name: String(properties.name ?? '').trim(),
@@ -43,7 +45,8 @@ function addPlacemark(document: TripDocument, { dom, segments }: Placemark): voi
       joinLines([description, properties.address, properties.phoneNumber]),
   };
   const planJson = readElementText(dom, 'plan');
-  if (planJson) return void document.routes.push({ ...caption, stops: [], shape: lines.flat(), planJson });
+  if (planJson)
+    return void document.routes.push({ ...caption, stops: [], shape: segments[0] ?? [], planJson });
   // Google Earth saves a search result as a point and the ring of its viewport.
   const isSearchResult =
     points.length > 0 &&
@@ -66,9 +69,19 @@ function closeTrackElement(placemark: Placemark, name: string, text: string): vo
   placemark.openTrack = null;
 }
 
+/** Each call of the result reads the next "lon,lat[,height]" of `text`. Google Earth accepts a space after "lon,". */
+function createCoordinateReader(text: string): () => TrackSample | null {
+  const pattern = /(?:^|\s)([^\s,]+),\s*([^\s,]+)(?:,([^\s,]+))?/g;
+  return () => {
+    const match = pattern.exec(text);
+    return match && toSample([Number(match[1]), Number(match[2]), Number(match[3])]);
+  };
+}
+
 /** Never follows a NetworkLink. */
 export function createKmlHandler(document: TripDocument): XmlHandler {
   const openNames: string[] = [];
+  const { addLine, fillLines } = createLineQueue();
   let placemark: Placemark | null = null;
 
   function appendText({ dom, openNodes }: Placemark, text: string): void {
@@ -76,6 +89,7 @@ export function createKmlHandler(document: TripDocument): XmlHandler {
   }
 
   return {
+    finishDocument: fillLines,
     openElement(name, attributes, text) {
       openNames.push(name);
       document.emptyMessage ??= EMPTY_FILE_MESSAGES.get(name);
@@ -96,8 +110,12 @@ export function createKmlHandler(document: TripDocument): XmlHandler {
       const name = openNames.pop() ?? '';
       if (placemark?.openTrack) return closeTrackElement(placemark, name, text.trim());
       if (placemark) {
-        // Google Earth accepts a space after the longitude's comma, where togeojson would drop the position.
-        appendText(placemark, name === 'coordinates' ? text.replace(/((?:^|\s)[^\s,]+,)\s+/g, '$1') : text);
+        if (name === 'coordinates' && openNames.at(-1) === 'LineString') {
+          placemark.segments.push(addLine(createCoordinateReader(text)));
+        } else {
+          // Google Earth accepts a space after the longitude's comma, where togeojson would drop the position.
+          appendText(placemark, name === 'coordinates' ? text.replace(/((?:^|\s)[^\s,]+,)\s+/g, '$1') : text);
+        }
         placemark.openNodes.pop();
         if (placemark.openNodes.length > 0) return;
         addPlacemark(document, placemark);

@@ -78,6 +78,7 @@ export interface TextReader {
 export interface XmlHandler {
   openElement: (name: string, attributes: Record<string, string>, text: string) => void;
   closeElement: (text: string) => void;
+  finishDocument?: TextReader['finishDocument'];
   /** Reads any plain track points at `offset`, which follows a tag, without the XML parser. Returns the offset after them. */
   readPlainPoints?: (chunk: string, offset: number) => number;
 }

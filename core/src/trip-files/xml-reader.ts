@@ -77,6 +77,7 @@ export function createXmlReader(document: TripDocument): TextReader {
         );
       }
       parser.close();
+      return handler?.finishDocument?.();
     },
   };
 }

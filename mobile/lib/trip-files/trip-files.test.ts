@@ -1,9 +1,10 @@
 import { createPlanOptions, createStop } from '@saltbush/core/routing/plan';
 import { createDrive } from '@saltbush/core/testing/gps-simulation';
+import { readTripFile } from '@saltbush/core/trip-files/read-trip-file';
 import fc from 'fast-check';
 import { gzipSync, zipSync } from 'fflate';
 import { randomUUID } from 'node:crypto';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createRecordingDevice } from '../../testing/recording-device';
 import { createTestDevice } from '../../testing/test-runtime';
 import { createPickedFile, exportText, importContent } from '../../testing/trip-files';
@@ -443,4 +444,24 @@ test('rejects a KMZ that unpacks to more than 50 MB', async () => {
   await expect(importOnNewDevice(createKmz(Buffer.alloc(50_000_001, ' ')))).rejects.toThrow(
     'limited to 50 MB once unpacked',
   );
+});
+
+const LONG_LINE = Array.from({ length: 5_000 }, (_value, index) => [138, -30 - index / 1_000]);
+
+test.each([
+  [
+    'KML',
+    wrapInKml(
+      `<Placemark><LineString><coordinates>${LONG_LINE.join(' ')}</coordinates></LineString></Placemark>`,
+    ),
+  ],
+  ['GeoJSON', JSON.stringify({ type: 'LineString', coordinates: LONG_LINE })],
+])('yields to the event loop within one long %s line', async (_format, content) => {
+  let nowMs = 0;
+  onTestFinished(() => void vi.restoreAllMocks());
+  vi.spyOn(performance, 'now').mockImplementation(() => (nowMs += 100));
+  const timerSpy = vi.spyOn(globalThis, 'setTimeout');
+  const { tracks } = await readTripFile(Buffer.from(content), '', async () => undefined);
+  expect(tracks[0].segments[0].map(({ lon, lat }) => [lon, lat])).toEqual(LONG_LINE);
+  expect(timerSpy.mock.calls.length).toBeGreaterThanOrEqual(10);
 });
