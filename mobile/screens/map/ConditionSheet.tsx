@@ -1,12 +1,11 @@
 import type { RoadCondition } from '@saltbush/core/api/conditions';
 import { hasEnded } from '@saltbush/core/conditions/condition-rules';
-import { formatOffset } from '@saltbush/core/format/coordinates';
 import { measureDistanceM } from '@saltbush/core/geo/distance';
 import { type ReactElement, useEffect } from 'react';
 import { ConditionList } from '../../components/conditions/ConditionList';
 import { Sheet } from '../../components/ui/Sheet';
 import { useConditions } from '../../lib/conditions/queries';
-import { useCurrentLocation } from '../../lib/location/use-current-location';
+import { useDistanceLabel } from '../../lib/pois/use-distance-label';
 import { useRuntime } from '../../lib/runtime/context';
 
 /** Markers this close together hide one another, so they share a sheet. */
@@ -14,9 +13,9 @@ const SHARED_MARKER_RADIUS_M = 100;
 
 export function ConditionSheet({ id, onClose }: { id: string; onClose: () => void }): ReactElement | null {
   const nowMs = useRuntime().services.getTimeMs();
-  const { fix } = useCurrentLocation();
   const conditions = useConditions();
   const selected = conditions?.find((condition) => condition.id === id);
+  const distanceLabel = useDistanceLabel(selected);
   const isRemoved = conditions !== undefined && !selected;
   useEffect(() => {
     if (isRemoved) onClose();
@@ -29,7 +28,7 @@ export function ConditionSheet({ id, onClose }: { id: string; onClose: () => voi
   return (
     <Sheet
       title={selected.roadName ?? 'Road condition'}
-      subtitle={fix ? `${formatOffset(fix, selected)} of you` : undefined}
+      subtitle={distanceLabel ?? undefined}
       halfFraction={0.56}
       onClose={onClose}
     >

@@ -1,5 +1,4 @@
 import type { RouteStop } from '@saltbush/core/api/routing';
-import { formatOffset } from '@saltbush/core/format/coordinates';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { ReportHereRow } from '../../components/conditions/ReportHereDialog';
 import { AddPlaceRow } from '../../components/pois/AddPlaceRow';
@@ -9,7 +8,7 @@ import { Row } from '../../components/ui/Layout';
 import { Sheet } from '../../components/ui/Sheet';
 import { WaypointDialog } from '../../components/waypoints/WaypointDialog';
 import { AddressRow } from '../../components/words/AddressRow';
-import { useCurrentLocation } from '../../lib/location/use-current-location';
+import { useDistanceLabel } from '../../lib/pois/use-distance-label';
 import { getMainMapStore } from '../../lib/map/main-map-store';
 import { useOpenPlanner } from '../../lib/routing/use-open-planner';
 import { useRuntime } from '../../lib/runtime/context';
@@ -30,7 +29,7 @@ interface Props {
 export function PointSheet({ description, stop, waypointName, children, ...header }: Props): ReactElement {
   const mapStore = getMainMapStore(useRuntime());
   const point = { lat: stop.lat, lon: stop.lon };
-  const { fix } = useCurrentLocation();
+  const distanceLabel = useDistanceLabel(point);
   const { threeWords } = useThreeWords(point);
   const { routeTo } = useOpenPlanner();
   const [isSaving, setIsSaving] = useState(false);
@@ -38,7 +37,7 @@ export function PointSheet({ description, stop, waypointName, children, ...heade
     <>
       <Sheet
         {...header}
-        subtitle={[description, fix && `${formatOffset(fix, point)} of you`].filter(Boolean).join('\n')}
+        subtitle={[description, distanceLabel].filter(Boolean).join('\n')}
         halfFraction={0.5}
         footer={
           <Row gap="sm">

@@ -1,4 +1,3 @@
-import { formatOffset } from '@saltbush/core/format/coordinates';
 import { formatDate } from '@saltbush/core/format/dates';
 import { formatInteger } from '@saltbush/core/format/units';
 import { createStop } from '@saltbush/core/routing/plan';
@@ -17,7 +16,7 @@ import { Text } from '../../components/ui/Text';
 import { WAYPOINT_ICONS } from '../../components/waypoints/waypoint-icons';
 import { WaypointDialog } from '../../components/waypoints/WaypointDialog';
 import { AddressRow } from '../../components/words/AddressRow';
-import { useCurrentLocation } from '../../lib/location/use-current-location';
+import { useDistanceLabel } from '../../lib/pois/use-distance-label';
 import { useOpenPlanner } from '../../lib/routing/use-open-planner';
 import { useTrip } from '../../lib/trips/use-trips';
 import { useDeleteWaypoint, useWaypoint } from '../../lib/waypoints/use-waypoints';
@@ -26,7 +25,7 @@ export function WaypointSheet({ id, onClose }: { id: string; onClose: () => void
   const router = useRouter();
   const waypoint = useWaypoint(id).data;
   const trip = useTrip(waypoint?.tripId ?? '').data;
-  const { fix } = useCurrentLocation();
+  const distanceLabel = useDistanceLabel(waypoint);
   const { routeTo } = useOpenPlanner();
   const deleteWaypoint = useDeleteWaypoint();
   const [isEditing, setIsEditing] = useState(false);
@@ -39,7 +38,7 @@ export function WaypointSheet({ id, onClose }: { id: string; onClose: () => void
   const facts = [
     type === 'other' ? `Saved ${formatDate(createdAt)}` : WAYPOINT_TYPES[type].label,
     altM !== null && `${formatInteger(altM)} m high`,
-    fix && `${formatOffset(fix, waypoint)} of you`,
+    distanceLabel,
   ];
   return (
     <>

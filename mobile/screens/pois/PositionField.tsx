@@ -7,9 +7,11 @@ import { TravelMap } from '../../components/layers/TravelMap';
 import { FormField } from '../../components/ui/FormField';
 import { IconButton } from '../../components/ui/IconButton';
 import { Column } from '../../components/ui/Layout';
+import { takeLatestFix } from '../../lib/location/location-tracker';
 import { useCurrentLocation } from '../../lib/location/use-current-location';
 import { createPinOverlay } from '../../lib/map/point-overlays';
 import type { PlaceFormValues } from '../../lib/pois/use-place-form';
+import { useRuntime } from '../../lib/runtime/context';
 import { RADII } from '../../lib/theme/tokens';
 
 const INITIAL_ZOOM = 14;
@@ -23,6 +25,7 @@ export function PositionField({
   position: LatLon | null;
 }): ReactElement {
   const { field } = useController({ control, name: 'positionText' });
+  const runtime = useRuntime();
   const { fix, hasNoSignal } = useCurrentLocation();
   const [initialPosition] = useState(position);
   const mapProps = useMemo(
@@ -47,7 +50,11 @@ export function PositionField({
         accessory={
           fix &&
           !hasNoSignal && (
-            <IconButton icon="locate-outline" label="Use my position" onPress={() => movePin(fix)} />
+            <IconButton
+              icon="locate-outline"
+              label="Use my position"
+              onPress={() => movePin(takeLatestFix(runtime) ?? fix)}
+            />
           )
         }
       />
