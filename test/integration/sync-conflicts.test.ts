@@ -339,6 +339,18 @@ test.each([
   await expect(requestJson(`/shared/${token}`)).rejects.toThrow('Trip no longer shared');
 });
 
+test('a trip deleted and restored between two syncs loses its link, and keeps a later link', async () => {
+  const { token } = await requestJson(`/trips/${tripId}/share`, 'POST');
+  await phone.runSync();
+  for (const deleted of [true, false]) await phone.updateTrip(tripId, { deleted });
+  expect(await syncAndReadTrips(phone, desk)).toMatchObject([{ id: tripId, shareToken: null }]);
+  await expect(requestJson(`/shared/${token}`)).rejects.toThrow('Trip no longer shared');
+
+  const { token: shareToken } = await requestJson(`/trips/${tripId}/share`, 'POST');
+  await phone.updateTrip(tripId, { notes: 'Day 2.' });
+  expect(await syncAndReadTrips(phone, desk)).toMatchObject([{ notes: 'Day 2.', shareToken }]);
+});
+
 test('a waypoint restored after its deletion synced keeps its id and name', async () => {
   const id = await phone.addWaypoint(tripId, 'Bore');
   for (const deleted of [true, false]) {

@@ -140,10 +140,14 @@ export async function resolveTripWrite(context: PushContext, write: TripWrite): 
   const { merged, loser } = mergeRecords('trips', base, stored, incoming);
   // A device is ahead of the server only after a restore from backup, which can bring back a revoked link.
   const isLinkRevoked = write.isShared === false && (write.baseRevision ?? 0) > stored.revision;
+  // A trip that was deleted and restored between two syncs differs only in the edit time of `deleted`.
+  const restoredAt = write.editedAt?.deleted ?? '';
+  const hasUnseenDeletion = restoredAt > (stored.editedAt?.deleted ?? '');
   const record: StoredTrip = {
     ...applyRecorders(context, write, merged),
     ...(merged.name !== stored.name && { conflictReason: null }),
     ...(isLinkRevoked && { shareToken: null }),
+    ...(hasUnseenDeletion && { shareToken: null, editedAt: { ...merged.editedAt, deleted: restoredAt } }),
     ...(stored.isPurged && { isPurged: undefined, purgedRevision: store.getRevision() }),
   };
   // New revisions deliver the content to a device that has purged its own copy.
