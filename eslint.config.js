@@ -152,6 +152,13 @@ export default defineConfig(
           selector: 'ImportSpecifier[imported.name="useForm"]',
           message: 'Use useValidatedForm, which guards submission.',
         },
+        {
+          selector: [
+            'JSXElement[openingElement.name.name!=/Text$/] > JSXText[value=/\\S/]',
+            'JSXElement[openingElement.name.name!=/Text$/] > JSXExpressionContainer > Literal',
+          ].join(),
+          message: 'React Native rejects a string outside <Text>, although the browser renders it.',
+        },
       ],
     },
   },

@@ -49,7 +49,8 @@ test('acceptance 12: offline, "campsite" near a town finds downloaded results wi
   await getButton(page, 'Search').click();
   await typeSearch(page, 'wilpena camp');
   await expect(getRow(page, 'Wilpena Pound Campground')).toBeVisible();
-  await expect(getVisibleText(page, OFFLINE_NOTICE)).toBeVisible();
+  await expect(getVisibleText(page, 'Still searching – showing downloaded results')).toBeVisible();
+  await expect(getVisibleText(page, OFFLINE_NOTICE)).toBeHidden();
 
   await restartOffline(page, 'search');
   await typeSearch(page, 'campsite');

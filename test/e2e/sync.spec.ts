@@ -90,8 +90,9 @@ test('acceptance 9: a shared trip opens read-only when signed out, and its link 
     .poll(() =>
       backend.context.database
         .selectFrom('photos')
-        .selectAll()
-        .where('tripId', 'is not', null)
+        .innerJoin('users', 'users.id', 'photos.ownerId')
+        .selectAll('photos')
+        .where('email', '=', 'owner@example.com')
         .orderBy('takenAt')
         .execute(),
     )

@@ -121,7 +121,6 @@ export function SearchView({ title, shortcuts, onSelect, onShowOnMap, onBack }: 
         {applicableFilters.length + typedFilters.length > 0 && (
           <Column role="group" aria-label="Filters" style={styles.filters}>
             <HorizontalList>
-              {' '}
               <FilterChips filters={applicableFilters} controls={filterControls} />
             </HorizontalList>
           </Column>
