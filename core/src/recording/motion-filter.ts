@@ -7,6 +7,7 @@ import {
   getRestRadiusM,
   hasDeparted,
   holdSample,
+  isLongRest,
   moveTowards,
   type RestState,
   type TimedSample,
@@ -17,6 +18,10 @@ const SAMPLE_INTERVAL_MS = 5_000;
 const SAMPLE_DISTANCE_M = 10;
 /** Smoothing shortens corners, so its time constant is only as long as the measured jitter requires. */
 const SMOOTHING_TIME = { msPerJitterM: 4_000, maxJitterM: 1.5 };
+/** Jitter above 2 m extends the time constant further, at this rate. */
+const HEAVY_SMOOTHING_MS_PER_JITTER_M = 3_000;
+/** Up to this accuracy, irregular steps are travel and not noise. */
+const MAX_PRECISE_ACCURACY_M = 10;
 const JITTER_WEIGHT = 1 / 8;
 /** Smoothing suits dense fixes at walking speed. Above any of these it would cut corners. */
 const MAX_SMOOTHED = { intervalMs: 1_500, speedMps: 3, stepM: 7, lagM: 14 };
@@ -70,14 +75,18 @@ function smoothPosition(
   jitterM: number,
 ): LatLon {
   const intervalMs = fix.t - lastFix.t;
-  // When the receiver reports a walking speed, a long step is noise, which grows with `accuracyM`.
-  const noiseM = fix.speedMps === null ? 0 : fix.accuracyM;
+  const jitterNoiseM = fix.accuracyM > MAX_PRECISE_ACCURACY_M ? Math.min(fix.accuracyM, 2 * jitterM) : 0;
+  // A long step is noise when the receiver reports a walking speed, or when `jitterM` explains it.
+  const noiseM = fix.speedMps === null ? jitterNoiseM : fix.accuracyM;
   const isWalking =
     intervalMs < MAX_SMOOTHED.intervalMs &&
     (fix.speedMps ?? 0) < MAX_SMOOTHED.speedMps &&
     measureDistanceM(lastFix, fix) < MAX_SMOOTHED.stepM + noiseM &&
     measureDistanceM(smoothedPosition, fix) < MAX_SMOOTHED.lagM + noiseM;
-  const timeConstantMs = SMOOTHING_TIME.msPerJitterM * Math.min(jitterM, SMOOTHING_TIME.maxJitterM);
+  const timeConstantMs = Math.max(
+    SMOOTHING_TIME.msPerJitterM * Math.min(jitterM, SMOOTHING_TIME.maxJitterM),
+    HEAVY_SMOOTHING_MS_PER_JITTER_M * jitterM,
+  );
   const fraction = isWalking ? 1 - Math.exp(-intervalMs / timeConstantMs) : 1;
   return moveTowards(smoothedPosition, fix, fraction);
 }
@@ -136,7 +145,9 @@ export function advanceMotion(previous: MotionState, fix: LocationFix): MotionSt
 
 /** The held samples, then a closing one at time `t` that adds the distance that smoothing lag excluded. */
 export function listFinalSamples({ lastFix, lastSample, rest }: MotionState, t: number): TimedSample[] {
-  const isDrift = rest !== null && measureDistanceM(rest.position, lastFix) < getSettlingRadiusM(lastFix);
+  const isDrift =
+    rest !== null &&
+    (isLongRest(rest) || measureDistanceM(rest.position, lastFix) < getSettlingRadiusM(lastFix));
   const sample = createRestSample(createRestState(lastFix, lastFix.altM), lastFix);
   const isRedundant = t <= lastSample.t && (isDrift || measureDistanceM(lastSample, sample) < 1);
   const samples = [

@@ -91,6 +91,11 @@ export function hasDeparted(
   return measureDistanceM(meanPosition, position) > (isTravelling ? MIN_REST_RADIUS_M : getRestRadiusM(fix));
 }
 
+/** After a rest of this length, an unconfirmed departure is more likely drift than travel. */
+export function isLongRest({ fixCount }: RestState): boolean {
+  return fixCount > INITIAL_REST_WEIGHT + MAX_HELD_SAMPLE_COUNT;
+}
+
 /** Holds `sample` if it is moving away or has moved away. Held samples that turn out to be drift are released at the rest position. */
 export function holdSample(
   rest: RestState,
