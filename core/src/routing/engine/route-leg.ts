@@ -1,10 +1,12 @@
 import type { LatLon } from '../../api/common';
-import { computeBbox, mergeBboxes } from '../../geo/bbox';
-import { toLatLon } from '../../geo/distance';
+import { computeBbox, createBboxAround, mergeBboxes } from '../../geo/bbox';
+import { measureDistanceM, toLatLon } from '../../geo/distance';
+import { listCellsInBbox } from '../../offline/cells';
 import type { DrivenLeg } from '../list-warnings';
+import { ROADSIDE_DISTANCE_M } from '../plan-lines';
 import { getRoadName } from '../segments';
 import { describeClosure, describeStop } from '../warning-text';
-import { findPath, type PathQuery } from './find-path';
+import { findPath, LOCAL_RADIUS_M, type PathQuery } from './find-path';
 import type { Closure, LegRules } from './leg-rules';
 import { RouteError } from './route-error';
 import type { RouteJob } from './route-job';
@@ -15,7 +17,10 @@ import { type PathPiece, readStretches, splitPath, type Stretch } from './stretc
 const MAX_DETOUR_SEARCH_COUNT = 20;
 
 /** Plain data that depends only on the leg's ends and rules, and not on its index in a route. */
-export interface RoutedLeg extends Pick<DrivenLeg, 'date' | 'avoidedClosures'> {
+export interface RoutedLeg extends Pick<
+  DrivenLeg,
+  'date' | 'avoidedClosures' | 'lacksStartStreets' | 'lacksEndStreets'
+> {
   /** The stops' positions on the road network. */
   from: LatLon;
   to: LatLon;
@@ -88,6 +93,21 @@ function createRefusal(
   return new RouteError('no_route', message, { stopIndex });
 }
 
+/** True when a street that is not downloaded could reach the stop. None is as far as LOCAL_RADIUS_M from the backbone. */
+async function lacksStreets(
+  { request, data, store }: RouteJob,
+  stopIndex: number,
+  snapped: SnappedStop,
+): Promise<boolean> {
+  const stop = request.stops[stopIndex]!;
+  if (measureDistanceM(stop, snapped.position) >= LOCAL_RADIUS_M) return false;
+  for (const cellId of listCellsInBbox(createBboxAround(stop, ROADSIDE_DISTANCE_M))) {
+    if (await store.readDetailedCell(cellId)) continue;
+    if (!data.hasBackbone || (await store.readBackboneCell(cellId))) return true;
+  }
+  return false;
+}
+
 /**
  * The first search ignores closures and signed limits, which reveals the ones that matter; a second one goes around
  * them. Null when no downloaded roads join the stops, and the backbone could.
@@ -124,6 +144,8 @@ export async function routeLeg(
     date: rules.date,
     stretches,
     avoidedClosures: obstacles.closures,
+    lacksStartStreets: await lacksStreets(job, legIndex, from),
+    lacksEndStreets: await lacksStreets(job, legIndex + 1, to),
     servicePasses: await listServicePasses(job, stretches, rules),
   };
 }
