@@ -116,9 +116,13 @@ async function buildSnapshot(
   return { revision, conditions, sources, partitions };
 }
 
-/** Costs one single-row query while nothing has changed. Callers must not modify the result. */
-export async function getConditionSnapshot(database: Database, map: MapStorage): Promise<ConditionSnapshot> {
-  const revision = await readConditionRevision(database);
+/** Costs one single-row query while nothing has changed, or none with `currentRevision`. Callers must not modify the result. */
+export async function getConditionSnapshot(
+  database: Database,
+  map: MapStorage,
+  currentRevision?: string,
+): Promise<ConditionSnapshot> {
+  const revision = currentRevision ?? (await readConditionRevision(database));
   return snapshots.forceFetch(`${map.directory}:${revision}`, {
     context: () => buildSnapshot(database, map, revision),
   });

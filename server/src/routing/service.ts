@@ -2,6 +2,7 @@ import { deserialize, serialize } from 'node:v8';
 import type { RouteRequest } from '@saltbush/core/api/routing';
 import { mergeEditedServices, type ServicePoi } from '@saltbush/core/routing/engine/routing-data';
 import { LRUCache } from 'lru-cache';
+import { readConditionRevision } from '../conditions/repository';
 import { getConditionSnapshot } from '../conditions/snapshot';
 import type { StorageContext } from '../context';
 import { HttpError } from '../http/errors';
@@ -56,8 +57,12 @@ export async function calculateRoute(
   // Piscina's own cancellation would end the thread, and its cached graph files with it.
   const abortFlag = new Int32Array(new SharedArrayBuffer(Int32Array.BYTES_PER_ELEMENT));
   signal.addEventListener('abort', () => Atomics.store(abortFlag, 0, 1));
-  const [map, editRevision] = await Promise.all([requireMapVersion(context), readEditRevision(database)]);
-  const published = await getConditionSnapshot(database, map);
+  const [map, editRevision, conditionRevision] = await Promise.all([
+    requireMapVersion(context),
+    readEditRevision(database),
+    readConditionRevision(database),
+  ]);
+  const published = await getConditionSnapshot(database, map, conditionRevision);
   const getSnapshot = (name: string, readValue: () => Promise<unknown>): Promise<Snapshot> =>
     snapshots.forceFetch(`${map.directory}:${name}`, { context: readValue });
   const [fileIds, conditions, services] = await Promise.all([

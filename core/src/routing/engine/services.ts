@@ -1,8 +1,9 @@
 import type { Position } from '../../api/common';
 import type { RouteService } from '../../api/routing';
 import { omitEmptyStations } from '../../conditions/condition-rules';
+import { createBboxAround } from '../../geo/bbox';
 import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '../../geo/distance';
-import { projectOntoStep } from '../../geo/line-steps';
+import { indexLineSteps, projectOntoStep } from '../../geo/line-steps';
 import { listCorridorCells } from '../../offline/cells';
 import { sumDistanceM } from '../segments';
 import type { LegRules } from './leg-rules';
@@ -13,6 +14,7 @@ import type { Stretch } from './stretches';
 const SERVICE_RADIUS_M = 5000;
 /** The route deviates by at most half of this from the line through samples this far apart. */
 const SAMPLE_SPACING_M = 4000;
+const SAMPLED_RADIUS_M = SERVICE_RADIUS_M + SAMPLE_SPACING_M / 2;
 /** Planar distances across the country can be too large by a quarter. */
 const SKIP_FRACTION = 0.75;
 /** Only the nearest POI of a category is kept in each interval, which thins cities and bounds a plan's size. */
@@ -107,10 +109,12 @@ export async function listServicePasses(
   for (let index = 0; index < line.positions.length; index = advanceIndex(line, index, SAMPLE_SPACING_M))
     samples.push(line.positions[index]!);
   const passes: ServicePass[] = [];
-  const pois = await data.listServices(listCorridorCells([samples], SERVICE_RADIUS_M + SAMPLE_SPACING_M / 2));
+  const pois = await data.listServices(listCorridorCells([samples], SAMPLED_RADIUS_M));
+  const sampleIndex = indexLineSteps(samples);
   for (const poi of omitEmptyStations(pois, rules.listEmptyStations())) {
     if (slice.isExpired()) await slice.yieldToEventLoop();
-    passes.push(...listPasses(line, poi));
+    if (sampleIndex.collides(...createBboxAround(poi, SAMPLED_RADIUS_M)))
+      passes.push(...listPasses(line, poi));
   }
   return passes;
 }
