@@ -188,11 +188,28 @@ describe('a village 100 km from both stops', () => {
   });
 });
 
+describe.each([TOWN_TO_TOWN, '202.4,2.4 -2.4,2.4'])('the only road to a town, on the route %s', (points) => {
+  const extent = { kind: 'section', lines: [NETWORKS.village('170,0 175,0').map(toPosition)] };
+  const routeWith = (effect) =>
+    calculateRoute(NETWORKS.village(points), { restrictions: [{ effect, extent }] });
+
+  test('rejects with route_closed when closed', async () => {
+    await expect(routeWith('closed')).rejects.toMatchObject({ code: 'route_closed' });
+  });
+
+  test('gives the unrestricted route when avoided', async () => {
+    const { distanceM, warnings } = await routeWith('avoided');
+    expect(distanceM).toBe((await calculateRoute(NETWORKS.village(points))).distanceM);
+    expect(warnings).toMatchObject([{ code: 'preference_unmet', distanceM: expect.closeTo(5000, -2) }]);
+  });
+});
+
 describe('with some of the files', () => {
   const selectFiles = (hasFile, hasBackbone) => ({
     hasBackbone,
     readGraphFile: async (id) => (hasFile(id) ? readGraphFile(map, id) : null),
   });
+  const backboneOnly = selectFiles((id) => !isCellFile(id), true);
 
   test('cells without the backbone give the same route', async () => {
     const stops = NETWORKS.village('-1.2,0 201.2,0');
@@ -203,8 +220,26 @@ describe('with some of the files', () => {
 
   test('the backbone alone gives the same legs to a camp on a local street', async () => {
     const stops = NETWORKS.village('-1.2,0 102,0.5');
-    const { legs } = await calculateRoute(stops, { data: selectFiles((id) => !isCellFile(id), true) });
+    const { legs } = await calculateRoute(stops, { data: backboneOnly });
     expect(legs).toEqual((await calculateRoute(stops)).legs);
+  });
+
+  test('the backbone alone reports the gap to a local street as not downloaded', async () => {
+    const stops = NETWORKS.village('100.25,0.2 110,0 100.25,0.2');
+    const { warnings } = await calculateRoute(stops, { data: backboneOnly });
+    expect(warnings).toMatchObject([
+      { code: 'stop_roads_not_downloaded', title: expect.stringMatching(/^First .+ not downloaded$/) },
+      {
+        code: 'stop_roads_not_downloaded',
+        message: expect.stringContaining('around stop 3 aren’t downloaded'),
+      },
+    ]);
+    expect((await calculateRoute(stops)).warnings).toEqual([]);
+  });
+
+  test('the backbone alone reports a gap longer than any local street as stop_outside_road_network', async () => {
+    const { warnings } = await calculateRoute(NETWORKS.village('10,0 50,6'), { data: backboneOnly });
+    expect(warnings).toMatchObject([{ code: 'stop_outside_road_network', stopIndex: 1 }]);
   });
 
   test('a missing cell between the stops rejects with no_road_data', async () => {

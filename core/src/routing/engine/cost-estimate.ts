@@ -2,9 +2,9 @@ import type { LatLon } from '../../api/common';
 import { measureDistanceM } from '../../geo/distance';
 import { MIN_COST_PER_M } from './costs';
 import { JUNCTION_UNITS, LANDMARK_COST_UNIT, LANDMARK_COUNT, UNITS_PER_DEGREE } from './graph-format';
-import type { OpenCell } from './search-tree';
+import type { OpenCell, Potential } from './search-tree';
 
-/** A junction at which routes leave for the destination, with the exact cost from there. */
+/** A junction on the frontier of a stop's local search, with the exact cost between the two. */
 export interface Gateway {
   cell: OpenCell;
   junction: number;
@@ -12,26 +12,19 @@ export interface Gateway {
 }
 
 /** NaN in a cell of the backbone, which has no junction positions. */
-function getStraightCost(
-  { graph: { header, columns } }: OpenCell,
-  junction: number,
-  destination: LatLon,
-): number {
+function getStraightCost({ graph: { header, columns } }: OpenCell, junction: number, stop: LatLon): number {
   if (columns.junctionPositions.length === 0) return NaN;
   const lon = (header.originX + columns.junctionPositions[junction * 2]! * JUNCTION_UNITS) / UNITS_PER_DEGREE;
   const lat =
     (header.originY + columns.junctionPositions[junction * 2 + 1]! * JUNCTION_UNITS) / UNITS_PER_DEGREE;
-  return measureDistanceM({ lat, lon }, destination) * MIN_COST_PER_M;
+  return measureDistanceM({ lat, lon }, stop) * MIN_COST_PER_M;
 }
 
 /**
- * Returns a lower bound of the cost from a junction to `destination` through one of `gateways`. It comes from the
+ * Returns a lower bound of the cost between a junction and `stop` through one of `gateways`. It comes from the
  * triangle inequality over the backbone's landmarks (ALT), or from the straight distance in a cell without them.
  */
-export function createCostEstimate(
-  gateways: readonly Gateway[],
-  destination: LatLon,
-): (cell: OpenCell, junction: number) => number {
+export function createCostEstimate(gateways: readonly Gateway[], stop: LatLon): Potential {
   const firstVersion = gateways[0]?.cell.landmarks?.version;
   const version = gateways.every(({ cell }) => cell.landmarks?.version === firstVersion)
     ? firstVersion
@@ -41,7 +34,7 @@ export function createCostEstimate(
   let [minCost, minStraightExcess] = [Infinity, Infinity];
   for (const { cell, junction, cost } of gateways) {
     minCost = Math.min(minCost, cost);
-    minStraightExcess = Math.min(minStraightExcess, cost - getStraightCost(cell, junction, destination) || 0);
+    minStraightExcess = Math.min(minStraightExcess, cost - getStraightCost(cell, junction, stop) || 0);
     // Stored landmark costs are rounded down, so their difference can be one unit too large.
     const unitCount = cost / LANDMARK_COST_UNIT - 1;
     for (let landmark = 0; cell.landmarks?.costs && landmark < LANDMARK_COUNT; landmark++) {
@@ -54,7 +47,7 @@ export function createCostEstimate(
   return (cell, junction) => {
     const { landmarks } = cell;
     if (landmarks === null || landmarks.costs === null || landmarks.version !== version)
-      return Math.max(minCost, getStraightCost(cell, junction, destination) + minStraightExcess || 0);
+      return Math.max(minCost, getStraightCost(cell, junction, stop) + minStraightExcess || 0);
     const { costs } = landmarks;
     let bound = minCost / LANDMARK_COST_UNIT;
     for (

@@ -18,6 +18,8 @@ export interface OpenCell {
   arcCount: number;
   /** By record index; 0 until first evaluated. */
   costsPerM: Float64Array;
+  /** By junction: the forward tree's balanced potential; 0 until first evaluated. */
+  potentials: Float64Array;
   /** Blocks near an obstacle, in which a through route may leave the core. */
   detourBlocks: Set<number> | null;
   /** `costs` is null when the cell's own file and the backbone come from different map versions. */
@@ -34,26 +36,30 @@ export interface LabelledCell extends OpenCell {
   opposite: LabelledCell | null;
 }
 
+/** The cheapest known path, as two labels whose arcs end at the same node. */
 export interface Meeting {
   cost: number;
-  label: number;
-  oppositeLabel: number;
+  forwardLabel: number;
+  backwardLabel: number;
 }
 
+/** Added to the cost of a label that ends at `junction`, to give its priority. */
+export type Potential = (cell: OpenCell, junction: number) => number;
+
 /**
- * An edge-based shortest-path tree. The tree of the destination has no `opposite`, and follows arcs against
- * the direction of travel. The tree of the origin records its cheapest meeting with that one.
+ * An edge-based shortest-path tree. The backward tree grows from the destination, against the direction of travel.
+ * Both trees of a search update one `meeting`.
  */
 export class SearchTree {
   readonly queue = new FlatQueue<number>();
   /** Labels between two junctions of the core, which have one successor and need no priority. */
   readonly chain: number[] = [];
   readonly roots: Traversal[] = [];
-  readonly meeting: Meeting = { cost: Infinity, label: -1, oppositeLabel: -1 };
   readonly cells = new Map<CellId, LabelledCell | null>();
+  expansionCount = 0;
   /** Null while the tree grows over all roads. Once set, it keeps to the core and orders junctions by it. */
-  private estimateCost: ((cell: OpenCell, junction: number) => number) | null = null;
-  /** Of the label last taken from `queue`. Local streets have no estimates, so a detour adds its cost to this. */
+  private getPotential: Potential | null = null;
+  /** Of the label last taken from `queue`. Local streets have no potential, so a detour adds its cost to this. */
   private currentPriority = 0;
   private readonly pages: LabelledCell[] = [];
   /** 1 when the vehicle drives `arc ^ 1` for each `arc` of the tree. */
@@ -62,25 +68,31 @@ export class SearchTree {
   constructor(
     private readonly rules: LegRules,
     private readonly isEnforced: boolean,
-    private readonly opposite: SearchTree | null,
+    private readonly meeting: Meeting,
+    direction: 'forward' | 'backward',
   ) {
-    this.reversal = opposite ? 0 : 1;
+    this.reversal = direction === 'forward' ? 0 : 1;
   }
 
-  addCell(cellId: CellId, openCell: OpenCell | null): void {
-    const cell = openCell && {
-      graph: openCell.graph,
-      arcCount: openCell.arcCount,
-      costsPerM: openCell.costsPerM,
-      detourBlocks: openCell.detourBlocks,
-      landmarks: openCell.landmarks,
+  addCell(cellId: CellId, openCell: OpenCell | null, oppositeTree: SearchTree): void {
+    if (!openCell) return void this.cells.set(cellId, null);
+    const { graph, costsPerM, potentials, detourBlocks, landmarks } = openCell;
+    const arcCount = this.getPotential && !detourBlocks ? graph.header.coreEdgeCount * 2 : openCell.arcCount;
+    const cell = {
+      graph,
+      arcCount,
+      costsPerM,
+      potentials,
+      detourBlocks,
+      landmarks,
       firstLabel: this.pages.length << PAGE_BITS,
-      costs: new Float64Array(openCell.arcCount),
-      parents: new Int32Array(openCell.arcCount),
-      opposite: this.opposite?.cells.get(cellId) ?? null,
+      costs: new Float64Array(arcCount),
+      parents: new Int32Array(arcCount),
+      opposite: oppositeTree.cells.get(cellId) ?? null,
     };
+    if (cell.opposite) cell.opposite.opposite = cell;
     this.cells.set(cellId, cell);
-    for (let arc = 0; cell && arc < cell.arcCount; arc += 1 << PAGE_BITS) this.pages.push(cell);
+    for (let arc = 0; arc < arcCount; arc += 1 << PAGE_BITS) this.pages.push(cell);
   }
 
   getCell(label: number): LabelledCell {
@@ -124,9 +136,9 @@ export class SearchTree {
     });
   }
 
-  /** Discards the queued labels that are outside the core, and orders the rest by `estimateCost`. */
-  confineToCore(estimateCost: (cell: OpenCell, junction: number) => number): void {
-    this.estimateCost = estimateCost;
+  /** Discards the queued labels that are outside the core, and orders the rest by `getPotential`. */
+  confineToCore(getPotential: Potential): void {
+    this.getPotential = getPotential;
     const labels = this.queue.ids.slice(0, this.queue.length);
     this.queue.clear();
     for (const label of labels) {
@@ -143,6 +155,7 @@ export class SearchTree {
 
   /** Relaxes the successors of `label`. Returns NO_CELL, or the cell that must be added before it can. */
   expandLabel(label: number): CellId {
+    this.expansionCount++;
     const cell = this.pages[label >> PAGE_BITS]!;
     const { graph } = cell;
     const { arcRings, arcNodes } = graph.columns;
@@ -153,9 +166,9 @@ export class SearchTree {
     if (next === backArc) {
       const portal = arcNodes[backArc]! - graph.header.junctionCount - 1;
       if (portal >= 0) return this.crossPortal(graph, portal, label, cost);
-      if (this.estimateCost === null) this.relaxArc(cell, backArc, label, cost, U_TURN_COST);
+      if (this.getPotential === null) this.relaxArc(cell, backArc, label, cost, U_TURN_COST);
     }
-    const arcLimit = this.estimateCost === null ? cell.arcCount : graph.header.coreEdgeCount * 2;
+    const arcLimit = this.getPotential === null ? cell.arcCount : graph.header.coreEdgeCount * 2;
     for (; next !== backArc; next += arcRings[next]!) {
       if (next >= arcLimit && (cell.detourBlocks === null || !this.isThroughArc(cell, next))) continue;
       const turnCost = this.reversal ? getTurnCost(graph, next, backArc) : getTurnCost(graph, backArc, next);
@@ -206,12 +219,8 @@ export class SearchTree {
     // A stop that lies exactly on a node is entered and left without a turn.
     const entryCost = parentCost === ROOT_COST ? parentCost : parentCost + turnCost;
     const { opposite, costs } = cell;
-    if (opposite !== null && opposite.costs[arc ^ 1] !== 0) {
-      const remainingCost = opposite.costs[arc ^ 1]!;
-      const cost = (remainingCost === ROOT_COST ? parentCost : entryCost) + remainingCost;
-      if (cost < this.meeting.cost)
-        Object.assign(this.meeting, { cost, label: parent, oppositeLabel: opposite.firstLabel + (arc ^ 1) });
-    }
+    if (opposite !== null && opposite.costs[arc ^ 1])
+      this.updateMeeting(opposite, arc ^ 1, parent, parentCost, entryCost);
     const previousCost = costs[arc] || Infinity;
     if (entryCost >= previousCost) return;
     const lengthM = cell.graph.columns.edgeLengthsM[arc >> 1]!;
@@ -223,14 +232,31 @@ export class SearchTree {
     this.enqueueArc(cell, arc, cost, cost - parentCost);
   }
 
+  private updateMeeting(
+    opposite: LabelledCell,
+    oppositeArc: number,
+    label: number,
+    labelCost: number,
+    entryCost: number,
+  ): void {
+    const { meeting, reversal } = this;
+    const remainingCost = opposite.costs[oppositeArc]!;
+    const cost = (remainingCost === ROOT_COST ? labelCost : entryCost) + remainingCost;
+    if (cost >= meeting.cost) return;
+    const oppositeLabel = opposite.firstLabel + oppositeArc;
+    meeting.cost = cost;
+    meeting.forwardLabel = reversal ? oppositeLabel : label;
+    meeting.backwardLabel = reversal ? label : oppositeLabel;
+  }
+
   private enqueueArc(cell: LabelledCell, arc: number, cost: number, stepCost: number): void {
     const label = cell.firstLabel + arc;
-    if (this.estimateCost === null) return this.queue.push(label, cost);
+    if (this.getPotential === null) return this.queue.push(label, cost);
     const { header, columns } = cell.graph;
     const node = columns.arcNodes[arc ^ 1]!;
     if (node > 0 && node <= header.junctionCount)
-      this.queue.push(label, cost + this.estimateCost(cell, node - 1));
+      this.queue.push(label, cost + this.getPotential(cell, node - 1));
     else if (arc >> 1 < header.coreEdgeCount || cell.detourBlocks === null) this.chain.push(label);
-    else this.queue.push(label, Math.max(cost, this.currentPriority + stepCost));
+    else this.queue.push(label, this.currentPriority + stepCost);
   }
 }
