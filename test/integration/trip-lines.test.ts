@@ -138,10 +138,10 @@ test('a private waypoint syncs with its type, and a share names it neither as a 
   );
 });
 
-test.each(['is deleted', 'belongs to another trip'])(
+test.each(['is deleted', 'is purged', 'belongs to another trip'])(
   'a shared plan omits the name of a private waypoint that %s',
   async (state) => {
-    const deleted = state === 'is deleted';
+    const deleted = state !== 'belongs to another trip';
     const { database, getTimestamp } = browserDevice;
     const id = await browserDevice.addWaypoint(
       deleted ? tripId : await browserDevice.createTrip('Other'),
@@ -150,6 +150,11 @@ test.each(['is deleted', 'belongs to another trip'])(
     await updateWaypoint(database, id, { isPrivate: true }, getTimestamp());
     await browserDevice.runSync();
     await updateWaypoint(database, id, { deleted }, getTimestamp());
+    if (state === 'is purged') {
+      await browserDevice.runSync();
+      const purgeTime = new Date(server.context.getTime().getTime() + 31 * DAY_MS);
+      await purgeDeletedRecords({ ...server.context, getTime: () => purgeTime });
+    }
     const stops = [
       createStop('point', offsetPoint(HAWKER, 9_000, 0), 'Grid'),
       createStop('waypoint', HAWKER, 'Secret', id),

@@ -166,7 +166,15 @@ export const DEFINITIONS = {
     mergeGroups: [['lat', 'lon']],
     derivedFields: { threeWords: 'lat' },
     combineFields: (first, second) => ({ isPrivate: first.isPrivate || second.isPrivate }),
-    tombstone: { ...ORIGIN, name: 'Deleted waypoint', note: '', threeWords: null, tripId: null },
+    // A plan's stop outlives its waypoint, and a share reads `isPrivate` from the tombstone.
+    tombstone: {
+      ...ORIGIN,
+      name: 'Deleted waypoint',
+      note: '',
+      threeWords: null,
+      tripId: null,
+      isPrivate: true,
+    },
     label: 'A waypoint',
   }),
   tripLines: defineCollection({
