@@ -34,7 +34,7 @@ const ROW_LIMIT = 80;
 const CELL_RING_COUNTS = [1, 3];
 /** One letter matches a tenth of a city's names, so it starts with the origin's own cell. */
 const ONE_LETTER_RING_COUNTS = [0, ...CELL_RING_COUNTS];
-const CATEGORY_RING_COUNT = 2;
+const CATEGORY_RING_COUNTS = [2, 6];
 const SUFFICIENT_ROW_COUNT = 5;
 const MAX_TERM_COUNT = 12;
 const MAX_TYPO_TERM_COUNT = 3;
@@ -152,14 +152,15 @@ async function findNearestRows(
   query: CandidateQuery,
   { origin, radiusM = Infinity, bbox }: Scope,
 ): Promise<SearchRow[]> {
-  if (origin) {
-    const rows = await index.findRows({ ...query, cells: listCellsAround(origin, CATEGORY_RING_COUNT) });
+  if (!origin) return index.findRows(query);
+  for (const ringCount of CATEGORY_RING_COUNTS) {
+    const rows = await index.findRows({ ...query, cells: listCellsAround(origin, ringCount) });
     const lastRow = rows[query.rowLimit - 1];
     const requiredRadiusM = Math.min(
       lastRow ? measureDistanceM(origin, lastRow) : Infinity,
       bbox ? radiusM : Infinity,
     );
-    if (requiredRadiusM <= getCoveredRadiusM(origin, CATEGORY_RING_COUNT)) return rows;
+    if (requiredRadiusM <= getCoveredRadiusM(origin, ringCount)) return rows;
   }
   return index.findRows(query);
 }

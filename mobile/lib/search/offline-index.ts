@@ -13,6 +13,8 @@ import type { SqlExecutor } from '../database/database';
 const INSERT_BATCH_SIZE = 200;
 /** Testing a filter reads the row, so only this many of the best tokens are tested. */
 const MAX_FILTERED_ROW_COUNT = 5_000;
+/** Exclusions reject few rows, so this many candidates for each requested row are nearly always enough. */
+const CANDIDATES_PER_ROW = 3;
 const RANGES_SQL = `ranges AS MATERIALIZED (SELECT key AS position, value ->> 0 AS low, value ->> 1 AS high FROM json_each(?))`;
 
 /** Removes the rows of `chunkId` that no other chunk holds. */
@@ -77,9 +79,10 @@ async function countTokens(executor: SqlExecutor, ranges: TokenRange[], limit: n
   return rows.map((row) => row.tokenCount);
 }
 
-async function findRows(
+async function selectRows(
   executor: SqlExecutor,
   { ranges, cells, filters, exclusions = [], order, rowLimit }: CandidateQuery,
+  candidateCount: number,
 ): Promise<SearchRow[]> {
   const conditions = filters.map(
     (substrings) => `(${substrings.map(() => 'instr(tokensJson, ?)').join(' OR ')})`,
@@ -101,13 +104,23 @@ async function findRows(
       JSON.stringify(ranges),
       ...[order.lat, order.latScale, order.lon, order.lonScale],
       ...(cells ? [JSON.stringify(cells)] : []),
-      conditions.length > 0 ? MAX_FILTERED_ROW_COUNT : rowLimit,
+      candidateCount,
       ...filters.flat(),
       ...exclusions,
       rowLimit,
     ],
   );
   return rows.map((row) => JSON.parse(row.rowJson) as SearchRow);
+}
+
+async function findRows(executor: SqlExecutor, query: CandidateQuery): Promise<SearchRow[]> {
+  const { filters, exclusions = [], rowLimit } = query;
+  if (filters.length === 0) {
+    if (exclusions.length === 0) return selectRows(executor, query, rowLimit);
+    const rows = await selectRows(executor, query, rowLimit * CANDIDATES_PER_ROW);
+    if (rows.length === rowLimit) return rows;
+  }
+  return selectRows(executor, query, MAX_FILTERED_ROW_COUNT);
 }
 
 export function createOfflineIndex(executor: SqlExecutor): SearchIndex {
