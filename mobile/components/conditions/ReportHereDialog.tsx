@@ -25,6 +25,9 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { HAZARD_ICONS } from './condition-appearance';
 
+/** The largest at which "Corrugations" fits a third of a phone's dialog. */
+const MAX_TILE_FONT_SCALE = 1.15;
+
 const PASSABLE_OPTIONS = [
   { value: 'unknown', label: 'Not sure', isPassable: undefined },
   { value: 'yes', label: 'Passable', isPassable: true },
@@ -55,11 +58,16 @@ function HazardTile({ hazard, caption, isSelected, disabled, onPress }: TileProp
       style={[styles.tile, isSelected && styles.selectedTile]}
     >
       <Icon name={HAZARD_ICONS[hazard]} size={28} color="accentText" />
-      <Text variant="smallStrong" align="center">
+      <Text variant="smallStrong" align="center" maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}>
         {HAZARD_LABELS[hazard]}
       </Text>
       {caption ? (
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
+        >
           {caption}
         </Text>
       ) : null}
