@@ -10,6 +10,7 @@ import { updateLine } from '@saltbush/mobile/lib/trips/line-repository';
 import { listDeletedTrips } from '@saltbush/mobile/lib/trips/repository';
 import { readSegmentGroups, readTrackSummary } from '@saltbush/mobile/lib/trips/track-repository';
 import { listWaypoints, updateWaypoint } from '@saltbush/mobile/lib/waypoints/repository';
+import { purgeDeletedRecords } from '@saltbush/server/sync/purge';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { createSyncDevice, startSyncServer, syncInOrder } from '../support/sync-devices';
 import { createPoints, HAWKER } from '../support/sync-records';
