@@ -188,19 +188,15 @@ export function ReportHereDialog(props: Props): ReactElement {
   );
 }
 
-/** A list row that opens the dialog for a point chosen on the map. */
-export function ReportHereRow({ point }: { point: LatLon }): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
+/** The caller renders the dialog outside its sheet, whose content remounts when the device rotates. */
+export function ReportHereRow({ onPress }: { onPress: () => void }): ReactElement {
   return (
-    <>
-      <ListRow
-        icon="warning-outline"
-        title="Report a hazard here"
-        subtitle="A washout, deep water or a locked gate"
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && <ReportHereDialog point={point} onClose={() => setIsOpen(false)} />}
-    </>
+    <ListRow
+      icon="warning-outline"
+      title="Report a hazard here"
+      subtitle="A washout, deep water or a locked gate"
+      onPress={onPress}
+    />
   );
 }
 

@@ -1,6 +1,6 @@
 import type { RouteStop } from '@saltbush/core/api/routing';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { ReportHereRow } from '../../components/conditions/ReportHereDialog';
+import { ReportHereDialog, ReportHereRow } from '../../components/conditions/ReportHereDialog';
 import { AddPlaceRow } from '../../components/pois/AddPlaceRow';
 import { Button } from '../../components/ui/Button';
 import { RowGroup } from '../../components/ui/Card';
@@ -33,6 +33,7 @@ export function PointSheet({ description, stop, waypointName, children, ...heade
   const { threeWords } = useThreeWords(point);
   const { routeTo } = useOpenPlanner();
   const [isSaving, setIsSaving] = useState(false);
+  const [isReportingHazard, setIsReportingHazard] = useState(false);
   return (
     <>
       <Sheet
@@ -50,9 +51,10 @@ export function PointSheet({ description, stop, waypointName, children, ...heade
         <RowGroup>
           <AddressRow title={header.title} point={point} threeWords={threeWords} />
           <AddPlaceRow point={point} />
-          <ReportHereRow point={point} />
+          <ReportHereRow onPress={() => setIsReportingHazard(true)} />
         </RowGroup>
       </Sheet>
+      {isReportingHazard && <ReportHereDialog point={point} onClose={() => setIsReportingHazard(false)} />}
       {isSaving && (
         <WaypointDialog
           waypoint={{ ...point, name: waypointName, threeWords }}

@@ -10,7 +10,7 @@ import { useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { ConditionReportDialog } from '../../components/conditions/ConditionReportDialog';
 import { ConditionSummary } from '../../components/conditions/ConditionSummary';
-import { ReportHereRow } from '../../components/conditions/ReportHereDialog';
+import { ReportHereDialog, ReportHereRow } from '../../components/conditions/ReportHereDialog';
 import { AvoidTrackButton } from '../../components/routing/AvoidTrackButton';
 import { DriveTrackButton } from '../../components/routing/DriveTrackButton';
 import { TrackFacts } from '../../components/tracks/TrackFacts';
@@ -41,6 +41,7 @@ export function TrackSheet({
   const { setSelection } = getMainMapStore(useRuntime()).getState();
   const { routeTo } = useOpenPlanner();
   const [isReporting, setIsReporting] = useState(false);
+  const [isReportingHazard, setIsReportingHazard] = useState(false);
   const query = useTrack(id);
   const track = query.data;
   const title = track ? getTrackTitle(track) : 'Track';
@@ -86,7 +87,7 @@ export function TrackSheet({
               <TrackFacts track={loadedTrack} />
               <DriveTrackButton track={loadedTrack} />
               <RowGroup>
-                <ReportHereRow point={snapToTrack(loadedTrack, point)} />
+                <ReportHereRow onPress={() => setIsReportingHazard(true)} />
               </RowGroup>
               <AvoidTrackButton track={loadedTrack} />
               {loadedTrack.profile && (
@@ -100,6 +101,12 @@ export function TrackSheet({
           )}
         </QueryContent>
       </Sheet>
+      {isReportingHazard && (
+        <ReportHereDialog
+          point={track ? snapToTrack(track, point) : point}
+          onClose={() => setIsReportingHazard(false)}
+        />
+      )}
       {isReporting && track && (
         <ConditionReportDialog track={track} point={point} onClose={() => setIsReporting(false)} />
       )}
