@@ -33,7 +33,7 @@ const STOPS = [
   ADELAIDE,
 ];
 
-/** Gives the test traveller a loop whose way home is still to be split into days. Repeating it adds nothing. */
+/** Gives the test traveller a loop whose return leg is not yet split into days. Repeating it adds nothing. */
 export async function seedPlan(context: StorageContext): Promise<void> {
   const { id: ownerId, createdAt } = await findOrCreateUser(context, TEST_LOGINS[0].email);
   const id = deriveId(ownerId, 'sample plan');

@@ -63,7 +63,7 @@ async function readServerRecords({ user: { email } }) {
 }
 
 describe('after Sign out', () => {
-  test('the account’s records are hidden, and new ones go to the next account', async () => {
+  test('the account’s records are hidden, and the next account claims new ones', async () => {
     await device.createTrip('Unsynced');
     await signOut(device.runtime, { removesData: false });
     await device.restart();
@@ -109,7 +109,7 @@ describe('after Sign out', () => {
   });
 
   test.each([false, true])(
-    'a recording continues through a restart and Stop, and syncs whole to its account only, with removesData %s',
+    'a recording continues through a restart and Stop, and syncs every point to its account only, with removesData %s',
     async (removesData) => {
       const recordingUpdates = { startUpdates: async () => undefined, stopUpdates: async () => undefined };
       device.runtime.services.locationProvider = { recordingUpdates };
@@ -152,7 +152,7 @@ describe('after Sign out', () => {
     },
   );
 
-  test('without a connection, the token is revoked at the next one', async () => {
+  test('a token from an offline sign-out is revoked on reconnect', async () => {
     device.interceptor = failRequest;
     await signOut(device.runtime, { removesData: false });
     await expect(revokeRetiredToken(device.runtime)).rejects.toThrow('Can’t reach');
@@ -192,7 +192,7 @@ describe('after Sign out', () => {
   });
 });
 
-test('names everything that the server does not have', async () => {
+test('lists every unsynced item', async () => {
   const sharedTripId = await device.createTrip('Shared');
   await device.runSync();
   await server.sendRequest('POST', `/trips/${sharedTripId}/share`, { account: firstAccount });
@@ -227,7 +227,7 @@ describe('after a 401', () => {
     await updateWaypoint(device.database, earlierWaypointId, { tripId }, device.getTimestamp());
   });
 
-  test('the records stay visible, and the same account gets all of them without a question', async () => {
+  test('the records stay visible, and the same account claims all of them without a prompt', async () => {
     expect(device.runtime.session.store.getState()).toMatchObject({ token: null, hasExpired: true });
     expect(await listTripNames()).toEqual(['Earlier', 'Later', 'Synced']);
     expect(await listClaimQuestions(device.database, firstAccount.user)).toEqual([]);
@@ -235,7 +235,7 @@ describe('after a 401', () => {
     expect((await readServerRecords(firstAccount)).trips).toEqual(['Earlier', 'Later', 'Synced']);
   });
 
-  test('another account is asked about the later records only, and gets none if it declines', async () => {
+  test('another account is prompted for the later records only, and claims none if it declines', async () => {
     expect(await listClaimQuestions(device.database, secondAccount.user)).toMatchObject([
       {
         kind: 'newRecords',
@@ -247,7 +247,7 @@ describe('after a 401', () => {
     expect(await readServerRecords(secondAccount)).toMatchObject({ trips: [], waypoints: [], photoCount: 0 });
   });
 
-  test('another account that claims the later records gets them whole, and nothing earlier', async () => {
+  test('another account that claims the later records receives all of their content, and no earlier record', async () => {
     await signIn(secondAccount, { newRecords: true });
     expect(await device.readTrips()).toMatchObject([
       { name: 'Later', syncState: 'synced', points: createPoints(3) },
@@ -312,7 +312,7 @@ describe('account deletion', () => {
     [false, []],
     [true, ['Synced']],
   ])(
-    'is a question at the next sign-in of a signed-out device, answered %s',
+    'prompts at the next sign-in of a signed-out device, with the choice %s',
     async (formerAccount, expectedNames) => {
       await signOut(device.runtime, { removesData: false });
       await server.sendRequest('DELETE', '/account', { account: firstAccount });

@@ -68,7 +68,7 @@ export interface TrackPoint {
 /** A point that has no `seq` yet. */
 export type TrackSample = Omit<TrackPoint, 'seq'>;
 
-/** Totals within segments. A null figure is unknown, because the points have no times or no heights. */
+/** Totals within segments. A null value is unknown, because the points have no times or no heights. */
 export const trackStatisticsSchema = z.object({
   pointCount: z.int(),
   distanceM: z.number(),

@@ -107,7 +107,7 @@ export function createConditionOverlays(conditions: readonly RoadCondition[], no
   for (const entry of current) {
     const { id, extent, roadName, polylines, outlines = [] } = entry;
     const condition = getSeverity(entry);
-    // Green along a track that is closed in part would read as a way through.
+    // An "open" line along a partly closed track would suggest that it is passable.
     if (condition === 'open' && extent === 'track' && entry.trackIds.some((key) => closedTrackIds.has(key)))
       continue;
     const isFaded =

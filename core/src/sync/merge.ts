@@ -89,9 +89,8 @@ export function combineFields(collection: Collection, first: object, second: obj
 }
 
 /**
- * Three-way merge. A group that one side changed since `base` takes that side's value. A group that both
- * changed to different values goes to the side that edited it later, or to `stored` on a tie. `loser`
- * holds every value that was displaced.
+ * Three-way merge. A group that one side changed since `base` takes that side's value. A group that both changed to
+ * different values takes the later edit, or `stored` on a tie. `loser` contains every overwritten value.
  */
 export function mergeRecords<Value extends StoredRecord>(
   collection: Collection,

@@ -111,8 +111,8 @@ async function resolveDeletion(
 }
 
 /**
- * A trip is underway until every device that records into it has stopped or has been silent for RETENTION_MS,
- * or until `recordingsEndedAt` changes.
+ * A trip is underway until every device that records into it has stopped or has not pushed for RETENTION_MS, or until
+ * `recordingsEndedAt` changes.
  */
 function applyRecorders({ deviceId }: PushContext, write: TripWrite, trip: StoredTrip): StoredTrip {
   const { recordingState, incoming, stored } = write;

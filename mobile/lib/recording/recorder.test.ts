@@ -8,7 +8,7 @@ import { createTrip, listTrips, readTrip } from '../trips/repository';
 import { listSegments, readTrackSummary } from '../trips/track-repository';
 import { deleteTrip } from './delete-trip';
 import { getRecorder } from './recorder';
-import { computeLiveFigures } from './recording-session';
+import { computeLiveStatistics } from './recording-session';
 import { moveActiveRecording } from './repository';
 import { startRecordingMonitor } from './startup';
 
@@ -53,7 +53,7 @@ test('keeps all 500 points when the process is killed, and resumes in a new segm
   expect(getLiveStatistics(getRecorder(runtime).store.getState().track).distanceM).toBeCloseTo(508 * 20, 0);
 });
 
-test('leaves the trip completed when the process is killed straight after Stop', async () => {
+test('leaves the trip completed when the process is killed immediately after Stop', async () => {
   const device = await startRecording(10);
   await device.recorder.stopRecording();
   device.updates.isRunning = true;
@@ -82,16 +82,16 @@ test.each([
   ['a relaunch', ({ recorder }) => recorder.restoreRecording()],
   ['a fix 20 minutes later', ({ deliverFixes }) => deliverFixes(createDrive(1_200, 2))],
 ])(
-  'the duration holds 15 s after the last fix, and stays there after %s',
-  async (_description, interrupt) => {
+  'durationS stops increasing 15 s after the last fix, and is unchanged after %s',
+  async (_description, interruptRecording) => {
     const device = await startRecording(17);
     const readDurationS = () =>
-      computeLiveFigures(device.recorder.store.getState(), device.clock.timeMs).durationS;
+      computeLiveStatistics(device.recorder.store.getState(), device.clock.timeMs).durationS;
     device.clock.timeMs += 10_000;
     expect(readDurationS()).toBe(26);
     device.clock.timeMs += 62_000;
     expect(readDurationS()).toBe(31);
-    await interrupt(device);
+    await interruptRecording(device);
     expect(Math.floor(readDurationS())).toBeOneOf([31, 32]);
   },
 );
@@ -101,7 +101,7 @@ test('reports that ±20 m may miss a walk until the walk is detected', async () 
   const walk = Array.from({ length: 30 }, (_value, timeS) =>
     createFix(timeS, 1.4 * timeS, 0, { accuracyM: 20 }),
   );
-  const readSignal = () => computeLiveFigures(recorder.store.getState(), clock.timeMs).signal;
+  const readSignal = () => computeLiveStatistics(recorder.store.getState(), clock.timeMs).signal;
   await deliverFixes(walk.slice(0, 5));
   expect(readSignal()).toEqual({ accuracyM: 20, canResolveWalk: false });
   await deliverFixes(walk.slice(5));
@@ -117,7 +117,7 @@ test('commits fixes that arrive during a slow commit together', async () => {
   expect(handleCommit).toHaveBeenCalledOnce();
 });
 
-test('adds a further recording to a completed trip, and refuses a second trip meanwhile', async () => {
+test('adds a further recording to a completed trip, and rejects a second trip meanwhile', async () => {
   const { recorder, deliverFixes, database, tripId, listPointCounts } = await startRecording(5);
   await recorder.stopRecording();
   await Promise.all([recorder.startRecording(tripId), recorder.startRecording()]);
@@ -171,8 +171,8 @@ test('continues through a pulled state, a sign-in, a 401 and another account', a
     () => runtime.session.expireSession(session.token),
     () => runtime.session.startSession(createSession(runtime)),
   ];
-  for (const [index, interrupt] of interruptions.entries()) {
-    await interrupt();
+  for (const [index, interruptRecording] of interruptions.entries()) {
+    await interruptRecording();
     await recorder.reconcileWithDatabase();
     await deliverFixes(createDrive(5 + 5 * index, 5));
   }
@@ -245,7 +245,7 @@ test('creates the continuation trip for the recording’s owner while another ac
   expect(await listTrips(database)).toMatchObject([{ state: 'recording' }, { state: 'completed' }]);
 });
 
-test('follows its segment into a conflict copy', async () => {
+test('continues recording its segment after sync moves it to a conflict copy', async () => {
   const { runtime, recorder, database, tripId, deliverFixes } = await startRecording(5);
   const copyId = randomUUID();
   await createTrip(database, { id: copyId, name: 'Copy' }, getTimestamp(runtime));
@@ -256,7 +256,7 @@ test('follows its segment into a conflict copy', async () => {
   expect((await readTrackSummary(database, copyId)).statistics.distanceM).toBeCloseTo(200, 0);
 });
 
-test('deleting the active trip stops the recording, and Undo restores it whole', async () => {
+test('deleting the active trip stops the recording, and Undo restores all of its points', async () => {
   const { runtime, recorder, database, tripId, listPointCounts } = await startRecording(5);
   await deleteTrip(runtime, tripId);
   expect([recorder.store.getState(), await listTrips(database)]).toEqual([null, []]);

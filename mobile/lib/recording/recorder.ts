@@ -45,7 +45,7 @@ class Recorder {
       if (session && (existingTripId ?? session.tripId) === session.tripId) return;
       if (session) throw new UserFacingError('Another trip is being recorded. Stop that recording first.');
       const sampler = createSamplerState(this.getTimeMs());
-      // Updates start first, so that a refusal leaves no trip. If the insert fails, the next fix stops them.
+      // Updates start first, so that a failure to start creates no trip. If the insert fails, the next fix stops them.
       await this.updates.startUpdates();
       const tripId = await insertActiveRecording(this.runtime, sampler, existingTripId);
       await this.gapTracker.resetGap(this.getTimeMs());

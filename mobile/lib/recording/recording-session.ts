@@ -90,7 +90,7 @@ export interface LiveStatistics {
 }
 
 /** `durationS` is the value that pausing at `nowMs` would store, so it never decreases. */
-export function computeLiveFigures(
+export function computeLiveStatistics(
   { track, sampler: { motion }, clockOffsetMs }: RecordingSession,
   nowMs: number,
 ): LiveStatistics {

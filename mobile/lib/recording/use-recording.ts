@@ -14,7 +14,7 @@ import { endRemoteRecordings, type TripHeader } from '../trips/repository';
 import { createTrackOverlay } from '../trips/track-overlay';
 import { deleteTrip } from './delete-trip';
 import { getRecorder } from './recorder';
-import { computeLiveFigures, type LiveStatistics, type RecordingSession } from './recording-session';
+import { computeLiveStatistics, type LiveStatistics, type RecordingSession } from './recording-session';
 import { type ActiveRecording, readActiveRecording } from './repository';
 
 const CLOCK_INTERVAL_MS = 1_000;
@@ -33,7 +33,7 @@ export function useActiveRecording(): Pick<RecordingSession, 'tripId' | 'status'
 }
 
 export function useLiveFigures(session: RecordingSession): LiveStatistics {
-  return computeLiveFigures(session, useClock(CLOCK_INTERVAL_MS));
+  return computeLiveStatistics(session, useClock(CLOCK_INTERVAL_MS));
 }
 
 /** The recording in the database, which the recorder may not have restored yet. */

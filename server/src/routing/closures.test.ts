@@ -4,7 +4,7 @@ import { addApprovedReport } from '../../../dev/seed/conditions/approved-report'
 import { NETWORKS } from './testing/fixture-networks';
 import {
   findWarning,
-  getRefusal,
+  getRouteError,
   getRoute,
   listNames,
   server,
@@ -124,7 +124,7 @@ describe('reported conditions', () => {
     ['a destination behind', '-2,0 10,-3'],
   ])('rejects %s a closed track, unless the closure is allowed', async (_description, points) => {
     await addReport('Gorge Road', 'closed', 2);
-    const routeError = await getRefusal(NETWORKS.reports(points));
+    const routeError = await getRouteError(NETWORKS.reports(points));
     expect(routeError).toMatchObject({ code: 'route_closed', stopIndex: 1 });
     expect(routeError.message).toContain(`Gorge Road was reported closed on ${formatDate(getPastDate(2))}`);
 

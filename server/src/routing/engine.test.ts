@@ -8,7 +8,7 @@ import { requireMapVersion } from '../map-data/versions';
 import { importFixtureMap } from '../testing/fixture-map';
 import { listGraphFiles, readGraphFile } from './graph-files';
 import { FIXTURE_FEATURES, NETWORKS } from './testing/fixture-networks';
-import { getRefusal, listNames, server, startFixtureServer, WEST_TO_EAST } from './testing/fixture-server';
+import { getRouteError, listNames, server, startFixtureServer, WEST_TO_EAST } from './testing/fixture-server';
 import { createMapRouter } from './testing/map-router';
 import { listCostRatios } from './testing/reference-search';
 import { expectConsistentRoute } from './testing/route-invariants';
@@ -303,7 +303,7 @@ describe('after a reimport that moves a highway by up to 60 m', () => {
 
   test('POST /route returns 503 when the map has no graph files, as after release 1.0', async () => {
     await rm(path.join(map.directory, 'routing'), { recursive: true });
-    expect(await getRefusal(NETWORKS.village(TOWN_TO_TOWN), {}, 503)).toMatchObject({
+    expect(await getRouteError(NETWORKS.village(TOWN_TO_TOWN), {}, 503)).toMatchObject({
       code: 'routing_unavailable',
     });
   });

@@ -1,7 +1,13 @@
 import polyline from '@mapbox/polyline';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { NETWORKS } from './testing/fixture-networks';
-import { getRefusal, getRoute, listNames, startFixtureServer, WEST_TO_EAST } from './testing/fixture-server';
+import {
+  getRouteError,
+  getRoute,
+  listNames,
+  startFixtureServer,
+  WEST_TO_EAST,
+} from './testing/fixture-server';
 
 beforeAll(startFixtureServer);
 
@@ -59,7 +65,7 @@ describe('signed limits', () => {
 
   test('rejects a stop behind a 2.1 m height bar, and reaches one before it', async () => {
     const options = { vehicle: { heightM: 2.2 } };
-    expect(await getRefusal(NETWORKS.signedLimits('21,0 25,0'), options)).toMatchObject({
+    expect(await getRouteError(NETWORKS.signedLimits('21,0 25,0'), options)).toMatchObject({
       code: 'no_route',
       stopIndex: 1,
       message: expect.stringContaining('Car Park Road has a height'),

@@ -4,7 +4,7 @@ import { MAX_PENDING_ROUTES } from './routes';
 import { NETWORKS } from './testing/fixture-networks';
 import {
   findWarning,
-  getRefusal,
+  getRouteError,
   getRoute,
   listNames,
   postRoute,
@@ -115,7 +115,9 @@ describe.each(['onroad', 'offroad'])('access, %s', (profile) => {
   test('drives a one-way road in its direction only', async () => {
     const route = await getRoute(NETWORKS.oneWay('-2,0 22,0 -2,0'), { profile });
     expect(listNames(route)).toEqual(['West', 'Direct', 'East', 'East', 'Detour', 'West']);
-    expect(await getRefusal(NETWORKS.oneWay('24,0 -2,0'), { profile })).toMatchObject({ code: 'no_route' });
+    expect(await getRouteError(NETWORKS.oneWay('24,0 -2,0'), { profile })).toMatchObject({
+      code: 'no_route',
+    });
   });
 
   test('obeys a turn restriction whose `from` way is also cut by a gate', async () => {
@@ -185,7 +187,7 @@ describe('unusual requests', () => {
     [0, 0],
     [-90, 180],
   ])('names a stop at %d,%d that is far from any road', async (lat, lon) => {
-    const routeError = await getRefusal([...NETWORKS.desert('0,0 9,0'), { lat, lon, label: 'Ocean' }]);
+    const routeError = await getRouteError([...NETWORKS.desert('0,0 9,0'), { lat, lon, label: 'Ocean' }]);
     expect(routeError).toMatchObject({
       code: 'no_route',
       stopIndex: 2,
@@ -194,7 +196,7 @@ describe('unusual requests', () => {
   });
 
   test('names a stop on an island that no ferry reaches', async () => {
-    const routeError = await getRefusal([...NETWORKS.ferry('0,0'), ...NETWORKS.reports('0,0')]);
+    const routeError = await getRouteError([...NETWORKS.ferry('0,0'), ...NETWORKS.reports('0,0')]);
     expect(routeError).toMatchObject({ code: 'no_route', stopIndex: 0 });
   });
 
@@ -203,12 +205,12 @@ describe('unusual requests', () => {
 
   test('routes 300 stops, and rejects 301 naming the limit', async () => {
     expect((await getRoute(repeatStops('0,0 40,0', 300))).distanceM).toBeCloseTo(299 * 40_000, -5);
-    expect((await getRefusal(repeatStops('0,0 40,0', 301), {}, 400)).message).toContain('300 stops');
+    expect((await getRouteError(repeatStops('0,0 40,0', 301), {}, 400)).message).toContain('300 stops');
   });
 
   test('routes 24,975 km, and rejects 25,025 km naming the limit', async () => {
     expect((await getRoute(repeatStops('86,0 375,-50', 50))).distanceM).toBeCloseTo(24_975_000, -4);
-    expect(await getRefusal(repeatStops('86,0 376,-50', 50))).toMatchObject({
+    expect(await getRouteError(repeatStops('86,0 376,-50', 50))).toMatchObject({
       code: 'route_too_long',
       message: expect.stringContaining('25,000 km'),
     });
@@ -217,7 +219,7 @@ describe('unusual requests', () => {
   test.each([{ profile: 'walking' }, { departureDate: '2027-02-30' }, { stops: [{ lat: -30, lon: 130 }] }])(
     'rejects %j',
     async (options) => {
-      expect(await getRefusal(NETWORKS.desert('0,0 9,0'), options, 400)).toMatchObject({
+      expect(await getRouteError(NETWORKS.desert('0,0 9,0'), options, 400)).toMatchObject({
         code: 'invalid_request',
       });
     },
@@ -241,5 +243,5 @@ test('uses the graphs of a new import without a restart', async () => {
   expect(listNames(await getRoute(stops))).toEqual(['New Highway']);
 
   await importFixtureMap(server.context, [{ line, tags: { highway: 'primary', access: 'private' } }]);
-  expect(await getRefusal(stops)).toMatchObject({ code: 'no_route' });
+  expect(await getRouteError(stops)).toMatchObject({ code: 'no_route' });
 });

@@ -87,6 +87,6 @@ export async function calculateRoute(
     abortFlag,
   });
   if ('json' in result) return result.json;
-  const { code, message, details } = result.refusal;
+  const { code, message, details } = result.error;
   throw new HttpError(code === 'request_cancelled' ? 499 : 422, code, message, details);
 }

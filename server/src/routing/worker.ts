@@ -29,8 +29,7 @@ export interface RouteTask {
   abortFlag: Int32Array;
 }
 
-export type RouteTaskResult =
-  { json: string } | { refusal: Pick<RouteError, 'code' | 'message' | 'details'> };
+export type RouteTaskResult = { json: string } | { error: Pick<RouteError, 'code' | 'message' | 'details'> };
 
 /** Deserialises a snapshot only when its key differs from that of the previous call. */
 function createSnapshotReader<Value, Result>(
@@ -94,6 +93,6 @@ export async function runRouteTask(task: RouteTask): Promise<RouteTaskResult> {
     return { json: JSON.stringify({ ...route, elevationProfile }) };
   } catch (error) {
     if (!(error instanceof RouteError)) throw error;
-    return { refusal: { code: error.code, message: error.message, details: error.details } };
+    return { error: { code: error.code, message: error.message, details: error.details } };
   }
 }

@@ -72,7 +72,7 @@ async function findObstacles(
   return { points, closures: [...closures.values()], limitedRoadNames: [...limitedRoadNames] };
 }
 
-function createRefusal(
+function createRouteError(
   { request: { stops }, data }: RouteJob,
   stopIndex: number,
   obstacles: Obstacles,
@@ -109,8 +109,8 @@ async function lacksStreets(
 }
 
 /**
- * The first search ignores closures and signed limits, which reveals the ones that matter; a second one goes around
- * them. Null when no downloaded roads join the stops, and the backbone could.
+ * The first search ignores closures and signed limits, which identifies those on the best path; a second search
+ * avoids them. Null when no downloaded roads join the stops, and the backbone could.
  */
 export async function routeLeg(
   job: RouteJob,
@@ -136,7 +136,7 @@ export async function routeLeg(
       ),
     );
   }
-  if (!pieces) throw createRefusal(job, legIndex + 1, obstacles);
+  if (!pieces) throw createRouteError(job, legIndex + 1, obstacles);
   const stretches = await readStretches(job, pieces, rules);
   return {
     from: from.position,

@@ -26,7 +26,7 @@ export async function getRoute(stops, options) {
   return response.json();
 }
 
-export async function getRefusal(stops, options, statusCode = 422) {
+export async function getRouteError(stops, options, statusCode = 422) {
   const response = await postRoute(stops, options);
   expect(response.statusCode, response.body).toBe(statusCode);
   return response.json();
