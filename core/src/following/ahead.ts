@@ -36,11 +36,11 @@ function compareDistances(first: Drive, second: Drive): number {
 
 function keepFirstOfEach<Item>(items: Item[], getKey: (item: Item) => string): Item[] {
   const keys = new Set<string>();
-  return items.filter((item) => !keys.has(getKey(item)) && keys.add(getKey(item)));
+  return items.filter((item) => keys.size < keys.add(getKey(item)).size);
 }
 
 function getServiceKey({ service }: ServiceAhead): string {
-  return `${service.category}:${service.lat.toFixed(4)}:${service.lon.toFixed(4)}`;
+  return service.category + (service.poiId ?? service.name);
 }
 
 export function isCamp({ category }: ServiceLocation): boolean {
