@@ -109,7 +109,10 @@ export async function listServicePasses(
   for (let index = 0; index < line.positions.length; index = advanceIndex(line, index, SAMPLE_SPACING_M))
     samples.push(line.positions[index]!);
   const passes: ServicePass[] = [];
-  const pois = await data.listServices(listCorridorCells([samples], SAMPLED_RADIUS_M));
+  const cellIds = listCorridorCells([samples], SAMPLED_RADIUS_M);
+  if (slice.isExpired()) await slice.yieldToEventLoop();
+  const pois = await data.listServices(cellIds);
+  if (slice.isExpired()) await slice.yieldToEventLoop();
   const sampleIndex = indexLineSteps(samples);
   for (const poi of omitEmptyStations(pois, rules.listEmptyStations())) {
     if (slice.isExpired()) await slice.yieldToEventLoop();
