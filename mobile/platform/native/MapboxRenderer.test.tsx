@@ -171,7 +171,9 @@ test('converts overlay styles and inserts each overlay below its own anchor', as
       createPositionOverlay(null, false),
     ],
   });
-  expect(screen.UNSAFE_getAllByType(SymbolLayer).at(-1).props).toMatchObject({
+  expect(
+    screen.UNSAFE_getAllByType(SymbolLayer).find(({ props }) => props.id === 'position-heading').props,
+  ).toMatchObject({
     sourceID: 'position',
     belowLayerID: 'overlay-anchor-5',
     style: { iconImage: 'heading-cone', iconRotationAlignment: 'map' },

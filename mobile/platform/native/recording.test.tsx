@@ -94,7 +94,10 @@ test('records through the location task with no UI across restarts, then exports
   const segments = await listSegments(database, tripId);
   const statistics = (await readTrackSummary(database, tripId)).statistics;
   expect(await listTrips(database)).toMatchObject([{ id: tripId, state: 'completed' }]);
-  expect(segments).toMatchObject([{ pointCount: 500 }, { pointCount: 5 }]);
+  // A segment that ends in a gap repeats its last position at the time when Duration stopped counting.
+  expect(segments).toMatchObject([{ pointCount: 501 }, { pointCount: 5 }]);
+  const [{ lat, lon }, closingPoint] = await readTrackPoints(database, segments[0].id, 499);
+  expect(closingPoint).toMatchObject({ lat, lon });
   expect(statistics.distanceM).toBeCloseTo(503 * 20, 0);
   // Task heights are ellipsoidal, and the geoid is above the ellipsoid at Marree.
   expect((await readTrackPoints(database, segments[0].id, 0))[0].altM).toBeLessThan(55);

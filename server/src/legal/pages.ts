@@ -79,7 +79,8 @@ IP address and the imagery you request. Saltbush turns Mapbox’s location telem
 
 <h2>How long we keep it</h2>
 <p>A deleted trip can be restored for 30 days, and is then erased. Earlier versions of things you edit are kept for up
-to 180 days, to merge changes between your devices. Everything else stays until you delete it or your account.</p>
+to 180 days, to merge changes between your devices. A review keeps its previous version, so that you can cancel an edit.
+Everything else stays until you delete it or your account.</p>
 
 <h2 id="delete-account">Deleting your account</h2>
 <p>You don’t need the phone app. Open <a href="/app/account">Account</a> in this browser, sign in, and choose
