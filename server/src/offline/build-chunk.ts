@@ -13,13 +13,14 @@ import { BASE_CHUNK_ID } from './style-files';
 import type { Tileset } from './tilesets';
 import type * as tasks from './worker';
 
-/** A build queues only this many renders at a time, so a tile that someone is viewing waits for few of them. */
-const CONCURRENT_FILE_COUNT = 2;
+/** All builds together run two renders at a time, so a tile that someone is viewing waits for few of them. */
+const renderQueue = pLimit(2);
 
 const chunkWorkers = defineWorkerPool<typeof tasks>({
   moduleUrl: new URL('./worker.ts', import.meta.url),
   maxThreadCount: 1,
   tasksPerThread: 2,
+  niceIncrement: 5,
 });
 
 function* listChunkTiles(tileset: Tileset, root: TileCoordinates): Generator<TileCoordinates> {
@@ -42,10 +43,9 @@ async function readRenderedFiles(tileset: Tileset, chunkId: string): Promise<tas
     readers.set(`tiles/${address.tilesetId}/${tile.z}/${tile.x}/${tile.y}`, () => tileset.readTile(tile));
   if (chunkId === BASE_CHUNK_ID)
     for (const path of listStyleAssetPaths()) readers.set(path, () => readCachedStyleAsset(path));
-  const limit = pLimit(CONCURRENT_FILE_COUNT);
   const files = await Promise.all(
     Array.from(readers, async ([path, readContent]) => {
-      const content = await limit(readContent);
+      const content = await renderQueue(readContent);
       return content ? [{ ...content, path }] : [];
     }),
   );

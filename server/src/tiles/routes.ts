@@ -3,6 +3,7 @@ import { mapMetadataSchema } from '@saltbush/core/api/map-data';
 import { MAP_TILESET_IDS, type MapTilesetId, RENDERED_TILESETS } from '@saltbush/core/map-style/tilesets';
 import type { TileCoordinates } from '@saltbush/core/offline/cells';
 import type { FastifyReply } from 'fastify';
+import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import type { ServerContext } from '../context';
 import { HttpError } from '../http/errors';
@@ -12,6 +13,7 @@ import { getImageryPath, type MapVersion, requireMapVersion } from '../map-data/
 import { openCachedRasterArchive } from '../raster/archive';
 import { readCachedStyleAsset, readCachedTile } from './tile-cache';
 
+const VERSION_TTL_MS = 1_000;
 const UNLIMITED_ROUTE = { config: { rateLimit: false }, logLevel: 'warn', compress: false } as const;
 const ASSET_CONTENT_TYPES: Record<string, string> = {
   '.json': 'application/json',
@@ -51,10 +53,17 @@ async function sendTile(
 }
 
 export async function registerTileRoutes(app: App, context: ServerContext): Promise<void> {
-  // A map requests its tiles in bursts, which share one query for the version.
+  // A superseded version stays readable, so a request that names a recently current one needs no query.
+  const recentVersions = new LRUCache<string, MapVersion>({ max: 2, ttl: VERSION_TTL_MS });
+  // A map requests its tiles in bursts, which share one query.
   let pendingVersion: Promise<MapVersion> | undefined;
-  const readMapVersion = (): Promise<MapVersion> =>
-    (pendingVersion ??= requireMapVersion(context).finally(() => (pendingVersion = undefined)));
+  async function readMapVersion(): Promise<MapVersion> {
+    const map = await (pendingVersion ??= requireMapVersion(context).finally(
+      () => (pendingVersion = undefined),
+    ));
+    recentVersions.set(map.id, map);
+    return map;
+  }
 
   app.get(
     '/map/metadata',
@@ -80,7 +89,7 @@ export async function registerTileRoutes(app: App, context: ServerContext): Prom
       `/tiles/${tilesetId}/:z/:x/:y`,
       { ...UNLIMITED_ROUTE, schema },
       async ({ params, query, headers }, reply) => {
-        const map = await readMapVersion();
+        const map = recentVersions.get(query.v ?? '') ?? (await readMapVersion());
         const etag = `W/"${map.id}"`;
         reply.headers({
           etag,

@@ -30,6 +30,7 @@ const tileWorkers = defineWorkerPool<typeof tasks>({
   moduleUrl: new URL('./worker.ts', import.meta.url),
   maxThreadCount: THREAD_COUNT,
   tasksPerThread: TASKS_PER_THREAD,
+  niceIncrement: 3,
 });
 const queryQueue = pLimit(CONCURRENT_QUERY_COUNT);
 const terrainQueue = pLimit(THREAD_COUNT * TASKS_PER_THREAD);

@@ -12,6 +12,8 @@ interface WorkerPoolOptions {
   moduleUrl: URL;
   maxThreadCount: number;
   tasksPerThread: number;
+  /** Lowers the threads' scheduling priority, so that they cannot starve the event loop. */
+  niceIncrement?: number;
   /** Disables HEAP_LIMITS. */
   hasLargeHeap?: boolean;
 }
@@ -38,6 +40,8 @@ export function defineWorkerPool<Tasks extends TaskModule>(options: WorkerPoolOp
       maxThreads: Math.max(1, Math.min(options.maxThreadCount, availableParallelism() - 1)),
       concurrentTasksPerWorker: options.tasksPerThread,
       ...(!options.hasLargeHeap && { resourceLimits: HEAP_LIMITS }),
+      // Only Linux has a priority for each thread. Elsewhere this would apply to the whole process.
+      niceIncrement: process.platform === 'linux' ? (options.niceIncrement ?? 0) : 0,
       idleTimeout: IDLE_TIMEOUT_MS,
       // A thread that blocks in Atomics.wait between tasks neither closes its sockets nor collects garbage.
       atomics: 'disabled',
