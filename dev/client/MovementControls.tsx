@@ -30,7 +30,7 @@ export function MovementControls({
   function moveToSelection(): void {
     if (!selectedPoint) return;
     gps.moveTo(selectedPoint);
-    mapStore.setState({ selection: null, isFollowingPosition: true });
+    mapStore.getState().showTarget('position');
   }
 
   const actions: ButtonProps[] = [

@@ -1,4 +1,4 @@
-import { findOrCreateUser, findUserByEmail, setUserRole } from '@saltbush/server/auth/users';
+import { findOrCreateUser, findUserByEmail, setUserRole } from '@saltbush/server/auth/user-repository';
 import type { StorageContext } from '@saltbush/server/context';
 import { pushChanges } from '@saltbush/server/sync/push';
 

@@ -3,7 +3,7 @@ import { DAY_MS, formatIsoDate } from '@saltbush/core/format/dates';
 import { createPlanOptions, createStop, encodePlan } from '@saltbush/core/routing/plan';
 import { omitDerivedText } from '@saltbush/core/routing/warning-text';
 import { deriveId } from '@saltbush/core/sync/merge';
-import { findOrCreateUser } from '@saltbush/server/auth/users';
+import { findOrCreateUser } from '@saltbush/server/auth/user-repository';
 import type { StorageContext } from '@saltbush/server/context';
 import { calculateRoute } from '@saltbush/server/routing/service';
 import { listRecords } from '@saltbush/server/sync-storage/records';

@@ -4,7 +4,7 @@ import { measureDistanceM, toLatLon } from '@saltbush/core/geo/distance';
 import { deriveId } from '@saltbush/core/sync/merge';
 import { encodePoints } from '@saltbush/core/sync/point-codec';
 import { toUntimedSample } from '@saltbush/core/trips/untimed-sample';
-import { findOrCreateUser } from '@saltbush/server/auth/users';
+import { findOrCreateUser } from '@saltbush/server/auth/user-repository';
 import type { StorageContext } from '@saltbush/server/context';
 import { savePhoto } from '@saltbush/server/photos/service';
 import { calculateRoute } from '@saltbush/server/routing/service';

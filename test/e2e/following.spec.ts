@@ -34,7 +34,7 @@ async function expectDistance(panel, label, expectedM) {
     .toBeLessThan(expectedM < 99_000 ? 0.3 : 0.8);
 }
 
-test('drives two days of a plan offline, goes round a blocked road and reaches the camp', async ({
+test('drives two days of a plan offline, detours around a blocked road and reaches the camp', async ({
   page,
   backend,
 }) => {
@@ -46,7 +46,7 @@ test('drives two days of a plan offline, goes round a blocked road and reaches t
   await downloadArea(page, 'Around Hawker');
   await waitForBackboneReady(page);
 
-  await test.step('day one leads with the camp, and lists the camps before dark', async () => {
+  await test.step('day one shows the camp first, and lists the camps reachable before sunset', async () => {
     const sunsetMs = await setTimeBeforeSunset(page, firstCamp, 1, 45);
     await restartOffline(page);
     await expectDistance(panel, firstCamp.label, firstCamp.alongM);
@@ -83,7 +83,7 @@ test('drives two days of a plan offline, goes round a blocked road and reaches t
     },
   );
 
-  await test.step('day two resumes after a restart, and previews the way round', async () => {
+  await test.step('day two resumes after a restart, and previews the detour', async () => {
     await setTimeBeforeSunset(page, secondCamp, 2, 45);
     await page.reload();
     await expectDistance(panel, 'Day 2:', secondCamp.alongM - firstCamp.alongM);

@@ -61,7 +61,7 @@ test('acceptance 7: a review is "Pending" to its author only, until a moderator 
     await expect(publicReview.getByRole('img', { name: `${rating} out of 5 stars` })).toBeVisible();
   }
 
-  await test.step('a draft survives a restart and signing in, and its markup stays text', async () => {
+  await test.step('a draft persists across a restart and a sign-in, and its markup is rendered as text', async () => {
     await page.goto(`${poiPath}/review`);
     await fillReview(page, 4, MARKUP_TEXT);
     await expect(getVisibleText(page, 'Draft saved')).toBeVisible();

@@ -14,7 +14,7 @@ import {
   waitForRoute,
 } from '../support/planner-actions';
 
-const DESK_VIEWPORT = { width: 1000, height: 760 };
+const DESKTOP_VIEWPORT = { width: 1000, height: 760 };
 const MORALANA_SCENIC_DRIVE = { lat: -31.645, lon: 138.52 };
 
 test('acceptance 5: a route from the current location to a campsite shows its totals and saves to a trip', async ({
@@ -61,8 +61,8 @@ test('acceptance 5: a route from the current location to a campsite shows its to
   });
 });
 
-test.describe('at a desk', () => {
-  test.use({ viewport: DESK_VIEWPORT });
+test.describe('in a desktop viewport', () => {
+  test.use({ viewport: DESKTOP_VIEWPORT });
 
   test('plans from Home to Birdsville signed out, edits the stops, and keeps the draft', async ({
     page,

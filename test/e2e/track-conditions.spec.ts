@@ -49,7 +49,7 @@ test('a closure reported offline is sent, approved, and then shown offline', asy
     body: { decision: 'approve', revision },
   });
 
-  // The map stays closed, so only the background refreshes can bring the closure and the report's status.
+  // The map stays closed, so only the background refreshes can fetch the closure and the report's status.
   await page.goto('about:blank');
   await Promise.all([page.waitForResponse('**/offline/manifest'), page.goto('account')]);
   await page.waitForLoadState('networkidle');

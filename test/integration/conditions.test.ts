@@ -64,10 +64,12 @@ test('offline and signed out, an impassable point diverts routes at once and lea
 
   const runtime = device.restartOffline();
   expect(await getDetourName(runtime)).toBe('Plains Road');
-  const shortOfIt = createPlanOptions([START, { ...START, lat: -31.5503, lon: 138.1 }]);
+  const optionsBeforeHazard = createPlanOptions([START, { ...START, lat: -31.5503, lon: 138.1 }]);
   const listPasses = async (plan) =>
     listRouteConditions(plan, await listHazards(runtime), { nowMs: Date.now() });
-  expect(await listPasses({ ...shortOfIt, route: await findRoute(runtime, shortOfIt) })).toEqual([]);
+  expect(
+    await listPasses({ ...optionsBeforeHazard, route: await findRoute(runtime, optionsBeforeHazard) }),
+  ).toEqual([]);
   expect(await listPasses({ ...TO_CAMP, route: earlier })).toMatchObject([
     { isBlocking: true, startM: expect.closeTo(15_030, -2) },
   ]);
@@ -76,7 +78,7 @@ test('offline and signed out, an impassable point diverts routes at once and lea
   expect(await getDetourName(runtime)).toBe('Ridge Road');
 });
 
-test('a vehicle stopped at a locked gate is routed back the way it came', async () => {
+test('a vehicle stopped at a locked gate is routed back along its approach road', async () => {
   const runtime = (await createDownloadedDevice(server.apiUrl, CAMP_REGION)).restartOffline();
   await queueHazardReport(runtime, { point: WASHOUT.point, hazard: 'locked_gate', headingDeg: 10 });
   const { segments } = await findRoute(runtime, createPlanOptions([{ ...START, ...WASHOUT.point }, CAMP]));

@@ -3,7 +3,7 @@ import { deleteOrphanedPhotoFiles, deletePhoto } from '@saltbush/mobile/lib/phot
 import { listStoredPhotos } from '@saltbush/mobile/lib/photos/repository';
 import { startPhotoRecovery } from '@saltbush/mobile/lib/photos/startup';
 import { PHOTO_STORAGE_ERROR, uploadQueuedPhotos } from '@saltbush/mobile/lib/photos/upload-queue';
-import { installPoiRows, readOfflinePoi, removePoiRows } from '@saltbush/mobile/lib/pois/offline-store';
+import { installPoiRows, readOfflinePoi, removePoiRows } from '@saltbush/mobile/lib/pois/repository';
 import { readOfflineReviews, replacePoiCommunity } from '@saltbush/mobile/lib/reviews/repository';
 import { queueReview, reviewOutbox, sentReviews } from '@saltbush/mobile/lib/reviews/outbox';
 import { readSetting, writeSetting } from '@saltbush/mobile/lib/settings/settings';

@@ -4,7 +4,7 @@ import { getPointCell } from '@saltbush/core/offline/cells';
 import { replaceChunkRows } from '@saltbush/mobile/lib/offline/row-installer';
 import { refreshCommunityData } from '@saltbush/mobile/lib/offline/community-data';
 import { downloadRegion } from '@saltbush/mobile/lib/offline/region-download';
-import { readOfflinePoi } from '@saltbush/mobile/lib/pois/offline-store';
+import { readOfflinePoi } from '@saltbush/mobile/lib/pois/repository';
 import { searchDevice } from '@saltbush/mobile/lib/search/search-sources';
 import { createTestDevice } from '@saltbush/mobile/testing/test-runtime';
 import { addCommunityHelpers } from '@saltbush/server/testing/community';

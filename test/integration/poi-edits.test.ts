@@ -7,7 +7,7 @@ import {
   listOfflineEditMarkers,
   listServicePois,
   readOfflinePoi,
-} from '@saltbush/mobile/lib/pois/offline-store';
+} from '@saltbush/mobile/lib/pois/repository';
 import { editOutbox, listOwnEdits, sentEdits } from '@saltbush/mobile/lib/pois/own-edits';
 import { replacePoiCommunity } from '@saltbush/mobile/lib/reviews/repository';
 import { readTripPlan, saveTripPlan } from '@saltbush/mobile/lib/routing/plan-repository';

@@ -73,7 +73,7 @@ test.each([false, true])(
   },
 );
 
-test('saving over the plan of a trip that is not being edited asks first', async () => {
+test('overwriting the plan of a trip that is not being edited requests confirmation', async () => {
   const { runtime, trip, plan, readPlan } = await createDeviceWithPlan();
   await saveDraftToTrip(runtime, plan, await addTrip(runtime));
   const result = saveDraftToTrip(runtime, { ...plan, profile: 'offroad' }, trip);
@@ -81,7 +81,7 @@ test('saving over the plan of a trip that is not being edited asks first', async
   expect([await result, await readPlan()]).toEqual([false, plan]);
 });
 
-test('saving an edit asks first only when the trip’s plan changed during it', async () => {
+test('saving an edit requests confirmation only when the trip’s plan changed during it', async () => {
   const { runtime, trip, plan, readPlan } = await createDeviceWithPlan();
   await updateDraft(runtime.database, () => ({ profile: 'offroad' }));
   expect(await saveDraftToTrip(runtime, { ...plan, profile: 'offroad' }, trip)).toBe(true);
@@ -128,7 +128,7 @@ test('adding a stop changes nothing when it is cancelled during routing, or repe
   expect((await readPlan()).stops).toEqual([SOUTH, MIDDLE, camp]);
 });
 
-test('a 301st stop is refused by name and changes nothing', async () => {
+test('a 301st stop is rejected with the limit message and changes nothing', async () => {
   const { runtime, trip, plan, readPlan } = await createDeviceWithPlan([SOUTH, ...Array(299).fill(MIDDLE)]);
   await expect(addStopToTripPlan(runtime, trip.id, NORTH)).rejects.toThrow('limited to 300 stops');
   expect(await readPlan()).toEqual(plan);

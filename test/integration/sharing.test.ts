@@ -349,7 +349,7 @@ test('serves no cached view or block after a changed option or a new zone', asyn
   expect(await listHiddenFlags()).toEqual([true, true]);
 });
 
-test('answers 304 until the trip changes, and 404 to a malformed token', async () => {
+test('returns 304 until the trip changes, and 404 to a malformed token', async () => {
   const path = await shareTrip();
   const headers = { 'if-none-match': (await server.sendRequest('GET', path)).headers.etag };
   expect((await server.sendRequest('GET', path, { headers })).statusCode).toBe(304);

@@ -14,7 +14,7 @@ const ACT_STOPS = [
   ['Woden', -35.3445, 149.0875],
 ].map(([label, lat, lon]) => createStop('town', { lat, lon }, label));
 
-test('progress is right on 60 seeded tours of the ACT', async () => {
+test('progress is correct on 60 seeded tours of the ACT', async () => {
   const server = await createTestServer(getMapFixture());
   onTestFinished(server.close);
   async function routeStops(stops) {

@@ -1,5 +1,5 @@
 import { poiDetailsSchema } from '@saltbush/core/api/pois';
-import { hasVehicleAccess } from '@saltbush/core/pois/access';
+import { hasVehicleAccess } from '@saltbush/core/pois/access-road';
 import { requireMapVersion } from '@saltbush/server/map-data/versions';
 import { listPoiRows } from '@saltbush/server/pois/chunk-rows';
 import { getVisibleText } from '../support/app-actions';

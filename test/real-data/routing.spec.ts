@@ -1,7 +1,14 @@
 import { getButton } from '../support/app-actions';
 import { expect, test } from '../support/fixtures';
 import { clickMapAt } from '../support/map-actions';
-import { chooseStop, getPlanner, getStatistic, getStop, savePlanToNewTrip } from '../support/planner-actions';
+import {
+  chooseStop,
+  getPlanner,
+  getStatistic,
+  getStop,
+  savePlanToNewTrip,
+  waitForRoute,
+} from '../support/planner-actions';
 import { captureScreen } from '../support/screenshots';
 
 const [SYDNEY, ADELAIDE] = ['-33.88320, 151.19800', '-34.92850, 138.60070'];

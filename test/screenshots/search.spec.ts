@@ -2,7 +2,7 @@ import { getButton, getVisibleText } from '../support/app-actions';
 import { expect, test } from '../support/fixtures';
 import { expectRenderedFeature } from '../support/map-actions';
 import { captureScreen, captureWithText } from '../support/screenshots';
-import { getRow, typeSearch } from '../support/search-actions';
+import { getRow, moveDeviceTo, typeSearch } from '../support/search-actions';
 
 test('search and waypoints', async ({ page, context, backend }) => {
   test.slow();

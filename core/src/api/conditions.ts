@@ -149,7 +149,6 @@ export const mappedConditionSchema = z.object({
     polylines: true,
   }).shape,
 });
-export type MappedCondition = z.infer<typeof mappedConditionSchema>;
 
 export const conditionPageSchema = createPageSchema(mappedConditionSchema).extend({
   /** The matching conditions of every extent but `track`. */
@@ -185,7 +184,7 @@ export const conditionReportRequestSchema = observationSchema.extend({
   /** When the report was written, which orders observations of the same date. */
   reportedAt: timestampSchema,
   hazard: hazardKindSchema.nullish(),
-  /** The hazard that this report answers: "Cleared" with the condition `open`, and otherwise "Still there". */
+  /** The hazard that this report updates: "Cleared" with the condition `open`, and otherwise "Still there". */
   hazardId: idSchema.nullish(),
   isPassable: z.boolean().nullish(),
   /** The station, with the hazard `no_fuel`. */

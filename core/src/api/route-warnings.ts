@@ -78,5 +78,5 @@ export const routeWarningSchema = z.object({
 });
 export type RouteWarning = z.infer<typeof routeWarningSchema>;
 
-export const wordedWarningSchema = routeWarningSchema.required({ title: true, message: true });
-export type WordedWarning = z.infer<typeof wordedWarningSchema>;
+export const formattedWarningSchema = routeWarningSchema.required({ title: true, message: true });
+export type FormattedWarning = z.infer<typeof formattedWarningSchema>;

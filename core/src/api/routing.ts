@@ -12,7 +12,7 @@ import {
 import { OWN_CONDITION_COUNT, ownConditionSchema } from './conditions';
 import { difficultySchema, poiCategorySchema, surfaceSchema } from './enums';
 import { LIMITS } from './limits';
-import { routeWarningSchema, wordedWarningSchema } from './route-warnings';
+import { routeWarningSchema, formattedWarningSchema } from './route-warnings';
 import { syncedRecordSchema } from './trips';
 import { createEnumWithFallback } from './unknown-values';
 import { vehicleFuelTypeSchema, vehicleSchema } from './vehicle';
@@ -60,7 +60,7 @@ const stopOptionsShape = {
   nightCount: z.int().min(0).max(MAX_NIGHT_COUNT).optional(),
   /** Overrides the route's profile for the leg that ends at this stop. */
   profile: routeProfileSchema.optional(),
-  /** The stop only steers the line. Read it with `getStopRole`. */
+  /** The stop is only a shaping point of the route. Read it with `getStopRole`. */
   isShapingPoint: z.boolean().optional(),
 };
 
@@ -124,7 +124,7 @@ const routeLegSchema = z.object({
   endIndex: quantitySchema,
   /** The leg was not requested, or the device had no roads for it. It has no distance or segments. */
   isUnrouted: z.boolean().optional(),
-  /** Its share of the route's `unreportedM`. */
+  /** Its contribution to the route's `unreportedM`. */
   unreportedM: quantitySchema.optional(),
   /** The national parks that it enters; absent without any. */
   parkNames: z.array(textSchema).optional(),
@@ -195,16 +195,16 @@ export const routeSchema = routeDetailsSchema.extend({
 });
 export type Route = z.infer<typeof routeSchema>;
 
-/** The server also lists each segment's OpenStreetMap ways and words each warning. The app stores neither. */
+/** The server also returns each segment's OpenStreetMap way ids and each warning's text. The app stores neither. */
 export const routeResponseSchema = routeSchema.extend({
   segments: z.array(routeSegmentSchema.extend({ wayIds: z.array(z.int()) })),
-  warnings: z.array(wordedWarningSchema),
+  warnings: z.array(formattedWarningSchema),
   unratedM: quantitySchema,
 });
 export type RouteResponse = z.infer<typeof routeResponseSchema>;
 
 /** The fields of a 422 from POST /route, beside `code` and `message`. */
-export const routeRefusalSchema = z.object({
+export const routeErrorDetailsSchema = z.object({
   stopIndex: quantitySchema.optional(),
   /** With code `route_closed`: the values to add to `allowedClosureIds` to plan through. */
   closedTrackIds: z.array(osmIdSchema).optional(),

@@ -16,7 +16,7 @@ export const NOT_SHARED_MESSAGE = 'Trip no longer shared';
 const detailTextSchema = textSchema.trim().max(200, 'Use 200 characters or fewer');
 const PEOPLE_MESSAGE = 'Enter a number from 1 to 99';
 
-/** What someone at home would tell the police. Empty text and null mean not given. */
+/** The details that an emergency contact would give to police. Empty text and null mean not given. */
 export const emergencyDetailsSchema = z.object({
   dueBackAt: timestampSchema.nullable(),
   vehicle: detailTextSchema,
@@ -28,7 +28,7 @@ export const emergencyDetailsSchema = z.object({
 });
 export type EmergencyDetails = z.infer<typeof emergencyDetailsSchema>;
 
-/** What the owner has chosen to add to a link. Each is off until then, and again once the link ends. */
+/** The owner's optional additions to a link. Each defaults to off, and is reset when the link is revoked. */
 const shareOptionsSchema = z.object({
   showsDates: z.boolean(),
   showsLastPosition: z.boolean(),
@@ -95,7 +95,7 @@ export const sharedPlanSchema = routePlanSchema
   .omit({ id: true, tripId: true, updatedAt: true, deleted: true })
   .extend({ stops: createStopsSchema(publicStopSchema) });
 
-/** A trip without anything that lies in its owner's privacy zones. Figures cover only what remains. */
+/** A trip without the content inside its owner's privacy zones. Statistics cover only the remaining content. */
 export const sharedTripSchema = tripSchema.pick({ name: true, notes: true, state: true }).extend({
   ownerName: z.string(),
   plan: sharedPlanSchema.nullable(),

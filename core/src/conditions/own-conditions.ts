@@ -11,7 +11,7 @@ function findReportedCondition(
   );
 }
 
-/** The condition that `report` alone gives. */
+/** The condition derived from `report` alone. */
 export function toReportedCondition(report: ConditionReportRequest): RoadCondition {
   const { id, hazard, hazardId, trackId, poiId, lat, lon, note, observedOn } = report;
   return {

@@ -40,7 +40,7 @@ function listExtents(condition: RestrictingCondition): RestrictionExtent[] {
   }
 }
 
-/** What the router needs of `condition`. A cleared hazard has no restrictions. */
+/** The routing restrictions of `condition`. A cleared hazard has none. */
 export function toRoadRestrictions(condition: RestrictingCondition): RoadRestriction[] {
   const { id, effect, maxWeightKg, hazard, authority, startsAt, endsAt, observedOn, isOwn } = condition;
   if (hazard && effect === 'open') return [];

@@ -213,7 +213,7 @@ export function listRouteConditions(
     .sort((first, second) => first.startM - second.startM);
 }
 
-/** The passes that block the vehicle, other than those that `route` was knowingly planned through. */
+/** The passes that block the vehicle, other than those that `route` was explicitly allowed to use. */
 export function listNewClosures(
   { warnings }: Pick<Route, 'warnings'>,
   passes: readonly RouteCondition[],

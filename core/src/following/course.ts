@@ -52,7 +52,7 @@ export interface EdgePosition {
 /** Exceeds the floating-point error of a running total. */
 export const EPSILON_M = 0.01;
 
-/** False for a shaping point, which the traveller is never told about. */
+/** False for a shaping point, which is never announced. */
 export function isNamedStop(stop: CourseStop): boolean {
   return getStopRole(stop) !== 'shaping';
 }

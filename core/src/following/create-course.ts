@@ -13,7 +13,7 @@ import { startTimeSlice } from '../scheduling/time-slice';
 import type { TrackSummary } from '../trips/track-summary';
 import type { Course, CourseSpan, CourseStop } from './course';
 
-/** A stretch of a course. An unrouted part is a straight line that says nothing about where to drive. */
+/** A section of a course. An unrouted part is a straight line that follows no road. */
 interface CoursePart {
   positions: Position[];
   /** Defaults to the length of `positions`. */
@@ -24,7 +24,7 @@ interface CoursePart {
 
 type CourseLine = Pick<Course, 'positions' | 'distancesM' | 'durationsS' | 'unroutedDistancesM' | 'lengthM'>;
 
-/** Reading the clock costs as much as an edge does. */
+/** Checking the time slice costs as much as processing one edge. */
 const SLICE_CHECK_INTERVAL = 500;
 /** Segments and warnings round their distances separately. */
 const ROUNDING_TOLERANCE_M = 20;
@@ -109,7 +109,7 @@ export async function createPlanCourse(plan: Plan, fuelType?: VehicleFuelType | 
   let alongM = 0;
   const stops = plan.stops.map((stop, stopIndex): CourseStop => ({
     ...stop,
-    // "Current location" was true only when the plan was made.
+    // The label "Current location" was valid only when the plan was created.
     label: stop.kind === 'location' ? 'Starting point' : stop.label,
     isShapingPoint: stop.isShapingPoint && stopIndex > 0 && stopIndex < plan.stops.length - 1,
     alongM: (alongM = legEndsM.get(stopIndex - 1) ?? alongM),

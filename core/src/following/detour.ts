@@ -22,7 +22,7 @@ import type { Progress } from './progress';
 const SAME_ROAD_M = 30;
 /** A retraced course is rerouted from this far before an obstacle to this far after it. */
 const LOCAL_MARGIN_M = 1_000;
-/** A shorter overlap with the course is not worth a second routing request. */
+/** A shorter overlap with the course is not trimmed, which saves a second routing request. */
 const MIN_TRIM_M = 100;
 
 /** `plan` replaces `span` of a course. Without a plan the span is cut out. */
@@ -64,8 +64,8 @@ function createStopAt(course: Course, alongM: number): RouteStop {
 }
 
 /**
- * A way round `obstacle` that keeps every stop outside it, reduced to the part that differs from the course.
- * With `isRetracing` it returns to the course as soon as it can, and otherwise takes the best way to the next stop.
+ * A detour around `obstacle` that keeps every stop outside it, reduced to the part that differs from the course. With
+ * `isRetracing` it rejoins the course at the earliest point, and otherwise takes the best route to the next stop.
  */
 export async function findObstacleDetour(
   course: Course,
@@ -105,7 +105,7 @@ export async function findObstacleDetour(
   return trimM < MIN_TRIM_M ? change : routeSpan(trimmed);
 }
 
-/** From off the course to its nearest point or to the next stop, ending where it first joins the course for good. */
+/** A route from off the course to its nearest point or to the next stop, ending where it joins the course and stays on it. */
 export async function findRejoinDetour(
   course: Course,
   { alongM, point, nextStopIndex, nextStop }: Progress,

@@ -61,7 +61,7 @@ function createDriver(course, initialAlongM = 0) {
   return { moveTo, driveBetween };
 }
 
-test('counts down an out-and-back route and arrives only at its end', async () => {
+test('decreases remainingM along an out-and-back route and sets hasArrived only at its end', async () => {
   const { driveBetween } = createDriver(await createOutAndBackCourse());
   const samples = [...driveBetween(0, 20_000), ...driveBetween(19_950, 0)];
   samples.forEach(({ destination }, index) =>
@@ -78,7 +78,7 @@ test('counts down an out-and-back route and arrives only at its end', async () =
   expect(samples.some((sample) => sample.offRoute)).toBe(false);
 });
 
-test('keeps the stop next after an observed U-turn, and reports the wrong way from 500 m', async () => {
+test('keeps the next stop after an observed U-turn, and reports the wrong direction from 500 m', async () => {
   const { driveBetween } = createDriver(await createOutAndBackCourse());
   driveBetween(0, 8_000);
   expect(driveBetween(8_000, 7_800).at(-1).isWrongWay).toBe(false);
@@ -92,14 +92,17 @@ test('keeps the stop next after an observed U-turn, and reports the wrong way fr
 test.each([
   [3_600, 'Home'],
   [60, 'Camp'],
-])('heading home after %d s without fixes makes %s the next stop', async (elapsedS, expectedLabel) => {
-  const { driveBetween, moveTo } = createDriver(await createOutAndBackCourse());
-  driveBetween(0, 8_000);
-  moveTo(9_000, 0, elapsedS);
-  expect(driveBetween(9_000, 8_000).at(-1).nextStop.stop.label).toBe(expectedLabel);
-});
+])(
+  'driving towards the start after %d s without fixes makes %s the next stop',
+  async (elapsedS, expectedLabel) => {
+    const { driveBetween, moveTo } = createDriver(await createOutAndBackCourse());
+    driveBetween(0, 8_000);
+    moveTo(9_000, 0, elapsedS);
+    expect(driveBetween(9_000, 8_000).at(-1).nextStop.stop.label).toBe(expectedLabel);
+  },
+);
 
-test('counts the way back to the line 13.6 km beyond the destination', async () => {
+test('includes the return distance to the course from 13.6 km beyond the destination', async () => {
   const { moveTo } = createDriver(await createTrackCourse([createLine(0, 10_000)], 0.1));
   expect(moveTo(10_000).hasArrived).toBe(true);
   expect(moveTo(23_600)).toMatchObject({ hasArrived: false, destination: { distanceM: closeToM(13_600) } });
@@ -161,7 +164,7 @@ test.each([
   ).toEqual(closeToM(expectedM));
 });
 
-test('reports the way back from 150 m off the route until within 80 m', async () => {
+test('sets offRoute from an offset of 150 m until the offset is under 80 m', async () => {
   const { moveTo } = createDriver(await createOutAndBackCourse());
   expect(moveTo(1_000, 120).offRoute).toBeNull();
   expect(moveTo(1_000, 400).offRoute).toEqual({
@@ -206,7 +209,7 @@ test('follows a recorded track in reverse, with its fuel and its pause', async (
   });
 });
 
-test('arrives at once when every stop is the same place', async () => {
+test('sets hasArrived immediately when all stops have the same position', async () => {
   const course = await createPlanCourse({
     ...createPlanOptions([createStop('home', START), createStop('home', START)]),
     route: null,

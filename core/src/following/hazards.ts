@@ -16,7 +16,7 @@ import { getCourseIndex } from './course-index';
 
 const BLOCKAGE_RADIUS_M = 15;
 
-/** Something about the road itself that the driver should know before reaching it. */
+/** A road hazard that is announced before the vehicle reaches it. */
 export interface CourseHazard extends CourseSpan {
   kind: 'closure' | 'one_way' | 'caution' | 'crossing' | 'unsealed';
   title: string;
@@ -70,7 +70,7 @@ export function listMappedHazards(course: Course, nowMs: number): CourseHazard[]
   return [...listWarningHazards(course, nowMs), ...listUnsealedHazards(course)];
 }
 
-/** Each pass of the course through a road that the traveller found blocked, as on the way home. */
+/** Each pass of the course through a road that the traveller marked as blocked, as on a return leg. */
 export function listBlockageHazards(course: Course, stretches: readonly AvoidedStretch[]): CourseHazard[] {
   return decodeTrackLines({ polylines: stretches.flatMap(({ polyline }) => polyline ?? []) }).flatMap(
     (line) => {

@@ -14,7 +14,7 @@ const HEADING_BASELINE_M = { min: 30, max: 1_000 };
 const JUMP_COST_M = 15;
 const JUMP_SCALE_M = { forward: 50, backward: 25 };
 const OPPOSING_COST_M = 120;
-/** The two thresholds differ so that the notice does not flicker. */
+/** The two thresholds add hysteresis, so that the notice does not flicker. */
 const OFF_LINE_M = { enter: 150, leave: 80 };
 /** An unrouted stop on the way may be beside the road. Driving on into a campground does not undo an arrival. */
 const ARRIVAL_RADIUS_M = { default: 60, unrouted: 250, leave: 2_000 };
@@ -26,12 +26,12 @@ const MAX_CIRCUITY = 3;
 /** A recorded track is matched within this distance of the progress, besides the distance moved. */
 const RECORDED_WINDOW_M = 600;
 /** Shorter movements along the course are noise or manoeuvring. */
-const MANOEUVRE_DISTANCE_M = 200;
+const MANEUVER_DISTANCE_M = 200;
 const WRONG_WAY_DISTANCE_M = 500;
-/** Progress leaves out part of the course only after `ratio` of that part's length is driven beyond it. */
+/** Progress skips part of the course only after `ratio` of that part's length is driven beyond it. */
 const BYPASS_EVIDENCE = { ratio: 0.25, minM: 1_000, maxM: 15_000 };
 
-/** What a matcher needs to resume. Release 1.0 stored only `alongM`. */
+/** The state needed to resume a matcher. Release 1.0 stored only `alongM`. */
 export const matcherStateSchema = z.object({
   alongM: z.number(),
   /** The last stop that was passed. When null, or no longer in the course, `alongM` decides. */
@@ -86,8 +86,8 @@ function resolveNextStopIndex(course: Course, { passedStop, alongM }: MatcherSta
 }
 
 /**
- * Places successive fixes on the leg to the next stop. Another part of the course is only an alternative,
- * which takes over once the traveller has clearly driven on along it.
+ * Matches successive fixes to the leg to the next stop. Another part of the course is only an alternative, which
+ * becomes the match once the required distance has been driven along it.
  */
 export class CourseMatcher {
   private readonly state: MatcherState;
@@ -151,7 +151,7 @@ export class CourseMatcher {
   /** How far along the course the drive since the last fix may have gone; 0 when it was observed. */
   private computeGapReachM(fix: CourseFix, movedM: number): number {
     const { lastFix, alongM } = this.state;
-    // Following can begin anywhere along the course, but a traveller near its start has not set out.
+    // Following can begin anywhere along the course, but a traveller near its start has not departed.
     if (!lastFix)
       return alongM === 0 && measureDistanceM(fix, this.course.stops[0]!) < ARRIVAL_RADIUS_M.leave
         ? 0
@@ -173,7 +173,7 @@ export class CourseMatcher {
     const stepM = isOnRoad && this.state.lastFix ? match.alongM - this.state.alongM : 0;
     // The cap lets a short drive forwards end the wrong-way state.
     this.backwardM = isOnRoad
-      ? Math.max(0, Math.min(WRONG_WAY_DISTANCE_M + MANOEUVRE_DISTANCE_M, this.backwardM - stepM))
+      ? Math.max(0, Math.min(WRONG_WAY_DISTANCE_M + MANEUVER_DISTANCE_M, this.backwardM - stepM))
       : 0;
     // At an interchange the match can jump farther than the vehicle moved.
     this.observedProgressM += Math.min(stepM, movedM);
@@ -228,7 +228,7 @@ export class CourseMatcher {
     const isOffLine = offsetM - fix.accuracyM > OFF_LINE_M[this.isOffLine ? 'leave' : 'enter'];
     if (!isUnroutedEdge(course, edgeIndex))
       return { ...projection, isOffLine, isUnrouted: false, accessM: isOffLine ? offsetM : 0 };
-    // Nobody can be expected to stay on a straight unrouted line, so there distances run directly to its end.
+    // An unrouted part follows no road, so distances on it are measured directly to its end.
     const directM = measureDistanceM(fix, toLatLon(course.positions[edgeIndex + 1]!));
     const accessM = directM - (course.distancesM[edgeIndex + 1]! - alongM);
     return { ...projection, isOffLine, isUnrouted: true, accessM };
@@ -277,7 +277,7 @@ export class CourseMatcher {
     if (offsetM > maxOffsetM) return -Infinity;
     const stopDistanceM = this.measureToStopM(match);
     const run =
-      previous && Math.abs(alongM - previous.endM) <= MAX_CIRCUITY * movedM + MANOEUVRE_DISTANCE_M
+      previous && Math.abs(alongM - previous.endM) <= MAX_CIRCUITY * movedM + MANEUVER_DISTANCE_M
         ? { ...previous, endM: alongM }
         : { startM: alongM, endM: alongM, initialStopDistanceM: stopDistanceM };
     this.alternativeRun = run;
@@ -292,13 +292,13 @@ export class CourseMatcher {
     if (isUnroutedEdge(this.course, alternative.edgeIndex))
       return Math.max(minM, 2 * (this.alternativeRun?.initialStopDistanceM ?? Infinity));
     const omittedM = Math.abs(alternative.alongM - Math.max(match.alongM, this.state.alongM)) - match.offsetM;
-    return omittedM < MANOEUVRE_DISTANCE_M ? 0 : Math.max(minM, Math.min(maxM, ratio * omittedM));
+    return omittedM < MANEUVER_DISTANCE_M ? 0 : Math.max(minM, Math.min(maxM, ratio * omittedM));
   }
 
   /** Returns true when progress has moved to another part of the course. */
   private jumpToAlternative(fix: CourseFix, match: LegMatch, movedM: number, gapReachM: number): boolean {
     const { course, state } = this;
-    const isLeavingLeg = match.isOffLine || this.backwardM >= MANOEUVRE_DISTANCE_M;
+    const isLeavingLeg = match.isOffLine || this.backwardM >= MANEUVER_DISTANCE_M;
     const alternative = isLeavingLeg && !state.isPinned ? this.findAlternative(fix, movedM) : null;
     if (!alternative) {
       this.alternativeRun = null;
@@ -307,12 +307,12 @@ export class CourseMatcher {
     const { alongM } = alternative;
     const runM = this.extendAlternativeRun(fix, match, alternative, movedM);
     const stopIndex = findStopIndexAfter(course, alongM);
-    const mayHaveDrivenThere = alongM > match.alongM && alongM <= this.unobservedReachM;
+    const isWithinGapReach = alongM > match.alongM && alongM <= this.unobservedReachM;
     const isRouted = !isUnroutedEdge(course, alternative.edgeIndex);
-    const hasConfirmedGap = isRouted && mayHaveDrivenThere && runM >= WRONG_WAY_DISTANCE_M;
+    const hasConfirmedGap = isRouted && isWithinGapReach && runM >= WRONG_WAY_DISTANCE_M;
     let isAccepted: boolean;
     if (stopIndex < this.nextStopIndex) {
-      isAccepted = runM >= MANOEUVRE_DISTANCE_M && (match.isOffLine || state.bypass?.wasObserved === true);
+      isAccepted = runM >= MANEUVER_DISTANCE_M && (match.isOffLine || state.bypass?.wasObserved === true);
     } else if (!match.isOffLine) {
       // On a road that is driven both ways, an observed U-turn is not a visit to the stop.
       isAccepted = hasConfirmedGap;
@@ -326,7 +326,7 @@ export class CourseMatcher {
 
     const firstIndex = state.bypass?.stopIndex ?? this.nextStopIndex;
     state.bypass =
-      stopIndex > firstIndex ? { stopIndex: firstIndex, alongM, wasObserved: !mayHaveDrivenThere } : null;
+      stopIndex > firstIndex ? { stopIndex: firstIndex, alongM, wasObserved: !isWithinGapReach } : null;
     this.nextStopIndex = stopIndex;
     this.resetProgress(alongM);
     return true;

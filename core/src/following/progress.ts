@@ -54,7 +54,7 @@ export interface Progress extends DriveOrigin {
   road: RouteSegment | null;
   fuelAhead: (Drive & { name: string }) | null;
   fuelBehind: (Drive & { name: string }) | null;
-  /** The way back to the course, while off it. */
+  /** The distance and bearing to the course, while off route. */
   offRoute: { distanceM: number; bearingDeg: number } | null;
   isWrongWay: boolean;
   /** On an unrouted part, the bearing to its end. */

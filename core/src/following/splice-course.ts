@@ -38,7 +38,7 @@ function sliceCourse(course: Course, { startM, endM }: CourseSpan): CourseSectio
     lengthM: endM - startM,
     roads: sliceSpans(course.roads),
     services: sliceSpans(course.services),
-    // A warning that only touches the section belongs to the road that was cut out.
+    // A warning that only touches the section belongs to the road that was removed.
     warnings: sliceSpans(
       course.warnings.filter((span) => span.endM > startM + MAX_JOINT_M && span.startM < endM - MAX_JOINT_M),
     ),

@@ -7,7 +7,7 @@ import {
   type PoiDetails,
 } from '../api/pois';
 import { formatInteger } from '../format/units';
-import { hasVehicleAccess } from './access';
+import { hasVehicleAccess } from './access-road';
 import { FACILITY_LABELS } from './labels';
 
 type DescribedFields = Pick<

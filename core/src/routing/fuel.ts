@@ -51,7 +51,7 @@ function createGapMeasurer(
   stops: readonly RouteStop[],
   route: Route,
 ): (from: FuelGap['from'], to: FuelGap['to']) => FuelGap {
-  const endsAway = !endsAtOrigin(stops.slice(0, route.legs.length + 1));
+  const requiresReturn = !endsAtOrigin(stops.slice(0, route.legs.length + 1));
   const unroutedSpans = listUnroutedSpans(stops, route);
   return (from, to) => {
     const startM = from ? from.routeDistanceM - from.offsetM : 0;
@@ -62,7 +62,7 @@ function createGapMeasurer(
           routeDistanceM >= (from?.routeDistanceM ?? 0) && routeDistanceM <= (to?.routeDistanceM ?? Infinity),
       ),
     );
-    const includesReturn = !to && endsAway;
+    const includesReturn = !to && requiresReturn;
     return { from, to, includesReturn, distanceM: (endM - startM + unroutedM) * (includesReturn ? 2 : 1) };
   };
 }
@@ -80,7 +80,10 @@ export function findLongestFuelGap(
     .reduce((longest, gap) => (gap.distanceM > longest.distanceM ? gap : longest));
 }
 
-/** The fewest stations at which a vehicle that leaves full must fill up to keep its reserve. Empty without a range. */
+/**
+ * The fewest stations at which a vehicle that starts with a full tank must refuel to keep its reserve. Empty without
+ * a range.
+ */
 export function listFuelStops(
   stops: readonly RouteStop[],
   route: Route,

@@ -1,13 +1,13 @@
 import type { RouteService } from '../api/routing';
 
-/** A service matters when the next one of its kind is at least this far on. */
+/** A service is a key service when the next one of its kind is at least this far ahead. */
 const MIN_KEY_GAP_M = 50_000;
 /** Services this near to one another along the route are in one town. */
 const CLUSTER_LENGTH_M = 8000;
 
 /**
- * The last chance before each long stretch without any of `services`, with the length of that stretch. Of several in
- * one town, it is the one nearest to the route.
+ * The last of `services` before each long gap between them, with the length of that gap. Of several in one town, it
+ * is the one nearest to the route.
  */
 export function findKeyServices(
   services: readonly RouteService[],

@@ -2,7 +2,7 @@ import type { Period } from '../conditions/condition-rules';
 import { DAY_MS } from '../format/dates';
 
 /** Dates are in Australian Eastern Standard Time, whatever the time zone of the server or the device. */
-export const AEST_OFFSET_MS = 10 * 3_600_000;
+const AEST_OFFSET_MS = 10 * 3_600_000;
 
 export function formatAestDate(timeMs: number): string {
   return new Date(timeMs + AEST_OFFSET_MS).toISOString().slice(0, 10);

@@ -57,7 +57,7 @@ test.each([
   );
 });
 
-test('stores a warning without its text, and words it the same again', () => {
+test('stores a warning without its text, and formats the same text from its parameters', () => {
   const [warning] = listLegWarnings([createStretch('French Line', { surface: '4wd' })]);
   const stored = routeWarningSchema.parse(omitDerivedText(warning));
   expect(stored).not.toHaveProperty('message');

@@ -186,7 +186,7 @@ function listSeasonalWarnings(passes: readonly Pass[]): Warning[] {
     const addWarning = (restriction: string, fields: Omit<RouteWarning, 'code'> | null): void => {
       const key = `${getRoadName(pass.stretch)}:${restriction}`;
       const earlier = warnings.get(key);
-      // A closure is positioned by the first pass, and timed by the last one that it may catch.
+      // A closure takes its position from the first pass, and its timing from the last pass that it may affect.
       if (fields && (!earlier || fields.kind === 'closing_soon'))
         warnings.set(key, { ...(earlier ?? createRoadWarning('seasonal_closure', pass)), ...fields });
     };
@@ -200,7 +200,7 @@ function listSeasonalWarnings(passes: readonly Pass[]): Warning[] {
 }
 
 /** One warning for all of `passes`, or none when there are none. */
-function summarisePasses(passes: readonly Pass[], code: WarningCode, kind?: string): Warning[] {
+function summarizePasses(passes: readonly Pass[], code: WarningCode, kind?: string): Warning[] {
   const roads: WarningRoad[] = [];
   for (const { stretch, startM, endM, fordCount } of passes) {
     const isSurfaceInferred = code === 'four_wheel_drive' && stretch.isSurfaceInferred;
@@ -233,7 +233,7 @@ export function listWarnings(legs: readonly DrivenLeg[], preferences: RoadPrefer
   const unmetPasses = passes.filter((pass) => pass.unmetPreferences.length > 0);
   return [
     ...PREFERENCES.flatMap((preference) =>
-      summarisePasses(
+      summarizePasses(
         unmetPasses.filter((pass) => pass.unmetPreferences.includes(preference)),
         'preference_unmet',
         preference,
@@ -243,19 +243,19 @@ export function listWarnings(legs: readonly DrivenLeg[], preferences: RoadPrefer
     ...listStopWarnings(legs),
     ...listCautionWarnings(passes),
     ...listSeasonalWarnings(hazardPasses),
-    ...summarisePasses(filterByHazard('needsPermit'), 'permit_required'),
-    ...summarisePasses(
+    ...summarizePasses(filterByHazard('needsPermit'), 'permit_required'),
+    ...summarizePasses(
       filterPasses((stretch) => stretch.surface === '4wd'),
       'four_wheel_drive',
     ),
-    ...summarisePasses(
+    ...summarizePasses(
       filterPasses((stretch) => stretch.access === 'unconfirmed'),
       'access_unconfirmed',
     ),
-    ...summarisePasses(filterByHazard('isFence'), 'barrier'),
-    ...summarisePasses(filterByHazard('isFord'), 'water_crossing', 'ford'),
-    ...summarisePasses(filterByHazard('isFloodProne'), 'water_crossing', 'flood_prone'),
-    ...summarisePasses(
+    ...summarizePasses(filterByHazard('isFence'), 'barrier'),
+    ...summarizePasses(filterByHazard('isFord'), 'water_crossing', 'ford'),
+    ...summarizePasses(filterByHazard('isFloodProne'), 'water_crossing', 'flood_prone'),
+    ...summarizePasses(
       filterPasses((stretch) => stretch.isFerry),
       'ferry',
     ),

@@ -68,7 +68,7 @@ test.each([
   },
 );
 
-test('fills up at the last station in range that sells the fuel, and for the drive back out', () => {
+test('selects the last station in range that sells the fuel, and one for the return drive', () => {
   const services = [10, 300, 430, 800].map((km) =>
     createStation(km, km === 430 && { unsoldFuelTypes: ['diesel'] }),
   );
@@ -80,7 +80,7 @@ test('fills up at the last station in range that sells the fuel, and for the dri
   expect(listFor('diesel', 1200)).toEqual([]);
 });
 
-test('leads with the last service before each long gap, not the suburban ones', () => {
+test('lists the last service before each long gap, not the suburban ones', () => {
   const services = [1, 3, 9, 20, 32, 180, 183].map((km) =>
     createStation(km, km === 183 && { offsetM: 4000 }),
   );

@@ -61,7 +61,7 @@ const ROUTE = {
 describe('a plan', () => {
   const plan = { ...createPlanOptions([HOME, TOWN, CAMP]), route: ROUTE };
 
-  test.each([ROUTE, null])('survives encoding (%#)', (route) => {
+  test.each([ROUTE, null])('round-trips through encodePlan and decodePlan (%#)', (route) => {
     expect(decodePlan(encodePlan({ ...plan, route }))).toEqual({ ...plan, route });
   });
 
@@ -154,7 +154,7 @@ test.each([
   },
 );
 
-test('the bitumen ends at the first long unsealed run, not at a gravel driveway', () => {
+test('the first unsealed run is the first long one, not a gravel driveway', () => {
   const segments = [
     createSegment('unsealed', 80),
     createSegment('sealed', 9000),
@@ -206,7 +206,7 @@ describe('the stop list', () => {
     expect(stops.map(({ label }) => label)).toEqual(['Starting point', '-31.00000, 138.00000', 'Creek Camp']);
   });
 
-  test('a suggested trip name holds no Home or address', () => {
+  test('a suggested trip name contains no Home or address', () => {
     const address = createStop('address', { lat: -35, lon: 138.6 }, '12 King William Street');
     expect(
       [

@@ -10,7 +10,7 @@ interface RoutePosition {
   segment: RouteSegment;
   /** The last index into the route's coordinates before `point`. */
   vertexIndex: number;
-  /** The share of `segment` before `point`. */
+  /** The fraction of `segment` before `point`. */
   fraction: number;
   /** Driving time from the start of the route. */
   timeS: number;
@@ -54,7 +54,7 @@ export function findNearestPosition(
     ).entries()) {
       const projection = projectOntoStep(point, from, to);
       if (projection.offsetM >= limitM) continue;
-      // The first of two passes along one road wins.
+      // Of two passes along one road, the first is selected.
       limitM = projection.offsetM - 1;
       const fraction = startM + lengthM * projection.fraction;
       nearest = {

@@ -2,7 +2,7 @@ import type { Position } from '../api/common';
 import type { Route, RouteLeg, RouteSegment } from '../api/routing';
 import { getTrackTitle } from '../tracks/track-labels';
 
-/** A gravel car park or driveway is not where the bitumen ends. */
+/** A shorter unsealed run, such as a car park or driveway, is not reported as the end of the sealed road. */
 const MIN_UNSEALED_RUN_M = 1000;
 
 /** Consecutive segments that share a key. */

@@ -2,7 +2,7 @@ import type { LatLon } from '../api/common';
 import type { PoiDetails } from '../api/pois';
 import type { Route, RouteStop } from '../api/routing';
 import type { SearchResult } from '../api/search';
-import { hasVehicleAccess } from '../pois/access';
+import { hasVehicleAccess } from '../pois/access-road';
 import { listUnmetPreferences, type RoadPreferences } from '../roads/preferences';
 import { createStop } from './plan';
 import { listPlanDays } from './plan-days';
@@ -13,7 +13,7 @@ const NO_CAMP_LABEL = 'No camp found';
 const MAX_CAMP_OFFSET_M = 25_000;
 /** Straight-line speed on the way in to a camp. */
 const ACCESS_SPEED_MPS = 9;
-/** A day is not cut to less than this share of its intended length to reach a camp. */
+/** A day is not shortened below this fraction of its target duration to reach a camp. */
 const MIN_DAY_FRACTION = 0.5;
 const UNCONFIRMED_PENALTY_S = 1800;
 const EXTRA_DAY_PENALTY_S = 7200;

@@ -5,7 +5,7 @@ import {
   type RouteWarning,
   type WarningCode,
   type WarningRoad,
-  type WordedWarning,
+  type FormattedWarning,
 } from '../api/route-warnings';
 import type { RouteRequest } from '../api/routing';
 import { isConditionOutOfDate } from '../conditions/condition-rules';
@@ -19,10 +19,10 @@ import { sumDistanceM } from './segments';
 
 const LISTED_NAME_COUNT = 3;
 
-type WarningText = Pick<WordedWarning, 'title' | 'message'>;
+type WarningText = Pick<FormattedWarning, 'title' | 'message'>;
 type LabelledStops = readonly Partial<RouteRequest['stops'][number]>[];
 
-interface WordingContext {
+interface FormatContext {
   stops: LabelledStops;
   nowMs: number;
 }
@@ -135,7 +135,7 @@ function describeClosedDates(
   };
 }
 
-function describeRoadWarning(warning: RouteWarning, { stops, nowMs }: WordingContext): WarningText | null {
+function describeRoadWarning(warning: RouteWarning, { stops, nowMs }: FormatContext): WarningText | null {
   const { code, roadName, observedOn, closedDates, condition } = warning;
   switch (code) {
     case 'closure_ignored':
@@ -211,7 +211,7 @@ function describeSummary({ code, kind }: RouteWarning, roads: readonly WarningRo
   }
 }
 
-function describeParameters(warning: RouteWarning, { stops, nowMs }: WordingContext): WarningText | null {
+function describeParameters(warning: RouteWarning, { stops, nowMs }: FormatContext): WarningText | null {
   const { code, roads, roadName, stopIndex, distanceM } = warning;
   if (roads) return describeSummary(warning, roads);
   if (roadName) return describeRoadWarning(warning, { stops, nowMs });
@@ -231,13 +231,13 @@ function describeParameters(warning: RouteWarning, { stops, nowMs }: WordingCont
   };
 }
 
-/** Words `warning` from its parameters, or else from its stored text, or else from its code alone. */
-export function describeWarning(warning: RouteWarning, context: WordingContext): WordedWarning {
+/** Formats `warning` from its parameters, or else from its stored text, or else from its code alone. */
+export function describeWarning(warning: RouteWarning, context: FormatContext): FormattedWarning {
   const generalText = isWarningCode(warning.code) ? GENERAL_TEXTS[warning.code] : UNKNOWN_CODE_TEXT;
   return { ...generalText, ...warning, ...describeParameters(warning, context) };
 }
 
-/** Drops `title` and `message` when the parameters of `warning` can word it again. */
+/** Omits `title` and `message` when they can be derived from the parameters of `warning`. */
 export function omitDerivedText(warning: RouteWarning): RouteWarning {
   const { title, message, ...parameters } = warning;
   return describeParameters(warning, { stops: [], nowMs: 0 }) ? parameters : warning;

@@ -1,7 +1,7 @@
 import type { SearchResult } from '../api/search';
 import type { ScoredResults, Match } from './scored-results';
 import { locateHouse } from './house-position';
-import { formatNameWithState } from './labels';
+import { formatNameWithState } from './result-labels';
 import { findInTowns } from './name-search';
 import { expandWords, splitWords } from './normalize';
 import { splitQualifiers } from './parse-query';

@@ -18,7 +18,7 @@ test.each([
 });
 
 test.each(['6', '6:30', '130', '25:00', 'dusk', ''])(
-  'refuses the ambiguous or invalid due time %j',
+  'rejects the ambiguous or invalid due time %j',
   (text) => {
     expect(parseDueTime(text).error.issues).toMatchObject([
       { path: ['dueTime'], message: 'Enter a time like 6 pm or 18:00' },

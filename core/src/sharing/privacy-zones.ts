@@ -6,19 +6,19 @@ import { projectOntoStep } from '../geo/line-steps';
 /** Everything within this distance of a protected point is hidden. */
 const PROTECTED_RADIUS_M = 1_000;
 /** Lines end at the zone's edge and so reveal its centre, which must therefore not be the protected point. */
-const MAX_CENTRE_OFFSET_M = 500;
-export const ZONE_RADIUS_M = PROTECTED_RADIUS_M + MAX_CENTRE_OFFSET_M;
+const MAX_CENTER_OFFSET_M = 500;
+export const ZONE_RADIUS_M = PROTECTED_RADIUS_M + MAX_CENTER_OFFSET_M;
 
 /** The centre of a circle of ZONE_RADIUS_M. */
 export type PrivacyZone = LatLon;
 
 /** The centre is uniform over the disc of allowed offsets. `getRandom` returns a value in [0, 1). */
 export function createPrivacyZone(point: LatLon, getRandom: () => number): PrivacyZone {
-  return offsetPoint(point, MAX_CENTRE_OFFSET_M * Math.sqrt(getRandom()), 360 * getRandom());
+  return offsetPoint(point, MAX_CENTER_OFFSET_M * Math.sqrt(getRandom()), 360 * getRandom());
 }
 
 export function protectsPoint(zone: PrivacyZone, point: LatLon): boolean {
-  return measureDistanceM(zone, point) <= MAX_CENTRE_OFFSET_M;
+  return measureDistanceM(zone, point) <= MAX_CENTER_OFFSET_M;
 }
 
 export function findContainingZone(zones: readonly PrivacyZone[], point: LatLon): PrivacyZone | undefined {

@@ -21,7 +21,7 @@ interface VisibleLeg {
   segments: RouteSegment[];
 }
 
-/** Keeps only the stop's part in the plan. */
+/** Keeps only the stop's role in the plan. */
 function anonymizeStop({ nightCount, profile, isShapingPoint }: RouteStop, point: LatLon): RouteStop {
   return { ...createStop('point', point, HIDDEN_STOP_LABEL), nightCount, profile, isShapingPoint };
 }

@@ -44,7 +44,7 @@ function createSharedPlan(
   const privateIds = new Set(waypoints.flatMap(({ id, isPrivate }) => (isPrivate ? id : [])));
   const datedPlan = decodePlan(record);
   const plan = redactPlan(options?.showsDates ? datedPlan : redactDates(datedPlan), zones, privateIds);
-  // The figures of an inconsistent plan can be out of range; the rest of its trip is still shown.
+  // The totals of an inconsistent plan can be out of range; the rest of its trip is still shown.
   return sharedPlanSchema.safeParse(plan && encodePlan(plan)).data ?? null;
 }
 

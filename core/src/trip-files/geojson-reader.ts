@@ -8,7 +8,7 @@ import {
   type TripDocument,
   TripFileError,
 } from './trip-document';
-import { joinLines, parseTimeMs, quoteValue, toKnownElevationM, toPlainText } from './values';
+import { joinLines, parseTimeMs, quoteValue, toKnownElevationM, toPlainText } from './parse-values';
 
 /** How many arrays enclose each list of positions. */
 const LINE_DEPTHS: Record<string, number> = {

@@ -9,7 +9,7 @@ import {
   TripFileError,
   type XmlHandler,
 } from './trip-document';
-import { parseDegrees, parseElevationM, parseTimeMs, quoteValue, toPlainText } from './values';
+import { parseDegrees, parseElevationM, parseTimeMs, quoteValue, toPlainText } from './parse-values';
 import { CREATOR } from './xml-writer';
 
 const POINT_PARENTS = new Map([

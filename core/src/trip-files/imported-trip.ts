@@ -15,7 +15,7 @@ import {
   type TripDocument,
   TripFileError,
 } from './trip-document';
-import { joinLines } from './values';
+import { joinLines } from './parse-values';
 import { omitIllegalCharacters } from './xml-writer';
 
 export interface ImportedTrip extends Pick<Trip, 'name' | 'notes' | 'state'> {

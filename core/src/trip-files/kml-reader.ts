@@ -3,7 +3,7 @@ import { DOMImplementation, type Document, type Node } from '@xmldom/xmldom';
 import type { TrackSample } from '../api/trips';
 import { addShapes, createLineQueue, listShapes, toSample } from './geojson-reader';
 import { type TripDocument, type XmlHandler } from './trip-document';
-import { joinLines, parseTimeMs, toPlainText } from './values';
+import { joinLines, parseTimeMs, toPlainText } from './parse-values';
 
 const EMPTY_FILE_MESSAGES = new Map([
   [

@@ -10,7 +10,7 @@ import {
   type TripDocument,
   TripFileError,
 } from './trip-document';
-import { quoteValue } from './values';
+import { quoteValue } from './parse-values';
 import { createXmlReader } from './xml-reader';
 
 const CHUNK_SIZE_BYTES = 32_000;

@@ -8,7 +8,7 @@ import {
   TripFileError,
   type XmlHandler,
 } from './trip-document';
-import { quoteValue } from './values';
+import { quoteValue } from './parse-values';
 
 function createHandler(
   rootName: string,

@@ -3,7 +3,7 @@ import type { Photo } from '@saltbush/core/api/photos';
 import type { PoiDetails } from '@saltbush/core/api/pois';
 import type { Review } from '@saltbush/core/api/reviews';
 import { DAY_MS, formatIsoDate } from '@saltbush/core/format/dates';
-import { findOrCreateUser } from '@saltbush/server/auth/users';
+import { findOrCreateUser } from '@saltbush/server/auth/user-repository';
 import type { StorageContext } from '@saltbush/server/context';
 import { requireMapVersion } from '@saltbush/server/map-data/versions';
 import { decideSubmission } from '@saltbush/server/moderation/service';

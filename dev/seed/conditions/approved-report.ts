@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { LatLon } from '@saltbush/core/api/common';
 import type { ConditionReportRequest, Observation } from '@saltbush/core/api/conditions';
 import { formatIsoDate } from '@saltbush/core/format/dates';
-import { findOrCreateUser } from '@saltbush/server/auth/users';
+import { findOrCreateUser } from '@saltbush/server/auth/user-repository';
 import { submitReport } from '@saltbush/server/conditions/reports';
 import type { StorageContext } from '@saltbush/server/context';
 import { getMapTable, requireMapVersion } from '@saltbush/server/map-data/versions';

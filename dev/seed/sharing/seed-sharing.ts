@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { toLatLon } from '@saltbush/core/geo/distance';
 import { encodePoints } from '@saltbush/core/sync/point-codec';
 import { toUntimedSample } from '@saltbush/core/trips/untimed-sample';
-import { findOrCreateUser, findUserByEmail } from '@saltbush/server/auth/users';
+import { findOrCreateUser, findUserByEmail } from '@saltbush/server/auth/user-repository';
 import type { StorageContext } from '@saltbush/server/context';
 import { updateTripRow } from '@saltbush/server/sharing/repository';
 import { pushChanges } from '@saltbush/server/sync/push';

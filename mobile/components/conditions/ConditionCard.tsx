@@ -59,7 +59,7 @@ function describePeriod(condition: RoadCondition, nowMs: number): string | null 
 interface Props {
   condition: RoadCondition;
   source: ConditionSource | undefined;
-  /** The traveller's answer to this hazard awaits moderation. */
+  /** The traveller's update to this hazard awaits moderation. */
   isAnswered: boolean;
   onShow?: () => void;
 }

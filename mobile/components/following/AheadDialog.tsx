@@ -143,5 +143,5 @@ export function AheadDialog({ onClose }: { onClose: () => void }): ReactElement 
   );
 }
 
-// The rows bring their own gutter, and long names need the width.
+// The rows have their own horizontal padding, and long names need the width.
 const styles = StyleSheet.create({ rows: { marginHorizontal: -SPACING.lg } });

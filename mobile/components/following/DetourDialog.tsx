@@ -122,7 +122,7 @@ function DetourSearch({
   );
 }
 
-/** A way round a known closure or one-way road, or back from off the route. */
+/** A detour around a known closure or one-way road, or a return from off the route. */
 export function DetourDialog({
   request: initialRequest,
   ...props

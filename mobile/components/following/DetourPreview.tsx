@@ -56,7 +56,7 @@ function DetourMap({ detour: { route, change }, line }: { detour: Detour; line: 
   );
 }
 
-/** Everything that the traveller should weigh before taking `detour`, most serious first. */
+/** The properties and warnings of `detour`, most serious first. */
 export function DetourPreview({
   detour,
   onRefresh,

@@ -54,7 +54,7 @@ function NextStopMetrics({ course, progress }: { course: Course; progress: Progr
   );
 }
 
-/** As many rows as fit, since nobody scrolls while driving. */
+/** As many rows as fit, since the list must not need scrolling while driving. */
 function AheadSummary(): ReactElement {
   const { nextItems } = useAhead();
   const [rowCount, setRowCount] = useState(0);

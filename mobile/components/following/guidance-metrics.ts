@@ -14,7 +14,7 @@ import { formatBearing } from '@saltbush/core/routing/plan-text';
 import { useClock } from '../../lib/runtime/use-clock';
 
 export const ARRIVAL_CLOCK_INTERVAL_MS = 15_000;
-/** A longer drive is broken by a night, so it has no time of arrival. */
+/** A longer drive includes an overnight stop, so it has no arrival time. */
 export const MAX_ARRIVAL_DURATION_S = 14 * 3600;
 const AT_STATION_M = 150;
 

@@ -16,7 +16,7 @@ import { useSheetInsets } from '../ui/SheetHost';
 import { MapCaption } from './MapCaption';
 
 const VIEWPORT_THROTTLE_MS = 150;
-const WHOLE_COUNTRY: CameraTarget = { bbox: AUSTRALIA_BBOX };
+const DEFAULT_CAMERA_TARGET: CameraTarget = { bbox: AUSTRALIA_BBOX };
 
 export interface MapHandle {
   /** Changes the camera relative to its current state, as a zoom or compass button does. */
@@ -32,14 +32,14 @@ export interface MapProps {
   cameraTarget: CameraTarget | null;
   /** Bottom first. */
   overlays: readonly MapOverlay[];
-  /** What the screen's own controls cover. An interactive map adds the Sheet of its SheetHost. */
+  /** The area that the screen's own controls cover. An interactive map adds the Sheet of its SheetHost. */
   insets?: Partial<EdgeInsets>;
   isInteractive?: boolean;
   isRotatable?: boolean;
   /** Hides the scale bar and attribution, for a screen that credits the data itself. */
   isCaptionHidden?: boolean;
   accessibilityLabel: string;
-  /** Throttled while the map moves, and always called once it rests. */
+  /** Throttled while the map moves, and always called once it stops. */
   onViewportChange?: (viewport: Viewport) => void;
   onUserPan?: () => void;
   onPress?: (press: MapPress) => void;
@@ -111,7 +111,7 @@ export function MapCanvas({
           ref={rendererRef}
           mapStyle={content.mapStyle}
           overlays={[...content.overlays, ...overlays]}
-          initialCamera={resolveCamera(cameraTarget ?? WHOLE_COUNTRY, size, insets, null)}
+          initialCamera={resolveCamera(cameraTarget ?? DEFAULT_CAMERA_TARGET, size, insets, null)}
           isInteractive={isInteractive}
           isRotatable={isRotatable}
           accessibilityLabel={props.accessibilityLabel}

@@ -18,14 +18,14 @@ const CORNERS: BoxCorner[] = [
 interface Props {
   camera: Camera;
   topInset: number;
-  isRefused: boolean;
+  isInvalid: boolean;
   onChange: (bbox: Bbox) => void;
 }
 
 /** A box with corner handles over a map that fills the same parent. The map pans and zooms beneath it. */
-export function SelectionBox({ camera, topInset: top, isRefused, onChange }: Props): ReactElement {
+export function SelectionBox({ camera, topInset: top, isInvalid, onChange }: Props): ReactElement {
   const styles = useStyles();
-  const borderColor = useTheme().colors[isRefused ? 'star' : 'accent'];
+  const borderColor = useTheme().colors[isInvalid ? 'star' : 'accent'];
   const { left, bottom } = useSheetInsets();
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const [box, setBox] = useState(INITIAL_BOX);

@@ -1,5 +1,5 @@
 import type { PoiDetails } from '@saltbush/core/api/pois';
-import { describeAccessRoad } from '@saltbush/core/pois/access';
+import { describeAccessRoad } from '@saltbush/core/pois/access-road';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { useRuntime } from '../../lib/runtime/context';

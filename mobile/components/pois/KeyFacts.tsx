@@ -1,7 +1,7 @@
 import type { NearbyPlace, PoiDetails } from '@saltbush/core/api/pois';
 import { SURFACE_LABELS } from '@saltbush/core/format/labels';
 import { formatDistance } from '@saltbush/core/format/units';
-import { getAccessWarning, hasVehicleAccess, isAccessBlocked } from '@saltbush/core/pois/access';
+import { getAccessWarning, hasVehicleAccess, isAccessBlocked } from '@saltbush/core/pois/access-road';
 import { providesService } from '@saltbush/core/pois/services';
 import type { ReactElement } from 'react';
 import { createThemedStyles } from '../../lib/theme/theme';

@@ -2,7 +2,7 @@ import { toDistanceQuantity } from '@saltbush/core/format/units';
 import { formatElapsedTime, toElevationQuantity, toSpeedQuantity } from '@saltbush/core/trips/format';
 import type { ReactElement } from 'react';
 import type { RecordingSession } from '../../lib/recording/recording-session';
-import { useLiveFigures } from '../../lib/recording/use-recording';
+import { useLiveStatistics } from '../../lib/recording/use-recording';
 import { useIsWideLayout } from '../../lib/theme/theme';
 import { Column, Row } from '../ui/Layout';
 import { StatTile } from '../ui/StatTile';
@@ -12,7 +12,7 @@ const UNKNOWN = { value: '–' };
 const MAX_HERO_LENGTH = 4;
 
 export function LiveStatisticsTiles({ session }: { session: RecordingSession }): ReactElement {
-  const { distanceM, durationS, speedMps, elevationM } = useLiveFigures(session);
+  const { distanceM, durationS, speedMps, elevationM } = useLiveStatistics(session);
   const isWide = useIsWideLayout();
   const distance = toDistanceQuantity(distanceM);
   return (

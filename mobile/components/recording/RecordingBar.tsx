@@ -4,7 +4,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { RecordingSession } from '../../lib/recording/recording-session';
-import { useLiveFigures, useRecordingSession, useTogglePause } from '../../lib/recording/use-recording';
+import { useLiveStatistics, useRecordingSession, useTogglePause } from '../../lib/recording/use-recording';
 import { MAX_FONT_SCALES, RADII, SPACING } from '../../lib/theme/tokens';
 import { TRIP_STATE_BADGES } from '../trips/trip-states';
 import { Icon } from '../ui/Icon';
@@ -69,7 +69,7 @@ function Statistics({
   session: RecordingSession;
   hidesSpeed?: boolean;
 }): ReactElement {
-  const { distanceM, durationS, speedMps } = useLiveFigures(session);
+  const { distanceM, durationS, speedMps } = useLiveStatistics(session);
   const isCompact = durationS >= COMPACT_DURATION_S;
   const { label, onPress } = useOpenControls(session, distanceM);
   const statusLabel = TRIP_STATE_BADGES[session.status].label;

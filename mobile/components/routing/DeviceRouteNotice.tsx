@@ -8,7 +8,7 @@ import { Notice } from '../ui/Notice';
 const CLOCK_INTERVAL_MS = 60_000;
 const OUTDATED_AFTER_MS = 3 * DAY_MS;
 
-/** Says that `route` came from downloaded roads, and how old its closures are. */
+/** A notice that `route` was calculated on downloaded roads, with the age of its closure data. */
 export function DeviceRouteNotice({
   route,
   onRefresh,

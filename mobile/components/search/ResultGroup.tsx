@@ -3,7 +3,7 @@ import type { SearchResult } from '@saltbush/core/api/search';
 import { formatCompassPoint, formatDistance } from '@saltbush/core/format/units';
 import { measureBearingDeg, measureDistanceM } from '@saltbush/core/geo/distance';
 import { FILTER_LABELS } from '@saltbush/core/pois/filters';
-import { describeResult } from '@saltbush/core/search/labels';
+import { describeResult } from '@saltbush/core/search/result-labels';
 import { type ReactElement, useState } from 'react';
 import type { ButtonProps } from '../ui/Button';
 import { RowGroup } from '../ui/Card';

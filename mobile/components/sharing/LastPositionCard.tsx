@@ -11,7 +11,7 @@ import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 
 const CLOCK_INTERVAL_MS = 10_000;
-/** Past this age the card explains the silence, which people at home may otherwise take for trouble. */
+/** Past this age the card explains that updates need signal, so that viewers do not assume an emergency. */
 const STALE_AGE_MS = 3_600_000;
 
 interface Props {

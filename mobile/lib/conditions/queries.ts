@@ -35,7 +35,7 @@ import {
 const REFRESH_INTERVAL_MS = 300_000;
 const STATION_RADIUS_M = 1000;
 
-/** Screens read conditions from the device, so a weak connection delays nothing; this refreshes them behind that. */
+/** Screens read conditions from the device, so a slow connection does not delay them; this refreshes them in the background. */
 function useConditionRefresh(): void {
   const runtime = useRuntime();
   useQuery({
@@ -44,6 +44,11 @@ function useConditionRefresh(): void {
     staleTime: 0,
     refetchInterval: REFRESH_INTERVAL_MS,
   });
+}
+
+export function useUpdateConditions(): UseMutationResult<unknown, Error, void> {
+  const runtime = useRuntime();
+  return useMutation({ mutationFn: () => refreshConditions(runtime) });
 }
 
 /** Every condition that applies to this traveller, their undecided reports included. Undefined while loading. */
@@ -62,7 +67,7 @@ export function usePublishedConditions(): PublishedConditions | undefined {
   }).data;
 }
 
-/** `updatedAt` is when this device last heard from the server. */
+/** `updatedAt` is the time of the last successful refresh. */
 export function useConditionStatus(): { updatedAt: string | null; sources: ConditionSource[] } | undefined {
   const sources = usePublishedConditions()?.sources;
   const { data: updatedAt } = useLocalQuery({

@@ -23,7 +23,7 @@ import { startOnlineTask } from '../runtime/online-task';
 import { getTimestamp, type Runtime } from '../runtime/runtime';
 import type { Unsubscribe } from '../services/device-status';
 import { defineOwnSubmissions } from '../submissions/own-submissions';
-import { listOfflineTracks } from '../tracks/offline-store';
+import { listOfflineTracks } from '../tracks/repository';
 import { readPublishedConditions, refreshConditions } from './repository';
 
 const STATUS_REFRESH_INTERVAL_MS = 1_800_000;
@@ -141,7 +141,7 @@ async function locateHazard(
   return { lat, lon, trackId: track?.id, trackName: track?.name };
 }
 
-/** Files a hazard at a point. It applies to this device's routes at once. */
+/** Queues a hazard report at a point. It applies to this device's routes immediately. */
 export async function queueHazardReport(
   runtime: Runtime,
   draft: HazardDraft,
@@ -162,13 +162,13 @@ export async function queueHazardReport(
   });
 }
 
-/** Takes back a report that is not yet approved, whether or not it has been sent. */
+/** Withdraws a report that is not yet approved, whether or not it has been sent. */
 export async function withdrawReport(runtime: Runtime, report: ConditionReportRequest): Promise<void> {
   await reportOutbox.cancelItem(runtime.database, report);
   if (report.photoId) await deletePhoto(runtime, report.photoId);
 }
 
-/** Learns the outcome of pending reports while there is signal. */
+/** Fetches the moderation status of pending reports while online. */
 export function startReportRefresh(runtime: Runtime): Unsubscribe {
   return startOnlineTask(runtime, {
     requiresSession: true,

@@ -73,7 +73,7 @@ function createRouter(
       findRoute(runtime, { ...options, avoidedStretches }, signal);
     let found = await routeAvoiding([...planOptions.avoidedStretches, ...blockedStretches]);
     if (blockedStretches.length > 0 && usesAvoidedStretch(found)) {
-      // The router weighs a blocked road like one that the plan merely avoids, so the plan's give way first.
+      // The router penalises blocked and avoided roads equally, so the plan's avoided stretches are relaxed first.
       if (planOptions.avoidedStretches.length > 0) found = await routeAvoiding(blockedStretches);
       if (usesAvoidedStretch(found))
         throw new ApiError(422, { code: 'no_route', message: 'Every route uses a blocked road.' });
@@ -83,7 +83,7 @@ function createRouter(
   };
 }
 
-function ignoreRefusal(error: unknown): null {
+function ignoreRouteError(error: unknown): null {
   if (error instanceof ApiError && error.status === 422) return null;
   throw error;
 }
@@ -95,14 +95,14 @@ async function findChange(
 ): Promise<RoutedChange | null> {
   const { course, isReversed } = route;
   if (request.kind === 'return')
-    return findRejoinDetour(course, progress, request.target, routeBetween).catch(ignoreRefusal);
-  const findAround = (isRetracing: boolean): Promise<RoutedChange | null> =>
-    findObstacleDetour(course, progress, request.span, isRetracing, routeBetween).catch(ignoreRefusal);
+    return findRejoinDetour(course, progress, request.target, routeBetween).catch(ignoreRouteError);
+  const findDetourAround = (isRetracing: boolean): Promise<RoutedChange | null> =>
+    findObstacleDetour(course, progress, request.span, isRetracing, routeBetween).catch(ignoreRouteError);
   // The road just beyond the obstacle may be closed too.
-  return (isReversed || course.isRecorded ? await findAround(true) : null) ?? findAround(false);
+  return (isReversed || course.isRecorded ? await findDetourAround(true) : null) ?? findDetourAround(false);
 }
 
-/** Null when no mapped road offers a way. Rejects when the roads are neither downloaded nor reachable. */
+/** Null when no mapped road gives a detour. Rejects when the roads are neither downloaded nor available from the server. */
 export async function findDetour(
   runtime: Runtime,
   guidance: Guidance,

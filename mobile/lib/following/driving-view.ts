@@ -15,7 +15,7 @@ import { getRouteFollower } from './route-follower';
 
 /** 15 km/h */
 const MIN_DRIVING_SPEED_MPS = 4.2;
-/** The view outlasts a stop for a gate or a photo. */
+/** The view stays active through a short stop, as for a gate or a photo. */
 const PARKED_TIMEOUT_MS = 15 * 60_000;
 const MIN_DASHBOARD_SIZE = { width: 900, height: 560 };
 const MIN_LANDSCAPE_WIDTH = 600;

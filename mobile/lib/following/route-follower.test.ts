@@ -55,7 +55,7 @@ function moveTo(follower, northM) {
   return follower.store.getState().progress;
 }
 
-test('retraces a track that is still growing, turns back, and resumes after a restart', async () => {
+test('follows a track that is still being recorded, reverses direction, and resumes after a restart', async () => {
   const { device, database, follower } = await createDeviceWithTrip();
   const target = { kind: 'track', tripId: TRIP_ID };
   await expect(follower.startFollowing(target, true)).rejects.toThrow('no recorded track');

@@ -49,7 +49,7 @@ function listPointsByHeading(origin: LocationFix | null): LatLon[] {
   return SEARCH_DISTANCES_M.map((distanceM) => offsetPoint(origin, distanceM, headingDeg));
 }
 
-/** A route's own camps have no facilities to filter by, so with filters they stand in only when the search found none. */
+/** A route's own camps have no facilities to filter by, so with filters they are used only when the search found none. */
 function mergeServices(
   course: Course,
   found: readonly ServiceLocation[],
@@ -57,12 +57,12 @@ function mergeServices(
 ): CourseService[] {
   const distinct = new Map(found.map((service) => [`${service.poiId}:${service.category}`, service]));
   const located = locateServices(course, [...distinct.values()], MAX_OFFSET_M);
-  const own = course.services.flatMap((service) => {
+  const routeServices = course.services.flatMap((service) => {
     if (!hasCampFilters || !isCamp(service)) return service;
     const match = distinct.get(`${service.poiId}:${service.category}`);
     return match || !found.some(isCamp) ? { ...service, isUnconfirmed: !match || match.isUnconfirmed } : [];
   });
-  return [...own, ...located];
+  return [...routeServices, ...located];
 }
 
 /** Fuel, water, dump points and filtered camps: along the active route, or else by the direction of travel. */

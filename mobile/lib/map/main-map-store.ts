@@ -17,13 +17,15 @@ export type MapSelection =
 
 export interface MainMapState {
   selection: MapSelection | null;
-  /** The latest place that the app asked the map to show. */
+  /** The latest camera target that the app requested. */
   cameraTarget: CameraTarget | null;
   /** The centre of the view; null until the map has been drawn. */
   center: LatLon | null;
   isFollowingPosition: boolean;
   isGuideBannerDismissed: boolean;
   setSelection: (selection: MapSelection | null) => void;
+  /** Unlike `setSelection`, does not change the camera. */
+  replaceSelection: (selection: MapSelection) => void;
   toggleLayerPicker: () => void;
   followPosition: () => void;
   /** Leaves the camera where the traveller pans it. */
@@ -48,6 +50,7 @@ export const getMainMapStore = defineSingleton(() =>
           ? { selection, cameraTarget: { center: selection.point }, isFollowingPosition: false }
           : { selection, cameraTarget: null },
       ),
+    replaceSelection: (selection) => setState({ selection }),
     toggleLayerPicker: () =>
       setState(({ selection }) => ({ selection: selection?.kind === 'layers' ? null : { kind: 'layers' } })),
     followPosition: () => setState({ isFollowingPosition: true, cameraTarget: null }),

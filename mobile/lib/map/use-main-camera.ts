@@ -36,7 +36,7 @@ interface MainCamera {
   saveViewport: (viewport: Viewport) => void;
 }
 
-/** The Map tab's camera: the traveller's position while following, else the last place asked for, else where the map last was. */
+/** The Map tab's camera: the traveller's position while following, else the latest requested target, else the saved camera. */
 export function useMainCamera({ isHeadingUp = false } = {}): MainCamera {
   const runtime = useRuntime();
   const { cameraTarget, isFollowingPosition } = useStore(getMainMapStore(runtime));

@@ -39,8 +39,8 @@ interface DecisionControls {
 }
 
 /**
- * A decided item stays in the loaded queue, so that no other card moves under the moderator's finger. The queue
- * reloads after an error, so that an edited item shows its new content.
+ * A decided item stays in the loaded queue, so that the other cards do not shift between taps. The queue reloads
+ * after an error, so that an edited item shows its new content.
  */
 export function useDecision({ id, revision: loadedRevision }: QueueItem): DecisionControls {
   const { api, queryClient } = useRuntime();

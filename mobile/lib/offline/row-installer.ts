@@ -1,8 +1,8 @@
 import type { ChunkRows } from '@saltbush/core/offline/chunk-rows';
 import type { SqlExecutor } from '../database/database';
-import { installPoiRows, removePoiRows } from '../pois/offline-store';
+import { installPoiRows, removePoiRows } from '../pois/repository';
 import { installSearchRows, removeSearchRows } from '../search/offline-index';
-import { installTrackRows, removeTrackRows } from '../tracks/offline-store';
+import { installTrackRows, removeTrackRows } from '../tracks/repository';
 
 /** Serialising a batch blocks the UI, and awaiting its statement lets the UI run. */
 const BATCH_ROW_COUNT = 500;

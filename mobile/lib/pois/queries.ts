@@ -12,7 +12,7 @@ import { useConnectivity } from '../runtime/use-connectivity';
 import { useLocalQuery } from '../runtime/use-local-query';
 import { useRuntime } from '../runtime/context';
 import { COMMUNITY_QUERY_KEY } from '../submissions/use-paged-query';
-import { listOfflineEditMarkers, readOfflinePoi } from './offline-store';
+import { listOfflineEditMarkers, readOfflinePoi } from './repository';
 import {
   editOutbox,
   isAwaitingDecision,

@@ -32,7 +32,7 @@ export function useActiveRecording(): Pick<RecordingSession, 'tripId' | 'status'
   );
 }
 
-export function useLiveFigures(session: RecordingSession): LiveStatistics {
+export function useLiveStatistics(session: RecordingSession): LiveStatistics {
   return computeLiveStatistics(session, useClock(CLOCK_INTERVAL_MS));
 }
 

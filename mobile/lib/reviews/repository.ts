@@ -1,7 +1,7 @@
 import type { Bbox } from '@saltbush/core/api/common';
 import { type PoiCommunity, poiCommunitySchema, type Review } from '@saltbush/core/api/reviews';
 import type { SqlExecutor } from '../database/database';
-import { reindexPois } from '../pois/offline-store';
+import { reindexPois } from '../pois/repository';
 
 /** Replaces the stored community data inside `bboxes`, and the nationwide entries, with the server's answer. */
 export async function replacePoiCommunity(

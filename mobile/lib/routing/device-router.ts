@@ -7,7 +7,7 @@ import { ApiError } from '../api/errors';
 import { listOwnConditions } from '../conditions/reports';
 import { CLOSURES_UPDATED_SETTING, readPublishedConditions } from '../conditions/repository';
 import { readBackboneStatus } from '../offline/backbone';
-import { listServicePois } from '../pois/offline-store';
+import { listServicePois } from '../pois/repository';
 import { defineSingleton, type Runtime } from '../runtime/runtime';
 import { readSetting } from '../settings/settings';
 
@@ -34,7 +34,7 @@ async function getRouter(runtime: Runtime): Promise<Router> {
   return router;
 }
 
-/** Null when the device has no roads for any leg. A refusal is the same ApiError as the server's. */
+/** Null when the device has no roads for any leg. A routing failure is the same ApiError as the server's. */
 export async function calculateDeviceRoute(
   runtime: Runtime,
   request: RouteRequest,

@@ -12,7 +12,7 @@ import { readProfile } from '../profile/repository';
 import type { Runtime } from '../runtime/runtime';
 import { calculateDeviceRoute } from './device-router';
 
-/** How long the server has to answer before the device starts to route too. */
+/** The server's response time after which the device starts to route too. */
 export const SLOW_RESPONSE_MS = 3_000;
 
 /** Older legs could predate a closure, so they are not reused. */
@@ -37,7 +37,10 @@ function ignoreTransientError(error: unknown): null {
   throw error;
 }
 
-/** The server has every road, so a refusal or an unrouted leg on the device stands only once the server has failed. */
+/**
+ * The server has every road, so a routing error or an unrouted leg from the device is used only after the server
+ * request fails.
+ */
 async function raceRouters(runtime: Runtime, request: RouteRequest, signal: AbortSignal): Promise<Route> {
   const response = fetchRoute(runtime, request, signal);
   const serverRoute = response.catch(ignoreTransientError);
@@ -45,8 +48,8 @@ async function raceRouters(runtime: Runtime, request: RouteRequest, signal: Abor
     const timer = setTimeout(() => resolve(null), SLOW_RESPONSE_MS);
     signal.addEventListener('abort', () => clearTimeout(timer));
   });
-  const promptRoute = await Promise.race([serverRoute, timeout]);
-  if (promptRoute) return promptRoute;
+  const routeBeforeTimeout = await Promise.race([serverRoute, timeout]);
+  if (routeBeforeTimeout) return routeBeforeTimeout;
 
   const deviceRoute = calculateDeviceRoute(runtime, request, signal);
   const firstCompleteRoute = await Promise.race([
@@ -77,9 +80,9 @@ async function calculateRoute(runtime: Runtime, request: RouteRequest, signal?: 
 }
 
 /**
- * Routes `options` for the traveller's vehicle: on the server, or on downloaded roads when the server is
- * unreachable, failing or slow. Rejects with an ApiError of status 422 for a refusal by either, and with the
- * server's error when the device has no roads for any leg. With `cache`, only the changed legs are routed.
+ * Routes `options` for the traveller's vehicle: on the server, or on downloaded roads when the server is unreachable,
+ * failing or slow. Rejects with an ApiError of status 422 when either finds no route, and with the server's error
+ * when the device has no roads for any leg. With `cache`, only the changed legs are routed.
  */
 export async function findRoute(
   runtime: Runtime,
@@ -101,7 +104,7 @@ export async function findRoute(
   const route = await rerouteChangedLegs(request, previous, (partialRequest) =>
     calculateRoute(runtime, partialRequest, signal).catch((error: unknown) => {
       failure = error;
-      // A device route may have unrouted legs, so its other legs stand when the changed ones have no roads.
+      // A device route may have unrouted legs, so its other legs are kept when the changed ones have no roads.
       if (!previous?.route?.deviceData) throw error;
       return ignoreTransientError(error);
     }),

@@ -7,7 +7,7 @@ import { listConditions } from '../conditions/reports';
 import type { SqlExecutor } from '../database/database';
 import { ACTIVE_OWNER_SQL } from '../database/ownership';
 import { insertSyncedRow, parseRow, type Row, updateSyncedRow } from '../database/synced-rows';
-import { listEditedPois } from '../pois/offline-store';
+import { listEditedPois } from '../pois/repository';
 import { readProfile } from '../profile/repository';
 
 const TRIP_PLAN_SQL = `FROM routePlans WHERE id = ? AND ownerId = ${ACTIVE_OWNER_SQL} AND NOT deleted`;

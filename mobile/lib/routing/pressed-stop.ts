@@ -2,7 +2,7 @@ import { poiSchema } from '@saltbush/core/api/pois';
 import type { RouteStop } from '@saltbush/core/api/routing';
 import { createStop } from '@saltbush/core/routing/plan';
 import { findPressedFeature } from '../map/main-map-store';
-import { readOfflinePoi } from '../pois/offline-store';
+import { readOfflinePoi } from '../pois/repository';
 import type { Runtime } from '../runtime/runtime';
 import type { MapPress } from '../services/map-renderer';
 import { readWaypoint } from '../waypoints/repository';

@@ -1,6 +1,6 @@
 import type { LatLon } from '@saltbush/core/api/common';
 import { poiSchema } from '@saltbush/core/api/pois';
-import type { Route } from '@saltbush/core/api/routing';
+import type { AvoidedStretch, Route } from '@saltbush/core/api/routing';
 import type { SearchResult } from '@saltbush/core/api/search';
 import { measureDistanceM, toLatLon } from '@saltbush/core/geo/distance';
 import { getPointCell } from '@saltbush/core/offline/cells';
@@ -14,9 +14,9 @@ import {
   type ProposedNight,
   proposeNights,
 } from '@saltbush/core/routing/split-days';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { readOfflinePoi } from '../pois/offline-store';
+import { readOfflinePoi } from '../pois/repository';
 import { readProfile } from '../profile/repository';
 import { useRuntime } from '../runtime/context';
 import type { Runtime } from '../runtime/runtime';
@@ -24,6 +24,7 @@ import { useLocalQuery } from '../runtime/use-local-query';
 import { findCampsNear } from '../search/find-camps';
 import { POI_FILTERS_SETTING } from '../search/poi-filters';
 import { useSetting } from '../settings/use-setting';
+import { avoidStretch } from './draft';
 
 export const NEARBY_CAMP_RADIUS_M = 100_000;
 const VERTEX_SAMPLE_INTERVAL = 10;
@@ -102,4 +103,9 @@ export function useHasRouteRoads({ stops, route }: Plan): boolean {
     read: async () => (await Promise.all(paths.map((path) => chunkStorage.hasFile(path)))).every(Boolean),
   });
   return data ?? false;
+}
+
+export function useAvoidStretch(onSuccess: () => void): UseMutationResult<void, Error, AvoidedStretch> {
+  const runtime = useRuntime();
+  return useMutation({ mutationFn: (stretch) => avoidStretch(runtime, stretch), onSuccess });
 }

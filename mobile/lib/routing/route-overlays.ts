@@ -58,7 +58,7 @@ const LINE_LAYERS: OverlayLayer[] = [
   },
 ];
 
-/** A name beside a disc, which stands in for the base map's label that the disc displaces. */
+/** A label beside a marker, which replaces the base map's label that the marker displaces. */
 export const MARKER_LABEL_STYLE: Pick<Extract<OverlayLayer, { type: 'symbol' }>, 'layout' | 'paint'> = {
   layout: {
     'text-field': ['get', 'label'],

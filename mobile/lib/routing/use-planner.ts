@@ -23,7 +23,7 @@ import { useTripPlan } from './use-trip-plan';
 
 const MAX_UNDO_COUNT = 50;
 
-/** While `isLoading`, `plan` is the previous result, so that the screen does not jump. */
+/** While `isLoading`, `plan` is the previous result, which avoids a layout shift. */
 export interface Planner extends RouteState {
   isLoaded: boolean;
   options: DraftOptions;
@@ -41,7 +41,7 @@ function hashRoute({ route }: Plan): string {
 }
 
 /**
- * `latest` with the roads of `fallbacks` for its unrouted legs, so a weak signal never hides a route. The device
+ * `latest` with the roads of `fallbacks` for its unrouted legs, so a slow connection never hides a route. The device
  * replaces a route only with a different one, because it has no elevation data and only the downloaded camps.
  */
 function completePlan(latest: Plan, fallbacks: (Plan | null | undefined)[]): Plan {
@@ -86,11 +86,11 @@ export function usePlanner(): Planner {
   const { plan: latestPlan, error } = routeState;
   const [lastRoutedPlan, setLastRoutedPlan] = useState<Plan | null>(null);
   if (latestPlan !== lastRoutedPlan && latestPlan?.route?.legs.every(isRouted)) setLastRoutedPlan(latestPlan);
-  const isRefused = error !== null && !isTransientError(error);
+  const isInvalid = error !== null && !isTransientError(error);
   const currentPlan = useMemo(() => {
     if (uneditedPlan && losesRoutedLegs(uneditedPlan, latestPlan?.route ?? null)) return uneditedPlan;
-    return latestPlan && !isRefused ? completePlan(latestPlan, [lastRoutedPlan, savedPlan]) : latestPlan;
-  }, [uneditedPlan, latestPlan, isRefused, lastRoutedPlan, savedPlan]);
+    return latestPlan && !isInvalid ? completePlan(latestPlan, [lastRoutedPlan, savedPlan]) : latestPlan;
+  }, [uneditedPlan, latestPlan, isInvalid, lastRoutedPlan, savedPlan]);
   const isLoading = routeState.isLoading && currentPlan !== uneditedPlan;
   const [plan, setPlan] = useState<Plan | null>(null);
   if (!isLoading && plan !== currentPlan) setPlan(currentPlan);

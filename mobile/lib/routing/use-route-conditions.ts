@@ -40,7 +40,7 @@ export function useRouteConditions(plan: DatedPlan | null, { isDriving }: Option
 }
 
 /** What closes `plan` to the traveller's vehicle, other than the closures that it knowingly goes through. */
-export function useNewClosures(plan: DatedPlan | null, options?: Options): RouteCondition[] {
+function useNewClosures(plan: DatedPlan | null, options?: Options): RouteCondition[] {
   const passes = useRouteConditions(plan, options);
   const route = plan?.route;
   return useMemo(() => (route ? listNewClosures(route, passes) : []), [route, passes]);

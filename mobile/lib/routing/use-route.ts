@@ -28,7 +28,7 @@ function omitStopLabels(options: PlanOptions): object {
   };
 }
 
-/** A refresh that the server does not answer must not replace its route with a partial one from the device. */
+/** When the server does not respond to a refresh, its route must not be replaced with a partial one from the device. */
 async function refreshRoute(
   runtime: Runtime,
   options: PlanOptions,
@@ -55,7 +55,7 @@ export function useRoute(options: PlanOptions | null): RouteState {
     // A cached route could predate a closure.
     gcTime: 0,
   });
-  // A route outlives a lost connection, but not a refusal such as a new closure.
+  // A route is kept after a network error, but not after a routing error such as a new closure.
   const route = data && (!error || isTransientError(error)) ? data : null;
   const plan = useMemo(() => routable && { ...routable, route }, [routable, route]);
   return {

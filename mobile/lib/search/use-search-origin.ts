@@ -4,12 +4,16 @@ import { useState } from 'react';
 import { createStore } from 'zustand/vanilla';
 import { useCurrentLocation } from '../location/use-current-location';
 import { useRuntime } from '../runtime/context';
-import { defineSingleton } from '../runtime/runtime';
+import { defineSingleton, type Runtime } from '../runtime/runtime';
 
 const DISTINCT_AREA_M = 20_000;
 
 /** The centre of the Map tab, or null while it shows too much of the country to mean one area. */
-export const getMapCenterStore = defineSingleton(() => createStore<LatLon | null>(() => null));
+const getMapCenterStore = defineSingleton(() => createStore<LatLon | null>(() => null));
+
+export function setSearchMapCenter(runtime: Runtime, center: LatLon | null): void {
+  getMapCenterStore(runtime).setState(center, true);
+}
 
 /**
  * Both are fixed while search is open, so that results are stable in a moving vehicle. `mapCenter` is null within

@@ -74,7 +74,7 @@ export function useShareStatus(tripId: string, hideStart: boolean | undefined): 
 export function useShareTrip(tripId: string): UseMutationResult<void, Error, ShareRequest> {
   const { api, database, queryClient } = useRuntime();
   return useMutation({
-    // A request that overtook a revocation would create a new link.
+    // A request that completed after a revocation would create a new link.
     scope: { id: tripId },
     async mutationFn(body) {
       const { token } = await api.requestJson(`/trips/${tripId}/share`, shareLinkSchema, { body });

@@ -5,7 +5,7 @@ import { findNearestTrack } from '@saltbush/core/tracks/track-geometry';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useRuntime } from '../runtime/context';
-import { listOfflineTracks } from './offline-store';
+import { listOfflineTracks } from './repository';
 
 /** Candidates are looked up once per square of this size, about 500 m, however often the position changes. */
 const LOOKUP_GRID_DEG = 0.005;

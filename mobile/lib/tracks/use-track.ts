@@ -14,7 +14,7 @@ import type { Feature } from 'geojson';
 import { useMemo } from 'react';
 import { useRuntime } from '../runtime/context';
 import type { Runtime } from '../runtime/runtime';
-import { findOfflineTrack } from './offline-store';
+import { findOfflineTrack } from './repository';
 
 function createTrackQuery({ api, database }: Runtime, id: string | null): UseQueryOptions<Track> {
   return {

@@ -11,7 +11,7 @@ import { startOfflineMaintenance } from '../../lib/offline/startup';
 import { useMapSource } from '../../lib/offline/use-map-source';
 import { RuntimeContext } from '../../lib/runtime/context';
 import { createRuntime } from '../../lib/runtime/runtime';
-import { findOfflineTrack } from '../../lib/tracks/offline-store';
+import { findOfflineTrack } from '../../lib/tracks/repository';
 import { eraseDevice } from '../../testing/device-directory';
 import { createNativeServices } from './services';
 

@@ -29,7 +29,7 @@ import { RecordControl } from './RecordControl';
 /** Clears the scale bar and an attribution of two lines. */
 const CAPTION_HEIGHT = 44;
 const MIN_HEIGHT_FOR_ZOOM_BUTTONS = 600;
-/** Large enough to hit on corrugations. */
+/** Large enough to tap in a vibrating vehicle. */
 const ZOOM_BUTTON_SIZES = { phone: 64, tablet: 84 };
 const BUTTON_PROPS = { variant: 'floating', isLarge: true } as const;
 
@@ -43,7 +43,7 @@ interface Props {
   updateCamera: MapHandle['updateCamera'];
 }
 
-/** Straightens a turned map, and otherwise switches between north up and heading up. */
+/** Resets the bearing of a rotated map, and otherwise switches between north up and heading up. */
 function OrientationControl({
   mapBearingDeg,
   updateCamera,

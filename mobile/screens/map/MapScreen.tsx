@@ -28,7 +28,7 @@ export function MapScreen(): ReactElement {
   const { isLoaded, cameraTarget, saveViewport } = useMainCamera({ isHeadingUp });
   const { isDriving, panel: drivingPanel } = useDrivingLayout();
   const { overlays, notice, hiddenPoiCategories } = useMapFeatures({ viewport, selection, isDriving });
-  // A sheet takes the panel's place.
+  // The panel is hidden while a sheet is open.
   const panel = selection ? null : drivingPanel;
   const [panelSize, setPanelSize] = useState({ width: 0, height: 0 });
   const panelInsets = {

@@ -27,7 +27,7 @@ interface Props {
 
 /** The sheet of a position that is not saved yet: a dropped pin or a search result. */
 export function PointSheet({ description, stop, waypointName, children, ...header }: Props): ReactElement {
-  const mapStore = getMainMapStore(useRuntime());
+  const { replaceSelection } = getMainMapStore(useRuntime()).getState();
   const point = { lat: stop.lat, lon: stop.lon };
   const distanceLabel = useDistanceLabel(point);
   const { threeWords } = useThreeWords(point);
@@ -58,7 +58,7 @@ export function PointSheet({ description, stop, waypointName, children, ...heade
       {isSaving && (
         <WaypointDialog
           waypoint={{ ...point, name: waypointName, threeWords }}
-          onSaved={(id) => mapStore.setState({ selection: { kind: 'waypoint', id, point } })}
+          onSaved={(id) => replaceSelection({ kind: 'waypoint', id, point })}
           onClose={() => setIsSaving(false)}
         />
       )}

@@ -10,7 +10,7 @@ import { SOURCE_SETTING } from '../../lib/following/session';
 import type { RecordingSession } from '../../lib/recording/recording-session';
 import {
   useActiveRecording,
-  useLiveFigures,
+  useLiveStatistics,
   useRecordingSession,
   useStartRecording,
 } from '../../lib/recording/use-recording';
@@ -37,7 +37,7 @@ function RecordingPanelButton({
   session: RecordingSession;
   isLarge: boolean;
 }): ReactElement {
-  const { distanceM } = useLiveFigures(session);
+  const { distanceM } = useLiveStatistics(session);
   const { label, onPress } = useOpenControls(session, distanceM);
   const isPaused = session.status === 'paused';
   return (

@@ -1,5 +1,5 @@
 import type { SearchResult } from '@saltbush/core/api/search';
-import { describeResult } from '@saltbush/core/search/labels';
+import { describeResult } from '@saltbush/core/search/result-labels';
 import { createStopFromResult } from '@saltbush/core/search/result-stop';
 import type { ReactElement } from 'react';
 import { ResultIcon } from '../../components/search/ResultIcon';

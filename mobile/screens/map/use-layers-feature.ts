@@ -9,7 +9,7 @@ import { useConnectivity } from '../../lib/runtime/use-connectivity';
 import type { Viewport } from '../../lib/services/map-renderer';
 import type { MapFeature, MapFeatureInput } from './map-feature';
 
-/** At launch the map falls back until the first probe answers, which is too brief to announce. */
+/** At launch the map falls back until the first probe completes, which is too brief for a notice. */
 const FALLBACK_NOTICE_DELAY_MS = 1000;
 
 function findCoverageNotice(baseMap: BaseMap, viewport: Viewport): NoticeProps | null {
@@ -20,7 +20,7 @@ function findCoverageNotice(baseMap: BaseMap, viewport: Viewport): NoticeProps |
   return { message: `${baseMap.chosenProduct?.name} doesn’t cover this area`, icon: 'map-outline' };
 }
 
-/** Says why the map differs from the one that the traveller chose. */
+/** The notice for a map that differs from the selected one. */
 export function useLayersFeature({ viewport }: MapFeatureInput): MapFeature {
   const router = useRouter();
   const baseMap = useBaseMap(viewport);

@@ -7,7 +7,7 @@ import type { MapFeature, MapFeatureInput } from './map-feature';
 
 const LOADING_NOTICE_DELAY_MS = 2_000;
 
-/** Explains a blank map. The map's own labels cannot do that before a first download has brought the fonts. */
+/** The notice for a blank map. The map cannot draw its own labels before a first download has installed the fonts. */
 export function useOfflineFeature({ viewport }: MapFeatureInput): MapFeature {
   const openTab = useOpenTab();
   const sourceState = useMapSource(viewport, 'touring');

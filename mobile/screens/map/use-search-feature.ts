@@ -1,19 +1,19 @@
 import { useEffect, useMemo } from 'react';
 import { createPinOverlay } from '../../lib/map/point-overlays';
 import { useRuntime } from '../../lib/runtime/context';
-import { getMapCenterStore } from '../../lib/search/use-search-origin';
+import { setSearchMapCenter } from '../../lib/search/use-search-origin';
 import { useTrackHighlight } from '../../lib/tracks/use-track';
 import type { MapFeature, MapFeatureInput } from './map-feature';
 
 const MIN_AREA_ZOOM = 5;
 const MAX_HIGHLIGHTED_PART_COUNT = 20;
 
-/** Marks the selected result, and tells search which area the map shows. */
+/** Marks the selected result, and publishes the map's centre to search. */
 export function useSearchFeature({ viewport, selection }: MapFeatureInput): MapFeature {
-  const centerStore = getMapCenterStore(useRuntime());
+  const runtime = useRuntime();
   useEffect(
-    () => centerStore.setState(viewport && viewport.zoom >= MIN_AREA_ZOOM ? viewport.center : null, true),
-    [centerStore, viewport],
+    () => setSearchMapCenter(runtime, viewport && viewport.zoom >= MIN_AREA_ZOOM ? viewport.center : null),
+    [runtime, viewport],
   );
 
   const result = selection?.kind === 'searchResult' ? selection.result : null;

@@ -4,7 +4,7 @@ import { formatAge, formatDateTime } from '@saltbush/core/format/dates';
 import { formatDistance, formatInteger, toDistanceQuantity } from '@saltbush/core/format/units';
 import { measureDistanceM } from '@saltbush/core/geo/distance';
 import type { LocationFix } from '@saltbush/core/recording/fix';
-import { formatNameWithState } from '@saltbush/core/search/labels';
+import { formatNameWithState } from '@saltbush/core/search/result-labels';
 import { getTrackTitle } from '@saltbush/core/tracks/track-labels';
 import { type ReactElement, useState } from 'react';
 import { useDebounce } from 'use-debounce';

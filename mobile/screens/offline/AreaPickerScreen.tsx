@@ -91,7 +91,7 @@ export function AreaPickerScreen(): ReactElement {
         <SelectionBox
           camera={viewport}
           topInset={topInset}
-          isRefused={draft.validationMessage !== null}
+          isInvalid={draft.validationMessage !== null}
           onChange={handleBoxChange}
         />
       )}

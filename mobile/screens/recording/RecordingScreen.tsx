@@ -14,7 +14,7 @@ import { useRuntime } from '../../lib/runtime/context';
 import { useKeepAwake } from '../../lib/location/use-keep-awake';
 import type { RecordingSession } from '../../lib/recording/recording-session';
 import {
-  useLiveFigures,
+  useLiveStatistics,
   useRecordingSession,
   useStartRecording,
   useStopRecording,
@@ -26,7 +26,7 @@ import { RecordingActions } from './RecordingActions';
 import { RecordingMap } from './RecordingMap';
 
 function SignalBadge({ session }: { session: RecordingSession }): ReactElement {
-  const { signal } = useLiveFigures(session);
+  const { signal } = useLiveStatistics(session);
   const accuracy = `±${Math.ceil(signal?.accuracyM ?? 0)} m`;
   return (
     <Row padding="sm" style={{ flexShrink: 1 }}>

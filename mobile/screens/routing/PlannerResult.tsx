@@ -1,5 +1,5 @@
 import type { Position } from '@saltbush/core/api/common';
-import { routeRefusalSchema, type RouteStop } from '@saltbush/core/api/routing';
+import { routeErrorDetailsSchema, type RouteStop } from '@saltbush/core/api/routing';
 import { getUnroutedLegs, type Plan } from '@saltbush/core/routing/plan';
 import { getPlanLine } from '@saltbush/core/routing/plan-lines';
 import { suggestTripName } from '@saltbush/core/routing/plan-text';
@@ -48,7 +48,7 @@ function describeFailure({ plan, error, retry, updateOptions }: Planner, isOnlin
     };
   }
   const closedTrackIds =
-    error instanceof ApiError && routeRefusalSchema.safeParse(error.details).data?.closedTrackIds;
+    error instanceof ApiError && routeErrorDetailsSchema.safeParse(error.details).data?.closedTrackIds;
   return {
     tone: 'error',
     title: closedTrackIds ? 'Road closed' : 'No route',

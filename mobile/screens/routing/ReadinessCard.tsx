@@ -4,7 +4,6 @@ import { formatCount, formatDistance, formatInteger } from '@saltbush/core/forma
 import { exceedsFuelRange, findLongestFuelGap, listFuelStops } from '@saltbush/core/routing/fuel';
 import type { Plan } from '@saltbush/core/routing/plan';
 import { joinNames } from '@saltbush/core/routing/warning-text';
-import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { z } from 'zod';
 import { RouteCoverageCard } from '../../components/offline/RouteCoverage';
@@ -15,15 +14,13 @@ import { POI_CATEGORY_ICONS } from '../../components/ui/IconTile';
 import { ListRow, type ListRowProps } from '../../components/ui/ListRow';
 import { Section } from '../../components/ui/Section';
 import { Text } from '../../components/ui/Text';
-import { useConditionStatus } from '../../lib/conditions/queries';
-import { refreshConditions } from '../../lib/conditions/repository';
+import { useConditionStatus, useUpdateConditions } from '../../lib/conditions/queries';
 import { useOpenTab } from '../../lib/navigation/use-open-tab';
 import { useBackboneStatus } from '../../lib/offline/backbone';
 import { useProfile } from '../../lib/profile/use-profile';
 import { useHasRouteRoads } from '../../lib/routing/queries';
 import { useOpenPlanner } from '../../lib/routing/use-open-planner';
 import { useDistinctNewClosures } from '../../lib/routing/use-route-conditions';
-import { useRuntime } from '../../lib/runtime/context';
 import { useClock } from '../../lib/runtime/use-clock';
 import type { Setting } from '../../lib/settings/settings';
 import { useSetting } from '../../lib/settings/use-setting';
@@ -88,12 +85,11 @@ function RoadsRow({ plan }: { plan: Plan }): ReactElement {
 }
 
 function ConditionsRow({ trip, plan }: RowProps): ReactElement {
-  const runtime = useRuntime();
   const nowMs = useClock(CLOCK_INTERVAL_MS);
   const { editTripPlan } = useOpenPlanner();
   const updatedAt = useConditionStatus()?.updatedAt;
   const closureCount = useDistinctNewClosures(plan).length;
-  const { mutate: updateConditions } = useMutation({ mutationFn: () => refreshConditions(runtime) });
+  const { mutate: updateConditions } = useUpdateConditions();
   return (
     <CheckRow
       isReady={closureCount === 0 && nowMs - Date.parse(updatedAt ?? '') < MAX_CONDITIONS_AGE_MS}
@@ -187,7 +183,7 @@ function PermitsRow({ trip, plan }: RowProps): ReactElement {
   );
 }
 
-/** What to do before leaving signal behind. Each row leads to its remedy. */
+/** A checklist for offline travel. Each row opens the action that resolves it. */
 export function ReadinessCard({
   trip,
   plan,

@@ -21,7 +21,7 @@ export interface PlannerView {
 interface PlannerViewControl extends PlannerView {
   focusPositions: (positions: Position[]) => void;
   showWholePlan: () => void;
-  /** Leaves the camera alone when the stops become `stops`, for a stop that was placed on the map. */
+  /** Keeps the camera unchanged when the stops become `stops`, for a stop that was placed on the map. */
   holdCamera: (stops: StopSlots) => void;
 }
 

@@ -1,6 +1,6 @@
 import type { LatLon } from '@saltbush/core/api/common';
 import type { SearchNotice, SearchResponse, SearchResult } from '@saltbush/core/api/search';
-import { formatNameWithState } from '@saltbush/core/search/labels';
+import { formatNameWithState } from '@saltbush/core/search/result-labels';
 import type { ReactElement } from 'react';
 import { ResultGroup } from '../../components/search/ResultGroup';
 import { Button } from '../../components/ui/Button';

@@ -58,7 +58,7 @@ interface Props {
   url: string;
 }
 
-/** What someone at home would hand to the police, on paper. */
+/** The printable itinerary and emergency details, for an emergency contact. */
 export function PrintedTrip({ trip, plan, byline, url }: Props): ReactElement {
   const { name, notes, lastPosition, emergencyDetails } = trip;
   return (

@@ -31,7 +31,7 @@ interface Props {
   trip: SharedTrip;
   plan: Plan | null;
   onFocus: (positions: Position[]) => void;
-  /** Shown under the figures. */
+  /** Shown under the statistics. */
   children: ReactNode;
 }
 

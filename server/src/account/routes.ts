@@ -1,6 +1,6 @@
 import { userSchema } from '@saltbush/core/api/account';
 import { requireUser } from '../auth/sessions';
-import { deleteUser } from '../auth/users';
+import { deleteUser } from '../auth/user-repository';
 import type { ServerContext } from '../context';
 import type { App } from '../http/server';
 import { deleteOwnerPhotoFiles } from '../photos/files';

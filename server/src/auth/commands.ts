@@ -3,7 +3,7 @@ import type { Command } from 'commander';
 import { runWithContext } from '../command-context';
 import type { StorageContext } from '../context';
 import { OperatorError } from '../operator-error';
-import { findUserByEmail, setUserRole } from './users';
+import { findUserByEmail, setUserRole } from './user-repository';
 
 /** Resolves a command's EMAIL argument to an existing account. */
 export async function resolveEmailArgument(context: StorageContext, argument: string): Promise<User> {

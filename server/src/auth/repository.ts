@@ -2,7 +2,7 @@ import type { User } from '@saltbush/core/api/account';
 import { type Selectable, sql } from 'kysely';
 import type { Database } from '../database/connection';
 import type { Tables } from '../database/tables';
-import { toUser } from './users';
+import { toUser } from './user-repository';
 
 type SessionRow = Selectable<Tables['sessions']>;
 type SignInCodeRow = Selectable<Tables['signInCodes']>;

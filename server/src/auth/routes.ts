@@ -11,7 +11,7 @@ import { isRecipientRejection, type Mailer } from './mailer';
 import { enforceHourlyLimit, refundHourlyLimit } from './rate-limit';
 import { createSession, requireUser, revokeSession } from './sessions';
 import { consumeSignInCode, issueSignInCode } from './sign-in-codes';
-import { findOrCreateUser } from './users';
+import { findOrCreateUser } from './user-repository';
 
 const CODES_PER_EMAIL_PER_HOUR = 6;
 // A roadhouse's wifi or a mobile carrier puts many travellers behind one address.

@@ -10,7 +10,7 @@ import { selectCurrentTrackId } from '../tracks/repository';
 import { buildMatchStatement, selectRedrawnTrackId } from './track-matching';
 
 const LISTED_REPORT_COUNT = 200;
-/** Order of arrival and of approval plays no part. */
+/** The order of arrival and of approval is ignored. */
 const NEWEST_FIRST = sql`report.observed_on DESC, report.reported_at DESC, report.condition = 'closed' DESC, report.id`;
 
 type ReportRow = Tables['conditionReports'];

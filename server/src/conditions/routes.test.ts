@@ -72,7 +72,7 @@ async function queryConditions(body = { bboxes: [[138, -32, 139, -31]] }) {
   return (await server.sendRequest('POST', '/conditions/query', { body })).json().items;
 }
 
-test('describes a track by its worst section', async () => {
+test('rates a track by its most difficult section', async () => {
   expect((await server.sendRequest('GET', '/tracks/w20')).json()).toMatchObject({
     name: 'Gorge Track',
     surface: 'unsealed',
@@ -123,7 +123,7 @@ test('shows pending and rejected reports to their author only', async () => {
   ]);
 });
 
-test('uses the newest observation, whatever the order of arrival', async () => {
+test('uses the newest observation, regardless of arrival order', async () => {
   await moderateReport({ condition: 'caution', observedOn: getPastDate(3) });
   await moderateReport({ condition: 'open', observedOn: getPastDate(1) });
   await moderateReport({ observedOn: getPastDate(2) });
@@ -144,7 +144,7 @@ test('treats a condition as out of date from its 31st day', () => {
   ]);
 });
 
-test('stores a repeated report once, and refuses invalid ones', async () => {
+test('stores a repeated report once, and rejects invalid ones', async () => {
   const id = randomUUID();
   const responses = [
     await sendReport({ id }),
@@ -168,7 +168,7 @@ test.each([
   [{ hazard: 'no_fuel' }, 400],
   [{ hazard: 'no_fuel', poiId: 'n999' }, 404],
   [{ hazard: 'washout', hazardId: randomUUID() }, 404],
-])('refuses hazard report %#', async (fields, statusCode) => {
+])('rejects hazard report %#', async (fields, statusCode) => {
   expect((await sendReport(fields)).statusCode).toBe(statusCode);
 });
 

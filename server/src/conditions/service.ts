@@ -22,10 +22,10 @@ export async function listConditionChanges(
   digests: readonly string[],
 ): Promise<ConditionChanges> {
   const { partitions } = await getConditionSnapshot(context.database, await requireMapVersion(context));
-  const heldDigests = new Set(digests);
+  const clientDigests = new Set(digests);
   const currentDigests = new Set(partitions.map(({ digest }) => digest));
   return {
-    partitions: partitions.filter(({ digest }) => !heldDigests.has(digest)),
+    partitions: partitions.filter(({ digest }) => !clientDigests.has(digest)),
     removedDigests: digests.filter((digest) => !currentDigests.has(digest)),
   };
 }
@@ -72,7 +72,7 @@ export async function requireTrackWithCondition(
   const nowMs = context.getTime().getTime();
   const snapshot = await getConditionSnapshot(context.database, map);
   const conditions = listTrackConditions(snapshot.conditions, track, nowMs);
-  // An open section says nothing about the rest of the track.
+  // An open section does not imply that the rest of the track is open.
   const current = conditions.find(
     (condition) =>
       isInForce(condition, nowMs) && (condition.effect !== 'open' || condition.extent === 'track'),

@@ -69,7 +69,7 @@ it('pages once through interleaved pending and reported items', async () => {
   expect(listedIds).toEqual(expectedIds);
 });
 
-it('answers 401 signed out and 403 to a traveller', async () => {
+it('returns 401 without a session and 403 to a traveller', async () => {
   const requests = [
     ['GET', '/moderation/queue'],
     ['GET', '/moderation/counts'],
@@ -82,7 +82,7 @@ it('answers 401 signed out and 403 to a traveller', async () => {
   expect((await sendReport(undefined, review)).statusCode).toBe(401);
 });
 
-it('answers 409 when the author edited after the moderator loaded the item', async () => {
+it('returns 409 when the author edited after the moderator loaded the item', async () => {
   await server.submitReview(author, 'n1', { rating: 4, text: 'Something else' });
   expect((await server.sendDecision(review, 'approve')).statusCode).toBe(409);
   expect((await server.sendDecision({ ...review, revision: 2 ** 40 }, 'approve')).statusCode).toBe(409);
@@ -153,7 +153,7 @@ it.each(['review', 'photo'])('undoes the approval of a %s once, and only for a m
   expect((await sendUndo(item)).statusCode).toBe(409);
 });
 
-it('restores a removed review with its report on undo, and answers 409 once the author has edited it', async () => {
+it('restores a removed review with its report on undo, and returns 409 once the author has edited it', async () => {
   await server.sendDecision(review, 'approve');
   await sendReport(await server.createAccount(), review);
   const [reported] = await server.listQueue();
@@ -197,7 +197,7 @@ it('publishes a changed name and vehicle only after moderation, and hides cleare
   expect(await readAuthors()).toEqual([DEFAULT_DISPLAY_NAME, null, DEFAULT_DISPLAY_NAME]);
 });
 
-it('answers a report of a pending item as it does one of an unknown id', async () => {
+it('returns the same response for a report of a pending item and of an unknown id', async () => {
   const reporter = await server.createAccount();
   const response = await sendReport(reporter, review);
   expect(response.statusCode).toBe(404);
@@ -210,7 +210,7 @@ const sendSuspension = (method, { user }, account = server.moderator) =>
     body: method === 'PUT' ? { reason: 'Spam' } : undefined,
   });
 
-it('answers 403 to each kind of post by a suspended author, and still stores their trip photos', async () => {
+it('returns 403 to each kind of post by a suspended author, and still stores their trip photos', async () => {
   expect((await sendSuspension('PUT', author)).statusCode).toBe(204);
   const responses = [
     await server.sendRequest('POST', '/pois/n2/reviews', { account: author, body: { rating: 5 } }),
@@ -257,7 +257,7 @@ it('keeps a suspended author’s pending items out of the queue until the suspen
   expect(await server.submitReview(author, 'n2', { rating: 5 })).toMatchObject({ status: 'pending' });
 });
 
-it('lets only a moderator suspend, and answers 409 for a moderator or an unknown authorId', async () => {
+it('lets only a moderator suspend, and returns 409 for a moderator or an unknown authorId', async () => {
   for (const method of ['PUT', 'DELETE'])
     expect((await sendSuspension(method, author, author)).statusCode).toBe(403);
   expect((await server.sendRequest('GET', '/moderation/suspensions', { account: author })).statusCode).toBe(

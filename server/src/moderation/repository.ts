@@ -32,7 +32,7 @@ const SUBMISSIONS = sql`(${joinUnionAll(SOURCE_QUERIES)}) AS submissions`;
 
 const OPEN_REPORTS = sql`abuse_reports WHERE closed_revision IS NULL`;
 
-/** A suspended author's pending items wait outside the queue, and return when the suspension is lifted. */
+/** A suspended author's pending items are excluded from the queue until the suspension is deleted. */
 const IS_AWAITING_DECISION = sql`(status = 'pending' AND author_id NOT IN (SELECT author_id FROM author_suspensions))`;
 
 const QUEUE_QUERIES = [
@@ -88,7 +88,7 @@ export async function countQueueItems(database: Database): Promise<QueueCounts> 
   return counts;
 }
 
-/** Logs `decision`, and closes the reports that it answers. */
+/** Logs `decision`, and closes the reports that it resolves. */
 export async function insertDecision(
   transaction: Database,
   decision: Insertable<Tables['moderationDecisions']>,

@@ -1,4 +1,4 @@
-import { hasVehicleAccess } from '@saltbush/core/pois/access';
+import { hasVehicleAccess } from '@saltbush/core/pois/access-road';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { createCommunityServer } from '../testing/community';
 import { listNationwidePoiRows, listPoiRows } from './chunk-rows';

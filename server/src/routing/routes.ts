@@ -1,5 +1,5 @@
 import { errorResponseSchema } from '@saltbush/core/api/common';
-import { routeRefusalSchema, routeRequestSchema, routeResponseSchema } from '@saltbush/core/api/routing';
+import { routeErrorDetailsSchema, routeRequestSchema, routeResponseSchema } from '@saltbush/core/api/routing';
 import type { FastifyReply } from 'fastify';
 import type { ServerContext } from '../context';
 import { HttpError } from '../http/errors';
@@ -19,7 +19,10 @@ export function registerRoutingRoutes(app: App, context: ServerContext): void {
       schema: {
         summary: 'Route through ordered stops',
         body: routeRequestSchema,
-        response: { 200: routeResponseSchema, 422: errorResponseSchema.extend(routeRefusalSchema.shape) },
+        response: {
+          200: routeResponseSchema,
+          422: errorResponseSchema.extend(routeErrorDetailsSchema.shape),
+        },
       },
     },
     async (request, reply) => {

@@ -1,6 +1,6 @@
 import polyline from '@mapbox/polyline';
 import type { SearchRow } from '@saltbush/core/api/search';
-import { getKindLabel } from '@saltbush/core/search/labels';
+import { getKindLabel } from '@saltbush/core/search/result-labels';
 import { getPoiProminence } from '@saltbush/core/search/poi-rows';
 import { refineWaterKind } from '@saltbush/core/search/water-kinds';
 import { type RawBuilder, sql } from 'kysely';

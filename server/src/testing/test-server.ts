@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createApp } from '../app';
 import { createSession } from '../auth/sessions';
-import { findOrCreateUser, toUser } from '../auth/users';
+import { findOrCreateUser, toUser } from '../auth/user-repository';
 import { createTestContext } from './test-context';
 
 /** Creates an account and a session. `columns` sets `role`, `displayName` or `vehicle`. */

@@ -1,6 +1,6 @@
 import type { Position } from '@saltbush/core/api/common';
 import { CONDITION_NOTE_LENGTH, type RoadCondition } from '@saltbush/core/api/conditions';
-import { toPlainText } from '@saltbush/core/trip-files/values';
+import { toPlainText } from '@saltbush/core/trip-files/parse-values';
 import { truncateText } from '@saltbush/core/trips/names';
 import { z } from 'zod';
 
@@ -12,7 +12,7 @@ export interface EventGeometry {
   polygons: Position[][][];
 }
 
-/** What a reader makes of one feature's properties. Times are ISO 8601. */
+/** The fields that a reader parses from one feature's properties. Times are ISO 8601. */
 export interface EventFields
   extends
     Pick<RoadCondition, 'effect' | 'maxWeightKg' | 'roadName' | 'note' | 'startsAt' | 'endsAt'>,

@@ -79,35 +79,35 @@ export interface FeedFile extends Pick<z.infer<typeof collectionSchema>, 'author
   events: OfficialEvent[];
 }
 
-export function createRefusal(reason: string): OperatorError {
+export function createImportError(reason: string): OperatorError {
   return new OperatorError(`${reason} Nothing was changed.`);
 }
 
 async function readJson(filePath: string): Promise<unknown> {
   const stats = await stat(filePath).catch(() => null);
-  if (!stats?.isFile()) throw createRefusal(`${filePath} does not exist, or is not a file.`);
+  if (!stats?.isFile()) throw createImportError(`${filePath} does not exist, or is not a file.`);
   if (stats.size > MAX_FILE_BYTES)
-    throw createRefusal(`${filePath} exceeds the limit of ${formatBytes(MAX_FILE_BYTES)}.`);
+    throw createImportError(`${filePath} exceeds the limit of ${formatBytes(MAX_FILE_BYTES)}.`);
   const text = new TextDecoder().decode(await readFile(filePath));
   try {
     return JSON.parse(text);
   } catch (error) {
-    throw createRefusal(
+    throw createImportError(
       `${filePath} is truncated, or is not UTF-8 JSON (${(error as Error).message}). Download it again.`,
     );
   }
 }
 
-/** Refuses the whole file when any feature is not of the format `formatName`. */
+/** Rejects the whole file when any feature is not of the format `formatName`. */
 export async function readFeedFile(
   filePath: string,
   formatName: string,
   reader: EventReader,
 ): Promise<FeedFile> {
   const { data: collection } = collectionSchema.safeParse(await readJson(filePath));
-  if (!collection) throw createRefusal(`${filePath} is not a GeoJSON FeatureCollection.`);
+  if (!collection) throw createImportError(`${filePath} is not a GeoJSON FeatureCollection.`);
   if (collection.exceededTransferLimit || collection.properties?.exceededTransferLimit) {
-    throw createRefusal(
+    throw createImportError(
       `${filePath} is one page of a longer result (exceededTransferLimit). Download it in parts that each fit, and import them together.`,
     );
   }
@@ -120,7 +120,7 @@ export async function readFeedFile(
     const { data, error } = featureSchema.safeParse(feature);
     if (error) {
       const { path, message } = error.issues[0]!;
-      throw createRefusal(
+      throw createImportError(
         `${filePath} is not in the ${formatName} format: feature ${index + 1}, ${path.join('.')}: ${message}.`,
       );
     }

@@ -251,7 +251,7 @@ test.each([
   [formatCollection([createFeature('1,0', { endsAt: '3/4/2027' })]), {}, /endsAt: expected a date/],
   [formatCollection([]), {}, /--allow-empty/],
   [formatCollection([CLOSURE]), { source: undefined }, /needs --source/],
-])('refuses file %# and changes nothing', async (text, options, expectedMessage) => {
+])('rejects file %# and changes nothing', async (text, options, expectedMessage) => {
   await importEvent('13,0 15,0');
   const earlier = await postJson('/conditions/changes', {});
   await expect(importText(text, options)).rejects.toThrow(expectedMessage);

@@ -7,7 +7,7 @@ import type { StorageContext } from '../../context';
 import type { Database } from '../../database/connection';
 import { findMapVersion, type MapStorage } from '../../map-data/versions';
 import type { EventReader, OfficialEvent } from './event';
-import { createRefusal, type FeedFile, readFeedFile } from './feed-file';
+import { createImportError, type FeedFile, readFeedFile } from './feed-file';
 import { locateEvent } from './locate-event';
 import { geojsonReader } from './readers/geojson';
 import { nswReader } from './readers/nsw';
@@ -63,20 +63,22 @@ function describeSource(
   files: readonly FeedFile[],
 ): Omit<ConditionSource, 'importedAt'> {
   if (format !== 'geojson') {
-    if (source) throw createRefusal('--source applies only to --format geojson.');
+    if (source) throw createImportError('--source applies only to --format geojson.');
     const { name, credit } = STATE_FEEDS[format];
     return { id: format, name, credit, state: format.toUpperCase() };
   }
   const id = toSourceId(source ?? '');
-  if (!source || !id) throw createRefusal('--format geojson needs --source NAME.');
+  if (!source || !id) throw createImportError('--format geojson needs --source NAME.');
   if (Object.hasOwn(STATE_FEEDS, id))
-    throw createRefusal(`--source ${source} would replace the feed of --format ${id}. Choose another name.`);
+    throw createImportError(
+      `--source ${source} would replace the feed of --format ${id}. Choose another name.`,
+    );
   const findMember = (key: 'authority' | 'credit' | 'state'): string | undefined =>
     files.find((file) => file[key])?.[key];
   const name = findMember('authority') ?? source.trim();
   const state = findMember('state')?.toUpperCase() ?? null;
   if (state && !STATE_CODES.includes(state))
-    throw createRefusal(`"state" is ${state}; expected one of ${STATE_CODES.join(', ')}.`);
+    throw createImportError(`"state" is ${state}; expected one of ${STATE_CODES.join(', ')}.`);
   return { id, name, credit: findMember('credit') ?? `© ${name}`, state };
 }
 
@@ -110,7 +112,7 @@ function selectEvents(events: readonly OfficialEvent[], nowMs: number): Official
     );
 }
 
-/** An event without an update time keeps that of the import in which it first read as it does now. */
+/** An event without an update time keeps that of the import in which its content last changed. */
 function addUpdateTimes(
   events: OfficialEvent[],
   previousEvents: OfficialEvent[],
@@ -172,12 +174,12 @@ export async function importConditions(
   const source = { ...describeSource(options, files), importedAt: context.getTime().toISOString() };
   const featureCount = files.reduce((sum, file) => sum + file.featureCount, 0);
   if (featureCount === 0 && !allowEmpty) {
-    throw createRefusal(
+    throw createImportError(
       `The files hold no events, which would reopen every road that ${source.name} has closed. If that is right, add --allow-empty.`,
     );
   }
   if (featureCount > MAX_EVENT_COUNT)
-    throw createRefusal(`A source is limited to ${formatInteger(MAX_EVENT_COUNT)} events.`);
+    throw createImportError(`A source is limited to ${formatInteger(MAX_EVENT_COUNT)} events.`);
   const selected = selectEvents(
     files.flatMap((file) => file.events),
     Date.parse(source.importedAt),
@@ -185,7 +187,7 @@ export async function importConditions(
   const counts = await withSourcesLocked(context.database, async (transaction) => {
     // Read under the lock, so that a map import either precedes this or rematches it.
     const map = await findMapVersion({ ...context, database: transaction });
-    if (!map) throw createRefusal('There is no map to match the events to. Run import-map first.');
+    if (!map) throw createImportError('There is no map to match the events to. Run import-map first.');
     const previous = await findSource(transaction, source.id);
     const events = addUpdateTimes(selected, previous?.events ?? [], source.importedAt);
     return matchSource(transaction, map, { ...source, events });

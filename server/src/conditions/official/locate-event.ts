@@ -18,7 +18,7 @@ const OUTLINE_TOLERANCE_M = 100;
 const MIN_UNMATCHED_LENGTH_M = 1000;
 /** A point this near one of its event's lines marks that line, often at a junction with an open road. */
 const LINE_MARKER_RADIUS_M = 500;
-/** A compass direction says nothing about a road that runs more nearly across it than this cosine. */
+/** A compass direction is ignored when the cosine of its angle to the road is below this. */
 const MIN_HEADING_ALIGNMENT = 0.35;
 /** A shorter line has no reliable direction, so it is matched as a point. */
 const MIN_LINE_LENGTH_M = 8;

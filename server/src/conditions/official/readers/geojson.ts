@@ -3,7 +3,7 @@ import { EFFECT_LABELS } from '@saltbush/core/conditions/condition-text';
 import { z } from 'zod';
 import { cleanText, composeNote, type EventReader, feedTextSchema, parseHeadingDeg } from '../event';
 
-/** A date alone stands for `timeOfDay` in AEST. */
+/** A date without a time means `timeOfDay` in AEST. */
 function createTimeSchema(timeOfDay: string): z.ZodType<string | undefined> {
   const addTime = (value: unknown): unknown =>
     z.iso.date().safeParse(value).success ? `${value}T${timeOfDay}+10:00` : value || undefined;
