@@ -3,11 +3,15 @@ import { execFileSync } from 'node:child_process';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { toCellId } from '@saltbush/core/offline/cells';
 import { createDrive, START_TIME_MS } from '@saltbush/core/testing/gps-simulation';
+import { toUntimedSample } from '@saltbush/core/trips/untimed-sample';
+import { queueHazardReport } from '@saltbush/mobile/lib/conditions/reports';
 import { addRegion } from '@saltbush/mobile/lib/offline/region-actions';
 import { refreshCatalogue } from '@saltbush/mobile/lib/products/refresh';
 import { updateProfile } from '@saltbush/mobile/lib/profile/repository';
 import { getRecorder } from '@saltbush/mobile/lib/recording/recorder';
 import { queueReview } from '@saltbush/mobile/lib/reviews/outbox';
+import { updateLine } from '@saltbush/mobile/lib/trips/line-repository';
+import { readSegmentGroups } from '@saltbush/mobile/lib/trips/track-repository';
 import { grantEntitlement } from '@saltbush/server/products/entitlements';
 import { addTestProduct } from '@saltbush/server/products/testing/test-product';
 import { createCommunityServer } from '@saltbush/server/testing/community';
@@ -62,7 +66,14 @@ const device = await createSyncDevice({ apiUrl, fetch }, account, {
 const tripId = await device.createTrip('Synced trip', { notes: 'Fuel & ice' });
 await device.addPoints(tripId, createPoints(5));
 await device.addWaypoint(tripId, 'Creek camp');
-await updateProfile(device.database, { home: { ...HAWKER, label: 'Hawker' }, fuelRangeKm: 700 }, MONDAY);
+await device.addPoints(tripId, createPoints(3).map(toUntimedSample));
+const [line] = (await readSegmentGroups(device.database, tripId)).namedLines;
+await updateLine(device.database, tripId, line, { name: 'Old coach road' }, device.getTimestamp());
+await updateProfile(
+  device.database,
+  { home: { ...HAWKER, label: 'Hawker' }, fuelRangeKm: 700, towing: 'camper' },
+  MONDAY,
+);
 await device.runSync();
 await server.sendRequest('POST', '/sync/push', {
   account,
@@ -92,6 +103,7 @@ await queueReview(device.database, {
   text: 'Written offline',
   submittedAt: MONDAY,
 });
+await queueHazardReport(device.runtime, { point: HAWKER, hazard: 'washout', isPassable: false });
 await getRecorder(device.runtime).startRecording(await device.createTrip('Unsynced recording'));
 for (const fix of createDrive(0, 5)) {
   timeMs = fix.t;

@@ -1,3 +1,4 @@
+import { reportOutbox } from '@saltbush/mobile/lib/conditions/reports';
 import { listRegions } from '@saltbush/mobile/lib/offline/region-repository';
 import { readActiveRecording } from '@saltbush/mobile/lib/recording/repository';
 import { reviewOutbox } from '@saltbush/mobile/lib/reviews/outbox';
@@ -13,6 +14,7 @@ export async function readStoredState(device) {
       profile: await device.readProfile(),
       regions: await listRegions(device.database),
       activeRecording: await readActiveRecording(device.database),
+      queuedReports: await reportOutbox.listItems(device.database),
       queuedReviews: await reviewOutbox.listItems(device.database),
     },
     server: {

@@ -81,7 +81,7 @@ export async function createHttpServer(config: Config, logLevel: string): Promis
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Saltbush API', version: '1.0.1' },
+      info: { title: 'Saltbush API', version: '1.1.0' },
       components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
     },
     transform: jsonSchemaTransform,
