@@ -1,18 +1,16 @@
-import { describeCondition } from '@saltbush/core/conditions/condition-text';
 import type { Plan } from '@saltbush/core/routing/plan';
 import type { ReactNode } from 'react';
-import { useDistinctNewClosures } from '../../lib/routing/use-route-conditions';
+import { useClosureNotices } from '../../lib/routing/use-route-conditions';
 import { Notice } from '../ui/Notice';
 
 /** One notice for each part of `plan` that has closed since it was routed. */
 export function NewClosureNotices({ plan, onReroute }: { plan: Plan; onReroute: () => void }): ReactNode {
-  return useDistinctNewClosures(plan).map((closure) => (
+  return useClosureNotices(plan).map((notice, index) => (
     <Notice
-      key={closure.id}
+      key={index}
       tone="error"
       icon="ban-outline"
-      title="Closed since you planned"
-      message={`${describeCondition(closure)}.`}
+      {...notice}
       action={{ label: 'Reroute', onPress: onReroute }}
     />
   ));

@@ -1,3 +1,4 @@
+import { describeCondition } from '@saltbush/core/conditions/condition-text';
 import {
   listNewClosures,
   listRouteConditions,
@@ -6,6 +7,8 @@ import {
 import { formatIsoDate } from '@saltbush/core/format/dates';
 import type { Plan } from '@saltbush/core/routing/plan';
 import { getRemainingSchedule } from '@saltbush/core/routing/plan-days';
+import { listSeasonalClosures } from '@saltbush/core/routing/seasonal-closures';
+import { describeWarning } from '@saltbush/core/routing/warning-text';
 import { useMemo } from 'react';
 import { useConditions } from '../conditions/queries';
 import { useProfile } from '../profile/use-profile';
@@ -46,7 +49,20 @@ function useNewClosures(plan: DatedPlan | null, options?: Options): RouteConditi
   return useMemo(() => (route ? listNewClosures(route, passes) : []), [route, passes]);
 }
 
-/** Each condition of `useNewClosures` once, however often the plan passes it. */
-export function useDistinctNewClosures(plan: DatedPlan | null): RouteCondition['condition'][] {
-  return [...new Set(useNewClosures(plan).map(({ condition }) => condition))];
+/** One notice for each condition or season that now closes `plan`, however often the plan passes it. */
+export function useClosureNotices(plan: DatedPlan | null): { title: string; message: string }[] {
+  const conditions = new Set(useNewClosures(plan).map(({ condition }) => condition));
+  const nowMs = useClock(CLOCK_INTERVAL_MS);
+  if (!plan) return [];
+  const schedule = getRemainingSchedule(plan, formatIsoDate(nowMs));
+  return [
+    ...[...conditions].map((condition) => ({
+      title: 'Closed since you planned',
+      message: `${describeCondition(condition)}.`,
+    })),
+    ...listSeasonalClosures({ ...plan, ...schedule }, nowMs).map((warning) => ({
+      title: 'Closed on the day you’d drive it',
+      message: describeWarning({ ...warning, kind: 'dates' }, { stops: plan.stops, nowMs }).message,
+    })),
+  ];
 }

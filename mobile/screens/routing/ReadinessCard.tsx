@@ -20,7 +20,7 @@ import { useBackboneStatus } from '../../lib/offline/backbone';
 import { useProfile } from '../../lib/profile/use-profile';
 import { useHasRouteRoads } from '../../lib/routing/queries';
 import { useOpenPlanner } from '../../lib/routing/use-open-planner';
-import { useDistinctNewClosures } from '../../lib/routing/use-route-conditions';
+import { useClosureNotices } from '../../lib/routing/use-route-conditions';
 import { useClock } from '../../lib/runtime/use-clock';
 import type { Setting } from '../../lib/settings/settings';
 import { useSetting } from '../../lib/settings/use-setting';
@@ -88,7 +88,7 @@ function ConditionsRow({ trip, plan }: RowProps): ReactElement {
   const nowMs = useClock(CLOCK_INTERVAL_MS);
   const { editTripPlan } = useOpenPlanner();
   const updatedAt = useConditionStatus()?.updatedAt;
-  const closureCount = useDistinctNewClosures(plan).length;
+  const closureCount = useClosureNotices(plan).length;
   const { mutate: updateConditions } = useUpdateConditions();
   return (
     <CheckRow
