@@ -8,7 +8,7 @@ import { readOfflineReviews, replacePoiCommunity } from '@saltbush/mobile/lib/re
 import { queueReview, reviewOutbox, sentReviews } from '@saltbush/mobile/lib/reviews/outbox';
 import { readSetting, writeSetting } from '@saltbush/mobile/lib/settings/settings';
 import { createTestDevice } from '@saltbush/mobile/testing/test-runtime';
-import { listPoiRows } from '@saltbush/server/pois/chunk-rows';
+import { listPoiRows } from '@saltbush/server/pois/download-repository';
 import { listPoiCommunity } from '@saltbush/server/reviews/community';
 import { createCommunityServer, createImage } from '@saltbush/server/testing/community';
 import { overrideConfig } from '@saltbush/server/testing/override-config';

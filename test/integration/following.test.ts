@@ -73,7 +73,7 @@ async function routeStops(stops, overrides) {
   return { ...options, route: response.json() };
 }
 
-/** Follows `stops` on the device with no signal. */
+/** Follows `stops` on the device while offline. */
 async function startDrive(stops, overrides) {
   const plan = await routeStops(stops, overrides);
   let t = 0;
@@ -123,7 +123,7 @@ async function startDrive(stops, overrides) {
 
 const createBlockage = (alongM) => ({ kind: 'blockage', span: { startM: alongM + 100, endM: alongM + 160 } });
 
-test('progress is right on seeded tours with side trips, noise, lost fixes and restarts', async () => {
+test('progress is correct on seeded tours with side trips, noise, lost fixes and restarts', async () => {
   await assertSimulatedDrives([HAWKER, WILPENA, BRACHINA, STORE, MORALANA, CANYON, WARCOWIE], routeStops, 40);
 }, 240_000);
 
@@ -168,7 +168,7 @@ test('skipping a stop leaves out its spur, and can be undone', async () => {
   });
 });
 
-test('driving on past a stop’s turn-off passes it, and restoring it lasts', async () => {
+test('driving past a stop’s turn-off marks it passed, and a restored stop stays next', async () => {
   const drive = await startDrive([HAWKER, STORE, WILPENA, BRACHINA]);
   const highway = await createPlanCourse(await routeStops([HAWKER, WILPENA]));
   expect(drive.driveBetween(0, 31_700, highway).nextStop.stop.label).toBe(STORE.label);
@@ -215,7 +215,7 @@ test('turning back retraces the route, and reroutes only its one-way part', asyn
   expect(await listHazards()).toEqual([]);
 });
 
-test('a blocked road gets a way round with no signal, which survives a restart and is not retraced to the blockage', async () => {
+test('a blocked road gets an offline detour, which persists across a restart and is not retraced to the blockage', async () => {
   const drive = await startDrive([HAWKER, WILPENA, BRACHINA]);
   const before = drive.driveBetween(0, 15_000);
   const { route, change, extraM } = await drive.findDetour(createBlockage(15_000));
@@ -230,7 +230,7 @@ test('a blocked road gets a way round with no signal, which survives a restart a
   expect(destination.distanceM).toBeLessThan(nextStop.stop.alongM - 20_000);
 });
 
-test('a blockage is an obstacle again on the way home, with its own way round', async () => {
+test('a blockage is an obstacle again on the return leg, with its own detour', async () => {
   const drive = await startDrive([HAWKER, WILPENA, HAWKER]);
   const listHazards = ({ route } = drive.getState()) =>
     listBlockageHazards(route.course, listBlockedStretches(route));
@@ -241,21 +241,21 @@ test('a blockage is an obstacle again on the way home, with its own way round', 
   const [span] = listHazards();
   expect(drive.getState().route.course.lengthM - span.startM).toEqual(closeToKm(15_000));
 
-  const homeward = await drive.findDetour({ kind: 'obstacle', span });
+  const returnDetour = await drive.findDetour({ kind: 'obstacle', span });
   expect(
-    (await drive.runAction('takeDetour', homeward.route, homeward.change)).nextStop.distanceM,
+    (await drive.runAction('takeDetour', returnDetour.route, returnDetour.change)).nextStop.distanceM,
   ).toBeCloseTo(nextStop.distanceM);
   expect(listHazards()).toEqual([]);
 });
 
-test('a blocked dead end has no way round', async () => {
+test('a blocked dead end has no detour', async () => {
   const drive = await startDrive([HAWKER, WILPENA]);
   const { alongM } = drive.driveBetween(0, drive.plan.route.distanceM - 2_000);
   expect(await drive.findDetour(createBlockage(alongM))).toBeNull();
 });
 
 test.each(['route', 'stop'])(
-  'from off the route, the way to the %s joins it at the junction',
+  'from off the route, the return path to the %s joins it at the junction',
   async (target) => {
     const drive = await startDrive([HAWKER, WILPENA, HAWKER]);
     await drive.driveTo(STORE);

@@ -1,4 +1,4 @@
-import { listSearchRows } from '@saltbush/server/search/chunk-rows';
+import { listSearchRows } from '@saltbush/server/search/row-repository';
 import { createCommunityServer } from '@saltbush/server/testing/community';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { findCampsNear } from '../../mobile/lib/search/find-camps';

@@ -1,5 +1,5 @@
 import { measureDistanceM } from '@saltbush/core/geo/distance';
-import { listNationwideSearchRows, listSearchRows } from '@saltbush/server/search/chunk-rows';
+import { listNationwideSearchRows, listSearchRows } from '@saltbush/server/search/row-repository';
 import { importFixtureMap } from '@saltbush/server/testing/fixture-map';
 import { createTestServer } from '@saltbush/server/testing/test-server';
 import fc from 'fast-check';

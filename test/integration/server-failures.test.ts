@@ -127,7 +127,7 @@ describe('two production processes on one database', { timeout: 240_000 }, () =>
     await expect.poll(() => listRegions(phone.database), POLL_OPTIONS).toMatchObject([{ state: 'ready' }]);
   });
 
-  test('SIGTERM refuses new connections, completes a push in flight and exits with code 0', async () => {
+  test('SIGTERM rejects new connections, completes a push in flight and exits with code 0', async () => {
     const phone = await createDevice(servers[0], await createTestAccount(storage.context));
     await phone.createTrip('Birdsville Track');
     const lock = await blockWrites('trips');
@@ -143,7 +143,7 @@ describe('two production processes on one database', { timeout: 240_000 }, () =>
     await servers[0].start();
   });
 
-  test('a database outage under load answers 503, ends neither process and loses no trip', async () => {
+  test('a database outage under load returns 503, terminates neither process and loses no trip', async () => {
     const account = await createTestAccount(storage.context);
     const devices = await Promise.all(
       [...servers, ...servers].map((server) => createDevice(server, account)),

@@ -1,7 +1,7 @@
 import { poiDetailsSchema } from '@saltbush/core/api/pois';
 import { hasVehicleAccess } from '@saltbush/core/pois/access-road';
 import { requireMapVersion } from '@saltbush/server/map-data/versions';
-import { listPoiRows } from '@saltbush/server/pois/chunk-rows';
+import { listPoiRows } from '@saltbush/server/pois/download-repository';
 import { getVisibleText } from '../support/app-actions';
 import { expect, test } from '../support/fixtures';
 import { expectRenderedFeature } from '../support/map-actions';

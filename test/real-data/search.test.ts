@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { measureDistanceM } from '@saltbush/core/geo/distance';
 import { requireMapVersion } from '@saltbush/server/map-data/versions';
-import { listNationwideSearchRows, listSearchRows } from '@saltbush/server/search/chunk-rows';
+import { listNationwideSearchRows, listSearchRows } from '@saltbush/server/search/row-repository';
 import { createTestServer } from '@saltbush/server/testing/test-server';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { installSearchRows } from '../../mobile/lib/search/offline-index';

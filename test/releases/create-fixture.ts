@@ -12,7 +12,7 @@ import { getRecorder } from '@saltbush/mobile/lib/recording/recorder';
 import { queueReview } from '@saltbush/mobile/lib/reviews/outbox';
 import { updateLine } from '@saltbush/mobile/lib/trips/line-repository';
 import { readSegmentGroups } from '@saltbush/mobile/lib/trips/track-repository';
-import { grantEntitlement } from '@saltbush/server/products/entitlements';
+import { grantEntitlement } from '@saltbush/server/products/entitlement-repository';
 import { addTestProduct } from '@saltbush/server/products/testing/test-product';
 import { createCommunityServer } from '@saltbush/server/testing/community';
 import { version } from '../../package.json';

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@saltbush/core/format/dates';
-import { grantEntitlement } from '@saltbush/server/products/entitlements';
+import { grantEntitlement } from '@saltbush/server/products/entitlement-repository';
 import { getButton } from './app-actions';
 
 export const RELIEF_PRODUCT_NAME = 'Flinders Shaded Relief';

@@ -34,7 +34,7 @@ function compareDistances(first: Drive, second: Drive): number {
   return first.distanceM - second.distanceM;
 }
 
-function keepFirstOfEach<Item>(items: Item[], getKey: (item: Item) => string): Item[] {
+function deduplicateByKey<Item>(items: Item[], getKey: (item: Item) => string): Item[] {
   const keys = new Set<string>();
   return items.filter((item) => keys.size < keys.add(getKey(item)).size);
 }
@@ -62,7 +62,7 @@ export function listServicesAlong(
         (startM < origin.alongM + HORIZON_M || !categories.has(category)) && categories.add(category),
     )
     .map((service) => ({ service, ...measureServiceDrive(course, origin, service) }));
-  return keepFirstOfEach(items.sort(compareDistances), getServiceKey);
+  return deduplicateByKey(items.sort(compareDistances), getServiceKey);
 }
 
 /** Those in the direction of travel come first. Without a heading, every direction is ahead. */
@@ -81,7 +81,7 @@ export function listServicesByHeading(
     (first, second) =>
       Number(second.direct.isAhead) - Number(first.direct.isAhead) || compareDistances(first, second),
   );
-  return keepFirstOfEach(items, getServiceKey);
+  return deduplicateByKey(items, getServiceKey);
 }
 
 /** The first of each kind of hazard, in travel order. */
@@ -93,7 +93,7 @@ export function listHazardsAhead(
   const remaining = hazards
     .filter(({ endM }) => endM > origin.alongM)
     .sort((first, second) => first.startM - second.startM);
-  return keepFirstOfEach(remaining, ({ kind, condition }) =>
+  return deduplicateByKey(remaining, ({ kind, condition }) =>
     condition ? `${condition.hazard}:${condition.effect}` : kind,
   ).map((hazard) => {
     const isEntered = hazard.startM <= origin.alongM;
@@ -104,7 +104,7 @@ export function listHazardsAhead(
 /** The first of each kind of service and hazard, by distance. */
 export function listNextOfEachKind(services: ServiceAhead[], hazards: HazardAhead[]): ItemAhead[] {
   return [
-    ...keepFirstOfEach(services, ({ service }) => (isCamp(service) ? 'camp' : service.category)),
+    ...deduplicateByKey(services, ({ service }) => (isCamp(service) ? 'camp' : service.category)),
     ...hazards,
   ].sort(compareDistances);
 }

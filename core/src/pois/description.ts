@@ -8,7 +8,7 @@ import {
 } from '../api/pois';
 import { formatInteger } from '../format/units';
 import { hasVehicleAccess } from './access-road';
-import { FACILITY_LABELS } from './labels';
+import { FACILITY_LABELS } from './facility-labels';
 
 type DescribedFields = Pick<
   PoiDetails,

@@ -7,7 +7,7 @@ import { measureDistanceM } from '../geo/distance';
 import { isInAustralia } from '../search/embedded-coordinates';
 import { composePoiDescription } from './description';
 import { getPoiCategory, getPoiKind, getPoiKindLabel } from './kinds';
-import { FACILITY_LABELS, FUEL_TYPE_LABELS } from './labels';
+import { FACILITY_LABELS, FUEL_TYPE_LABELS } from './facility-labels';
 import { SERVICE_KINDS } from './services';
 import { parsePoiTags } from './tags';
 

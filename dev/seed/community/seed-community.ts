@@ -9,7 +9,7 @@ import { requireMapVersion } from '@saltbush/server/map-data/versions';
 import { decideSubmission } from '@saltbush/server/moderation/service';
 import { findPhoto } from '@saltbush/server/photos/repository';
 import { savePhoto } from '@saltbush/server/photos/service';
-import { listPoiRows } from '@saltbush/server/pois/chunk-rows';
+import { listPoiRows } from '@saltbush/server/pois/download-repository';
 import { savePoiEdit } from '@saltbush/server/pois/edit-service';
 import { saveReview } from '@saltbush/server/reviews/repository';
 import { TEST_LOGINS } from '../logins';

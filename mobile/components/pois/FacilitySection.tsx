@@ -6,7 +6,7 @@ import {
   FUEL_TYPE_LABELS,
   listRelevantFacilities,
   listRelevantFuelTypes,
-} from '@saltbush/core/pois/labels';
+} from '@saltbush/core/pois/facility-labels';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { isAwaitingDecision } from '../../lib/pois/own-edits';

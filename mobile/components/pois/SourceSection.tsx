@@ -1,7 +1,7 @@
 import type { Poi } from '@saltbush/core/api/pois';
 import { formatDate } from '@saltbush/core/format/dates';
 import { isAddedPoi, isUnapprovedPoi } from '@saltbush/core/pois/edits';
-import { TOILET_MAP_CREDIT } from '@saltbush/core/pois/labels';
+import { TOILET_MAP_CREDIT } from '@saltbush/core/pois/facility-labels';
 import type { ReactElement } from 'react';
 import { useSession } from '../../lib/auth/use-session';
 import { useMapMetadata } from '../../lib/map-data/use-map-metadata';

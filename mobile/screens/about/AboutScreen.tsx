@@ -1,5 +1,5 @@
 import { formatDate } from '@saltbush/core/format/dates';
-import { TOILET_MAP_CREDIT } from '@saltbush/core/pois/labels';
+import { TOILET_MAP_CREDIT } from '@saltbush/core/pois/facility-labels';
 import Constants from 'expo-constants';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';

@@ -1,7 +1,7 @@
 import { latLonSchema } from '@saltbush/core/api/common';
 import { POI_FIELD_LABELS } from '@saltbush/core/pois/edits';
 import { POI_KIND_LABELS, POI_KINDS, type PoiKind } from '@saltbush/core/pois/kinds';
-import { listExpectedFlags } from '@saltbush/core/pois/labels';
+import { listExpectedFlags } from '@saltbush/core/pois/facility-labels';
 import { parseCoordinatePair } from '@saltbush/core/search/parse-coordinates';
 import { Stack, useRouter } from 'expo-router';
 import { type ReactElement, useMemo, useState } from 'react';

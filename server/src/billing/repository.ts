@@ -3,7 +3,7 @@ import type { BillingProvider, Entitlement } from '@saltbush/core/api/products';
 import { DAY_MS } from '@saltbush/core/format/dates';
 import { type NotNull, sql } from 'kysely';
 import type { StorageContext } from '../context';
-import { toEntitlement } from '../products/entitlements';
+import { toEntitlement } from '../products/entitlement-repository';
 import type { StoreSubscription } from './store-subscription';
 
 /** Within this many days of expiry, on either side, a purchase is checked on every run; otherwise daily. */

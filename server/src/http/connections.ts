@@ -24,7 +24,7 @@ function discardBody(request: IncomingMessage): Promise<unknown> {
 }
 
 export function registerConnectionHooks(app: App, uploadIdleTimeoutMs: number): void {
-  // Every received byte restarts a socket's timer, so an upload may be as slow as its link.
+  // Every received byte restarts a socket's timer, so an upload has no minimum speed.
   app.server.prependListener('request', ({ socket }) => socket.setTimeout(uploadIdleTimeoutMs));
   app.addHook('preHandler', ({ socket }, _reply, done) => {
     if (socket.timeout) socket.setTimeout(CONNECTION_IDLE_TIMEOUT_MS);

@@ -3,7 +3,7 @@ import { formatBytes } from '@saltbush/core/format/units';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isDatabaseUnavailable } from '../database/diagnostics';
 
-/** A refusal, sent as `{code, message, ...details}`. The app may show `message` to the traveller. */
+/** An error response, sent as `{code, message, ...details}`. The app may show `message` to the traveller. */
 export class HttpError extends Error {
   constructor(
     readonly statusCode: number,
@@ -41,7 +41,7 @@ export function sendError(error: FastifyError, request: FastifyRequest, reply: F
   const { statusCode, code, message, details } = toHttpError(error);
   // A client that disconnects during a response, as a panning map does, is not a fault.
   if (statusCode >= 500 && error.code !== 'ERR_STREAM_PREMATURE_CLOSE') request.log.error(error);
-  // A handler may have set these for the response that it did not get to send.
+  // A handler may have set these headers before it threw.
   reply.removeHeader('content-encoding').removeHeader('etag').header('cache-control', 'no-store');
   reply
     .status(statusCode)

@@ -26,7 +26,7 @@ export function registerHealthRoutes(app: App, { database, config }: ServerConte
       throw new HttpError(503, 'disk_full', message, { freeDiskBytes });
     },
   );
-  // A captive portal answers 200 or redirects, so the app accepts only this 204 as a connection.
+  // A captive portal returns 200 or redirects, so the app accepts only this 204 as a connection.
   app.get(
     '/reachability',
     { ...options, schema: { summary: 'Connectivity probe; answers 204' } },

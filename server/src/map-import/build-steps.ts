@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import type { StorageContext } from '../context';
 import { createPool } from '../database/connection';
 import type { MapVersion } from '../map-data/versions';
-import { summariseTileSources, summariseTrackSources } from '../offline/base-manifest';
+import { summarizeTileSources, summarizeTrackSources } from '../offline/base-manifest';
 import { buildChunkManifest } from '../offline/build-manifest';
 import { createManifestTables } from '../offline/manifest-tables';
 import { readRoadNetwork } from '../road-network/road-network';
@@ -135,10 +135,10 @@ export function runBuildSteps(
     createManifestTables(database, map),
   );
   const tileSources = steps.addStep('Measuring tiles', [chunks, ...tiles], () =>
-    summariseTileSources(database, map),
+    summarizeTileSources(database, map),
   );
   const trackSources = steps.addStep('Measuring tracks', [chunks, roadIndexes, annotations], () =>
-    summariseTrackSources(database, map),
+    summarizeTrackSources(database, map),
   );
   steps.addStep('Building the download manifest', [tileSources, trackSources, search, graphs], () =>
     buildChunkManifest(context, map),

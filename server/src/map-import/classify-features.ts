@@ -97,7 +97,7 @@ function isNationalPark(tags: OsmTags): boolean {
   );
 }
 
-/** State forests and Aboriginal land have no single tag in Australia, so their titles decide too. */
+/** State forests and Aboriginal land have no single tag in Australia, so their titles are matched too. */
 function findTenureKind(tags: OsmTags): 'state_forest' | 'aboriginal_land' | undefined {
   if (tags.boundary === 'aboriginal_lands') return 'aboriginal_land';
   const isBounded = findKind(tags, RESERVE_RULES) || tags.boundary === 'forest' || tags.landuse === 'forest';

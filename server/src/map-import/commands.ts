@@ -3,7 +3,7 @@ import { runWithContext } from '../command-context';
 import { refreshCommunityRows } from '../search/community-rows';
 import { importMap } from './import-map';
 import { SIDE_INPUTS, type SideInputOptions } from './side-inputs';
-import { summariseMap } from './summary';
+import { summarizeMap } from './summary';
 
 interface CommandOptions {
   drop?: string[];
@@ -42,7 +42,7 @@ export function registerMapImportCommands(program: Command): void {
         });
         printProgress(`Map version ${map.id} is now being served`);
         await refreshCommunityRows(context);
-        console.log(await summariseMap(context, map));
+        console.log(await summarizeMap(context, map));
       }),
     );
 }

@@ -5,7 +5,7 @@ import { createFixtureEntities } from '../testing/fixture-map';
 import { createTestServer } from '../testing/test-server';
 import { fetchTileFeatures, getTileUrl } from '../testing/vector-tiles';
 import { importMap } from './import-map';
-import { summariseMap } from './summary';
+import { summarizeMap } from './summary';
 
 const MARREE = [138.064, -29.648];
 const ROADHOUSE = [138.66, -28.02];
@@ -126,7 +126,7 @@ beforeAll(async () => {
 afterAll(() => server.close());
 
 describe('imported tables', () => {
-  it('joins adjoining ways of one name into a track, but not a distant namesake', async () => {
+  it('joins adjoining ways of one name into a track, but not a distant way of that name', async () => {
     expect(
       await selectRows(`SELECT track_id FROM roads WHERE name = 'Birdsville Track' ORDER BY way_id`),
     ).toEqual(['w10', 'w10', 'w12'].map((id) => ({ track_id: id })));
@@ -174,7 +174,7 @@ describe('imported tables', () => {
     ]);
   });
 
-  it('reads towns once, addresses on buildings, and numbers as mappers write them', async () => {
+  it('imports each town once, addresses on buildings, and irregularly formatted numbers', async () => {
     expect(await selectRows(`SELECT population FROM towns WHERE name = 'Marree'`)).toEqual([
       { population: 1010 },
     ]);
@@ -187,7 +187,7 @@ describe('imported tables', () => {
   });
 
   it('summarises kilometres by surface and POIs by category', async () => {
-    expect(await summariseMap(server.context, map)).toMatch(/ sealed +22 km.* fuel +13/s);
+    expect(await summarizeMap(server.context, map)).toMatch(/ sealed +22 km.* fuel +13/s);
   });
 });
 
@@ -244,7 +244,7 @@ describe('base tiles', () => {
     ['/tiles/base/99/0/0', 400],
     ['/tiles/base/2/x/0', 400],
     ['/tiles/unknown/0/0/0', 404],
-  ])('%s answers %i', async (url, statusCode) => {
+  ])('%s returns %i', async (url, statusCode) => {
     expect((await server.sendRequest('GET', url)).statusCode).toBe(statusCode);
   });
 });

@@ -1,5 +1,5 @@
 import type { MapMetadata } from '@saltbush/core/api/map-data';
-import { TOILET_MAP_CREDIT } from '@saltbush/core/pois/labels';
+import { TOILET_MAP_CREDIT } from '@saltbush/core/pois/facility-labels';
 import { rematchConditions } from '../conditions/official/import-conditions';
 import type { StorageContext } from '../context';
 import type { MapVersion } from '../map-data/versions';

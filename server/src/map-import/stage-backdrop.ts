@@ -10,7 +10,7 @@ type BackdropFeature = Feature<Polygon | MultiPolygon>;
 type BackdropProperties = { name?: string; gu?: string };
 
 const AUSTRALIAN_TERRITORY_NAMES = ['Australia', 'Indian Ocean Ter.', 'Norfolk Island'];
-const NEIGHBOURHOOD_BBOX: Bbox = [60, -56, 180, 35];
+const BACKDROP_BBOX: Bbox = [60, -56, 180, 35];
 
 /** By Natural Earth's id. Jervis Bay Territory is too small to place at this scale. */
 const STATES: Record<string, [code: string, name: string]> = {
@@ -47,9 +47,9 @@ function isAustralian({ name = '' }: BackdropProperties): boolean {
 }
 
 /** Excludes polygons that cross the antimeridian, which would wrap around the map. */
-function isInNeighbourhood(polygon: Polygon): boolean {
+function isInBackdropBbox(polygon: Polygon): boolean {
   const bbox = computeBbox(polygon.coordinates[0] as Position[]);
-  return bbox !== null && bbox[0] > 0 && intersectsBbox(bbox, NEIGHBOURHOOD_BBOX);
+  return bbox !== null && bbox[0] > 0 && intersectsBbox(bbox, BACKDROP_BBOX);
 }
 
 /** Stages Natural Earth's land and states, which stand in wherever the extract has no closed outline. */
@@ -65,7 +65,7 @@ export async function stageBackdrop(session: ImportSession): Promise<void> {
     ...land.flatMap(splitPolygons).map((polygon) => ['land', null, null, polygon]),
     ...foreignLand
       .flatMap(splitPolygons)
-      .filter(isInNeighbourhood)
+      .filter(isInBackdropBbox)
       .map((polygon) => ['foreign_land', null, null, polygon]),
     ...states.flatMap(({ id, geometry }): CopyRow[] => {
       const state = STATES[String(id)];

@@ -32,7 +32,7 @@ export async function checkExtractComplete(pbfPath: string): Promise<void> {
     hasFullBlock ||= isLastBlockFull;
   }
   const symptom =
-    (!hasWays && 'it holds no ways') ||
+    (!hasWays && 'way count is 0') ||
     (isLastBlockFull && `its last block is full, with ${BLOCK_ENTITY_COUNT} entities`) ||
     (hasFullBlock && !hasRelations && `it holds over ${BLOCK_ENTITY_COUNT} ways but no relations`);
   if (symptom) {

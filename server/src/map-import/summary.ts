@@ -16,7 +16,7 @@ function formatTotals(keys: readonly string[], totals: Total[], unit = ''): stri
 }
 
 /** Kilometres by surface and POIs by category, as a text table. */
-export async function summariseMap({ database }: StorageContext, map: MapStorage): Promise<string> {
+export async function summarizeMap({ database }: StorageContext, map: MapStorage): Promise<string> {
   const roads = await sql<Total>`
     SELECT surface AS key, sum(length_m::float8) / 1000 AS total
     FROM ${getMapTable(map, 'roads')} WHERE highway <> 'ferry' GROUP BY surface

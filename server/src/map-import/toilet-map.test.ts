@@ -77,6 +77,6 @@ it.each([
   [Buffer.from(CSV, 'latin1'), 'save it as "CSV UTF-8"'],
   [CSV.slice(0, -20), 'not valid CSV'],
   [formatCsv(ROWS.slice(0, 1)), 'no open facilities'],
-])('refuses invalid file %#', async (content, expectedMessage) => {
+])('rejects invalid file %#', async (content, expectedMessage) => {
   await expect(readToiletMap(await writeCsv(content))).rejects.toThrow(expectedMessage);
 });

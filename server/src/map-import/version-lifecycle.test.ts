@@ -41,14 +41,14 @@ afterAll(() => server.close());
 
 it.each([
   ['pbfPath', 'truncated.pbf', /truncated at byte/],
-  ['pbfPath', 'nodes-only.pbf', /truncated: it holds no ways/],
+  ['pbfPath', 'nodes-only.pbf', /truncated: way count is 0/],
   ['pbfPath', 'page.pbf', /page.pbf as an OSM PBF file/],
   ['pbfPath', 'empty.pbf', /truncated at byte 0/],
   ['pbfPath', 'absent.pbf', /no such file/],
   ['elevationDirectory', 'absent', /Cannot read the elevation directory/],
-  ['elevationDirectory', 'maps', /holds no SRTM tiles/],
+  ['elevationDirectory', 'maps', /contains no SRTM tiles/],
   ['imageryPath', 'page.pbf', /not a usable raster PMTiles archive/],
-])('refuses %s %s and keeps the current version', async (option, fileName, expectedMessage) => {
+])('rejects %s %s and keeps the current version', async (option, fileName, expectedMessage) => {
   await expect(importMap(server.context, { pbfPath, [option]: getDataPath(fileName) })).rejects.toThrow(
     expectedMessage,
   );
@@ -56,7 +56,7 @@ it.each([
   await expectStoredVersions([firstMap]);
 });
 
-it('survives an interrupted import, then serialises two concurrent ones and keeps only their versions', async () => {
+it('recovers from an interrupted import, then serialises two concurrent ones and keeps only their versions', async () => {
   const logWarning = vi.spyOn(console, 'warn').mockReturnValue();
   onTestFinished(() => logWarning.mockRestore());
   const terminateSession = () =>

@@ -8,7 +8,7 @@ import type { Tables } from '../database/tables';
 import { photoModerationSource } from '../photos/moderation';
 import { poiEditModerationSource } from '../pois/edit-repository';
 import { reviewModerationSource } from '../reviews/moderation';
-import { AUTHOR_NAME } from '../submissions/author';
+import { AUTHOR_NAME } from '../submissions/author-sql';
 import type { ModerationSource } from '../submissions/moderation-source';
 import { createPage, type PageQuery } from '../submissions/pagination';
 

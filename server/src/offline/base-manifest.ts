@@ -85,7 +85,7 @@ function selectRecordSources(
     WHERE area.min_zoom = ${CELL_ZOOM} OR (area.min_zoom = 0 AND is_nationwide)`;
 }
 
-async function summariseSources(
+async function summarizeSources(
   database: Database,
   map: MapStorage,
   sources: RawBuilder<unknown>,
@@ -97,16 +97,16 @@ async function summariseSources(
   `.execute(database);
 }
 
-export async function summariseTileSources(database: Database, map: MapStorage): Promise<void> {
+export async function summarizeTileSources(database: Database, map: MapStorage): Promise<void> {
   await Promise.all(
     Array.from({ length: TILE_SHARD_COUNT }, (_value, shardIndex) =>
-      summariseSources(database, map, selectTileSources(map, shardIndex)),
+      summarizeSources(database, map, selectTileSources(map, shardIndex)),
     ),
   );
 }
 
-export function summariseTrackSources(database: Database, map: MapStorage): Promise<void> {
-  return summariseSources(database, map, selectTrackSources(map), sql`count(*)`);
+export function summarizeTrackSources(database: Database, map: MapStorage): Promise<void> {
+  return summarizeSources(database, map, selectTrackSources(map), sql`count(*)`);
 }
 
 /**
@@ -115,8 +115,8 @@ export function summariseTrackSources(database: Database, map: MapStorage): Prom
  */
 export async function insertBaseManifest(database: Database, map: MapStorage): Promise<void> {
   await Promise.all([
-    summariseSources(database, map, selectRecordSources(map, 'search_rows', 'content', 'envelope')),
-    summariseSources(database, map, selectRecordSources(map, 'poi_details', 'details', 'geom')),
+    summarizeSources(database, map, selectRecordSources(map, 'search_rows', 'content', 'envelope')),
+    summarizeSources(database, map, selectRecordSources(map, 'poi_details', 'details', 'geom')),
   ]);
   const sourceTable = getMapTable(map, 'chunk_sources');
   await sql`

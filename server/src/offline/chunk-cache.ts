@@ -38,7 +38,10 @@ export async function writeChunkFile(
   await writeFileAtomically(filePath, bytes);
 }
 
-/** A build outlives a client that times out, whose retry joins it. A chunk that cannot be cached is still served. */
+/**
+ * A build continues after its client times out, and a retry awaits the same build. A chunk that cannot be cached is
+ * still served.
+ */
 export function createChunkReader(context: StorageContext, logger: FastifyBaseLogger): ChunkReader {
   const buildQueue = pLimit(CONCURRENT_BUILD_COUNT);
   const pendingBuilds = new Map<string, Promise<Uint8Array>>();

@@ -7,7 +7,7 @@ import { HttpError } from '../http/errors';
 import type { App } from '../http/server';
 import { sendGzipped } from '../http/stored-content';
 import { requireMapVersion } from '../map-data/versions';
-import { PRODUCT_CACHE_CONTROL, requireProductAccess } from '../products/access';
+import { PRODUCT_CACHE_CONTROL, requireProductAccess } from '../products/product-access';
 import { createChunkReader } from './chunk-cache';
 import { listManifestEntries } from './manifest';
 import { openTileset, parseProductId } from './tilesets';

@@ -6,7 +6,7 @@ import type { Database } from '../database/connection';
 import { getMapTable, type MapStorage } from '../map-data/versions';
 import { listGraphFiles, readGraphFile } from '../routing/graph-files';
 
-/** A cell's roads travel in its base chunk, and each backbone file in a chunk of its own. */
+/** A cell's roads are stored in its base chunk, and each backbone file in a chunk of its own. */
 function getRoadChunkId(fileId: string): string {
   return `${fileId.startsWith(`${CELL_ZOOM}/`) ? 'base' : BACKBONE_TILESET_ID}/${fileId}`;
 }

@@ -10,7 +10,7 @@ import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { writeRasterArchive } from '../../../dev/seed/raster/write-archive';
 import { computeSha256 } from '../../../test/support/fake-tile-source';
 import { addProduct } from '../products/add-product';
-import { grantEntitlement } from '../products/entitlements';
+import { grantEntitlement } from '../products/entitlement-repository';
 import { lockTable } from '../testing/table-locks';
 import { importFixtureMap } from '../testing/fixture-map';
 import { overrideConfig } from '../testing/override-config';
@@ -186,17 +186,19 @@ test('checks the entitlement for a product chunk before its cache and before 304
   expect((await decodeChunk(response.rawPayload, computeSha256)).files).toHaveLength(5);
   expect(Math.abs(entry.sizeBytes / response.rawPayload.length - 1)).toBeLessThan(0.25);
 
-  const revalidate = async (caller) =>
+  const revalidateChunk = async (caller) =>
     (await requestChunk(entry, { account: caller, headers: { 'if-none-match': response.headers.etag } }))
       .statusCode;
-  expect([await revalidate(account), await revalidate(otherAccount), await revalidate(null)]).toEqual([
-    304, 403, 401,
-  ]);
+  expect([
+    await revalidateChunk(account),
+    await revalidateChunk(otherAccount),
+    await revalidateChunk(null),
+  ]).toEqual([304, 403, 401]);
   server.advanceTime(2 * DAY_MS);
-  expect(await revalidate(account)).toBe(403);
+  expect(await revalidateChunk(account)).toBe(403);
 });
 
-test('changes only the fingerprint of the edited cell on reimport, and refuses its old one', async () => {
+test('changes only the fingerprint of the edited cell on reimport, and rejects its old one', async () => {
   const before = await fetchManifest();
   await importFixtureMap(server.context, createFeatures({ access: 'permit' }));
   const after = await fetchManifest();

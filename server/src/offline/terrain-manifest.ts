@@ -22,17 +22,17 @@ const LOW_ZOOM_FACTOR = 4.7;
 /** The rise at each point of a grid over `tile` that has elevation data. */
 async function sampleRises(map: MapVersion, { z, x, y }: TileCoordinates): Promise<number[]> {
   const offsets = Array.from({ length: SAMPLES_PER_SIDE }, (_, index) => (index + 0.5) / SAMPLES_PER_SIDE);
-  const points = offsets.flatMap((down) =>
-    offsets.map((across) => getTileCorner({ z, x: x + across, y: y + down })),
+  const points = offsets.flatMap((offsetY) =>
+    offsets.map((offsetX) => getTileCorner({ z, x: x + offsetX, y: y + offsetY })),
   );
-  const readShifted = (east: number, north: number): Promise<(number | null)[]> =>
+  const readOffsetElevations = (east: number, north: number): Promise<(number | null)[]> =>
     readElevations(
       map,
       points.map(([lon, lat]): Position => [lon + east, lat + north]),
     );
-  const heights = await readShifted(0, 0);
-  const eastHeights = await readShifted(SLOPE_BASELINE_DEG, 0);
-  const northHeights = await readShifted(0, SLOPE_BASELINE_DEG);
+  const heights = await readOffsetElevations(0, 0);
+  const eastHeights = await readOffsetElevations(SLOPE_BASELINE_DEG, 0);
+  const northHeights = await readOffsetElevations(0, SLOPE_BASELINE_DEG);
   return heights.flatMap((height, index) =>
     height === null
       ? []

@@ -8,13 +8,13 @@ import { sql } from 'kysely';
 import type { StorageContext } from '../context';
 import type { StoredContent } from '../http/stored-content';
 import { getImageryPath, getMapTable, type MapVersion } from '../map-data/versions';
-import { openProductArchive } from '../products/access';
+import { openProductArchive } from '../products/product-access';
 import { findPaidProduct } from '../products/repository';
 import { openCachedRasterArchive, type RasterArchive } from '../raster/archive';
 import { readCachedTile } from '../tiles/tile-cache';
 import { readArchiveManifest } from './archive-manifest';
 
-/** Australia with its seas and territories: as much as a device shows when zoomed right out. */
+/** Australia with its seas and territories: the extent that a device shows at its minimum zoom. */
 const OVERVIEW_BBOX: Bbox = [60, -66, 180, 30];
 
 /** The map's background is land, so even the open sea needs tiles. */

@@ -7,8 +7,8 @@ import type { StorageConfig } from '../config';
 import { createContext } from '../context';
 import type { StoredContent } from '../http/stored-content';
 import type { MapVersion } from '../map-data/versions';
-import { listNationwidePoiRows, listPoiRows } from '../pois/chunk-rows';
-import { listNationwideSearchRows, listSearchRows } from '../search/chunk-rows';
+import { listNationwidePoiRows, listPoiRows } from '../pois/download-repository';
+import { listNationwideSearchRows, listSearchRows } from '../search/row-repository';
 import { listTracks } from '../tracks/repository';
 
 export interface ChunkSource {

@@ -10,7 +10,7 @@ import OpeningHours from 'opening_hours';
 
 /** Conditions are evaluated from the year before the import, so a moving date is known for 8 years ahead. */
 const YEAR_COUNT = 10;
-/** A condition that changes more often, such as `Sa,Su`, is no season. */
+/** A condition that changes more often, such as `Sa,Su`, is not seasonal. */
 const MAX_CHANGE_COUNT = 24 * YEAR_COUNT;
 /** A semicolon outside parentheses. */
 const RULE_SEPARATOR = /;(?![^(]*\))/;
@@ -53,7 +53,7 @@ function getPeriod(now: Date): [start: Date, end: Date] {
 }
 
 /** Rewrites a date as Australians type it, `1st December 2027`, in the grammar's order: `2027 Dec 1`. */
-function normaliseDates(condition: string): string {
+function normalizeDates(condition: string): string {
   return condition
     .replace(/(?<=\d)(st|nd|rd|th)\b/g, '')
     .replace(MONTH_NAME, '$1')
@@ -71,7 +71,7 @@ function evaluateCondition(condition: string, now: Date): string[] | null {
   const [start, end] = getPeriod(now);
   const days: string[] = [];
   try {
-    const iterator = new OpeningHours(normaliseDates(condition)).getIterator(start);
+    const iterator = new OpeningHours(normalizeDates(condition)).getIterator(start);
     for (let changeCount = 0; changeCount < MAX_CHANGE_COUNT; changeCount++) {
       const [from, applies] = [iterator.getDate(), iterator.getState()];
       if (iterator.getUnknown() || from.getHours() > 0 || from.getMinutes() > 0) return null;

@@ -33,7 +33,7 @@ export class SortedIds {
   /** Returns -1 for an absent id. */
   findIndex(id: number): number {
     const { ids, previousIndex } = this;
-    // Successive ids are usually neighbours, which spares most of the binary search.
+    // Successive ids are usually adjacent, which avoids most of the binary search.
     const isNearPrevious = ids[previousIndex - 1]! < id && id <= ids[previousIndex + 1]!;
     let low = isNearPrevious ? previousIndex : 0;
     let high = isNearPrevious ? previousIndex + 1 : ids.length;

@@ -7,7 +7,7 @@ import { NodeIndex } from './node-index';
 import { readOsmBlocks } from './reader';
 import { writeOsmPbf } from './writer';
 
-it('reads back what the writer wrote, across blocks and with ids above 2^32', async () => {
+it('round-trips the writer’s output, across blocks and with ids above 2^32', async () => {
   const directory = await mkdtemp(path.join(tmpdir(), 'saltbush-osm-'));
   onTestFinished(() => rm(directory, { recursive: true }));
   const nodes = Array.from({ length: 9000 }, (_value, index) => ({

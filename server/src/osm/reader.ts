@@ -16,7 +16,7 @@ export type BlockDirectory = Map<number, Record<OsmEntityType, boolean> & { endO
 
 async function readRange(file: FileHandle, offset: number, length: number): Promise<Buffer> {
   const { buffer, bytesRead } = await file.read(Buffer.allocUnsafe(length), 0, length, offset);
-  if (bytesRead < length) throw new Error(`it is truncated at byte ${offset + bytesRead}`);
+  if (bytesRead < length) throw new Error(`file is truncated at byte ${offset + bytesRead}`);
   return buffer;
 }
 
@@ -38,7 +38,7 @@ async function readFileBlock(
   offset: number,
 ): Promise<{ blockType: string; content: Uint8Array; endOffset: number }> {
   const headerLength = (await readRange(file, offset, 4)).readUInt32BE();
-  if (headerLength > MAX_HEADER_BYTES) throw new Error(`there is no block header at byte ${offset}`);
+  if (headerLength > MAX_HEADER_BYTES) throw new Error(`missing block header at byte ${offset}`);
   const { blockType, blobLength } = new PbfReader(await readRange(file, offset + 4, headerLength)).readFields(
     (field, header, pbf) => {
       if (field === 1) header.blockType = pbf.readString();
@@ -56,7 +56,7 @@ function checkRequiredFeatures(headerBlock: Uint8Array): void {
   new PbfReader(headerBlock).readFields((field, _result, pbf) => {
     if (field !== 4) return;
     const feature = pbf.readString();
-    if (!SUPPORTED_FEATURES.includes(feature)) throw new Error(`it requires the feature ${feature}`);
+    if (!SUPPORTED_FEATURES.includes(feature)) throw new Error(`unsupported required feature ${feature}`);
   }, null);
 }
 
@@ -74,7 +74,7 @@ export async function* readOsmBlocks(
     file = await open(filePath);
     const { size } = await file.stat();
     const header = await readFileBlock(file, 0);
-    if (header.blockType !== 'OSMHeader') throw new Error('it does not start with an OSMHeader block');
+    if (header.blockType !== 'OSMHeader') throw new Error('first block type is not OSMHeader');
     checkRequiredFeatures(header.content);
     for (let offset = header.endOffset; offset < size;) {
       const entry = directory.get(offset);

@@ -104,7 +104,7 @@ async function* encodeFile(entities: Iterable<OsmEntity> | AsyncIterable<OsmEnti
   yield encodeFileBlock('OSMHeader', header);
   let pending: OsmEntity[] = [];
   for await (const entity of entities) {
-    // Blocks stay one short of full, because the importer takes a full last block as a sign of truncation.
+    // Blocks have one entity fewer than a full one, because the importer treats a full last block as truncation.
     if (pending[0] && (pending[0].type !== entity.type || pending.length === BLOCK_ENTITY_COUNT - 1)) {
       yield encodeDataBlock(pending);
       pending = [];

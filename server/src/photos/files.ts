@@ -6,6 +6,7 @@ import { type Photo, type PhotoSize, photoSizeSchema } from '@saltbush/core/api/
 import type { StorageContext } from '../context';
 import { getErrorCode } from '../operator-error';
 import { explainWriteError } from './storage-limits';
+import { listRemoteKeys } from './repository';
 
 /** An upload writes its files before it commits its row, so a newer file without a row may be in use. */
 const MIN_ORPHAN_AGE_MS = 3_600_000;
@@ -64,13 +65,7 @@ export async function deleteOwnerPhotoFiles(context: StorageContext, ownerId: st
 }
 
 async function purgeOwnerOrphans(context: StorageContext, ownerId: string): Promise<void> {
-  const rows = await context.database
-    .selectFrom('photos')
-    .select('remoteKey')
-    .where('ownerId', '=', ownerId)
-    .where('deleted', '=', false)
-    .execute();
-  const remoteKeys = new Set(rows.map(({ remoteKey }) => remoteKey));
+  const remoteKeys = new Set(await listRemoteKeys(context.database, ownerId));
   const directory = getPhotoDirectory(context, ownerId);
   for (const fileName of (await ignoreMissingFile(readdir(directory))) ?? []) {
     if (remoteKeys.has(fileName.replace(/\..*/, ''))) continue;

@@ -3,8 +3,12 @@ import type { Photo } from '@saltbush/core/api/photos';
 import { type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import type { Database } from '../database/connection';
 import type { Tables } from '../database/tables';
-import { SUBMITTED_NAME } from '../submissions/author';
+import { SUBMITTED_NAME } from '../submissions/author-sql';
 import { createPage, type PageQuery } from '../submissions/pagination';
+import type { UploadForm } from './upload-form';
+
+export type NewPhoto = Omit<UploadForm, 'file'> &
+  Pick<Photo, 'id' | 'ownerId' | 'remoteKey' | 'poiName'> & { sizeBytes: number };
 
 type PhotoQuery = SelectQueryBuilder<Tables, 'photos' | 'users', Photo>;
 
@@ -133,4 +137,51 @@ export async function deleteTripPhotos(database: Database, tripIds: readonly str
     .deleteFrom('photos')
     .where(sql<SqlBool>`trip_id = ANY(${tripIds})`)
     .execute();
+}
+
+/** Adds nothing when `photo.id` is taken. */
+export async function insertPhotoRow(
+  transaction: Database,
+  photo: NewPhoto,
+  revision: number,
+  createdAt: string,
+): Promise<void> {
+  await transaction
+    .insertInto('photos')
+    .values({
+      ...photo,
+      revision,
+      submittedName: transaction.selectFrom('users').select('displayName').where('id', '=', photo.ownerId),
+      takenAt: photo.takenAt ?? createdAt,
+      createdAt,
+      updatedAt: createdAt,
+    })
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .execute();
+}
+
+/** Resolves to undefined when `ownerId` has no photo with `id`. */
+export function markPhotoDeleted(
+  transaction: Database,
+  { id, ownerId, revision }: Pick<Photo, 'id' | 'ownerId' | 'revision'>,
+  updatedAt: string,
+): Promise<Pick<Photo, 'ownerId' | 'remoteKey'> | undefined> {
+  return transaction
+    .updateTable('photos')
+    .set({ deleted: true, lat: null, lon: null, revision, updatedAt })
+    .where('id', '=', id)
+    .where('ownerId', '=', ownerId)
+    .returning(['ownerId', 'remoteKey'])
+    .executeTakeFirst();
+}
+
+/** The keys of the owner's photos that are not deleted. */
+export async function listRemoteKeys(database: Database, ownerId: string): Promise<string[]> {
+  const rows = await database
+    .selectFrom('photos')
+    .select('remoteKey')
+    .where('ownerId', '=', ownerId)
+    .where('deleted', '=', false)
+    .execute();
+  return rows.map(({ remoteKey }) => remoteKey);
 }

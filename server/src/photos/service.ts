@@ -9,12 +9,15 @@ import { isPhotoHidden } from '../sync-storage/privacy-zones';
 import { allocateRevision, lockOwner } from '../sync-storage/revisions';
 import { deletePhotoFiles, writePhotoFiles } from './files';
 import { renderPhotoImages } from './images';
-import { findPhoto, findPhotoVisibility } from './repository';
+import {
+  findPhoto,
+  findPhotoVisibility,
+  insertPhotoRow,
+  markPhotoDeleted,
+  type NewPhoto,
+} from './repository';
 import { requireQuota } from './storage-limits';
 import type { UploadForm } from './upload-form';
-
-type NewPhoto = Omit<UploadForm, 'file'> &
-  Pick<Photo, 'id' | 'ownerId' | 'remoteKey' | 'poiName'> & { sizeBytes: number };
 
 export function createPhotoNotFoundError(): HttpError {
   return new HttpError(404, 'photo_not_found', 'That photo is not available.');
@@ -29,19 +32,7 @@ function insertPhoto(context: StorageContext, photo: NewPhoto): Promise<void> {
     const tripId = photo.tripId && (await resolveParentTripId(transaction, photo.ownerId, photo.tripId, now));
     if (tripId === null) throw new HttpError(404, 'trip_not_found', 'That trip is not in your account.');
     const revision = await allocateRevision(transaction, photo.ownerId);
-    await transaction
-      .insertInto('photos')
-      .values({
-        ...photo,
-        tripId,
-        revision,
-        submittedName: transaction.selectFrom('users').select('displayName').where('id', '=', photo.ownerId),
-        takenAt: photo.takenAt ?? createdAt,
-        createdAt,
-        updatedAt: createdAt,
-      })
-      .onConflict((conflict) => conflict.column('id').doNothing())
-      .execute();
+    await insertPhotoRow(transaction, { ...photo, tripId }, revision, createdAt);
   });
 }
 
@@ -52,7 +43,7 @@ async function storeUpload(
 ): Promise<Photo | undefined> {
   const poi = fields.poiId ? await requirePoiDetails(context, fields.poiId) : null;
   const key = { ownerId, remoteKey: randomBytes(16).toString('hex') };
-  // insertPhoto checks again under the owner's lock. This check saves decoding a photo that it would refuse.
+  // insertPhoto checks again under the owner's lock. This check avoids decoding a photo that it would reject.
   await requireQuota(context, ownerId);
   const images = await renderPhotoImages(file);
   const sizeBytes = images.full.length + images.thumbnail.length;
@@ -83,13 +74,13 @@ export async function savePhoto(context: StorageContext, ownerId: string, form: 
 export async function deletePhoto(context: StorageContext, ownerId: string, id: string): Promise<void> {
   const key = await context.database.transaction().execute(async (transaction) => {
     const revision = await allocateRevision(transaction, ownerId);
-    return transaction
-      .updateTable('photos')
-      .set({ deleted: true, lat: null, lon: null, revision, updatedAt: context.getTime().toISOString() })
-      .where('id', '=', id)
-      .where('ownerId', '=', ownerId)
-      .returning(['ownerId', 'remoteKey'])
-      .executeTakeFirstOrThrow(() => createPhotoNotFoundError());
+    const row = await markPhotoDeleted(
+      transaction,
+      { id, ownerId, revision },
+      context.getTime().toISOString(),
+    );
+    if (!row) throw createPhotoNotFoundError();
+    return row;
   });
   await deletePhotoFiles(context, key);
 }

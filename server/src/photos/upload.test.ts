@@ -91,7 +91,7 @@ it.each([
   ['a time before 1900 in UTC', () => ({ takenAt: '1900-01-01T00:00:00+10:00' }), 400, /takenAt/],
   ['an unknown POI', () => ({ poiId: 'n999' }), 404, /place/],
   ['another user’s trip', async () => ({ tripId: await server.createTrip(server.moderator) }), 404, /trip/],
-])('refuses %s and stores nothing', async (_name, createFields, statusCode, message) => {
+])('rejects %s and stores nothing', async (_name, createFields, statusCode, message) => {
   const response = await server.uploadPhoto(account, await createFields());
   expect([response.statusCode, response.json().message]).toEqual([
     statusCode,
@@ -107,7 +107,7 @@ it.each([
     'multipart/form-data; boundary=x',
     '--x\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\ntruncated',
   ],
-])('refuses a malformed %s body with 400', async (contentType, body) => {
+])('rejects a malformed %s body with 400', async (contentType, body) => {
   const response = await server.sendRequest('POST', '/photos', {
     account,
     body,
@@ -116,7 +116,7 @@ it.each([
   expect(response.statusCode).toBe(400);
 });
 
-it('stores one photo for concurrent and repeated uploads of an id, and refuses that id to another user', async () => {
+it('stores one photo for concurrent and repeated uploads of an id, and rejects that id to another user', async () => {
   const fields = { id: randomUUID(), poiId: 'n2' };
   const responses = await Promise.all([1, 2, 3].map(() => server.uploadPhoto(account, fields)));
   responses.push(await server.uploadPhoto(account, fields));
@@ -126,7 +126,7 @@ it('stores one photo for concurrent and repeated uploads of an id, and refuses t
   expect((await server.uploadPhoto(undefined, fields)).statusCode).toBe(401);
 });
 
-it('accepts one of three concurrent uploads at the quota, and still answers its retry', async () => {
+it('accepts one of three concurrent uploads at the quota, and still accepts its retry', async () => {
   overrideConfig(server.context, { photoQuotaBytes: 1 });
   const responses = await Promise.all([1, 2, 3].map(() => server.uploadPhoto(account)));
   expect(responses.map(({ statusCode }) => statusCode).sort()).toEqual([200, 403, 403]);
@@ -138,7 +138,7 @@ it('accepts one of three concurrent uploads at the quota, and still answers its 
 });
 
 it.each(['.upload', '.thumbnail.jpg'])(
-  'answers 507 and leaves no file after ENOSPC on the %s file',
+  'returns 507 and leaves no file after ENOSPC on the %s file',
   async (suffix) => {
     const { writeFile } = fileSystem;
     const spy = vi.spyOn(fileSystem, 'writeFile').mockImplementation(async (filePath, ...parameters) => {

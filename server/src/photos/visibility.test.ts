@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { createCommunityServer } from '../testing/community';
 
-const EVERYONE = ['owner', 'moderator', 'other', 'signedOut'];
+const ALL_VIEWER_NAMES = ['owner', 'moderator', 'other', 'signedOut'];
 
 let server;
 let owner;
@@ -18,7 +18,7 @@ async function expectVisibleTo({ remoteKey }, expectedNames) {
   for (const url of [`/photos/${remoteKey}`, `/photos/${remoteKey}?size=thumbnail`]) {
     const { headers } = await server.sendRequest('GET', url, { account: owner });
     expect(headers['cache-control']).toBe(
-      expectedNames === EVERYONE ? 'private, no-cache' : 'private, no-store',
+      expectedNames === ALL_VIEWER_NAMES ? 'private, no-cache' : 'private, no-store',
     );
     for (const [name, account] of Object.entries(viewers)) {
       const responses = await Promise.all([
@@ -53,7 +53,7 @@ it('shows a POI photo to others only while it is approved', async () => {
   expect((await server.sendRequest('GET', '/account/photos')).statusCode).toBe(401);
 
   await server.sendDecision(photo, 'approve');
-  await expectVisibleTo(photo, EVERYONE);
+  await expectVisibleTo(photo, ALL_VIEWER_NAMES);
   const { items } = await server.getJson(`/pois/${poiId}/photos`);
   expect(items).toMatchObject([{ id: photo.id, lat: null, lon: null }]);
 
@@ -84,7 +84,7 @@ it('queues a trip’s photo once the trip is shared, and hides it when the share
 
   await server.sendDecision(photo, 'approve');
   await server.sendDecision(rejectedPhoto, 'reject');
-  await expectVisibleTo(photo, EVERYONE);
+  await expectVisibleTo(photo, ALL_VIEWER_NAMES);
   await expectVisibleTo(rejectedPhoto, ['owner']);
   expect((await server.getJson(`/shared/${token}`)).photos).toMatchObject([{ id: photo.id }]);
 
@@ -109,7 +109,7 @@ it('shows a shared trip’s photo without a position only while its owner includ
   await shareTrip({ includedPhotoIds: [photo.id] });
   await server.sendDecision(photo, 'approve');
   await shareTrip({ hideStart: true });
-  await expectVisibleTo(photo, EVERYONE);
+  await expectVisibleTo(photo, ALL_VIEWER_NAMES);
   expect((await server.getJson(`/shared/${token}`)).photos).toMatchObject([{ id: photo.id }]);
 
   await shareTrip({ includedPhotoIds: [] });

@@ -1,7 +1,7 @@
 import { hasVehicleAccess } from '@saltbush/core/pois/access-road';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { createCommunityServer } from '../testing/community';
-import { listNationwidePoiRows, listPoiRows } from './chunk-rows';
+import { listNationwidePoiRows, listPoiRows } from './download-repository';
 
 const FEATURES = [
   {

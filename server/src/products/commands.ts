@@ -9,7 +9,7 @@ import { runWithContext } from '../command-context';
 import type { StorageContext } from '../context';
 import { OperatorError } from '../operator-error';
 import { addProduct } from './add-product';
-import { grantEntitlement } from './entitlements';
+import { grantEntitlement } from './entitlement-repository';
 import { listPaidProducts, type PaidProduct, type ProductDetails } from './repository';
 
 const storeProductIdSchema = z

@@ -9,8 +9,8 @@ import { z } from 'zod';
 import { requireUser } from '../auth/sessions';
 import type { ServerContext } from '../context';
 import type { App } from '../http/server';
-import { openProductArchive, PRODUCT_CACHE_CONTROL, requireProductAccess } from './access';
-import { listEntitlements } from './entitlements';
+import { openProductArchive, PRODUCT_CACHE_CONTROL, requireProductAccess } from './product-access';
+import { listEntitlements } from './entitlement-repository';
 import { getProductFilePath, listPaidProducts, requirePaidProduct } from './repository';
 
 const productParamsSchema = z.object({ productId: productIdSchema });

@@ -6,7 +6,7 @@ import { type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import type { StorageContext } from '../context';
 import type { Database } from '../database/connection';
 import type { Tables } from '../database/tables';
-import { SUBMITTED_NAME, SUBMITTED_VEHICLE } from '../submissions/author';
+import { SUBMITTED_NAME, SUBMITTED_VEHICLE } from '../submissions/author-sql';
 import { createPage, type PageQuery } from '../submissions/pagination';
 
 type ReviewQuery = SelectQueryBuilder<Tables, 'reviews' | 'users', Review>;

@@ -3,7 +3,7 @@ import type { Suspension } from '@saltbush/core/api/moderation';
 import { sql, type SqlBool } from 'kysely';
 import type { Database } from '../database/connection';
 import type { Tables } from '../database/tables';
-import { AUTHOR_NAME } from './author';
+import { AUTHOR_NAME } from './author-sql';
 import { createPage, type PageQuery } from './pagination';
 
 declare module '../database/tables' {

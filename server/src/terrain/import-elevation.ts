@@ -35,7 +35,7 @@ async function findHgtFiles(directory: string): Promise<Map<string, { filePath: 
   }
   if (files.size === 0)
     throw new OperatorError(
-      `${directory} holds no SRTM tiles. Expected names such as S36E148.hgt or S36E148.hgt.zip.`,
+      `${directory} contains no SRTM tiles. Expected names such as S36E148.hgt or S36E148.hgt.zip.`,
     );
   return files;
 }
@@ -46,7 +46,7 @@ async function readHgtBytes(filePath: string): Promise<Uint8Array> {
     const [bytes] = /\.zip$/i.test(filePath)
       ? Object.values(unzipSync(content, { filter: ({ name }) => HGT_FILE_NAME.test(path.basename(name)) }))
       : [content];
-    if (!bytes) throw new Error('the archive holds no .hgt file');
+    if (!bytes) throw new Error('ZIP archive contains no .hgt file');
     if (!HGT_SIZES.includes(Math.sqrt(bytes.length / 2)))
       throw new Error(`${bytes.length} bytes is not a square of ${HGT_SIZES.join(' or ')} samples`);
     return bytes;

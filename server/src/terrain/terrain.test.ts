@@ -18,8 +18,8 @@ function createHgt(size) {
   const heights = new Int16Array(size * size);
   for (let row = 0; row < size; row++)
     heights.fill(Math.round(getPlaneHeightM(-35 - row / (size - 1))), row * size, (row + 1) * size);
-  const centreIndex = (heights.length - 1) / 2;
-  return encodeHgt({ size, heights: heights.fill(VOID_HEIGHT, centreIndex - 3, centreIndex + 3) });
+  const centerIndex = (heights.length - 1) / 2;
+  return encodeHgt({ size, heights: heights.fill(VOID_HEIGHT, centerIndex - 3, centerIndex + 3) });
 }
 
 let server;
@@ -79,7 +79,7 @@ it('tints low and high ground differently, and nothing outside the data', async 
   expect((await fetchTint(-30)).statusCode).toBe(204);
 });
 
-it('refuses a tile of the wrong size, naming the file', async () => {
+it('rejects a tile of the wrong size, naming the file', async () => {
   await writeFile(path.join(elevationDirectory, 'S35E148.hgt'), new Uint8Array(1000));
   await expect(importFixtureMap(server.context, [], { elevationDirectory })).rejects.toThrow(
     /S35E148.hgt as an SRTM tile: 1000 bytes/,

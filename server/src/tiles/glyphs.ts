@@ -11,7 +11,7 @@ const FONT_SIZE_PX = 24;
 /** The format measures a glyph's top from Noto Sans's ascender. */
 const ASCENDER_PX = 26;
 
-/** The medium weight holds up better than the regular in glare and under a halo. */
+/** The medium weight is more legible than the regular in glare and under a halo. */
 const FONT_FILES: Record<FontName, string> = {
   'NotoSans-Regular': '@expo-google-fonts/noto-sans/500Medium/NotoSans_500Medium.ttf',
   'NotoSans-Bold': '@expo-google-fonts/noto-sans/700Bold/NotoSans_700Bold.ttf',

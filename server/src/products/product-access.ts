@@ -3,7 +3,7 @@ import { requireUser } from '../auth/sessions';
 import type { StorageContext } from '../context';
 import { HttpError } from '../http/errors';
 import { openCachedRasterArchive, type RasterArchive } from '../raster/archive';
-import { listEntitlements } from './entitlements';
+import { listEntitlements } from './entitlement-repository';
 import { getProductFilePath, type PaidProduct, requirePaidProduct } from './repository';
 
 /** `no-cache` makes the client revalidate, so every use of a cached response passes the entitlement check. */
