@@ -283,4 +283,6 @@ test('commits a fix that arrives while the track of a restored recording is bein
   releaseRead();
   await restoration;
   expect(getLiveStatistics(getRecorder(runtime).store.getState().track).distanceM).toBeCloseTo(160, 0);
+  await device.deliverFixes(createDrive(15, 1), runtime);
+  expect(getLiveStatistics(getRecorder(runtime).store.getState().track).distanceM).toBeCloseTo(180, 0);
 });

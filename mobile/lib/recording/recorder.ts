@@ -11,7 +11,7 @@ import { createGapTracker, type GapTracker } from './fix-gaps';
 import { addFixes, createSession, endSegment, type RecordingSession } from './recording-session';
 import {
   insertActiveRecording,
-  readActiveRecording,
+  readActiveRecording, readLastRecordedSample,
   type RecordingProgress,
   saveProgress,
 } from './repository';
@@ -161,7 +161,11 @@ class Recorder {
   }
 
   private async loadTrack(session: RecordingSession): Promise<void> {
-    const savedTrack = createLiveTrack(await readTrackSummary(this.runtime.database, session.tripId));
+    const { database } = this.runtime;
+    const summary = await readTrackSummary(database, session.tripId);
+    // The next sample's distance and duration are measured from the segment's last stored one.
+    const lastSample = await readLastRecordedSample(database);
+    const savedTrack = extendLiveTrack(createLiveTrack(summary), lastSample ? [[lastSample]] : []);
     this.store.setState({ ...session, track: extendLiveTrack(savedTrack, session.unsavedRuns) }, true);
   }
 

@@ -1,4 +1,5 @@
 import { LIMITS } from '@saltbush/core/api/limits';
+import type { TrackSample } from '@saltbush/core/api/trips';
 import { formatDate } from '@saltbush/core/format/dates';
 import type { SampleRuns, SamplerState } from '@saltbush/core/recording/sampler';
 import { fitRecordName } from '@saltbush/core/trips/names';
@@ -42,6 +43,14 @@ export async function readActiveRecording(executor: SqlExecutor): Promise<Active
   if (!row) return null;
   const { samplerJson, ...recording } = row;
   return { ...recording, sampler: JSON.parse(samplerJson) };
+}
+
+/** Null until the segment being recorded has a stored point. */
+export function readLastRecordedSample(executor: SqlExecutor): Promise<TrackSample | null> {
+  return executor.selectRow(
+    `SELECT lat, lon, altM, accuracyM, speedMps, t FROM trackPoints
+     WHERE segmentId = (SELECT segmentId FROM activeRecording) ORDER BY seq DESC LIMIT 1`,
+  );
 }
 
 /** Does nothing unless `fromTripId` is being recorded. */
