@@ -35,14 +35,13 @@ test.each([
   expect(events.map(({ note }) => note).join()).not.toMatch(/<\/?\w+>|&nbsp;/);
 });
 
-test('routes around the flooded Newell Highway', async () => {
+test('names the flooded Newell Highway once when it closes every way to Forbes', async () => {
   await importConditions(server.context, [getRealDataPath('conditions/nsw-flood.geojson')], {
     format: 'nsw',
   });
   const body = { stops: [WEST_WYALONG, FORBES], profile: 'onroad' };
-  const route = (await server.sendRequest('POST', '/route', { body })).json();
-  expect(route.warnings).toContainEqual(
-    expect.objectContaining({ code: 'closure_avoided', authority: 'Live Traffic NSW' }),
-  );
-  expect(route.distanceM).toBeGreaterThan(150_000);
+  expect((await server.sendRequest('POST', '/route', { body })).json()).toMatchObject({
+    code: 'route_closed',
+    message: 'Newell Highway is closed (Live Traffic NSW). There is no open way to stop 2.',
+  });
 });

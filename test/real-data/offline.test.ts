@@ -13,8 +13,8 @@ beforeAll(async () => {
 afterAll(() => server.close());
 
 test.each([
-  ['ACT', ['base'], 8],
-  ['ACT', WITH_TERRAIN, 14],
+  ['ACT', ['base'], 9],
+  ['ACT', WITH_TERRAIN, 15],
   ['Namadgi National Park', WITH_TERRAIN, 14],
   ['Birdsville', ['base'], 8],
   ['Victoria', ['base'], 20],

@@ -11,7 +11,8 @@ import { createGapTracker, type GapTracker } from './fix-gaps';
 import { addFixes, createSession, endSegment, type RecordingSession } from './recording-session';
 import {
   insertActiveRecording,
-  readActiveRecording, readLastRecordedSample,
+  readActiveRecording,
+  readLastRecordedSample,
   type RecordingProgress,
   saveProgress,
 } from './repository';

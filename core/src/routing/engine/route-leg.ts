@@ -80,7 +80,7 @@ function createRouteError(
   const { closures, limitedRoadNames } = obstacles;
   const destination = describeStop(stops, stopIndex) + (data.hasBackbone ? '' : ' on the downloaded roads');
   if (closures.length > 0) {
-    const reasons = closures.map((closure) => `${describeClosure(closure)}.`).join(' ');
+    const reasons = [...new Set(closures.map((closure) => `${describeClosure(closure)}.`))].join(' ');
     const closedTrackIds = closures.map((closure) => closure.trackId);
     return new RouteError('route_closed', `${reasons} There is no open way to ${destination}.`, {
       stopIndex,
