@@ -51,8 +51,17 @@ test('a closure reported offline is sent, approved, and then shown offline', asy
 
   // The map stays closed, so only the background refreshes can fetch the closure and the report's status.
   await page.goto('about:blank');
-  await Promise.all([page.waitForResponse('**/offline/manifest'), page.goto('account')]);
-  await page.waitForLoadState('networkidle');
+  let refreshCount = 0;
+  page.on('requestfinished', (request) => (refreshCount += request.url().endsWith('/conditions/changes')));
+  await page.goto('account');
+  // One refresh is for the downloads, and one precedes storing the report's status.
+  await expect.poll(() => refreshCount).toBeGreaterThanOrEqual(2);
+  await context.setOffline(true);
+  await openTab(page, 'Map');
+  await openTrack(page, MORALANA, 'Moralana Scenic Drive');
+  await expect(sheet).toContainText('Creek <b>over</b> the road');
+  await expect(sheet).not.toContainText('Pending');
+
   await restartOffline(page);
   await openTrack(page, MORALANA, 'Moralana Scenic Drive');
   await expectRenderedFeature(page, { trackName: 'Moralana Scenic Drive', condition: 'closed' });
