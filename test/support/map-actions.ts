@@ -46,9 +46,12 @@ export async function panMapTo(page, { lat, lon }, zoom) {
 
 /** Lists `{ layerId, ...properties }` of everything drawn. */
 export function listRenderedFeatures(page) {
-  return evaluateOnMap(page, (map) =>
-    map.queryRenderedFeatures().map(({ layer, properties }) => ({ layerId: layer.id, ...properties })),
-  );
+  const queryFeatures = () =>
+    evaluateOnMap(page, (map) =>
+      map.queryRenderedFeatures().map(({ layer, properties }) => ({ layerId: layer.id, ...properties })),
+    );
+  // MapLibre throws while its symbol placement still refers to a GeoJSON tile that has become empty.
+  return queryFeatures().catch(() => waitForMapIdle(page).then(queryFeatures));
 }
 
 export async function expectRenderedFeature(page, properties) {
