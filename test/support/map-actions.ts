@@ -46,12 +46,9 @@ export async function panMapTo(page, { lat, lon }, zoom) {
 
 /** Lists `{ layerId, ...properties }` of everything drawn. */
 export function listRenderedFeatures(page) {
-  const queryFeatures = () =>
-    evaluateOnMap(page, (map) =>
-      map.queryRenderedFeatures().map(({ layer, properties }) => ({ layerId: layer.id, ...properties })),
-    );
-  // MapLibre throws while its symbol placement still refers to a GeoJSON tile that has become empty.
-  return queryFeatures().catch(() => waitForMapIdle(page).then(queryFeatures));
+  return evaluateOnMap(page, (map) =>
+    map.queryRenderedFeatures().map(({ layer, properties }) => ({ layerId: layer.id, ...properties })),
+  );
 }
 
 export async function expectRenderedFeature(page, properties) {

@@ -24,6 +24,20 @@ export function composeStyle({ mapStyle, overlays }: MapContent): StyleSpecifica
   } as StyleSpecification;
 }
 
+/**
+ * A style diff lowers a layer by removing and adding each layer that it passes. That reloads the base tiles, and a
+ * tile that is still being parsed can lose the data that feature queries read.
+ */
+function reorderOverlayLayers(
+  map: MapLibreMap,
+  { layers }: StyleSpecification,
+  overlays: readonly MapOverlay[],
+): void {
+  const overlayLayerIds = new Set(overlays.flatMap((overlay) => overlay.layers.map(({ id }) => id)));
+  const topDownIds = layers.flatMap(({ id }) => (map.getLayer(id) ? id : [])).reverse();
+  topDownIds.forEach((id, index) => overlayLayerIds.has(id) && map.moveLayer(id, topDownIds[index - 1]));
+}
+
 /** Updates `map` from `previous` to `next`. A change to overlay data alone skips the style diff. */
 export function applyContent(map: MapLibreMap, previous: MapContent, next: MapContent): void {
   const hasSameLayers =
@@ -33,7 +47,9 @@ export function applyContent(map: MapLibreMap, previous: MapContent, next: MapCo
       ({ id, layers }, index) => previous.overlays[index]?.layers === layers && map.getSource(id),
     );
   if (!hasSameLayers) {
-    map.setStyle(composeStyle(next));
+    const style = composeStyle(next);
+    reorderOverlayLayers(map, style, next.overlays);
+    map.setStyle(style);
     return;
   }
   next.overlays.forEach(({ id, data }, index) => {
