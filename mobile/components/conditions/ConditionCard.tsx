@@ -40,10 +40,15 @@ function AnswerButtons({ condition }: { condition: RoadCondition }): ReactElemen
   const { id: hazardId, hazard, poiId, trackIds, roadName: trackName, isPassable, lat, lon } = condition;
   const subject = { hazardId, hazard, poiId, trackId: trackIds[0], trackName, isPassable, lat, lon };
   const sendAnswer = (answer: Condition): void => sendReport({ ...subject, condition: answer, note: '' });
+  const isFuelReport = hazard === 'no_fuel';
   return (
     <Row gap="sm">
-      <Button fill label="Still there" onPress={() => sendAnswer(getSeverity(condition))} />
-      <Button fill label="Cleared" onPress={() => sendAnswer('open')} />
+      <Button
+        fill
+        label={isFuelReport ? 'Still no fuel' : 'Still there'}
+        onPress={() => sendAnswer(getSeverity(condition))}
+      />
+      <Button fill label={isFuelReport ? 'Fuel is back' : 'Cleared'} onPress={() => sendAnswer('open')} />
     </Row>
   );
 }

@@ -56,13 +56,18 @@ function NextStopMetrics({ course, progress }: { course: Course; progress: Progr
 
 /** As many rows as fit, since the list must not need scrolling while driving. */
 function AheadSummary(): ReactElement {
-  const { nextItems } = useAhead();
+  const { nextItems, isPending } = useAhead();
   const [rowCount, setRowCount] = useState(0);
   return (
     <View
       style={styles.ahead}
       onLayout={({ nativeEvent }) => setRowCount(Math.floor(nativeEvent.layout.height / AHEAD_ROW_HEIGHT))}
     >
+      {nextItems.length === 0 && (
+        <PanelText variant="subheading" color="onMapControlSecondary">
+          {isPending ? 'Looking ahead…' : 'Nothing is known ahead'}
+        </PanelText>
+      )}
       {nextItems.slice(0, rowCount).map((item, index) => (
         <Row key={index} gap="md" style={styles.aheadRow}>
           <AheadIcon item={item} />

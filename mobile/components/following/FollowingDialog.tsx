@@ -89,7 +89,7 @@ export function FollowingDialog({
 }): ReactElement {
   const { course, plan, isReversed } = route;
   const { progress } = useFollowing();
-  const { mutate: runAction } = useFollowerAction(onClose);
+  const { mutate: runAction, isPending, variables: action } = useFollowerAction(onClose);
   const showOnMap = useShowOnMap();
   function showWholeRoute(): void {
     const bbox = computeBbox(course.positions);
@@ -103,12 +103,19 @@ export function FollowingDialog({
       onClose={onClose}
       footer={
         <>
-          <Button label="Turn back" isLarge fill onPress={() => runAction('reverseDirection')} />
+          <Button
+            label="Turn back"
+            isLarge
+            fill
+            isBusy={isPending && action === 'reverseDirection'}
+            onPress={() => runAction('reverseDirection')}
+          />
           <Button
             label="Stop following"
             variant="filled"
             isLarge
             fill
+            isBusy={isPending && action === 'stopFollowing'}
             onPress={() => runAction('stopFollowing')}
           />
         </>

@@ -1,8 +1,9 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../lib/runtime/context';
+import { createThemedStyles } from '../../lib/theme/theme';
 import { RADII, SIZES, SPACING } from '../../lib/theme/tokens';
 import { Icon } from './Icon';
 import { useFloatingStyles } from './IconButton';
@@ -33,6 +34,7 @@ export function ToastView(): ReactElement | null {
   const insets = useSafeAreaInsets();
   const bottomOffset = Math.max(BOTTOM_OFFSET, useKeyboardHeight() + SPACING.sm);
   const floatingStyles = useFloatingStyles();
+  const styles = useStyles();
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
@@ -77,7 +79,7 @@ export function ToastView(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   container: {
     position: 'absolute',
     left: SPACING.lg,
@@ -85,7 +87,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
-  toast: { maxWidth: '100%', minHeight: SIZES.target, borderRadius: RADII.button, pointerEvents: 'box-none' },
+  toast: {
+    maxWidth: '100%',
+    minHeight: SIZES.target,
+    borderRadius: RADII.button,
+    backgroundColor: colors.toast,
+    pointerEvents: 'box-none',
+  },
   message: {
     flexShrink: 1,
     maxWidth: 480,
@@ -99,4 +107,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingRight: SPACING.lg,
   },
-});
+}));

@@ -80,11 +80,12 @@ const STOP_LAYERS: OverlayLayer[] = [
   {
     id: 'route-stop',
     type: 'circle',
+    layout: { 'circle-sort-key': ['case', ['get', 'isShapingPoint'], -1, ['get', 'stopIndex']] },
     paint: {
-      'circle-radius': ['case', ['get', 'isShapingPoint'], 5, 12],
+      'circle-radius': ['case', ['get', 'isShapingPoint'], 4, 12],
       'circle-color': ['get', 'color'],
       'circle-stroke-color': OVERLAY_COLORS.ring,
-      'circle-stroke-width': 2.5,
+      'circle-stroke-width': ['case', ['get', 'isShapingPoint'], 1.5, 2.5],
     },
   },
   {

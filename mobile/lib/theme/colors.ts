@@ -8,6 +8,7 @@ const SHARED_COLORS = {
   mapControl: 'rgba(17, 24, 39, 0.94)',
   mapControlBorder: 'rgba(255, 255, 255, 0.18)',
   drivingPanel: '#111827',
+  toast: '#111827',
   mapControlInset: 'rgba(255, 255, 255, 0.1)',
   route: OVERLAY_COLORS.route,
   onMapControlSecondary: '#CBD2DC',

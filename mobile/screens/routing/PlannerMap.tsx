@@ -84,7 +84,7 @@ export function PlannerMap({
         justify="space-between"
         style={[styles.controls, { top, right, left }]}
       >
-        <Column fill style={styles.notice}>
+        <Column fill gap="sm" style={styles.notice}>
           {notice ? (
             <Notice {...notice} isFloating />
           ) : (
@@ -97,9 +97,6 @@ export function PlannerMap({
               />
             )
           )}
-        </Column>
-        <Column gap="sm">
-          <MapTools mapRef={mapRef} />
           {plan && (
             <IconButton
               variant="floating"
@@ -108,6 +105,9 @@ export function PlannerMap({
               onPress={onShowWholePlan}
             />
           )}
+        </Column>
+        <Column gap="sm">
+          <MapTools mapRef={mapRef} />
         </Column>
       </Row>
     </>
