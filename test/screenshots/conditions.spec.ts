@@ -7,6 +7,7 @@ import { captureScreen } from '../support/screenshots';
 
 const CLOSED_SECTION = { lat: -31.05246, lon: 138.64772 };
 const WASHOUT = { lat: -30.96874, lon: 138.60402 };
+const FALLEN_TREE = { lat: -31.645, lon: 138.52 };
 const EMPTY_STATION = { lat: -31.79, lon: 132.22 };
 
 test('conditions', async ({ page, backend }) => {
@@ -43,7 +44,9 @@ test('report here', async ({ page, backend }) => {
   await page.goto('account');
   await signIn(page, backend, 'moderator@saltbush.test');
   await openTab(page, 'Map');
-  await getButton(page, 'Report here').click();
+  await panMapTo(page, FALLEN_TREE, 12);
+  await clickMapAt(page, FALLEN_TREE, { button: 'right' });
+  await getButton(page, /^Report a hazard here/).click();
   await captureScreen(page, 'conditions-report-here', { allSizes: true });
   await getButton(page, 'Add a note or photo').click();
   await page.getByRole('radio', { name: 'Tree down' }).click();

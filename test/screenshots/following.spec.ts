@@ -74,6 +74,7 @@ test('following', async ({ page, backend }) => {
 
   await openRouteOptions(page);
   await getButton(page, 'Stop following').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await driveTo(page, course, course.stops[1].alongM + 15_000);
   await expect(getVisibleText(page, 'Sealed')).toBeVisible();
   await captureScreen(page, 'following-no-route');

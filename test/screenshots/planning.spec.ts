@@ -1,6 +1,8 @@
 import { getProjectPath } from '../../scripts/expo-export';
 import { getButton, getVisibleText, openTab, signIn } from '../support/app-actions';
 import { expect, test } from '../support/fixtures';
+import { clickMapAt, panMapTo } from '../support/map-actions';
+import { DOWNLOAD_TIMEOUT_MS } from '../support/offline-actions';
 import {
   chooseStop,
   getPlanner,
@@ -11,6 +13,8 @@ import {
   waitForRoute,
 } from '../support/planner-actions';
 import { captureScreen, captureWithText } from '../support/screenshots';
+
+const SKYTREK = { lat: -31.41, lon: 138.8 };
 
 test.setTimeout(600_000);
 
@@ -49,9 +53,14 @@ test('a journey by days', async ({ page, backend }) => {
   await expect(page.getByRole('button', { name: /^Details of / }).first()).toBeVisible();
   await captureScreen(page, 'planner-swap-camp');
   await page.keyboard.press('Escape');
+  await scrollToHeading(page, 'Along the route');
+  await captureScreen(page, 'planner-services-by-day');
 
   await savePlanToNewTrip(page, 'Birdsville loop');
   await getButton(page, 'Open trip').click();
+  await expect(page.getByRole('heading', { name: 'Ready to go?' })).toBeVisible();
+  await page.getByRole('group', { name: 'Day 2' }).getByRole('button').click();
+  await captureScreen(page, 'trip-plan-day');
   await scrollToHeading(page, 'Ready to go?');
   await captureScreen(page, 'trip-readiness');
   await page.getByRole('button', { name: /^Nobody has your plan/ }).click();
@@ -86,4 +95,34 @@ test('a journey by days', async ({ page, backend }) => {
   await page.emulateMedia({ media: 'print' });
   await expect(getVisibleText(page, /Roads: .*Birdsville Track/).first()).toBeVisible();
   await page.screenshot({ path: getProjectPath('screenshots/shared-itinerary-print.png') });
+});
+
+test('a permit track with a dog, and readiness after downloads', async ({ page }) => {
+  await page.goto('');
+  await panMapTo(page, SKYTREK, 11);
+  await clickMapAt(page, SKYTREK);
+  await getButton(page, 'Expand sheet').click();
+  await captureWithText(page, 'track-drive', 'Drive this track');
+  await getButton(page, 'Drive this track').click();
+  await waitForRoute(page);
+  await captureScreen(page, 'planner-track');
+
+  await getButton(page, 'Planner options').click();
+  await page.getByRole('button', { name: /^Travelling with a dog/ }).click();
+  await getButton(page, 'Expand sheet').click();
+  await expect(getButton(page, 'Collapse sheet')).toBeVisible();
+  await expect(getVisibleText(page, /^This route enters/)).toBeVisible();
+  await scrollToHeading(page, 'Before you go');
+  await captureScreen(page, 'planner-dog');
+
+  await savePlanToNewTrip(page, 'Skytrek');
+  await getButton(page, 'Open trip').click();
+  await getButton(page, 'Download maps for this route').click();
+  for (const text of [/^Maps on this device/, /^Roads on this device/])
+    await expect(getVisibleText(page, text).first()).toBeVisible({ timeout: DOWNLOAD_TIMEOUT_MS });
+  await scrollToHeading(page, 'Ready to go?');
+  await captureWithText(page, 'trip-readiness-downloaded', 'Permits to arrange');
+  await page.getByRole('button', { name: /^Permits to arrange/ }).click();
+  await getButton(page, 'I have them').click();
+  await expect(getVisibleText(page, 'Permits arranged')).toBeVisible();
 });

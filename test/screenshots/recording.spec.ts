@@ -17,6 +17,8 @@ import {
 import { captureScreen, captureWithText } from '../support/screenshots';
 import { HAWKER } from '../support/sync-records';
 
+/** Just over what `splitExport` fits in `LIMITS.tripFileBytes`. */
+const TWO_PART_POINT_COUNT = 460_000;
 const LONG_NAME = 'Flinders Ranges, the Oodnadatta Track and home again through the Gawler Ranges!!';
 const ROUTE_GPX = `<gpx><rte><name>${LONG_NAME}</name><rtept lat="-31.8886" lon="138.4206"><name>Hawker</name></rtept>
   <rtept lat="-31.526" lon="138.604"><name>Wilpena</name></rtept><rtept lat="-31.333" lon="138.379"><name>Brachina</name></rtept></rte></gpx>`;
@@ -129,6 +131,25 @@ test('days, lines and Recently deleted', async ({ page, backend }) => {
   await captureWithText(page, 'trips-importing', 'Importing Big lap.gpx');
   await page.goto('deleted-trips');
   await captureWithText(page, 'trips-deleted', 'days left');
+});
+
+test('a trip that exports in parts', async ({ page }) => {
+  const points = Array.from(
+    { length: TWO_PART_POINT_COUNT },
+    (_, index) => `<trkpt lat="${(index / 100_000 - 32).toFixed(5)}" lon="138.4"/>`,
+  );
+  await page.goto('trips');
+  await importTripFile(page, `<gpx><trk><name>Big lap</name><trkseg>${points.join('')}</trkseg></trk></gpx>`);
+  await expect(getButton(page, 'Rename')).toBeVisible({ timeout: 300_000 });
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Options for Big lap').click();
+  await getButton(page, /^Export GPX/).click();
+  const [download] = await Promise.all([
+    page.waitForEvent('download', { timeout: 120_000 }),
+    getButton(page, /^Part 2/).click(),
+  ]);
+  expect(download.suggestedFilename()).toBe('Big lap (part 2 of 2).gpx');
+  await captureWithText(page, 'trip-export-parts', 'Export in 2 parts');
 });
 
 test('recording before it starts, before a fix, and offline', async ({ page, context }) => {

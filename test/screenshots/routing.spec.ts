@@ -1,6 +1,7 @@
 import { addApprovedReport } from '../../dev/seed/conditions/approved-report';
 import { getButton, getVisibleText } from '../support/app-actions';
 import { expect, test } from '../support/fixtures';
+import { expectRenderedFeature } from '../support/map-actions';
 import {
   chooseStop,
   getPlanner,
@@ -19,6 +20,7 @@ test.setTimeout(600_000);
 test('planner', async ({ page, backend }) => {
   await page.goto('plan');
   await expect(getPlanner(page)).toBeVisible();
+  await expectRenderedFeature(page, { name: 'Darwin' });
   await captureScreen(page, 'planner-empty');
   await page.getByRole('button', { name: 'Departure date' }).click();
   await captureScreen(page, 'planner-date');

@@ -2,7 +2,7 @@ import { getButton, getVisibleText, openTab } from '../support/app-actions';
 import { expect, test } from '../support/fixtures';
 import { clickMapAt, panMapTo } from '../support/map-actions';
 import { downloadArea, restartOffline, waitForBackboneReady } from '../support/offline-actions';
-import { planRouteTo, waitForRoute } from '../support/planner-actions';
+import { planRouteTo, scrollToHeading, waitForRoute } from '../support/planner-actions';
 import { captureScreen } from '../support/screenshots';
 
 const MORALANA_SCENIC_DRIVE = { lat: -31.645, lon: 138.52 };
@@ -41,11 +41,14 @@ test('vehicle and offline routing', async ({ page }) => {
   await getButton(page, 'Avoid this road').click();
   await getButton(page, 'Avoiding 1 road').click();
   await page.getByRole('switch', { name: 'Unsealed roads' }).click();
+  await expect(page.getByRole('switch', { name: 'Unsealed roads' })).toBeChecked();
+  await expect(getVisibleText(page, /^This plan now avoids/)).toHaveCount(0);
   await captureScreen(page, 'vehicle-avoid');
   await getButton(page, 'Done').click();
   await waitForRoute(page);
   await getButton(page, 'Expand sheet').click();
   await expect(getVisibleText(page, /^Can’t avoid .* of unsealed road/)).toBeVisible();
+  await scrollToHeading(page, 'Before you go');
   await captureScreen(page, 'vehicle-unavoidable');
   await page
     .getByRole('button', { name: /^Avoid this road: Brachina/ })

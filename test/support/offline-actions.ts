@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { getButton, getVisibleText, openTab } from './app-actions';
 
-const DOWNLOAD_TIMEOUT_MS = 300_000;
+export const DOWNLOAD_TIMEOUT_MS = 300_000;
 
 /** Opens the area picker on a named area. `areaName` is as the list shows it: 'Around Hawker', 'South Australia'. */
 export async function chooseArea(page, areaName) {
