@@ -123,33 +123,23 @@ function appendRoads(warning: RouteWarning, { roads: addedRoads = [] }: RouteWar
   }
 }
 
+const WARNING_KEY_FIELDS = [
+  'code',
+  'kind',
+  'stopIndex',
+  'roadName',
+  'observedOn',
+  'note',
+  'closedDates',
+  'condition',
+  'conditionId',
+  'message',
+] as const;
+
 function joinWarnings(runs: readonly LegRun[]): RouteWarning[] {
   const warnings = new Map<string, RouteWarning>();
   for (const warning of runs.flatMap(sliceWarnings)) {
-    const {
-      code,
-      kind,
-      stopIndex,
-      roadName,
-      observedOn,
-      note,
-      closedDates,
-      condition,
-      conditionId,
-      message,
-    } = warning;
-    const key = JSON.stringify([
-      code,
-      kind,
-      stopIndex,
-      roadName,
-      observedOn,
-      note,
-      closedDates,
-      condition,
-      conditionId,
-      message,
-    ]);
+    const key = JSON.stringify(WARNING_KEY_FIELDS.map((name) => warning[name]));
     const earlier = warnings.get(key);
     if (earlier) appendRoads(earlier, warning);
     else warnings.set(key, warning);
