@@ -8,6 +8,8 @@ import { updateProfile } from '@saltbush/mobile/lib/profile/repository';
 import { getRecorder } from '@saltbush/mobile/lib/recording/recorder';
 import { saveTripPlan } from '@saltbush/mobile/lib/routing/plan-repository';
 import { assertNoForeignRecording, listClaimQuestions } from '@saltbush/mobile/lib/session/known-accounts';
+import { createSyncPass } from '@saltbush/mobile/lib/sync/pass';
+import { pushChanges } from '@saltbush/mobile/lib/sync/push';
 import { updateWaypoint } from '@saltbush/mobile/lib/waypoints/repository';
 import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import {
@@ -323,4 +325,14 @@ describe('account deletion', () => {
       expect(await device.database.selectRows('SELECT id FROM trips')).toHaveLength(expectedNames.length);
     },
   );
+});
+
+test('a sync pass that outlives a 401 leaves a newer trip claimable by the next account', async () => {
+  const pass = createSyncPass(device.runtime);
+  await device.runtime.session.expireSession(firstAccount.token);
+  await device.createTrip('After the 401');
+  await expect(pushChanges(pass)).rejects.toThrow('no longer active');
+  expect(await listClaimQuestions(device.database, secondAccount.user)).toMatchObject([
+    { kind: 'newRecords', records: [{ name: 'After the 401' }] },
+  ]);
 });

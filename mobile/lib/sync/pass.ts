@@ -30,7 +30,9 @@ export function createSyncPass(runtime: Runtime): SyncPass | null {
     runTransaction: (action) =>
       database.runTransaction(async (transaction) => {
         const isActive = await transaction.selectRow(`SELECT 1 WHERE ? = ${ACTIVE_OWNER_SQL}`, [ownerId]);
-        if (!isActive) throw new AccountChangedError(`Account ${ownerId} is no longer active`);
+        // A row that was queued after a 401 would count as sent, and so could not go to the next account.
+        if (!isActive || session.store.getState().user?.id !== ownerId)
+          throw new AccountChangedError(`Account ${ownerId} is no longer active`);
         return action(transaction);
       }),
     needsAnotherRound: false,
