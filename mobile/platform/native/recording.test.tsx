@@ -105,7 +105,12 @@ test('records through the location task with no UI across restarts, then exports
   await services.fileTransfer.exportFile((await createTripFiles(database, tripId, 'gpx'))[0]);
   getDocumentAsync.mockResolvedValue({ assets: [{ name: 'trip.gpx', uri: shareAsync.mock.lastCall[0] }] });
   const importedId = await getTripImporter(runtime).importFile(await services.fileTransfer.pickFile());
-  expect((await readTrackSummary(database, importedId)).statistics).toEqual(statistics);
+  // GPX holds no speeds, so each segment's first step, from rest, now counts as moving.
+  expect((await readTrackSummary(database, importedId)).statistics).toEqual({
+    ...statistics,
+    movingDistanceM: statistics.distanceM,
+    movingDurationS: 503,
+  });
 });
 
 const GRANTED = { status: 'granted', granted: true };
