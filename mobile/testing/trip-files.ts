@@ -5,6 +5,19 @@ import { getTripImporter } from '../lib/trip-files/trip-importer';
 import { readTrip } from '../lib/trips/repository';
 import { listSegments, readSegmentGroups, readTrackSummary } from '../lib/trips/track-repository';
 import { listWaypoints } from '../lib/waypoints/repository';
+import { createTestDevice } from './test-runtime';
+
+export const wrapInGpx = (body) => `<?xml version="1.0"?>\n<gpx version="1.1">\n${body}\n</gpx>`;
+export const wrapInKml = (body) =>
+  `<kml xmlns="http://www.opengis.net/kml/2.2"><Document>${body}</Document></kml>`;
+
+/** A track with one point for each of `times`, 111 m apart. */
+export function formatTrack(name, times = ['', '', '']) {
+  const points = times.map(
+    (time, index) => `<trkpt lat="${-30 - index / 1000}" lon="138"><time>${time}</time></trkpt>`,
+  );
+  return `<trk><name>${name}</name><trkseg>${points.join('')}</trkseg></trk>`;
+}
 
 export function createPickedFile(content, name = 'trip.gpx') {
   const bytes = Buffer.from(content);
@@ -31,6 +44,8 @@ export async function importContent(runtime, content, name) {
     ),
   };
 }
+
+export const importOnNewDevice = (content, name) => importContent(createTestDevice().runtime, content, name);
 
 export async function joinChunks(chunks) {
   let text = '';

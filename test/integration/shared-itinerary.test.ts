@@ -1,18 +1,15 @@
-import { offsetPoint } from '@saltbush/core/geo/distance';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { startSyncServer } from '../support/sync-devices';
 import {
   createPlanWrite,
   createPointBatch,
   createPoints,
-  createProfileWrite,
   createStraightPlan,
-  createTripWrite,
   createWaypointWrite,
   HAWKER,
 } from '../support/sync-records';
+import { createTripOwner, FAR_POINT } from '../support/trip-owner';
 
-const FAR_POINT = offsetPoint(HAWKER, 30_000, 90);
 const EMERGENCY_DETAILS = {
   dueBackAt: '2031-07-19T08:30:00.000Z',
   vehicle: 'White Troopy',
@@ -23,23 +20,16 @@ const EMERGENCY_DETAILS = {
 };
 
 let server;
+let owner;
 let account;
 let trip;
 beforeAll(async () => void (server = await startSyncServer()));
 afterAll(() => server.close());
 beforeEach(async () => {
-  account = await server.createAccount();
-  trip = createTripWrite();
-  await pushRecords({ trips: [trip] });
+  owner = await createTripOwner(server);
+  ({ account, trip } = owner);
 });
 
-const sendAsOwner = async (method, path, body) =>
-  (await server.sendRequest(method, path, { account, body })).json();
-const pushRecords = (body) => sendAsOwner('POST', '/sync/push', body);
-const setHome = (point) =>
-  pushRecords({ profiles: [createProfileWrite(account, { home: { ...point, label: 'Home' } })] });
-const shareTrip = async (body) =>
-  `/shared/${(await sendAsOwner('POST', `/trips/${trip.id}/share`, body)).token}`;
 const viewTrip = async (path) => JSON.parse(await readBody(path));
 const readBody = async (path) => (await server.sendRequest('GET', path)).body;
 
@@ -53,15 +43,15 @@ async function pushItinerary() {
     { ...start, nightCount: 3 },
     camp,
   ];
-  await pushRecords({
+  await owner.pushRecords({
     routePlans: [createPlanWrite(trip.id, { ...plan, stops, departureDate: '2031-07-09' })],
   });
 }
 
 test('sends the nights of every stop, and never its note or a field that this release does not know', async () => {
-  await setHome(HAWKER);
+  await owner.setHome(HAWKER);
   await pushItinerary();
-  const path = await shareTrip({
+  const path = await owner.shareTrip({
     showDates: true,
     showLastPosition: true,
     emergencyDetails: EMERGENCY_DETAILS,
@@ -73,45 +63,45 @@ test('sends the nights of every stop, and never its note or a field that this re
 test('sends dates and emergency details only while each is chosen, and erases them when the link ends', async () => {
   const privatePattern = /2031-07|Troopy|S123ABC|Sat phone|police/;
   await pushItinerary();
-  const path = await shareTrip();
+  const path = await owner.shareTrip();
   expect(await readBody(path)).not.toMatch(privatePattern);
 
-  await shareTrip({ showDates: true });
+  await owner.shareTrip({ showDates: true });
   expect(await viewTrip(path)).toMatchObject({
     plan: { departureDate: '2031-07-09' },
     emergencyDetails: null,
   });
-  await shareTrip({ emergencyDetails: EMERGENCY_DETAILS });
-  await shareTrip({ showDates: false });
+  await owner.shareTrip({ emergencyDetails: EMERGENCY_DETAILS });
+  await owner.shareTrip({ showDates: false });
   expect(await viewTrip(path)).toMatchObject({
     plan: { departureDate: null },
     emergencyDetails: EMERGENCY_DETAILS,
   });
-  await shareTrip({ emergencyDetails: null });
+  await owner.shareTrip({ emergencyDetails: null });
   expect(await readBody(path)).not.toMatch(privatePattern);
 
-  await shareTrip({ showDates: true, emergencyDetails: EMERGENCY_DETAILS });
-  expect(await sendAsOwner('GET', `/trips/${trip.id}/share`)).toMatchObject({
+  await owner.shareTrip({ showDates: true, emergencyDetails: EMERGENCY_DETAILS });
+  expect(await owner.readJson(`/trips/${trip.id}/share`)).toMatchObject({
     showsDates: true,
     emergencyDetails: EMERGENCY_DETAILS,
   });
   await server.sendRequest('DELETE', `/trips/${trip.id}/share`, { account });
-  expect((await sendAsOwner('GET', `/trips/${trip.id}/share`)).emergencyDetails).toBeNull();
-  expect(await readBody(await shareTrip())).not.toMatch(privatePattern);
+  expect((await owner.readJson(`/trips/${trip.id}/share`)).emergencyDetails).toBeNull();
+  expect(await readBody(await owner.shareTrip())).not.toMatch(privatePattern);
 });
 
 test('sends the last position of a completed trip only with showLastPosition, and never from a zone', async () => {
-  trip = createTripWrite({ state: 'completed' });
+  owner = await createTripOwner(server, { state: 'completed' });
   const points = createPoints(501);
-  await pushRecords({ trips: [trip], trackPoints: [createPointBatch(trip.id, points)] });
-  const path = await shareTrip();
+  await owner.pushRecords({ trackPoints: [createPointBatch(owner.trip.id, points)] });
+  const path = await owner.shareTrip();
   expect((await viewTrip(path)).lastPosition).toBeNull();
-  await shareTrip({ showLastPosition: true });
+  await owner.shareTrip({ showLastPosition: true });
   expect(await viewTrip(path)).toMatchObject({
     state: 'completed',
     lastPosition: { lat: points.at(-1).lat },
   });
-  await setHome({ lat: points.at(-1).lat, lon: points.at(-1).lon });
+  await owner.setHome({ lat: points.at(-1).lat, lon: points.at(-1).lon });
   expect((await viewTrip(path)).lastPosition).toBeNull();
 });
 
@@ -124,8 +114,8 @@ test('omits the name and id of a stop at a private waypoint', async () => {
   });
   const plan = createStraightPlan('Marree');
   plan.stops.push({ ...FAR_POINT, kind: 'waypoint', refId: waypoint.id, label: waypoint.name });
-  await pushRecords({ waypoints: [waypoint], routePlans: [createPlanWrite(trip.id, plan)] });
-  const body = await readBody(await shareTrip());
+  await owner.pushRecords({ waypoints: [waypoint], routePlans: [createPlanWrite(trip.id, plan)] });
+  const body = await readBody(await owner.shareTrip());
   expect(body).toContain('Marree');
   expect(body).not.toMatch(new RegExp(`Secret soak|${waypoint.id}`));
 });
