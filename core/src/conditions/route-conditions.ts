@@ -4,7 +4,7 @@ import type { RoadCondition } from '../api/conditions';
 import type { Route, RouteSegment } from '../api/routing';
 import type { Vehicle } from '../api/vehicle';
 import { computeBbox, padBbox } from '../geo/bbox';
-import { toLatLon } from '../geo/distance';
+import { toLatLon, toPosition } from '../geo/distance';
 import {
   indexLineSteps,
   interpolatePosition,
@@ -19,6 +19,7 @@ import type { RestrictionExtent } from '../routing/engine/routing-data';
 import { getDrivingPeriod, listLegDates } from '../routing/leg-dates';
 import type { Plan } from '../routing/plan';
 import { sliceGeometry } from '../routing/segments';
+import { decodeTrackLines } from '../tracks/track-geometry';
 import { blocksVehicle, overlapsPeriod } from './condition-rules';
 import { toRoadRestrictions } from './restrictions';
 
@@ -28,6 +29,8 @@ const SEARCH_PADDING_M = 500;
 const MAX_PASS_GAP_M = 1000;
 /** A road of another track must follow a section this far, or for most of its length, to be the same road. */
 const MIN_FOREIGN_OVERLAP_M = 300;
+/** How far a recorded track lies from the mapped road, through GPS error and simplification. */
+const RECORDED_TOLERANCE_M = 25;
 
 /** One pass of a route through a condition. Distances are road distances from the start of the route. */
 export interface RouteCondition {
@@ -46,6 +49,8 @@ interface RouteConditionOptions {
   vehicle?: Vehicle | null;
   /** Tests every leg on `departureDate`. */
   ignoresNights?: boolean;
+  /** The segments without a `trackId` were not routed on the map, so only their geometry identifies their roads. */
+  isRecorded?: boolean;
 }
 
 type Overlap = Pick<RouteCondition, 'startM' | 'endM'>;
@@ -58,14 +63,23 @@ class SegmentLine {
     readonly segment: RouteSegment,
     readonly startM: number,
     readonly positions: Position[],
+    readonly isRecorded: boolean,
   ) {}
 
-  listSteps(bbox: Bbox, paddingM: number): LineStep[] {
-    const { list, index } = (this.steps ??= {
+  private getSteps(): { list: LineStep[]; index: Flatbush } {
+    return (this.steps ??= {
       list: listLineSteps(this.positions, this.segment.distanceM),
       index: indexLineSteps(this.positions),
     });
+  }
+
+  listSteps(bbox: Bbox, paddingM: number): LineStep[] {
+    const { list, index } = this.getSteps();
     return index.search(...padBbox(bbox, paddingM)).map((step) => list[step]!);
+  }
+
+  isNear(bbox: Bbox): boolean {
+    return this.getSteps().index.collides(...padBbox(bbox, SEARCH_PADDING_M));
   }
 
   isOnTracks(trackIds: readonly string[] | undefined): boolean {
@@ -80,12 +94,17 @@ interface RouteIndex {
 
 const routeIndexes = new WeakMap<Route['segments'], RouteIndex>();
 
-function indexRoute(route: Route): RouteIndex {
+function indexRoute(route: Route, isRecorded: boolean): RouteIndex {
   const lines: SegmentLine[] = [];
   const linesByTrack: RouteIndex['linesByTrack'] = new Map();
   let startM = 0;
   for (const segment of route.segments) {
-    const line = new SegmentLine(segment, startM, sliceGeometry(route, segment));
+    const line = new SegmentLine(
+      segment,
+      startM,
+      sliceGeometry(route, segment),
+      isRecorded && !segment.trackId,
+    );
     startM += segment.distanceM;
     if (line.positions.length < 2) continue;
     lines.push(line);
@@ -95,12 +114,18 @@ function indexRoute(route: Route): RouteIndex {
   const index = new Flatbush(lines.length);
   for (const { positions } of lines) index.add(...padBbox(computeBbox(positions)!, SEARCH_PADDING_M));
   index.finish();
-  return { linesByTrack, listLinesNear: (bbox) => index.search(...bbox).map((line) => lines[line]!) };
+  // A recorded track is one segment, whose bounding box can hold most conditions.
+  const listLinesNear = (bbox: Bbox): SegmentLine[] =>
+    index
+      .search(...bbox)
+      .map((line) => lines[line]!)
+      .filter((line) => !line.isRecorded || line.isNear(bbox));
+  return { linesByTrack, listLinesNear };
 }
 
 /** A route that ends or turns off just short of the point does not pass it. */
 function listPointOverlaps(line: SegmentLine, extent: RestrictionExtent & { kind: 'point' }): Overlap[] {
-  const { position, radiusM } = extent;
+  const { position, radiusM = line.isRecorded ? RECORDED_TOLERANCE_M : undefined } = extent;
   const { pointM, exactPointM } = MATCH_TOLERANCES;
   const toleranceM = radiusM ?? (line.isOnTracks(extent.trackIds) ? pointM : exactPointM);
   return line.listSteps([...position, ...position], toleranceM).flatMap(({ from, to, startM, lengthM }) => {
@@ -119,7 +144,8 @@ function listSectionOverlaps(
   { trackIds, isDirected }: RestrictionExtent & { kind: 'section' },
 ): Overlap[] {
   const isKnownTrack = line.isOnTracks(trackIds);
-  const toleranceM = isKnownTrack ? MATCH_TOLERANCES.interiorM : MATCH_TOLERANCES.exactLineM;
+  const foreignToleranceM = line.isRecorded ? RECORDED_TOLERANCE_M : MATCH_TOLERANCES.exactLineM;
+  const toleranceM = isKnownTrack ? MATCH_TOLERANCES.interiorM : foreignToleranceM;
   const overlaps = section.slice(1).flatMap((end, index) => {
     const start = section[index]!;
     return line.listSteps(computeBbox([start, end])!, toleranceM).flatMap(({ from, to, startM, lengthM }) => {
@@ -141,11 +167,21 @@ function listSectionOverlaps(
   return overlaps.reduce((sum, { startM, endM }) => sum + endM - startM, 0) >= minOverlapM ? overlaps : [];
 }
 
+/** A whole-track condition as geometry. A report that awaits moderation has only its position. */
+function toTrackGeometry(condition: RoadCondition): RestrictionExtent {
+  const { polylines, trackIds } = condition;
+  return polylines.length > 0
+    ? { kind: 'section', lines: decodeTrackLines(condition), trackIds }
+    : { kind: 'point', position: toPosition(condition) };
+}
+
 /** Distances are from the start of the segment. */
-function listOverlaps(line: SegmentLine, extent: RestrictionExtent): Overlap[] {
+function listOverlaps(line: SegmentLine, extent: RestrictionExtent, condition: RoadCondition): Overlap[] {
   switch (extent.kind) {
     case 'track':
-      return [{ startM: 0, endM: line.segment.distanceM }];
+      return line.isRecorded
+        ? listOverlaps(line, toTrackGeometry(condition), condition)
+        : [{ startM: 0, endM: line.segment.distanceM }];
     case 'section':
       return extent.lines.flatMap((section) => listSectionOverlaps(line, section, extent));
     case 'point':
@@ -174,18 +210,21 @@ function mergePasses(overlaps: RouteCondition[]): RouteCondition[] {
 export function listRouteConditions(
   { stops, route }: Pick<Plan, 'stops' | 'route'>,
   conditions: readonly RoadCondition[],
-  { nowMs, departureDate, vehicle, ignoresNights }: RouteConditionOptions,
+  { nowMs, departureDate, vehicle, ignoresNights, isRecorded = false }: RouteConditionOptions,
 ): RouteCondition[] {
   if (!route || conditions.length === 0) return [];
-  const routeIndex = routeIndexes.get(route.segments) ?? indexRoute(route);
+  const routeIndex = routeIndexes.get(route.segments) ?? indexRoute(route, isRecorded);
   routeIndexes.set(route.segments, routeIndex);
   const periods = listLegDates({ stops, departureDate }, nowMs).map((date) => getDrivingPeriod(date, nowMs));
 
+  function listCandidateLines({ extent, trackIds, bbox }: RoadCondition): SegmentLine[] {
+    if (extent !== 'track') return routeIndex.listLinesNear(bbox);
+    const recordedLines = isRecorded ? routeIndex.listLinesNear(bbox).filter((line) => line.isRecorded) : [];
+    return trackIds.flatMap((trackId) => routeIndex.linesByTrack.get(trackId) ?? []).concat(recordedLines);
+  }
+
   function listPasses(condition: RoadCondition): RouteCondition[] {
-    const lines =
-      condition.extent === 'track'
-        ? condition.trackIds.flatMap((trackId) => routeIndex.linesByTrack.get(trackId) ?? [])
-        : routeIndex.listLinesNear(condition.bbox);
+    const lines = listCandidateLines(condition);
     if (lines.length === 0) return [];
     const passes: RouteCondition[] = [];
     for (const restriction of toRoadRestrictions(condition)) {
@@ -194,7 +233,7 @@ export function listRouteConditions(
         const { legIndex } = line.segment;
         const period = periods[ignoresNights ? 0 : legIndex];
         if (!period || !overlapsPeriod(condition, period)) continue;
-        for (const overlap of listOverlaps(line, restriction.extent)) {
+        for (const overlap of listOverlaps(line, restriction.extent, condition)) {
           const [startM, endM] = [line.startM + overlap.startM, line.startM + overlap.endM];
           passes.push({
             condition,

@@ -23,7 +23,7 @@ export function useCourseHazards(route: ActiveRoute | null): CourseHazard[] {
     () => (course ? { stops: course.stops, route: toCourseRoute(course), departureDate: null } : null),
     [course],
   );
-  const passes = useRouteConditions(plan, { isDriving: true });
+  const passes = useRouteConditions(plan, { isDriving: true, isRecorded: course?.isRecorded });
   const oneWayHazards = useOneWayHazards();
   return useMemo(() => {
     if (!route || !plan) return [];

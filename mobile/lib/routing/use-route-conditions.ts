@@ -21,10 +21,15 @@ type DatedPlan = Pick<Plan, 'stops' | 'route' | 'departureDate'>;
 interface Options {
   /** Tests every leg against today. */
   isDriving?: boolean;
+  /** The route is a recorded track. */
+  isRecorded?: boolean;
 }
 
 /** The conditions along `plan` for the traveller's vehicle, in travel order. */
-export function useRouteConditions(plan: DatedPlan | null, { isDriving }: Options = {}): RouteCondition[] {
+export function useRouteConditions(
+  plan: DatedPlan | null,
+  { isDriving, isRecorded }: Options = {},
+): RouteCondition[] {
   const conditions = useConditions();
   const { capability, towing, weightKg } = useProfile().profile;
   const nowMs = useClock(CLOCK_INTERVAL_MS);
@@ -37,9 +42,10 @@ export function useRouteConditions(plan: DatedPlan | null, { isDriving }: Option
       departureDate: isDriving ? null : schedule.departureDate,
       vehicle: { capability, towing, weightKg },
       ignoresNights: isDriving,
+      isRecorded,
     };
     return listRouteConditions({ stops: schedule.stops, route }, conditions, options);
-  }, [stops, route, conditions, nowMs, departureDate, capability, towing, weightKg, isDriving]);
+  }, [stops, route, conditions, nowMs, departureDate, capability, towing, weightKg, isDriving, isRecorded]);
 }
 
 /** What closes `plan` to the traveller's vehicle, other than the closures that it knowingly goes through. */
