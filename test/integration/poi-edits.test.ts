@@ -189,7 +189,7 @@ test('a closed fuel stop leaves route services and an added one joins them, also
   expect(await listFuelStations(runtime.database)).toMatchObject([{ name: 'Station Bowser' }]);
   const devicePois = await listServicePois(runtime.database, listCellsInBbox(BBOX));
   expect(listFuelNames(devicePois.flatMap(toServicePois))).toEqual(['Station Bowser']);
-  expect(await listSavedFuel()).toEqual([]);
+  expect(await listSavedFuel()).toEqual(['Station Bowser']);
 
   expect(await searchBothSides('diesel')).toEqual(['Station Bowser']);
   expect((await requestSearch(server, { q: 'gap roadhouse' })).pois).toMatchObject([{ isClosed: true }]);

@@ -156,7 +156,9 @@ export const serviceCategorySchema = poiCategorySchema.extract([
   'caravan_park',
 ]);
 
-/** A POI near the route. It appears once each time the route passes it. */
+export const SERVICE_RADIUS_M = 5000;
+
+/** A POI within SERVICE_RADIUS_M of the route. It appears once each time the route passes it. */
 const routeServiceSchema = latLonSchema.extend({
   poiId: poiIdSchema,
   name: textSchema,

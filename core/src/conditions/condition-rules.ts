@@ -83,8 +83,12 @@ export function listTrackConditions(
     );
 }
 
+export function listEmptyStations(conditions: readonly RoadCondition[]): RoadCondition[] {
+  return conditions.filter(({ extent, effect }) => extent === 'station' && effect !== 'open');
+}
+
 /** `services` without the fuel of `stations`, which are reported to have none. */
-export function omitEmptyStations<Service extends LatLon & { poiId: string; category: string }>(
+export function omitEmptyStations<Service extends LatLon & { poiId?: string; category: string }>(
   services: readonly Service[],
   stations: readonly Pick<RoadCondition, 'poiId' | 'lat' | 'lon'>[],
 ): Service[] {

@@ -18,6 +18,8 @@ export interface PoiRecord {
   edits: PublicPoiEdit[];
 }
 
+/** Of the id of a POI that a traveller added. */
+export const ADDED_POI_PREFIX = 'u';
 const MAX_MOVE_DISTANCE_M = 5_000;
 
 export const POI_FIELD_LABELS: Record<keyof PoiChanges, string> = {
@@ -33,11 +35,11 @@ export const POI_FIELD_LABELS: Record<keyof PoiChanges, string> = {
 export const POI_FIELDS = Object.keys(POI_FIELD_LABELS) as (keyof PoiChanges)[];
 
 export function getAddedPoiId(editId: string): string {
-  return `u${editId.toLowerCase()}`;
+  return ADDED_POI_PREFIX + editId.toLowerCase();
 }
 
 export function isAddedPoi(poiId: string): boolean {
-  return poiId.startsWith('u');
+  return poiId.startsWith(ADDED_POI_PREFIX);
 }
 
 /** The message for a position that a POI cannot take. `current` is null for a new POI. */

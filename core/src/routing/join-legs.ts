@@ -1,11 +1,15 @@
 import type { Position } from '../api/common';
 import { type RouteWarning, WARNING_CODES, type WarningCode } from '../api/route-warnings';
-import type { Route, RouteLeg, RouteSegment, RouteService } from '../api/routing';
+import {
+  type Route,
+  type RouteLeg,
+  type RouteSegment,
+  type RouteService,
+  SERVICE_RADIUS_M,
+} from '../api/routing';
 import { measureDistanceM, toLatLon } from '../geo/distance';
 import { sumDistanceM, sumUnratedM } from './segments';
 
-/** Two legs each list a service that is within the search radius of the stop between them. */
-const DUPLICATE_SERVICE_RADIUS_M = 5000;
 const OFFSET_TOLERANCE_M = 100;
 const MAX_ELEVATION_INTERVAL_COUNT = 300;
 
@@ -62,16 +66,17 @@ function sliceServices({ route, legs, startM, endM, distanceOffsetM }: LegRun): 
     : services.map((service) => ({ ...service, routeDistanceM: service.routeDistanceM + distanceOffsetM }));
 }
 
+/** Two legs each list a service that is within SERVICE_RADIUS_M of the stop between them. */
 function joinServices(runs: readonly LegRun[]): RouteService[] {
   let joined: RouteService[] = [];
   for (const run of runs) {
     const services = sliceServices(run);
     const isNearBoundary = ({ routeDistanceM }: RouteService): boolean =>
-      Math.abs(routeDistanceM - run.startM - run.distanceOffsetM) <= 2 * DUPLICATE_SERVICE_RADIUS_M;
+      Math.abs(routeDistanceM - run.startM - run.distanceOffsetM) <= 2 * SERVICE_RADIUS_M;
     const stop = toLatLon(run.route.geometry.coordinates[run.legs[0]!.startIndex]!);
     const earlierServices = joined.slice(joined.findLastIndex((service) => !isNearBoundary(service)) + 1);
     for (const later of services.filter(isNearBoundary)) {
-      if (measureDistanceM(stop, later) > DUPLICATE_SERVICE_RADIUS_M) continue;
+      if (measureDistanceM(stop, later) > SERVICE_RADIUS_M) continue;
       const index = earlierServices.findLastIndex(
         ({ poiId, category }) => poiId === later.poiId && category === later.category,
       );

@@ -1,4 +1,5 @@
 import type { LatLon } from '@saltbush/core/api/common';
+import { listEmptyStations, omitEmptyStations } from '@saltbush/core/conditions/condition-rules';
 import { type Course, type CourseSpan, getCoursePoint, reverseCourse } from '@saltbush/core/following/course';
 import { getCourseIndex, locateServices } from '@saltbush/core/following/course-index';
 import { createPlanCourse, createTrackCourse } from '@saltbush/core/following/create-course';
@@ -7,13 +8,16 @@ import { spliceCourse } from '@saltbush/core/following/splice-course';
 import { decodePlan, encodePlan, isSamePlace, type Plan } from '@saltbush/core/routing/plan';
 import { startTimeSlice } from '@saltbush/core/scheduling/time-slice';
 import { decodeTrackLines } from '@saltbush/core/tracks/track-geometry';
+import { listConditions } from '../conditions/reports';
 import type { SqlExecutor } from '../database/database';
 import { readProfile } from '../profile/repository';
-import { readTripPlan } from '../routing/plan-repository';
+import { readTripPlan, SERVICE_TABLE_NAMES, updatePlanServices } from '../routing/plan-repository';
 import { listFuelStations } from '../search/offline-index';
 import type { FollowSource, StoredChange } from './session';
 
 const FUEL_RADIUS_M = 3_000;
+/** A change to one of these can change a course's services, and nothing else of it. */
+export const COURSE_SERVICE_TABLE_NAMES = ['profiles', ...SERVICE_TABLE_NAMES];
 
 export interface ActiveRoute {
   /** In the direction of travel, with `changes` applied. */
@@ -34,18 +38,25 @@ async function readSourceCourse(
     if (slice.isExpired()) await slice.yieldToEventLoop();
     return { course: await createTrackCourse(lines, source.secondsPerMetre), plan: null };
   }
-  const plan = source.kind === 'plan' ? await readTripPlan(executor, source.tripId) : decodePlan(source.plan);
+  const plan = await (source.kind === 'plan'
+    ? readTripPlan(executor, source.tripId)
+    : updatePlanServices(executor, decodePlan(source.plan)));
   if (slice.isExpired()) await slice.yieldToEventLoop();
   return plan && { course: await createPlanCourse(plan, (await readProfile(executor)).fuelType), plan };
 }
 
 /** For a track or an unrouted plan, which carry no services of their own. */
 async function addDownloadedFuel(executor: SqlExecutor, course: Course): Promise<Course> {
-  const stations = (await listFuelStations(executor)).map((station) => ({
+  const { fuelType } = await readProfile(executor);
+  const stations = (await listFuelStations(executor, fuelType === 'diesel')).map((station) => ({
     ...station,
     category: 'fuel' as const,
   }));
-  return { ...course, services: locateServices(course, stations, FUEL_RADIUS_M) };
+  const services = locateServices(course, stations, FUEL_RADIUS_M);
+  return {
+    ...course,
+    services: omitEmptyStations(services, listEmptyStations(await listConditions(executor))),
+  };
 }
 
 function getEndPoints(course: Course, { startM, endM }: CourseSpan): [LatLon, LatLon] {
@@ -100,7 +111,8 @@ export async function readActiveRoute(
     const { span, plan, endPoints } = change;
     await orientCourse(change.isReversed);
     if (!getEndPoints(course, span).every((point, index) => isSamePlace(point, endPoints[index]))) break;
-    ({ course } = await applyChange(executor, course, { span, plan: plan && decodePlan(plan) }));
+    const currentPlan = plan && (await updatePlanServices(executor, decodePlan(plan)));
+    ({ course } = await applyChange(executor, course, { span, plan: currentPlan }));
     changes.push(change);
   }
   await orientCourse(isReversed);

@@ -17,6 +17,7 @@ import {
 } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { queueHazardReport } from '../conditions/reports';
+import { readProfile } from '../profile/repository';
 import { useRuntime } from '../runtime/context';
 import type { Runtime } from '../runtime/runtime';
 import { findCampsNear, findPoisNear } from '../search/find-camps';
@@ -100,6 +101,7 @@ async function findServicesNear(
   campPoints: LatLon[],
   servicePoints: LatLon[],
 ): Promise<ServiceLocation[]> {
+  const needsDiesel = (await readProfile(runtime.database)).fuelType === 'diesel';
   const searches = [
     ...campPoints.map((point) => findCampsNear(runtime, point)),
     ...servicePoints.flatMap((point) =>
@@ -113,6 +115,7 @@ async function findServicesNear(
   ];
   return (await Promise.all(searches))
     .flat()
+    .filter(({ category, facts }) => !(needsDiesel && category === 'fuel' && facts?.diesel === false))
     .flatMap(({ id, name, lat, lon, isClosed, isUnconfirmed, ...poi }) => {
       const { data: category } = serviceCategorySchema.safeParse(poi.category);
       return category && !isClosed ? { poiId: id, name, lat, lon, category, isUnconfirmed } : [];

@@ -3,7 +3,9 @@ import { createPlanOptions, createStop } from '@saltbush/core/routing/plan';
 import { expect, test } from 'vitest';
 import { z } from 'zod';
 import { createTestDevice } from '../../testing/test-runtime';
+import { queueHazardReport, withdrawReport } from '../conditions/reports';
 import { saveTripPlan } from '../routing/plan-repository';
+import { updateProfile } from '../profile/repository';
 import { installSearchRows } from '../search/offline-index';
 import { readSetting, writeSetting } from '../settings/settings';
 import { createTrip, updateTrip } from '../trips/repository';
@@ -193,6 +195,43 @@ test('takes the fuel stops of an unrouted plan from the downloaded index', async
     name: 'Store',
     distanceM: expect.closeTo(8_000, -1),
   });
+});
+
+test.each([
+  ['a saved plan', () => ({ kind: 'plan', tripId: TRIP_ID })],
+  ['an unsaved plan', (plan) => ({ kind: 'draft', plan })],
+  ['an unrouted plan', (plan) => ({ kind: 'route', plan: { ...plan, route: null } })],
+])('omits a station from %s while it is reported to have no fuel', async (_title, createTarget) => {
+  const { device, database, follower } = await createDeviceWithTrip();
+  const station = { ...getFix(5_000), id: 'n1', name: 'Store' };
+  await installSearchRows(database, 'base', [{ ...station, group: 'pois', kind: 'fuel', prominence: 3 }]);
+  const plan = createRoutedPlan(9_000);
+  plan.route.services = [
+    { ...station, poiId: 'n1', category: 'fuel', town: null, routeDistanceM: 5_000, offsetM: 0 },
+  ];
+  await saveTripPlan(database, TRIP_ID, plan, getTimestamp(1));
+  follower.startWatching();
+  await follower.startFollowing(createTarget(plan), false);
+  const getFuelName = () => moveTo(follower, 1_000).fuelAhead?.name;
+  const { revision } = follower.store.getState();
+  expect(getFuelName()).toBe('Store');
+
+  const report = await queueHazardReport(device.runtime, { point: station, hazard: 'no_fuel', station });
+  await expect.poll(getFuelName).toBeUndefined();
+  await withdrawReport(device.runtime, report);
+  await expect.poll(getFuelName).toBe('Store');
+  expect(follower.store.getState().revision).toBe(revision);
+});
+
+test('omits a downloaded station without diesel once the vehicle is set to diesel', async () => {
+  const { database, follower } = await createDeviceWithTrip();
+  const row = { ...getFix(5_000), id: 'n1', name: 'Store', group: 'pois', kind: 'fuel', prominence: 3 };
+  await installSearchRows(database, 'base', [{ ...row, facts: { diesel: false } }]);
+  follower.startWatching();
+  await follower.startFollowing({ kind: 'route', plan: createPlan(9_000) }, false);
+  expect(moveTo(follower, 1_000).fuelAhead.name).toBe('Store');
+  await updateProfile(database, { fuelType: 'diesel' }, getTimestamp(2));
+  await expect.poll(() => moveTo(follower, 1_000).fuelAhead).toBeNull();
 });
 
 test('resumes a session of release 1.0 on the leg that contains its alongM', async () => {

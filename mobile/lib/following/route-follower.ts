@@ -14,6 +14,7 @@ import { readSetting, writeSetting } from '../settings/settings';
 import {
   type ActiveRoute,
   applyChange,
+  COURSE_SERVICE_TABLE_NAMES,
   readActiveRoute,
   readPlanVersion,
   toStoredChange,
@@ -38,7 +39,7 @@ export interface FollowingState {
   route: ActiveRoute | null;
   /** Null until the first fix. */
   progress: Progress | null;
-  /** Increases whenever `route` is replaced. */
+  /** Increases whenever the line of `route` is replaced. */
   revision: number;
 }
 
@@ -50,7 +51,7 @@ export interface Guidance {
 
 interface RouteFollower {
   store: StoreApi<FollowingState>;
-  /** Loads the stored route, and again whenever its plan or the account changes. */
+  /** Loads the stored route, and again whenever its plan, its services or the account change. */
   startWatching: () => Unsubscribe;
   applyFix: (fix: CourseFix) => void;
   startFollowing: (target: FollowTarget, isReversed: boolean) => Promise<void>;
@@ -84,6 +85,7 @@ function createRouteFollower(runtime: Runtime): RouteFollower {
   let matcher: CourseMatcher | null = null;
   let savedPlan: { tripId: string; version: string | null } | null = null;
   let savedSession = SESSION_SETTING.defaultValue;
+  let isServiceReloadQueued = false;
 
   /** Runs `saveChange` and then loads the route. No progress is saved meanwhile, since it would belong to the old course. */
   function reloadRoute(saveChange?: (state: FollowingState) => Promise<void>): Promise<void> {
@@ -185,12 +187,31 @@ function createRouteFollower(runtime: Runtime): RouteFollower {
       await reloadRoute();
   }
 
+  /** Keeps the line and the matcher, so that guidance and any open dialog are not interrupted. */
+  async function reloadServices(): Promise<void> {
+    if (isServiceReloadQueued || !store.getState().route) return;
+    isServiceReloadQueued = true;
+    await enqueue(async () => {
+      isServiceReloadQueued = false;
+      const { route } = store.getState();
+      const source = await readSetting(database, SOURCE_SETTING);
+      if (!route || !source) return;
+      const { course } = (await readActiveRoute(database, source, route.changes, route.isReversed)) ?? route;
+      // Another length means an edit of the plan, which `reloadChangedPlan` applies.
+      if (course.lengthM !== route.course.lengthM) return;
+      if (JSON.stringify(course.services) === JSON.stringify(route.course.services)) return;
+      store.setState({ route: { ...route, course: { ...route.course, services: course.services } } });
+    });
+  }
+
   function startWatching(): Unsubscribe {
     void reloadRoute().catch(feedback.showError);
     return database.watchChanges((tableNames) => {
       if (tableNames.has('activeAccount')) void reloadRoute().catch(feedback.showError);
       else if (tableNames.has('routePlans') || tableNames.has('trips'))
         void reloadChangedPlan().catch(feedback.showError);
+      if (COURSE_SERVICE_TABLE_NAMES.some((name) => tableNames.has(name)))
+        void reloadServices().catch(feedback.showError);
     });
   }
 
@@ -218,7 +239,7 @@ function createRouteFollower(runtime: Runtime): RouteFollower {
       }),
     takeDetour: (route, change) =>
       updateGuidance((guidance) => {
-        if (guidance.route !== route)
+        if (guidance.route.course.positions !== route.course.positions)
           throw new UserFacingError('The route has changed. Look for a way again.');
         return appendChange(guidance, change, 'Cancel the detour');
       }),

@@ -1,4 +1,5 @@
 import type { LatLon } from '@saltbush/core/api/common';
+import { listEmptyStations, omitEmptyStations } from '@saltbush/core/conditions/condition-rules';
 import {
   isCamp,
   type ItemAhead,
@@ -15,6 +16,7 @@ import { listApplicableFilters } from '@saltbush/core/pois/filters';
 import { CAMP_KINDS } from '@saltbush/core/pois/kinds';
 import type { LocationFix } from '@saltbush/core/recording/fix';
 import { useMemo, useState } from 'react';
+import { useConditions } from '../conditions/queries';
 import { useCurrentLocation } from '../location/use-current-location';
 import { POI_FILTERS_SETTING } from '../search/poi-filters';
 import { useSetting } from '../settings/use-setting';
@@ -80,12 +82,17 @@ function useServicesAhead(): ServicesAhead {
       )
     : listPointsByHeading(origin);
   const {
-    data: found,
+    data: nearby,
     isPending,
     error,
   } = useServicesNear(points, route?.plan?.route ? [] : points.slice(0, SERVICE_POINT_COUNT));
+  const conditions = useConditions();
+  const found = useMemo(
+    () => omitEmptyStations(nearby ?? [], listEmptyStations(conditions ?? [])),
+    [nearby, conditions],
+  );
   const courseServices = useMemo(
-    () => (course ? mergeServices(course, found ?? [], hasCampFilters) : []),
+    () => (course ? mergeServices(course, found, hasCampFilters) : []),
     [course, found, hasCampFilters],
   );
   if (course)
@@ -94,7 +101,7 @@ function useServicesAhead(): ServicesAhead {
       isPending,
       error,
     };
-  return { services: fix ? listServicesByHeading(fix, fix.headingDeg, found ?? []) : [], isPending, error };
+  return { services: fix ? listServicesByHeading(fix, fix.headingDeg, found) : [], isPending, error };
 }
 
 export function useAhead(): ServicesAhead & { nextItems: ItemAhead[] } {

@@ -7,6 +7,7 @@ import type { SearchRow } from '@saltbush/core/api/search';
 import { type CellId, getCellsBbox, getPointCell } from '@saltbush/core/offline/cells';
 import { listChunkIds } from '@saltbush/core/offline/chunk-ids';
 import {
+  ADDED_POI_PREFIX,
   applyPoiEdits,
   listEditMarkers,
   listNearbyServiceIds,
@@ -118,14 +119,23 @@ export async function removePoiRows(executor: SqlExecutor, chunkId: string): Pro
 }
 
 /** Those of `poiIds` that travellers have added or corrected, closed ones included. */
-export async function listEditedPois(
-  executor: SqlExecutor,
-  poiIds: readonly string[],
-): Promise<PoiDetails[]> {
+async function listEditedPois(executor: SqlExecutor, poiIds: readonly string[]): Promise<PoiDetails[]> {
   const records = await listRecords(executor, `${EDITED_IDS_SQL} AND poiId IN (${ID_LIST_SQL})`, [
     JSON.stringify(poiIds),
   ]);
   return records.flatMap((record) => applyPoiEdits(record) ?? []);
+}
+
+/** The POIs that travellers have added, and those of `poiIds` that they have corrected. */
+export async function listAddedOrEditedPois(
+  executor: SqlExecutor,
+  poiIds: readonly string[],
+): Promise<PoiDetails[]> {
+  const addedRows = await executor.selectRows<{ poiId: string }>(
+    `SELECT poiId FROM poiCommunity WHERE poiId >= ? AND poiId < ?`,
+    createPrefixRange(ADDED_POI_PREFIX),
+  );
+  return listEditedPois(executor, [...poiIds, ...addedRows.map(({ poiId }) => poiId)]);
 }
 
 function listEditedRecords(

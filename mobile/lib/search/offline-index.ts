@@ -130,10 +130,15 @@ export function createOfflineIndex(executor: SqlExecutor): SearchIndex {
   };
 }
 
-export function listFuelStations(executor: SqlExecutor): Promise<(LatLon & { name: string })[]> {
+/** With `needsDiesel`, omits the stations that are known not to sell it. */
+export function listFuelStations(
+  executor: SqlExecutor,
+  needsDiesel = false,
+): Promise<(LatLon & { poiId: string; name: string })[]> {
   return executor.selectRows(
-    `SELECT lat, lon, rowJson ->> 'name' AS name FROM searchTokens JOIN searchRows USING (rowKey)
-    WHERE token >= ? AND token < ?`,
-    createPrefixRange(getKindToken('fuel')),
+    `SELECT lat, lon, rowJson ->> 'id' AS poiId, rowJson ->> 'name' AS name
+    FROM searchTokens JOIN searchRows USING (rowKey)
+    WHERE token >= ? AND token < ? AND NOT (? AND rowJson ->> '$.facts.diesel' IS 0)`,
+    [...createPrefixRange(getKindToken('fuel')), Number(needsDiesel)],
   );
 }

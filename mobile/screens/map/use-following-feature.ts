@@ -60,7 +60,7 @@ function useGuidanceNotice(guidance: Guidance | null, obstacles: CourseHazard[])
 /** Feeds fixes to the route follower, and draws the active route. */
 export function useFollowingFeature(_input: MapFeatureInput): MapFeature {
   const { startWatching, applyFix } = getRouteFollower(useRuntime());
-  const { route, progress } = useFollowing();
+  const { route, progress, revision } = useFollowing();
   const { fix } = useCurrentLocation();
   const { closeDialog } = useDrivingDialog();
   const hazards = useCourseHazards(route);
@@ -70,7 +70,7 @@ export function useFollowingFeature(_input: MapFeatureInput): MapFeature {
     if (route && fix) applyFix(fix);
   }, [route, fix, applyFix]);
   // An open dialog holds distances along the previous course.
-  useEffect(() => closeDialog(), [route, closeDialog]);
+  useEffect(() => closeDialog(), [revision, closeDialog]);
   useKeepAwake(route !== null && !progress?.hasArrived);
   const overlays = useCourseOverlays(route?.course, progress);
   const notice = useGuidanceNotice(route && progress && { route, progress }, obstacles);
