@@ -23,7 +23,7 @@ const KINDS_BY_FACT: [fact: keyof PoiFacts, kind: string][] = [
 ];
 
 /** What both databases index a row by. */
-interface IndexKeys {
+export interface IndexKeys {
   tokens: string[];
   cell: number;
 }

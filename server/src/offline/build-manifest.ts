@@ -1,7 +1,7 @@
 import type { StorageContext } from '../context';
 import type { MapVersion } from '../map-data/versions';
 import { insertBaseManifest } from './base-manifest';
-import { createNamedAreaTable } from './named-areas';
+import { createNamedAreaTable } from './manifest-tables';
 import { insertRoadManifest } from './road-chunks';
 import { insertTerrainManifest } from './terrain-manifest';
 

@@ -4,7 +4,7 @@ import type { Readable } from 'node:stream';
 import type { ManifestEntry } from '@saltbush/core/api/offline';
 import type { FastifyBaseLogger } from 'fastify';
 import pLimit from 'p-limit';
-import { writeFileAtomically } from '../atomic-file';
+import { writeFileAtomically } from '../files';
 import type { StorageContext } from '../context';
 import { readDiskSpace } from '../disk-space';
 import type { MapStorage, MapVersion } from '../map-data/versions';

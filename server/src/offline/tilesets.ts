@@ -4,15 +4,15 @@ import { AUSTRALIA_BBOX, intersectsBbox } from '@saltbush/core/geo/bbox';
 import { RENDERED_TILESETS, type RenderedTilesetId, type ZoomRange } from '@saltbush/core/map-style/tilesets';
 import { getTileBbox, type TileCoordinates } from '@saltbush/core/offline/cells';
 import { BACKBONE_TILESET_ID, getTileChunkId, parseChunkId } from '@saltbush/core/offline/chunk-ids';
-import { sql } from 'kysely';
 import type { StorageContext } from '../context';
 import type { StoredContent } from '../http/stored-content';
-import { getImageryPath, getMapTable, type MapVersion } from '../map-data/versions';
+import { getImageryPath, type MapVersion } from '../map-data/versions';
 import { openProductArchive } from '../products/product-access';
 import { findPaidProduct } from '../products/repository';
 import { openCachedRasterArchive, type RasterArchive } from '../raster/archive';
 import { readCachedTile } from '../tiles/tile-cache';
 import { readArchiveManifest } from './archive-manifest';
+import { listRecordedEntries } from './repository';
 
 /** Australia with its seas and territories: the extent that a device shows at its minimum zoom. */
 const OVERVIEW_BBOX: Bbox = [60, -66, 180, 30];
@@ -44,15 +44,6 @@ function isOffshoreChunk(chunkId: string): boolean {
   );
 }
 
-async function listRecordedEntries(
-  { database }: StorageContext,
-  map: MapVersion,
-  chunkIds: readonly string[],
-): Promise<ManifestEntry[]> {
-  const query = sql<ManifestEntry>`SELECT * FROM ${getMapTable(map, 'chunk_manifest')} WHERE id = ANY (${chunkIds})`;
-  return (await query.execute(database)).rows;
-}
-
 function createRenderedTileset(
   context: StorageContext,
   map: MapVersion,
@@ -63,7 +54,7 @@ function createRenderedTileset(
     bbox: OVERVIEW_BBOX,
     readTile: (tile) => readCachedTile(context, map, tilesetId, tile),
     async listEntries(chunkIds) {
-      const rows = await listRecordedEntries(context, map, chunkIds);
+      const rows = await listRecordedEntries(context.database, map, chunkIds);
       if (tilesetId !== 'base') return rows;
       const recordedIds = new Set(rows.map(({ id }) => id));
       const offshoreIds = chunkIds.filter((id) => !recordedIds.has(id) && isOffshoreChunk(id));
@@ -104,7 +95,8 @@ export async function openTileset(
   }
   // The backbone has no tiles, so its zoom range is empty.
   if (tilesetId === BACKBONE_TILESET_ID) {
-    const listEntries: Tileset['listEntries'] = (chunkIds) => listRecordedEntries(context, map, chunkIds);
+    const listEntries: Tileset['listEntries'] = (chunkIds) =>
+      listRecordedEntries(context.database, map, chunkIds);
     return { minZoom: 1, maxZoom: 0, bbox: OVERVIEW_BBOX, readTile: async () => null, listEntries };
   }
   if (tilesetId !== 'imagery') return createRenderedTileset(context, map, tilesetId as RenderedTilesetId);

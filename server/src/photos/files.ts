@@ -4,7 +4,7 @@ import path from 'node:path';
 import { idSchema } from '@saltbush/core/api/common';
 import { type Photo, type PhotoSize, photoSizeSchema } from '@saltbush/core/api/photos';
 import type { StorageContext } from '../context';
-import { getErrorCode } from '../operator-error';
+import { ignoreMissingFile } from '../files';
 import { explainWriteError } from './storage-limits';
 import { listRemoteKeys } from './repository';
 
@@ -15,14 +15,6 @@ type PhotoKey = Pick<Photo, 'ownerId' | 'remoteKey'>;
 
 function getPhotoDirectory({ config }: StorageContext, ownerId = ''): string {
   return path.join(config.dataDirectory, 'photos', ownerId);
-}
-
-/** Resolves to null when the file is missing, as it is after a concurrent delete. */
-export function ignoreMissingFile<Result>(operation: Promise<Result>): Promise<Result | null> {
-  return operation.catch((error: unknown) => {
-    if (getErrorCode(error) === 'ENOENT') return null;
-    throw error;
-  });
 }
 
 export function getPhotoPath(

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { INCLUDED_PRODUCTS } from '@saltbush/core/api/products';
-import { writeFileAtomically } from '../atomic-file';
+import { writeFileAtomically } from '../files';
 import type { StorageContext } from '../context';
 import { OperatorError } from '../operator-error';
 import { openRasterArchive } from '../raster/archive';

@@ -4,8 +4,8 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import pLimit from 'p-limit';
+import { ignoreMissingFile } from '../files';
 import type { MapStorage } from '../map-data/versions';
-import { getErrorCode } from '../operator-error';
 
 const CONCURRENT_WRITE_COUNT = 4;
 
@@ -23,11 +23,6 @@ function getManifestPath(map: MapStorage): string {
 
 export function getGraphFilePath(map: MapStorage, id: string): string {
   return path.join(map.directory, 'routing', `${id.replaceAll('/', '-')}.graph`);
-}
-
-function ignoreMissingFile(error: unknown): null {
-  if (getErrorCode(error) === 'ENOENT') return null;
-  throw error;
 }
 
 export async function writeGraphFiles(
@@ -55,10 +50,10 @@ export async function writeGraphFiles(
 
 /** Null for a map that release 1.0 imported. */
 export async function listGraphFiles(map: MapStorage): Promise<GraphFileEntry[] | null> {
-  const text = await readFile(getManifestPath(map), 'utf8').catch(ignoreMissingFile);
+  const text = await ignoreMissingFile(readFile(getManifestPath(map), 'utf8'));
   return text === null ? null : (JSON.parse(text) as GraphFileEntry[]);
 }
 
 export function readGraphFile(map: MapStorage, id: string): Promise<Uint8Array | null> {
-  return readFile(getGraphFilePath(map, id)).catch(ignoreMissingFile);
+  return ignoreMissingFile(readFile(getGraphFilePath(map, id)));
 }
