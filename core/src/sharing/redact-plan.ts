@@ -1,12 +1,11 @@
 import type { LatLon, Position } from '../api/common';
-import type { RouteLeg, RouteSegment, RouteStop } from '../api/routing';
+import type { Route, RouteLeg, RouteSegment, RouteStop } from '../api/routing';
 import { measureBearingDeg, offsetPoint, toLatLon } from '../geo/distance';
 import { createStop, type Plan } from '../routing/plan';
-import { sumSegments, sumUnratedM } from '../routing/segments';
+import { sumDistanceM, sumSegments, sumUnratedM } from '../routing/segments';
 import { omitDerivedText } from '../routing/warning-text';
-import { clipRoute } from './clip-route';
+import { type ClippedSegment, clipRoute, createDistanceMapper } from './clip-route';
 import { findContainingZone, findVisibleRanges, type PrivacyZone, ZONE_RADIUS_M } from './privacy-zones';
-import { redactElevationProfile, redactServices } from './redact-route-details';
 import { redactWarnings } from './redact-warnings';
 
 const HIDDEN_STOP_LABEL = 'Private location';
@@ -148,6 +147,31 @@ function clipPlan(plan: Plan, zones: readonly PrivacyZone[]): Plan | null {
       ...(route.unratedM !== undefined && { unratedM: sumUnratedM(segments) }),
     },
   };
+}
+
+function redactServices(
+  route: Route,
+  parts: ClippedSegment[],
+  zones: readonly PrivacyZone[],
+): Route['services'] {
+  const mapDistanceM = createDistanceMapper(parts);
+  const lengthM = sumDistanceM(route.segments);
+  return [...route.services]
+    .sort((first, second) => first.routeDistanceM - second.routeDistanceM)
+    .flatMap((service) => {
+      const routeDistanceM = mapDistanceM(Math.min(lengthM, service.routeDistanceM));
+      return routeDistanceM === null || findContainingZone(zones, service)
+        ? []
+        : { ...service, routeDistanceM };
+    });
+}
+
+/** The samples are spaced afresh, because their original spacing gives the route's whole length. */
+function redactElevationProfile(route: Route, parts: ClippedSegment[]): Route['elevationProfile'] {
+  const mapDistanceM = createDistanceMapper(parts);
+  const samples = route.elevationProfile.filter((sample) => mapDistanceM(sample.distanceM) !== null);
+  const spacingM = sumDistanceM(parts.map((part) => part.segment)) / Math.max(1, samples.length - 1);
+  return samples.map(({ elevationM }, index) => ({ distanceM: Math.round(index * spacingM), elevationM }));
 }
 
 /**

@@ -1,8 +1,7 @@
 import { formatDate } from '@saltbush/core/format/dates';
 import { fitRecordName } from '@saltbush/core/trips/names';
-import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
-import { useCreateTrip, useTrips } from '../../lib/trips/use-trips';
+import { useSelectTrip, useTrips } from '../../lib/trips/use-trips';
 import { Button } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
 import { Column } from '../ui/Layout';
@@ -26,13 +25,8 @@ interface Props {
 /** Chooses an existing trip or creates one. */
 export function TripPickerDialog({ title, defaultName = '', onSelect, onClose }: Props): ReactElement {
   const tripsQuery = useTrips();
-  const { mutateAsync: createTrip } = useCreateTrip();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const { mutate: selectTrip, isPending } = useMutation({
-    mutationFn: async ({ id, name }: { id?: string; name: string }) =>
-      onSelect({ id: id ?? (await createTrip(name)), name }),
-    onSuccess: () => onClose(),
-  });
+  const { mutate: selectTrip, isPending } = useSelectTrip(onSelect, onClose);
   return (
     <TripNameDialog
       title={title}

@@ -146,6 +146,18 @@ export function useCreateTrip(): UseMutationResult<string, Error, string> {
   });
 }
 
+/** Passes a trip to `onSelect`, after creating it when it has no `id`. */
+export function useSelectTrip(
+  onSelect: (trip: { id: string; name: string }) => unknown,
+  onSuccess: () => void,
+): UseMutationResult<unknown, Error, { id?: string; name: string }> {
+  const { mutateAsync: createNamedTrip } = useCreateTrip();
+  return useMutation({
+    mutationFn: async ({ id, name }) => onSelect({ id: id ?? (await createNamedTrip(name)), name }),
+    onSuccess: () => onSuccess(),
+  });
+}
+
 export function useUpdateTrip(tripId: string): UseMutationResult<void, Error, TripChanges> {
   const runtime = useRuntime();
   return useMutation({

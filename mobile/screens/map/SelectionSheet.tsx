@@ -1,8 +1,11 @@
+import type { LatLon } from '@saltbush/core/api/common';
+import { createStop } from '@saltbush/core/routing/plan';
 import type { ReactElement } from 'react';
+import { IconTile } from '../../components/ui/IconTile';
 import type { MapSelection } from '../../lib/map/main-map-store';
 import { ConditionSheet } from './ConditionSheet';
-import { DroppedPinSheet } from './DroppedPinSheet';
 import { LayerSheet } from './LayerSheet';
+import { PointSheet } from './PointSheet';
 import { PoiSheet } from './PoiSheet';
 import { SearchResultSheet } from './SearchResultSheet';
 import { TrackSheet } from './TrackSheet';
@@ -18,6 +21,17 @@ const FEATURE_SHEETS = {
 interface Props {
   selection: MapSelection;
   onClose: () => void;
+}
+
+function DroppedPinSheet({ point, onClose }: { point: LatLon; onClose: () => void }): ReactElement {
+  return (
+    <PointSheet
+      title="Dropped pin"
+      leading={<IconTile icon="location" size={40} />}
+      stop={createStop('point', point)}
+      onClose={onClose}
+    />
+  );
 }
 
 export function SelectionSheet({ selection, onClose }: Props): ReactElement {

@@ -4,10 +4,9 @@ import { createStopFromResult } from '@saltbush/core/search/result-stop';
 import type { ReactElement } from 'react';
 import type { MenuAction } from '../../components/ui/ActionMenu';
 import { requestPosition } from '../../lib/location/request-position';
-import { updateProfile } from '../../lib/profile/repository';
+import { removeHome, saveHome } from '../../lib/profile/home';
 import { useProfile } from '../../lib/profile/use-profile';
 import { useRuntime } from '../../lib/runtime/context';
-import { getTimestamp } from '../../lib/runtime/runtime';
 import { PlacePicker } from '../search/PlacePicker';
 
 interface Props {
@@ -19,23 +18,17 @@ interface Props {
 export function HomePicker({ onSaved, onClose }: Props): ReactElement {
   const runtime = useRuntime();
   const savedHome = useProfile().profile.home;
-  const { showError, showToast } = runtime.feedback;
+  const { showError } = runtime.feedback;
 
-  async function saveHome({ lat, lon, label }: Home): Promise<void> {
+  async function selectHome({ lat, lon, label }: Home): Promise<void> {
     const home = { lat, lon, label };
-    await updateProfile(runtime.database, { home }, getTimestamp(runtime));
-    showToast({ message: 'Home saved', tone: 'success' });
+    await saveHome(runtime, home);
     onSaved?.(home);
   }
 
   async function saveCurrentPosition(): Promise<void> {
     const position = await requestPosition(runtime);
-    if (position) await saveHome(createStop('point', position));
-  }
-
-  async function removeHome(): Promise<void> {
-    await updateProfile(runtime.database, { home: null }, getTimestamp(runtime));
-    showToast({ message: 'Home removed. Its privacy zone stays on.' });
+    if (position) await selectHome(createStop('point', position));
   }
 
   const removeAction: MenuAction = {
@@ -43,7 +36,7 @@ export function HomePicker({ onSaved, onClose }: Props): ReactElement {
     subtitle: savedHome?.label,
     icon: 'trash-outline',
     tone: 'error',
-    onPress: () => void removeHome().catch(showError),
+    onPress: () => void removeHome(runtime).catch(showError),
   };
   return (
     <PlacePicker
@@ -57,7 +50,7 @@ export function HomePicker({ onSaved, onClose }: Props): ReactElement {
         },
         ...(savedHome ? [removeAction] : []),
       ]}
-      onSelect={(result) => void saveHome(createStopFromResult(result)).catch(showError)}
+      onSelect={(result) => void selectHome(createStopFromResult(result)).catch(showError)}
       onClose={onClose}
     />
   );

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { Button, type ButtonProps } from '../../components/ui/Button';
@@ -6,9 +5,9 @@ import { Row } from '../../components/ui/Layout';
 import { confirmUnroutedFollow } from '../../lib/following/confirm-unrouted';
 import { useStartFollowing } from '../../lib/following/use-start-following';
 import type { Planner } from '../../lib/routing/use-planner';
+import { useSavePlan } from '../../lib/routing/use-save-plan';
 import { useRuntime } from '../../lib/runtime/context';
 import { SavePlanDialog } from './SavePlanDialog';
-import { useSavePlan } from './use-save-plan';
 
 export function PlannerFooter({
   planner: { plan, trip, isSaved, isLoading },
@@ -19,7 +18,7 @@ export function PlannerFooter({
   const router = useRouter();
   const startFollowing = useStartFollowing();
   const [isChoosingTrip, setIsChoosingTrip] = useState(false);
-  const { mutate: savePlan, isPending } = useMutation({ mutationFn: useSavePlan(plan) });
+  const { mutate: savePlan, isPending } = useSavePlan(plan);
 
   function getMainAction(): ButtonProps {
     if (!trip)
