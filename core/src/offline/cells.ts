@@ -58,12 +58,19 @@ export function getCellsCenter(cells: readonly CellId[]): LatLon | null {
   return bbox && { lat: (bbox[1] + bbox[3]) / 2, lon: (bbox[0] + bbox[2]) / 2 };
 }
 
+function toTileIndex(worldFraction: number, zoom: number): number {
+  return Math.max(0, Math.min(2 ** zoom - 1, Math.floor(worldFraction * 2 ** zoom)));
+}
+
 export function getTileRange([west, south, east, north]: Bbox, zoom: number): TileRange {
-  const toIndex = (fraction: number): number =>
-    Math.max(0, Math.min(2 ** zoom - 1, Math.floor(fraction * 2 ** zoom)));
   const min = projectToWorld({ lat: Math.min(north, 89), lon: west });
   const max = projectToWorld({ lat: Math.max(south, -89), lon: east });
-  return { minX: toIndex(min.x), minY: toIndex(min.y), maxX: toIndex(max.x), maxY: toIndex(max.y) };
+  return {
+    minX: toTileIndex(min.x, zoom),
+    minY: toTileIndex(min.y, zoom),
+    maxX: toTileIndex(max.x, zoom),
+    maxY: toTileIndex(max.y, zoom),
+  };
 }
 
 export function listCellsInRange({ minX, minY, maxX, maxY }: TileRange): CellId[] {

@@ -1,17 +1,19 @@
-import { deserialize, serialize } from 'node:v8';
+import { serialize } from 'node:v8';
 import type { RouteRequest } from '@saltbush/core/api/routing';
-import { mergeEditedServices, type ServicePoi } from '@saltbush/core/routing/engine/routing-data';
+import { getPointCell } from '@saltbush/core/offline/cells';
+import { type ServicePoi, toServicePois } from '@saltbush/core/routing/engine/routing-data';
 import { LRUCache } from 'lru-cache';
 import { readConditionRevision } from '../conditions/repository';
 import { getConditionSnapshot } from '../conditions/snapshot';
 import type { StorageContext } from '../context';
+import type { Database } from '../database/connection';
 import { HttpError } from '../http/errors';
 import { type MapStorage, requireMapVersion } from '../map-data/versions';
 import { listEditedPois, readEditRevision } from '../pois/edit-repository';
 import { defineWorkerPool } from '../workers/worker-pool';
 import { listGraphFiles } from './graph-files';
 import { listServicePois } from './repository';
-import type { runRouteTask, Snapshot } from './worker';
+import type { EditedServices, MapContent, runRouteTask, ServicesByCell, Snapshot } from './worker';
 
 /** Each thread keeps its own graph files. */
 const MAX_THREAD_COUNT = 4;
@@ -37,14 +39,34 @@ const snapshots = new LRUCache<string, Snapshot, () => Promise<unknown>>({
   },
 });
 
-async function readFileIds(map: MapStorage): Promise<Set<string>> {
+function groupByCell(pois: readonly ServicePoi[]): ServicesByCell {
+  const services: ServicesByCell = new Map();
+  for (const poi of pois) {
+    const cellId = getPointCell(poi);
+    if (!services.has(cellId)) services.set(cellId, []);
+    services.get(cellId)!.push(poi);
+  }
+  return services;
+}
+
+async function readMapContent(database: Database, map: MapStorage): Promise<MapContent> {
   const entries = await listGraphFiles(map);
-  if (entries) return new Set(entries.map((entry) => entry.id));
-  throw new HttpError(
-    503,
-    'routing_unavailable',
-    'This server can’t calculate routes until its map is imported again.',
-  );
+  if (!entries) {
+    throw new HttpError(
+      503,
+      'routing_unavailable',
+      'This server can’t calculate routes until its map is imported again.',
+    );
+  }
+  return {
+    fileIds: new Set(entries.map((entry) => entry.id)),
+    services: groupByCell(await listServicePois(database, map)),
+  };
+}
+
+async function readEditedServices(database: Database, map: MapStorage): Promise<EditedServices> {
+  const pois = await listEditedPois(database, map);
+  return { poiIds: new Set(pois.map(({ id }) => id)), services: groupByCell(pois.flatMap(toServicePois)) };
 }
 
 /** Resolves to a `RouteResponse` as JSON. */
@@ -65,25 +87,19 @@ export async function calculateRoute(
   const published = await getConditionSnapshot(database, map, conditionRevision);
   const getSnapshot = (name: string, readValue: () => Promise<unknown>): Promise<Snapshot> =>
     snapshots.forceFetch(`${map.directory}:${name}`, { context: readValue });
-  const [fileIds, conditions, services] = await Promise.all([
-    getSnapshot('files', () => readFileIds(map)),
+  const [content, conditions, edits] = await Promise.all([
+    getSnapshot('content', () => readMapContent(database, map)),
     getSnapshot(`conditions:${published.revision}`, async () => published.conditions),
-    getSnapshot(`services:${editRevision}`, async () => {
-      const mapped = await getSnapshot('mappedServices', () => listServicePois(database, map));
-      return mergeEditedServices(
-        deserialize(mapped.bytes) as ServicePoi[],
-        await listEditedPois(database, map),
-      );
-    }),
+    getSnapshot(`edits:${editRevision}`, () => readEditedServices(database, map)),
   ]);
   const nowMs = context.getTime().getTime();
   const result = await routingWorkers.runTask('runRouteTask', {
     request,
     nowMs,
     map,
-    fileIds,
+    content,
     conditions,
-    services,
+    edits,
     abortFlag,
   });
   if ('json' in result) return result.json;

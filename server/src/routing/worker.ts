@@ -2,15 +2,19 @@ import { readFile } from 'node:fs/promises';
 import { deserialize } from 'node:v8';
 import type { RoadCondition } from '@saltbush/core/api/conditions';
 import type { RouteRequest } from '@saltbush/core/api/routing';
-import { type CellId, getPointCell } from '@saltbush/core/offline/cells';
+import type { CellId } from '@saltbush/core/offline/cells';
 import { RouteError } from '@saltbush/core/routing/engine/route-error';
 import { createRouter, type Router } from '@saltbush/core/routing/engine/router';
 import type { ServicePoi } from '@saltbush/core/routing/engine/routing-data';
+import { LRUCache } from 'lru-cache';
 import type { MapVersion } from '../map-data/versions';
 import { readElevationProfile } from './elevation-profile';
 import { getGraphFilePath } from './graph-files';
 
 const GRAPH_CACHE_BYTES = 256_000_000;
+/** Just after an import, tasks of the old and the new map version interleave. */
+const OPEN_MAP_COUNT = 2;
+const UNUSED_MAP_TTL_MS = 60_000;
 
 /** A serialised value in shared memory, so that a task carries it without a copy. */
 export interface Snapshot {
@@ -18,13 +22,27 @@ export interface Snapshot {
   bytes: Uint8Array;
 }
 
+export type ServicesByCell = Map<CellId, ServicePoi[]>;
+
+/** What is fixed for one map version. */
+export interface MapContent {
+  fileIds: Set<string>;
+  services: ServicesByCell;
+}
+
+/** The POIs that travellers have added or corrected, whose services replace those of the map. */
+export interface EditedServices {
+  poiIds: Set<string>;
+  services: ServicesByCell;
+}
+
 export interface RouteTask {
   request: RouteRequest;
   nowMs: number;
   map: MapVersion;
-  fileIds: Snapshot;
+  content: Snapshot;
   conditions: Snapshot;
-  services: Snapshot;
+  edits: Snapshot;
   /** Shared memory, whose one element becomes 1 when the client disconnects. */
   abortFlag: Int32Array;
 }
@@ -32,63 +50,70 @@ export interface RouteTask {
 export type RouteTaskResult = { json: string } | { error: Pick<RouteError, 'code' | 'message' | 'details'> };
 
 /** Deserialises a snapshot only when its key differs from that of the previous call. */
-function createSnapshotReader<Value, Result>(
-  convertValue: (value: Value, task: RouteTask) => Result,
-): (snapshot: Snapshot, task: RouteTask) => Result {
-  let cached: { key: string; result: Result } | undefined;
-  return ({ key, bytes }, task) => {
-    if (cached?.key !== key) cached = { key, result: convertValue(deserialize(bytes) as Value, task) };
-    return cached.result;
+function createSnapshotReader<Value>(): (snapshot: Snapshot) => Value {
+  let cached: { key: string; value: Value } | undefined;
+  return ({ key, bytes }) => {
+    if (cached?.key !== key) cached = { key, value: deserialize(bytes) as Value };
+    return cached.value;
   };
 }
 
-const readConditions = createSnapshotReader((conditions: RoadCondition[]) => conditions);
+/** The router of one map version, which reads the snapshots of the latest task on it. */
+interface OpenMap {
+  task: RouteTask;
+  router: Router;
+}
 
-const readServicesByCell = createSnapshotReader((pois: ServicePoi[]) => {
-  const poisByCell = new Map<CellId, ServicePoi[]>();
-  for (const poi of pois) {
-    const cellId = getPointCell(poi);
-    if (!poisByCell.has(cellId)) poisByCell.set(cellId, []);
-    poisByCell.get(cellId)!.push(poi);
-  }
-  return poisByCell;
+function openMap(task: RouteTask): OpenMap {
+  const { map } = task;
+  const content = deserialize(task.content.bytes) as MapContent;
+  const readConditions = createSnapshotReader<RoadCondition[]>();
+  const readEdits = createSnapshotReader<EditedServices>();
+  const opened: OpenMap = {
+    task,
+    router: createRouter(
+      {
+        hasBackbone: true,
+        readGraphFile: async (id) => (content.fileIds.has(id) ? readFile(getGraphFilePath(map, id)) : null),
+        listConditions: async () => readConditions(opened.task.conditions),
+        async listServices(cellIds) {
+          const edits = readEdits(opened.task.edits);
+          const listInCells = ({ services }: MapContent | EditedServices): ServicePoi[] =>
+            ([] as ServicePoi[]).concat(...cellIds.map((cellId) => services.get(cellId) ?? []));
+          return listInCells(content)
+            .filter(({ poiId }) => !edits.poiIds.has(poiId))
+            .concat(listInCells(edits));
+        },
+      },
+      GRAPH_CACHE_BYTES,
+    ),
+  };
+  return opened;
+}
+
+const openMaps = new LRUCache<string, OpenMap>({
+  max: OPEN_MAP_COUNT,
+  ttl: UNUSED_MAP_TTL_MS,
+  allowStale: true,
 });
 
-/** The router of one map version, with the snapshots of the latest task on it. */
-const openMap = createSnapshotReader(
-  (fileIds: Set<string>, firstTask): { task: RouteTask; router: Router } => {
-    const state = {
-      task: firstTask,
-      router: createRouter(
-        {
-          hasBackbone: true,
-          readGraphFile: async (id) =>
-            fileIds.has(id) ? readFile(getGraphFilePath(firstTask.map, id)) : null,
-          listConditions: async (): Promise<RoadCondition[]> =>
-            readConditions(state.task.conditions, state.task),
-          async listServices(cellIds): Promise<ServicePoi[]> {
-            const poisByCell = readServicesByCell(state.task.services, state.task);
-            return cellIds.flatMap((cellId) => poisByCell.get(cellId) ?? []);
-          },
-        },
-        GRAPH_CACHE_BYTES,
-      ),
-    };
-    return state;
-  },
-);
+function getRouter(task: RouteTask): Router {
+  const opened = openMaps.get(task.content.key) ?? openMap(task);
+  opened.task = task;
+  openMaps.set(task.content.key, opened).purgeStale();
+  return opened.router;
+}
 
 /** Returns the route as JSON, which crosses to the main thread many times faster than its coordinate arrays. */
 export async function runRouteTask(task: RouteTask): Promise<RouteTaskResult> {
   const { request, nowMs, map, abortFlag } = task;
-  const { router } = Object.assign(openMap(task.fileIds, task), { task });
   const signal = {
     get aborted() {
       return Atomics.load(abortFlag, 0) === 1;
     },
   };
   try {
-    const route = await router.calculateRoute(request, { nowMs, signal });
+    const route = await getRouter(task).calculateRoute(request, { nowMs, signal });
     const elevationProfile = await readElevationProfile(map, route);
     return { json: JSON.stringify({ ...route, elevationProfile }) };
   } catch (error) {

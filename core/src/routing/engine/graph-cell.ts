@@ -18,6 +18,7 @@ import {
   SIDE_OFFSETS,
   UNITS_PER_DEGREE,
 } from './graph-format';
+import { ShapeReader } from './shape-reader';
 
 /** How far along a border a road may have moved between two map versions: about 200 m. */
 const PORTAL_KEY_TOLERANCE = 200 * PORTAL_ORDINAL_COUNT * 4;
@@ -59,6 +60,7 @@ function roundPosition([lon, lat]: Position): Position {
 /** The roads of one cell, from the cell's own file or from the backbone. */
 export class GraphCell {
   private readonly landmarkCosts: Partial<Record<RouteProfile, Uint16Array>> = {};
+  private shapeReader: ShapeReader | undefined;
 
   constructor(
     readonly file: GraphFile,
@@ -125,8 +127,7 @@ export class GraphCell {
   }
 
   readShape(edge: number): Position[] {
-    const block = Math.floor(edge / BLOCK_EDGE_COUNT);
-    return this.readShapes(block, edge, edge)[0]!;
+    return (this.shapeReader ??= new ShapeReader(this)).readShape(edge);
   }
 
   /** The part of `edge` between two distances from its start, in the order given. */
@@ -184,9 +185,8 @@ export class GraphCell {
     const firstEdge = block * BLOCK_EDGE_COUNT;
     const edgeCount = Math.min(BLOCK_EDGE_COUNT, this.columns.edgeFlags.length - firstEdge);
     const edges = Array.from({ length: edgeCount }, (_value, index) => firstEdge + index).filter(isEligible);
-    const shapes = this.readShapes(block, firstEdge, edges.at(-1) ?? -1);
     return edges.flatMap((edge) => {
-      const shape = shapes[edge - firstEdge]!;
+      const shape = this.readShape(edge);
       let nearest = { fraction: 0, offsetM: Infinity };
       let stepIndex = 0;
       for (let index = 0; index < shape.length - 1; index++) {
@@ -225,26 +225,5 @@ export class GraphCell {
       }
     }
     return nearest;
-  }
-
-  /** Shapes are delta-encoded from the start of their block, so the edges before `firstEdge` are read too. */
-  private readShapes(block: number, firstEdge: number, lastEdge: number): Position[][] {
-    const reader = new PbfReader(this.columns.shapes as Uint8Array);
-    reader.pos = this.columns.blockOffsets[block]!;
-    const shapes: Position[][] = [];
-    let x = this.header.originX;
-    let y = this.header.originY;
-    for (let edge = block * BLOCK_EDGE_COUNT; edge <= lastEdge; edge++) {
-      const prefix = reader.readVarint();
-      const shape: Position[] | null = edge < firstEdge ? null : [];
-      if (prefix & 1) shape?.push([x / UNITS_PER_DEGREE, y / UNITS_PER_DEGREE]);
-      for (let vertexCount = prefix >> 1; vertexCount > 0; vertexCount--) {
-        x += reader.readSVarint();
-        y += reader.readSVarint();
-        shape?.push([x / UNITS_PER_DEGREE, y / UNITS_PER_DEGREE]);
-      }
-      if (shape) shapes.push(shape);
-    }
-    return shapes;
   }
 }

@@ -114,15 +114,6 @@ export function toServicePois(poi: PoiDetails): ServicePoi[] {
     });
 }
 
-/** `mapped` with the services of each of `editedPois` in place of that POI's own. */
-export function mergeEditedServices(
-  mapped: readonly ServicePoi[],
-  editedPois: readonly PoiDetails[],
-): ServicePoi[] {
-  const editedIds = new Set(editedPois.map(({ id }) => id));
-  return [...mapped.filter(({ poiId }) => !editedIds.has(poiId)), ...editedPois.flatMap(toServicePois)];
-}
-
 /** The services of a saved route as `editedPois` now provide them. It adds none. */
 export function updateRouteServices(
   services: readonly RouteService[],

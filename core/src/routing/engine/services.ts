@@ -1,10 +1,10 @@
 import type { Position } from '../../api/common';
 import type { RouteService } from '../../api/routing';
 import { omitEmptyStations } from '../../conditions/condition-rules';
-import { createBboxAround } from '../../geo/bbox';
+import { computeBbox, createBboxAround, padBbox } from '../../geo/bbox';
 import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '../../geo/distance';
 import { indexLineSteps, projectOntoStep } from '../../geo/line-steps';
-import { listCorridorCells } from '../../offline/cells';
+import { type CellId, listCellsInBbox } from '../../offline/cells';
 import { sumDistanceM } from '../segments';
 import type { LegRules } from './leg-rules';
 import type { RouteJob } from './route-job';
@@ -15,6 +15,8 @@ const SERVICE_RADIUS_M = 5000;
 /** The route deviates by at most half of this from the line through samples this far apart. */
 const SAMPLE_SPACING_M = 4000;
 const SAMPLED_RADIUS_M = SERVICE_RADIUS_M + SAMPLE_SPACING_M / 2;
+/** The cells near a route are found from one bounding box for this many steps between samples. */
+const STEPS_PER_BBOX = 4;
 /** Planar distances across the country can be too large by a quarter. */
 const SKIP_FRACTION = 0.75;
 /** Only the nearest POI of a category is kept in each interval, which thins cities and bounds a plan's size. */
@@ -93,6 +95,15 @@ function listPasses(line: MeasuredLine, poi: ServicePoi): ServicePass[] {
   return passes;
 }
 
+function listNearbyCells(samples: readonly Position[]): CellId[] {
+  const cellIds = new Set<CellId>();
+  for (let index = 0; index < samples.length - 1; index += STEPS_PER_BBOX) {
+    const bbox = computeBbox(samples.slice(index, index + STEPS_PER_BBOX + 1))!;
+    for (const cellId of listCellsInBbox(padBbox(bbox, SAMPLED_RADIUS_M))) cellIds.add(cellId);
+  }
+  return [...cellIds];
+}
+
 /** The passes of fuel, water, dump points and camps by one leg. Those of one POI are in travel order. */
 export async function listServicePasses(
   { data, slice }: RouteJob,
@@ -109,9 +120,7 @@ export async function listServicePasses(
   for (let index = 0; index < line.positions.length; index = advanceIndex(line, index, SAMPLE_SPACING_M))
     samples.push(line.positions[index]!);
   const passes: ServicePass[] = [];
-  const cellIds = listCorridorCells([samples], SAMPLED_RADIUS_M);
-  if (slice.isExpired()) await slice.yieldToEventLoop();
-  const pois = await data.listServices(cellIds);
+  const pois = await data.listServices(listNearbyCells(samples));
   if (slice.isExpired()) await slice.yieldToEventLoop();
   const sampleIndex = indexLineSteps(samples);
   for (const poi of omitEmptyStations(pois, rules.listEmptyStations())) {
