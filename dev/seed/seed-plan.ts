@@ -41,7 +41,7 @@ export async function seedPlan(context: StorageContext): Promise<void> {
   const departureDate = formatIsoDate(context.getTime().getTime() + DAYS_UNTIL_DEPARTURE * DAY_MS);
   const options = { ...createPlanOptions(STOPS), departureDate };
   const route = routeSchema.parse(
-    JSON.parse(await calculateRoute(context, options, new AbortController().signal)),
+    JSON.parse(String(await calculateRoute(context, options, new AbortController().signal))),
   );
   const plan = encodePlan({ ...options, route: { ...route, warnings: route.warnings.map(omitDerivedText) } });
   const record = { id, createdAt, updatedAt: createdAt, deleted: false, baseRevision: null };

@@ -74,7 +74,7 @@ export async function seedTrips(context: StorageContext, sampleHeight: HeightSam
       { stops: [...stops], profile: 'onroad' },
       new AbortController().signal,
     );
-    const positions: Position[] = JSON.parse(routeJson).geometry.coordinates;
+    const positions: Position[] = JSON.parse(String(routeJson)).geometry.coordinates;
     return positions
       .map(toLatLon)
       .map((point) => ({ ...toUntimedSample(point), altM: sampleHeight(point.lon, point.lat) }));

@@ -127,9 +127,13 @@ function listStopDistancesM(legs: readonly DrivenLeg[]): number[] {
 /** An avoided closure is not on the route, so its position is the start of the leg that goes around it. */
 function listClosureWarnings(legs: readonly DrivenLeg[], passes: readonly Pass[]): Warning[] {
   const stopDistancesM = listStopDistancesM(legs);
-  const ignored = passes.flatMap(({ stretch: { ignoredClosure }, startM }): Warning | [] =>
-    ignoredClosure ? { ...ignoredClosure, code: 'closure_ignored', routeDistanceM: startM } : [],
-  );
+  const ignored = passes
+    .filter(({ stretch }) => stretch.ignoredClosure)
+    .map(({ stretch, startM }): Warning => ({
+      ...stretch.ignoredClosure,
+      code: 'closure_ignored',
+      routeDistanceM: startM,
+    }));
   const avoided = legs.flatMap((leg, legIndex) =>
     leg.avoidedClosures.map((closure): Warning => ({
       ...closure,
@@ -159,9 +163,11 @@ function createRoadWarning(code: WarningCode, { stretch, startM }: Pass): Warnin
 }
 
 function listCautionWarnings(passes: readonly Pass[]): Warning[] {
-  const warnings = passes.flatMap((pass) =>
-    pass.stretch.cautions.map((caution) => ({ ...createRoadWarning('caution', pass), ...caution })),
-  );
+  const warnings = passes
+    .filter(({ stretch }) => stretch.cautions.length > 0)
+    .flatMap((pass) =>
+      pass.stretch.cautions.map((caution) => ({ ...createRoadWarning('caution', pass), ...caution })),
+    );
   return deduplicateWarnings(warnings, ({ conditionId, roadName }) => conditionId ?? roadName);
 }
 

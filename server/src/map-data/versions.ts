@@ -1,7 +1,9 @@
 import path from 'node:path';
 import type { MapMetadata } from '@saltbush/core/api/map-data';
-import { type RawBuilder, sql } from 'kysely';
+import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { StorageContext } from '../context';
+import type { Database } from '../database/connection';
+import type { Tables } from '../database/tables';
 import { HttpError } from '../http/errors';
 
 /** Where one import's data lives. Its tables and files are immutable once the version is current. */
@@ -15,6 +17,8 @@ export interface MapVersion extends MapStorage {
   metadata: MapMetadata;
 }
 
+type VersionRow = Pick<MapVersion, 'id' | 'metadata'>;
+
 export function getMapStorage(dataDirectory: string, id: string): MapStorage {
   return { id, schemaName: `map_${id}`, directory: path.join(dataDirectory, 'maps', id) };
 }
@@ -25,19 +29,24 @@ export function getMapTable(map: MapStorage, tableName: string): RawBuilder<unkn
 }
 
 /** Queried per request, so every process sees a new import at once. */
-export async function findMapVersion({ database, config }: StorageContext): Promise<MapVersion | null> {
-  const row = await database
-    .selectFrom('mapVersions')
-    .selectAll()
-    .where('isCurrent', '=', true)
-    .executeTakeFirst();
-  return row ? { ...getMapStorage(config.dataDirectory, row.id), metadata: row.metadata } : null;
+export function selectCurrentVersion(
+  database: Database,
+): SelectQueryBuilder<Tables, 'mapVersions', VersionRow> {
+  return database.selectFrom('mapVersions').select(['id', 'metadata']).where('isCurrent', '=', true);
+}
+
+export function toMapVersion({ config }: StorageContext, row: VersionRow | undefined): MapVersion {
+  if (!row) throw new HttpError(404, 'no_map_data', 'This server has no map data yet.');
+  return { ...getMapStorage(config.dataDirectory, row.id), metadata: row.metadata };
+}
+
+export async function findMapVersion(context: StorageContext): Promise<MapVersion | null> {
+  const row = await selectCurrentVersion(context.database).executeTakeFirst();
+  return row ? toMapVersion(context, row) : null;
 }
 
 export async function requireMapVersion(context: StorageContext): Promise<MapVersion> {
-  const version = await findMapVersion(context);
-  if (!version) throw new HttpError(404, 'no_map_data', 'This server has no map data yet.');
-  return version;
+  return toMapVersion(context, await selectCurrentVersion(context.database).executeTakeFirst());
 }
 
 export function getImageryPath(map: MapStorage): string {

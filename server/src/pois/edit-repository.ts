@@ -22,11 +22,6 @@ export function listEditedPois(database: Database, map: MapStorage): Promise<Poi
   return listPoiDetails(database, map, selectEditedPoiIds(sql.lit(true)));
 }
 
-/** Changes whenever the result of `listEditedPois` can, within one map data version. */
-export async function readEditRevision(database: Database): Promise<number> {
-  return (await database.selectFrom('poiEditRevision').select('revision').executeTakeFirstOrThrow()).revision;
-}
-
 export async function listMarkersInBbox(
   database: Database,
   map: MapStorage,

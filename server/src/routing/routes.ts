@@ -38,8 +38,8 @@ export function registerRoutingRoutes(app: App, context: ServerContext): void {
       pendingCount++;
       try {
         const json = await calculateRoute(context, request.body, controller.signal);
-        // Fastify sends a string with a content type as it is, without the response schema.
-        return (reply as FastifyReply).type('application/json').send(json);
+        // Fastify sends a buffer as it is, without the response schema.
+        return (reply as FastifyReply).type('application/json; charset=utf-8').send(json);
       } finally {
         pendingCount--;
       }

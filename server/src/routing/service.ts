@@ -3,16 +3,15 @@ import type { RouteRequest } from '@saltbush/core/api/routing';
 import { getPointCell } from '@saltbush/core/offline/cells';
 import { type ServicePoi, toServicePois } from '@saltbush/core/routing/engine/routing-data';
 import { LRUCache } from 'lru-cache';
-import { readConditionRevision } from '../conditions/repository';
 import { getConditionSnapshot } from '../conditions/snapshot';
 import type { StorageContext } from '../context';
 import type { Database } from '../database/connection';
 import { HttpError } from '../http/errors';
-import { type MapStorage, requireMapVersion } from '../map-data/versions';
-import { listEditedPois, readEditRevision } from '../pois/edit-repository';
+import type { MapStorage } from '../map-data/versions';
+import { listEditedPois } from '../pois/edit-repository';
 import { defineWorkerPool } from '../workers/worker-pool';
 import { listGraphFiles } from './graph-files';
-import { listServicePois } from './repository';
+import { listServicePois, requireRoutingVersions } from './repository';
 import type { EditedServices, MapContent, runRouteTask, ServicesByCell, Snapshot } from './worker';
 
 /** Each thread keeps its own graph files. */
@@ -74,16 +73,12 @@ export async function calculateRoute(
   context: StorageContext,
   request: RouteRequest,
   signal: AbortSignal,
-): Promise<string> {
+): Promise<Buffer> {
   const { database } = context;
   // Piscina's own cancellation would end the thread, and its cached graph files with it.
   const abortFlag = new Int32Array(new SharedArrayBuffer(Int32Array.BYTES_PER_ELEMENT));
   signal.addEventListener('abort', () => Atomics.store(abortFlag, 0, 1));
-  const [map, editRevision, conditionRevision] = await Promise.all([
-    requireMapVersion(context),
-    readEditRevision(database),
-    readConditionRevision(database),
-  ]);
+  const { map, editRevision, conditionRevision } = await requireRoutingVersions(context);
   const published = await getConditionSnapshot(database, map, conditionRevision);
   const getSnapshot = (name: string, readValue: () => Promise<unknown>): Promise<Snapshot> =>
     snapshots.forceFetch(`${map.directory}:${name}`, { context: readValue });
@@ -102,7 +97,7 @@ export async function calculateRoute(
     edits,
     abortFlag,
   });
-  if ('json' in result) return result.json;
+  if ('json' in result) return Buffer.from(result.json.buffer, result.json.byteOffset, result.json.length);
   const { code, message, details } = result.error;
   throw new HttpError(code === 'request_cancelled' ? 499 : 422, code, message, details);
 }

@@ -47,7 +47,8 @@ export interface RouteTask {
   abortFlag: Int32Array;
 }
 
-export type RouteTaskResult = { json: string } | { error: Pick<RouteError, 'code' | 'message' | 'details'> };
+export type RouteTaskResult =
+  { json: Uint8Array } | { error: Pick<RouteError, 'code' | 'message' | 'details'> };
 
 /** Deserialises a snapshot only when its key differs from that of the previous call. */
 function createSnapshotReader<Value>(): (snapshot: Snapshot) => Value {
@@ -104,7 +105,7 @@ function getRouter(task: RouteTask): Router {
   return opened.router;
 }
 
-/** Returns the route as JSON, which crosses to the main thread many times faster than its coordinate arrays. */
+/** Returns the route as UTF-8 JSON, which crosses to the main thread many times faster than its coordinate arrays. */
 export async function runRouteTask(task: RouteTask): Promise<RouteTaskResult> {
   const { request, nowMs, map, abortFlag } = task;
   const signal = {
@@ -115,7 +116,7 @@ export async function runRouteTask(task: RouteTask): Promise<RouteTaskResult> {
   try {
     const route = await getRouter(task).calculateRoute(request, { nowMs, signal });
     const elevationProfile = await readElevationProfile(map, route);
-    return { json: JSON.stringify({ ...route, elevationProfile }) };
+    return { json: Buffer.from(JSON.stringify({ ...route, elevationProfile })) };
   } catch (error) {
     if (!(error instanceof RouteError)) throw error;
     return { error: { code: error.code, message: error.message, details: error.details } };

@@ -10,9 +10,18 @@ import type { RoutedLeg } from './route-leg';
 import { mergeServicePasses } from './services';
 import type { Stretch } from './stretches';
 
-const SEGMENT_KEYS = ['trackId', 'name', 'surface', 'isSurfaceInferred', 'isFerry', 'difficulty'] as const;
-
 type Segment = RouteResponse['segments'][number];
+
+function continuesSegment(segment: Segment, stretch: Stretch): boolean {
+  return (
+    segment.trackId === stretch.trackId &&
+    segment.name === stretch.name &&
+    segment.surface === stretch.surface &&
+    segment.isSurfaceInferred === stretch.isSurfaceInferred &&
+    segment.isFerry === stretch.isFerry &&
+    segment.difficulty === stretch.difficulty
+  );
+}
 
 /** Appends the line of `stretches` to `coordinates`, which ends at their start. */
 function appendSegments(coordinates: Position[], legIndex: number, stretches: readonly Stretch[]): Segment[] {
@@ -21,7 +30,7 @@ function appendSegments(coordinates: Position[], legIndex: number, stretches: re
   for (const stretch of stretches) {
     const { name, trackId, surface, isSurfaceInferred, isFerry, difficulty, positions, wayId } = stretch;
     const startIndex = coordinates.length - 1;
-    if (!segment || SEGMENT_KEYS.some((key) => segment?.[key] !== stretch[key])) {
+    if (!segment || !continuesSegment(segment, stretch)) {
       segment = {
         legIndex,
         name,

@@ -109,6 +109,7 @@ export class LegRules {
 
   /** The conditions among `matches` that let the vehicle through. */
   listCautions(traversal: Traversal, matches: readonly RestrictionMatch[]): ConditionParameters[] {
+    if (matches.length === 0) return [];
     return matches.flatMap(({ restriction }) => {
       const { effect, note, isNearby } = restriction;
       if (effect === 'open' || effect === 'avoided' || this.isBlocking(restriction)) return [];

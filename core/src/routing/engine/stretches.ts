@@ -53,8 +53,7 @@ export async function splitPath(
 function createStretch(piece: PathPiece, rules: LegRules, wayId: number, start: Position): Stretch {
   const { cell, edge, matches } = piece;
   const { surface, isSurfaceInferred, difficulty, isFerry, access, hazards, parkName } = cell.getRecord(edge);
-  const restrictions = matches.map((match) => match.restriction);
-  return {
+  const stretch: Stretch = {
     name: cell.getName(edge),
     trackId: cell.getTrackId(edge),
     wayId,
@@ -68,16 +67,17 @@ function createStretch(piece: PathPiece, rules: LegRules, wayId: number, start: 
     positions: [start],
     distanceM: 0,
     durationS: 0,
-    isAvoided: restrictions.some(({ effect }) => effect === 'avoided'),
-    observedOn: restrictions
-      .flatMap(({ effect, isIndirect, observedOn = rules.today }) =>
-        effect === 'avoided' || isIndirect ? [] : observedOn,
-      )
-      .sort()
-      .at(-1),
+    isAvoided: false,
+    observedOn: undefined,
     cautions: rules.listCautions(piece, matches),
     ignoredClosure: rules.findClosure(piece, matches),
   };
+  for (const { restriction } of matches) {
+    const { effect, isIndirect, observedOn = rules.today } = restriction;
+    if (effect === 'avoided') stretch.isAvoided = true;
+    else if (!isIndirect && observedOn > (stretch.observedOn ?? '')) stretch.observedOn = observedOn;
+  }
+  return stretch;
 }
 
 /** The cell's own file has exact shapes and way ids for the edges of `cell`, if it is of the same version. */
