@@ -40,8 +40,10 @@ export function projectOntoStep(
   to: Position,
 ): { fraction: number; offsetM: number } {
   const lonScale = Math.cos(point.lat * RADIANS_PER_DEGREE);
-  const [startX, startY] = [(from[0] - point.lon) * lonScale, from[1] - point.lat];
-  const [deltaX, deltaY] = [(to[0] - from[0]) * lonScale, to[1] - from[1]];
+  const startX = (from[0] - point.lon) * lonScale;
+  const startY = from[1] - point.lat;
+  const deltaX = (to[0] - from[0]) * lonScale;
+  const deltaY = to[1] - from[1];
   const projection = -(startX * deltaX + startY * deltaY) / (deltaX ** 2 + deltaY ** 2 || 1);
   const fraction = Math.max(0, Math.min(1, projection));
   const offsetDeg = Math.sqrt((startX + deltaX * fraction) ** 2 + (startY + deltaY * fraction) ** 2);

@@ -70,12 +70,12 @@ function advanceIndex({ distancesM }: MeasuredLine, index: number, distanceM: nu
 }
 
 /** A line cannot approach a POI faster than it advances, so the vertices that cannot be near enough are skipped. */
-function listPasses(line: MeasuredLine, poi: ServicePoi): ServicePass[] {
+function listPasses(line: MeasuredLine, poi: ServicePoi, startIndex: number, endIndex: number): ServicePass[] {
   const { positions, distancesM } = line;
   const lonScale = Math.cos(poi.lat * RADIANS_PER_DEGREE);
   const passes: ServicePass[] = [];
   let pass: ServicePass | null = null;
-  for (let index = 0; index < positions.length - 1;) {
+  for (let index = startIndex; index < endIndex;) {
     const from = positions[index]!;
     const distanceM =
       Math.sqrt(((from[0] - poi.lon) * lonScale) ** 2 + (from[1] - poi.lat) ** 2) * METRES_PER_DEGREE;
@@ -116,17 +116,20 @@ export async function listServicePasses(
     appendStretch(line, stretch);
     if (slice.isExpired()) await slice.yieldToEventLoop();
   }
-  const samples: Position[] = [];
+  const sampleIndexes: number[] = [];
   for (let index = 0; index < line.positions.length; index = advanceIndex(line, index, SAMPLE_SPACING_M))
-    samples.push(line.positions[index]!);
+    sampleIndexes.push(index);
+  const samples = sampleIndexes.map((index) => line.positions[index]!);
   const passes: ServicePass[] = [];
   const pois = await data.listServices(listNearbyCells(samples));
   if (slice.isExpired()) await slice.yieldToEventLoop();
-  const sampleIndex = indexLineSteps(samples);
+  const stepIndex = indexLineSteps(samples);
   for (const poi of omitEmptyStations(pois, rules.listEmptyStations())) {
     if (slice.isExpired()) await slice.yieldToEventLoop();
-    if (sampleIndex.collides(...createBboxAround(poi, SAMPLED_RADIUS_M)))
-      passes.push(...listPasses(line, poi));
+    const steps = stepIndex.search(...createBboxAround(poi, SAMPLED_RADIUS_M));
+    if (steps.length === 0) continue;
+    const startIndex = sampleIndexes[Math.min(...steps)]!;
+    passes.push(...listPasses(line, poi, startIndex, sampleIndexes[Math.max(...steps) + 1]!));
   }
   return passes;
 }
