@@ -1,4 +1,5 @@
 import type { LatLon } from '../../api/common';
+import type { RouteProfile } from '../../api/routing';
 import { createBboxAround } from '../../geo/bbox';
 import { type CellId, listCellsInBbox } from '../../offline/cells';
 import { createCostEstimate, type Gateway } from './cost-estimate';
@@ -15,6 +16,11 @@ const DETOUR_RADIUS_M = 3000;
 const LOCAL_CORE_ARC_COUNT = 450;
 /** 15 km/h. Slower arcs are not counted, so the local search extends beyond a region of penalised roads. */
 const FAST_COST_PER_M = 0.24;
+/**
+ * Landmark bounds omit turn costs, which are about 3% of a route over minor roads. Making up for that halves an
+ * off-road search; on real pairs it has raised the cost by at most 0.5%. An on-road search gains nothing.
+ */
+const ESTIMATE_WEIGHTS: Record<RouteProfile, number> = { onroad: 1, offroad: 1.03 };
 const STEPS_PER_CLOCK_CHECK = 64;
 const STEPS_PER_BATCH = 128;
 
@@ -127,8 +133,10 @@ class PathSearch {
     const { forward, backward, meeting, query } = this;
     const estimateToEnd = createCostEstimate(await this.listGateways(backward), query.to.position);
     const estimateFromStart = createCostEstimate(await this.listGateways(forward), query.from.position);
+    const scale = ESTIMATE_WEIGHTS[query.rules.profile] / 2;
     const getPotential: Potential = (cell, junction) =>
-      (cell.potentials[junction] ||= (estimateToEnd(cell, junction) - estimateFromStart(cell, junction)) / 2);
+      (cell.potentials[junction] ||=
+        (estimateToEnd(cell, junction) - estimateFromStart(cell, junction)) * scale);
     forward.confineToCore(getPotential);
     backward.confineToCore((cell, junction) => -getPotential(cell, junction));
     while (this.landmarkVersions.size === 1) {

@@ -113,16 +113,3 @@ export function toServicePois(poi: PoiDetails): ServicePoi[] {
       };
     });
 }
-
-/** The services of a saved route as `editedPois` now provide them. It adds none. */
-export function updateRouteServices(
-  services: readonly RouteService[],
-  editedPois: readonly PoiDetails[],
-): RouteService[] {
-  const editedServices = new Map(editedPois.map((poi) => [poi.id, toServicePois(poi)]));
-  return services.flatMap((service) => {
-    const { poiId, category, offsetM, routeDistanceM } = service;
-    const replacements = editedServices.get(poiId)?.filter((edited) => edited.category === category);
-    return replacements?.map((edited) => ({ ...edited, offsetM, routeDistanceM })) ?? service;
-  });
-}

@@ -1,5 +1,5 @@
 import type { Position } from '../../api/common';
-import type { RouteService } from '../../api/routing';
+import { type RouteService, SERVICE_RADIUS_M } from '../../api/routing';
 import { omitEmptyStations } from '../../conditions/condition-rules';
 import { computeBbox, createBboxAround, padBbox } from '../../geo/bbox';
 import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '../../geo/distance';
@@ -11,7 +11,6 @@ import type { RouteJob } from './route-job';
 import type { ServicePoi } from './routing-data';
 import type { Stretch } from './stretches';
 
-const SERVICE_RADIUS_M = 5000;
 /** The route deviates by at most half of this from the line through samples this far apart. */
 const SAMPLE_SPACING_M = 4000;
 const SAMPLED_RADIUS_M = SERVICE_RADIUS_M + SAMPLE_SPACING_M / 2;
@@ -70,7 +69,12 @@ function advanceIndex({ distancesM }: MeasuredLine, index: number, distanceM: nu
 }
 
 /** A line cannot approach a POI faster than it advances, so the vertices that cannot be near enough are skipped. */
-function listPasses(line: MeasuredLine, poi: ServicePoi, startIndex: number, endIndex: number): ServicePass[] {
+function listPasses(
+  line: MeasuredLine,
+  poi: ServicePoi,
+  startIndex: number,
+  endIndex: number,
+): ServicePass[] {
   const { positions, distancesM } = line;
   const lonScale = Math.cos(poi.lat * RADIANS_PER_DEGREE);
   const passes: ServicePass[] = [];
