@@ -2,6 +2,8 @@ import type { RouteLeg, RouteProfile, RouteStop } from '../api/routing';
 import { formatCompassPoint, formatDistance, formatDuration, formatInteger } from '../format/units';
 import { measureDistanceM } from '../geo/distance';
 import { getUnroutedLegs, isSamePlace, type Plan } from './plan';
+import { getStopRole } from './plan-days';
+import { sumDistanceM, sumDrivingTimeS } from './segments';
 
 export const PROFILE_LABELS: Record<RouteProfile, string> = {
   onroad: 'On-road',
@@ -30,9 +32,27 @@ export function describeTotals({
   return `${formatDistance(distanceM)} · ${formatDuration(durationS)} · ${surface}`;
 }
 
-/** One line per leg, in order. */
+/**
+ * One line per leg, in order. A leg that ends at a shaping point gives its position on the route, and its totals
+ * count towards the next stop.
+ */
 export function describeLegs(plan: Pick<Plan, 'stops' | 'route'>): string[] {
-  const lines = plan.route?.legs.map(describeTotals) ?? [];
+  let routeDistanceM = 0;
+  let pendingLegs: RouteLeg[] = [];
+  const lines = (plan.route?.legs ?? []).map((leg, legIndex) => {
+    const end = plan.stops[legIndex + 1];
+    routeDistanceM += leg.distanceM;
+    const legs = leg.isUnrouted ? [] : [...pendingLegs, leg];
+    const isShaping = end && getStopRole(end) === 'shaping' && legIndex + 2 < plan.stops.length;
+    pendingLegs = isShaping ? legs : [];
+    return isShaping
+      ? `At ${formatRouteKilometre(routeDistanceM)}`
+      : describeTotals({
+          distanceM: sumDistanceM(legs),
+          durationS: sumDrivingTimeS(legs),
+          unsealedM: legs.reduce((sum, { unsealedM }) => sum + unsealedM, 0),
+        });
+  });
   for (const { legIndex, distanceM, bearingDeg } of getUnroutedLegs(plan))
     lines[legIndex] =
       `${formatDistance(distanceM)} · ${formatBearing(bearingDeg)} ${formatCompassPoint(bearingDeg)} · unrouted`;

@@ -10,6 +10,7 @@ import { listUnsealedRuns } from './segments';
 import {
   findCheapestInsertionIndex,
   findLegIndexAt,
+  listStopRows,
   moveStop,
   removeStop,
   renameLocationStops,
@@ -57,6 +58,31 @@ const ROUTE = {
   elevationProfile: [],
   unreportedM: 45_000,
 };
+
+describe('consecutive shaping points', () => {
+  const points = [-31.8, -31.6, -31.4].map((lat) => ({
+    ...createStop('place', { lat, lon: 138 }, 'Ridge Track'),
+    isShapingPoint: true,
+  }));
+  const stops = [HOME, ...points, TOWN, CAMP];
+  const listRanges = (expandedPoints) =>
+    listStopRows(stops, expandedPoints).map(({ firstIndex, lastIndex }) => `${firstIndex}-${lastIndex}`);
+
+  test('share one row until they are expanded', () => {
+    expect(listRanges()).toEqual(['0-0', '1-3', '4-4', '5-5']);
+    expect(listRanges(points)).toEqual(['0-0', '1-1', '2-2', '3-3', '4-4', '5-5']);
+  });
+
+  test('add their legs to the totals of the next stop', () => {
+    expect(describeLegs({ stops, route: { ...ROUTE, legs: Array(5).fill(ROUTE.legs[0]) } })).toEqual([
+      'At km 100',
+      'At km 200',
+      'At km 300',
+      '400 km · 6 h · 180 km unsealed',
+      '100 km · 1 h 30 min · 45.0 km unsealed',
+    ]);
+  });
+});
 
 describe('a plan', () => {
   const plan = { ...createPlanOptions([HOME, TOWN, CAMP]), route: ROUTE };

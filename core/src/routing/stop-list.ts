@@ -2,6 +2,7 @@ import type { LatLon } from '../api/common';
 import type { Route, RouteLeg, RouteStop } from '../api/routing';
 import { measureDistanceM } from '../geo/distance';
 import { createStop, isSamePlace } from './plan';
+import { getStopRole } from './plan-days';
 import { findNearestPosition } from './route-position';
 
 /** Within this distance of a route, its roads predict a detour better than straight lines between stops do. */
@@ -12,6 +13,29 @@ const FORMER_HOME_LABEL = 'Former home';
 
 /** The planner's rows: at least two, where null is a start or destination that is not chosen yet. */
 export type StopSlots = (RouteStop | null)[];
+
+/** An inclusive range of stop indexes that is listed as one row. */
+export interface StopRow {
+  firstIndex: number;
+  lastIndex: number;
+}
+
+/** Consecutive shaping points share a row, except those at a position in `expandedPoints`. */
+export function listStopRows(
+  slots: Readonly<StopSlots>,
+  expandedPoints: readonly RouteStop[] = [],
+): StopRow[] {
+  const rows: StopRow[] = [];
+  const isCollapsed = (stop: RouteStop | null | undefined): boolean =>
+    Boolean(
+      stop && getStopRole(stop) === 'shaping' && !expandedPoints.some((point) => isSamePlace(point, stop)),
+    );
+  for (const [index, stop] of slots.entries()) {
+    if (isCollapsed(stop) && isCollapsed(slots[index - 1])) rows.at(-1)!.lastIndex = index;
+    else rows.push({ firstIndex: index, lastIndex: index });
+  }
+  return rows;
+}
 
 /** An `index` of `slots.length` appends. */
 export function replaceStop(slots: StopSlots, index: number, stop: RouteStop | null): StopSlots {

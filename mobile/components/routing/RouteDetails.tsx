@@ -11,7 +11,7 @@ import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
 import { RoadList } from './RoadList';
 import { RouteElevation } from './RouteElevation';
-import { RouteFacts } from './RouteFacts';
+import { FuelRangeNotice, RouteFacts } from './RouteFacts';
 import { RouteWarnings } from './RouteWarnings';
 import { ServiceList } from './ServiceList';
 
@@ -55,6 +55,7 @@ export function RouteDetails({
   return (
     <Column gap="xl">
       <Section title="Before you go">
+        <FuelRangeNotice stops={stops} route={route} />
         <RouteWarnings stops={stops} warnings={route.warnings} onToggleClosure={onToggleClosure} />
         <DogNotice route={route} />
         <RouteFacts stops={stops} route={route} onFocus={onFocus} />

@@ -20,6 +20,19 @@ interface Props {
   onFocus?: (positions: Position[]) => void;
 }
 
+export function FuelRangeNotice({ stops, route }: Pick<Props, 'stops' | 'route'>): ReactElement | null {
+  const { fuelRangeKm, fuelType } = useProfile().profile;
+  const fuelGap = findLongestFuelGap(stops, route, fuelType);
+  return fuelRangeKm !== null && exceedsFuelRange(fuelGap, fuelRangeKm) ? (
+    <Notice
+      tone="error"
+      icon={POI_CATEGORY_ICONS.fuel}
+      title="Beyond your fuel range"
+      message={`You need fuel for ${formatDistance(fuelGap.distanceM)}, and your range is ${formatInteger(fuelRangeKm)} km. Carry more, or change the route.`}
+    />
+  ) : null;
+}
+
 /** The longest gap between fuel stops, where the bitumen ends, and how much of the route is unrated or has no report. */
 export function RouteFacts({ stops, route, onFocus }: Props): ReactElement {
   const { fuelRangeKm, fuelType } = useProfile().profile;
@@ -28,14 +41,6 @@ export function RouteFacts({ stops, route, onFocus }: Props): ReactElement {
   const [unsealedRun, ...laterRuns] = listUnsealedRuns(route.segments);
   return (
     <>
-      {fuelRangeKm !== null && exceedsFuelRange(fuelGap, fuelRangeKm) && (
-        <Notice
-          tone="error"
-          icon={POI_CATEGORY_ICONS.fuel}
-          title="Beyond your fuel range"
-          message={`You need fuel for ${formatDistance(fuelGap.distanceM)}, and your range is ${formatInteger(fuelRangeKm)} km. Carry more, or change the route.`}
-        />
-      )}
       <RowGroup>
         <ListRow
           icon={POI_CATEGORY_ICONS.fuel}

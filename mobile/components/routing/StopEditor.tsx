@@ -1,9 +1,10 @@
-import type { RouteProfile } from '@saltbush/core/api/routing';
+import type { RouteProfile, RouteStop } from '@saltbush/core/api/routing';
 import { createStop, isSamePlace } from '@saltbush/core/routing/plan';
 import { listStopNumbers } from '@saltbush/core/routing/plan-days';
 import {
   findStopIndex,
   insertStop,
+  listStopRows,
   moveStop,
   removeStop,
   reverseStops,
@@ -18,7 +19,7 @@ import { IconButton } from '../ui/IconButton';
 import { Column } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { ReorderableRows } from './ReorderableRows';
-import { getStopTitle, StopDetails } from './StopList';
+import { getStopTitle, ShapingPointsRow, StopDetails } from './StopList';
 import { StopNumber } from './StopNumber';
 import { StopOptions } from './StopOptions';
 
@@ -39,9 +40,11 @@ interface Props {
 export function StopEditor({ stops, planProfile, legDescriptions, onChoose, onChange }: Props): ReactElement {
   const [expandedIndex, setExpandedIndex] = useState<number | null>(null);
   const [chosenPageStart, setChosenPageStart] = useState(0);
+  const [expandedPoints, setExpandedPoints] = useState<RouteStop[]>([]);
+  const rows = listStopRows(stops, expandedPoints);
   const [start, destination] = [stops[0], stops.at(-1)];
   const stopNumbers = listStopNumbers(stops);
-  const pageStarts = [...stops.keys()].filter((index) => index % PAGE_SIZE === 0);
+  const pageStarts = [...rows.keys()].filter((index) => index % PAGE_SIZE === 0);
   const pageStart = Math.min(chosenPageStart, pageStarts.at(-1) ?? 0);
 
   /** The stored stops can be ahead of those on screen, so the stop is looked up again. */
@@ -55,13 +58,27 @@ export function StopEditor({ stops, planProfile, legDescriptions, onChoose, onCh
     });
   }
 
-  function moveRow(fromIndex: number, toIndex: number): void {
+  function moveRow(fromRowIndex: number, toRowIndex: number): void {
+    const fromIndex = rows[fromRowIndex]!.firstIndex;
+    const toIndex = rows[toRowIndex]![toRowIndex < fromRowIndex ? 'firstIndex' : 'lastIndex'];
     editStop(fromIndex, (current, index) => moveStop(current, index, toIndex));
     setExpandedIndex(fromIndex === expandedIndex ? toIndex : null);
-    setChosenPageStart(toIndex - (toIndex % PAGE_SIZE));
+    setChosenPageStart(toRowIndex - (toRowIndex % PAGE_SIZE));
   }
 
-  function renderRow(index: number, handle: ReactElement): ReactElement {
+  function renderRow(rowIndex: number, handle: ReactElement): ReactElement {
+    const { firstIndex: index, lastIndex } = rows[rowIndex]!;
+    if (lastIndex > index) {
+      const points = stops.slice(index, lastIndex + 1).filter((stop) => stop !== null);
+      return (
+        <ShapingPointsRow
+          stops={points}
+          minHeight={ROW_HEIGHT}
+          trailing={<Icon name="chevron-down" size={18} color="textTertiary" />}
+          onPress={() => setExpandedPoints(points)}
+        />
+      );
+    }
     const stop = stops[index] ?? null;
     const isExpanded = stop !== null && index === expandedIndex;
     const isLast = index === stops.length - 1;
@@ -101,7 +118,7 @@ export function StopEditor({ stops, planProfile, legDescriptions, onChoose, onCh
                 updateStop(current, currentIndex, computeChanges(current[currentIndex] ?? stop)),
               )
             }
-            onMove={(offset) => moveRow(index, index + offset)}
+            onMove={(offset) => moveRow(rowIndex, rowIndex + offset)}
             onRemove={() => {
               editStop(index, removeStop);
               setExpandedIndex(null);
@@ -119,7 +136,7 @@ export function StopEditor({ stops, planProfile, legDescriptions, onChoose, onCh
           {pageStarts.map((index) => (
             <Chip
               key={index}
-              label={`From stop ${stopNumbers.slice(index).find(Boolean) ?? index + 1}`}
+              label={`From stop ${stopNumbers.slice(rows[index]!.firstIndex).find(Boolean) ?? index + 1}`}
               isSelected={index === pageStart}
               onPress={() => setChosenPageStart(index)}
             />
@@ -127,7 +144,7 @@ export function StopEditor({ stops, planProfile, legDescriptions, onChoose, onCh
         </HorizontalList>
       )}
       <ReorderableRows
-        indexes={[...stops.keys()].slice(pageStart, pageStart + PAGE_SIZE)}
+        indexes={[...rows.keys()].slice(pageStart, pageStart + PAGE_SIZE)}
         renderRow={renderRow}
         onMove={moveRow}
       />

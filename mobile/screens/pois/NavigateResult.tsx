@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StaleFixNotice } from '../../components/location/StaleFixNotice';
 import { DeviceRouteNotice } from '../../components/routing/DeviceRouteNotice';
-import { RouteFacts } from '../../components/routing/RouteFacts';
+import { FuelRangeNotice, RouteFacts } from '../../components/routing/RouteFacts';
 import { RouteSummary } from '../../components/routing/RouteSummary';
 import { RouteWarnings } from '../../components/routing/RouteWarnings';
 import { Column } from '../../components/ui/Layout';
@@ -70,6 +70,7 @@ export function NavigateResult({
       <DeviceRouteNotice route={plan.route} onRefresh={retry} />
       {plan.route && (
         <Column gap="sm">
+          <FuelRangeNotice stops={plan.stops} route={plan.route} />
           <RouteWarnings stops={plan.stops} warnings={plan.route.warnings} />
           <RouteFacts stops={plan.stops} route={plan.route} />
         </Column>
