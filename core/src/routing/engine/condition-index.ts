@@ -14,7 +14,7 @@ import {
 } from './restriction-index';
 
 interface CellState {
-  /** The conditions of `spatialConditions` near the cell, and near each of its blocks. */
+  /** The conditions of `spatialBySquare` near the cell, and near each of its blocks. */
   nearby?: RoadCondition[];
   nearbyByBlock: Map<number, RoadCondition[]>;
   /** By edge. */
@@ -27,10 +27,18 @@ function filterNearby(conditions: readonly RoadCondition[], bbox: Bbox): RoadCon
   return conditions.filter((condition) => intersectsBbox(condition.bbox, padded));
 }
 
-function addToTrack(byTrack: Map<number, RoadCondition[]>, track: number, condition: RoadCondition): void {
-  const conditions = byTrack.get(track);
+function addToGroup(groups: Map<number, RoadCondition[]>, key: number, condition: RoadCondition): void {
+  const conditions = groups.get(key);
   if (conditions) conditions.push(condition);
-  else byTrack.set(track, [condition]);
+  else groups.set(key, [condition]);
+}
+
+/** A key for each square of one degree that `bbox` touches. */
+function listSquareKeys(bbox: Bbox): number[] {
+  const keys = [];
+  for (let lat = Math.floor(bbox[1]); lat <= bbox[3]; lat++)
+    for (let lon = Math.floor(bbox[0]); lon <= bbox[2]; lon++) keys.push(lat * 360 + lon);
+  return keys;
 }
 
 /** True when it can close a road to some vehicle. */
@@ -46,7 +54,7 @@ export class ConditionIndex implements MatchIndex {
   readonly stations: MatchIndex['stations'] = [];
   private readonly limitingByTrack = new Map<number, RoadCondition[]>();
   private readonly advisoryByTrack = new Map<number, RoadCondition[]>();
-  private readonly spatialConditions: RoadCondition[] = [];
+  private readonly spatialBySquare = new Map<number, RoadCondition[]>();
   private readonly geometries = new Map<RoadCondition, RestrictionGeometry[]>();
   private cellStates = new WeakMap<GraphCell, CellState>();
 
@@ -55,13 +63,13 @@ export class ConditionIndex implements MatchIndex {
       const { extent, trackIds } = condition;
       const byTrack = isLimiting(condition) ? this.limitingByTrack : this.advisoryByTrack;
       for (let index = 0; index < trackIds.length; index++)
-        addToTrack(byTrack, Number(trackIds[index]!.slice(1)), condition);
+        addToGroup(byTrack, Number(trackIds[index]!.slice(1)), condition);
       if (extent === 'station') {
         const { poiId, lat, lon } = condition;
         for (const restriction of toRoadRestrictions(condition))
           this.stations.push({ kind: extent, poiId, lat, lon, restriction });
-      } else if (extent === 'unmatched' || (extent !== 'track' && byTrack === this.limitingByTrack)) {
-        this.spatialConditions.push(condition);
+      } else if (extent === 'unmatched' || (extent !== 'track' && condition.effect !== 'open')) {
+        for (const key of listSquareKeys(condition.bbox)) addToGroup(this.spatialBySquare, key, condition);
       }
     }
   }
@@ -84,7 +92,9 @@ export class ConditionIndex implements MatchIndex {
     if (!limiting && !advisory && nearby.length === 0) return NO_MATCHES;
     const cached = state.pathMatches.get(edge);
     if (cached) return cached;
-    const unlisted = nearby.filter((condition) => !limiting?.includes(condition));
+    const unlisted = nearby.filter(
+      (condition) => !limiting?.includes(condition) && !advisory?.includes(condition),
+    );
     const matches = [
       ...this.listSearchMatches(cell, edge),
       ...this.matchEdge(cell, edge, [...(advisory ?? []), ...unlisted]),
@@ -92,7 +102,7 @@ export class ConditionIndex implements MatchIndex {
     state.pathMatches.set(edge, matches);
     for (const condition of unlisted.filter(isLimiting)) {
       if (!matches.some(({ restriction }) => restriction.conditionId === condition.id)) continue;
-      addToTrack(this.limitingByTrack, track, condition);
+      addToGroup(this.limitingByTrack, track, condition);
       this.cellStates = new WeakMap();
     }
     return matches;
@@ -107,8 +117,13 @@ export class ConditionIndex implements MatchIndex {
     return state;
   }
 
+  private listSpatialConditions(bbox: Bbox): RoadCondition[] {
+    const keys = listSquareKeys(padBbox(bbox, NEARBY_RADIUS_M));
+    return [...new Set(keys.flatMap((key) => filterNearby(this.spatialBySquare.get(key) ?? [], bbox)))];
+  }
+
   private listNearbyConditions(state: CellState, cell: GraphCell, edge: number): RoadCondition[] {
-    state.nearby ??= filterNearby(this.spatialConditions, getCellBbox(cell.header.id));
+    state.nearby ??= this.listSpatialConditions(getCellBbox(cell.header.id));
     if (state.nearby.length === 0) return state.nearby;
     const block = Math.floor(edge / BLOCK_EDGE_COUNT);
     const conditions = state.nearbyByBlock.get(block) ?? filterNearby(state.nearby, cell.getBlockBbox(block));

@@ -219,14 +219,23 @@ test('a traveller’s later "open" does not override an official closure', async
   });
 });
 
+async function routeWithOtherIds() {
+  const conditions = (await listConditions()).map((condition) => ({ ...condition, trackIds: ['w1'] }));
+  const router = createMapRouter(map, { listConditions: async () => conditions });
+  return router.calculateRoute(createRequest('-2,0 22,0'), { nowMs: Date.now() });
+}
+
+test.each(['13,0 15,0', '14,0'])(
+  'a caution at %s warns on a map that has other track ids',
+  async (points) => {
+    await importEvent(points, { effect: 'caution', note: 'Deep water' });
+    expect((await routeWithOtherIds()).warnings).toMatchObject([{ code: 'caution', note: 'Deep water.' }]);
+  },
+);
+
 test.each(['13,0 15,0', '14,0'])(
   'a closure at %s, and one on its detour, apply on a map that has other track ids',
   async (points) => {
-    async function routeWithOtherIds() {
-      const conditions = (await listConditions()).map((condition) => ({ ...condition, trackIds: ['w1'] }));
-      const router = createMapRouter(map, { listConditions: async () => conditions });
-      return router.calculateRoute(createRequest('-2,0 22,0'), { nowMs: Date.now() });
-    }
     await importEvent(points);
     expect(listNames(await routeWithOtherIds())).toContain('Ridge Road');
     await importText(formatCollection([createFeature('13,6 15,6')]), { source: 'Parks' });
