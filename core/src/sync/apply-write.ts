@@ -85,7 +85,7 @@ async function executeWrite(
     listChangedGroups(collection, incoming, base).includes('deleted'),
   );
   const copyId = deriveId(writeId, store.getRevision());
-  const pendingWrite = { ...write, collection, incoming, stored, base, isRestore, copyId };
+  const pendingWrite = Object.assign({}, write, { collection, incoming, stored, base, isRestore, copyId });
   const { record, conflictCopyId = null } = await RESOLVERS[conflictPolicy](context, pendingWrite);
 
   let writeRevision: number;

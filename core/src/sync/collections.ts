@@ -251,8 +251,12 @@ export function mapCollections<Value>(
 }
 
 export function pickFields(record: object, names: readonly string[]): Record<string, unknown> {
-  const entries = names.map((name) => [name, Reflect.get(record, name)]);
-  return Object.fromEntries(entries.filter(([, value]) => value !== undefined));
+  const fields: Record<string, unknown> = {};
+  for (const name of names) {
+    const value: unknown = Reflect.get(record, name);
+    if (value !== undefined) fields[name] = value;
+  }
+  return fields;
 }
 
 /** The fields of `record` that have no column. */

@@ -1,8 +1,8 @@
-import { v5 as createUuidV5 } from 'uuid';
+import { v5 as createUuidV5, parse as parseUuid } from 'uuid';
 import type { StoredRecord } from '../api/sync';
 import { type Collection, DEFINITIONS, pickFields } from './collections';
 
-const ID_NAMESPACE = '7b0c6f0e-5a52-4d0b-9d55-3c1f0a8e64b2';
+const ID_NAMESPACE = parseUuid('7b0c6f0e-5a52-4d0b-9d55-3c1f0a8e64b2');
 
 /** The `editedAt` of a value that the app generated. It loses every conflict, and makes no conflict copy. */
 export const GENERATED_EDIT_TIME = '1970-01-01T00:00:00.000Z';

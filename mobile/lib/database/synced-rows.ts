@@ -50,11 +50,12 @@ export function toRow(tableName: keyof TableFields, record: object): Row {
 
 /** The fields exactly as stored: unknown ones are included, and no default is applied. */
 export function toStoredFields(collection: Collection, row: Row): Record<string, unknown> {
-  const entries = Object.entries(DEFINITIONS[collection].columns).map(([name, type]) => {
-    if (type === 'json') return [name, JSON.parse(String(row[`${name}Json`]))];
-    return [name, type === 'boolean' ? Boolean(row[name]) : row[name]];
-  });
-  return { ...JSON.parse(String(row.extraFieldsJson)), ...Object.fromEntries(entries) };
+  const fields: Record<string, unknown> = JSON.parse(String(row.extraFieldsJson));
+  for (const [name, type] of Object.entries(DEFINITIONS[collection].columns)) {
+    if (type === 'json') fields[name] = JSON.parse(String(row[`${name}Json`]));
+    else fields[name] = type === 'boolean' ? Boolean(row[name]) : row[name];
+  }
+  return fields;
 }
 
 /** Parses a row of `SELECT *` as a record, with defaults, and without the values that are unknown to this release. */

@@ -5,7 +5,7 @@ import type {
   StoredRecord,
   WriteResult,
 } from '@saltbush/core/api/sync';
-import { mapCollections } from '@saltbush/core/sync/collections';
+import { type Collection, COLLECTIONS, mapCollections } from '@saltbush/core/sync/collections';
 import type { SqlExecutor } from '../database/database';
 import { type SyncPass, writeCursor } from './pass';
 import { IS_PENDING_SQL } from './pending';
@@ -21,6 +21,8 @@ export interface OutgoingItem {
   editCount: number;
   payloadJson: string;
 }
+
+type AcceptedWrite = Pick<OutgoingItem, 'recordId' | 'editCount'> & Pick<WriteResult, 'writeRevision'>;
 
 async function dequeueItems(transaction: SqlExecutor, items: readonly OutgoingItem[]): Promise<void> {
   const keysJson = JSON.stringify(items.map(({ collection, recordId }) => [collection, recordId]));
@@ -46,14 +48,17 @@ export async function applyRejection(
 }
 
 /** A row edited during the push stays dirty, now based on the version that was pushed. */
-async function applyWriteResult(
+async function acknowledgeWrites(
   transaction: SqlExecutor,
-  { recordId, editCount }: OutgoingItem,
-  { collection, writeRevision }: WriteResult,
+  collection: Collection,
+  writes: readonly AcceptedWrite[],
 ): Promise<void> {
+  if (writes.length === 0) return;
   await transaction.runStatement(
-    `UPDATE ${collection} SET revision = ?, syncState = IIF(editCount = ?, 'synced', 'dirty') WHERE id = ?`,
-    [writeRevision, editCount, recordId],
+    `UPDATE ${collection}
+     SET revision = value ->> 'writeRevision', syncState = IIF(editCount = value ->> 'editCount', 'synced', 'dirty')
+     FROM json_each(?) WHERE ${collection}.id = value ->> 'recordId'`,
+    [JSON.stringify(writes)],
   );
   if (collection === 'profiles') {
     await transaction.runStatement(
@@ -98,17 +103,19 @@ export async function applyPushResponse(
   // A conflict copy must exist before content moves into it.
   await storeServerRecords(pass, transaction, { trips: records.trips.filter((trip) => !trip.deleted) });
   await dequeueItems(transaction, items);
+  const acceptedWrites = mapCollections((): AcceptedWrite[] => []);
   for (const [index, item] of items.entries()) {
+    const { recordId, editCount } = item;
     const result = results[index];
     if (!result) throw new Error(`The push response has no result at index ${index}`);
-    if (result.status === 'rejected') {
-      await applyRejection(pass, transaction, item, result.message);
-      continue;
-    }
-    if (result.collection === 'trackPoints') await applyPointResult(pass, transaction, result);
-    else await applyWriteResult(transaction, item, result);
-    const isTripDeleted = records.trips.some((trip) => trip.id === result.id && trip.deleted);
-    if (result.collection === 'trips' && result.conflictCopyId && isTripDeleted) {
+    if (result.status === 'rejected') await applyRejection(pass, transaction, item, result.message);
+    else if (result.collection === 'trackPoints') await applyPointResult(pass, transaction, result);
+    else acceptedWrites[result.collection].push({ recordId, editCount, writeRevision: result.writeRevision });
+  }
+  for (const name of COLLECTIONS) await acknowledgeWrites(transaction, name, acceptedWrites[name]);
+  for (const result of results) {
+    if (result.status === 'rejected' || result.collection !== 'trips' || !result.conflictCopyId) continue;
+    if (records.trips.some((trip) => trip.id === result.id && trip.deleted)) {
       const timestamp = new Date(pass.getTimeMs()).toISOString();
       await recoverUnsyncedContent(transaction, result.id, result.conflictCopyId, timestamp);
     }

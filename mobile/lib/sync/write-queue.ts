@@ -4,6 +4,7 @@ import { takePage } from '@saltbush/core/sync/page';
 import type { SqlExecutor } from '../database/database';
 import { type Row, toStoredFields } from '../database/synced-rows';
 import { readActiveRecording } from '../recording/repository';
+import type { SqlValue } from '../services/sql-connection';
 import type { OutgoingItem } from './apply-results';
 import type { SyncPass } from './pass';
 import { formatNeedsPushSql, HAS_LIVE_TRIP_SQL, hasUnsyncedContent } from './pending';
@@ -67,16 +68,20 @@ export function enqueuePendingRows(
        ORDER BY rowid LIMIT ?`,
       [afterRowNumber, ownerId, isLarge ? 1 : SYNC_PAGE.recordCount],
     );
+    if (rows.length === 0) return null;
+    const parameters: SqlValue[] = [];
     for (const row of rows) {
       const { id, editCount, tripId = collection === 'trips' ? id : null } = row;
       const { revision: baseRevision, ownerId: rowOwnerId, ...fields } = toStoredFields(collection, row);
-      const write = { ...fields, ...(await readMetadata(transaction, collection, row)), baseRevision };
-      await transaction.runStatement(
-        'INSERT INTO syncOutbox (collection, recordId, ownerId, tripId, editCount, payloadJson) VALUES (?, ?, ?, ?, ?, ?)',
-        [collection, id, ownerId, tripId, editCount, JSON.stringify(write)],
-      );
+      const write = Object.assign(fields, await readMetadata(transaction, collection, row), { baseRevision });
+      parameters.push(collection, id, ownerId, tripId, editCount, JSON.stringify(write));
     }
-    return rows.at(-1)?.rowNumber ?? null;
+    await transaction.runStatement(
+      `INSERT INTO syncOutbox (collection, recordId, ownerId, tripId, editCount, payloadJson)
+       VALUES ${rows.map(() => '(?, ?, ?, ?, ?, ?)').join()}`,
+      parameters,
+    );
+    return rows.at(-1)!.rowNumber;
   });
 }
 
