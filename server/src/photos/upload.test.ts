@@ -30,6 +30,18 @@ async function createOversizedJpeg(width, height, { progressive = false, colours
   return file;
 }
 
+it('stores a progressive JPEG of 16 megapixels as it stores the sequential one', async () => {
+  const images = [];
+  for (const progressive of [true, false]) {
+    const file = await createImage(4000, 4000).jpeg({ progressive }).toBuffer();
+    const { remoteKey } = (await server.uploadPhoto(account, { file, poiId: 'n1' })).json();
+    const response = await server.sendRequest('GET', `/photos/${remoteKey}`, { account });
+    expect(response.statusCode).toBe(200);
+    images.push(response.rawPayload);
+  }
+  expect(images[0].equals(images[1])).toBe(true);
+});
+
 it('orients and downsizes a photo, strips its metadata and makes a thumbnail', async () => {
   const file = await createImage(3000, 1500)
     .withExif({ IFD3: { GPSLatitudeRef: 'S', GPSLatitude: '31/1 30/1 0/1' } })
@@ -83,6 +95,12 @@ it.each([
     }),
     413,
     /RGB JPEG/,
+  ],
+  [
+    'a progressive JPEG whose scans are shorter than its size',
+    async () => ({ file: await createOversizedJpeg(9_000, 9_000, { progressive: true }) }),
+    422,
+    /damaged/,
   ],
   ['25 MB and one byte', () => ({ file: Buffer.alloc(25_000_001) }), 413, /25 MB/],
   ['no file', () => ({ file: null, poiId: 'n1' }), 400, /file/],
