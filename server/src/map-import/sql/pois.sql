@@ -81,4 +81,6 @@ LEFT JOIN find_nearest_town(geom, false) AS town ON true
 WHERE NOT EXISTS (SELECT FROM merged_pois WHERE id = poi.id) AND tags ->> 'permanent_camping' IS DISTINCT FROM 'only';
 
 CREATE INDEX ON pois USING gist (geom);
+-- The nearest POI of a rare kind is found without reading every other.
+CREATE INDEX ON pois (kind);
 ANALYZE pois;
