@@ -30,9 +30,10 @@ export interface AppDependencies {
 }
 
 const MAP_CONNECTION_COUNT = 8;
+const COMMUNITY_CONNECTION_COUNT = 4;
 const PROBE_CONNECTION_COUNT = 1;
 
-/** These share a connection pool of their own, so that no number of map reads delays sync or sign-in. */
+// Each of these two groups has public routes, and a connection pool that keeps them from delaying sync or sign-in.
 const MAP_ROUTE_REGISTRARS = [
   registerProductRoutes,
   registerTileRoutes,
@@ -44,12 +45,11 @@ const MAP_ROUTE_REGISTRARS = [
   registerOfflineRoutes,
 ];
 
+const COMMUNITY_ROUTE_REGISTRARS = [registerPhotoRoutes, registerReviewRoutes, registerSharingRoutes];
+
 const ROUTE_REGISTRARS = [
   registerWordRoutes,
-  registerPhotoRoutes,
-  registerReviewRoutes,
   registerSyncRoutes,
-  registerSharingRoutes,
   registerModerationRoutes,
   registerAccountRoutes,
   registerLegalRoutes,
@@ -63,12 +63,15 @@ export async function createApp({
 }: AppDependencies): Promise<App> {
   const app = await createHttpServer(context.config, logLevel);
   const mapContext = createContext(context.config, MAP_CONNECTION_COUNT, context.getTime);
+  const communityContext = createContext(context.config, COMMUNITY_CONNECTION_COUNT, context.getTime);
   const probeContext = createContext(context.config, PROBE_CONNECTION_COUNT, context.getTime);
-  for (const { pool } of [mapContext, probeContext]) app.addHook('onClose', () => pool.end());
+  for (const { pool } of [mapContext, communityContext, probeContext])
+    app.addHook('onClose', () => pool.end());
   registerHealthRoutes(app, probeContext);
   registerAuthRoutes(app, context, mailer);
   await registerBillingRoutes(app, context, receiptVerifiers);
   for (const registerRoutes of MAP_ROUTE_REGISTRARS) await registerRoutes(app, mapContext);
+  for (const registerRoutes of COMMUNITY_ROUTE_REGISTRARS) await registerRoutes(app, communityContext);
   for (const registerRoutes of ROUTE_REGISTRARS) await registerRoutes(app, context);
   return app;
 }

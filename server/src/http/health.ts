@@ -8,7 +8,10 @@ import type { App } from './server';
 
 export function registerHealthRoutes(app: App, { database, config }: ServerContext): void {
   const options = { config: { rateLimit: false }, logLevel: 'warn' } as const;
-  const checkDatabase = (): Promise<unknown> => sql`SELECT 1`.execute(database);
+  // Concurrent probes share one query, so they do not queue for the connection.
+  let pendingCheck: Promise<unknown> | undefined;
+  const checkDatabase = (): Promise<unknown> =>
+    (pendingCheck ??= sql`SELECT 1`.execute(database).finally(() => (pendingCheck = undefined)));
   app.get(
     '/health',
     {

@@ -143,6 +143,20 @@ test('serves a cached tile while renders are blocked, and sync and the probe whi
   expect(new Set(await Promise.all([...tiles, ...searches]))).toEqual(new Set([200]));
 });
 
+test('serves sync and the probe while public reads of shares, photos and reviews are blocked', async () => {
+  const account = await server.createAccount();
+  const getStatus = async (url) => (await server.sendRequest('GET', url, { account })).statusCode;
+  const lock = await lockTable(server.context, 'trips, photos, retired_pois');
+  const reads = ['/shared/token', '/photos/key', '/pois/n999999/reviews'].flatMap((url) =>
+    Array.from({ length: 15 }, () => getStatus(url)),
+  );
+  await lock.waitForBlockedQueries(4);
+  const push = await server.sendRequest('POST', '/sync/push', { account, body: {} });
+  expect([push.statusCode, await getStatus('/reachability')]).toEqual([200, 204]);
+  await lock.release();
+  expect(new Set(await Promise.all(reads))).toEqual(new Set([404]));
+});
+
 test('finds areas by name, abbreviation and position', async () => {
   const listAreas = async (query) =>
     (await server.sendRequest('GET', `/offline/areas?${query}`)).json().items;
