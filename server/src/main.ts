@@ -10,6 +10,7 @@ import { startListening } from './http/server';
 import { registerWebApp } from './http/web-app';
 import { startScheduledJobs } from './jobs';
 import { runCommand } from './operator-error';
+import { warmUpServer } from './warm-up';
 
 const WEB_DIRECTORY = fileURLToPath(new URL('../../mobile/dist/web', import.meta.url));
 
@@ -23,7 +24,7 @@ await runCommand(async () => {
     receiptVerifiers,
     logLevel: 'info',
   };
-  const app = await createApp(dependencies);
+  const [app] = await Promise.all([createApp(dependencies), warmUpServer(context)]);
   if (existsSync(WEB_DIRECTORY)) await registerWebApp(app, WEB_DIRECTORY);
   else
     app.log.warn('The browser app is not built, so /app/ and share links answer 404. Run "npm run build".');

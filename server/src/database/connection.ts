@@ -20,6 +20,8 @@ export function createPool(databaseUrl: string, connectionCount: number): pg.Poo
     connectionString: databaseUrl,
     types,
     max: connectionCount,
+    // Opening a connection waits for libuv's thread pool, and its first spatial query loads PostGIS.
+    idleTimeoutMillis: 120_000,
     connectionTimeoutMillis: 30_000,
     // PostGIS cost estimates trigger JIT compilation that takes longer than the queries themselves.
     options: '-c jit=off',

@@ -16,7 +16,7 @@ import type * as tasks from './worker';
 /** All builds together run two renders at a time, so a tile that someone is viewing waits for few of them. */
 const renderQueue = pLimit(2);
 
-const chunkWorkers = defineWorkerPool<typeof tasks>({
+export const chunkWorkers = defineWorkerPool<typeof tasks>({
   moduleUrl: new URL('./worker.ts', import.meta.url),
   maxThreadCount: 1,
   tasksPerThread: 2,

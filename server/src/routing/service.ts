@@ -12,10 +12,10 @@ import { listEditedPois } from '../pois/edit-repository';
 import { defineWorkerPool } from '../workers/worker-pool';
 import { listGraphFiles } from './graph-files';
 import { listServicePois, requireRoutingVersions } from './repository';
-import type { EditedServices, MapContent, runRouteTask, ServicesByCell, Snapshot } from './worker';
+import type { EditedServices, MapContent, RouteTask, runRouteTask, ServicesByCell, Snapshot } from './worker';
 
-/** Each thread keeps its own graph files. */
-const MAX_THREAD_COUNT = 4;
+/** Each thread keeps its own graph files and compiled code. */
+const MAX_THREAD_COUNT = 2;
 /** A search yields between time slices, so a short route does not wait for a long plan on the same thread. */
 const TASKS_PER_THREAD = 2;
 const SNAPSHOT_COUNT = 8;
@@ -68,16 +68,10 @@ async function readEditedServices(database: Database, map: MapStorage): Promise<
   return { poiIds: new Set(pois.map(({ id }) => id)), services: groupByCell(pois.flatMap(toServicePois)) };
 }
 
-/** Resolves to a `RouteResponse` as JSON. */
-export async function calculateRoute(
+async function readRouteData(
   context: StorageContext,
-  request: RouteRequest,
-  signal: AbortSignal,
-): Promise<Buffer> {
+): Promise<Pick<RouteTask, 'map' | 'content' | 'conditions' | 'edits'>> {
   const { database } = context;
-  // Piscina's own cancellation would end the thread, and its cached graph files with it.
-  const abortFlag = new Int32Array(new SharedArrayBuffer(Int32Array.BYTES_PER_ELEMENT));
-  signal.addEventListener('abort', () => Atomics.store(abortFlag, 0, 1));
   const { map, editRevision, conditionRevision } = await requireRoutingVersions(context);
   const published = await getConditionSnapshot(database, map, conditionRevision);
   const getSnapshot = (name: string, readValue: () => Promise<unknown>): Promise<Snapshot> =>
@@ -87,16 +81,28 @@ export async function calculateRoute(
     getSnapshot(`conditions:${published.revision}`, async () => published.conditions),
     getSnapshot(`edits:${editRevision}`, () => readEditedServices(database, map)),
   ]);
-  const nowMs = context.getTime().getTime();
-  const result = await routingWorkers.runTask('runRouteTask', {
-    request,
-    nowMs,
-    map,
-    content,
-    conditions,
-    edits,
-    abortFlag,
+  return { map, content, conditions, edits };
+}
+
+/** Fills the caches that the first route would otherwise wait for. Does nothing without a routable map. */
+export async function preloadRouteData(context: StorageContext): Promise<void> {
+  await readRouteData(context).catch((error: unknown) => {
+    if (!(error instanceof HttpError)) throw error;
   });
+}
+
+/** Resolves to a `RouteResponse` as JSON. */
+export async function calculateRoute(
+  context: StorageContext,
+  request: RouteRequest,
+  signal: AbortSignal,
+): Promise<Buffer> {
+  // Piscina's own cancellation would end the thread, and its cached graph files with it.
+  const abortFlag = new Int32Array(new SharedArrayBuffer(Int32Array.BYTES_PER_ELEMENT));
+  signal.addEventListener('abort', () => Atomics.store(abortFlag, 0, 1));
+  const data = await readRouteData(context);
+  const nowMs = context.getTime().getTime();
+  const result = await routingWorkers.runTask('runRouteTask', { ...data, request, nowMs, abortFlag });
   if ('json' in result) return Buffer.from(result.json.buffer, result.json.byteOffset, result.json.length);
   const { code, message, details } = result.error;
   throw new HttpError(code === 'request_cancelled' ? 499 : 422, code, message, details);

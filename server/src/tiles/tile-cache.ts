@@ -26,7 +26,7 @@ const TERRAIN_TASK_NAMES = {
   tint: 'renderTintTile',
 } as const;
 
-const tileWorkers = defineWorkerPool<typeof tasks>({
+export const tileWorkers = defineWorkerPool<typeof tasks>({
   moduleUrl: new URL('./worker.ts', import.meta.url),
   maxThreadCount: THREAD_COUNT,
   tasksPerThread: TASKS_PER_THREAD,

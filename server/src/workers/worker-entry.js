@@ -6,7 +6,7 @@ register();
 
 const tasks = await import(workerData.moduleUrl);
 
-/** @public Piscina calls the default export. */
-export default function runTask({ name, parameters }) {
-  return tasks[name](...parameters);
+/** @public Piscina calls the default export. A null `task` only waits for the thread to load. */
+export default function runTask(task) {
+  return task && tasks[task.name](...task.parameters);
 }
