@@ -4,7 +4,7 @@ import { getSeverity, hasEnded, isConditionOutOfDate, isInForce } from '../condi
 import { getConditionTitle } from '../conditions/condition-text';
 import { toPosition } from '../geo/distance';
 import { decodeTrackLines } from '../tracks/track-geometry';
-import { CONDITION_COLORS, OVERLAY_COLORS } from './marker-colors';
+import { CONDITION_COLORS } from './marker-colors';
 import { MAP_FONTS, type MapOverlay, type OverlayLayer } from './types';
 
 /** From this zoom the symbol repeats along a line, because its midpoint is seldom in view. */
@@ -79,12 +79,7 @@ const MARKER_LAYERS: OverlayLayer[] = [
       'text-offset': ['case', ['get', 'isStation'], ['literal', [3.7, -1.1]], ['literal', [1.4, 0]]],
       'text-optional': true,
     },
-    paint: {
-      ...SYMBOL_PAINT,
-      'text-color': OVERLAY_COLORS.label,
-      'text-halo-color': OVERLAY_COLORS.ring,
-      'text-halo-width': 1.6,
-    },
+    paint: { ...SYMBOL_PAINT, 'text-halo-width': 1.6 },
   },
 ];
 
@@ -94,8 +89,9 @@ function getSpanZoom({ bbox: [west, south, east, north] }: RoadCondition): numbe
 }
 
 /**
- * Colours the roads of each condition, under the labels, and gives each one that covers less than a track a
- * selectable marker. A condition that is out of date or yet to start is faded.
+ * Colours the roads of each condition, and gives each one that covers less than a track a selectable marker.
+ * Symbols are drawn over the labels, so that none hides a closure. A condition that is out of date or yet to
+ * start is faded.
  */
 export function createConditionOverlays(conditions: readonly RoadCondition[], nowMs: number): MapOverlay[] {
   const shapes: Feature[] = [];
@@ -137,7 +133,6 @@ export function createConditionOverlays(conditions: readonly RoadCondition[], no
     {
       id: 'conditions',
       layers: LINE_LAYERS,
-      placement: 'under_labels',
       data: { type: 'FeatureCollection', features: shapes },
     },
     {

@@ -25,7 +25,7 @@ function createOverlay(
 export function createMaskOverlay(
   cells: ReadonlySet<CellId>,
   colorScheme: ColorScheme,
-  placement: MapOverlay['placement'] = 'cover',
+  placement: MapOverlay['placement'] = 'over_labels',
 ): MapOverlay {
   const colors = MASK_COLORS[colorScheme];
   const layers: OverlayLayer[] = [
@@ -47,7 +47,7 @@ export function createMaskOverlay(
     },
   ];
   const geometries = [createComplementPolygons(cells), createCellOutline(cells)];
-  return { ...createOverlay('download-mask', layers, geometries), placement };
+  return { ...createOverlay('download-mask', layers, geometries), placement, unmaskedCells: cells };
 }
 
 /** Labels every second tile of `range` at `zoom` whose middle row lies outside `cells`. */
@@ -100,9 +100,6 @@ const SELECTION_LAYERS: OverlayLayer[] = [
 
 /** Outlines each cell that a download stores. */
 export function createCellSelectionOverlay(cells: readonly CellId[]): MapOverlay {
-  return createOverlay(
-    'selected-cells',
-    SELECTION_LAYERS,
-    cells.length > 0 ? [createCellPolygons(cells)] : [],
-  );
+  const geometries = cells.length > 0 ? [createCellPolygons(cells)] : [];
+  return { ...createOverlay('selected-cells', SELECTION_LAYERS, geometries), placement: 'over_labels' };
 }

@@ -8,16 +8,9 @@ export const LABEL_BOUNDARY_LAYER: StyleLayer = {
   layout: { visibility: 'none' },
 };
 
-/** Which layers of an overlay go under the labels. */
-export type LoweredLayers = 'all' | 'lines' | 'none';
-
-export function findLoweredLayers(overlays: readonly MapOverlay[], index: number): LoweredLayers {
-  if (overlays[index]?.placement === 'under_labels') return 'all';
-  return overlays.slice(0, index + 1).some(({ placement }) => placement === 'cover') ? 'none' : 'lines';
-}
-
-export function isLayerLowered(layer: OverlayLayer, loweredLayers: LoweredLayers): boolean {
-  return loweredLayers === 'all' || (loweredLayers === 'lines' && layer.type === 'line');
+/** True when `layer` is drawn under the base map's labels. */
+export function isLayerLowered(layer: OverlayLayer, placement: MapOverlay['placement']): boolean {
+  return placement ? placement === 'under_labels' : layer.type === 'line';
 }
 
 /** The layers of `style`, with `lowerLayers` under its labels and `upperLayers` on top. */

@@ -7,6 +7,7 @@ import type {
 } from '@maplibre/maplibre-gl-style-spec';
 import type { FeatureCollection } from 'geojson';
 import type { LatLon } from '../api/common';
+import type { CellId } from '../offline/cells';
 import type { MapPalette } from './palette';
 
 export type MapStyle = StyleSpecification;
@@ -31,10 +32,6 @@ export type OverlayLayer = WithoutSource<
   CircleLayerSpecification | FillLayerSpecification | LineLayerSpecification | SymbolLayerSpecification
 >;
 
-/**
- * GeoJSON drawn above the base map. Renderers compare `data` and `layers` by identity, so both must
- * be constant or memoised. A feature with a `waypointId`, `poiId`, `conditionId` or `trackId` can be tapped.
- */
 /** A point on a line, with the properties of the features there. */
 export interface DragOrigin {
   point: LatLon;
@@ -49,15 +46,19 @@ export interface LineDrag {
   onDrop: (origin: DragOrigin, point: LatLon) => void;
 }
 
+/**
+ * GeoJSON drawn above the base map. Renderers compare `data` and `layers` by identity, so both must
+ * be constant or memoised. A feature with a `waypointId`, `poiId`, `conditionId` or `trackId` can be tapped.
+ * Text with a `text-halo-width` is drawn in the base map's label colours.
+ */
 export interface MapOverlay {
   id: string;
   data: FeatureCollection;
   layers: readonly OverlayLayer[];
-  /**
-   * By default line layers go under the base map's labels and markers, and other layers over them. `cover` hides
-   * the labels, so it also lifts the lines of later default overlays over them.
-   */
-  placement?: 'under_labels' | 'cover';
+  /** By default line layers go under the base map's labels and markers, and other layers over them. */
+  placement?: 'under_labels' | 'over_labels';
+  /** Set on a mask, which is opaque outside these cells. */
+  unmaskedCells?: ReadonlySet<CellId>;
   drag?: LineDrag;
 }
 

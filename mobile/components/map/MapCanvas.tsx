@@ -1,12 +1,14 @@
 import type { LatLon } from '@saltbush/core/api/common';
 import { AUSTRALIA_BBOX } from '@saltbush/core/geo/bbox';
-import type { MapOverlay, MapStyle } from '@saltbush/core/map-style/types';
+import { adaptOverlays } from '@saltbush/core/map-style/adapt-overlays';
+import type { MapOverlay } from '@saltbush/core/map-style/types';
 import { type ReactElement, type Ref, useImperativeHandle, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useThrottledCallback } from 'use-debounce';
 import { createStore } from 'zustand/vanilla';
 import { useSession } from '../../lib/auth/use-session';
+import type { MapContent } from '../../lib/layers/use-map-content';
 import { type CameraTarget, type MapSize, resolveCamera } from '../../lib/map/camera';
 import { useCameraControl } from '../../lib/map/use-camera-control';
 import { useRuntime } from '../../lib/runtime/context';
@@ -47,7 +49,7 @@ export interface MapProps {
 }
 
 interface Props extends MapProps {
-  content: { mapStyle: MapStyle; attribution: string; overlays: readonly MapOverlay[] } | null;
+  content: MapContent | null;
 }
 
 /** Fills its parent with the platform's map renderer, and owns the camera and the caption. */
@@ -110,7 +112,7 @@ export function MapCanvas({
         <MapRenderer
           ref={rendererRef}
           mapStyle={content.mapStyle}
-          overlays={[...content.overlays, ...overlays]}
+          overlays={adaptOverlays([...content.overlays, ...overlays], content.palette)}
           initialCamera={resolveCamera(cameraTarget ?? DEFAULT_CAMERA_TARGET, size, insets, null)}
           isInteractive={isInteractive}
           isRotatable={isRotatable}

@@ -1,6 +1,7 @@
 import type { PoiCategory } from '@saltbush/core/api/enums';
-import { buildMapStyle, type StyleOptions } from '@saltbush/core/map-style/build-style';
+import { buildMapStyle, getMapPalette, type StyleOptions } from '@saltbush/core/map-style/build-style';
 import { createEmptyStyle } from '@saltbush/core/map-style/empty-style';
+import type { MapPalette } from '@saltbush/core/map-style/palette';
 import { formatAttribution } from '@saltbush/core/map-style/sources';
 import type { MapOverlay, MapStyle } from '@saltbush/core/map-style/types';
 import { replaceEqualDeep } from '@tanstack/react-query';
@@ -14,6 +15,7 @@ import { DEFAULT_LAYER_CHOICE, useLayerChoice } from './use-layer-choice';
 
 export interface MapContent {
   mapStyle: MapStyle;
+  palette: MapPalette;
   attribution: string;
   /** Drawn under the screen's own overlays: the "Not downloaded" mask. */
   overlays: readonly MapOverlay[];
@@ -31,6 +33,7 @@ function createStyledMap(options: ContentOptions): Omit<MapContent, 'overlays'> 
     mapStyle: hasTiles
       ? { ...style, metadata: { revision: options.revision } }
       : createEmptyStyle(style, options.colorScheme),
+    palette: getMapPalette(options.product, options.colorScheme),
     attribution: formatAttribution(options),
   };
 }

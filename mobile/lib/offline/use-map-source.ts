@@ -42,7 +42,7 @@ function useMaskOverlays(viewport: Viewport | null, cells: ReadonlySet<CellId> |
   const zoom = Math.floor(viewport?.zoom ?? 0) + LABEL_ZOOM_OFFSET;
   const { minX, minY, maxX, maxY } = getTileRange(viewport?.bbox ?? AUSTRALIA_BBOX, zoom);
   // From CELL_ZOOM the device has no tiles outside `cells`, so there are no labels to cover.
-  const placement = (viewport?.zoom ?? 0) >= CELL_ZOOM ? 'under_labels' : 'cover';
+  const placement = (viewport?.zoom ?? 0) >= CELL_ZOOM ? 'under_labels' : 'over_labels';
   const mask = useMemo(
     () => cells && createMaskOverlay(cells, colorScheme, placement),
     [cells, colorScheme, placement],
@@ -107,7 +107,7 @@ export function useMapSource(
   const prefersLocal = choice?.isLocal ?? false;
   const [wasLocal] = useDebounce(prefersLocal, REMOTE_SWITCH_DELAY_MS);
   const isMasked = prefersLocal && !connectivity.isResponsive;
-  // Below CELL_ZOOM the mask raises routes above the labels, so it is omitted until a pan could reveal it.
+  // Below CELL_ZOOM every route is clipped against the mask, so it is omitted until a pan could reveal it.
   const isNearEdge = touringCells !== undefined && measureCoverage(widenBbox(bbox), touringCells) !== 'full';
   const overlays = useMaskOverlays(viewport, isMasked && isNearEdge ? touringCells : undefined);
   const hasDownloadInView = touringCells !== undefined && measureCoverage(bbox, touringCells) !== 'none';

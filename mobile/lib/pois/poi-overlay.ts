@@ -1,7 +1,6 @@
 import type { SearchResult } from '@saltbush/core/api/search';
 import { toPosition } from '@saltbush/core/geo/distance';
 import { POI_OVERLAP_ZOOM } from '@saltbush/core/map-style/destination-layers';
-import { OVERLAY_COLORS } from '@saltbush/core/map-style/marker-colors';
 import { MAP_FONTS, type MapOverlay, type OverlayLayer } from '@saltbush/core/map-style/types';
 
 export interface PoiMarker extends Pick<SearchResult, 'name' | 'kind' | 'lat' | 'lon'> {
@@ -46,8 +45,7 @@ export function createPoiLayers(id: string): OverlayLayer[] {
     },
     paint: {
       'icon-opacity': ['get', 'opacity'],
-      'text-color': isOpaque ? OVERLAY_COLORS.label : OVERLAY_COLORS.unrouted,
-      'text-halo-color': OVERLAY_COLORS.ring,
+      'text-opacity': isOpaque ? 1 : 0.7,
       'text-halo-width': 1.6,
     },
   }));

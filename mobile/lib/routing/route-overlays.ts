@@ -68,11 +68,7 @@ export const MARKER_LABEL_STYLE: Pick<Extract<OverlayLayer, { type: 'symbol' }>,
     'text-radial-offset': 1.5,
     'text-justify': 'auto',
   },
-  paint: {
-    'text-color': OVERLAY_COLORS.label,
-    'text-halo-color': OVERLAY_COLORS.ring,
-    'text-halo-width': 2,
-  },
+  paint: { 'text-halo-width': 2 },
 };
 
 const STOP_LAYERS: OverlayLayer[] = [

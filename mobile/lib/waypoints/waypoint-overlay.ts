@@ -1,6 +1,5 @@
 import type { Waypoint } from '@saltbush/core/api/waypoints';
 import { toPosition } from '@saltbush/core/geo/distance';
-import { OVERLAY_COLORS } from '@saltbush/core/map-style/marker-colors';
 import { MAP_FONTS, type MapOverlay, type OverlayLayer } from '@saltbush/core/map-style/types';
 
 const WAYPOINT_LAYERS: OverlayLayer[] = [
@@ -19,11 +18,7 @@ const WAYPOINT_LAYERS: OverlayLayer[] = [
       'text-offset': [0, 1.2],
       'text-optional': true,
     },
-    paint: {
-      'text-color': OVERLAY_COLORS.label,
-      'text-halo-color': OVERLAY_COLORS.ring,
-      'text-halo-width': 1.6,
-    },
+    paint: { 'text-halo-width': 1.6 },
   },
 ];
 

@@ -1,4 +1,4 @@
-import { findLoweredLayers, insertLayers, isLayerLowered } from '@saltbush/core/map-style/overlay-order';
+import { insertLayers, isLayerLowered } from '@saltbush/core/map-style/overlay-order';
 import type { MapOverlay, MapStyle } from '@saltbush/core/map-style/types';
 import type { GeoJSONSource, Map as MapLibreMap, StyleSpecification } from 'maplibre-gl';
 
@@ -9,9 +9,9 @@ export interface MapContent {
 
 export function composeStyle({ mapStyle, overlays }: MapContent): StyleSpecification {
   const listOverlayLayers = (isLowered: boolean): object[] =>
-    overlays.flatMap(({ id, layers }, index) =>
+    overlays.flatMap(({ id, layers, placement }) =>
       layers
-        .filter((layer) => isLayerLowered(layer, findLoweredLayers(overlays, index)) === isLowered)
+        .filter((layer) => isLayerLowered(layer, placement) === isLowered)
         .map((layer) => ({ ...layer, source: id })),
     );
   return {

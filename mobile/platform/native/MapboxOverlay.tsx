@@ -2,7 +2,7 @@ import { CircleLayer, FillLayer, LineLayer, PointAnnotation, ShapeSource, Symbol
 import type { Position } from '@saltbush/core/api/common';
 import { toLatLon, toPosition } from '@saltbush/core/geo/distance';
 import { OVERLAY_COLORS } from '@saltbush/core/map-style/marker-colors';
-import { isLayerLowered, type LoweredLayers } from '@saltbush/core/map-style/overlay-order';
+import { isLayerLowered } from '@saltbush/core/map-style/overlay-order';
 import type { LineDrag, MapOverlay, OverlayLayer } from '@saltbush/core/map-style/types';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
@@ -83,7 +83,6 @@ function DragHandle({ layerId, pressedOrigin, onDrop }: LineDrag): ReactElement 
 interface Props extends MapOverlay {
   /** An invisible style layer that fixes this overlay's position in the drawing order. */
   anchorLayerId: string;
-  loweredLayers: LoweredLayers;
 }
 
 export const MapboxOverlay = memo(function MapboxOverlay({
@@ -92,7 +91,7 @@ export const MapboxOverlay = memo(function MapboxOverlay({
   layers,
   drag,
   anchorLayerId,
-  loweredLayers,
+  placement,
 }: Props): ReactElement | null {
   const sourceData = useSourceData(data);
   if (!sourceData) return null;
@@ -102,8 +101,7 @@ export const MapboxOverlay = memo(function MapboxOverlay({
       {layers.map((layer) => {
         // The four components differ only in the type of `style`.
         const Layer = LAYER_COMPONENTS[layer.type] as typeof LineLayer;
-        const belowLayerId =
-          anchorLayerId + (isLayerLowered(layer, loweredLayers) ? LOWERED_ANCHOR_SUFFIX : '');
+        const belowLayerId = anchorLayerId + (isLayerLowered(layer, placement) ? LOWERED_ANCHOR_SUFFIX : '');
         return (
           <Layer
             key={`${layer.id}:${belowLayerId}`}

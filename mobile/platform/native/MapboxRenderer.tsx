@@ -1,11 +1,7 @@
 import Mapbox, { Camera as MapboxCamera, type MapState, MapView } from '@rnmapbox/maps';
 import type { Position } from '@saltbush/core/api/common';
 import { toLatLon } from '@saltbush/core/geo/distance';
-import {
-  findLoweredLayers,
-  insertLayers,
-  LABEL_BOUNDARY_LAYER,
-} from '@saltbush/core/map-style/overlay-order';
+import { insertLayers, LABEL_BOUNDARY_LAYER } from '@saltbush/core/map-style/overlay-order';
 import { type ReactElement, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
@@ -192,7 +188,6 @@ export function MapboxRenderer({
           key={`${overlay.id}:${index}`}
           {...overlay}
           anchorLayerId={`overlay-anchor-${Math.min(index, ANCHOR_COUNT - 1)}`}
-          loweredLayers={findLoweredLayers(overlays, index)}
         />
       ))}
     </MapView>
