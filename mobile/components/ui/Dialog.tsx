@@ -26,7 +26,7 @@ export function Dialog(props: DialogProps): ReactElement {
         <DialogCard {...props} />
       </View>
       {confirmation && <ConfirmationCard confirmation={confirmation} />}
-      {isTopmost && <ToastView />}
+      {isTopmost && <ToastView isAtTop />}
     </ModalWindow>
   );
 }

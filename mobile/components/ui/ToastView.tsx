@@ -28,7 +28,8 @@ function useKeyboardHeight(): number {
   return height;
 }
 
-export function ToastView(): ReactElement | null {
+/** `isAtTop` is for a dialog, whose footer can be at any height. */
+export function ToastView({ isAtTop }: { isAtTop?: boolean }): ReactElement | null {
   const { store, dismissToast } = useRuntime().feedback;
   const toast = useStore(store, (state) => state.toast);
   const insets = useSafeAreaInsets();
@@ -47,8 +48,9 @@ export function ToastView(): ReactElement | null {
 
   if (!toast) return null;
   const { message, tone, action } = toast;
+  const position = isAtTop ? { top: insets.top + SPACING.sm } : { bottom: insets.bottom + bottomOffset };
   return (
-    <View style={[styles.container, { bottom: insets.bottom + bottomOffset }]}>
+    <View style={[styles.container, position]}>
       <Row role="alert" style={[floatingStyles.surface, styles.toast]}>
         <Row gap="sm" style={styles.message}>
           {tone && (
