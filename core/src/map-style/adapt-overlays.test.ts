@@ -35,9 +35,24 @@ describe('adaptOverlays', () => {
     expect(layers[0].paint).toMatchObject({ 'text-color': palette.label, 'text-halo-color': palette.halo });
   });
 
-  it('draws condition symbols over the labels, and their lines under them', () => {
-    const overlays = adaptOverlays(createConditionOverlays([], 0), light);
-    expect(listLayerIds(overlays, true)).toEqual(['condition-line']);
+  it.each([
+    ['closed', ['condition-area', 'condition-repeated-symbol', 'condition-track-symbol']],
+    ['caution', ['condition-area', 'condition-repeated-symbol', 'condition-track-symbol']],
+    ['open', []],
+  ])('draws a track that is %s with the layers %j over the labels', (effect, expectedLayerIds) => {
+    const condition = {
+      effect,
+      extent: 'track',
+      trackIds: ['w1'],
+      polylines: ['~ps|U_p~iFnnqC_ulL'],
+      bbox: [138, -32, 139, -31],
+      observedOn: '2026-07-06',
+    };
+    const overlays = adaptOverlays(createConditionOverlays([condition], Date.UTC(2026, 6, 7)), light).filter(
+      ({ data }) => data.features.length > 0,
+    );
+    expect(overlays).toHaveLength(1);
+    expect(listLayerIds(overlays, false)).toEqual(expectedLayerIds);
   });
 
   it('keeps a route under the labels, and copies over the mask only the edges that leave the cells', () => {

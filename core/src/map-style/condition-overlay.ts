@@ -63,6 +63,8 @@ const LINE_LAYERS: OverlayLayer[] = [
   },
 ];
 
+const OPEN_LINE_LAYERS = LINE_LAYERS.map((layer) => ({ ...layer, id: `open-${layer.id}` }));
+
 const MARKER_LAYERS: OverlayLayer[] = [
   {
     id: 'condition-marker',
@@ -90,8 +92,7 @@ function getSpanZoom({ bbox: [west, south, east, north] }: RoadCondition): numbe
 
 /**
  * Colours the roads of each condition, and gives each one that covers less than a track a selectable marker.
- * Symbols are drawn over the labels, so that none hides a closure. A condition that is out of date or yet to
- * start is faded.
+ * No label covers the symbol of a closure or caution. A condition that is out of date or yet to start is faded.
  */
 export function createConditionOverlays(conditions: readonly RoadCondition[], nowMs: number): MapOverlay[] {
   const shapes: Feature[] = [];
@@ -129,12 +130,13 @@ export function createConditionOverlays(conditions: readonly RoadCondition[], no
       markers.push(createPoint({ conditionId: id, title, symbolMinZoom, isStation: extent === 'station' }));
     }
   }
+  const selectShapes = (isOpen: boolean): MapOverlay['data'] => ({
+    type: 'FeatureCollection',
+    features: shapes.filter(({ properties }) => (properties?.condition === 'open') === isOpen),
+  });
   return [
-    {
-      id: 'conditions',
-      layers: LINE_LAYERS,
-      data: { type: 'FeatureCollection', features: shapes },
-    },
+    { id: 'open-conditions', layers: OPEN_LINE_LAYERS, placement: 'under_labels', data: selectShapes(true) },
+    { id: 'conditions', layers: LINE_LAYERS, data: selectShapes(false) },
     {
       id: 'condition-markers',
       layers: MARKER_LAYERS,

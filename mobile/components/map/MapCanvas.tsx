@@ -1,14 +1,14 @@
 import type { LatLon } from '@saltbush/core/api/common';
 import { AUSTRALIA_BBOX } from '@saltbush/core/geo/bbox';
 import { adaptOverlays } from '@saltbush/core/map-style/adapt-overlays';
-import type { MapOverlay } from '@saltbush/core/map-style/types';
+import type { MapPalette } from '@saltbush/core/map-style/palette';
+import type { MapOverlay, MapStyle } from '@saltbush/core/map-style/types';
 import { type ReactElement, type Ref, useImperativeHandle, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useThrottledCallback } from 'use-debounce';
 import { createStore } from 'zustand/vanilla';
 import { useSession } from '../../lib/auth/use-session';
-import type { MapContent } from '../../lib/layers/use-map-content';
 import { type CameraTarget, type MapSize, resolveCamera } from '../../lib/map/camera';
 import { useCameraControl } from '../../lib/map/use-camera-control';
 import { useRuntime } from '../../lib/runtime/context';
@@ -49,7 +49,12 @@ export interface MapProps {
 }
 
 interface Props extends MapProps {
-  content: MapContent | null;
+  content: {
+    mapStyle: MapStyle;
+    palette: MapPalette;
+    attribution: string;
+    overlays: readonly MapOverlay[];
+  } | null;
 }
 
 /** Fills its parent with the platform's map renderer, and owns the camera and the caption. */

@@ -175,7 +175,7 @@ test('converts overlay styles and inserts each overlay below its own anchor', as
     screen.UNSAFE_getAllByType(SymbolLayer).find(({ props }) => props.id === 'position-heading').props,
   ).toMatchObject({
     sourceID: 'position',
-    belowLayerID: 'overlay-anchor-6',
+    belowLayerID: 'overlay-anchor-7',
     style: { iconImage: 'heading-cone', iconRotationAlignment: 'map' },
   });
 });
