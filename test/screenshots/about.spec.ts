@@ -1,7 +1,7 @@
 import { addCommunityHelpers } from '@saltbush/server/testing/community';
 import { getButton, openTab, signIn } from '../support/app-actions';
 import { test } from '../support/fixtures';
-import { downloadArea } from '../support/offline-actions';
+import { downloadArea, waitForBackboneReady } from '../support/offline-actions';
 import { findPoi } from '../support/poi-actions';
 import { captureWithText } from '../support/screenshots';
 
@@ -10,6 +10,7 @@ test('about, the device check and the legal pages', async ({ page, backend }) =>
   await captureWithText(page, 'device-check-empty', 'Nothing is downloaded');
   await getButton(page, 'Open Offline Maps').first().click();
   await downloadArea(page, 'Around Hawker');
+  await waitForBackboneReady(page);
   await openTab(page, 'Account');
   await page.getByRole('button', { name: 'About' }).click();
   await captureWithText(page, 'about', 'Version');
@@ -48,5 +49,5 @@ test('blocking and suspending an author', async ({ page, backend }) => {
   await captureWithText(page, 'suspend-author', 'They see your reason');
   await getButton(page, 'Suspend').click();
   await getButton(page, 'Reinstate cheap_tyres').scrollIntoViewIfNeeded();
-  await captureWithText(page, 'suspended-authors', 'Suspended authors');
+  await captureWithText(page, 'suspended-authors', 'Suspended travellers');
 });

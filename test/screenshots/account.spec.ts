@@ -26,6 +26,7 @@ test('account and sign-in', async ({ page, context, backend }) => {
   await getButton(page, 'Save').click();
   await getButton(page, 'Sync now').click();
   await expect(getVisibleText(page, 'Up to date')).toBeVisible();
+  await getButton(page, 'Edit profile').focus();
   await captureScreen(page, 'account-filled', { allSizes: true });
 
   let failRequests;

@@ -1,4 +1,3 @@
-import { getProjectPath } from '../../scripts/expo-export';
 import { getButton, getVisibleText, openTab, signIn } from '../support/app-actions';
 import { expect, test } from '../support/fixtures';
 import { clickMapAt, panMapTo } from '../support/map-actions';
@@ -12,7 +11,7 @@ import {
   setFuelRange,
   waitForRoute,
 } from '../support/planner-actions';
-import { captureScreen, captureWithText } from '../support/screenshots';
+import { captureScreen, captureWithText, saveScreenshot } from '../support/screenshots';
 
 const SKYTREK = { lat: -31.41, lon: 138.8 };
 
@@ -89,7 +88,7 @@ test('a journey by days', async ({ page, backend }) => {
   await page.evaluate(() => dispatchEvent(new Event('beforeprint')));
   await page.emulateMedia({ media: 'print' });
   await expect(getVisibleText(page, /Roads: .*Birdsville Track/).first()).toBeVisible();
-  await page.screenshot({ path: getProjectPath('screenshots/shared-itinerary-print.png') });
+  await saveScreenshot(page, 'shared-itinerary-print');
 });
 
 test('a permit track with a dog, and readiness after downloads', async ({ page }) => {

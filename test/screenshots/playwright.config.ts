@@ -4,7 +4,7 @@ export default createPlaywrightConfig({
   mapData: 'seed',
   timeout: 600_000,
   projects: [
-    { name: 'screens', teardown: 'coverage' },
+    { name: 'screens', teardown: 'coverage', use: { skipsDrawCalls: true } },
     { name: 'coverage', testMatch: 'coverage.teardown.ts' },
   ],
 });

@@ -12,7 +12,7 @@ test('a shared trip’s badge, downloaded photos and photos without a position',
   await signIn(page, backend, account.user.email);
   await openTab(page, 'Trips');
   await captureWithText(page, 'share-badge', /^Shared$/);
-  await getButton(page, new RegExp(trip.name)).click();
+  await getButton(page, new RegExp(`^${trip.name}`)).click();
   await captureWithText(page, 'share-badge-detail', /^Shared$/);
   await getButton(page, /^Open photo 1/).click();
   await expect(page.getByText('1 of 3')).toBeVisible();

@@ -4,12 +4,14 @@ import sharp from 'sharp';
 const COLOR_TOLERANCE = 16;
 const IDLE_TIMEOUT_MS = 60_000;
 
-/** Returns a handle to the visible MapLibre map, found through the React ref that holds it. */
-async function getMapHandle(page) {
-  return page
-    .locator('.maplibregl-map')
-    .filter({ visible: true })
-    .first()
+export function getVisibleMaps(page) {
+  return page.locator('.maplibregl-map').filter({ visible: true });
+}
+
+/** Returns a handle to a visible MapLibre map, found through the React ref that holds it. */
+async function getMapHandle(page, index = 0) {
+  return getVisibleMaps(page)
+    .nth(index)
     .evaluateHandle((element) => {
       const fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber$'))];
       for (let hook = fiber.return.memoizedState; hook; hook = hook.next) {
@@ -21,6 +23,12 @@ async function getMapHandle(page) {
 
 export async function evaluateOnMap(page, pageFunction, argument) {
   return (await getMapHandle(page)).evaluate(pageFunction, argument);
+}
+
+/** Draws one frame of every visible map. */
+export async function redrawMaps(page) {
+  for (let index = 0; index < (await getVisibleMaps(page).count()); index++)
+    await (await getMapHandle(page, index)).evaluate((map) => void map.redraw());
 }
 
 export async function waitForMapIdle(page) {

@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { getProjectPath } from '../../scripts/expo-export';
 import { getVisibleText } from './app-actions';
-import { waitForMapIdle } from './map-actions';
+import { getVisibleMaps, redrawMaps, waitForMapIdle } from './map-actions';
 
 export const OTHER_SIZES = [
   { width: 360, height: 640 },
@@ -11,11 +11,23 @@ export const OTHER_SIZES = [
 ];
 const SETTLE_MS = 400;
 
-async function saveScreenshot(page, fileName) {
+/** Runs in the page. Software WebGL takes most of a run's CPU time, so only a screenshot's frame is drawn. */
+export function skipDrawCalls() {
+  const { prototype } = WebGL2RenderingContext;
+  const { drawElements } = prototype;
+  prototype.drawElements = function (...parameters) {
+    if (window.isCapturing) drawElements.apply(this, parameters);
+  };
+}
+
+export async function saveScreenshot(page, fileName) {
   await page.waitForTimeout(SETTLE_MS);
-  const hasMap = (await page.locator('.maplibregl-map').filter({ visible: true }).count()) > 0;
+  const hasMap = (await getVisibleMaps(page).count()) > 0;
   if (hasMap && !/^(map|layers)-loading/.test(fileName)) await waitForMapIdle(page);
+  await page.evaluate(() => (window.isCapturing = true));
+  await redrawMaps(page);
   await page.screenshot({ path: getProjectPath(`screenshots/${fileName}.png`) });
+  await page.evaluate(() => (window.isCapturing = false));
 }
 
 async function expectNoSeriousViolations(page, name) {
