@@ -6,9 +6,20 @@ import { useFloatingStyles } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-export function SearchPill({ isOnline, onPress }: { isOnline: boolean; onPress: () => void }): ReactElement {
+interface Props {
+  /** The visible text and accessible name of a pill that is not the main map's. */
+  label?: string;
+  isOnline?: boolean;
+  onPress: () => void;
+}
+
+export function SearchPill({ label, isOnline = true, onPress }: Props): ReactElement {
   return (
-    <Touchable aria-label="Search" onPress={onPress} style={[useFloatingStyles().surface, styles.pill]}>
+    <Touchable
+      aria-label={label ?? 'Search'}
+      onPress={onPress}
+      style={[useFloatingStyles().surface, styles.pill]}
+    >
       <Icon name="search-outline" color="onAccent" />
       <Text
         color="onMapControlSecondary"
@@ -16,7 +27,7 @@ export function SearchPill({ isOnline, onPress }: { isOnline: boolean; onPress: 
         maxFontSizeMultiplier={MAX_FONT_SCALES.control}
         style={styles.label}
       >
-        {isOnline ? 'Search the map' : 'Search offline'}
+        {label ?? (isOnline ? 'Search the map' : 'Search offline')}
       </Text>
       {!isOnline && <Icon name="cloud-offline-outline" size={20} color="onMapControlSecondary" />}
     </Touchable>

@@ -12,7 +12,7 @@ export function SuspensionList(): ReactElement | null {
   const { mutate: liftSuspension, isPending } = useLiftSuspension();
   if (!query.data?.length) return null;
   return (
-    <Section title="Suspended authors">
+    <Section title="Suspended travellers">
       <RowGroup>
         {query.data.map((suspension) => (
           <ListRow
@@ -33,7 +33,7 @@ export function SuspensionList(): ReactElement | null {
           />
         ))}
       </RowGroup>
-      <NextPageButton label="Show more authors" query={query} />
+      <NextPageButton label="Show more travellers" query={query} />
     </Section>
   );
 }

@@ -5,7 +5,7 @@ import { getAccessWarning, hasVehicleAccess, isAccessBlocked } from '@saltbush/c
 import { providesService } from '@saltbush/core/pois/services';
 import type { ReactElement } from 'react';
 import { createThemedStyles } from '../../lib/theme/theme';
-import { RADII, SPACING } from '../../lib/theme/tokens';
+import { MAX_FONT_SCALES, RADII, SPACING } from '../../lib/theme/tokens';
 import { Icon, type IconName } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
@@ -81,10 +81,15 @@ export function KeyFacts({ poi }: { poi: PoiDetails }): ReactElement {
               style={[styles.fact, index > 0 && styles.divided]}
             >
               <Icon name={icon} size={22} color="accentText" />
-              <Text variant="heading" align="center">
+              <Text variant="heading" align="center" maxFontSizeMultiplier={MAX_FONT_SCALES.compact}>
                 {value}
               </Text>
-              <Text variant="caption" color="textSecondary" align="center">
+              <Text
+                variant="caption"
+                color="textSecondary"
+                align="center"
+                maxFontSizeMultiplier={MAX_FONT_SCALES.control}
+              >
                 {label}
               </Text>
             </Column>

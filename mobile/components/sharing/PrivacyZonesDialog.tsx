@@ -66,7 +66,7 @@ export function PrivacyZonesDialog({ onClose }: { onClose: () => void }): ReactE
             </>
           ) : (
             <StatePanel
-              icon="shield-checkmark-outline"
+              icon="eye-off-outline"
               title="No zones yet"
               message="Set your Home, and your shared trips leave out everything within 1 km of it."
             />

@@ -29,7 +29,7 @@ function useSyncSummary(): ListRowProps {
     };
   }
   if (!isOnline)
-    return { icon: 'cloud-offline-outline', tone: 'neutral', title: 'Waiting for signal', subtitle };
+    return { icon: 'cloud-offline-outline', tone: 'neutral', title: 'Waiting for a connection', subtitle };
   if (rejectionMessage || (error && activePassCount === 0)) {
     return {
       icon: 'alert-circle-outline',

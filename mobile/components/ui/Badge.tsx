@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { type Tone, TONE_COLORS } from '../../lib/theme/colors';
 import { useTheme } from '../../lib/theme/theme';
-import { RADII, SPACING } from '../../lib/theme/tokens';
+import { MAX_FONT_SCALES, RADII, SPACING } from '../../lib/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -21,7 +21,12 @@ export function Badge({
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: useTheme().colors[background] }]}>
       {icon && <Icon name={icon} size={13} color={foreground} />}
-      <Text variant="captionStrong" color={foreground} numberOfLines={1}>
+      <Text
+        variant="captionStrong"
+        color={foreground}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.control}
+      >
         {label}
       </Text>
     </Row>

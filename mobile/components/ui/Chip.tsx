@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { playHaptic } from '../../lib/feedback/haptics';
 import { createThemedStyles } from '../../lib/theme/theme';
-import { RADII, SIZES, SPACING } from '../../lib/theme/tokens';
+import { MAX_FONT_SCALES, RADII, SIZES, SPACING } from '../../lib/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -31,7 +31,12 @@ export function Chip({ label, onPress, icon, isSelected }: Props): ReactElement 
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={18} color={color} />}
-        <Text variant="smallStrong" color={color} numberOfLines={1}>
+        <Text
+          variant="smallStrong"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.control}
+        >
           {label}
         </Text>
       </View>

@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../lib/theme/theme';
 import { RADII, SPACING } from '../../lib/theme/tokens';
 import { Row } from './Layout';
 import { PanelHeader, type PanelHeaderProps } from './PanelHeader';
+import { useScrollDivider } from './use-scroll-divider';
 
 export interface DialogProps extends PanelHeaderProps {
   onClose: () => void;
@@ -17,6 +18,10 @@ export interface DialogProps extends PanelHeaderProps {
 export function DialogCard({ footer, children, ...header }: DialogProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const dividerProps = useScrollDivider();
+  const [viewHeight, setViewHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const hasOverflow = Math.floor(contentHeight) > Math.ceil(viewHeight);
   return (
     <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.scrim]}>
       <View
@@ -27,13 +32,16 @@ export function DialogCard({ footer, children, ...header }: DialogProps): ReactE
       >
         <PanelHeader {...header} />
         <ScrollView
+          {...dividerProps}
+          onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height)}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, Boolean(footer) && styles.contentAboveFooter]}
         >
           {children}
         </ScrollView>
         {footer ? (
-          <Row gap="sm" wrap style={styles.footer}>
+          <Row gap="sm" wrap style={[styles.footer, hasOverflow && styles.dividedFooter]}>
             {footer}
           </Row>
         ) : null}
@@ -62,6 +70,13 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingTop: 2, paddingBottom: SPACING.lg },
-  contentAboveFooter: { paddingBottom: SPACING.xs },
-  footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.lg },
+  contentAboveFooter: { paddingBottom: SPACING.sm },
+  dividedFooter: { borderTopColor: colors.border },
+  footer: {
+    borderTopWidth: 1,
+    borderTopColor: colors.transparent,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.lg,
+  },
 }));

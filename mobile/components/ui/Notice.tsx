@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { type Tone, TONE_COLORS } from '../../lib/theme/colors';
 import { useTheme } from '../../lib/theme/theme';
-import { FLOATING_SHADOW, RADII, SIZES, SPACING } from '../../lib/theme/tokens';
+import { FLOATING_SHADOW, MAX_FONT_SCALES, RADII, SIZES, SPACING } from '../../lib/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
@@ -24,7 +24,7 @@ export interface NoticeProps {
   icon?: IconName;
   action?: { label: string; onPress: () => void };
   onDismiss?: () => void;
-  /** Adds a shadow, for use over a map. */
+  /** Adds a border and a shadow, for use over a map. */
   isFloating?: boolean;
 }
 
@@ -38,13 +38,14 @@ export function Notice({
   isFloating,
 }: NoticeProps): ReactElement {
   const { foreground, background } = TONE_COLORS[tone];
+  const { colors } = useTheme();
   return (
     <Row
       role={tone === 'error' ? 'alert' : 'status'}
       style={[
         styles.notice,
         isFloating && styles.floating,
-        { backgroundColor: useTheme().colors[background] },
+        { backgroundColor: colors[background], borderColor: colors.mapControlBorder },
       ]}
     >
       <Icon name={icon} size={20} color={foreground} />
@@ -58,7 +59,12 @@ export function Notice({
       </Column>
       {action && (
         <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <Text variant="smallStrong" color="accentText" align="center">
+          <Text
+            variant="smallStrong"
+            color="accentText"
+            align="center"
+            maxFontSizeMultiplier={MAX_FONT_SCALES.control}
+          >
             {action.label}
           </Text>
         </Touchable>
@@ -70,7 +76,7 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: { minHeight: SIZES.target, paddingLeft: SPACING.md, borderRadius: RADII.button },
-  floating: { boxShadow: FLOATING_SHADOW },
+  floating: { borderWidth: 1, boxShadow: FLOATING_SHADOW },
   text: { padding: 10 },
   action: {
     minHeight: SIZES.target,

@@ -2,11 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGoBack } from '../../lib/navigation/use-go-back';
-import { createThemedStyles } from '../../lib/theme/theme';
+import { createThemedStyles, useIsShortLayout } from '../../lib/theme/theme';
 import { SIZES, SPACING } from '../../lib/theme/tokens';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { Text } from './Text';
+import { useScrollDivider } from './use-scroll-divider';
 
 interface Props {
   title: string;
@@ -33,6 +34,8 @@ export function Screen({
 }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const dividerProps = useScrollDivider();
+  const isShort = useIsShortLayout();
   const goBack = useGoBack();
   const bottomInset = isTab ? 0 : insets.bottom;
   const contentInset = footer ? 0 : bottomInset;
@@ -44,9 +47,17 @@ export function Screen({
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      <Row gap="xs" style={[styles.column, styles.header, isTab && styles.tabHeader]}>
+      <Row
+        gap="xs"
+        style={[styles.column, styles.header, isTab && styles.tabHeader, isShort && styles.shortHeader]}
+      >
         {!isTab && <IconButton icon="chevron-back" label="Back" onPress={onBack ?? goBack} />}
-        <Text variant={isTab ? 'display' : 'title'} role="heading" numberOfLines={1} style={styles.fill}>
+        <Text
+          variant={isTab && !isShort ? 'display' : 'title'}
+          role="heading"
+          numberOfLines={1}
+          style={styles.fill}
+        >
           {title}
         </Text>
         {actions}
@@ -55,6 +66,7 @@ export function Screen({
         <View style={[styles.column, styles.fill, { paddingBottom: contentInset }]}>{children}</View>
       ) : (
         <ScrollView
+          {...dividerProps}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
@@ -68,7 +80,9 @@ export function Screen({
       )}
       {footer ? (
         <View style={[styles.footer, { paddingBottom: bottomInset }]}>
-          <View style={[styles.column, styles.footerContent]}>{footer}</View>
+          <View style={[styles.column, styles.footerContent, isShort && { paddingVertical: SPACING.xs }]}>
+            {footer}
+          </View>
         </View>
       ) : null}
     </KeyboardAvoidingView>
@@ -81,6 +95,7 @@ const useStyles = createThemedStyles((colors) => ({
   column: { width: '100%', maxWidth: SIZES.content, alignSelf: 'center' },
   header: { minHeight: 60, paddingLeft: SPACING.xs, paddingRight: SPACING.sm },
   tabHeader: { minHeight: 72, paddingLeft: SPACING.lg, paddingRight: SPACING.lg, paddingTop: SPACING.sm },
+  shortHeader: { minHeight: SIZES.drivingTarget, paddingTop: 0 },
   content: { flexGrow: 1, gap: SPACING.xl, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
   footer: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.border },
   footerContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },

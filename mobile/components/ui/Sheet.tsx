@@ -16,6 +16,7 @@ import { DURATIONS_MS, FLOATING_SHADOW, RADII, SIZES, SPACING } from '../../lib/
 import { PanelHeader, type PanelHeaderProps } from './PanelHeader';
 import { useReportSheetInsets } from './SheetHost';
 import { Touchable } from './Touchable';
+import { useScrollDivider } from './use-scroll-divider';
 
 const POSITIONS = ['peek', 'half', 'full'] as const;
 export type SheetPosition = (typeof POSITIONS)[number];
@@ -47,6 +48,7 @@ function SidePanel({ footer, aside, children, ...header }: Props): ReactElement 
   const insets = useSafeAreaInsets();
   const hasAsideColumn = useWindowDimensions().width >= ASIDE_BREAKPOINT && Boolean(aside);
   const width = SIZES.sidePanel + insets.left + (hasAsideColumn ? ASIDE_WIDTH : 0);
+  const { style: dividerStyle, ...scrollProps } = useScrollDivider();
   useReportSheetInsets(width, 0);
   return (
     <View
@@ -55,8 +57,9 @@ function SidePanel({ footer, aside, children, ...header }: Props): ReactElement 
       style={[styles.panel, { width, paddingLeft: insets.left, paddingTop: insets.top + SPACING.md }]}
     >
       <PanelHeader {...header} />
-      <View style={styles.columns}>
+      <View style={[styles.columns, dividerStyle]}>
         <ScrollView
+          {...scrollProps}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           style={styles.fill}
@@ -91,6 +94,7 @@ function DraggableSheet({
 }: Props): ReactElement {
   const styles = useStyles();
   const topInset = useSafeAreaInsets().top;
+  const { style: dividerStyle, onScroll } = useScrollDivider();
   const sheetRef = useRef<BottomSheet>(null);
   const [position, setPosition] = useState<SheetPosition>('half');
   const [heights, setHeights] = useState({ host: 0, header: 0, content: Infinity, footer: 0 });
@@ -167,8 +171,9 @@ function DraggableSheet({
               </Touchable>
               <View onLayout={measureHeight('header')}>
                 <PanelHeader {...header} />
+                <View style={dividerStyle} />
               </View>
-              <BottomSheetScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+              <BottomSheetScrollView onScroll={onScroll} tabIndex={0} keyboardShouldPersistTaps="handled">
                 <View style={styles.content} onLayout={measureHeight('content')}>
                   {children}
                   {aside}

@@ -1,16 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { playHaptic } from '../../lib/feedback/haptics';
-import { createThemedStyles } from '../../lib/theme/theme';
+import { createThemedStyles, useIsShortLayout } from '../../lib/theme/theme';
 import { MAX_FONT_SCALES, RADII, SIZES, SPACING } from '../../lib/theme/tokens';
 import { BrandMark } from './BrandMark';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-/** Below this window height, as on a phone in landscape, each label sits beside its icon. */
-const COMPACT_WINDOW_HEIGHT = 480;
 
 export interface TabDefinition {
   name: string;
@@ -30,7 +27,7 @@ interface Props {
 
 export function TabBar({ tabs, activeName, isRail, onSelect }: Props): ReactElement {
   const styles = useStyles();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsShortLayout();
   const { top, bottom, left } = useSafeAreaInsets();
   return (
     <View

@@ -71,7 +71,7 @@ export function ToastView({ isAtTop }: { isAtTop?: boolean }): ReactElement | nu
               action.onPress();
             }}
           >
-            <Text variant="bodyStrong" color="recordingIndicator">
+            <Text variant="bodyStrong" color="toastAction">
               {action.label}
             </Text>
           </Touchable>

@@ -9,6 +9,7 @@ const SHARED_COLORS = {
   mapControlBorder: 'rgba(255, 255, 255, 0.18)',
   drivingPanel: '#111827',
   toast: '#111827',
+  toastAction: '#FFAE8F',
   mapControlInset: 'rgba(255, 255, 255, 0.1)',
   route: OVERLAY_COLORS.route,
   onMapControlSecondary: '#CBD2DC',
@@ -49,6 +50,7 @@ export type ColorName = keyof ThemeColors;
 
 const DARK_COLORS: ThemeColors = {
   ...SHARED_COLORS,
+  toast: '#2B3546',
   background: '#0C0E0D',
   card: '#141715',
   inset: '#202521',

@@ -30,3 +30,8 @@ export function useIsWideLayout(): boolean {
   // An open keyboard can make a portrait window wider than it is high.
   return width >= SIZES.wideBreakpoint || (width > height && width >= SIZES.sidePanel * 1.5);
 }
+
+/** True on a phone in landscape, where fixed bars must leave room for the content. */
+export function useIsShortLayout(): boolean {
+  return useWindowDimensions().height < SIZES.shortBreakpoint;
+}

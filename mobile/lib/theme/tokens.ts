@@ -9,6 +9,7 @@ export const SIZES = {
   sidePanel: 400,
   content: 720,
   wideBreakpoint: 768,
+  shortBreakpoint: 480,
 } as const;
 export const DURATIONS_MS = { fast: 120, normal: 200, slow: 280 } as const;
 export const FLOATING_SHADOW = '0 4px 14px rgba(0, 0, 0, 0.22)';

@@ -27,7 +27,7 @@ export function TravelSettings(): ReactElement {
         />
         {user && (
           <ListRow
-            icon="shield-checkmark-outline"
+            icon="eye-off-outline"
             title="Privacy zones"
             subtitle="Places your shared trips leave out"
             onPress={() => setEditedField('privacyZones')}

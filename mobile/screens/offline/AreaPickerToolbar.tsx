@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from '../../components/ui/Button';
+import { SearchPill } from '../../components/map/SearchPill';
 import { IconButton } from '../../components/ui/IconButton';
 import { Column, Row } from '../../components/ui/Layout';
 import { Notice, type NoticeProps } from '../../components/ui/Notice';
@@ -9,7 +9,6 @@ import { useSheetInsets } from '../../components/ui/SheetHost';
 import { describeError } from '../../lib/feedback/errors';
 import { useGoBack } from '../../lib/navigation/use-go-back';
 import type { DownloadDraft } from '../../lib/offline/use-download-draft';
-import { FLOATING_SHADOW, RADII, SPACING } from '../../lib/theme/tokens';
 
 const MAX_WIDTH = 520;
 
@@ -49,13 +48,7 @@ export function AreaPickerToolbar({ draft, onSearch, onDrawBox }: Props): ReactE
     <Column gap="sm" padding="md" style={[styles.toolbar, { top, right, left }]}>
       <Row gap="sm">
         <IconButton variant="floating" icon="chevron-back" label="Back" onPress={goBack} />
-        <Button
-          fill
-          icon="search-outline"
-          label="State, park or town"
-          onPress={onSearch}
-          style={styles.search}
-        />
+        <SearchPill label="State, park or town" onPress={onSearch} />
         {onDrawBox && (
           <IconButton variant="floating" icon="crop-outline" label="Draw a box" onPress={onDrawBox} />
         )}
@@ -67,10 +60,4 @@ export function AreaPickerToolbar({ draft, onSearch, onDrawBox }: Props): ReactE
 
 const styles = StyleSheet.create({
   toolbar: { position: 'absolute', maxWidth: MAX_WIDTH, pointerEvents: 'box-none' },
-  search: {
-    justifyContent: 'flex-start',
-    paddingHorizontal: SPACING.lg,
-    borderRadius: RADII.round,
-    boxShadow: FLOATING_SHADOW,
-  },
 });

@@ -1,4 +1,5 @@
 import type { PoiDetails } from '@saltbush/core/api/pois';
+import { WORDS_LABEL } from '@saltbush/core/format/coordinates';
 import { formatDecimalCoordinates } from '@saltbush/core/format/units';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -23,7 +24,7 @@ function CopyRow({ icon, label, value }: { icon: IconName; label: string; value:
       accessory={
         <IconButton
           icon="copy-outline"
-          label={`Copy ${label.toLowerCase()}`}
+          label={`Copy ${label === WORDS_LABEL ? label : label.toLowerCase()}`}
           variant="inset"
           onPress={() => copyText(value, label)}
         />
@@ -47,7 +48,7 @@ export function LocationSection({ poi, hasMap, onShowOnMap }: Props): ReactEleme
             <PoiMap poi={poi} onPress={onShowOnMap} />
           </View>
         )}
-        {poi.threeWords && <CopyRow icon="grid-outline" label="Three-word address" value={poi.threeWords} />}
+        {poi.threeWords && <CopyRow icon="grid-outline" label={WORDS_LABEL} value={poi.threeWords} />}
         <CopyRow icon="locate-outline" label="Coordinates" value={formatDecimalCoordinates(poi)} />
       </RowGroup>
     </Section>

@@ -8,7 +8,7 @@ import { Column, Row } from '../../components/ui/Layout';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { createThemedStyles } from '../../lib/theme/theme';
-import { RADII, SPACING } from '../../lib/theme/tokens';
+import { MAX_FONT_SCALES, RADII, SPACING } from '../../lib/theme/tokens';
 import { AddToTripDialog } from './AddToTripDialog';
 
 function ActionTile({
@@ -23,7 +23,7 @@ function ActionTile({
   return (
     <Touchable aria-label={label} onPress={onPress} style={useStyles().tile}>
       <Icon name={icon} color="accentText" />
-      <Text variant="smallStrong" align="center">
+      <Text variant="smallStrong" align="center" maxFontSizeMultiplier={MAX_FONT_SCALES.control}>
         {label}
       </Text>
     </Touchable>

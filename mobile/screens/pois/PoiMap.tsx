@@ -5,6 +5,9 @@ import { TravelMap } from '../../components/layers/TravelMap';
 import type { MapProps } from '../../components/map/MapCanvas';
 import { Touchable } from '../../components/ui/Touchable';
 import { createPinOverlay } from '../../lib/map/point-overlays';
+import { createPoiLayers, createPoiOverlay } from '../../lib/pois/poi-overlay';
+
+const MARKER_LAYERS = createPoiLayers('poi-marker');
 
 /** A remote POI uses a lower zoom, so that the map includes nearby features. */
 function getContextZoom({ category, accessRoad }: PoiDetails): number {
@@ -19,14 +22,19 @@ export function PoiMap({
   insets,
   onPress,
 }: { poi: PoiDetails; onPress: () => void } & Pick<MapProps, 'insets'>): ReactElement {
-  const { lat, lon } = poi;
+  const { name, lat, lon } = poi;
+  const kind = poi.kind ?? poi.category;
   const zoom = getContextZoom(poi);
   const mapProps = useMemo(
     () => ({
       cameraTarget: { center: { lat, lon }, zoom },
-      overlays: [createPinOverlay('poi-pin', { lat, lon })],
+      // The base map may drop this POI's label, and place a neighbour's at the pin.
+      overlays: [
+        createPoiOverlay('poi-marker', MARKER_LAYERS, [{ id: null, name, kind, lat, lon, opacity: 1 }]),
+        createPinOverlay('poi-pin', { lat, lon }),
+      ],
     }),
-    [lat, lon, zoom],
+    [name, kind, lat, lon, zoom],
   );
   return (
     <>

@@ -39,10 +39,12 @@ export function TripRow({
   const router = useRouter();
   const { data: geometry } = useTripGeometry(trip.id, 'thumbnail');
   const figures = geometry && !hasLiveStatistics ? listStatistics(geometry) : [];
+  const facts = [formatTripDates(trip.createdAt, geometry?.track.statistics), ...figures];
   return (
     <ListRow
       title={trip.name}
-      subtitle={[formatTripDates(trip.createdAt, geometry?.track.statistics), ...figures].join(' · ')}
+      // No-break spaces keep each figure with its unit.
+      subtitle={facts.map((fact) => fact.replaceAll(' ', '\u00A0')).join(' · ')}
       leading={
         geometry?.track.lines.length === 0 ? (
           <TripThumbnail lines={geometry.plannedLines} kind={geometry.plan ? 'route' : 'line'} />
