@@ -1,4 +1,5 @@
 import type { PoiDetails } from '@saltbush/core/api/pois';
+import { getPoiKind } from '@saltbush/core/pois/kinds';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { TravelMap } from '../../components/layers/TravelMap';
@@ -23,7 +24,7 @@ export function PoiMap({
   onPress,
 }: { poi: PoiDetails; onPress: () => void } & Pick<MapProps, 'insets'>): ReactElement {
   const { name, lat, lon } = poi;
-  const kind = poi.kind ?? poi.category;
+  const kind = getPoiKind(poi);
   const zoom = getContextZoom(poi);
   const mapProps = useMemo(
     () => ({

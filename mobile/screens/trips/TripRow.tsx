@@ -39,12 +39,15 @@ export function TripRow({
   const router = useRouter();
   const { data: geometry } = useTripGeometry(trip.id, 'thumbnail');
   const figures = geometry && !hasLiveStatistics ? listStatistics(geometry) : [];
-  const facts = [formatTripDates(trip.createdAt, geometry?.track.statistics), ...figures];
+  // No-break spaces keep each figure with its unit.
+  const facts = [
+    formatTripDates(trip.createdAt, geometry?.track.statistics),
+    ...figures.map((figure) => figure.replaceAll(' ', '\u00A0')),
+  ];
   return (
     <ListRow
       title={trip.name}
-      // No-break spaces keep each figure with its unit.
-      subtitle={facts.map((fact) => fact.replaceAll(' ', '\u00A0')).join(' · ')}
+      subtitle={facts.join(' · ')}
       leading={
         geometry?.track.lines.length === 0 ? (
           <TripThumbnail lines={geometry.plannedLines} kind={geometry.plan ? 'route' : 'line'} />
