@@ -7,6 +7,7 @@ import { getPlanParts } from '../routing/plan-lines';
 import { describeWarning } from '../routing/warning-text';
 import { ZONE_RADIUS_M } from './privacy-zones';
 import { redactPlan } from './redact-plan';
+import { createSharedTrip } from './shared-trip';
 
 const HOME = { lat: -34.9, lon: 138.6 };
 const STEP_M = 200;
@@ -183,4 +184,20 @@ test('returns a plan far from every zone unchanged, and null for one wholly insi
   expect(redactPlan(PLAN, [offsetPoint(HOME, 9_000, 90)])).toEqual(PLAN);
   const stops = [HOME, getPoint(900)].map((point) => createStop('point', point));
   expect(redactPlan({ ...createPlanOptions(stops), route: null }, [HOME])).toBeNull();
+});
+
+test('sends the title and message that a viewer of release 1.0 requires, made from the redacted warning', () => {
+  const source = {
+    trip: { name: 'Trip', notes: '', state: 'planned' },
+    displayName: null,
+    plan: encodePlan(PLAN),
+    photos: [],
+    waypoints: [],
+    lineRecords: [],
+    trackBlocks: [],
+  };
+  const { warnings } = createSharedTrip(source, [HOME]).plan.details;
+  expect(warnings.map(({ message }) => message)).toEqual(listMessages(redactPlan(PLAN, [HOME])));
+  expect(warnings.filter(({ title }) => !title)).toEqual([]);
+  expect(JSON.stringify(warnings)).not.toMatch(/Secret/);
 });

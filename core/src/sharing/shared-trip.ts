@@ -7,6 +7,7 @@ import type { StoredRecord } from '../api/sync';
 import type { Trip } from '../api/trips';
 import type { Waypoint } from '../api/waypoints';
 import { decodePlan, encodePlan } from '../routing/plan';
+import { describeWarning } from '../routing/warning-text';
 import type { LineRecord, NamedLine } from '../trips/lines';
 import { chooseDetailLevels, summarizeTrack } from '../trips/track-summary';
 import { findContainingZone, omitHiddenItems, type PrivacyZone, type ShareableItem } from './privacy-zones';
@@ -44,6 +45,13 @@ function createSharedPlan(
   const privateIds = new Set(waypoints.flatMap(({ id, isPrivate }) => (isPrivate ? id : [])));
   const datedPlan = decodePlan(record);
   const plan = redactPlan(options?.showsDates ? datedPlan : redactDates(datedPlan), zones, privateIds);
+  if (plan?.route) {
+    // A viewer's browser can still hold release 1.0, which requires this text. It is made from the redacted warning.
+    const warnings = plan.route.warnings.map((warning) =>
+      describeWarning(warning, { stops: plan.stops, nowMs: 0 }),
+    );
+    plan.route = { ...plan.route, warnings };
+  }
   // The totals of an inconsistent plan can be out of range; the rest of its trip is still shown.
   return sharedPlanSchema.safeParse(plan && encodePlan(plan)).data ?? null;
 }
