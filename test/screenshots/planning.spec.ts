@@ -58,7 +58,7 @@ test('a journey by days', async ({ page, backend }) => {
   await scrollToHeading(page, 'Ready to go?');
   await captureScreen(page, 'trip-readiness');
   await page.getByRole('button', { name: /^Nobody has your plan/ }).click();
-  await page.getByRole('switch', { name: 'Show the dates' }).click();
+  await page.getByRole('switch', { name: 'Show the planned dates' }).click();
   await page.getByRole('switch', { name: 'Emergency details' }).click();
   const details = {
     'Vehicle and colour': 'White Land Cruiser, roof tent',
@@ -73,7 +73,7 @@ test('a journey by days', async ({ page, backend }) => {
   await getButton(page, 'Save').click();
   await getButton(page, 'Create link').click();
   await expect(getButton(page, 'Send link')).toBeVisible();
-  await expect(page.getByRole('switch', { name: 'Show the dates' })).toBeChecked();
+  await expect(page.getByRole('switch', { name: 'Show the planned dates' })).toBeChecked();
   await captureWithText(page, 'share-options', 'Your emergency details');
 
   const { shareToken } = await backend.context.database

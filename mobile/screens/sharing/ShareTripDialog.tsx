@@ -94,10 +94,10 @@ function ShareOptions({ trip, status, request, onChange, onEditDetails }: Option
         />
         {status.hasPlan && (
           <SwitchRow
-            title="Show the dates"
+            title="Show the planned dates"
             subtitle={
               departureDate
-                ? 'They also say when you’re away from home.'
+                ? 'They say when you’ll be away. Recorded days always show their dates.'
                 : 'The plan has no departure date yet.'
             }
             value={showDates}
