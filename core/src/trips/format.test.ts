@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { createPlanOptions, createStop } from '../routing/plan';
 import { formatElapsedTime, formatTripDates } from './format';
 
 test.each([
@@ -21,3 +22,22 @@ test.each([
   };
   expect(formatTripDates('2020-01-01T00:00:00Z', statistics)).toBe(expected);
 });
+
+test.each([
+  ['2026-07-30', null, '30 Jul – 2 Aug 2026'],
+  [null, null, '5 Jan 2026'],
+  ['2026-07-30', Date.parse('2026-07-31T09:00'), '31 Jul 2026'],
+])(
+  'dates a plan of 3 nights with departureDate %s and recorded time %s as %s',
+  (departureDate, timeMs, expected) => {
+    const stop = createStop('point', { lat: -31, lon: 138 });
+    const plan = {
+      ...createPlanOptions([stop, { ...stop, nightCount: 3 }, stop]),
+      departureDate,
+      route: null,
+    };
+    expect(formatTripDates('2026-01-05T12:00', { startTimeMs: timeMs, endTimeMs: timeMs }, plan)).toBe(
+      expected,
+    );
+  },
+);

@@ -3,6 +3,8 @@ import { parseISO } from 'date-fns/parseISO';
 import type { TrackStatistics } from '../api/trips';
 import { formatDate } from '../format/dates';
 import { formatInteger, type Quantity } from '../format/units';
+import type { Plan } from '../routing/plan';
+import { listPlanDays } from '../routing/plan-days';
 
 const KMH_PER_MPS = 3.6;
 
@@ -24,10 +26,11 @@ export function formatElapsedTime(durationS: number): string {
     : `${Math.floor(minutes / 60)}:${padPart(minutes)}:${padPart(seconds)}`;
 }
 
-/** The days that were recorded, or else the day the trip was created. */
-export function formatTripDates(createdAt: string, statistics?: TrackStatistics): string {
-  const startDate = formatDate(statistics?.startTimeMs ?? createdAt);
-  const endDate = formatDate(statistics?.endTimeMs ?? createdAt);
+/** The days that were recorded, or else those of a dated `plan`, or else the day the trip was created. */
+export function formatTripDates(createdAt: string, statistics?: TrackStatistics, plan?: Plan | null): string {
+  const plannedDays = plan ? listPlanDays(plan) : [];
+  const startDate = formatDate(statistics?.startTimeMs ?? plannedDays[0]?.date ?? createdAt);
+  const endDate = formatDate(statistics?.endTimeMs ?? plannedDays.at(-1)?.date ?? createdAt);
   if (startDate === endDate) return endDate;
   // The start drops the month and year that it shares with the end.
   const sharedSuffix = startDate

@@ -1,4 +1,5 @@
 import type { TrackStatistics } from '@saltbush/core/api/trips';
+import type { Plan } from '@saltbush/core/routing/plan';
 import { formatTripDates } from '@saltbush/core/trips/format';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { SharedBadge } from '../../components/sharing/SharedBadge';
@@ -39,9 +40,11 @@ export function TitleBlock({ overline, title, children }: TitleBlockProps): Reac
 export function TripHeading({
   trip,
   statistics,
+  plan,
 }: {
   trip: StoredTrip;
   statistics: TrackStatistics;
+  plan: Plan | null;
 }): ReactElement {
   const recording = useActiveRecording();
   const { mutate: updateTrip, isPending } = useUpdateTrip(trip.id);
@@ -49,7 +52,7 @@ export function TripHeading({
   const closeDialog = (): void => setIsRenaming(false);
   return (
     <Column gap="xs">
-      <TitleBlock overline={formatTripDates(trip.createdAt, statistics)} title={trip.name}>
+      <TitleBlock overline={formatTripDates(trip.createdAt, statistics, plan)} title={trip.name}>
         <IconButton icon="pencil" label="Rename" variant="inset" onPress={() => setIsRenaming(true)} />
       </TitleBlock>
       <Row gap="xs" wrap>

@@ -41,7 +41,7 @@ export function TripOverview({
   const isPlanFirst = plan !== null || (!hasTrack && namedLines.length === 0);
   return (
     <>
-      <TripHeading trip={trip} statistics={track.statistics} />
+      <TripHeading trip={trip} statistics={track.statistics} plan={plan} />
       <ConflictNotice tripId={trip.id} />
       {hasTrack && (
         <Column gap="sm">
