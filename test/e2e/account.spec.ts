@@ -20,7 +20,7 @@ test('a profile syncs to a second device, until the account is deleted', async (
 }) => {
   await page.goto('account');
   await page.getByRole('button', { name: /^My vehicle/ }).click();
-  await page.getByRole('button', { name: /^Height, weight and fuel/ }).click();
+  await page.getByRole('button', { name: /^Vehicle details/ }).click();
   await page.getByRole('textbox', { name: 'Range in kilometres' }).fill('1,200 km');
   await getButton(page, 'Save').click();
   await signIn(page, backend, EMAIL);

@@ -126,7 +126,7 @@ test('warns of a closure ahead, and resumes the plan after a side trip routed fr
   await expect(getStatistic(page, 'Distance')).toHaveAccessibleName(/: 4\d\d km$/);
   await setFuelRange(page, '50');
   await expect(getVisibleText(page, 'Beyond your fuel range')).toBeVisible();
-  await getButton(page, 'Start').click();
+  await getButton(page, 'Follow').click();
   await expect(panel).toContainText('Brachina East Campground');
 
   await addApprovedReport(backend.context, { trackName: 'Flinders Ranges Way', condition: 'closed' });

@@ -31,7 +31,7 @@ test('tapping a campsite opens its details, from which it is added to a trip and
   for (const name of [/^Distance: \d/, /^Time: \d/, /^Unsealed: [1-9]/]) {
     await expect(page.getByRole('group', { name })).toBeVisible();
   }
-  await getButton(page, 'Start').click();
+  await getButton(page, 'Follow').click();
   await expect(page.getByRole('region', { name: 'Active route' })).toBeVisible();
 });
 
@@ -71,7 +71,7 @@ test('a downloaded POI shows its rating, reviews and a live straight leg offline
   await page.context().setGeolocation({ latitude: poi.lat - 0.09, longitude: poi.lon, accuracy: 5 });
   await expect(page.getByRole('group', { name: 'Straight line: 10.0 km' })).toBeVisible();
   await expect(page.getByRole('group', { name: 'Bearing: 0° N' })).toBeVisible();
-  await getButton(page, 'Start unrouted').click();
+  await getButton(page, 'Follow unrouted').click();
   await expect(page.getByRole('region', { name: 'Active route' })).toBeVisible();
 });
 

@@ -25,7 +25,7 @@ test('vehicle and offline routing', async ({ page }) => {
   await page.getByRole('radio', { name: '4WD + caravan' }).click();
   await getButton(page, '4WD + caravan').click();
   await captureScreen(page, 'vehicle-presets');
-  await page.getByRole('button', { name: /^Height, weight and fuel/ }).click();
+  await page.getByRole('button', { name: /^Vehicle details/ }).click();
   await page.getByRole('textbox', { name: 'Height in metres' }).fill('310');
   await page.getByRole('radio', { name: 'Diesel' }).click();
   await getButton(page, 'Save').click();

@@ -1,7 +1,7 @@
 import polyline from '@mapbox/polyline';
 import type { LatLon, Position } from '../api/common';
 import type { RouteWarning } from '../api/route-warnings';
-import type { Route } from '../api/routing';
+import type { Route, RouteStop } from '../api/routing';
 import type { VehicleFuelType } from '../api/vehicle';
 import { measureDistanceM, toLatLon } from '../geo/distance';
 import { sellsFuel } from '../routing/fuel';
@@ -9,6 +9,7 @@ import { createStop, type Plan } from '../routing/plan';
 import { listPlanDays } from '../routing/plan-days';
 import { getPlanLine, getPlanParts } from '../routing/plan-lines';
 import { groupSegments } from '../routing/segments';
+import { isCampMissing } from '../routing/split-days';
 import { startTimeSlice } from '../scheduling/time-slice';
 import type { TrackSummary } from '../trips/track-summary';
 import type { Course, CourseSpan, CourseStop } from './course';
@@ -88,6 +89,12 @@ function listWarningSpans(warning: RouteWarning, { segments }: Route): Course['w
     .filter(({ startM, endM }) => endM > startM - ROUNDING_TOLERANCE_M);
 }
 
+/** "Current location" and "No camp found" describe a stop only while it is being planned. */
+function getCourseLabel(stop: RouteStop, dayOrdinal = 1): string {
+  if (stop.kind === 'location') return 'Starting point';
+  return isCampMissing(stop) ? `End of day ${dayOrdinal}` : stop.label;
+}
+
 export async function createPlanCourse(plan: Plan, fuelType?: VehicleFuelType | null): Promise<Course> {
   const { route } = plan;
   const slice = startTimeSlice();
@@ -107,14 +114,17 @@ export async function createPlanCourse(plan: Plan, fuelType?: VehicleFuelType | 
   const legEndsM = new Map(parts.map(({ legIndex }, index) => [legIndex, spans[index]!.endM]));
   const days = listPlanDays(plan);
   let alongM = 0;
-  const stops = plan.stops.map((stop, stopIndex): CourseStop => ({
-    ...stop,
-    // The label "Current location" was valid only when the plan was created.
-    label: stop.kind === 'location' ? 'Starting point' : stop.label,
-    isShapingPoint: stop.isShapingPoint && stopIndex > 0 && stopIndex < plan.stops.length - 1,
-    alongM: (alongM = legEndsM.get(stopIndex - 1) ?? alongM),
-    dayOrdinal: days.length > 1 ? days.find((day) => day.endStopIndex >= stopIndex)?.ordinal : undefined,
-  }));
+  const stops = plan.stops.map((stop, stopIndex): CourseStop => {
+    const dayOrdinal =
+      days.length > 1 ? days.find((day) => day.endStopIndex >= stopIndex)?.ordinal : undefined;
+    return {
+      ...stop,
+      label: getCourseLabel(stop, dayOrdinal),
+      isShapingPoint: stop.isShapingPoint && stopIndex > 0 && stopIndex < plan.stops.length - 1,
+      alongM: (alongM = legEndsM.get(stopIndex - 1) ?? alongM),
+      dayOrdinal,
+    };
+  });
 
   const unroutedSpans = spans.filter((_span, index) => !parts[index]?.segment);
   /** A road distance leaves out the unrouted parts before it. */

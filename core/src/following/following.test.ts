@@ -233,3 +233,13 @@ test('considers only nearby edges of a 100,000-vertex course', async () => {
   expect(projections.length).toBeLessThan(20);
   expect(projections.map(({ edgeIndex }) => edgeIndex)).toContain(70_000);
 });
+
+test('labels a night without a camp by its day', async () => {
+  const [first, second] = [5_000, 10_000].map((northM) => ({
+    ...createStop('point', getPoint(northM), 'No camp found'),
+    nightCount: 1,
+  }));
+  const stops = [createStop('home', START), first, second, createStop('poi', getPoint(20_000), 'Camp')];
+  const course = await createPlanCourse({ ...createPlanOptions(stops), route: null });
+  expect(course.stops.map(({ label }) => label)).toEqual(['Home', 'End of day 1', 'End of day 2', 'Camp']);
+});

@@ -11,6 +11,7 @@ import { findClosureOnDate } from '../roads/seasonal-access';
 import { getRoadName, listUnsealedRuns } from '../routing/segments';
 import { describeWarning } from '../routing/warning-text';
 import { decodeTrackLines } from '../tracks/track-geometry';
+import { formatRoadPhrase } from '../tracks/track-labels';
 import type { Course, CourseSpan } from './course';
 import { getCourseIndex } from './course-index';
 
@@ -61,7 +62,7 @@ function listUnsealedHazards({ roads }: Course): CourseHazard[] {
     endM: spans.get(segments.at(-1)!)!.endM,
     kind: 'unsealed',
     title: 'End of the bitumen',
-    description: `${formatDistance(distanceM)} unsealed from ${getRoadName(segments[0])}`,
+    description: `${formatDistance(distanceM)} unsealed from ${formatRoadPhrase(getRoadName(segments[0]))}`,
   }));
 }
 

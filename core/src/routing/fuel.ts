@@ -102,10 +102,19 @@ export function listFuelStops(
   return fuelStops;
 }
 
+/** True for the title that `composePoiTitle` gives a station without a name, such as "Fuel in Wiluna". */
+export function isUnnamedStation({ name }: { name: string }): boolean {
+  return /^Fuel($| in | near | [\d,]+ km )/.test(name);
+}
+
+function formatStationPhrase(station: RouteService): string {
+  return isUnnamedStation(station) ? station.name.replace('Fuel', 'the fuel') : station.name;
+}
+
 export function describeFuelGap({ from, to, includesReturn }: FuelGap): string {
   if (!from && !to)
     return `No fuel is mapped on this route${includesReturn ? ', so this counts the drive back' : ''}.`;
-  return `From ${from?.name ?? 'the start'} to ${to?.name ?? 'the end'}${includesReturn ? ' and back' : ''}.`;
+  return `From ${from ? formatStationPhrase(from) : 'the start'} to ${to ? formatStationPhrase(to) : 'the end'}${includesReturn ? ' and back' : ''}.`;
 }
 
 export function exceedsFuelRange({ distanceM }: FuelGap, fuelRangeKm: number | null): boolean {

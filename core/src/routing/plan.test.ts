@@ -243,3 +243,9 @@ describe('the stop list', () => {
     ).toEqual(['Creek Camp loop', 'Trip to Creek Camp', 'Planned trip']);
   });
 });
+
+test('describes a fuel gap with a generated station title in lower case, and a real name unchanged', () => {
+  expect(describeFuelGap({ from: { name: 'Fuel in Wiluna' }, to: { name: 'Fuel Distributors' } })).toBe(
+    'From the fuel in Wiluna to Fuel Distributors.',
+  );
+});

@@ -15,6 +15,7 @@ import { formatCount, formatDistance, formatDuration } from '../format/units';
 import type { Preference } from '../roads/preferences';
 import { formatDateRange, isAnnualRange } from '../roads/seasonal-access';
 import { hasNights, listStopNumbers } from './plan-days';
+import { formatRoadPhrase } from '../tracks/track-labels';
 import { sumDistanceM } from './segments';
 
 const LISTED_NAME_COUNT = 3;
@@ -111,13 +112,13 @@ export function describeClosure(closure: Omit<RouteWarning, 'code'>): string {
 }
 
 function describeCaution(warning: RouteWarning, observedOn: string, nowMs: number): WarningText {
-  const { kind, roadName, authority, note } = warning;
+  const { kind, roadName = '', authority, note } = warning;
   const facts = toConditionFacts(warning);
   const subject = facts.effect === 'closed' && !facts.hazard ? 'Closure' : getConditionTitle(facts);
   const origin = `${authority ? `${authority},` : 'Reported on'} ${formatDate(observedOn)}`;
   const ageNote = isConditionOutOfDate(observedOn, nowMs) ? ' Condition may be out of date.' : '';
   return {
-    title: `${subject} ${kind === 'nearby' ? 'near' : 'on'} ${roadName}`,
+    title: `${subject} ${kind === 'nearby' ? 'near' : 'on'} ${formatRoadPhrase(roadName)}`,
     message: `${origin}${note ? `: “${note}”` : '.'}${ageNote}`,
   };
 }

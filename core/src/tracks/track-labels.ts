@@ -39,6 +39,11 @@ export function getTrackTitle({ name, surface }: Pick<Track, 'name' | 'surface'>
   return name ?? UNNAMED_TITLES[surface];
 }
 
+/** A title from `getTrackTitle`, for use inside a sentence: "an unnamed unsealed road". */
+export function formatRoadPhrase(title: string): string {
+  return Object.values(UNNAMED_TITLES).includes(title) ? title.replace('Unnamed', 'an unnamed') : title;
+}
+
 export function formatDifficulty(difficulty: Difficulty | null): string {
   return difficulty ? DIFFICULTY_LABELS[difficulty] : 'Not rated';
 }

@@ -125,7 +125,7 @@ export function AheadDialog({ onClose }: { onClose: () => void }): ReactElement 
       title="Ahead"
       subtitle={[
         route ? 'Along your route' : 'In a straight line',
-        sunsetMs && `Sunset ${formatClockTime(sunsetMs)}`,
+        sunsetMs && `Sunset here ${formatClockTime(sunsetMs)}`,
       ]
         .filter(Boolean)
         .join(' · ')}

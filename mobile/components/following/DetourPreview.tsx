@@ -13,6 +13,7 @@ import { describeFuelGap, exceedsFuelRange } from '@saltbush/core/routing/fuel';
 import { getPlanDistanceM } from '@saltbush/core/routing/plan';
 import { getPlanLine } from '@saltbush/core/routing/plan-lines';
 import { getRoadName, groupSegments } from '@saltbush/core/routing/segments';
+import { formatRoadPhrase } from '@saltbush/core/tracks/track-labels';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Detour } from '../../lib/following/detours';
@@ -23,7 +24,7 @@ import { useProfile } from '../../lib/profile/use-profile';
 import { createRouteOverlays } from '../../lib/routing/route-overlays';
 import { TravelMap } from '../layers/TravelMap';
 import { DeviceRouteNotice } from '../routing/DeviceRouteNotice';
-import { RouteWarnings } from '../routing/RouteWarnings';
+import { isSeriousWarning, RouteWarnings } from '../routing/RouteWarnings';
 import { Card, RowGroup } from '../ui/Card';
 import { POI_CATEGORY_ICONS } from '../ui/IconTile';
 import { Column, Row } from '../ui/Layout';
@@ -75,13 +76,16 @@ export function DetourPreview({
     () => (installedCells ? measureUncoveredM(line, distanceM, installedCells) : 0),
     [line, distanceM, installedCells],
   );
+  const seriousWarnings = warnings.filter(isSeriousWarning);
   const [mainRoad] = groupSegments(segments, getRoadName).sort(
     (first, second) => second.distanceM - first.distanceM,
   );
   return (
     <Column gap="sm">
       <Text variant="subheading">
-        {mainRoad ? `${formatDistance(distanceM)} by ${mainRoad.key}` : 'No other road needed'}
+        {mainRoad
+          ? `${formatDistance(distanceM)} by ${formatRoadPhrase(mainRoad.key)}`
+          : 'No other road needed'}
       </Text>
       <Row gap="sm">
         <StatTile
@@ -105,7 +109,12 @@ export function DetourPreview({
           message={`This way misses ${missedStopNames.join(', ')}.`}
         />
       )}
-      <RouteWarnings stops={plan.stops} warnings={warnings} />
+      <RouteWarnings stops={plan.stops} warnings={seriousWarnings} />
+      <DetourMap detour={detour} line={line} />
+      <RouteWarnings
+        stops={plan.stops}
+        warnings={warnings.filter((warning) => !seriousWarnings.includes(warning))}
+      />
       {uncoveredM > 0 && (
         <Notice
           tone="warning"
@@ -129,9 +138,8 @@ export function DetourPreview({
         {!deviceData && <ListRow icon="time-outline" title="Closures checked just now" />}
       </RowGroup>
       <DeviceRouteNotice route={plan.route} onRefresh={onRefresh} />
-      <DetourMap detour={detour} line={line} />
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ map: { height: 200 } });
+const styles = StyleSheet.create({ map: { height: 160 } });

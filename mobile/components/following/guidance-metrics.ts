@@ -8,6 +8,7 @@ import {
   type Quantity,
   toDistanceQuantity,
 } from '@saltbush/core/format/units';
+import { isUnnamedStation } from '@saltbush/core/routing/fuel';
 import { getDaylight } from '@saltbush/core/geo/daylight';
 import { getStopRole } from '@saltbush/core/routing/plan-days';
 import { formatBearing } from '@saltbush/core/routing/plan-text';
@@ -89,7 +90,8 @@ export function useGuidanceMetrics(course: Course, progress: Progress | null): G
 }
 
 export function formatFuelLine({ fuelAhead, fuelBehind }: Progress): string {
-  if (fuelAhead && fuelAhead.distanceM < AT_STATION_M) return `Fuel here at ${fuelAhead.name}`;
+  if (fuelAhead && fuelAhead.distanceM < AT_STATION_M)
+    return isUnnamedStation(fuelAhead) ? 'Fuel here' : `Fuel here at ${fuelAhead.name}`;
   if (fuelBehind && fuelBehind.distanceM < AT_STATION_M)
     return `Fuel here · ${fuelAhead ? `next ${formatDistance(fuelAhead.distanceM)} ahead` : 'none known ahead'}`;
   const ahead = fuelAhead ? `Fuel ${formatDistance(fuelAhead.distanceM)} ahead` : 'No fuel known ahead';

@@ -19,6 +19,7 @@ import { IconTile } from '../ui/IconTile';
 import { Column, Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
+import { BackboneNote } from './BackboneNote';
 import { RegionProgress } from './RegionProgress';
 
 const CORRIDOR_TILESET_IDS = ['base', ...TERRAIN_TILESET_IDS];
@@ -65,6 +66,7 @@ function CorridorDownloadButton({ name, cells }: { name: string; cells: CellId[]
       <Text variant="caption" color="textSecondary" align="center">
         {isOnline ? sizeCaption : 'Downloading needs a connection'}
       </Text>
+      {isOnline && <BackboneNote variant="caption" align="center" />}
     </Column>
   );
 }

@@ -99,8 +99,8 @@ export function VehicleDialog({ onClose }: { onClose: () => void }): ReactElemen
       <RowGroup>
         <ListRow
           icon="options-outline"
-          title="Height, weight and fuel"
-          subtitle={formatVehicleSpecifications(profile) || 'For low bridges, load limits and fuel gaps'}
+          title="Vehicle details"
+          subtitle={formatVehicleSpecifications(profile) || 'Fuel range, height and weight'}
           onPress={() => setIsEditingDetails(true)}
         />
       </RowGroup>

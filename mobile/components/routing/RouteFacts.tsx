@@ -1,9 +1,10 @@
 import type { Position } from '@saltbush/core/api/common';
 import type { Route, RouteStop } from '@saltbush/core/api/routing';
-import { formatCount, formatDistance, formatInteger } from '@saltbush/core/format/units';
+import { formatDistance, formatInteger } from '@saltbush/core/format/units';
 import { describeFuelGap, exceedsFuelRange, findLongestFuelGap } from '@saltbush/core/routing/fuel';
 import { formatRouteKilometre } from '@saltbush/core/routing/plan-text';
-import { getRoadName, listUnsealedRuns, sliceGeometry } from '@saltbush/core/routing/segments';
+import { getRoadName, listUnsealedRuns, sliceGeometry, sumDistanceM } from '@saltbush/core/routing/segments';
+import { formatRoadPhrase } from '@saltbush/core/tracks/track-labels';
 import { type ReactElement, useState } from 'react';
 import { useProfile } from '../../lib/profile/use-profile';
 import { VehicleDetailsDialog } from '../profile/VehicleDetailsDialog';
@@ -60,7 +61,7 @@ export function RouteFacts({ stops, route, onFocus }: Props): ReactElement {
                 ? `Bitumen ends at ${formatRouteKilometre(unsealedRun.routeDistanceM)}`
                 : 'Unsealed from the start'
             }
-            subtitle={`${formatDistance(unsealedRun.distanceM)} unsealed, starting on ${getRoadName(unsealedRun.segments[0])}${laterRuns.length > 0 ? `, then ${formatCount(laterRuns.length, 'more stretch', 'more stretches')}` : ''}.`}
+            subtitle={`${formatDistance(unsealedRun.distanceM)} unsealed, starting on ${formatRoadPhrase(getRoadName(unsealedRun.segments[0]))}${laterRuns.length > 0 ? `, and ${formatDistance(sumDistanceM(laterRuns))} more further on` : ''}.`}
             onPress={onFocus && (() => onFocus(sliceGeometry(route, unsealedRun)))}
           />
         )}

@@ -22,6 +22,7 @@ function DurationTile({ durationS }: { durationS: number }): ReactElement {
   return (
     <StatTile
       label="Time"
+      isWide
       value={text.slice(0, unitIndex)}
       unit={text.slice(unitIndex + 1)}
       variant="heading"

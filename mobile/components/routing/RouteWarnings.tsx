@@ -25,6 +25,10 @@ const APPEARANCES: Record<WarningCode, Pick<NoticeProps, 'tone' | 'icon'>> = {
   ferry: { tone: 'neutral', icon: 'boat-outline' },
 };
 
+export function isSeriousWarning({ code }: RouteWarning): boolean {
+  return isWarningCode(code) && APPEARANCES[code].tone === 'error';
+}
+
 interface Props {
   stops: readonly RouteStop[];
   warnings: readonly RouteWarning[];

@@ -7,6 +7,7 @@ import { findKeyServices } from '@saltbush/core/routing/key-services';
 import { createStop } from '@saltbush/core/routing/plan';
 import { findDayAt, listPlanDays } from '@saltbush/core/routing/plan-days';
 import { formatRouteKilometre } from '@saltbush/core/routing/plan-text';
+import { isCampMissing } from '@saltbush/core/routing/split-days';
 import { findLegIndexAt, isBesideSameStop } from '@saltbush/core/routing/stop-list';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -88,12 +89,13 @@ export function ServiceList({ stops, route, onFocus, onAddStop }: Props): ReactE
     const stop = createStop('poi', service, service.name, service.poiId);
     const stopIndex = findLegIndexAt(route.legs, service.routeDistanceM) + 1;
     const isStop = isBesideSameStop(stops, stopIndex, stop);
+    const dayEnd = day && stops[day.endStopIndex];
     const gapM = gapsM.get(service);
     return (
       <Column key={index}>
         {days.length > 1 && day && day !== previousDay && (
           <Text variant="overline" color="accentText" numberOfLines={1} style={styles.dayHeading}>
-            {`Day ${day.ordinal} · to ${stops[day.endStopIndex]?.label}`}
+            {`Day ${day.ordinal}${dayEnd && !isCampMissing(dayEnd) ? ` · to ${dayEnd.label}` : ''}`}
           </Text>
         )}
         <ListRow

@@ -9,16 +9,18 @@ interface Props {
   value: string;
   unit?: string;
   variant?: 'heading' | 'title' | 'display' | 'hero';
+  /** Takes a larger share of the row, for a value such as "23 h 44 min". */
+  isWide?: boolean;
 }
 
 /** A labelled figure, named "<label>: <value> <unit>" for screen readers. Tiles in a Row share its width. */
-export function StatTile({ label, value, unit, variant = 'title' }: Props): ReactElement {
+export function StatTile({ label, value, unit, variant = 'title', isWide }: Props): ReactElement {
   return (
     <View
       role="group"
       accessible
       aria-label={`${label}: ${value}${unit ? ` ${unit}` : ''}`}
-      style={useStyles().tile}
+      style={[useStyles().tile, isWide && { flex: 1.3 }]}
     >
       <Text variant={variant} numberOfLines={1} adjustsFontSizeToFit>
         {value}

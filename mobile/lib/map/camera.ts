@@ -22,7 +22,7 @@ export const DEFAULT_ZOOM = 11;
  */
 export type CameraTarget =
   | { center: LatLon; zoom?: number; bearingDeg?: number; isTracking?: boolean }
-  | { bbox: Bbox; maxZoom?: number };
+  | { bbox: Bbox; maxZoom?: number; sideMarginPx?: number };
 
 export interface MapSize {
   width: number;
@@ -30,14 +30,14 @@ export interface MapSize {
 }
 
 function fitBbox(
-  [west, south, east, north]: Bbox,
+  { bbox: [west, south, east, north], sideMarginPx = FIT_MARGIN_PX }: Extract<CameraTarget, { bbox: Bbox }>,
   { width, height }: MapSize,
   insets: EdgeInsets,
 ): { focus: WorldPoint; zoom: number } {
   const topLeft = projectToWorld({ lat: north, lon: west });
   const bottomRight = projectToWorld({ lat: south, lon: east });
   const scale = Math.min(
-    Math.max(MIN_FIT_SIZE_PX, width - insets.left - insets.right - 2 * FIT_MARGIN_PX) /
+    Math.max(MIN_FIT_SIZE_PX, width - insets.left - insets.right - 2 * sideMarginPx) /
       (bottomRight.x - topLeft.x),
     Math.max(MIN_FIT_SIZE_PX, height - insets.top - insets.bottom - 2 * FIT_MARGIN_PX) /
       (bottomRight.y - topLeft.y),
@@ -57,7 +57,7 @@ export function resolveCamera(
 ): Camera {
   const isBbox = 'bbox' in target;
   const { focus, zoom: requestedZoom } = isBbox
-    ? fitBbox(target.bbox, size, insets)
+    ? fitBbox(target, size, insets)
     : { focus: projectToWorld(target.center), zoom: target.zoom ?? current?.zoom ?? DEFAULT_ZOOM };
   const maxZoom = isBbox ? (target.maxZoom ?? DEFAULT_MAX_FIT_ZOOM) : MAP_ZOOM_RANGE.max;
   const zoom = Math.max(MAP_ZOOM_RANGE.min, Math.min(maxZoom, requestedZoom));

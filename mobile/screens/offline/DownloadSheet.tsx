@@ -1,6 +1,7 @@
 import { formatBytes, formatCount } from '@saltbush/core/format/units';
 import { useRouter } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
+import { BackboneNote } from '../../components/offline/BackboneNote';
 import { Button } from '../../components/ui/Button';
 import { RowGroup } from '../../components/ui/Card';
 import { Chip, HorizontalList } from '../../components/ui/Chip';
@@ -9,10 +10,8 @@ import { Sheet } from '../../components/ui/Sheet';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { Text } from '../../components/ui/Text';
 import { useOpenTab } from '../../lib/navigation/use-open-tab';
-import { BACKBONE_REQUEST, useBackboneStatus } from '../../lib/offline/backbone';
 import { useAddRegion } from '../../lib/offline/queries';
 import type { DownloadDraft } from '../../lib/offline/use-download-draft';
-import { useDownloadEstimate } from '../../lib/offline/use-download-estimate';
 import { useFreeStorage } from '../../lib/offline/use-free-storage';
 import { useProducts } from '../../lib/products/use-products';
 import { useIsWideLayout } from '../../lib/theme/theme';
@@ -57,15 +56,6 @@ function describeSelection({ request, estimate }: DownloadDraft, isDrawing: bool
       ? `${formatBytes(sharedBytes)} already on this device`
       : isDrawing && 'drag the map or the corners';
   return [formatCount(request.cells.length, 'map square'), hint].filter(Boolean).join(' · ');
-}
-
-function BackboneNote(): ReactElement | null {
-  const sizeBytes = useDownloadEstimate(useBackboneStatus()?.isDue ? BACKBONE_REQUEST : null).data?.sizeBytes;
-  return sizeBytes ? (
-    <Text variant="small" color="textSecondary">
-      Also brings nationwide roads for offline routes: {formatBytes(sizeBytes)} more.
-    </Text>
-  ) : null;
 }
 
 /** A side panel has the height to wrap, and a mouse cannot swipe. */

@@ -75,7 +75,7 @@ export function NavigateScreen({ poi }: { poi: PoiDetails }): ReactElement {
             <Button
               fill
               isLarge
-              label={plan && !plan.route ? 'Start unrouted' : 'Start'}
+              label={plan && !plan.route ? 'Follow unrouted' : 'Follow'}
               icon="navigate"
               variant={isLoading ? 'outlined' : 'filled'}
               disabled={!plan}

@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { TravelMap } from '../../components/layers/TravelMap';
 import { Card } from '../../components/ui/Card';
 import { IconButton } from '../../components/ui/IconButton';
+import { useFollowing } from '../../lib/following/queries';
+import { useCourseOverlays } from '../../lib/following/use-course-overlays';
 import { useCurrentLocation } from '../../lib/location/use-current-location';
 import { usePositionOverlay } from '../../lib/map/use-position-overlay';
 import { useShowOnMap } from '../../lib/map/use-show-on-map';
@@ -24,7 +26,13 @@ export function RecordingMap({ tripId }: { tripId: string }): ReactElement {
   const cameraTarget = useMemo(() => center && { center, zoom: ZOOM }, [center]);
   const { data: waypoints } = useWaypoints(tripId);
   const waypointOverlay = useMemo(() => createWaypointOverlay(waypoints ?? []), [waypoints]);
-  const overlays = [...useRecordingOverlays(), waypointOverlay, usePositionOverlay()];
+  const { route, progress } = useFollowing();
+  const overlays = [
+    ...useCourseOverlays(route?.course, progress),
+    ...useRecordingOverlays(),
+    waypointOverlay,
+    usePositionOverlay(),
+  ];
   return (
     <Card fill style={styles.card}>
       <TravelMap

@@ -66,7 +66,7 @@ function CampRow({ camp, ...rowProps }: Omit<ListRowProps, 'title'> & { camp: Se
   );
 }
 
-function NightRow({ night: { camp, durationS } }: { night: ProposedNight }): ReactElement {
+function NightRow({ night: { camp, stop, durationS } }: { night: ProposedNight }): ReactElement {
   const drive = `After about ${formatDuration(Math.round(durationS / ESTIMATE_STEP_S) * ESTIMATE_STEP_S)}`;
   return camp ? (
     <CampRow camp={camp} subtitle={drive} />
@@ -74,7 +74,7 @@ function NightRow({ night: { camp, durationS } }: { night: ProposedNight }): Rea
     <ListRow
       icon="help-circle-outline"
       tone="warning"
-      title="No suitable camp found"
+      title={stop.label}
       subtitle={`${drive}. The day ends on the road.`}
     />
   );

@@ -17,6 +17,7 @@ import { Text } from '../../components/ui/Text';
 import { useConditionStatus, useUpdateConditions } from '../../lib/conditions/queries';
 import { useOpenTab } from '../../lib/navigation/use-open-tab';
 import { useBackboneStatus } from '../../lib/offline/backbone';
+import { useRouteCoverage } from '../../lib/offline/use-route-coverage';
 import { useProfile } from '../../lib/profile/use-profile';
 import { useHasRouteRoads } from '../../lib/routing/queries';
 import { useOpenPlanner } from '../../lib/routing/use-open-planner';
@@ -46,13 +47,14 @@ function CheckRow({
   isReady,
   remedy,
   icon,
+  tone = 'warning',
   ...props
 }: ListRowProps & { isReady: boolean; remedy: string }): ReactElement {
   return (
     <ListRow
       {...props}
       icon={isReady ? 'checkmark-circle-outline' : icon}
-      tone={isReady ? 'success' : 'warning'}
+      tone={isReady ? 'success' : tone}
       trailing={
         isReady ? undefined : (
           <Text variant="smallStrong" color="accentText">
@@ -75,9 +77,7 @@ function RoadsRow({ plan }: { plan: Plan }): ReactElement {
       title={
         isReady ? 'Roads on this device' : hasBackbone ? 'Some local roads missing' : 'Roads not downloaded'
       }
-      subtitle={
-        isReady ? 'You can reroute without signal.' : 'Download or update the maps to reroute without signal.'
-      }
+      subtitle={isReady ? 'You can reroute without signal.' : 'Update your maps to reroute without signal.'}
       remedy="Get"
       onPress={() => openTab('/offline')}
     />
@@ -87,15 +87,16 @@ function RoadsRow({ plan }: { plan: Plan }): ReactElement {
 function ConditionsRow({ trip, plan }: RowProps): ReactElement {
   const nowMs = useClock(CLOCK_INTERVAL_MS);
   const { editTripPlan } = useOpenPlanner();
-  const updatedAt = useConditionStatus()?.updatedAt;
+  const status = useConditionStatus();
+  const updatedAt = status?.updatedAt;
   const closureCount = useClosureNotices(plan).length;
   const { mutate: updateConditions } = useUpdateConditions();
   return (
     <CheckRow
       isReady={closureCount === 0 && nowMs - Date.parse(updatedAt ?? '') < MAX_CONDITIONS_AGE_MS}
       icon="warning-outline"
-      title={closureCount > 0 ? formatCount(closureCount, 'new closure') : 'Road conditions'}
-      subtitle={updatedAt ? `Updated ${formatAge(updatedAt, nowMs)}.` : 'Not downloaded yet.'}
+      title={closureCount > 0 ? formatCount(closureCount, 'new closure') : 'Track conditions'}
+      subtitle={updatedAt ? `Updated ${formatAge(updatedAt, nowMs)}.` : status && 'Not downloaded yet.'}
       remedy={closureCount > 0 ? 'Replan' : 'Update'}
       onPress={() => (closureCount > 0 ? editTripPlan(trip.id) : updateConditions())}
     />
@@ -129,7 +130,8 @@ function FuelRow({ trip, plan: { stops, route } }: RowProps): ReactElement {
         {...common}
         {...(!isTooLong && { remedy: 'Set range', onPress: () => setIsEditingRange(true) })}
         isReady={fuelRangeKm !== null && !isTooLong}
-        title={`Up to ${formatDistance(gap.distanceM)} between fuel`}
+        tone={isTooLong ? 'error' : 'warning'}
+        title={`Longest without fuel: ${formatDistance(gap.distanceM)}`}
         subtitle={fuelRangeKm === null ? 'Your range isn’t set.' : verdict}
       />
       {isEditingRange && <VehicleDetailsDialog onClose={() => setIsEditingRange(false)} />}
@@ -190,12 +192,14 @@ export function ReadinessCard({
   lines,
   onShare,
 }: RowProps & { lines: Position[][]; onShare: () => void }): ReactElement {
+  // The download of the maps includes their roads.
+  const hasMaps = useRouteCoverage(lines)?.percentage === 100;
   const isShared = trip.shareToken !== null;
   return (
     <Section title="Ready to go?">
       <RowGroup>
         <RouteCoverageCard isEmbedded name={trip.name} lines={lines} />
-        <RoadsRow plan={plan} />
+        {hasMaps && <RoadsRow plan={plan} />}
         <ConditionsRow trip={trip} plan={plan} />
         <FuelRow trip={trip} plan={plan} />
         {plan.route && <PermitsRow trip={trip} plan={plan} />}

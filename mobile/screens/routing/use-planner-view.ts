@@ -10,6 +10,8 @@ import type { Planner } from '../../lib/routing/use-planner';
 const FOCUS_MAX_ZOOM = 13;
 /** With one stop, the map shows the region in which to choose the other. */
 const SINGLE_STOP_ZOOM = 7;
+/** Keeps a stop's pin clear of the buttons down each side of the map. */
+const SIDE_MARGIN_PX = 84;
 const NO_POSITIONS: Position[] = [];
 
 export interface PlannerView {
@@ -36,7 +38,8 @@ export function usePlannerView({ options, plan }: Planner): PlannerViewControl {
   const coordinates = plan?.route?.geometry.coordinates ?? NO_POSITIONS;
   const overview = useMemo(() => {
     const positions = [...stops.flatMap((stop) => (stop ? [toPosition(stop)] : [])), ...coordinates];
-    return createFocusTarget(positions, positions.length === 1 ? SINGLE_STOP_ZOOM : FOCUS_MAX_ZOOM);
+    const maxZoom = positions.length === 1 ? SINGLE_STOP_ZOOM : FOCUS_MAX_ZOOM;
+    return { ...createFocusTarget(positions, maxZoom), sideMarginPx: SIDE_MARGIN_PX };
   }, [stops, coordinates]);
 
   const optionsHash = hashPlanOptions(options);
