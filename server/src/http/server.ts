@@ -19,8 +19,12 @@ import {
 } from 'fastify-type-provider-zod';
 import type { Config } from '../config';
 import { getErrorCode, OperatorError } from '../operator-error';
+import { prioritiseNewConnections } from './accept-queue';
 import { CONNECTION_IDLE_TIMEOUT_MS, registerConnectionHooks } from './connections';
 import { HttpError, sendError } from './errors';
+
+/** A connection that overflows the accept queue retries only after a second. Node's default is 511. */
+const LISTEN_BACKLOG = 4_096;
 
 export type App = FastifyInstance<
   RawServerDefault,
@@ -47,6 +51,7 @@ export async function createHttpServer(config: Config, logLevel: string): Promis
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
+  prioritiseNewConnections(app);
   registerConnectionHooks(app, config.uploadIdleTimeoutMs);
   app.setNotFoundHandler(() => {
     throw new HttpError(404, 'not_found', 'There is nothing at this address.');
@@ -92,7 +97,7 @@ export async function createHttpServer(config: Config, logLevel: string): Promis
 
 export async function startListening(app: App, { host, port }: Config): Promise<void> {
   try {
-    await app.listen({ host, port });
+    await app.listen({ host, port, backlog: LISTEN_BACKLOG });
   } catch (error) {
     const code = getErrorCode(error);
     if (code === 'EADDRINUSE') {
