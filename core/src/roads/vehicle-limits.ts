@@ -62,10 +62,13 @@ function findLowestLimit(
   keys: readonly string[],
   unitFactors: ReadonlyMap<string, number>,
 ): number | null {
-  const limits = keys
-    .flatMap((key) => tags[key]?.split(';') ?? [])
-    .flatMap((value) => parseQuantity(value, unitFactors) ?? []);
-  return limits.length > 0 ? Math.min(...limits) : null;
+  let lowestLimit = Infinity;
+  for (const key of keys) {
+    if (tags[key] === undefined) continue;
+    for (const value of tags[key].split(';'))
+      lowestLimit = Math.min(lowestLimit, parseQuantity(value, unitFactors) ?? Infinity);
+  }
+  return lowestLimit < Infinity ? lowestLimit : null;
 }
 
 function isBanned(value: string | undefined): boolean {

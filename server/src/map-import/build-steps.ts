@@ -84,6 +84,11 @@ class StepScheduler {
   }
 }
 
+/** Loads the threads of `runBuildSteps`, which takes over a second, ahead of their first tasks. */
+export function loadBuildThreads(): Promise<void> {
+  return importWorkers.loadAllThreads();
+}
+
 /** Derives every table and file of `map` from its staging tables. A step depends on those whose tables it reads. */
 export function runBuildSteps(
   context: StorageContext,
@@ -92,7 +97,6 @@ export function runBuildSteps(
 ): Promise<void> {
   const { database } = context;
   const steps = new StepScheduler(context, map, onProgress);
-  importWorkers.startThread();
 
   const areas = steps.addSqlStep('Assembling areas', [], 'areas');
   const urbanCells = steps.addSqlStep('Finding urban areas', [], 'urban-cells');

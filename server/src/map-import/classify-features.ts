@@ -15,12 +15,28 @@ export interface FeatureClass {
 /** The first matching rule decides. Without a `kind`, the tag's value is the kind. */
 type KindRule = readonly [key: string, values: readonly string[], kind?: string];
 
-const TOWN_RULES: KindRule[] = [
+interface IndexedRule {
+  order: number;
+  kind: string;
+}
+
+/** By tag key, then by value. */
+type RuleIndex = Map<string, Map<string, IndexedRule>>;
+
+function indexRules(rules: KindRule[]): RuleIndex {
+  const index: RuleIndex = new Map(rules.map(([key]) => [key, new Map()]));
+  for (const [order, [key, values, kind]] of rules.entries()) {
+    for (const value of values) index.get(key)!.set(value, { order, kind: kind ?? value });
+  }
+  return index;
+}
+
+const TOWN_RULES = indexRules([
   ['place', ['city', 'town', 'village', 'hamlet', 'suburb', 'locality']],
   ['place', ['isolated_dwelling', 'farm'], 'locality'],
-];
+]);
 
-const POI_RULES: KindRule[] = [
+const POI_RULES = indexRules([
   ['tourism', ['camp_site'], 'campsite'],
   ['tourism', ['caravan_site'], 'caravan_park'],
   ['amenity', ['sanitary_dump_station'], 'dump_point'],
@@ -42,9 +58,9 @@ const POI_RULES: KindRule[] = [
   ['amenity', ['telephone'], 'phone'],
   ['leisure', ['slipway'], 'boat_ramp'],
   ['aeroway', ['aerodrome', 'airstrip'], 'airstrip'],
-];
+]);
 
-const PLACE_RULES: KindRule[] = [
+const PLACE_RULES = indexRules([
   ['natural', ['peak', 'volcano', 'hill'], 'peak'],
   ['natural', ['water'], 'lake'],
   ['natural', ['spring', 'hot_spring'], 'spring'],
@@ -57,14 +73,14 @@ const PLACE_RULES: KindRule[] = [
   ['place', ['island', 'islet'], 'island'],
   ['place', ['sea', 'ocean'], 'sea'],
   ['landuse', ['forest']],
-];
+]);
 
-const RESERVE_RULES: KindRule[] = [
+const RESERVE_RULES = indexRules([
   ['boundary', ['protected_area'], 'reserve'],
   ['leisure', ['nature_reserve'], 'reserve'],
-];
+]);
 
-const COVER_RULES: KindRule[] = [
+const COVER_RULES = indexRules([
   ['natural', ['water']],
   ['landuse', ['reservoir'], 'water'],
   ['waterway', ['riverbank'], 'water'],
@@ -74,21 +90,26 @@ const COVER_RULES: KindRule[] = [
   ['natural', ['sand', 'beach', 'dune', 'desert'], 'sand'],
   ['landuse', ['residential', 'commercial', 'industrial', 'retail'], 'urban'],
   ['leisure', ['park', 'golf_course'], 'park'],
-];
+]);
 
-const LINE_RULES: KindRule[] = [
+const LINE_RULES = indexRules([
   ['natural', ['coastline']],
   ['waterway', ['river', 'stream', 'canal']],
   ['railway', ['rail', 'narrow_gauge'], 'railway'],
   ['aeroway', ['runway']],
   ['highway', ['path', 'bridleway'], 'path'],
-];
+]);
 
 const METRES_PER_FOOT = 0.3048;
 
-function findKind(tags: OsmTags, rules: KindRule[]): string | undefined {
-  const rule = rules.find(([key, values]) => hasTag(tags, key, values));
-  return rule && (rule[2] ?? tags[rule[0]]);
+/** An entity has few tags, so each is looked up in the index rather than each rule in its tags. */
+function findKind(tags: OsmTags, index: RuleIndex): string | undefined {
+  let first: IndexedRule | undefined;
+  for (const key in tags) {
+    const rule = index.get(key)?.get(tags[key]!);
+    if (rule && (!first || rule.order < first.order)) first = rule;
+  }
+  return first?.kind;
 }
 
 function isNationalPark(tags: OsmTags): boolean {
@@ -155,28 +176,38 @@ const ATTRIBUTE_PARSERS: Partial<
   }),
 };
 
+function addClass(
+  classes: FeatureClass[],
+  tags: OsmTags,
+  role: FeatureClass['role'],
+  kind: string | undefined,
+): void {
+  if (kind) classes.push({ role, kind, attributes: ATTRIBUTE_PARSERS[role]?.(tags) });
+}
+
 /** A closed way has the shape `area`, and can still be a `line`. */
 export function classifyFeature(tags: OsmTags, shape: FeatureShape): FeatureClass[] {
   const classes: FeatureClass[] = [];
-  function addClass(role: FeatureClass['role'], kind: string | undefined): void {
-    if (kind) classes.push({ role, kind, attributes: ATTRIBUTE_PARSERS[role]?.(tags) });
-  }
 
-  addClass('poi', findPoiKind(tags));
+  addClass(classes, tags, 'poi', findPoiKind(tags));
   if (tags.name?.trim()) {
-    addClass('town', findKind(tags, TOWN_RULES));
-    addClass('place', findPlaceKind(tags));
+    addClass(classes, tags, 'town', findKind(tags, TOWN_RULES));
+    addClass(classes, tags, 'place', findPlaceKind(tags));
   }
-  if (tags['addr:housenumber'] && tags['addr:street']) addClass('address', 'address');
-  if (shape === 'point') addClass('road_node', tags.barrier ?? (isFord(tags) ? 'ford' : undefined));
-  else addClass('line', findLineKind(tags));
+  if (tags['addr:housenumber'] && tags['addr:street']) addClass(classes, tags, 'address', 'address');
+  if (shape === 'point')
+    addClass(classes, tags, 'road_node', tags.barrier ?? (isFord(tags) ? 'ford' : undefined));
+  else addClass(classes, tags, 'line', findLineKind(tags));
   if (shape === 'area') {
     addClass(
+      classes,
+      tags,
       'area',
       isNationalPark(tags) ? 'national_park' : (findTenureKind(tags) ?? findKind(tags, RESERVE_RULES)),
     );
-    addClass('area', isSaltLake(tags) ? 'salt_lake' : findKind(tags, COVER_RULES));
-    if (tags.boundary === 'administrative' && tags.admin_level === '4') addClass('state', 'state');
+    addClass(classes, tags, 'area', isSaltLake(tags) ? 'salt_lake' : findKind(tags, COVER_RULES));
+    if (tags.boundary === 'administrative' && tags.admin_level === '4')
+      addClass(classes, tags, 'state', 'state');
   }
   return classes;
 }

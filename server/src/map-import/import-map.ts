@@ -3,7 +3,8 @@ import { TOILET_MAP_CREDIT } from '@saltbush/core/pois/facility-labels';
 import { rematchConditions } from '../conditions/official/import-conditions';
 import type { StorageContext } from '../context';
 import type { MapVersion } from '../map-data/versions';
-import { runBuildSteps } from './build-steps';
+import type { BlockDirectory } from '../osm/reader';
+import { loadBuildThreads, runBuildSteps } from './build-steps';
 import type { ImportSession } from './import-session';
 import { importSideInputs, type SideInputOptions } from './side-inputs';
 import { stageBackdrop } from './stage-backdrop';
@@ -37,12 +38,13 @@ async function buildMapVersion(
 
   // The inputs that are quick to reject come first.
   onProgress('Checking the input files');
-  if (!options.skipTruncationCheck) await checkExtractComplete(pbfPath);
+  const directory: BlockDirectory = new Map();
+  if (!options.skipTruncationCheck) await checkExtractComplete(pbfPath, directory);
   const sideInputMetadata = await importSideInputs(context, storage, options, onProgress);
 
   await stageBackdrop(session);
   const hasToiletMap = await stageToiletMap(session, storage);
-  await stageExtract(session, pbfPath, onProgress);
+  await Promise.all([stageExtract(session, pbfPath, directory, onProgress), loadBuildThreads()]);
 
   const metadata: MapMetadata = {
     version: storage.id,

@@ -19,13 +19,14 @@ import {
 /**
  * The format has no end marker, so a file cut between two blocks is well formed. Such a cut leaves
  * no ways, which follow the nodes; a full last block; or no relations, which follow the ways.
+ * An empty `directory` is filled for the later passes.
  */
-export async function checkExtractComplete(pbfPath: string): Promise<void> {
+export async function checkExtractComplete(pbfPath: string, directory?: BlockDirectory): Promise<void> {
   let hasWays = false;
   let isLastBlockFull = false;
   let hasFullBlock = false;
   let hasRelations = false;
-  for await (const { wayCount, relationCount } of readOsmBlocks(pbfPath, [])) {
+  for await (const { wayCount, relationCount } of readOsmBlocks(pbfPath, [], directory)) {
     hasWays ||= wayCount > 0;
     hasRelations ||= relationCount > 0;
     isLastBlockFull = wayCount + relationCount === BLOCK_ENTITY_COUNT;
@@ -77,6 +78,18 @@ async function indexReferencedNodes(
   return new NodeIndex(idBatches);
 }
 
+/** Also stores the position of each node that `nodeIndex` lists. */
+async function* streamNodeRows(
+  pbfPath: string,
+  directory: BlockDirectory,
+  nodeIndex: NodeIndex,
+): AsyncGenerator<CopyRow> {
+  for await (const { nodeColumns, taggedNodes } of readOsmBlocks(pbfPath, ['node'], directory)) {
+    nodeIndex.storeNodes(nodeColumns);
+    yield* taggedNodes.flatMap(createNodeFeatureRows);
+  }
+}
+
 /** Lazy, so that PostgreSQL parses the first rows while the rest are created. */
 function* generateWayRows(
   ways: OsmWay[],
@@ -93,19 +106,16 @@ function* generateWayRows(
 export async function stageExtract(
   session: ImportSession,
   pbfPath: string,
+  directory: BlockDirectory,
   reportProgress: (message: string) => void,
 ): Promise<void> {
-  const directory: BlockDirectory = new Map();
   reportProgress('Reading relations');
   const memberWayIds = await stageRelations(session, pbfPath, directory);
   reportProgress('Indexing the nodes of ways');
   const nodeIndex = await indexReferencedNodes(pbfPath, directory, memberWayIds);
 
   reportProgress('Reading nodes');
-  for await (const { nodeColumns, taggedNodes } of readOsmBlocks(pbfPath, ['node'], directory)) {
-    nodeIndex.storeNodes(nodeColumns);
-    await copyRows(session, 'staged_features', taggedNodes.flatMap(createNodeFeatureRows));
-  }
+  await copyRows(session, 'staged_features', streamNodeRows(pbfPath, directory, nodeIndex));
 
   reportProgress('Reading ways');
   for await (const { ways } of readOsmBlocks(pbfPath, ['way'], directory)) {

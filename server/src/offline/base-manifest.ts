@@ -47,6 +47,10 @@ function selectTileSources(map: MapStorage, shardIndex: number): RawBuilder<unkn
     WHERE NOT ST_IsEmpty(part) AND (feature.ctid::text::point)[0]::integer % ${sql.lit(TILE_SHARD_COUNT)} = ${sql.lit(shardIndex)}`;
 }
 
+/**
+ * The three sources of a track are grouped rather than joined. The planner can estimate a spatial join at a few
+ * rows, and then joins unindexed subqueries in quadratic time.
+ */
 function selectTrackSources(map: MapStorage): RawBuilder<unknown> {
   const roads = getMapTable(map, 'roads');
   return sql`
@@ -54,19 +58,23 @@ function selectTrackSources(map: MapStorage): RawBuilder<unknown> {
       ${weighTerm('track', sql`1`)} + ${weighTerm('trackVertex', sql`vertex_count`)}
         + length(concat(obstruction, profile))
     FROM (
-      SELECT DISTINCT path, track_id FROM ${roads} AS road
-      JOIN ${getMapTable(map, 'chunk_areas')} AS area ON area.min_zoom = ${CELL_ZOOM} AND ST_Intersects(area.geom, road.geom)
-    ) AS crossings
-    JOIN (
-      SELECT track_id, sum(ST_NPoints(geom)) AS vertex_count,
-        sum(hashtextextended(concat(surface, tags, md5(ST_AsBinary(geom))), 0)) AS way_hash
-      FROM ${roads} GROUP BY track_id
-    ) AS ways USING (track_id)
-    LEFT JOIN (
-      SELECT track_id, sum(hashtextextended(concat(kind, is_blocking), 0)) AS node_hash
-      FROM ${getMapTable(map, 'road_nodes')} AS node
-      JOIN ${roads} AS road ON road.geom && node.geom AND node_id = ANY (node_ids) GROUP BY track_id
-    ) AS nodes USING (track_id)
+      SELECT track_id, array_agg(DISTINCT path) FILTER (WHERE path IS NOT NULL) AS paths,
+        sum(vertex_count) AS vertex_count, sum(way_hash) AS way_hash, sum(node_hash) AS node_hash
+      FROM (
+        SELECT track_id, NULL AS path, ST_NPoints(geom) AS vertex_count,
+          hashtextextended(concat(surface, tags, md5(ST_AsBinary(geom))), 0) AS way_hash, NULL::bigint AS node_hash
+        FROM ${roads}
+        UNION ALL
+        SELECT track_id, path, NULL, NULL, NULL FROM ${roads} AS road
+        JOIN ${getMapTable(map, 'chunk_areas')} AS area ON area.min_zoom = ${CELL_ZOOM} AND ST_Intersects(area.geom, road.geom)
+        UNION ALL
+        SELECT track_id, NULL, NULL, NULL, hashtextextended(concat(kind, is_blocking), 0)
+        FROM ${getMapTable(map, 'road_nodes')} AS node,
+          LATERAL (SELECT track_id FROM ${roads} WHERE geom && node.geom AND node_id = ANY (node_ids) OFFSET 0) AS road
+      ) AS parts
+      GROUP BY track_id
+    ) AS totals
+    CROSS JOIN unnest(paths) AS path
     LEFT JOIN ${getMapTable(map, 'track_details')} USING (track_id)
     JOIN ${getMapTable(map, 'tracks')} AS track ON track.id = track_id AND ${IS_LISTED_TRACK}`;
 }
