@@ -25,7 +25,7 @@ test('reads the required variables and applies defaults', () => {
   });
 });
 
-test.each(Object.keys(ENVIRONMENT))('names %s when it is empty', (name) => {
+test.each(Object.keys(ENVIRONMENT))('throws an error that contains %s when it is empty', (name) => {
   expect(() => readConfig({ ...ENVIRONMENT, [name]: '' })).toThrow(`${name} is not set`);
 });
 
@@ -34,7 +34,7 @@ test.each([
   ['DATABASE_URL', 'mysql://localhost/x'],
   ['PUBLIC_URL', 'maps.example.com'],
   ['RATE_LIMIT_PER_MINUTE', '0'],
-])('names %s when it is "%s"', (name, value) => {
+])('throws an error that contains %s when it is "%s"', (name, value) => {
   expect(() => readConfig({ ...ENVIRONMENT, [name]: value })).toThrow(`${name} is invalid`);
 });
 

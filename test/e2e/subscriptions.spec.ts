@@ -6,7 +6,7 @@ import { evaluateOnMap, expectRenderedFeature, panMapTo } from '../support/map-a
 import { downloadArea, restartOffline, waitForRegionReady } from '../support/offline-actions';
 import {
   getProductCard,
-  grantRelief,
+  grantReliefProduct,
   pressDevControl,
   RELIEF_PRODUCT_NAME,
 } from '../support/subscription-actions';
@@ -18,7 +18,7 @@ test('acceptance 11: past expiry a product is locked and its regions are hidden,
   backend,
 }) => {
   const account = await backend.createAccount();
-  await grantRelief(backend, account, 10);
+  await grantReliefProduct(backend, account, 10);
   await page.goto('account');
   await signIn(page, backend, account.user.email);
   await downloadArea(page, AREA_NAME, { mapName: RELIEF_PRODUCT_NAME });
@@ -38,7 +38,7 @@ test('acceptance 11: past expiry a product is locked and its regions are hidden,
   await expect(getProductCard(page)).toContainText('Locked · expired');
   await expect(getVisibleText(page, 'Purchases are unavailable')).toBeVisible();
 
-  await grantRelief(backend, account, 365);
+  await grantReliefProduct(backend, account, 365);
   await page.context().setOffline(false);
   await getButton(getProductCard(page), 'Download').click();
   await expect(page.getByRole('checkbox', { name: RELIEF_PRODUCT_NAME })).toBeChecked();

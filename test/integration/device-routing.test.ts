@@ -50,7 +50,7 @@ test.each([
   },
 );
 
-test('an avoided stretch is kept by a synced plan, and left out of its share link', async () => {
+test('an avoided stretch is kept by a synced plan, and omitted from its share link', async () => {
   const account = await server.createAccount();
   const [phone, tablet] = await Promise.all(
     [0, 1].map(() => createSyncDevice({ apiUrl: server.apiUrl, fetch }, account)),
@@ -91,7 +91,7 @@ test('without the backbone a leg beyond the download is unrouted, and without an
   await expect(findRoute(runtime, options)).rejects.toThrow(NetworkError);
 });
 
-test('the device rejects a stop on a closed track, and plans through it when allowed', async () => {
+test('the device rejects a stop on a closed track, and routes through it when the closure is allowed', async () => {
   const runtime = (await createDevice()).restartOffline();
   const options = createPlanOptions([START, { ...START, lon: 138.2 }]);
   const error = await findRoute(runtime, options).catch((reason) => reason);

@@ -127,7 +127,7 @@ test('progress is correct on seeded tours with side trips, noise, lost fixes and
   await assertSimulatedDrives([HAWKER, WILPENA, BRACHINA, STORE, MORALANA, CANYON, WARCOWIE], routeStops, 40);
 }, 240_000);
 
-test('a side trip at km 31 leaves Wilpena next, and distances include the side road', async () => {
+test('after a side trip at km 31 Wilpena remains the next stop, and distances include the side road', async () => {
   const drive = await startDrive([HAWKER, WILPENA, HAWKER]);
   const expectedM = drive.plan.route.distanceM - 31_000;
   drive.driveBetween(0, 31_000);
@@ -154,7 +154,7 @@ test('a drive to the caravan park and back does not end a loop', async () => {
   });
 });
 
-test('skipping a stop leaves out its spur, and can be undone', async () => {
+test('skipping a stop excludes its spur, and can be undone', async () => {
   const drive = await startDrive([HAWKER, WILPENA, BRACHINA]);
   const direct = await routeStops([createStop('point', drive.driveBetween(0, 40_000).point), BRACHINA]);
   expect((await drive.runAction('skipNextStop')).nextStop).toMatchObject({

@@ -74,7 +74,7 @@ test.each([
   expect((await server.sendRequest('POST', '/route', { body, headers })).statusCode).toBe(expectedStatus);
 });
 
-test('accepts a JSON request of 5 MB and rejects one more byte, naming the limit', async () => {
+test('accepts a JSON request of 5 MB and rejects one more byte with the limit in the message', async () => {
   const sendBytes = (sizeBytes) =>
     server.sendRequest('POST', '/sync/push', {
       account: server.moderator,

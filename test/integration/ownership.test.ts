@@ -327,7 +327,7 @@ describe('account deletion', () => {
   );
 });
 
-test('a sync pass that outlives a 401 leaves a newer trip claimable by the next account', async () => {
+test('a sync pass that continues after a 401 leaves a newer trip claimable by the next account', async () => {
   const pass = createSyncPass(device.runtime);
   await device.runtime.session.expireSession(firstAccount.token);
   await device.createTrip('After the 401');

@@ -200,7 +200,7 @@ test('without a route, an edited plan keeps the saved roads of its unchanged leg
   });
 });
 
-test('a place added to a trip survives saving an earlier unsaved edit, as do unknown stop fields', async () => {
+test('a place added to a trip is kept after saving an earlier unsaved edit, as do unknown stop fields', async () => {
   const { trip } = await savePlan([createStopAt(-34), createStopAt(-32, { futureField: { a: [1] } })]);
   await updateDraft(runtime.database, ({ stops }) => ({ stops: updateStop(stops, 1, { nightCount: 2 }) }));
   await addStopToTripPlan(runtime, trip.id, createStop('poi', { lat: -33, lon: 138 }, 'Melrose', 'n1'));
@@ -253,7 +253,7 @@ test('requests confirmation before straight legs replace an unsaved route that i
   expect(await result).toBe(false);
 });
 
-test('drives a track from end to end although the highway is shorter', async () => {
+test('routes along a whole track although the highway is shorter', async () => {
   const [track] = (await server.sendRequest('GET', '/tracks?lat=-33.2&lon=138.1')).json().items;
   const [line] = decodeTrackLines({ polylines: [track.profile.steeringPolyline] });
   const { route } = await routePlan(createTrackStops(track.name, line.map(toLatLon), { profile: 'offroad' }));
@@ -262,7 +262,7 @@ test('drives a track from end to end although the highway is shorter', async () 
 });
 
 test.each(['online', 'offline'])(
-  '%s, names national parks and ends days at camps that suit the filters and vehicle',
+  '%s, lists national parks and ends days at camps that suit the filters and vehicle',
   async (mode) => {
     if (mode === 'offline') {
       const region = {

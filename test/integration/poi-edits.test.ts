@@ -161,7 +161,7 @@ test('an older observation does not replace a newer one, and undoing an approval
   expect(await searchBothSides('ridge')).toEqual(['Ridge Camp']);
 });
 
-test('a closed fuel stop leaves route services and an added one joins them, also outside the downloaded cells', async () => {
+test('route services exclude a closed fuel stop and include an added one, also outside the downloaded cells', async () => {
   const [tripId, savedAt] = [randomUUID(), new Date().toISOString()];
   await createTrip(runtime.database, { id: tripId, name: 'East' }, savedAt);
   await saveTripPlan(

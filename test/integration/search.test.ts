@@ -211,10 +211,10 @@ test('decodes a three-word address, and rejects a pluralised or unknown word wit
   const [first, second, third] = threeWords.split('.');
   const { places } = await requestSearch(server, { q: ` ${threeWords.toUpperCase()}. ` });
   expect(measureDistanceM(places[0], HAWKER)).toBeLessThan(2.3);
-  for (const wrongWord of [`${second}s`, 'zzyzx']) {
-    const response = await requestSearch(server, { q: `${first}.${wrongWord}.${third}` });
+  for (const unknownWord of [`${second}s`, 'zzyzx']) {
+    const response = await requestSearch(server, { q: `${first}.${unknownWord}.${third}` });
     expect(listResults(response)).toEqual([]);
-    expect(response.notice.message).toContain(`“${wrongWord}”`);
+    expect(response.notice.message).toContain(`“${unknownWord}”`);
   }
   expect((await requestSearch(server, { q: `${first} ${second} ${third}` })).notice.suggestion).toBe(
     threeWords,

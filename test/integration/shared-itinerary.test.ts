@@ -48,7 +48,7 @@ async function pushItinerary() {
   });
 }
 
-test('sends the nights of every stop, and never its note or a field that this release does not know', async () => {
+test('sends the nights of every stop, and never its note or an unknown field', async () => {
   await owner.setHome(HAWKER);
   await pushItinerary();
   const path = await owner.shareTrip({

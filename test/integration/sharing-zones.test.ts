@@ -120,7 +120,7 @@ test('keeps the same zone when Home is saved again, moved or removed', async () 
   expect(measureDistanceM(zones[0], HAWKER)).toBeGreaterThan(0);
 });
 
-test('hides a start recorded after sharing, with one centre for all trips from there, until switched off', async () => {
+test('hides a start recorded after sharing, with one centre for all trips from there, until hideStart is false', async () => {
   const secondTrip = createTripWrite({ state: 'recording' });
   await owner.pushRecords({ trips: [secondTrip] });
   const paths = [
@@ -145,7 +145,7 @@ test.each([
   [true, 1],
   [false, 2],
 ])(
-  'previews what viewers get with hideStart %s, for a trip that starts away from Home',
+  'previews the shared content with hideStart %s, for a trip that starts away from Home',
   async (hideStart, waypointCount) => {
     await owner.setHome(offsetPoint(HAWKER, 90_000, 270));
     await owner.pushRecords({
@@ -162,7 +162,7 @@ test.each([
   },
 );
 
-test('switches off a former Home’s zone, lists the links that change, and reuses its centre', async () => {
+test('disables a former Home’s zone, lists the links that change, and reuses its centre', async () => {
   const [hiddenStartTrip, distantTrip, privateTrip] = [1, 2, 3].map(() => createTripWrite());
   await owner.setHome(HAWKER);
   await owner.pushRecords({
@@ -201,7 +201,7 @@ test('switches off a former Home’s zone, lists the links that change, and reus
   expect(await viewTrips()).toEqual(originalTrips);
 });
 
-test('leaves a zone off when an older plan that starts at that Home is edited', async () => {
+test('leaves a zone disabled when an older plan that starts at that Home is edited', async () => {
   const plan = createStraightPlan('Marree');
   plan.stops[0].kind = 'home';
   await owner.pushRecords({ routePlans: [createPlanWrite(trip.id, plan)] });

@@ -19,7 +19,7 @@ beforeEach(async () => {
 
 const viewTrip = async (path) => (await server.sendRequest('GET', path)).json();
 
-test('shows a track of several blocks as one line with exact statistics, and nothing of the account', async () => {
+test('returns a track of several blocks as one line with exact statistics, and no email, account id or trip id', async () => {
   const points = createPoints(4_500);
   await owner.pushRecords({ trackPoints: [createPointBatch(trip.id, points)] });
   const sharedTrip = await viewTrip(await owner.shareTrip());
@@ -54,7 +54,7 @@ test.each([
   },
 );
 
-test('serves the app link files for the configured signing identities, and names an invalid one', async () => {
+test('serves the app link files for the configured signing identities, and throws for an invalid one', async () => {
   const app = await createHttpServer(server.context.config, 'silent');
   const fingerprint = Array(32).fill('AB').join(':');
   expect(() => registerAppLinkRoutes(app, { APPLE_TEAM_ID: 'short' })).toThrow('APPLE_TEAM_ID is invalid');

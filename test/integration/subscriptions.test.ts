@@ -115,7 +115,7 @@ test('a refund locks the product, and a new purchase unlocks it', async () => {
   expect(await readListing()).toMatchObject({ isLocked: false });
 });
 
-test('a 401 locks nothing; another account sees the product locked and makes nothing deletable', async () => {
+test('a 401 locks nothing; another account sees the product locked and makes no file deletable', async () => {
   await buyProduct();
   await server.context.database.deleteFrom('sessions').where('userId', '=', account.user.id).execute();
   await expect(refreshCatalogue(runtime)).rejects.toMatchObject({ status: 401 });

@@ -145,7 +145,7 @@ async function applyEdit(device, { editName, tripIndex }, model) {
   for (const marker of model.markers.slice(model.owners.size)) model.owners.set(marker, device.owner);
 }
 
-async function runFaultySync(device, { fault, requestIndex, concurrentEdit, isManual }, model) {
+async function runSyncWithFault(device, { fault, requestIndex, concurrentEdit, isManual }, model) {
   let requestCount = 0;
   device.interceptor = async (sendRequest) => {
     if (requestCount++ !== requestIndex) return sendRequest();
@@ -240,7 +240,7 @@ async function runScenario(steps) {
     for (const { advanceTime } of devices) advanceTime(4_000);
     device.advanceTime(clockStepHours * 3_600_000);
     if (edit) await applyEdit(device, edit, model);
-    if (sync) await runFaultySync(device, sync, model);
+    if (sync) await runSyncWithFault(device, sync, model);
     if (isRestart) await device.restart();
   }
   const trips = [];
@@ -267,7 +267,7 @@ describe.each(SEEDS)('seed %i', (seed) => {
     );
   });
 
-  test('a device never conflicts with itself', async () => {
+  test('writes from one device create no conflict copy', async () => {
     await fc.assert(
       fc.asyncProperty(createStepsArbitrary([...Object.keys(EDITS), 'switchAccount'], 1), async (steps) => {
         expect(JSON.stringify(await runScenario(steps))).not.toContain('conflict copy');

@@ -30,7 +30,7 @@ async function countBlockedConnections() {
   return (await server.context.pool.query(query)).rowCount;
 }
 
-test('a pull misses nothing when a later push tries to commit before an earlier one', async () => {
+test('a pull returns every record when a later push tries to commit before an earlier one', async () => {
   const ownerId = account.user.id;
   // An account's first pull creates its counter, so it would wait for the open transaction.
   await pullPage();
@@ -80,7 +80,7 @@ test('a pull page holds one trip when each has 100,000 characters of notes', asy
   expect(await pullPage()).toMatchObject({ trips: { length: 1 }, hasMore: true });
 });
 
-test('accepts the 2,000,000th point of a trip and rejects the next, naming the limit', async () => {
+test('accepts the 2,000,000th point of a trip and rejects the next with the limit in the message', async () => {
   const trip = createTripWrite();
   const createBatch = () => createPointBatch(trip.id, createPoints(1));
   await pushRecords({ trips: [trip], trackPoints: [createBatch()] });

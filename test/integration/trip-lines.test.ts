@@ -106,7 +106,7 @@ test('a shared trip’s days cover only what lies outside its zones', async () =
   expect(measureDistanceM(HAWKER, days[1].end)).toBeGreaterThan(1_000);
 });
 
-test('a private waypoint syncs with its type, and a share names it neither as a waypoint nor as a stop', async () => {
+test('a private waypoint syncs with its type, and a share omits its name as a waypoint and as a stop', async () => {
   const id = await browserDevice.addWaypoint(tripId, 'Secret waterhole');
   await updateWaypoint(
     browserDevice.database,

@@ -35,7 +35,7 @@ test.each([
   expect(events.map(({ note }) => note).join()).not.toMatch(/<\/?\w+>|&nbsp;/);
 });
 
-test('names the flooded Newell Highway once when it closes every way to Forbes', async () => {
+test('includes the flooded Newell Highway once in the error when it closes every way to Forbes', async () => {
   await importConditions(server.context, [getRealDataPath('conditions/nsw-flood.geojson')], {
     format: 'nsw',
   });

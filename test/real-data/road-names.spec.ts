@@ -53,7 +53,7 @@ async function expectNamedViews(page, points, zooms) {
   expect(namedCount / points.length / zooms.length).toBeGreaterThanOrEqual(MIN_NAMED_FRACTION);
 }
 
-test('names 90% of phone views centred on a rural road of the ACT, from zoom 11 to 15', async ({
+test('labels the road in 90% of phone views centred on a rural road of the ACT, from zoom 11 to 15', async ({
   page,
   backend,
 }) => {
@@ -66,7 +66,7 @@ test('names 90% of phone views centred on a rural road of the ACT, from zoom 11 
   }
 });
 
-test('names 90% of phone views centred on a Western Australian track of over 200 km, from zoom 6', async ({
+test('labels the road in 90% of phone views centred on a Western Australian track of over 200 km, from zoom 6', async ({
   page,
   backend,
 }) => {

@@ -25,7 +25,7 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-test('places 93% of addresses within 500 m, with the same top result offline', async () => {
+test('geocodes 93% of addresses within 500 m, with the same top result offline', async () => {
   const addresses = [
     ...readFileSync(getRealDataPath('act-addresses.csv'), 'utf8').matchAll(/^"(.*)",(.*),(.*)$/gm),
   ];
@@ -72,7 +72,7 @@ test.each([
   expect((await server.sendRequest('GET', `/pois/${poiId}`)).json()).toMatchObject(expected);
 });
 
-test('puts 90% of names first despite one dropped letter, at any position', async () => {
+test('ranks 90% of names first with one letter deleted, at any position', async () => {
   const rows = actRows
     .filter(({ name, group }) => group !== 'pois' && name.length >= 8)
     .filter((_row, index) => index % 40 === 0);

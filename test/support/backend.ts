@@ -54,7 +54,7 @@ export async function startBackend(appEntry = 'mobile') {
       requestHook = (request) => pattern.test(request.url) && release;
       return releaseRequests;
     },
-    /** Answers 503 to the requests whose URL matches `pattern`. */
+    /** Returns 503 for the requests whose URL matches `pattern`. */
     failRequests(pattern) {
       const body = {
         code: 'service_unavailable',

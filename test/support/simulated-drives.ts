@@ -67,7 +67,7 @@ async function assertDrive({ shape, stops, stepM, noiseM, events }, routeStops) 
     if (alongM < recoveredM || !(alongM >= (pendingEvents[0]?.permille / 1000) * course.lengthM)) continue;
     const { kind, distanceM, target } = pendingEvents.shift();
     const point = getCoursePoint(course, alongM);
-    // An excursion that comes to the next stop has visited it.
+    // An excursion that reaches the next stop has visited it.
     const mayReachStop =
       measureDistanceM(
         point,
@@ -97,7 +97,7 @@ async function assertDrive({ shape, stops, stepM, noiseM, events }, routeStops) 
   expect(moveTo(course, course.lengthM).hasArrived).toBe(true);
 }
 
-/** Drives seeded tours of `stops`, which `routeStops` turns into plans, and checks the distance to go at every fix. */
+/** Drives seeded tours of `stops`, which `routeStops` turns into plans, and checks the remaining distance at every fix. */
 export function assertSimulatedDrives(stops, routeStops, numRuns) {
   return fc.assert(
     fc.asyncProperty(createDriveArbitrary(stops), (drive) => assertDrive(drive, routeStops)),

@@ -8,7 +8,7 @@ export function getProductCard(page, name = RELIEF_PRODUCT_NAME) {
   return page.getByRole('group', { name });
 }
 
-export function grantRelief({ context }, { user }, dayCount) {
+export function grantReliefProduct({ context }, { user }, dayCount) {
   const expiresAt = new Date(context.getTime().getTime() + dayCount * DAY_MS).toISOString();
   return grantEntitlement(context, { userId: user.id, productId: 'shaded-relief', expiresAt });
 }

@@ -189,7 +189,7 @@ export const conditionReportRequestSchema = observationSchema.extend({
   isPassable: z.boolean().nullish(),
   /** The station, with the hazard `no_fuel`. */
   poiId: poiIdSchema.nullish(),
-  /** One of the author's photos, which is uploaded and moderated by itself. */
+  /** One of the author's photos, which is uploaded and moderated separately. */
   photoId: idSchema.nullish(),
 });
 export type ConditionReportRequest = z.infer<typeof conditionReportRequestSchema>;

@@ -38,7 +38,7 @@ const manifestEntrySchema = z.object({
 });
 export type ManifestEntry = z.infer<typeof manifestEntrySchema>;
 
-/** Chunks without data are left out. */
+/** Chunks without data are omitted. */
 export const manifestSchema = z.object({ formatVersion: z.int(), chunks: z.array(manifestEntrySchema) });
 
 export const communityRequestSchema = z.object({

@@ -58,7 +58,7 @@ export function formatShareUrl(origin: string, token: string): string {
   return `${origin}/app/shared/${token}`;
 }
 
-/** What the owner is told before and while sharing. The counts are of what viewers see. */
+/** The status shown to the owner before and while sharing. The counts are of what viewers see. */
 export const shareStatusSchema = z.object({
   link: shareLinkSchema.nullable(),
   hasHome: z.boolean(),

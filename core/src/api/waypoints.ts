@@ -15,7 +15,7 @@ export const waypointSchema = syncedRecordSchema.extend({
   threeWords: textSchema.max(80).nullable(),
   createdAt: timestampSchema,
   type: waypointTypeSchema.default('other'),
-  /** Left out when its trip is shared. */
+  /** Omitted when its trip is shared. */
   isPrivate: z.boolean().default(false),
   /** Height above sea level. */
   altM: z.number().nullable().default(null),

@@ -127,7 +127,7 @@ export async function createPlanCourse(plan: Plan, fuelType?: VehicleFuelType | 
   });
 
   const unroutedSpans = spans.filter((_span, index) => !parts[index]?.segment);
-  /** A road distance leaves out the unrouted parts before it. */
+  /** A road distance excludes the unrouted parts before it. */
   const toAlongM = (routeDistanceM: number): number =>
     unroutedSpans.reduce(
       (sumM, { startM, endM }) => sumM + (startM <= sumM ? endM - startM : 0),

@@ -29,7 +29,7 @@ const RECORDED_WINDOW_M = 600;
 const MANEUVER_DISTANCE_M = 200;
 const WRONG_WAY_DISTANCE_M = 500;
 /** Progress skips part of the course only after `ratio` of that part's length is driven beyond it. */
-const BYPASS_EVIDENCE = { ratio: 0.25, minM: 1_000, maxM: 15_000 };
+const BYPASS_THRESHOLD = { ratio: 0.25, minM: 1_000, maxM: 15_000 };
 
 /** The state needed to resume a matcher. Release 1.0 stored only `alongM`. */
 export const matcherStateSchema = z.object({
@@ -287,8 +287,8 @@ export class CourseMatcher {
     return Math.min(drivenM, stopDistanceM - run.initialStopDistanceM + allowanceM);
   }
 
-  private computeRequiredEvidenceM(match: LegMatch, alternative: Projection): number {
-    const { ratio, minM, maxM } = BYPASS_EVIDENCE;
+  private computeBypassThresholdM(match: LegMatch, alternative: Projection): number {
+    const { ratio, minM, maxM } = BYPASS_THRESHOLD;
     if (isUnroutedEdge(this.course, alternative.edgeIndex))
       return Math.max(minM, 2 * (this.alternativeRun?.initialStopDistanceM ?? Infinity));
     const omittedM = Math.abs(alternative.alongM - Math.max(match.alongM, this.state.alongM)) - match.offsetM;
@@ -320,7 +320,7 @@ export class CourseMatcher {
       const isReachable = isRouted && alongM <= gapReachM;
       const separationM = isReachable ? match.offsetM - MAX_CIRCUITY * alternative.offsetM : -Infinity;
       isAccepted =
-        hasConfirmedGap || Math.max(runM, separationM) >= this.computeRequiredEvidenceM(match, alternative);
+        hasConfirmedGap || Math.max(runM, separationM) >= this.computeBypassThresholdM(match, alternative);
     }
     if (!isAccepted) return false;
 

@@ -23,7 +23,7 @@ export interface StyleOptions extends SourceOptions {
   hiddenPoiCategories: readonly PoiCategory[];
 }
 
-/** A group that a map leaves out is `false`. */
+/** A group that a map excludes is `false`. */
 type LayerGroups = (StyleLayer | StyleLayer[] | false)[];
 
 export function getMapPalette(

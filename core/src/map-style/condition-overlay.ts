@@ -110,7 +110,7 @@ export function createConditionOverlays(conditions: readonly RoadCondition[], no
     const isFaded =
       !isInForce(entry, nowMs) || (!entry.authority && isConditionOutOfDate(entry.observedOn, nowMs));
     const properties = { trackName: roadName, condition, isFaded, color: CONDITION_COLORS[condition] };
-    // A line has no id, so a tap on it selects the track as the downloaded map knows it.
+    // A line has no id, so a tap on it selects the track by its id in the downloaded map.
     if (polylines.length > 0 && extent !== 'unmatched') {
       const coordinates = decodeTrackLines(entry);
       shapes.push({ type: 'Feature', properties, geometry: { type: 'MultiLineString', coordinates } });

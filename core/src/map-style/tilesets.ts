@@ -32,7 +32,7 @@ export function getProductTilesetId(productId: string): TilesetId {
 
 /**
  * The tilesets that a base map cannot be drawn without; terrain is optional. Every map needs `base`, for
- * its POIs. Where imagery comes from Mapbox, an offline pack takes the place of `imagery`.
+ * its POIs. Where imagery comes from Mapbox, an offline pack replaces `imagery`.
  */
 export function getRequiredTilesetIds(productId: string): TilesetId[] {
   if (productId === 'touring' || productId === 'explorer') return ['base'];

@@ -46,7 +46,7 @@ function countCellContent(
  * The chunks in which `manifest` has lost content that the device holds for any one of `scopes`. An extract that
  * lacks an area still yields its base chunks, because coasts and borders come from the backdrop.
  */
-export function listDepletedChunkIds(
+export function listChunkIdsWithLostContent(
   scopes: readonly DownloadScope[],
   manifest: readonly ManifestEntry[],
   installedChunks: readonly ManifestEntry[],
@@ -67,9 +67,9 @@ export function listDepletedChunkIds(
         }
       }
       return [...totals].flatMap(([id, { installedCount, listedCount }]) => {
-        const toleratedLoss =
+        const maxLostTrackCount =
           tilesetId === 'base' && listedCount > 0 ? Math.max(listedCount, MIN_LOST_TRACK_COUNT) : 0;
-        return installedCount - listedCount > toleratedLoss ? id : [];
+        return installedCount - listedCount > maxLostTrackCount ? id : [];
       });
     }),
   );
@@ -88,14 +88,14 @@ export function planDownload(
   const { tilesetIds, cells } = scope;
   const [listed, installed] = [indexChunks(manifest), indexChunks(installedChunks)];
   const chunkIds = listChunkIds(tilesetIds, cells);
-  const depletedIds = new Set([
-    ...listDepletedChunkIds([scope], manifest, installedChunks),
+  const lostContentIds = new Set([
+    ...listChunkIdsWithLostContent([scope], manifest, installedChunks),
     ...pinnedChunkIds,
   ]);
   const isCurrent = ({ id }: ManifestEntry): boolean =>
     installed.get(id)?.fingerprint === listed.get(id)?.fingerprint;
   const retainedChunks = chunkIds
-    .flatMap((id) => (!listed.has(id) || depletedIds.has(id) ? (installed.get(id) ?? []) : []))
+    .flatMap((id) => (!listed.has(id) || lostContentIds.has(id) ? (installed.get(id) ?? []) : []))
     .filter((chunk) => chunk.fingerprint !== EMPTY_FINGERPRINT && !isCurrent(chunk));
   const retainedIds = new Set(retainedChunks.map(({ id }) => id));
   const missingChunks = manifest.filter((entry) => !isCurrent(entry) && !retainedIds.has(entry.id));

@@ -7,7 +7,7 @@ import { type CellId, getCellsBbox, getCellsCenter } from './cells';
 
 export type RegionState = 'queued' | 'downloading' | 'ready' | 'failed' | 'outdated';
 
-/** What a traveller asks to download. */
+/** The scope of a download request. */
 export interface RegionRequest extends DownloadScope {
   name: string;
   productId: string;

@@ -35,7 +35,7 @@ interface SourceInput {
   touringCells: ReadonlySet<CellId>;
   isOnline: boolean;
   isResponsive: boolean;
-  /** False when the server lacks the selected map's raster, or would refuse it without a session. */
+  /** False when the server lacks the selected map's raster, or would reject the request without a session. */
   isRasterServed: boolean;
 }
 

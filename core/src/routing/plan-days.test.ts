@@ -80,7 +80,7 @@ test('selects the last station in range that sells the fuel, and one for the ret
   expect(listFor('diesel', 1200)).toEqual([]);
 });
 
-test('lists the last service before each long gap, not the suburban ones', () => {
+test('lists the last service before each long gap, and omits suburban services', () => {
   const services = [1, 3, 9, 20, 32, 180, 183].map((km) =>
     createStation(km, km === 183 && { offsetM: 4000 }),
   );
@@ -123,7 +123,7 @@ test('"Current location" and "Home" move in a draft, and a saved Home is renamed
   expect(refreshStopPositions(savedStops, HAWKER, BIRDSVILLE)).toBe(savedStops);
 });
 
-test('drives a track from its nearer end, through unnumbered shaping points', () => {
+test('routes along a track from its nearer end, through unnumbered shaping points', () => {
   const stops = createTrackStops('Ridge Track', [BIRDSVILLE, HAWKER, MELROSE], {
     start: ADELAIDE,
     isReversible: true,

@@ -51,9 +51,9 @@ export function getRemainingSchedule(
   let elapsedNightCount = (Date.parse(today) - Date.parse(departureDate)) / DAY_MS;
   if (elapsedNightCount <= 0) return { stops: plan.stops, departureDate };
   const stops = plan.stops.map(({ nightCount = 0, ...stop }) => {
-    const spentCount = Math.min(nightCount, elapsedNightCount);
-    elapsedNightCount -= spentCount;
-    return { ...stop, nightCount: nightCount - spentCount };
+    const usedNightCount = Math.min(nightCount, elapsedNightCount);
+    elapsedNightCount -= usedNightCount;
+    return { ...stop, nightCount: nightCount - usedNightCount };
   });
   return { stops, departureDate: today };
 }

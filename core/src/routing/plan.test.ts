@@ -180,7 +180,7 @@ test.each([
   },
 );
 
-test('the first unsealed run is the first long one, not a gravel driveway', () => {
+test('the first unsealed run excludes runs under 1 km', () => {
   const segments = [
     createSegment('unsealed', 80),
     createSegment('sealed', 9000),

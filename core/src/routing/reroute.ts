@@ -70,7 +70,7 @@ function listAffectedLegIndexes(route: Route, { code, bbox, trackId, roadName }:
   );
 }
 
-/** The warnings of single roads that `route` lists on a leg which `sources` leave out. */
+/** The warnings of single roads that `route` lists on a leg which `sources` exclude. */
 function listDroppedWarnings(route: Route, sources: readonly (LegSource | null)[]): RouteWarning[] {
   const keptIndexes = new Set(sources.map((source) => source?.route === route && source.legIndex));
   return route.warnings.filter(

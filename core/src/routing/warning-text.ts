@@ -95,7 +95,7 @@ export function describeStop(stops: LabelledStops, stopIndex: number): string {
   return `${stopNumber === null ? 'a shaping point' : `stop ${stopNumber ?? stopIndex + 1}`}${label ? ` (${label})` : ''}`;
 }
 
-/** An effect or hazard from a later release is left out. */
+/** An effect or hazard from a later release is omitted. */
 function toConditionFacts(warning: Omit<RouteWarning, 'code'>): ConditionFacts {
   return {
     ...warning,

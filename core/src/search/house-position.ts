@@ -3,7 +3,7 @@ import type { LatLon } from '../api/common';
 import type { SearchResult, SearchRow } from '../api/search';
 import { measureDistanceM } from '../geo/distance';
 
-/** A lone mapped house this many numbers away is a better estimate than the middle of the street. */
+/** A single mapped house this many numbers away is a better estimate than the middle of the street. */
 const MAX_NEIGHBOR_GAP = 20;
 /** A straight line between houses farther apart than this may leave the road. */
 const MAX_INTERPOLATION_M = 600;

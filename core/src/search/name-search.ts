@@ -68,7 +68,7 @@ async function findRespaced(index: SearchIndex, { words, scope }: NameQuery): Pr
 }
 
 /** Reads the words as a whole name; failing an exact match, as a name with a state, a category or a town. */
-async function findReadings(index: SearchIndex, query: NameQuery): Promise<Match[]> {
+async function findInterpretations(index: SearchIndex, query: NameQuery): Promise<Match[]> {
   const { allowsTypos = false } = query;
   const { words, state } = splitQualifiers(query.words);
   const scope = { ...query.scope, state };
@@ -160,7 +160,7 @@ export async function searchNames(
     return { ...category, results: [...category.results, ...otherMatches.map(toResult)] };
   }
 
-  const matches = await findReadings(index, query);
+  const matches = await findInterpretations(index, query);
   // The saved filters never exclude a place whose whole name matches the query.
   const categoryQuery = hasExactMatch(matches) ? { words, scope: { ...scope, savedFilters: [] } } : query;
   let category = await findCategoryInPlace(index, categoryQuery, !hasExactMatch(matches));
@@ -182,6 +182,6 @@ export async function searchNames(
     category = await findCategoryInPlace(index, typoQuery);
     results.push(...(category?.results ?? []));
   }
-  const corrections = await Promise.all([findReadings(index, typoQuery), findRespaced(index, query)]);
+  const corrections = await Promise.all([findInterpretations(index, typoQuery), findRespaced(index, query)]);
   return { ...category, results: results.concat(corrections.flat().map(toResult)) };
 }

@@ -166,7 +166,7 @@ function redactServices(
     });
 }
 
-/** The samples are spaced afresh, because their original spacing gives the route's whole length. */
+/** The samples are respaced, because their original spacing gives the route's whole length. */
 function redactElevationProfile(route: Route, parts: ClippedSegment[]): Route['elevationProfile'] {
   const mapDistanceM = createDistanceMapper(parts);
   const samples = route.elevationProfile.filter((sample) => mapDistanceM(sample.distanceM) !== null);

@@ -60,7 +60,7 @@ function encodeTracks(lines: Position[][]): string[] {
   return lines.map((coordinates) => polyline.fromGeoJSON({ type: 'LineString', coordinates }));
 }
 
-/** The lines share one vertex budget. One that lies wholly inside the zones is left out, name included. */
+/** The lines share one vertex budget. One that lies wholly inside the zones is omitted, name included. */
 function createSharedLines(
   lines: NamedLine<BlockSegment>[],
   zones: readonly PrivacyZone[],

@@ -4,7 +4,7 @@ import { type Collection, DEFINITIONS, pickFields } from './collections';
 
 const ID_NAMESPACE = parseUuid('7b0c6f0e-5a52-4d0b-9d55-3c1f0a8e64b2');
 
-/** The `editedAt` of a value that the app generated. It loses every conflict, and makes no conflict copy. */
+/** The `editedAt` of a value that the app generated. It is overwritten in every conflict, and makes no conflict copy. */
 export const GENERATED_EDIT_TIME = '1970-01-01T00:00:00.000Z';
 
 /** One version of a record, reduced to a hash per merge group. */
@@ -90,16 +90,16 @@ export function combineFields(collection: Collection, first: object, second: obj
 
 /**
  * Three-way merge. A group that one side changed since `base` takes that side's value. A group that both changed to
- * different values takes the later edit, or `stored` on a tie. `loser` contains every overwritten value.
+ * different values takes the later edit, or `stored` on a tie. `overwrittenRecord` contains every overwritten value.
  */
 export function mergeRecords<Value extends StoredRecord>(
   collection: Collection,
   base: FieldHashes | null,
   stored: Value,
   incoming: Value,
-): { merged: Value; loser: Value | null } {
+): { merged: Value; overwrittenRecord: Value | null } {
   const storedChanges = listChangedGroups(collection, stored, base);
-  if (storedChanges.length === 0) return { merged: incoming, loser: null };
+  if (storedChanges.length === 0) return { merged: incoming, overwrittenRecord: null };
 
   const differences = listDifferingGroups(collection, stored, incoming);
   const changes = listChangedGroups(collection, incoming, base).filter((name) => differences.includes(name));
@@ -118,7 +118,10 @@ export function mergeRecords<Value extends StoredRecord>(
       !DEFINITIONS[collection].transientFields?.includes(name) &&
       (isAccepted(name) ? stored : incoming).editedAt?.[name] !== GENERATED_EDIT_TIME,
   );
-  if (conflicts.length === 0) return { merged, loser: null };
-  if (conflicts.every(isAccepted)) return { merged, loser: stored };
-  return { merged, loser: copyGroups(collection, incoming, stored, conflicts.filter(isAccepted)) };
+  if (conflicts.length === 0) return { merged, overwrittenRecord: null };
+  if (conflicts.every(isAccepted)) return { merged, overwrittenRecord: stored };
+  return {
+    merged,
+    overwrittenRecord: copyGroups(collection, incoming, stored, conflicts.filter(isAccepted)),
+  };
 }

@@ -43,7 +43,7 @@ async function attachToLiveTrip(context: PushContext, record: StoredRecord): Pro
 
 function mergeWithDeletion({ collection, incoming, stored, base, isRestore }: PendingWrite): {
   merged?: StoredRecord;
-  loser?: StoredRecord | null;
+  overwrittenRecord?: StoredRecord | null;
 } {
   if (!stored) return { merged: incoming };
   // A change of `tripId` alone does not conflict with a deletion, since sync itself moves records.
@@ -51,8 +51,8 @@ function mergeWithDeletion({ collection, incoming, stored, base, isRestore }: Pe
     !record.deleted && listChangedGroups(collection, record, base).some((name) => name !== 'tripId')
       ? record
       : null;
-  if (stored.deleted && !isRestore) return { loser: findEdit(incoming) };
-  if (incoming.deleted) return { merged: incoming, loser: findEdit(stored) };
+  if (stored.deleted && !isRestore) return { overwrittenRecord: findEdit(incoming) };
+  if (incoming.deleted) return { merged: incoming, overwrittenRecord: findEdit(stored) };
   return mergeRecords(collection, base, stored, incoming);
 }
 
@@ -60,15 +60,15 @@ function mergeWithDeletion({ collection, incoming, stored, base, isRestore }: Pe
 export async function resolveRecordWrite(context: PushContext, write: PendingWrite): Promise<Resolution> {
   const { collection, incoming, stored = incoming, base, copyId } = write;
   await prepareWrite(context, write);
-  const { merged, loser } = mergeWithDeletion(write);
+  const { merged, overwrittenRecord } = mergeWithDeletion(write);
   const isEdited = listChangedGroups(collection, incoming, base).length > 0;
   const record = merged && isEdited ? await attachToLiveTrip(context, merged) : merged;
-  if (!loser) return { record };
+  if (!overwrittenRecord) return { record };
   const copy = {
-    ...loser,
+    ...overwrittenRecord,
     ...combineFields(collection, incoming, stored),
     id: copyId,
-    name: formatConflictCopyName(Reflect.get(loser, 'name')),
+    name: formatConflictCopyName(Reflect.get(overwrittenRecord, 'name')),
   };
   await commitRecord(context.store, collection, await attachToLiveTrip(context, copy));
   return { record, conflictCopyId: copyId };
@@ -82,12 +82,12 @@ export async function resolveSingletonWrite(context: PushContext, write: Pending
   }
   await prepareWrite(context, write);
   const trip = await requireOwnedTrip(context.store, incoming.tripId);
-  const { merged, loser } = stored
+  const { merged, overwrittenRecord } = stored
     ? mergeRecords(collection, base, stored, incoming)
-    : { merged: incoming, loser: null };
+    : { merged: incoming, overwrittenRecord: null };
   // A deleted trip takes the record too, so that every device agrees if the trip is restored.
   const record = trip.isPurged ? undefined : merged;
-  const displaced = trip.deleted ? incoming : loser;
+  const displaced = trip.deleted ? incoming : overwrittenRecord;
   if (!displaced || displaced.deleted) return { record };
   const liveTrip = await resolveLiveTrip(context, trip);
   return {

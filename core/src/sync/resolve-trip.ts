@@ -137,7 +137,7 @@ export async function resolveTripWrite(context: PushContext, write: TripWrite): 
   if (stored.deleted && !isRestore) return resolveWriteToDeletedTrip(store, write, stored);
   if (incoming.deleted) return resolveDeletion(store, write, stored);
 
-  const { merged, loser } = mergeRecords('trips', base, stored, incoming);
+  const { merged, overwrittenRecord } = mergeRecords('trips', base, stored, incoming);
   // A device is ahead of the server only after a restore from backup, which can bring back a revoked link.
   const isLinkRevoked = write.isShared === false && (write.baseRevision ?? 0) > stored.revision;
   // A trip that was deleted and restored between two syncs differs only in the edit time of `deleted`.
@@ -152,7 +152,7 @@ export async function resolveTripWrite(context: PushContext, write: TripWrite): 
   };
   // New revisions deliver the content to a device that has purged its own copy.
   if (isRestore) await moveContent(store, await listUnseenContent(store, record.id, {}), record);
-  if (!loser) return { record };
-  await createTripCopy(store, copyId, loser, 'edited');
+  if (!overwrittenRecord) return { record };
+  await createTripCopy(store, copyId, overwrittenRecord, 'edited');
   return { record, conflictCopyId: copyId };
 }

@@ -46,7 +46,7 @@ test.each([
   ]);
 });
 
-test('accepts 2,000,000 track points and rejects one more, naming the limit', () => {
+test('accepts 2,000,000 track points and rejects one more with the limit in the message', () => {
   const points = Array(2_000_000).fill(createPoint());
   const importSegments = (segments) => importTrip({ tracks: [{ name: '', note: '', segments }] });
   expect(importSegments([points]).tracks[0].segments[0].length).toBe(2_000_000);

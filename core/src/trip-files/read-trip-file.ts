@@ -17,7 +17,7 @@ const CHUNK_SIZE_BYTES = 32_000;
 /** Deflate expands up to a thousandfold. */
 const ARCHIVE_CHUNK_SIZE_BYTES = 4_000;
 const HEADER_SIZE_BYTES = 200;
-/** A declaration that is legible as ASCII is not in UTF-16, whatever it says. */
+/** A declaration that is legible as ASCII is not in UTF-16, whatever encoding it declares. */
 const DECLARED_ENCODING = /^\s*<\?xml[^>]*encoding\s*=\s*["'](?!utf-16)([\w.:-]+)/i;
 const SIGNATURES: [header: RegExp, description: string, advice?: string][] = [
   [/^[^]{8}\.FIT/, 'a Garmin FIT file'],

@@ -18,7 +18,7 @@ export interface SegmentGroups<Segment> {
   namedLines: NamedLine<Segment>[];
 }
 
-/** A segment with times was driven, and one without is a line to follow. Removed ones are left out. */
+/** A segment with times was driven, and one without is a line to follow. Removed ones are omitted. */
 export function groupSegments<Segment extends { id: string; isTimed: boolean }>(
   segments: readonly Segment[],
   records: readonly LineRecord[],

@@ -35,7 +35,7 @@ export function createFakeBilling(services: Services): Billing {
       if (outcome === 'cancelled') return { outcome };
       const purchases =
         outcome === 'refused' ? [] : await requestPurchases(services, accountId, 'POST', { storeProductId });
-      // A pending payment clears at once, so the next restore finds it.
+      // A pending payment clears immediately, so the next restore finds it.
       if (outcome === 'pending') return { outcome };
       const purchase = purchases.find((candidate) => candidate.storeProductId === storeProductId);
       return { outcome: 'purchased', receipt: purchase?.receipt ?? 'fake-unpaid' };

@@ -2,7 +2,7 @@ import { recordBatches } from '@saltbush/core/testing/sampling';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createSimulatedGps } from './simulated-gps';
 
-test('the sped-up walk records as 200 m at walking speed, and no fix is emitted while hasFix is false', () => {
+test('the accelerated walk records as 200 m at walking speed, and no fix is emitted while hasFix is false', () => {
   vi.useFakeTimers();
   onTestFinished(() => vi.useRealTimers());
   const gps = createSimulatedGps();

@@ -38,7 +38,7 @@ const UNPUBLISHED_SUBMISSIONS: { content: Content; outcome: Outcome }[] = [
   { content: ['windmill', 'night'], outcome: { decision: 'reject', reason: 'Wrong place' } },
 ];
 
-function takeRotated<Item>(items: readonly Item[], offset: number, count: number): Item[] {
+function sliceRotated<Item>(items: readonly Item[], offset: number, count: number): Item[] {
   const start = offset % items.length;
   return [...items.slice(start), ...items.slice(0, start)].slice(0, count);
 }
@@ -49,8 +49,8 @@ function selectContent({ name, category }: PoiDetails, index: number): Content[]
   const scenes = SAMPLE_SCENES[category] ?? [];
   if (name === FEATURED_POI_NAME) return [...reviews, ...scenes];
   return [
-    ...takeRotated(reviews, index, 4 - (index % 5)),
-    ...takeRotated(scenes, index + 1, index < ILLUSTRATED_POI_COUNT ? 1 : 0),
+    ...sliceRotated(reviews, index, 4 - (index % 5)),
+    ...sliceRotated(scenes, index + 1, index < ILLUSTRATED_POI_COUNT ? 1 : 0),
   ];
 }
 

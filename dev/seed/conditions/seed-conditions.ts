@@ -6,7 +6,7 @@ import { getMapTable, requireMapVersion } from '@saltbush/server/map-data/versio
 import { sql } from 'kysely';
 import { addApprovedReport, addPendingReport, REPORTER_EMAIL, type SampleReport } from './approved-report';
 
-/** Model-written examples of each state. They say nothing about the real tracks. */
+/** Model-written examples of each state. They do not describe the real tracks. */
 const SAMPLE_REPORTS: (SampleReport & { ageDays: number; isPending?: boolean })[] = [
   {
     trackName: 'Jarvis Hill Road',

@@ -41,7 +41,7 @@ export async function readLand(): Promise<Land> {
   };
 }
 
-/** An unnamed lake in the arid interior is taken to be a salt lake. */
+/** An unnamed lake in the arid interior is assumed to be a salt lake. */
 function isInAridZone([lon, lat]: Position): boolean {
   return lon > 116.5 && lon < 145 && lat < -18 && lat > (lon < 138.5 ? -33.5 : -32);
 }

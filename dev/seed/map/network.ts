@@ -71,7 +71,7 @@ export function createNearestFinder(lines: SeedLine[]): (position: Position) => 
   };
 }
 
-/** Returns a function that tells whether a position is inside an odd number of `rings`. */
+/** Returns a predicate for whether a position is inside an odd number of `rings`. */
 export function createInsideTest(rings: SeedLine[]): (position: Position) => boolean {
   const { segments, index } = indexSegments(rings);
   return ([lon, lat]) => {

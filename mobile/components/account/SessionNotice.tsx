@@ -18,7 +18,7 @@ function DeletedAccountDialog({ user, onClose }: { user: User; onClose: () => vo
         It was deleted on another device. This one still has a copy of its trips, waypoints and photos.
       </Text>
       <DeletedCopyChoices
-        keepHint="It’s backed up to the next account that signs in here."
+        keepOptionHint="It’s backed up to the next account that signs in here."
         onChoose={(isKept) => resolveAccount(isKept ? 'keep' : 'erase')}
       />
     </Dialog>

@@ -9,10 +9,10 @@ import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 
 export function DeletedCopyChoices({
-  keepHint,
+  keepOptionHint,
   onChoose,
 }: {
-  keepHint: string;
+  keepOptionHint: string;
   onChoose: (isKept: boolean) => void;
 }): ReactElement {
   const { feedback } = useRuntime();
@@ -32,7 +32,7 @@ export function DeletedCopyChoices({
       <ListRow
         icon="phone-portrait-outline"
         title="Keep this copy"
-        subtitle={keepHint}
+        subtitle={keepOptionHint}
         onPress={() => onChoose(true)}
       />
       <ListRow
@@ -57,7 +57,7 @@ function QuestionHeading({ title, message }: { title: string; message: string })
   );
 }
 
-/** Asks each of `questions` in turn, and then starts `session`. */
+/** Prompts with each of `questions` in turn, and then starts `session`. */
 export function ClaimQuestions({
   session,
   questions,
@@ -81,7 +81,7 @@ export function ClaimQuestions({
         title="Your earlier account was deleted"
         message={`This is a new account for ${email}. This device still has a copy of the old one’s trips, waypoints and photos.`}
       />
-      <DeletedCopyChoices keepHint="It’s backed up to your new account." onChoose={answerQuestion} />
+      <DeletedCopyChoices keepOptionHint="It’s backed up to your new account." onChoose={answerQuestion} />
     </Column>
   ) : (
     <Column gap="lg">

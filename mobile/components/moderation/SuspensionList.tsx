@@ -1,6 +1,6 @@
 import { formatDate } from '@saltbush/core/format/dates';
 import type { ReactElement } from 'react';
-import { useLiftSuspension, useSuspensions } from '../../lib/moderation/queries';
+import { useDeleteSuspension, useSuspensions } from '../../lib/moderation/queries';
 import { NextPageButton } from '../submissions/NextPageButton';
 import { Button } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
@@ -9,7 +9,7 @@ import { Section } from '../ui/Section';
 
 export function SuspensionList(): ReactElement | null {
   const query = useSuspensions();
-  const { mutate: liftSuspension, isPending } = useLiftSuspension();
+  const { mutate: deleteSuspension, isPending } = useDeleteSuspension();
   if (!query.data?.length) return null;
   return (
     <Section title="Suspended travellers">
@@ -27,7 +27,7 @@ export function SuspensionList(): ReactElement | null {
                 label="Reinstate"
                 accessibilityLabel={`Reinstate ${suspension.authorName}`}
                 disabled={isPending}
-                onPress={() => liftSuspension(suspension)}
+                onPress={() => deleteSuspension(suspension)}
               />
             }
           />

@@ -164,7 +164,7 @@ export function FacilitySection({ poi }: { poi: PoiDetails }): ReactElement {
   const unknownTile = Object.values(grids)
     .flat()
     .find(({ field, isAvailable }) => isAvailable === undefined && !skippedFields.includes(field));
-  const askedField = isUnapprovedPoi(poi) ? undefined : (selectedField ?? unknownTile?.field);
+  const promptedField = isUnapprovedPoi(poi) ? undefined : (selectedField ?? unknownTile?.field);
   return (
     <>
       {Object.entries(grids).map(([title, tiles]) => (
@@ -174,14 +174,14 @@ export function FacilitySection({ poi }: { poi: PoiDetails }): ReactElement {
           tiles={tiles.map(markPending)}
           onSelect={setSelectedField}
         >
-          {askedField && tiles.some(({ field }) => field === askedField) && (
+          {promptedField && tiles.some(({ field }) => field === promptedField) && (
             <FacilityQuestion
-              key={askedField}
+              key={promptedField}
               poi={poi}
-              field={askedField}
-              onAnswer={() => setSelectedField(askedField)}
+              field={promptedField}
+              onAnswer={() => setSelectedField(promptedField)}
               onNext={() => {
-                setSkippedFields([...skippedFields, askedField]);
+                setSkippedFields([...skippedFields, promptedField]);
                 setSelectedField(null);
               }}
             />

@@ -29,7 +29,7 @@ function getBadge({ status, expiresAt }: ProductListing): ComponentProps<typeof 
   )[status];
 }
 
-function getAdvice({ status, isLocked, expiresAt }: ProductListing, nowMs: number): string | null {
+function getHintText({ status, isLocked, expiresAt }: ProductListing, nowMs: number): string | null {
   if (status === 'expiring')
     return 'It locks on that day, even with no signal. Once it renews, open Saltbush with a connection.';
   if (!isLocked || !expiresAt) return null;
@@ -49,7 +49,7 @@ export function ProductCard({
 }): ReactElement {
   const styles = useStyles();
   const { apiUrl } = useRuntime().services;
-  const advice = getAdvice(product, useClock(60_000));
+  const advice = getHintText(product, useClock(60_000));
   return (
     <Card role="group" aria-label={product.name} style={styles.card}>
       <View style={styles.preview}>

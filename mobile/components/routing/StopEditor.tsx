@@ -32,7 +32,7 @@ interface Props {
   planProfile: RouteProfile;
   /** One line per leg, shown under the stop that ends it. */
   legDescriptions: readonly string[];
-  /** Asks for the place of the stop at `stopIndex`, or with null of a new one. */
+  /** Prompts for the location of the stop at `stopIndex`, or with null of a new one. */
   onChoose: (stopIndex: number | null) => void;
   onChange: (computeStops: (stops: StopSlots) => StopSlots) => void;
 }

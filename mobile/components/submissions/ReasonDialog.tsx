@@ -20,7 +20,7 @@ interface Props {
   children?: ReactNode;
 }
 
-/** Asks for a preset or typed reason, for a rejection, a report or a suspension. */
+/** Prompts for a preset or typed reason, for a rejection, a report or a suspension. */
 export function ReasonDialog({
   onSubmit,
   presets = PRESET_REASONS,

@@ -34,7 +34,7 @@ export function ConflictNotice({ tripId }: { tripId: string }): ReactElement {
         <Notice
           tone="warning"
           icon="git-branch-outline"
-          // A newer server can give a reason that this release doesn't know.
+          // A newer server can give a reason that is unknown to this release.
           {...(EXPLANATIONS[status.conflictReason] ?? EXPLANATIONS.edited)}
           onDismiss={dismissal.mutate}
         />

@@ -21,7 +21,7 @@ interface SurfaceRun {
   distanceM: number;
 }
 
-/** A route's or track's surfaces in travel order, with the total of each. Ferry crossings are left out. */
+/** A route's or track's surfaces in travel order, with the total of each. Ferry crossings are omitted. */
 export function SurfaceBar({
   segments,
   labels = SURFACE_LABELS,

@@ -24,7 +24,7 @@ export interface RequestOptions {
 export interface ApiClient {
   /** Skips the values that are unknown to this release; see `parseKnownValues`. */
   requestJson: <Output>(path: string, schema: z.ZodType<Output>, options?: RequestOptions) => Promise<Output>;
-  /** For endpoints that answer 204. */
+  /** For endpoints that return 204. */
   requestNoContent: (path: string, options: RequestOptions) => Promise<void>;
   /** `readResponse` receives a 2xx response and runs within the timeout; its failure counts as a NetworkError. */
   requestRaw: <Output>(

@@ -10,7 +10,7 @@ const ONLINE_PROBE_INTERVAL_MS = 30_000;
 const OFFLINE_PROBE_INTERVAL_MS = 5_000;
 
 export interface ConnectivityState {
-  /** A network interface is up. Requests fail at once without one. */
+  /** A network interface is up. Requests fail immediately without one. */
   hasNetwork: boolean;
   /** The server responds, at any latency. Assumed at launch until a probe fails. */
   isOnline: boolean;

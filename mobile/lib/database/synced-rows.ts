@@ -119,7 +119,7 @@ export function updateSyncedRow<Name extends keyof TableFields>(
 
 /**
  * Turns the rows of an account that the server no longer has into rows that were never synced. Keeps
- * `entitlements`: without its rows, paid downloads would be deleted at once instead of after 30 days.
+ * `entitlements`: without its rows, paid downloads would be deleted immediately instead of after 30 days.
  */
 export async function clearServerState(transaction: SqlExecutor, ownerId: string): Promise<void> {
   const statements = [

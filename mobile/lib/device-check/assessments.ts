@@ -6,8 +6,8 @@ import { isPermissionGranted, type LocationState } from '../location/location-tr
 import type { RecordingGap } from '../recording/fix-gaps';
 import type { LocationAccess } from '../services/location-provider';
 
-const GOOD_ACCURACY_M = 20;
-/** Enough for several weeks of photos and a map update. */
+const MAX_ACCEPTABLE_ACCURACY_M = 20;
+/** Sufficient for several weeks of photos and a map update. */
 const RECOMMENDED_FREE_BYTES = 1_000_000_000;
 const MAX_ACCEPTABLE_GAP_S = 60;
 
@@ -15,7 +15,7 @@ export interface Assessment {
   status: 'checking' | 'passed' | 'untested' | 'warning' | 'failed';
   finding: string;
   advice?: string;
-  remedy?: 'requestLocation' | 'openSettings' | 'openOfflineMaps';
+  fixAction?: 'requestLocation' | 'openSettings' | 'openOfflineMaps';
 }
 
 const CHECKING: Assessment = { status: 'checking', finding: 'Checking…' };
@@ -38,21 +38,21 @@ interface OfflineMapState {
 }
 
 export function assessOfflineMap({ hasDownloads, isDrawn, unfinishedNames }: OfflineMapState): Assessment {
-  const remedy = 'openOfflineMaps';
+  const fixAction = 'openOfflineMaps';
   if (hasDownloads && isDrawn === undefined) return CHECKING;
   if (hasDownloads && !isDrawn) {
     const advice =
       'Delete your downloads, get them again, and check again. Don’t rely on them until this passes.';
-    return { status: 'failed', finding: 'A downloaded tile didn’t draw.', advice, remedy };
+    return { status: 'failed', finding: 'A downloaded tile didn’t draw.', advice, fixAction };
   }
   const drawnFinding = hasDownloads ? 'This map was drawn from your downloads.' : '';
   if (unfinishedNames.length > 0) {
     const finding = `${drawnFinding} Not fully downloaded: ${unfinishedNames.join(', ')}.`.trim();
-    return { status: 'warning', finding, advice: 'Finish downloading while you have signal.', remedy };
+    return { status: 'warning', finding, advice: 'Finish downloading while you have signal.', fixAction };
   }
   if (hasDownloads) return { status: 'passed', finding: drawnFinding };
   const advice = 'Download where you’re going, or the map will be blank without signal.';
-  return { status: 'warning', finding: 'Nothing is downloaded.', advice, remedy };
+  return { status: 'warning', finding: 'Nothing is downloaded.', advice, fixAction };
 }
 
 export function assessFreeSpace(freeBytes: number | undefined): Assessment {
@@ -63,13 +63,13 @@ export function assessFreeSpace(freeBytes: number | undefined): Assessment {
     status: freeBytes < LIMITS.storageReserveBytes ? 'failed' : 'warning',
     finding,
     advice: `Keep ${formatBytes(RECOMMENDED_FREE_BYTES)} free for tracks and photos. Delete videos or maps you don’t need.`,
-    remedy: 'openOfflineMaps',
+    fixAction: 'openOfflineMaps',
   };
 }
 
 export function assessLocationAccess(access: LocationAccess | null): Assessment {
   if (!access) return CHECKING;
-  const failure = { status: 'failed', remedy: 'requestLocation' } as const;
+  const failure = { status: 'failed', fixAction: 'requestLocation' } as const;
   if (!access.isServiceEnabled)
     return { ...failure, finding: 'Switched off on this device.', advice: 'Turn on location services.' };
   if (!isPermissionGranted(access))
@@ -82,7 +82,7 @@ export function assessLocationAccess(access: LocationAccess | null): Assessment 
 export function assessBackgroundAccess(access: LocationAccess | null): Assessment {
   if (!access) return CHECKING;
   if (!isPermissionGranted(access)) return NEEDS_LOCATION;
-  const warning = { status: 'warning', remedy: 'openSettings' } as const;
+  const warning = { status: 'warning', fixAction: 'openSettings' } as const;
   if (access.permission !== 'always')
     return {
       ...warning,
@@ -105,7 +105,7 @@ export function assessGps({ access, fix, staleFixTimeMs, hasNoSignal }: Location
   if (hasNoSignal) return { status: 'failed', finding: 'No GPS signal.', advice };
   if (!fix || staleFixTimeMs !== null) return { status: 'checking', finding: 'Waiting for a position…' };
   const finding = `Accurate to ${formatDistance(fix.accuracyM)}.`;
-  if (fix.accuracyM <= GOOD_ACCURACY_M) return { status: 'passed', finding };
+  if (fix.accuracyM <= MAX_ACCEPTABLE_ACCURACY_M) return { status: 'passed', finding };
   if (fix.accuracyM <= MAX_ACCURACY_M) return { status: 'warning', finding, advice };
   return { status: 'failed', finding: `${finding} That’s too rough to record.`, advice };
 }
@@ -123,5 +123,5 @@ export function assessRecordingGap(gap: RecordingGap | null, canRunInBackground:
   const advice = canRunInBackground
     ? 'Unless you were under cover, the device stopped Saltbush. Turn off battery saving for it, and don’t swipe it away.'
     : 'A browser records only while this tab is in view. Use the phone app for long trips.';
-  return { status: 'warning', finding, advice, remedy: 'openSettings' };
+  return { status: 'warning', finding, advice, fixAction: 'openSettings' };
 }

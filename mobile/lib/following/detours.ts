@@ -18,7 +18,7 @@ import type { Guidance } from './route-follower';
 /** A stretch with a line is matched by its geometry alone, so any valid id will do. */
 const UNKNOWN_TRACK_ID = 'w1';
 
-/** `blockage` is known only to the traveller. The router already knows an `obstacle`: a closure or a one-way road. */
+/** `blockage` is known only to the traveller. The router's data already contains an `obstacle`: a closure or a one-way road. */
 export type DetourRequest =
   { kind: 'blockage' | 'obstacle'; span: CourseSpan } | { kind: 'return'; target: 'route' | 'stop' };
 

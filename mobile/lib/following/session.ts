@@ -48,7 +48,7 @@ const changeSchema = z.object({
   /** The ends of `span`. The change is dropped once an edit of the plan moves either. */
   endPoints: z.tuple([latLonSchema, latLonSchema]),
   plan: encodedPlanSchema.nullable(),
-  /** Null for a change that the traveller did not ask for. */
+  /** Null for a change that the traveller did not request. */
   undoLabel: z.string().nullable(),
 });
 export type StoredChange = z.infer<typeof changeSchema>;

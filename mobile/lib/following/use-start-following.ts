@@ -5,7 +5,7 @@ import { useRuntime } from '../runtime/context';
 import { getRouteFollower } from './route-follower';
 import type { FollowTarget } from './session';
 
-/** Returns a function that asks for location access, makes `target` the active route and opens the map. */
+/** Returns a function that requests location access, makes `target` the active route and opens the map. */
 export function useStartFollowing(): (target: FollowTarget, options?: { isReversed?: boolean }) => void {
   const runtime = useRuntime();
   const showOnMap = useShowOnMap();

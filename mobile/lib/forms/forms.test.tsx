@@ -53,9 +53,9 @@ async function submitRepeatedly(fieldLabel) {
 test.each(['resolve', 'reject'])(
   'a button ignores presses until its mutation settles: %s',
   async (outcome) => {
-    const settlers = {};
+    const pendingMutations = {};
     const mutationFn = jest.fn(
-      () => new Promise((resolve, reject) => Object.assign(settlers, { resolve, reject })),
+      () => new Promise((resolve, reject) => Object.assign(pendingMutations, { resolve, reject })),
     );
     function StopButton() {
       const { mutate } = useMutation({ mutationFn, meta: { hasInlineError: true } });
@@ -67,7 +67,7 @@ test.each(['resolve', 'reject'])(
     await pressButton();
     await pressButton();
     expect(mutationFn).toHaveBeenCalledTimes(1);
-    await act(async () => settlers[outcome](new Error('Failed')));
+    await act(async () => pendingMutations[outcome](new Error('Failed')));
     await pressButton();
     expect(mutationFn).toHaveBeenCalledTimes(2);
   },

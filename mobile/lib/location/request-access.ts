@@ -45,7 +45,7 @@ export function findAccessProblem(
   return null;
 }
 
-/** Asks the system for permission. If `purpose` still lacks access, shows the settings prompt and resolves to false. */
+/** Requests permission from the system. If `purpose` still lacks access, shows the settings prompt and resolves to false. */
 export async function requestLocationAccess(runtime: Runtime, purpose: Purpose): Promise<boolean> {
   const { requestPermission, openSettings } = runtime.services.locationProvider;
   const { refreshAccess } = getLocationTracker(runtime);
@@ -63,7 +63,7 @@ export async function requestLocationAccess(runtime: Runtime, purpose: Purpose):
   return false;
 }
 
-/** Explains background location before the system asks for it, which Google Play requires. */
+/** Explains background location before the system prompt, which Google Play requires. */
 async function offerAlwaysPermission(runtime: Runtime): Promise<void> {
   const { refreshAccess } = getLocationTracker(runtime);
   if (!(await refreshAccess()).canRequestAlways) return;

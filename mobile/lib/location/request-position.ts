@@ -5,7 +5,7 @@ import { getLocationTracker, NO_SIGNAL_MESSAGE, takeLatestFix } from './location
 import { requestLocationAccess } from './request-access';
 
 /**
- * Resolves to the current position, waiting for the first fix if needed, or to null when access is refused.
+ * Resolves to the current position, waiting for the first fix if needed, or to null when access is denied.
  * Rejects while `hasNoSignal`, because the stored fix is then stale.
  */
 export async function requestPosition(runtime: Runtime): Promise<LatLon | null> {

@@ -11,7 +11,7 @@ interface CurrentLocation extends LocationState {
   requestAccess: () => Promise<boolean>;
 }
 
-/** Watches the position while mounted. It never prompts by itself. */
+/** Watches the position while mounted. It never prompts for permission. */
 export function useCurrentLocation(): CurrentLocation {
   const runtime = useRuntime();
   const { store, addObserver } = getLocationTracker(runtime);

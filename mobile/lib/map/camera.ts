@@ -11,14 +11,14 @@ import { type Camera, type EdgeInsets, MAP_ZOOM_RANGE } from '../services/map-re
 const FIT_MARGIN_PX = 36;
 const MIN_FIT_SIZE_PX = 60;
 const DEFAULT_MAX_FIT_ZOOM = 15;
-/** How far below the centre a heading-up position sits, as a fraction of the uncovered height. */
+/** How far below the centre a heading-up position is drawn, as a fraction of the uncovered height. */
 const LOOK_AHEAD_FRACTION = 0.22;
 export const DEFAULT_ZOOM = 11;
 
 /**
  * What to show. A point target keeps the current zoom and bearing unless it gives its own. `isTracking`
  * marks one of a series of positions: the first zooms in from an overview, and the rest keep the zoom.
- * With its own bearing, it sits low in the view, which leaves room for what is ahead.
+ * With its own bearing, it is drawn low in the view, which leaves room for what is ahead.
  */
 export type CameraTarget =
   | { center: LatLon; zoom?: number; bearingDeg?: number; isTracking?: boolean }

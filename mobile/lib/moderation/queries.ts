@@ -79,7 +79,7 @@ export function useSuspendAuthor({
   });
 }
 
-export function useLiftSuspension(): UseMutationResult<void, Error, Suspension> {
+export function useDeleteSuspension(): UseMutationResult<void, Error, Suspension> {
   const { api, feedback, queryClient } = useRuntime();
   return useMutation({
     mutationFn: ({ authorId }) =>

@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useRuntime } from '../runtime/context';
 
-/** Android's or the browser's Back calls `onBack` instead of navigating. The newest handler wins. */
+/** Android's or the browser's Back calls `onBack` instead of navigating. The newest handler takes precedence. */
 export function useBackHandler(onBack: (() => void) | undefined): void {
   const { interceptBack } = useRuntime().services;
   const isActive = onBack !== undefined;

@@ -9,7 +9,7 @@ import { listChunkIds } from '@saltbush/core/offline/chunk-ids';
 import {
   describeStorageShortfall,
   type DownloadPlan,
-  listDepletedChunkIds,
+  listChunkIdsWithLostContent,
   planDownload,
   REGION_TOO_LARGE_MESSAGE,
 } from '@saltbush/core/offline/download-plan';
@@ -65,7 +65,7 @@ export async function fetchPinnedChunkIds(
     .map(({ cells }) => ({ tilesetIds, cells }));
   if (scopes.length === 0) return [];
   const cells = [...new Set(scopes.flatMap((scope) => scope.cells))];
-  return listDepletedChunkIds(
+  return listChunkIdsWithLostContent(
     scopes,
     await fetchManifest(runtime, { tilesetIds, cells }, signal),
     installedChunks,

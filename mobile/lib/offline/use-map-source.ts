@@ -15,7 +15,7 @@ import { useInstalledCells } from './use-installed-chunks';
 
 /** Panning along the edge of a download must not reload the style at every step. */
 const REMOTE_SWITCH_DELAY_MS = 400;
-/** Labels sit on tiles this many zooms below the camera, which are 128 to 256 points wide. */
+/** Labels are placed on tiles this many zooms below the camera, which are 128 to 256 points wide. */
 const LABEL_ZOOM_OFFSET = 2;
 
 export interface MapSourceState {

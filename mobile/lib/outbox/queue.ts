@@ -32,7 +32,7 @@ export function createSendContext(runtime: Runtime, ownerId: string): SendContex
 
 /**
  * The delivery rules of everything that waits to be sent, apart from synced records.
- * - Retry: no answer, a 401 or a 429 ends the pass. A 5xx may be specific to its item, so the rest are still tried.
+ * - Retry: no response, a 401 or a 429 ends the pass. A 5xx may be specific to its item, so the rest are still tried.
  * - Permanent error: any other 4xx is stored with the item, which is not sent again and blocks nothing.
  * - Cancellation: a request in flight completes, and the item is then retracted like one that was delivered.
  * - Change of account: an item is sent only as its owner, and waits while anyone else is signed in.

@@ -2,7 +2,7 @@ import { entitlementSchema, verifyRequestSchema } from '@saltbush/core/api/produ
 import { defineOutbox } from '../outbox/outbox';
 import { refreshCatalogue } from './refresh';
 
-/** A receipt is stored until it is verified, so that a payment survives a lost signal. */
+/** A receipt is stored until it is verified, so that a connection failure loses no payment. */
 export const receiptOutbox = defineOutbox({
   kind: 'receipt',
   schema: verifyRequestSchema,

@@ -53,7 +53,7 @@ export function useRecordingOverlays(): MapOverlay[] {
   ];
 }
 
-/** Asks for location access, records into the trip from `getTripId` or a new one, and opens the Recording screen. */
+/** Requests location access, records into the trip from `getTripId` or a new one, and opens the Recording screen. */
 export function useStartRecording(
   getTripId?: () => Promise<string | undefined> | string,
 ): UseMutationResult<void, Error, void> {

@@ -25,7 +25,7 @@ const draftSchema = z.object({
 });
 export type ReviewDraft = z.infer<typeof draftSchema>;
 
-/** Unsubmitted text, kept so that it survives leaving the screen or the app. */
+/** Unsubmitted text, which persists across navigation and restarts. */
 export function createDraftSetting(poiId: string): Setting<ReviewDraft | null> {
   return {
     key: `reviewDraft:${poiId}`,

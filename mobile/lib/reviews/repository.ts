@@ -3,7 +3,7 @@ import { type PoiCommunity, poiCommunitySchema, type Review } from '@saltbush/co
 import type { SqlExecutor } from '../database/database';
 import { reindexPois } from '../pois/repository';
 
-/** Replaces the stored community data inside `bboxes`, and the nationwide entries, with the server's answer. */
+/** Replaces the stored community data inside `bboxes`, and the nationwide entries, with the server's response. */
 export async function replacePoiCommunity(
   executor: SqlExecutor,
   bboxes: readonly Bbox[],

@@ -20,7 +20,7 @@ function describeReplacement(tripName: string, losesRoads: boolean, isOutdated: 
 }
 
 /**
- * Saves `plan` to `trip` and links the draft to it. It asks before replacing another trip's plan, a plan that
+ * Saves `plan` to `trip` and links the draft to it. It requests confirmation before replacing another trip's plan, a plan that
  * changed during the edit, or a routed plan with straight legs, and resolves to false when the traveller declines.
  */
 export async function saveDraftToTrip(

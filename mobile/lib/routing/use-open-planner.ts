@@ -25,15 +25,15 @@ interface PlannerActions {
 }
 
 /**
- * Asks before discarding unsaved edits to a trip's plan, or a draft of more than two stops, and resolves
+ * Requests confirmation before discarding unsaved edits to a trip's plan, or a draft of more than two stops, and resolves
  * to false when the traveller declines. Edits to the same trip's plan are resumed instead.
  */
 async function replaceDraft({ database, feedback }: Runtime, draft: Draft): Promise<boolean> {
   const current = await readSetting(database, DRAFT_SETTING);
   if (draft.tripId && draft.tripId === current.tripId) return true;
-  const hasUnsavedWork = current.isEdited && (current.tripId !== null || current.stops.length > 2);
+  const hasUnsavedEdits = current.isEdited && (current.tripId !== null || current.stops.length > 2);
   const isConfirmed =
-    !hasUnsavedWork ||
+    !hasUnsavedEdits ||
     (await feedback.requestConfirmation({
       title: 'Discard your unsaved plan?',
       message: 'The planner has changes that aren’t saved to a trip.',

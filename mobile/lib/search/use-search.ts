@@ -21,7 +21,7 @@ export interface SearchOutcome {
 interface SearchState {
   /** The previous request's outcome until the current one has its own. */
   data: SearchOutcome | undefined;
-  /** `data` answers the current request. */
+  /** `data` is the response to the current request. */
   isCurrent: boolean;
   isWaitingForServer: boolean;
   /** The device is online, but the request failed. */

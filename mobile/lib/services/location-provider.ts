@@ -7,7 +7,7 @@ export interface LocationAccess {
   isPrecise: boolean;
   /** False when location is switched off for the whole device. */
   isServiceEnabled: boolean;
-  /** Background location is undecided. iOS reports this again after each launch, although it asks only once. */
+  /** Background location is undecided. iOS reports this again after each launch, although it prompts only once. */
   canRequestAlways: boolean;
   /** Android would hide the notification of a recording. */
   isNotificationBlocked?: boolean;

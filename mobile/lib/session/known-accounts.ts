@@ -14,7 +14,7 @@ interface NewRecord {
 }
 
 /**
- * Rows that an account receives at sign-in only if the traveller says so.
+ * Rows that an account receives at sign-in only if the traveller confirms.
  * - `formerAccount`: those of an account with the same email, which was deleted or lost in a server restore.
  * - `newRecords`: those created since another account's session expired.
  */
@@ -55,7 +55,7 @@ export async function listClaimQuestions(executor: SqlExecutor, user: User): Pro
 }
 
 /** Gives `toOwnerId` the rows of an account that the server no longer has, as rows that were never synced. */
-export async function adoptDeletedAccount(
+export async function claimDeletedAccountRows(
   transaction: SqlExecutor,
   ownerId: string,
   toOwnerId: string,
@@ -102,7 +102,7 @@ async function mergeLocalProfile(transaction: SqlExecutor, ownerId: string): Pro
 export async function claimRows(transaction: SqlExecutor, user: User, choices: ClaimChoices): Promise<void> {
   const formerOwnerId = await findFormerOwnerId(transaction, user);
   if (formerOwnerId && choices.formerAccount === false) await deleteOwnedRows(transaction, formerOwnerId);
-  else if (formerOwnerId) await adoptDeletedAccount(transaction, formerOwnerId, user.id);
+  else if (formerOwnerId) await claimDeletedAccountRows(transaction, formerOwnerId, user.id);
   if (choices.newRecords) {
     for (const record of await listNewRecords(transaction, user))
       await transferNewRecord(transaction, record, user.id);

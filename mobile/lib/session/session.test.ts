@@ -48,7 +48,7 @@ test('restores the session after a restart', async () => {
   expect(restarted.session.store.getState()).toMatchObject(session);
 });
 
-test('retires a token that remains in the keychain after a reinstall', async () => {
+test('revokes a token that remains in the keychain after a reinstall', async () => {
   const { runtime } = createTestDevice();
   await runtime.services.tokenStorage.writeToken('stale');
   await runtime.session.restoreSession();

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Database, SqlExecutor } from '../database/database';
 import { deleteOwnedRows, LOCAL_OWNER_ID } from '../database/ownership';
 import type { Services } from '../services/services';
-import { adoptDeletedAccount, type ClaimChoices, claimRows } from './known-accounts';
+import { claimDeletedAccountRows, type ClaimChoices, claimRows } from './known-accounts';
 
 /** `requested`: this device erased the account and has not sent the deletion yet. `reported`: another device deleted it. */
 type DeletionState = 'requested' | 'reported';
@@ -137,7 +137,7 @@ export function createSessionManager(
       ),
     releaseAccount: (userId) =>
       signOut(async (transaction) => {
-        await adoptDeletedAccount(transaction, userId, LOCAL_OWNER_ID);
+        await claimDeletedAccountRows(transaction, userId, LOCAL_OWNER_ID);
         await transaction.runStatement('UPDATE activeAccount SET entitledOwnerId = ?', [LOCAL_OWNER_ID]);
       }),
     async discardRetiredToken(token) {

@@ -77,7 +77,7 @@ async function applyPointResult(
      SELECT id, ownerId, tripId, createdAt, ? FROM recordingSegments WHERE id = ?`,
     [result.pointCount, result.id],
   );
-  pass.needsAnotherRound ||= result.status === 'gap';
+  pass.needsNextRound ||= result.status === 'gap';
 }
 
 /** Another device's edit must not enter a trip deleted during the push, whose deletion would report it as seen. */

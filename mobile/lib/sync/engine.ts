@@ -33,8 +33,8 @@ interface SyncEngine {
 
 async function syncRecords(runtime: Runtime, pass: SyncPass): Promise<void> {
   const { ownerId } = pass;
-  for (let round = 0; round === 0 || (pass.needsAnotherRound && round < MAX_ROUND_COUNT); round++) {
-    pass.needsAnotherRound = false;
+  for (let round = 0; round === 0 || (pass.needsNextRound && round < MAX_ROUND_COUNT); round++) {
+    pass.needsNextRound = false;
     await pushChanges(pass);
     if ((await pullRecords(pass)) === 'postponed') return;
   }

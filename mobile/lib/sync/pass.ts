@@ -12,7 +12,7 @@ export interface SyncPass {
   requestJson: AccountClient['requestJson'];
   runTransaction: Database['runTransaction'];
   /** Applying a response queued more to push. */
-  needsAnotherRound: boolean;
+  needsNextRound: boolean;
   /** By record id, the 500 responses to single records, which stay queued while the other records are sent. */
   serverErrors: Map<string, Error>;
 }
@@ -35,7 +35,7 @@ export function createSyncPass(runtime: Runtime): SyncPass | null {
           throw new AccountChangedError(`Account ${ownerId} is no longer active`);
         return action(transaction);
       }),
-    needsAnotherRound: false,
+    needsNextRound: false,
     serverErrors: new Map(),
   };
 }

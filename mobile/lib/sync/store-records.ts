@@ -61,7 +61,7 @@ async function storeTrip(
         id,
       ]));
   }
-  pass.needsAnotherRound ||= queuedCount > 0;
+  pass.needsNextRound ||= queuedCount > 0;
   await storeRecord(transaction, 'trips', trip, trip.conflictReason ? 'conflict' : 'synced');
   // These belong to the server, so they apply to a pending row too.
   await transaction.runStatement('UPDATE trips SET shareToken = ?, conflictReason = ? WHERE id = ?', [
@@ -73,7 +73,7 @@ async function storeTrip(
   const recording = !deleted && trip.state === 'completed' ? await readActiveRecording(transaction) : null;
   if (recording?.tripId !== id) return;
   await updateTrip(transaction, id, { state: recording.status }, new Date(pass.getTimeMs()).toISOString());
-  pass.needsAnotherRound = true;
+  pass.needsNextRound = true;
 }
 
 async function storeSegment(transaction: SqlExecutor, segment: StoredRecords['segments']): Promise<void> {

@@ -31,7 +31,7 @@ export async function nameRecordings(runtime: Runtime): Promise<void> {
 }
 
 /** When offline without a downloaded map, a recording keeps its date as its name until the next connection. */
-export function startRecordingNamer(runtime: Runtime): Unsubscribe {
+export function startRecordingNaming(runtime: Runtime): Unsubscribe {
   const enqueue = pLimit(1);
   function schedulePass(): void {
     if (enqueue.pendingCount === 0) void enqueue(nameRecordings, runtime).catch(console.warn);

@@ -31,7 +31,7 @@ export function useWaypoint(id: string): UseQueryResult<SavedWaypoint | null> {
   });
 }
 
-/** Returns a function that asks for confirmation and then deletes. */
+/** Returns a function that requests confirmation and then deletes. */
 export function useDeleteWaypoint(): (waypoint: SavedWaypoint) => void {
   const runtime = useRuntime();
   const { database, feedback } = runtime;

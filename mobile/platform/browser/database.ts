@@ -35,7 +35,7 @@ async function explainWriteError(error: unknown): Promise<never> {
 
 export async function openBrowserDatabase(): Promise<SqlConnection> {
   if (!hasLock) await acquireTabLock();
-  // Asks the browser not to evict trips and maps when the disk runs low.
+  // Requests persistent storage, so that the browser does not evict trips and maps when free space is low.
   void navigator.storage.persist();
   const connection = await openSqliteConnection();
   return {

@@ -31,7 +31,7 @@ function createSharedWatch(): LocationProvider['watchFixes'] {
 
   function restartWatch(): void {
     stopWatch();
-    // A watch survives POSITION_UNAVAILABLE, and the app reports a lack of fixes itself.
+    // A watch continues after POSITION_UNAVAILABLE, and the app reports a lack of fixes itself.
     watchId = navigator.geolocation.watchPosition(reportPosition, null, {
       enableHighAccuracy: true,
       maximumAge: 0,

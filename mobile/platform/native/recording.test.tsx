@@ -80,7 +80,7 @@ test('records through the location task with no UI across restarts, then exports
     }),
   );
   await invokeLocationTask(createDrive(0, 495));
-  // A new background process that follows at once continues the segment; one after a gap does not.
+  // A new background process that follows immediately continues the segment; one after a gap does not.
   launchProcess();
   await invokeLocationTask(createDrive(493, 7).reverse());
   launchProcess();

@@ -86,7 +86,7 @@ function SampleMap({ ref, center }: { ref: Ref<MapRendererHandle>; center: LatLo
   );
 }
 
-function RemedyButton({ remedy }: Required<Pick<Assessment, 'remedy'>>): ReactElement | null {
+function FixActionButton({ fixAction }: Required<Pick<Assessment, 'fixAction'>>): ReactElement | null {
   const runtime = useRuntime();
   const openTab = useOpenTab();
   const { showError } = runtime.feedback;
@@ -98,11 +98,11 @@ function RemedyButton({ remedy }: Required<Pick<Assessment, 'remedy'>>): ReactEl
     },
     openSettings: openSettings && { label: 'Open Settings', onPress: () => openSettings().catch(showError) },
     openOfflineMaps: { label: 'Open Offline Maps', onPress: () => openTab('/offline') },
-  }[remedy];
-  return action && <Button {...action} style={[styles.attachment, styles.remedy]} />;
+  }[fixAction];
+  return action && <Button {...action} style={[styles.attachment, styles.fixAction]} />;
 }
 
-function CheckRow({ title, status, finding, advice, remedy, children }: Check): ReactElement {
+function CheckRow({ title, status, finding, advice, fixAction, children }: Check): ReactElement {
   const { colors } = useTheme();
   const { label, tone, icon } = STATUS_APPEARANCES[status];
   return (
@@ -120,7 +120,7 @@ function CheckRow({ title, status, finding, advice, remedy, children }: Check): 
           {advice ? `${finding} ${advice}` : finding}
         </Text>
         {children}
-        {remedy && <RemedyButton remedy={remedy} />}
+        {fixAction && <FixActionButton fixAction={fixAction} />}
       </Column>
     </Row>
   );
@@ -203,7 +203,7 @@ export function DeviceCheckScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   attachment: { marginTop: SPACING.md },
-  remedy: { alignSelf: 'flex-start' },
+  fixAction: { alignSelf: 'flex-start' },
   map: { height: 150, borderRadius: RADII.button, overflow: 'hidden', pointerEvents: 'none' },
   spinner: { width: 36, height: 36 },
 });

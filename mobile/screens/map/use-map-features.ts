@@ -35,7 +35,7 @@ export function useMapFeatures(input: MapFeatureInput): Pick<MapFeature, 'hidden
   const pinOverlay = useMemo(() => createPinOverlay('dropped-pin', droppedPoint), [droppedPoint]);
   const positionOverlay = usePositionOverlay({ hasArrow: input.isDriving });
 
-  const urgentNotice =
+  const priorityNotice =
     recording.notice ??
     following.notice ??
     offline.notice ??
@@ -43,7 +43,7 @@ export function useMapFeatures(input: MapFeatureInput): Pick<MapFeature, 'hidden
     conditions.notice ??
     results.notice ??
     products.notice;
-  const guideBanner = useGuideBanner(!urgentNotice && !input.selection);
+  const guideBanner = useGuideBanner(!priorityNotice && !input.selection);
   const featureOverlays = [
     offline,
     layers,
@@ -57,7 +57,7 @@ export function useMapFeatures(input: MapFeatureInput): Pick<MapFeature, 'hidden
   ].flatMap((feature) => feature.overlays ?? []);
   return {
     overlays: [...featureOverlays, pinOverlay, positionOverlay],
-    notice: urgentNotice ?? guideBanner,
+    notice: priorityNotice ?? guideBanner,
     hiddenPoiCategories: results.hiddenPoiCategories,
   };
 }

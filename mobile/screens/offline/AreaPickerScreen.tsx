@@ -34,7 +34,7 @@ import { DownloadSheet } from './DownloadSheet';
 const INITIAL_ZOOM = 7;
 const TOOLBAR_HEIGHT = SPACING.md + SIZES.target;
 
-/** The Map tab's view, or `productBbox` when that view lies outside it. Fixed at the first render that knows it. */
+/** The Map tab's view, or `productBbox` when that view lies outside it. Fixed at the first render in which it is available. */
 function useInitialTarget(productBbox: Bbox | undefined): CameraTarget | null {
   const { center } = getMainMapStore(useRuntime()).getState();
   // The Map tab has no target once the traveller has panned it.

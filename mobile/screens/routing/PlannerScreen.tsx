@@ -108,7 +108,7 @@ export function PlannerScreen(): ReactElement | null {
   }
 
   function updateStopsFromMap(computeStops: (current: StopSlots) => StopSlots): void {
-    view.holdCamera(computeStops(stops));
+    view.freezeCamera(computeStops(stops));
     // `stops` lacks an edit that is still being stored, so the change applies to the stored draft.
     planner.updateOptions((options) => ({ stops: computeStops(options.stops) }));
   }

@@ -24,7 +24,7 @@ interface PlannerViewControl extends PlannerView {
   focusPositions: (positions: Position[]) => void;
   showWholePlan: () => void;
   /** Keeps the camera unchanged when the stops become `stops`, for a stop that was placed on the map. */
-  holdCamera: (stops: StopSlots) => void;
+  freezeCamera: (stops: StopSlots) => void;
 }
 
 export function createFocusTarget(positions: readonly Position[], maxZoom = FOCUS_MAX_ZOOM): CameraTarget {
@@ -55,7 +55,7 @@ export function usePlannerView({ options, plan }: Planner): PlannerViewControl {
       setChosenView({ optionsHash, cameraTarget: createFocusTarget(positions), focusedPositions: positions }),
     showWholePlan: () =>
       setChosenView({ optionsHash, cameraTarget: { ...overview }, focusedPositions: NO_POSITIONS }),
-    holdCamera: (nextStops) =>
+    freezeCamera: (nextStops) =>
       setChosenView({
         optionsHash: hashPlanOptions({ ...options, stops: nextStops }),
         cameraTarget: null,

@@ -30,7 +30,7 @@ interface Props {
   outcome: SearchOutcome;
   sections: ResultSection[];
   isWaitingForServer: boolean;
-  /** Set when the server failed to answer while online. */
+  /** Set when the server failed to respond while online. */
   onRetry?: () => void;
   onShowOnMap?: () => void;
   position: LatLon | null;
@@ -40,7 +40,7 @@ interface Props {
   onSuggestion: (text: string) => void;
 }
 
-function getAdvice({ filters, kinds, near }: SearchResponse): string {
+function getHintText({ filters, kinds, near }: SearchResponse): string {
   if (filters.length > 0) return 'Turn off a filter to see more places.';
   if (kinds.length > 0) return 'None is mapped yet.';
   return near ? 'Check the spelling, or search without the town.' : 'Check the spelling, or try fewer words.';
@@ -74,7 +74,7 @@ function NoResults({ outcome: { response, isFromDevice }, onSuggestion, onRetry 
       />
     );
   }
-  const advice = getAdvice(response);
+  const advice = getHintText(response);
   const message = isFromDevice ? `Nothing in your downloaded maps matches. ${advice}` : advice;
   return <StatePanel icon="search-outline" tone="neutral" title="No matches" message={message} />;
 }

@@ -13,7 +13,7 @@ import type { Unsubscribe } from '../../lib/services/device-status';
 import { restoreThemePreference } from '../../lib/settings/theme-setting';
 import { getSyncLauncher } from '../../lib/sync/startup';
 import { startImportCleanup } from '../../lib/trip-files/trip-importer';
-import { startRecordingNamer } from '../../lib/trip-places/recording-names';
+import { startRecordingNaming } from '../../lib/trip-places/recording-names';
 import { startWaypointWordLookup } from '../../lib/waypoints/startup';
 
 const BACKGROUND_TASKS = [
@@ -31,7 +31,7 @@ const BACKGROUND_TASKS = [
   reportOutbox.startSending,
   startReportRefresh,
   startWaypointWordLookup,
-  startRecordingNamer,
+  startRecordingNaming,
   startImportCleanup,
 ];
 

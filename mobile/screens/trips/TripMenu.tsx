@@ -49,7 +49,7 @@ export function TripMenu({ trip, label, variant, onDeleting }: Props): ReactElem
   const { mutate: deleteTrip } = useDeleteTrip(onDeleting);
   const { mutate: endRemoteRecordings } = useEndRemoteRecordings(trip.id);
   const [isOpen, setIsOpen] = useState(false);
-  const isRecordedElsewhere =
+  const isRecordedByOtherDevice =
     useActiveRecording()?.tripId !== trip.id && (trip.state === 'recording' || trip.state === 'paused');
   const completeAction: MenuAction = {
     title: 'Mark completed',
@@ -70,7 +70,7 @@ export function TripMenu({ trip, label, variant, onDeleting }: Props): ReactElem
           title={trip.name}
           onClose={() => setIsOpen(false)}
           actions={[
-            ...(isRecordedElsewhere ? [completeAction] : []),
+            ...(isRecordedByOtherDevice ? [completeAction] : []),
             {
               title: 'Export GPX',
               subtitle: 'For GPS units and other map apps',

@@ -15,7 +15,7 @@ async function requestCode(email) {
   return server.sentMail.at(-1).text.match(/\d{6}/)[0];
 }
 const verifyCode = (email, code) => server.sendRequest('POST', '/auth/verify', { body: { email, code } });
-const getWrongCode = (code) => String((Number(code) + 1) % 1e6).padStart(6, '0');
+const getIncorrectCode = (code) => String((Number(code) + 1) % 1e6).padStart(6, '0');
 const getAccountStatus = async (account) =>
   (await server.sendRequest('GET', '/account', { account })).statusCode;
 
@@ -52,14 +52,14 @@ test('accepts a code once among concurrent requests', async () => {
 
 test('accepts the fifth attempt', async () => {
   const code = await requestCode('fifth@example.com');
-  for (let attempt = 0; attempt < 4; attempt++) await verifyCode('fifth@example.com', getWrongCode(code));
+  for (let attempt = 0; attempt < 4; attempt++) await verifyCode('fifth@example.com', getIncorrectCode(code));
   expect((await verifyCode('fifth@example.com', code)).statusCode).toBe(200);
 });
 
 test('compares 5 of 30 concurrent attempts and then rejects the correct code', async () => {
   const code = await requestCode('attempts@example.com');
   const responses = await Promise.all(
-    Array.from({ length: 30 }, () => verifyCode('attempts@example.com', getWrongCode(code))),
+    Array.from({ length: 30 }, () => verifyCode('attempts@example.com', getIncorrectCode(code))),
   );
   expect(responses.filter((response) => response.json().code === 'code_incorrect')).toHaveLength(4);
   expect((await verifyCode('attempts@example.com', code)).json().code).toBe('code_expired');
@@ -79,8 +79,13 @@ test('returns identical responses for an email with and without an account', asy
   const responseLists = [];
   for (const email of ['member@example.com', 'unknown@example.com']) {
     const withoutCode = await verifyCode(email, '000000');
-    const wrongCode = await verifyCode(email, getWrongCode(await requestCode(email)));
-    responseLists.push([withoutCode.statusCode, withoutCode.body, wrongCode.statusCode, wrongCode.body]);
+    const incorrectCode = await verifyCode(email, getIncorrectCode(await requestCode(email)));
+    responseLists.push([
+      withoutCode.statusCode,
+      withoutCode.body,
+      incorrectCode.statusCode,
+      incorrectCode.body,
+    ]);
   }
   expect(responseLists[0]).toEqual(responseLists[1]);
 });

@@ -258,7 +258,7 @@ describe('Google Play', () => {
   });
 });
 
-test('an incomplete or invalid store configuration names the variable', () => {
+test('an incomplete or invalid store configuration throws an error with the variable name', () => {
   expect(() => createStoreVerifiers({ ...stores.environment, APP_STORE_KEY_ID: '' })).toThrow(
     'APP_STORE_KEY_ID is not set',
   );

@@ -18,7 +18,7 @@ export interface PurchaseClaim {
 }
 
 /** False also when the account that made the purchase has been deleted, so that a new account can restore it. */
-export async function isBoughtByAnotherUser(
+export async function isPurchasedByOtherUser(
   { database }: StorageContext,
   { accountId }: StoreSubscription,
   userId: string,

@@ -44,7 +44,7 @@ export class StoreStatusError extends Error {
     host: string,
     readonly status: number,
   ) {
-    // The path is left out because it holds the receipt.
+    // The path is omitted because it holds the receipt.
     super(`${host} answered with status ${status}`);
   }
 }

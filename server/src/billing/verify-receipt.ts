@@ -4,7 +4,7 @@ import type { StorageContext } from '../context';
 import { HttpError } from '../http/errors';
 import { requirePaidProduct } from '../products/repository';
 import type { ReceiptVerifiers } from './receipt-verifiers';
-import { isBoughtByAnotherUser, saveSubscription } from './repository';
+import { isPurchasedByOtherUser, saveSubscription } from './repository';
 
 export async function verifyReceipt(
   context: StorageContext,
@@ -32,7 +32,7 @@ export async function verifyReceipt(
   if (subscription === 'pending')
     throw new HttpError(409, 'purchase_pending', 'The store is still waiting for payment.');
 
-  const entitlement = (await isBoughtByAnotherUser(context, subscription, claim.userId))
+  const entitlement = (await isPurchasedByOtherUser(context, subscription, claim.userId))
     ? null
     : await saveSubscription(context, claim, subscription);
   if (!entitlement)

@@ -177,10 +177,10 @@ test('withdraws neither another account’s report nor an approved one', async (
   await sendReport({ id: pendingId });
   await moderateReport({ id: approvedId });
   await server.sendRequest('DELETE', `/conditions/reports/${pendingId}`, { account: moderator });
-  const refusal = await server.sendRequest('DELETE', `/conditions/reports/${approvedId}`, {
+  const rejectedResponse = await server.sendRequest('DELETE', `/conditions/reports/${approvedId}`, {
     account: traveller,
   });
-  expect(refusal.json().code).toBe('report_approved');
+  expect(rejectedResponse.json().code).toBe('report_approved');
   expect(
     (await server.sendRequest('GET', '/conditions/reports', { account: traveller })).json().items,
   ).toHaveLength(2);

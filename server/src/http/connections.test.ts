@@ -59,7 +59,7 @@ it('completes an upload whose transfer and handler each outlast the idle timeout
 });
 
 it.each([{ connection: 'keep-alive' }, { connection: 'close' }, { 'transfer-encoding': 'chunked' }])(
-  'lets a client finish writing 20 MB of JSON and read the 413, with %o',
+  'returns a readable 413 after a client writes 20 MB of JSON, with %o',
   async (extraHeaders) => {
     const headers = { ...account.headers, ...extraHeaders, 'content-type': 'application/json' };
     const request = createRequest(`${apiUrl}/sync/push`, { method: 'POST', headers });

@@ -38,7 +38,7 @@ export function registerConnectionHooks(app: App, uploadIdleTimeoutMs: number): 
   });
 }
 
-/** Refuses new connections, and lets requests in flight finish for up to SHUTDOWN_TIMEOUT_MS. */
+/** Rejects new connections, and lets requests in flight finish for up to SHUTDOWN_TIMEOUT_MS. */
 export async function drainConnections({ server }: App): Promise<void> {
   server.prependListener('request', (_request, response) => response.setHeader('connection', 'close'));
   const idleTimer = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);

@@ -6,7 +6,7 @@ import type { Database } from '../database/connection';
 import type { Tables } from '../database/tables';
 import { HttpError } from '../http/errors';
 
-/** Where one import's data lives. Its tables and files are immutable once the version is current. */
+/** The location of one import's data. Its tables and files are immutable once the version is current. */
 export interface MapStorage {
   id: string;
   schemaName: string;
@@ -28,7 +28,7 @@ export function getMapTable(map: MapStorage, tableName: string): RawBuilder<unkn
   return sql.id(map.schemaName, tableName);
 }
 
-/** Queried per request, so every process sees a new import at once. */
+/** Queried per request, so every process sees a new import immediately. */
 export function selectCurrentVersion(
   database: Database,
 ): SelectQueryBuilder<Tables, 'mapVersions', VersionRow> {

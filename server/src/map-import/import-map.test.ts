@@ -202,7 +202,7 @@ describe('base tiles', () => {
     );
   });
 
-  it('show a lone roadhouse at zoom 6 and suburban fuel only at zoom 12', async () => {
+  it('show an isolated roadhouse at zoom 6 and suburban fuel only at zoom 12', async () => {
     expect(await listTileProperties(ROADHOUSE, 6, 'pois')).toContainEqual(
       expect.objectContaining({ poiId: `n${2 ** 33}`, category: 'fuel' }),
     );

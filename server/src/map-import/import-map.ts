@@ -36,7 +36,7 @@ async function buildMapVersion(
   const { pbfPath, onProgress = () => undefined } = options;
   const storage = await createMapStorage(context, session);
 
-  // The inputs that are quick to reject come first.
+  // The inputs with the fastest validation are read first.
   onProgress('Checking the input files');
   const directory: BlockDirectory = new Map();
   if (!options.skipTruncationCheck) await checkExtractComplete(pbfPath, directory);

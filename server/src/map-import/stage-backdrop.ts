@@ -52,7 +52,7 @@ function isInBackdropBbox(polygon: Polygon): boolean {
   return bbox !== null && bbox[0] > 0 && intersectsBbox(bbox, BACKDROP_BBOX);
 }
 
-/** Stages Natural Earth's land and states, which stand in wherever the extract has no closed outline. */
+/** Stages Natural Earth's land and states, which are the fallback wherever the extract has no closed outline. */
 export async function stageBackdrop(session: ImportSession): Promise<void> {
   const land = loadFeatures('world-atlas/countries-10m.json', 'countries', isAustralian);
   const foreignLand = loadFeatures(

@@ -32,13 +32,13 @@ export async function checkExtractComplete(pbfPath: string, directory?: BlockDir
     isLastBlockFull = wayCount + relationCount === BLOCK_ENTITY_COUNT;
     hasFullBlock ||= isLastBlockFull;
   }
-  const symptom =
+  const truncationCause =
     (!hasWays && 'way count is 0') ||
     (isLastBlockFull && `its last block is full, with ${BLOCK_ENTITY_COUNT} entities`) ||
     (hasFullBlock && !hasRelations && `it holds over ${BLOCK_ENTITY_COUNT} ways but no relations`);
-  if (symptom) {
+  if (truncationCause) {
     throw new OperatorError(
-      `${pbfPath} appears to be truncated: ${symptom}. Download it again, or pass --skip-truncation-check if it is complete.`,
+      `${pbfPath} appears to be truncated: ${truncationCause}. Download it again, or pass --skip-truncation-check if it is complete.`,
     );
   }
 }

@@ -169,7 +169,7 @@ it('restores a removed review with its report on undo, and returns 409 once the 
   expect((await server.getJson('/pois/n1/reviews')).items).toEqual([]);
 });
 
-it('publishes a changed name and vehicle only after moderation, and hides cleared ones at once', async () => {
+it('publishes a changed name and vehicle only after moderation, and hides cleared ones immediately', async () => {
   const setProfile = (displayName, vehicle) =>
     server.context.database
       .updateTable('users')
@@ -257,7 +257,7 @@ it('keeps a suspended author’s pending items out of the queue until the suspen
   expect(await server.submitReview(author, 'n2', { rating: 5 })).toMatchObject({ status: 'pending' });
 });
 
-it('lets only a moderator suspend, and returns 409 for a moderator or an unknown authorId', async () => {
+it('allows only a moderator to suspend, and returns 409 for a moderator or an unknown authorId', async () => {
   for (const method of ['PUT', 'DELETE'])
     expect((await sendSuspension(method, author, author)).statusCode).toBe(403);
   expect((await server.sendRequest('GET', '/moderation/suspensions', { account: author })).statusCode).toBe(

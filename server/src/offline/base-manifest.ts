@@ -17,7 +17,7 @@ const BYTES_PER = {
 const WORLD_WIDTH_M = 40_075_016;
 const TILE_SHARD_COUNT = 3;
 
-function weighTerm(name: keyof typeof BYTES_PER, count: RawBuilder<unknown>): RawBuilder<unknown> {
+function estimateTermBytes(name: keyof typeof BYTES_PER, count: RawBuilder<unknown>): RawBuilder<unknown> {
   return sql`${sql.lit(BYTES_PER[name])}::float8 * (${count})`;
 }
 
@@ -32,9 +32,9 @@ function selectTileSources(map: MapStorage, shardIndex: number): RawBuilder<unkn
   const copyCount = sql`(zoom_count + ${span} * ${tilesPerMetre})`;
   return sql`
     SELECT path, hashtextextended(properties::text || md5(ST_AsBinary(part)), first_zoom * 32 + last_zoom) AS hash,
-      ${weighTerm('tileVertex', sql`ST_NPoints(part) * zoom_count`)} + ${weighTerm('tileFeature', copyCount)}
-        + ${weighTerm('propertyCharacter', sql`length(properties::text) * ${copyCount}`)}
-        + ${weighTerm('polygonTile', sql`ST_Area(part) * ${tilesPerSquareMetre}`)} AS size_bytes
+      ${estimateTermBytes('tileVertex', sql`ST_NPoints(part) * zoom_count`)} + ${estimateTermBytes('tileFeature', copyCount)}
+        + ${estimateTermBytes('propertyCharacter', sql`length(properties::text) * ${copyCount}`)}
+        + ${estimateTermBytes('polygonTile', sql`ST_Area(part) * ${tilesPerSquareMetre}`)} AS size_bytes
     FROM ${getMapTable(map, 'tile_features')} AS feature
     JOIN ${getMapTable(map, 'chunk_areas')} AS area ON area.projected && feature.geom
     CROSS JOIN LATERAL (
@@ -55,7 +55,7 @@ function selectTrackSources(map: MapStorage): RawBuilder<unknown> {
   const roads = getMapTable(map, 'roads');
   return sql`
     SELECT path, hashtextextended(concat(track, obstruction, profile, way_hash, node_hash), 0),
-      ${weighTerm('track', sql`1`)} + ${weighTerm('trackVertex', sql`vertex_count`)}
+      ${estimateTermBytes('track', sql`1`)} + ${estimateTermBytes('trackVertex', sql`vertex_count`)}
         + length(concat(obstruction, profile))
     FROM (
       SELECT track_id, array_agg(DISTINCT path) FILTER (WHERE path IS NOT NULL) AS paths,

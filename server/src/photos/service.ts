@@ -70,7 +70,7 @@ export async function savePhoto(context: StorageContext, ownerId: string, form: 
   return photo;
 }
 
-/** Leaves a tombstone for the owner's other devices, and removes the files at once. */
+/** Leaves a tombstone for the owner's other devices, and removes the files immediately. */
 export async function deletePhoto(context: StorageContext, ownerId: string, id: string): Promise<void> {
   const key = await context.database.transaction().execute(async (transaction) => {
     const revision = await allocateRevision(transaction, ownerId);

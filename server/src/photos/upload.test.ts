@@ -174,7 +174,7 @@ it.each(['.upload', '.thumbnail.jpg'])(
   },
 );
 
-it('lets only the owner delete a photo, and keeps it deleted after a late retry', async () => {
+it('allows only the owner to delete a photo, and keeps it deleted after a late retry', async () => {
   const { id, remoteKey, revision } = (await server.uploadPhoto(account, { poiId: 'n3' })).json();
   const sendDelete = async (caller) =>
     (await server.sendRequest('DELETE', `/account/photos/${id}`, { account: caller })).statusCode;

@@ -8,7 +8,7 @@ import { getMapTable, type MapStorage } from '../map-data/versions';
 /** About 20 km. Without a road within it, access is unknown. */
 const SEARCH_RADIUS_DEG = 0.2;
 const CANDIDATE_COUNT = 4;
-/** A network of more ways than this is taken to be open, which bounds each search. */
+/** A network of more ways than this is assumed to be open, which bounds each search. */
 const MAX_ENCLOSED_WAY_COUNT = 150;
 /** Scales longitude to the length of latitude at the POI. Within SEARCH_RADIUS_DEG the error is under 0.2%. */
 const LOCAL_PLANE = sql`cosd(ST_Y(pois.geom)), 0, 0, 1, 0, 0`;

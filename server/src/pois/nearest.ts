@@ -26,14 +26,14 @@ export function createNearestFinder(points: readonly NamedPoint[]): NearestFinde
 
   return (origin) => {
     const { x, y } = projectToWorld(origin);
-    const findAmong = (candidateCount: number): NamedPoint | undefined =>
+    const findNearestCandidate = (candidateCount: number): NamedPoint | undefined =>
       spatialIndex
         .neighbors(x, y, candidateCount, Infinity, (index) => points[index]?.id !== origin.id)
         .map((index) => points[index] as NamedPoint)
         .sort((first, second) => measureDistanceM(origin, first) - measureDistanceM(origin, second))[0];
-    let nearest = findAmong(1);
+    let nearest = findNearestCandidate(1);
     if (nearest && measureDistanceM(origin, nearest) > EXACT_ORDER_DISTANCE_M)
-      nearest = findAmong(DISTANT_CANDIDATE_COUNT);
+      nearest = findNearestCandidate(DISTANT_CANDIDATE_COUNT);
     return nearest && toNearbyPlace(origin, nearest);
   };
 }

@@ -47,7 +47,7 @@ let server;
 beforeAll(async () => void (server = await createCommunityServer(FEATURES)));
 afterAll(() => server.close());
 
-it('describes a POI from known facts, and leaves the rest unknown', async () => {
+it('describes a POI from known facts, and returns unknown for the other fields', async () => {
   const poi = await server.getJson('/pois/n1');
   expect(poi).toMatchObject({
     ...(await server.getJson('/geo/words?lat=-31.5&lon=138.5')),
@@ -73,7 +73,7 @@ it('finds the nearest services, counting facilities of other POIs and skipping p
   expect((await server.getJson('/pois/n3')).nearby.fuel).toBeUndefined();
 });
 
-it('titles an unnamed POI, and does not count a private track as access', async () => {
+it('generates a title for an unnamed POI, and does not count a private track as access', async () => {
   expect(await server.getJson('/pois/n2')).toMatchObject({
     name: 'Campsite near Southtown',
     description: expect.stringContaining('No public road to it is mapped.'),
@@ -101,7 +101,7 @@ it('returns 404 for an unknown id', async () => {
   }
 });
 
-it('lets only a moderator set and clear "Verified"', async () => {
+it('allows only a moderator to set and clear "Verified"', async () => {
   const setVerified = async (account, verified) =>
     (await server.sendRequest('PUT', '/pois/n5/verified', { account, body: { verified } })).statusCode;
   expect(await setVerified(undefined, true)).toBe(401);

@@ -4,7 +4,7 @@ import { getMapTable, type MapStorage } from '../map-data/versions';
 
 /** About 500 m: how far a POI's point can shift when a mapper redraws a node as an area. */
 const SAME_NAME_RADIUS_DEG = 0.005;
-/** A park's point is somewhere inside its boundary. */
+/** A park's point is an arbitrary one inside its boundary. */
 const PARK_RADIUS_DEG = 0.5;
 /** About 150 m, for a new object whose name was added, removed or extended. */
 const SIMILAR_NAME_RADIUS_DEG = 0.0015;

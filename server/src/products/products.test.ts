@@ -75,7 +75,7 @@ test('serves private tiles, and checks the entitlement before returning 304', as
   expect((await server.sendRequest('GET', TILE_URL, revalidation)).statusCode).toBe(403);
 });
 
-test('grant-entitlement gives 12 months with source web, and names an unknown product', async () => {
+test('grant-entitlement gives 12 months with source web, and rejects an unknown product id', async () => {
   const account = await createSubscriber('shaded-relief');
   const [entitlement] = (await server.sendRequest('GET', '/entitlements', { account })).json().items;
   expect(entitlement).toMatchObject({ source: 'web', state: 'active' });

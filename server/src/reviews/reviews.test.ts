@@ -128,7 +128,7 @@ it.each([
   expect(response.statusCode).toBe(400);
 });
 
-it('accepts 2,000 characters of review text, and names the limit at 2,001', async () => {
+it('accepts 2,000 characters of review text, and rejects 2,001 with the limit in the message', async () => {
   const poiId = server.allocatePoiId();
   const submitText = (length) =>
     server.submitReview(server.moderator, poiId, { rating: 4, text: 'é'.repeat(length) });

@@ -106,7 +106,7 @@ describe('reported conditions', () => {
     expect(direct).toMatchObject({ warnings: [], unreportedM: 0 });
   });
 
-  test('avoids a closed detour too, and plans through a closure that is allowed', async () => {
+  test('avoids a closed detour too, and routes through a closure in allowedClosureIds', async () => {
     await addReport('Gorge Road', 'closed', 2);
     await addReport('Ridge Road', 'closed', 2);
     const detour = await getRoute(stops);
@@ -137,7 +137,7 @@ describe('reported conditions', () => {
     expect(listNames(await getRoute(NETWORKS.reports('0.05,0 20,0')))).toEqual(['Ridge Road']);
   });
 
-  test('dates a caution, and counts an out-of-date report as none', async () => {
+  test('includes the date of a caution, and treats an out-of-date report as unreported', async () => {
     await addReport('Gorge Road', 'caution', 40, 'Washouts.');
     const route = await getRoute(stops);
     expect(findWarning(route, 'caution')).toMatchObject({

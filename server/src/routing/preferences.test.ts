@@ -41,7 +41,7 @@ test.each([
   ]);
 });
 
-test('avoid unsealed drives 124 km further for 2 km of gravel instead of 5, and warns first', async () => {
+test('avoid unsealed routes 124 km further for 2 km of gravel instead of 5, and warns first', async () => {
   const route = await getRoute(NETWORKS.grades('-2,0 27,0'), { profile: 'offroad', avoid: ['unsealed'] });
   expect(listNames(route)).toEqual(['West', 'Bitumen', 'East', 'Loop', 'Short Access']);
   expect(route.warnings[0]).toMatchObject({ code: 'preference_unmet', distanceM: expect.closeTo(2000, -1) });

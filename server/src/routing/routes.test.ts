@@ -95,7 +95,7 @@ describe.each(['onroad', 'offroad'])('access, %s', (profile) => {
     },
   );
 
-  test('stops at the gate for a stop behind it, and leaves the remainder out of the totals', async () => {
+  test('stops at the gate for a stop behind it, and excludes the remainder from the totals', async () => {
     const [start, camp] = NETWORKS.gateAtWayEnd('24,0 33,0');
     const route = await getRoute([start, { ...camp, label: 'Cotter Flat' }], { profile });
     expect(listNames(route)).toEqual(['Approach']);
@@ -112,7 +112,7 @@ describe.each(['onroad', 'offroad'])('access, %s', (profile) => {
     expect(route.legs[0].startGapM).toBeCloseTo(2000, -1);
   });
 
-  test('drives a one-way road in its direction only', async () => {
+  test('routes along a one-way road in its direction only', async () => {
     const route = await getRoute(NETWORKS.oneWay('-2,0 22,0 -2,0'), { profile });
     expect(listNames(route)).toEqual(['West', 'Direct', 'East', 'East', 'Detour', 'West']);
     expect(await getRouteError(NETWORKS.oneWay('24,0 -2,0'), { profile })).toMatchObject({
@@ -167,7 +167,7 @@ describe('along the route', () => {
     expect(await listTitles('1,0 41,0')).toEqual(['1 water crossing', 'Flood-prone road']);
   });
 
-  test('times a ferry by its duration tag, and never ends on one', async () => {
+  test('computes a ferry’s duration from its duration tag, and never ends on one', async () => {
     const route = await getRoute(NETWORKS.ferry('0,0 25,0'));
     expect(route.segments[1]).toMatchObject({ isFerry: true, durationS: expect.closeTo(2700, -2) });
     expect(findWarning(route, 'ferry').message).toContain('Strait Ferry');
@@ -175,7 +175,7 @@ describe('along the route', () => {
   });
 });
 
-describe('unusual requests', () => {
+describe('edge cases', () => {
   test.each(['5,0 5,0', '5,0 5.001,0', '5,0 5.004,0'])('routes the coincident stops %s', async (points) => {
     const route = await getRoute(NETWORKS.desert(points));
     expect(route.distanceM).toBeLessThan(5);
@@ -186,7 +186,7 @@ describe('unusual requests', () => {
     [-50, 120],
     [0, 0],
     [-90, 180],
-  ])('names a stop at %d,%d that is far from any road', async (lat, lon) => {
+  ])('rejects a stop at %d,%d that is far from any road', async (lat, lon) => {
     const routeError = await getRouteError([...NETWORKS.desert('0,0 9,0'), { lat, lon, label: 'Ocean' }]);
     expect(routeError).toMatchObject({
       code: 'no_route',
@@ -195,7 +195,7 @@ describe('unusual requests', () => {
     });
   });
 
-  test('names a stop on an island that no ferry reaches', async () => {
+  test('rejects a stop on an island that no ferry reaches', async () => {
     const routeError = await getRouteError([...NETWORKS.ferry('0,0'), ...NETWORKS.reports('0,0')]);
     expect(routeError).toMatchObject({ code: 'no_route', stopIndex: 0 });
   });
@@ -203,12 +203,12 @@ describe('unusual requests', () => {
   const repeatStops = (points, count) =>
     Array.from({ length: count }, (_value, index) => NETWORKS.desert(points)[index % 2]);
 
-  test('routes 300 stops, and rejects 301 naming the limit', async () => {
+  test('routes 300 stops, and rejects 301 with the limit in the message', async () => {
     expect((await getRoute(repeatStops('0,0 40,0', 300))).distanceM).toBeCloseTo(299 * 40_000, -5);
     expect((await getRouteError(repeatStops('0,0 40,0', 301), {}, 400)).message).toContain('300 stops');
   });
 
-  test('routes 24,975 km, and rejects 25,025 km naming the limit', async () => {
+  test('routes 24,975 km, and rejects 25,025 km with the limit in the message', async () => {
     expect((await getRoute(repeatStops('86,0 375,-50', 50))).distanceM).toBeCloseTo(24_975_000, -4);
     expect(await getRouteError(repeatStops('86,0 376,-50', 50))).toMatchObject({
       code: 'route_too_long',

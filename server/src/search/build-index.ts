@@ -14,7 +14,7 @@ const CURSOR_BATCH_SIZE = 2_000;
 /** A sealed urban road below this length is a street; every other named road is a track. */
 const MAX_STREET_LENGTH_M = 15_000;
 const PLACE_PROMINENCE = 3;
-/** A search for 4WD tracks leaves out shorter spurs. */
+/** A search for 4WD tracks excludes shorter spurs. */
 const MIN_LISTED_TRACK_M = 1_500;
 const TOWN_PROMINENCE: Record<string, number> = {
   city: 300,

@@ -144,7 +144,7 @@ export function registerSharingRoutes(app: App, context: ServerContext): void {
       const { token } = request.params;
       const trip = /^[\w-]+$/.test(token) ? await findTripByToken(context.database, token) : undefined;
       if (!trip) throw new HttpError(404, 'trip_not_shared', NOT_SHARED_MESSAGE);
-      // no-cache makes every view ask the server, so a revocation applies at once.
+      // no-cache makes every view revalidate with the server, so a revocation applies immediately.
       const etag = `W/"${deriveId(trip.id, trip.ownerRevision)}"`;
       reply.headers({ etag, 'cache-control': 'private, no-cache', 'x-robots-tag': 'noindex' });
       if (request.headers['if-none-match'] === etag) return reply.status(304).send();

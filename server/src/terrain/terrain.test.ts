@@ -79,7 +79,7 @@ it('tints low and high ground differently, and nothing outside the data', async 
   expect((await fetchTint(-30)).statusCode).toBe(204);
 });
 
-it('rejects a tile of the wrong size, naming the file', async () => {
+it('rejects a tile of the wrong size with the file name in the message', async () => {
   await writeFile(path.join(elevationDirectory, 'S35E148.hgt'), new Uint8Array(1000));
   await expect(importFixtureMap(server.context, [], { elevationDirectory })).rejects.toThrow(
     /S35E148.hgt as an SRTM tile: 1000 bytes/,

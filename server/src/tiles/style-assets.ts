@@ -10,7 +10,7 @@ function createAssetRenderers(): Map<string, () => Promise<Uint8Array>> {
     renderers.set(`sprites/map${suffix}.json`, () => renderSpriteIndex(pixelRatio));
     renderers.set(`sprites/map${suffix}.png`, () => renderSpriteSheet(pixelRatio));
   }
-  // All 256 ranges exist, because Mapbox drops a tile's symbols when one that it asks for is missing.
+  // All 256 ranges exist, because Mapbox drops a tile's symbols when one that it requests is missing.
   for (const fontName of Object.values(MAP_FONTS)) {
     for (let start = 0; start <= 0xffff; start += GLYPH_RANGE_SIZE) {
       renderers.set(`glyphs/${fontName}/${formatGlyphRange(start)}.pbf`, () =>

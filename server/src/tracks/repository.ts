@@ -9,7 +9,7 @@ import { getMapTable, type MapStorage } from '../map-data/versions';
 import { selectBbox, selectPolylines } from './geometry-sql';
 import { composeTrackNotes, type TrackHazards } from './track-notes';
 
-/** Leaves out unnamed driveways and car parks, which outnumber every other road in a city. */
+/** Excludes unnamed driveways and car parks, which outnumber every other road in a city. */
 export const IS_LISTED_TRACK = sql`(track.name IS NOT NULL OR NOT track.is_urban)`;
 
 /** An aggregate over a track's ways. */

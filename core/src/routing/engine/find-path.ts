@@ -115,7 +115,7 @@ class PathSearch {
     const { queue } = tree;
     const { meeting } = this;
     let coreArcCount = 0;
-    return this.growTree(tree, (label) => {
+    return this.expandTree(tree, (label) => {
       const { graph, firstLabel, costsPerM } = tree.getCell(label);
       const edge = (label - firstLabel) >> 1;
       if (edge < graph.header.coreEdgeCount && costsPerM[graph.columns.edgeRecords[edge]!]! < FAST_COST_PER_M)
@@ -142,27 +142,27 @@ class PathSearch {
     while (this.landmarkVersions.size === 1) {
       // Rounding of landmark costs can raise the sum by one unit.
       if (getMinPriority(forward) + getMinPriority(backward) - LANDMARK_COST_UNIT >= meeting.cost) return;
-      await this.growSmallerTree();
+      await this.expandSmallerTree();
     }
     forward.confineToCore(estimateToEnd);
     backward.confineToCore(estimateFromStart);
     while (Math.max(getMinPriority(forward), getMinPriority(backward)) < meeting.cost)
-      await this.growSmallerTree();
+      await this.expandSmallerTree();
   }
 
   /** Equal growth limits a search that fails to twice the work of exhausting the smaller region. */
-  private growSmallerTree(): Promise<void> {
+  private expandSmallerTree(): Promise<void> {
     const { forward, backward } = this;
     const tree = forward.expansionCount <= backward.expansionCount ? forward : backward;
     const maxCount = tree.expansionCount + STEPS_PER_BATCH;
-    return this.growTree(tree, () => tree.expansionCount < maxCount);
+    return this.expandTree(tree, () => tree.expansionCount < maxCount);
   }
 
   /** Extends `tree` along the core to the junctions that surround it, which stay queued. */
   private async listGateways(tree: SearchTree): Promise<Gateway[]> {
     const gateways = new Map<number, Gateway>();
     tree.confineToCore(() => 0);
-    await this.growTree(tree, () => false);
+    await this.expandTree(tree, () => false);
     while (tree.queue.length > 0) {
       const label = tree.popLabel();
       const cell = tree.getCell(label);
@@ -172,7 +172,7 @@ class PathSearch {
         gateways.set(label, { cell, junction, cost: cell.costs[label - cell.firstLabel]! });
       } else {
         tree.chain.push(label);
-        await this.growTree(tree, () => false);
+        await this.expandTree(tree, () => false);
       }
     }
     for (const [label, { cost }] of gateways) tree.queue.push(label, cost);
@@ -180,7 +180,7 @@ class PathSearch {
   }
 
   /** Expands every chained label, and each queued one until `shouldExpand` returns false for the cheapest. */
-  private async growTree(tree: SearchTree, shouldExpand: (label: number) => boolean): Promise<void> {
+  private async expandTree(tree: SearchTree, shouldExpand: (label: number) => boolean): Promise<void> {
     const { chain, queue } = tree;
     const { slice } = this.job;
     while (chain.length > 0 || (queue.length > 0 && shouldExpand(queue.ids[0]!))) {

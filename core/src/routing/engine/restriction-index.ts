@@ -39,7 +39,7 @@ export interface MatchIndex {
   readonly stations: (ExtentOf<'station'> & { restriction: RoadRestriction })[];
   /** At least the matches that can change the cost of `edge`, as far as they are known. */
   listSearchMatches: (cell: GraphCell, edge: number) => readonly RestrictionMatch[];
-  /** Every match of `edge`. Later searches know them too. */
+  /** Every match of `edge`. The matches are cached for later searches. */
   listPathMatches: (cell: GraphCell, edge: number) => readonly RestrictionMatch[];
 }
 
@@ -106,7 +106,7 @@ export class RestrictionGeometry {
     if (extent.kind === 'point' && extent.radiusM) return listNearbyPoints();
     const nearest = this.snapPoint(cell, point);
     if (!nearest || extent.kind !== 'point' || !cell.isOneWay(nearest[0].edge)) return nearest ?? [];
-    // A position cannot tell the carriageways of a divided road apart, so it covers both.
+    // A position cannot distinguish the carriageways of a divided road, so it covers both.
     const isCarriageway = ({ edge, alongM }: EdgePoint): boolean =>
       cell.isOneWay(edge) &&
       cell.getName(edge) === cell.getName(nearest[0].edge) &&

@@ -30,7 +30,7 @@ export type RestrictionExtent =
 /** A closure or warning that is not part of the map. One that does not block the vehicle is a caution. */
 export interface RoadRestriction {
   extent: RestrictionExtent;
-  /** `open` only keeps its extent out of `unreportedM`. `avoided` gives way where no other road reaches a stop. */
+  /** `open` only keeps its extent out of `unreportedM`. `avoided` is overridden where no other road reaches a stop. */
   effect: Effect | 'avoided';
   /** With `load_limit`. */
   maxWeightKg?: number;

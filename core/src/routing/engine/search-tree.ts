@@ -11,7 +11,7 @@ const PAGE_BITS = 8;
 export const ROOT_COST = 1;
 export const NO_CELL = -1;
 
-/** A cell as one search sees it. */
+/** The state of one search within a cell. */
 export interface OpenCell {
   graph: GraphCell;
   /** Arcs from this index on are ignored: the local streets of a cell that is far from both stops. */

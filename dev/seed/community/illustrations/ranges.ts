@@ -75,14 +75,14 @@ function drawRange(id: string, range: Range, { rock, haze, light, shadow }: Pale
   const skyline = createSkyline(range, random);
   const outline: Point[] = [...skyline, [WIDTH, HORIZON_Y + 10], [0, HORIZON_Y + 10]];
   const color = mixColors(rock, haze, range.hazeFraction);
-  const clarity = 1 - range.hazeFraction;
+  const opacityFraction = 1 - range.hazeFraction;
   const strata = repeatShape(6, (index) => {
     const band = skyline.map(([x, y]) => [x - index * 12, y + (HORIZON_Y - y) * (0.07 + index * 0.065)]);
     return strokePath(
       `M${band.join(' ')}`,
       index % 2 ? shadow : light,
       random(3, 9),
-      clarity * (0.24 - index * 0.03),
+      opacityFraction * (0.24 - index * 0.03),
     );
   });
   return [
@@ -93,7 +93,7 @@ function drawRange(id: string, range: Range, { rock, haze, light, shadow }: Pale
     ]),
     `<clipPath id="${id}-outline">${drawPolygon(outline, color)}</clipPath>`,
     drawPolygon(outline, `url(#${id})`),
-    `<g clip-path="url(#${id}-outline)">${strata}${drawShadedFaces(skyline, shadow, clarity * 0.4, random)}</g>`,
+    `<g clip-path="url(#${id}-outline)">${strata}${drawShadedFaces(skyline, shadow, opacityFraction * 0.4, random)}</g>`,
   ].join('');
 }
 

@@ -1,7 +1,7 @@
 import type { Position } from '@saltbush/core/api/common';
 import { type LineSample, measureAlignment, measureLengthM, sampleLine } from '@saltbush/core/geo/line-steps';
 import type { IndexedRoad, RoadIndex, RoadProjection } from './road-index';
-import type { NameAgreement, NameComparer } from './road-names';
+import type { NameMatch, NameComparer } from './road-names';
 
 const SAMPLE_SPACING_M = 25;
 const SAMPLE_COUNT_RANGE = { min: 4, max: 40_000 };
@@ -9,7 +9,7 @@ const SEARCH_RADIUS_M = 200;
 const CANDIDATES_PER_SAMPLE = 8;
 const MIN_ALIGNMENT = 0.7;
 /** A sample on a road costs `base` at no offset, and as much as leaving it unmatched at `limitM`. */
-const OFFSET_COSTS: Record<NameAgreement, { base: number; limitM: number }> = {
+const OFFSET_COSTS: Record<NameMatch, { base: number; limitM: number }> = {
   same: { base: 0, limitM: 150 },
   unknown: { base: 0.15, limitM: 40 },
   different: { base: 0.35, limitM: 20 },
@@ -103,11 +103,11 @@ function getTransitionCost(from: IndexedRoad | undefined, to: IndexedRoad | unde
 
 /** Viterbi: the cheapest assignment of each sample to a road or to none. */
 function assignSamples(candidateLists: readonly PathNode[][]): Assignment[] {
-  const findCheapest = (nodes: PathNode[]): PathNode =>
+  const findMinCost = (nodes: PathNode[]): PathNode =>
     nodes.reduce((cheapest, node) => (node.cost < cheapest.cost ? node : cheapest));
   const lastNodes = candidateLists.reduce((previousNodes, candidates) =>
     candidates.map((candidate) =>
-      findCheapest(
+      findMinCost(
         previousNodes.map((previous) => ({
           ...candidate,
           previous,
@@ -120,7 +120,7 @@ function assignSamples(candidateLists: readonly PathNode[][]): Assignment[] {
     ),
   );
   const path: Assignment[] = [];
-  for (let node: PathNode | undefined = findCheapest(lastNodes); node; node = node.previous) path.push(node);
+  for (let node: PathNode | undefined = findMinCost(lastNodes); node; node = node.previous) path.push(node);
   return path.reverse();
 }
 

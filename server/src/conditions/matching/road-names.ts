@@ -5,8 +5,8 @@ const NAME_TAGS = ['alt_name', 'official_name', 'old_name'];
 const ROAD_TYPES = new Set(['road', 'highway', 'track', 'street', 'drive', 'way', 'trail', 'lane', 'the']);
 
 /** `unknown` when either side has no name, or when the names differ only in the type of road. */
-export type NameAgreement = 'same' | 'unknown' | 'different';
-export type NameComparer = (road: MappedRoad) => NameAgreement;
+export type NameMatch = 'same' | 'unknown' | 'different';
+export type NameComparer = (road: MappedRoad) => NameMatch;
 
 /** Spacing and plurals are ignored, as in "Go Tack" and "Gotack", or "Camerons Corner" and "Cameron Corner". */
 function listNameKeys(names: readonly (string | null | undefined)[]): { full: string; base: string }[] {
@@ -20,8 +20,8 @@ function listNameKeys(names: readonly (string | null | undefined)[]): { full: st
 /** `eventName` may list several roads, separated by slashes. */
 export function createNameComparer(eventName: string | null): NameComparer {
   const eventKeys = listNameKeys([eventName]);
-  const agreements = new Map<number, NameAgreement>();
-  function compareNames({ name, tags }: MappedRoad): NameAgreement {
+  const agreements = new Map<number, NameMatch>();
+  function compareNames({ name, tags }: MappedRoad): NameMatch {
     const roadKeys = listNameKeys([name, ...NAME_TAGS.map((key) => tags[key])]);
     const sharesKey = (form: 'full' | 'base'): boolean =>
       roadKeys.some((roadKey) => eventKeys.some((eventKey) => eventKey[form] === roadKey[form]));

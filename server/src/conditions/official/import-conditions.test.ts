@@ -151,7 +151,7 @@ test.each([
   },
 );
 
-test('a closure of several tracks has one warning, and is planned through as a whole', async () => {
+test('a closure of several tracks has one warning, and is allowed as a whole', async () => {
   await importEvent('-1,0 0,0 20,0 21,0');
   const { closedTrackIds } = await getRoute('-2,0 22,0');
   expect(closedTrackIds).toHaveLength(1);

@@ -61,7 +61,7 @@ it.each([
   expect((await fetchTrack(id)).obstruction).toEqual(expected);
 });
 
-it('mutes a way only beyond its locked gate, and ends its profile there', async () => {
+it('marks a way as obstructed only beyond its locked gate, and ends its profile there', async () => {
   const parts = (await fetchProperties([10, 2], 12, 'roads')).filter(({ name }) => name === 'Gated Track');
   expect(new Set(parts.map(({ isPrivate }) => isPrivate))).toEqual(new Set([true, undefined]));
   const { profile, durationS } = await fetchTrack('w11');
@@ -99,11 +99,11 @@ it('draws the service road that joins a long track to the main road from zoom 5'
   );
 });
 
-it('prints the road distance from a junction to a town', async () => {
+it('adds a label with the road distance from a junction to a town', async () => {
   expect(await fetchProperties([70, 0], 7, 'distances')).toContainEqual({ distanceKm: 60, anchor: 'top' });
 });
 
-it('names a road of switchbacks on straight baselines for zooms 12 to 14', async () => {
+it('labels a road of switchbacks on straight baselines for zooms 12 to 14', async () => {
   const features = (await fetchFeatures([80, 5], 12, 'road_names')).filter(
     ({ properties }) => properties.name === 'Switchback Road',
   );

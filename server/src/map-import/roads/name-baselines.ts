@@ -217,8 +217,8 @@ export function* listRoadNameRows(hierarchy: RoadHierarchy, markers: readonly Ma
     }
     for (const span of spans) {
       const roadLengthM = Math.max(span.lengthM, network.ways[span.arcs[0]! >> 1]!.track.lengthM);
-      const isLongEnough = zoom >= DETAIL_ZOOM || roadLengthM >= MIN_ROAD_LENGTH_PX.overview * pixelSize;
-      if (isLongEnough && span.lengthM >= MIN_ROAD_LENGTH_PX.detail * pixelSize)
+      const meetsMinLength = zoom >= DETAIL_ZOOM || roadLengthM >= MIN_ROAD_LENGTH_PX.overview * pixelSize;
+      if (meetsMinLength && span.lengthM >= MIN_ROAD_LENGTH_PX.detail * pixelSize)
         yield* placeName(hierarchy, span, zoom, index);
     }
   }

@@ -50,16 +50,14 @@ export function findObstructions(network: RoadNetwork): Map<number, ObstructionK
   const connected = findComponents(network, { barriers: true, privateRoads: true });
   const getWeight = (edge: number): number => drivable.weights[drivable.roots[edge]!]!;
 
-  const heaviestWeights = new Float64Array(network.edgeCount);
-  connected.roots.forEach(
-    (root, edge) => (heaviestWeights[root] = Math.max(heaviestWeights[root]!, getWeight(edge))),
-  );
-  const maxWeight = heaviestWeights.reduce((max, weight) => Math.max(max, weight), 0);
+  const maxWeights = new Float64Array(network.edgeCount);
+  connected.roots.forEach((root, edge) => (maxWeights[root] = Math.max(maxWeights[root]!, getWeight(edge))));
+  const maxWeight = maxWeights.reduce((max, weight) => Math.max(max, weight), 0);
   // An extract without any substantial network gives no evidence against its fragments.
   const minSeparateWeight = maxWeight >= MIN_SEPARATE_WEIGHT ? MIN_SEPARATE_WEIGHT : Number.MIN_VALUE;
   const isReached = (edge: number): boolean =>
     getWeight(edge) >=
-    (getWeight(edge) === heaviestWeights[connected.roots[edge]!] ? minSeparateWeight : MIN_ENCLOSED_WEIGHT);
+    (getWeight(edge) === maxWeights[connected.roots[edge]!] ? minSeparateWeight : MIN_ENCLOSED_WEIGHT);
 
   const reachedWithoutGates = new Uint8Array(network.edgeCount);
   const reachedByAnyRoad = new Uint8Array(network.edgeCount);

@@ -1,4 +1,4 @@
--- A river is many ways, and a lake may be both a node and an area. The largest part stands for them all.
+-- A river is many ways, and a lake may be both a node and an area. The largest part represents the group.
 WITH shaped AS MATERIALIZED (
   SELECT * FROM shaped_features WHERE role = 'place'
 ), clustered AS (

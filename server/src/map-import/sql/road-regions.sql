@@ -1,4 +1,4 @@
--- Most roads lie in a cell of 0.1 degrees that one state covers, which spares each of them a look-up.
+-- Most roads lie in a cell of 0.1 degrees that one state covers, which avoids a look-up for each road.
 CREATE UNLOGGED TABLE way_regions AS
 WITH located AS (
   SELECT way_id, midpoint, floor(ST_X(midpoint) * 10)::integer AS cell_x, floor(ST_Y(midpoint) * 10)::integer AS cell_y

@@ -78,7 +78,7 @@ function listBannedSequences(
 }
 
 /**
- * Fills `graph.turnBans`. A search knows only its last arc, so each partly driven restriction over via ways gets
+ * Fills `graph.turnBans`. A search label holds only its last arc, so each partly driven restriction over via ways gets
  * a one-way duplicate of that arc, which only the restriction's earlier arcs lead to (an Aho-Corasick automaton).
  */
 export function compileTurnRestrictions(graph: RoadGraph, restrictions: readonly TurnRestriction[]): void {
