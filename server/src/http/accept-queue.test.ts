@@ -26,6 +26,6 @@ it('accepts every waiting connection before it handles a request', async () => {
   expect(await listAcceptedCounts(0)).toEqual(Array(CONNECTION_COUNT).fill(CONNECTION_COUNT));
 });
 
-it('handles held requests after 100 ms, although connections are still waiting', async () => {
-  expect(Math.min(...(await listAcceptedCounts(10)))).toBe(11);
+it('handles held requests after 500 ms, although connections are still waiting', async () => {
+  expect(Math.min(...(await listAcceptedCounts(50)))).toBe(11);
 });

@@ -1,8 +1,8 @@
 import { setImmediate as waitForTurnEnd } from 'node:timers/promises';
 import type { App } from './server';
 
-/** Bounds the delay of a request while connections keep arriving. */
-const MAX_HOLD_MS = 100;
+/** Bounds the delay of a request while connections keep arriving. Turns shorten only once earlier requests end. */
+const MAX_HOLD_MS = 500;
 
 /**
  * Since libuv 1.45, Node accepts one connection in each turn of the event loop. Requests on open connections make
