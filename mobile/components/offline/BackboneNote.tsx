@@ -11,7 +11,7 @@ export function BackboneNote(
   const sizeBytes = useDownloadEstimate(useBackboneStatus()?.isDue ? BACKBONE_REQUEST : null).data?.sizeBytes;
   return sizeBytes ? (
     <Text variant="small" color="textSecondary" {...textProps}>
-      Also brings nationwide roads for offline routes: {formatBytes(sizeBytes)} more.
+      Plus {formatBytes(sizeBytes)} of nationwide roads, for detours
     </Text>
   ) : null;
 }

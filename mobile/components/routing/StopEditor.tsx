@@ -16,7 +16,7 @@ import { View } from 'react-native';
 import { Chip, HorizontalList } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
-import { Column } from '../ui/Layout';
+import { Column, Row } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { ReorderableRows } from './ReorderableRows';
 import { getStopTitle, ShapingPointsRow, StopDetails } from './StopList';
@@ -64,6 +64,13 @@ export function StopEditor({ stops, planProfile, legDescriptions, onChoose, onCh
     editStop(fromIndex, (current, index) => moveStop(current, index, toIndex));
     setExpandedIndex(fromIndex === expandedIndex ? toIndex : null);
     setChosenPageStart(toRowIndex - (toRowIndex % PAGE_SIZE));
+  }
+
+  function getPageLabel(firstRowIndex: number): string {
+    const numbers = stopNumbers
+      .slice(rows[firstRowIndex]!.firstIndex, rows[firstRowIndex + PAGE_SIZE]?.firstIndex)
+      .filter(Boolean);
+    return [...new Set([numbers[0], numbers.at(-1)])].join('–') || 'Shaping points';
   }
 
   function renderRow(rowIndex: number, handle: ReactElement): ReactElement {
@@ -132,16 +139,16 @@ export function StopEditor({ stops, planProfile, legDescriptions, onChoose, onCh
   return (
     <Column gap="xs">
       {pageStarts.length > 1 && (
-        <HorizontalList>
+        <Row gap="xs" wrap role="group" aria-label="Stops to list">
           {pageStarts.map((index) => (
             <Chip
               key={index}
-              label={`From stop ${stopNumbers.slice(rows[index]!.firstIndex).find(Boolean) ?? index + 1}`}
+              label={getPageLabel(index)}
               isSelected={index === pageStart}
               onPress={() => setChosenPageStart(index)}
             />
           ))}
-        </HorizontalList>
+        </Row>
       )}
       <ReorderableRows
         indexes={[...rows.keys()].slice(pageStart, pageStart + PAGE_SIZE)}

@@ -1,5 +1,7 @@
 import type { RouteStop } from '@saltbush/core/api/routing';
 import { toPosition } from '@saltbush/core/geo/distance';
+import { projectToWorld, WORLD_SIZE_PX } from '@saltbush/core/geo/mercator';
+import { HAS_REACHED_MIN_ZOOM } from '@saltbush/core/map-style/expressions';
 import { OVERLAY_COLORS, POI_CATEGORY_COLORS } from '@saltbush/core/map-style/marker-colors';
 import { MAP_FONTS, type MapOverlay, type OverlayLayer } from '@saltbush/core/map-style/types';
 import { isSamePlace, type Plan } from '@saltbush/core/routing/plan';
@@ -14,6 +16,9 @@ type StopMarker = Pick<RouteStop, 'lat' | 'lon'> & Partial<RouteStop>;
 export const ROUTE_LAYER_ID = 'route-casing';
 const ROUTE_WIDTH = 5;
 const STOP_LABEL_LENGTH = 32;
+const MIN_PIN_SPACING_PX = 24;
+/** From this zoom every pin is drawn, even over another. */
+const ALL_PINS_ZOOM = 14;
 const ROUND_LINE = { 'line-cap': 'round', 'line-join': 'round' } as const;
 
 const LINE_LAYERS: OverlayLayer[] = [
@@ -72,10 +77,11 @@ export const MARKER_LABEL_STYLE: Pick<Extract<OverlayLayer, { type: 'symbol' }>,
 };
 
 const STOP_LAYERS: OverlayLayer[] = [
-  { id: 'route-stop-label', type: 'symbol', ...MARKER_LABEL_STYLE },
+  { id: 'route-stop-label', type: 'symbol', filter: HAS_REACHED_MIN_ZOOM, ...MARKER_LABEL_STYLE },
   {
     id: 'route-stop',
     type: 'circle',
+    filter: HAS_REACHED_MIN_ZOOM,
     layout: { 'circle-sort-key': ['case', ['get', 'isShapingPoint'], -1, ['get', 'stopIndex']] },
     paint: {
       'circle-radius': ['case', ['get', 'isShapingPoint'], 4, 12],
@@ -87,6 +93,7 @@ const STOP_LAYERS: OverlayLayer[] = [
   {
     id: 'route-stop-number',
     type: 'symbol',
+    filter: HAS_REACHED_MIN_ZOOM,
     layout: {
       'text-field': ['get', 'number'],
       'text-font': [MAP_FONTS.bold],
@@ -130,9 +137,35 @@ export function getStopColor(stop: Pick<RouteStop, 'nightCount'>, isLast: boolea
   return stop.nightCount ? POI_CATEGORY_COLORS.campsite : OVERLAY_COLORS.routeCasing;
 }
 
+/**
+ * The zoom from which each numbered stop's pin covers no other, so that a long plan's pins do not hide its line. The
+ * start and the destination always show, and an overnight stop takes precedence over a visit.
+ */
+function computePinMinZooms(stops: readonly (StopMarker | null)[]): Map<StopMarker, number> {
+  const getRank = (stop: StopMarker): number =>
+    stop === stops[0] || stop === stops.at(-1) ? 0 : stop.nightCount ? 1 : 2;
+  const pins = stops
+    .flatMap((stop) =>
+      stop && getStopRole(stop) !== 'shaping' ? { stop, ...projectToWorld(stop), minZoom: 0 } : [],
+    )
+    .sort((first, second) => getRank(first.stop) - getRank(second.stop));
+  for (const pin of pins.filter(({ stop }) => getRank(stop) > 0)) {
+    for (const other of pins) {
+      if (other === pin) break;
+      const spacingPx = Math.hypot(pin.x - other.x, pin.y - other.y) * WORLD_SIZE_PX;
+      const separationZoom = Math.min(ALL_PINS_ZOOM, Math.ceil(Math.log2(MIN_PIN_SPACING_PX / spacingPx)));
+      // A later visit to the same position has no pin.
+      if (spacingPx > 0 && separationZoom > other.minZoom)
+        pin.minZoom = Math.max(pin.minZoom, separationZoom);
+    }
+  }
+  return new Map(pins.map(({ stop, minZoom }) => [stop, minZoom]));
+}
+
 /** A place that is visited again keeps the pin of its first visit. */
 function createStopFeatures(stops: readonly (StopMarker | null)[]): Feature[] {
   const stopNumbers = listStopNumbers(stops);
+  const minZooms = computePinMinZooms(stops);
   return stops.flatMap((stop, stopIndex): Feature<Point>[] => {
     if (!stop || stops.slice(0, stopIndex).some((earlier) => earlier && isSamePlace(earlier, stop)))
       return [];
@@ -145,6 +178,7 @@ function createStopFeatures(stops: readonly (StopMarker | null)[]): Feature[] {
       stopIndex,
       label,
       isShapingPoint,
+      minZoom: minZooms.get(stop) ?? 0,
       number: String(stopNumbers[stopIndex] ?? ''),
       color: getStopColor(stop, stopIndex === stops.length - 1),
     };

@@ -15,7 +15,14 @@ export function SearchResultSheet({
   onClose: () => void;
 }): ReactElement {
   if (result.group === 'tracks')
-    return <TrackSheet id={result.id} point={{ lat: result.lat, lon: result.lon }} onClose={onClose} />;
+    return (
+      <TrackSheet
+        id={result.id}
+        point={{ lat: result.lat, lon: result.lon }}
+        wholeLengthM={(result.trackIds?.length ?? 0) > 1 ? result.lengthM : undefined}
+        onClose={onClose}
+      />
+    );
   return (
     <PointSheet
       title={result.name}

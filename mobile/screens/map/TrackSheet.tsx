@@ -1,4 +1,5 @@
 import type { LatLon } from '@saltbush/core/api/common';
+import { formatDistance } from '@saltbush/core/format/units';
 import { createStop } from '@saltbush/core/routing/plan';
 import { snapToTrack } from '@saltbush/core/tracks/track-geometry';
 import {
@@ -19,6 +20,7 @@ import { Button } from '../../components/ui/Button';
 import { RowGroup } from '../../components/ui/Card';
 import { IconTile } from '../../components/ui/IconTile';
 import { Column, Row } from '../../components/ui/Layout';
+import { Notice } from '../../components/ui/Notice';
 import { QueryContent } from '../../components/ui/QueryContent';
 import { Sheet } from '../../components/ui/Sheet';
 import { useSession } from '../../lib/auth/use-session';
@@ -30,10 +32,13 @@ import { useTrack } from '../../lib/tracks/use-track';
 export function TrackSheet({
   id,
   point,
+  wholeLengthM,
   onClose,
 }: {
   id: string;
   point: LatLon;
+  /** The length of all the tracks that one search result joins, when this is one of several. */
+  wholeLengthM?: number;
   onClose: () => void;
 }): ReactElement {
   const router = useRouter();
@@ -78,6 +83,11 @@ export function TrackSheet({
         <QueryContent query={query}>
           {(loadedTrack) => (
             <Column gap="md">
+              {wholeLengthM !== undefined && (
+                <Notice
+                  message={`This is one part: ${formatDistance(loadedTrack.lengthM)} of ${formatDistance(wholeLengthM)}. Tap the line for another.`}
+                />
+              )}
               <ConditionSummary
                 track={loadedTrack}
                 onShow={({ id: conditionId, lat, lon }) =>
@@ -85,7 +95,7 @@ export function TrackSheet({
                 }
               />
               <TrackFacts track={loadedTrack} />
-              <DriveTrackButton track={loadedTrack} />
+              <DriveTrackButton track={loadedTrack} isPart={wholeLengthM !== undefined} />
               <RowGroup>
                 <ReportHereRow onPress={() => setIsReportingHazard(true)} />
               </RowGroup>
