@@ -24,7 +24,7 @@ const STOPS = [
     note: 'Powered site 14',
   },
   {
-    ...createStop('town', { lat: -30.075, lon: 138.277 }, 'Farina'),
+    ...createStop('place', { lat: -30.062, lon: 138.273 }, 'Farina Campground'),
     nightCount: 1,
     profile: 'offroad' as const,
   },
