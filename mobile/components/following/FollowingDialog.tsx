@@ -152,7 +152,7 @@ export function FollowingDialog({
           )}
         </>
       )}
-      <Button label="Show whole route" icon="expand-outline" onPress={showWholeRoute} />
+      <Button label="Show the whole route" icon="expand-outline" onPress={showWholeRoute} />
       {plan?.route && <RouteWarnings stops={plan.stops} warnings={plan.route.warnings} />}
     </Dialog>
   );

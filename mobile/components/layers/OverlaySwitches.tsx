@@ -42,7 +42,7 @@ export function OverlaySwitches({ palette }: { palette: MapPalette }): ReactElem
           ))}
           <SwitchRow
             title="Track conditions"
-            subtitle="Reported by travellers"
+            subtitle="Closures and travellers’ reports"
             leading={
               <Row justify="center" style={{ width: SYMBOL_WIDTH }}>
                 <IconTile icon="warning-outline" tone="warning" />

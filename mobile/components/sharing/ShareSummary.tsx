@@ -3,6 +3,7 @@ import { formatCount, formatDistance } from '@saltbush/core/format/units';
 import type { ReactElement } from 'react';
 import { IconList } from '../ui/IconList';
 import { Column } from '../ui/Layout';
+import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 
 interface Props {
@@ -25,6 +26,7 @@ export function ShareSummary({
   queuedPhotoCount,
 }: Props): ReactElement {
   const { hasPlan, trackDistanceM, lineCount, waypointCount } = status;
+  const hasLine = hasPlan || trackDistanceM > 0 || lineCount > 0;
   const photoCounts = {
     approved: status.photoCount,
     pending: status.pendingPhotoCount + queuedPhotoCount,
@@ -55,6 +57,12 @@ export function ShareSummary({
           options.emergencyDetails !== null && ['medkit-outline', 'Your emergency details'],
         ]}
       />
+      {isCompleted && !hasLine && status.zones.length > 0 && (
+        <Notice
+          tone="warning"
+          message="The map will have no track. Anything inside a privacy zone is left out."
+        />
+      )}
     </Column>
   );
 }

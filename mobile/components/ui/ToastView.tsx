@@ -13,8 +13,8 @@ import { Touchable } from './Touchable';
 
 const SHORT_DURATION_MS = 4_000;
 const LONG_DURATION_MS = 8_000;
-/** Clears the tab bar and the footer or Record button above it. */
-const BOTTOM_OFFSET = SIZES.tabBar + 100;
+/** Clears the tab bar and the footer, Record button or driving panel above it. */
+const BOTTOM_OFFSET = SIZES.tabBar + 156;
 
 function useKeyboardHeight(): number {
   const [height, setHeight] = useState(0);

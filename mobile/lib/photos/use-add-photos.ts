@@ -26,7 +26,7 @@ async function ensureCameraAccess({ services, feedback }: Runtime): Promise<bool
   const isConfirmed = await feedback.requestConfirmation({
     title: 'Camera is turned off',
     message: 'Allow Saltbush to use the camera in Settings, or choose a photo from your library.',
-    confirmLabel: 'Open settings',
+    confirmLabel: 'Open Settings',
   });
   if (isConfirmed) await openSettings();
   return false;

@@ -100,5 +100,5 @@ it('neither enlarges a small library photo nor gives it the current position', a
 it('offers Settings when camera access is denied', async () => {
   requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
   await chooseOrigin(randomUUID(), 'Take a photo');
-  expect(await screen.findByText('Open settings', {}, WAIT_OPTIONS)).toBeTruthy();
+  expect(await screen.findByText('Open Settings', {}, WAIT_OPTIONS)).toBeTruthy();
 });

@@ -41,7 +41,7 @@ export function TripRow({
   const figures = geometry && !hasLiveStatistics ? listStatistics(geometry) : [];
   // No-break spaces keep each figure with its unit.
   const facts = [
-    formatTripDates(trip.createdAt, geometry?.track.statistics),
+    formatTripDates(trip.createdAt, geometry?.track.statistics, geometry?.plan),
     ...figures.map((figure) => figure.replaceAll(' ', '\u00A0')),
   ];
   return (
