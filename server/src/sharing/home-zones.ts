@@ -3,7 +3,7 @@ import type { HomeZone, ZoneTrip } from '@saltbush/core/api/sharing';
 import { protectsPoint } from '@saltbush/core/sharing/privacy-zones';
 import type { Database } from '../database/connection';
 import { HttpError } from '../http/errors';
-import { listOwnerZones, updateZoneEnabled } from '../sync-storage/privacy-zones';
+import { listOwnerZones, updateZoneEnabled } from '../sync-storage/zone-repository';
 import { allocateRevision, lockOwner } from '../sync-storage/revisions';
 import { loadShareableTrip } from './read-shared-trip';
 import { findHome, listSharedTrips } from './repository';

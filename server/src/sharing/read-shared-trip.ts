@@ -7,13 +7,12 @@ import { groupBlocks } from '@saltbush/core/sharing/redact-tracks';
 import { createSharedTrip } from '@saltbush/core/sharing/shared-trip';
 import { decodePoints } from '@saltbush/core/sync/point-codec';
 import type { LineRecord } from '@saltbush/core/trips/lines';
-import { sql } from 'kysely';
 import type { Database } from '../database/connection';
-import { ensurePrivacyZone, listTripZones, type StoredZone } from '../sync-storage/privacy-zones';
-import { listRecords } from '../sync-storage/records';
+import { ensurePrivacyZone, listTripZones } from '../sync-storage/privacy-zones';
 import { lockOwner } from '../sync-storage/revisions';
+import type { StoredZone } from '../sync-storage/zone-repository';
 import { getVisibleParts, loadTrackBlocks } from './block-cache';
-import { type BlockRow, listTripPhotos, type TripRow } from './repository';
+import { type BlockRow, listTripPhotos, readTripRecords, type TripRow } from './repository';
 
 interface ShareableTrip {
   /** The zones that apply to the trip. */
@@ -53,20 +52,10 @@ async function resolveZones(database: Database, trip: TripRow, points: LatLon[])
 }
 
 export async function loadShareableTrip(database: Database, trip: TripRow): Promise<ShareableTrip> {
-  const isInTrip = sql<boolean>`trip_id = ${trip.id} AND NOT deleted`;
-  const [record = trip] = await listRecords(database, 'trips', sql`id = ${trip.id}`);
-  const [profile] = await listRecords(database, 'profiles', sql`id = ${trip.ownerId}`);
-  const [plan] = await listRecords(database, 'routePlans', isInTrip);
-  // A stop keeps its waypoint's name, also when that waypoint is deleted or belongs to another trip.
-  const isPrivateStop = sql`owner_id = ${trip.ownerId} AND extra_fields ->> 'isPrivate' = 'true'
-    AND id::text = ANY(${plan?.stops.map(({ refId }) => refId) ?? []})`;
-  const waypoints = await listRecords(database, 'waypoints', sql`(${isInTrip}) OR (${isPrivateStop})`);
-  waypoints.sort((first, second) => first.createdAt.localeCompare(second.createdAt));
+  const { record, displayName, plan, waypoints, lineRecords } = await readTripRecords(database, trip);
   const photos = (await listTripPhotos(database, trip.id)).filter(({ status }) => status === 'approved');
   const blocks = await loadTrackBlocks(database, trip.id);
-  const lineRecords = await listRecords(database, 'tripLines', isInTrip);
   const hiddenStartPoints = trip.hidesStart ? listStartPoints(plan, blocks, lineRecords) : [];
-  const displayName = profile?.displayName ?? null;
   // Zones are read last, so they are at least as new as the content that they hide.
   const tripZones = await resolveZones(database, trip, hiddenStartPoints);
   // Fills the cache in steps, because redactTrip is synchronous and any number of blocks can touch a zone.

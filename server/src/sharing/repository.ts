@@ -1,7 +1,9 @@
 import type { Home } from '@saltbush/core/api/account';
+import type { StoredRecords } from '@saltbush/core/api/sync';
 import { type Selectable, sql } from 'kysely';
 import type { Database } from '../database/connection';
 import type { Tables } from '../database/tables';
+import { listRecords } from '../sync-storage/records';
 
 export type TripRow = Selectable<Tables['trips']>;
 export type BlockRow = Selectable<Tables['trackBlocks']> &
@@ -53,6 +55,29 @@ export function listSharedTrips(database: Database, ownerId: string): Promise<Tr
     .where('shareToken', 'is not', null)
     .orderBy('createdAt', 'desc')
     .execute();
+}
+
+interface TripRecords {
+  record: StoredRecords['trips'] | TripRow;
+  displayName: string | null;
+  plan: StoredRecords['routePlans'] | undefined;
+  waypoints: StoredRecords['waypoints'][];
+  lineRecords: StoredRecords['tripLines'][];
+}
+
+/** The synced records that a shared view of `trip` is built from. */
+export async function readTripRecords(database: Database, trip: TripRow): Promise<TripRecords> {
+  const isInTrip = sql<boolean>`trip_id = ${trip.id} AND NOT deleted`;
+  const [record = trip] = await listRecords(database, 'trips', sql`id = ${trip.id}`);
+  const [profile] = await listRecords(database, 'profiles', sql`id = ${trip.ownerId}`);
+  const [plan] = await listRecords(database, 'routePlans', isInTrip);
+  // A stop keeps its waypoint's name, also when that waypoint is deleted or belongs to another trip.
+  const isPrivateStop = sql`owner_id = ${trip.ownerId} AND extra_fields ->> 'isPrivate' = 'true'
+    AND id::text = ANY(${plan?.stops.map(({ refId }) => refId) ?? []})`;
+  const waypoints = await listRecords(database, 'waypoints', sql`(${isInTrip}) OR (${isPrivateStop})`);
+  waypoints.sort((first, second) => first.createdAt.localeCompare(second.createdAt));
+  const lineRecords = await listRecords(database, 'tripLines', isInTrip);
+  return { record, displayName: profile?.displayName ?? null, plan, waypoints, lineRecords };
 }
 
 export function listBlockKeys(database: Database, tripId: string): Promise<BlockKey[]> {

@@ -1,41 +1,23 @@
-import type { Selectable } from 'kysely';
 import { randomInt } from 'node:crypto';
 import type { LatLon } from '@saltbush/core/api/common';
 import type { Photo } from '@saltbush/core/api/photos';
 import { createPrivacyZone, findContainingZone, protectsPoint } from '@saltbush/core/sharing/privacy-zones';
 import { RecordRejection } from '@saltbush/core/sync/store';
 import type { Database } from '../database/connection';
-import type { Tables } from '../database/tables';
+import {
+  findZoneTrip,
+  insertZone,
+  listOwnerZones,
+  type StoredZone,
+  updateZoneEnabled,
+  type ZoneTrip,
+} from './zone-repository';
 
 const RANDOM_RANGE = 2 ** 32;
 const MAX_HOME_ZONE_COUNT = 1_000;
 
-export type StoredZone = Selectable<Tables['privacyZones']>;
-
-export function listOwnerZones(database: Database, ownerId: string): Promise<StoredZone[]> {
-  return database
-    .selectFrom('privacyZones')
-    .selectAll()
-    .where('ownerId', '=', ownerId)
-    .orderBy('id')
-    .execute();
-}
-
-/** A disabled zone keeps its row, so that a later zone there has the same centre. */
-export function updateZoneEnabled(database: Database, id: string, isEnabled: boolean): Promise<StoredZone> {
-  return database
-    .updateTable('privacyZones')
-    .set({ isEnabled })
-    .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
-}
-
 /** A start's zone is kept while `hidesStart` is off, so that switching it on again yields the same centre. */
-export async function listTripZones(
-  database: Database,
-  trip: { id: string; ownerId: string; hidesStart: boolean },
-): Promise<StoredZone[]> {
+export async function listTripZones(database: Database, trip: ZoneTrip): Promise<StoredZone[]> {
   const zones = await listOwnerZones(database, trip.ownerId);
   return zones.filter(({ tripId, isEnabled }) =>
     tripId === null ? isEnabled : trip.hidesStart && tripId === trip.id,
@@ -48,11 +30,7 @@ export async function isPhotoHidden(
   { tripId, poiId, lat, lon }: Pick<Photo, 'tripId' | 'poiId' | 'lat' | 'lon'>,
 ): Promise<boolean> {
   if (!tripId || poiId || lat === null || lon === null) return false;
-  const trip = await database
-    .selectFrom('trips')
-    .select(['id', 'ownerId', 'hidesStart'])
-    .where('id', '=', tripId)
-    .executeTakeFirst();
+  const trip = await findZoneTrip(database, tripId);
   return !trip || findContainingZone(await listTripZones(database, trip), { lat, lon }) !== undefined;
 }
 
@@ -76,9 +54,5 @@ export async function ensurePrivacyZone(
     throw new RecordRejection('home_limit', 'An account is limited to 1,000 different Homes.');
   }
   const { lat, lon } = zones[0] ?? createPrivacyZone(point, () => randomInt(RANDOM_RANGE) / RANDOM_RANGE);
-  return transaction
-    .insertInto('privacyZones')
-    .values({ ownerId, tripId, lat, lon })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  return insertZone(transaction, { ownerId, tripId, lat, lon });
 }
