@@ -1,20 +1,11 @@
-import type { LatLon } from '@saltbush/core/api/common';
 import type { QueueItem, SubmissionKind } from '@saltbush/core/api/moderation';
-import { EFFECT_LABELS, HAZARD_LABELS } from '@saltbush/core/conditions/condition-text';
-import { formatDate, formatMonth } from '@saltbush/core/format/dates';
+import { formatDate } from '@saltbush/core/format/dates';
 import { getPoiKindLabel } from '@saltbush/core/pois/kinds';
 import { useRouter } from 'expo-router';
-import { type ReactElement, useMemo, useState } from 'react';
-import { View } from 'react-native';
-import { createPinOverlay } from '../../lib/map/point-overlays';
+import { type ReactElement, useState } from 'react';
 import { useDecision, useSuspendAuthor } from '../../lib/moderation/queries';
 import { createThemedStyles } from '../../lib/theme/theme';
-import { RADII, SPACING } from '../../lib/theme/tokens';
-import { TravelMap } from '../layers/TravelMap';
-import { PhotoGallery } from '../photos/PhotoGallery';
-import { PhotoImage } from '../photos/PhotoImage';
-import { ChangeList } from '../pois/ChangeList';
-import { Stars } from '../reviews/Stars';
+import { SPACING } from '../../lib/theme/tokens';
 import { ReasonDialog } from '../submissions/ReasonDialog';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
@@ -24,8 +15,7 @@ import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { SubmissionContent } from './SubmissionContent';
 
 export const SUBMISSION_KINDS: Record<SubmissionKind, { label: string; icon: IconName }> = {
   review: { label: 'Review', icon: 'star-outline' },
@@ -34,85 +24,11 @@ export const SUBMISSION_KINDS: Record<SubmissionKind, { label: string; icon: Ico
   place: { label: 'Place', icon: 'location-outline' },
 };
 
-const PREVIEW_ZOOM = 13;
-
 /** A reported item is already public, so approving it keeps it. */
 const DECISION_LABELS = {
   pending: { approve: ['Approve', 'Approved'], reject: ['Reject', 'Rejected'] },
   reported: { approve: ['Keep', 'Kept'], reject: ['Remove', 'Removed'] },
 } as const;
-
-function PositionPreview({ position }: { position: LatLon }): ReactElement {
-  const mapProps = useMemo(
-    () => ({
-      cameraTarget: { center: position, zoom: PREVIEW_ZOOM },
-      overlays: [createPinOverlay('place-pin', position)],
-    }),
-    [position],
-  );
-  const [isOpen, setIsOpen] = useState(false);
-  const { photo: frameStyle } = useStyles();
-  // A browser allows few maps at once, so each opens on request.
-  return isOpen ? (
-    <View style={frameStyle}>
-      <TravelMap {...mapProps} accessibilityLabel="Map of the suggested position" />
-    </View>
-  ) : (
-    <Button label="Show position" icon="map-outline" onPress={() => setIsOpen(true)} />
-  );
-}
-
-/** "Closed", or "Washout: still there, impassable" */
-function describeReport({ condition = 'caution', hazard, isAnswer }: QueueItem['content']): string {
-  if (!hazard) return EFFECT_LABELS[condition];
-  const answer = isAnswer ? (condition === 'open' ? ': cleared' : ': still there') : '';
-  return `${HAZARD_LABELS[hazard]}${answer}${condition === 'closed' ? ', impassable' : ''}`;
-}
-
-function SubmissionContent({ item }: { item: QueueItem }): ReactElement {
-  const styles = useStyles();
-  const [isEnlarged, setIsEnlarged] = useState(false);
-  const {
-    rating,
-    text,
-    remoteKey,
-    condition,
-    observedOn,
-    visitedMonth,
-    authorVehicle,
-    changes,
-    previousValues,
-    position = changes?.position,
-  } = item.content;
-  const photo = remoteKey
-    ? { id: item.id, remoteKey, takenAt: item.submittedAt, authorName: item.authorName }
-    : null;
-  return (
-    <>
-      {rating ? <Stars rating={rating} size={22} /> : null}
-      {condition && observedOn ? (
-        <Text variant="bodyStrong">{`${describeReport(item.content)}, seen ${formatDate(observedOn)}`}</Text>
-      ) : null}
-      {text ? <Text>{text}</Text> : null}
-      {visitedMonth ? (
-        <Text variant="small" color="textSecondary">{`Visited ${formatMonth(visitedMonth)}`}</Text>
-      ) : null}
-      {authorVehicle ? (
-        <Text variant="small" color="textSecondary">{`Vehicle shown with it: ${authorVehicle}`}</Text>
-      ) : null}
-      {changes && <ChangeList changes={changes} previous={previousValues} />}
-      {position && <PositionPreview position={position} />}
-      {photo && (
-        <Touchable aria-label="Enlarge photo" onPress={() => setIsEnlarged(true)} style={styles.photo}>
-          <PhotoImage photo={photo} size="full" contentFit="contain" />
-        </Touchable>
-      )}
-      {photo && isEnlarged && (
-        <PhotoGallery photos={[photo]} initialIndex={0} onClose={() => setIsEnlarged(false)} />
-      )}
-    </>
-  );
-}
 
 const SUSPENSION_REASONS = ['Spam or advertising', 'Offensive posts', 'False reports'];
 
@@ -235,11 +151,5 @@ export function QueueCard({ item }: { item: QueueItem }): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   body: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
-  photo: {
-    aspectRatio: 3 / 2,
-    overflow: 'hidden',
-    borderRadius: RADII.button,
-    backgroundColor: colors.inset,
-  },
   approve: { backgroundColor: colors.successTint, borderColor: colors.success },
 }));
