@@ -1,4 +1,5 @@
 import type { LatLon } from '../api/common';
+import { deduplicateByKey } from '../arrays/deduplicate';
 import { measureBearingDeg, measureDistanceM, RADIANS_PER_DEGREE } from '../geo/distance';
 import { CAMP_KINDS } from '../pois/kinds';
 import type { Course, CourseService } from './course';
@@ -32,11 +33,6 @@ export type ItemAhead = ServiceAhead | HazardAhead;
 
 function compareDistances(first: Drive, second: Drive): number {
   return first.distanceM - second.distanceM;
-}
-
-function deduplicateByKey<Item>(items: Item[], getKey: (item: Item) => string): Item[] {
-  const keys = new Set<string>();
-  return items.filter((item) => keys.size < keys.add(getKey(item)).size);
 }
 
 function getServiceKey({ service }: ServiceAhead): string {

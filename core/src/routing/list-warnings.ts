@@ -8,6 +8,7 @@ import {
   type WarningRoad,
 } from '../api/route-warnings';
 import { avoidOptionSchema, type RouteLeg, type RouteSegment } from '../api/routing';
+import { deduplicateByKey } from '../arrays/deduplicate';
 import type { Hazard } from '../roads/hazards';
 import {
   listUnmetPreferences,
@@ -112,12 +113,6 @@ function listPasses(legs: readonly DrivenLeg[], preferences: RoadPreferences): P
   return passes;
 }
 
-/** Keeps the first warning of each key. */
-function deduplicateWarnings(warnings: Warning[], getKey: (warning: Warning) => unknown): Warning[] {
-  const keys = new Set<unknown>();
-  return warnings.filter((warning) => !keys.has(getKey(warning)) && keys.add(getKey(warning)));
-}
-
 /** The road distance from the start of the route to each stop. */
 function listStopDistancesM(legs: readonly DrivenLeg[]): number[] {
   let distanceM = 0;
@@ -142,10 +137,9 @@ function listClosureWarnings(legs: readonly DrivenLeg[], passes: readonly Pass[]
     })),
   );
   // Parsing strips the fields that a router keeps with a closure.
-  return deduplicateWarnings(
-    [...ignored, ...avoided],
-    ({ trackId, conditionId }) => conditionId ?? trackId,
-  ).map((warning) => ({ ...routeWarningSchema.parse(warning), code: warning.code }));
+  return deduplicateByKey([...ignored, ...avoided], ({ trackId, conditionId }) => conditionId ?? trackId).map(
+    (warning) => ({ ...routeWarningSchema.parse(warning), code: warning.code }),
+  );
 }
 
 function listStopWarnings(legs: readonly DrivenLeg[]): Warning[] {
@@ -168,7 +162,7 @@ function listCautionWarnings(passes: readonly Pass[]): Warning[] {
     .flatMap((pass) =>
       pass.stretch.cautions.map((caution) => ({ ...createRoadWarning('caution', pass), ...caution })),
     );
-  return deduplicateWarnings(warnings, ({ conditionId, roadName }) => conditionId ?? roadName);
+  return deduplicateByKey(warnings, ({ conditionId, roadName }) => conditionId ?? roadName);
 }
 
 /** Null for a closure that has ended, or that starts more than a year after the pass. */

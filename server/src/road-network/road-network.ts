@@ -3,6 +3,7 @@ import { measureDistanceM } from '@saltbush/core/geo/distance';
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 import { getMapTable, type MapStorage } from '../map-data/versions';
+import { SortedIds } from '../osm/node-index';
 import { type Point, projectPoint } from './projected-line';
 
 const CURSOR_BATCH_SIZE = 10_000;
@@ -58,13 +59,13 @@ export class RoadNetwork {
   private readonly coordinates: Int32Array;
   private vertexCount = 0;
 
-  /** `nodeIds` are the ascending OSM ids of the nodes. */
+  /** `nodeIds` are the OSM ids of the nodes. */
   constructor(
-    private readonly nodeIds: readonly number[],
+    private readonly nodeIds: SortedIds,
     maxEdgeCount: number,
     maxVertexCount: number,
   ) {
-    this.nodeCount = nodeIds.length;
+    this.nodeCount = nodeIds.ids.length;
     this.blockedNodes = new Uint8Array(this.nodeCount);
     this.firstArcs = new Int32Array(this.nodeCount).fill(-1);
     this.lengthsM = new Float32Array(maxEdgeCount);
@@ -122,14 +123,7 @@ export class RoadNetwork {
 
   /** -1 for an OSM node that is only a vertex. */
   findNode(osmNodeId: number): number {
-    let low = 0;
-    let high = this.nodeCount;
-    while (low < high) {
-      const middle = (low + high) >>> 1;
-      if (this.nodeIds[middle]! < osmNodeId) low = middle + 1;
-      else high = middle;
-    }
-    return this.nodeIds[low] === osmNodeId ? low : -1;
+    return this.nodeIds.findIndex(osmNodeId);
   }
 
   addWay(way: NetworkWay, nodeIds: Buffer, wkb: Buffer): void {
@@ -193,7 +187,11 @@ async function createEmptyNetwork(database: Database, map: MapStorage): Promise<
   `.execute(database);
   const { wayCount, vertexCount } = totals.rows[0]!;
   // A way with n nodes has n - 1 edges and was counted n + 2 times.
-  const network = new RoadNetwork(nodeIds, useCount - 3 * wayCount, vertexCount);
+  const network = new RoadNetwork(
+    new SortedIds(new Float64Array(nodeIds)),
+    useCount - 3 * wayCount,
+    vertexCount,
+  );
   for (const { nodeId } of (await barriers.execute(database)).rows)
     network.blockedNodes[network.findNode(nodeId)] = 1;
   return network;
