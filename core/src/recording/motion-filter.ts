@@ -18,13 +18,15 @@ const SAMPLE_INTERVAL_MS = 5_000;
 const SAMPLE_DISTANCE_M = 10;
 /** Smoothing shortens corners, so its time constant is only as long as the measured jitter requires. */
 const SMOOTHING_TIME = { msPerJitterM: 4_000, maxJitterM: 1.5 };
-/** Jitter above 2 m extends the time constant further, at this rate. */
-const HEAVY_SMOOTHING_MS_PER_JITTER_M = 3_000;
+/** Heavier jitter extends the time constant further, at `msPerJitterM` above `minJitterM`. */
+const HEAVY_SMOOTHING_TIME = { msPerJitterM: 5_000, minJitterM: 0.8 };
 /** Up to this accuracy, irregular steps are travel and not noise. */
 const MAX_PRECISE_ACCURACY_M = 10;
 const JITTER_WEIGHT = 1 / 8;
 /** Smoothing suits dense fixes at walking speed. Above any of these it would cut corners. */
-const MAX_SMOOTHED = { intervalMs: 1_500, speedMps: 3, stepM: 7, lagM: 14 };
+const MAX_SMOOTHED = { intervalMs: 1_500, speedMps: 3, stepM: 7 };
+const MAX_SMOOTHING_LAG_M = 14;
+const SETTLING_RADIUS = { perJitterM: 8, maxPerAccuracyM: 2 };
 const SETTLING_TIME = { minMs: 20_000, maxMs: 40_000, msPerAccuracyM: 4_000 };
 /** The worst accuracy at which a walk of about 100 m is certain to be recorded. */
 const MAX_WALK_ACCURACY_M = { atRest: 15, moving: 30 };
@@ -46,8 +48,10 @@ interface MotionStep {
   samples: TimedSample[];
 }
 
-function getSettlingRadiusM(fix: LocationFix): number {
-  return getRestRadiusM(fix) / 2;
+/** Heavy jitter widens the radius, because the smoothed position then keeps leaving it while the device is at rest. */
+function getSettlingRadiusM(fix: LocationFix, jitterM = 0): number {
+  const { perJitterM, maxPerAccuracyM } = SETTLING_RADIUS;
+  return Math.max(getRestRadiusM(fix) / 2, Math.min(perJitterM * jitterM, maxPerAccuracyM * fix.accuracyM));
 }
 
 /**
@@ -81,13 +85,14 @@ function smoothPosition(
   const isWalking =
     intervalMs < MAX_SMOOTHED.intervalMs &&
     (fix.speedMps ?? 0) < MAX_SMOOTHED.speedMps &&
-    measureDistanceM(lastFix, fix) < MAX_SMOOTHED.stepM + noiseM &&
-    measureDistanceM(smoothedPosition, fix) < MAX_SMOOTHED.lagM + noiseM;
+    measureDistanceM(lastFix, fix) < MAX_SMOOTHED.stepM + noiseM;
   const timeConstantMs = Math.max(
     SMOOTHING_TIME.msPerJitterM * Math.min(jitterM, SMOOTHING_TIME.maxJitterM),
-    HEAVY_SMOOTHING_MS_PER_JITTER_M * jitterM,
+    HEAVY_SMOOTHING_TIME.msPerJitterM * (jitterM - HEAVY_SMOOTHING_TIME.minJitterM),
   );
-  const fraction = isWalking ? 1 - Math.exp(-intervalMs / timeConstantMs) : 1;
+  // The lag is clamped and not reset, so that one outlying fix does not move the position the whole way to it.
+  const minFraction = 1 - (MAX_SMOOTHING_LAG_M + noiseM) / measureDistanceM(smoothedPosition, fix);
+  const fraction = isWalking ? Math.max(minFraction, 1 - Math.exp(-intervalMs / timeConstantMs)) : 1;
   return moveTowards(smoothedPosition, fix, fraction);
 }
 
@@ -112,7 +117,8 @@ export function advanceMotion(previous: MotionState, fix: LocationFix): MotionSt
   const jitter = updateJitter(previous, fix);
   const smoothedPosition = smoothPosition(previous, fix, jitter.meanM);
   const isSettling =
-    !previous.rest && measureDistanceM(previous.settlingOrigin, smoothedPosition) < getSettlingRadiusM(fix);
+    !previous.rest &&
+    measureDistanceM(previous.settlingOrigin, smoothedPosition) < getSettlingRadiusM(fix, jitter.meanM);
   const settlingOrigin = isSettling ? previous.settlingOrigin : { ...smoothedPosition, t: fix.t };
   const candidateRest =
     fix.t - settlingOrigin.t >= getSettlingTimeMs(fix)
