@@ -1,5 +1,6 @@
 import { getButton, getVisibleText, openTab, signIn } from '../support/app-actions';
 import { expect, test } from '../support/fixtures';
+import { driveTo, followPlan, OUT_AND_BACK_STOPS } from '../support/following-actions';
 import { clickMapAt, expectRenderedFeature, panMapTo } from '../support/map-actions';
 import { downloadArea, restartOffline, waitForBackboneReady } from '../support/offline-actions';
 import { chooseStop, getPlanner, getStop, waitForRoute } from '../support/planner-actions';
@@ -102,4 +103,18 @@ test('a locked gate reported offline closes the open plan, which is then routed 
     /was reported impassable .* \(locked gate\), so this route goes around it/,
   );
   await expect(getVisibleText(page, 'Closed since you planned')).toBeHidden();
+});
+
+test('with no direction of travel, an impassable report asks which side is blocked', async ({
+  page,
+  backend,
+}) => {
+  const { course } = await followPlan(page, backend, OUT_AND_BACK_STOPS);
+  await driveTo(page, course, 20_000);
+  await getButton(page, 'Report here').click();
+  await expect(page.getByRole('dialog')).toContainText('Flinders Ranges Way');
+  await getButton(page, 'Locked gate').click();
+  await expect(getButton(page, /^To the /)).toHaveCount(2);
+  await getButton(page, /^To the north/).click();
+  await expect(getVisibleText(page, /^Closed ahead in 30 m/)).toBeVisible();
 });

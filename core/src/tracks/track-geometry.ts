@@ -1,7 +1,7 @@
 import polyline from '@mapbox/polyline';
 import type { LatLon, Position } from '../api/common';
 import type { Track } from '../api/tracks';
-import { measureDistanceM, toLatLon } from '../geo/distance';
+import { measureBearingDeg, measureDistanceM, toLatLon } from '../geo/distance';
 import { interpolatePosition, projectOntoStep } from '../geo/line-steps';
 
 /** How far from a track a position may be and still count as on it. */
@@ -11,18 +11,36 @@ export function decodeTrackLines({ polylines }: Pick<Track, 'polylines'>): Posit
   return polylines.map((encoded) => polyline.decode(encoded).map(([lat, lon]): Position => [lon, lat]));
 }
 
+function findNearestStep(
+  track: Pick<Track, 'polylines'>,
+  point: LatLon,
+): { from: Position; to: Position; fraction: number } | null {
+  let nearest = null;
+  let nearestM = Infinity;
+  for (const line of decodeTrackLines(track)) {
+    for (const [index, from] of line.entries()) {
+      const to = line[index + 1] ?? line[index - 1] ?? from;
+      const { fraction, offsetM } = projectOntoStep(point, from, to);
+      if (offsetM >= nearestM) continue;
+      nearest = { from, to, fraction };
+      nearestM = offsetM;
+    }
+  }
+  return nearest;
+}
+
 /** The point of `track` nearest to `point`. */
 export function snapToTrack(track: Pick<Track, 'polylines'>, point: LatLon): LatLon {
-  let nearest = { point, offsetM: Infinity };
-  for (const line of decodeTrackLines(track)) {
-    line.forEach((to, index) => {
-      const from = line[index - 1] ?? to;
-      const { fraction, offsetM } = projectOntoStep(point, from, to);
-      if (offsetM < nearest.offsetM)
-        nearest = { point: toLatLon(interpolatePosition(from, to, fraction)), offsetM };
-    });
-  }
-  return nearest.point;
+  const step = findNearestStep(track, point);
+  return step ? toLatLon(interpolatePosition(step.from, step.to, step.fraction)) : point;
+}
+
+/** Both directions of `track` where it is nearest to `point`. */
+export function listTrackBearingsDeg(track: Pick<Track, 'polylines'>, point: LatLon): number[] {
+  const step = findNearestStep(track, point);
+  if (!step) return [];
+  const bearingDeg = measureBearingDeg(toLatLon(step.from), toLatLon(step.to)) % 180;
+  return [bearingDeg, bearingDeg + 180];
 }
 
 /** The nearest of `tracks` within `radiusM` of `point`. */

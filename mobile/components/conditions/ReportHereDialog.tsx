@@ -1,13 +1,15 @@
 import type { LatLon } from '@saltbush/core/api/common';
 import { type HazardKind, hazardKindSchema, observationSchema } from '@saltbush/core/api/conditions';
 import { HAZARD_LABELS } from '@saltbush/core/conditions/condition-text';
-import { formatDecimalCoordinates } from '@saltbush/core/format/units';
+import { formatCompassPoint, formatDecimalCoordinates } from '@saltbush/core/format/units';
+import { listTrackBearingsDeg } from '@saltbush/core/tracks/track-geometry';
 import { getTrackTitle } from '@saltbush/core/tracks/track-labels';
 import { Image } from 'expo-image';
 import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
 import { useNearestStation, useSendReport } from '../../lib/conditions/queries';
+import { type HazardDraft, isImpassable } from '../../lib/conditions/reports';
 import { useValidatedForm } from '../../lib/forms/use-validated-form';
 import { usePickPhoto } from '../../lib/photos/use-add-photos';
 import { useDiscardGuard } from '../../lib/runtime/use-discard-guard';
@@ -15,9 +17,10 @@ import { createThemedStyles } from '../../lib/theme/theme';
 import { RADII, SPACING } from '../../lib/theme/tokens';
 import { useNearestTrack } from '../../lib/tracks/use-nearest-track';
 import { Button } from '../ui/Button';
+import { RowGroup } from '../ui/Card';
 import { Dialog } from '../ui/Dialog';
 import { FormField } from '../ui/FormField';
-import { Icon } from '../ui/Icon';
+import { Icon, type IconName } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { SegmentedControl } from '../ui/SegmentedControl';
@@ -33,6 +36,18 @@ const PASSABLE_OPTIONS = [
   { value: 'yes', label: 'Passable', isPassable: true },
   { value: 'no', label: 'Impassable', isPassable: false },
 ];
+
+const CARDINAL_BEARINGS_DEG = [0, 90, 180, 270];
+const DIRECTIONS: Record<string, { name: string; icon: IconName }> = {
+  N: { name: 'north', icon: { material: 'arrow-up' } },
+  NE: { name: 'north-east', icon: { material: 'arrow-top-right' } },
+  E: { name: 'east', icon: { material: 'arrow-right' } },
+  SE: { name: 'south-east', icon: { material: 'arrow-bottom-right' } },
+  S: { name: 'south', icon: { material: 'arrow-down' } },
+  SW: { name: 'south-west', icon: { material: 'arrow-bottom-left' } },
+  W: { name: 'west', icon: { material: 'arrow-left' } },
+  NW: { name: 'north-west', icon: { material: 'arrow-top-left' } },
+};
 
 const formSchema = observationSchema.pick({ note: true }).extend({
   hazard: z.enum(hazardKindSchema.options, 'Choose what you found'),
@@ -91,15 +106,42 @@ function PhotoField({ uri, onChange }: { uri?: string; onChange: (uri?: string) 
   );
 }
 
+function DirectionRows({
+  bearingsDeg,
+  onSelect,
+}: {
+  bearingsDeg: number[];
+  onSelect: (bearingDeg: number) => void;
+}): ReactElement {
+  return (
+    <RowGroup>
+      {bearingsDeg.map((bearingDeg) => {
+        const { name, icon } = DIRECTIONS[formatCompassPoint(bearingDeg)]!;
+        return (
+          <ListRow
+            key={bearingDeg}
+            icon={icon}
+            title={`To the ${name}`}
+            onPress={() => onSelect(bearingDeg)}
+          />
+        );
+      })}
+    </RowGroup>
+  );
+}
+
 interface Props {
   /** A GPS fix, or a point chosen on the map. */
-  point: LatLon & { headingDeg?: number | null };
+  point: LatLon;
+  /** With a GPS fix. When it is null, the traveller is asked on which side an impassable hazard is. */
+  approachBearingDeg?: number | null;
   onClose: () => void;
 }
 
 /** One tap on a hazard files it at the `point` of the first render. "Add a note or photo" makes it a form. */
 export function ReportHereDialog(props: Props): ReactElement {
-  const [point] = useState(props.point);
+  const [{ point, approachBearingDeg }] = useState(props);
+  const [undirectedDraft, setUndirectedDraft] = useState<HazardDraft | null>(null);
   const [hasDetails, setHasDetails] = useState(false);
   const [passability, setPassability] = useState('unknown');
   const [photoUri, setPhotoUri] = useState<string>();
@@ -108,7 +150,9 @@ export function ReportHereDialog(props: Props): ReactElement {
   const submission = useSendReport(props.onClose);
   function sendReport(values: z.infer<typeof formSchema>): void {
     const { isPassable } = PASSABLE_OPTIONS.find(({ value }) => value === passability)!;
-    submission.mutate({ ...values, point, headingDeg: point.headingDeg, isPassable, photoUri, station });
+    const draft = { ...values, point, bearingDeg: approachBearingDeg, isPassable, photoUri, station };
+    if (approachBearingDeg === null && isImpassable(draft)) setUndirectedDraft(draft);
+    else submission.mutate(draft);
   }
   const { control, submitForm, formState } = useValidatedForm({
     schema: formSchema,
@@ -117,6 +161,19 @@ export function ReportHereDialog(props: Props): ReactElement {
   });
   const { field, fieldState } = useController({ control, name: 'hazard' });
   const requestClose = useDiscardGuard(formState.isDirty || Boolean(photoUri), props.onClose);
+  if (undirectedDraft)
+    return (
+      <Dialog
+        title="Which way is it blocked?"
+        subtitle="Your routes will leave the other way."
+        onClose={() => setUndirectedDraft(null)}
+      >
+        <DirectionRows
+          bearingsDeg={track ? listTrackBearingsDeg(track, point) : CARDINAL_BEARINGS_DEG}
+          onSelect={(bearingDeg) => submission.mutate({ ...undirectedDraft, bearingDeg })}
+        />
+      </Dialog>
+    );
   return (
     <Dialog
       title="Report here"

@@ -47,8 +47,8 @@ export type ReportDraft = Omit<ConditionReportRequest, 'id' | 'reportedAt' | 'ob
 
 export interface HazardDraft {
   point: LatLon;
-  /** Of a vehicle at `point`. An impassable hazard is placed ahead of it, so that a route can turn back. */
-  headingDeg?: number | null;
+  /** From a vehicle at `point` towards the hazard. An impassable one is placed that way, so that a route can turn back. */
+  bearingDeg?: number | null;
   hazard: HazardKind;
   isPassable?: boolean;
   note?: string;
@@ -141,15 +141,19 @@ async function locateHazard(
   return { lat, lon, trackId: track?.id, trackName: track?.name };
 }
 
+export function isImpassable({ hazard, isPassable }: Pick<HazardDraft, 'hazard' | 'isPassable'>): boolean {
+  return hazard !== 'no_fuel' && !(isPassable ?? !IMPASSABLE_HAZARDS.includes(hazard));
+}
+
 /** Queues a hazard report at a point. It applies to this device's routes immediately. */
 export async function queueHazardReport(
   runtime: Runtime,
   draft: HazardDraft,
 ): Promise<ConditionReportRequest> {
-  const { hazard, headingDeg = null, isPassable, note = '', photoUri } = draft;
-  const isClosed = hazard !== 'no_fuel' && !(isPassable ?? !IMPASSABLE_HAZARDS.includes(hazard));
+  const { hazard, bearingDeg = null, isPassable, note = '', photoUri } = draft;
+  const isClosed = isImpassable(draft);
   const point =
-    isClosed && headingDeg !== null ? offsetPoint(draft.point, HAZARD_AHEAD_M, headingDeg) : draft.point;
+    isClosed && bearingDeg !== null ? offsetPoint(draft.point, HAZARD_AHEAD_M, bearingDeg) : draft.point;
   const location = await locateHazard(runtime.database, { ...draft, point });
   const photoColumns = { lat: null, lon: null, takenAt: getTimestamp(runtime) };
   return queueReport(runtime, {

@@ -1,4 +1,5 @@
 import { formatDistance } from '@saltbush/core/format/units';
+import { type Approach, updateApproach } from '@saltbush/core/geo/approach';
 import { measureBearingDeg, measureDistanceM } from '@saltbush/core/geo/distance';
 import { type LocationFix, MAX_FIX_AGE_MS, normalizeFix, type RawFix } from '@saltbush/core/recording/fix';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
@@ -19,6 +20,7 @@ export interface LocationState {
   /** Null until the platform has been asked. */
   access: LocationAccess | null;
   fix: LocationFix | null;
+  approach: Approach | null;
   /** The device time at which `fix` arrived, once it is too old to be the current position; until then null. */
   staleFixTimeMs: number | null;
   /** No fix has arrived for 60 s. */
@@ -65,6 +67,7 @@ function createLocationTracker({ services, feedback }: Runtime): LocationTracker
   const store = createStore<LocationState>(() => ({
     access: null,
     fix: null,
+    approach: null,
     staleFixTimeMs: null,
     hasNoSignal: false,
   }));
@@ -85,7 +88,8 @@ function createLocationTracker({ services, feedback }: Runtime): LocationTracker
     if (!fix) return;
     resetSignalTimer();
     const headingDeg = resolveHeadingDeg(store.getState().fix, fix);
-    store.setState({ fix: { ...fix, headingDeg }, staleFixTimeMs: null, hasNoSignal: false });
+    const approach = updateApproach(store.getState().approach, fix);
+    store.setState({ fix: { ...fix, headingDeg }, approach, staleFixTimeMs: null, hasNoSignal: false });
     const staleFixTimeMs = services.getTimeMs();
     clearTimeout(staleTimer);
     staleTimer = setTimeout(() => store.setState({ staleFixTimeMs }), getStaleDelayMs(fix));

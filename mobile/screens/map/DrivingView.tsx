@@ -1,3 +1,4 @@
+import { getApproachBearingDeg } from '@saltbush/core/geo/approach';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,13 +21,21 @@ const DASHBOARD_WIDTH = 420;
 export function DrivingDialogs(): ReactElement | null {
   const { dialog, closeDialog } = useDrivingDialog();
   const { route, progress } = useFollowing();
-  const { fix } = useCurrentLocation();
+  const { fix, approach } = useCurrentLocation();
   const guidance = route && progress && { route, progress };
   switch (dialog?.kind) {
     case 'ahead':
       return <AheadDialog onClose={closeDialog} />;
     case 'report':
-      return fix && <ReportHereDialog point={fix} onClose={closeDialog} />;
+      return (
+        fix && (
+          <ReportHereDialog
+            point={fix}
+            approachBearingDeg={getApproachBearingDeg(approach)}
+            onClose={closeDialog}
+          />
+        )
+      );
     case 'route':
       return route && <FollowingDialog route={route} onClose={closeDialog} />;
     case 'blockage':
