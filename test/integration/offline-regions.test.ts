@@ -2,6 +2,7 @@ import { getCellsCenter, listCorridorCells } from '@saltbush/core/offline/cells'
 import { MAPBOX_TILESET_ID } from '@saltbush/core/offline/mapbox-packs';
 import { describe, expect, test } from 'vitest';
 import { listConditions } from '../../mobile/lib/conditions/reports';
+import { refreshConditions } from '../../mobile/lib/conditions/repository';
 import { readBackboneStatus } from '../../mobile/lib/offline/backbone';
 import {
   cancelDownload,
@@ -13,6 +14,8 @@ import {
 import { saveEntitlements, saveProducts } from '../../mobile/lib/products/repository';
 import { replacePoiCommunity } from '../../mobile/lib/reviews/repository';
 import { CELLS, startDownloadDevice } from '../support/download-device';
+
+const BACKBONE_CHUNK_IDS = ['backbone/6/52/36', 'backbone/6/58/38'];
 
 test('fetches shared chunks once, and keeps them when one of two overlapping regions is deleted', async () => {
   const device = startDownloadDevice();
@@ -146,6 +149,36 @@ test('discards a cancelled first download, and keeps the map of a cancelled upda
   expect(await device.listCells()).toEqual(CELLS.slice(0, 1));
 });
 
+test('cancelling a download does not wait for a stalled refresh of conditions', async () => {
+  const device = startDownloadDevice();
+  device.source.interceptRequest = async (path) =>
+    path === '/conditions/changes' && new Promise(() => undefined);
+  refreshConditions(device.runtime).catch(() => undefined);
+  await device.addRegion();
+  expect(device.storage.files.size).toBeGreaterThan(0);
+  void cancelDownload(device.runtime, await device.getRegion());
+  await device.runTimers();
+  expect(device.storage.files.size).toBe(0);
+});
+
+test.each(Array.from({ length: 16 }, (_value, index) => index * 50))(
+  'deleting the last region %i ms into its download and the backbone’s leaves no chunk or file',
+  async (delayMs) => {
+    const device = startDownloadDevice();
+    const waitForLatency = () => new Promise((resolve) => setTimeout(resolve, 45));
+    const { writeFiles } = device.storage;
+    device.source.backboneChunkIds = BACKBONE_CHUNK_IDS;
+    device.source.interceptRequest = waitForLatency;
+    device.storage.writeFiles = (...inputs) => waitForLatency().then(() => writeFiles(...inputs));
+    const id = await device.addRegion();
+    await device.runTimers(delayMs);
+    void deleteRegion(device.runtime, id);
+    await device.runTimers(2_000);
+    expect(await device.runtime.database.selectRows('SELECT id FROM offlineChunks')).toEqual([]);
+    expect(device.storage.files.size).toBe(0);
+  },
+);
+
 test('downloads the corridor of a 10,000 km loop', async () => {
   const loop = [
     [151, -34],
@@ -211,7 +244,6 @@ test('deletes a product region only once server time is 30 days past expiry', as
 });
 
 describe('the backbone', () => {
-  const BACKBONE_CHUNK_IDS = ['backbone/6/52/36', 'backbone/6/58/38'];
   const readStatus = (device) => readBackboneStatus(device.runtime.database);
   const countFiles = (device) =>
     [...device.storage.files.keys()].filter((path) => path.includes('backbone')).length;

@@ -48,10 +48,10 @@ async function readBody(
   return body;
 }
 
-/** On iOS, a body that fails before its first read never settles, and expo/fetch then ignores the signal too. */
-function raceAbort<Result>(promise: Promise<Result>, signal: AbortSignal): Promise<Result> {
+/** Rejects as soon as `signal` aborts, without waiting for `promise` to settle. */
+export function raceAbort<Result>(promise: Promise<Result>, signal: AbortSignal): Promise<Result> {
   return new Promise((resolve, reject) => {
-    const rejectAborted = (): void => reject(new Error('The signal aborted while the body was being read'));
+    const rejectAborted = (): void => reject(new Error('signal aborted before the promise settled'));
     if (signal.aborted) rejectAborted();
     signal.addEventListener('abort', rejectAborted);
     promise.then(resolve, reject);
@@ -69,6 +69,7 @@ function fetchBody<Output>(
       reportActivity();
       onProgress?.(receivedBytes);
     };
+    // On iOS, a body that fails before its first read never settles, and expo/fetch then ignores the signal too.
     return api.requestRaw(
       path,
       async (response) => parseBody(await raceAbort(readBody(response, handleProgress), signal)),

@@ -11,7 +11,7 @@ import { startTimeSlice } from '@saltbush/core/scheduling/time-slice';
 import pLimit from 'p-limit';
 import { z } from 'zod';
 import { UpdateRequiredError } from '../api/errors';
-import { transferJson } from '../api/transfer';
+import { raceAbort, transferJson } from '../api/transfer';
 import type { SqlExecutor } from '../database/database';
 import { defineSingleton, getTimestamp, type Runtime } from '../runtime/runtime';
 import { type Setting, writeSetting } from '../settings/settings';
@@ -90,5 +90,7 @@ async function applyChanges(runtime: Runtime, signal?: AbortSignal): Promise<voi
 
 /** Downloads the partitions that have changed. It is nationwide, because a route can leave the downloaded cells. */
 export function refreshConditions(runtime: Runtime, signal?: AbortSignal): Promise<void> {
-  return getRefreshMutex(runtime)(applyChanges, runtime, signal);
+  const refresh = getRefreshMutex(runtime)(applyChanges, runtime, signal);
+  // The refresh may be queued behind a stalled one, which `signal` does not abort.
+  return signal ? raceAbort(refresh, signal) : refresh;
 }
