@@ -101,8 +101,13 @@ export function endsAtOrigin(stops: Readonly<StopSlots>): boolean {
   return last?.kind === 'home' || isSamePlace(stops[0] ?? undefined, last);
 }
 
+/** Only `segments` are filtered, which is all that `findNearestPosition` searches. */
+export function omitLegsBefore(route: Route, firstLegIndex: number): Route {
+  return { ...route, segments: route.segments.filter(({ legIndex }) => legIndex >= firstLegIndex) };
+}
+
 /**
- * The index at which `point` adds the least distance. With `allowsAppending` that can be after the destination,
+ * The index at which `point` adds the least distance, from `firstLegIndex` on. With `allowsAppending` that can be after the destination,
  * unless the plan ends at its origin. `route` is ignored unless it has one leg for each pair of `slots`.
  */
 export function findCheapestInsertionIndex(
@@ -112,17 +117,20 @@ export function findCheapestInsertionIndex(
     route,
     allowsAppending,
     maxOffsetM = NEAR_ROUTE_M,
-  }: { route?: Route | null; allowsAppending?: boolean; maxOffsetM?: number } = {},
+    firstLegIndex = 0,
+  }: { route?: Route | null; allowsAppending?: boolean; maxOffsetM?: number; firstLegIndex?: number } = {},
 ): number {
   const last = slots.at(-1);
   const appendedM =
     last && allowsAppending && !endsAtOrigin(slots) ? measureDistanceM(last, point) : Infinity;
-  const position = route?.legs.length === slots.length - 1 && findNearestPosition(route, point, maxOffsetM);
+  const position =
+    route?.legs.length === slots.length - 1 &&
+    findNearestPosition(omitLegsBefore(route, firstLegIndex), point, maxOffsetM);
   if (position) return appendedM < 2 * position.offsetM ? slots.length : position.segment.legIndex + 1;
   const detoursM = slots.map((from, index) => {
     const to = slots[index + 1];
     if (to === undefined) return appendedM;
-    return from && to
+    return from && to && index >= firstLegIndex
       ? measureDistanceM(from, point) + measureDistanceM(point, to) - measureDistanceM(from, to)
       : Infinity;
   });

@@ -1,11 +1,11 @@
 import type { Plan } from '@saltbush/core/routing/plan';
 import type { ReactNode } from 'react';
-import { useClosureNotices } from '../../lib/routing/use-route-conditions';
+import { useClosureNotices, useVehicleNotices } from '../../lib/routing/use-route-conditions';
 import { Notice } from '../ui/Notice';
 
-/** One notice for each part of `plan` that has closed since it was routed. */
+/** One notice for each part of `plan` that has closed, or stopped suiting the vehicle, since it was routed. */
 export function NewClosureNotices({ plan, onReroute }: { plan: Plan; onReroute: () => void }): ReactNode {
-  return useClosureNotices(plan).map((notice, index) => (
+  return [...useClosureNotices(plan), ...useVehicleNotices(plan)].map((notice, index) => (
     <Notice
       key={index}
       tone="error"

@@ -4,13 +4,14 @@ import { expect, test } from 'vitest';
 import { z } from 'zod';
 import { createTestDevice } from '../../testing/test-runtime';
 import { queueHazardReport, withdrawReport } from '../conditions/reports';
+import { addStopToTripPlan } from '../routing/add-stop';
 import { saveTripPlan } from '../routing/plan-repository';
 import { updateProfile } from '../profile/repository';
 import { installSearchRows } from '../search/offline-index';
 import { readSetting, writeSetting } from '../settings/settings';
 import { createTrip, updateTrip } from '../trips/repository';
 import { appendTrackPoints } from '../trips/track-repository';
-import { getRemainingLine, getRouteFollower } from './route-follower';
+import { getRemainingLine, getRouteFollower, readFollowedLegIndex } from './route-follower';
 import { SESSION_SETTING } from './session';
 
 const TRIP_ID = crypto.randomUUID();
@@ -269,4 +270,24 @@ test('skips an unrouted stop without editing the plan, until an edit moves the s
   await saveTripPlan(database, TRIP_ID, createTour(6_000), getTimestamp(2));
   await expect.poll(() => follower.store.getState().route.changes).toEqual([]);
   expect(moveTo(follower, 1_000).destination.distanceM).toBeCloseTo(11_000, -1);
+});
+
+test('a stop that is added on the return leg of the followed plan becomes the next stop', async () => {
+  const { device, database, follower } = await createDeviceWithTrip();
+  const plan = createPlan(9_000);
+  await saveTripPlan(database, TRIP_ID, { ...plan, stops: [...plan.stops, plan.stops[0]] }, getTimestamp(1));
+  device.runtime.connectivity.store.setState({ isOnline: false });
+  device.runtime.services.chunkStorage = { readFile: async () => null };
+  follower.startWatching();
+  await follower.startFollowing({ kind: 'plan', tripId: TRIP_ID }, false);
+  for (const northM of [0, 9_000, 8_000]) moveTo(follower, northM);
+
+  const legIndex = await readFollowedLegIndex(device.runtime, TRIP_ID);
+  const camp = createStop('poi', getFix(4_000), 'Camp', 'n1');
+  await addStopToTripPlan(device.runtime, TRIP_ID, camp, undefined, legIndex);
+  await expect.poll(() => follower.store.getState().route.plan.stops).toHaveLength(4);
+  expect(moveTo(follower, 8_000).nextStop).toMatchObject({
+    stop: { label: 'Camp' },
+    distanceM: expect.closeTo(4_000, -1),
+  });
 });

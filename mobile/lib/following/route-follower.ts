@@ -1,9 +1,10 @@
 import type { Position } from '@saltbush/core/api/common';
-import { reverseCourse, sliceCourseLine } from '@saltbush/core/following/course';
+import { isNamedStop, reverseCourse, sliceCourseLine } from '@saltbush/core/following/course';
 import { type CourseChange, createSkip } from '@saltbush/core/following/detour';
 import { type CourseFix, CourseMatcher, type MatcherState } from '@saltbush/core/following/matcher';
 import { computeProgress, type Progress } from '@saltbush/core/following/progress';
 import { measureDistanceM } from '@saltbush/core/geo/distance';
+import { isSamePlace } from '@saltbush/core/routing/plan';
 import { startTimeSlice } from '@saltbush/core/scheduling/time-slice';
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -260,4 +261,21 @@ export const getRouteFollower = defineSingleton(createRouteFollower);
 export function getRemainingLine(runtime: Runtime): Position[] | null {
   const { route, progress } = getRouteFollower(runtime).store.getState();
   return route && sliceCourseLine(route.course, { startM: progress?.alongM ?? 0, endM: Infinity });
+}
+
+/** The leg of the plan of `tripId` that is being driven; 0 unless that plan is followed forwards. */
+export async function readFollowedLegIndex(runtime: Runtime, tripId: string): Promise<number> {
+  const source = await readSetting(runtime.database, SOURCE_SETTING);
+  const { route, progress } = getRouteFollower(runtime).store.getState();
+  if (source?.kind !== 'plan' || source.tripId !== tripId || !route?.plan || route.isReversed || !progress)
+    return 0;
+  // Detours and skipped stops renumber the course's stops, so the plan's are found by position, in order.
+  let legIndex = 0;
+  for (const passedStop of route.course.stops.slice(1, progress.nextStopIndex).filter(isNamedStop)) {
+    const index = route.plan.stops.findIndex(
+      (stop, other) => other > legIndex && isSamePlace(stop, passedStop),
+    );
+    legIndex = Math.max(legIndex, index);
+  }
+  return legIndex;
 }

@@ -32,7 +32,9 @@ export async function addPoiToTrip(
   tripId: string,
   poi: PoiDetails,
   signal: AbortSignal,
+  firstLegIndex: number,
 ): Promise<'routed' | 'unrouted' | 'waypoint' | 'duplicate' | 'cancelled'> {
-  const outcome = await addStopToTripPlan(runtime, tripId, createStop('poi', poi, poi.name, poi.id), signal);
+  const stop = createStop('poi', poi, poi.name, poi.id);
+  const outcome = await addStopToTripPlan(runtime, tripId, stop, signal, firstLegIndex);
   return outcome === 'noPlan' ? addWaypoint(runtime, tripId, poi) : outcome;
 }

@@ -5,6 +5,7 @@ import { findNearestPosition, splitLeg } from '@saltbush/core/routing/route-posi
 import {
   findCheapestInsertionIndex,
   insertStop,
+  omitLegsBefore,
   replaceStop,
   type StopSlots,
 } from '@saltbush/core/routing/stop-list';
@@ -31,9 +32,14 @@ async function routeWithStop(
   runtime: Runtime,
   saved: Plan,
   stop: RouteStop,
-  signal?: AbortSignal,
+  signal: AbortSignal | undefined,
+  firstLegIndex: number,
 ): Promise<{ plan: Plan; outcome: 'routed' | 'unrouted' | 'duplicate' }> {
-  const index = findCheapestInsertionIndex(saved.stops, stop, { route: saved.route, allowsAppending: true });
+  const index = findCheapestInsertionIndex(saved.stops, stop, {
+    route: saved.route,
+    allowsAppending: true,
+    firstLegIndex,
+  });
   const plan = { ...saved, stops: insertStop(saved.stops, index, stop) };
   if (plan.stops === saved.stops) return { plan, outcome: 'duplicate' };
   const route = await findRoute(runtime, plan, signal).catch((error: unknown) => {
@@ -44,7 +50,9 @@ async function routeWithStop(
   if (getUnroutedLegs(plan).every(({ legIndex }) => legIndex !== index - 1 && legIndex !== index))
     return { plan, outcome: 'routed' };
   const position =
-    saved.route && isRouted(saved.route.legs[index - 1]) && findNearestPosition(saved.route, stop, Infinity);
+    saved.route &&
+    isRouted(saved.route.legs[index - 1]) &&
+    findNearestPosition(omitLegsBefore(saved.route, firstLegIndex), stop, Infinity);
   if (!saved.route || !position) return { plan, outcome: 'unrouted' };
   const stops = insertStop(saved.stops, position.segment.legIndex + 1, stop);
   return {
@@ -55,18 +63,19 @@ async function routeWithStop(
 
 /**
  * Inserts `stop` into a trip's plan, and into any unsaved edit of that plan. Nothing changes once `signal` aborts, or
- * when the trip has no plan or has that place.
+ * when the trip has no plan or has that place. The legs before `firstLegIndex` are already driven, and are ignored.
  */
 export async function addStopToTripPlan(
   runtime: Runtime,
   tripId: string,
   stop: RouteStop,
   signal?: AbortSignal,
+  firstLegIndex = 0,
 ): Promise<'routed' | 'unrouted' | 'noPlan' | 'duplicate' | 'cancelled'> {
   const saved = await readTripPlan(runtime.database, tripId);
   if (!saved) return 'noPlan';
-  if (includesStop(saved.stops, stop)) return 'duplicate';
-  const { plan, outcome } = await routeWithStop(runtime, saved, stop, signal);
+  if (includesStop(saved.stops.slice(firstLegIndex), stop)) return 'duplicate';
+  const { plan, outcome } = await routeWithStop(runtime, saved, stop, signal, firstLegIndex);
   if (signal?.aborted) return 'cancelled';
   if (outcome === 'duplicate') return outcome;
 
@@ -87,5 +96,5 @@ export async function addStopToTripPlan(
     return true;
   });
   // The plan was edited during the request, so the stop is added to the edited one.
-  return isSaved ? outcome : addStopToTripPlan(runtime, tripId, stop, signal);
+  return isSaved ? outcome : addStopToTripPlan(runtime, tripId, stop, signal, firstLegIndex);
 }

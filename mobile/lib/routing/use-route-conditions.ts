@@ -5,9 +5,11 @@ import {
   type RouteCondition,
 } from '@saltbush/core/conditions/route-conditions';
 import { formatIsoDate } from '@saltbush/core/format/dates';
+import { formatDistance } from '@saltbush/core/format/units';
 import type { Plan } from '@saltbush/core/routing/plan';
 import { getRemainingSchedule } from '@saltbush/core/routing/plan-days';
 import { listSeasonalClosures } from '@saltbush/core/routing/seasonal-closures';
+import { measureUnsuitableM } from '@saltbush/core/routing/vehicle-check';
 import { describeWarning } from '@saltbush/core/routing/warning-text';
 import { useMemo } from 'react';
 import { useConditions } from '../conditions/queries';
@@ -17,6 +19,11 @@ import { useClock } from '../runtime/use-clock';
 const CLOCK_INTERVAL_MS = 600_000;
 
 type DatedPlan = Pick<Plan, 'stops' | 'route' | 'departureDate'>;
+
+interface Notice {
+  title: string;
+  message: string;
+}
 
 interface Options {
   /** Tests every leg against today. */
@@ -55,8 +62,22 @@ function useNewClosures(plan: DatedPlan | null, options?: Options): RouteConditi
   return useMemo(() => (route ? listNewClosures(route, passes) : []), [route, passes]);
 }
 
+/** A notice when the traveller's vehicle has changed since `plan` was routed, and part of it no longer suits. */
+export function useVehicleNotices(plan: DatedPlan | null): Notice[] {
+  const { profile } = useProfile();
+  const route = plan?.route;
+  const unsuitableM = useMemo(() => (route ? measureUnsuitableM(route, profile) : 0), [route, profile]);
+  if (unsuitableM === 0) return [];
+  return [
+    {
+      title: 'Planned for a different vehicle',
+      message: `${formatDistance(unsuitableM)} of this route may be too rough for what you’re driving or towing now.`,
+    },
+  ];
+}
+
 /** One notice for each condition or season that now closes `plan`, however often the plan passes it. */
-export function useClosureNotices(plan: DatedPlan | null): { title: string; message: string }[] {
+export function useClosureNotices(plan: DatedPlan | null): Notice[] {
   const conditions = new Set(useNewClosures(plan).map(({ condition }) => condition));
   const nowMs = useClock(CLOCK_INTERVAL_MS);
   if (!plan) return [];

@@ -2,6 +2,7 @@ import type { PoiDetails } from '@saltbush/core/api/pois';
 import { useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { TripPickerDialog } from '../../components/trips/TripPickerDialog';
+import { readFollowedLegIndex } from '../../lib/following/route-follower';
 import { addPoiToTrip } from '../../lib/routing/add-poi';
 import { useRuntime } from '../../lib/runtime/context';
 
@@ -18,7 +19,8 @@ export function AddToTripDialog({ poi, onClose }: { poi: PoiDetails; onClose: ()
   const [controller] = useState(() => new AbortController());
 
   async function addToTrip(tripId: string): Promise<void> {
-    const outcome = await addPoiToTrip(runtime, tripId, poi, controller.signal);
+    const legIndex = await readFollowedLegIndex(runtime, tripId);
+    const outcome = await addPoiToTrip(runtime, tripId, poi, controller.signal, legIndex);
     if (outcome === 'cancelled') return;
     runtime.feedback.showToast({
       message: OUTCOME_MESSAGES[outcome],
