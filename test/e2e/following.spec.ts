@@ -137,3 +137,17 @@ test('warns of a closure ahead, and resumes the plan after a side trip routed fr
     'Flinders Ranges Way was reported closed',
   );
 });
+
+test.describe('on a device in Sydney time', () => {
+  test.use({ timezoneId: 'Australia/Sydney' });
+
+  test('times in South Australia are local, and name their zone', async ({ page, backend }) => {
+    const { course } = await followPlan(page, backend, OUT_AND_BACK_STOPS);
+    const sunsetMs = await setTimeBeforeSunset(page, course.stops[1], 1, 180);
+    const panel = getDrivingPanel(page);
+    await expect(panel).toContainText('SA time');
+    await expect(panel).toContainText(`${CLOCK_FORMAT.format(sunsetMs)}Sunset`);
+    await getButton(page, 'Ahead').click();
+    await expect(page.getByRole('dialog')).toContainText('SA time');
+  });
+});

@@ -1,5 +1,6 @@
 import { listCrossedStates } from '@saltbush/core/conditions/official-coverage';
 import { listRouteConditions } from '@saltbush/core/conditions/route-conditions';
+import { findTimeZone } from '@saltbush/core/geo/time-zone';
 import { createPlanOptions } from '@saltbush/core/routing/plan';
 import { addCommunityHelpers } from '@saltbush/server/testing/community';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
@@ -80,7 +81,7 @@ test('offline and signed out, an impassable point diverts routes at once and lea
 
 test('a vehicle stopped at a locked gate is routed back along its approach road', async () => {
   const runtime = (await createDownloadedDevice(server.apiUrl, CAMP_REGION)).restartOffline();
-  await queueHazardReport(runtime, { point: WASHOUT.point, hazard: 'locked_gate', headingDeg: 10 });
+  await queueHazardReport(runtime, { point: WASHOUT.point, hazard: 'locked_gate', bearingDeg: 10 });
   const { segments } = await findRoute(runtime, createPlanOptions([{ ...START, ...WASHOUT.point }, CAMP]));
   expect(segments.map(({ name }) => name)).toEqual(['Ridge Road', 'Plains Road', 'East Road']);
 });
@@ -172,4 +173,23 @@ test('the device names the states that a line crosses', async () => {
   const line = [-28, -27, -25.9].map((lat) => [139.35, lat]);
   const { states } = await readPublishedConditions(database);
   expect(listCrossedStates(line, states).map(({ code }) => code)).toEqual(['QLD', 'SA']);
+});
+
+test('the device finds the time zone of places near a border or the coast', async () => {
+  const { runtime, database } = await createTraveller();
+  await refreshConditions(runtime);
+  const { states } = await readPublishedConditions(database);
+  const places = [
+    ['Innamincka', -27.75, 140.74, 'Adelaide'],
+    ['Birdsville', -25.9, 139.35, 'Brisbane'],
+    ['Mount Dare', -26.07, 135.25, 'Adelaide'],
+    ['Kununurra', -15.77, 128.74, 'Perth'],
+    ['Silverton', -31.88, 141.22, 'Broken_Hill'],
+    ['Tibooburra', -29.43, 142.01, 'Sydney'],
+    ['Eucla', -31.68, 128.89, 'Eucla'],
+    ['Steep Point', -26.15, 113.16, 'Perth'],
+  ];
+  expect(places.map(([name, lat, lon]) => [name, findTimeZone({ lat, lon }, states)?.id])).toEqual(
+    places.map(([name, , , city]) => [name, `Australia/${city}`]),
+  );
 });

@@ -1,4 +1,5 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import type { Polygon } from 'geojson';
 import type { Position } from '../api/common';
 import type { ConditionSource, StateOutline } from '../api/conditions';
 import { DAY_MS } from '../format/dates';
@@ -13,6 +14,19 @@ export function isSourceStale({ importedAt }: ConditionSource, nowMs: number): b
   return nowMs - Date.parse(importedAt) > MAX_SOURCE_AGE_MS;
 }
 
+const polygonsByState = new WeakMap<StateOutline, Polygon[]>();
+
+function getPolygons(state: StateOutline): Polygon[] {
+  const polygons =
+    polygonsByState.get(state) ??
+    state.polygons.map((polylines): Polygon => {
+      const coordinates = decodeTrackLines({ polylines });
+      return { type: 'Polygon', coordinates, bbox: computeBbox(coordinates[0]!)! };
+    });
+  polygonsByState.set(state, polygons);
+  return polygons;
+}
+
 /** The states that `line` enters, in the order of `states`. */
 export function listCrossedStates(
   line: readonly Position[],
@@ -24,11 +38,9 @@ export function listCrossedStates(
     if (Math.abs(position[0] - previous[0]) + Math.abs(position[1] - previous[1]) > SAMPLE_SPACING_DEG)
       samples.push(position);
   }
-  return states.filter(({ polygons }) =>
-    polygons.some((polylines) => {
-      const coordinates = decodeTrackLines({ polylines });
-      const polygon = { type: 'Polygon', coordinates, bbox: computeBbox(coordinates[0]!)! } as const;
-      return samples.some((position) => booleanPointInPolygon(position, polygon));
-    }),
+  return states.filter((state) =>
+    getPolygons(state).some((polygon) =>
+      samples.some((position) => booleanPointInPolygon(position, polygon)),
+    ),
   );
 }

@@ -21,6 +21,11 @@ export function formatDateTime(input: DateInput): string {
   return format(toDate(input), 'd MMM yyyy, HH:mm');
 }
 
+/** "7 Jan 2027, 23:45 (GMT+9:30)", for text that may be read in another time zone. */
+export function formatZonedDateTime(input: DateInput): string {
+  return format(toDate(input), 'd MMM yyyy, HH:mm (O)');
+}
+
 /** "16:05", in the device's time zone. */
 export function formatClockTime(input: DateInput): string {
   return format(toDate(input), 'HH:mm');

@@ -1,6 +1,7 @@
 import { afterEach, expect, test, vi } from 'vitest';
 import { vehicleFormSchema } from '../api/account';
 import { formatDate, formatDateTime } from './dates';
+import { createLocalClock } from './local-clock';
 import { formatBytes, formatCompassPoint, formatDistance, formatDuration } from './units';
 
 afterEach(() => vi.unstubAllEnvs());
@@ -72,4 +73,16 @@ test.each([
   ['weightKg', '4.5', undefined],
 ])('reads %s typed as "%s" as %s', (name, text, expected) => {
   expect(vehicleFormSchema.shape[name].safeParse(text).data).toBe(expected);
+});
+
+test.each([
+  ['Australia/Perth', '22:15', 'label'],
+  ['Australia/Eucla', '23:00', 'label'],
+  ['Australia/Brisbane', '00:15', 'label'],
+  ['Australia/Darwin', '23:45', null],
+])('a device in Adelaide formats 1 July 14:15Z for %s as %s with zoneLabel %s', (id, expected, zoneLabel) => {
+  vi.stubEnv('TZ', 'Australia/Adelaide');
+  const timeMs = Date.parse('2027-07-01T14:15:00Z');
+  const clock = createLocalClock({ id, label: 'label' }, timeMs);
+  expect([clock.formatTime(timeMs), clock.zoneLabel]).toEqual([expected, zoneLabel]);
 });

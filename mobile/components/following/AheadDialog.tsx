@@ -1,6 +1,6 @@
 import { isCamp, type ItemAhead, type ServiceAhead } from '@saltbush/core/following/ahead';
 import { estimateArrival } from '@saltbush/core/following/progress';
-import { formatClockTime } from '@saltbush/core/format/dates';
+import type { LocalClock } from '@saltbush/core/format/local-clock';
 import { getDaylight } from '@saltbush/core/geo/daylight';
 import { listApplicableFilters } from '@saltbush/core/pois/filters';
 import { CAMP_KINDS } from '@saltbush/core/pois/kinds';
@@ -9,6 +9,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFollowing } from '../../lib/following/queries';
 import { useAhead } from '../../lib/following/use-ahead';
+import { useLocalClock } from '../../lib/following/use-local-clock';
 import { useCurrentLocation } from '../../lib/location/use-current-location';
 import { describeError } from '../../lib/feedback/errors';
 import { useClock } from '../../lib/runtime/use-clock';
@@ -36,6 +37,7 @@ const VIEW_OPTIONS = [
 
 interface ListProps {
   nowMs: number;
+  clock: LocalClock;
   onOpenPoi: (poiId: string) => void;
 }
 
@@ -43,6 +45,7 @@ function AheadRows({
   items,
   initialRowCount = PAGE_ROW_COUNT,
   nowMs,
+  clock,
   onOpenPoi,
 }: ListProps & { items: ItemAhead[]; initialRowCount?: number }): ReactElement {
   const [rowCount, setRowCount] = useState(initialRowCount);
@@ -56,6 +59,7 @@ function AheadRows({
               key={index}
               item={item}
               nowMs={nowMs}
+              clock={clock}
               onPress={poiId ? () => onOpenPoi(poiId) : undefined}
             />
           );
@@ -98,6 +102,7 @@ export function AheadDialog({ onClose }: { onClose: () => void }): ReactElement 
   const router = useRouter();
   const nowMs = useClock(ARRIVAL_CLOCK_INTERVAL_MS);
   const { fix } = useCurrentLocation();
+  const clock = useLocalClock(fix);
   const { route } = useFollowing();
   const { services, nextItems, isPending, error } = useAhead();
   const filterControls = usePoiFilters('', () => undefined);
@@ -109,7 +114,7 @@ export function AheadDialog({ onClose }: { onClose: () => void }): ReactElement 
     onClose();
     router.push(`/pois/${poiId}`);
   }
-  const listProps = { nowMs, onOpenPoi: openPoi };
+  const listProps = { nowMs, clock, onOpenPoi: openPoi };
 
   function renderList(): ReactElement {
     if (isPending && (view === 'camps' || nextItems.length === 0)) return <SkeletonRows />;
@@ -125,7 +130,8 @@ export function AheadDialog({ onClose }: { onClose: () => void }): ReactElement 
       title="Ahead"
       subtitle={[
         route ? 'Along your route' : 'In a straight line',
-        sunsetMs && `Sunset here ${formatClockTime(sunsetMs)}`,
+        sunsetMs && `Sunset here ${clock.formatTime(sunsetMs)}`,
+        clock.zoneLabel,
       ]
         .filter(Boolean)
         .join(' · ')}

@@ -1,7 +1,7 @@
 import type { ItemAhead, ServiceAhead } from '@saltbush/core/following/ahead';
 import type { CourseHazard } from '@saltbush/core/following/hazards';
-import { formatClockTime } from '@saltbush/core/format/dates';
 import { POI_CATEGORY_LABELS } from '@saltbush/core/format/labels';
+import type { LocalClock } from '@saltbush/core/format/local-clock';
 import { formatCompassPoint, formatDistance } from '@saltbush/core/format/units';
 import type { ReactElement } from 'react';
 import { getConditionAppearance } from '../conditions/condition-appearance';
@@ -54,10 +54,12 @@ export function AheadIcon({ item }: { item: ItemAhead }): ReactElement {
 export function AheadRow({
   item,
   nowMs,
+  clock,
   onPress,
 }: {
   item: ItemAhead;
   nowMs: number;
+  clock: LocalClock;
   onPress?: () => void;
 }): ReactElement {
   const { distanceM, durationS } = item;
@@ -71,7 +73,7 @@ export function AheadRow({
           <Text variant="heading">{formatDistance(distanceM)}</Text>
           {durationS !== null && durationS <= MAX_ARRIVAL_DURATION_S && (
             <Text variant="small" color="textSecondary">
-              {formatClockTime(nowMs + durationS * 1000)}
+              {clock.formatTime(nowMs + durationS * 1000)}
             </Text>
           )}
         </Column>

@@ -18,7 +18,10 @@ import { MetricCell, PanelButton, PanelText, QuantityText } from './PanelParts';
 const AHEAD_ROW_HEIGHT = 52;
 
 function NextStopMetrics({ course, progress }: { course: Course; progress: Progress | null }): ReactElement {
-  const { stopName, hasArrived, distance, times, totals, legFraction } = useGuidanceMetrics(course, progress);
+  const { stopName, hasArrived, distance, times, zoneLabel, totals, legFraction } = useGuidanceMetrics(
+    course,
+    progress,
+  );
   return (
     <Column gap="md">
       <View>
@@ -35,6 +38,11 @@ function NextStopMetrics({ course, progress }: { course: Course; progress: Progr
                 <MetricCell key={metric.label} metric={metric} variant="hero" />
               ))}
             </Row>
+            {zoneLabel && (
+              <PanelText variant="subheading" color="onMapControlSecondary">
+                {zoneLabel}
+              </PanelText>
+            )}
           </>
         )}
       </View>

@@ -40,7 +40,10 @@ interface Props {
 /** A phone's one panel for following and recording. */
 export function DrivingPanel({ course, progress, recordButton }: Props): ReactElement {
   const { openDialog } = useDrivingDialog();
-  const { stopName, hasArrived, distance, times, totals, legFraction } = useGuidanceMetrics(course, progress);
+  const { stopName, hasArrived, distance, times, zoneLabel, totals, legFraction } = useGuidanceMetrics(
+    course,
+    progress,
+  );
   const characterCount = times.reduce((sum, { value }) => sum + value.length, distance.value.length);
   const isCompact =
     useWindowDimensions().width < FULL_SIZE_LIMITS.minWidth ||
@@ -56,6 +59,11 @@ export function DrivingPanel({ course, progress, recordButton }: Props): ReactEl
         <Row gap="xs">
           <PanelText variant="subheading">{stopName}</PanelText>
           <Icon name="chevron-forward" size={16} color="onMapControlSecondary" />
+          {zoneLabel && (
+            <PanelText variant="captionStrong" color="onMapControlSecondary" style={styles.zoneLabel}>
+              {zoneLabel}
+            </PanelText>
+          )}
         </Row>
         <Row gap="sm" justify="space-between" style={styles.metrics}>
           {hasArrived ? (
@@ -102,6 +110,7 @@ export function DrivingPanel({ course, progress, recordButton }: Props): ReactEl
 const styles = StyleSheet.create({
   panel: { paddingLeft: SPACING.lg, paddingRight: SPACING.md, paddingTop: 10, paddingBottom: SPACING.sm },
   summary: { flex: 1 },
+  zoneLabel: { flexShrink: 0, marginLeft: 'auto' },
   metrics: { height: 52, marginBottom: SPACING.xs },
   totals: { marginTop: SPACING.xs },
 });

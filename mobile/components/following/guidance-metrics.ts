@@ -1,6 +1,6 @@
 import type { Course } from '@saltbush/core/following/course';
 import { type Drive, estimateArrival, type Progress } from '@saltbush/core/following/progress';
-import { formatClockTime } from '@saltbush/core/format/dates';
+import type { LocalClock } from '@saltbush/core/format/local-clock';
 import {
   formatCompassPoint,
   formatDistance,
@@ -12,6 +12,7 @@ import { isUnnamedStation } from '@saltbush/core/routing/fuel';
 import { getDaylight } from '@saltbush/core/geo/daylight';
 import { getStopRole } from '@saltbush/core/routing/plan-days';
 import { formatBearing } from '@saltbush/core/routing/plan-text';
+import { useLocalClock } from '../../lib/following/use-local-clock';
 import { useClock } from '../../lib/runtime/use-clock';
 
 export const ARRIVAL_CLOCK_INTERVAL_MS = 15_000;
@@ -32,18 +33,24 @@ export interface GuidanceMetrics {
   distance: Quantity;
   /** Arrival and sunset. An unrouted line has a bearing in place of an arrival. */
   times: Metric[];
+  /** Names the time zone of `times`, when the device's clock is in another. */
+  zoneLabel: string | null;
   /** The day's, when the trip continues beyond it, and then the trip's. */
   totals: (Drive & { label: string })[];
   /** How much of the way from the previous stop is driven, from 0 to 1. */
   legFraction: number;
 }
 
-function listTimes({ nextStop: { stop, durationS }, directBearingDeg }: Progress, nowMs: number): Metric[] {
+function listTimes(
+  { nextStop: { stop, durationS }, directBearingDeg }: Progress,
+  nowMs: number,
+  { formatTime }: LocalClock,
+): Metric[] {
   if (durationS !== null && durationS > MAX_ARRIVAL_DURATION_S)
     return [{ label: 'Driving time', value: formatDuration(durationS) }];
   const arrival = estimateArrival(stop, durationS, nowMs);
   const sunsetMs = arrival ? arrival.sunsetMs : getDaylight(stop, nowMs)?.sunsetMs;
-  const sunset = sunsetMs ? [{ label: 'Sunset', value: formatClockTime(sunsetMs) }] : [];
+  const sunset = sunsetMs ? [{ label: 'Sunset', value: formatTime(sunsetMs) }] : [];
   if (directBearingDeg !== null)
     return [
       {
@@ -55,17 +62,26 @@ function listTimes({ nextStop: { stop, durationS }, directBearingDeg }: Progress
   if (!arrival) return sunset;
   const { timeMs, isAfterDark } = arrival;
   return [
-    { label: isAfterDark ? 'After dark' : 'Arrive', value: formatClockTime(timeMs), isWarning: isAfterDark },
+    { label: isAfterDark ? 'After dark' : 'Arrive', value: formatTime(timeMs), isWarning: isAfterDark },
     ...sunset,
   ];
 }
 
 export function useGuidanceMetrics(course: Course, progress: Progress | null): GuidanceMetrics {
   const nowMs = useClock(ARRIVAL_CLOCK_INTERVAL_MS);
+  const clock = useLocalClock(progress?.nextStop.stop);
   if (!progress) {
     const totals = [{ label: 'Trip', distanceM: course.lengthM, durationS: null }];
     const distance = { value: '–', unit: 'km' };
-    return { stopName: 'Waiting for GPS…', hasArrived: false, distance, times: [], totals, legFraction: 0 };
+    return {
+      stopName: 'Waiting for GPS…',
+      hasArrived: false,
+      distance,
+      times: [],
+      zoneLabel: null,
+      totals,
+      legFraction: 0,
+    };
   }
   const { nextStop, previousStop, dayEnd, destination, alongM } = progress;
   const isAtCamp =
@@ -81,7 +97,8 @@ export function useGuidanceMetrics(course: Course, progress: Progress | null): G
     stopName: (isAtCamp && !progress.hasArrived ? previousStop : nextStop.stop).label,
     hasArrived,
     distance: toDistanceQuantity(nextStop.distanceM),
-    times: listTimes(progress, nowMs),
+    times: listTimes(progress, nowMs, clock),
+    zoneLabel: hasArrived ? null : clock.zoneLabel,
     totals: progress.hasArrived ? [] : totals,
     legFraction: hasArrived
       ? 1

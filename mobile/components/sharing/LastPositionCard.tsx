@@ -1,5 +1,5 @@
 import type { SharedTrip } from '@saltbush/core/api/sharing';
-import { formatAge, formatDateTime } from '@saltbush/core/format/dates';
+import { formatAge, formatZonedDateTime } from '@saltbush/core/format/dates';
 import { formatDecimalCoordinates } from '@saltbush/core/format/units';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -39,7 +39,7 @@ export function LastPositionCard({ position, isPaused, onShow }: Props): ReactEl
         <IconButton icon="locate-outline" label="Show last position" isActive onPress={onShow} />
       </Row>
       <Text variant="small" color="textSecondary" selectable>
-        {formatDateTime(recordedAt)} · {formatDecimalCoordinates(position)}
+        {formatZonedDateTime(recordedAt)} · {formatDecimalCoordinates(position)}
       </Text>
       {nowMs - Date.parse(recordedAt) > STALE_AGE_MS && (
         <Text variant="small">

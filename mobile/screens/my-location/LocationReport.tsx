@@ -1,6 +1,6 @@
 import type { LatLon } from '@saltbush/core/api/common';
 import { formatLocationText, formatOffset } from '@saltbush/core/format/coordinates';
-import { formatAge, formatDateTime } from '@saltbush/core/format/dates';
+import { formatAge, formatZonedDateTime } from '@saltbush/core/format/dates';
 import { formatDistance, formatInteger, toDistanceQuantity } from '@saltbush/core/format/units';
 import { measureDistanceM } from '@saltbush/core/geo/distance';
 import type { LocationFix } from '@saltbush/core/recording/fix';
@@ -61,7 +61,7 @@ export function LocationReport({
   const accuracy = toDistanceQuantity(fix.accuracyM);
   const locationText = [
     formatLocationText(
-      `My location, ${formatDateTime(fix.t)} (±${formatDistance(fix.accuracyM)})`,
+      `My location, ${formatZonedDateTime(fix.t)}, ±${formatDistance(fix.accuracyM)}`,
       point,
       words.threeWords,
     ),

@@ -1,5 +1,5 @@
 import type { SharedTrip } from '@saltbush/core/api/sharing';
-import { formatDateTime } from '@saltbush/core/format/dates';
+import { formatZonedDateTime } from '@saltbush/core/format/dates';
 import { formatDecimalCoordinates } from '@saltbush/core/format/units';
 import type { Plan } from '@saltbush/core/routing/plan';
 import { hasNights, listPlanDays, type PlanDay } from '@saltbush/core/routing/plan-days';
@@ -73,7 +73,7 @@ export function PrintedTrip({ trip, plan, byline, url }: Props): ReactElement {
       </Column>
       {lastPosition && (
         <PrintedRow title="Last position">
-          <Text variant="small">{`${formatDecimalCoordinates(lastPosition)} · ${formatDateTime(lastPosition.recordedAt)}`}</Text>
+          <Text variant="small">{`${formatDecimalCoordinates(lastPosition)} · ${formatZonedDateTime(lastPosition.recordedAt)}`}</Text>
         </PrintedRow>
       )}
       {plan && listPlanDays(plan).map((day) => <PrintedDay key={day.ordinal} plan={plan} day={day} />)}
