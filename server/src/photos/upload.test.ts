@@ -42,6 +42,16 @@ it('stores a progressive JPEG of 16 megapixels as it stores the sequential one',
   expect(images[0].equals(images[1])).toBe(true);
 });
 
+it.each(['png', 'webp'])('stores the transparent pixels of a %s as white', async (format) => {
+  const background = { r: 0, g: 0, b: 0, alpha: 0 };
+  const file = await sharp({ create: { width: 64, height: 64, channels: 4, background } })
+    .toFormat(format)
+    .toBuffer();
+  const { remoteKey } = (await server.uploadPhoto(account, { file, poiId: 'n1' })).json();
+  const { rawPayload } = await server.sendRequest('GET', `/photos/${remoteKey}`, { account });
+  expect((await sharp(rawPayload).stats()).channels.map(({ min }) => min)).toEqual([255, 255, 255]);
+});
+
 it('orients and downsizes a photo, strips its metadata and makes a thumbnail', async () => {
   const file = await createImage(3000, 1500)
     .withExif({ IFD3: { GPSLatitudeRef: 'S', GPSLatitude: '31/1 30/1 0/1' } })
