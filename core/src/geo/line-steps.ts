@@ -23,14 +23,18 @@ export function measureLengthM(line: readonly Position[]): number {
 
 /** Lengths are scaled to sum to `totalM`, because a simplified line is shorter than its road. */
 export function listLineSteps(line: readonly Position[], totalM: number): LineStep[] {
-  const scale = totalM / (measureLengthM(line) || 1);
-  let endM = 0;
-  return line.slice(1).map((to, index) => {
-    const from = line[index] ?? to;
-    const step = { from, to, startM: endM, lengthM: measureLengthM([from, to]) * scale };
-    endM += step.lengthM;
-    return step;
+  const steps = line.slice(1).map((to, index) => {
+    const from = line[index]!;
+    return { from, to, startM: 0, lengthM: measureDistanceM(toLatLon(from), toLatLon(to)) };
   });
+  const scale = totalM / (steps.reduce((sum, step) => sum + step.lengthM, 0) || 1);
+  let endM = 0;
+  for (const step of steps) {
+    step.startM = endM;
+    step.lengthM *= scale;
+    endM += step.lengthM;
+  }
+  return steps;
 }
 
 /** The nearest point to `point` between `from` and `to`, measured in a plane tangent at `point`. */

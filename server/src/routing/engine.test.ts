@@ -45,6 +45,10 @@ test.each([
   expect(listNames(await calculateRoute(NETWORKS.dividedRoad(points)))).toEqual(expectedNames);
 });
 
+test('crosses a divided road without turning around its traffic island', async () => {
+  expect(listNames(await calculateRoute(NETWORKS.splitterIsland('-1,0 1,0')))).toEqual(['Main']);
+});
+
 test('only_straight_on prohibits every other exit', async () => {
   await expect(calculateRoute(NETWORKS.dividedRoad('7,-1 5,-4'))).rejects.toMatchObject({ code: 'no_route' });
 });

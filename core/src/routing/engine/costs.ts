@@ -18,14 +18,17 @@ export const AVOIDED_COST_PER_M = 1e6;
 /** Outweighs any distance of roads to avoid, so a destination-only road is never a through route by choice. */
 export const DESTINATION_ENTRY_COST = 1e13;
 /** Leaving the core for a side street, which keeps a city route on main roads. */
-export const CORE_EXIT_COST = 30;
+export const CORE_EXIT_COST = 15;
 /** The only U-turn that a route makes between stops is at a dead end. */
 export const U_TURN_COST = 600;
-/** Multiples of an approach's delay, by clockwise change of bearing. A right turn crosses the oncoming traffic. */
-const TURN_FACTORS = [0.5, 0.6, 1, 2.5, 2.5, 2.5, 3.5, 6, 10, 6, 1.5, 1, 1, 1, 0.75, 0.6];
-const MIN_CROSSROADS_FACTOR = 2;
-/** Indexes of TURN_FACTORS. A left turn crosses no traffic, even at a crossroads. */
-const LEFT_TURN_ANGLES = { first: 10, last: 14 };
+/** Multiples of an approach's delay. A right turn crosses the oncoming traffic. */
+const DELAY_FACTORS = { ahead: 0.5, acrossCrossroads: 2, right: 2.5, hairpin: 7, left: 1 };
+/** The least clockwise change of bearing of each turn, in sixteenths of a circle. */
+const FIRST_ANGLES = { right: 3, hairpin: 7, left: 10, ahead: 14 };
+/** A divided road is crossed at two nodes, so larger delays would send a city route far around. */
+const MAX_DELAY = 8;
+/** Applies even with priority, or turning around a traffic island would be a way to avoid a crossroads. */
+const HAIRPIN_COST = 30;
 
 const { destinationOnly: DESTINATION_ONLY, hasTurnBans: HAS_TURN_BANS } = EDGE_FLAGS;
 const { isBackboneIntersection: IS_BACKBONE_INTERSECTION, isCrossroads: IS_CROSSROADS } = TURN_FLAGS;
@@ -56,19 +59,18 @@ export function getTurnCost({ header, columns }: GraphCell, approachArc: number,
   let cost = columns.edgeFlags[exit]! & ~flags & DESTINATION_ONLY ? DESTINATION_ENTRY_COST : 0;
   if (exit >= header.coreEdgeCount && approach < header.coreEdgeCount) cost += CORE_EXIT_COST;
   const turn = columns.arcTurns[approachArc]!;
-  const delay = turn >> TURN_DELAY_SHIFT;
   // The backbone omits intersections with local streets, so passing one is free in the cell's own file too.
   const isFree =
-    delay === 0 ||
+    turn === 0 ||
     (!(turn & IS_BACKBONE_INTERSECTION) &&
       approach < header.backboneEdgeCount &&
       exit < header.backboneEdgeCount);
   if (isFree) return cost;
   const angle = (columns.arcTurns[exitArc]! - turn + BEARING_COUNT / 2) & (BEARING_COUNT - 1);
-  const crossesTraffic =
-    turn & IS_CROSSROADS && (angle < LEFT_TURN_ANGLES.first || angle > LEFT_TURN_ANGLES.last);
-  return (
-    cost +
-    delay * (crossesTraffic ? Math.max(MIN_CROSSROADS_FACTOR, TURN_FACTORS[angle]!) : TURN_FACTORS[angle]!)
-  );
+  const delay = Math.min(MAX_DELAY, turn >> TURN_DELAY_SHIFT);
+  if (angle < FIRST_ANGLES.right || angle >= FIRST_ANGLES.ahead)
+    return cost + delay * (turn & IS_CROSSROADS ? DELAY_FACTORS.acrossCrossroads : DELAY_FACTORS.ahead);
+  if (angle < FIRST_ANGLES.hairpin) return cost + delay * DELAY_FACTORS.right;
+  if (angle < FIRST_ANGLES.left) return cost + delay * DELAY_FACTORS.hairpin + HAIRPIN_COST;
+  return cost + delay * DELAY_FACTORS.left;
 }

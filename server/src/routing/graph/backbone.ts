@@ -1,9 +1,11 @@
-import { CORE_EXIT_COST, getProfileCostPerM } from '@saltbush/core/routing/engine/costs';
+import { getProfileCostPerM } from '@saltbush/core/routing/engine/costs';
 import { LOCAL_RADIUS_M } from '@saltbush/core/routing/engine/find-path';
 import { EDGE_FLAGS } from '@saltbush/core/routing/engine/graph-format';
 import { Adjacency, type Edge, LEVELS, NodeSearch, type RoadGraph } from './road-graph';
 
 const MAX_LOCAL_DISTANCE_M = LOCAL_RADIUS_M * 0.8;
+/** A street that saves less than this is not worth the turns onto it and off it. */
+const STREET_SLACK = 30;
 /** On a divided road, a street that saves less than this is only a way to turn around. */
 const DIVIDED_ROAD_SLACK = 240;
 const DESTINATION_FACTOR = 20;
@@ -155,7 +157,7 @@ class BackboneSelector {
       const start = endNodes[arc ^ 1]!;
       const [source, target] = [outward.roots[start]!, inward.roots[end]!];
       if (source === target || graph.getEdge(arc).level !== LEVELS.local || !graph.isDrivable(arc)) return;
-      const slack = isTwoWayNode[source] && isTwoWayNode[target] ? CORE_EXIT_COST : DIVIDED_ROAD_SLACK;
+      const slack = isTwoWayNode[source] && isTwoWayNode[target] ? STREET_SLACK : DIVIDED_ROAD_SLACK;
       const maxWitnessCost =
         outward.costs[start]! + getLowestCost(graph.getEdge(arc)) + inward.costs[end]! + slack;
       if (maxWitnessCost === Infinity) return;

@@ -204,6 +204,13 @@ export const NETWORKS = {
     ['50,0 50,-20 150,-20 150,0', { ...SEALED, name: 'Bypass' }],
     ...createTown(200),
   ),
+  splitterIsland: defineNetwork(
+    ['-2,0 0,0 0.008,0 2,0', { ...SEALED, name: 'Main' }],
+    ['0.004,-0.03 0,0 0.004,0.03', { ...ONE_WAY, name: 'Northbound' }],
+    ['0.004,0.03 0.008,0 0.004,-0.03', { ...ONE_WAY, name: 'Southbound' }],
+    ['0.004,0.03 0.004,2', { ...SEALED, name: 'North' }],
+    ['0.004,-0.03 0.004,-2', { ...SEALED, name: 'South' }],
+  ),
 };
 
 for (const [restriction, from, viaType, viaRefs, to] of [
