@@ -81,10 +81,12 @@ export async function listQueueItems(
 }
 
 export async function countQueueItems(database: Database): Promise<QueueCounts> {
-  const { rows } = await sql<{ kind: SubmissionKind; count: number }>`
-    SELECT kind, count(*) FROM (${joinUnionAll(QUEUE_QUERIES)}) AS queue GROUP BY kind`.execute(database);
+  // Grouping each query by itself spares hashing every row, since `kind` is a constant in most.
+  const { rows } = await sql<{ kind: SubmissionKind; count: number }>`${joinUnionAll(
+    QUEUE_QUERIES.map((query) => sql`SELECT kind, count(*) FROM (${query}) AS queue GROUP BY kind`),
+  )}`.execute(database);
   const counts = Object.fromEntries(Object.keys(MODERATION_SOURCES).map((kind) => [kind, 0])) as QueueCounts;
-  for (const { kind, count } of rows) counts[kind] = count;
+  for (const { kind, count } of rows) counts[kind] += count;
   return counts;
 }
 
