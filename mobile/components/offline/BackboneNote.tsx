@@ -8,10 +8,12 @@ import { Text } from '../ui/Text';
 export function BackboneNote(
   textProps: Pick<ComponentProps<typeof Text>, 'variant' | 'align'>,
 ): ReactElement | null {
-  const sizeBytes = useDownloadEstimate(useBackboneStatus()?.isDue ? BACKBONE_REQUEST : null).data?.sizeBytes;
-  return sizeBytes ? (
+  const isDue = useBackboneStatus()?.isDue;
+  const sizeBytes = useDownloadEstimate(isDue ? BACKBONE_REQUEST : null).data?.sizeBytes;
+  // The line is present before its size is known: adding it later would resize the sheet, and so the selected area.
+  return isDue && sizeBytes !== 0 ? (
     <Text variant="small" color="textSecondary" {...textProps}>
-      Plus {formatBytes(sizeBytes)} of nationwide roads, for detours
+      {`Plus ${sizeBytes ? `${formatBytes(sizeBytes)} of ` : ''}nationwide roads, for detours`}
     </Text>
   ) : null;
 }
