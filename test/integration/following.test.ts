@@ -4,11 +4,12 @@ import { createPlanCourse } from '@saltbush/core/following/create-course';
 import { listBlockageHazards, listMappedHazards } from '@saltbush/core/following/hazards';
 import { listOneWayHazards } from '@saltbush/core/following/one-way';
 import { containsPoint } from '@saltbush/core/geo/bbox';
-import { toLatLon } from '@saltbush/core/geo/distance';
+import { offsetPoint, toLatLon } from '@saltbush/core/geo/distance';
 import { listCellsInBbox } from '@saltbush/core/offline/cells';
 import { getRoadFilePath } from '@saltbush/core/offline/chunk-ids';
 import { GraphStore } from '@saltbush/core/routing/engine/graph-store';
 import { createPlanOptions, createStop } from '@saltbush/core/routing/plan';
+import { findNearestPosition } from '@saltbush/core/routing/route-position';
 import { importFixtureMap } from '@saltbush/server/testing/fixture-map';
 import { createTestServer } from '@saltbush/server/testing/test-server';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
@@ -16,6 +17,8 @@ import { buildSampleMap } from '../../dev/seed/map/build-map';
 import { readSeedData } from '../../dev/seed/map/seed-data';
 import { findDetour, listBlockedStretches } from '../../mobile/lib/following/detours';
 import { getRouteFollower } from '../../mobile/lib/following/route-follower';
+import { createTrip } from '../../mobile/lib/trips/repository';
+import { appendTrackPoints } from '../../mobile/lib/trips/track-repository';
 import { createDownloadedDevice } from '../support/downloaded-device';
 import { assertSimulatedDrives } from '../support/simulated-drives';
 
@@ -281,4 +284,23 @@ test('Ahead lists the next of each kind by road distance', async () => {
   );
   expect(items).toEqual(items.toSorted((first, second) => first.distanceM - second.distanceM));
   expect(items.find(({ service }) => service?.category === 'fuel').distanceM).toEqual(closeToKm(14_500));
+});
+
+test('a blockage on a line that is drawn 70 m beside its road excludes that road from the detour', async () => {
+  const drive = await startDrive([HAWKER, WILPENA]);
+  const { course } = drive.getState().route;
+  const { database } = drive.runtime;
+  const [tripId, createdAt] = [crypto.randomUUID(), new Date().toISOString()];
+  const points = course.positions.map((position, index) => ({
+    ...offsetPoint(toLatLon(position), 70, 120),
+    ...{ altM: null, accuracyM: 5, speedMps: 20, t: index * 1000 },
+  }));
+  await createTrip(database, { id: tripId, name: 'Drawn line' }, createdAt);
+  await appendTrackPoints(database, { id: crypto.randomUUID(), tripId, createdAt }, points);
+  await drive.runAction('startFollowing', { kind: 'track', tripId }, false);
+  const { alongM } = drive.driveBetween(0, 22_000, course);
+
+  const { change } = await drive.findDetour(createBlockage(alongM));
+  const blockedPoint = getCoursePoint(course, 22_130);
+  expect(findNearestPosition(change.plan.route, blockedPoint, 20)).toBeNull();
 });

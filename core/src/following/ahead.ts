@@ -89,8 +89,8 @@ export function listHazardsAhead(
   const remaining = hazards
     .filter(({ endM }) => endM > origin.alongM)
     .sort((first, second) => first.startM - second.startM);
-  return deduplicateByKey(remaining, ({ kind, condition }) =>
-    condition ? `${condition.hazard}:${condition.effect}` : kind,
+  return deduplicateByKey(remaining, ({ kind, condition, warningCode }) =>
+    condition ? `${condition.hazard}:${condition.effect}` : (warningCode ?? kind),
   ).map((hazard) => {
     const isEntered = hazard.startM <= origin.alongM;
     return { hazard, isEntered, ...measureDrive(course, origin, isEntered ? hazard.endM : hazard.startM) };

@@ -1,10 +1,11 @@
 import { expect, test } from 'vitest';
 import { offsetPoint, toPosition } from '../geo/distance';
 import { createPlanOptions, createStop } from '../routing/plan';
-import { listServicesByHeading } from './ahead';
+import { listHazardsAhead, listServicesByHeading } from './ahead';
 import { reverseCourse } from './course';
 import { getCourseIndex, locateServices } from './course-index';
 import { createPlanCourse, createTrackCourse } from './create-course';
+import { listMappedHazards } from './hazards';
 import { CourseMatcher, matcherStateSchema } from './matcher';
 import { computeProgress, estimateArrival } from './progress';
 
@@ -242,4 +243,15 @@ test('labels a night without a camp by its day', async () => {
   const stops = [createStop('home', START), first, second, createStop('poi', getPoint(20_000), 'Camp')];
   const course = await createPlanCourse({ ...createPlanOptions(stops), route: null });
   expect(course.stops.map(({ label }) => label)).toEqual(['Home', 'End of day 1', 'End of day 2', 'Camp']);
+});
+
+test('a permit road that is being driven does not hide the 4WD track on it', async () => {
+  const createSpan = (code, startM, endM) => ({ startM, endM, warning: { code } });
+  const course = {
+    ...(await createOutAndBackCourse()),
+    roads: [],
+    warnings: [createSpan('permit_required', 0, 15_000), createSpan('four_wheel_drive', 9_000, 12_000)],
+  };
+  const hazards = listHazardsAhead(course, createDriver(course).moveTo(1_000), listMappedHazards(course, 0));
+  expect(hazards.map(({ hazard }) => hazard.title)).toEqual(['Permit required', '4WD track']);
 });

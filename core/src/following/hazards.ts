@@ -25,6 +25,8 @@ export interface CourseHazard extends CourseSpan {
   /** The course cannot be driven here, and the traveller did not choose to plan through it. */
   isObstacle?: boolean;
   condition?: RoadCondition;
+  /** Of the route warning that gives a `caution`. */
+  warningCode?: string;
 }
 
 /** Reports are not listed, because the device's current conditions supersede those stored in a plan. */
@@ -46,7 +48,8 @@ function listWarningHazards({ warnings }: Course, nowMs: number): CourseHazard[]
     const kind = HAZARD_KINDS_BY_CODE[warning.code];
     if (!kind) return [];
     const { title, message: description } = describeWarning(warning, { stops: [], nowMs });
-    if (!warning.closedDates) return [{ ...span, kind, title, description }];
+    const warningCode = kind === 'caution' ? warning.code : undefined;
+    if (!warning.closedDates) return [{ ...span, kind, title, description, warningCode }];
     if (!findClosureOnDate([warning.closedDates], formatIsoDate(nowMs))) return [];
     return [
       { ...span, kind: 'closure', title: 'Closed', description, isObstacle: !isPlannedThrough(warning) },

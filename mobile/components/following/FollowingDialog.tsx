@@ -8,6 +8,7 @@ import { useDrivingDialog } from '../../lib/following/driving-view';
 import { useFollowerAction, useFollowing } from '../../lib/following/queries';
 import type { Guidance } from '../../lib/following/route-follower';
 import { useShowOnMap } from '../../lib/map/use-show-on-map';
+import { ReportHereRow } from '../conditions/ReportHereDialog';
 import { RouteWarnings } from '../routing/RouteWarnings';
 import { Button } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
@@ -44,15 +45,19 @@ function RouteActions({ guidance, onClose }: { guidance: Guidance; onClose: () =
   const { openDialog } = useDrivingDialog();
   const { mutate: runAction } = useFollowerAction(onClose);
   const undoLabel = getUndoLabel(guidance);
+  // An unrouted line does not say which road is ahead, so a detour could use the blocked one.
+  const isUnrouted = guidance.progress.directBearingDeg !== null;
   return (
     <RowGroup>
-      {offRoute ? (
+      {offRoute && (
         <ListRow
           icon="return-up-back"
           title="Find a way back"
           onPress={() => openDialog({ kind: 'detour', request: { kind: 'return', target: 'route' } })}
         />
-      ) : (
+      )}
+      {!offRoute && isUnrouted && <ReportHereRow onPress={() => openDialog({ kind: 'report' })} />}
+      {!offRoute && !isUnrouted && (
         <ListRow
           icon={{ material: 'boom-gate-outline' }}
           title="Road blocked ahead"

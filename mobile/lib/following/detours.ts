@@ -1,5 +1,11 @@
 import type { Route } from '@saltbush/core/api/routing';
-import { type Course, type CourseSpan, isNamedStop, sliceCourseLine } from '@saltbush/core/following/course';
+import {
+  type Course,
+  type CourseSpan,
+  getCoursePoint,
+  isNamedStop,
+  sliceCourseLine,
+} from '@saltbush/core/following/course';
 import {
   type RoutedChange,
   findFuelGapAcross,
@@ -7,16 +13,21 @@ import {
   findRejoinDetour,
   type RouteBetween,
 } from '@saltbush/core/following/detour';
+import { createBboxAround } from '@saltbush/core/geo/bbox';
+import { toLatLon, toPosition } from '@saltbush/core/geo/distance';
 import { createAvoidedStretch } from '@saltbush/core/routing/avoided-stretches';
 import { createPlanOptions, getPlanDistanceM, pickPlanOptions, type Plan } from '@saltbush/core/routing/plan';
+import { findNearestTrack, snapToTrack } from '@saltbush/core/tracks/track-geometry';
 import { ApiError } from '../api/errors';
 import { findRoute } from '../routing/find-route';
 import type { Runtime } from '../runtime/runtime';
+import { listOfflineTracks } from '../tracks/repository';
 import { type ActiveRoute, applyChange } from './active-route';
 import type { Guidance } from './route-follower';
 
 /** A stretch with a line is matched by its geometry alone, so any valid id will do. */
 const UNKNOWN_TRACK_ID = 'w1';
+const MAX_ROAD_OFFSET_M = 200;
 
 /** `blockage` is known only to the traveller. The router's data already contains an `obstacle`: a closure or a one-way road. */
 export type DetourRequest =
@@ -33,8 +44,22 @@ export interface Detour {
   missedStopNames: string[];
 }
 
-function createBlockedStretch(course: Course, span: CourseSpan): Plan['avoidedStretches'][number] {
-  return createAvoidedStretch(UNKNOWN_TRACK_ID, 'Blocked road', sliceCourseLine(course, span));
+/** A recorded or drawn line can lie too far from its road for the router to match it, so that road is listed too. */
+async function createBlockedStretches(
+  { database }: Runtime,
+  course: Course,
+  span: CourseSpan,
+): Promise<Plan['avoidedStretches']> {
+  const line = sliceCourseLine(course, span);
+  const middle = getCoursePoint(course, (span.startM + span.endM) / 2);
+  const tracks = course.isRecorded
+    ? await listOfflineTracks(database, createBboxAround(middle, MAX_ROAD_OFFSET_M))
+    : [];
+  const track = findNearestTrack(tracks, middle, MAX_ROAD_OFFSET_M);
+  const roadLines = track ? [line.map((position) => toPosition(snapToTrack(track, toLatLon(position))))] : [];
+  return [line, ...roadLines].map((positions) =>
+    createAvoidedStretch(UNKNOWN_TRACK_ID, 'Blocked road', positions),
+  );
 }
 
 /** The roads that the traveller has found blocked. Each detour's plan avoids those of the earlier ones too. */
@@ -47,19 +72,19 @@ function usesAvoidedStretch({ warnings }: Route): boolean {
 }
 
 /** Routes for today with the plan's options, and keeps off every road that was found blocked earlier. */
-function createRouter(
+async function createRouter(
   runtime: Runtime,
   { route, progress }: Guidance,
   request: DetourRequest,
   signal?: AbortSignal,
-): RouteBetween {
+): Promise<RouteBetween> {
   const { course, plan } = route;
   const planOptions = plan
     ? pickPlanOptions(plan)
     : { ...createPlanOptions([]), profile: 'offroad' as const };
   const blockedStretches = [
     ...listBlockedStretches(route),
-    ...(request.kind === 'blockage' ? [createBlockedStretch(course, request.span)] : []),
+    ...(request.kind === 'blockage' ? await createBlockedStretches(runtime, course, request.span) : []),
   ];
   const legEnd = route.isReversed ? progress.previousStop : progress.nextStop.stop;
   return async (from, to) => {
@@ -111,7 +136,7 @@ export async function findDetour(
 ): Promise<Detour | null> {
   const { route } = guidance;
   const { course } = route;
-  const routeBetween = createRouter(runtime, guidance, request, signal);
+  const routeBetween = await createRouter(runtime, guidance, request, signal);
   const change = await findChange(guidance, request, routeBetween);
   if (!change) return null;
   const { course: changed, resumeM } = await applyChange(runtime.database, course, change);
