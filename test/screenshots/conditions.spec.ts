@@ -1,8 +1,8 @@
+import { renderLandscape } from '../../dev/seed/community/illustrations/landscape';
 import { getButton, getVisibleText, openTab, signIn } from '../support/app-actions';
 import { expect, test } from '../support/fixtures';
 import { clickMapAt, panMapTo } from '../support/map-actions';
 import { chooseStop, getStop, waitForRoute } from '../support/planner-actions';
-import { createPhotoFile } from '../support/poi-actions';
 import { captureScreen } from '../support/screenshots';
 
 const CLOSED_SECTION = { lat: -31.05246, lon: 138.64772 };
@@ -37,6 +37,7 @@ test('conditions', async ({ page, backend }) => {
   await panMapTo(page, CLOSED_SECTION, 12);
   await clickMapAt(page, CLOSED_SECTION);
   await expect(getVisibleText(page, 'Official: Sample Roads Authority')).toBeVisible();
+  await expect(page.getByText(/^Thanks/)).toBeHidden();
   await captureScreen(page, 'conditions-official');
 });
 
@@ -52,7 +53,11 @@ test('report here', async ({ page, backend }) => {
   await page.getByRole('radio', { name: 'Tree down' }).click();
   await page.getByRole('textbox', { name: 'Note' }).fill('A river red gum, across both wheel tracks.');
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), getButton(page, 'Library').click()]);
-  await chooser.setFiles(await createPhotoFile(400, 300));
+  await chooser.setFiles({
+    name: 'creek.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await renderLandscape(['creek', 'dawn']),
+  });
   await getButton(page, 'Remove photo').scrollIntoViewIfNeeded();
   await captureScreen(page, 'conditions-report-details');
   await Promise.all([page.waitForResponse('**/photos'), getButton(page, 'Send report').click()]);

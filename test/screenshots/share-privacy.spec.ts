@@ -1,6 +1,7 @@
 import { renderLandscape } from '../../dev/seed/community/illustrations/landscape';
 import { getButton, openTab, signIn } from '../support/app-actions';
 import { expect, test } from '../support/fixtures';
+import { expectRenderedFeature } from '../support/map-actions';
 import { choosePhotos } from '../support/poi-actions';
 import { captureScreen, captureWithText } from '../support/screenshots';
 import { createSharedTrip } from '../support/shared-trip';
@@ -13,6 +14,7 @@ test('a shared trip’s badge, downloaded photos and photos without a position',
   await openTab(page, 'Trips');
   await captureWithText(page, 'share-badge', /^Shared$/);
   await getButton(page, new RegExp(`^${trip.name}`)).click();
+  await expectRenderedFeature(page, { layerId: 'trip-track-line' });
   await captureWithText(page, 'share-badge-detail', /^Shared$/);
   await getButton(page, /^Open photo 1/).click();
   await expect(page.getByText('1 of 3')).toBeVisible();

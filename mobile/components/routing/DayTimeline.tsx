@@ -9,9 +9,8 @@ import { formatDayLabel } from '@saltbush/core/trips/format';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ColorName } from '../../lib/theme/colors';
-import { SPACING } from '../../lib/theme/tokens';
+import { MAX_FONT_SCALES, SIZES, SPACING } from '../../lib/theme/tokens';
 import { TripThumbnail } from '../trips/TripThumbnail';
-import { Button } from '../ui/Button';
 import { Icon, type IconName } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
@@ -113,12 +112,11 @@ export function DayTimeline({ plan, onSelect, onSwapCamp, renderFacts }: DayTime
           </Column>
         </Touchable>
         {canSwap && (
-          <Button
-            variant="text"
-            label={end.kind === 'poi' ? 'Swap camp' : 'Find camp'}
-            style={styles.swap}
-            onPress={() => onSwapCamp(day.endStopIndex)}
-          />
+          <Touchable style={styles.swap} onPress={() => onSwapCamp(day.endStopIndex)}>
+            <Text variant="smallStrong" color="accentText" maxFontSizeMultiplier={MAX_FONT_SCALES.compact}>
+              {end.kind === 'poi' ? 'Swap camp' : 'Find camp'}
+            </Text>
+          </Touchable>
         )}
       </Column>
     );
@@ -132,6 +130,13 @@ export function DayTimeline({ plan, onSelect, onSwapCamp, renderFacts }: DayTime
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   day: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md, padding: SPACING.md },
-  swap: { position: 'absolute', top: 0, right: SPACING.xs },
-  besideSwap: { paddingRight: 96 },
+  swap: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    minHeight: SIZES.target,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.md,
+  },
+  besideSwap: { paddingRight: 88 },
 });

@@ -16,20 +16,6 @@ import { SurfaceBar } from '../tracks/SurfaceBar';
 /** The Unsealed figure is the sum of the last two, so neither takes its name. */
 const LEGEND_LABELS = { sealed: 'Sealed', unsealed: 'Gravel or dirt', '4wd': '4WD track' };
 
-function DurationTile({ durationS }: { durationS: number }): ReactElement {
-  const text = formatDuration(durationS);
-  const unitIndex = text.indexOf(' ');
-  return (
-    <StatTile
-      label="Time"
-      isWide
-      value={text.slice(0, unitIndex)}
-      unit={text.slice(unitIndex + 1)}
-      variant="heading"
-    />
-  );
-}
-
 /** Distance, time, unsealed distance and the surface bar; for straight legs, distance and bearing only. */
 export function RouteSummary({ plan }: { plan: Pick<Plan, 'stops' | 'route'> }): ReactElement {
   const { route } = plan;
@@ -43,7 +29,12 @@ export function RouteSummary({ plan }: { plan: Pick<Plan, 'stops' | 'route'> }):
         <>
           <Row gap="sm">
             <StatTile label="Distance" {...toDistanceQuantity(route.distanceM)} variant="heading" />
-            <DurationTile durationS={sumDrivingTimeS(route.legs)} />
+            <StatTile
+              label="Time"
+              value={formatDuration(sumDrivingTimeS(route.legs))}
+              variant="heading"
+              isWide
+            />
             <StatTile label="Unsealed" {...toDistanceQuantity(route.unsealedM)} variant="heading" />
           </Row>
           <SurfaceBar segments={route.segments} labels={LEGEND_LABELS} />

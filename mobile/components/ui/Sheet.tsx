@@ -8,7 +8,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScreenBackHandler } from '../../lib/navigation/use-back-handler';
 import { createThemedStyles, useIsWideLayout } from '../../lib/theme/theme';
@@ -25,6 +25,11 @@ const PEEK_HEIGHT = 92;
 const HANDLE_HEIGHT = 24;
 const ASIDE_WIDTH = 360;
 const ASIDE_BREAKPOINT = 1200;
+/**
+ * A browser scrolls the sheet's container to reveal a focused control, and that offset would displace the full sheet.
+ * A clipped element cannot scroll. React Native's types lack these browser properties.
+ */
+const FULL_CONTAINER_STYLE = Platform.select({ web: { overflowX: 'clip', overflowY: 'clip' } as ViewStyle });
 
 export interface SheetHandle {
   moveTo: (position: SheetPosition) => void;
@@ -153,6 +158,7 @@ function DraggableSheet({
             animateOnMount={false}
             animationConfigs={{ duration: DURATIONS_MS.slow }}
             onChange={handleChange}
+            containerStyle={position === 'full' && FULL_CONTAINER_STYLE}
             handleComponent={null}
             backgroundComponent={null}
             // The default exposes the whole sheet to screen readers as one slider.

@@ -13,8 +13,13 @@ interface Props {
   isWide?: boolean;
 }
 
+/** Matches the units inside a duration such as "1 h 20 min". */
+const DURATION_UNIT_PATTERN = /( h\b| min$)/;
+
 /** A labelled figure, named "<label>: <value> <unit>" for screen readers. Tiles in a Row share its width. */
 export function StatTile({ label, value, unit, variant = 'title', isWide }: Props): ReactElement {
+  // Figures are at even indexes, and units at odd ones.
+  const parts = unit ? [value, ` ${unit}`] : value.split(DURATION_UNIT_PATTERN);
   return (
     <View
       role="group"
@@ -23,14 +28,20 @@ export function StatTile({ label, value, unit, variant = 'title', isWide }: Prop
       style={[useStyles().tile, isWide && { flex: 1.3 }]}
     >
       <Text variant={variant} numberOfLines={1} adjustsFontSizeToFit>
-        {value}
-        {unit ? (
-          <Text
-            variant="heading"
-            color="textSecondary"
-            style={variant !== 'hero' && { fontSize: 18 }}
-          >{` ${unit}`}</Text>
-        ) : null}
+        {parts.map((part, index) =>
+          index % 2 === 0 ? (
+            part
+          ) : (
+            <Text
+              key={index}
+              variant="heading"
+              color="textSecondary"
+              style={variant !== 'hero' && { fontSize: 18 }}
+            >
+              {part}
+            </Text>
+          ),
+        )}
       </Text>
       <Text
         variant="captionStrong"
