@@ -11,8 +11,8 @@ import type { MapPalette } from './palette';
 import { BESIDE_ICON, createPointLayer, DISTRICT_KINDS, type SymbolLayout } from './point-layers';
 import { MAP_FONTS } from './types';
 
-/** From this zoom a town's label is offset, so that it does not hide its fuel stations. */
-const TOWN_DETAIL_ZOOM = 11;
+/** From this zoom a town's label is always drawn, and offset so that it does not hide its fuel stations. */
+export const TOWN_DETAIL_ZOOM = 11;
 /** From this zoom every POI can be tapped, even one that shares a site with another. */
 export const POI_OVERLAP_ZOOM = 16;
 

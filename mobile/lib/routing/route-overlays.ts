@@ -1,6 +1,7 @@
 import type { RouteStop } from '@saltbush/core/api/routing';
 import { toPosition } from '@saltbush/core/geo/distance';
 import { projectToWorld, WORLD_SIZE_PX } from '@saltbush/core/geo/mercator';
+import { TOWN_DETAIL_ZOOM } from '@saltbush/core/map-style/destination-layers';
 import { HAS_REACHED_MIN_ZOOM } from '@saltbush/core/map-style/expressions';
 import { OVERLAY_COLORS, POI_CATEGORY_COLORS } from '@saltbush/core/map-style/marker-colors';
 import { MAP_FONTS, type MapOverlay, type OverlayLayer } from '@saltbush/core/map-style/types';
@@ -77,7 +78,16 @@ export const MARKER_LABEL_STYLE: Pick<Extract<OverlayLayer, { type: 'symbol' }>,
 };
 
 const STOP_LAYERS: OverlayLayer[] = [
-  { id: 'route-stop-label', type: 'symbol', filter: HAS_REACHED_MIN_ZOOM, ...MARKER_LABEL_STYLE },
+  {
+    id: 'route-stop-label',
+    type: 'symbol',
+    filter: [
+      'all',
+      HAS_REACHED_MIN_ZOOM,
+      ['any', ['!', ['get', 'isTown']], ['<', ['zoom'], TOWN_DETAIL_ZOOM]],
+    ],
+    ...MARKER_LABEL_STYLE,
+  },
   {
     id: 'route-stop',
     type: 'circle',
@@ -178,6 +188,7 @@ function createStopFeatures(stops: readonly (StopMarker | null)[]): Feature[] {
       stopIndex,
       label,
       isShapingPoint,
+      isTown: stop.kind === 'town',
       minZoom: minZooms.get(stop) ?? 0,
       number: String(stopNumbers[stopIndex] ?? ''),
       color: getStopColor(stop, stopIndex === stops.length - 1),
