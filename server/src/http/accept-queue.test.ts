@@ -6,7 +6,7 @@ import { prioritiseNewConnections } from './accept-queue';
 
 const CONNECTION_COUNT = 30;
 
-/** Opens the connections at once. Resolves to the number that had been accepted when each request was handled. */
+/** Opens the connections immediately. Resolves to the number that had been accepted when each request was handled. */
 async function listAcceptedCounts(msPerConnection) {
   const app = Fastify();
   onTestFinished(() => app.close());
