@@ -48,16 +48,16 @@ async function createTraveller() {
   return Object.assign(await createSyncDevice(server, account), { account });
 }
 
-async function approveQueue() {
+async function approveQueuedItems() {
   for (const item of await server.listQueue()) await server.sendDecision(item, 'approve');
 }
 
 async function publishReports(runtime) {
   await reportOutbox.sendItems(runtime);
-  await approveQueue();
+  await approveQueuedItems();
 }
 
-test('offline and signed out, an impassable point diverts routes at once and leaves the rest of its road open', async () => {
+test('offline and signed out, an impassable point diverts routes immediately and leaves the rest of its road open', async () => {
   const device = await createDownloadedDevice(server.apiUrl, CAMP_REGION);
   const earlier = await findRoute(device.restartOffline(), TO_CAMP);
   const report = await queueHazardReport(device.restartOffline(), WASHOUT);
@@ -86,7 +86,7 @@ test('a vehicle stopped at a locked gate is routed back along its approach road'
   expect(segments.map(({ name }) => name)).toEqual(['Ridge Road', 'Plains Road', 'East Road']);
 });
 
-test('a hazard and its "Cleared" apply to their authors at once, and to others once approved', async () => {
+test('a hazard and its "Cleared" apply to their authors immediately, and to others once approved', async () => {
   const [author, other] = [await createTraveller(), await createTraveller()];
   const listDetourNames = () => Promise.all([author, other].map(({ runtime }) => getDetourName(runtime)));
   const { id: hazardId, ...report } = await queueHazardReport(author.runtime, WASHOUT);
@@ -96,7 +96,7 @@ test('a hazard and its "Cleared" apply to their authors at once, and to others o
     { subject: { name: 'Ridge Road' }, content: { hazard: 'washout' } },
   ]);
 
-  await approveQueue();
+  await approveQueuedItems();
   await sentReports.refreshItems(author.runtime);
   expect(await listHazards(author.runtime)).toMatchObject([{ id: hazardId, roadName: 'Ridge Road' }]);
   expect(await listDetourNames()).toEqual(['Plains Road', 'Plains Road']);
@@ -137,7 +137,7 @@ test('"Still there" renews the date, and a deleted account leaves the closure wi
   expect(await getDetourName(runtime)).toBe('Plains Road');
 });
 
-test('a sent report that is withdrawn stops applying at once, and leaves the moderation queue', async () => {
+test('a sent report that is withdrawn stops applying immediately, and is removed from the moderation queue', async () => {
   const { runtime, database } = await createTraveller();
   const report = await queueHazardReport(runtime, WASHOUT);
   await reportOutbox.sendItems(runtime);
@@ -147,7 +147,7 @@ test('a sent report that is withdrawn stops applying at once, and leaves the mod
   expect([await listOwnReports(database), await server.listQueue()]).toEqual([[], []]);
 });
 
-test('a station without fuel leaves new routes, offline routes and saved plans', async () => {
+test('a station without fuel is excluded from new routes, offline routes and saved plans', async () => {
   const [author, other] = [await createTraveller(), await createTraveller()];
   const countFuelStops = ({ services }) => services.filter(({ category }) => category === 'fuel').length;
   const tripId = await other.createTrip('Roadhouse');
@@ -167,7 +167,7 @@ test('a station without fuel leaves new routes, offline routes and saved plans',
   expect(routes.map(countFuelStops)).toEqual([0, 0, 0]);
 });
 
-test('the device names the states that a line crosses', async () => {
+test('the device lists the states that a line crosses', async () => {
   const { runtime, database } = await createTraveller();
   await refreshConditions(runtime);
   const line = [-28, -27, -25.9].map((lat) => [139.35, lat]);

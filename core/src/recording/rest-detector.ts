@@ -18,7 +18,7 @@ const MAX_HELD_SAMPLE_COUNT = 24;
 const TREND_WEIGHT = 1 / 12;
 const MIN_TRAVEL_SPEED_MPS = 0.65;
 /** |mean velocity|² / mean speed², which is 1 on a straight line and about TREND_WEIGHT / 2 for drift of any size. */
-const MIN_STEADINESS = 0.5;
+const MIN_HEADING_CONSISTENCY = 0.5;
 
 export type TimedSample = TrackSample & { t: number };
 
@@ -85,9 +85,9 @@ export function hasDeparted(
   fix: LocationFix,
 ): boolean {
   const netSpeedMps = Math.hypot(trend.eastMps, trend.northMps);
-  const isSteady =
-    netSpeedMps >= MIN_TRAVEL_SPEED_MPS && netSpeedMps ** 2 >= MIN_STEADINESS * trend.squaredSpeed;
-  const isTravelling = isSteady || trend.receiverSpeedMps >= MIN_TRAVEL_SPEED_MPS;
+  const hasConsistentHeading =
+    netSpeedMps >= MIN_TRAVEL_SPEED_MPS && netSpeedMps ** 2 >= MIN_HEADING_CONSISTENCY * trend.squaredSpeed;
+  const isTravelling = hasConsistentHeading || trend.receiverSpeedMps >= MIN_TRAVEL_SPEED_MPS;
   return measureDistanceM(meanPosition, position) > (isTravelling ? MIN_REST_RADIUS_M : getRestRadiusM(fix));
 }
 
@@ -96,7 +96,7 @@ export function isLongRest({ fixCount }: RestState): boolean {
   return fixCount > INITIAL_REST_WEIGHT + MAX_HELD_SAMPLE_COUNT;
 }
 
-/** Holds `sample` if it is moving away or has moved away. Held samples that turn out to be drift are released at the rest position. */
+/** Holds `sample` if it is moving away or has moved away. Held samples that are classified as drift are released at the rest position. */
 export function holdSample(
   rest: RestState,
   sample: TimedSample,

@@ -82,11 +82,11 @@ describe.each(NOISE_MODELS)('noise with τ $timeConstantS s, hasSpeed $hasSpeed'
     expect(Math.abs(distancesM.sort((first, second) => first - second)[20] - 200)).toBeLessThan(20);
   });
 
-  test.each([1, 1.4].flatMap((speedMps) => [0, 40].map((standingS) => [speedMps, standingS])))(
+  test.each([1, 1.4].flatMap((speedMps) => [0, 40].map((stationaryS) => [speedMps, stationaryS])))(
     'a 200 m walk at %d m/s with %i s of standing at each end measures within 20 m for 190 of 200 seeds',
-    (speedMps, standingS) => {
-      const durationS = Math.ceil(200 / speedMps) + 2 * standingS;
-      const getEastM = (timeS) => Math.min(200, Math.max(0, speedMps * (timeS - standingS)));
+    (speedMps, stationaryS) => {
+      const durationS = Math.ceil(200 / speedMps) + 2 * stationaryS;
+      const getEastM = (timeS) => Math.min(200, Math.max(0, speedMps * (timeS - stationaryS)));
       const distances = Array.from(
         { length: 200 },
         (_value, seed) => recordFixes(createNoisyFixes({ ...model, seed, durationS, getEastM })).distanceM,

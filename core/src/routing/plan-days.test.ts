@@ -6,7 +6,7 @@ import { getRemainingSchedule, listPlanDays, listStopNumbers, measureDaylightS }
 import { describeLegs, describeTotals, suggestTripName } from './plan-text';
 import {
   createTrackStops,
-  findCheapestInsertionIndex,
+  findMinCostInsertionIndex,
   findStopIndex,
   insertStop,
   refreshStopPositions,
@@ -88,7 +88,7 @@ test('lists the last service before each long gap, and omits suburban services',
 });
 
 test('inserts where the detour is least, and never after the return to the start', () => {
-  const findIndex = (stops, stop) => findCheapestInsertionIndex(stops, stop, { allowsAppending: true });
+  const findIndex = (stops, stop) => findMinCostInsertionIndex(stops, stop, { allowsAppending: true });
   expect(findIndex([ADELAIDE, BIRDSVILLE], MELROSE)).toBe(1);
   expect(findIndex([ADELAIDE, MELROSE], BIRDSVILLE)).toBe(2);
   expect(findIndex([HAWKER, MELROSE, HAWKER], BIRDSVILLE)).toBeLessThan(3);

@@ -8,7 +8,7 @@ import { getPlanLine, getPlanParts } from './plan-lines';
 import { describeLegs, suggestTripName } from './plan-text';
 import { listUnsealedRuns } from './segments';
 import {
-  findCheapestInsertionIndex,
+  findMinCostInsertionIndex,
   findLegIndexAt,
   listStopRows,
   moveStop,
@@ -222,7 +222,7 @@ describe('the stop list', () => {
   });
 
   test('inserts a stop into the leg that passes it', () => {
-    expect(findCheapestInsertionIndex([HOME, TOWN, CAMP], { lat: -30.4, lon: 138.1 })).toBe(2);
+    expect(findMinCostInsertionIndex([HOME, TOWN, CAMP], { lat: -30.4, lon: 138.1 })).toBe(2);
     const legs = [{ distanceM: 100 }, { distanceM: 100 }];
     expect([0, 100, 101, 201].map((distanceM) => findLegIndexAt(legs, distanceM))).toEqual([0, 0, 1, 1]);
   });

@@ -110,7 +110,7 @@ export function omitLegsBefore(route: Route, firstLegIndex: number): Route {
  * The index at which `point` adds the least distance, from `firstLegIndex` on. With `allowsAppending` that can be after the destination,
  * unless the plan ends at its origin. `route` is ignored unless it has one leg for each pair of `slots`.
  */
-export function findCheapestInsertionIndex(
+export function findMinCostInsertionIndex(
   slots: Readonly<StopSlots>,
   point: LatLon,
   {

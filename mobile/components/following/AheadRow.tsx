@@ -36,7 +36,7 @@ function describeService({
     .join(' · ');
 }
 
-/** Inside a hazard the distance runs to its end, and the title says so. */
+/** Inside a hazard the distance runs to its end, and the title states that. */
 export function describeItem(item: ItemAhead): { title: string; subtitle?: string } {
   if ('service' in item) return { title: item.service.name, subtitle: describeService(item) };
   const { kind, title, description } = item.hazard;

@@ -28,14 +28,14 @@ import { readPublishedConditions, refreshConditions } from './repository';
 
 const STATUS_REFRESH_INTERVAL_MS = 1_800_000;
 const HAZARD_AHEAD_M = 30;
-/** These close the road unless the traveller says that it is passable. */
+/** These close the road unless the traveller marks it as passable. */
 const IMPASSABLE_HAZARDS: readonly HazardKind[] = ['locked_gate', 'road_blocked'];
 
 export const OWN_REPORT_TABLE_NAMES = ['ownSubmissions', 'outbox'];
 /** The tables that `listConditions` reads. */
 export const CONDITION_TABLE_NAMES = ['conditionPartitions', ...OWN_REPORT_TABLE_NAMES];
 
-/** A `local` report waits to be sent; a `failed` one was refused by the server, for `rejectionReason`. */
+/** A `local` report waits to be sent; a `failed` one was rejected by the server, for `rejectionReason`. */
 export interface OwnReport extends Omit<ConditionReport, 'status'> {
   status: ConditionReport['status'] | 'local' | 'failed';
 }
@@ -104,7 +104,7 @@ export async function listConditions(executor: SqlExecutor): Promise<readonly Ro
   return applyOwnReports((await readPublishedConditions(executor)).conditions, reports);
 }
 
-/** The value of `ownConditions` for a route request. Notes are left out, because a plan can be shared. */
+/** The value of `ownConditions` for a route request. Notes are omitted, because a plan can be shared. */
 export async function listOwnConditions(executor: SqlExecutor): Promise<OwnCondition[]> {
   const ownConditions = (await listConditions(executor)).filter(({ isOwn }) => isOwn);
   return ownConditions.slice(0, OWN_CONDITION_COUNT).map((condition) => ownConditionSchema.parse(condition));

@@ -160,7 +160,7 @@ function createRouteFollower(runtime: Runtime): RouteFollower {
     };
   }
 
-  /** Retracing leaves out the drive up to each blocked road and back. */
+  /** Retracing excludes the drive up to each blocked road and back. */
   async function saveReversal({ route, progress }: FollowingState): Promise<void> {
     if (!route) return;
     const isReversed = !route.isReversed;

@@ -17,7 +17,7 @@ const STALE_DISTANCE_M = 100;
 const MIN_STALE_DELAY_MS = 4_000;
 
 export interface LocationState {
-  /** Null until the platform has been asked. */
+  /** Null until the platform has been queried. */
   access: LocationAccess | null;
   fix: LocationFix | null;
   approach: Approach | null;

@@ -3,7 +3,7 @@ import { getUnroutedLegs, isRouted, type Plan } from '@saltbush/core/routing/pla
 import { fillUnroutedLegs } from '@saltbush/core/routing/reroute';
 import { findNearestPosition, splitLeg } from '@saltbush/core/routing/route-position';
 import {
-  findCheapestInsertionIndex,
+  findMinCostInsertionIndex,
   insertStop,
   omitLegsBefore,
   replaceStop,
@@ -20,7 +20,7 @@ import { readTripPlan, saveTripPlan } from './plan-repository';
 export function addStop(slots: StopSlots, stop: RouteStop, route?: Route | null): StopSlots {
   return slots.includes(null)
     ? replaceStop(slots, slots.lastIndexOf(null), stop)
-    : insertStop(slots, findCheapestInsertionIndex(slots, stop, { route, allowsAppending: true }), stop);
+    : insertStop(slots, findMinCostInsertionIndex(slots, stop, { route, allowsAppending: true }), stop);
 }
 
 function includesStop(slots: StopSlots, { refId }: RouteStop): boolean {
@@ -35,7 +35,7 @@ async function routeWithStop(
   signal: AbortSignal | undefined,
   firstLegIndex: number,
 ): Promise<{ plan: Plan; outcome: 'routed' | 'unrouted' | 'duplicate' }> {
-  const index = findCheapestInsertionIndex(saved.stops, stop, {
+  const index = findMinCostInsertionIndex(saved.stops, stop, {
     route: saved.route,
     allowsAppending: true,
     firstLegIndex,

@@ -55,7 +55,7 @@ export function useRouteConditions(
   }, [stops, route, conditions, nowMs, departureDate, capability, towing, weightKg, isDriving, isRecorded]);
 }
 
-/** What closes `plan` to the traveller's vehicle, other than the closures that it knowingly goes through. */
+/** What closes `plan` to the traveller's vehicle, other than the closures that it explicitly allows. */
 function useNewClosures(plan: DatedPlan | null, options?: Options): RouteCondition[] {
   const passes = useRouteConditions(plan, options);
   const route = plan?.route;

@@ -1,6 +1,6 @@
 import type { Route, RouteStop } from '@saltbush/core/api/routing';
 import {
-  findCheapestInsertionIndex,
+  findMinCostInsertionIndex,
   insertStop,
   relocateStop,
   type StopSlots,
@@ -39,7 +39,7 @@ export function MapStopMenu({ stop, stops, route, onChange, onClose }: Props): R
           icon: 'git-commit-outline',
           onPress: () =>
             onChange((current) =>
-              insertStop(current, findCheapestInsertionIndex(current, stop, { route }), stop),
+              insertStop(current, findMinCostInsertionIndex(current, stop, { route }), stop),
             ),
         },
         {

@@ -3,7 +3,7 @@ import { routeErrorDetailsSchema, type RouteStop } from '@saltbush/core/api/rout
 import { getUnroutedLegs, type Plan } from '@saltbush/core/routing/plan';
 import { getPlanLine } from '@saltbush/core/routing/plan-lines';
 import { suggestTripName } from '@saltbush/core/routing/plan-text';
-import { findCheapestInsertionIndex, insertStop } from '@saltbush/core/routing/stop-list';
+import { findMinCostInsertionIndex, insertStop } from '@saltbush/core/routing/stop-list';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { RouteCoverageCard } from '../../components/offline/RouteCoverage';
@@ -86,7 +86,7 @@ export function PlannerResult({ planner, onFocus, children }: Props): ReactEleme
     updateOptions(({ stops: current }) => ({
       stops: insertStop(
         current,
-        current.length === stops.length ? stopIndex : findCheapestInsertionIndex(current, stop),
+        current.length === stops.length ? stopIndex : findMinCostInsertionIndex(current, stop),
         stop,
       ),
     }));

@@ -4,7 +4,7 @@ import { type RouteStop, STOP_LIMIT_MESSAGE } from '@saltbush/core/api/routing';
 import type { DragOrigin } from '@saltbush/core/map-style/types';
 import { createStop } from '@saltbush/core/routing/plan';
 import {
-  findCheapestInsertionIndex,
+  findMinCostInsertionIndex,
   findStopIndex,
   insertStop,
   refreshStopPositions,
@@ -130,7 +130,7 @@ export function PlannerScreen(): ReactElement | null {
         ? placeStop(current, stopIndex, stop)
         : insertStop(
             current,
-            findCheapestInsertionIndex(current, origin.point, { route, maxOffsetM: Infinity }),
+            findMinCostInsertionIndex(current, origin.point, { route, maxOffsetM: Infinity }),
             stop,
           ),
     );

@@ -7,7 +7,7 @@ const MAX_LOCAL_DISTANCE_M = LOCAL_RADIUS_M * 0.8;
 /** A street that saves less than this is not worth the turns onto it and off it. */
 const STREET_SLACK = 30;
 /** On a divided road, a street that saves less than this is only a way to turn around. */
-const DIVIDED_ROAD_SLACK = 240;
+const DIVIDED_ROAD_TOLERANCE = 240;
 const DESTINATION_FACTOR = 20;
 /** Requests can exclude unsealed roads and hazards, so these make such a road a poor substitute for a street. */
 const UNSEALED_FACTOR = 50;
@@ -157,9 +157,10 @@ class BackboneSelector {
       const start = endNodes[arc ^ 1]!;
       const [source, target] = [outward.roots[start]!, inward.roots[end]!];
       if (source === target || graph.getEdge(arc).level !== LEVELS.local || !graph.isDrivable(arc)) return;
-      const slack = isTwoWayNode[source] && isTwoWayNode[target] ? STREET_SLACK : DIVIDED_ROAD_SLACK;
+      const costTolerance =
+        isTwoWayNode[source] && isTwoWayNode[target] ? STREET_SLACK : DIVIDED_ROAD_TOLERANCE;
       const maxWitnessCost =
-        outward.costs[start]! + getLowestCost(graph.getEdge(arc)) + inward.costs[end]! + slack;
+        outward.costs[start]! + getLowestCost(graph.getEdge(arc)) + inward.costs[end]! + costTolerance;
       if (maxWitnessCost === Infinity) return;
       const shortcuts = shortcutsBySource.get(source) ?? [];
       shortcutsBySource.set(source, shortcuts);
