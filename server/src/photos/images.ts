@@ -5,8 +5,6 @@ import { PHOTO_EDGES_PX, type PhotoSize } from '@saltbush/core/api/photos';
 import pLimit from 'p-limit';
 import sharp, { type Metadata } from 'sharp';
 import { HttpError } from '../http/errors';
-import { defineWorkerPool } from '../workers/worker-pool';
-import type { transcodeToSequential } from './jpeg/transcode';
 
 /** JPEG, PNG and WebP. Checked first, so that no other libvips loader (SVG, TIFF) parses an upload. */
 const SUPPORTED_SIGNATURE = /^(\xFF\xD8\xFF|\x89PNG|RIFF.{4}WEBP)/s;
@@ -21,20 +19,10 @@ const LARGE_DECODER_BYTES = 80_000_000;
 /** A decode occupies one of libuv's four threads, which file reads and gzip also need. */
 const decodeQueues = { small: pLimit(2), large: pLimit(1) };
 
-const jpegWorkers = defineWorkerPool<{ transcodeToSequential: typeof transcodeToSequential }>({
-  moduleUrl: new URL('./jpeg/transcode.ts', import.meta.url),
-  maxThreadCount: 1,
-  tasksPerThread: 1,
-  niceIncrement: 5,
-});
-
-// libvips would cache each decoder with its buffers, which its memory limit does not count.
-sharp.cache(false);
-
 /** A path, or the file's content. */
 export type PhotoFile = string | Buffer;
 
-/** libvips decodes a progressive, interlaced or WebP image whole, and streams any other. */
+/** A progressive, interlaced or WebP image is decoded whole. Any other is streamed. */
 function estimateDecoderBytes({ width, height, channels, format, depth, isProgressive }: Metadata): number {
   if (format === 'webp') return width * height * 4;
   const sampleBytes = format === 'jpeg' || depth === 'ushort' ? 2 : 1;
@@ -56,17 +44,15 @@ async function checkSignature(file: PhotoFile): Promise<void> {
 }
 
 /** sharp omits all metadata from its output, so the EXIF orientation is applied to the pixels. */
-function renderJpeg(input: PhotoFile | Uint8Array, size: PhotoSize): Promise<Buffer> {
+function renderJpeg(input: PhotoFile, size: PhotoSize): Promise<Buffer> {
+  // libvips would cache each decoder with its buffers, which its memory limit does not count. The setting is
+  // process-wide, and every worker thread that loads sharp enables it again.
+  sharp.cache(false);
   return sharp(input, { autoOrient: true, failOn: 'error' })
     .resize(PHOTO_EDGES_PX[size], PHOTO_EDGES_PX[size], { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .jpeg({ quality: JPEG_QUALITY })
     .toBuffer();
-}
-
-async function renderLargeImage(file: PhotoFile, { format }: Metadata): Promise<Buffer> {
-  const sequential = format === 'jpeg' ? await jpegWorkers.runTask('transcodeToSequential', file) : null;
-  return renderJpeg(sequential ?? file, 'full');
 }
 
 /** Validates an upload by decoding it, and returns an upright JPEG without metadata for each size. */
@@ -88,9 +74,8 @@ export async function renderPhotoImages(file: PhotoFile): Promise<Record<PhotoSi
         'photo_too_large',
         'That photo is too large in this format. Save it as an RGB JPEG first.',
       );
-    const full = await (decoderBytes > LARGE_DECODER_BYTES
-      ? decodeQueues.large(renderLargeImage, file, metadata)
-      : decodeQueues.small(renderJpeg, file, 'full'));
+    const queue = decodeQueues[decoderBytes > LARGE_DECODER_BYTES ? 'large' : 'small'];
+    const full = await queue(() => renderJpeg(file, 'full'));
     return { full, thumbnail: await renderJpeg(full, 'thumbnail') };
   } catch (error) {
     if (error instanceof HttpError) throw error;
