@@ -17,7 +17,7 @@ const SKYTREK = { lat: -31.41, lon: 138.8 };
 
 test.setTimeout(600_000);
 
-test('a journey by days', async ({ page, backend }) => {
+test('a plan divided into days', async ({ page, backend }) => {
   await page.goto('plan');
   await signIn(page, backend, 'traveller@saltbush.test');
   await openTab(page, 'Plan');

@@ -78,7 +78,7 @@ export function DayTimeline({ plan, onSelect, onSwapCamp, renderFacts }: DayTime
   function renderDay(day: PlanDay, index: number): ReactElement {
     const [end, lines] = [stops[day.endStopIndex]!, linesByDay[index]!];
     const visits = describeVisits(stops, day);
-    const notedStops = stops
+    const stopsWithNotes = stops
       .slice(index === 0 ? 0 : day.startStopIndex + 1, day.endStopIndex + 1)
       .filter((stop) => stop.note);
     const canSwap = onSwapCamp && !day.isRestDay && Boolean(end.nightCount);
@@ -102,7 +102,7 @@ export function DayTimeline({ plan, onSelect, onSwapCamp, renderFacts }: DayTime
               text={end.label}
               color={isCampMissing(end) ? 'warning' : 'text'}
             />
-            {notedStops.map((stop, noteIndex) => (
+            {stopsWithNotes.map((stop, noteIndex) => (
               <DayFact
                 key={noteIndex}
                 icon="document-text-outline"

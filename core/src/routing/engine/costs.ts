@@ -18,7 +18,7 @@ export const AVOIDED_COST_PER_M = 1e6;
 /** Outweighs any distance of roads to avoid, so a destination-only road is never a through route by choice. */
 export const DESTINATION_ENTRY_COST = 1e13;
 /** Leaving the core for a side street, which keeps a city route on main roads. */
-export const CORE_EXIT_COST = 15;
+const CORE_EXIT_COST = 15;
 /** The only U-turn that a route makes between stops is at a dead end. */
 export const U_TURN_COST = 600;
 /** Multiples of an approach's delay. A right turn crosses the oncoming traffic. */

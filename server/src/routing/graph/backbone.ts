@@ -5,7 +5,7 @@ import { Adjacency, type Edge, LEVELS, NodeSearch, type RoadGraph } from './road
 
 const MAX_LOCAL_DISTANCE_M = LOCAL_RADIUS_M * 0.8;
 /** A street that saves less than this is not worth the turns onto it and off it. */
-const STREET_SLACK = 30;
+const STREET_TOLERANCE = 30;
 /** On a divided road, a street that saves less than this is only a way to turn around. */
 const DIVIDED_ROAD_TOLERANCE = 240;
 const DESTINATION_FACTOR = 20;
@@ -158,7 +158,7 @@ class BackboneSelector {
       const [source, target] = [outward.roots[start]!, inward.roots[end]!];
       if (source === target || graph.getEdge(arc).level !== LEVELS.local || !graph.isDrivable(arc)) return;
       const costTolerance =
-        isTwoWayNode[source] && isTwoWayNode[target] ? STREET_SLACK : DIVIDED_ROAD_TOLERANCE;
+        isTwoWayNode[source] && isTwoWayNode[target] ? STREET_TOLERANCE : DIVIDED_ROAD_TOLERANCE;
       const maxWitnessCost =
         outward.costs[start]! + getLowestCost(graph.getEdge(arc)) + inward.costs[end]! + costTolerance;
       if (maxWitnessCost === Infinity) return;
