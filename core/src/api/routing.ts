@@ -15,7 +15,7 @@ import { LIMITS } from './limits';
 import { routeWarningSchema, formattedWarningSchema } from './route-warnings';
 import { syncedRecordSchema } from './trips';
 import { createEnumWithFallback } from './unknown-values';
-import { vehicleFuelTypeSchema, vehicleSchema } from './vehicle';
+import { vehicleFuelTypeSchema, vehicleLimitsSchema, vehicleSchema } from './vehicle';
 
 export const STOP_LABEL_LENGTH = 200;
 export const MAX_NIGHT_COUNT = 365;
@@ -128,6 +128,8 @@ const routeLegSchema = z.object({
   unreportedM: quantitySchema.optional(),
   /** The national parks that it enters; absent without any. */
   parkNames: z.array(textSchema).optional(),
+  /** The strictest signed limits on it; absent without any. */
+  limits: vehicleLimitsSchema.optional(),
 });
 export type RouteLeg = z.infer<typeof routeLegSchema>;
 

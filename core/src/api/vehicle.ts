@@ -24,3 +24,12 @@ export const vehicleShape = {
 };
 export const vehicleSchema = z.object(vehicleShape).partial();
 export type Vehicle = z.infer<typeof vehicleSchema>;
+
+/** Signed limits, which a route never exceeds. */
+export const vehicleLimitsSchema = z.object({
+  maxHeightM: z.number().nullable(),
+  maxWeightKg: z.number().nullable(),
+  bansTrailers: z.boolean(),
+  bansCaravans: z.boolean(),
+});
+export type VehicleLimits = z.infer<typeof vehicleLimitsSchema>;

@@ -1,6 +1,6 @@
 import type { Position } from '../api/common';
+import type { VehicleLimits } from '../api/vehicle';
 import type { SeasonalAccess } from './seasonal-access';
-import type { VehicleLimits } from './vehicle-limits';
 
 /** The restrictions and warnings derived from the tags of a way, or of a passable node on it. JSON-serialisable. */
 export interface Hazard extends SeasonalAccess {

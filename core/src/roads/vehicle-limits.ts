@@ -1,14 +1,6 @@
-import type { Vehicle } from '../api/vehicle';
+import type { Vehicle, VehicleLimits } from '../api/vehicle';
 import { parseAccessValue } from './access';
 import type { OsmTags } from './tags';
-
-/** Signed limits, which a route never exceeds. */
-export interface VehicleLimits {
-  maxHeightM: number | null;
-  maxWeightKg: number | null;
-  bansTrailers: boolean;
-  bansCaravans: boolean;
-}
 
 const HEIGHT_KEYS = ['maxheight', 'maxheight:physical', 'maxheight:forward', 'maxheight:backward'];
 const WEIGHT_KEYS = [
@@ -84,6 +76,20 @@ export function parseVehicleLimits(tags: OsmTags): VehicleLimits | null {
     bansCaravans: isBanned(tags.caravan ?? tags.caravans),
   };
   return Object.values(limits).some(Boolean) ? limits : null;
+}
+
+/** The strictest of each kind in `allLimits`. */
+export function mergeLimits(allLimits: readonly VehicleLimits[]): VehicleLimits {
+  const findLowest = (key: 'maxHeightM' | 'maxWeightKg'): number | null => {
+    const values = allLimits.flatMap((limits) => limits[key] ?? []);
+    return values.length > 0 ? Math.min(...values) : null;
+  };
+  return {
+    maxHeightM: findLowest('maxHeightM'),
+    maxWeightKg: findLowest('maxWeightKg'),
+    bansTrailers: allLimits.some((limits) => limits.bansTrailers),
+    bansCaravans: allLimits.some((limits) => limits.bansCaravans),
+  };
 }
 
 export function exceedsLimits(limits: VehicleLimits, { heightM, weightKg, towing }: Vehicle): boolean {

@@ -1,6 +1,7 @@
 import type { Route } from '../api/routing';
 import type { Vehicle } from '../api/vehicle';
 import { listUnmetPreferences } from '../roads/preferences';
+import { exceedsLimits } from '../roads/vehicle-limits';
 import { sumDistanceM } from './segments';
 
 /** The distance of a stored route that exceeds `vehicle` without a warning, because it was routed for another vehicle. */
@@ -13,4 +14,9 @@ export function measureUnsuitableM({ segments, warnings }: Route, vehicle: Vehic
       ),
     ),
   );
+}
+
+/** True when a stored route has a signed limit that `vehicle` exceeds, because it was routed for another vehicle. */
+export function exceedsRouteLimits({ legs }: Route, vehicle: Vehicle): boolean {
+  return legs.some(({ limits }) => limits && exceedsLimits(limits, vehicle));
 }

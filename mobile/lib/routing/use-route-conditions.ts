@@ -9,7 +9,7 @@ import { formatDistance } from '@saltbush/core/format/units';
 import type { Plan } from '@saltbush/core/routing/plan';
 import { getRemainingSchedule } from '@saltbush/core/routing/plan-days';
 import { listSeasonalClosures } from '@saltbush/core/routing/seasonal-closures';
-import { measureUnsuitableM } from '@saltbush/core/routing/vehicle-check';
+import { exceedsRouteLimits, measureUnsuitableM } from '@saltbush/core/routing/vehicle-check';
 import { describeWarning } from '@saltbush/core/routing/warning-text';
 import { useMemo } from 'react';
 import { useConditions } from '../conditions/queries';
@@ -67,13 +67,14 @@ export function useVehicleNotices(plan: DatedPlan | null): Notice[] {
   const { profile } = useProfile();
   const route = plan?.route;
   const unsuitableM = useMemo(() => (route ? measureUnsuitableM(route, profile) : 0), [route, profile]);
-  if (unsuitableM === 0) return [];
-  return [
-    {
-      title: 'Planned for a different vehicle',
-      message: `${formatDistance(unsuitableM)} of this route may be too rough for what you’re driving or towing now.`,
-    },
-  ];
+  const reasons = [
+    route &&
+      exceedsRouteLimits(route, profile) &&
+      'This route has a height, weight or towing limit that your vehicle now exceeds.',
+    unsuitableM > 0 &&
+      `${formatDistance(unsuitableM)} of this route may be too rough for what you’re driving or towing now.`,
+  ].filter(Boolean);
+  return reasons.length > 0 ? [{ title: 'Planned for a different vehicle', message: reasons.join(' ') }] : [];
 }
 
 /** One notice for each condition or season that now closes `plan`, however often the plan passes it. */

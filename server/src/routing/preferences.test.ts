@@ -1,4 +1,7 @@
 import polyline from '@mapbox/polyline';
+import { routeSchema } from '@saltbush/core/api/routing';
+import { createPlanOptions, createStop, decodePlan, encodePlan } from '@saltbush/core/routing/plan';
+import { exceedsRouteLimits } from '@saltbush/core/routing/vehicle-check';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { NETWORKS } from './testing/fixture-networks';
 import {
@@ -61,6 +64,18 @@ describe('signed limits', () => {
       expectedName,
       'East',
     ]);
+  });
+
+  test.each([
+    [{ heightM: 2.1, weightKg: 2000 }, false],
+    [{ heightM: 2.2 }, true],
+    [{ weightKg: 2001 }, true],
+    [{ towing: 'camper' }, true],
+  ])('a plan that was saved without a vehicle has a limit for %j: %s', async (vehicle, isExpected) => {
+    const stops = NETWORKS.signedLimits('-2,0 25,0').map((point) => createStop('point', point));
+    const route = routeSchema.parse(await getRoute(stops));
+    const saved = decodePlan(encodePlan({ ...createPlanOptions(stops), route }));
+    expect(exceedsRouteLimits(saved.route, vehicle)).toBe(isExpected);
   });
 
   test('rejects a stop behind a 2.1 m height bar, and reaches one before it', async () => {

@@ -2,6 +2,7 @@ import type { Position } from '../../api/common';
 import type { RouteLeg, RouteResponse } from '../../api/routing';
 import { isConditionOutOfDate } from '../../conditions/condition-rules';
 import { measureDistanceM, toPosition } from '../../geo/distance';
+import { mergeLimits } from '../../roads/vehicle-limits';
 import { listWarnings } from '../list-warnings';
 import { sumDistanceM, sumSegments, sumUnratedM } from '../segments';
 import { describeWarning } from '../warning-text';
@@ -81,6 +82,9 @@ export async function assembleRoute(
     if (isUnrouted) coordinates.push(toPosition(to));
     segmentsByLeg.push(legSegments);
     const parkNames = [...new Set(stretches.flatMap((stretch) => stretch.parkName ?? []))];
+    const limits = stretches
+      .filter(({ hazards }) => hazards.length > 0)
+      .flatMap(({ hazards }) => hazards.flatMap((hazard) => hazard.limits ?? []));
     legs.push({
       ...sumSegments(legSegments),
       startGapM: Math.round(measureDistanceM(stops[legIndex]!, from)),
@@ -89,6 +93,7 @@ export async function assembleRoute(
       endIndex: coordinates.length - 1,
       unreportedM: sumUnreportedM(stretches, nowMs),
       ...(parkNames.length > 0 && { parkNames }),
+      ...(limits.length > 0 && { limits: mergeLimits(limits) }),
       ...(isUnrouted && { isUnrouted }),
     });
     if (slice.isExpired()) await slice.yieldToEventLoop();

@@ -18,7 +18,7 @@ const LOCAL_CORE_ARC_COUNT = 450;
 const FAST_COST_PER_M = 0.24;
 /**
  * Landmark bounds omit turn costs, which are about 3% of a route over minor roads. Making up for that halves an
- * off-road search; on real pairs it has raised the cost by at most 0.5%. An on-road search gains nothing.
+ * off-road search; on real pairs it has raised the cost by at most 0.7%. An on-road search gains nothing.
  */
 const ESTIMATE_WEIGHTS: Record<RouteProfile, number> = { onroad: 1, offroad: 1.03 };
 const STEPS_PER_CLOCK_CHECK = 64;
