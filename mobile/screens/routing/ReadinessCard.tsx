@@ -21,7 +21,7 @@ import { useRouteCoverage } from '../../lib/offline/use-route-coverage';
 import { useProfile } from '../../lib/profile/use-profile';
 import { useHasRouteRoads } from '../../lib/routing/queries';
 import { useOpenPlanner } from '../../lib/routing/use-open-planner';
-import { useClosureNotices } from '../../lib/routing/use-route-conditions';
+import { useClosureNotices, useVehicleNotices } from '../../lib/routing/use-route-conditions';
 import { useClock } from '../../lib/runtime/use-clock';
 import type { Setting } from '../../lib/settings/settings';
 import { useSetting } from '../../lib/settings/use-setting';
@@ -99,6 +99,22 @@ function ConditionsRow({ trip, plan }: RowProps): ReactElement {
       subtitle={updatedAt ? `Updated ${formatAge(updatedAt, nowMs)}.` : status && 'Not downloaded yet.'}
       remedy={closureCount > 0 ? 'Replan' : 'Update'}
       onPress={() => (closureCount > 0 ? editTripPlan(trip.id) : updateConditions())}
+    />
+  );
+}
+
+function VehicleRow({ trip, plan }: RowProps): ReactElement | null {
+  const { editTripPlan } = useOpenPlanner();
+  const [notice] = useVehicleNotices(plan);
+  if (!notice) return null;
+  return (
+    <CheckRow
+      isReady={false}
+      icon="car-outline"
+      tone="error"
+      title={notice.title}
+      remedy="Replan"
+      onPress={() => editTripPlan(trip.id)}
     />
   );
 }
@@ -201,6 +217,7 @@ export function ReadinessCard({
         <RouteCoverageCard isEmbedded name={trip.name} lines={lines} />
         {hasMaps && <RoadsRow plan={plan} />}
         <ConditionsRow trip={trip} plan={plan} />
+        <VehicleRow trip={trip} plan={plan} />
         <FuelRow trip={trip} plan={plan} />
         {plan.route && <PermitsRow trip={trip} plan={plan} />}
         <CheckRow
