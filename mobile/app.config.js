@@ -37,7 +37,7 @@ module.exports = {
   name: 'Saltbush',
   slug: 'saltbush',
   description: 'An offline map for four-wheel-drive touring in Australia',
-  version: '1.1.0',
+  version: '1.1.1',
   scheme: 'saltbush',
   orientation: 'default',
   userInterfaceStyle: 'automatic',

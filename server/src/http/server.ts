@@ -86,7 +86,7 @@ export async function createHttpServer(config: Config, logLevel: string): Promis
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Saltbush API', version: '1.1.0' },
+      info: { title: 'Saltbush API', version: '1.1.1' },
       components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
     },
     transform: jsonSchemaTransform,
