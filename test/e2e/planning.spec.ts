@@ -65,3 +65,12 @@ test('a short route shows no days, and its "Current location" follows the device
   await waitForRoute(page);
   await expect(getStatistic(page, 'Distance')).toHaveAccessibleName(/: 1[12]\d km$/);
 });
+
+test('the Tab key expands a half-open sheet, so that its focused control is on screen', async ({ page }) => {
+  await page.goto('plan');
+  await planRouteTo(page, 'Wilpena Pound Campground');
+  await getButton(page, 'Avoid').focus();
+  await page.keyboard.press('Tab');
+  await expect(getButton(page, 'Collapse sheet')).toBeInViewport();
+  await expect(page.locator(':focus')).toBeInViewport();
+});

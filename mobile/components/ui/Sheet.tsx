@@ -134,10 +134,15 @@ function DraggableSheet({
     }
   }
 
-  // Until the sheet is full, its content ends below the screen. React Native's types lack this browser event.
+  // Until the sheet is full, its content ends below the screen. React Native's types lack these browser events.
   const wheelProps = {
     onWheel({ deltaX, deltaY }: { deltaX: number; deltaY: number }): void {
       if (deltaY > Math.abs(deltaX) && position !== 'full' && !onExpand) moveTo('full');
+    },
+  };
+  const keyboardProps = {
+    onKeyUp({ key }: { key: string }): void {
+      if (key === 'Tab' && position !== 'full' && !onExpand) moveTo('full');
     },
   };
 
@@ -180,7 +185,7 @@ function DraggableSheet({
                 <View style={dividerStyle} />
               </View>
               <BottomSheetScrollView onScroll={onScroll} tabIndex={0} keyboardShouldPersistTaps="handled">
-                <View style={styles.content} onLayout={measureHeight('content')}>
+                <View style={styles.content} onLayout={measureHeight('content')} {...keyboardProps}>
                   {children}
                   {aside}
                 </View>
