@@ -67,8 +67,11 @@ test('a short route shows no days, and its "Current location" follows the device
 });
 
 test('the Tab key expands a half-open sheet, so that its focused control is on screen', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 844 });
   await page.goto('plan');
   await planRouteTo(page, 'Wilpena Pound Campground');
+  // The estimate is the last content to resize the sheet.
+  await expect(page.getByText(/^About .* to download/)).toBeAttached();
   await getButton(page, 'Avoid').focus();
   await page.keyboard.press('Tab');
   await expect(getButton(page, 'Collapse sheet')).toBeInViewport();
