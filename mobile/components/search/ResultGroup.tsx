@@ -5,6 +5,7 @@ import { measureBearingDeg, measureDistanceM } from '@saltbush/core/geo/distance
 import { FILTER_LABELS } from '@saltbush/core/pois/filters';
 import { describeResult } from '@saltbush/core/search/result-labels';
 import { type ReactElement, useState } from 'react';
+import { MAX_FONT_SCALES } from '../../lib/theme/tokens';
 import type { ButtonProps } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -28,11 +29,11 @@ function DistanceLabel({ from, to }: { from: LatLon; to: LatLon }): ReactElement
   const hasDirection = distanceM >= MIN_DIRECTION_DISTANCE_M;
   return (
     <Column align="flex-end">
-      <Text variant="smallStrong" color="textSecondary">
+      <Text variant="smallStrong" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALES.control}>
         {hasDirection ? formatDistance(distanceM) : 'Here'}
       </Text>
       {hasDirection && (
-        <Text variant="caption" color="textTertiary">
+        <Text variant="caption" color="textTertiary" maxFontSizeMultiplier={MAX_FONT_SCALES.control}>
           {formatCompassPoint(measureBearingDeg(from, to))}
         </Text>
       )}

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { SIZES, SPACING } from '../../lib/theme/tokens';
+import { MAX_FONT_SCALES, SIZES, SPACING } from '../../lib/theme/tokens';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -24,7 +24,12 @@ export function PanelHeader({ title, subtitle, leading, actions, onClose }: Pane
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="small" color="textSecondary" numberOfLines={2}>
+            <Text
+              variant="small"
+              color="textSecondary"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_FONT_SCALES.control}
+            >
               {subtitle}
             </Text>
           ) : null}
