@@ -1,5 +1,6 @@
 import { COLLECTIONS } from '@saltbush/core/sync/collections';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useStore } from 'zustand';
 import { useLocalQuery } from '../runtime/use-local-query';
 import { useRuntime } from '../runtime/context';
@@ -23,6 +24,8 @@ export function useTripSyncStatus(tripId: string): TripSyncStatus | null | undef
     queryKey: ['tripSyncStatus', tripId],
     tableNames: STATUS_TABLES,
     read: (database) => readTripSyncStatus(database, tripId),
+    // Otherwise each write would queue a read for every row of a hidden trip list, ahead of the visible screen's.
+    enabled: useIsFocused(),
   }).data;
 }
 

@@ -20,14 +20,23 @@ export function startWaypointWordLookup(runtime: Runtime): Unsubscribe {
     const nowMs = services.getTimeMs();
     if (Math.abs(nowMs - interval.startMs) >= INTERVAL_MS) interval = { startMs: nowMs, lookupCount: 0 };
     const maxCount = LOOKUPS_PER_INTERVAL - interval.lookupCount;
-    for (const waypoint of await listWaypointsWithoutWords(database, outsideCoverageIds, maxCount)) {
-      try {
-        await saveWaypointWords(database, waypoint.id, await lookUpWords(runtime, waypoint));
-      } catch (error) {
-        if (!(error instanceof ApiError && error.code === 'outside_australia')) throw error;
-        outsideCoverageIds.push(waypoint.id);
+    const wordsById = new Map<string, string>();
+    try {
+      for (const waypoint of await listWaypointsWithoutWords(database, outsideCoverageIds, maxCount)) {
+        try {
+          wordsById.set(waypoint.id, await lookUpWords(runtime, waypoint));
+        } catch (error) {
+          if (!(error instanceof ApiError && error.code === 'outside_australia')) throw error;
+          outsideCoverageIds.push(waypoint.id);
+        }
+        interval.lookupCount++;
       }
-      interval.lookupCount++;
+    } finally {
+      // One commit, because each redraws every waypoint and starts a sync pass.
+      if (wordsById.size > 0)
+        await database.runTransaction(async (transaction) => {
+          for (const [id, words] of wordsById) await saveWaypointWords(transaction, id, words);
+        });
     }
   }
 

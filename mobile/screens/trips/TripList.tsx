@@ -93,7 +93,7 @@ export function TripList({ trips, toolbar, footer }: Props): ReactElement {
           />
         ) : null
       }
-      windowSize={5}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
