@@ -1,6 +1,6 @@
 import { getButton, getVisibleText, openTab, signIn } from '../support/app-actions';
 import { expect, test } from '../support/fixtures';
-import { clickMapAt, panMapTo } from '../support/map-actions';
+import { clickMapAt, panMapTo, waitForMapIdle } from '../support/map-actions';
 import { DOWNLOAD_TIMEOUT_MS } from '../support/offline-actions';
 import {
   chooseStop,
@@ -27,7 +27,10 @@ test('a plan divided into days', async ({ page, backend }) => {
   await page.getByRole('button', { name: 'Departure date' }).click();
   await getButton(page, 'Next month').click();
   await page.getByRole('button', { name: /^15 / }).click();
+  await waitForRoute(page);
+  await waitForMapIdle(page);
   await getButton(page, 'Expand sheet').click();
+  await expect(getButton(page, 'Collapse sheet')).toBeVisible();
   await setFuelRange(page, '600');
   await getButton(page, 'Options for stop 2').click();
   await page.getByRole('radio', { name: 'Overnight' }).click();

@@ -1,3 +1,4 @@
+import { getButton } from '../support/app-actions';
 import { test } from '../support/fixtures';
 import { expectRenderedFeature, panMapTo } from '../support/map-actions';
 import { captureScreen } from '../support/screenshots';
@@ -14,6 +15,7 @@ const VIEWS = [
 test('the sample map, from the continent to a street', async ({ page }) => {
   test.slow();
   await page.goto('');
+  await getButton(page, 'Dismiss').click();
   for (const [name, centre, zoom, featureName] of VIEWS) {
     await panMapTo(page, centre, zoom);
     await expectRenderedFeature(page, { name: featureName });

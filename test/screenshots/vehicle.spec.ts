@@ -1,11 +1,12 @@
 import { getButton, getVisibleText, openTab } from '../support/app-actions';
 import { expect, test } from '../support/fixtures';
-import { clickMapAt, panMapTo } from '../support/map-actions';
+import { clickMapAt, expectRenderedFeature, panMapTo } from '../support/map-actions';
 import { downloadArea, restartOffline, waitForBackboneReady } from '../support/offline-actions';
-import { planRouteTo, scrollToHeading, waitForRoute } from '../support/planner-actions';
-import { captureScreen } from '../support/screenshots';
+import { planRouteTo, savePlanToNewTrip, scrollToHeading, waitForRoute } from '../support/planner-actions';
+import { captureScreen, captureWithText } from '../support/screenshots';
 
 const MORALANA_SCENIC_DRIVE = { lat: -31.645, lon: 138.52 };
+const SKYTREK = { lat: -31.41, lon: 138.8 };
 
 test.setTimeout(600_000);
 
@@ -55,4 +56,31 @@ test('vehicle and offline routing', async ({ page }) => {
     .first()
     .focus();
   await captureScreen(page, 'vehicle-roads');
+});
+
+test('a route that leaves the download, offline', async ({ page }) => {
+  await page.goto('offline');
+  await downloadArea(page, 'Around Hawker');
+  await openTab(page, 'Plan');
+  await planRouteTo(page, 'Marree');
+  await page.context().setOffline(true);
+  await expectRenderedFeature(page, { layerId: 'route-casing-over-mask' });
+  await captureScreen(page, 'planner-outside-download');
+});
+
+test('a saved plan after a change of vehicle', async ({ page }) => {
+  await page.goto('');
+  await panMapTo(page, SKYTREK, 11);
+  await clickMapAt(page, SKYTREK);
+  await getButton(page, 'Drive this track').click();
+  await waitForRoute(page);
+  await savePlanToNewTrip(page, 'Skytrek');
+  await page.goto('account');
+  await page.getByRole('button', { name: /^My vehicle/ }).click();
+  await page.getByRole('radio', { name: '2WD' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await openTab(page, 'Trips');
+  await getButton(page, /^Skytrek/).click();
+  await getVisibleText(page, 'Planned for a different vehicle').last().scrollIntoViewIfNeeded();
+  await captureWithText(page, 'vehicle-changed', 'Planned for a different vehicle');
 });
