@@ -2,8 +2,8 @@ import { renderLandscape } from '../../dev/seed/community/illustrations/landscap
 import { getButton, getVisibleText, openTab, signIn } from '../support/app-actions';
 import { expect, test } from '../support/fixtures';
 import { clickMapAt, panMapTo } from '../support/map-actions';
-import { chooseStop, getStop, waitForRoute } from '../support/planner-actions';
-import { captureScreen } from '../support/screenshots';
+import { chooseStop, getStop, planRouteTo, waitForRoute } from '../support/planner-actions';
+import { captureScreen, captureWithText } from '../support/screenshots';
 
 const CLOSED_SECTION = { lat: -31.05246, lon: 138.64772 };
 const WASHOUT = { lat: -30.96874, lon: 138.60402 };
@@ -79,4 +79,13 @@ test('conditions in a plan', async ({ page }) => {
   await captureScreen(page, 'conditions-plan-warnings');
   await getVisibleText(page, /^Last imported/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'conditions-plan-coverage');
+});
+
+test('a blockage reported before the direction of travel is known', async ({ page }) => {
+  await page.goto('plan');
+  await planRouteTo(page, 'Wilpena Pound Campground');
+  await getButton(page, 'Follow').click();
+  await getButton(page, 'Report here').click();
+  await getButton(page, 'Road blocked').click();
+  await captureWithText(page, 'conditions-direction', 'Which way is it blocked?');
 });

@@ -81,6 +81,6 @@ test('a saved plan after a change of vehicle', async ({ page }) => {
   await expect(page.getByRole('dialog')).toBeHidden();
   await openTab(page, 'Trips');
   await getButton(page, /^Skytrek/).click();
-  await getVisibleText(page, 'Planned for a different vehicle').last().scrollIntoViewIfNeeded();
+  await page.setViewportSize({ width: 390, height: 1400 });
   await captureWithText(page, 'vehicle-changed', 'Planned for a different vehicle');
 });
