@@ -88,4 +88,6 @@ test('a blockage reported before the direction of travel is known', async ({ pag
   await getButton(page, 'Report here').click();
   await getButton(page, 'Road blocked').click();
   await captureWithText(page, 'conditions-direction', 'Which way is it blocked?');
+  // The course is rebuilt just after following starts, which must not close the report.
+  await expect(page.getByRole('dialog')).toBeVisible();
 });

@@ -28,6 +28,8 @@ interface DrivingDialogState {
   dialog: DrivingDialog | null;
   openDialog: (dialog: DrivingDialog) => void;
   closeDialog: () => void;
+  /** Closes any dialog but a hazard report, which does not depend on the course. */
+  closeCourseDialog: () => void;
 }
 
 const getDialogStore = defineSingleton(() =>
@@ -35,6 +37,8 @@ const getDialogStore = defineSingleton(() =>
     dialog: null,
     openDialog: (dialog) => setState({ dialog }),
     closeDialog: () => setState({ dialog: null }),
+    closeCourseDialog: () =>
+      setState(({ dialog }) => ({ dialog: dialog?.kind === 'report' ? dialog : null })),
   })),
 );
 

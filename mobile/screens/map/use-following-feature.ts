@@ -62,7 +62,7 @@ export function useFollowingFeature(_input: MapFeatureInput): MapFeature {
   const { startWatching, applyFix } = getRouteFollower(useRuntime());
   const { route, progress, revision } = useFollowing();
   const { fix } = useCurrentLocation();
-  const { closeDialog } = useDrivingDialog();
+  const { closeCourseDialog } = useDrivingDialog();
   const hazards = useCourseHazards(route);
   const obstacles = useMemo(() => hazards.filter((hazard) => hazard.isObstacle), [hazards]);
   useEffect(() => startWatching(), [startWatching]);
@@ -70,7 +70,7 @@ export function useFollowingFeature(_input: MapFeatureInput): MapFeature {
     if (route && fix) applyFix(fix);
   }, [route, fix, applyFix]);
   // An open dialog holds distances along the previous course.
-  useEffect(() => closeDialog(), [revision, closeDialog]);
+  useEffect(() => closeCourseDialog(), [revision, closeCourseDialog]);
   useKeepAwake(route !== null && !progress?.hasArrived);
   const overlays = useCourseOverlays(route?.course, progress);
   const notice = useGuidanceNotice(route && progress && { route, progress }, obstacles);
