@@ -1,6 +1,7 @@
 import polyline from '@mapbox/polyline';
 import type { LatLon, Position } from '../api/common';
 import type { Track } from '../api/tracks';
+import { formatCompassPoint } from '../format/units';
 import { measureBearingDeg, measureDistanceM, toLatLon } from '../geo/distance';
 import { interpolatePosition, projectOntoStep } from '../geo/line-steps';
 
@@ -11,36 +12,48 @@ export function decodeTrackLines({ polylines }: Pick<Track, 'polylines'>): Posit
   return polylines.map((encoded) => polyline.decode(encoded).map(([lat, lon]): Position => [lon, lat]));
 }
 
-function findNearestStep(
-  track: Pick<Track, 'polylines'>,
-  point: LatLon,
-): { from: Position; to: Position; fraction: number } | null {
-  let nearest = null;
-  let nearestM = Infinity;
-  for (const line of decodeTrackLines(track)) {
-    for (const [index, from] of line.entries()) {
-      const to = line[index + 1] ?? line[index - 1] ?? from;
-      const { fraction, offsetM } = projectOntoStep(point, from, to);
-      if (offsetM >= nearestM) continue;
-      nearest = { from, to, fraction };
-      nearestM = offsetM;
-    }
-  }
-  return nearest;
-}
-
 /** The point of `track` nearest to `point`. */
 export function snapToTrack(track: Pick<Track, 'polylines'>, point: LatLon): LatLon {
-  const step = findNearestStep(track, point);
-  return step ? toLatLon(interpolatePosition(step.from, step.to, step.fraction)) : point;
+  let nearest = { point, offsetM: Infinity };
+  for (const line of decodeTrackLines(track)) {
+    line.forEach((to, index) => {
+      const from = line[index - 1] ?? to;
+      const { fraction, offsetM } = projectOntoStep(point, from, to);
+      if (offsetM < nearest.offsetM)
+        nearest = { point: toLatLon(interpolatePosition(from, to, fraction)), offsetM };
+    });
+  }
+  return nearest.point;
 }
 
-/** Both directions of `track` where it is nearest to `point`. */
-export function listTrackBearingsDeg(track: Pick<Track, 'polylines'>, point: LatLon): number[] {
-  const step = findNearestStep(track, point);
-  if (!step) return [];
-  const bearingDeg = measureBearingDeg(toLatLon(step.from), toLatLon(step.to)) % 180;
-  return [bearingDeg, bearingDeg + 180];
+/** The points at which the step from `from` to `to` crosses the circle of `radiusM` around `center`. */
+function listCircleCrossings(center: LatLon, radiusM: number, from: Position, to: Position): LatLon[] {
+  const [fromM, toM] = [measureDistanceM(center, toLatLon(from)), measureDistanceM(center, toLatLon(to))];
+  const lengthM = measureDistanceM(toLatLon(from), toLatLon(to));
+  const nearestAlongM = (fromM ** 2 - toM ** 2 + lengthM ** 2) / (2 * lengthM);
+  const halfChordM = Math.sqrt(radiusM ** 2 - fromM ** 2 + nearestAlongM ** 2);
+  return [nearestAlongM - halfChordM, nearestAlongM + halfChordM]
+    .filter((alongM) => alongM >= 0 && alongM <= lengthM)
+    .map((alongM) => toLatLon(interpolatePosition(from, to, alongM / lengthM)));
+}
+
+/** The ascending bearings of `tracks` at `radiusM` from the road at `point`, one for each compass point. */
+export function listExitBearingsDeg(
+  tracks: readonly Pick<Track, 'polylines'>[],
+  point: LatLon,
+  radiusM: number,
+): number[] {
+  const nearestTrack = findNearestTrack(tracks, point);
+  if (!nearestTrack) return [];
+  const center = snapToTrack(nearestTrack, point);
+  const bearingsDeg = tracks
+    .flatMap(decodeTrackLines)
+    .flatMap((line) =>
+      line.slice(1).flatMap((to, index) => listCircleCrossings(center, radiusM, line[index]!, to)),
+    )
+    .map((crossing) => measureBearingDeg(center, crossing))
+    .sort((first, second) => first - second);
+  return [...new Map(bearingsDeg.map((bearingDeg) => [formatCompassPoint(bearingDeg), bearingDeg])).values()];
 }
 
 /** The nearest of `tracks` within `radiusM` of `point`. */

@@ -2,20 +2,20 @@ import type { LatLon } from '@saltbush/core/api/common';
 import { type HazardKind, hazardKindSchema, observationSchema } from '@saltbush/core/api/conditions';
 import { HAZARD_LABELS } from '@saltbush/core/conditions/condition-text';
 import { formatCompassPoint, formatDecimalCoordinates } from '@saltbush/core/format/units';
-import { listTrackBearingsDeg } from '@saltbush/core/tracks/track-geometry';
+import { listExitBearingsDeg } from '@saltbush/core/tracks/track-geometry';
 import { getTrackTitle } from '@saltbush/core/tracks/track-labels';
 import { Image } from 'expo-image';
 import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
 import { useNearestStation, useSendReport } from '../../lib/conditions/queries';
-import { type HazardDraft, isImpassable } from '../../lib/conditions/reports';
+import { HAZARD_AHEAD_M, type HazardDraft, isImpassable } from '../../lib/conditions/reports';
 import { useValidatedForm } from '../../lib/forms/use-validated-form';
 import { usePickPhoto } from '../../lib/photos/use-add-photos';
 import { useDiscardGuard } from '../../lib/runtime/use-discard-guard';
 import { createThemedStyles } from '../../lib/theme/theme';
 import { RADII, SPACING } from '../../lib/theme/tokens';
-import { useNearestTrack } from '../../lib/tracks/use-nearest-track';
+import { useNearbyTracks, useNearestTrack } from '../../lib/tracks/use-nearest-track';
 import { Button } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
 import { Dialog } from '../ui/Dialog';
@@ -107,12 +107,14 @@ function PhotoField({ uri, onChange }: { uri?: string; onChange: (uri?: string) 
 }
 
 function DirectionRows({
-  bearingsDeg,
+  point,
   onSelect,
 }: {
-  bearingsDeg: number[];
+  point: LatLon;
   onSelect: (bearingDeg: number) => void;
 }): ReactElement {
+  const exitsDeg = listExitBearingsDeg(useNearbyTracks(point) ?? [], point, HAZARD_AHEAD_M);
+  const bearingsDeg = exitsDeg.length > 0 ? exitsDeg : CARDINAL_BEARINGS_DEG;
   return (
     <RowGroup>
       {bearingsDeg.map((bearingDeg) => {
@@ -169,7 +171,7 @@ export function ReportHereDialog(props: Props): ReactElement {
         onClose={() => setUndirectedDraft(null)}
       >
         <DirectionRows
-          bearingsDeg={track ? listTrackBearingsDeg(track, point) : CARDINAL_BEARINGS_DEG}
+          point={point}
           onSelect={(bearingDeg) => submission.mutate({ ...undirectedDraft, bearingDeg })}
         />
       </Dialog>

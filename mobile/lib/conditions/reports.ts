@@ -27,7 +27,7 @@ import { listOfflineTracks } from '../tracks/repository';
 import { readPublishedConditions, refreshConditions } from './repository';
 
 const STATUS_REFRESH_INTERVAL_MS = 1_800_000;
-const HAZARD_AHEAD_M = 30;
+export const HAZARD_AHEAD_M = 30;
 /** These close the road unless the traveller marks it as passable. */
 const IMPASSABLE_HAZARDS: readonly HazardKind[] = ['locked_gate', 'road_blocked'];
 

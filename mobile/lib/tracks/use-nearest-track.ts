@@ -14,12 +14,11 @@ function snapToGrid(degrees: number): number {
   return Number((Math.round(degrees / LOOKUP_GRID_DEG) * LOOKUP_GRID_DEG).toFixed(3));
 }
 
-/** The road or track at `point`, from downloaded data or else the server. Null when none is known there. */
-export function useNearestTrack(point: LatLon | null): Track | null {
+/** The roads and tracks around `point`, from downloaded data or else the server. */
+export function useNearbyTracks(point: LatLon | null): Track[] | undefined {
   const { api, database } = useRuntime();
-  const { lat, lon } = point ?? {};
-  const center = { lat: snapToGrid(lat ?? 0), lon: snapToGrid(lon ?? 0) };
-  const { data: candidates } = useQuery({
+  const center = { lat: snapToGrid(point?.lat ?? 0), lon: snapToGrid(point?.lon ?? 0) };
+  return useQuery({
     queryKey: ['nearbyTracks', center],
     async queryFn({ signal }) {
       const tracks = await listOfflineTracks(database, createBboxAround(center, NEARBY_TRACKS_RADIUS_M));
@@ -28,7 +27,13 @@ export function useNearestTrack(point: LatLon | null): Track | null {
     },
     enabled: point !== null,
     placeholderData: keepPreviousData,
-  });
+  }).data;
+}
+
+/** The road or track at `point`. Null when none is known there. */
+export function useNearestTrack(point: LatLon | null): Track | null {
+  const candidates = useNearbyTracks(point);
+  const { lat, lon } = point ?? {};
   return useMemo(
     () =>
       candidates && lat !== undefined && lon !== undefined
