@@ -114,6 +114,7 @@ function formatStationPhrase(station: RouteService): string {
 export function describeFuelGap({ from, to, includesReturn }: FuelGap): string {
   if (!from && !to)
     return `No fuel is mapped on this route${includesReturn ? ', so this counts the drive back' : ''}.`;
+  if (from?.poiId && from.poiId === to?.poiId) return `From ${formatStationPhrase(from)} and back to it.`;
   return `From ${from ? formatStationPhrase(from) : 'the start'} to ${to ? formatStationPhrase(to) : 'the end'}${includesReturn ? ' and back' : ''}.`;
 }
 

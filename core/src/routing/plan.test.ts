@@ -249,3 +249,8 @@ test('describes a fuel gap with a generated station title in lower case, and a r
     'From the fuel in Wiluna to Fuel Distributors.',
   );
 });
+
+test('describes a gap that starts and ends at one station', () => {
+  const station = { poiId: 'n1', name: 'Wilpena Pound Store' };
+  expect(describeFuelGap({ from: station, to: station })).toBe('From Wilpena Pound Store and back to it.');
+});

@@ -50,7 +50,7 @@ export function ListRow({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="small" color="textSecondary" numberOfLines={3}>
+          <Text variant="small" color="textSecondary" numberOfLines={5}>
             {subtitle}
           </Text>
         ) : null}

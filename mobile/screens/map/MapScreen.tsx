@@ -1,4 +1,5 @@
 import { type ReactElement, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { TravelMap } from '../../components/layers/TravelMap';
@@ -31,6 +32,9 @@ export function MapScreen(): ReactElement {
   // The panel is hidden while a sheet is open.
   const panel = selection ? null : drivingPanel;
   const [panelSize, setPanelSize] = useState({ width: 0, height: 0 });
+  const { width, height } = useWindowDimensions();
+  // On a landscape phone with no panel, the instruments are at the centre and would cover the position.
+  const hasCentredInstruments = isDriving && !drivingPanel && !selection && width > height;
   const panelInsets = {
     left: panel === 'dashboard' ? panelSize.width : left,
     bottom: panel === 'docked' ? panelSize.height : 0,
@@ -55,6 +59,7 @@ export function MapScreen(): ReactElement {
             right,
             ...panelInsets,
             ...(panel === 'corner' && { left: panelSize.width }),
+            ...(hasCentredInstruments && { left: left + SIZES.sidePanel }),
           }}
           isRotatable
           onViewportChange={(nextViewport) => {

@@ -147,7 +147,7 @@ function FuelRow({ trip, plan: { stops, route } }: RowProps): ReactElement {
         {...(!isTooLong && { remedy: 'Set range', onPress: () => setIsEditingRange(true) })}
         isReady={fuelRangeKm !== null && !isTooLong}
         tone={isTooLong ? 'error' : 'warning'}
-        title={`Longest without fuel: ${formatDistance(gap.distanceM)}`}
+        title={`Longest without fuel: ${formatDistance(gap.distanceM).replace(' ', '\u00A0')}`}
         subtitle={fuelRangeKm === null ? 'Your range isn’t set.' : verdict}
       />
       {isEditingRange && <VehicleDetailsDialog onClose={() => setIsEditingRange(false)} />}
