@@ -33,6 +33,7 @@ test('an ended session and a deleted account', async ({ page, backend }) => {
   const { database } = backend.context;
   await page.goto('account');
   await signIn(page, backend, 'traveller@saltbush.test');
+  await expect(getVisibleText(page, 'Up to date')).toBeVisible();
   await database.deleteFrom('sessions').execute();
   await page.reload();
   await captureWithText(page, 'session-ended', 'Your session has ended');

@@ -39,7 +39,7 @@ export function LastPositionCard({ position, isPaused, onShow }: Props): ReactEl
         <IconButton icon="locate-outline" label="Show last position" isActive onPress={onShow} />
       </Row>
       <Text variant="small" color="textSecondary" selectable>
-        {formatZonedDateTime(recordedAt)} · {formatDecimalCoordinates(position)}
+        {`${formatZonedDateTime(recordedAt)}\n${formatDecimalCoordinates(position)}`}
       </Text>
       {nowMs - Date.parse(recordedAt) > STALE_AGE_MS && (
         <Text variant="small">
