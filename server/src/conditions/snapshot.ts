@@ -5,6 +5,7 @@ import type {
   RoadCondition,
   StateOutline,
 } from '@saltbush/core/api/conditions';
+import { groupByKey } from '@saltbush/core/arrays/group';
 import { toReportedCondition } from '@saltbush/core/conditions/own-conditions';
 import { toPosition } from '@saltbush/core/geo/distance';
 import { decodeTrackLines } from '@saltbush/core/tracks/track-geometry';
@@ -100,14 +101,11 @@ async function buildSnapshot(
     ...(await listHazardConditions(database, map)),
     ...(await listWholeTrackConditions(database, map, shapes)),
   ];
-  const groups = new Map<string, RoadCondition[]>();
-  for (const condition of conditions) {
-    const key = toPosition(condition)
+  const groups = groupByKey(conditions, (condition) =>
+    toPosition(condition)
       .map((degrees) => Math.floor(degrees / PARTITION_SIZE_DEG))
-      .join();
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key)!.push(condition);
-  }
+      .join(),
+  );
   const partitions = [
     { conditions: [], sources },
     { conditions: [], states: shapes.states },

@@ -1,7 +1,8 @@
 import { serialize } from 'node:v8';
 import type { RouteRequest } from '@saltbush/core/api/routing';
+import { groupByKey } from '@saltbush/core/arrays/group';
 import { getPointCell } from '@saltbush/core/offline/cells';
-import { type ServicePoi, toServicePois } from '@saltbush/core/routing/engine/routing-data';
+import { toServicePois } from '@saltbush/core/routing/engine/routing-data';
 import { LRUCache } from 'lru-cache';
 import { getConditionSnapshot } from '../conditions/snapshot';
 import type { StorageContext } from '../context';
@@ -12,7 +13,7 @@ import { listEditedPois } from '../pois/edit-repository';
 import { defineWorkerPool } from '../workers/worker-pool';
 import { listGraphFiles } from './graph-files';
 import { listServicePois, requireRoutingVersions } from './repository';
-import type { EditedServices, MapContent, RouteTask, runRouteTask, ServicesByCell, Snapshot } from './worker';
+import type { EditedServices, MapContent, RouteTask, runRouteTask, Snapshot } from './worker';
 
 /** Each thread keeps its own graph files and compiled code. */
 const MAX_THREAD_COUNT = 2;
@@ -38,16 +39,6 @@ const snapshots = new LRUCache<string, Snapshot, () => Promise<unknown>>({
   },
 });
 
-function groupByCell(pois: readonly ServicePoi[]): ServicesByCell {
-  const services: ServicesByCell = new Map();
-  for (const poi of pois) {
-    const cellId = getPointCell(poi);
-    if (!services.has(cellId)) services.set(cellId, []);
-    services.get(cellId)!.push(poi);
-  }
-  return services;
-}
-
 async function readMapContent(database: Database, map: MapStorage): Promise<MapContent> {
   const entries = await listGraphFiles(map);
   if (!entries) {
@@ -59,13 +50,16 @@ async function readMapContent(database: Database, map: MapStorage): Promise<MapC
   }
   return {
     fileIds: new Set(entries.map((entry) => entry.id)),
-    services: groupByCell(await listServicePois(database, map)),
+    services: groupByKey(await listServicePois(database, map), getPointCell),
   };
 }
 
 async function readEditedServices(database: Database, map: MapStorage): Promise<EditedServices> {
   const pois = await listEditedPois(database, map);
-  return { poiIds: new Set(pois.map(({ id }) => id)), services: groupByCell(pois.flatMap(toServicePois)) };
+  return {
+    poiIds: new Set(pois.map(({ id }) => id)),
+    services: groupByKey(pois.flatMap(toServicePois), getPointCell),
+  };
 }
 
 async function readRouteData(

@@ -22,7 +22,7 @@ export interface Snapshot {
   bytes: Uint8Array;
 }
 
-export type ServicesByCell = Map<CellId, ServicePoi[]>;
+type ServicesByCell = Map<CellId, ServicePoi[]>;
 
 /** What is fixed for one map version. */
 export interface MapContent {

@@ -1,5 +1,6 @@
 import type { Bbox } from '../../api/common';
 import type { RoadCondition } from '../../api/conditions';
+import { addToGroup } from '../../arrays/group';
 import { NEARBY_RADIUS_M, toRoadRestrictions } from '../../conditions/restrictions';
 import { computeBbox, intersectsBbox, padBbox } from '../../geo/bbox';
 import { getCellBbox } from '../../offline/cells';
@@ -25,12 +26,6 @@ interface CellState {
 function filterNearby(conditions: readonly RoadCondition[], bbox: Bbox): RoadCondition[] {
   const padded = padBbox(bbox, NEARBY_RADIUS_M);
   return conditions.filter((condition) => intersectsBbox(condition.bbox, padded));
-}
-
-function addToGroup(groups: Map<number, RoadCondition[]>, key: number, condition: RoadCondition): void {
-  const conditions = groups.get(key);
-  if (conditions) conditions.push(condition);
-  else groups.set(key, [condition]);
 }
 
 /** A key for each square of one degree that `bbox` touches. */
